@@ -1,0 +1,67 @@
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/(\\.cache|server|tools)/'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/dispose-devices.ts'],
+};
+
+// Packages that publish ES modules or untranspiled JSX only.
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify',
+  '@gorhom',
+  '@exodus',
+  '@noble',
+  '@scure',
+  'lucide-react-native',
+  'nativewind',
+  'standard-navigation',
+];
+const transformIgnorePatterns = [
+  `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      transform: {
+        '\\.(m?js|ts)$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: ['module:@react-native/babel-preset'],
+            plugins: ['@babel/plugin-transform-export-namespace-from'],
+          },
+        ],
+      },
+      transformIgnorePatterns,
+    },
+    {
+      ...shared,
+      displayName: 'screens',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      testMatch: ['<rootDir>/test/**/*.test.tsx'],
+      transform: { '\\.(m?js|jsx|tsx?)$': 'babel-jest' },
+      transformIgnorePatterns,
+      moduleNameMapper: {
+        ...shared.moduleNameMapper,
+        '\\.css$': '<rootDir>/test/setup/empty-module.js',
+      },
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '@shopify/flash-list/jestSetup',
+      ],
+      setupFilesAfterEnv: [
+        '<rootDir>/test/setup/screens.tsx',
+        ...shared.setupFilesAfterEnv,
+      ],
+    },
+  ],
+};

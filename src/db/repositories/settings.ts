@@ -1,0 +1,36 @@
+import { eq } from 'drizzle-orm';
+import type { ZodType } from 'zod';
+import type { Connection, Transaction } from '../database';
+import { settings } from '../schema/device';
+
+/** A value that belongs to this device. Each feature declares its own. */
+export interface Setting<Value> {
+  key: string;
+  schema: ZodType<Value>;
+  defaultValue: Value;
+}
+
+export async function readSetting<Value>(
+  connection: Connection,
+  setting: Setting<Value>,
+): Promise<Value> {
+  const [row] = await connection
+    .select()
+    .from(settings)
+    .where(eq(settings.key, setting.key));
+  return row
+    ? setting.schema.parse(JSON.parse(row.json))
+    : setting.defaultValue;
+}
+
+export async function writeSetting<Value>(
+  transaction: Transaction,
+  setting: Setting<Value>,
+  value: Value,
+): Promise<void> {
+  const json = JSON.stringify(value);
+  await transaction
+    .insert(settings)
+    .values({ key: setting.key, json })
+    .onConflictDoUpdate({ target: settings.key, set: { json } });
+}

@@ -1,0 +1,36 @@
+import { isNull } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Story } from '@/domain/story';
+import type { Connection, Transaction } from '../database';
+import { stories } from '../schema/records';
+import { readSetting, writeSetting, type Setting } from './settings';
+
+const ACTIVE_STORY_ID: Setting<string | null> = {
+  key: 'activeStoryId',
+  schema: z.string().nullable(),
+  defaultValue: null,
+};
+
+export function listStories(connection: Connection): Promise<Story[]> {
+  return connection
+    .select()
+    .from(stories)
+    .where(isNull(stories.deletedAt))
+    .orderBy(stories.createdAt, stories.id);
+}
+
+/** Falls back to the oldest story when none was chosen or the chosen one is deleted. */
+export async function findActiveStory(
+  connection: Connection,
+): Promise<Story | null> {
+  const activeId = await readSetting(connection, ACTIVE_STORY_ID);
+  const allStories = await listStories(connection);
+  return allStories.find(({ id }) => id === activeId) ?? allStories[0] ?? null;
+}
+
+export function setActiveStory(
+  transaction: Transaction,
+  storyId: string,
+): Promise<void> {
+  return writeSetting(transaction, ACTIVE_STORY_ID, storyId);
+}

@@ -1,0 +1,36 @@
+// These tables belong to the device and do not sync.
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { moments, stories } from './records';
+
+export const settings = sqliteTable('settings', {
+  key: text().primaryKey(),
+  json: text().notNull(),
+});
+
+export const drafts = sqliteTable('drafts', {
+  /** The id that the moment has, or will have once it is saved. */
+  momentId: text().primaryKey(),
+  storyId: text()
+    .notNull()
+    .references(() => stories.id, { onDelete: 'cascade' }),
+  form: text({ mode: 'json' }).notNull(),
+  /** Keeps the files of these photos from being cleaned up as unreferenced. */
+  photoIds: text({ mode: 'json' }).$type<string[]>().notNull(),
+  updatedAt: integer().notNull(),
+});
+
+/** Wording of a moment that sync replaced. */
+export const earlierVersions = sqliteTable(
+  'earlier_versions',
+  {
+    id: text().primaryKey(),
+    momentId: text()
+      .notNull()
+      .references(() => moments.id, { onDelete: 'cascade' }),
+    title: text().notNull(),
+    text: text().notNull(),
+    writtenAt: integer().notNull(),
+    replacedAt: integer().notNull(),
+  },
+  table => [index('earlier_versions_moment').on(table.momentId)],
+);

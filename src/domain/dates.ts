@@ -1,0 +1,132 @@
+import { z } from 'zod';
+
+/** `YYYY-MM-DD`. It is never converted to a Date, so no time zone can shift it. */
+export type CalendarDate = string;
+
+export const calendarDateSchema = z.iso.date();
+
+export const datePrecisionSchema = z.enum(['day', 'month', 'year']);
+export type DatePrecision = z.infer<typeof datePrecisionSchema>;
+
+/** The parts of `date` below its precision are stored as 01. */
+export const partialDateSchema = z.object({
+  date: calendarDateSchema,
+  precision: datePrecisionSchema,
+  isApproximate: z.boolean(),
+});
+export type PartialDate = z.infer<typeof partialDateSchema>;
+
+export interface DateParts {
+  year: number;
+  /** 1 to 12. */
+  month: number;
+  day: number;
+}
+
+export interface MomentDates {
+  startDate: CalendarDate;
+  endDate: CalendarDate | null;
+  precision: DatePrecision;
+  isApproximate: boolean;
+}
+
+export const MONTH_NAMES = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+] as const;
+
+export function getYear(date: CalendarDate): number {
+  return Number(date.slice(0, 4));
+}
+
+export function getDateParts(date: CalendarDate): DateParts {
+  return {
+    year: getYear(date),
+    month: Number(date.slice(5, 7)),
+    day: Number(date.slice(8, 10)),
+  };
+}
+
+/** Returns null when the parts name no day of the Gregorian calendar. */
+export function toCalendarDate(parts: DateParts): CalendarDate | null {
+  const date = joinDateParts(parts);
+  return calendarDateSchema.safeParse(date).success ? date : null;
+}
+
+/** Returns the date that the phone's clock shows at `timestamp`. */
+export function getLocalDate(timestamp: number): CalendarDate {
+  const date = new Date(timestamp);
+  return joinDateParts({
+    year: date.getFullYear(),
+    month: date.getMonth() + 1,
+    day: date.getDate(),
+  });
+}
+
+export function getDecade(date: CalendarDate): number {
+  return Math.floor(getYear(date) / 10) * 10;
+}
+
+export function formatDecade(decade: number): string {
+  return `${decade}s`;
+}
+
+/** Formats "12 May 2004", "May 2004" or "2004". */
+export function formatDate(
+  date: CalendarDate,
+  precision: DatePrecision,
+): string {
+  const { year, month, day } = getDateParts(date);
+  return [
+    precision === 'day' ? day : null,
+    precision === 'year' ? null : MONTH_NAMES[month - 1],
+    year,
+  ]
+    .filter(part => part !== null)
+    .join(' ');
+}
+
+export function formatPartialDate(value: PartialDate): string {
+  const text = formatDate(value.date, value.precision);
+  return value.isApproximate ? `About ${text}` : text;
+}
+
+/** Formats a single date, or a range such as "1980 – 1984". */
+export function formatMomentDate(dates: MomentDates): string {
+  const { startDate, endDate, precision, isApproximate } = dates;
+  const start = formatPartialDate({
+    date: startDate,
+    precision,
+    isApproximate,
+  });
+  return endDate === null || endDate === startDate
+    ? start
+    : `${start} – ${formatDate(endDate, precision)}`;
+}
+
+/** Formats the start as "May 2004", or "2004" at year precision. */
+export function formatCaptionDate(dates: MomentDates): string {
+  return formatPartialDate({
+    date: dates.startDate,
+    precision: dates.precision === 'year' ? 'year' : 'month',
+    isApproximate: dates.isApproximate,
+  });
+}
+
+function joinDateParts({ year, month, day }: DateParts): string {
+  return [
+    String(year).padStart(4, '0'),
+    String(month).padStart(2, '0'),
+    String(day).padStart(2, '0'),
+  ].join('-');
+}

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import type { Category } from './category';
+import { calendarDateSchema, datePrecisionSchema } from './dates';
+import { enableWinsFlagSchema, isFlagSet } from './enable-wins-flag';
+import type { DevicePhoto } from './photo';
+import { placeSchema } from './place';
+import { idSchema, timestampSchema } from './record';
+import { formatNumber } from './text';
+
+export const MAX_TITLE_LENGTH = 120;
+export const MAX_TEXT_LENGTH = 2000;
+
+export const momentSchema = z.object({
+  id: idSchema,
+  storyId: idSchema,
+  title: z
+    .string()
+    .trim()
+    .min(1, 'Give this moment a title.')
+    .max(MAX_TITLE_LENGTH, `Keep the title to ${MAX_TITLE_LENGTH} characters.`),
+  text: z
+    .string()
+    .max(
+      MAX_TEXT_LENGTH,
+      `Keep this to ${formatNumber(MAX_TEXT_LENGTH)} characters. The rest could be a moment of its own.`,
+    ),
+  startDate: calendarDateSchema,
+  endDate: calendarDateSchema.nullable(),
+  precision: datePrecisionSchema,
+  isApproximate: z.boolean(),
+  place: placeSchema.nullable(),
+  categoryId: idSchema.nullable(),
+  personIds: z.array(idSchema),
+  privateFlag: enableWinsFlagSchema,
+  createdAt: timestampSchema,
+});
+export type Moment = z.infer<typeof momentSchema>;
+
+/** A moment with what it refers to. A deleted or unknown category reads as null. */
+export type MomentDetails = Moment & {
+  category: Category | null;
+  photos: DevicePhoto[];
+};
+
+export function isPrivate(moment: Pick<Moment, 'privateFlag'>): boolean {
+  return isFlagSet(moment.privateFlag);
+}
+
+/** Private moments reach other people only when ticked in for that one run. */
+export function filterShareable<T extends Pick<Moment, 'privateFlag'>>(
+  moments: T[],
+  options: { includesPrivate: boolean },
+): T[] {
+  return options.includesPrivate
+    ? moments
+    : moments.filter(moment => !isPrivate(moment));
+}

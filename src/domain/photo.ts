@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { latitudeSchema, longitudeSchema } from './place';
+import { idSchema } from './record';
+
+/** The longest edge, in pixels, of each file that is stored for a photo. */
+export const PHOTO_SIZES = { full: 2560, thumbnail: 640 } as const;
+export type PhotoSize = keyof typeof PHOTO_SIZES;
+
+export const PHOTO_DIRECTORY = 'photos';
+
+/** A photo whose files are stored, before a moment or a person owns it. */
+export const importedPhotoSchema = z.object({
+  id: idSchema,
+  width: z.number().int().positive(),
+  height: z.number().int().positive(),
+  blurhash: z.string(),
+  /** Of the picked file, so that a second import can recognize it. */
+  sha256: z.string(),
+  /** The camera's wall-clock time, `YYYY-MM-DDTHH:MM:SS`, without a zone. */
+  takenAt: z.iso.datetime({ local: true }).nullable(),
+  exifLat: latitudeSchema.nullable(),
+  exifLng: longitudeSchema.nullable(),
+});
+export type ImportedPhoto = z.infer<typeof importedPhotoSchema>;
+
+export const photoSchema = importedPhotoSchema.extend({
+  storyId: idSchema,
+  /** The id of a moment, or of a person for a portrait. */
+  ownerId: idSchema,
+  order: z.number().int().nonnegative(),
+  excludeFromPresent: z.boolean(),
+});
+export type Photo = z.infer<typeof photoSchema>;
+
+/** Whether this device has the photo's files. It does not sync. */
+export type PhotoStatus = 'local' | 'downloading' | 'missing';
+
+export type DevicePhoto = Photo & { status: PhotoStatus };
+
+/** Relative to the documents directory, whose path changes when iOS updates the app. */
+export function getRelativePhotoPath(photoId: string, size: PhotoSize): string {
+  return `${PHOTO_DIRECTORY}/${photoId}.${size}.jpg`;
+}

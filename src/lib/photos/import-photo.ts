@@ -1,0 +1,64 @@
+import { v4 as createUuid } from 'uuid';
+import { getErrorCode } from '@/domain/errors';
+import {
+  PHOTO_DIRECTORY,
+  PHOTO_SIZES,
+  type ImportedPhoto,
+} from '@/domain/photo';
+import type { PickedPhoto } from '@/services/photos';
+import type { AppServices } from '../app-services';
+import { NotAnImageError } from './photo-errors';
+import { deletePhotoFiles, getPhotoPath } from './photo-files';
+import { readPhotoMetadata } from './read-photo-metadata';
+
+type ImportServices = Pick<AppServices, 'fileSystem' | 'imageProcessor'>;
+
+/** Stores a photo's files, or nothing on failure. `setOwnerPhotos` adds its row. */
+export async function importPhoto(
+  services: ImportServices,
+  sourcePath: string,
+): Promise<ImportedPhoto> {
+  const { fileSystem, imageProcessor } = services;
+  const metadata = await readPhotoMetadata(services, sourcePath);
+  const id = createUuid();
+  const fullPath = getPhotoPath(fileSystem, id, 'full');
+  const thumbnailPath = getPhotoPath(fileSystem, id, 'thumbnail');
+
+  try {
+    await fileSystem.createDirectory(
+      `${fileSystem.documentsDirectory}/${PHOTO_DIRECTORY}`,
+    );
+    const size = await imageProcessor.resizeImage({
+      sourcePath,
+      outputPath: fullPath,
+      maxEdge: PHOTO_SIZES.full,
+      quality: 0.88,
+    });
+    await imageProcessor.resizeImage({
+      sourcePath: fullPath,
+      outputPath: thumbnailPath,
+      maxEdge: PHOTO_SIZES.thumbnail,
+      quality: 0.8,
+    });
+    const blurhash = await imageProcessor.encodeBlurhash(thumbnailPath);
+    const sha256 = await fileSystem.computeSha256(sourcePath);
+    return { id, ...size, ...metadata, blurhash, sha256 };
+  } catch (error) {
+    await deletePhotoFiles(fileSystem, [id]);
+    throw getErrorCode(error) === 'EDECODE'
+      ? new NotAnImageError(sourcePath)
+      : error;
+  }
+}
+
+export async function importPickedPhoto(
+  services: ImportServices & Pick<AppServices, 'photoPicker'>,
+  photo: PickedPhoto,
+): Promise<ImportedPhoto> {
+  const path = await services.photoPicker.copyPhotoToCache(photo);
+  try {
+    return await importPhoto(services, path);
+  } finally {
+    await services.fileSystem.deletePath(path);
+  }
+}

@@ -1,0 +1,70 @@
+import ExifReader, { type ExpandedTags } from 'exifreader';
+import { importedPhotoSchema, type ImportedPhoto } from '@/domain/photo';
+import { coordinatesSchema, type Coordinates } from '@/domain/place';
+import type { FileSystem } from '@/services/file-system';
+import { NotAnImageError, PhotoTooLargeError } from './photo-errors';
+
+const MAX_PHOTO_MEGABYTES = 100;
+
+/** A JPEG keeps its EXIF block at the start; HEIC and PNG may keep it anywhere. */
+const JPEG_HEADER_LENGTH = 256 * 1024;
+
+const EXIF_DATE_PATTERN = /^(\d{4})\D(\d\d)\D(\d\d)\D(\d\d:\d\d:\d\d)/;
+
+export type PhotoMetadata = Pick<
+  ImportedPhoto,
+  'takenAt' | 'exifLat' | 'exifLng'
+>;
+
+/** Reads when and where a photo was taken, and refuses a file that is too large. */
+export async function readPhotoMetadata(
+  { fileSystem }: { fileSystem: FileSystem },
+  path: string,
+): Promise<PhotoMetadata> {
+  const size = (await fileSystem.getFileInfo(path))?.size ?? 0;
+  if (size === 0) throw new NotAnImageError(path);
+  if (size > MAX_PHOTO_MEGABYTES * 1_000_000) {
+    throw new PhotoTooLargeError(size, MAX_PHOTO_MEGABYTES);
+  }
+
+  const header = await fileSystem.readRange(path, 0, JPEG_HEADER_LENGTH);
+  const isJpeg = header[0] === 0xff && header[1] === 0xd8;
+  const bytes = isJpeg ? header : await fileSystem.readBytes(path);
+  const tags = parseTags(bytes, path);
+  const location = getLocation(tags);
+  return {
+    takenAt: getTakenAt(tags),
+    exifLat: location?.lat ?? null,
+    exifLng: location?.lng ?? null,
+  };
+}
+
+function parseTags(bytes: Uint8Array, path: string): ExpandedTags {
+  try {
+    return ExifReader.load(new Uint8Array(bytes).buffer, {
+      expanded: true,
+      excludeTags: { xmp: true, icc: true, thumbnail: true, makerNotes: true },
+    });
+  } catch {
+    throw new NotAnImageError(path);
+  }
+}
+
+/** Only DateTimeOriginal counts: the other dates say when a print was scanned or edited. */
+function getTakenAt(tags: ExpandedTags): string | null {
+  const text = tags.exif?.DateTimeOriginal?.description ?? '';
+  const match = EXIF_DATE_PATTERN.exec(text);
+  if (!match) return null;
+  const [, year, month, day, time] = match;
+  const takenAt = `${[year, month, day].join('-')}T${time ?? ''}`;
+  return importedPhotoSchema.shape.takenAt.safeParse(takenAt).data ?? null;
+}
+
+/** Cameras without a GPS fix write 0,0, or a block with no coordinates. */
+function getLocation(tags: ExpandedTags): Coordinates | null {
+  const { data } = coordinatesSchema.safeParse({
+    lat: tags.gps?.Latitude,
+    lng: tags.gps?.Longitude,
+  });
+  return data && (data.lat !== 0 || data.lng !== 0) ? data : null;
+}

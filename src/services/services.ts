@@ -1,0 +1,20 @@
+import type { Clock, FlagStore, LaunchScreen } from './device';
+import type { FileExporter, FilePicker } from './file-exchange';
+import type { AssetReader, FileSystem } from './file-system';
+import type { BlurhashView, ImageProcessor, PhotoPicker } from './photos';
+import type { SqlDriver } from './sql-driver';
+
+/** Everything that touches the platform. Each entry point passes its own to App. */
+export interface Services {
+  assetReader: AssetReader;
+  BlurhashView: BlurhashView;
+  clock: Clock;
+  fileExporter: FileExporter;
+  filePicker: FilePicker;
+  fileSystem: FileSystem;
+  flagStore: FlagStore;
+  imageProcessor: ImageProcessor;
+  launchScreen: LaunchScreen;
+  openSqlDriver: () => Promise<SqlDriver>;
+  photoPicker: PhotoPicker;
+}
