@@ -92,6 +92,8 @@ function createConnection(
       }
       return { rows: await driver.queryRows(sql, params) };
     },
+    // Drizzle reads `casing` only from the third argument.
+    undefined,
     { casing: 'snake_case' },
   );
 }

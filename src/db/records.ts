@@ -56,7 +56,10 @@ export async function insertRecords<Kind extends RecordKind>(
     deletionSeenAt: null,
     batchKey: null,
   };
-  for (const group of chunk<RecordContent[RecordKind]>(contents, ROWS_PER_INSERT)) {
+  for (const group of chunk<RecordContent[RecordKind]>(
+    contents,
+    ROWS_PER_INSERT,
+  )) {
     await transaction
       .insert(table)
       .values(group.map(content => ({ ...content, ...version })));

@@ -6,10 +6,13 @@ import { importedPhotoSchema } from './photo';
 export const momentInputSchema = momentSchema
   .omit({ privateFlag: true, createdAt: true })
   .extend({ isPrivate: z.boolean(), photos: z.array(importedPhotoSchema) })
-  .refine(({ startDate, endDate }) => endDate === null || endDate >= startDate, {
-    path: ['endDate'],
-    error: 'The end date can’t be before the start date.',
-  });
+  .refine(
+    ({ startDate, endDate }) => endDate === null || endDate >= startDate,
+    {
+      path: ['endDate'],
+      error: 'The end date can’t be before the start date.',
+    },
+  );
 export type MomentInput = z.infer<typeof momentInputSchema>;
 
 type RequiredField = 'id' | 'storyId' | 'title' | 'startDate' | 'precision';

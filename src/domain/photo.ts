@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { CalendarDate } from './dates';
 import { latitudeSchema, longitudeSchema } from './place';
 import { idSchema } from './record';
 
@@ -40,4 +41,10 @@ export type DevicePhoto = Photo & { status: PhotoStatus };
 /** Relative to the documents directory, whose path changes when iOS updates the app. */
 export function getRelativePhotoPath(photoId: string, size: PhotoSize): string {
   return `${PHOTO_DIRECTORY}/${photoId}.${size}.jpg`;
+}
+
+export function getPhotoDate(
+  photo: Pick<ImportedPhoto, 'takenAt'>,
+): CalendarDate | null {
+  return photo.takenAt?.slice(0, 10) ?? null;
 }

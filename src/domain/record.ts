@@ -24,3 +24,7 @@ export const recordVersionSchema = z.object({
   deletionCount: z.number().int().nonnegative(),
 });
 export type RecordVersion = z.infer<typeof recordVersionSchema>;
+
+/** How long a deleted record stays in Recently deleted. */
+export const RETENTION_DAYS = 30;
+export const RETENTION_MS = RETENTION_DAYS * 24 * 60 * 60 * 1000;

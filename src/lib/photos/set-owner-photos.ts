@@ -34,7 +34,9 @@ export async function setOwnerPhotos(
           excludeFromPresent: false,
         },
       ]);
-    } else if (currentPhotos.find(({ id }) => id === photo.id)?.order !== order) {
+    } else if (
+      currentPhotos.find(({ id }) => id === photo.id)?.order !== order
+    ) {
       await updateRecords(transaction, 'photo', [photo.id], { order });
     }
   }

@@ -1,0 +1,41 @@
+import './global.css';
+import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { BackgroundTasks } from '@/components/app/BackgroundTasks';
+import { ErrorBoundary } from '@/components/app/ErrorBoundary';
+import { ServicesProvider } from '@/components/app/ServicesProvider';
+import { NoticeHost } from '@/components/ui/NoticeHost';
+import { createQueryClient } from '@/hooks/query-client';
+import { useScheme } from '@/hooks/use-theme';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import type { Services } from '@/services/services';
+import { showError } from '@/stores/notices';
+
+export function App({ services }: { services: Services }): ReactNode {
+  const [queryClient] = useState<QueryClient>(createQueryClient);
+  const isDark = useScheme() === 'dark';
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+          <QueryClientProvider client={queryClient}>
+            <ErrorBoundary
+              onCatch={() => void services.launchScreen.hide().catch(showError)}
+            >
+              <ServicesProvider services={services}>
+                <RootNavigator />
+                <BackgroundTasks />
+              </ServicesProvider>
+            </ErrorBoundary>
+          </QueryClientProvider>
+          <NoticeHost />
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,7 @@
+import { useMaintenance } from '@/hooks/use-maintenance';
+
+/** Runs the work that goes on for as long as the app is open. */
+export function BackgroundTasks(): null {
+  useMaintenance();
+  return null;
+}

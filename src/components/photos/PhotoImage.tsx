@@ -1,0 +1,96 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState, type ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import type { PhotoSize, PhotoStatus } from '@/domain/photo';
+import { useServices } from '@/hooks/use-services';
+import { getPhotoUri } from '@/lib/photos/photo-files';
+import { mergeClassNames } from '../ui/class-names';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+interface PhotoImageProps {
+  photo: { id: string; blurhash: string; status?: PhotoStatus };
+  /** Lists use `thumbnail`. */
+  size: PhotoSize;
+  fit?: 'cover' | 'contain';
+  /** Leaves the word out of the badge, for a photo too small to hold it. */
+  isCompact?: boolean;
+  /** Gives the size and the shape. */
+  className: string;
+}
+
+/** A stored photo. Without its file, it shows its blurhash and a badge. */
+export function PhotoImage({
+  photo,
+  size,
+  fit = 'cover',
+  isCompact = false,
+  className,
+}: PhotoImageProps): ReactNode {
+  const { fileSystem, BlurhashView } = useServices();
+  // A recycled list cell gets another photo, and a download changes the status.
+  const loadKey = `${photo.id}:${photo.status ?? 'local'}`;
+  const [failedLoadKey, setFailedLoadKey] = useState<string>();
+  const isUnavailable = failedLoadKey === loadKey || photo.status === 'missing';
+
+  return (
+    <View
+      className={mergeClassNames(
+        'items-center justify-center overflow-hidden',
+        className,
+      )}
+    >
+      {(fit === 'cover' || isUnavailable) && (
+        <BlurhashView blurhash={photo.blurhash} />
+      )}
+      {isUnavailable ? (
+        <UnavailableBadge
+          isDownloading={photo.status === 'downloading'}
+          isCompact={isCompact}
+        />
+      ) : (
+        <Image
+          key={loadKey}
+          testID={`photo-${size}`}
+          source={{ uri: getPhotoUri(fileSystem, photo.id, size) }}
+          resizeMode={fit}
+          accessibilityIgnoresInvertColors
+          onError={() => setFailedLoadKey(loadKey)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+function UnavailableBadge({
+  isDownloading,
+  isCompact,
+}: {
+  isDownloading: boolean;
+  isCompact: boolean;
+}): ReactNode {
+  const label = isDownloading ? 'Downloading' : 'Missing';
+  return (
+    <View
+      role="img"
+      aria-label={`Photo ${label.toLowerCase()}`}
+      className="flex-row items-center gap-1.5 rounded-full bg-overlay/60 px-2 py-1.5"
+    >
+      <Icon
+        icon={isDownloading ? CloudDownload : ImageOff}
+        size={14}
+        color="overlayForeground"
+      />
+      {!isCompact && (
+        <Text
+          maxFontSizeMultiplier={1.2}
+          className="font-sans-medium text-[12px] leading-[16px] text-overlay-foreground"
+        >
+          {label}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface CalloutProps {
+  icon: LucideIcon;
+  title?: string;
+  message: string;
+  /** Compact text buttons, shown below the message. */
+  children?: ReactNode;
+}
+
+/** A note that stays on the screen, unlike a notice. */
+export function Callout({
+  icon,
+  title,
+  message,
+  children,
+}: CalloutProps): ReactNode {
+  return (
+    <View className="flex-row gap-3 rounded-card bg-accent p-4">
+      <Icon icon={icon} color="accentForeground" />
+      <View className="flex-1 gap-0.5">
+        {title !== undefined && (
+          <Text className="font-sans-semibold text-[15px] leading-[21px]">
+            {title}
+          </Text>
+        )}
+        <Text variant="secondary" className="text-foreground">
+          {message}
+        </Text>
+        {children !== undefined && (
+          <View className="-mb-3 -ml-4 flex-row flex-wrap">{children}</View>
+        )}
+      </View>
+    </View>
+  );
+}

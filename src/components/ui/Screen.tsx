@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomClearance } from '@/hooks/use-bottom-clearance';
+
+/** The root of a route: the background, the top safe area and a readable width. */
+export function Screen({ children }: { children: ReactNode }): ReactNode {
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+    >
+      <View className="w-full max-w-content flex-1 self-center">
+        {children}
+      </View>
+    </View>
+  );
+}
+
+/** Padded content that scrolls clear of the keyboard, the tab bar and the home bar. */
+export function ScreenBody({ children }: { children: ReactNode }): ReactNode {
+  const paddingBottom = useBottomClearance();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={72}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1, paddingBottom }}
+    >
+      <View className="grow gap-5 px-5 pt-2">{children}</View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+/** The screen's main actions, fixed below its body. */
+export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View
+      className="gap-2 bg-background px-5 pt-3"
+      style={{ paddingBottom: Math.max(bottom, 16) }}
+    >
+      {children}
+    </View>
+  );
+}

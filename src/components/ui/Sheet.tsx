@@ -1,0 +1,120 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBackButton } from '@/hooks/use-android-back-button';
+import { IsInSheetContext } from './sheet-context';
+import { Text } from './Text';
+
+interface SheetProps {
+  isOpen: boolean;
+  /** Called when the user dismisses the sheet, and not when `isOpen` closes it. */
+  onClose: () => void;
+  title?: string;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet as high as its content. The content renders in a portal at the
+ * app's root, so it does not see the contexts of the screen around it.
+ */
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  children,
+}: SheetProps): ReactNode {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+  const insets = useSafeAreaInsets();
+  useAndroidBackButton(isOpen, onClose);
+
+  const setPresented = useEffectEvent((isPresented: boolean) => {
+    if (isPresentedRef.current === isPresented) return;
+    isPresentedRef.current = isPresented;
+    Keyboard.dismiss();
+    if (isPresented) modalRef.current?.present();
+    else modalRef.current?.dismiss();
+  });
+  useEffect(() => setPresented(isOpen), [isOpen]);
+
+  function handleDismiss(): void {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      topInset={insets.top + 8}
+      keyboardBlurBehavior="restore"
+      // An accessible sheet is one element to VoiceOver, which hides its content.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <IsInSheetContext value>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title ?? 'Sheet'}
+            onAccessibilityEscape={onClose}
+            className="w-full max-w-content gap-4 self-center px-5 pt-2"
+            style={{ paddingBottom: Math.max(insets.bottom, 20) }}
+          >
+            {title !== undefined && (
+              <Text
+                role="heading"
+                variant="heading"
+                className="text-center text-[22px] leading-[28px]"
+              >
+                {title}
+              </Text>
+            )}
+            {children}
+          </View>
+        </IsInSheetContext>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.45}
+      accessibilityLabel="Close"
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return (
+    <View
+      style={style}
+      className="rounded-t-[26px] bg-background dark:border-t dark:border-border"
+    />
+  );
+}
+
+function Handle(): ReactNode {
+  return (
+    <View className="my-2.5 h-[5px] w-9 self-center rounded-full bg-control" />
+  );
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface StackHeaderProps {
+  title: string;
+  /** `close` for a screen that slides up, and `cancel` for a form. */
+  dismissKind?: 'back' | 'close' | 'cancel';
+  /** One action, shown at the trailing edge. */
+  children?: ReactNode;
+}
+
+/** The header of a screen that is pushed over the tabs. */
+export function StackHeader({
+  title,
+  dismissKind = 'back',
+  children,
+}: StackHeaderProps): ReactNode {
+  const navigation = useNavigation();
+  const goBack = (): void => navigation.goBack();
+  return (
+    <View className="min-h-[60px] flex-row items-center gap-2 px-4 py-2">
+      <View className="min-w-11 grow basis-0 items-start">
+        {dismissKind === 'back' && (
+          <IconButton icon={ChevronLeft} label="Back" onPress={goBack} />
+        )}
+        {dismissKind === 'close' && (
+          <IconButton icon={X} label="Close" onPress={goBack} />
+        )}
+        {dismissKind === 'cancel' && (
+          <Button
+            label="Cancel"
+            variant="text"
+            size="compact"
+            className="px-1"
+            onPress={goBack}
+          />
+        )}
+      </View>
+      <Text
+        role="heading"
+        variant="button"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+        className="shrink text-center"
+      >
+        {title}
+      </Text>
+      <View className="min-w-11 grow basis-0 items-end">{children}</View>
+    </View>
+  );
+}

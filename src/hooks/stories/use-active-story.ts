@@ -1,0 +1,25 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { createContext, useContext } from 'react';
+import { findActiveStory } from '@/db/repositories/stories';
+import { settings } from '@/db/schema/device';
+import { stories } from '@/db/schema/records';
+import type { Story } from '@/domain/story';
+import { useDatabaseQuery } from '../use-database-query';
+
+export const ActiveStoryContext = createContext<Story | null>(null);
+
+/** The data is null while the device holds no story. */
+export function useActiveStoryQuery(): UseQueryResult<Story | null> {
+  return useDatabaseQuery({
+    key: ['activeStory'],
+    tables: [stories, settings],
+    read: findActiveStory,
+  });
+}
+
+/** For the screens that the navigator shows only while a story is open. */
+export function useActiveStory(): Story {
+  const story = useContext(ActiveStoryContext);
+  if (!story) throw new Error('useActiveStory needs an open story');
+  return story;
+}

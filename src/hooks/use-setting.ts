@@ -1,0 +1,28 @@
+import { useMutation } from '@tanstack/react-query';
+import {
+  readSetting,
+  writeSetting,
+  type Setting,
+} from '@/db/repositories/settings';
+import { settings } from '@/db/schema/device';
+import { useDatabaseQuery } from './use-database-query';
+import { useServices } from './use-services';
+
+/** Returns undefined until the value is read. */
+export function useSetting<Value>(setting: Setting<Value>): Value | undefined {
+  return useDatabaseQuery({
+    key: ['setting', setting.key],
+    tables: [settings],
+    read: connection => readSetting(connection, setting),
+  }).data;
+}
+
+export function useSetSetting<Value>(
+  setting: Setting<Value>,
+): (value: Value) => void {
+  const { database } = useServices();
+  return useMutation({
+    mutationFn: (value: Value) =>
+      database.write(transaction => writeSetting(transaction, setting, value)),
+  }).mutate;
+}

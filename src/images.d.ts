@@ -1,0 +1,6 @@
+declare module '*.jpg' {
+  import type { ImageRequireSource } from 'react-native';
+
+  const source: ImageRequireSource;
+  export default source;
+}

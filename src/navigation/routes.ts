@@ -1,0 +1,29 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Timeline: undefined;
+  Family: undefined;
+  Search: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  MomentDetail: { momentId: string };
+  /** Edits the moment or the draft with `momentId`, or starts a new one under that id. */
+  MomentEditor: { momentId: string };
+  PhotoViewer: { momentId: string; photoIndex: number };
+};
+
+export type StackScreenProps<Route extends keyof StackParams> =
+  NativeStackScreenProps<StackParams, Route>;
+
+declare global {
+  // React Navigation types useNavigation through this namespace and interface.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}

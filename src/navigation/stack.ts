@@ -1,0 +1,15 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { StackParams } from './routes';
+
+export const Stack = createNativeStackNavigator<StackParams>();
+
+/** Not a native modal, which on iOS would cover the sheets and notices at the root. */
+export const SLIDE_UP: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  gestureEnabled: false,
+};
+
+export const FADE: NativeStackNavigationOptions = { animation: 'fade' };
