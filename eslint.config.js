@@ -90,7 +90,7 @@ module.exports = defineConfig(
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   { files: ['**/*.{ts,mts,tsx}'], extends: [typescript.configs.strict] },
   {
-    files: ['App.tsx', '{src,dev,bench,modules,tools}/**/*.{ts,mts,tsx}'],
+    files: ['App.tsx', '{src,dev,bench,modules}/**/*.{ts,mts,tsx}'],
     extends: [typescript.configs.strictTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {

@@ -17,6 +17,7 @@ const UNTRANSPILED_PACKAGES = [
   'lucide-react-native',
   'nativewind',
   'standard-navigation',
+  'uuid',
 ];
 const transformIgnorePatterns = [
   `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,

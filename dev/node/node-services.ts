@@ -1,0 +1,32 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import type { Services } from '@/services/services';
+import { PROJECT_DIRECTORY } from '../project-directory';
+import { createNodeFileSystem, resolveDevicePath } from './file-system';
+import { createNodeImageProcessor } from './image-processor';
+import { openNodeSqlDriver } from './sql-driver';
+
+export const DATABASE_FILE_NAME = 'heartwood.db';
+
+export type NodeServices = Pick<
+  Services,
+  'assetReader' | 'clock' | 'fileSystem' | 'imageProcessor' | 'openSqlDriver'
+>;
+
+/** The services that Node really provides, for a phone whose disk is `rootDirectory`. */
+export function createNodeServices(rootDirectory: string): NodeServices {
+  const assetDirectory = path.join(PROJECT_DIRECTORY, 'assets');
+  return {
+    assetReader: {
+      readAsset: async name =>
+        new Uint8Array(await readFile(resolveDevicePath(assetDirectory, name))),
+    },
+    clock: { getTime: () => Date.now() },
+    fileSystem: createNodeFileSystem(rootDirectory),
+    imageProcessor: createNodeImageProcessor(rootDirectory),
+    openSqlDriver: () =>
+      Promise.resolve(
+        openNodeSqlDriver(path.join(rootDirectory, DATABASE_FILE_NAME)),
+      ),
+  };
+}

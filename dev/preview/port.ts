@@ -1,0 +1,1 @@
+export const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 5173);

@@ -1,0 +1,54 @@
+import type { AssetReader } from '@/services/file-system';
+import type { ImageProcessor } from '@/services/photos';
+import type { Services } from '@/services/services';
+import type { SqlDriver } from '@/services/sql-driver';
+import { createRemoteService } from './remote-device';
+import { CanvasBlurhashView } from './stand-ins/CanvasBlurhashView';
+import {
+  createBrowserFileExporter,
+  createBrowserFilePicker,
+  createBrowserPhotoPicker,
+} from './stand-ins/file-dialogs';
+import { createRemoteFileSystem } from './stand-ins/file-system';
+
+export function createPreviewServices(deviceId: string): Services {
+  const fileSystem = createRemoteFileSystem(deviceId);
+  return {
+    assetReader: createRemoteService<AssetReader>(deviceId, 'assetReader', [
+      'readAsset',
+    ]),
+    BlurhashView: CanvasBlurhashView,
+    clock: { getTime: () => Date.now() },
+    fileExporter: createBrowserFileExporter(fileSystem),
+    filePicker: createBrowserFilePicker(fileSystem),
+    fileSystem,
+    flagStore: {
+      getItem: key =>
+        Promise.resolve(localStorage.getItem(`${deviceId}:${key}`)),
+      setItem: (key, value) => {
+        localStorage.setItem(`${deviceId}:${key}`, value);
+        return Promise.resolve();
+      },
+    },
+    imageProcessor: createRemoteService<ImageProcessor>(
+      deviceId,
+      'imageProcessor',
+      ['resizeImage', 'encodeBlurhash'],
+    ),
+    launchScreen: {
+      hide: () => {
+        document.getElementById('launch-screen')?.remove();
+        return Promise.resolve();
+      },
+    },
+    openSqlDriver: () =>
+      Promise.resolve(
+        createRemoteService<SqlDriver>(deviceId, 'sqlDriver', [
+          'runStatement',
+          'queryRows',
+          'close',
+        ]),
+      ),
+    photoPicker: createBrowserPhotoPicker(fileSystem),
+  };
+}

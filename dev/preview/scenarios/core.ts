@@ -1,0 +1,49 @@
+import type { Scenarios } from '../scenario';
+
+export const scenarios: Scenarios = {
+  demo: { description: 'Margaret’s story', seed: 'demo' },
+  'fresh-install': { description: 'The first launch', seed: 'empty' },
+  'empty-story': {
+    description: 'A free story with nothing in it',
+    seed: 'empty-story',
+  },
+  'large-story': { description: '10,000 moments', seed: 'large-story' },
+  'photos-denied': {
+    description: 'Photo access is denied',
+    seed: 'empty-story',
+    overrideServices: ({ photoPicker }) => ({
+      photoPicker: {
+        ...photoPicker,
+        requestAccess: () => Promise.resolve('denied'),
+      },
+    }),
+  },
+  'photos-missing': {
+    description: 'The photo files are gone',
+    seed: 'demo',
+    overrideServices: ({ fileSystem }) => ({
+      fileSystem: { ...fileSystem, toUri: () => 'data:image/jpeg,' },
+    }),
+  },
+  'disk-full': {
+    description: 'There is no room for a photo',
+    seed: 'empty-story',
+    overrideServices: ({ imageProcessor }) => ({
+      imageProcessor: {
+        ...imageProcessor,
+        resizeImage: () =>
+          Promise.reject(
+            Object.assign(new Error('disk is full'), { code: 'ENOSPC' }),
+          ),
+      },
+    }),
+  },
+  'database-error': {
+    description: 'The database cannot be opened',
+    seed: 'empty',
+    overrideServices: () => ({
+      openSqlDriver: () =>
+        Promise.reject(new Error('unable to open database file')),
+    }),
+  },
+};

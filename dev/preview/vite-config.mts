@@ -1,0 +1,68 @@
+import path from 'node:path';
+import { transformAsync } from '@babel/core';
+import type { Plugin as PostcssPlugin } from 'postcss';
+import tailwind from 'tailwindcss';
+import type { InlineConfig, Rolldown } from 'vite';
+import { rnw } from 'vite-plugin-rnw';
+import { PROJECT_DIRECTORY } from '../project-directory';
+import { createDevicePlugin } from './host/device-plugin';
+
+/** Browsers ignore the system's text size, so `--font-scale` stands in for it. */
+const fontScalePlugin: PostcssPlugin = {
+  postcssPlugin: 'font-scale',
+  OnceExit(root) {
+    root.walkDecls(/^(font-size|line-height)$/, declaration => {
+      if (/^\d+px$/.test(declaration.value)) {
+        declaration.value = `calc(${declaration.value} * var(--font-scale, 1))`;
+      }
+    });
+  },
+};
+
+/** This library ships raw worklets, and pre-bundling skips the Babel plugins below. */
+const dependencyWorkletsPlugin: Rolldown.Plugin = {
+  name: 'dependency-worklets',
+  transform: {
+    filter: { id: /react-native-reorderable-list/ },
+    async handler(code, filename) {
+      const result = await transformAsync(code, {
+        filename,
+        configFile: false,
+        parserOpts: { plugins: ['jsx'] },
+        plugins: ['react-native-worklets/plugin'],
+      });
+      return result?.code;
+    },
+  },
+};
+
+export function createViteConfig(port: number): InlineConfig {
+  return {
+    configFile: false,
+    root: path.join(PROJECT_DIRECTORY, 'dev', 'preview'),
+    cacheDir: path.join(PROJECT_DIRECTORY, 'node_modules', '.vite'),
+    clearScreen: false,
+    plugins: [
+      rnw({
+        jsxImportSource: 'nativewind',
+        babel: {
+          plugins: [
+            'babel-plugin-react-compiler',
+            'react-native-worklets/plugin',
+          ],
+        },
+      }),
+      createDevicePlugin(),
+    ],
+    resolve: { tsconfigPaths: true },
+    optimizeDeps: { rolldownOptions: { plugins: [dependencyWorkletsPlugin] } },
+    css: { postcss: { plugins: [tailwind(), fontScalePlugin] } },
+    server: { port, strictPort: true },
+    preview: { port, strictPort: true },
+    build: {
+      outDir: path.join(PROJECT_DIRECTORY, '.cache', 'preview', 'build'),
+      emptyOutDir: true,
+      chunkSizeWarningLimit: Infinity,
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import { captureScreen } from '../support/capture-screen';
+
+captureScreen('database-error', { scenario: 'database-error' });

@@ -1,0 +1,54 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+
+/** Warnings that react-native-web prints for props that are right on a phone. */
+const WEB_ONLY_WARNINGS = [/props\.pointerEvents is deprecated/];
+
+/** Playwright's `test`, failing on any error or warning in the console. */
+export const test = baseTest.extend<{ consoleProblems: string[] }>({
+  consoleProblems: [
+    async ({ page }, use) => {
+      const problems: string[] = [];
+      page.on('pageerror', error =>
+        problems.push(error.stack ?? error.message),
+      );
+      page.on('console', message => {
+        const isProblem = ['error', 'warning'].includes(message.type());
+        if (
+          isProblem &&
+          !WEB_ONLY_WARNINGS.some(pattern => pattern.test(message.text()))
+        ) {
+          problems.push(message.text());
+        }
+      });
+      await use(problems);
+      expect(problems).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+export async function openApp(page: Page, scenario = 'demo') {
+  await page.goto(`/?frame=off&scenario=${scenario}`);
+  await page
+    .locator('#launch-screen')
+    .waitFor({ state: 'detached', timeout: 150_000 });
+}
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function openTab(page: Page, name: string) {
+  return page.getByRole('tab', { name }).click();
+}
+
+/** Presses the button that opens a file dialog, and answers the dialog with `files`. */
+export async function chooseFiles(
+  page: Page,
+  buttonName: string | RegExp,
+  files: { name: string; mimeType: string; buffer: Buffer }[] | string[],
+) {
+  const chooser = page.waitForEvent('filechooser');
+  await pressButton(page, buttonName);
+  await (await chooser).setFiles(files);
+}

@@ -1,0 +1,108 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import { openApp, test } from './app';
+
+const PHONE = {
+  name: '390',
+  width: 390,
+  height: 844,
+  top: 47,
+  bottom: 34,
+  fontScale: 1,
+};
+const SMALL_PHONE = {
+  name: '320',
+  width: 320,
+  height: 568,
+  top: 20,
+  bottom: 0,
+  fontScale: 1,
+};
+const TABLET = {
+  name: 'tablet',
+  width: 820,
+  height: 1180,
+  top: 24,
+  bottom: 20,
+  fontScale: 1,
+};
+const LARGE_TEXT = { ...PHONE, name: 'large-text', fontScale: 2 };
+
+/** Long enough for a sheet's spring and a photo's load. */
+const SETTLE_DELAY_MS = 700;
+
+interface CaptureOptions {
+  scenario?: string;
+  /** Also captures the screen at tablet width and with large text. */
+  isMain?: boolean;
+}
+
+/**
+ * Declares one screen state: `navigate` leads to it. It is saved to screenshots/
+ * in light and dark at each size, and checked with axe.
+ */
+export function captureScreen(
+  name: string,
+  options: CaptureOptions,
+  navigate: (page: Page) => Promise<unknown> = async () => {},
+) {
+  test(name, async ({ page }) => {
+    const session = await page.context().newCDPSession(page);
+    async function emulateDevice({
+      width,
+      height,
+      top,
+      bottom,
+      fontScale,
+    }: typeof PHONE) {
+      await session.send('Emulation.setSafeAreaInsetsOverride', {
+        insets: { top, bottom },
+      });
+      await page.setViewportSize({ width, height });
+      await page.evaluate(
+        scale =>
+          document.documentElement.style.setProperty(
+            '--font-scale',
+            String(scale),
+          ),
+        fontScale,
+      );
+    }
+
+    await emulateDevice(PHONE);
+    await openApp(page, options.scenario);
+    await navigate(page);
+
+    for (const device of [
+      PHONE,
+      SMALL_PHONE,
+      ...(options.isMain ? [TABLET, LARGE_TEXT] : []),
+    ]) {
+      await emulateDevice(device);
+      for (const colorScheme of ['light', 'dark'] as const) {
+        await page.emulateMedia({ colorScheme });
+        await page.waitForTimeout(SETTLE_DELAY_MS);
+        await page.screenshot({
+          path: `screenshots/${name}.${device.name}.${colorScheme}.png`,
+        });
+        if (device === PHONE)
+          expect.soft(await findSeriousViolations(page)).toEqual([]);
+      }
+    }
+  });
+}
+
+async function findSeriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    // A phone scrolls by touch, so a scroll view needs no keyboard focus.
+    .disableRules('scrollable-region-focusable')
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(
+        node => `${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`,
+      ),
+    );
+}

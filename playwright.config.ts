@@ -1,0 +1,32 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumLaunchOptions } from './dev/chromium';
+import { PREVIEW_PORT } from './dev/preview/port';
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  workers: 1,
+  reporter: 'list',
+  forbidOnly: Boolean(process.env.CI),
+  use: {
+    baseURL: `http://localhost:${PREVIEW_PORT}`,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    actionTimeout: 60_000,
+    launchOptions: getChromiumLaunchOptions(),
+  },
+  projects: [
+    { name: 'journeys', testMatch: '*.spec.ts' },
+    {
+      name: 'screenshots',
+      testMatch: '*.screens.ts',
+      use: { deviceScaleFactor: 2 },
+    },
+  ],
+  webServer: {
+    command: 'npm run preview',
+    port: PREVIEW_PORT,
+    reuseExistingServer: true,
+  },
+});

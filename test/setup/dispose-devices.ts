@@ -1,0 +1,3 @@
+import { runCleanups } from '../support/cleanups';
+
+afterEach(runCleanups);

@@ -1,0 +1,42 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { openDatabase } from '@/db/database';
+import { createNodeServices } from '../../dev/node/node-services';
+import { FakeClock } from '../fakes/fake-clock';
+import { FakeFileExporter, FakeFilePicker } from '../fakes/fake-file-exchange';
+import { FakePhotoPicker } from '../fakes/fake-photo-picker';
+import { addCleanup } from './cleanups';
+
+export function createTemporaryDirectory() {
+  const directory = mkdtempSync(path.join(tmpdir(), 'heartwood-test-'));
+  addCleanup(() => rmSync(directory, { recursive: true, force: true }));
+  return directory;
+}
+
+/** A phone with real SQLite and real files, and fakes for everything else. */
+export async function createTestServices(
+  rootDirectory = createTemporaryDirectory(),
+) {
+  const nodeServices = createNodeServices(rootDirectory);
+  const { fileSystem } = nodeServices;
+  const flags = new Map<string, string>();
+  const services = {
+    ...nodeServices,
+    BlurhashView: () => null,
+    clock: new FakeClock(),
+    fileExporter: new FakeFileExporter(fileSystem),
+    filePicker: new FakeFilePicker(fileSystem),
+    flagStore: {
+      getItem: async (key: string) => flags.get(key) ?? null,
+      setItem: async (key: string, value: string) => void flags.set(key, value),
+    },
+    launchScreen: { hide: async () => {} },
+    photoPicker: new FakePhotoPicker(fileSystem),
+  };
+  const database = await openDatabase(services);
+  addCleanup(() => database.close());
+  return { ...services, database, rootDirectory };
+}
+
+export type TestServices = Awaited<ReturnType<typeof createTestServices>>;

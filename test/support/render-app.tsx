@@ -1,0 +1,33 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useConfirmationStore } from '@/stores/confirmation-store';
+import { usePremiumStore } from '@/stores/premium-store';
+import type { Services } from '@/services/services';
+import { App } from '../../App';
+import { addCleanup } from './cleanups';
+
+/** Launches the whole app. It opens its own connection, so arrange data first. */
+export async function renderApp(services: Services) {
+  for (const store of [useConfirmationStore, usePremiumStore]) {
+    store.setState(store.getInitialState());
+  }
+  const app = render(<App services={services} />);
+  addCleanup(() => app.unmount());
+  await screen.findAllByRole('heading');
+  return app;
+}
+
+export async function press(role: string, name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export function pressButton(name: string | RegExp) {
+  return press('button', name);
+}
+
+export function openTab(name: string) {
+  return press('tab', name);
+}
+
+export async function typeText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
