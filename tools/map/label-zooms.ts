@@ -1,0 +1,90 @@
+import { range } from 'es-toolkit';
+import { MAX_DATA_ZOOM } from '@/domain/map/data-format';
+import { getLabelRectangle, type MapLabel } from '@/domain/map/labels';
+import {
+  getWorldSize,
+  isOverlapping,
+  MAX_ZOOM,
+  MIN_ZOOM,
+  toWorldPoint,
+  type Rectangle,
+} from '@/domain/map/projection';
+
+const CELL_SIZE = 128;
+
+/** The clear space on each side of a label, in points. It sets the map's density. */
+const PADDING = {
+  country: { x: 3, y: 3 },
+  city: { x: 8, y: 11 },
+  town: { x: 10, y: 14 },
+};
+
+/**
+ * Raises each label's `minZoom` to the first zoom where it is clear of those
+ * already shown, taking `labels` in order of priority. Zooming in only moves
+ * labels apart, so they stay clear. One that never fits gets MAX_ZOOM + 1.
+ */
+export function assignLabelZooms(labels: MapLabel[]): void {
+  for (const zoom of range(MIN_ZOOM, MAX_ZOOM + 1)) {
+    const grid = new CollisionGrid();
+    const drawn = labels.filter(
+      ({ kind }) => kind !== 'country' || zoom <= MAX_DATA_ZOOM,
+    );
+    for (const label of drawn.filter(({ minZoom }) => minZoom < zoom)) {
+      grid.addRectangles(listPaddedRectangles(label, zoom));
+    }
+    for (const label of drawn.filter(({ minZoom }) => minZoom === zoom)) {
+      const rectangles = listPaddedRectangles(label, zoom);
+      if (grid.hasCollision(rectangles)) label.minZoom += 1;
+      else grid.addRectangles(rectangles);
+    }
+  }
+}
+
+/** Returns the label in this copy of the world, and in the copy across the nearer edge. */
+function listPaddedRectangles(label: MapLabel, zoom: number): Rectangle[] {
+  const worldSize = getWorldSize(zoom);
+  const point = toWorldPoint(label);
+  const padding = PADDING[label.kind];
+  return [point.x, point.x + (point.x < 0.5 ? 1 : -1)].map(worldX => {
+    const anchor = { x: worldX * worldSize, y: point.y * worldSize };
+    const { x, y, width, height } = getLabelRectangle(label, anchor);
+    return {
+      x: x - padding.x,
+      y: y - padding.y,
+      width: width + 2 * padding.x,
+      height: height + 2 * padding.y,
+    };
+  });
+}
+
+class CollisionGrid {
+  private readonly cells = new Map<string, Rectangle[]>();
+
+  addRectangles(rectangles: Rectangle[]): void {
+    for (const rectangle of rectangles) {
+      for (const key of listCellKeys(rectangle)) {
+        this.cells.set(key, [...(this.cells.get(key) ?? []), rectangle]);
+      }
+    }
+  }
+
+  hasCollision(rectangles: Rectangle[]): boolean {
+    return rectangles.some(rectangle =>
+      listCellKeys(rectangle).some(key =>
+        this.cells.get(key)?.some(other => isOverlapping(rectangle, other)),
+      ),
+    );
+  }
+}
+
+function listCellKeys({ x, y, width, height }: Rectangle): string[] {
+  const listIndexes = (start: number, length: number): number[] =>
+    range(
+      Math.floor(start / CELL_SIZE),
+      Math.floor((start + length) / CELL_SIZE) + 1,
+    );
+  return listIndexes(x, width).flatMap(column =>
+    listIndexes(y, height).map(row => `${column}/${row}`),
+  );
+}
