@@ -6,8 +6,7 @@ import type { PhotoSize, PhotoStatus } from '@/domain/photo';
 import { useServices } from '@/hooks/use-services';
 import { getPhotoUri } from '@/lib/photos/photo-files';
 import { mergeClassNames } from '../ui/class-names';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { OverlayLabel } from './OverlayLabel';
 
 interface PhotoImageProps {
   photo: { id: string; blurhash: string; status?: PhotoStatus };
@@ -73,24 +72,11 @@ function UnavailableBadge({
 }): ReactNode {
   const label = isDownloading ? 'Downloading' : 'Missing';
   return (
-    <View
-      role="img"
-      aria-label={`Photo ${label.toLowerCase()}`}
-      className="flex-row items-center gap-1.5 rounded-full bg-overlay/60 px-2 py-1.5"
-    >
-      <Icon
+    <View role="img" accessible aria-label={`Photo ${label.toLowerCase()}`}>
+      <OverlayLabel
         icon={isDownloading ? CloudDownload : ImageOff}
-        size={14}
-        color="overlayForeground"
+        text={isCompact ? undefined : label}
       />
-      {!isCompact && (
-        <Text
-          maxFontSizeMultiplier={1.2}
-          className="font-sans-medium text-[12px] leading-[16px] text-overlay-foreground"
-        >
-          {label}
-        </Text>
-      )}
     </View>
   );
 }

@@ -1,7 +1,8 @@
+import { unionBy } from 'es-toolkit';
 import type { Transaction } from '@/db/database';
 import { insertRecords, restoreRecords, updateRecords } from '@/db/records';
 import { findMoment } from '@/db/repositories/moments';
-import { UNSET_FLAG, updateFlag } from '@/domain/enable-wins-flag';
+import { mergeFlags, UNSET_FLAG, updateFlag } from '@/domain/enable-wins-flag';
 import { assertWithinLimit } from '@/domain/limits';
 import { momentInputSchema, type MomentInput } from '@/domain/moment-input';
 import type { AppServices } from '../app-services';
@@ -21,7 +22,8 @@ export async function writeMoment(
   transaction: Transaction,
   input: MomentInput,
 ): Promise<void> {
-  const { photos, isPrivate, ...fields } = momentInputSchema.parse(input);
+  const { photos, isPrivate, editBase, ...fields } =
+    momentInputSchema.parse(input);
   // Another device may have deleted the moment while it was being edited.
   await restoreRecords(transaction, 'moment', [fields.id]);
   const existing = await findMoment(transaction, fields.id);
@@ -30,9 +32,10 @@ export async function writeMoment(
     newCount: photos.length,
   });
 
-  const privateFlag = updateFlag(
-    existing?.privateFlag ?? UNSET_FLAG,
-    isPrivate,
+  const storedFlag = existing?.privateFlag ?? UNSET_FLAG;
+  const privateFlag = mergeFlags(
+    storedFlag,
+    updateFlag(editBase?.privateFlag ?? storedFlag, isPrivate),
   );
   if (existing) {
     await updateRecords(transaction, 'moment', [fields.id], {
@@ -45,5 +48,12 @@ export async function writeMoment(
       { ...fields, privateFlag, createdAt: transaction.clock.getTime() },
     ]);
   }
-  await setOwnerPhotos(transaction, fields, photos);
+  const photosAddedElsewhere = (existing?.photos ?? []).filter(
+    ({ id }) => editBase && !editBase.photoIds.includes(id),
+  );
+  await setOwnerPhotos(
+    transaction,
+    fields,
+    unionBy(photos, photosAddedElsewhere, ({ id }) => id),
+  );
 }

@@ -1,11 +1,71 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  DetailToolbar,
+  TOOLBAR_HEIGHT,
+} from '@/components/moment-detail/DetailToolbar';
+import { MomentBody } from '@/components/moment-detail/MomentBody';
+import { MomentNotFound } from '@/components/moment-detail/MomentNotFound';
+import { PhotoCarousel } from '@/components/moment-detail/PhotoCarousel';
 import { Screen } from '@/components/ui/Screen';
-import { TabHeader } from '@/components/ui/TabHeader';
+import { Skeleton } from '@/components/ui/Skeleton';
+import type { MomentDetails } from '@/domain/moment';
+import { useMoment } from '@/hooks/moments/use-moment';
+import { useBottomClearance } from '@/hooks/use-bottom-clearance';
+import type { StackScreenProps } from '@/navigation/routes';
 
-export function MomentDetailScreen(): ReactNode {
+const PHOTO_SHARE_OF_HEIGHT = 0.44;
+
+export function MomentDetailScreen({
+  route,
+}: StackScreenProps<'MomentDetail'>): ReactNode {
+  const moment = useMoment(route.params.momentId);
+  if (moment === null) return <MomentNotFound />;
+  if (moment) return <MomentDetail moment={moment} />;
   return (
     <Screen>
-      <TabHeader title="MomentDetail" />
+      <Skeleton className="m-5 h-72" />
     </Screen>
+  );
+}
+
+function MomentDetail({ moment }: { moment: MomentDetails }): ReactNode {
+  const photoHeight = useWindowDimensions().height * PHOTO_SHARE_OF_HEIGHT;
+  const { top, left, right } = useSafeAreaInsets();
+  const toolbarBottom = top + TOOLBAR_HEIGHT;
+  const paddingBottom = useBottomClearance();
+  const [isScrolledPastPhoto, setIsScrolledPastPhoto] = useState(false);
+  const hasPhotos = moment.photos.length > 0;
+
+  return (
+    <View className="flex-1 bg-background">
+      <ScrollView
+        contentContainerStyle={{ flexGrow: 1, paddingBottom }}
+        scrollEventThrottle={32}
+        onScroll={event =>
+          setIsScrolledPastPhoto(
+            event.nativeEvent.contentOffset.y >
+              photoHeight - toolbarBottom - 24,
+          )
+        }
+      >
+        {hasPhotos ? (
+          <PhotoCarousel moment={moment} height={photoHeight} />
+        ) : (
+          <View style={{ height: toolbarBottom + 16 }} />
+        )}
+        <View
+          className="-mt-6 grow rounded-t-[26px] bg-background pt-5"
+          style={{ paddingLeft: left, paddingRight: right }}
+        >
+          <MomentBody moment={moment} />
+        </View>
+      </ScrollView>
+      <DetailToolbar
+        momentId={moment.id}
+        isOverPhoto={hasPhotos && !isScrolledPastPhoto}
+      />
+    </View>
   );
 }

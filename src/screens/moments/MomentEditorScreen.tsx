@@ -1,11 +1,59 @@
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/Screen';
-import { TabHeader } from '@/components/ui/TabHeader';
+import { FormProvider } from 'react-hook-form';
+import { DateFields } from '@/components/moment-editor/DateFields';
+import { DetailFields } from '@/components/moment-editor/DetailFields';
+import { PhotoSlots } from '@/components/moment-editor/PhotoSlots';
+import { WritingFields } from '@/components/moment-editor/WritingFields';
+import { Button } from '@/components/ui/Button';
+import { Screen, ScreenBody } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { StackHeader } from '@/components/ui/StackHeader';
+import {
+  useEditorState,
+  useMomentEditor,
+} from '@/hooks/moments/use-moment-editor';
+import { useIsPickingPhotos } from '@/hooks/moments/use-moment-photos';
+import type { EditorState } from '@/lib/moments/drafts';
+import type { StackScreenProps } from '@/navigation/routes';
 
-export function MomentEditorScreen(): ReactNode {
+export function MomentEditorScreen({
+  route,
+}: StackScreenProps<'MomentEditor'>): ReactNode {
+  const { momentId } = route.params;
+  const state = useEditorState(momentId);
   return (
     <Screen>
-      <TabHeader title="MomentEditor" />
+      {state ? (
+        <MomentEditor key={momentId} state={state} />
+      ) : (
+        <Skeleton className="mx-5 mt-[68px] h-20" />
+      )}
     </Screen>
+  );
+}
+
+function MomentEditor({ state }: { state: EditorState }): ReactNode {
+  const { form, save, isSaving } = useMomentEditor(state);
+  const isPickingPhotos = useIsPickingPhotos();
+  return (
+    <FormProvider {...form}>
+      <StackHeader
+        title={state.savedForm.editBase ? 'Edit moment' : 'New moment'}
+        dismissKind="cancel"
+      >
+        <Button
+          label="Save"
+          size="compact"
+          isDisabled={isSaving || isPickingPhotos}
+          onPress={save}
+        />
+      </StackHeader>
+      <ScreenBody>
+        <PhotoSlots />
+        <WritingFields />
+        <DateFields />
+        <DetailFields />
+      </ScreenBody>
+    </FormProvider>
   );
 }

@@ -1,11 +1,65 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/Screen';
-import { TabHeader } from '@/components/ui/TabHeader';
+import { clamp } from 'es-toolkit';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OverlayLabel } from '@/components/photos/OverlayLabel';
+import { ZoomablePhoto } from '@/components/photos/ZoomablePhoto';
+import { IconButton } from '@/components/ui/IconButton';
+import { useMoment } from '@/hooks/moments/use-moment';
+import type { StackScreenProps } from '@/navigation/routes';
 
-export function PhotoViewerScreen(): ReactNode {
+export function PhotoViewerScreen({
+  route,
+  navigation,
+}: StackScreenProps<'PhotoViewer'>): ReactNode {
+  const photos = useMoment(route.params.momentId)?.photos ?? [];
+  const [index, setIndex] = useState(route.params.photoIndex);
+  const insets = useSafeAreaInsets();
+  const lastIndex = photos.length - 1;
+  const photo = photos[index];
+  const moveBy = (step: number): void =>
+    setIndex(clamp(index + step, 0, lastIndex));
+
   return (
-    <Screen>
-      <TabHeader title="PhotoViewer" />
-    </Screen>
+    <View className="flex-1 bg-overlay">
+      <StatusBar barStyle="light-content" />
+      {photo && <ZoomablePhoto key={photo.id} photo={photo} onSwipe={moveBy} />}
+      <View
+        className="absolute"
+        style={{ top: insets.top + 8, left: insets.left + 16 }}
+      >
+        <IconButton
+          icon={X}
+          label="Close"
+          variant="overlay"
+          onPress={() => navigation.goBack()}
+        />
+      </View>
+      {photos.length > 1 && (
+        <View
+          className="absolute flex-row items-center gap-3 self-center"
+          style={{ bottom: insets.bottom + 16 }}
+        >
+          <IconButton
+            icon={ChevronLeft}
+            label="Previous photo"
+            variant="overlay"
+            isDisabled={index === 0}
+            onPress={() => moveBy(-1)}
+          />
+          <OverlayLabel text={`${index + 1} of ${photos.length}`} />
+          <IconButton
+            icon={ChevronRight}
+            label="Next photo"
+            variant="overlay"
+            isDisabled={index === lastIndex}
+            onPress={() => moveBy(1)}
+          />
+        </View>
+      )}
+    </View>
   );
 }

@@ -1,11 +1,80 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { CategoryChips } from '@/components/timeline/CategoryChips';
+import { DraftCallout } from '@/components/timeline/DraftCallout';
+import { EmptyTimeline } from '@/components/timeline/EmptyTimeline';
+import { TimelineList } from '@/components/timeline/TimelineList';
+import { TimelineMenu } from '@/components/timeline/TimelineMenu';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { TabActionButton } from '@/components/ui/TabActionButton';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { formatStorySpan } from '@/domain/timeline';
+import { useCategories } from '@/hooks/categories/use-categories';
+import { useStartMoment } from '@/hooks/moments/use-start-moment';
+import { useActiveStory } from '@/hooks/stories/use-active-story';
+import { useCategoryFilter } from '@/hooks/timeline/use-category-filter';
+import { useDecades } from '@/hooks/timeline/use-timeline';
 
 export function TimelineScreen(): ReactNode {
+  const story = useActiveStory();
+  const decades = useDecades({ storyId: story.id }) ?? [];
+  const categories = useCategories() ?? [];
+  const [category, selectCategory] = useCategoryFilter(categories);
+  const startMoment = useStartMoment();
+  const hasMoments = decades.length > 0;
+
   return (
     <Screen>
-      <TabHeader title="Timeline" />
+      <TabHeader title={story.name} subtitle={formatStorySpan(decades)}>
+        {hasMoments && <TimelineMenu />}
+      </TabHeader>
+      {hasMoments && (
+        <CategoryChips
+          categories={categories}
+          selectedId={category?.id}
+          onSelect={selectCategory}
+        />
+      )}
+      <DraftCallout />
+      <TimelineList
+        filter={{ storyId: story.id, categoryId: category?.id }}
+        emptyState={
+          category ? (
+            <EmptyCategory
+              name={category.name}
+              onShowAll={() => selectCategory(undefined)}
+            />
+          ) : (
+            <EmptyTimeline />
+          )
+        }
+      />
+      <TabActionButton icon={Plus} label="Add a moment" onPress={startMoment} />
     </Screen>
+  );
+}
+
+function EmptyCategory({
+  name,
+  onShowAll,
+}: {
+  name: string;
+  onShowAll: () => void;
+}): ReactNode {
+  return (
+    <EmptyState
+      icon={Bookmark}
+      title={`Nothing in ${name} yet`}
+      message="Choose this category when you write or edit a moment, and it will appear here."
+    >
+      <Button
+        label="Show all moments"
+        variant="secondary"
+        onPress={onShowAll}
+      />
+    </EmptyState>
   );
 }

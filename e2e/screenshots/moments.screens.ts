@@ -1,0 +1,134 @@
+import type { Page } from '@playwright/test';
+import { chooseFiles, pressButton } from '../support/app';
+import { captureScreen } from '../support/capture-screen';
+import { buildPhotoFile } from '../support/photos';
+
+async function openWedding(page: Page) {
+  await pressButton(page, 'Go to the 1980s');
+  await page
+    .getByRole('button', { name: /^Our wedding day/ })
+    .dispatchEvent('click');
+  await page.getByRole('button', { name: 'Edit', exact: true }).waitFor();
+}
+
+async function writeMoment(page: Page) {
+  await pressButton(page, 'Add a moment');
+  await page
+    .getByLabel('Title')
+    .fill('The winter the harbour froze and we all walked out to the boats');
+  await page
+    .getByLabel('What happened')
+    .fill('Dad went first, with a rope round his middle. Mum wouldn’t watch.');
+  await page.getByLabel('When year').fill('1963');
+}
+
+captureScreen('timeline', { isMain: true });
+
+captureScreen('timeline-jumped', {}, page =>
+  pressButton(page, 'Go to the 1980s'),
+);
+
+captureScreen('timeline-empty', { scenario: 'empty-story' });
+
+captureScreen(
+  'timeline-empty-category',
+  { scenario: 'empty-story' },
+  async page => {
+    await writeMoment(page);
+    await pressButton(page, 'Save');
+    await pressButton(page, 'Back');
+    await page.getByRole('radio', { name: 'Love' }).click();
+  },
+);
+
+captureScreen('timeline-draft', {}, async page => {
+  await writeMoment(page);
+  await page.getByText('You were in the middle').waitFor({ state: 'attached' });
+  await page.waitForTimeout(1000);
+  await page.reload();
+  await page.getByText('You were in the middle').waitFor();
+});
+
+captureScreen('timeline-missing-photos', { scenario: 'photos-missing' });
+
+captureScreen('timeline-menu', {}, page => pressButton(page, 'More'));
+
+captureScreen('detail', { isMain: true }, openWedding);
+
+captureScreen(
+  'detail-without-photo',
+  { scenario: 'empty-story' },
+  async page => {
+    await writeMoment(page);
+    await page.getByRole('switch', { name: 'Private' }).click();
+    await pressButton(page, 'Save');
+  },
+);
+
+captureScreen('detail-delete', {}, async page => {
+  await openWedding(page);
+  await pressButton(page, 'Delete this moment');
+});
+
+captureScreen('detail-deleted', {}, async page => {
+  await openWedding(page);
+  await pressButton(page, 'Delete this moment');
+  await pressButton(page, 'Delete');
+});
+
+captureScreen('photo-viewer', {}, async page => {
+  await openWedding(page);
+  await pressButton(page, /^Open photo 1/);
+});
+
+captureScreen('editor-new', { scenario: 'empty-story' }, page =>
+  pressButton(page, 'Add a moment'),
+);
+
+captureScreen('editor', { isMain: true }, async page => {
+  await openWedding(page);
+  await pressButton(page, 'Edit');
+});
+
+captureScreen('editor-errors', { scenario: 'empty-story' }, async page => {
+  await pressButton(page, 'Add a moment');
+  await pressButton(page, 'Add an end date');
+  await pressButton(page, 'Save');
+});
+
+captureScreen('editor-month', { scenario: 'empty-story' }, async page => {
+  await pressButton(page, 'Add a moment');
+  await page.getByRole('radio', { name: 'Month' }).click();
+  await pressButton(page, 'When month');
+});
+
+captureScreen('editor-category', { scenario: 'empty-story' }, async page => {
+  await pressButton(page, 'Add a moment');
+  await pressButton(page, /^Category/);
+});
+
+captureScreen(
+  'editor-photos-denied',
+  { scenario: 'photos-denied' },
+  async page => {
+    await pressButton(page, 'Add a moment');
+    await chooseFiles(page, 'Add photo 1', [await buildPhotoFile()]);
+    await page.getByRole('button', { name: 'Photo 1', exact: true }).waitFor();
+  },
+);
+
+captureScreen(
+  'editor-not-a-picture',
+  { scenario: 'empty-story' },
+  async page => {
+    await pressButton(page, 'Add a moment');
+    await chooseFiles(page, 'Add photo 1', [
+      {
+        name: 'notes.jpg',
+        mimeType: 'image/jpeg',
+        buffer: Buffer.from('notes'),
+      },
+    ]);
+    await page.getByRole('alert').waitFor();
+  },
+);

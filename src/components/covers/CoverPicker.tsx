@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { COVER_STYLES, type CoverStyle } from '@/domain/cover-style';
+import { COVER_THEMES } from '@/theme/cover-styles';
+import { mergeClassNames } from '../ui/class-names';
+import { Text } from '../ui/Text';
+import { CoverCard, type CoverText } from './CoverCard';
+import { CoverThumbnail } from './CoverThumbnail';
+
+interface CoverPickerProps {
+  value: CoverStyle;
+  onChange: (coverStyle: CoverStyle) => void;
+  /** Shows a live preview with these words above the choices. */
+  previewText?: CoverText;
+}
+
+export function CoverPicker({
+  value,
+  onChange,
+  previewText,
+}: CoverPickerProps): ReactNode {
+  return (
+    <View className="items-center gap-2">
+      {previewText && (
+        <View className="mb-1 h-[238px] w-[190px] overflow-hidden rounded-xl">
+          <CoverCard coverStyle={value} scale={0.55} {...previewText} />
+        </View>
+      )}
+      <View
+        role="radiogroup"
+        aria-label="Cover style"
+        className="flex-row gap-1.5"
+      >
+        {COVER_STYLES.map(coverStyle => (
+          <Pressable
+            key={coverStyle}
+            role="radio"
+            aria-label={COVER_THEMES[coverStyle].label}
+            aria-checked={coverStyle === value}
+            onPress={() => onChange(coverStyle)}
+            className={mergeClassNames(
+              'rounded-xl border-2 p-0.5 active:opacity-70',
+              coverStyle === value ? 'border-primary' : 'border-transparent',
+            )}
+          >
+            <CoverThumbnail coverStyle={coverStyle} />
+          </Pressable>
+        ))}
+      </View>
+      <Text className="font-sans-semibold text-[14px] leading-[20px]">
+        {COVER_THEMES[value].label}
+      </Text>
+    </View>
+  );
+}

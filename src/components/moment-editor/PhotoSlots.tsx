@@ -1,0 +1,94 @@
+import { range } from 'es-toolkit';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { MAX_PHOTOS_PER_MOMENT } from '@/domain/limits';
+import {
+  useIsPickingPhotos,
+  useMomentPhotos,
+} from '@/hooks/moments/use-moment-photos';
+import { PhotoAccessCallout } from '../photos/PhotoAccessCallout';
+import { PhotoImage } from '../photos/PhotoImage';
+import { MenuSheet } from '../ui/MenuSheet';
+import { EmptyPhotoSlot } from './EmptyPhotoSlot';
+
+export function PhotoSlots(): ReactNode {
+  const {
+    photos,
+    photoLimit,
+    isAccessDenied,
+    addPhotos,
+    replacePhoto,
+    removePhoto,
+    swapWithNext,
+  } = useMomentPhotos();
+  const isPicking = useIsPickingPhotos();
+  const [menu, setMenu] = useState({ isOpen: false, index: 0 });
+  const { index } = menu;
+
+  return (
+    <View className="gap-3">
+      <View className="flex-row gap-2">
+        {photos.map((photo, photoIndex) => (
+          <Pressable
+            key={photo.id}
+            role="button"
+            aria-label={`Photo ${photoIndex + 1}`}
+            disabled={isPicking}
+            onPress={() => setMenu({ isOpen: true, index: photoIndex })}
+            className="flex-1 active:opacity-70"
+          >
+            <PhotoImage
+              photo={photo}
+              size="thumbnail"
+              isCompact
+              className="aspect-square w-full rounded-field"
+            />
+          </Pressable>
+        ))}
+        {range(photos.length, MAX_PHOTOS_PER_MOMENT).map(slotIndex => (
+          <EmptyPhotoSlot
+            key={slotIndex}
+            slotNumber={slotIndex + 1}
+            isNext={slotIndex === photos.length}
+            needsPremium={slotIndex >= photoLimit}
+            isBusy={isPicking}
+            onPress={addPhotos}
+          />
+        ))}
+      </View>
+      {isAccessDenied && <PhotoAccessCallout />}
+      <MenuSheet
+        isOpen={menu.isOpen}
+        onClose={() => setMenu({ isOpen: false, index })}
+        title={`Photo ${index + 1}`}
+        items={[
+          {
+            title: 'Replace',
+            icon: RefreshCw,
+            onPress: () => replacePhoto(index),
+          },
+          index > 0 && {
+            title: 'Move earlier',
+            icon: ArrowLeft,
+            onPress: () => swapWithNext(index - 1),
+          },
+          index < photos.length - 1 && {
+            title: 'Move later',
+            icon: ArrowRight,
+            onPress: () => swapWithNext(index),
+          },
+          {
+            title: 'Remove',
+            icon: Trash,
+            isDestructive: true,
+            onPress: () => removePhoto(index),
+          },
+        ]}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { formatMomentDate } from '@/domain/dates';
+import { isPrivate, type MomentDetails } from '@/domain/moment';
+import { getShortPlaceName } from '@/domain/place';
+import { joinDetails } from '@/domain/text';
+import { useCategoryColor } from '@/hooks/use-theme';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { PhotoMosaic } from './PhotoMosaic';
+
+export function MomentCard({ moment }: { moment: MomentDetails }): ReactNode {
+  const navigation = useNavigation();
+  const color = useCategoryColor(moment.category?.color);
+  const dateAndCategory = joinDetails([
+    formatMomentDate(moment),
+    moment.category?.name,
+  ]);
+  const placeName = getShortPlaceName(moment.place);
+  const spokenParts = [
+    moment.title,
+    dateAndCategory,
+    placeName,
+    isPrivate(moment) && 'Private',
+  ];
+
+  return (
+    <Pressable
+      testID="moment-card"
+      role="button"
+      aria-label={spokenParts.filter(Boolean).join(', ')}
+      onPress={() =>
+        navigation.navigate('MomentDetail', { momentId: moment.id })
+      }
+      className="active:opacity-80"
+    >
+      <Card>
+        <PhotoMosaic photos={moment.photos} />
+        <View className="gap-1 px-4 py-3.5">
+          <View className="flex-row gap-2">
+            <Text variant="label" className="flex-1" style={{ color }}>
+              {dateAndCategory}
+            </Text>
+            {isPrivate(moment) && (
+              <Icon icon={Lock} size={15} color="mutedForeground" />
+            )}
+          </View>
+          <Text variant="cardTitle" numberOfLines={3}>
+            {moment.title}
+          </Text>
+          {moment.photos.length === 0 && moment.text !== '' && (
+            <Text
+              variant="story"
+              numberOfLines={3}
+              className="text-[15px] leading-[23px] text-muted-foreground"
+            >
+              {moment.text}
+            </Text>
+          )}
+          {placeName !== null && <PlaceLabel name={placeName} />}
+        </View>
+      </Card>
+    </Pressable>
+  );
+}
+
+function PlaceLabel({ name }: { name: string }): ReactNode {
+  return (
+    <View className="shrink flex-row items-center gap-1">
+      <Icon icon={MapPin} size={14} color="mutedForeground" />
+      <Text variant="secondary" numberOfLines={1} className="shrink">
+        {name}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import { and, count, max, min, sql } from 'drizzle-orm';
+import { getYear } from '@/domain/dates';
+import type { Moment } from '@/domain/moment';
+import type { DecadeSummary } from '@/domain/timeline';
+import type { Connection } from '../database';
+import { moments } from '../schema/records';
+import { matchMoments, TIMELINE_ORDER, type MomentFilter } from './moments';
+
+/** Reads only the timeline index, and no moment's row. */
+export async function listDecades(
+  connection: Connection,
+  filter: MomentFilter,
+): Promise<DecadeSummary[]> {
+  const decadePrefix = sql<string>`substr(${moments.startDate}, 1, 3)`;
+  const rows = await connection
+    .select({
+      decadePrefix,
+      momentCount: count(),
+      firstYear: min(moments.startDate).mapWith(getYear),
+      lastYear: max(moments.startDate).mapWith(getYear),
+    })
+    .from(moments)
+    .where(matchMoments(filter))
+    .groupBy(decadePrefix)
+    .orderBy(decadePrefix);
+  return rows.map(({ decadePrefix: prefix, ...summary }) => ({
+    ...summary,
+    decade: Number(prefix) * 10,
+  }));
+}
+
+/** Counts the moments of `filter` that come before `moment` on the timeline. */
+export async function countEarlierMoments(
+  connection: Connection,
+  filter: MomentFilter,
+  moment: Moment,
+): Promise<number> {
+  const { startDate, endDate, createdAt, id } = moment;
+  const sortKey = [startDate, Number(endDate === null), createdAt, id];
+  const [row] = await connection
+    .select({ momentCount: count() })
+    .from(moments)
+    .where(and(matchMoments(filter), sql`${TIMELINE_ORDER} < ${sortKey}`));
+  return row?.momentCount ?? 0;
+}

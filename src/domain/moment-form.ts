@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import {
+  dateInputSchema,
+  EMPTY_DATE_INPUT,
+  isDateInputEmpty,
+  parseDateInput,
+  toDateInput,
+} from './date-input';
+import { isPrivate, momentSchema, type MomentDetails } from './moment';
+import {
+  editBaseSchema,
+  momentInputSchema,
+  type MomentInput,
+} from './moment-input';
+import { importedPhotoSchema } from './photo';
+
+/** The editor's values at any point, valid or not. A draft stores exactly this. */
+export const momentFormSchema = momentSchema
+  .pick({
+    id: true,
+    storyId: true,
+    precision: true,
+    isApproximate: true,
+    place: true,
+    categoryId: true,
+    personIds: true,
+  })
+  .extend({
+    title: z.string(),
+    text: z.string(),
+    startDate: dateInputSchema,
+    endDate: dateInputSchema.nullable(),
+    /** Until it is true, a photo's date may fill the moment's. */
+    isDateSetByUser: z.boolean(),
+    isPrivate: z.boolean(),
+    photos: z.array(importedPhotoSchema),
+    editBase: editBaseSchema.optional(),
+  });
+export type MomentForm = z.infer<typeof momentFormSchema>;
+
+/** Turns the form into what `saveMoment` takes, with an issue for each invalid field. */
+export const validMomentFormSchema = momentFormSchema.transform(
+  (form, context): MomentInput => {
+    const start = parseDateInput(form.startDate, form.precision);
+    const end =
+      form.endDate && !isDateInputEmpty(form.endDate)
+        ? parseDateInput(form.endDate, form.precision)
+        : null;
+    const result = momentInputSchema.safeParse({
+      ...form,
+      startDate: start.date,
+      endDate: end?.date ?? null,
+    });
+
+    // The first issue of a field is the one shown, so the specific messages come first.
+    const issues = [
+      { path: ['startDate'], message: start.userMessage },
+      { path: ['endDate'], message: end?.userMessage },
+      ...(result.error?.issues ?? []),
+    ];
+    for (const { path, message } of issues) {
+      if (message) context.addIssue({ code: 'custom', path, message });
+    }
+    return result.data ?? z.NEVER;
+  },
+);
+
+export function createEmptyMomentForm(id: string, storyId: string): MomentForm {
+  return {
+    id,
+    storyId,
+    title: '',
+    text: '',
+    startDate: EMPTY_DATE_INPUT,
+    endDate: null,
+    precision: 'year',
+    isApproximate: false,
+    isDateSetByUser: false,
+    place: null,
+    categoryId: null,
+    personIds: [],
+    isPrivate: false,
+    photos: [],
+  };
+}
+
+export function toMomentForm(moment: MomentDetails): MomentForm {
+  const { startDate, endDate, precision, privateFlag, photos } = moment;
+  return momentFormSchema.parse({
+    ...moment,
+    startDate: toDateInput(startDate, precision),
+    endDate: endDate === null ? null : toDateInput(endDate, precision),
+    isDateSetByUser: true,
+    isPrivate: isPrivate(moment),
+    editBase: { privateFlag, photoIds: photos.map(({ id }) => id) },
+  });
+}

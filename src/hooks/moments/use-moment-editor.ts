@@ -1,0 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useId } from 'react';
+import { useForm, useFormState, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { validMomentFormSchema, type MomentForm } from '@/domain/moment-form';
+import type { MomentInput } from '@/domain/moment-input';
+import {
+  commitDraft,
+  discardDraft,
+  readEditorState,
+  type EditorState,
+} from '@/lib/moments/drafts';
+import { runWithPremiumOffer } from '@/stores/premium-store';
+import { setMomentToReveal } from '@/stores/timeline-store';
+import { useActiveStory } from '../stories/use-active-story';
+import { useConfirmLeave } from '../use-confirm-leave';
+import { useDatabaseQuery } from '../use-database-query';
+import { useServices } from '../use-services';
+import { useDraftAutosave } from './use-drafts';
+
+interface MomentEditor {
+  form: UseFormReturn<MomentForm, unknown, MomentInput>;
+  save: () => void;
+  isSaving: boolean;
+}
+
+/** Read once for each visit: later writes must not replace what is being typed. */
+export function useEditorState(momentId: string): EditorState | undefined {
+  const { id: storyId } = useActiveStory();
+  const visitId = useId();
+  return useDatabaseQuery({
+    key: ['editorState', momentId, visitId],
+    tables: [],
+    read: connection => readEditorState(connection, storyId, momentId),
+  }).data;
+}
+
+export function useMomentEditor({
+  savedForm,
+  draftForm,
+}: EditorState): MomentEditor {
+  const services = useServices();
+  const navigation = useNavigation();
+  const form = useForm({
+    defaultValues: draftForm ?? savedForm,
+    resolver: zodResolver(validMomentFormSchema),
+  });
+  const { isDirty } = useFormState({ control: form.control });
+  const flushDraft = useDraftAutosave(form, savedForm);
+  const allowLeave = useConfirmLeave(isDirty || draftForm !== null, () => {
+    flushDraft();
+    return discardDraft(services, savedForm.id);
+  });
+
+  async function saveAndLeave(input: MomentInput): Promise<void> {
+    flushDraft();
+    if (!(await runWithPremiumOffer(() => commitDraft(services, input))))
+      return;
+    // After a double tap, the first save has already left this screen.
+    if (!navigation.isFocused()) return;
+    allowLeave();
+    setMomentToReveal(input.id);
+    navigation.dispatch(
+      StackActions.popTo('MomentDetail', { momentId: input.id }),
+    );
+  }
+
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => {
+      Keyboard.dismiss();
+      return form.handleSubmit(saveAndLeave)();
+    },
+  });
+  return { form, save: mutate, isSaving: isPending };
+}

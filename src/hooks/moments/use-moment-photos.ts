@@ -1,0 +1,104 @@
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { getLimit } from '@/domain/limits';
+import type { MomentForm } from '@/domain/moment-form';
+import type { ImportedPhoto } from '@/domain/photo';
+import { getDateFromPhotos } from '@/lib/moments/apply-photo-metadata';
+import { importPickedPhoto } from '@/lib/photos/import-photo';
+import { showError } from '@/stores/notices';
+import { requestPremium } from '@/stores/premium-store';
+import { useIsPremium } from '../premium/use-is-premium';
+import { useServices } from '../use-services';
+
+const PICK_MUTATION_KEY = ['pickMomentPhotos'];
+
+interface MomentPhotos {
+  photos: ImportedPhoto[];
+  /** How many photos the moment may hold. */
+  photoLimit: number;
+  isAccessDenied: boolean;
+  addPhotos: () => void;
+  replacePhoto: (index: number) => void;
+  removePhoto: (index: number) => void;
+  /** Swaps the photo at `index` with the one after it. */
+  swapWithNext: (index: number) => void;
+}
+
+export function useIsPickingPhotos(): boolean {
+  return useIsMutating({ mutationKey: PICK_MUTATION_KEY }) > 0;
+}
+
+export function useMomentPhotos(): MomentPhotos {
+  const services = useServices();
+  const { control, getValues, setValue } = useFormContext<MomentForm>();
+  const photos = useWatch({ control, name: 'photos' });
+  const photoLimit = getLimit('photos', useIsPremium());
+  const [isAccessDenied, setIsAccessDenied] = useState(false);
+
+  function splicePhotos(
+    index: number,
+    removedCount: number,
+    added: ImportedPhoto[],
+  ): void {
+    const newPhotos = [...getValues('photos')];
+    newPhotos.splice(index, removedCount, ...added);
+    setValue('photos', newPhotos, { shouldDirty: true });
+  }
+
+  function fillDateFromPhotos(): void {
+    const dates = getDateFromPhotos(getValues());
+    if (!dates) return;
+    setValue('precision', dates.precision);
+    setValue('startDate', dates.startDate, { shouldValidate: true });
+  }
+
+  /** One unreadable file is reported, and does not stop the others. */
+  async function pickAndImport(maxCount: number): Promise<ImportedPhoto[]> {
+    setIsAccessDenied(
+      (await services.photoPicker.requestAccess()) === 'denied',
+    );
+    const imported: ImportedPhoto[] = [];
+    for (const picked of await services.photoPicker.pickPhotos(maxCount)) {
+      await importPickedPhoto(services, picked).then(
+        photo => imported.push(photo),
+        showError,
+      );
+    }
+    return imported;
+  }
+
+  const { mutate: pickIntoSlots } = useMutation({
+    mutationKey: PICK_MUTATION_KEY,
+    mutationFn: async ({
+      index,
+      maxCount,
+    }: {
+      index: number;
+      maxCount: number;
+    }) => {
+      const imported = await pickAndImport(maxCount);
+      if (imported.length === 0) return;
+      splicePhotos(index, 1, imported);
+      fillDateFromPhotos();
+    },
+  });
+
+  async function addPhotos(): Promise<void> {
+    const isFull = photos.length >= photoLimit;
+    if (isFull && !(await requestPremium('photos'))) return;
+    const newLimit = isFull ? getLimit('photos', true) : photoLimit;
+    pickIntoSlots({ index: photos.length, maxCount: newLimit - photos.length });
+  }
+
+  return {
+    photos,
+    photoLimit,
+    isAccessDenied,
+    addPhotos: () => void addPhotos().catch(showError),
+    replacePhoto: index => pickIntoSlots({ index, maxCount: 1 }),
+    removePhoto: index => splicePhotos(index, 1, []),
+    swapWithNext: index =>
+      splicePhotos(index, 2, photos.slice(index, index + 2).reverse()),
+  };
+}

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { v4 as createUuid } from 'uuid';
+import { assertCanAdd } from '@/lib/premium/entitlement';
+import { showError } from '@/stores/notices';
+import { runWithPremiumOffer } from '@/stores/premium-store';
+import { useActiveStory } from '../stories/use-active-story';
+import { useServices } from '../use-services';
+
+/** Opens the editor on a new moment, offering Premium first when the story is full. */
+export function useStartMoment(): () => void {
+  const { database } = useServices();
+  const { id: storyId } = useActiveStory();
+  const navigation = useNavigation();
+
+  return () => {
+    runWithPremiumOffer(async () => {
+      await database.read(connection =>
+        assertCanAdd(connection, storyId, 'moments'),
+      );
+      navigation.navigate('MomentEditor', { momentId: createUuid() });
+    }).catch(showError);
+  };
+}
