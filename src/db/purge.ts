@@ -1,9 +1,18 @@
-import { and, isNotNull, lte, or } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
+import {
+  and,
+  isNotNull,
+  lte,
+  or,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import type { RecordKind } from '@/domain/record';
 import { isOneOf } from './conditions';
 import type { Connection, Transaction } from './database';
-import { RECORD_TABLES, ROWS_PER_INSERT } from './records';
+import { RECORD_TABLES, type RecordTable } from './records';
+import { updateAllAppliedBatches } from './repositories/applied-batches';
+import { replaceTombstones } from './repositories/tombstones';
 import {
   categories,
   moments,
@@ -12,6 +21,18 @@ import {
   relations,
   tombstones,
 } from './schema/records';
+
+/** For each table, the columns that name a record which its rows belong to. */
+const OWNER_COLUMNS: [RecordTable, SQLWrapper[]][] = [
+  [categories, [categories.storyId]],
+  [moments, [moments.storyId]],
+  [people, [people.storyId]],
+  [
+    relations,
+    [relations.storyId, relations.fromPersonId, relations.toPersonId],
+  ],
+  [photos, [photos.storyId, photos.ownerId]],
+];
 
 /**
  * Replaces deleted records with tombstones, and drops what belongs to them.
@@ -33,15 +54,16 @@ export async function purgeRecords(
       deletedAt: table.deletedAt,
       deletionCount: table.deletionCount,
     });
-  for (const group of chunk(versions, ROWS_PER_INSERT)) {
-    await transaction
-      .insert(tombstones)
-      .values(group.map(version => ({ ...version, kind })));
-  }
-  const purgedIds = versions.map(({ id }) => id);
-  return kind === 'photo'
-    ? purgedIds
-    : dropDependentRecords(transaction, purgedIds);
+  if (versions.length === 0) return [];
+
+  await replaceTombstones(
+    transaction,
+    versions.map(version => ({ ...version, kind, batchKey: null })),
+  );
+  // Any batch may hold an earlier state of these records.
+  await updateAllAppliedBatches(transaction, { holdsPurgedContent: true });
+  if (kind === 'photo') return versions.map(({ id }) => id);
+  return (await dropDependentRecords(transaction)).photoIds;
 }
 
 /** Lists the records whose deletion this device first saw at or before `time`. */
@@ -58,26 +80,27 @@ export async function listIdsDeletedBefore(
   return rows.map(({ id }) => id);
 }
 
-async function dropDependentRecords(
+/** Drops every record that belongs to a purged one, and leaves no tombstone for it. */
+export async function dropDependentRecords(
   transaction: Transaction,
-  ownerIds: string[],
-): Promise<string[]> {
-  for (const table of [categories, moments, people, relations]) {
-    await transaction.delete(table).where(isOneOf(table.storyId, ownerIds));
+): Promise<{ recordIds: string[]; photoIds: string[] }> {
+  const idsByTable = new Map<RecordTable, string[]>();
+  for (const [table, ownerColumns] of OWNER_COLUMNS) {
+    const rows = await transaction
+      .select({ id: table.id })
+      .from(table)
+      .where(or(...ownerColumns.map(isPurged)));
+    if (rows.length === 0) continue;
+    const ids = rows.map(({ id }) => id);
+    await transaction.delete(table).where(isOneOf(table.id, ids));
+    idsByTable.set(table, ids);
   }
-  await transaction
-    .delete(relations)
-    .where(
-      or(
-        isOneOf(relations.fromPersonId, ownerIds),
-        isOneOf(relations.toPersonId, ownerIds),
-      ),
-    );
-  const droppedPhotos = await transaction
-    .delete(photos)
-    .where(
-      or(isOneOf(photos.storyId, ownerIds), isOneOf(photos.ownerId, ownerIds)),
-    )
-    .returning({ id: photos.id });
-  return droppedPhotos.map(({ id }) => id);
+  return {
+    recordIds: [...idsByTable.values()].flat(),
+    photoIds: idsByTable.get(photos) ?? [],
+  };
+}
+
+function isPurged(idColumn: SQLWrapper): SQL {
+  return sql`${idColumn} in (select ${tombstones.id} from ${tombstones})`;
 }

@@ -1,0 +1,118 @@
+import { isEqual } from 'es-toolkit';
+import { z } from 'zod';
+import { categorySchema } from './category';
+import {
+  mergeFlags,
+  UNSET_FLAG,
+  type EnableWinsFlag,
+} from './enable-wins-flag';
+import { momentSchema } from './moment';
+import { personSchema, relationSchema } from './person';
+import { photoSchema } from './photo';
+import {
+  idSchema,
+  recordVersionSchema,
+  type RecordKind,
+  type RecordVersion,
+} from './record';
+import { storySchema } from './story';
+
+export const syncRecordSchema = z
+  .discriminatedUnion('kind', [
+    createRecordSchema('story', storySchema),
+    createRecordSchema('category', categorySchema),
+    createRecordSchema('moment', momentSchema),
+    createRecordSchema('person', personSchema),
+    createRecordSchema('relation', relationSchema),
+    createRecordSchema('photo', photoSchema),
+  ])
+  .refine(
+    ({ id, version, content }) =>
+      content ? content.id === id : version.deletedAt !== null,
+    'content.id must equal id, and a tombstone must have deletedAt',
+  );
+
+export type SyncContent = NonNullable<
+  z.infer<typeof syncRecordSchema>['content']
+>;
+
+/** A record as devices exchange it. */
+export interface SyncRecord {
+  kind: RecordKind;
+  id: string;
+  version: RecordVersion;
+  /** Null for a tombstone. */
+  content: SyncContent | null;
+}
+
+/** Returns the later of two states of one record, with the flags of both. */
+export function mergeRecords(
+  first: SyncRecord,
+  second: SyncRecord,
+): SyncRecord {
+  const winner = compareVersions(first, second) >= 0 ? first : second;
+  if (!winner.content) return winner;
+  const flag = mergeFlags(getFlag(first), getFlag(second));
+  return { ...winner, content: replaceFlag(winner.content, flag) };
+}
+
+export function isSameState(first: SyncRecord, second: SyncRecord): boolean {
+  return (
+    compareVersions(first, second) === 0 &&
+    isEqual(getFlag(first), getFlag(second))
+  );
+}
+
+/** Returns a positive number when `first` is the later state. */
+export function compareVersions(first: SyncRecord, second: SyncRecord): number {
+  return (
+    first.version.deletionCount - second.version.deletionCount ||
+    Number(!first.content) - Number(!second.content) ||
+    first.version.updatedAt - second.version.updatedAt ||
+    compareCodeUnits(first.version.revisionId, second.version.revisionId)
+  );
+}
+
+/** `localeCompare` could order two ids differently on two devices. */
+function compareCodeUnits(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}
+
+function getFlag({ content, version }: SyncRecord): EnableWinsFlag {
+  // A purge discards the flag, so a record restored over a tombstone gets it set.
+  if (!content) return { activeIds: [version.revisionId], clearedIds: [] };
+  if ('privateFlag' in content) return content.privateFlag;
+  if ('unsearchableFlag' in content) return content.unsearchableFlag;
+  if ('uncategorizedUnsearchableFlag' in content) {
+    return content.uncategorizedUnsearchableFlag;
+  }
+  return UNSET_FLAG;
+}
+
+function replaceFlag(content: SyncContent, flag: EnableWinsFlag): SyncContent {
+  if ('privateFlag' in content) return { ...content, privateFlag: flag };
+  if ('unsearchableFlag' in content) {
+    return { ...content, unsearchableFlag: flag };
+  }
+  if ('uncategorizedUnsearchableFlag' in content) {
+    return { ...content, uncategorizedUnsearchableFlag: flag };
+  }
+  return content;
+}
+
+function createRecordSchema<Kind extends RecordKind, Content extends z.ZodType>(
+  kind: Kind,
+  contentSchema: Content,
+): z.ZodObject<{
+  kind: z.ZodLiteral<Kind>;
+  id: typeof idSchema;
+  version: typeof recordVersionSchema;
+  content: z.ZodNullable<Content>;
+}> {
+  return z.object({
+    kind: z.literal(kind),
+    id: idSchema,
+    version: recordVersionSchema,
+    content: contentSchema.nullable(),
+  });
+}

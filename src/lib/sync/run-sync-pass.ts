@@ -1,0 +1,42 @@
+import { purgeExpiredRecords } from '../deletion/purge';
+import { CloudError } from './cloud-error';
+import {
+  beginCompaction,
+  deleteObsoleteBatches,
+  isCompactionDue,
+} from './compaction';
+import { pullBatches } from './pull-batches';
+import { pushRecords } from './push-records';
+import type { SyncContext } from './sync-session';
+import { transferPhotos } from './transfer-photos';
+
+export interface SyncResult {
+  /** Objects that the store has accepted, but not yet sent to the cloud. */
+  queuedObjectCount: number;
+  unreadableObjectCount: number;
+}
+
+/** Brings this device and the cloud up to date. It is safe to interrupt at any point. */
+export async function runSyncPass(context: SyncContext): Promise<SyncResult> {
+  const { database, session } = context;
+  await pullBatches(context);
+  await purgeExpiredRecords(context);
+  if (await database.read(isCompactionDue)) {
+    await database.write(beginCompaction);
+  }
+  await pushRecords(context);
+  await deleteObsoleteBatches(context);
+  await transferPhotos(context);
+
+  const { keys, isStorageFull } = await session.store.getUploadQueue();
+  if (isStorageFull) {
+    throw new CloudError(
+      'storageFull',
+      `${keys.length} uploads exceed the quota`,
+    );
+  }
+  return {
+    queuedObjectCount: keys.length,
+    unreadableObjectCount: session.unreadableKeys.size,
+  };
+}

@@ -1,0 +1,94 @@
+import type { CloudStore } from '@/services/cloud';
+import type { Clock } from '@/services/device';
+import type { AppServices } from '../app-services';
+import { hasReason } from './cloud-error';
+
+/** How long a listing may lag behind a write. */
+export const LISTING_LAG_MS = 10 * 60 * 1000;
+
+export interface SyncProgress {
+  step: 'pull' | 'push' | 'photoDownload' | 'photoUpload';
+  completedCount: number;
+  totalCount: number;
+}
+
+/** What each step of a sync pass works with. */
+export type SyncContext = Pick<
+  AppServices,
+  'clock' | 'database' | 'fileSystem'
+> & {
+  session: SyncSession;
+  onProgress: (progress: SyncProgress) => void;
+  /** When it returns true, photo transfers stop so that a new pass can start. */
+  shouldYield: () => boolean;
+};
+
+/** One cloud, with what is remembered between passes. Losing it only repeats work. */
+export class SyncSession {
+  readonly store: CloudStore;
+  readonly unreadableKeys = new Set<string>();
+  private readonly clock: Clock;
+  private readonly writeTimesByKey = new Map<string, number>();
+  private photosVerifiedAt: number | null = null;
+
+  constructor(store: CloudStore, clock: Clock) {
+    this.store = store;
+    this.clock = clock;
+  }
+
+  /** Adds this device's recent writes to the listing, and leaves out unreadable objects. */
+  async listKeys(prefix: string): Promise<Set<string>> {
+    const keys = new Set(await this.store.listKeys(prefix));
+    for (const [key, writeTime] of this.writeTimesByKey) {
+      if (!this.isRecent(writeTime)) this.writeTimesByKey.delete(key);
+      else if (key.startsWith(prefix)) keys.add(key);
+    }
+    for (const key of this.unreadableKeys) {
+      if (key.startsWith(prefix) && !keys.delete(key)) {
+        this.unreadableKeys.delete(key);
+      }
+    }
+    return keys;
+  }
+
+  /** Returns null when the object is gone, or when it is unreadable, which is recorded. */
+  async readObject<Value>(
+    key: string,
+    decode: (bytes: Uint8Array) => Value | Promise<Value>,
+  ): Promise<Value | null> {
+    try {
+      const bytes = await this.store.readObject(key);
+      return bytes && (await decode(bytes));
+    } catch (error) {
+      if (!hasReason(error, 'unreadable')) throw error;
+      this.unreadableKeys.add(key);
+      return null;
+    }
+  }
+
+  async writeObject(key: string, bytes: Uint8Array): Promise<void> {
+    await this.store.writeObject(key, bytes);
+    this.writeTimesByKey.set(key, this.clock.getTime());
+  }
+
+  async deleteObject(key: string): Promise<void> {
+    this.writeTimesByKey.delete(key);
+    await this.store.deleteObject(key);
+  }
+
+  /** Listing every photo is costly, so a pass that changed none of them skips it. */
+  arePhotosVerified(): boolean {
+    return (
+      this.photosVerifiedAt !== null && this.isRecent(this.photosVerifiedAt)
+    );
+  }
+
+  setPhotosVerified(isVerified: boolean): void {
+    this.photosVerifiedAt = isVerified ? this.clock.getTime() : null;
+  }
+
+  private isRecent(time: number): boolean {
+    // The absolute value keeps a clock that was set back from extending the period.
+    return Math.abs(this.clock.getTime() - time) < LISTING_LAG_MS;
+  }
+}
