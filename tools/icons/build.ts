@@ -1,0 +1,5 @@
+import { writeAndroidIcons } from './android';
+import { writeIosIcons } from './ios';
+
+await writeIosIcons();
+await writeAndroidIcons();
