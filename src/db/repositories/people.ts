@@ -1,5 +1,6 @@
 import { and, count, eq, isNull } from 'drizzle-orm';
 import type { Person, Relation } from '@/domain/person';
+import { isOneOf } from '../conditions';
 import type { Connection } from '../database';
 import { people, relations } from '../schema/records';
 
@@ -12,6 +13,46 @@ export function listPeople(
     .from(people)
     .where(and(eq(people.storyId, storyId), isNull(people.deletedAt)))
     .orderBy(people.createdAt, people.id);
+}
+
+/** Lists the people of `personIds` who are not deleted, in the order they were added. */
+export function listPeopleByIds(
+  connection: Connection,
+  personIds: string[],
+): Promise<Person[]> {
+  return connection
+    .select()
+    .from(people)
+    .where(and(isOneOf(people.id, personIds), isNull(people.deletedAt)))
+    .orderBy(people.createdAt, people.id);
+}
+
+export async function findPerson(
+  connection: Connection,
+  personId: string,
+): Promise<Person | null> {
+  const [person] = await listPeopleByIds(connection, [personId]);
+  return person ?? null;
+}
+
+/** Two devices can each add a self. The earlier one counts, as in FamilyGraph. */
+export async function findSelf(
+  connection: Connection,
+  storyId: string,
+): Promise<Person | null> {
+  const [person] = await connection
+    .select()
+    .from(people)
+    .where(
+      and(
+        eq(people.storyId, storyId),
+        eq(people.isSelf, true),
+        isNull(people.deletedAt),
+      ),
+    )
+    .orderBy(people.createdAt, people.id)
+    .limit(1);
+  return person ?? null;
 }
 
 /** Placeholders and deleted people do not count. */

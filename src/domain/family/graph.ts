@@ -1,0 +1,117 @@
+import type { Person, Relation } from '../person';
+
+export interface FamilyNode {
+  person: Person;
+  /** The position in `FamilyGraph.nodes`. */
+  index: number;
+  parents: FamilyNode[];
+  /** In birth order. */
+  children: FamilyNode[];
+  partners: FamilyNode[];
+}
+
+/** Sync can merge a cycle or a third parent into a graph, so readers tolerate both. */
+export interface FamilyGraph {
+  nodes: FamilyNode[];
+  nodesById: Map<string, FamilyNode>;
+  /** The first person marked `isSelf`. */
+  self: FamilyNode | null;
+}
+
+/** A relation without its record fields. */
+export type RelationLink = Pick<
+  Relation,
+  'kind' | 'fromPersonId' | 'toPersonId'
+>;
+
+/** Ignores relations that are dangling, repeated or from a person to themselves. */
+export function buildFamilyGraph(
+  people: readonly Person[],
+  relations: readonly RelationLink[],
+): FamilyGraph {
+  const nodesById = new Map<string, FamilyNode>();
+  const nodes = people.map((person, index) => {
+    const node = { person, index, parents: [], children: [], partners: [] };
+    nodesById.set(person.id, node);
+    return node;
+  });
+  for (const { kind, fromPersonId, toPersonId } of relations) {
+    const from = nodesById.get(fromPersonId);
+    const to = nodesById.get(toPersonId);
+    if (from && to && from !== to) connectNodes(kind, from, to);
+  }
+  nodes.forEach(sortRelatives);
+  const self = nodes.find(node => node.person.isSelf) ?? null;
+  return { nodes, nodesById, self };
+}
+
+/** Orders by birth date, with undated people last in the order they were added. */
+export function compareByBirth(first: FamilyNode, second: FamilyNode): number {
+  const firstDate = first.person.birth?.date;
+  const secondDate = second.person.birth?.date;
+  if (firstDate === secondDate) return first.index - second.index;
+  if (firstDate === undefined) return 1;
+  return secondDate === undefined || firstDate < secondDate ? -1 : 1;
+}
+
+/** Lists everyone who shares at least one parent with `node`, in birth order. */
+export function listSiblings(node: FamilyNode): FamilyNode[] {
+  const siblings = new Set(node.parents.flatMap(parent => parent.children));
+  siblings.delete(node);
+  return [...siblings].sort(compareByBirth);
+}
+
+/** Lists partners, then the other parents of `node`'s children. */
+export function listPartnersAndCoParents(node: FamilyNode): FamilyNode[] {
+  const others = new Set([
+    ...node.partners,
+    ...node.children.flatMap(child => child.parents),
+  ]);
+  others.delete(node);
+  return [...others];
+}
+
+export function isAncestorOf(candidate: FamilyNode, node: FamilyNode): boolean {
+  const ancestors = new Set(node.parents);
+  for (const ancestor of ancestors) {
+    ancestor.parents.forEach(parent => ancestors.add(parent));
+  }
+  return ancestors.has(candidate);
+}
+
+/** A partner relation has no direction, so it matches either way round. */
+export function isSameLink(first: RelationLink, second: RelationLink): boolean {
+  if (first.kind !== second.kind) return false;
+  const isSameDirection =
+    first.fromPersonId === second.fromPersonId &&
+    first.toPersonId === second.toPersonId;
+  const isReversed =
+    first.fromPersonId === second.toPersonId &&
+    first.toPersonId === second.fromPersonId;
+  return isSameDirection || (first.kind === 'partner' && isReversed);
+}
+
+function connectNodes(
+  kind: Relation['kind'],
+  from: FamilyNode,
+  to: FamilyNode,
+): void {
+  if (kind === 'parent' && !to.parents.includes(from)) {
+    to.parents.push(from);
+    from.children.push(to);
+  } else if (kind === 'partner' && !to.partners.includes(from)) {
+    to.partners.push(from);
+    from.partners.push(to);
+  }
+}
+
+/** Makes the graph independent of the order of its relations. */
+function sortRelatives({ parents, children, partners }: FamilyNode): void {
+  if (children.length > 1) children.sort(compareByBirth);
+  if (parents.length > 1) parents.sort(compareByIndex);
+  if (partners.length > 1) partners.sort(compareByIndex);
+}
+
+function compareByIndex(first: FamilyNode, second: FamilyNode): number {
+  return first.index - second.index;
+}

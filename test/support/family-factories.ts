@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+import type { PartialDate } from '@/domain/dates';
+import { buildFamilyGraph, type RelationLink } from '@/domain/family/graph';
+import {
+  createPerson,
+  createPersonInput,
+  type PersonInput,
+} from '@/domain/family/person-input';
+import {
+  createParentLink,
+  createPartnerLink,
+  type Placement,
+} from '@/domain/family/placement';
+import type { Person } from '@/domain/person';
+import { readFamily } from '@/lib/family/read-family';
+import { addRelative } from '@/lib/family/relatives';
+import { addSelf, savePerson } from '@/lib/family/save-person';
+import type { TestStory } from './factories';
+
+/** Parses "1950", "1950-05" or "1950-05-03". */
+export function buildDate(text: string, isApproximate = false): PartialDate {
+  const precisions = ['year', 'month', 'day'] as const;
+  return {
+    date: `${text}-01-01`.slice(0, 10),
+    precision: precisions[text.split('-').length - 1] ?? 'day',
+    isApproximate,
+  };
+}
+
+/**
+ * Builds a family from lines such as "Ann + Bob > Cy, Di" (partners and their
+ * children) or "Ann > Cy" (one parent). A name is also the id, and "Me" is self.
+ */
+export function buildFamily(
+  lines: string[],
+  details: Record<string, Partial<Person>> = {},
+) {
+  const names = new Set<string>();
+  const relations: RelationLink[] = [];
+  for (const line of lines) {
+    const [parents = [], children = []] = line
+      .split('>')
+      .map(part => part.split(/[+,]/).map(name => name.trim()));
+    [...parents, ...children].forEach(name => names.add(name));
+    const [first, second] = parents;
+    if (first && second) relations.push(createPartnerLink(first, second));
+    for (const parent of parents) {
+      relations.push(...children.map(child => createParentLink(parent, child)));
+    }
+  }
+  const people = [...names].map((name, createdAt) =>
+    createPerson({
+      id: name,
+      storyId: 'story',
+      name,
+      createdAt,
+      isSelf: name === 'Me',
+      ...details[name],
+    }),
+  );
+  return { people, relations, graph: buildFamilyGraph(people, relations) };
+}
+
+export function buildPersonInput(
+  { storyId }: TestStory,
+  name: string,
+  overrides: Partial<PersonInput> = {},
+) {
+  return createPersonInput({ id: randomUUID(), storyId, name, ...overrides });
+}
+
+export async function addTestSelf(
+  story: TestStory,
+  overrides: Partial<PersonInput> = {},
+) {
+  const input = buildPersonInput(story, 'Margaret Hale', overrides);
+  await addSelf(story, input);
+  return input;
+}
+
+/** Adds a person through the use cases: placed, or without `placement` unconnected. */
+export async function addTestPerson(
+  story: TestStory,
+  name: string,
+  placement?: Placement,
+  overrides: Partial<PersonInput> = {},
+) {
+  const input = buildPersonInput(story, name, overrides);
+  await (placement
+    ? addRelative(story, input, placement)
+    : savePerson(story, input));
+  return input;
+}
+
+/** Adds a line of parents above `personId`, nearest first, and returns the last one's id. */
+export async function addAncestors(
+  story: TestStory,
+  personId: string,
+  names: string[],
+) {
+  let anchorId = personId;
+  for (const name of names) {
+    anchorId = (await addTestPerson(story, name, { kind: 'parent', anchorId }))
+      .id;
+  }
+  return anchorId;
+}
+
+export function readTestFamily({ database, storyId }: TestStory) {
+  return database.read(connection => readFamily(connection, storyId));
+}
+
+/** Returns the names of the stored relatives of the person called `name`. */
+export async function readRelativeNames(
+  story: TestStory,
+  name: string,
+  kind: 'parents' | 'partners' | 'children',
+) {
+  const { people, relations } = await readTestFamily(story);
+  const { nodes } = buildFamilyGraph(people, relations);
+  const node = nodes.find(({ person }) => person.name === name);
+  return node?.[kind].map(({ person }) => person.name).sort();
+}
