@@ -3,7 +3,11 @@ import { z } from 'zod';
 import type { Story } from '@/domain/story';
 import type { Connection, Transaction } from '../database';
 import { stories } from '../schema/records';
+import { countMoments } from './moments';
+import { countPeople } from './people';
 import { readSetting, writeSetting, type Setting } from './settings';
+
+export type StorySummary = Story & { momentCount: number; personCount: number };
 
 const ACTIVE_STORY_ID: Setting<string | null> = {
   key: 'activeStoryId',
@@ -17,6 +21,19 @@ export function listStories(connection: Connection): Promise<Story[]> {
     .from(stories)
     .where(isNull(stories.deletedAt))
     .orderBy(stories.createdAt, stories.id);
+}
+
+export async function listStorySummaries(
+  connection: Connection,
+): Promise<StorySummary[]> {
+  const allStories = await listStories(connection);
+  return Promise.all(
+    allStories.map(async story => ({
+      ...story,
+      momentCount: await countMoments(connection, { storyId: story.id }),
+      personCount: await countPeople(connection, story.id),
+    })),
+  );
 }
 
 /** Falls back to the oldest story when none was chosen or the chosen one is deleted. */
@@ -33,4 +50,16 @@ export function setActiveStory(
   storyId: string,
 ): Promise<void> {
   return writeSetting(transaction, ACTIVE_STORY_ID, storyId);
+}
+
+/**
+ * Stores the open story as the chosen one, so that another story's return does
+ * not change the fallback. Returns its id, or null when there is no story.
+ */
+export async function pinActiveStory(
+  transaction: Transaction,
+): Promise<string | null> {
+  const storyId = (await findActiveStory(transaction))?.id ?? null;
+  await writeSetting(transaction, ACTIVE_STORY_ID, storyId);
+  return storyId;
 }

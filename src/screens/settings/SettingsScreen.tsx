@@ -1,11 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/Screen';
+import { View } from 'react-native';
+import { SignInRow } from '@/components/account/SignInRow';
+import { AppLockRow } from '@/components/app-lock/AppLockRow';
+import { CategoriesRow } from '@/components/categories/CategoriesRow';
+import { FreeTierBanner } from '@/components/premium/FreeTierBanner';
+import { PremiumRow } from '@/components/premium/PremiumRow';
+import { RecentlyDeletedRow } from '@/components/recently-deleted/RecentlyDeletedRow';
+import { StoryCard } from '@/components/stories/StoryCard';
+import { Icon } from '@/components/ui/Icon';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { useActiveStory } from '@/hooks/stories/use-active-story';
 
 export function SettingsScreen(): ReactNode {
+  const navigation = useNavigation();
+  const story = useActiveStory();
   return (
     <Screen>
       <TabHeader title="Settings" />
+      <ScreenBody>
+        <View className="gap-3">
+          <StoryCard
+            name={story.name}
+            subtitle="Switch or add a story"
+            trailing={
+              <Icon icon={ChevronRight} size={18} color="mutedForeground" />
+            }
+            onPress={() => navigation.navigate('Stories')}
+          />
+          <FreeTierBanner />
+        </View>
+        <ListGroup title="Keeping it safe">
+          <RecentlyDeletedRow />
+        </ListGroup>
+        <ListGroup title="Privacy">
+          <AppLockRow />
+        </ListGroup>
+        <ListGroup title="Your story">
+          <CategoriesRow />
+        </ListGroup>
+        <ListGroup title="Heartwood">
+          <PremiumRow />
+          <SignInRow />
+          <ListRow
+            title="About and privacy"
+            icon={Info}
+            onPress={() => navigation.navigate('About')}
+          />
+        </ListGroup>
+      </ScreenBody>
     </Screen>
   );
 }

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAppLock } from '@/hooks/app-lock/use-app-lock';
+import { useSetting } from '@/hooks/use-setting';
+import { IS_APP_LOCK_ENABLED } from '@/lib/app-lock/app-lock-setting';
+import { LockScreen } from './LockScreen';
+
+/** Keeps `children` out of sight, reach and screen readers while the app is locked. */
+export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
+  const isEnabled = useSetting(IS_APP_LOCK_ENABLED);
+  if (isEnabled === undefined) return null;
+  return <LockableContent isEnabled={isEnabled}>{children}</LockableContent>;
+}
+
+function LockableContent({
+  isEnabled,
+  children,
+}: {
+  isEnabled: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const { status, isVerifying, unlock } = useAppLock(isEnabled);
+  const isLocked = status !== 'unlocked';
+  return (
+    <View className="flex-1">
+      {/* Once shown, the content stays mounted, so that locking loses no unsaved work. */}
+      <View aria-hidden={isLocked} collapsable={false} className="z-0 flex-1">
+        {status !== 'lockedAtLaunch' && children}
+      </View>
+      {isLocked && <LockScreen isVerifying={isVerifying} onUnlock={unlock} />}
+    </View>
+  );
+}

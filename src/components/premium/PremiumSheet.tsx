@@ -1,0 +1,70 @@
+import Images from 'lucide-react-native/icons/images';
+import InfinityIcon from 'lucide-react-native/icons/infinity';
+import Network from 'lucide-react-native/icons/network';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { FREE_LIMITS, type LimitKind } from '@/domain/limits';
+import { useIsPremium } from '@/hooks/premium/use-is-premium';
+import { closePremiumSheet, usePremiumStore } from '@/stores/premium-store';
+import { COVER_THEMES } from '@/theme/cover-styles';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { Logo } from '../ui/Logo';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { PurchaseActions } from './PurchaseActions';
+
+const LIMIT_SENTENCES: Record<LimitKind, string> = {
+  moments: `A free story holds ${FREE_LIMITS.moments} moments.`,
+  people: `A free family tree holds ${FREE_LIMITS.people} people.`,
+  photos: 'A free moment holds one photo.',
+};
+
+/** Answers `requestPremium`. It is mounted once, at the root. */
+export function PremiumSheet(): ReactNode {
+  const { request, isOpen } = usePremiumStore();
+  const isPremium = useIsPremium();
+
+  // Covers a purchase, a restore, and a pending payment that is approved meanwhile.
+  useEffect(() => {
+    if (isOpen && isPremium) closePremiumSheet(true);
+  }, [isOpen, isPremium]);
+
+  if (!request) return null;
+  return (
+    <Sheet isOpen={isOpen} onClose={() => closePremiumSheet(false)}>
+      <PremiumHeading limitKind={request.limitKind} />
+      <ListGroup>
+        <ListRow icon={InfinityIcon} title="Unlimited moments" />
+        <ListRow icon={Network} title="Your whole family tree" />
+        <ListRow icon={Images} title="Four photos for every moment" />
+      </ListGroup>
+      <PurchaseActions onDecline={() => closePremiumSheet(false)} />
+    </Sheet>
+  );
+}
+
+function PremiumHeading({
+  limitKind,
+}: {
+  limitKind: LimitKind | null;
+}): ReactNode {
+  const { gradientCenterColor, accentColor } = COVER_THEMES.forestBrass;
+  return (
+    <View className="items-center gap-1.5">
+      <View
+        className="mb-2 rounded-[22px] p-2"
+        style={{ backgroundColor: gradientCenterColor }}
+      >
+        <Logo size={60} color={accentColor} />
+      </View>
+      <Text role="heading" variant="heading" className="text-center">
+        There’s more to tell
+      </Text>
+      <Text className="text-center text-muted-foreground">
+        {limitKind && `${LIMIT_SENTENCES[limitKind]} `}
+        Unlock Heartwood once and it’s yours for good.
+      </Text>
+    </View>
+  );
+}

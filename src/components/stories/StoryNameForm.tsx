@@ -1,0 +1,48 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { storySchema } from '@/domain/story';
+import { Button } from '../ui/Button';
+import { TextField } from '../ui/TextField';
+
+const storyFormSchema = storySchema.pick({ name: true });
+
+interface StoryNameFormProps {
+  initialName?: string;
+  submitLabel: string;
+  isBusy: boolean;
+  onSubmit: (name: string) => void;
+}
+
+export function StoryNameForm({
+  initialName = '',
+  submitLabel,
+  isBusy,
+  onSubmit,
+}: StoryNameFormProps): ReactNode {
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(storyFormSchema),
+    defaultValues: { name: initialName },
+  });
+  const { field, fieldState } = useController({ control, name: 'name' });
+
+  function submit(): void {
+    if (!isBusy) void handleSubmit(({ name }) => onSubmit(name))();
+  }
+
+  return (
+    <View className="gap-3">
+      <TextField
+        label="Name of the story"
+        placeholder="For example, Margaret’s story"
+        value={field.value}
+        errorMessage={fieldState.error?.message}
+        returnKeyType="done"
+        onChangeText={field.onChange}
+        onSubmitEditing={submit}
+      />
+      <Button label={submitLabel} isBusy={isBusy} onPress={submit} />
+    </View>
+  );
+}

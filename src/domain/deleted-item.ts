@@ -1,0 +1,30 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { clamp } from 'es-toolkit';
+import type { DevicePhoto } from './photo';
+import { RETENTION_DAYS, RETENTION_MS } from './record';
+import { formatCount } from './text';
+
+export type DeletedItemKind = 'story' | 'moment' | 'person';
+
+/** An entry of Recently deleted. */
+export interface DeletedItem {
+  kind: DeletedItemKind;
+  id: string;
+  title: string;
+  photo: DevicePhoto | null;
+  /** The retention period starts when this device first sees the deletion. */
+  deletionSeenAt: number | null;
+}
+
+export function formatRemainingRetention(
+  { deletionSeenAt }: Pick<DeletedItem, 'deletionSeenAt'>,
+  currentTime: number,
+): string {
+  const purgeTime = (deletionSeenAt ?? currentTime) + RETENTION_MS;
+  const dayCount = clamp(
+    Math.ceil((purgeTime - currentTime) / millisecondsInDay),
+    1,
+    RETENTION_DAYS,
+  );
+  return dayCount === 1 ? 'Last day' : `${formatCount(dayCount, 'day')} left`;
+}

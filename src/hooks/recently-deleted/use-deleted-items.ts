@@ -1,0 +1,88 @@
+import { useMutation } from '@tanstack/react-query';
+import { useContext } from 'react';
+import {
+  countDeletedItems,
+  DELETED_ITEM_TABLES,
+  listDeletedItems,
+} from '@/db/repositories/recently-deleted';
+import type { DeletedItem, DeletedItemKind } from '@/domain/deleted-item';
+import { purgeNow } from '@/lib/deletion/purge';
+import {
+  restoreItem,
+  type RestoreAdjustment,
+} from '@/lib/deletion/restore-item';
+import { confirmAction } from '@/stores/confirmation-store';
+import { showNotice } from '@/stores/notices';
+import { ActiveStoryContext } from '../stories/use-active-story';
+import { useDatabaseQuery } from '../use-database-query';
+import { useServices } from '../use-services';
+
+const RESTORED_LOCATIONS: Record<DeletedItemKind, string> = {
+  story: 'among your stories',
+  moment: 'on your timeline',
+  person: 'in your family',
+};
+
+const ADJUSTMENT_SENTENCES: Record<RestoreAdjustment, string> = {
+  selfCleared: 'Someone else is now marked as you, and that stays.',
+};
+
+const PURGE_SENTENCES: Record<DeletedItemKind, string> = {
+  story: 'The story will be erased, with its moments, photos and family tree.',
+  moment: 'The moment will be erased, with its photos.',
+  person: 'They will be erased from your family tree, with their photo.',
+};
+
+/** Null on Welcome, from where a deleted story can still be restored. */
+function useOptionalStoryId(): string | null {
+  return useContext(ActiveStoryContext)?.id ?? null;
+}
+
+export function useDeletedItems(): DeletedItem[] | undefined {
+  const storyId = useOptionalStoryId();
+  return useDatabaseQuery({
+    key: ['deletedItems', storyId],
+    tables: DELETED_ITEM_TABLES,
+    read: connection => listDeletedItems(connection, storyId),
+  }).data;
+}
+
+export function useDeletedItemCount(): number {
+  const storyId = useOptionalStoryId();
+  const { data: itemCount = 0 } = useDatabaseQuery({
+    key: ['deletedItemCount', storyId],
+    tables: DELETED_ITEM_TABLES,
+    read: connection => countDeletedItems(connection, storyId),
+  });
+  return itemCount;
+}
+
+export function useRestoreItem(): (item: DeletedItem) => void {
+  const services = useServices();
+  return useMutation({
+    mutationFn: async (item: DeletedItem) => {
+      const adjustments = await restoreItem(services, item);
+      const sentences = [
+        `“${item.title}” is back ${RESTORED_LOCATIONS[item.kind]}.`,
+        ...adjustments.map(adjustment => ADJUSTMENT_SENTENCES[adjustment]),
+      ];
+      showNotice(sentences.join(' '));
+    },
+  }).mutate;
+}
+
+/** Asks first. */
+export function usePurgeItem(): (item: DeletedItem) => void {
+  const services = useServices();
+  return useMutation({
+    mutationFn: async ({ id, kind, title }: DeletedItem) => {
+      const isConfirmed = await confirmAction({
+        title: `Delete “${title}” for good?`,
+        message: `${PURGE_SENTENCES[kind]} This can’t be undone.`,
+        confirmLabel: 'Delete for good',
+        isDestructive: true,
+      });
+      if (isConfirmed) await purgeNow(services, kind, [id]);
+    },
+  }).mutate;
+}

@@ -1,0 +1,46 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { OnboardingLayout } from '@/components/onboarding/OnboardingLayout';
+import { StoryCoverPreview } from '@/components/onboarding/StoryCoverPreview';
+import { Button } from '@/components/ui/Button';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { useCreateStory } from '@/hooks/stories/use-stories';
+import { useServices } from '@/hooks/use-services';
+import { signIn } from '@/lib/account/account';
+import type { StackScreenProps } from '@/navigation/routes';
+
+/** The last step of onboarding. Leaving it forward creates the story. */
+export function SignInScreen({ route }: StackScreenProps<'SignIn'>): ReactNode {
+  const { storyName, provider } = route.params;
+  const services = useServices();
+  const creation = useCreateStory();
+  const signInMutation = useMutation({
+    mutationFn: () => signIn(services),
+    onSuccess: isSignedIn => {
+      if (isSignedIn) creation.mutate(storyName);
+    },
+  });
+  const isCreating = creation.isPending || creation.isSuccess;
+
+  return (
+    <OnboardingLayout
+      header={<StackHeader title="" />}
+      illustration={<StoryCoverPreview storyName={storyName} />}
+      title="Make it yours"
+      message="Signing in only fills in your name for the family tree. Everything works without it, and nothing is sent to us."
+    >
+      <Button
+        label={`Sign in with ${provider}`}
+        isBusy={signInMutation.isPending}
+        isDisabled={isCreating}
+        onPress={signInMutation.mutate}
+      />
+      <Button
+        label="Later"
+        variant="text"
+        isDisabled={isCreating || signInMutation.isPending}
+        onPress={() => creation.mutate(storyName)}
+      />
+    </OnboardingLayout>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { OnboardingLayout } from '@/components/onboarding/OnboardingLayout';
+import { WelcomePrints } from '@/components/onboarding/WelcomePrints';
+import { StoryNameForm } from '@/components/stories/StoryNameForm';
+import { Button } from '@/components/ui/Button';
+import { DEFAULT_STORY_NAME } from '@/domain/story';
+import { useDeletedItemCount } from '@/hooks/recently-deleted/use-deleted-items';
+import { useCreateStory } from '@/hooks/stories/use-stories';
+import { useServices } from '@/hooks/use-services';
+import { useSetting } from '@/hooks/use-setting';
+import { ACCOUNT } from '@/lib/account/account';
+import type { StackScreenProps } from '@/navigation/routes';
+
+export function WelcomeScreen({
+  navigation,
+}: StackScreenProps<'Welcome'>): ReactNode {
+  const { provider } = useServices().authenticator;
+  const account = useSetting(ACCOUNT);
+  const deletedStoryCount = useDeletedItemCount();
+  const creation = useCreateStory();
+  const isCreating = creation.isPending || creation.isSuccess;
+
+  function startStory(storyName: string): void {
+    if (provider && !account) {
+      navigation.navigate('SignIn', { storyName, provider });
+    } else {
+      creation.mutate(storyName);
+    }
+  }
+
+  return (
+    <OnboardingLayout
+      illustration={<WelcomePrints />}
+      title={'Every life is\nworth telling'}
+      message={
+        'Your moments, your family, your book.\nKept on your phone and in your own cloud.'
+      }
+    >
+      <StoryNameForm
+        submitLabel="Start new story"
+        isBusy={isCreating}
+        onSubmit={startStory}
+      />
+      {deletedStoryCount > 0 && (
+        <Button
+          label="Bring back a deleted story"
+          variant="text"
+          size="compact"
+          onPress={() => navigation.navigate('RecentlyDeleted')}
+        />
+      )}
+      <Button
+        label="Skip"
+        variant="mutedText"
+        size="compact"
+        isDisabled={isCreating}
+        onPress={() => startStory(DEFAULT_STORY_NAME)}
+      />
+    </OnboardingLayout>
+  );
+}

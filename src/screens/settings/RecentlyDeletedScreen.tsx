@@ -1,0 +1,53 @@
+import { FlashList } from '@shopify/flash-list';
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+import { DeletedItemCard } from '@/components/recently-deleted/DeletedItemCard';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen, ScreenBody } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { Text } from '@/components/ui/Text';
+import { RETENTION_DAYS } from '@/domain/record';
+import { useDeletedItems } from '@/hooks/recently-deleted/use-deleted-items';
+import { useBottomClearance } from '@/hooks/use-bottom-clearance';
+import type { StackScreenProps } from '@/navigation/routes';
+
+const EXPLANATION = `Deleted moments, people and stories wait here for ${RETENTION_DAYS} days, in case you change your mind.`;
+
+export function RecentlyDeletedScreen({
+  navigation,
+}: StackScreenProps<'RecentlyDeleted'>): ReactNode {
+  const items = useDeletedItems();
+  const paddingBottom = useBottomClearance();
+  return (
+    <Screen>
+      <StackHeader title="Recently deleted" />
+      {!items && <Skeleton className="mx-5 mt-2 h-32" />}
+      {items?.length === 0 && (
+        <ScreenBody>
+          <EmptyState icon={Trash} title="Nothing here" message={EXPLANATION}>
+            <Button
+              label="Done"
+              variant="secondary"
+              onPress={() => navigation.goBack()}
+            />
+          </EmptyState>
+        </ScreenBody>
+      )}
+      {items && items.length > 0 && (
+        <FlashList
+          data={items}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <DeletedItemCard item={item} />}
+          contentContainerStyle={{ paddingBottom }}
+          ListHeaderComponent={
+            <Text variant="secondary" className="px-9 pb-4 pt-1 text-center">
+              {EXPLANATION}
+            </Text>
+          }
+        />
+      )}
+    </Screen>
+  );
+}

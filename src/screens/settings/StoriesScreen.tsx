@@ -1,0 +1,129 @@
+import { useMutation } from '@tanstack/react-query';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StoryCard } from '@/components/stories/StoryCard';
+import {
+  NewStorySheet,
+  RenameStorySheet,
+} from '@/components/stories/StorySheets';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { MenuSheet } from '@/components/ui/MenuSheet';
+import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { Text } from '@/components/ui/Text';
+import type { StorySummary } from '@/db/repositories/stories';
+import { formatCount, joinDetails } from '@/domain/text';
+import { useActiveStory } from '@/hooks/stories/use-active-story';
+import { useDeleteStory, useStorySummaries } from '@/hooks/stories/use-stories';
+import { useServices } from '@/hooks/use-services';
+import { switchStory } from '@/lib/stories/manage-stories';
+import type { StackScreenProps } from '@/navigation/routes';
+
+export function StoriesScreen({
+  navigation,
+}: StackScreenProps<'Stories'>): ReactNode {
+  const services = useServices();
+  const stories = useStorySummaries();
+  const [isAdding, setIsAdding] = useState(false);
+  const { id: activeStoryId } = useActiveStory();
+  const { mutate: switchToStory } = useMutation({
+    mutationFn: (storyId: string) => switchStory(services, storyId),
+  });
+
+  function openStory(storyId: string): void {
+    if (storyId !== activeStoryId) switchToStory(storyId);
+    else navigation.popTo('Tabs', { screen: 'Timeline' });
+  }
+
+  return (
+    <Screen>
+      <StackHeader title="Stories" />
+      <ScreenBody>
+        <View className="gap-3">
+          {!stories && <Skeleton className="h-[92px]" />}
+          {stories?.map(story => (
+            <StoryListItem
+              key={story.id}
+              story={story}
+              isActive={story.id === activeStoryId}
+              onOpen={() => openStory(story.id)}
+            />
+          ))}
+        </View>
+        <Text variant="secondary" className="px-4">
+          Each story has its own moments, categories and family tree. You could
+          keep one for yourself, and one for a parent or a friend.
+        </Text>
+      </ScreenBody>
+      <ScreenFooter>
+        <Button
+          label="Add a story"
+          icon={Plus}
+          onPress={() => setIsAdding(true)}
+        />
+      </ScreenFooter>
+      <NewStorySheet isOpen={isAdding} onClose={() => setIsAdding(false)} />
+    </Screen>
+  );
+}
+
+function StoryListItem({
+  story,
+  isActive,
+  onOpen,
+}: {
+  story: StorySummary;
+  isActive: boolean;
+  onOpen: () => void;
+}): ReactNode {
+  const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | null>(null);
+  const deleteStory = useDeleteStory();
+  const closeSheet = (): void => setOpenSheet(null);
+  return (
+    <StoryCard
+      name={story.name}
+      badge={isActive ? 'Open now' : undefined}
+      subtitle={joinDetails([
+        formatCount(story.momentCount, 'moment'),
+        formatCount(story.personCount, 'person', 'people'),
+      ])}
+      onPress={onOpen}
+    >
+      <IconButton
+        icon={Ellipsis}
+        label={`Rename or delete ${story.name}`}
+        className="mr-3"
+        onPress={() => setOpenSheet('menu')}
+      />
+      <MenuSheet
+        title={story.name}
+        isOpen={openSheet === 'menu'}
+        onClose={closeSheet}
+        items={[
+          {
+            title: 'Rename',
+            icon: Pencil,
+            onPress: () => setOpenSheet('rename'),
+          },
+          {
+            title: 'Delete',
+            icon: Trash,
+            isDestructive: true,
+            onPress: () => deleteStory(story),
+          },
+        ]}
+      />
+      <RenameStorySheet
+        story={story}
+        isOpen={openSheet === 'rename'}
+        onClose={closeSheet}
+      />
+    </StoryCard>
+  );
+}

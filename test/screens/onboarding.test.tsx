@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+import { createTestServices } from '../support/create-test-services';
+import {
+  openTab,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../support/render-app';
+
+it('creates "My story" when the user skips', async () => {
+  await renderApp(await createTestServices());
+
+  await pressButton('Skip');
+  await pressButton('Later');
+
+  expect(
+    await screen.findByRole('heading', { name: 'My story' }),
+  ).toBeOnTheScreen();
+});
+
+it.each([
+  ['blank', '   ', 'Give your story a name.'],
+  ['61 characters long', 'a'.repeat(61), 'Keep the name to 60 characters.'],
+])('refuses a story name that is %s', async (_, name, expectedMessage) => {
+  await renderApp(await createTestServices());
+
+  await typeText('Name of the story', name);
+  await pressButton('Start new story');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('shows the account in Settings after signing in', async () => {
+  await renderApp(await createTestServices());
+
+  await pressButton('Skip');
+  await pressButton('Sign in with Apple');
+  await openTab('Settings');
+
+  expect(
+    await screen.findByText('Signed in as Margaret Hale'),
+  ).toBeOnTheScreen();
+});
+
+it('shows no error when sign-in is cancelled', async () => {
+  const services = await createTestServices();
+  services.authenticator.signInResult = null;
+  await renderApp(services);
+
+  await pressButton('Skip');
+  await pressButton('Sign in with Apple');
+  await pressButton('Later');
+  await screen.findByText('Add your first moment');
+
+  expect(screen.queryByText(/didn’t work|went wrong/)).not.toBeOnTheScreen();
+});
+
+it('says so when sign-in fails', async () => {
+  const services = await createTestServices();
+  services.authenticator.signInResult = new Error('network is unreachable');
+  await renderApp(services);
+
+  await pressButton('Skip');
+  await pressButton('Sign in with Apple');
+
+  expect(await screen.findByText(/Signing in didn’t work/)).toBeOnTheScreen();
+});
+
+it('leaves out the sign-in step in a build without a provider', async () => {
+  const services = await createTestServices();
+  services.authenticator.provider = null;
+  await renderApp(services);
+
+  await pressButton('Skip');
+
+  expect(await screen.findByText('Add your first moment')).toBeOnTheScreen();
+});
+
+it('offers sign-in again after signing out', async () => {
+  await renderApp(await createTestServices());
+  await pressButton('Skip');
+  await pressButton('Sign in with Apple');
+  await openTab('Settings');
+
+  await pressButton(/^Sign out, Signed in/);
+  await screen.findByText('Sign out?');
+  await pressButton('Sign out');
+
+  expect(await screen.findByText('Sign in with Apple')).toBeOnTheScreen();
+});

@@ -1,0 +1,59 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { deleteRecords } from '@/db/records';
+import { PHOTO_DIRECTORY } from '@/domain/photo';
+import {
+  addMoment,
+  createTestStory,
+  importTestPhoto,
+  type TestStory,
+} from '../support/factories';
+import { openTab, pressButton, renderApp } from '../support/render-app';
+
+async function createStoryWithDeletedMoment() {
+  const story = await createTestStory();
+  const photos = [await importTestPhoto(story)];
+  const { id } = await addMoment(story, { title: 'Our wedding', photos });
+  await story.database.write(transaction =>
+    deleteRecords(transaction, 'moment', [id]),
+  );
+  return story;
+}
+
+async function openRecentlyDeleted(story: TestStory) {
+  await renderApp(story);
+  await openTab('Settings');
+  await pressButton('Recently deleted, 1');
+}
+
+it('shows how long a deleted moment is still kept', async () => {
+  const story = await createStoryWithDeletedMoment();
+  story.clock.advanceDays(12);
+
+  await openRecentlyDeleted(story);
+
+  expect(await screen.findByText('Moment · 18 days left')).toBeOnTheScreen();
+});
+
+it('puts a restored moment back on the timeline', async () => {
+  await openRecentlyDeleted(await createStoryWithDeletedMoment());
+
+  await pressButton('Restore: Our wedding');
+  await pressButton('Done');
+  await openTab('Timeline');
+
+  expect(await screen.findByText('Our wedding')).toBeOnTheScreen();
+});
+
+it('removes the photo files on "Delete now"', async () => {
+  const story = await createStoryWithDeletedMoment();
+  const { fileSystem } = story;
+  const photoDirectory = `${fileSystem.documentsDirectory}/${PHOTO_DIRECTORY}`;
+  await openRecentlyDeleted(story);
+
+  await pressButton('Delete now: Our wedding');
+  await pressButton('Delete for good');
+
+  await waitFor(async () =>
+    expect(await fileSystem.listDirectory(photoDirectory)).toEqual([]),
+  );
+});
