@@ -1,6 +1,6 @@
-import { seedGeneratedStory } from '../demo/generated-story';
+import { seedDemoStory } from '../demo/demo-story';
 import type { NodeDevice } from '../node/node-device';
 
-export async function seedDevice(device: NodeDevice): Promise<void> {
-  await seedGeneratedStory(device, { momentCount: 45 });
+export function seedDevice(device: NodeDevice): Promise<void> {
+  return seedDemoStory(device, { isPremium: false });
 }

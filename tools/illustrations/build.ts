@@ -32,7 +32,7 @@ async function writeIllustration(
         blend: 'overlay',
       },
     ])
-    .jpeg({ quality: 80, mozjpeg: true })
+    .jpeg({ quality: 76, mozjpeg: true })
     .toFile(path.join(outputDirectory, `${name}.jpg`));
   console.log(`${name}.jpg: ${Math.round(size / 1000)} KB`);
 }

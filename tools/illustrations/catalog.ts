@@ -67,6 +67,13 @@ export const ILLUSTRATIONS: Record<string, Illustration> = {
   'couple-at-sunset': compose(TALL, coast.drawCoupleAtSunset, PALETTES.dusk),
   cradle: compose(WIDE, home.drawCradle, PALETTES.eighties),
   'new-baby': compose(TALL, home.drawNewBaby, PALETTES.twentyTens),
+  'harbour-at-dusk': compose(WIDE, coast.drawHarbour, PALETTES.dusk),
+  'cable-car': compose(TALL, travel.drawCableCar, PALETTES.nineties),
+  'summer-bouquet': compose(TALL, occasions.drawBouquet, {
+    ...PALETTES.twentyTens,
+    accent: '#C23B62',
+  }),
+  'cradle-in-summer': compose(WIDE, home.drawCradle, PALETTES.twentyTwenties),
   cottage: compose(WIDE, home.drawCottage, PALETTES.twentyTwenties),
   fair: compose(WIDE, occasions.drawFair, PALETTES.sixties),
   dance: compose(WIDE, occasions.drawDance, PALETTES.dusk),

@@ -8,7 +8,6 @@ import {
   drawRect,
   drawRepeated,
   drawScattered,
-  drawStroke,
   type Box,
   type Circle,
   type Fill,

@@ -11,6 +11,8 @@ import {
   type Transform,
 } from '../svg';
 
+const CAR_COLOR = '#3F7C76';
+
 export function drawSailboat(
   palette: Palette,
   sailColor: string,
@@ -55,28 +57,29 @@ export function drawTrawler(
 
 export function drawCar(
   palette: Palette,
-  bodyColor: string,
-  transform: Transform,
+  car: Transform & { hasPassengers?: boolean },
 ): Markup {
   const { dark, light, sky, gold } = palette;
-  return drawGroup(transform, [
+  return drawGroup(car, [
     drawEllipse([0, 0, 104, 5], addOpacity(dark, 0.4)),
     drawPath(
       'M-92 -16Q-94 -42 -66 -50Q-54 -80 -16 -80Q18 -80 32 -54Q78 -54 88 -38Q94 -28 92 -16Z',
       [
-        mixColors(bodyColor, light, 0.3),
-        bodyColor,
-        mixColors(bodyColor, dark, 0.25),
+        mixColors(CAR_COLOR, light, 0.3),
+        CAR_COLOR,
+        mixColors(CAR_COLOR, dark, 0.25),
       ],
     ),
     drawPath('M-55 -53Q-46 -73 -20 -74V-53ZM-15 -53V-74Q12 -73 24 -53Z', [
       sky[1],
       sky[2],
     ]),
-    drawPath(
-      'M-42 -53q0 -5 5 -6a5 5.5 0 1 1 4 0q5 1 5 6ZM-8 -53q0 -5 5 -6a5 5.5 0 1 1 4 0q5 1 5 6Z',
-      dark,
-    ),
+    car.hasPassengers
+      ? drawPath(
+          'M-42 -53q0 -5 5 -6a5 5.5 0 1 1 4 0q5 1 5 6ZM-8 -53q0 -5 5 -6a5 5.5 0 1 1 4 0q5 1 5 6Z',
+          dark,
+        )
+      : '',
     drawStroke(
       'M-18 -50V-19M26 -50L24 -19M-82 -20Q-80 -42 -54 -40Q-36 -38 -32 -19M30 -19Q38 -44 64 -42Q84 -40 88 -22M-12 -45h7',
       addOpacity(dark, 0.35),

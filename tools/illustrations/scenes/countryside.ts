@@ -273,10 +273,20 @@ export function drawAppleTree(palette: Palette): Markup[] {
     drawHill([540, 510, 540, 520], far),
     drawHill([600, 580, 590, 610], [middle, near]),
     drawTree(palette, near, { at: [290, 680], scale: 4 }),
-    drawScattered([120, 220, 340, 220], 30, ([x, y]) =>
-      drawCircle([x, y, 8.5], [gold, accent, accent]),
-    ),
-    drawStroke('M384 420V612M428 430V612', light, 2),
+    drawRepeated(32, index => {
+      // A golden-angle spiral spaces the apples evenly over the crown.
+      const angle = index * 2.4;
+      const distance = Math.sqrt((index + 0.5) / 32);
+      return drawCircle(
+        [
+          290 + Math.cos(angle) * distance * 200,
+          330 + Math.sin(angle) * distance * 140,
+          9,
+        ],
+        [gold, accent, accent],
+      );
+    }),
+    drawStroke('M385 470V612M426 470V612', dark, 2),
     drawFigure(palette, {
       at: [404, 668],
       scale: 1.35,

@@ -109,8 +109,8 @@ export function drawDance(palette: Palette): Markup[] {
   return [
     drawSky(palette, 400),
     drawStars(palette, [0, 0, 800, 150]),
-    drawSun(palette, [400, 370, 60]),
-    drawSea(palette, 380, 400),
+    drawSun(palette, [240, 360, 40]),
+    drawSea(palette, 380, 240),
     drawStroke(
       `M0 420H800M0 432H800${drawRepeated(41, index => `M${index * 20} 420v50`)}`,
       dark,
@@ -126,8 +126,8 @@ export function drawDance(palette: Palette): Markup[] {
     drawStringLights(palette, [400, 24], [790, 110]),
     drawStringLights(palette, [60, 56], [740, 56]),
     drawCouple(middle, { at: [130, 494], scale: 1.35 }),
-    drawCouple(accent, { at: [676, 500], scale: 1.45, isMirrored: true }),
-    drawCouple(light, { at: [400, 556], scale: 2.7 }),
+    drawCouple(light, { at: [676, 500], scale: 1.45, isMirrored: true }),
+    drawCouple(accent, { at: [400, 556], scale: 2.7 }),
   ];
 }
 
@@ -237,7 +237,7 @@ export function drawWeddingCar(palette: Palette): Markup[] {
         [drawRect([-8, -5, 16, 10], light, 2)],
       ),
     ]),
-    drawCar(palette, '#3F7C76', { at: [420, 514], scale: 2.1 }),
+    drawCar(palette, { hasPassengers: true, at: [420, 514], scale: 2.1 }),
     drawStroke('M460 364L600 426', light, 3),
     drawBloom(palette, light, [600, 424, 10]),
     drawBirds(dark, [380, 110, 220, 80]),
@@ -294,8 +294,8 @@ export function drawBirthday(palette: Palette): Markup[] {
   const { near, dark, light, accent, gold, middle } = palette;
   const seat: Transform = { at: [186, 618], scale: 3.3 };
   return [
-    drawRoom(palette, near, 490),
-    drawGlow([400, 320, 400], gold),
+    drawRoom(palette, mixColors(accent, dark, 0.55), 490),
+    drawGlow([400, 320, 560], mixColors(gold, light, 0.3)),
     drawBunting(palette, [-10, 40], [400, 30]),
     drawBunting(palette, [400, 30], [810, 40]),
     drawFigure(palette, {
@@ -328,7 +328,7 @@ export function drawBirthday(palette: Palette): Markup[] {
     drawFigure(palette, {
       ...seat,
       outfit: 'seatedDress',
-      color: middle,
+      color: palette.water,
       headwear: 'bun',
       legs: 'seated',
       arms: ['across', 'reaching'],

@@ -103,8 +103,8 @@ export function drawTerrace(palette: Palette): Markup[] {
     drawSun(palette, [660, 170, 34]),
     drawCloud(palette, [190, 110], 1.2),
     drawPath(
-      'M420 400V150l5 -26l5 26h34l5 -26l5 26V220h30V150l5 -26l5 26h34l5 -26l5 26V400Z',
-      far,
+      'M420 400V130l5 -26l5 26h34l5 -26l5 26V200l15 -20l15 20V130l5 -26l5 26h34l5 -26l5 26V400ZM440 190v-34l7 -10l7 10v34ZM524 190v-34l7 -10l7 10v34Z',
+      middle,
     ),
     drawRepeated(4, index =>
       drawHouse(
@@ -140,7 +140,7 @@ export function drawTerrace(palette: Palette): Markup[] {
     drawRect([338, 424, 36, 30], gold, 2),
     drawRect([530, 426, 70, 26], gold, 3),
     drawRect([544, 406, 44, 20], accent, 3),
-    drawCar(palette, '#3F7C76', { at: [590, 564], scale: 1.42 }),
+    drawCar(palette, { at: [590, 564], scale: 1.42 }),
   ];
 }
 

@@ -93,7 +93,7 @@ export function drawCampsite(palette: Palette): Markup[] {
     drawSea(palette, 370, 430),
     drawHill([470, 490, 500, 490, 470], [near, dark]),
     drawPines(dark, [-10, 490, 130, 40], 3),
-    drawCar(palette, '#3F7C76', {
+    drawCar(palette, {
       at: [690, 530],
       scale: 0.95,
       isMirrored: true,
@@ -134,13 +134,14 @@ export function drawMountains(palette: Palette): Markup[] {
   return [
     drawSky(palette, 400),
     drawSun(palette, [130, 110, 28]),
+    drawHill([330, 300, 320, 280], far),
     drawMountain(palette, far, { at: [170, 190], scale: 0.9 }),
     drawMountain(palette, far, { at: [700, 160] }),
     drawMountain(palette, mixColors(far, water, 0.5), {
       at: [440, 60],
       scale: 1.35,
     }),
-    drawCloud(palette, [650, 300], 1),
+    drawCloud(palette, [660, 90], 0.9),
     drawPines(mixColors(near, far, 0.5), [380, 404, 420, 30], 0.7),
     drawHill([380, 420, 440, 424, 410], [mixColors(middle, gold, 0.3), middle]),
     drawHouse(palette, light, { at: [610, 470], scale: 0.8 }),
@@ -257,16 +258,56 @@ export function drawSailing(palette: Palette): Markup[] {
     drawSailboat(palette, gold, { at: [240, 410], scale: 0.55 }),
     drawGroup({ at: [430, 520], rotation: 3 }, [
       drawFigure(palette, {
-        at: [-96, 24],
-        scale: 0.95,
+        at: [-140, 14],
+        scale: 1.15,
         outfit: 'blouse',
-        color: palette.near,
-        headwear: 'cap',
+        color: light,
+        headwear: 'hat',
         legs: 'hidden',
       }),
       drawSailboat(palette, accent, { at: [0, 0], scale: 3.5 }),
+      drawPath(
+        'M-230 10Q-150 -4 -90 6T40 4T150 -4Q190 -16 204 6Q0 20 -230 10Z',
+        light,
+      ),
       drawStroke('M-156 -32L172 -42', gold, 4),
     ]),
     drawBirds(light, [520, 70, 220, 90]),
+  ];
+}
+
+export function drawCableCar(palette: Palette): Markup[] {
+  const { far, middle, near, dark, light, accent, gold, water, sky } = palette;
+  return [
+    drawSky(palette, 520),
+    drawSun(palette, [110, 110, 28]),
+    drawMountain(palette, far, { at: [90, 330], scale: 1.1 }),
+    drawMountain(palette, mixColors(far, water, 0.5), {
+      at: [420, 200],
+      scale: 1.5,
+    }),
+    drawHill([600, 630, 610, 570, 560], [mixColors(middle, gold, 0.3), middle]),
+    drawHouseRow(palette, {
+      from: [250, 680],
+      count: 5,
+      scale: 0.6,
+      slope: -0.08,
+    }),
+    drawHill([660, 720, 760, 720, 700], near),
+    drawPines(mixColors(near, dark, 0.6), [-20, 780, 640, 50], 1.7),
+    drawStroke('M0 330L600 90M0 340L600 100', dark, 2),
+    drawGroup({ at: [250, 236], scale: 1.25 }, [
+      drawStroke('M-18 5L18 -9M0 -2Q16 30 0 66', dark, 6),
+      drawRect([-62, 64, 124, 104], [accent, mixColors(accent, dark, 0.3)], 20),
+      drawRect([-50, 58, 100, 10], light, 5),
+      drawRepeated(3, index => [
+        drawRect([index * 36 - 51, 80, 30, 38], [sky[1], light], 5),
+        drawPath(
+          `M${index * 36 - 47} 118q0 -9 8 -11a6 7 0 1 1 6 0q8 2 8 11Z`,
+          dark,
+        ),
+      ]),
+      drawRect([-62, 130, 124, 6], light),
+    ]),
   ];
 }
