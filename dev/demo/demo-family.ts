@@ -1,7 +1,8 @@
 import { mapValues } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
-import { insertRecords } from '@/db/records';
-import { setOwnerPhotos } from '@/lib/photos/set-owner-photos';
+import { createPersonInput } from '@/domain/family/person-input';
+import { linkRelative } from '@/lib/family/relatives';
+import { markAsSelf, savePerson } from '@/lib/family/save-person';
 import type { NodeDevice } from '../node/node-device';
 import { importIllustration } from './import-illustration';
 import { parsePartialDate } from './parse-partial-date';
@@ -18,64 +19,38 @@ export async function seedDemoFamily(
   device: NodeDevice,
   storyId: string,
 ): Promise<PersonIds> {
-  const people = mapValues(PEOPLE, (person: DemoPerson, key) => ({
+  const people = mapValues(PEOPLE, (person: DemoPerson) => ({
     ...person,
-    key,
     id: createUuid(),
+    storyId,
   }));
-  for (const {
-    key,
-    id,
-    name,
-    gender,
-    birth,
-    death,
-    listLabel,
-    hasPortrait,
-  } of Object.values(people)) {
-    const portraits = hasPortrait
-      ? [await importIllustration(device, `portrait-${key}`)]
-      : [];
-    await device.database.write(async transaction => {
-      await insertRecords(transaction, 'person', [
-        {
-          id,
-          storyId,
-          name,
-          gender,
-          birth: parsePartialDate(birth),
-          death: death ? parsePartialDate(death) : null,
-          listLabel: listLabel ?? null,
-          isSelf: key === 'margaret',
-          isPlaceholder: false,
-          importId: null,
-          createdAt: transaction.clock.getTime(),
-        },
-      ]);
-      await setOwnerPhotos(transaction, { id, storyId }, portraits);
-    });
+  for (const [key, person] of Object.entries(people)) {
+    const { birth, death, hasPortrait, ...fields } = person;
+    await savePerson(
+      device,
+      createPersonInput({
+        ...fields,
+        birth: parsePartialDate(birth),
+        death: death ? parsePartialDate(death) : null,
+        portrait: hasPortrait
+          ? await importIllustration(device, `portrait-${key}`)
+          : null,
+      }),
+    );
   }
-  const personIds = mapValues(people, ({ id }) => id);
-  const links = COUPLES.flatMap(({ partnerKeys, childKeys }) => [
-    {
-      kind: 'partner' as const,
-      fromPersonId: personIds[partnerKeys[0]],
-      toPersonId: personIds[partnerKeys[1]],
-    },
-    ...partnerKeys.flatMap(parentKey =>
-      childKeys.map(childKey => ({
-        kind: 'parent' as const,
-        fromPersonId: personIds[parentKey],
-        toPersonId: personIds[childKey],
-      })),
-    ),
-  ]);
-  await device.database.write(transaction =>
-    insertRecords(
-      transaction,
-      'relation',
-      links.map(link => ({ ...link, id: createUuid(), storyId })),
-    ),
-  );
-  return personIds;
+  await markAsSelf(device, people.margaret);
+
+  for (const { partnerKeys, childKeys } of COUPLES) {
+    const anchorId = people[partnerKeys[0]].id;
+    const partner = people[partnerKeys[1]];
+    await linkRelative(device, partner, { kind: 'partner', anchorId });
+    for (const childKey of childKeys) {
+      await linkRelative(device, people[childKey], {
+        kind: 'child',
+        anchorId,
+        otherParentId: partner.id,
+      });
+    }
+  }
+  return mapValues(people, ({ id }) => id);
 }

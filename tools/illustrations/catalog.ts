@@ -1,11 +1,38 @@
 import { PALETTES, type Palette } from './palettes';
 import { drawPortrait, SITTERS } from './portraits';
-import * as coast from './scenes/coast';
-import * as countryside from './scenes/countryside';
-import * as home from './scenes/home';
-import * as occasions from './scenes/occasions';
-import * as town from './scenes/town';
-import * as travel from './scenes/travel';
+import { drawAppleTree } from './scenes/apple-tree';
+import { drawAurora } from './scenes/aurora';
+import { drawBeach } from './scenes/beach';
+import { drawBench } from './scenes/bench';
+import { drawBirthday } from './scenes/birthday';
+import { drawBouquet } from './scenes/bouquet';
+import { drawCableCar } from './scenes/cable-car';
+import { drawCampsite } from './scenes/campsite';
+import { drawChapel } from './scenes/chapel';
+import { drawCottage } from './scenes/cottage';
+import { drawCoupleAtSunset } from './scenes/couple-at-sunset';
+import { drawCradle } from './scenes/cradle';
+import { drawDance } from './scenes/dance';
+import { drawFair } from './scenes/fair';
+import { drawFamilyOutsideHouse } from './scenes/family-outside-house';
+import { drawGarden } from './scenes/garden';
+import { drawHarbour } from './scenes/harbour';
+import { drawHarbourSteps } from './scenes/harbour-steps';
+import { drawKitchen } from './scenes/kitchen';
+import { drawKite } from './scenes/kite';
+import { drawLisbonRooftops } from './scenes/lisbon-rooftops';
+import { drawMountains } from './scenes/mountains';
+import { drawNewBaby } from './scenes/new-baby';
+import { drawNewsroom } from './scenes/newsroom';
+import { drawPiano } from './scenes/piano';
+import { drawPier } from './scenes/pier';
+import { drawSailing } from './scenes/sailing';
+import { drawShoreWalk } from './scenes/shore-walk';
+import { drawSnow } from './scenes/snow';
+import { drawTerrace } from './scenes/terrace';
+import { drawTram } from './scenes/tram';
+import { drawViaduct } from './scenes/viaduct';
+import { drawWeddingCar } from './scenes/wedding-car';
 import type { Markup } from './svg';
 
 export interface Format {
@@ -50,56 +77,52 @@ const WELCOME: Format = {
 
 /** By file name, without the extension. */
 export const ILLUSTRATIONS: Record<string, Illustration> = {
-  'welcome-1931': compose(WELCOME, home.drawFamilyOutsideHouse, PALETTES.sepia),
-  'welcome-1979': compose(WELCOME, coast.drawCoupleAtSunset, PALETTES.dusk),
-  'welcome-2014': compose(WELCOME, home.drawNewBaby, PALETTES.twentyTens),
+  'welcome-1931': compose(WELCOME, drawFamilyOutsideHouse, PALETTES.sepia),
+  'welcome-1979': compose(WELCOME, drawCoupleAtSunset, PALETTES.dusk),
+  'welcome-2014': compose(WELCOME, drawNewBaby, PALETTES.twentyTens),
   'old-family-photograph': compose(
     TALL,
-    home.drawFamilyOutsideHouse,
+    drawFamilyOutsideHouse,
     PALETTES.sepia,
   ),
-  harbour: compose(WIDE, coast.drawHarbour, PALETTES.fifties),
-  'harbour-steps': compose(TALL, coast.drawHarbourSteps, PALETTES.fifties),
-  beach: compose(WIDE, coast.drawBeach, PALETTES.sixties),
-  pier: compose(WIDE, coast.drawPier, PALETTES.sixties),
-  kitchen: compose(WIDE, home.drawKitchen, PALETTES.fifties),
-  piano: compose(WIDE, home.drawPiano, PALETTES.sixties),
-  'couple-at-sunset': compose(TALL, coast.drawCoupleAtSunset, PALETTES.dusk),
-  cradle: compose(WIDE, home.drawCradle, PALETTES.eighties),
-  'new-baby': compose(TALL, home.drawNewBaby, PALETTES.twentyTens),
-  'harbour-at-dusk': compose(WIDE, coast.drawHarbour, PALETTES.dusk),
-  'cable-car': compose(TALL, travel.drawCableCar, PALETTES.nineties),
-  'summer-bouquet': compose(TALL, occasions.drawBouquet, {
+  harbour: compose(WIDE, drawHarbour, PALETTES.fifties),
+  'harbour-steps': compose(TALL, drawHarbourSteps, PALETTES.fifties),
+  beach: compose(WIDE, drawBeach, PALETTES.sixties),
+  pier: compose(WIDE, drawPier, PALETTES.sixties),
+  kitchen: compose(WIDE, drawKitchen, PALETTES.fifties),
+  piano: compose(WIDE, drawPiano, PALETTES.sixties),
+  'couple-at-sunset': compose(TALL, drawCoupleAtSunset, PALETTES.dusk),
+  cradle: compose(WIDE, drawCradle, PALETTES.eighties),
+  'new-baby': compose(TALL, drawNewBaby, PALETTES.twentyTens),
+  'harbour-at-dusk': compose(WIDE, drawHarbour, PALETTES.dusk),
+  'cable-car': compose(TALL, drawCableCar, PALETTES.nineties),
+  'summer-bouquet': compose(TALL, drawBouquet, {
     ...PALETTES.twentyTens,
     accent: '#C23B62',
   }),
-  'cradle-in-summer': compose(WIDE, home.drawCradle, PALETTES.twentyTwenties),
-  cottage: compose(WIDE, home.drawCottage, PALETTES.twentyTwenties),
-  fair: compose(WIDE, occasions.drawFair, PALETTES.sixties),
-  dance: compose(WIDE, occasions.drawDance, PALETTES.dusk),
-  chapel: compose(WIDE, occasions.drawChapel, PALETTES.seventies),
-  'wedding-car': compose(WIDE, occasions.drawWeddingCar, PALETTES.seventies),
-  bouquet: compose(TALL, occasions.drawBouquet, PALETTES.seventies),
-  birthday: compose(WIDE, occasions.drawBirthday, PALETTES.noughties),
-  snow: compose(WIDE, countryside.drawSnow, PALETTES.winter),
-  kite: compose(WIDE, countryside.drawKite, PALETTES.eighties),
-  garden: compose(WIDE, countryside.drawGarden, PALETTES.nineties),
-  bench: compose(WIDE, countryside.drawBench, PALETTES.twentyTens),
-  'apple-tree': compose(
-    TALL,
-    countryside.drawAppleTree,
-    PALETTES.twentyTwenties,
-  ),
-  viaduct: compose(WIDE, travel.drawViaduct, PALETTES.seventies),
-  campsite: compose(WIDE, travel.drawCampsite, PALETTES.dusk),
-  mountains: compose(WIDE, travel.drawMountains, PALETTES.nineties),
-  aurora: compose(WIDE, travel.drawAurora, PALETTES.night),
-  sailing: compose(WIDE, travel.drawSailing, PALETTES.noughties),
-  newsroom: compose(WIDE, town.drawNewsroom, PALETTES.night),
-  terrace: compose(WIDE, town.drawTerrace, PALETTES.eighties),
-  tram: compose(TALL, town.drawTram, PALETTES.noughties),
-  'lisbon-rooftops': compose(WIDE, town.drawLisbonRooftops, PALETTES.noughties),
-  'shore-walk': compose(WIDE, coast.drawShoreWalk, PALETTES.twentyTwenties),
+  'cradle-in-summer': compose(WIDE, drawCradle, PALETTES.twentyTwenties),
+  cottage: compose(WIDE, drawCottage, PALETTES.twentyTwenties),
+  fair: compose(WIDE, drawFair, PALETTES.sixties),
+  dance: compose(WIDE, drawDance, PALETTES.dusk),
+  chapel: compose(WIDE, drawChapel, PALETTES.seventies),
+  'wedding-car': compose(WIDE, drawWeddingCar, PALETTES.seventies),
+  bouquet: compose(TALL, drawBouquet, PALETTES.seventies),
+  birthday: compose(WIDE, drawBirthday, PALETTES.noughties),
+  snow: compose(WIDE, drawSnow, PALETTES.winter),
+  kite: compose(WIDE, drawKite, PALETTES.eighties),
+  garden: compose(WIDE, drawGarden, PALETTES.nineties),
+  bench: compose(WIDE, drawBench, PALETTES.twentyTens),
+  'apple-tree': compose(TALL, drawAppleTree, PALETTES.twentyTwenties),
+  viaduct: compose(WIDE, drawViaduct, PALETTES.seventies),
+  campsite: compose(WIDE, drawCampsite, PALETTES.dusk),
+  mountains: compose(WIDE, drawMountains, PALETTES.nineties),
+  aurora: compose(WIDE, drawAurora, PALETTES.night),
+  sailing: compose(WIDE, drawSailing, PALETTES.noughties),
+  newsroom: compose(WIDE, drawNewsroom, PALETTES.night),
+  terrace: compose(WIDE, drawTerrace, PALETTES.eighties),
+  tram: compose(TALL, drawTram, PALETTES.noughties),
+  'lisbon-rooftops': compose(WIDE, drawLisbonRooftops, PALETTES.noughties),
+  'shore-walk': compose(WIDE, drawShoreWalk, PALETTES.twentyTwenties),
   ...Object.fromEntries(
     SITTERS.map(sitter => [
       `portrait-${sitter.name}`,
