@@ -5,6 +5,7 @@ import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppLockGate } from '@/components/app-lock/AppLockGate';
 import { BackgroundTasks } from '@/components/app/BackgroundTasks';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { ServicesProvider } from '@/components/app/ServicesProvider';
@@ -28,7 +29,9 @@ export function App({ services }: { services: Services }): ReactNode {
               onCatch={() => void services.launchScreen.hide().catch(showError)}
             >
               <ServicesProvider services={services}>
-                <RootNavigator />
+                <AppLockGate>
+                  <RootNavigator />
+                </AppLockGate>
                 <BackgroundTasks />
               </ServicesProvider>
             </ErrorBoundary>

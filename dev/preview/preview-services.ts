@@ -3,6 +3,11 @@ import type { ImageProcessor } from '@/services/photos';
 import type { Services } from '@/services/services';
 import type { SqlDriver } from '@/services/sql-driver';
 import { createRemoteService } from './remote-device';
+import {
+  previewAuthenticator,
+  previewBilling,
+  previewDeviceLock,
+} from './stand-ins/account';
 import { CanvasBlurhashView } from './stand-ins/CanvasBlurhashView';
 import {
   createBrowserFileExporter,
@@ -17,8 +22,11 @@ export function createPreviewServices(deviceId: string): Services {
     assetReader: createRemoteService<AssetReader>(deviceId, 'assetReader', [
       'readAsset',
     ]),
+    authenticator: previewAuthenticator,
+    billing: previewBilling,
     BlurhashView: CanvasBlurhashView,
     clock: { getTime: () => Date.now() },
+    deviceLock: previewDeviceLock,
     fileExporter: createBrowserFileExporter(fileSystem),
     filePicker: createBrowserFilePicker(fileSystem),
     fileSystem,

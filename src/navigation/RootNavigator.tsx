@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
+import { PremiumSheet } from '@/components/premium/PremiumSheet';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { StackHeader } from '@/components/ui/StackHeader';
 import {
@@ -11,6 +12,8 @@ import {
 import { useServices } from '@/hooks/use-services';
 import { showError } from '@/stores/notices';
 import { momentScreens } from './groups/moment-screens';
+import { onboardingScreens } from './groups/onboarding-screens';
+import { settingsScreens } from './groups/settings-screens';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './use-navigation-theme';
@@ -19,11 +22,13 @@ export function RootNavigator(): ReactNode {
   const { launchScreen } = useServices();
   const theme = useNavigationTheme();
   const { data: story } = useActiveStoryQuery();
-  if (!story) return null;
+  if (story === undefined) return null;
 
   return (
     <ActiveStoryContext value={story}>
+      {/* The key drops every screen and sheet of the previous story. */}
       <NavigationContainer
+        key={story?.id}
         theme={theme}
         documentTitle={{ enabled: false }}
         onReady={() => void launchScreen.hide().catch(showError)}
@@ -37,9 +42,17 @@ export function RootNavigator(): ReactNode {
               </ErrorBoundary>
             )}
           >
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            {momentScreens}
+            {story ? (
+              <>
+                <Stack.Screen name="Tabs" component={TabNavigator} />
+                {momentScreens}
+                {settingsScreens}
+              </>
+            ) : (
+              onboardingScreens
+            )}
           </Stack.Navigator>
+          <PremiumSheet />
           <ConfirmationSheet />
         </BottomSheetModalProvider>
       </NavigationContainer>

@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
-import { useActiveStory } from '@/hooks/stories/use-active-story';
 import { FamilyScreen } from '@/screens/family/FamilyScreen';
 import { SearchScreen } from '@/screens/search/SearchScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
@@ -12,15 +11,11 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactNode {
-  const { id: storyId } = useActiveStory();
   return (
     <Tab.Navigator
       tabBar={props => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
-      // The key resets each tab's filters and scroll position when the story changes.
-      screenLayout={({ children }) => (
-        <ErrorBoundary key={storyId}>{children}</ErrorBoundary>
-      )}
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
     >
       <Tab.Screen name="Timeline" component={TimelineScreen} />
       <Tab.Screen name="Family" component={FamilyScreen} />

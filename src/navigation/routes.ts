@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { SignInProvider } from '@/services/authenticator';
 
 export type TabParams = {
   Timeline: undefined;
@@ -9,6 +10,12 @@ export type TabParams = {
 };
 
 export type StackParams = {
+  Welcome: undefined;
+  SignIn: { storyName: string; provider: SignInProvider };
+  Stories: undefined;
+  Categories: undefined;
+  RecentlyDeleted: undefined;
+  About: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   MomentDetail: { momentId: string };
   /** Edits the moment or the draft with `momentId`, or starts a new one under that id. */

@@ -1,4 +1,7 @@
+import type { Authenticator } from './authenticator';
+import type { Billing } from './billing';
 import type { Clock, FlagStore, LaunchScreen } from './device';
+import type { DeviceLock } from './device-lock';
 import type { FileExporter, FilePicker } from './file-exchange';
 import type { AssetReader, FileSystem } from './file-system';
 import type { BlurhashView, ImageProcessor, PhotoPicker } from './photos';
@@ -7,8 +10,11 @@ import type { SqlDriver } from './sql-driver';
 /** Everything that touches the platform. Each entry point passes its own to App. */
 export interface Services {
   assetReader: AssetReader;
+  authenticator: Authenticator;
+  billing: Billing;
   BlurhashView: BlurhashView;
   clock: Clock;
+  deviceLock: DeviceLock;
   fileExporter: FileExporter;
   filePicker: FilePicker;
   fileSystem: FileSystem;

@@ -3,7 +3,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { openDatabase } from '@/db/database';
 import { createNodeServices } from '../../dev/node/node-services';
+import { FakeAuthenticator } from '../fakes/fake-authenticator';
+import { FakeBilling } from '../fakes/fake-billing';
 import { FakeClock } from '../fakes/fake-clock';
+import { FakeDeviceLock } from '../fakes/fake-device-lock';
 import { FakeFileExporter, FakeFilePicker } from '../fakes/fake-file-exchange';
 import { FakePhotoPicker } from '../fakes/fake-photo-picker';
 import { addCleanup } from './cleanups';
@@ -23,8 +26,11 @@ export async function createTestServices(
   const flags = new Map<string, string>();
   const services = {
     ...nodeServices,
+    authenticator: new FakeAuthenticator(),
+    billing: new FakeBilling(),
     BlurhashView: () => null,
     clock: new FakeClock(),
+    deviceLock: new FakeDeviceLock(),
     fileExporter: new FakeFileExporter(fileSystem),
     filePicker: new FakeFilePicker(fileSystem),
     flagStore: {

@@ -1,7 +1,9 @@
+import { useEntitlementRefresh } from '@/hooks/premium/use-billing';
 import { useMaintenance } from '@/hooks/use-maintenance';
 
 /** Runs the work that goes on for as long as the app is open. */
 export function BackgroundTasks(): null {
+  useEntitlementRefresh();
   useMaintenance();
   return null;
 }

@@ -1,4 +1,5 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useCategories } from '@/hooks/categories/use-categories';
 import { CategoryDot } from '../ui/CategoryDot';
@@ -6,6 +7,7 @@ import { ChoiceRow } from '../ui/ChoiceRow';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
+import { NewCategorySheet } from './CategorySheets';
 
 interface CategoryPickerRowProps {
   categoryId: string | null;
@@ -20,6 +22,7 @@ export function CategoryPickerRow({
   const categories = useCategories() ?? [];
   const selected = categories.find(({ id }) => id === categoryId);
   const [isOpen, setIsOpen] = useState(false);
+  const [isAdding, setIsAdding] = useState(false);
 
   function selectCategory(id: string | null): void {
     onChange(id);
@@ -52,7 +55,23 @@ export function CategoryPickerRow({
             onPress={() => selectCategory(null)}
           />
         </ListGroup>
+        <ListGroup>
+          <ListRow
+            icon={Plus}
+            title="New category"
+            tone="action"
+            onPress={() => {
+              setIsOpen(false);
+              setIsAdding(true);
+            }}
+          />
+        </ListGroup>
       </Sheet>
+      <NewCategorySheet
+        isOpen={isAdding}
+        onClose={() => setIsAdding(false)}
+        onCreate={onChange}
+      />
     </>
   );
 }
