@@ -1,5 +1,5 @@
 // The one write path for records. It maintains the columns that sync compares.
-import { and, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import type { Category } from '@/domain/category';
@@ -10,6 +10,7 @@ import type { RecordKind } from '@/domain/record';
 import type { Story } from '@/domain/story';
 import { isOneOf } from './conditions';
 import type { Transaction } from './database';
+import { removeTombstones } from './repositories/tombstones';
 import {
   categories,
   moments,
@@ -63,6 +64,14 @@ export async function insertRecords<Kind extends RecordKind>(
     await transaction
       .insert(table)
       .values(group.map(content => ({ ...content, ...version })));
+  }
+  // Saving from an open editor can bring back a record that sync has just purged.
+  const ids = contents.map(({ id }) => id);
+  for (const tombstone of await removeTombstones(transaction, ids)) {
+    await transaction
+      .update(table)
+      .set({ deletionCount: tombstone.deletionCount + 1 })
+      .where(eq(table.id, tombstone.id));
   }
 }
 
