@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import type { Camera } from '@/domain/map/camera';
+import { getTileKey } from '@/domain/map/data-format';
+import type { Size, WorldPoint } from '@/domain/map/projection';
+import { useMapCamera, type MapCamera } from '@/hooks/places/use-map-camera';
+import { useMapColors } from '@/hooks/places/use-map-colors';
+import { useMapGestures } from '@/hooks/places/use-map-gestures';
+import { useTiles } from '@/hooks/places/use-tiles';
+import { useViewport } from '@/hooks/places/use-viewport';
+import { MapControls, type MapHome } from './MapControls';
+import { MapTile } from './MapTile';
+
+export type MapContext = MapCamera & { panGesture: PanGesture };
+
+interface InteractiveMapProps {
+  /** Where the map opens, and where its third button leads back to. */
+  home: MapHome;
+  onTap?: (point: WorldPoint) => void;
+  renderMarkers: (map: MapContext) => ReactNode;
+  /** Floats above the map, outside its gestures. */
+  renderPanel: (getCamera: () => Camera) => ReactNode;
+}
+
+/** A map that fills its parent, and pans and zooms. */
+export function InteractiveMap(props: InteractiveMapProps): ReactNode {
+  const colors = useMapColors();
+  const [viewport, handleLayout] = useViewport();
+  return (
+    <View
+      testID="map"
+      onLayout={handleLayout}
+      className="flex-1 overflow-hidden border-t border-border"
+      style={{ backgroundColor: colors.water }}
+    >
+      {viewport && <MapContent {...props} viewport={viewport} />}
+    </View>
+  );
+}
+
+function MapContent({
+  home,
+  onTap,
+  renderMarkers,
+  renderPanel,
+  viewport,
+}: InteractiveMapProps & { viewport: Size }): ReactNode {
+  const map = useMapCamera(() => home.getCamera(viewport), viewport);
+  const { gesture, panGesture } = useMapGestures(map, onTap);
+  const tiles = useTiles(map.tileRange, { throwOnError: true });
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} className="flex-1">
+          <View aria-hidden className="pointer-events-none absolute inset-0">
+            {tiles.map(tile => (
+              <MapTile
+                key={getTileKey(tile.address)}
+                tile={tile}
+                camera={map.camera}
+                viewport={viewport}
+              />
+            ))}
+          </View>
+          {renderMarkers({ ...map, panGesture })}
+        </View>
+      </GestureDetector>
+      <MapControls map={map} home={home} />
+      {renderPanel(map.getCamera)}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { memo, type ReactNode } from 'react';
+import { PixelRatio, StyleSheet } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  type DerivedValue,
+} from 'react-native-reanimated';
+import Svg, { Rect } from 'react-native-svg';
+import { toViewportPoint, type Camera } from '@/domain/map/camera';
+import { TILE_SIZE, type Size } from '@/domain/map/projection';
+import { getTileCorner, type Tile } from '@/domain/map/tiles';
+import { useMapColors } from '@/hooks/places/use-map-colors';
+import { MapLabels } from './MapLabels';
+import { TileShapes } from './TileShapes';
+
+/** Tiles overlap by a point, which hides the seams while they are scaled. */
+const DRAWN_SIZE = TILE_SIZE + 1;
+
+const PIXEL_RATIO = PixelRatio.get();
+
+interface MapTileProps {
+  tile: Tile;
+  camera: DerivedValue<Camera>;
+  viewport: Size;
+}
+
+/** One small SVG, drawn once. A gesture changes only its transform, on the UI thread. */
+export const MapTile = memo(function MapTile({
+  tile,
+  camera,
+  viewport,
+}: MapTileProps): ReactNode {
+  const colors = useMapColors();
+  const { address } = tile;
+  const style = useAnimatedStyle(() => {
+    const { x, y } = toViewportPoint(
+      getTileCorner(address),
+      camera.get(),
+      viewport,
+    );
+    return {
+      transform: [
+        { translateX: Math.round(x * PIXEL_RATIO) / PIXEL_RATIO },
+        { translateY: Math.round(y * PIXEL_RATIO) / PIXEL_RATIO },
+        { scale: 2 ** (camera.get().zoom - address.zoom) },
+      ],
+    };
+  });
+
+  return (
+    <Animated.View style={[styles.tile, style]}>
+      <Svg width={DRAWN_SIZE} height={DRAWN_SIZE}>
+        <Rect width={DRAWN_SIZE} height={DRAWN_SIZE} fill={colors.water} />
+        <TileShapes tile={tile} />
+        <MapLabels labels={tile.labels} />
+      </Svg>
+    </Animated.View>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: { position: 'absolute', left: 0, top: 0, transformOrigin: 'top left' },
+});

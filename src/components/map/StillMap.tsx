@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import { panCamera, toViewportPoint, TOWN_ZOOM } from '@/domain/map/camera';
+import { getTileKey } from '@/domain/map/data-format';
+import { listWholeLabels } from '@/domain/map/preview-labels';
+import { TILE_SIZE, toWorldPoint, type Size } from '@/domain/map/projection';
+import { getTileCorner, getTileRange } from '@/domain/map/tiles';
+import type { Coordinates } from '@/domain/place';
+import { useMapColors } from '@/hooks/places/use-map-colors';
+import { useTiles } from '@/hooks/places/use-tiles';
+import { useViewport } from '@/hooks/places/use-viewport';
+import { MapLabels } from './MapLabels';
+import { PinShape } from './PinShape';
+import { TileShapes } from './TileShapes';
+
+const PIN_SIZE = { width: 32, height: 40 };
+
+interface StillMapProps {
+  coordinates: Coordinates;
+  height: number;
+}
+
+/** A picture of a place's surroundings, with a pin. */
+export function StillMap({ coordinates, height }: StillMapProps): ReactNode {
+  const colors = useMapColors();
+  const [viewport, handleLayout] = useViewport();
+  return (
+    <View
+      testID="still-map"
+      aria-hidden
+      onLayout={handleLayout}
+      className="pointer-events-none items-center justify-center overflow-hidden"
+      style={{ height, backgroundColor: colors.water }}
+    >
+      {viewport && (
+        <Surroundings coordinates={coordinates} viewport={viewport} />
+      )}
+      <View>
+        <PinShape width={PIN_SIZE.width} />
+      </View>
+    </View>
+  );
+}
+
+function Surroundings({
+  coordinates,
+  viewport,
+}: {
+  coordinates: Coordinates;
+  viewport: Size;
+}): ReactNode {
+  // The pin is centered, so the place is at its tip, half its height lower.
+  const camera = panCamera(
+    { ...toWorldPoint(coordinates), zoom: TOWN_ZOOM },
+    { x: 0, y: PIN_SIZE.height / 2 },
+  );
+  const pinRectangle = {
+    ...PIN_SIZE,
+    x: (viewport.width - PIN_SIZE.width) / 2,
+    y: (viewport.height - PIN_SIZE.height) / 2,
+  };
+  // An unreadable map must not take the moment around it off the screen.
+  const tiles = useTiles(getTileRange(camera, viewport, 0), {
+    throwOnError: false,
+  });
+
+  return (
+    <>
+      {tiles.map(tile => {
+        const { x, y } = toViewportPoint(
+          getTileCorner(tile.address),
+          camera,
+          viewport,
+        );
+        return (
+          <View
+            key={getTileKey(tile.address)}
+            className="absolute"
+            style={{ left: Math.round(x), top: Math.round(y) }}
+          >
+            <Svg width={TILE_SIZE + 1} height={TILE_SIZE + 1}>
+              <TileShapes tile={tile} />
+            </Svg>
+          </View>
+        );
+      })}
+      <Svg {...viewport} style={StyleSheet.absoluteFill}>
+        <MapLabels
+          labels={listWholeLabels(tiles, camera, viewport, pinRectangle)}
+        />
+      </Svg>
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import {
+  listTileAddresses,
+  type Tile,
+  type TileRange,
+} from '@/domain/map/tiles';
+import { loadTile } from '@/lib/places/load-tile';
+import { useServices } from '../use-services';
+
+const TILE_OPTIONS = { gcTime: 30_000, structuralSharing: false };
+
+/**
+ * Returns the last range's tiles until all of `tileRange` has loaded. A tile keeps
+ * its identity from one range to the next, so it is not drawn again.
+ */
+export function useTiles(
+  tileRange: TileRange,
+  options: { throwOnError: boolean },
+): Tile[] {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const { data: tiles = [] } = useQuery({
+    ...TILE_OPTIONS,
+    ...options,
+    queryKey: ['mapTiles', tileRange],
+    placeholderData: keepPreviousData,
+    queryFn: () =>
+      Promise.all(
+        listTileAddresses(tileRange).map(address =>
+          queryClient.fetchQuery({
+            ...TILE_OPTIONS,
+            queryKey: ['mapTile', address],
+            queryFn: () => loadTile(services, address),
+          }),
+        ),
+      ),
+  });
+  return tiles;
+}

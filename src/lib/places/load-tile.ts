@@ -1,0 +1,140 @@
+import {
+  getPackFileName,
+  getTileKey,
+  MAX_DATA_ZOOM,
+  OVERVIEW_LABELS_FILE_NAME,
+  overviewLabelsSchema,
+  TILE_EXTENT,
+  tilePackSchema,
+  type TileAddress,
+  type TileShapes,
+} from '@/domain/map/data-format';
+import { containsCoordinates, type GeoBounds } from '@/domain/map/geography';
+import {
+  getLabelRectangle,
+  getTownKind,
+  type MapLabel,
+} from '@/domain/map/labels';
+import {
+  getWorldSize,
+  isOverlapping,
+  TILE_SIZE,
+  toCoordinates,
+  toWorldPoint,
+  wrapColumn,
+  wrapOffset,
+} from '@/domain/map/projection';
+import { getTileCorner, type PlacedLabel, type Tile } from '@/domain/map/tiles';
+import type { AppServices } from '../app-services';
+import { listTowns } from './list-towns';
+import { createMapFileReader } from './map-files';
+
+type MapServices = Pick<AppServices, 'assetReader'>;
+
+/** In tiles: how far outside a tile a label can be anchored and still reach into it. */
+const LABEL_REACH = { x: 1.5, y: 0.05 };
+
+/** A viewport taller than the world shows Antarctica continuing below it. */
+const SOLID_LAND: TileShapes = { land: 'M-32-32h2112v2112h-2112z' };
+
+const readTilePack = createMapFileReader(tilePackSchema, 16);
+const readOverviewLabels = createMapFileReader(overviewLabelsSchema, 1);
+
+export async function loadTile(
+  services: MapServices,
+  address: TileAddress,
+): Promise<Tile> {
+  const dataZoom = Math.min(address.zoom, MAX_DATA_ZOOM);
+  const magnification = 2 ** (address.zoom - dataZoom);
+  const [shapes, labels] = await Promise.all([
+    loadShapes(services, {
+      zoom: dataZoom,
+      column: wrapColumn(
+        Math.floor(address.column / magnification),
+        2 ** dataZoom,
+      ),
+      row: Math.floor(address.row / magnification),
+    }),
+    loadLabels(services, address),
+  ]);
+  return {
+    address,
+    shapes,
+    pathScale: (TILE_SIZE * magnification) / TILE_EXTENT,
+    pathOrigin: {
+      x: -wrapColumn(address.column, magnification) * TILE_SIZE,
+      y: -(address.row % magnification) * TILE_SIZE,
+    },
+    labels,
+  };
+}
+
+async function loadShapes(
+  { assetReader }: MapServices,
+  address: TileAddress,
+): Promise<TileShapes> {
+  if (address.row >= 2 ** address.zoom) return SOLID_LAND;
+  const pack = await readTilePack(assetReader, getPackFileName(address));
+  return pack[getTileKey(address)] ?? {};
+}
+
+async function loadLabels(
+  services: MapServices,
+  address: TileAddress,
+): Promise<PlacedLabel[]> {
+  const labels = await listLabels(
+    services,
+    getLabelBounds(address),
+    address.zoom,
+  );
+  const worldSize = getWorldSize(address.zoom);
+  const center = getTileCorner({
+    ...address,
+    column: address.column + 0.5,
+    row: address.row + 0.5,
+  });
+  const tileRectangle = { x: 0, y: 0, width: TILE_SIZE, height: TILE_SIZE };
+  return labels
+    .map(({ name, kind, lat, lng }) => {
+      const point = toWorldPoint({ lat, lng });
+      const x = wrapOffset(point.x - center.x) * worldSize + TILE_SIZE / 2;
+      const y = (point.y - center.y) * worldSize + TILE_SIZE / 2;
+      return { name, kind, x, y };
+    })
+    .filter(label =>
+      isOverlapping(getLabelRectangle(label, label), tileRectangle),
+    );
+}
+
+async function listLabels(
+  services: MapServices,
+  bounds: GeoBounds,
+  zoom: number,
+): Promise<MapLabel[]> {
+  if (zoom <= MAX_DATA_ZOOM) {
+    const labels = await readOverviewLabels(
+      services.assetReader,
+      OVERVIEW_LABELS_FILE_NAME,
+    );
+    return labels.filter(
+      label => label.minZoom <= zoom && containsCoordinates(bounds, label),
+    );
+  }
+  const towns = await listTowns(services, bounds);
+  return towns
+    .filter(town => town.minZoom <= zoom)
+    .map(town => ({ ...town, kind: getTownKind(town.population) }));
+}
+
+function getLabelBounds({ zoom, column, row }: TileAddress): GeoBounds {
+  const [north, south] = [row - LABEL_REACH.y, row + 1 + LABEL_REACH.y];
+  const top = toCoordinates(
+    getTileCorner({ zoom, column: column + 0.5, row: north }),
+  );
+  const bottom = toCoordinates(getTileCorner({ zoom, column, row: south }));
+  return {
+    center: { lat: (top.lat + bottom.lat) / 2, lng: top.lng },
+    latRadius: (top.lat - bottom.lat) / 2,
+    lngRadius: ((0.5 + LABEL_REACH.x) * 360) / 2 ** zoom,
+  };
+}

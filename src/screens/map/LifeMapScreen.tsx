@@ -1,0 +1,65 @@
+import MapIcon from 'lucide-react-native/icons/map';
+import type { ReactNode } from 'react';
+import { ClusterMarkers } from '@/components/map/ClusterMarkers';
+import { InteractiveMap } from '@/components/map/InteractiveMap';
+import { MapPanel } from '@/components/map/MapPanel';
+import { MapScreenLayout } from '@/components/map/MapScreenLayout';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ScreenBody } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { fitCamera, TOWN_ZOOM } from '@/domain/map/camera';
+import type { LocatedMoment } from '@/domain/map/clusters';
+import { formatCount } from '@/domain/text';
+import { useLocatedMoments } from '@/hooks/places/use-located-moments';
+import type { StackScreenProps } from '@/navigation/routes';
+
+export function LifeMapScreen({
+  navigation,
+}: StackScreenProps<'LifeMap'>): ReactNode {
+  const moments = useLocatedMoments();
+  return (
+    <MapScreenLayout header={<StackHeader title="Map of my life" />}>
+      {!moments && <Skeleton className="flex-1 rounded-none" />}
+      {moments?.length === 0 && <NoPlaces onBack={() => navigation.goBack()} />}
+      {moments && moments.length > 0 && <LifeMap moments={moments} />}
+    </MapScreenLayout>
+  );
+}
+
+function LifeMap({ moments }: { moments: LocatedMoment[] }): ReactNode {
+  return (
+    <InteractiveMap
+      home={{
+        label: 'Show all my places',
+        getCamera: viewport => fitCamera(moments, viewport, TOWN_ZOOM),
+      }}
+      renderMarkers={map => <ClusterMarkers map={map} moments={moments} />}
+      renderPanel={() => (
+        <MapPanel
+          title={`${formatCount(moments.length, 'moment')} on the map`}
+          hint="Tap a picture to see what happened there."
+        />
+      )}
+    />
+  );
+}
+
+function NoPlaces({ onBack }: { onBack: () => void }): ReactNode {
+  return (
+    <ScreenBody>
+      <EmptyState
+        icon={MapIcon}
+        title="No places yet"
+        message="When you write a moment, choose its place from the suggestions or add a photo that knows where it was taken. It will appear here."
+      >
+        <Button
+          label="Back to my timeline"
+          variant="secondary"
+          onPress={onBack}
+        />
+      </EmptyState>
+    </ScreenBody>
+  );
+}
