@@ -12,11 +12,11 @@ import { drawPath, type Markup } from '../svg';
 export function drawCoupleAtSunset(palette: Palette): Markup[] {
   const { near, dark, light, far } = palette;
   return [
-    drawSky(palette, 500),
-    drawSun(palette, [300, 420, 104]),
+    drawSky(palette, 700),
+    drawSun({ ...palette, light: palette.gold }, [300, 390, 124]),
     drawCloud({ ...palette, light: palette.gold }, [90, 250], 0.8),
     drawCloud({ ...palette, light: palette.gold }, [510, 180], 0.9),
-    drawSea(palette, 490, 300),
+    drawSea({ ...palette, light: palette.gold }, 490, 300),
     drawPath('M430 492L470 462Q540 446 600 450V492Z', far),
     drawPath('M0 690Q280 630 600 700V800H0Z', [near, dark]),
     drawFigure(palette, {
