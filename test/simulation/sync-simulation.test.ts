@@ -1,0 +1,171 @@
+// SIMULATION_SEED_COUNT=1000 runs more seeds, and -t "seed 17 " repeats one.
+import { difference, keyBy, range } from 'es-toolkit';
+import { listTransferablePhotos } from '@/db/repositories/photo-transfers';
+import { earlierVersions } from '@/db/schema/device';
+import { isPrivate } from '@/domain/moment';
+import type { SyncRecord } from '@/domain/sync-record';
+import { getPhotoPath } from '@/lib/photos/photo-files';
+import { getPhotoKey, PHOTO_PREFIX } from '@/lib/sync/object-keys';
+import { readAllRecords, readCloudRecords } from '../support/sync';
+import { Random } from './random';
+import { runSimulation, type SimulationResult } from './run-simulation';
+import { buildPhotoBytes } from './user-actions';
+
+const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 12);
+const SIZES = ['thumbnail', 'full'] as const;
+
+let mockRandom: Random;
+
+// Ids break ties and order batches, so they come from the seed too.
+jest.mock('uuid', () => ({
+  v4: () => jest.requireActual('uuid').v4({ random: mockRandom.getBytes(16) }),
+}));
+
+describe.each(range(1, SEED_COUNT + 1))('with seed %i', seed => {
+  let result: SimulationResult;
+  let records: SyncRecord[];
+  let recordsById: Record<string, SyncRecord | undefined>;
+  /** The states that users wrote, of records that no purge affected. */
+  let unpurgedWrites: SyncRecord[];
+
+  beforeAll(async () => {
+    mockRandom = new Random(seed);
+    result = await runSimulation(mockRandom);
+    records = await readAllRecords(result.devices[0]!);
+    recordsById = keyBy(records, record => record.id);
+    unpurgedWrites = result.history.writtenRecords.filter(
+      record => !result.history.wasPurged(record),
+    );
+  });
+
+  afterAll(async () => {
+    for (const { database } of [...result.devices, result.newDevice]) {
+      await database.close();
+    }
+  });
+
+  it('uploads stop', () => {
+    expect(result.hasSettled).toBe(true);
+  });
+
+  it('all devices converge', async () => {
+    for (const device of result.devices) {
+      expect(await readAllRecords(device)).toEqual(records);
+    }
+  });
+
+  it('a new device gets every record', async () => {
+    expect(await readAllRecords(result.newDevice)).toEqual(records);
+  });
+
+  it('no saved record is lost', () => {
+    const lostRecords = unpurgedWrites.filter(
+      ({ id }) => !recordsById[id]?.content,
+    );
+
+    expect(lostRecords).toEqual([]);
+  });
+
+  it('every title is current, edited away, or kept as an earlier version', async () => {
+    const keptTitles = records.map(({ content }) => content?.title);
+    for (const { database } of result.devices) {
+      const rows = await database.read(connection =>
+        connection.select().from(earlierVersions),
+      );
+      keptTitles.push(...rows.map(({ title }) => title));
+    }
+
+    const lostTitles = difference(
+      unpurgedWrites.flatMap(({ content }) => content.title ?? []),
+      [...keptTitles, ...result.history.editedTitles],
+    );
+
+    expect(lostTitles).toEqual([]);
+  });
+
+  it('compaction never removes the latest state of a record from the cloud', () => {
+    expect(result.regressedIds).toEqual([]);
+  });
+
+  it('nothing deleted returns unless someone restored it', () => {
+    const { writtenRecords, restoredIds } = result.history;
+
+    const revivedRecords = writtenRecords.filter(
+      ({ id, version }) =>
+        version.deletedAt !== null &&
+        !restoredIds.has(id) &&
+        recordsById[id]?.version.deletedAt === null,
+    );
+
+    expect(revivedRecords).toEqual([]);
+  });
+
+  it('a moment stays Private until someone who saw that clears it', () => {
+    const { writtenRecords, purgedIds } = result.history;
+    const momentWrites = writtenRecords.filter(
+      ({ kind, content }) =>
+        kind === 'moment' && !purgedIds.has(content.storyId),
+    );
+    const wasCleared = ({ id, content }: SyncRecord) =>
+      momentWrites.some(
+        write =>
+          write.id === id &&
+          write.content.privateFlag.clearedIds.some(
+            clearedId =>
+              purgedIds.has(id) ||
+              content.privateFlag.activeIds.includes(clearedId),
+          ),
+      );
+
+    const exposedMoments = momentWrites
+      .filter(write => isPrivate(write.content) && !wasCleared(write))
+      .map(({ id }) => recordsById[id]?.content)
+      .filter(moment => moment && !isPrivate(moment));
+
+    expect(exposedMoments).toEqual([]);
+  });
+
+  it('every device has the files of every photo', async () => {
+    const photos = unpurgedWrites.filter(({ kind }) => kind === 'photo');
+
+    for (const device of [...result.devices, result.newDevice]) {
+      const rows = await device.database.read(listTransferablePhotos);
+      for (const { id } of photos) {
+        expect(rows.find(row => row.id === id)?.status).toBe('local');
+        expect(
+          SIZES.map(size =>
+            device.files.get(getPhotoPath(device.fileSystem, id, size)),
+          ),
+        ).toEqual(SIZES.map(() => buildPhotoBytes(id)));
+      }
+    }
+  });
+
+  it('no photo is orphaned in the cloud', async () => {
+    const expectedKeys = records
+      .filter(({ kind, content }) => kind === 'photo' && content)
+      .flatMap(({ content }) => SIZES.map(size => getPhotoKey(content, size)));
+
+    const keys = await result.cloud.store.listKeys(PHOTO_PREFIX);
+
+    expect(difference(keys, expectedKeys)).toEqual([]);
+  });
+
+  it('no photo file is orphaned on a device', () => {
+    const orphanedPaths = result.devices
+      .flatMap(device => [...device.files.keys()])
+      .filter(path => !recordsById[/([\w-]+)\./.exec(path)![1]!]?.content);
+
+    expect(orphanedPaths).toEqual([]);
+  });
+
+  it('the cloud holds no purged content', async () => {
+    const cloudRecords = await readCloudRecords(result.cloud.store);
+
+    const purgedRecords = cloudRecords.filter(
+      ({ id, content }) => content && !recordsById[id]?.content,
+    );
+
+    expect(purgedRecords).toEqual([]);
+  });
+});
