@@ -15,13 +15,17 @@ import {
   createBrowserPhotoPicker,
 } from './stand-ins/file-dialogs';
 import { createRemoteFileSystem } from './stand-ins/file-system';
+import { createTownPlaceSearch } from './stand-ins/place-search';
 
 export function createPreviewServices(deviceId: string): Services {
+  const assetReader = createRemoteService<AssetReader>(
+    deviceId,
+    'assetReader',
+    ['readAsset'],
+  );
   const fileSystem = createRemoteFileSystem(deviceId);
   return {
-    assetReader: createRemoteService<AssetReader>(deviceId, 'assetReader', [
-      'readAsset',
-    ]),
+    assetReader,
     authenticator: previewAuthenticator,
     billing: previewBilling,
     BlurhashView: CanvasBlurhashView,
@@ -58,5 +62,6 @@ export function createPreviewServices(deviceId: string): Services {
         ]),
       ),
     photoPicker: createBrowserPhotoPicker(fileSystem),
+    placeSearch: createTownPlaceSearch(assetReader),
   };
 }

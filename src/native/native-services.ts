@@ -6,6 +6,7 @@ import { fileExporter, filePicker } from './file-exchange';
 import { assetReader, fileSystem } from './file-system';
 import { imageProcessor } from './image-processor';
 import { photoPicker } from './photo-picker';
+import { placeSearch } from './place-search';
 import { openSqlDriver } from './sql-driver';
 
 export function createNativeServices(): Services {
@@ -21,5 +22,6 @@ export function createNativeServices(): Services {
     launchScreen: { hide: () => BootSplash.hide({ fade: true }) },
     openSqlDriver,
     photoPicker,
+    placeSearch,
   };
 }

@@ -11,6 +11,7 @@ import {
 } from '@/hooks/stories/use-active-story';
 import { useServices } from '@/hooks/use-services';
 import { showError } from '@/stores/notices';
+import { mapScreens } from './groups/map-screens';
 import { momentScreens } from './groups/moment-screens';
 import { onboardingScreens } from './groups/onboarding-screens';
 import { settingsScreens } from './groups/settings-screens';
@@ -46,6 +47,7 @@ export function RootNavigator(): ReactNode {
               <>
                 <Stack.Screen name="Tabs" component={TabNavigator} />
                 {momentScreens}
+                {mapScreens}
                 {settingsScreens}
               </>
             ) : (

@@ -21,6 +21,9 @@ export type StackParams = {
   /** Edits the moment or the draft with `momentId`, or starts a new one under that id. */
   MomentEditor: { momentId: string };
   PhotoViewer: { momentId: string; photoIndex: number };
+  MomentMap: { momentId: string };
+  LifeMap: undefined;
+  PlaceMoments: { momentIds: string[] };
 };
 
 export type StackScreenProps<Route extends keyof StackParams> =

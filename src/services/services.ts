@@ -5,6 +5,7 @@ import type { DeviceLock } from './device-lock';
 import type { FileExporter, FilePicker } from './file-exchange';
 import type { AssetReader, FileSystem } from './file-system';
 import type { BlurhashView, ImageProcessor, PhotoPicker } from './photos';
+import type { PlaceSearch } from './place-search';
 import type { SqlDriver } from './sql-driver';
 
 /** Everything that touches the platform. Each entry point passes its own to App. */
@@ -23,4 +24,5 @@ export interface Services {
   launchScreen: LaunchScreen;
   openSqlDriver: () => Promise<SqlDriver>;
   photoPicker: PhotoPicker;
+  placeSearch: PlaceSearch;
 }

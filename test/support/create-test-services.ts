@@ -9,6 +9,7 @@ import { FakeClock } from '../fakes/fake-clock';
 import { FakeDeviceLock } from '../fakes/fake-device-lock';
 import { FakeFileExporter, FakeFilePicker } from '../fakes/fake-file-exchange';
 import { FakePhotoPicker } from '../fakes/fake-photo-picker';
+import { FakePlaceSearch } from '../fakes/fake-place-search';
 import { addCleanup } from './cleanups';
 
 export function createTemporaryDirectory() {
@@ -39,6 +40,7 @@ export async function createTestServices(
     },
     launchScreen: { hide: async () => {} },
     photoPicker: new FakePhotoPicker(fileSystem),
+    placeSearch: new FakePlaceSearch(),
   };
   const database = await openDatabase(services);
   addCleanup(() => database.close());

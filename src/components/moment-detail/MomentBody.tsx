@@ -1,12 +1,10 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { MomentDetails } from '@/domain/moment';
 import { useDeleteMoment } from '@/hooks/moments/use-delete-moment';
+import { PlaceCard } from '../map/PlaceCard';
 import { Button } from '../ui/Button';
-import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { MomentHeading } from './MomentHeading';
 
@@ -20,11 +18,7 @@ export function MomentBody({ moment }: { moment: MomentDetails }): ReactNode {
           {moment.text}
         </Text>
       )}
-      {moment.place && (
-        <ListGroup>
-          <ListRow icon={MapPin} title={moment.place.label} />
-        </ListGroup>
-      )}
+      <PlaceCard moment={moment} />
       <Button
         label="Delete this moment"
         icon={Trash}

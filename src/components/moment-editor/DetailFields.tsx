@@ -7,7 +7,11 @@ import { ListGroup } from '../ui/ListGroup';
 import { SwitchRow } from '../ui/SwitchRow';
 import { PlaceField } from './PlaceField';
 
-export function DetailFields(): ReactNode {
+export function DetailFields({
+  onPlaceFocusChange,
+}: {
+  onPlaceFocusChange: (isFocused: boolean) => void;
+}): ReactNode {
   const { field: category } = useController<MomentForm, 'categoryId'>({
     name: 'categoryId',
   });
@@ -16,7 +20,7 @@ export function DetailFields(): ReactNode {
   });
   return (
     <ListGroup footer="Private moments stay out of slideshows, books and your phone’s search.">
-      <PlaceField />
+      <PlaceField onFocusChange={onPlaceFocusChange} />
       <CategoryPickerRow
         categoryId={category.value}
         onChange={category.onChange}

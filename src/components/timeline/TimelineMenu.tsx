@@ -1,9 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactNode } from 'react';
 import { IconButton } from '../ui/IconButton';
 import { MenuSheet } from '../ui/MenuSheet';
 
 export function TimelineMenu(): ReactNode {
+  const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -12,7 +15,17 @@ export function TimelineMenu(): ReactNode {
         label="More"
         onPress={() => setIsOpen(true)}
       />
-      <MenuSheet isOpen={isOpen} onClose={() => setIsOpen(false)} items={[]} />
+      <MenuSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        items={[
+          {
+            title: 'Map of my life',
+            icon: MapIcon,
+            onPress: () => navigation.navigate('LifeMap'),
+          },
+        ]}
+      />
     </>
   );
 }

@@ -19,12 +19,21 @@ export function Screen({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+interface ScreenBodyProps {
+  /** The room kept between the focused field and the keyboard. */
+  keyboardClearance?: number;
+  children: ReactNode;
+}
+
 /** Padded content that scrolls clear of the keyboard, the tab bar and the home bar. */
-export function ScreenBody({ children }: { children: ReactNode }): ReactNode {
+export function ScreenBody({
+  keyboardClearance = 72,
+  children,
+}: ScreenBodyProps): ReactNode {
   const paddingBottom = useBottomClearance();
   return (
     <KeyboardAwareScrollView
-      bottomOffset={72}
+      bottomOffset={keyboardClearance}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1, paddingBottom }}
     >

@@ -6,6 +6,7 @@ import type { MomentForm } from '@/domain/moment-form';
 import type { ImportedPhoto } from '@/domain/photo';
 import { getDateFromPhotos } from '@/lib/moments/apply-photo-metadata';
 import { importPickedPhoto } from '@/lib/photos/import-photo';
+import { findPhotoPlace } from '@/lib/places/find-photo-place';
 import { showError } from '@/stores/notices';
 import { requestPremium } from '@/stores/premium-store';
 import { useIsPremium } from '../premium/use-is-premium';
@@ -53,6 +54,11 @@ export function useMomentPhotos(): MomentPhotos {
     setValue('startDate', dates.startDate, { shouldValidate: true });
   }
 
+  async function fillPlaceFromPhotos(added: ImportedPhoto[]): Promise<void> {
+    const place = await findPhotoPlace(services, added);
+    if (place && !getValues('place')) setValue('place', place);
+  }
+
   /** One unreadable file is reported, and does not stop the others. */
   async function pickAndImport(maxCount: number): Promise<ImportedPhoto[]> {
     setIsAccessDenied(
@@ -81,6 +87,7 @@ export function useMomentPhotos(): MomentPhotos {
       if (imported.length === 0) return;
       splicePhotos(index, 1, imported);
       fillDateFromPhotos();
+      await fillPlaceFromPhotos(imported);
     },
   });
 

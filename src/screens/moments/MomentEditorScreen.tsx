@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { DateFields } from '@/components/moment-editor/DateFields';
 import { DetailFields } from '@/components/moment-editor/DetailFields';
 import { PhotoSlots } from '@/components/moment-editor/PhotoSlots';
+import { SUGGESTIONS_CLEARANCE } from '@/components/moment-editor/PlaceField';
 import { WritingFields } from '@/components/moment-editor/WritingFields';
 import { Button } from '@/components/ui/Button';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
@@ -35,6 +36,7 @@ export function MomentEditorScreen({
 function MomentEditor({ state }: { state: EditorState }): ReactNode {
   const { form, save, isSaving } = useMomentEditor(state);
   const isPickingPhotos = useIsPickingPhotos();
+  const [isPlaceFocused, setIsPlaceFocused] = useState(false);
   return (
     <FormProvider {...form}>
       <StackHeader
@@ -48,11 +50,13 @@ function MomentEditor({ state }: { state: EditorState }): ReactNode {
           onPress={save}
         />
       </StackHeader>
-      <ScreenBody>
+      <ScreenBody
+        keyboardClearance={isPlaceFocused ? SUGGESTIONS_CLEARANCE : undefined}
+      >
         <PhotoSlots />
         <WritingFields />
         <DateFields />
-        <DetailFields />
+        <DetailFields onPlaceFocusChange={setIsPlaceFocused} />
       </ScreenBody>
     </FormProvider>
   );
