@@ -37,6 +37,7 @@ async function launchApp(): Promise<void> {
   const deviceId = getDeviceId();
   await callDevice(deviceId, 'host', 'launchDevice', [scenario.seed]);
   const services = createPreviewServices(deviceId);
+  performance.mark('launch');
   root.render(
     <App
       services={{ ...services, ...scenario.overrideServices?.(services) }}

@@ -1,7 +1,13 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
-/** Warnings that react-native-web prints for props that are right on a phone. */
-const WEB_ONLY_WARNINGS = [/props\.pointerEvents is deprecated/];
+/** Warnings of development builds that come from libraries, and not from the app. */
+const LIBRARY_WARNINGS = [
+  // react-native-web, about props that are right on a phone.
+  /props\.pointerEvents is deprecated/,
+  /`useNativeDriver` is not supported/,
+  // @gorhom/bottom-sheet, when the safe area changes under an open sheet.
+  /Reading from `value` during component render/,
+];
 
 /** Playwright's `test`, failing on any error or warning in the console. */
 export const test = baseTest.extend<{ consoleProblems: string[] }>({
@@ -15,7 +21,7 @@ export const test = baseTest.extend<{ consoleProblems: string[] }>({
         const isProblem = ['error', 'warning'].includes(message.type());
         if (
           isProblem &&
-          !WEB_ONLY_WARNINGS.some(pattern => pattern.test(message.text()))
+          !LIBRARY_WARNINGS.some(pattern => pattern.test(message.text()))
         ) {
           problems.push(message.text());
         }

@@ -83,7 +83,7 @@ function TabButton({
       accessibilityLargeContentTitle={tab.name}
       onPress={onPress}
       className={mergeClassNames(
-        'flex-1 items-center justify-center gap-0.5 rounded-full active:opacity-60',
+        'flex-auto items-center justify-center gap-0.5 rounded-full active:opacity-60',
         isActive && 'bg-accent',
       )}
     >

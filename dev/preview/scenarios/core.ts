@@ -7,6 +7,7 @@ export const scenarios: Scenarios = {
     description: 'A free story with nothing in it',
     seed: 'empty-story',
   },
+  'small-story': { description: '100 moments', seed: 'small-story' },
   'large-story': { description: '10,000 moments', seed: 'large-story' },
   'photos-denied': {
     description: 'Photo access is denied',

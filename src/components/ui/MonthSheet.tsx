@@ -38,7 +38,7 @@ export function MonthSheet({
                 onClose();
               }}
               className={mergeClassNames(
-                'min-h-[52px] min-w-[30%] grow items-center justify-center rounded-field border border-border bg-card px-1 active:opacity-60',
+                'min-h-[52px] min-w-[30%] grow basis-0 items-center justify-center rounded-field border border-border bg-card px-1 active:opacity-60',
                 isSelected && 'border-primary bg-primary',
               )}
             >

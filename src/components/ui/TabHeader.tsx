@@ -22,6 +22,7 @@ export function TabHeader({
           role="heading"
           variant="screenTitle"
           numberOfLines={2}
+          className="pb-0.5"
           maxFontSizeMultiplier={1.2}
         >
           {title}

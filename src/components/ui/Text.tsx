@@ -10,7 +10,7 @@ import { mergeClassNames } from './class-names';
 export const getTextClassName = cva('text-foreground', {
   variants: {
     variant: {
-      screenTitle: 'font-serif-semibold text-[30px] leading-[36px]',
+      screenTitle: 'font-serif-semibold text-[30px] leading-[38px]',
       heading: 'font-serif-semibold text-[26px] leading-[32px]',
       cardTitle: 'font-serif-semibold text-[19px] leading-[25px]',
       story: 'font-serif text-[17px] leading-[27px]',

@@ -1,0 +1,98 @@
+import { expect, type Page } from '@playwright/test';
+import { chooseFiles, openApp, pressButton, test } from './support/app';
+import { buildPhotoFile } from './support/photos';
+
+async function startMoment(
+  page: Page,
+  title: string,
+  scenario = 'empty-story',
+) {
+  await openApp(page, scenario);
+  await pressButton(page, 'Add a moment');
+  await page.getByLabel('Title', { exact: true }).fill(title);
+}
+
+async function saveWithPhoto(page: Page, takenAt: string) {
+  await chooseFiles(page, 'Add photo 1', [await buildPhotoFile({ takenAt })]);
+  await page.getByRole('button', { name: 'Photo 1', exact: true }).waitFor();
+  await pressButton(page, 'Save');
+  await page.getByRole('button', { name: 'Edit', exact: true }).waitFor();
+}
+
+test('a moment and its photo are there after a restart', async ({ page }) => {
+  await startMoment(page, 'On the pier');
+  await saveWithPhoto(page, '1975:08:02 12:00:00');
+
+  await page.reload();
+
+  await expect(
+    page.getByRole('button', { name: /^On the pier/ }).locator('img'),
+  ).toHaveJSProperty('naturalWidth', 640);
+});
+
+for (const timezoneId of ['Pacific/Pago_Pago', 'Pacific/Kiritimati']) {
+  test.describe(`in ${timezoneId}`, () => {
+    test.use({ timezoneId });
+
+    test('17 November 1883 keeps its date', async ({ page }) => {
+      await startMoment(page, 'The last day of local time');
+      await page.getByRole('radio', { name: 'Day' }).click();
+      await page.getByLabel('When day').fill('17');
+      await pressButton(page, 'When month');
+      await page.getByRole('radio', { name: 'November' }).click();
+      await page.getByLabel('When year').fill('1883');
+
+      await pressButton(page, 'Save');
+
+      await expect(page.getByText('17 November 1883').last()).toBeVisible();
+    });
+
+    test('a photo of 1958 taken at 23:04 keeps its date', async ({ page }) => {
+      await startMoment(page, 'Late on the beach');
+
+      await saveWithPhoto(page, '1958:07:21 23:04:00');
+
+      await expect(page.getByText('21 July 1958').last()).toBeVisible();
+    });
+  });
+}
+
+test('going back after a save shows that moment in view', async ({ page }) => {
+  await startMoment(page, 'Far down the list', 'small-story');
+  await page.getByLabel('When year').fill('2011');
+  await pressButton(page, 'Save');
+
+  await pressButton(page, 'Back');
+
+  await expect(
+    page.getByRole('button', { name: /^Far down the list/ }),
+  ).toBeInViewport({ ratio: 1 });
+});
+
+test('the decade rail jumps to the first moment of a decade', async ({
+  page,
+}) => {
+  await openApp(page, 'small-story');
+
+  await pressButton(page, 'Go to the 2010s');
+
+  await expect(
+    page.getByRole('button', { name: /, \d+ \w+ 2010 ·/ }).first(),
+  ).toBeInViewport({ ratio: 1 });
+});
+
+test('a pinch zooms the photo in the viewer', async ({ page }) => {
+  await startMoment(page, 'On the pier');
+  await saveWithPhoto(page, '1975:08:02 12:00:00');
+  await pressButton(page, 'Open photo 1 of 1');
+  await page.getByRole('button', { name: 'Close' }).waitFor();
+
+  await pinch(page, { x: 195, y: 420 }, 60, 200);
+
+  await expect
+    .poll(
+      async () =>
+        (await page.getByTestId('photo-full').last().boundingBox()).width,
+    )
+    .toBeGreaterThan(600);
+});

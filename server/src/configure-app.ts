@@ -1,0 +1,19 @@
+import type { NestApplicationOptions } from '@nestjs/common';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { Logger } from 'nestjs-pino';
+import { Environment } from './config/environment';
+
+/** Routes parse their own bodies: see common/body.interceptors.ts. */
+export const APP_OPTIONS: NestApplicationOptions = {
+  bodyParser: false,
+  bufferLogs: true,
+};
+
+export function configureApp(app: NestExpressApplication): void {
+  const environment = app.get(Environment);
+  app.useLogger(app.get(Logger));
+  app.disable('x-powered-by');
+  app.set('trust proxy', environment.TRUSTED_PROXY_COUNT);
+  if (environment.CORS_ORIGIN)
+    app.enableCors({ origin: environment.CORS_ORIGIN });
+}

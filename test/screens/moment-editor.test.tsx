@@ -1,0 +1,199 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { readDraftForms } from '@/lib/moments/drafts';
+import {
+  addMoment,
+  buildJpeg,
+  createTestStory,
+  importTestPhoto,
+  readMoments,
+} from '../support/factories';
+import { press, pressButton, renderApp, typeText } from '../support/render-app';
+
+async function openNewMoment(story) {
+  const app = await renderApp(story);
+  await pressButton('Add a moment');
+  await typeText('Title', 'First bicycle');
+  return app;
+}
+
+async function saveAndWait() {
+  await pressButton('Save');
+  await screen.findByRole('button', { name: 'Edit' });
+}
+
+async function pickPhoto(story, bytes) {
+  story.photoPicker.nextFiles = [bytes];
+  await pressButton('Add photo 1');
+}
+
+function readDrafts({ database, storyId }) {
+  return database.read(connection => readDraftForms(connection, storyId));
+}
+
+describe('saving', () => {
+  it('needs only a title and a year', async () => {
+    const story = await createTestStory();
+    await openNewMoment(story);
+    await typeText('When year', '1962');
+
+    await saveAndWait();
+
+    expect(await readMoments(story)).toMatchObject([
+      { title: 'First bicycle', startDate: '1962-01-01', precision: 'year' },
+    ]);
+  });
+
+  it('makes one moment on a double tap', async () => {
+    const story = await createTestStory();
+    await openNewMoment(story);
+    await typeText('When year', '1962');
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await screen.findByRole('button', { name: 'Edit' });
+
+    expect(await readMoments(story)).toHaveLength(1);
+  });
+
+  it('shows the error of an invalid field', async () => {
+    await openNewMoment(await createTestStory());
+
+    await pressButton('Save');
+
+    expect(
+      await screen.findByText('Type the year in full, such as 1962.'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('drafts', () => {
+  it('offers the draft again after the app was killed', async () => {
+    const story = await createTestStory();
+    const app = await openNewMoment(story);
+    await waitFor(async () => expect(await readDrafts(story)).toHaveLength(1));
+    app.unmount();
+
+    await renderApp(story);
+    await pressButton('Carry on writing');
+
+    expect(await screen.findByDisplayValue('First bicycle')).toBeOnTheScreen();
+  });
+
+  it('leaves no draft after a save', async () => {
+    const story = await createTestStory();
+    await openNewMoment(story);
+    await typeText('When year', '1962');
+
+    await saveAndWait();
+
+    expect(await readDrafts(story)).toEqual([]);
+  });
+
+  it('keeps what was typed when the user decides not to leave', async () => {
+    await openNewMoment(await createTestStory());
+
+    await pressButton('Cancel');
+    await pressButton('Keep editing');
+
+    expect(screen.getByDisplayValue('First bicycle')).toBeOnTheScreen();
+  });
+
+  it('drops the draft when the user discards the changes', async () => {
+    const story = await createTestStory();
+    await openNewMoment(story);
+
+    await pressButton('Cancel');
+    await pressButton('Discard changes');
+    await screen.findByRole('button', { name: 'Add a moment' });
+
+    expect(await readDrafts(story)).toEqual([]);
+  });
+});
+
+describe('photos', () => {
+  it('fills the date from the photo', async () => {
+    const story = await createTestStory();
+    await openNewMoment(story);
+
+    await pickPhoto(story, await buildJpeg({ takenAt: '1958:07:21 23:04:00' }));
+    await saveAfterImport();
+
+    expect(await screen.findByText('21 July 1958')).toBeOnTheScreen();
+  });
+
+  it('keeps a date that the user typed', async () => {
+    const story = await createTestStory();
+    await openNewMoment(story);
+    await typeText('When year', '1962');
+
+    await pickPhoto(story, await buildJpeg({ takenAt: '2020:01:05 10:00:00' }));
+    await saveAfterImport();
+
+    expect(await readMoments(story)).toMatchObject([
+      { startDate: '1962-01-01' },
+    ]);
+  });
+
+  it('says that a file is not a picture', async () => {
+    const story = await createTestStory();
+    await openNewMoment(story);
+
+    await pickPhoto(story, Buffer.from('shopping list'));
+
+    expect(await screen.findByText(/isn’t a picture/)).toBeOnTheScreen();
+  });
+
+  it('links to the system settings when access is denied', async () => {
+    const story = await createTestStory();
+    story.photoPicker.access = 'denied';
+    await openNewMoment(story);
+
+    await pressButton('Add photo 1');
+    await pressButton('Open Settings');
+
+    expect(story.photoPicker.settingsOpenCount).toBe(1);
+  });
+
+  it.each([
+    ['Move later', [1, 0]],
+    ['Remove', [1]],
+  ])(
+    'saves the photos after "%s" on the first',
+    async (action, expectedIndexes) => {
+      const story = await createTestStory({ isPremium: true });
+      const photos = [
+        await importTestPhoto(story),
+        await importTestPhoto(story),
+      ];
+      await addMoment(story, { title: 'Two photos', photos });
+      await renderApp(story);
+      await pressButton(/^Two photos/);
+      await pressButton('Edit');
+
+      await pressButton('Photo 1');
+      await pressButton(action);
+      await saveAndWait();
+
+      const [moment] = await readMoments(story);
+      expect(moment.photos).toMatchObject(
+        expectedIndexes.map(index => photos[index]),
+      );
+    },
+  );
+
+  async function saveAfterImport() {
+    await screen.findByRole('button', { name: 'Photo 1' });
+    await saveAndWait();
+  }
+});
+
+it('saves the Private switch', async () => {
+  await openNewMoment(await createTestStory());
+  await typeText('When year', '1962');
+
+  await press('switch', 'Private');
+  await saveAndWait();
+
+  expect(screen.getByText('Private')).toBeOnTheScreen();
+});

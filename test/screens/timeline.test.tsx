@@ -1,0 +1,73 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { listCategories } from '@/db/repositories/categories';
+import {
+  addMoment,
+  createTestStory,
+  importTestPhoto,
+} from '../support/factories';
+import { press, pressButton, renderApp, typeText } from '../support/render-app';
+
+async function renderStoryWithCategorizedMoment() {
+  const story = await createTestStory();
+  const [family] = await story.database.read(connection =>
+    listCategories(connection, story.storyId),
+  );
+  await addMoment(story, { title: 'Sunday lunch', categoryId: family.id });
+  await addMoment(story, { title: 'A walk alone' });
+  await renderApp(story);
+}
+
+it('shows only the moments of the chosen category', async () => {
+  await renderStoryWithCategorizedMoment();
+
+  await press('radio', 'Family');
+
+  await waitFor(() =>
+    expect(screen.getAllByTestId('moment-card')).toHaveLength(1),
+  );
+  expect(screen.getByText('Sunday lunch')).toBeOnTheScreen();
+});
+
+it('says so when the chosen category is empty', async () => {
+  await renderStoryWithCategorizedMoment();
+
+  await press('radio', 'Travel');
+
+  expect(await screen.findByText('Nothing in Travel yet')).toBeOnTheScreen();
+});
+
+it('drops a filter that would hide the moment that was just saved', async () => {
+  await renderStoryWithCategorizedMoment();
+  await press('radio', 'Family');
+
+  await pressButton('Add a moment');
+  await typeText('Title', 'No category');
+  await typeText('When year', '1962');
+  await pressButton('Save');
+  await pressButton('Back');
+
+  expect(
+    await screen.findByRole('button', { name: /^No category/ }),
+  ).toBeOnTheScreen();
+});
+
+it('marks a Private moment', async () => {
+  const story = await createTestStory();
+  await addMoment(story, { isPrivate: true });
+
+  await renderApp(story);
+
+  expect(
+    await screen.findByRole('button', { name: /, Private$/ }),
+  ).toBeOnTheScreen();
+});
+
+it('shows the missing badge when a photo file cannot be loaded', async () => {
+  const story = await createTestStory();
+  await addMoment(story, { photos: [await importTestPhoto(story)] });
+  await renderApp(story);
+
+  fireEvent(await screen.findByTestId('photo-thumbnail'), 'error');
+
+  expect(await screen.findByText('Missing')).toBeOnTheScreen();
+});
