@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import Feather from 'lucide-react-native/icons/feather';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { Keyboard, Pressable, View } from 'react-native';
+import { formatMomentDate } from '@/domain/dates';
+import { isPrivate } from '@/domain/moment';
+import { getShortPlaceName } from '@/domain/place';
+import { createSnippet, matchesAnyPhrase } from '@/domain/search/highlights';
+import type { Phrase } from '@/domain/search/query';
+import { joinDetails } from '@/domain/text';
+import { useCategoryColor } from '@/hooks/use-theme';
+import type { MomentResult } from '@/lib/search/search-results';
+import { PhotoImage } from '../photos/PhotoImage';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Highlights } from './Highlights';
+
+interface MomentResultRowProps {
+  moment: MomentResult;
+  phrases: Phrase[];
+}
+
+export function MomentResultRow({
+  moment,
+  phrases,
+}: MomentResultRowProps): ReactNode {
+  const navigation = useNavigation();
+  const details = formatDetails(moment, phrases);
+  const snippet = createSnippet(moment.text, phrases);
+  const spokenParts = [moment.title, details, isPrivate(moment) && 'Private'];
+  return (
+    <Pressable
+      testID="moment-result"
+      role="button"
+      aria-label={spokenParts.filter(Boolean).join(', ')}
+      accessibilityHint={snippet}
+      onPress={() => {
+        Keyboard.dismiss();
+        navigation.navigate('MomentDetail', { momentId: moment.id });
+      }}
+      className="flex-row gap-3.5 pl-3.5 active:bg-secondary"
+    >
+      <View className="py-3">
+        <Thumbnail moment={moment} />
+      </View>
+      <View className="flex-1 gap-0.5 border-t border-border py-3 pr-3.5">
+        <View className="flex-row items-center gap-2">
+          <Text
+            variant="cardTitle"
+            numberOfLines={3}
+            className="flex-1 text-[17px] leading-[23px]"
+          >
+            <Highlights text={moment.title} phrases={phrases} />
+          </Text>
+          {isPrivate(moment) && (
+            <Icon icon={Lock} size={15} color="mutedForeground" />
+          )}
+        </View>
+        <Text variant="secondary" className="text-[13px] leading-[18px]">
+          <Highlights text={details} phrases={phrases} />
+        </Text>
+        {snippet !== '' && (
+          <Text variant="secondary" numberOfLines={2}>
+            <Highlights text={snippet} phrases={phrases} />
+          </Text>
+        )}
+      </View>
+    </Pressable>
+  );
+}
+
+/** The date and the place, and whatever else explains why the moment matched. */
+function formatDetails(moment: MomentResult, phrases: Phrase[]): string {
+  const { place, category, personNames } = moment;
+  const isMatch = (text = ''): boolean => matchesAnyPhrase(text, phrases);
+  return joinDetails([
+    formatMomentDate(moment),
+    isMatch(place?.label) ? place?.label : getShortPlaceName(place),
+    ...[category?.name, ...personNames].filter(name => isMatch(name)),
+  ]);
+}
+
+function Thumbnail({ moment }: { moment: MomentResult }): ReactNode {
+  const color = useCategoryColor(moment.category?.color);
+  const [photo] = moment.photos;
+  return photo ? (
+    <PhotoImage
+      photo={photo}
+      size="thumbnail"
+      isCompact
+      className="h-16 w-16 rounded-field"
+    />
+  ) : (
+    <View className="h-16 w-16 items-center justify-center rounded-field bg-secondary">
+      <Feather aria-hidden size={24} color={color} />
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import { sortBy } from 'es-toolkit';
+import type { Phrase } from './query';
+import { tokenizeText, type Token } from './tokens';
+
+export interface TextSegment {
+  text: string;
+  isMatch: boolean;
+}
+
+type Range = Pick<Token, 'start' | 'end'>;
+
+/** Short enough that the match shows in the first two lines on a small phone. */
+const MAX_LEAD_LENGTH = 20;
+const MAX_SNIPPET_LENGTH = 200;
+
+/** Splits `text` into the words that match one of `phrases` and the text between. */
+export function highlightMatches(
+  text: string,
+  phrases: Phrase[],
+): TextSegment[] {
+  const segments: TextSegment[] = [];
+  let offset = 0;
+  for (const { start, end } of findMatches(tokenizeText(text), phrases)) {
+    segments.push(
+      { text: text.slice(offset, start), isMatch: false },
+      { text: text.slice(Math.max(start, offset), end), isMatch: true },
+    );
+    offset = Math.max(offset, end);
+  }
+  segments.push({ text: text.slice(offset), isMatch: false });
+  return segments.filter(segment => segment.text !== '');
+}
+
+/** Returns a line of `text` that starts shortly before its first match. */
+export function createSnippet(text: string, phrases: Phrase[]): string {
+  const line = text.replace(/\s+/g, ' ').trim();
+  const tokens = tokenizeText(line);
+  const matchStart = findMatches(tokens, phrases)[0]?.start ?? 0;
+  const start =
+    matchStart > MAX_LEAD_LENGTH
+      ? findTokenStart(tokens, matchStart - MAX_LEAD_LENGTH)
+      : 0;
+  const end = findTokenStart(tokens, (start ?? 0) + MAX_SNIPPET_LENGTH);
+  return [
+    start ? '…' : '',
+    line.slice(start, end).trimEnd(),
+    end ? '…' : '',
+  ].join('');
+}
+
+export function matchesAnyPhrase(text: string, phrases: Phrase[]): boolean {
+  return findMatches(tokenizeText(text), phrases).length > 0;
+}
+
+function findTokenStart(tokens: Token[], offset: number): number | undefined {
+  return tokens.find(token => token.start >= offset)?.start;
+}
+
+function findMatches(tokens: Token[], phrases: Phrase[]): Range[] {
+  const matches = phrases.flatMap(phrase =>
+    tokens.flatMap(({ start }, firstIndex) => {
+      const lastToken = tokens[firstIndex + phrase.length - 1];
+      const isMatch = phrase.every((term, index) =>
+        tokens[firstIndex + index]?.term.startsWith(term),
+      );
+      return isMatch && lastToken ? [{ start, end: lastToken.end }] : [];
+    }),
+  );
+  return sortBy(matches, ['start']);
+}

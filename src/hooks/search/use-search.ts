@@ -1,0 +1,83 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { getTableName } from 'drizzle-orm';
+import { INDEXED_TABLES } from '@/db/repositories/index-queue';
+import { MOMENT_DETAILS_TABLES } from '@/db/repositories/moments';
+import { listPeople } from '@/db/repositories/people';
+import { people } from '@/db/schema/records';
+import type { Person } from '@/domain/person';
+import { findPeople, indexPeople } from '@/domain/search/person-search';
+import { parseQuery } from '@/domain/search/query';
+import { searchKeywords } from '@/lib/search/keyword-search';
+import { searchMeaning, type MeaningResult } from '@/lib/search/meaning-search';
+import {
+  readMomentResults,
+  type MomentResult,
+} from '@/lib/search/search-results';
+import { useActiveStory } from '../stories/use-active-story';
+import { useDatabaseQuery } from '../use-database-query';
+import { useServices } from '../use-services';
+
+export interface KeywordResult {
+  /** The query that `momentIds` answer, which typing may have left behind. */
+  query: string;
+  momentIds: string[];
+}
+
+export function useKeywordSearch(query: string): KeywordResult | undefined {
+  const services = useServices();
+  return useSearchQuery('keywordSearch', query, async storyId => ({
+    query,
+    momentIds: await searchKeywords(services, storyId, query),
+  }));
+}
+
+/** Runs apart from the keyword search, so that matches never wait for it. */
+export function useMeaningSearch(query: string): MeaningResult | undefined {
+  const services = useServices();
+  return useSearchQuery('meaningSearch', query, (storyId, signal) =>
+    searchMeaning(services, storyId, query, signal),
+  );
+}
+
+/** Returns undefined until the people are read. */
+export function usePersonSearch(query: string): Person[] | undefined {
+  const { id: storyId } = useActiveStory();
+  const { data: index } = useDatabaseQuery({
+    key: ['searchablePeople', storyId],
+    tables: [people],
+    read: async connection =>
+      indexPeople(await listPeople(connection, storyId)),
+  });
+  return index && findPeople(index, parseQuery(query));
+}
+
+export function useMomentResults(
+  momentIds: string[],
+): MomentResult[] | undefined {
+  return useDatabaseQuery({
+    key: ['momentResults', momentIds],
+    tables: [...MOMENT_DETAILS_TABLES, people],
+    read: connection => readMomentResults(connection, momentIds),
+    keepsPreviousData: true,
+  }).data;
+}
+
+/** Returns the last finished search, or undefined before the first. */
+function useSearchQuery<Result extends object>(
+  name: string,
+  query: string,
+  runSearch: (storyId: string, signal: AbortSignal) => Promise<Result>,
+): Result | undefined {
+  const { id: storyId } = useActiveStory();
+  return useQuery({
+    queryKey: [name, storyId, query],
+    queryFn: ({ signal }) => runSearch(storyId, signal),
+    meta: { tableNames: INDEXED_TABLES.map(getTableName) },
+    // A save on another screen searches again only when the user comes back.
+    enabled: useIsFocused(),
+    // Each keystroke makes a new key, and none is worth keeping.
+    gcTime: 0,
+    placeholderData: keepPreviousData,
+  }).data;
+}

@@ -1,0 +1,151 @@
+import { openDatabase } from '@/db/database';
+import { deleteRecords } from '@/db/records';
+import { CancelledError } from '@/lib/cancellation';
+import { getEmbeddingIndex } from '@/lib/search/embedding-index';
+import { searchMeaning } from '@/lib/search/meaning-search';
+import { createWordVectorEmbedder } from '@/lib/search/word-vector-embedder';
+import { createStory } from '@/lib/stories/create-story';
+import { FakeEmbedder } from '../../fakes/fake-embedder';
+import { addCleanup } from '../../support/cleanups';
+import {
+  addMoment,
+  addMoments,
+  createTestStory,
+  type TestStory,
+} from '../../support/factories';
+import { readTitles } from '../../support/search';
+
+// The cosine of 60 degrees is the threshold of 0.5.
+const DEGREES = { query: 0, close: 10, unrelated: 61, related: 59, Moment: 20 };
+
+async function createStoryWithFakeEmbedder() {
+  const story = await createTestStory({ isPremium: true });
+  return { ...story, embedder: new FakeEmbedder(DEGREES) };
+}
+
+async function relaunch(story: TestStory, embedder: FakeEmbedder) {
+  const database = await openDatabase(story);
+  addCleanup(() => database.close());
+  return { ...story, database, embedder };
+}
+
+function search(story: TestStory, query: string, signal?: AbortSignal) {
+  signal ??= new AbortController().signal;
+  return searchMeaning(story, story.storyId, query, signal);
+}
+
+async function searchTitles(story: TestStory, query = 'query') {
+  return readTitles(story, (await search(story, query)).momentIds);
+}
+
+describe('searchMeaning', () => {
+  it('lists the moments with a cosine of at least 0.5, the closest first', async () => {
+    const story = await createStoryWithFakeEmbedder();
+    for (const title of ['related', 'unrelated', 'close', 'unknown']) {
+      await addMoment(story, { title });
+    }
+
+    expect(await searchTitles(story)).toEqual(['close', 'related']);
+  });
+
+  it('follows an edit made after an earlier search', async () => {
+    const story = await createStoryWithFakeEmbedder();
+    const { id } = await addMoment(story, { title: 'unrelated' });
+    await searchTitles(story);
+
+    await addMoment(story, { id, title: 'close' });
+
+    expect(await searchTitles(story)).toEqual(['close']);
+  });
+
+  it('leaves out a moment deleted after an earlier search', async () => {
+    const story = await createStoryWithFakeEmbedder();
+    const { id } = await addMoment(story, { title: 'close' });
+    await searchTitles(story);
+
+    await story.database.write(tx => deleteRecords(tx, 'moment', [id]));
+
+    expect((await search(story, 'query')).momentIds).toEqual([]);
+  });
+
+  it('leaves out the moments of another story', async () => {
+    const story = await createStoryWithFakeEmbedder();
+    await searchTitles(story);
+    const { id: storyId } = await createStory(story, 'Other');
+    await addMoment({ ...story, storyId }, { title: 'close' });
+
+    expect(await searchTitles(story)).toEqual([]);
+  });
+
+  it('reads every stored embedding after a relaunch, and embeds only the query', async () => {
+    const story = await createStoryWithFakeEmbedder();
+    await addMoments(story, 520);
+    await getEmbeddingIndex(story).updateEmbeddings();
+    const relaunched = await relaunch(story, new FakeEmbedder(DEGREES));
+
+    const { momentIds } = await search(relaunched, 'query');
+
+    expect(momentIds).toHaveLength(520);
+    expect(relaunched.embedder.embeddedTexts).toEqual(['query']);
+  });
+
+  it('replaces the embeddings of another model version', async () => {
+    const story = await createStoryWithFakeEmbedder();
+    await addMoment(story, { title: 'unrelated' });
+    await getEmbeddingIndex(story).updateEmbeddings();
+    const newModel = new FakeEmbedder({ query: 0, unrelated: 0 }, 'fake-2');
+
+    const titles = await searchTitles(await relaunch(story, newModel));
+
+    expect(titles).toEqual(['unrelated']);
+  });
+
+  it('stops when a newer query cancels it', async () => {
+    const story = await createStoryWithFakeEmbedder();
+    await addMoment(story, { title: 'close' });
+
+    await expect(search(story, 'query', AbortSignal.abort())).rejects.toThrow(
+      CancelledError,
+    );
+  });
+});
+
+describe('the bundled model', () => {
+  it.each([
+    ['married', 'Our wedding day'],
+    ['seaside', 'A day on the beach'],
+    ['grandad', 'My grandfather’s watch'],
+    ['pets', 'Our first puppy'],
+  ])('relates %s to %s', async (query, expectedTitle) => {
+    const story = await createTestStory();
+    await addMoment(story, { title: 'Repairing the tractor engine' });
+    await addMoment(story, { title: expectedTitle });
+
+    expect(await searchTitles(story, query)).toEqual([expectedTitle]);
+  });
+
+  it.each(['the and of', 'zzxqy', '北京'])(
+    'relates nothing to %s',
+    async query => {
+      const story = await createTestStory();
+      await addMoment(story, { title: query });
+
+      expect(await searchTitles(story, query)).toEqual([]);
+    },
+  );
+
+  it('is unavailable while its file is cut short, and loads once it is whole', async () => {
+    const story = await createTestStory();
+    const readAsset = jest
+      .fn(story.assetReader.readAsset)
+      .mockImplementationOnce(async name =>
+        (await story.assetReader.readAsset(name)).subarray(0, 1000),
+      );
+    const embedder = createWordVectorEmbedder({ readAsset });
+
+    const first = await search({ ...story, embedder }, 'beach');
+    const second = await search({ ...story, embedder }, 'beach');
+
+    expect([first.isAvailable, second.isAvailable]).toEqual([false, true]);
+  });
+});

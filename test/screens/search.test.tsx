@@ -1,0 +1,136 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { FakeEmbedder } from '../fakes/fake-embedder';
+import {
+  addMoment,
+  addMoments,
+  createTestStory,
+  type TestStory,
+} from '../support/factories';
+import {
+  openTab,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../support/render-app';
+import { insertPerson } from '../support/search';
+
+async function searchFor(story: TestStory, query: string) {
+  await renderApp(story);
+  await openTab('Search');
+  await typeText('Search your story', query);
+}
+
+function expectResults(expectedTitles: string[]) {
+  return waitFor(() => {
+    const rows = screen.queryAllByTestId('moment-result');
+    const labels: string[] = rows.map(row => row.props.accessibilityLabel);
+    expect(labels.map(label => label.split(',')[0])).toEqual(expectedTitles);
+  });
+}
+
+function expectResultCount(expectedCount: number) {
+  return waitFor(() =>
+    expect(screen.getAllByTestId('moment-result')).toHaveLength(expectedCount),
+  );
+}
+
+it('shows keyword matches before related moments, each once', async () => {
+  const story = await createTestStory();
+  await addMoment(story, { title: 'Waves on the beach' });
+  await addMoment(story, { title: 'Back to the sea' });
+  await addMoment(story, { title: 'The piano exam' });
+
+  await searchFor(story, 'sea');
+
+  await expectResults(['Back to the sea', 'Waves on the beach']);
+  expect(screen.getByText('Related in meaning')).toBeOnTheScreen();
+});
+
+it('highlights the matched word in the snippet', async () => {
+  const story = await createTestStory();
+  await addMoment(story, { title: 'Paris', text: 'We found a Café.' });
+
+  await searchFor(story, 'cafe');
+
+  expect(await screen.findByTestId('highlight')).toHaveTextContent('Café');
+});
+
+it('shows ten related moments, and the rest on request', async () => {
+  const story = await createTestStory();
+  await addMoments(story, 12);
+  const embedder = new FakeEmbedder({ memory: 0, Moment: 10 });
+  await searchFor({ ...story, embedder }, 'memory');
+  await expectResultCount(10);
+
+  await pressButton('Show more: Related in meaning');
+
+  await expectResultCount(12);
+});
+
+it('shows the edited title after returning from a result', async () => {
+  const story = await createTestStory();
+  await addMoment(story, { title: 'Picnic' });
+  await searchFor(story, 'picnic');
+  await pressButton(/^Picnic/);
+  await pressButton(/^Edit/);
+  await typeText('Title', 'Picnic in the rain');
+  await pressButton('Save');
+
+  await pressButton('Back');
+
+  await expectResults(['Picnic in the rain']);
+});
+
+it('lists a person whose name matches', async () => {
+  const story = await createTestStory();
+  await insertPerson(story, { name: 'Edith Hartley' });
+
+  await searchFor(story, 'edi');
+
+  expect(
+    await screen.findByRole('button', { name: /^Edith Hartley/ }),
+  ).toBeOnTheScreen();
+});
+
+it('searches for a suggestion', async () => {
+  const story = await createTestStory();
+  await addMoment(story, { title: 'Picnic', startDate: '1987-06-14' });
+  await addMoment(story, { title: 'Storm', startDate: '1999-06-14' });
+  await searchFor(story, '');
+
+  await pressButton('1980s');
+
+  await expectResults(['Picnic']);
+});
+
+it('says when nothing is found', async () => {
+  const story = await createTestStory();
+  await addMoment(story);
+
+  await searchFor(story, 'zzxqy');
+
+  expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
+});
+
+it('says that meaning search is unavailable, and still finds keywords', async () => {
+  const story = await createTestStory();
+  await addMoment(story, { title: 'Picnic' });
+  jest.spyOn(story.embedder, 'embedText').mockRejectedValue(new Error('EIO'));
+
+  await searchFor(story, 'picnic');
+
+  await expectResults(['Picnic']);
+  expect(screen.getByText('Meaning search unavailable')).toBeOnTheScreen();
+});
+
+it('shows keyword matches while the meaning search is still running', async () => {
+  const story = await createTestStory();
+  await addMoment(story, { title: 'Picnic' });
+  jest
+    .spyOn(story.embedder, 'embedText')
+    .mockReturnValue(new Promise(() => {}));
+
+  await searchFor(story, 'picnic');
+
+  await expectResults(['Picnic']);
+});
