@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { COVER_STYLES } from './cover-style';
+
+/** The choices that are remembered from one storybook to the next. */
+export const storybookPreferencesSchema = z.object({
+  coverStyle: z.enum(COVER_STYLES),
+  paperSize: z.enum(['a4', 'letter']),
+  quality: z.enum(['print', 'email']),
+});
+export type StorybookPreferences = z.infer<typeof storybookPreferencesSchema>;
+
+export type StorybookOptions = StorybookPreferences & {
+  includesPrivate: boolean;
+};
+
+/** 25 MB, the usual limit of a message, less the third that base64 adds. */
+export const MAX_EMAIL_BYTE_COUNT = 18_000_000;
+
+export interface BookCoverText {
+  eyebrow: string;
+  title: string;
+  footnote?: string;
+}
+
+export function getCoverText(
+  storyName: string,
+  firstYear: number | null,
+): BookCoverText {
+  return {
+    eyebrow: 'A life in moments',
+    title: storyName,
+    footnote: firstYear === null ? undefined : `Since ${firstYear}`,
+  };
+}
+
+export function getClosingText(storyName: string): BookCoverText {
+  return {
+    eyebrow: 'The story continues',
+    title: storyName,
+    footnote: 'Made with Heartwood',
+  };
+}

@@ -1,0 +1,76 @@
+import { sumBy, uniq } from 'es-toolkit';
+import { listBookMoments, type BookContent } from './book-content';
+import { isPlainText, splitClusters } from './fonts/characters';
+import type { FontSet } from './fonts/font-set';
+
+/** A moment, a person or the story's name, with the clusters that may need a fallback font. */
+export interface TextSource {
+  kind: 'moment' | 'person' | 'story';
+  id: string;
+  name: string;
+  clusters: string[];
+}
+
+/** What the storybook cannot print. The user sees it before any page is made. */
+export interface Omissions {
+  /** Each holds only the clusters that no bundled font covers. */
+  unprintableSources: TextSource[];
+  missingPhotoCount: number;
+}
+
+export function* listTextSources(
+  content: BookContent,
+): Generator<void, TextSource[]> {
+  const { title } = content.cover;
+  const candidates = [
+    { kind: 'story', id: 'story', name: title, texts: [title] } as const,
+    ...listBookMoments(content).map(
+      ({ id, title: name, label, text }) =>
+        ({ kind: 'moment', id, name, texts: [label, name, text] }) as const,
+    ),
+    ...content.family.nodes.map(
+      ({ person: { id, name } }) =>
+        ({ kind: 'person', id, name, texts: [name] }) as const,
+    ),
+  ];
+  const sources = [];
+  for (const { texts, ...source } of candidates) {
+    const words = texts.join(' ').split(/[ \n]/);
+    const clusters = words
+      .filter(word => !isPlainText(word))
+      .flatMap(splitClusters);
+    sources.push({ ...source, clusters: uniq(clusters) });
+    yield;
+  }
+  return sources;
+}
+
+/** Returns null when everything can be printed. */
+export function findOmissions(
+  content: BookContent,
+  sources: TextSource[],
+  fontSet: FontSet,
+): Omissions | null {
+  const unprintableClusters = new Set(
+    listClusters(sources).filter(cluster => !fontSet.canPrint(cluster)),
+  );
+  const unprintableSources = sources
+    .map(source => ({
+      ...source,
+      clusters: source.clusters.filter(cluster =>
+        unprintableClusters.has(cluster),
+      ),
+    }))
+    .filter(({ clusters }) => clusters.length > 0);
+  const missingPhotoCount = sumBy(
+    listBookMoments(content),
+    moment => moment.missingPhotoCount,
+  );
+  return unprintableSources.length > 0 || missingPhotoCount > 0
+    ? { unprintableSources, missingPhotoCount }
+    : null;
+}
+
+export function listClusters(sources: TextSource[]): string[] {
+  return uniq(sources.flatMap(source => source.clusters));
+}

@@ -1,0 +1,28 @@
+/** A flag, or a base character with its marks, skin tone, tags and joined emoji. */
+const CLUSTER_PATTERN =
+  /\p{Regional_Indicator}{2}|[^](?:[\p{M}\p{Emoji_Modifier}\u{E0020}-\u{E007F}]|\u200D\p{Extended_Pictographic})*/gu;
+
+const INVISIBLE_PATTERN = /[\p{Cc}\p{Default_Ignorable_Code_Point}]/gu;
+
+/** Every text font covers these, which spares most text the search for a font. */
+const PLAIN_TEXT_PATTERN = /^[ -~‘’“”–—·…]*$/;
+
+export function isPlainText(text: string): boolean {
+  return PLAIN_TEXT_PATTERN.test(text);
+}
+
+/** Splits `text` into the units that one font must draw whole. Hermes has no Intl.Segmenter. */
+export function splitClusters(text: string): string[] {
+  return text.normalize('NFC').match(CLUSTER_PATTERN) ?? [];
+}
+
+/** Turns white space into a space, and removes the code points that have no glyph. */
+export function toVisibleText(cluster: string): string {
+  return cluster
+    .replace(/[^\S\u00A0\uFEFF]/g, ' ')
+    .replace(INVISIBLE_PATTERN, '');
+}
+
+export function isEmoji(cluster: string): boolean {
+  return /\p{Emoji_Presentation}|\p{Emoji}\uFE0F/u.test(cluster);
+}

@@ -1,0 +1,172 @@
+import { clamp, sumBy } from 'es-toolkit';
+import {
+  PRINT_COLORS,
+  TEXT_STYLES,
+  type TextStyle,
+} from '@/theme/storybook-theme';
+import type { BookMoment } from '../book-content';
+import { layoutLogo } from './ornaments';
+import {
+  createSpacer,
+  moveDown,
+  stackBlocks,
+  transformElements,
+  type Block,
+  type LayoutContext,
+} from './page';
+import { layoutPhotoGrid } from './photo-grid';
+import { layoutLine, layoutParagraph, wrapText, type TextFormat } from './text';
+
+const PHOTO_TEXT_GAP = 22;
+const PARAGRAPH_GAP = 9;
+/** The share of a page's height that photos take, whatever the text's length. */
+const PHOTO_SHARE = { min: 0.45, max: 0.82 };
+const ASIDE_PHOTO_SHARE = 0.5;
+const MIN_ASIDE_PHOTO_HEIGHT = 130;
+const CENTERED_INDENT = 36;
+
+/** A moment that can flow over pages: its head stays whole, and its lines break. */
+export interface MomentFlow {
+  head: Block;
+  lines: Block[];
+}
+
+/** Sets photos above text. The photos take the part of `height` that the text leaves. */
+export function layoutMomentFlow(
+  moment: BookMoment,
+  height: number,
+  context: LayoutContext,
+): MomentFlow {
+  const { body } = context;
+  const { head, lines } = layoutText(
+    moment,
+    body,
+    TEXT_STYLES.momentTitle,
+    context,
+  );
+  if (moment.photos.length === 0) return { head, lines };
+
+  const textHeight = sumBy([head, ...lines], block => block.height);
+  const grid = layoutPhotoGrid(moment.photos, {
+    width: body.width,
+    height: clamp(
+      height - textHeight - PHOTO_TEXT_GAP,
+      body.height * PHOTO_SHARE.min,
+      body.height * PHOTO_SHARE.max,
+    ),
+  });
+  const x = body.x + (body.width - grid.width) / 2;
+  const photos = {
+    height: grid.height + PHOTO_TEXT_GAP,
+    elements: transformElements(grid, { x, y: 0, scale: 1 }),
+  };
+  return { head: stackBlocks([photos, head]), lines };
+}
+
+/** Sets a moment within `maxHeight`, or returns null when it needs more room. */
+export function layoutWholeMoment(
+  moment: BookMoment,
+  maxHeight: number,
+  context: LayoutContext,
+): Block | null {
+  const fullSize = joinFlow(
+    layoutMomentFlow(moment, context.body.height, context),
+  );
+  if (fullSize.height <= maxHeight) return fullSize;
+  if (moment.photos.length !== 1) return null;
+  return layoutTextBesidePhoto(moment, maxHeight, context);
+}
+
+/** Sets a moment without photos below the tree-ring mark, for a page of its own. */
+export function layoutCenteredMoment(
+  moment: BookMoment,
+  context: LayoutContext,
+): Block {
+  const { body, pageSize, palette } = context;
+  const column = {
+    x: body.x + CENTERED_INDENT,
+    width: body.width - 2 * CENTERED_INDENT,
+    align: 'center',
+  } as const;
+  return stackBlocks([
+    layoutLogo(pageSize.width / 2, 46, palette.accent),
+    createSpacer(28),
+    joinFlow(layoutText(moment, column, TEXT_STYLES.pageTitle, context)),
+  ]);
+}
+
+function layoutTextBesidePhoto(
+  moment: BookMoment,
+  maxHeight: number,
+  context: LayoutContext,
+): Block | null {
+  const { body } = context;
+  const grid = layoutPhotoGrid(moment.photos, {
+    width: body.width * ASIDE_PHOTO_SHARE,
+    height: maxHeight,
+  });
+  if (grid.height < MIN_ASIDE_PHOTO_HEIGHT) return null;
+  const indent = grid.width + PHOTO_TEXT_GAP;
+  const column = { x: body.x + indent, width: body.width - indent };
+  const text = joinFlow(
+    layoutText(moment, column, TEXT_STYLES.asideTitle, context),
+  );
+  if (text.height > maxHeight) return null;
+
+  const height = Math.max(grid.height, text.height);
+  return {
+    height,
+    elements: [
+      ...transformElements(grid, { x: body.x, y: 0, scale: 1 }),
+      ...moveDown(text, (height - text.height) / 2),
+    ],
+  };
+}
+
+function joinFlow({ head, lines }: MomentFlow): Block {
+  return stackBlocks([head, ...lines]);
+}
+
+function layoutText(
+  moment: BookMoment,
+  column: Pick<TextFormat, 'x' | 'width' | 'align'>,
+  titleStyle: TextStyle,
+  { palette, measureText }: LayoutContext,
+): MomentFlow {
+  const format = {
+    ...column,
+    style: TEXT_STYLES.body,
+    color: PRINT_COLORS.text,
+  };
+  const labelFormat = {
+    ...column,
+    style: TEXT_STYLES.label,
+    color: palette.accent,
+  };
+  const head = stackBlocks([
+    layoutParagraph(moment.label, labelFormat, measureText),
+    createSpacer(3),
+    layoutParagraph(
+      moment.title,
+      { ...format, style: titleStyle },
+      measureText,
+    ),
+    createSpacer(7),
+  ]);
+  const lines = moment.text
+    .trim()
+    .split(/\n\s*\n/)
+    .flatMap((paragraph, paragraphIndex) =>
+      paragraph
+        .split('\n')
+        .flatMap(line => wrapText(line, format, measureText))
+        .map((line, lineIndex) => {
+          const hasGap = paragraphIndex > 0 && lineIndex === 0;
+          return stackBlocks([
+            createSpacer(hasGap ? PARAGRAPH_GAP : 0),
+            layoutLine(line, format, measureText),
+          ]);
+        }),
+    );
+  return { head, lines };
+}

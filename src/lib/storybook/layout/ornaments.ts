@@ -1,0 +1,39 @@
+import { LOGO_RINGS, LOGO_SIZE } from '@/theme/logo';
+import type { Block, PageElement } from './page';
+
+/** The tree-ring mark. `strokeScale` thins its lines when it is drawn large. */
+export function layoutLogo(
+  centerX: number,
+  size: number,
+  color: string,
+  strokeScale = 1,
+): Block {
+  return {
+    height: size,
+    elements: LOGO_RINGS.map(({ path, isFilled, strokeWidth }) => ({
+      kind: 'path',
+      path,
+      x: centerX - size / 2,
+      y: 0,
+      scale: size / LOGO_SIZE,
+      fill: isFilled ? color : undefined,
+      stroke: color,
+      strokeWidth: strokeWidth * strokeScale,
+    })),
+  };
+}
+
+/** A diamond between two rules, centered in a block of `height`. */
+export function layoutDivider(
+  centerX: number,
+  height: number,
+  color: string,
+  scale: number,
+): Block {
+  const origin = { kind: 'path', x: centerX, y: height / 2, scale } as const;
+  const elements: PageElement[] = [
+    { ...origin, path: 'M-40 0H-8M8 0H40', stroke: color, strokeWidth: 0.55 },
+    { ...origin, path: 'M0 -3L3 0L0 3L-3 0Z', fill: color },
+  ];
+  return { height, elements };
+}

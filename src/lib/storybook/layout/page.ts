@@ -1,0 +1,137 @@
+import type { StorybookOptions } from '@/domain/storybook';
+import type { PrintPalette, TextStyle } from '@/theme/storybook-theme';
+
+// Lengths are in points, from the top left corner of the page.
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Rect extends Size {
+  x: number;
+  y: number;
+}
+
+export interface Paint {
+  fill?: string;
+  stroke?: string;
+  strokeWidth?: number;
+}
+
+/** A photo whose file is on this device. Its size is in pixels. */
+export interface BookPhoto extends Size {
+  path: string;
+}
+
+/** One line. Its rectangle is the line box. */
+export type TextElement = Rect & {
+  kind: 'text';
+  text: string;
+  style: TextStyle;
+  color: string;
+};
+
+export type PhotoElement = Rect & { kind: 'photo'; photo: BookPhoto };
+
+export type PageElement =
+  | TextElement
+  | PhotoElement
+  | (Rect & Paint & { kind: 'box'; radius: number })
+  | (Paint & {
+      kind: 'path';
+      x: number;
+      y: number;
+      scale: number;
+      path: string;
+    })
+  | (Rect & { kind: 'gradient'; centerColor: string; edgeColor: string })
+  | (Rect & { kind: 'link'; pageNumber: number });
+
+/** An entry of the contents and of the PDF's bookmarks. */
+export interface Heading {
+  id: string;
+  title: string;
+  level: 'chapter' | 'moment';
+}
+
+export interface Page {
+  size: Size;
+  elements: PageElement[];
+  /** The headings that begin on this page. */
+  headings: Heading[];
+  hasFooter: boolean;
+}
+
+/** Elements that move together. Their `y` is relative to the block's top. */
+export interface Block {
+  height: number;
+  elements: PageElement[];
+}
+
+export type MeasureText = (text: string, style: TextStyle) => number;
+
+export interface LayoutContext {
+  pageSize: Size;
+  /** The page inside its margins. */
+  body: Rect;
+  palette: PrintPalette;
+  measureText: MeasureText;
+}
+
+export const PAPER_SIZES: Record<StorybookOptions['paperSize'], Size> = {
+  a4: { width: 595.28, height: 841.89 },
+  letter: { width: 612, height: 792 },
+};
+
+export function moveDown(block: Block, distance: number): PageElement[] {
+  return block.elements.map(element => ({
+    ...element,
+    y: element.y + distance,
+  }));
+}
+
+/** Scales `block` about its top left corner, then moves that corner to `x` and `y`. */
+export function transformElements(
+  block: Block,
+  { x, y, scale }: { x: number; y: number; scale: number },
+): PageElement[] {
+  return block.elements.map(element => {
+    const origin = { x: x + element.x * scale, y: y + element.y * scale };
+    if (element.kind === 'path') {
+      return { ...element, ...origin, scale: element.scale * scale };
+    }
+    const rect = {
+      ...origin,
+      width: element.width * scale,
+      height: element.height * scale,
+    };
+    if (element.kind === 'text') {
+      return { ...element, ...rect, style: scaleStyle(element.style, scale) };
+    }
+    return element.kind === 'box'
+      ? { ...element, ...rect, radius: element.radius * scale }
+      : { ...element, ...rect };
+  });
+}
+
+export function scaleStyle(style: TextStyle, factor: number): TextStyle {
+  return {
+    ...style,
+    size: style.size * factor,
+    lineHeight: style.lineHeight * factor,
+  };
+}
+
+export function createSpacer(height: number): Block {
+  return { height, elements: [] };
+}
+
+export function stackBlocks(blocks: Block[]): Block {
+  const stack = createSpacer(0);
+  for (const block of blocks) {
+    stack.elements.push(...moveDown(block, stack.height));
+    stack.height += block.height;
+  }
+  return stack;
+}

@@ -1,0 +1,102 @@
+import { maxBy, range, sumBy } from 'es-toolkit';
+import type { BookPhoto, PhotoElement, Rect, Size } from './page';
+
+const GAP = 7;
+/** How much more the first photo's size counts than another's. */
+const FIRST_PHOTO_WEIGHT = 2;
+/** How much it counts that the grid is as wide as the text below it. */
+const WIDTH_WEIGHT = 3;
+
+/** Photos that tile a rectangle uncropped when `width = slope * height + offset`. */
+interface Arrangement {
+  slope: number;
+  offset: number;
+  positionPhotos: (rect: Rect) => PhotoElement[];
+}
+
+type PhotoGrid = Size & { elements: PhotoElement[] };
+
+/**
+ * Arranges `photos`, in order, as large and as evenly as `bounds` allows.
+ * No photo is cropped, so no face is cut off.
+ */
+export function layoutPhotoGrid(photos: BookPhoto[], bounds: Size): PhotoGrid {
+  const grids = listArrangements(photos).map(arrangement => {
+    const { slope, offset } = arrangement;
+    const height = Math.min(bounds.height, (bounds.width - offset) / slope);
+    const width = slope * height + offset;
+    const rect = { x: 0, y: 0, width, height };
+    return { width, height, elements: arrangement.positionPhotos(rect) };
+  });
+  const validGrids = grids.filter(({ elements }) =>
+    elements.every(({ width, height }) => width > 0 && height > 0),
+  );
+  return maxBy(validGrids, scoreGrid) ?? { width: 0, height: 0, elements: [] };
+}
+
+/** Logarithms make one tiny photo cost more than a huge one gains. */
+function scoreGrid(grid: PhotoGrid): number {
+  const sizeScore = sumBy(
+    grid.elements,
+    ({ width, height }, index) =>
+      Math.log(width * height) * (index === 0 ? FIRST_PHOTO_WEIGHT : 1),
+  );
+  return sizeScore + WIDTH_WEIGHT * Math.log(grid.width);
+}
+
+/** Lists every way to split `photos` into rows and columns: 40 for four photos. */
+function listArrangements(photos: BookPhoto[]): Arrangement[] {
+  if (photos.length <= 1) {
+    return photos.map(photo => ({
+      slope: photo.width / photo.height,
+      offset: 0,
+      positionPhotos: rect => [{ kind: 'photo', photo, ...rect }],
+    }));
+  }
+  return range(1, photos.length).flatMap(splitIndex =>
+    listArrangements(photos.slice(0, splitIndex)).flatMap(first =>
+      listArrangements(photos.slice(splitIndex)).flatMap(second => [
+        joinInRow(first, second),
+        joinInColumn(first, second),
+      ]),
+    ),
+  );
+}
+
+function joinInRow(left: Arrangement, right: Arrangement): Arrangement {
+  return {
+    slope: left.slope + right.slope,
+    offset: left.offset + right.offset + GAP,
+    positionPhotos: rect => {
+      const width = left.slope * rect.height + left.offset;
+      return [
+        ...left.positionPhotos({ ...rect, width }),
+        ...right.positionPhotos({
+          ...rect,
+          x: rect.x + width + GAP,
+          width: rect.width - width - GAP,
+        }),
+      ];
+    },
+  };
+}
+
+function joinInColumn(top: Arrangement, bottom: Arrangement): Arrangement {
+  const slope = 1 / (1 / top.slope + 1 / bottom.slope);
+  return {
+    slope,
+    offset:
+      slope * (top.offset / top.slope + bottom.offset / bottom.slope - GAP),
+    positionPhotos: rect => {
+      const height = (rect.width - top.offset) / top.slope;
+      return [
+        ...top.positionPhotos({ ...rect, height }),
+        ...bottom.positionPhotos({
+          ...rect,
+          y: rect.y + height + GAP,
+          height: rect.height - height - GAP,
+        }),
+      ];
+    },
+  };
+}

@@ -1,0 +1,78 @@
+import { chunk, groupBy, uniq } from 'es-toolkit';
+import type {
+  FamilyGraph,
+  FamilyNode,
+  RelationLink,
+} from '@/domain/family/graph';
+import { createParentLink, createPartnerLink } from '@/domain/family/placement';
+
+/** Parents with their children, a couple without any, or one unconnected person. */
+export interface Household {
+  parents: FamilyNode[];
+  children: FamilyNode[];
+}
+
+/** A larger household is printed in parts, each of which repeats the parents. */
+const MAX_CHILD_COUNT = 7;
+
+export function listMembers({ parents, children }: Household): FamilyNode[] {
+  return [...children, ...parents];
+}
+
+export function listLinks({ parents, children }: Household): RelationLink[] {
+  return parents.flatMap(parent => [
+    ...children.map(child =>
+      createParentLink(parent.person.id, child.person.id),
+    ),
+    ...parents
+      .filter(other => parent.partners.includes(other))
+      .map(other => createPartnerLink(parent.person.id, other.person.id)),
+  ]);
+}
+
+/** Maps each person to their households, the one they were born into first. */
+export function indexHouseholds(
+  graph: FamilyGraph,
+): Map<FamilyNode, Household[]> {
+  const households = listHouseholds(graph);
+  const index = new Map(
+    graph.nodes.map(node => [node, new Array<Household>()]),
+  );
+  for (const role of ['children', 'parents'] as const) {
+    for (const household of households) {
+      for (const node of household[role]) index.get(node)?.push(household);
+    }
+  }
+  for (const [node, ownHouseholds] of index) {
+    if (ownHouseholds.length === 0) {
+      ownHouseholds.push({ parents: [node], children: [] });
+    }
+  }
+  return index;
+}
+
+function listHouseholds({ nodes }: FamilyGraph): Household[] {
+  const siblingGroups = groupBy(
+    uniq(nodes.flatMap(node => node.children)),
+    child => getKey(child.parents),
+  );
+  const withChildren = Object.values(siblingGroups).flatMap(siblings =>
+    chunk(siblings, MAX_CHILD_COUNT).map(children => ({
+      parents: children[0]?.parents ?? [],
+      children,
+    })),
+  );
+  const withoutChildren = nodes
+    .flatMap(node =>
+      node.partners
+        .filter(partner => partner.index > node.index)
+        .map(partner => [node, partner]),
+    )
+    .filter(parents => !(getKey(parents) in siblingGroups))
+    .map(parents => ({ parents, children: [] }));
+  return [...withChildren, ...withoutChildren];
+}
+
+function getKey(parents: FamilyNode[]): string {
+  return `parents ${parents.map(({ index }) => index).join()}`;
+}

@@ -1,0 +1,6 @@
+import { StorybookScreen } from '@/screens/storybook/StorybookScreen';
+import { Stack } from '../stack';
+
+export const storybookScreens = (
+  <Stack.Screen name="Storybook" component={StorybookScreen} />
+);

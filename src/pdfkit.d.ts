@@ -1,0 +1,75 @@
+// The part of pdfkit's browser build that the storybook uses. @types/pdfkit
+// describes the Node build, and would declare Node's globals for the whole app.
+declare module 'pdfkit' {
+  interface DocumentOptions {
+    autoFirstPage: boolean;
+    /** Null skips the default font, Helvetica, whose metrics are not bundled. */
+    font: null;
+    pdfVersion: '1.7';
+    lang: string;
+    displayTitle: boolean;
+    info: { Title: string; Creator: string };
+  }
+
+  export interface Outline {
+    /** The item points at the current page. */
+    addItem(title: string): Outline;
+  }
+
+  interface Gradient {
+    stop(position: number, color: string): this;
+  }
+
+  export class PDFDocument {
+    constructor(options: DocumentOptions);
+    outline: Outline;
+    on(event: 'data', listener: (chunk: Uint8Array) => void): this;
+    on(event: 'end', listener: () => void): this;
+    end(): void;
+
+    addPage(options: { size: [number, number]; margin: number }): this;
+    addNamedDestination(name: string, fit: 'Fit'): void;
+    goTo(x: number, y: number, w: number, h: number, name: string): this;
+
+    registerFont(name: string, bytes: Uint8Array): this;
+    font(name: string, size: number): this;
+    widthOfString(text: string): number;
+    text(
+      text: string,
+      x: number,
+      y: number,
+      options: {
+        lineBreak: boolean;
+        baseline: 'alphabetic';
+        characterSpacing: number;
+      },
+    ): this;
+    image(
+      bytes: Uint8Array,
+      x: number,
+      y: number,
+      options: { fit: [number, number]; align: 'center'; valign: 'center' },
+    ): this;
+
+    save(): this;
+    restore(): this;
+    translate(x: number, y: number): this;
+    scale(factor: number): this;
+    path(svgPath: string): this;
+    rect(x: number, y: number, w: number, h: number): this;
+    roundedRect(x: number, y: number, w: number, h: number, r: number): this;
+    lineWidth(width: number): this;
+    fillColor(color: string): this;
+    fill(color: string | Gradient): this;
+    stroke(color: string): this;
+    fillAndStroke(fillColor: string, strokeColor: string): this;
+    radialGradient(
+      x1: number,
+      y1: number,
+      r1: number,
+      x2: number,
+      y2: number,
+      r2: number,
+    ): Gradient;
+  }
+}

@@ -1,0 +1,84 @@
+import { usePreventRemove } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { OmissionsReview } from '@/components/storybook/OmissionsReview';
+import { StorybookOptionsForm } from '@/components/storybook/StorybookOptionsForm';
+import { StorybookPreview } from '@/components/storybook/StorybookPreview';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { ProgressState } from '@/components/ui/ProgressState';
+import { Screen, ScreenBody } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { useActiveStory } from '@/hooks/stories/use-active-story';
+import { useMakeStorybook } from '@/hooks/storybook/use-make-storybook';
+import { useStorybookOptions } from '@/hooks/storybook/use-storybook-options';
+import { CancelledError } from '@/lib/cancellation';
+
+export function StorybookScreen(): ReactNode {
+  return (
+    <Screen>
+      <StackHeader title="Storybook" />
+      <CurrentStep />
+    </Screen>
+  );
+}
+
+function CurrentStep(): ReactNode {
+  const story = useActiveStory();
+  const optionsState = useStorybookOptions(story.id);
+  const task = useMakeStorybook();
+  // Back leads from a result to the options, which are as the user left them.
+  usePreventRemove(task.isSuccess || task.isError, () => task.reset());
+
+  if (!optionsState) {
+    return (
+      <ScreenBody>
+        <Skeleton className="h-[238px] w-[190px] self-center" />
+        <Skeleton className="h-40" />
+      </ScreenBody>
+    );
+  }
+  const makeStorybook = (acceptsOmissions: boolean): void =>
+    task.mutate({ story, options: optionsState.options, acceptsOmissions });
+
+  if (task.isPending) {
+    return (
+      <ScreenBody>
+        <ProgressState
+          title="Making your storybook"
+          message="Setting the type and placing each photo. Please keep Heartwood open."
+          progress={task.progress}
+          onCancel={task.cancel}
+        />
+      </ScreenBody>
+    );
+  }
+  if (task.isError && !(task.error instanceof CancelledError)) {
+    return (
+      <ScreenBody>
+        <ErrorState
+          title="The storybook couldn’t be made"
+          error={task.error}
+          onRetry={() => task.mutate(task.variables)}
+        />
+      </ScreenBody>
+    );
+  }
+  if (task.data?.kind === 'file')
+    return <StorybookPreview file={task.data.file} />;
+  if (task.data?.kind === 'omissions') {
+    return (
+      <OmissionsReview
+        omissions={task.data.omissions}
+        onAccept={() => makeStorybook(true)}
+        onDecline={task.reset}
+      />
+    );
+  }
+  return (
+    <StorybookOptionsForm
+      {...optionsState}
+      storyName={story.name}
+      onSubmit={() => makeStorybook(false)}
+    />
+  );
+}

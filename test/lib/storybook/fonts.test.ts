@@ -1,0 +1,104 @@
+import { addMoment, createTestStory } from '../../support/factories';
+import {
+  listWorkDirectories,
+  makeAndReadBook,
+  makeBookFile,
+  runMakeStorybook,
+} from '../../support/storybook';
+
+it.each([
+  ['accented Latin', 'Łódź, Ærø, Øresund, façade'],
+  ['Vietnamese', 'Nguyễn Thị Hồng ở Huế'],
+  ['decomposed accents', 'Nguyễn'.normalize('NFD')],
+  ['Greek', 'Καλημέρα, γιαγιά'],
+  ['Cyrillic', 'Привет, бабушка! Їжак'],
+  ['simplified Chinese', '我们全家在北京过春节'],
+  ['traditional Chinese', '我們在臺灣過農曆新年'],
+  ['Japanese', '祖母と京都へ行きました'],
+  ['emoji', '🎂👍🏽🇬🇧👨‍👩‍👧'],
+])('prints %s as selectable text', async (_, sample) => {
+  const story = await createTestStory();
+  await addMoment(story, { title: sample, text: sample });
+
+  const { pages } = await makeAndReadBook(story);
+
+  const removeSpaces = (text: string) => text.replace(/[ \u200D]/g, '');
+  expect(removeSpaces(pages[3].text)).toContain(
+    removeSpaces(sample.normalize()).repeat(2),
+  );
+});
+
+it.each([
+  ['Café Ελλάδα Россия', []],
+  ['A party 🎂', ['NotoEmoji']],
+  ['北京', ['NotoSerifSC']],
+  ['京都へ', ['NotoSerifJP']],
+])(
+  'reads only the fallback fonts that %s needs',
+  async (title, expectedFamilies) => {
+    const story = await createTestStory();
+    await addMoment(story, { title });
+    const readAsset = jest.spyOn(story.assetReader, 'readAsset');
+
+    await makeBookFile(story);
+
+    const families = readAsset.mock.calls.flatMap(
+      ([name]) => name.match(/Noto\w+/) ?? [],
+    );
+    expect(families).toEqual(expectedFamilies);
+  },
+);
+
+describe('a character that no bundled font covers', () => {
+  async function createStoryWithHebrew() {
+    const story = await createTestStory();
+    await addMoment(story, { title: 'Whitby' });
+    const moment = await addMoment(story, {
+      title: 'Haifa',
+      text: 'They said שלום to us.',
+    });
+    return { story, momentId: moment.id };
+  }
+
+  it('is reported with its moment', async () => {
+    const { story, momentId } = await createStoryWithHebrew();
+
+    expect(await runMakeStorybook(story)).toMatchObject({
+      omissions: {
+        unprintableSources: [
+          {
+            kind: 'moment',
+            id: momentId,
+            name: 'Haifa',
+            clusters: [...'שלום'],
+          },
+        ],
+      },
+    });
+  });
+
+  it('stops the export before a file is written', async () => {
+    const { story } = await createStoryWithHebrew();
+
+    await runMakeStorybook(story);
+
+    expect(await listWorkDirectories(story)).toEqual([]);
+  });
+
+  it('is left out, not printed as a box, once the user accepts', async () => {
+    const { story } = await createStoryWithHebrew();
+
+    const { text } = await makeAndReadBook(story, { acceptsOmissions: true });
+
+    expect(text).toMatch(/They said +to us\./);
+  });
+});
+
+it('does not report tabs, carriage returns or invisible characters', async () => {
+  const story = await createTestStory();
+  await addMoment(story, { text: 'One\ttwo\r\nthree\u200B\u00ADfour\u0007' });
+
+  const { text } = await makeAndReadBook(story);
+
+  expect(text).toContain('One two threefour');
+});

@@ -1,0 +1,169 @@
+import { range } from 'es-toolkit';
+import {
+  addMoment,
+  createTestStory,
+  importTestPhoto,
+} from '../../support/factories';
+import { makeAndReadBook, makeBookFile } from '../../support/storybook';
+
+async function createThreeDecadeStory() {
+  const story = await createTestStory();
+  await addMoment(story, { title: 'Lisbon', startDate: '2004-05-12' });
+  await addMoment(story, {
+    title: 'Whitby',
+    startDate: '1987-06-14',
+    text: 'It rained all day.',
+  });
+  await addMoment(story, { title: 'The move', startDate: '1999-01-01' });
+  return story;
+}
+
+it('prints the cover, contents, each decade with its moments, and the closing page', async () => {
+  const { pages } = await makeAndReadBook(await createThreeDecadeStory());
+
+  expect(pages.map(({ text }) => text)).toEqual(
+    [
+      'Margaret’s story Since 1987',
+      'Contents',
+      '1980s One moment',
+      'Whitby It rained all day.',
+      '1990s',
+      'The move',
+      '2000s',
+      'Lisbon',
+      'Made with Heartwood',
+    ].map(text => expect.stringContaining(text)),
+  );
+});
+
+it('gives each entry of the contents the page that it is on', async () => {
+  const story = await createTestStory({ isPremium: true });
+  const titles = range(60).map(index => `Outing ${index}.`);
+  for (const [index, title] of titles.entries()) {
+    await addMoment(story, {
+      title,
+      startDate: `${1950 + index}-01-01`,
+      text: 'A fine day. '.repeat(index),
+    });
+  }
+
+  const { pages, bookmarks } = await makeAndReadBook(story);
+
+  const bodyPages = pages.slice(bookmarks[1].pageNumber - 1);
+  const contents = pages
+    .slice(1, -bodyPages.length)
+    .map(({ text }) => text)
+    .join(' ');
+  for (const title of titles) {
+    const page = bodyPages.find(({ text }) => text.includes(title));
+    expect(contents).toContain(`${title} ${page?.pageNumber} `);
+  }
+});
+
+it('links each entry of the contents to its page', async () => {
+  const { pages } = await makeAndReadBook(await createThreeDecadeStory());
+
+  expect(pages[1].linkedPageNumbers).toEqual([3, 4, 5, 6, 7, 8]);
+});
+
+it('bookmarks each moment under its decade', async () => {
+  const { bookmarks } = await makeAndReadBook(await createThreeDecadeStory());
+
+  expect(bookmarks).toMatchObject([
+    { title: 'Contents', pageNumber: 2 },
+    {
+      title: '1980s',
+      pageNumber: 3,
+      children: [{ title: 'Whitby', pageNumber: 4 }],
+    },
+    {
+      title: '1990s',
+      pageNumber: 5,
+      children: [{ title: 'The move', pageNumber: 6 }],
+    },
+    {
+      title: '2000s',
+      pageNumber: 7,
+      children: [{ title: 'Lisbon', pageNumber: 8 }],
+    },
+  ]);
+});
+
+it('puts short moments on one page', async () => {
+  const story = await createTestStory();
+  for (const title of ['The kite', 'The picnic']) {
+    await addMoment(story, { title, photos: [await importTestPhoto(story)] });
+  }
+
+  const { pages } = await makeAndReadBook(story);
+
+  expect(pages[3].texts.map(({ text }) => text)).toEqual(
+    expect.arrayContaining(['The kite', 'The picnic']),
+  );
+});
+
+it('flows a long text on to the next page without losing a word', async () => {
+  const story = await createTestStory();
+  const words = range(300).map(index => `w${index}`);
+  const photos = [await importTestPhoto(story)];
+  await addMoment(story, { text: words.join(' '), photos });
+
+  const { pages } = await makeAndReadBook(story);
+
+  const wordsByPage = pages.flatMap(({ text }) => [
+    text.match(/\bw\d+/g) ?? [],
+  ]);
+  expect(wordsByPage.filter(pageWords => pageWords.length > 0)).toHaveLength(2);
+  expect(wordsByPage.flat()).toEqual(words);
+});
+
+it('keeps the longest unbroken texts inside the page', async () => {
+  const story = await createTestStory();
+  await addMoment(story, {
+    title: 'W'.repeat(120),
+    text: `${'W'.repeat(1000)}${'a\n'.repeat(500)}`,
+    place: { label: 'W'.repeat(200), lat: null, lng: null, source: 'typed' },
+    photos: [await importTestPhoto(story)],
+  });
+
+  const { pages } = await makeAndReadBook(story, { storyName: 'W'.repeat(60) });
+
+  const margin = 30;
+  const outside = pages.flatMap(page =>
+    page.texts.filter(
+      ({ x, y, width }) =>
+        Math.min(x, y, page.width - x - width, page.height - y) < margin,
+    ),
+  );
+  expect(outside).toEqual([]);
+});
+
+it('prints PDF syntax in a title as plain text', async () => {
+  const story = await createTestStory();
+  const title = 'Mum) Tj \\ <</JS (x)>> %%EOF';
+  await addMoment(story, { title });
+
+  const { pages, bookmarks } = await makeAndReadBook(story);
+
+  expect(pages[3].text).toContain(title);
+  expect(bookmarks[1].children[0].title).toBe(title);
+});
+
+it.each([
+  ['a4', 595.28, 841.89],
+  ['letter', 612, 792],
+] as const)('uses paperSize %s', async (paperSize, width, height) => {
+  const { pages } = await makeAndReadBook(await createThreeDecadeStory(), {
+    paperSize,
+  });
+
+  expect(pages).toMatchObject(pages.map(() => ({ width, height })));
+});
+
+it('names the file after the story', async () => {
+  const file = await makeBookFile(await createThreeDecadeStory(), {
+    storyName: '../Mum/Dad',
+  });
+
+  expect(file.path).toBe(`${file.directory}/Mum Dad.pdf`);
+});

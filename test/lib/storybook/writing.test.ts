@@ -1,0 +1,59 @@
+import { CancelledError } from '@/lib/cancellation';
+import { addMoment, createTestStory } from '../../support/factories';
+import { listWorkDirectories, makeBookFile } from '../../support/storybook';
+
+async function createFiveDecadeStory() {
+  const story = await createTestStory();
+  for (const year of [1960, 1970, 1980, 1990, 2000]) {
+    await addMoment(story, { startDate: `${year}-01-01` });
+  }
+  return story;
+}
+
+it('writes the file page by page', async () => {
+  const story = await createFiveDecadeStory();
+  const appendBytes = jest.spyOn(story.fileSystem, 'appendBytes');
+  const appendCounts: number[] = [];
+
+  const { pageCount } = await makeBookFile(story, {
+    onProgress: () => appendCounts.push(appendBytes.mock.calls.length),
+  });
+
+  expect(new Set(appendCounts).size).toBeGreaterThanOrEqual(pageCount - 1);
+});
+
+it('reports progress that rises to 1', async () => {
+  const values: number[] = [];
+
+  await makeBookFile(await createFiveDecadeStory(), {
+    onProgress: value => values.push(value),
+  });
+
+  expect(values).toEqual(values.toSorted((first, second) => first - second));
+  expect(values.at(-1)).toBe(1);
+});
+
+it.each([0.5, 1])(
+  'leaves no file when it is cancelled at progress %d',
+  async cancelProgress => {
+    const story = await createFiveDecadeStory();
+    const controller = new AbortController();
+
+    const making = makeBookFile(story, {
+      signal: controller.signal,
+      onProgress: progress => progress >= cancelProgress && controller.abort(),
+    });
+
+    await expect(making).rejects.toThrow(CancelledError);
+    expect(await listWorkDirectories(story)).toEqual([]);
+  },
+);
+
+it('leaves no file when the disk fills up', async () => {
+  const story = await createFiveDecadeStory();
+  const error = Object.assign(new Error('disk is full'), { code: 'ENOSPC' });
+  jest.spyOn(story.fileSystem, 'appendBytes').mockRejectedValue(error);
+
+  await expect(makeBookFile(story)).rejects.toBe(error);
+  expect(await listWorkDirectories(story)).toEqual([]);
+});

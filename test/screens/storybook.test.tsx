@@ -1,0 +1,124 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  addMoment,
+  createTestStory,
+  type TestStory,
+} from '../support/factories';
+import { readPdf } from '../support/read-pdf';
+import { openTab, press, pressButton, renderApp } from '../support/render-app';
+import { listWorkDirectories } from '../support/storybook';
+
+/** The first export also loads pdfkit. */
+const EXPORT_TIMEOUT = { timeout: 100_000 };
+
+async function openStorybook(story: TestStory) {
+  await renderApp(story);
+  await openTab('Settings');
+  await pressButton('Make a storybook');
+}
+
+async function createStoryWithPrivateMoment() {
+  const story = await createTestStory();
+  await addMoment(story, { title: 'Whitby' });
+  await addMoment(story, { title: 'The secret', isPrivate: true });
+  return story;
+}
+
+async function makeBook(buttonName = 'Make my storybook') {
+  await pressButton(buttonName);
+  await screen.findByText(/^Page 1 of/, {}, EXPORT_TIMEOUT);
+}
+
+async function shareAndReadBook({ fileExporter }: TestStory) {
+  await pressButton('Share');
+  await waitFor(() => expect(fileExporter.exportedFiles).toHaveLength(1));
+  return readPdf(fileExporter.exportedFiles[0].bytes);
+}
+
+it('shares a book without Private moments by default', async () => {
+  const story = await createStoryWithPrivateMoment();
+  await openStorybook(story);
+
+  await makeBook();
+
+  const { text } = await shareAndReadBook(story);
+  expect(text).toContain('Whitby');
+  expect(text).not.toContain('The secret');
+});
+
+it('shares Private moments once they are ticked', async () => {
+  const story = await createStoryWithPrivateMoment();
+  await openStorybook(story);
+
+  await press('switch', 'Include Private moments');
+  await makeBook();
+
+  expect((await shareAndReadBook(story)).text).toContain('The secret');
+});
+
+it('remembers the paper size but not the tick for Private moments', async () => {
+  await openStorybook(await createStoryWithPrivateMoment());
+  await press('switch', 'Include Private moments');
+  await press('radio', 'US Letter');
+
+  await pressButton('Back');
+  await pressButton('Make a storybook');
+
+  expect(
+    await screen.findByRole('radio', { name: 'US Letter', checked: true }),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByRole('switch', { name: 'Include Private moments' }),
+  ).not.toBeChecked();
+});
+
+it('deletes the file when the user leaves the preview', async () => {
+  const story = await createStoryWithPrivateMoment();
+  await openStorybook(story);
+  await makeBook();
+
+  await pressButton('Back');
+
+  await screen.findByRole('button', { name: 'Make my storybook' });
+  await waitFor(async () =>
+    expect(await listWorkDirectories(story)).toEqual([]),
+  );
+});
+
+it('names the moment with an unprintable character, then makes the book on request', async () => {
+  const story = await createTestStory();
+  await addMoment(story, { title: 'Seoul', text: '안녕' });
+  await openStorybook(story);
+
+  await pressButton('Make my storybook');
+  await screen.findByRole(
+    'button',
+    { name: 'Seoul, In this moment: 안 녕' },
+    EXPORT_TIMEOUT,
+  );
+  await makeBook('Make it without them');
+
+  expect((await shareAndReadBook(story)).text).toContain('Seoul');
+});
+
+it('says when the phone is out of space', async () => {
+  const story = await createStoryWithPrivateMoment();
+  jest
+    .spyOn(story.fileSystem, 'appendBytes')
+    .mockRejectedValue(
+      Object.assign(new Error('disk is full'), { code: 'ENOSPC' }),
+    );
+  await openStorybook(story);
+
+  await pressButton('Make my storybook');
+
+  expect(
+    await screen.findByText(/out of space/, {}, EXPORT_TIMEOUT),
+  ).toBeOnTheScreen();
+});
+
+it('says that an empty story has nothing to print', async () => {
+  await openStorybook(await createTestStory());
+
+  expect(await screen.findByText('Nothing to print yet')).toBeOnTheScreen();
+});
