@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import { insertRecords } from '@/db/records';
+import type { PartialDate } from '@/domain/dates';
 import { MAX_GENERATION_OFFSET } from '@/domain/family/generations';
 import type { RelationLink } from '@/domain/family/graph';
 import { createPerson } from '@/domain/family/person-input';
@@ -198,6 +199,6 @@ class FamilyGenerator {
   }
 }
 
-function createYearDate(year: number): Person['birth'] {
+export function createYearDate(year: number): PartialDate {
   return { date: `${year}-01-01`, precision: 'year', isApproximate: false };
 }

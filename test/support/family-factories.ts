@@ -1,20 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import type { PartialDate } from '@/domain/dates';
-import { buildFamilyGraph, type RelationLink } from '@/domain/family/graph';
+import { buildFamilyGraph } from '@/domain/family/graph';
 import {
   createPerson,
   createPersonInput,
   type PersonInput,
 } from '@/domain/family/person-input';
-import {
-  createParentLink,
-  createPartnerLink,
-  type Placement,
-} from '@/domain/family/placement';
+import type { Placement } from '@/domain/family/placement';
 import type { Person } from '@/domain/person';
 import { readFamily } from '@/lib/family/read-family';
 import { addRelative } from '@/lib/family/relatives';
 import { addSelf, savePerson } from '@/lib/family/save-person';
+import { parseFamilyNotation } from '../../dev/demo/family-notation';
 import type { TestStory } from './factories';
 
 /** Parses "1950", "1950-05" or "1950-05-03". */
@@ -27,28 +24,13 @@ export function buildDate(text: string, isApproximate = false): PartialDate {
   };
 }
 
-/**
- * Builds a family from lines such as "Ann + Bob > Cy, Di" (partners and their
- * children) or "Ann > Cy" (one parent). A name is also the id, and "Me" is self.
- */
+/** Builds a family from `parseFamilyNotation` lines. A name is also the id, and "Me" is self. */
 export function buildFamily(
   lines: string[],
   details: Record<string, Partial<Person>> = {},
 ) {
-  const names = new Set<string>();
-  const relations: RelationLink[] = [];
-  for (const line of lines) {
-    const [parents = [], children = []] = line
-      .split('>')
-      .map(part => part.split(/[+,]/).map(name => name.trim()));
-    [...parents, ...children].forEach(name => names.add(name));
-    const [first, second] = parents;
-    if (first && second) relations.push(createPartnerLink(first, second));
-    for (const parent of parents) {
-      relations.push(...children.map(child => createParentLink(parent, child)));
-    }
-  }
-  const people = [...names].map((name, createdAt) =>
+  const { names, links: relations } = parseFamilyNotation(lines);
+  const people = names.map((name, createdAt) =>
     createPerson({
       id: name,
       storyId: 'story',

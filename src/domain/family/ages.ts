@@ -6,8 +6,8 @@ import {
 } from '../dates';
 
 /**
- * Formats the age on `date` no more exactly than the two precisions allow:
- * "Aged 12", "Aged 11 or 12" or "Aged about 12". Returns null before the birth.
+ * Formats the storyteller's age on `date` no more exactly than the two precisions
+ * allow: "You were 12", "You were 11 or 12" or "You were about 12". Null before the birth.
  */
 export function formatAge(
   birth: PartialDate,
@@ -17,24 +17,31 @@ export function formatAge(
   const dateRange = getDateRange(date);
   const maxAge = countFullYears(birthRange.first, dateRange.last);
   const minAge = countFullYears(birthRange.last, dateRange.first);
+  const isApproximate = birth.isApproximate || date.isApproximate;
   if (maxAge < 0) return null;
-  if (maxAge === 0) return 'As a baby';
-  if (birth.isApproximate || date.isApproximate) return `Aged about ${maxAge}`;
-  if (minAge === maxAge) return `Aged ${maxAge}`;
-  return minAge === 0 ? 'Aged 1 or under' : `Aged ${minAge} or ${maxAge}`;
+  if (getYear(date.date) === getYear(birth.date)) {
+    return `${isApproximate ? 'Around the' : 'The'} year you were born`;
+  }
+  if (maxAge === 0) return 'You were a baby';
+  if (isApproximate || minAge === 0) return `You were about ${maxAge}`;
+  return `You were ${minAge === maxAge ? maxAge : `${minAge} or ${maxAge}`}`;
 }
 
-/** Formats the birthdays that fall in `decade`, as "Ages 4–13". Null before the birth. */
+/** Formats the birthdays in `decade` up to `currentYear`, as "Age 14 to 23". Null with none. */
 export function formatDecadeAges(
   birth: PartialDate,
   decade: number,
+  currentYear: number,
 ): string | null {
-  const firstAge = decade - getYear(birth.date);
-  const lastAge = firstAge + 9;
-  if (lastAge < 0) return null;
-  if (lastAge === 0) return 'As a baby';
-  const prefix = birth.isApproximate ? 'Ages about' : 'Ages';
-  return `${prefix} ${Math.max(firstAge, 0)}–${lastAge}`;
+  const birthYear = getYear(birth.date);
+  const firstAge = decade - birthYear;
+  const lastAge = Math.min(decade + 9, currentYear) - birthYear;
+  const about = birth.isApproximate ? 'about ' : '';
+  if (lastAge < Math.max(firstAge, 0)) return null;
+  if (lastAge === 0) return `Born ${about || 'in '}${birthYear}`;
+  if (firstAge <= 0) return `Birth to ${about || 'age '}${lastAge}`;
+  const ages = firstAge === lastAge ? firstAge : `${firstAge} to ${lastAge}`;
+  return `Age ${about}${ages}`;
 }
 
 /** `last.day` may exceed the month's length, which no comparison depends on. */

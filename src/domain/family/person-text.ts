@@ -1,5 +1,18 @@
 import { getYear, type PartialDate } from '../dates';
 import type { Person } from '../person';
+import { formatCount, joinDetails } from '../text';
+import { countGenerations } from './generations';
+import type { FamilyGraph } from './graph';
+
+/** Formats "24 people · 6 generations". Placeholders are not counted as people. */
+export function formatFamilySize(graph: FamilyGraph): string {
+  const people = graph.nodes.filter(({ person }) => !person.isPlaceholder);
+  const generationCount = countGenerations(graph);
+  return joinDetails([
+    formatCount(people.length, 'person', 'people'),
+    generationCount > 1 ? formatCount(generationCount, 'generation') : null,
+  ]);
+}
 
 /** Formats "1929–2016", "b. 1953" or "d. c. 1901". Null without either date. */
 export function formatLifespan({

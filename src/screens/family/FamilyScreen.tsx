@@ -1,11 +1,119 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import List from 'lucide-react-native/icons/list';
+import Network from 'lucide-react-native/icons/network';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  EmptyFamily,
+  MissingSelfCallout,
+} from '@/components/family/EmptyFamily';
+import { FamilyMenu } from '@/components/family/FamilyMenu';
+import { PeopleList } from '@/components/family/PeopleList';
+import { PersonSheet } from '@/components/family/person-sheet/PersonSheet';
+import { FamilyTree } from '@/components/family/tree/FamilyTree';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { TabActionButton } from '@/components/ui/TabActionButton';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { formatFamilySize } from '@/domain/family/person-text';
+import { useFamily, type FamilyDetails } from '@/hooks/family/use-family';
+import { useFamilyView, type FamilyView } from '@/hooks/family/use-family-view';
+import type { TabParams } from '@/navigation/routes';
 
-export function FamilyScreen(): ReactNode {
+export function FamilyScreen({
+  route,
+}: BottomTabScreenProps<TabParams, 'Family'>): ReactNode {
+  const family = useFamily();
+  const view = useFamilyView(route.params);
   return (
     <Screen>
-      <TabHeader title="Family" />
+      {family ? <Family family={family} view={view} /> : <FamilySkeleton />}
     </Screen>
+  );
+}
+
+function Family({
+  family,
+  view,
+}: {
+  family: FamilyDetails;
+  view: FamilyView;
+}): ReactNode {
+  const navigation = useNavigation();
+  const { nodes, nodesById, self } = family.graph;
+  const focus =
+    nodesById.get(view.focusId ?? '') ??
+    self ??
+    nodes.find(({ person }) => !person.isPlaceholder);
+  const focusId = focus?.person.id;
+  const sheetPerson = nodesById.get(view.sheetPersonId ?? '')?.person;
+
+  return (
+    <>
+      <TabHeader
+        title="Family"
+        subtitle={focus && formatFamilySize(family.graph)}
+      >
+        {focus && (
+          <IconButton
+            icon={view.isList ? Network : List}
+            label={view.isList ? 'Show as a tree' : 'Show as a list'}
+            onPress={view.toggleList}
+          />
+        )}
+        <FamilyMenu selfId={self?.person.id} />
+      </TabHeader>
+      {focus && !self && <MissingSelfCallout />}
+      {focusId === undefined ? (
+        <EmptyFamily />
+      ) : view.isList ? (
+        <PeopleList family={family} onOpenPerson={view.openSheet} />
+      ) : (
+        <FamilyTree
+          family={family}
+          focusId={focusId}
+          onFocusPerson={view.focusPerson}
+          onOpenPerson={view.openSheet}
+        />
+      )}
+      {sheetPerson && (
+        <PersonSheet
+          key={sheetPerson.id}
+          family={family}
+          person={sheetPerson}
+          view={view}
+        />
+      )}
+      <TabActionButton
+        icon={UserRoundPlus}
+        label="Add a person"
+        onPress={() =>
+          navigation.navigate(
+            'PersonEditor',
+            focusId
+              ? { mode: 'relative', anchorId: focusId }
+              : { mode: 'self' },
+          )
+        }
+      />
+    </>
+  );
+}
+
+function FamilySkeleton(): ReactNode {
+  return (
+    <>
+      <TabHeader title="Family" />
+      <View className="flex-1 items-center justify-center gap-16 pb-32">
+        <View className="flex-row gap-10">
+          <Skeleton className="h-16 w-16 rounded-full" />
+          <Skeleton className="h-16 w-16 rounded-full" />
+        </View>
+        <Skeleton className="h-20 w-20 rounded-full" />
+      </View>
+    </>
   );
 }

@@ -1,0 +1,78 @@
+import type { Page } from '@playwright/test';
+import { openTab, pressButton } from '../support/app';
+import { captureScreen } from '../support/capture-screen';
+import {
+  getPerson,
+  openList,
+  openPersonSheet,
+  openTree,
+} from '../support/family';
+
+const blended = { scenario: 'blended-family' };
+
+async function openMoment(page: Page) {
+  await pressButton(page, /^Our wedding day/);
+}
+
+captureScreen('family-tree', { isMain: true }, openTree);
+
+captureScreen('family-empty', { scenario: 'empty-story' }, page =>
+  openTab(page, 'Family'),
+);
+
+captureScreen('family-blended', blended, openTree);
+
+captureScreen('family-large', { scenario: 'large-family' }, async page => {
+  await openTree(page);
+});
+
+captureScreen('family-list', { ...blended, isMain: true }, openList);
+
+captureScreen('family-person', { isMain: true }, async page => {
+  await openTree(page);
+  await getPerson(page, 'Edith').click({ delay: 900 });
+});
+
+captureScreen('family-person-unconnected', blended, page =>
+  openPersonSheet(page, 'Olive'),
+);
+
+captureScreen(
+  'family-add-sibling',
+  { ...blended, isMain: true },
+  async page => {
+    await openPersonSheet(page, 'Margaret');
+    await pressButton(page, 'Add a sibling');
+  },
+);
+
+captureScreen('family-add-refused', blended, async page => {
+  await openPersonSheet(page, 'Margaret');
+  await pressButton(page, 'Add a parent');
+});
+
+captureScreen('family-edit', blended, async page => {
+  await openPersonSheet(page, 'Edith');
+  await pressButton(page, 'Edit Edith Hale');
+});
+
+captureScreen('family-edit-links', blended, async page => {
+  await openPersonSheet(page, 'Edith');
+  await pressButton(page, 'Edit Edith Hale');
+  await page
+    .getByRole('button', { name: 'Delete this person' })
+    .scrollIntoViewIfNeeded();
+});
+
+captureScreen('family-moments', blended, async page => {
+  await openPersonSheet(page, 'Edith');
+  await pressButton(page, 'See all');
+});
+
+captureScreen('family-chips', blended, openMoment);
+
+captureScreen('family-who-was-there', blended, async page => {
+  await openMoment(page);
+  await pressButton(page, /^Edit/);
+  await pressButton(page, 'Who was there');
+});

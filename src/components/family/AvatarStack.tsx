@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { usePeople } from '@/hooks/family/use-people';
+import { Text } from '../ui/Text';
+import { PersonAvatar } from './PersonAvatar';
+
+const MAX_AVATAR_COUNT = 3;
+
+/** Small overlapping avatars, for a card's surface. It keeps its height while they load. */
+export function AvatarStack({ personIds }: { personIds: string[] }): ReactNode {
+  const people = usePeople(personIds);
+  if (people?.length === 0) return null;
+  const extraCount = (people?.length ?? 0) - MAX_AVATAR_COUNT;
+  return (
+    <View
+      aria-hidden
+      testID="avatar-stack"
+      className="ml-auto h-[30px] flex-row items-center pl-2"
+    >
+      {people?.slice(0, MAX_AVATAR_COUNT).map(({ person, portrait }) => (
+        <View key={person.id} className="-ml-2 rounded-full bg-card p-0.5">
+          <PersonAvatar person={person} portrait={portrait} size={26} />
+        </View>
+      ))}
+      {extraCount > 0 && (
+        <Text
+          variant="secondary"
+          maxFontSizeMultiplier={1.3}
+          className="pl-0.5 text-[13px] leading-[18px]"
+        >
+          +{extraCount}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import Network from 'lucide-react-native/icons/network';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { EmptyState } from '../ui/EmptyState';
+import { ScreenBody } from '../ui/Screen';
+
+export function EmptyFamily(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <ScreenBody>
+      <EmptyState
+        icon={Network}
+        title="Your tree starts with you"
+        message="Then add parents, partners and children, from great-grandparents to great-grandchildren."
+      >
+        <Button
+          label="Add yourself"
+          onPress={() => navigation.navigate('PersonEditor', { mode: 'self' })}
+        />
+      </EmptyState>
+    </ScreenBody>
+  );
+}
+
+/** For a story that has people, none of whom is the storyteller. */
+export function MissingSelfCallout(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <View className="px-5 pb-2">
+      <Callout
+        icon={UserRound}
+        message="Add yourself to see how everyone is related to you. If you’re already here, open your name and choose “This is me”."
+      >
+        <Button
+          label="Add yourself"
+          variant="text"
+          size="compact"
+          onPress={() => navigation.navigate('PersonEditor', { mode: 'self' })}
+        />
+      </Callout>
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import UserRound from 'lucide-react-native/icons/user-round';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import { useState, type ReactNode } from 'react';
+import { IconButton } from '../ui/IconButton';
+import { MenuSheet } from '../ui/MenuSheet';
+
+export function FamilyMenu({
+  selfId,
+}: {
+  selfId: string | undefined;
+}): ReactNode {
+  const navigation = useNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label="More"
+        onPress={() => setIsOpen(true)}
+      />
+      <MenuSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        items={[
+          selfId !== undefined && {
+            title: 'Edit your own details',
+            icon: UserRound,
+            onPress: () =>
+              navigation.navigate('PersonEditor', {
+                mode: 'edit',
+                personId: selfId,
+              }),
+          },
+          {
+            title: 'Add someone, and link them later',
+            icon: UserRoundPlus,
+            onPress: () =>
+              navigation.navigate('PersonEditor', { mode: 'unconnected' }),
+          },
+        ]}
+      />
+    </>
+  );
+}

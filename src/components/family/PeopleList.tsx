@@ -1,0 +1,132 @@
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  buildPeopleListRows,
+  filterEntries,
+  listPersonEntries,
+  type PeopleListRow,
+} from '@/domain/family/people-list';
+import { formatLifespan } from '@/domain/family/person-text';
+import { joinDetails } from '@/domain/text';
+import type { FamilyDetails } from '@/hooks/family/use-family';
+import { useBottomClearance } from '@/hooks/use-bottom-clearance';
+import { mergeClassNames } from '../ui/class-names';
+import { EmptyState } from '../ui/EmptyState';
+import { ListRow } from '../ui/ListRow';
+import { ScreenBody } from '../ui/Screen';
+import { SearchField } from '../ui/SearchField';
+import { Text } from '../ui/Text';
+import { PersonAvatar } from './PersonAvatar';
+
+interface PeopleListProps {
+  family: FamilyDetails;
+  onOpenPerson: (personId: string) => void;
+}
+
+export function PeopleList({
+  family,
+  onOpenPerson,
+}: PeopleListProps): ReactNode {
+  const [query, setQuery] = useState('');
+  const paddingBottom = useBottomClearance();
+  const entries = listPersonEntries(family.graph, family.kinships);
+  const rows = buildPeopleListRows(family.graph, filterEntries(entries, query));
+
+  function renderRow({
+    item,
+    index,
+  }: {
+    item: PeopleListRow;
+    index: number;
+  }): ReactElement {
+    if (item.kind === 'heading') {
+      return (
+        <Text role="heading" variant="label" className="px-9 pb-2 pt-5">
+          {item.title}
+        </Text>
+      );
+    }
+    const { person, label } = item.entry;
+    return (
+      <CardSegment
+        isFirst={rows[index - 1]?.kind !== 'person'}
+        isLast={rows[index + 1]?.kind !== 'person'}
+      >
+        <ListRow
+          title={person.name}
+          subtitle={joinDetails([label, formatLifespan(person)]) || undefined}
+          leading={
+            <PersonAvatar
+              person={person}
+              portrait={family.portraits[person.id]}
+              size={40}
+            />
+          }
+          onPress={() => onOpenPerson(person.id)}
+        />
+      </CardSegment>
+    );
+  }
+
+  return (
+    <View className="flex-1">
+      <View className="px-5 pb-2 pt-1">
+        <SearchField
+          label="Search your family"
+          value={query}
+          onChangeText={setQuery}
+        />
+      </View>
+      {rows.length > 0 ? (
+        <FlashList
+          // A new search starts at the top.
+          key={query}
+          data={rows}
+          renderItem={renderRow}
+          keyExtractor={row =>
+            row.kind === 'heading' ? row.title : row.entry.person.id
+          }
+          getItemType={row => row.kind}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={{ paddingBottom }}
+        />
+      ) : (
+        <ScreenBody>
+          <EmptyState
+            icon={SearchX}
+            title="Nobody found"
+            message="Try part of a name, or a word such as “cousin”."
+          />
+        </ScreenBody>
+      )}
+    </View>
+  );
+}
+
+/** One row's share of a card, as a virtualized list has no view around a group. */
+function CardSegment({
+  isFirst,
+  isLast,
+  children,
+}: {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <View className="px-5">
+      <View
+        className={mergeClassNames(
+          'overflow-hidden border-x border-border bg-card',
+          isFirst && 'rounded-t-card border-t',
+          isLast && 'rounded-b-card border-b',
+        )}
+      >
+        <View className={isFirst ? '-mt-px' : 'mt-0'}>{children}</View>
+      </View>
+    </View>
+  );
+}

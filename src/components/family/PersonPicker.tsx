@@ -1,0 +1,99 @@
+import { partition } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { filterEntries, listPersonEntries } from '@/domain/family/people-list';
+import { formatLifespan } from '@/domain/family/person-text';
+import { MAX_PERSON_NAME_LENGTH, type Person } from '@/domain/person';
+import { formatNumber, joinDetails } from '@/domain/text';
+import type { FamilyDetails } from '@/hooks/family/use-family';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { ListGroup } from '../ui/ListGroup';
+import { SearchField } from '../ui/SearchField';
+import { Text } from '../ui/Text';
+import { PersonAvatar } from './PersonAvatar';
+
+/** A sheet's content is not virtualized, so search reaches the rest. */
+const MAX_ROW_COUNT = 40;
+
+interface PersonPickerProps {
+  family: FamilyDetails;
+  role: 'radio' | 'checkbox';
+  selectedIds: string[];
+  excludedId?: string;
+  onSelect: (person: Person) => void;
+  /** Shown beside the search field. */
+  action?: ReactNode;
+  /** Shown below the list. */
+  hint?: string;
+  /** Adds a row for the text that has been typed. */
+  renderLastRow?: (typedName: string) => ReactNode;
+}
+
+/** A searchable list of people to choose from, for a Sheet. */
+export function PersonPicker(props: PersonPickerProps): ReactNode {
+  const { family, role, selectedIds, excludedId, onSelect } = props;
+  const [query, setQuery] = useState('');
+  // Rows keep their position while the selection changes.
+  const [initialIds] = useState(selectedIds);
+  const entries = partition(
+    listPersonEntries(family.graph, family.kinships).filter(
+      ({ person }) => person.id !== excludedId,
+    ),
+    ({ person }) => initialIds.includes(person.id),
+  ).flat();
+  const matches = filterEntries(entries, query);
+  const lastRow = query.trim()
+    ? props.renderLastRow?.(query.trim())
+    : undefined;
+  const hiddenCount = matches.length - MAX_ROW_COUNT;
+  const note =
+    hiddenCount > 0
+      ? `Search to find the other ${formatNumber(hiddenCount)}.`
+      : (props.hint ?? (matches.length === 0 ? 'Nobody found.' : undefined));
+
+  return (
+    <View className="min-h-72 gap-3">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <SearchField
+            label="Search by name"
+            autoCapitalize="words"
+            maxLength={MAX_PERSON_NAME_LENGTH}
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+        {props.action}
+      </View>
+      {(matches.length > 0 || lastRow !== undefined) && (
+        <ListGroup>
+          {matches.slice(0, MAX_ROW_COUNT).map(({ person, label }) => (
+            <ChoiceRow
+              key={person.id}
+              role={role}
+              title={person.name}
+              subtitle={
+                joinDetails([label, formatLifespan(person)]) || undefined
+              }
+              leading={
+                <PersonAvatar
+                  person={person}
+                  portrait={family.portraits[person.id]}
+                  size={40}
+                />
+              }
+              isSelected={selectedIds.includes(person.id)}
+              onPress={() => onSelect(person)}
+            />
+          ))}
+          {lastRow}
+        </ListGroup>
+      )}
+      {note !== undefined && (
+        <Text variant="secondary" className="px-4 text-center">
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatLifespan } from '@/domain/family/person-text';
+import type { Person } from '@/domain/person';
+import { joinDetails } from '@/domain/text';
+import type { FamilyDetails } from '@/hooks/family/use-family';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+import { PersonAvatar } from '../PersonAvatar';
+
+interface PersonHeadingProps {
+  family: FamilyDetails;
+  person: Person;
+  onEdit: () => void;
+}
+
+export function PersonHeading({
+  family,
+  person,
+  onEdit,
+}: PersonHeadingProps): ReactNode {
+  const kinship = family.kinships.get(person.id);
+  const isSelf = person.id === family.graph.self?.person.id;
+  const details = joinDetails([
+    isSelf ? 'You' : kinship && `Your ${kinship}`,
+    formatLifespan(person),
+  ]);
+  return (
+    <View className="flex-row items-center gap-4">
+      <PersonAvatar
+        person={person}
+        portrait={family.portraits[person.id]}
+        size={76}
+      />
+      <View className="flex-1 items-start gap-0.5">
+        <Text
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={1.4}
+          className="max-w-full text-[24px] leading-[30px]"
+        >
+          {person.name}
+        </Text>
+        {details !== '' && <Text variant="secondary">{details}</Text>}
+        {Boolean(person.listLabel) && (
+          <View className="mt-1 max-w-full rounded-xl bg-accent px-2.5 py-0.5">
+            <Text className="font-sans-semibold text-[13px] leading-[19px] text-accent-foreground">
+              {person.listLabel}
+            </Text>
+          </View>
+        )}
+      </View>
+      <IconButton
+        icon={Pencil}
+        label={`Edit ${person.name}`}
+        onPress={onEdit}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,123 @@
+import Feather from 'lucide-react-native/icons/feather';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { formatMomentDate } from '@/domain/dates';
+import { getShortName } from '@/domain/family/person-text';
+import type { MomentDetails } from '@/domain/moment';
+import type { Person } from '@/domain/person';
+import { formatCount } from '@/domain/text';
+import { usePersonMoments } from '@/hooks/family/use-person-moments';
+import { PhotoImage } from '../../photos/PhotoImage';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { Skeleton } from '../../ui/Skeleton';
+import { Text } from '../../ui/Text';
+
+interface PersonMomentsPreviewProps {
+  person: Person;
+  isSelf: boolean;
+  onOpenMoment: (momentId: string) => void;
+  onSeeAll: () => void;
+}
+
+export function PersonMomentsPreview({
+  person,
+  isSelf,
+  onOpenMoment,
+  onSeeAll,
+}: PersonMomentsPreviewProps): ReactNode {
+  const result = usePersonMoments(person);
+  const name = isSelf ? 'you' : getShortName(person);
+  if (!result) return <Skeleton className="h-10" />;
+  if (result.momentCount === 0) {
+    return isSelf ? null : (
+      <Text variant="secondary">
+        No moments with {name} yet. Choose them under “Who was there” when you
+        write one.
+      </Text>
+    );
+  }
+  return (
+    <View className="-mt-1">
+      <View className="flex-row items-center justify-between">
+        <Text role="heading" variant="label" className="shrink">
+          {`${formatCount(result.momentCount, 'moment')} with ${name}`}
+        </Text>
+        <Button
+          label="See all"
+          variant="text"
+          size="compact"
+          className="-mr-4"
+          onPress={onSeeAll}
+        />
+      </View>
+      {/* The gesture handler's ScrollView scrolls sideways inside a sheet on Android. */}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={{ marginHorizontal: -20 }}
+        contentContainerStyle={{ gap: 10, paddingHorizontal: 20 }}
+      >
+        {result.moments.map(moment => (
+          <MomentTile
+            key={moment.id}
+            moment={moment}
+            onPress={() => onOpenMoment(moment.id)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+function MomentTile({
+  moment,
+  onPress,
+}: {
+  moment: MomentDetails;
+  onPress: () => void;
+}): ReactNode {
+  const [photo] = moment.photos;
+  const date = formatMomentDate({
+    ...moment,
+    endDate: null,
+    precision: 'year',
+  });
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${moment.title}, ${date}`}
+      onPress={() => onPress()}
+      className="w-32 active:opacity-70"
+    >
+      {photo ? (
+        <PhotoImage
+          photo={photo}
+          size="thumbnail"
+          isCompact
+          className="h-24 rounded-field"
+        />
+      ) : (
+        <View className="h-24 items-center justify-center rounded-field bg-accent">
+          <Icon icon={Feather} size={28} color="accentForeground" />
+        </View>
+      )}
+      <Text
+        variant="cardTitle"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+        className="mt-2 text-[15px] leading-[20px]"
+      >
+        {moment.title}
+      </Text>
+      <Text
+        variant="secondary"
+        maxFontSizeMultiplier={1.4}
+        className="text-[13px] leading-[18px]"
+      >
+        {date}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,96 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import Network from 'lucide-react-native/icons/network';
+import Unlink from 'lucide-react-native/icons/unlink';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import type { ReactNode } from 'react';
+import type { Person } from '@/domain/person';
+import type { FamilyDetails } from '@/hooks/family/use-family';
+import type { FamilyView } from '@/hooks/family/use-family-view';
+import { useMarkAsSelf } from '@/hooks/family/use-person-actions';
+import type { StackParams } from '@/navigation/routes';
+import { Button } from '../../ui/Button';
+import { Callout } from '../../ui/Callout';
+import { Sheet } from '../../ui/Sheet';
+import { AddRelativeTiles } from './AddRelativeTiles';
+import { PersonHeading } from './PersonHeading';
+import { PersonMomentsPreview } from './PersonMomentsPreview';
+
+interface PersonSheetProps {
+  family: FamilyDetails;
+  person: Person;
+  view: FamilyView;
+}
+
+/** It closes while a moment is open over the tab, and returns with it. */
+export function PersonSheet({
+  family,
+  person,
+  view,
+}: PersonSheetProps): ReactNode {
+  const navigation = useNavigation();
+  const isScreenFocused = useIsFocused();
+  const markAsSelf = useMarkAsSelf(person);
+  const { self } = family.graph;
+  const isUnconnected =
+    self !== null &&
+    self.person.id !== person.id &&
+    !family.kinships.has(person.id);
+
+  function openEditor(params: StackParams['PersonEditor']): void {
+    view.closeSheet();
+    navigation.navigate('PersonEditor', params);
+  }
+
+  return (
+    <Sheet
+      isOpen={view.isSheetOpen && isScreenFocused}
+      onClose={view.closeSheet}
+    >
+      <PersonHeading
+        family={family}
+        person={person}
+        onEdit={() => openEditor({ mode: 'edit', personId: person.id })}
+      />
+      {isUnconnected && (
+        <Callout
+          icon={Unlink}
+          message="Not linked to you yet. To link them, add a relative below and choose someone who is already in the tree."
+        />
+      )}
+      {!person.isPlaceholder && (
+        <PersonMomentsPreview
+          person={person}
+          isSelf={person.id === self?.person.id}
+          onOpenMoment={momentId =>
+            navigation.navigate('MomentDetail', { momentId })
+          }
+          onSeeAll={() =>
+            navigation.navigate('PersonMoments', { personId: person.id })
+          }
+        />
+      )}
+      <AddRelativeTiles
+        onAdd={kind =>
+          openEditor({ mode: 'relative', anchorId: person.id, kind })
+        }
+      />
+      {!self && !person.isPlaceholder && (
+        <Button
+          label="This is me"
+          icon={UserRoundCheck}
+          variant="secondary"
+          onPress={markAsSelf}
+        />
+      )}
+      {view.isList && (
+        <Button
+          label="Show in the tree"
+          icon={Network}
+          variant="text"
+          size="compact"
+          onPress={() => view.focusPerson(person.id)}
+        />
+      )}
+    </Sheet>
+  );
+}

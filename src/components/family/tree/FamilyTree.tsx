@@ -1,0 +1,141 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import {
+  getVisibleBox,
+  isScaleReadable,
+  type Size,
+} from '@/domain/family/tree-camera';
+import { listNodesInBox, toLayoutBox } from '@/domain/family/tree-scene';
+import type { FamilyDetails } from '@/hooks/family/use-family';
+import {
+  MOUNT_MARGIN,
+  useCameraGesture,
+  useCameraStyle,
+  useOverflowEdges,
+} from '@/hooks/family/use-tree-camera';
+import { useSceneCamera, useTreeScene } from '@/hooks/family/use-tree-scene';
+import { useBottomClearance } from '@/hooks/use-bottom-clearance';
+import { IconButton } from '../../ui/IconButton';
+import { EdgeArrows } from './EdgeArrows';
+import { TreeConnectors } from './TreeConnectors';
+import { TreeNodeView } from './TreeNodeView';
+
+interface FamilyTreeProps {
+  family: FamilyDetails;
+  focusId: string;
+  onFocusPerson: (personId: string) => void;
+  onOpenPerson: (personId: string) => void;
+}
+
+/** Fills the rest of the screen. The tree runs on under the tab bar, but is framed above it. */
+export function FamilyTree(props: FamilyTreeProps): ReactNode {
+  const [size, setSize] = useState<Size>();
+  const clearance = useBottomClearance();
+  return (
+    <View
+      testID="family-tree"
+      className="flex-1 overflow-hidden"
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A tab that is not showing can report a size of zero.
+        if (layout.height > clearance) setSize(layout);
+      }}
+    >
+      {size && (
+        <TreeCanvas
+          {...props}
+          viewport={{ width: size.width, height: size.height - clearance }}
+        />
+      )}
+    </View>
+  );
+}
+
+function TreeCanvas({
+  family,
+  focusId,
+  onFocusPerson,
+  onOpenPerson,
+  viewport,
+}: FamilyTreeProps & { viewport: Size }): ReactNode {
+  const scene = useTreeScene(family.graph, focusId);
+  const camera = useSceneCamera(scene, viewport);
+  const cameraStyle = useCameraStyle(camera.values, viewport);
+  const { gesture, hasMoved } = useCameraGesture(
+    camera.values,
+    scene.bounds,
+    viewport,
+  );
+  const edges = useOverflowEdges(camera.values, scene.bounds, viewport);
+  const mountedBox = toLayoutBox(
+    scene,
+    getVisibleBox(camera.mountedCamera, viewport, MOUNT_MARGIN),
+  );
+  const selfId = family.graph.self?.person.id;
+
+  function handlePress(personId: string, isLongPress: boolean): void {
+    if (hasMoved.get()) return;
+    if (isLongPress || personId === focusId) onOpenPerson(personId);
+    else onFocusPerson(personId);
+  }
+
+  function showSelf(): void {
+    if (selfId === undefined || selfId === focusId) camera.showFocus();
+    else onFocusPerson(selfId);
+  }
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} className="flex-1">
+          <Animated.View style={[viewport, cameraStyle]}>
+            <TreeConnectors
+              key={scene.focusId}
+              scene={scene}
+              box={mountedBox}
+              resolution={camera.mountedCamera.scale}
+            />
+            {listNodesInBox(scene.layout, mountedBox).map(node => (
+              <TreeNodeView
+                key={node.person.id}
+                node={node}
+                left={scene.bounds.left + node.x}
+                top={scene.bounds.top + node.y}
+                portrait={family.portraits[node.person.id]}
+                kinship={family.kinships.get(node.person.id)}
+                isSelf={node.person.id === selfId}
+                isFocus={node.person.id === scene.focusId}
+                onPress={handlePress}
+              />
+            ))}
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <View pointerEvents="box-none" className="absolute" style={viewport}>
+        <EdgeArrows edges={edges} onPress={camera.stepToward} />
+        <View className="absolute bottom-0 right-[25px] gap-2">
+          {!isScaleReadable(camera.mountedCamera.scale) ? (
+            <IconButton icon={ZoomIn} label="Zoom in" onPress={camera.zoomIn} />
+          ) : (
+            edges.length > 0 && (
+              <IconButton
+                icon={ZoomOut}
+                label="Zoom out"
+                onPress={camera.showOverview}
+              />
+            )
+          )}
+          <IconButton
+            icon={LocateFixed}
+            label={selfId === undefined ? 'Centre the tree' : 'Back to you'}
+            onPress={showSelf}
+          />
+        </View>
+      </View>
+    </>
+  );
+}

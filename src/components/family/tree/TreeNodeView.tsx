@@ -1,0 +1,135 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
+import { formatLifespan, getShortName } from '@/domain/family/person-text';
+import type { TreeNode } from '@/domain/family/tree-layout';
+import { SCREEN_LAYOUT_OPTIONS } from '@/domain/family/tree-scene';
+import type { DevicePhoto } from '@/domain/photo';
+import { formatCount } from '@/domain/text';
+import { TREE_TIMING } from '@/hooks/family/use-tree-camera';
+import { mergeClassNames } from '../../ui/class-names';
+import { Text } from '../../ui/Text';
+import { PersonAvatar } from '../PersonAvatar';
+import { useFadeIn } from '@/hooks/family/use-fade-in';
+
+const { nodeWidth, nodeHeight, avatarSize } = SCREEN_LAYOUT_OPTIONS;
+const FOCUS_AVATAR_SIZE = 78;
+const RING_WIDTH = 3;
+
+interface TreeNodeViewProps {
+  node: TreeNode;
+  left: number;
+  top: number;
+  portrait: DevicePhoto | undefined;
+  kinship: string | undefined;
+  isSelf: boolean;
+  isFocus: boolean;
+  onPress: (personId: string, isLongPress: boolean) => void;
+}
+
+export function TreeNodeView(props: TreeNodeViewProps): ReactNode {
+  const { node, left, top, kinship, isSelf, isFocus, onPress } = props;
+  const { person, hiddenRelativeCount } = node;
+  const opacity = useFadeIn(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  // Hit testing outside the parent's bounds follows layout, and not transforms.
+  const positionStyle = useAnimatedStyle(() => ({
+    left: withTiming(left, TREE_TIMING),
+    top: withTiming(top, TREE_TIMING),
+  }));
+  const [name, caption] = person.isPlaceholder
+    ? person.name.split(' ')
+    : [getShortName(person), isSelf ? 'You' : formatLifespan(person)];
+  const spokenParts = [
+    person.name,
+    isSelf ? 'you' : kinship,
+    hiddenRelativeCount > 0 &&
+      formatCount(hiddenRelativeCount, 'more relative'),
+  ];
+
+  return (
+    <Animated.View style={[{ position: 'absolute' }, positionStyle, fadeStyle]}>
+      <Pressable
+        testID="tree-node"
+        role="button"
+        aria-label={spokenParts.filter(Boolean).join(', ')}
+        accessibilityHint={
+          isFocus ? 'Opens their details' : 'Centres the tree on them'
+        }
+        onPress={() => onPress(person.id, false)}
+        onLongPress={() => onPress(person.id, true)}
+        className="items-center active:opacity-60"
+        style={{ width: nodeWidth, height: nodeHeight }}
+      >
+        <RingedAvatar {...props} />
+        <Text
+          numberOfLines={1}
+          maxFontSizeMultiplier={1}
+          className={mergeClassNames(
+            'mt-1 font-serif-semibold text-[15px] leading-[20px]',
+            (name?.length ?? 0) > 9 && 'text-[13px] leading-[20px]',
+            person.isPlaceholder && 'text-muted-foreground',
+          )}
+        >
+          {name}
+        </Text>
+        <Text
+          variant="secondary"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1}
+          className="text-[12px] leading-[16px]"
+        >
+          {caption}
+        </Text>
+        {hiddenRelativeCount > 0 && <CountBadge count={hiddenRelativeCount} />}
+      </Pressable>
+    </Animated.View>
+  );
+}
+
+/** The focus's avatar is larger, around the same center. */
+function RingedAvatar({
+  node,
+  portrait,
+  isFocus,
+}: TreeNodeViewProps): ReactNode {
+  const size = isFocus ? FOCUS_AVATAR_SIZE : avatarSize;
+  const borderWidth = isFocus ? RING_WIDTH : 1;
+  return (
+    <View
+      className={mergeClassNames(
+        'items-center justify-center rounded-full bg-card',
+        isFocus ? 'border-primary' : 'border-border',
+      )}
+      style={{
+        width: size,
+        height: size,
+        borderWidth,
+        marginTop: (avatarSize - size) / 2,
+      }}
+    >
+      <PersonAvatar
+        person={node.person}
+        portrait={portrait}
+        size={size - 2 * borderWidth - 4}
+      />
+    </View>
+  );
+}
+
+function CountBadge({ count }: { count: number }): ReactNode {
+  return (
+    <View className="absolute right-1 top-[42px] min-w-[26px] rounded-full border-2 border-background bg-accent px-1">
+      <Text
+        maxFontSizeMultiplier={1}
+        className="text-center font-sans-semibold text-[11px] leading-[18px] text-accent-foreground"
+      >
+        +{count}
+      </Text>
+    </View>
+  );
+}

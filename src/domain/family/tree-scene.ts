@@ -1,0 +1,103 @@
+import type { FamilyGraph } from './graph';
+import { intersectBoxes, type Box } from './tree-camera';
+import {
+  computeTreeLayout,
+  type Point,
+  type TreeConnector,
+  type TreeLayout,
+  type TreeLayoutOptions,
+  type TreeNode,
+} from './tree-layout';
+
+export const SCREEN_LAYOUT_OPTIONS: TreeLayoutOptions = {
+  nodeWidth: 86,
+  nodeHeight: 110,
+  avatarSize: 62,
+  columnGap: 8,
+  rowGap: 44,
+  laneGap: 12,
+};
+
+/** A layout at a position. Its own coordinates start at the corner of `bounds`. */
+export interface TreeScene {
+  graph: FamilyGraph;
+  focusId: string;
+  layout: TreeLayout;
+  bounds: Box;
+  /** The center of the focus's avatar. */
+  focusPoint: Point;
+}
+
+/** The focus stays where it was in `previous`, so that the tree rearranges around it. */
+export function createTreeScene(
+  graph: FamilyGraph,
+  focusId: string,
+  previous?: TreeScene,
+): TreeScene {
+  const layout = computeTreeLayout(graph, focusId, SCREEN_LAYOUT_OPTIONS);
+  const layoutPoint = findAvatarCenter(layout, focusId, {
+    left: 0,
+    top: 0,
+  }) ?? { x: 0, y: 0 };
+  const focusPoint = previous
+    ? (findAvatarCenter(previous.layout, focusId, previous.bounds) ??
+      previous.focusPoint)
+    : layoutPoint;
+  const left = focusPoint.x - layoutPoint.x;
+  const top = focusPoint.y - layoutPoint.y;
+  const bounds = {
+    left,
+    top,
+    right: left + layout.width,
+    bottom: top + layout.height,
+  };
+  return { graph, focusId, layout, bounds, focusPoint };
+}
+
+/** Lists the nodes that touch `box`, which is in the layout's own coordinates. */
+export function listNodesInBox(layout: TreeLayout, box: Box): TreeNode[] {
+  const { nodeWidth, nodeHeight } = SCREEN_LAYOUT_OPTIONS;
+  return layout.nodes.filter(({ x, y }) =>
+    intersectBoxes(box, {
+      left: x,
+      top: y,
+      right: x + nodeWidth,
+      bottom: y + nodeHeight,
+    }),
+  );
+}
+
+/** Lists the connectors that reach across the horizontal range of `box`. */
+export function listConnectorsInBox(
+  layout: TreeLayout,
+  box: Box,
+): TreeConnector[] {
+  return layout.connectors.filter(
+    ({ lines }) =>
+      lines.some(line => line.some(({ x }) => x >= box.left)) &&
+      lines.some(line => line.some(({ x }) => x <= box.right)),
+  );
+}
+
+export function toLayoutBox({ bounds }: TreeScene, box: Box): Box {
+  return {
+    left: box.left - bounds.left,
+    right: box.right - bounds.left,
+    top: box.top - bounds.top,
+    bottom: box.bottom - bounds.top,
+  };
+}
+
+function findAvatarCenter(
+  layout: TreeLayout,
+  personId: string,
+  origin: Pick<Box, 'left' | 'top'>,
+): Point | undefined {
+  const node = layout.nodes.find(({ person }) => person.id === personId);
+  return (
+    node && {
+      x: origin.left + node.x + SCREEN_LAYOUT_OPTIONS.nodeWidth / 2,
+      y: origin.top + node.y + SCREEN_LAYOUT_OPTIONS.avatarSize / 2,
+    }
+  );
+}

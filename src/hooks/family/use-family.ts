@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+import { people, photos, relations } from '@/db/schema/records';
+import { buildFamilyGraph, type FamilyGraph } from '@/domain/family/graph';
+import { computeKinships } from '@/domain/family/kinship';
+import { readFamily, type StoredFamily } from '@/lib/family/read-family';
+import { readPortraits, type Portraits } from '@/lib/family/read-portraits';
+import { useActiveStory } from '../stories/use-active-story';
+import { useDatabaseQuery } from '../use-database-query';
+
+export interface FamilyDetails extends StoredFamily {
+  graph: FamilyGraph;
+  kinships: Map<string, string>;
+  portraits: Portraits;
+}
+
+/** Reads everyone in the open story. `usePeople` reads only a few. */
+export function useFamily(): FamilyDetails | undefined {
+  const { id: storyId } = useActiveStory();
+  // The graph is built outside the query, whose cache compares results recursively.
+  const { data } = useDatabaseQuery({
+    key: ['family', storyId],
+    tables: [people, relations, photos],
+    read: async connection => {
+      const family = await readFamily(connection, storyId);
+      return {
+        family,
+        portraits: await readPortraits(connection, family.people),
+      };
+    },
+  });
+  const family = data?.family;
+  const portraits = data?.portraits;
+  // The tree is laid out again whenever the identity of `graph` changes.
+  const details = useMemo(() => {
+    if (!family) return undefined;
+    const graph = buildFamilyGraph(family.people, family.relations);
+    return { ...family, graph, kinships: computeKinships(graph) };
+  }, [family]);
+  return details && portraits && { ...details, portraits };
+}

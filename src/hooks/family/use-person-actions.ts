@@ -1,0 +1,86 @@
+import { useMutation } from '@tanstack/react-query';
+import { v4 as createUuid } from 'uuid';
+import type { RelationLink } from '@/domain/family/graph';
+import { createPersonInput } from '@/domain/family/person-input';
+import type { Person } from '@/domain/person';
+import { RETENTION_DAYS } from '@/domain/record';
+import { deletePerson, restorePerson } from '@/lib/family/delete-person';
+import { unlinkRelatives } from '@/lib/family/relatives';
+import { markAsSelf, savePerson } from '@/lib/family/save-person';
+import { confirmAction } from '@/stores/confirmation-store';
+import { showError, showNotice } from '@/stores/notices';
+import { runWithPremiumOffer } from '@/stores/premium-store';
+import { useActiveStory } from '../stories/use-active-story';
+import { useServices } from '../use-services';
+
+/** Asks, deletes the person, calls `onDeleted` and offers Undo. */
+export function useDeletePerson(
+  person: Person,
+  onDeleted: () => void,
+): () => void {
+  const services = useServices();
+  return useMutation({
+    mutationFn: async () => {
+      const isConfirmed = await confirmAction({
+        title: `Delete ${person.name}?`,
+        message: `Their relatives and moments stay. You can bring them back from Recently deleted for ${RETENTION_DAYS} days.`,
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      await deletePerson(services, person.id);
+      onDeleted();
+      showNotice(`${person.name} deleted`, {
+        label: 'Undo',
+        onPress: () => void restorePerson(services, person.id).catch(showError),
+      });
+    },
+  }).mutate;
+}
+
+/** Asks, then removes the relation between `person` and one relative. */
+export function useUnlinkRelative(
+  person: Person,
+): (target: { relative: Person; link: RelationLink }) => void {
+  const services = useServices();
+  return useMutation({
+    mutationFn: async ({
+      relative,
+      link,
+    }: {
+      relative: Person;
+      link: RelationLink;
+    }) => {
+      const isConfirmed = await confirmAction({
+        title: 'Remove this link?',
+        message: `${person.name} and ${relative.name} both stay in your family list, and you can link them again.`,
+        confirmLabel: 'Remove link',
+        isDestructive: true,
+      });
+      if (isConfirmed) await unlinkRelatives(services, person.storyId, link);
+    },
+  }).mutate;
+}
+
+export function useMarkAsSelf(person: Person): () => void {
+  const services = useServices();
+  return useMutation({ mutationFn: () => markAsSelf(services, person) }).mutate;
+}
+
+/** Adds an unconnected person by name alone, and passes their id to `onAdded`. */
+export function useAddNamedPerson(onAdded: (personId: string) => void): {
+  addPerson: (name: string) => void;
+  isAdding: boolean;
+} {
+  const services = useServices();
+  const { id: storyId } = useActiveStory();
+  const { mutate, isPending } = useMutation({
+    mutationFn: async (name: string) => {
+      const input = createPersonInput({ id: createUuid(), storyId, name });
+      if (await runWithPremiumOffer(() => savePerson(services, input))) {
+        onAdded(input.id);
+      }
+    },
+  });
+  return { addPerson: mutate, isAdding: isPending };
+}

@@ -1,0 +1,102 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { FamilyGraph } from '@/domain/family/graph';
+import {
+  getOpeningCamera,
+  getOverviewCamera,
+  isScaleReadable,
+  type Camera,
+  type Edge,
+  type Size,
+} from '@/domain/family/tree-camera';
+import { createTreeScene, type TreeScene } from '@/domain/family/tree-scene';
+import {
+  animateCamera,
+  readCamera,
+  useCameraValues,
+  useMountedCamera,
+  type CameraValues,
+} from './use-tree-camera';
+
+const MAX_FONT_SCALE = 1.5;
+/** The share of the viewport that an edge arrow moves by. */
+const STEP_FRACTION = 0.6;
+
+export function useTreeScene(graph: FamilyGraph, focusId: string): TreeScene {
+  const [scene, setScene] = useState(() => createTreeScene(graph, focusId));
+  if (scene.graph !== graph || scene.focusId !== focusId) {
+    setScene(createTreeScene(graph, focusId, scene));
+  }
+  return scene;
+}
+
+interface SceneCamera {
+  values: CameraValues;
+  mountedCamera: Camera;
+  showFocus: () => void;
+  showOverview: () => void;
+  zoomIn: () => void;
+  stepToward: (edge: Edge) => void;
+}
+
+/** Centers on each new focus, and frames the tree again when it or the viewport changes size. */
+export function useSceneCamera(scene: TreeScene, viewport: Size): SceneCamera {
+  const { bounds, focusPoint, focusId, layout } = scene;
+  // Labels have a fixed size in the tree, so large text zooms the whole of it.
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const openingCamera = getOpeningCamera(
+    bounds,
+    focusPoint,
+    viewport,
+    fontScale,
+  );
+  const values = useCameraValues(openingCamera);
+  const mountedCamera = useMountedCamera(values, openingCamera, viewport);
+  const framedFocusIdRef = useRef(focusId);
+
+  function showFocus(): void {
+    const { scale } = readCamera(values);
+    animateCamera(values, {
+      ...focusPoint,
+      scale: isScaleReadable(scale) ? scale : fontScale,
+    });
+  }
+
+  function stepToward(edge: Edge): void {
+    const camera = readCamera(values);
+    const stepX = (viewport.width * STEP_FRACTION) / camera.scale;
+    const stepY = (viewport.height * STEP_FRACTION) / camera.scale;
+    const changes = {
+      left: { x: Math.max(camera.x - stepX, bounds.left) },
+      right: { x: Math.min(camera.x + stepX, bounds.right) },
+      top: { y: Math.max(camera.y - stepY, bounds.top) },
+      bottom: { y: Math.min(camera.y + stepY, bounds.bottom) },
+    };
+    animateCamera(values, { ...camera, ...changes[edge] });
+  }
+
+  const frameScene = useEffectEvent(() => {
+    if (framedFocusIdRef.current === focusId)
+      animateCamera(values, openingCamera);
+    else showFocus();
+    framedFocusIdRef.current = focusId;
+  });
+  useEffect(
+    () => frameScene(),
+    [focusId, layout.width, layout.height, viewport.width, viewport.height],
+  );
+
+  return {
+    values,
+    mountedCamera,
+    showFocus,
+    stepToward,
+    showOverview: () =>
+      animateCamera(
+        values,
+        getOverviewCamera(bounds, readCamera(values), viewport),
+      ),
+    zoomIn: () =>
+      animateCamera(values, { ...readCamera(values), scale: fontScale }),
+  };
+}
