@@ -1,3 +1,4 @@
+import { createWordVectorEmbedder } from '@/lib/search/word-vector-embedder';
 import type { AssetReader } from '@/services/file-system';
 import type { ImageProcessor } from '@/services/photos';
 import type { Services } from '@/services/services';
@@ -15,6 +16,10 @@ import {
   createBrowserPhotoPicker,
 } from './stand-ins/file-dialogs';
 import { createRemoteFileSystem } from './stand-ins/file-system';
+import {
+  createBrowserLinkSource,
+  createBrowserSystemIndex,
+} from './stand-ins/system-search';
 import { createTownPlaceSearch } from './stand-ins/place-search';
 
 export function createPreviewServices(deviceId: string): Services {

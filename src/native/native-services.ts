@@ -1,27 +1,33 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import BootSplash from 'react-native-bootsplash';
+import { createWordVectorEmbedder } from '@/lib/search/word-vector-embedder';
 import type { Services } from '@/services/services';
 import { BlurhashView } from './BlurhashView';
 import { fileExporter, filePicker } from './file-exchange';
 import { assetReader, fileSystem } from './file-system';
 import { imageProcessor } from './image-processor';
+import { createLinkSource } from './link-source';
 import { photoPicker } from './photo-picker';
 import { placeSearch } from './place-search';
 import { openSqlDriver } from './sql-driver';
+import { systemIndex } from './system-index';
 
 export function createNativeServices(): Services {
   return {
     assetReader,
     BlurhashView,
     clock: { getTime: () => Date.now() },
+    embedder: createWordVectorEmbedder(assetReader),
     fileExporter,
     filePicker,
     fileSystem,
     flagStore: createAsyncStorage('flags'),
     imageProcessor,
     launchScreen: { hide: () => BootSplash.hide({ fade: true }) },
+    linkSource: createLinkSource(),
     openSqlDriver,
     photoPicker,
     placeSearch,
+    systemIndex,
   };
 }

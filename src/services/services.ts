@@ -4,8 +4,10 @@ import type { Clock, FlagStore, LaunchScreen } from './device';
 import type { DeviceLock } from './device-lock';
 import type { FileExporter, FilePicker } from './file-exchange';
 import type { AssetReader, FileSystem } from './file-system';
+import type { LinkSource } from './link-source';
 import type { BlurhashView, ImageProcessor, PhotoPicker } from './photos';
 import type { PlaceSearch } from './place-search';
+import type { Embedder, SystemIndex } from './search';
 import type { SqlDriver } from './sql-driver';
 
 /** Everything that touches the platform. Each entry point passes its own to App. */
@@ -15,6 +17,7 @@ export interface Services {
   billing: Billing;
   BlurhashView: BlurhashView;
   clock: Clock;
+  embedder: Embedder;
   deviceLock: DeviceLock;
   fileExporter: FileExporter;
   filePicker: FilePicker;
@@ -22,7 +25,9 @@ export interface Services {
   flagStore: FlagStore;
   imageProcessor: ImageProcessor;
   launchScreen: LaunchScreen;
+  linkSource: LinkSource;
   openSqlDriver: () => Promise<SqlDriver>;
   photoPicker: PhotoPicker;
   placeSearch: PlaceSearch;
+  systemIndex: SystemIndex;
 }
