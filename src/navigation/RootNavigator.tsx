@@ -11,6 +11,7 @@ import {
 } from '@/hooks/stories/use-active-story';
 import { useServices } from '@/hooks/use-services';
 import { showError } from '@/stores/notices';
+import { familyScreens } from './groups/family-screens';
 import { mapScreens } from './groups/map-screens';
 import { momentScreens } from './groups/moment-screens';
 import { onboardingScreens } from './groups/onboarding-screens';
@@ -47,6 +48,7 @@ export function RootNavigator(): ReactNode {
               <>
                 <Stack.Screen name="Tabs" component={TabNavigator} />
                 {momentScreens}
+                {familyScreens}
                 {mapScreens}
                 {settingsScreens}
               </>

@@ -1,10 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PlacementKind } from '@/domain/family/placement';
 import type { SignInProvider } from '@/services/authenticator';
 
 export type TabParams = {
   Timeline: undefined;
-  Family: undefined;
+  /** Centers the tree on `personId`, and opens their sheet unless `isSheetOpen` is false. */
+  Family: { personId: string; isSheetOpen?: boolean } | undefined;
   Search: undefined;
   Settings: undefined;
 };
@@ -20,6 +22,11 @@ export type StackParams = {
   MomentDetail: { momentId: string };
   /** Edits the moment or the draft with `momentId`, or starts a new one under that id. */
   MomentEditor: { momentId: string };
+  PersonEditor:
+    | { mode: 'self' | 'unconnected' }
+    | { mode: 'relative'; anchorId: string; kind?: PlacementKind }
+    | { mode: 'edit'; personId: string };
+  PersonMoments: { personId: string };
   PhotoViewer: { momentId: string; photoIndex: number };
   MomentMap: { momentId: string };
   LifeMap: undefined;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { MomentDetails } from '@/domain/moment';
 import { useDeleteMoment } from '@/hooks/moments/use-delete-moment';
 import { PlaceCard } from '../map/PlaceCard';
+import { PersonChips } from '../family/PersonChips';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { MomentHeading } from './MomentHeading';
@@ -18,6 +19,7 @@ export function MomentBody({ moment }: { moment: MomentDetails }): ReactNode {
           {moment.text}
         </Text>
       )}
+      <PersonChips personIds={moment.personIds} />
       <PlaceCard moment={moment} />
       <Button
         label="Delete this moment"

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import type { Category } from '@/domain/category';
 import { formatMomentDate } from '@/domain/dates';
 import { isPrivate, type MomentDetails } from '@/domain/moment';
+import { joinDetails } from '@/domain/text';
+import { useAgeText } from '@/hooks/family/use-ages';
 import { useCategoryColor } from '@/hooks/use-theme';
 import { CategoryDot } from '../ui/CategoryDot';
 import { Icon } from '../ui/Icon';
@@ -14,6 +16,7 @@ export function MomentHeading({
 }: {
   moment: MomentDetails;
 }): ReactNode {
+  const ageText = useAgeText(moment);
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center gap-x-4">
@@ -29,7 +32,7 @@ export function MomentHeading({
         {moment.title}
       </Text>
       <Text variant="secondary" className="text-[15px] leading-[21px]">
-        {formatMomentDate(moment)}
+        {joinDetails([formatMomentDate(moment), ageText])}
       </Text>
     </View>
   );

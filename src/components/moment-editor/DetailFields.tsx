@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type { MomentForm } from '@/domain/moment-form';
 import { CategoryPickerRow } from '../categories/CategoryPickerRow';
+import { WhoWasThereRow } from '../family/WhoWasThereRow';
 import { ListGroup } from '../ui/ListGroup';
 import { SwitchRow } from '../ui/SwitchRow';
 import { PlaceField } from './PlaceField';
@@ -25,6 +26,7 @@ export function DetailFields({
         categoryId={category.value}
         onChange={category.onChange}
       />
+      <WhoWasThereRow />
       <SwitchRow
         icon={Lock}
         title="Private"

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import type { Person } from '@/domain/person';
+import { useOpenPerson } from '@/hooks/family/use-open-person';
 import { useResultPage } from '@/hooks/search/use-result-page';
+import { StoredPersonAvatar } from '../family/StoredPersonAvatar';
 import { ListRow } from '../ui/ListRow';
 import { ResultSection } from './ResultSection';
 
@@ -18,7 +18,7 @@ export function PersonResults({
   query,
   people,
 }: PersonResultsProps): ReactNode {
-  const navigation = useNavigation();
+  const openPerson = useOpenPerson();
   const page = useResultPage(query, people, PERSON_PAGE_SIZE);
   return (
     <ResultSection title="People" onShowMore={page.showMore}>
@@ -27,8 +27,8 @@ export function PersonResults({
           key={person.id}
           title={person.name}
           subtitle={person.listLabel ?? undefined}
-          icon={User}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Family' })}
+          leading={<StoredPersonAvatar person={person} size={40} />}
+          onPress={() => openPerson(person.id)}
         />
       ))}
     </ResultSection>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatDecade } from '@/domain/dates';
+import { DecadeAges } from '../family/DecadeAges';
 import { Text } from '../ui/Text';
 
 interface DecadeHeaderProps {
@@ -26,6 +27,7 @@ export function DecadeHeader({
       >
         {formatDecade(decade)}
       </Text>
+      <DecadeAges decade={decade} />
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { isPrivate, type MomentDetails } from '@/domain/moment';
 import { getShortPlaceName } from '@/domain/place';
 import { joinDetails } from '@/domain/text';
 import { useCategoryColor } from '@/hooks/use-theme';
+import { AvatarStack } from '../family/AvatarStack';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -61,7 +62,12 @@ export function MomentCard({ moment }: { moment: MomentDetails }): ReactNode {
               {moment.text}
             </Text>
           )}
-          {placeName !== null && <PlaceLabel name={placeName} />}
+          {(placeName !== null || moment.personIds.length > 0) && (
+            <View className="flex-row items-center gap-2">
+              {placeName !== null && <PlaceLabel name={placeName} />}
+              <AvatarStack personIds={moment.personIds} />
+            </View>
+          )}
         </View>
       </Card>
     </Pressable>
