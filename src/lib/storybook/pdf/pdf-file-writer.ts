@@ -20,6 +20,8 @@ export class PdfFileWriter {
 
   /** Appends to the file what the document has emitted so far. */
   async flushChunks(): Promise<void> {
+    // The document emits its chunks in a microtask.
+    await Promise.resolve();
     while (this.chunks.length > 0) {
       const largeIndex = this.chunks.findIndex(
         chunk => chunk.length >= LARGE_CHUNK_BYTE_COUNT,
