@@ -31,10 +31,7 @@ export function listCountryLabels(): MapLabel[] {
 
   return uniqBy(countries, ({ name }) => name).map(({ name, edges, area }) => {
     const { lat, lng } = toCoordinates(findInteriorPoint(edges));
-    const { width } = getLabelRectangle(
-      { name, kind: 'country' },
-      { x: 0, y: 0 },
-    );
+    const { width } = getLabelRectangle({ name, kind: 'country', x: 0, y: 0 });
     const availableWidth = Math.sqrt(area) * TILE_SIZE * MAX_OVERHANG_RATIO;
     const minZoom = Math.max(
       MIN_ZOOM,

@@ -1,6 +1,10 @@
 import { range } from 'es-toolkit';
 import { MAX_DATA_ZOOM } from '@/domain/map/data-format';
-import { getLabelRectangle, type MapLabel } from '@/domain/map/labels';
+import {
+  getLabelRectangle,
+  padRectangle,
+  type MapLabel,
+} from '@/domain/map/labels';
 import {
   getWorldSize,
   isOverlapping,
@@ -48,13 +52,7 @@ function listPaddedRectangles(label: MapLabel, zoom: number): Rectangle[] {
   const padding = PADDING[label.kind];
   return [point.x, point.x + (point.x < 0.5 ? 1 : -1)].map(worldX => {
     const anchor = { x: worldX * worldSize, y: point.y * worldSize };
-    const { x, y, width, height } = getLabelRectangle(label, anchor);
-    return {
-      x: x - padding.x,
-      y: y - padding.y,
-      width: width + 2 * padding.x,
-      height: height + 2 * padding.y,
-    };
+    return padRectangle(getLabelRectangle({ ...label, ...anchor }), padding);
   });
 }
 

@@ -1,7 +1,10 @@
 import { Fragment, type ReactNode } from 'react';
 import { Circle, Text, type TextProps } from 'react-native-svg';
-import { LABEL_METRICS, LABEL_TEXT_OFFSET } from '@/domain/map/labels';
-import type { PlacedLabel } from '@/domain/map/tiles';
+import {
+  LABEL_METRICS,
+  LABEL_TEXT_OFFSET,
+  type PlacedLabel,
+} from '@/domain/map/labels';
 import { useMapColors } from '@/hooks/places/use-map-colors';
 import { FONT_FAMILIES } from '@/theme/fonts';
 
@@ -26,16 +29,23 @@ const LABEL_STYLES = {
 /** Moves the baseline so that the capitals are centered on the anchor. */
 const BASELINE_SHIFT_EM = 0.36;
 
+function getTextAlignment({ kind, x, isFlipped }: PlacedLabel): TextProps {
+  if (kind === 'country') return { x, textAnchor: 'middle' };
+  return isFlipped
+    ? { x: x - LABEL_TEXT_OFFSET, textAnchor: 'end' }
+    : { x: x + LABEL_TEXT_OFFSET, textAnchor: 'start' };
+}
+
 export function MapLabels({ labels }: { labels: PlacedLabel[] }): ReactNode {
   const colors = useMapColors();
-  return labels.map(({ name, kind, x, y }) => {
+  return labels.map(label => {
+    const { name, kind, x, y } = label;
     const { fontFamily, color, dotRadius } = LABEL_STYLES[kind];
     const { fontSize } = LABEL_METRICS[kind];
     const isCountry = kind === 'country';
     const textProps: TextProps = {
-      x: isCountry ? x : x + LABEL_TEXT_OFFSET,
+      ...getTextAlignment(label),
       y: y + fontSize * BASELINE_SHIFT_EM,
-      textAnchor: isCountry ? 'middle' : 'start',
       fontFamily,
       fontSize,
       children: isCountry ? name.toUpperCase() : name,

@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { panCamera, toViewportPoint, TOWN_ZOOM } from '@/domain/map/camera';
 import { getTileKey } from '@/domain/map/data-format';
-import { listWholeLabels } from '@/domain/map/preview-labels';
 import { TILE_SIZE, toWorldPoint, type Size } from '@/domain/map/projection';
+import { layOutStillLabels } from '@/domain/map/still-labels';
 import { getTileCorner, getTileRange } from '@/domain/map/tiles';
 import type { Coordinates } from '@/domain/place';
 import { useMapColors } from '@/hooks/places/use-map-colors';
+import { useNearbyTowns } from '@/hooks/places/use-nearby-towns';
 import { useTiles } from '@/hooks/places/use-tiles';
 import { useViewport } from '@/hooks/places/use-viewport';
 import { MapLabels } from './MapLabels';
@@ -60,6 +61,7 @@ function Surroundings({
     x: (viewport.width - PIN_SIZE.width) / 2,
     y: (viewport.height - PIN_SIZE.height) / 2,
   };
+  const towns = useNearbyTowns(coordinates);
   // An unreadable map must not take the moment around it off the screen.
   const tiles = useTiles(getTileRange(camera, viewport, 0), {
     throwOnError: false,
@@ -87,7 +89,7 @@ function Surroundings({
       })}
       <Svg {...viewport} style={StyleSheet.absoluteFill}>
         <MapLabels
-          labels={listWholeLabels(tiles, camera, viewport, pinRectangle)}
+          labels={layOutStillLabels(towns, camera, viewport, pinRectangle)}
         />
       </Svg>
     </>

@@ -11,6 +11,14 @@ export interface MapLabel extends Coordinates {
   minZoom: number;
 }
 
+/** A label with its anchor in points. */
+export interface PlacedLabel extends Point {
+  name: string;
+  kind: LabelKind;
+  /** Puts a town's name to the left of its dot. */
+  isFlipped?: boolean;
+}
+
 /** `characterWidth` is an upper estimate of a name's mean advance, in points. */
 export const LABEL_METRICS = {
   country: { fontSize: 11, characterWidth: 8.4 },
@@ -29,22 +37,26 @@ export function getTownKind(population: number): LabelKind {
   return population >= MIN_CITY_POPULATION ? 'city' : 'town';
 }
 
-/** A country's name is centered on `anchor`. A town's follows its dot at `anchor`. */
-export function getLabelRectangle(
-  { name, kind }: Pick<MapLabel, 'name' | 'kind'>,
-  anchor: Point,
-): Rectangle {
-  const textWidth = name.length * LABEL_METRICS[kind].characterWidth;
-  const horizontalExtent =
-    kind === 'country'
-      ? { x: anchor.x - textWidth / 2, width: textWidth }
-      : {
-          x: anchor.x - DOT_CLEARANCE,
-          width: textWidth + LABEL_TEXT_OFFSET + 2 * DOT_CLEARANCE,
-        };
+/** A country's name is centered on its anchor. A town's stands beside its dot there. */
+export function getLabelRectangle(label: PlacedLabel): Rectangle {
+  const textWidth =
+    label.name.length * LABEL_METRICS[label.kind].characterWidth;
+  const row = { y: label.y - LABEL_HEIGHT / 2, height: LABEL_HEIGHT };
+  if (label.kind === 'country') {
+    return { ...row, x: label.x - textWidth / 2, width: textWidth };
+  }
+  const width = textWidth + LABEL_TEXT_OFFSET + 2 * DOT_CLEARANCE;
+  const x = label.isFlipped
+    ? label.x + DOT_CLEARANCE - width
+    : label.x - DOT_CLEARANCE;
+  return { ...row, x, width };
+}
+
+export function padRectangle(rectangle: Rectangle, padding: Point): Rectangle {
   return {
-    ...horizontalExtent,
-    y: anchor.y - LABEL_HEIGHT / 2,
-    height: LABEL_HEIGHT,
+    x: rectangle.x - padding.x,
+    y: rectangle.y - padding.y,
+    width: rectangle.width + 2 * padding.x,
+    height: rectangle.height + 2 * padding.y,
   };
 }

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { fromViewportPoint, type Camera } from './camera';
 import type { TileAddress, TileShapes } from './data-format';
-import type { MapLabel } from './labels';
+import type { PlacedLabel } from './labels';
 import {
   wrapColumn,
   type Point,
@@ -17,9 +17,6 @@ export interface TileRange {
   firstRow: number;
   lastRow: number;
 }
-
-/** A label with its anchor in points. */
-export type PlacedLabel = Pick<MapLabel, 'name' | 'kind'> & Point;
 
 export interface Tile {
   address: TileAddress;

@@ -14,6 +14,7 @@ import {
   getLabelRectangle,
   getTownKind,
   type MapLabel,
+  type PlacedLabel,
 } from '@/domain/map/labels';
 import {
   getWorldSize,
@@ -24,7 +25,7 @@ import {
   wrapColumn,
   wrapOffset,
 } from '@/domain/map/projection';
-import { getTileCorner, type PlacedLabel, type Tile } from '@/domain/map/tiles';
+import { getTileCorner, type Tile } from '@/domain/map/tiles';
 import type { AppServices } from '../app-services';
 import { listTowns } from './list-towns';
 import { createMapFileReader } from './map-files';
@@ -101,9 +102,7 @@ async function loadLabels(
       const y = (point.y - center.y) * worldSize + TILE_SIZE / 2;
       return { name, kind, x, y };
     })
-    .filter(label =>
-      isOverlapping(getLabelRectangle(label, label), tileRectangle),
-    );
+    .filter(label => isOverlapping(getLabelRectangle(label), tileRectangle));
 }
 
 async function listLabels(
