@@ -35,6 +35,7 @@ export function createPreviewServices(deviceId: string): Services {
     billing: previewBilling,
     BlurhashView: CanvasBlurhashView,
     clock: { getTime: () => Date.now() },
+    embedder: createWordVectorEmbedder(assetReader),
     deviceLock: previewDeviceLock,
     fileExporter: createBrowserFileExporter(fileSystem),
     filePicker: createBrowserFilePicker(fileSystem),
@@ -58,6 +59,7 @@ export function createPreviewServices(deviceId: string): Services {
         return Promise.resolve();
       },
     },
+    linkSource: createBrowserLinkSource(),
     openSqlDriver: () =>
       Promise.resolve(
         createRemoteService<SqlDriver>(deviceId, 'sqlDriver', [
@@ -68,5 +70,6 @@ export function createPreviewServices(deviceId: string): Services {
       ),
     photoPicker: createBrowserPhotoPicker(fileSystem),
     placeSearch: createTownPlaceSearch(assetReader),
+    systemIndex: createBrowserSystemIndex(),
   };
 }

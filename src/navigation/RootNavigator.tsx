@@ -15,7 +15,9 @@ import { familyScreens } from './groups/family-screens';
 import { mapScreens } from './groups/map-screens';
 import { momentScreens } from './groups/moment-screens';
 import { onboardingScreens } from './groups/onboarding-screens';
+import { searchScreens } from './groups/search-screens';
 import { settingsScreens } from './groups/settings-screens';
+import { DeepLinkHandler } from './linking';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './use-navigation-theme';
@@ -50,6 +52,7 @@ export function RootNavigator(): ReactNode {
                 {momentScreens}
                 {familyScreens}
                 {mapScreens}
+                {searchScreens}
                 {settingsScreens}
               </>
             ) : (
@@ -58,6 +61,7 @@ export function RootNavigator(): ReactNode {
           </Stack.Navigator>
           <PremiumSheet />
           <ConfirmationSheet />
+          {story && <DeepLinkHandler />}
         </BottomSheetModalProvider>
       </NavigationContainer>
     </ActiveStoryContext>

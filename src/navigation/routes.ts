@@ -28,6 +28,7 @@ export type StackParams = {
     | { mode: 'edit'; personId: string };
   PersonMoments: { personId: string };
   PhotoViewer: { momentId: string; photoIndex: number };
+  SystemSearch: undefined;
   MomentMap: { momentId: string };
   LifeMap: undefined;
   PlaceMoments: { momentIds: string[] };

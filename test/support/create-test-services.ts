@@ -8,8 +8,10 @@ import { FakeBilling } from '../fakes/fake-billing';
 import { FakeClock } from '../fakes/fake-clock';
 import { FakeDeviceLock } from '../fakes/fake-device-lock';
 import { FakeFileExporter, FakeFilePicker } from '../fakes/fake-file-exchange';
+import { FakeLinkSource } from '../fakes/fake-link-source';
 import { FakePhotoPicker } from '../fakes/fake-photo-picker';
 import { FakePlaceSearch } from '../fakes/fake-place-search';
+import { FakeSystemIndex } from '../fakes/fake-system-index';
 import { addCleanup } from './cleanups';
 
 export function createTemporaryDirectory() {
@@ -39,8 +41,10 @@ export async function createTestServices(
       setItem: async (key: string, value: string) => void flags.set(key, value),
     },
     launchScreen: { hide: async () => {} },
+    linkSource: new FakeLinkSource(),
     photoPicker: new FakePhotoPicker(fileSystem),
     placeSearch: new FakePlaceSearch(),
+    systemIndex: new FakeSystemIndex(),
   };
   const database = await openDatabase(services);
   addCleanup(() => database.close());

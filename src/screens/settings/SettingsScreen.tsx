@@ -9,6 +9,7 @@ import { CategoriesRow } from '@/components/categories/CategoriesRow';
 import { FreeTierBanner } from '@/components/premium/FreeTierBanner';
 import { PremiumRow } from '@/components/premium/PremiumRow';
 import { RecentlyDeletedRow } from '@/components/recently-deleted/RecentlyDeletedRow';
+import { SystemSearchRow } from '@/components/search/SystemSearchRow';
 import { StoryCard } from '@/components/stories/StoryCard';
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -40,6 +41,7 @@ export function SettingsScreen(): ReactNode {
         </ListGroup>
         <ListGroup title="Privacy">
           <AppLockRow />
+          <SystemSearchRow />
         </ListGroup>
         <ListGroup title="Your story">
           <CategoriesRow />
