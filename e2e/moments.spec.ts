@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { chooseFiles, openApp, pressButton, test } from './support/app';
 import { buildPhotoFile } from './support/photos';
+import { pinchFingers } from './support/touch';
 
 async function startMoment(
   page: Page,
@@ -87,7 +88,7 @@ test('a pinch zooms the photo in the viewer', async ({ page }) => {
   await pressButton(page, 'Open photo 1 of 1');
   await page.getByRole('button', { name: 'Close' }).waitFor();
 
-  await pinch(page, { x: 195, y: 420 }, 60, 200);
+  await pinchFingers(page, { x: 195, y: 420 }, 60, 200);
 
   await expect
     .poll(

@@ -1,13 +1,11 @@
 import type { Page } from '@playwright/test';
 import { chooseFiles, pressButton } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
+import { openMoment } from '../support/map';
 import { buildPhotoFile } from '../support/photos';
 
 async function openWedding(page: Page) {
-  await pressButton(page, 'Go to the 1980s');
-  await page
-    .getByRole('button', { name: /^Our wedding day/ })
-    .dispatchEvent('click');
+  await openMoment(page, 'Our wedding day');
   await page.getByRole('button', { name: 'Edit', exact: true }).waitFor();
 }
 

@@ -22,9 +22,10 @@ export async function runInTransaction<T>(
 
 /** op-sqlite reports no result code, and Drizzle wraps its error as `cause`. */
 function isDiskFullError(error: unknown): boolean {
-  if (!(error instanceof Error)) return false;
+  if (typeof error !== 'object' || error === null) return false;
+  if ('cause' in error) return isDiskFullError(error.cause);
   return (
-    error.message.includes('database or disk is full') ||
-    ('cause' in error && isDiskFullError(error.cause))
+    'message' in error &&
+    String(error.message).includes('database or disk is full')
   );
 }

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useConfirmationStore } from '@/stores/confirmation-store';
 import { usePremiumStore } from '@/stores/premium-store';
 import type { Services } from '@/services/services';
@@ -17,7 +17,8 @@ export async function renderApp(services: Services) {
 }
 
 export async function press(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const element = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(element));
 }
 
 export function pressButton(name: string | RegExp) {
