@@ -14,9 +14,16 @@ const UNTRANSPILED_PACKAGES = [
   '@exodus',
   '@noble',
   '@scure',
+  'brotli',
+  'dfa',
+  'fontkit',
+  'linebreak',
   'lucide-react-native',
   'nativewind',
+  'pdfkit',
+  'restructure',
   'standard-navigation',
+  'unicode-(properties|trie)',
   'uuid',
 ];
 const transformIgnorePatterns = [
@@ -30,8 +37,11 @@ module.exports = {
       ...shared,
       displayName: 'logic',
       testEnvironment: 'node',
+      resolver: '<rootDir>/test/setup/resolver.js',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       transform: {
+        // babel.config.js removes pdfkit's import.meta.
+        'node_modules/pdfkit/': 'babel-jest',
         '\\.(m?js|ts)$': [
           'babel-jest',
           {

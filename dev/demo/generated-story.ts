@@ -99,7 +99,7 @@ async function importPlainPhotos(device: NodeDevice): Promise<ImportedPhoto[]> {
 }
 
 /** Hard links give thousands of photos their own files in no time or space. */
-async function linkPhoto(
+export async function linkPhoto(
   device: NodeDevice,
   original: ImportedPhoto,
 ): Promise<ImportedPhoto> {

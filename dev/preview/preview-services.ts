@@ -10,6 +10,7 @@ import {
   previewDeviceLock,
 } from './stand-ins/account';
 import { CanvasBlurhashView } from './stand-ins/CanvasBlurhashView';
+import { CanvasPdfView } from './stand-ins/CanvasPdfView';
 import {
   createBrowserFileExporter,
   createBrowserFilePicker,
@@ -68,6 +69,7 @@ export function createPreviewServices(deviceId: string): Services {
           'close',
         ]),
       ),
+    PdfView: CanvasPdfView,
     photoPicker: createBrowserPhotoPicker(fileSystem),
     placeSearch: createTownPlaceSearch(assetReader),
     systemIndex: createBrowserSystemIndex(),

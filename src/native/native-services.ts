@@ -7,6 +7,7 @@ import { fileExporter, filePicker } from './file-exchange';
 import { assetReader, fileSystem } from './file-system';
 import { imageProcessor } from './image-processor';
 import { createLinkSource } from './link-source';
+import { PdfView } from './PdfView';
 import { photoPicker } from './photo-picker';
 import { placeSearch } from './place-search';
 import { openSqlDriver } from './sql-driver';
@@ -26,6 +27,7 @@ export function createNativeServices(): Services {
     launchScreen: { hide: () => BootSplash.hide({ fade: true }) },
     linkSource: createLinkSource(),
     openSqlDriver,
+    PdfView,
     photoPicker,
     placeSearch,
     systemIndex,

@@ -18,6 +18,7 @@ import { onboardingScreens } from './groups/onboarding-screens';
 import { searchScreens } from './groups/search-screens';
 import { settingsScreens } from './groups/settings-screens';
 import { DeepLinkHandler } from './linking';
+import { storybookScreens } from './groups/storybook-screens';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './use-navigation-theme';
@@ -54,6 +55,7 @@ export function RootNavigator(): ReactNode {
                 {mapScreens}
                 {searchScreens}
                 {settingsScreens}
+                {storybookScreens}
               </>
             ) : (
               onboardingScreens

@@ -19,6 +19,7 @@ export type StackParams = {
   RecentlyDeleted: undefined;
   About: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Storybook: undefined;
   MomentDetail: { momentId: string };
   /** Edits the moment or the draft with `momentId`, or starts a new one under that id. */
   MomentEditor: { momentId: string };

@@ -5,6 +5,7 @@ import type { DeviceLock } from './device-lock';
 import type { FileExporter, FilePicker } from './file-exchange';
 import type { AssetReader, FileSystem } from './file-system';
 import type { LinkSource } from './link-source';
+import type { PdfView } from './pdf-view';
 import type { BlurhashView, ImageProcessor, PhotoPicker } from './photos';
 import type { PlaceSearch } from './place-search';
 import type { Embedder, SystemIndex } from './search';
@@ -27,6 +28,7 @@ export interface Services {
   launchScreen: LaunchScreen;
   linkSource: LinkSource;
   openSqlDriver: () => Promise<SqlDriver>;
+  PdfView: PdfView;
   photoPicker: PhotoPicker;
   placeSearch: PlaceSearch;
   systemIndex: SystemIndex;

@@ -42,6 +42,7 @@ export async function createTestServices(
     },
     launchScreen: { hide: async () => {} },
     linkSource: new FakeLinkSource(),
+    PdfView: () => null,
     photoPicker: new FakePhotoPicker(fileSystem),
     placeSearch: new FakePlaceSearch(),
     systemIndex: new FakeSystemIndex(),

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactNode } from 'react';
@@ -19,6 +20,11 @@ export function TimelineMenu(): ReactNode {
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         items={[
+          {
+            title: 'Make a storybook',
+            icon: BookOpen,
+            onPress: () => navigation.navigate('Storybook'),
+          },
           {
             title: 'Map of my life',
             icon: MapIcon,

@@ -11,6 +11,7 @@ import { PremiumRow } from '@/components/premium/PremiumRow';
 import { RecentlyDeletedRow } from '@/components/recently-deleted/RecentlyDeletedRow';
 import { SystemSearchRow } from '@/components/search/SystemSearchRow';
 import { StoryCard } from '@/components/stories/StoryCard';
+import { StorybookRow } from '@/components/storybook/StorybookRow';
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -45,6 +46,7 @@ export function SettingsScreen(): ReactNode {
         </ListGroup>
         <ListGroup title="Your story">
           <CategoriesRow />
+          <StorybookRow />
         </ListGroup>
         <ListGroup title="Heartwood">
           <PremiumRow />
