@@ -18,6 +18,9 @@ it('acceptance 6: a photo with a location fills an empty place and the map', asy
       name: 'Lisbon, Portugal, open the map',
     }),
   ).toBeOnTheScreen();
+  expect(
+    screen.getByTestId('still-map', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
   expect(await readMoments(story)).toMatchObject([
     {
       place: {

@@ -1,14 +1,10 @@
 import { deburr, once } from 'es-toolkit';
+import { WORLD_BOUNDS } from '@/domain/map/geography';
 import { formatTownName } from '@/domain/map/place-name';
 import { listTowns } from '@/lib/places/list-towns';
 import type { AssetReader } from '@/services/file-system';
 import type { PlaceSearch } from '@/services/place-search';
 
-const WORLD_BOUNDS = {
-  center: { lat: 0, lng: 0 },
-  latRadius: 90,
-  lngRadius: 180,
-};
 const MAX_MATCH_COUNT = 10;
 
 function normalizeText(text: string): string {

@@ -21,6 +21,12 @@ export interface GeoBounds {
   lngRadius: number;
 }
 
+export const WORLD_BOUNDS: GeoBounds = {
+  center: { lat: 0, lng: 0 },
+  latRadius: 90,
+  lngRadius: 180,
+};
+
 function getLongitudeOffset(from: Coordinates, to: Coordinates): number {
   return wrapOffset((to.lng - from.lng) / 360) * 360;
 }
