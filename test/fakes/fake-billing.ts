@@ -7,7 +7,7 @@ export const PURCHASED: BillingResult = {
 
 export class FakeBilling implements Billing {
   isReachable = true;
-  price = '£19.99';
+  price: string | null = '£19.99';
   /** The outcome of the next purchase. */
   purchaseResult: BillingResult = PURCHASED;
   /** What the store account holds, where that differs from what this phone has seen. */

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, {
@@ -72,16 +72,17 @@ export function OnboardingLayout({
 
 function RingsBackdrop(): ReactNode {
   const { accent, primary } = useThemeColors();
+  const gradientId = useId();
   return (
     <View aria-hidden className="absolute inset-0">
       <Svg width="100%" height="100%">
         <Defs>
-          <LinearGradient id="onboardingTint" x1="0" y1="0" x2="0" y2="1">
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={accent} />
             <Stop offset="0.65" stopColor={accent} stopOpacity={0} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill="url(#onboardingTint)" />
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
         {RING_RADII.map(radius => (
           <Circle
             key={radius}

@@ -2,7 +2,7 @@ import Images from 'lucide-react-native/icons/images';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
 import Network from 'lucide-react-native/icons/network';
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { FREE_LIMITS, type LimitKind } from '@/domain/limits';
 import { useIsPremium } from '@/hooks/premium/use-is-premium';
 import { closePremiumSheet, usePremiumStore } from '@/stores/premium-store';
@@ -20,10 +20,21 @@ const LIMIT_SENTENCES: Record<LimitKind, string> = {
   photos: 'A free moment holds one photo.',
 };
 
+const BENEFITS = [
+  { icon: InfinityIcon, title: 'Unlimited moments' },
+  { icon: Network, title: 'Your whole family tree' },
+  { icon: Images, title: 'Four photos for every moment' },
+];
+
+/** In a shorter window the illustrated layout would push the price out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 720;
+
 /** Answers `requestPremium`. It is mounted once, at the root. */
 export function PremiumSheet(): ReactNode {
   const { request, isOpen } = usePremiumStore();
   const isPremium = useIsPremium();
+  const { height, fontScale } = useWindowDimensions();
+  const isIllustrated = height / fontScale >= MIN_ILLUSTRATED_HEIGHT;
 
   // Covers a purchase, a restore, and a pending payment that is approved meanwhile.
   useEffect(() => {
@@ -33,38 +44,40 @@ export function PremiumSheet(): ReactNode {
   if (!request) return null;
   return (
     <Sheet isOpen={isOpen} onClose={() => closePremiumSheet(false)}>
-      <PremiumHeading limitKind={request.limitKind} />
-      <ListGroup>
-        <ListRow icon={InfinityIcon} title="Unlimited moments" />
-        <ListRow icon={Network} title="Your whole family tree" />
-        <ListRow icon={Images} title="Four photos for every moment" />
-      </ListGroup>
+      {isIllustrated && <PremiumMark />}
+      <View className="gap-1.5">
+        <Text role="heading" variant="heading" className="text-center">
+          There’s more to tell
+        </Text>
+        <Text className="text-center text-muted-foreground">
+          {request.limitKind && `${LIMIT_SENTENCES[request.limitKind]} `}
+          Unlock Heartwood once and it’s yours for good.
+        </Text>
+      </View>
+      {isIllustrated ? (
+        <ListGroup>
+          {BENEFITS.map(benefit => (
+            <ListRow key={benefit.title} {...benefit} />
+          ))}
+        </ListGroup>
+      ) : (
+        <Text className="text-center font-sans-medium">
+          {BENEFITS.map(({ title }) => title).join('\n')}
+        </Text>
+      )}
       <PurchaseActions onDecline={() => closePremiumSheet(false)} />
     </Sheet>
   );
 }
 
-function PremiumHeading({
-  limitKind,
-}: {
-  limitKind: LimitKind | null;
-}): ReactNode {
+function PremiumMark(): ReactNode {
   const { gradientCenterColor, accentColor } = COVER_THEMES.forestBrass;
   return (
-    <View className="items-center gap-1.5">
-      <View
-        className="mb-2 rounded-[22px] p-2"
-        style={{ backgroundColor: gradientCenterColor }}
-      >
-        <Logo size={60} color={accentColor} />
-      </View>
-      <Text role="heading" variant="heading" className="text-center">
-        There’s more to tell
-      </Text>
-      <Text className="text-center text-muted-foreground">
-        {limitKind && `${LIMIT_SENTENCES[limitKind]} `}
-        Unlock Heartwood once and it’s yours for good.
-      </Text>
+    <View
+      className="self-center rounded-[22px] p-2"
+      style={{ backgroundColor: gradientCenterColor }}
+    >
+      <Logo size={60} color={accentColor} />
     </View>
   );
 }

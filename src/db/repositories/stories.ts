@@ -4,10 +4,9 @@ import type { Story } from '@/domain/story';
 import type { Connection, Transaction } from '../database';
 import { stories } from '../schema/records';
 import { countMoments } from './moments';
-import { countPeople } from './people';
 import { readSetting, writeSetting, type Setting } from './settings';
 
-export type StorySummary = Story & { momentCount: number; personCount: number };
+export type StorySummary = Story & { momentCount: number };
 
 const ACTIVE_STORY_ID: Setting<string | null> = {
   key: 'activeStoryId',
@@ -31,7 +30,6 @@ export async function listStorySummaries(
     allStories.map(async story => ({
       ...story,
       momentCount: await countMoments(connection, { storyId: story.id }),
-      personCount: await countPeople(connection, story.id),
     })),
   );
 }

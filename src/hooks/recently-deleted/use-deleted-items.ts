@@ -24,7 +24,8 @@ const RESTORED_LOCATIONS: Record<DeletedItemKind, string> = {
 };
 
 const ADJUSTMENT_SENTENCES: Record<RestoreAdjustment, string> = {
-  selfCleared: 'Someone else is now marked as you, and that stays.',
+  selfCleared: 'The person now marked as you stays so.',
+  relationRemoved: 'A link that no longer fits the tree was left out.',
 };
 
 const PURGE_SENTENCES: Record<DeletedItemKind, string> = {

@@ -3,7 +3,7 @@ import {
   listStorySummaries,
   type StorySummary,
 } from '@/db/repositories/stories';
-import { moments, people, stories } from '@/db/schema/records';
+import { moments, stories } from '@/db/schema/records';
 import { RETENTION_DAYS } from '@/domain/record';
 import type { Story } from '@/domain/story';
 import { createStory } from '@/lib/stories/create-story';
@@ -16,7 +16,7 @@ import { useServices } from '../use-services';
 export function useStorySummaries(): StorySummary[] | undefined {
   return useDatabaseQuery({
     key: ['storySummaries'],
-    tables: [stories, moments, people],
+    tables: [stories, moments],
     read: listStorySummaries,
   }).data;
 }

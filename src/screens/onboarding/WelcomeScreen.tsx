@@ -31,9 +31,9 @@ export function WelcomeScreen({
   return (
     <OnboardingLayout
       illustration={<WelcomePrints />}
-      title={'Every life is\nworth telling'}
+      title={'Every life is worth\u00A0telling'}
       message={
-        'Your moments, your family, your book.\nKept on your phone and in your own cloud.'
+        'Your moments, your family, your book. Kept\u00A0on\u00A0your phone and in your own cloud.'
       }
     >
       <StoryNameForm

@@ -18,7 +18,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { Text } from '@/components/ui/Text';
 import type { StorySummary } from '@/db/repositories/stories';
-import { formatCount, joinDetails } from '@/domain/text';
+import { formatCount } from '@/domain/text';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
 import { useDeleteStory, useStorySummaries } from '@/hooks/stories/use-stories';
 import { useServices } from '@/hooks/use-services';
@@ -89,10 +89,7 @@ function StoryListItem({
     <StoryCard
       name={story.name}
       badge={isActive ? 'Open now' : undefined}
-      subtitle={joinDetails([
-        formatCount(story.momentCount, 'moment'),
-        formatCount(story.personCount, 'person', 'people'),
-      ])}
+      subtitle={formatCount(story.momentCount, 'moment')}
       onPress={onOpen}
     >
       <IconButton

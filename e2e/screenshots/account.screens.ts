@@ -1,0 +1,66 @@
+import type { Page } from '@playwright/test';
+import { openTab, pressButton } from '../support/app';
+import { captureScreen } from '../support/capture-screen';
+
+const FRESH_INSTALL = { scenario: 'fresh-install' };
+const RECENTLY_DELETED = { scenario: 'recently-deleted' };
+const EMPTY_STORY = { scenario: 'empty-story' };
+
+/** Opens Settings, then presses each button in turn. */
+function pressInSettings(...buttonNames: (string | RegExp)[]) {
+  return async (page: Page) => {
+    await openTab(page, 'Settings');
+    for (const name of buttonNames) await pressButton(page, name);
+  };
+}
+
+captureScreen('welcome', { ...FRESH_INSTALL, isMain: true });
+captureScreen('sign-in', FRESH_INSTALL, async page => {
+  await page.getByLabel('Name of the story').fill('Margaret’s story');
+  await pressButton(page, 'Start new story');
+});
+
+captureScreen(
+  'settings',
+  { scenario: 'free-limit', isMain: true },
+  pressInSettings(),
+);
+captureScreen('about', EMPTY_STORY, pressInSettings('About and privacy'));
+captureScreen('stories', RECENTLY_DELETED, pressInSettings(/Switch or add/));
+captureScreen(
+  'story-name-error',
+  EMPTY_STORY,
+  pressInSettings(/Switch or add/, 'Add a story', 'Start new story'),
+);
+captureScreen('categories', RECENTLY_DELETED, pressInSettings(/^Categories/));
+captureScreen(
+  'category-edit',
+  EMPTY_STORY,
+  pressInSettings(/^Categories/, 'Love, 0 moments', 'Rename or change colour'),
+);
+captureScreen(
+  'recently-deleted',
+  { ...RECENTLY_DELETED, isMain: true },
+  pressInSettings(/^Recently deleted/),
+);
+captureScreen(
+  'recently-deleted-empty',
+  EMPTY_STORY,
+  pressInSettings('Recently deleted'),
+);
+captureScreen('locked', { scenario: 'locked' });
+
+captureScreen('premium', { scenario: 'free-limit', isMain: true }, page =>
+  pressButton(page, 'Add a moment'),
+);
+captureScreen('premium-unreachable', { scenario: 'store-unreachable' }, page =>
+  pressButton(page, 'Add a moment'),
+);
+captureScreen(
+  'premium-pending',
+  { scenario: 'purchase-pending' },
+  async page => {
+    await pressButton(page, 'Add a moment');
+    await pressButton(page, /^Unlock Premium ·/);
+  },
+);
