@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
-import { purgeExpiredRecords } from '@/lib/deletion/purge';
-import { deleteUnreferencedPhotoFiles } from '@/lib/photos/delete-unreferenced-photo-files';
+import { runMaintenance } from '@/lib/run-maintenance';
 import { useServices } from './use-services';
 
 /** Keeps the clean-up out of the way of the first screen. */
@@ -10,9 +9,7 @@ export function useMaintenance(): void {
   const services = useServices();
   useEffect(() => {
     const timer = setTimeout(() => {
-      purgeExpiredRecords(services)
-        .then(() => deleteUnreferencedPhotoFiles(services))
-        .catch(console.error);
+      runMaintenance(services).catch(console.error);
     }, START_DELAY_MS);
     return () => clearTimeout(timer);
   }, [services]);

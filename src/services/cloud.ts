@@ -17,10 +17,25 @@ export interface CloudStore {
   getUploadQueue(): Promise<UploadQueue>;
 }
 
-export interface ICloud {
+export interface ICloudFile {
+  name: string;
+  isUploaded: boolean;
+  /** Its upload failed because the account is full. */
+  isOverQuota: boolean;
+}
+
+/** The app's private directory in iCloud Drive. The system uploads in the background. */
+export interface ICloudDrive {
   /** An opaque id of the phone's iCloud account, or null when signed out. */
   getAccountId(): Promise<string | null>;
-  store: CloudStore;
+  /** Includes files that are not downloaded, and files that are not uploaded yet. */
+  listFiles(): Promise<ICloudFile[]>;
+  /** Copies the file to `targetPath`. Returns false when it does not exist. */
+  downloadFile(name: string, targetPath: string): Promise<boolean>;
+  /** May move the file at `sourcePath`. Keeps an existing file of that name. */
+  addFile(name: string, sourcePath: string): Promise<void>;
+  /** Accepts a missing file. */
+  deleteFile(name: string): Promise<void>;
 }
 
 /** The iOS keychain or the Android keystore. */

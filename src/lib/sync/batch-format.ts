@@ -3,7 +3,7 @@ import { Gunzip, gzipSync, strFromU8, strToU8 } from 'fflate';
 import { z } from 'zod';
 import { syncRecordSchema, type SyncRecord } from '@/domain/sync-record';
 import { yieldToEventLoop } from '../cancellation';
-import { concatBytes } from './bytes';
+import { concatBytes } from '../bytes';
 import { CloudError } from './cloud-error';
 
 export const MAX_RECORDS_PER_BATCH = 1000;

@@ -2,9 +2,10 @@ import { UserFacingError } from '@/domain/errors';
 
 const USER_MESSAGES = {
   unreachable:
-    'Your cloud can’t be reached. Check your connection, then try again.',
-  signedOut: 'This phone isn’t signed in to your cloud.',
+    'The server can’t be reached. Check its address and your connection, then try again.',
+  signedOut: 'This phone is signed out of your cloud.',
   accountChanged: 'This phone now uses a different iCloud account.',
+  throttled: 'That was too many tries. Wait a minute, then try again.',
   storageFull: 'Your cloud is out of space.',
   updateNeeded:
     'Your story was saved by a newer version of Heartwood. Update the app to open it.',

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import Cloud from 'lucide-react-native/icons/cloud';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Plus from 'lucide-react-native/icons/plus';
+import Server from 'lucide-react-native/icons/server';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState, type ReactNode } from 'react';
+import { formatServerAddress } from '@/domain/server-address';
+import { useServices } from '@/hooks/use-services';
+import type { CloudConfig } from '@/lib/cloud/cloud-config';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { ListGroup } from '../ui/ListGroup';
+import { MenuSheet } from '../ui/MenuSheet';
+
+interface CloudChoicesProps {
+  config: CloudConfig;
+  onChooseICloud: () => void;
+  onChooseNone: () => void;
+}
+
+export function CloudChoices({
+  config,
+  onChooseICloud,
+  onChooseNone,
+}: CloudChoicesProps): ReactNode {
+  const { iCloudDrive } = useServices();
+  const [isServerMenuOpen, setIsServerMenuOpen] = useState(false);
+  return (
+    <>
+      <ListGroup
+        title="Keep a copy in"
+        footer="Every story on this phone goes to the cloud you choose. We run no servers, and can’t see any of it."
+      >
+        {iCloudDrive && (
+          <ChoiceRow
+            title="iCloud"
+            subtitle="Your own Apple account"
+            icon={Cloud}
+            isSelected={config.kind === 'icloud'}
+            onPress={() => config.kind !== 'icloud' && onChooseICloud()}
+          />
+        )}
+        <ChoiceRow
+          title="A family server"
+          subtitle={
+            config.kind === 'server'
+              ? formatServerAddress(config.serverUrl)
+              : 'One that your family runs'
+          }
+          icon={Server}
+          isSelected={config.kind === 'server'}
+          onPress={() => setIsServerMenuOpen(true)}
+        />
+        <ChoiceRow
+          title="No cloud"
+          subtitle="This phone only"
+          icon={Smartphone}
+          isSelected={config.kind === 'none'}
+          onPress={() => config.kind !== 'none' && onChooseNone()}
+        />
+      </ListGroup>
+      <ServerMenu
+        isOpen={isServerMenuOpen}
+        onClose={() => setIsServerMenuOpen(false)}
+      />
+    </>
+  );
+}
+
+function ServerMenu(props: {
+  isOpen: boolean;
+  onClose: () => void;
+}): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <MenuSheet
+      {...props}
+      title="A family server"
+      items={[
+        {
+          title: 'Set it up with a setup code',
+          icon: Plus,
+          onPress: () => navigation.navigate('ConnectServer'),
+        },
+        {
+          title: 'Join with my 12 words',
+          icon: KeyRound,
+          onPress: () => navigation.navigate('JoinServer'),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import Server from 'lucide-react-native/icons/server';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { getUserMessage } from '@/domain/errors';
+import { createRecoveryPhrase } from '@/domain/recovery-phrase';
+import { serverAddressSchema, setupCodeSchema } from '@/domain/server-address';
+import {
+  registerServerAccount,
+  type ServerAccount,
+} from '@/lib/cloud/server-account';
+import { Button } from '../ui/Button';
+import { FieldError } from '../ui/FieldError';
+import { FormIntro } from './FormIntro';
+import { VerbatimField } from './VerbatimField';
+
+const formSchema = z.object({
+  serverUrl: serverAddressSchema,
+  setupCode: setupCodeSchema,
+});
+
+export function ServerSetupForm({
+  onRegistered,
+}: {
+  onRegistered: (account: ServerAccount) => void;
+}): ReactNode {
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { serverUrl: '', setupCode: '' },
+  });
+  const registration = useMutation({
+    mutationFn: async ({
+      serverUrl,
+      setupCode,
+    }: z.infer<typeof formSchema>) => {
+      const account = { serverUrl, phrase: createRecoveryPhrase() };
+      await registerServerAccount(account, setupCode);
+      return account;
+    },
+    onSuccess: onRegistered,
+    // The form shows the error itself.
+    onError: () => undefined,
+    gcTime: 0,
+  });
+
+  function submit(): void {
+    if (registration.isPending) return;
+    void handleSubmit(values => registration.mutate(values))();
+  }
+
+  return (
+    <>
+      <FormIntro
+        icon={Server}
+        title="Your family’s server"
+        message="Whoever looks after it can give you its address and setup code."
+      />
+      <VerbatimField
+        control={control}
+        name="serverUrl"
+        label="Server address"
+        placeholder="story.example.org"
+        inputMode="url"
+      />
+      <VerbatimField
+        control={control}
+        name="setupCode"
+        label="Setup code"
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+      {registration.error && (
+        <FieldError message={getUserMessage(registration.error)} />
+      )}
+      <Button
+        label="Continue"
+        isBusy={registration.isPending}
+        onPress={submit}
+      />
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { SyncSchedulerContext } from '@/hooks/sync/use-sync';
+import { useServices } from '@/hooks/use-services';
+import { SyncScheduler } from '@/lib/sync/sync-scheduler';
+
+/** Keeps sync running for as long as the app is open. */
+export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
+  const services = useServices();
+  const [scheduler] = useState(() => new SyncScheduler(services));
+
+  useEffect(() => scheduler.start(), [scheduler]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') scheduler.requestSync();
+    });
+    return () => subscription.remove();
+  }, [scheduler]);
+
+  return (
+    <SyncSchedulerContext value={scheduler}>{children}</SyncSchedulerContext>
+  );
+}

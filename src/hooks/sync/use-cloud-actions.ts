@@ -1,0 +1,83 @@
+import { countDownloadingPhotos } from '@/db/repositories/photo-transfers';
+import { formatCount } from '@/domain/text';
+import {
+  deleteServerData,
+  disconnectCloud,
+  switchToICloud,
+  type CloudConfig,
+} from '@/lib/cloud/cloud-config';
+import { confirmAction } from '@/stores/confirmation-store';
+import { showError, showNotice } from '@/stores/notices';
+import { useServices } from '../use-services';
+import { useCloudChange } from './use-sync';
+
+type Question = Parameters<typeof confirmAction>[0];
+
+const KEEP_WORDS_MESSAGE =
+  'This phone will forget your 12 words, so make sure you have them written down.';
+
+/** Each action asks before it changes anything. */
+interface CloudActions {
+  chooseICloud: () => void;
+  disconnect: () => void;
+  deleteData: (serverUrl: string) => void;
+  isDeletingData: boolean;
+}
+
+export function useCloudActions(config: CloudConfig): CloudActions {
+  const askThen = useAskThen();
+  const iCloudChoice = useCloudChange(switchToICloud);
+  const disconnection = useCloudChange(disconnectCloud);
+  const deletion = useCloudChange(deleteServerData);
+  const wordsMessage = config.kind === 'server' ? ` ${KEEP_WORDS_MESSAGE}` : '';
+
+  return {
+    chooseICloud: () =>
+      askThen(iCloudChoice.mutate, {
+        title: 'Use this phone’s iCloud?',
+        message: `Every story on this phone, Private moments too, will be copied to the iCloud account it is signed in to.${wordsMessage}`,
+        confirmLabel: 'Use iCloud',
+      }),
+    disconnect: () =>
+      askThen(disconnection.mutate, {
+        title: 'Keep your story on this phone only?',
+        message: `Everything stays on this phone, and the copy in your cloud is left as it is. New changes won’t be copied.${wordsMessage}`,
+        confirmLabel: 'Disconnect',
+      }),
+    deleteData: serverUrl =>
+      askThen(
+        () =>
+          deletion.mutate(serverUrl, {
+            onSuccess: () => showNotice('Your data is gone from the server.'),
+          }),
+        {
+          title: 'Delete your data from the server?',
+          message:
+            'Your stories stay on this phone. The server’s copy is deleted for good, your 12 words stop working, and your other phones stop keeping in step.',
+          confirmLabel: 'Delete from the server',
+          isDestructive: true,
+        },
+      ),
+    isDeletingData: deletion.isPending,
+  };
+}
+
+/** The question also warns about photos that only the current cloud has. */
+function useAskThen(): (action: () => void, question: Question) => void {
+  const { database } = useServices();
+  async function ask(question: Question): Promise<boolean> {
+    const photoCount = await database.read(countDownloadingPhotos);
+    const warning = `\n\nThis phone is still waiting for ${formatCount(photoCount, 'photo')}, which it will have to do without.`;
+    return confirmAction({
+      ...question,
+      message: question.message + (photoCount > 0 ? warning : ''),
+    });
+  }
+  return (action, question) => {
+    ask(question)
+      .then(isConfirmed => {
+        if (isConfirmed) action();
+      })
+      .catch(showError);
+  };
+}

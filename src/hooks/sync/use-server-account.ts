@@ -1,0 +1,64 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+import {
+  connectServer,
+  LAST_SYNC_AT,
+  readServerAccount,
+} from '@/lib/cloud/cloud-config';
+import {
+  fetchServerUsage,
+  verifyServerAccount,
+  type ServerAccount,
+  type ServerUsage,
+} from '@/lib/cloud/server-account';
+import { useServices } from '../use-services';
+import { useSetting } from '../use-setting';
+import { useSyncScheduler } from './use-sync';
+
+/** The form shows `error` itself. */
+export function useJoinServer(): UseMutationResult<void, Error, ServerAccount> {
+  const services = useServices();
+  const scheduler = useSyncScheduler();
+  return useMutation({
+    mutationFn: async account => {
+      await verifyServerAccount(account);
+      await scheduler.changeCloud(() => connectServer(services, account));
+    },
+    onError: () => undefined,
+    gcTime: 0,
+  });
+}
+
+/** Returns undefined while the server has not answered. The status card says why. */
+export function useServerUsage(serverUrl: string): ServerUsage | undefined {
+  const services = useServices();
+  const lastSyncAt = useSetting(LAST_SYNC_AT);
+  return useQuery({
+    queryKey: ['serverUsage', serverUrl, lastSyncAt],
+    queryFn: async () =>
+      fetchServerUsage(await readServerAccount(services, serverUrl)),
+    enabled: lastSyncAt !== undefined,
+    placeholderData: previousUsage => previousUsage,
+    gcTime: 0,
+    throwOnError: false,
+  }).data;
+}
+
+/** Its data is the phrase, or null when the phone's owner was not verified. */
+export function useRevealPhrase(
+  serverUrl: string,
+): UseMutationResult<string | null, Error, void> {
+  const services = useServices();
+  return useMutation({
+    mutationFn: async () => {
+      const verification =
+        await services.deviceLock.verifyOwner('Show your 12 words');
+      if (verification === 'notVerified') return null;
+      return (await readServerAccount(services, serverUrl)).phrase;
+    },
+    gcTime: 0,
+  });
+}

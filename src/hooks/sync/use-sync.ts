@@ -1,0 +1,43 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { createContext, useContext, useSyncExternalStore } from 'react';
+import { settings } from '@/db/schema/device';
+import type { AppServices } from '@/lib/app-services';
+import { readCloudConfig, type CloudConfig } from '@/lib/cloud/cloud-config';
+import type { SyncScheduler } from '@/lib/sync/sync-scheduler';
+import type { SyncStatus } from '@/lib/sync/sync-status';
+import { useDatabaseQuery } from '../use-database-query';
+import { useServices } from '../use-services';
+
+export const SyncSchedulerContext = createContext<SyncScheduler | null>(null);
+
+export function useSyncScheduler(): SyncScheduler {
+  const scheduler = useContext(SyncSchedulerContext);
+  if (!scheduler) throw new Error('useSyncScheduler needs a SyncProvider');
+  return scheduler;
+}
+
+export function useSyncStatus(): SyncStatus {
+  const { subscribe, getStatus } = useSyncScheduler();
+  return useSyncExternalStore(subscribe, getStatus);
+}
+
+/** Returns undefined until the value is read. */
+export function useCloudConfig(): CloudConfig | undefined {
+  const services = useServices();
+  return useDatabaseQuery({
+    key: ['cloudConfig'],
+    tables: [settings],
+    read: connection => readCloudConfig(connection, services),
+  }).data;
+}
+
+/** A mutation that runs `change` between two sync passes. */
+export function useCloudChange<Input = void>(
+  change: (services: AppServices, input: Input) => Promise<void>,
+): UseMutationResult<void, Error, Input> {
+  const services = useServices();
+  const scheduler = useSyncScheduler();
+  return useMutation({
+    mutationFn: input => scheduler.changeCloud(() => change(services, input)),
+  });
+}

@@ -1,0 +1,22 @@
+import type { AppServices } from './app-services';
+import { readCloudConfig } from './cloud/cloud-config';
+import { purgeExpiredRecords } from './deletion/purge';
+import { deleteUnreferencedPhotoFiles } from './photos/delete-unreferenced-photo-files';
+
+export async function runMaintenance(
+  services: Pick<
+    AppServices,
+    'clock' | 'database' | 'fileSystem' | 'iCloudDrive'
+  >,
+): Promise<void> {
+  const config = await services.database.read(connection =>
+    readCloudConfig(connection, services),
+  );
+  const hasCloud =
+    config.kind === 'icloud'
+      ? config.accountId !== null
+      : config.kind !== 'none';
+  // With a cloud, sync purges after each pull, which may first bring a restore.
+  if (!hasCloud) await purgeExpiredRecords(services);
+  await deleteUnreferencedPhotoFiles(services);
+}

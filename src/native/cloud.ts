@@ -1,0 +1,54 @@
+import NetInfo from '@react-native-community/netinfo';
+import NativeICloudDrive from 'heartwood-native/src/NativeICloudDrive';
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+  STORAGE_TYPE,
+} from 'react-native-keychain';
+import type {
+  Connectivity,
+  ICloudDrive,
+  SecureStorage,
+} from '@/services/cloud';
+
+/** Null on Android. */
+export const iCloudDrive: ICloudDrive | null = NativeICloudDrive ?? null;
+
+export const secureStorage: SecureStorage = {
+  readSecret: async name => {
+    const credentials = await getGenericPassword(getKeychainOptions(name));
+    return credentials ? credentials.password : null;
+  },
+  writeSecret: async (name, value) => {
+    const result = await setGenericPassword(name, value, {
+      ...getKeychainOptions(name),
+      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK,
+      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+    });
+    if (!result) throw new Error(`the keychain did not store secret ${name}`);
+  },
+  deleteSecret: async name => {
+    await resetGenericPassword(getKeychainOptions(name));
+  },
+};
+
+// The default probes a Google address, and the app talks only to the user's own cloud.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+export const connectivity: Connectivity = {
+  subscribeToReconnect: listener => {
+    let previousType: string | undefined;
+    return NetInfo.addEventListener(({ type, isConnected }) => {
+      // A change from mobile data to Wi-Fi counts: it can bring a home server in reach.
+      const hasChanged = previousType !== undefined && previousType !== type;
+      previousType = type;
+      if (hasChanged && isConnected) listener();
+    });
+  },
+};
+
+function getKeychainOptions(name: string): { service: string } {
+  return { service: `app.heartwood.${name}` };
+}

@@ -1,0 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { FormIntro } from '@/components/sync/FormIntro';
+import { VerbatimField } from '@/components/sync/VerbatimField';
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { Screen, ScreenBody } from '@/components/ui/Screen';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { getUserMessage } from '@/domain/errors';
+import { recoveryPhraseSchema } from '@/domain/recovery-phrase';
+import { serverAddressSchema } from '@/domain/server-address';
+import { useJoinServer } from '@/hooks/sync/use-server-account';
+import { useConfirmLeave } from '@/hooks/use-confirm-leave';
+import type { StackScreenProps } from '@/navigation/routes';
+
+const formSchema = z.object({
+  serverUrl: serverAddressSchema,
+  phrase: recoveryPhraseSchema,
+});
+
+export function JoinServerScreen({
+  navigation,
+  route,
+}: StackScreenProps<'JoinServer'>): ReactNode {
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { serverUrl: route.params?.serverUrl ?? '', phrase: '' },
+  });
+  const { mutate: join, isPending, error } = useJoinServer();
+  const allowLeave = useConfirmLeave(formState.isDirty);
+  const submit = handleSubmit(account =>
+    join(account, {
+      onSuccess: () => {
+        allowLeave();
+        navigation.goBack();
+      },
+    }),
+  );
+
+  return (
+    <Screen>
+      <StackHeader title="Join a family server" dismissKind="cancel" />
+      <ScreenBody>
+        <FormIntro
+          icon={KeyRound}
+          title="Bring your story here"
+          message="Use the 12 words you wrote down. Any story already on this phone will be shared with your other phones too."
+        />
+        <VerbatimField
+          control={control}
+          name="serverUrl"
+          label="Server address"
+          placeholder="story.example.org"
+          inputMode="url"
+        />
+        <VerbatimField
+          control={control}
+          name="phrase"
+          label="Your 12 words"
+          placeholder="In order, with spaces between"
+          multiline
+          textAlignVertical="top"
+          className="min-h-[124px] leading-[25px]"
+        />
+        {error && <FieldError message={getUserMessage(error)} />}
+        <Button label="Join" isBusy={isPending} onPress={() => void submit()} />
+      </ScreenBody>
+    </Screen>
+  );
+}
