@@ -6,13 +6,13 @@ import {
   createTestStory,
   type TestStory,
 } from '../support/factories';
+import { addTestPerson } from '../support/family-factories';
 import {
   openTab,
   pressButton,
   renderApp,
   typeText,
 } from '../support/render-app';
-import { insertPerson } from '../support/search';
 
 async function searchFor(story: TestStory, query: string) {
   await renderApp(story);
@@ -20,18 +20,18 @@ async function searchFor(story: TestStory, query: string) {
   await typeText('Search your story', query);
 }
 
+function listResultTitles() {
+  return screen
+    .queryAllByTestId('moment-result')
+    .map(row => row.props.accessibilityLabel.split(',')[0]);
+}
+
 function expectResults(expectedTitles: string[]) {
-  return waitFor(() => {
-    const rows = screen.queryAllByTestId('moment-result');
-    const labels: string[] = rows.map(row => row.props.accessibilityLabel);
-    expect(labels.map(label => label.split(',')[0])).toEqual(expectedTitles);
-  });
+  return waitFor(() => expect(listResultTitles()).toEqual(expectedTitles));
 }
 
 function expectResultCount(expectedCount: number) {
-  return waitFor(() =>
-    expect(screen.getAllByTestId('moment-result')).toHaveLength(expectedCount),
-  );
+  return waitFor(() => expect(listResultTitles()).toHaveLength(expectedCount));
 }
 
 it('shows keyword matches before related moments, each once', async () => {
@@ -83,7 +83,7 @@ it('shows the edited title after returning from a result', async () => {
 
 it('lists a person whose name matches', async () => {
   const story = await createTestStory();
-  await insertPerson(story, { name: 'Edith Hartley' });
+  await addTestPerson(story, 'Edith Hartley');
 
   await searchFor(story, 'edi');
 

@@ -1,40 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { insertRecords } from '@/db/records';
 import { listCategories } from '@/db/repositories/categories';
 import { writeSetting } from '@/db/repositories/settings';
-import type { Person } from '@/domain/person';
 import { readMomentResults } from '@/lib/search/search-results';
 import { IS_SYSTEM_INDEX_ENABLED } from '@/lib/search/system-index';
 import type { TestServices } from './create-test-services';
 import type { TestStory } from './factories';
-
-export function buildSearchPerson(storyId: string, overrides: Partial<Person>) {
-  return {
-    id: randomUUID(),
-    storyId,
-    name: 'Edith Hartley',
-    gender: null,
-    birth: null,
-    death: null,
-    listLabel: null,
-    isSelf: false,
-    isPlaceholder: false,
-    importId: null,
-    createdAt: 0,
-    ...overrides,
-  };
-}
-
-export async function insertPerson(
-  story: TestStory,
-  overrides: Partial<Person>,
-) {
-  const person = buildSearchPerson(story.storyId, overrides);
-  await story.database.write(transaction =>
-    insertRecords(transaction, 'person', [person]),
-  );
-  return person;
-}
 
 export async function readCategory(story: TestStory, name: string) {
   const categories = await story.database.read(connection =>

@@ -1,12 +1,13 @@
 import { findPeople, indexPeople } from '@/domain/search/person-search';
 import { parseQuery } from '@/domain/search/query';
-import { buildSearchPerson } from '../../support/search';
+import { buildFamily } from '../../support/family-factories';
 
-const index = indexPeople([
-  buildSearchPerson('story', { name: 'Zoë Ashworth', listLabel: 'Cousin' }),
-  buildSearchPerson('story', { name: '王小明' }),
-  buildSearchPerson('story', { name: 'Unknown parent', isPlaceholder: true }),
-]);
+const { people: family } = buildFamily(['Zoe', 'Wang', 'Unknown'], {
+  Zoe: { name: 'Zoë Ashworth', listLabel: 'Cousin' },
+  Wang: { name: '王小明' },
+  Unknown: { isPlaceholder: true },
+});
+const index = indexPeople(family);
 
 it.each([
   ['ash zoe', ['Zoë Ashworth']],

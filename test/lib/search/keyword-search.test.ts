@@ -12,7 +12,8 @@ import {
   createTestStory,
   type TestStory,
 } from '../../support/factories';
-import { insertPerson, readCategory, readTitles } from '../../support/search';
+import { addTestPerson } from '../../support/family-factories';
+import { readCategory, readTitles } from '../../support/search';
 
 let story: TestStory;
 beforeEach(async () => {
@@ -75,7 +76,7 @@ describe('matching', () => {
       const moment = await addMoment(story, {
         place: { label: 'Whitby', lat: null, lng: null, source: 'typed' },
         categoryId: (await readCategory(story, 'Travel')).id,
-        personIds: [(await insertPerson(story, { name: 'Edith' })).id],
+        personIds: [(await addTestPerson(story, 'Edith')).id],
       });
 
       expect(await search(query)).toEqual([moment.id]);
@@ -177,7 +178,7 @@ describe('after a write', () => {
     const personId = randomUUID();
     const { id } = await addIndexedMoment({ personIds: [personId] });
 
-    await insertPerson(story, { id: personId, name: 'Edith' });
+    await addTestPerson(story, 'Edith', undefined, { id: personId });
 
     expect(await search('edith')).toEqual([id]);
   });
@@ -185,7 +186,7 @@ describe('after a write', () => {
   describe.each(['category', 'person'] as const)('to a %s', kind => {
     async function addTaggedMoment() {
       const category = await readCategory(story, 'Homes');
-      const person = await insertPerson(story, { name: 'Homer' });
+      const person = await addTestPerson(story, 'Homer');
       const moment = await addIndexedMoment(
         kind === 'category'
           ? { categoryId: category.id }

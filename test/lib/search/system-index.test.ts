@@ -10,11 +10,8 @@ import {
   addMoments,
   createTestStory,
 } from '../../support/factories';
-import {
-  insertPerson,
-  readCategory,
-  setSystemIndexEnabled,
-} from '../../support/search';
+import { addTestPerson } from '../../support/family-factories';
+import { readCategory, setSystemIndexEnabled } from '../../support/search';
 
 async function createEnabledStory() {
   const story = await createTestStory({ isPremium: true });
@@ -39,7 +36,7 @@ it('sends what the assistant needs to find, describe and open a moment', async (
     startDate: '1979-06-16',
     place: { label: 'Whitby', lat: 54.5, lng: -0.6, source: 'search' },
     categoryId: (await readCategory(story, 'Love')).id,
-    personIds: [(await insertPerson(story, { name: 'Tom' })).id],
+    personIds: [(await addTestPerson(story, 'Tom')).id],
   });
 
   await reconcileSystemIndex(story);
