@@ -9,6 +9,7 @@ import { AppLockGate } from '@/components/app-lock/AppLockGate';
 import { BackgroundTasks } from '@/components/app/BackgroundTasks';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { ServicesProvider } from '@/components/app/ServicesProvider';
+import { SyncProvider } from '@/components/sync/SyncProvider';
 import { NoticeHost } from '@/components/ui/NoticeHost';
 import { createQueryClient } from '@/hooks/query-client';
 import { useScheme } from '@/hooks/use-theme';
@@ -29,9 +30,11 @@ export function App({ services }: { services: Services }): ReactNode {
               onCatch={() => void services.launchScreen.hide().catch(showError)}
             >
               <ServicesProvider services={services}>
-                <AppLockGate>
-                  <RootNavigator />
-                </AppLockGate>
+                <SyncProvider>
+                  <AppLockGate>
+                    <RootNavigator />
+                  </AppLockGate>
+                </SyncProvider>
                 <BackgroundTasks />
               </ServicesProvider>
             </ErrorBoundary>

@@ -11,6 +11,7 @@ import {
 } from './stand-ins/account';
 import { CanvasBlurhashView } from './stand-ins/CanvasBlurhashView';
 import { CanvasPdfView } from './stand-ins/CanvasPdfView';
+import { browserConnectivity, createBrowserSecureStorage } from './stand-ins/cloud';
 import {
   createBrowserFileExporter,
   createBrowserFilePicker,
@@ -25,6 +26,7 @@ import { createTownPlaceSearch } from './stand-ins/place-search';
 
 export function createPreviewServices(deviceId: string): Services {
   const assetReader = createRemoteService<AssetReader>(
+    connectivity: browserConnectivity,
     deviceId,
     'assetReader',
     ['readAsset'],
@@ -49,6 +51,7 @@ export function createPreviewServices(deviceId: string): Services {
         return Promise.resolve();
       },
     },
+    iCloudDrive: null,
     imageProcessor: createRemoteService<ImageProcessor>(
       deviceId,
       'imageProcessor',
@@ -71,6 +74,7 @@ export function createPreviewServices(deviceId: string): Services {
       ),
     PdfView: CanvasPdfView,
     photoPicker: createBrowserPhotoPicker(fileSystem),
+    secureStorage: createBrowserSecureStorage(deviceId),
     placeSearch: createTownPlaceSearch(assetReader),
     systemIndex: createBrowserSystemIndex(),
   };

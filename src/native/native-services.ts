@@ -3,6 +3,7 @@ import BootSplash from 'react-native-bootsplash';
 import { createWordVectorEmbedder } from '@/lib/search/word-vector-embedder';
 import type { Services } from '@/services/services';
 import { BlurhashView } from './BlurhashView';
+import { connectivity, iCloudDrive, secureStorage } from './cloud';
 import { fileExporter, filePicker } from './file-exchange';
 import { assetReader, fileSystem } from './file-system';
 import { imageProcessor } from './image-processor';
@@ -18,11 +19,13 @@ export function createNativeServices(): Services {
     assetReader,
     BlurhashView,
     clock: { getTime: () => Date.now() },
+    connectivity,
     embedder: createWordVectorEmbedder(assetReader),
     fileExporter,
     filePicker,
     fileSystem,
     flagStore: createAsyncStorage('flags'),
+    iCloudDrive,
     imageProcessor,
     launchScreen: { hide: () => BootSplash.hide({ fade: true }) },
     linkSource: createLinkSource(),
@@ -30,6 +33,7 @@ export function createNativeServices(): Services {
     PdfView,
     photoPicker,
     placeSearch,
+    secureStorage,
     systemIndex,
   };
 }

@@ -17,6 +17,7 @@ import { momentScreens } from './groups/moment-screens';
 import { onboardingScreens } from './groups/onboarding-screens';
 import { searchScreens } from './groups/search-screens';
 import { settingsScreens } from './groups/settings-screens';
+import { syncScreens } from './groups/sync-screens';
 import { DeepLinkHandler } from './linking';
 import { storybookScreens } from './groups/storybook-screens';
 import { Stack } from './stack';
@@ -55,6 +56,7 @@ export function RootNavigator(): ReactNode {
                 {mapScreens}
                 {searchScreens}
                 {settingsScreens}
+                {syncScreens}
                 {storybookScreens}
               </>
             ) : (

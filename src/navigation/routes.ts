@@ -12,6 +12,11 @@ export type TabParams = {
 };
 
 export type StackParams = {
+  CloudCheck: undefined;
+  Cloud: undefined;
+  ConnectServer: undefined;
+  JoinServer: { serverUrl: string } | undefined;
+  EarlierVersions: { momentId: string };
   Welcome: undefined;
   SignIn: { storyName: string; provider: SignInProvider };
   Stories: undefined;

@@ -1,5 +1,6 @@
 import type { Authenticator } from './authenticator';
 import type { Billing } from './billing';
+import type { Connectivity, ICloudDrive, SecureStorage } from './cloud';
 import type { Clock, FlagStore, LaunchScreen } from './device';
 import type { DeviceLock } from './device-lock';
 import type { FileExporter, FilePicker } from './file-exchange';
@@ -18,12 +19,15 @@ export interface Services {
   billing: Billing;
   BlurhashView: BlurhashView;
   clock: Clock;
+  connectivity: Connectivity;
   embedder: Embedder;
   deviceLock: DeviceLock;
   fileExporter: FileExporter;
   filePicker: FilePicker;
   fileSystem: FileSystem;
   flagStore: FlagStore;
+  /** Null on a platform without iCloud. */
+  iCloudDrive: ICloudDrive | null;
   imageProcessor: ImageProcessor;
   launchScreen: LaunchScreen;
   linkSource: LinkSource;
@@ -31,5 +35,6 @@ export interface Services {
   PdfView: PdfView;
   photoPicker: PhotoPicker;
   placeSearch: PlaceSearch;
+  secureStorage: SecureStorage;
   systemIndex: SystemIndex;
 }

@@ -4,6 +4,7 @@ import { pressButton, renderApp, typeText } from '../support/render-app';
 
 it('acceptance 1: finishing onboarding on a fresh install shows the empty timeline', async () => {
   await renderApp(await createTestServices());
+  await pressButton('Get started');
 
   await typeText('Name of the story', 'Margaret’s story');
   await pressButton('Start new story');

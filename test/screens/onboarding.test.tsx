@@ -9,6 +9,7 @@ import {
 
 it('creates "My story" when the user skips', async () => {
   await renderApp(await createTestServices());
+  await pressButton('Get started');
 
   await pressButton('Skip');
   await pressButton('Later');
@@ -23,6 +24,7 @@ it.each([
   ['61 characters long', 'a'.repeat(61), 'Keep the name to 60 characters.'],
 ])('refuses a story name that is %s', async (_, name, expectedMessage) => {
   await renderApp(await createTestServices());
+  await pressButton('Get started');
 
   await typeText('Name of the story', name);
   await pressButton('Start new story');
@@ -32,6 +34,7 @@ it.each([
 
 it('shows the account in Settings after signing in', async () => {
   await renderApp(await createTestServices());
+  await pressButton('Get started');
 
   await pressButton('Skip');
   await pressButton('Sign in with Apple');
@@ -46,6 +49,7 @@ it('shows no error when sign-in is cancelled', async () => {
   const services = await createTestServices();
   services.authenticator.signInResult = null;
   await renderApp(services);
+  await pressButton('Get started');
 
   await pressButton('Skip');
   await pressButton('Sign in with Apple');
@@ -59,6 +63,7 @@ it('says so when sign-in fails', async () => {
   const services = await createTestServices();
   services.authenticator.signInResult = new Error('network is unreachable');
   await renderApp(services);
+  await pressButton('Get started');
 
   await pressButton('Skip');
   await pressButton('Sign in with Apple');
@@ -70,6 +75,7 @@ it('leaves out the sign-in step in a build without a provider', async () => {
   const services = await createTestServices();
   services.authenticator.provider = null;
   await renderApp(services);
+  await pressButton('Get started');
 
   await pressButton('Skip');
 
@@ -78,6 +84,7 @@ it('leaves out the sign-in step in a build without a provider', async () => {
 
 it('offers sign-in again after signing out', async () => {
   await renderApp(await createTestServices());
+  await pressButton('Get started');
   await pressButton('Skip');
   await pressButton('Sign in with Apple');
   await openTab('Settings');

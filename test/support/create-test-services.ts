@@ -6,6 +6,10 @@ import { createNodeServices } from '../../dev/node/node-services';
 import { FakeAuthenticator } from '../fakes/fake-authenticator';
 import { FakeBilling } from '../fakes/fake-billing';
 import { FakeClock } from '../fakes/fake-clock';
+import {
+  FakeConnectivity,
+  FakeSecureStorage,
+} from '../fakes/fake-cloud-services';
 import { FakeDeviceLock } from '../fakes/fake-device-lock';
 import { FakeFileExporter, FakeFilePicker } from '../fakes/fake-file-exchange';
 import { FakeLinkSource } from '../fakes/fake-link-source';
@@ -33,6 +37,7 @@ export async function createTestServices(
     billing: new FakeBilling(),
     BlurhashView: () => null,
     clock: new FakeClock(),
+    connectivity: new FakeConnectivity(),
     deviceLock: new FakeDeviceLock(),
     fileExporter: new FakeFileExporter(fileSystem),
     filePicker: new FakeFilePicker(fileSystem),
@@ -40,10 +45,12 @@ export async function createTestServices(
       getItem: async (key: string) => flags.get(key) ?? null,
       setItem: async (key: string, value: string) => void flags.set(key, value),
     },
+    iCloudDrive: null,
     launchScreen: { hide: async () => {} },
     linkSource: new FakeLinkSource(),
     PdfView: () => null,
     photoPicker: new FakePhotoPicker(fileSystem),
+    secureStorage: new FakeSecureStorage(),
     placeSearch: new FakePlaceSearch(),
     systemIndex: new FakeSystemIndex(),
   };

@@ -5,6 +5,7 @@ import type { MomentDetails } from '@/domain/moment';
 import { useDeleteMoment } from '@/hooks/moments/use-delete-moment';
 import { PlaceCard } from '../map/PlaceCard';
 import { PersonChips } from '../family/PersonChips';
+import { EarlierVersionsRow } from '../sync/EarlierVersionsRow';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { MomentHeading } from './MomentHeading';
@@ -21,6 +22,7 @@ export function MomentBody({ moment }: { moment: MomentDetails }): ReactNode {
       )}
       <PersonChips personIds={moment.personIds} />
       <PlaceCard moment={moment} />
+      <EarlierVersionsRow momentId={moment.id} />
       <Button
         label="Delete this moment"
         icon={Trash}

@@ -1,11 +1,15 @@
+import { CloudCheckScreen } from '@/screens/onboarding/CloudCheckScreen';
 import { SignInScreen } from '@/screens/onboarding/SignInScreen';
 import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
 import { RecentlyDeletedScreen } from '@/screens/settings/RecentlyDeletedScreen';
 import { Stack } from '../stack';
+import { joinServerScreen } from './sync-screens';
 
 /** The routes while the device holds no story. The first one opens. */
 export const onboardingScreens = (
   <>
+    <Stack.Screen name="CloudCheck" component={CloudCheckScreen} />
+    {joinServerScreen}
     <Stack.Screen name="Welcome" component={WelcomeScreen} />
     <Stack.Screen name="SignIn" component={SignInScreen} />
     <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />

@@ -12,6 +12,7 @@ import { RecentlyDeletedRow } from '@/components/recently-deleted/RecentlyDelete
 import { SystemSearchRow } from '@/components/search/SystemSearchRow';
 import { StoryCard } from '@/components/stories/StoryCard';
 import { StorybookRow } from '@/components/storybook/StorybookRow';
+import { CloudRow } from '@/components/sync/CloudRow';
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -38,6 +39,7 @@ export function SettingsScreen(): ReactNode {
           <FreeTierBanner />
         </View>
         <ListGroup title="Keeping it safe">
+          <CloudRow />
           <RecentlyDeletedRow />
         </ListGroup>
         <ListGroup title="Privacy">

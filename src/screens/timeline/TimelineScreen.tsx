@@ -1,6 +1,7 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { SafekeepingReminder } from '@/components/sync/SafekeepingReminder';
 import { CategoryChips } from '@/components/timeline/CategoryChips';
 import { DraftCallout } from '@/components/timeline/DraftCallout';
 import { EmptyTimeline } from '@/components/timeline/EmptyTimeline';
@@ -39,6 +40,7 @@ export function TimelineScreen(): ReactNode {
         />
       )}
       <DraftCallout />
+      <SafekeepingReminder />
       <TimelineList
         filter={{ storyId: story.id, categoryId: category?.id }}
         emptyState={

@@ -1,4 +1,4 @@
-import { concatBytes } from './bytes';
+import { concatBytes } from '../../bytes';
 
 const START_OF_IMAGE = 0xffd8;
 const START_OF_SCAN = 0xffda;

@@ -1,6 +1,6 @@
 import type { PDFDocument } from 'pdfkit';
 import type { FileSystem } from '@/services/file-system';
-import { concatBytes } from './bytes';
+import { concatBytes } from '../../bytes';
 
 /** A chunk of this size is a photo, which is written without being copied. */
 const LARGE_CHUNK_BYTE_COUNT = 64 * 1024;
