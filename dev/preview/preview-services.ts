@@ -11,7 +11,10 @@ import {
 } from './stand-ins/account';
 import { CanvasBlurhashView } from './stand-ins/CanvasBlurhashView';
 import { CanvasPdfView } from './stand-ins/CanvasPdfView';
-import { browserConnectivity, createBrowserSecureStorage } from './stand-ins/cloud';
+import {
+  browserConnectivity,
+  createBrowserSecureStorage,
+} from './stand-ins/cloud';
 import {
   createBrowserFileExporter,
   createBrowserFilePicker,
@@ -26,7 +29,6 @@ import { createTownPlaceSearch } from './stand-ins/place-search';
 
 export function createPreviewServices(deviceId: string): Services {
   const assetReader = createRemoteService<AssetReader>(
-    connectivity: browserConnectivity,
     deviceId,
     'assetReader',
     ['readAsset'],
@@ -38,6 +40,7 @@ export function createPreviewServices(deviceId: string): Services {
     billing: previewBilling,
     BlurhashView: CanvasBlurhashView,
     clock: { getTime: () => Date.now() },
+    connectivity: browserConnectivity,
     embedder: createWordVectorEmbedder(assetReader),
     deviceLock: previewDeviceLock,
     fileExporter: createBrowserFileExporter(fileSystem),
