@@ -22,9 +22,7 @@ captureScreen('family-empty', { scenario: 'empty-story' }, page =>
 
 captureScreen('family-blended', blended, openTree);
 
-captureScreen('family-large', { scenario: 'large-family' }, async page => {
-  await openTree(page);
-});
+captureScreen('family-large', { scenario: 'large-family' }, openTree);
 
 captureScreen('family-list', { ...blended, isMain: true }, openList);
 
@@ -73,6 +71,6 @@ captureScreen('family-chips', blended, openMoment);
 
 captureScreen('family-who-was-there', blended, async page => {
   await openMoment(page);
-  await pressButton(page, /^Edit/);
+  await pressButton(page, 'Edit');
   await pressButton(page, 'Who was there');
 });

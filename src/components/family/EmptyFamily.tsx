@@ -15,7 +15,7 @@ export function EmptyFamily(): ReactNode {
       <EmptyState
         icon={Network}
         title="Your tree starts with you"
-        message="Then add parents, partners and children, from great-grandparents to great-grandchildren."
+        message="Then add your parents, partners and children, up to seven generations."
       >
         <Button
           label="Add yourself"

@@ -40,7 +40,7 @@ export function buildFamilyGraph(
     const to = nodesById.get(toPersonId);
     if (from && to && from !== to) connectNodes(kind, from, to);
   }
-  nodes.forEach(sortRelatives);
+
   const self = nodes.find(node => node.person.isSelf) ?? null;
   return { nodes, nodesById, self };
 }
@@ -97,19 +97,23 @@ function connectNodes(
   to: FamilyNode,
 ): void {
   if (kind === 'parent' && !to.parents.includes(from)) {
-    to.parents.push(from);
-    from.children.push(to);
+    insertSorted(to.parents, from, compareByIndex);
+    insertSorted(from.children, to, compareByBirth);
   } else if (kind === 'partner' && !to.partners.includes(from)) {
-    to.partners.push(from);
-    from.partners.push(to);
+    insertSorted(to.partners, from, compareByIndex);
+    insertSorted(from.partners, to, compareByIndex);
   }
 }
 
-/** Makes the graph independent of the order of its relations. */
-function sortRelatives({ parents, children, partners }: FamilyNode): void {
-  if (children.length > 1) children.sort(compareByBirth);
-  if (parents.length > 1) parents.sort(compareByIndex);
-  if (partners.length > 1) partners.sort(compareByIndex);
+/** Sorted lists make the graph independent of the order of its relations. */
+function insertSorted(
+  nodes: FamilyNode[],
+  node: FamilyNode,
+  compare: (first: FamilyNode, second: FamilyNode) => number,
+): void {
+  const index = nodes.findIndex(other => compare(node, other) < 0);
+  if (index === -1) nodes.push(node);
+  else nodes.splice(index, 0, node);
 }
 
 function compareByIndex(first: FamilyNode, second: FamilyNode): number {

@@ -1,3 +1,4 @@
+import { minBy } from 'es-toolkit';
 import type { Point } from './layout/geometry';
 
 export interface Size {
@@ -24,18 +25,38 @@ const MAX_FIT_SCALE = 1.3;
 export const MIN_SCALE = 0.3;
 export const MAX_SCALE = 2.5;
 const PADDING = 12;
+const TOP_ARROW_HEIGHT = 32;
 
-/** Fits the whole tree when its names stay readable, and otherwise frames the focus. */
+/** What the camera needs to know of a tree, all in one coordinate system. */
+export interface TreeOutline {
+  bounds: Box;
+  /** The center of the focus's avatar. */
+  focusPoint: Point;
+  rowTops: number[];
+}
+
+/**
+ * Fits the whole tree when its names stay readable. Otherwise frames the focus,
+ * with a whole row at the top of the viewport.
+ */
 export function getOpeningCamera(
-  bounds: Box,
-  focus: Point,
+  { bounds, focusPoint, rowTops }: TreeOutline,
   viewport: Size,
   fontScale: number,
 ): Camera {
   const fitScale = getFitScale(bounds, viewport);
   const isReadable = fitScale >= MIN_READABLE_SCALE * fontScale;
   const scale = isReadable ? fitScale : fontScale;
-  return frameBounds({ ...focus, scale }, bounds, viewport);
+  const centerOffset = (viewport.height / 2 - TOP_ARROW_HEIGHT) / scale;
+  const y = minBy(
+    rowTops.map(top => top + centerOffset),
+    candidate => Math.abs(candidate - focusPoint.y),
+  );
+  return frameBounds(
+    { x: focusPoint.x, y: y ?? focusPoint.y, scale },
+    bounds,
+    viewport,
+  );
 }
 
 /** Shows as much of the tree around `center` as MIN_SCALE allows. */

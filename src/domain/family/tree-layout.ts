@@ -69,16 +69,15 @@ function countHiddenRelatives(
   node: FamilyNode,
   { verticesByNode }: VertexSet,
 ): number {
-  const hidden: FamilyNode[] = [];
-  const addHidden = (relative: FamilyNode): void => {
-    if (verticesByNode[relative.index] || relative.person.isPlaceholder) return;
-    if (!hidden.includes(relative)) hidden.push(relative);
-  };
-  node.partners.forEach(addHidden);
-  node.children.forEach(addHidden);
-  for (const parent of node.parents) {
-    addHidden(parent);
-    parent.children.forEach(addHidden);
-  }
-  return hidden.length;
+  const relatives = node.partners.concat(
+    node.children,
+    node.parents,
+    ...node.parents.map(parent => parent.children),
+  );
+  return relatives.filter(
+    (relative, position) =>
+      !verticesByNode[relative.index] &&
+      !relative.person.isPlaceholder &&
+      relatives.indexOf(relative) === position,
+  ).length;
 }

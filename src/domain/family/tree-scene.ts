@@ -1,5 +1,6 @@
+import { uniq } from 'es-toolkit';
 import type { FamilyGraph } from './graph';
-import { intersectBoxes, type Box } from './tree-camera';
+import { intersectBoxes, type Box, type TreeOutline } from './tree-camera';
 import {
   computeTreeLayout,
   type Point,
@@ -19,13 +20,10 @@ export const SCREEN_LAYOUT_OPTIONS: TreeLayoutOptions = {
 };
 
 /** A layout at a position. Its own coordinates start at the corner of `bounds`. */
-export interface TreeScene {
+export interface TreeScene extends TreeOutline {
   graph: FamilyGraph;
   focusId: string;
   layout: TreeLayout;
-  bounds: Box;
-  /** The center of the focus's avatar. */
-  focusPoint: Point;
 }
 
 /** The focus stays where it was in `previous`, so that the tree rearranges around it. */
@@ -51,7 +49,8 @@ export function createTreeScene(
     right: left + layout.width,
     bottom: top + layout.height,
   };
-  return { graph, focusId, layout, bounds, focusPoint };
+  const rowTops = uniq(layout.nodes.map(({ y }) => top + y));
+  return { graph, focusId, layout, bounds, focusPoint, rowTops };
 }
 
 /** Lists the nodes that touch `box`, which is in the layout's own coordinates. */

@@ -44,12 +44,7 @@ export function useSceneCamera(scene: TreeScene, viewport: Size): SceneCamera {
   const { bounds, focusPoint, focusId, layout } = scene;
   // Labels have a fixed size in the tree, so large text zooms the whole of it.
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const openingCamera = getOpeningCamera(
-    bounds,
-    focusPoint,
-    viewport,
-    fontScale,
-  );
+  const openingCamera = getOpeningCamera(scene, viewport, fontScale);
   const values = useCameraValues(openingCamera);
   const mountedCamera = useMountedCamera(values, openingCamera, viewport);
   const framedFocusIdRef = useRef(focusId);

@@ -97,7 +97,7 @@ function LifeDateRows({
       {!isLifeDateEmpty(value) && (
         <SwitchRow
           icon={EqualApproximately}
-          title={`${fieldProps.label} about then`}
+          title={`The date of ${noun} is a guess`}
           isOn={value.isApproximate}
           onChange={isApproximate => onChange({ ...value, isApproximate })}
         />

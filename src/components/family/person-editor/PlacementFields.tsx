@@ -39,6 +39,9 @@ export function PlacementFields({
   const { placement, linkedPerson } = state;
   const anchor = family.graph.nodesById.get(placement.anchorId);
   if (!anchor) return null;
+  // No answer to a later question could make room for this relative.
+  const isAnchorFull =
+    error !== null && !linkedPerson && error.rule !== 'noSharedParent';
 
   function resetPlacement(anchorId: string, kind: PlacementKind): void {
     const node = family.graph.nodesById.get(anchorId);
@@ -71,7 +74,7 @@ export function PlacementFields({
           </View>
         )}
       </ListGroup>
-      {error?.rule !== 'generationLimit' && (
+      {!isAnchorFull && (
         <PlacementQuestions
           family={family}
           anchor={anchor}
@@ -79,7 +82,7 @@ export function PlacementFields({
           onChange={next => onChange({ ...state, placement: next })}
         />
       )}
-      {family.people.length > 1 && (
+      {family.people.length > 1 && !isAnchorFull && (
         <LinkedPersonFields family={family} state={state} onChange={onChange} />
       )}
     </>

@@ -2,9 +2,10 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   getVisibleBox,
   isScaleReadable,
@@ -22,6 +23,7 @@ import { useSceneCamera, useTreeScene } from '@/hooks/family/use-tree-scene';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
 import { IconButton } from '../../ui/IconButton';
 import { EdgeArrows } from './EdgeArrows';
+import { EdgeFade } from './EdgeFade';
 import { TreeConnectors } from './TreeConnectors';
 import { TreeNodeView } from './TreeNodeView';
 
@@ -36,10 +38,14 @@ interface FamilyTreeProps {
 export function FamilyTree(props: FamilyTreeProps): ReactNode {
   const [size, setSize] = useState<Size>();
   const clearance = useBottomClearance();
+  const insets = useSafeAreaInsets();
+  // On a tablet, the tree is wider than the Screen's column of text.
+  const width = useWindowDimensions().width - insets.left - insets.right;
   return (
     <View
       testID="family-tree"
-      className="flex-1 overflow-hidden"
+      className="flex-1 self-center overflow-hidden"
+      style={{ width }}
       onLayout={({ nativeEvent: { layout } }) => {
         // A tab that is not showing can report a size of zero.
         if (layout.height > clearance) setSize(layout);
@@ -115,6 +121,9 @@ function TreeCanvas({
           </Animated.View>
         </View>
       </GestureDetector>
+      {edges.map(
+        edge => edge !== 'bottom' && <EdgeFade key={edge} edge={edge} />,
+      )}
       <View pointerEvents="box-none" className="absolute" style={viewport}>
         <EdgeArrows edges={edges} onPress={camera.stepToward} />
         <View className="absolute bottom-0 right-[25px] gap-2">

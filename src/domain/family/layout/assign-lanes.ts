@@ -50,19 +50,21 @@ function createSpan(union: Union): Span {
   return { union, stemX, minX, maxX, overlapping: [], state: 'new' };
 }
 
-/** Assigns the spans that belong above `span` first, then the next lane down to it. */
+/** Assigns the spans that belong above `span` first, then the first free lane below them. */
 function assignLane(span: Span): void {
   if (span.state !== 'new') return;
   span.state = 'visiting';
+  let lane = 0;
   for (const other of span.overlapping) {
     if (getStackingCost(other, span) < getStackingCost(span, other)) {
       assignLane(other);
+      lane = Math.max(lane, other.union.lane + 1);
     }
   }
-  for (const { state, union } of span.overlapping) {
-    if (state !== 'assigned') continue;
-    span.union.lane = Math.max(span.union.lane, union.lane + 1);
-  }
+  const occupiesLane = ({ state, union }: Span): boolean =>
+    state === 'assigned' && union.lane === lane;
+  while (span.overlapping.some(occupiesLane)) lane++;
+  span.union.lane = lane;
   span.state = 'assigned';
 }
 

@@ -62,15 +62,16 @@ function claimPartnerChains(vertex: Vertex): Vertex[][] {
 
 /** With several partners, the first goes on the left and the rest on the right. */
 function placePartners(root: Vertex, partnerSide: Side): Vertex[] {
-  const [firstChain = [], ...otherChains] = claimPartnerChains(root);
-  if (otherChains.length === 0) {
+  const chains = claimPartnerChains(root);
+  const firstChain = chains[0] ?? [];
+  if (chains.length < 2) {
     placeBeside(root, firstChain, partnerSide);
-    return [root, ...firstChain];
+    return [root].concat(firstChain);
   }
-  const others = otherChains.flat();
+  const others = chains.slice(1).flat();
   placeBeside(root, firstChain, 'left');
   placeBeside(root, others, 'right');
-  return [root, ...firstChain, ...others];
+  return [root].concat(firstChain, others);
 }
 
 /** The eldest's partner goes on the outside, which keeps the siblings' line short. */

@@ -1,3 +1,4 @@
+import { isAncestorOf } from '../graph';
 import {
   createCluster,
   getSign,
@@ -5,7 +6,11 @@ import {
   shiftVertices,
   type Cluster,
 } from './packing';
-import { claimPedigree, placeAncestors } from './place-ancestors';
+import {
+  claimPedigree,
+  placeAncestors,
+  type Pedigree,
+} from './place-ancestors';
 import { placeDescendants } from './place-descendants';
 import { getStemX } from './unions';
 import type { Side, Union, Vertex, VertexSet } from './vertices';
@@ -17,7 +22,10 @@ import type { Side, Union, Vertex, VertexSet } from './vertices';
 export function placeVertices({ focus, vertices }: VertexSet): void {
   const cluster = createCluster();
   const pedigree = claimPedigree(focus, null);
-  packBranch(cluster, placeDescendants(focus, 'right'), 'right');
+  const partnerSide = hasCousinPartner(focus, pedigree.parents[0])
+    ? 'left'
+    : 'right';
+  packBranch(cluster, placeDescendants(focus, partnerSide), 'right');
   const ancestors = placeAncestors(pedigree, 'left');
   packBranch(cluster, ancestors, 'right');
 
@@ -32,6 +40,19 @@ export function placeVertices({ focus, vertices }: VertexSet): void {
     packSideBranches(cluster, [...unions]);
   }
   packRemainder(cluster, vertices);
+}
+
+/** Whether a partner of `focus` descends from someone in `pedigree`, and so belongs on its side. */
+function hasCousinPartner(focus: Vertex, pedigree?: Pedigree): boolean {
+  return (
+    pedigree !== undefined &&
+    (focus.partners.some(
+      partner =>
+        partner.isBloodRelative &&
+        isAncestorOf(pedigree.vertex.node, partner.node),
+    ) ||
+      pedigree.parents.some(parent => hasCousinPartner(focus, parent)))
+  );
 }
 
 /** Sends each union's unplaced children to the side where their line crosses least. */

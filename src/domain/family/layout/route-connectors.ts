@@ -20,10 +20,12 @@ export function routeConnector(
     x: geometry.getX(getStemX(union)),
     y: geometry.getRowTop(first.row) + (second ? avatarSize / 2 : nodeHeight),
   };
-  const lines = second ? [routeCouple(first, second, stem, geometry)] : [];
-  for (const child of children) {
-    lines.push(routeDescent(stem, union, child, geometry));
-  }
+  const descents = children.map(child =>
+    routeDescent(stem, union, child, geometry),
+  );
+  const lines = second
+    ? [routeCouple(first, second, stem, geometry)].concat(descents)
+    : descents;
   return {
     parentIds: (second ? [first, second] : [first]).map(getPersonId),
     childIds: children.map(getPersonId),
@@ -64,14 +66,15 @@ function routeDescent(
 ): Point[] {
   const laneY = geometry.getLaneY(union);
   const end = { x: geometry.getX(child.x), y: geometry.getRowTop(child.row) };
-  const points = [start, { x: start.x, y: laneY }, { x: end.x, y: laneY }];
+  const firstCorner = { x: start.x, y: laneY };
+  const secondCorner = { x: end.x, y: laneY };
   const nextUnion = child.isWaypoint ? child.unions[0] : undefined;
   const nextChild = nextUnion?.children[0];
   if (nextUnion && nextChild) {
-    return points.concat(routeDescent(end, nextUnion, nextChild, geometry));
+    const rest = routeDescent(end, nextUnion, nextChild, geometry);
+    return [start, firstCorner, secondCorner, ...rest];
   }
-  points.push(end);
-  return points;
+  return [start, firstCorner, secondCorner, end];
 }
 
 function getPersonId({ node }: Vertex): string {

@@ -59,15 +59,16 @@ export function getHubAndSpoke(
     : { hub: second, spoke: first };
 }
 
-/** Under 0.5, so that it misses the stem of a couple who share that gap. */
-const SPOKE_STEM_OFFSET = 0.45;
+/** Under 0.5, so that a spoke's stem misses that of a couple who share its gap. */
+const SHARED_GAP_OFFSET = 0.45;
 
 /** Returns where the line to the children leaves the parents' row. */
 export function getStemX({ first, second }: Union): number {
   if (!second) return first.x;
   if (isSideBySide(first, second)) return (first.x + second.x) / 2;
   const { hub, spoke } = getHubAndSpoke(first, second);
-  return spoke.x + Math.sign(hub.x - spoke.x) * SPOKE_STEM_OFFSET;
+  const offset = spoke.partners.length > 1 ? SHARED_GAP_OFFSET : 0.5;
+  return spoke.x + Math.sign(hub.x - spoke.x) * offset;
 }
 
 function addChild(union: Union, child: Vertex): void {

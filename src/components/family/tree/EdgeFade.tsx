@@ -1,0 +1,39 @@
+import { useId, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { useThemeColors } from '@/hooks/use-theme';
+
+const FADES = {
+  left: {
+    className: 'absolute inset-y-0 left-0 w-5',
+    direction: { x1: 0, y1: 0, x2: 1, y2: 0 },
+  },
+  right: {
+    className: 'absolute inset-y-0 right-0 w-5',
+    direction: { x1: 1, y1: 0, x2: 0, y2: 0 },
+  },
+  top: {
+    className: 'absolute inset-x-0 top-0 h-8',
+    direction: { x1: 0, y1: 0, x2: 0, y2: 1 },
+  },
+};
+
+/** Fades the tree into the background where it runs off an edge. */
+export function EdgeFade({ edge }: { edge: keyof typeof FADES }): ReactNode {
+  const gradientId = useId();
+  const { background } = useThemeColors();
+  const { className, direction } = FADES[edge];
+  return (
+    <View pointerEvents="none" className={className}>
+      <Svg aria-hidden width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={gradientId} {...direction}>
+            <Stop offset="0" stopColor={background} stopOpacity={1} />
+            <Stop offset="1" stopColor={background} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,284 @@
+import { range } from 'es-toolkit';
+import { people } from '@/db/schema/records';
+import {
+  createParentLink,
+  createPartnerLink,
+  type Placement,
+} from '@/domain/family/placement';
+import { LimitReachedError } from '@/domain/limits';
+import { deletePerson, restorePerson } from '@/lib/family/delete-person';
+import { linkRelative, unlinkRelatives } from '@/lib/family/relatives';
+import { markAsSelf, savePerson } from '@/lib/family/save-person';
+import { createTestStory } from '../../support/factories';
+import {
+  addAncestors,
+  addTestPerson,
+  addTestSelf,
+  buildDate,
+  readRelativeNames,
+  readTestFamily,
+} from '../../support/family-factories';
+
+async function createStoryWithSelf() {
+  const story = await createTestStory();
+  return { story, self: await addTestSelf(story, { name: 'Me' }) };
+}
+
+/** Self, two parents, a partner, and a line up to a great-grandparent and down to a great-grandchild. */
+async function createSevenGenerations() {
+  const { story, self } = await createStoryWithSelf();
+  const add = (name: string, kind: Placement['kind'], { id }: { id: string }) =>
+    addTestPerson(story, name, { kind, anchorId: id });
+  const mum = await add('Mum', 'parent', self);
+  await add('Dad', 'parent', self);
+  const partner = await add('Tom', 'partner', self);
+  const top = { id: await addAncestors(story, mum.id, ['Gran', 'Great-gran']) };
+  const child = await add('Child', 'child', self);
+  const bottom = await add(
+    'Great-grandchild',
+    'child',
+    await add('Grandchild', 'child', child),
+  );
+  return { story, self, mum, partner, top, child, bottom };
+}
+
+describe('addRelative', () => {
+  it('gives a sibling all of the anchor’s parents by default', async () => {
+    const { story, self } = await createSevenGenerations();
+    await addTestPerson(story, 'Peter', { kind: 'sibling', anchorId: self.id });
+    expect(await readRelativeNames(story, 'Peter', 'parents')).toEqual([
+      'Dad',
+      'Mum',
+    ]);
+  });
+
+  it('gives a half-sibling only the shared parent', async () => {
+    const { story, self, mum } = await createSevenGenerations();
+    await addTestPerson(story, 'Susan', {
+      kind: 'sibling',
+      anchorId: self.id,
+      sharedParentIds: [mum.id],
+    });
+    expect(await readRelativeNames(story, 'Susan', 'parents')).toEqual(['Mum']);
+  });
+
+  it('gives a child the other parent', async () => {
+    const { story, self, partner } = await createSevenGenerations();
+    await addTestPerson(story, 'James', {
+      kind: 'child',
+      anchorId: self.id,
+      otherParentId: partner.id,
+    });
+    expect(await readRelativeNames(story, 'James', 'parents')).toEqual([
+      'Me',
+      'Tom',
+    ]);
+  });
+
+  it('joins siblings without parents by an "Unknown parent"', async () => {
+    const { story, self } = await createStoryWithSelf();
+    await addTestPerson(story, 'Peter', { kind: 'sibling', anchorId: self.id });
+    expect(
+      await readRelativeNames(story, 'Unknown parent', 'children'),
+    ).toEqual(['Me', 'Peter']);
+  });
+
+  it('fills in the placeholder with a real parent', async () => {
+    const { story, self } = await createStoryWithSelf();
+    await addTestPerson(story, 'Peter', { kind: 'sibling', anchorId: self.id });
+    await addTestPerson(story, 'Mum', { kind: 'parent', anchorId: self.id });
+    expect(await readRelativeNames(story, 'Peter', 'parents')).toEqual(['Mum']);
+  });
+
+  it('leaves no deleted row for a filled-in placeholder', async () => {
+    const { story, self } = await createStoryWithSelf();
+    await addTestPerson(story, 'Peter', { kind: 'sibling', anchorId: self.id });
+    await addTestPerson(story, 'Mum', { kind: 'parent', anchorId: self.id });
+    expect(
+      await story.database.read(connection => connection.select().from(people)),
+    ).toHaveLength(3);
+  });
+
+  it.each([
+    ['a parent of a great-grandparent', 'parent', 'top', 'generationLimit'],
+    ['a child of a great-grandchild', 'child', 'bottom', 'generationLimit'],
+    ['a third parent', 'parent', 'self', 'parentCount'],
+  ] as const)(
+    'refuses %s and writes nothing',
+    async (_name, kind, anchor, rule) => {
+      const family = await createSevenGenerations();
+      const expected = await readTestFamily(family.story);
+      await expect(
+        addTestPerson(family.story, 'Extra', {
+          kind,
+          anchorId: family[anchor].id,
+        }),
+      ).rejects.toMatchObject({ rule });
+      expect(await readTestFamily(family.story)).toEqual(expected);
+    },
+  );
+
+  it('refuses a sibling with no shared parent', async () => {
+    const { story, self } = await createSevenGenerations();
+    await expect(
+      addTestPerson(story, 'Peter', {
+        kind: 'sibling',
+        anchorId: self.id,
+        sharedParentIds: [],
+      }),
+    ).rejects.toMatchObject({ rule: 'noSharedParent' });
+  });
+});
+
+describe('linkRelative', () => {
+  it.each([
+    ['an ancestor as a child', 'mum', 'child', 'child', 'cycle'],
+    ['a parent twice', 'mum', 'parent', 'self', 'duplicate'],
+    [
+      'a partner the other way round',
+      'self',
+      'partner',
+      'partner',
+      'duplicate',
+    ],
+    ['a person to themselves', 'self', 'partner', 'self', 'samePerson'],
+    ['a parent as a partner', 'mum', 'partner', 'self', 'directLinePartner'],
+    [
+      'a connected person above a great-grandparent',
+      'partner',
+      'parent',
+      'top',
+      'generationLimit',
+    ],
+  ] as const)('refuses %s', async (_name, person, kind, anchor, rule) => {
+    const family = await createSevenGenerations();
+    await expect(
+      linkRelative(family.story, family[person], {
+        kind,
+        anchorId: family[anchor].id,
+      }),
+    ).rejects.toMatchObject({ rule });
+  });
+
+  it('refuses a branch whose ancestors would pass the generation limit', async () => {
+    const { story, self } = await createStoryWithSelf();
+    const olive = await addTestPerson(story, 'Olive');
+    await addAncestors(story, olive.id, ['A', 'B', 'C']);
+    await expect(
+      linkRelative(story, olive, { kind: 'parent', anchorId: self.id }),
+    ).rejects.toMatchObject({
+      rule: 'generationLimit',
+    });
+  });
+
+  it('gives an anchor without parents those of the linked sibling', async () => {
+    const { story, self } = await createStoryWithSelf();
+    const olive = await addTestPerson(story, 'Olive');
+    await addAncestors(story, olive.id, ['Mum']);
+    await linkRelative(story, olive, { kind: 'sibling', anchorId: self.id });
+    expect(await readRelativeNames(story, 'Me', 'parents')).toEqual(['Mum']);
+  });
+
+  it('links a person again after unlinkRelatives', async () => {
+    const { story, self, mum } = await createSevenGenerations();
+    await unlinkRelatives(
+      story,
+      story.storyId,
+      createParentLink(mum.id, self.id),
+    );
+    await linkRelative(story, mum, { kind: 'parent', anchorId: self.id });
+    expect(await readRelativeNames(story, 'Me', 'parents')).toEqual([
+      'Dad',
+      'Mum',
+    ]);
+  });
+});
+
+describe('unlinkRelatives', () => {
+  it('removes a partner relation from either end, and keeps the person', async () => {
+    const { story, self, partner } = await createSevenGenerations();
+    await unlinkRelatives(
+      story,
+      story.storyId,
+      createPartnerLink(partner.id, self.id),
+    );
+    expect(await readRelativeNames(story, 'Tom', 'partners')).toEqual([]);
+  });
+});
+
+describe('deletePerson', () => {
+  it('hides the person’s relations', async () => {
+    const { story, mum } = await createSevenGenerations();
+    await deletePerson(story, mum.id);
+    expect(await readRelativeNames(story, 'Me', 'parents')).toEqual(['Dad']);
+  });
+
+  it('is undone, with the relations, by restorePerson', async () => {
+    const { story, mum } = await createSevenGenerations();
+    await deletePerson(story, mum.id);
+    await restorePerson(story, mum.id);
+    expect(await readRelativeNames(story, 'Me', 'parents')).toEqual([
+      'Dad',
+      'Mum',
+    ]);
+  });
+});
+
+describe('savePerson', () => {
+  it('refuses a death before the birth', async () => {
+    const dates = {
+      birth: buildDate('1950-05-03'),
+      death: buildDate('1950-04'),
+    };
+    await expect(
+      addTestPerson(await createTestStory(), 'Ann', undefined, dates),
+    ).rejects.toThrow('before the date they were born');
+  });
+
+  it('accepts a year of death that contains the day of birth', async () => {
+    const story = await createTestStory();
+    await addTestPerson(story, 'Ann', undefined, {
+      birth: buildDate('1950-05-03'),
+      death: buildDate('1950'),
+    });
+    expect((await readTestFamily(story)).people).toHaveLength(1);
+  });
+});
+
+describe('markAsSelf', () => {
+  it('refuses a second self', async () => {
+    const { story } = await createStoryWithSelf();
+    await expect(
+      markAsSelf(story, await addTestPerson(story, 'Ann')),
+    ).rejects.toThrow('already has self');
+  });
+});
+
+describe('the free limit of 25 people', () => {
+  /** 25 people and one placeholder. */
+  async function createFullStory() {
+    const { story, self } = await createStoryWithSelf();
+    for (const index of range(24)) {
+      await addTestPerson(story, `Sibling ${index}`, {
+        kind: 'sibling',
+        anchorId: self.id,
+      });
+    }
+    return { story, self };
+  }
+
+  it('refuses a 26th person', async () => {
+    const { story, self } = await createFullStory();
+    await expect(
+      addTestPerson(story, 'Mum', { kind: 'parent', anchorId: self.id }),
+    ).rejects.toThrow(LimitReachedError);
+  });
+
+  it('still allows editing', async () => {
+    const { story, self } = await createFullStory();
+    await savePerson(story, { ...self, name: 'Maggie' });
+    expect(await readRelativeNames(story, 'Maggie', 'parents')).toEqual([
+      'Unknown parent',
+    ]);
+  });
+});
