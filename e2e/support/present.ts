@@ -1,0 +1,42 @@
+import type { Page } from '@playwright/test';
+import { range } from 'es-toolkit';
+import { pressButton } from './app';
+
+export function getCurrentSlide(page: Page) {
+  return page.getByTestId('current-slide');
+}
+
+/** Starts the slideshow from the setup screen, and pauses it on the slide at `slideIndex`. */
+export async function pauseOnSlide(page: Page, slideIndex: number) {
+  await pressButton(page, 'Start');
+  await pressButton(page, 'Pause');
+  for (const _ of range(slideIndex)) await pressButton(page, 'Next');
+}
+
+export async function openShareCard(page: Page) {
+  await page.getByTestId('moment-card').first().click();
+  await pressButton(page, 'Share card');
+  await page.getByRole('img', { name: /^Share card/ }).waitFor();
+}
+
+/** Half a second of silence, as `chooseFiles` takes it. */
+export function buildMusicFile() {
+  const sampleRate = 8000;
+  const samples = Buffer.alloc(sampleRate / 2, 128);
+  const header = Buffer.alloc(44);
+  header.write('RIFF');
+  header.writeUInt32LE(36 + samples.length, 4);
+  header.write('WAVEfmt ', 8);
+  header.writeUInt32LE(16, 16);
+  // PCM, one channel, one byte a sample.
+  header.writeUInt16LE(1, 20);
+  header.writeUInt16LE(1, 22);
+  header.writeUInt32LE(sampleRate, 24);
+  header.writeUInt32LE(sampleRate, 28);
+  header.writeUInt16LE(1, 32);
+  header.writeUInt16LE(8, 34);
+  header.write('data', 36);
+  header.writeUInt32LE(samples.length, 40);
+  const buffer = Buffer.concat([header, samples]);
+  return { name: 'Moon River.wav', mimeType: 'audio/wav', buffer };
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import Play from 'lucide-react-native/icons/play';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { isPrivate, type Moment } from '@/domain/moment';
+import { confirmAction } from '@/stores/confirmation-store';
+import { Button } from '../ui/Button';
+import { ScreenFooter } from '../ui/Screen';
+
+/** In a narrower window, the two buttons share a row only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 385;
+
+export function SharingFooter({ moment }: { moment: Moment }): ReactNode {
+  const navigation = useNavigation();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+
+  async function confirmIfPrivate(question: {
+    message: string;
+    confirmLabel: string;
+  }): Promise<boolean> {
+    if (!isPrivate(moment)) return true;
+    return confirmAction({ title: 'This moment is Private', ...question });
+  }
+
+  async function openShareCard(): Promise<void> {
+    const isConfirmed = await confirmIfPrivate({
+      message: 'Anyone you send the card to can keep it and pass it on.',
+      confirmLabel: 'Make a card anyway',
+    });
+    if (isConfirmed) navigation.navigate('ShareCard', { momentId: moment.id });
+  }
+
+  async function presentFromHere(): Promise<void> {
+    const isConfirmed = await confirmIfPrivate({
+      message:
+        'Anyone watching will see it. Your other Private moments stay out of the slideshow.',
+      confirmLabel: 'Present it anyway',
+    });
+    if (!isConfirmed) return;
+    navigation.navigate('Slideshow', {
+      storyId: moment.storyId,
+      scope: { kind: 'fromMoment', momentId: moment.id },
+      includesPrivate: false,
+    });
+  }
+
+  return (
+    <ScreenFooter>
+      <View className="w-full max-w-content flex-row flex-wrap gap-2 self-center">
+        <Button
+          label="Share card"
+          variant="secondary"
+          size="compact"
+          icon={hasIcons ? Share : undefined}
+          className="min-h-[50px] max-w-full grow px-3"
+          onPress={() => void openShareCard()}
+        />
+        <Button
+          label="Present from here"
+          size="compact"
+          icon={hasIcons ? Play : undefined}
+          className="min-h-[50px] max-w-full grow px-3"
+          onPress={() => void presentFromHere()}
+        />
+      </View>
+    </ScreenFooter>
+  );
+}

@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Calendar from 'lucide-react-native/icons/calendar';
+import type { ReactNode } from 'react';
+import { Controller, useController, useForm } from 'react-hook-form';
+import { EMPTY_DATE_INPUT, toDateInput } from '@/domain/date-input';
+import {
+  dateRangeFormSchema,
+  type DateRangeScope,
+} from '@/domain/present/scope';
+import { Button } from '../../ui/Button';
+import { DateField, PRECISION_OPTIONS } from '../../ui/DateField';
+import { ListGroup } from '../../ui/ListGroup';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+
+const DATE_FIELDS = [
+  { name: 'start', label: 'From' },
+  { name: 'end', label: 'To' },
+] as const;
+
+interface DateRangeFormProps {
+  range: DateRangeScope | undefined;
+  onSubmit: (range: DateRangeScope) => void;
+}
+
+export function DateRangeForm({
+  range,
+  onSubmit,
+}: DateRangeFormProps): ReactNode {
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(dateRangeFormSchema),
+    defaultValues: range
+      ? {
+          precision: range.precision,
+          start: toDateInput(range.startDate, range.precision),
+          end: toDateInput(range.endDate, range.precision),
+        }
+      : {
+          precision: 'year' as const,
+          start: EMPTY_DATE_INPUT,
+          end: EMPTY_DATE_INPUT,
+        },
+  });
+  const { field: precision } = useController({ control, name: 'precision' });
+
+  return (
+    <>
+      <SegmentedControl
+        label="How exact the dates are"
+        options={PRECISION_OPTIONS}
+        value={precision.value}
+        onChange={precision.onChange}
+      />
+      <ListGroup>
+        {DATE_FIELDS.map(({ name, label }) => (
+          <Controller
+            key={name}
+            control={control}
+            name={name}
+            render={({ field, fieldState }) => (
+              <DateField
+                label={label}
+                icon={Calendar}
+                precision={precision.value}
+                value={field.value}
+                onChange={field.onChange}
+                errorMessage={fieldState.error?.message}
+              />
+            )}
+          />
+        ))}
+      </ListGroup>
+      <Button
+        label="Show these dates"
+        onPress={() => void handleSubmit(values => onSubmit(values))()}
+      />
+    </>
+  );
+}

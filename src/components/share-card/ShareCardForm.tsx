@@ -1,0 +1,89 @@
+import { useMutation } from '@tanstack/react-query';
+import Scan from 'lucide-react-native/icons/scan';
+import Share from 'lucide-react-native/icons/share';
+import { useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { MomentDetails } from '@/domain/moment';
+import { useShareCard } from '@/hooks/share-card/use-share-card';
+import { useServices } from '@/hooks/use-services';
+import { exportShareCard } from '@/lib/share-card/export-share-card';
+import type { SvgExporter } from '@/services/exportable-svg';
+import { CoverPicker } from '../covers/CoverPicker';
+import { Button } from '../ui/Button';
+import { ListGroup } from '../ui/ListGroup';
+import { ScreenBody, ScreenFooter } from '../ui/Screen';
+import { Skeleton } from '../ui/Skeleton';
+import { SwitchRow } from '../ui/SwitchRow';
+import { PhotoChoices } from './PhotoChoices';
+import { ShareCardPreview } from './ShareCardPreview';
+
+export function ShareCardForm({
+  moment,
+}: {
+  moment: MomentDetails;
+}): ReactNode {
+  const services = useServices();
+  const card = useShareCard(moment);
+  const exporterRef = useRef<SvgExporter>(null);
+  const [loadedPhotoId, setLoadedPhotoId] = useState<string>();
+  const sharing = useMutation({
+    mutationFn: (exporter: SvgExporter) =>
+      exportShareCard(services, exporter, moment.title),
+  });
+  if (!card) return <ShareCardSkeleton />;
+
+  const { photo, coverStyle, showsWholePhoto } = card.design;
+  return (
+    <>
+      <ScreenBody>
+        <View className="gap-3">
+          <ShareCardPreview
+            exporterRef={exporterRef}
+            card={card}
+            title={moment.title}
+            onPhotoLoad={setLoadedPhotoId}
+          />
+          {card.photos.length > 0 && (
+            <PhotoChoices
+              photos={card.photos}
+              selectedId={photo?.id ?? null}
+              onSelect={card.selectPhoto}
+            />
+          )}
+          <CoverPicker value={coverStyle} onChange={card.setCoverStyle} />
+          {photo && (
+            <ListGroup>
+              <SwitchRow
+                icon={Scan}
+                title="Show the whole photo"
+                isOn={showsWholePhoto}
+                onChange={card.setShowsWholePhoto}
+              />
+            </ListGroup>
+          )}
+        </View>
+      </ScreenBody>
+      <ScreenFooter>
+        <Button
+          label="Share"
+          icon={Share}
+          isBusy={
+            sharing.isPending || (photo !== null && photo.id !== loadedPhotoId)
+          }
+          onPress={() => {
+            if (exporterRef.current) sharing.mutate(exporterRef.current);
+          }}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
+
+export function ShareCardSkeleton(): ReactNode {
+  return (
+    <ScreenBody>
+      <Skeleton className="aspect-[4/5] w-[290px] max-w-full self-center" />
+      <Skeleton className="h-16 w-60 self-center" />
+    </ScreenBody>
+  );
+}

@@ -1,0 +1,96 @@
+import { and, between, count, eq, not, sql, type SQL } from 'drizzle-orm';
+import { getYear } from '@/domain/dates';
+import type { MomentDetails } from '@/domain/moment';
+import {
+  getUpperDateBound,
+  type MomentSelection,
+} from '@/domain/present/scope';
+import type { SelectionSummary } from '@/domain/present/slideshow';
+import type { Connection } from '../database';
+import { IS_PRIVATE_MOMENT, moments } from '../schema/records';
+import { findMoment, matchMoments, TIMELINE_ORDER } from './moments';
+
+/** Counts in the timeline index and the index of Private moments, without reading rows. */
+export async function summarizeSelection(
+  connection: Connection,
+  selection: MomentSelection,
+): Promise<SelectionSummary> {
+  async function countInScope(condition?: SQL): Promise<number> {
+    const [row] = await connection
+      .select({ momentCount: count() })
+      .from(moments)
+      .where(and(matchScope(selection), condition));
+    return row?.momentCount ?? 0;
+  }
+  const scopeCount = await countInScope();
+  const privateMomentCount = await countInScope(matchWithheld(selection));
+  const firstRow = await findSelectedRow(connection, selection, 0);
+  return {
+    momentCount:
+      scopeCount - (selection.includesPrivate ? 0 : privateMomentCount),
+    privateMomentCount,
+    firstYear: firstRow ? getYear(firstRow.startDate) : null,
+  };
+}
+
+/** Returns the moment at `momentIndex` of the selection, in timeline order. */
+export async function findSelectedMoment(
+  connection: Connection,
+  selection: MomentSelection,
+  momentIndex: number,
+): Promise<MomentDetails | null> {
+  const row = await findSelectedRow(connection, selection, momentIndex);
+  return row ? findMoment(connection, row.id) : null;
+}
+
+async function findSelectedRow(
+  connection: Connection,
+  selection: MomentSelection,
+  momentIndex: number,
+): Promise<{ id: string; startDate: string } | undefined> {
+  const [row] = await connection
+    .select({ id: moments.id, startDate: moments.startDate })
+    .from(moments)
+    .where(
+      and(
+        matchScope(selection),
+        selection.includesPrivate ? undefined : not(matchWithheld(selection)),
+      ),
+    )
+    .orderBy(...TIMELINE_ORDER)
+    .limit(1)
+    .offset(momentIndex);
+  return row;
+}
+
+/** Matches the moments that are shown only when `includesPrivate` is set. */
+function matchWithheld({ scope }: MomentSelection): SQL {
+  return scope.kind === 'fromMoment'
+    ? sql`(${IS_PRIVATE_MOMENT} and ${moments.id} <> ${scope.momentId})`
+    : sql`(${IS_PRIVATE_MOMENT})`;
+}
+
+function matchScope({ storyId, scope }: MomentSelection): SQL | undefined {
+  return and(matchMoments({ storyId }), getScopeCondition(scope));
+}
+
+function getScopeCondition(scope: MomentSelection['scope']): SQL | undefined {
+  switch (scope.kind) {
+    case 'all':
+      return undefined;
+    case 'category':
+      return eq(moments.categoryId, scope.categoryId);
+    case 'decade': {
+      const prefix = String(scope.decade / 10).padStart(3, '0');
+      return between(moments.startDate, `${prefix}0-01-01`, `${prefix}9-12-31`);
+    }
+    case 'dateRange':
+      return between(
+        moments.startDate,
+        scope.startDate,
+        getUpperDateBound(scope),
+      );
+    case 'fromMoment':
+      return sql`${TIMELINE_ORDER} >= (select ${sql.join(TIMELINE_ORDER, sql`, `)} from ${moments} where ${moments.id} = ${scope.momentId})`;
+  }
+}

@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import type { Category } from '../category';
+import { dateInputSchema, parseDateInput, type DateInput } from '../date-input';
+import {
+  calendarDateSchema,
+  datePrecisionSchema,
+  formatDecade,
+  formatMomentDate,
+  type CalendarDate,
+} from '../dates';
+import { idSchema } from '../record';
+
+const dateRangeScopeSchema = z.object({
+  kind: z.literal('dateRange'),
+  startDate: calendarDateSchema,
+  endDate: calendarDateSchema,
+  precision: datePrecisionSchema,
+});
+export type DateRangeScope = z.infer<typeof dateRangeScopeSchema>;
+
+export const scopeSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('all') }),
+  z.object({ kind: z.literal('category'), categoryId: idSchema }),
+  z.object({ kind: z.literal('decade'), decade: z.number().int() }),
+  dateRangeScopeSchema,
+]);
+/** The part of a story that the user chooses in the setup screen. */
+export type Scope = z.infer<typeof scopeSchema>;
+
+export const WHOLE_STORY: Scope = { kind: 'all' };
+
+/** The moments of one run of a slideshow. */
+export interface MomentSelection {
+  storyId: string;
+  /** `fromMoment` includes its own moment even when Private: the caller asks first. */
+  scope: Scope | { kind: 'fromMoment'; momentId: string };
+  includesPrivate: boolean;
+}
+
+/** Returns an inclusive bound for comparing with stored dates. It need not be a real day. */
+export function getUpperDateBound(scope: DateRangeScope): string {
+  const { endDate, precision } = scope;
+  if (precision === 'day') return endDate;
+  return precision === 'month'
+    ? `${endDate.slice(0, 7)}-31`
+    : `${endDate.slice(0, 4)}-12-31`;
+}
+
+/** Returns undefined for a scope without a name of its own, and for an unknown category. */
+export function getScopeName(
+  scope: MomentSelection['scope'],
+  categories: Category[],
+): string | undefined {
+  switch (scope.kind) {
+    case 'category':
+      return categories.find(({ id }) => id === scope.categoryId)?.name;
+    case 'decade':
+      return `The ${formatDecade(scope.decade)}`;
+    case 'dateRange':
+      return formatMomentDate({ ...scope, isApproximate: false });
+    case 'all':
+    case 'fromMoment':
+      return undefined;
+  }
+}
+
+export const dateRangeFormSchema = z
+  .object({
+    precision: datePrecisionSchema,
+    start: dateInputSchema,
+    end: dateInputSchema,
+  })
+  .transform(({ precision, start, end }, context): DateRangeScope => {
+    function parseField(name: string, input: DateInput): CalendarDate | null {
+      const { date, userMessage: message } = parseDateInput(input, precision);
+      if (message) context.addIssue({ code: 'custom', path: [name], message });
+      return date ?? null;
+    }
+    const startDate = parseField('start', start);
+    const endDate = parseField('end', end);
+    if (startDate === null || endDate === null) return z.NEVER;
+    if (endDate < startDate) {
+      context.addIssue({
+        code: 'custom',
+        path: ['end'],
+        message: 'The end date can’t be before the start date.',
+      });
+    }
+    return { kind: 'dateRange', startDate, endDate, precision };
+  });

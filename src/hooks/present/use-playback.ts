@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { moveToSlide, type PlaybackState } from '@/domain/present/playback';
+import type { SoundtrackStatus } from '@/lib/present/soundtrack';
+import { useServices } from '../use-services';
+
+export interface Playback extends PlaybackState {
+  lastIndex: number;
+  status: SoundtrackStatus;
+  moveBy: (step: number) => void;
+  /** Pauses, resumes, or starts again from the cover once the slideshow has ended. */
+  togglePlayback: () => void;
+}
+
+export function usePlayback(momentCount: number): Playback {
+  const [state, setState] = useState<PlaybackState>({
+    slideIndex: 0,
+    outgoingIndex: null,
+  });
+  const [isPaused, setIsPaused] = usePausedState();
+  const lastIndex = momentCount + 1;
+  // Sync can delete moments during playback, which lowers lastIndex.
+  const slideIndex = Math.min(state.slideIndex, lastIndex);
+  const hasEnded = slideIndex === lastIndex;
+  useKeepAwake(!hasEnded);
+
+  const moveBy = (step: number): void =>
+    setState(current => moveToSlide(current, slideIndex + step, lastIndex));
+  const unfinishedStatus = isPaused ? 'paused' : 'playing';
+  return {
+    slideIndex,
+    outgoingIndex: state.outgoingIndex,
+    lastIndex,
+    status: hasEnded ? 'ended' : unfinishedStatus,
+    moveBy,
+    togglePlayback: () => {
+      if (hasEnded) moveBy(-slideIndex);
+      setIsPaused(!hasEnded && !isPaused);
+    },
+  };
+}
+
+/** Becomes true when the app or the screen is left, and stays so until it is set. */
+function usePausedState(): [boolean, (isPaused: boolean) => void] {
+  const navigation = useNavigation();
+  const [isPaused, setIsPaused] = useState(false);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState !== 'active') setIsPaused(true);
+    });
+    return () => subscription.remove();
+  }, []);
+  useEffect(
+    () => navigation.addListener('blur', () => setIsPaused(true)),
+    [navigation],
+  );
+  return [isPaused, setIsPaused];
+}
+
+function useKeepAwake(isEnabled: boolean): void {
+  const { screenWake } = useServices();
+  useEffect(() => {
+    if (!isEnabled) return;
+    screenWake.setKeepAwake(true);
+    return () => screenWake.setKeepAwake(false);
+  }, [screenWake, isEnabled]);
+}

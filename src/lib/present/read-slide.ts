@@ -1,0 +1,24 @@
+import type { Connection } from '@/db/database';
+import { findSelectedMoment } from '@/db/repositories/slideshow';
+import type { MomentSelection } from '@/domain/present/scope';
+import { buildSlide, type Slide } from '@/domain/present/slideshow';
+import type { FileSystem } from '@/services/file-system';
+import { filterAvailablePhotos } from '../photos/filter-available-photos';
+
+/** Returns null when the selection has no moment at `momentIndex`. */
+export async function readSlide(
+  {
+    connection,
+    fileSystem,
+  }: { connection: Connection; fileSystem: FileSystem },
+  selection: MomentSelection,
+  momentIndex: number,
+): Promise<Slide | null> {
+  const moment = await findSelectedMoment(connection, selection, momentIndex);
+  if (!moment) return null;
+  const slide = buildSlide(moment);
+  return {
+    ...slide,
+    photos: await filterAvailablePhotos(fileSystem, slide.photos),
+  };
+}

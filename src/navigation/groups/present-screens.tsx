@@ -1,0 +1,24 @@
+import { PresentSetupScreen } from '@/screens/present/PresentSetupScreen';
+import { SlideshowScreen } from '@/screens/present/SlideshowScreen';
+import { ShareCardScreen } from '@/screens/share-card/ShareCardScreen';
+import { FADE, SLIDE_UP, Stack } from '../stack';
+
+export const presentScreens = (
+  <>
+    <Stack.Screen
+      name="PresentSetup"
+      component={PresentSetupScreen}
+      options={SLIDE_UP}
+    />
+    <Stack.Screen
+      name="Slideshow"
+      component={SlideshowScreen}
+      options={{ ...FADE, gestureEnabled: false, autoHideHomeIndicator: true }}
+    />
+    <Stack.Screen
+      name="ShareCard"
+      component={ShareCardScreen}
+      options={SLIDE_UP}
+    />
+  </>
+);

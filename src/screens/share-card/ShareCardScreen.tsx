@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { MomentNotFound } from '@/components/moment-detail/MomentNotFound';
+import {
+  ShareCardForm,
+  ShareCardSkeleton,
+} from '@/components/share-card/ShareCardForm';
+import { Screen } from '@/components/ui/Screen';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { useMoment } from '@/hooks/moments/use-moment';
+import type { StackScreenProps } from '@/navigation/routes';
+
+export function ShareCardScreen({
+  route,
+}: StackScreenProps<'ShareCard'>): ReactNode {
+  const moment = useMoment(route.params.momentId);
+  if (moment === null) return <MomentNotFound />;
+  return (
+    <Screen>
+      <StackHeader title="Share card" dismissKind="close" />
+      {moment ? <ShareCardForm moment={moment} /> : <ShareCardSkeleton />}
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+export const CROSS_FADE_DURATION_MS = 700;
+
+/** Captions over a photo's darkened blur, the same in every cover style and color scheme. */
+export const PHOTO_CAPTION_COLORS = {
+  accentColor: '#F0D79B',
+  titleColor: '#FBF5E6',
+};
+
+/** In landscape, the width of the column that holds the caption and the controls. */
+export const SIDE_COLUMN_WIDTH = 236;
