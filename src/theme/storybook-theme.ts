@@ -62,7 +62,7 @@ export const TEXT_STYLES = {
   pageTitle: createStyle(serifSemibold, 34, 44),
   contentsChapter: createStyle(serifSemibold, 16, 28),
   contentsMoment: createStyle(serif, 11.5, 19),
-  label: createStyle(sansSemibold, 9.5, 15, 1.4),
+  label: createStyle(sansSemibold, 9.5, 15, 0.8),
   momentTitle: createStyle(serifSemibold, 25, 32),
   asideTitle: createStyle(serifSemibold, 19, 25),
   body: createStyle(serif, 13, 21),

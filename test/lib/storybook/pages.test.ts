@@ -140,7 +140,7 @@ it('keeps the longest unbroken texts inside the page', async () => {
 
 it('prints PDF syntax in a title as plain text', async () => {
   const story = await createTestStory();
-  const title = 'Mum) Tj \\ <</JS (x)>> %%EOF';
+  const title = 'Mum) Tj \\ <</JS (x)>> endstream';
   await addMoment(story, { title });
 
   const { pages, bookmarks } = await makeAndReadBook(story);

@@ -19,7 +19,7 @@ import {
   type MeasureText,
   type Page,
 } from './page';
-import { layoutLine } from './text';
+import { layoutLine, truncateText } from './text';
 
 const MARGINS = { side: 62, top: 62, bottom: 74 };
 const FOOTER_OFFSET = 48;
@@ -51,14 +51,17 @@ export function* layoutStorybook(
     context,
   );
 
+  const footerTitle = truncateText(
+    content.cover.title,
+    { style: TEXT_STYLES.footer, width: context.body.width * 0.8 },
+    measureText,
+  );
   return [
     layoutCoverPage(content.cover, theme, context),
     ...contentsPages,
     ...bodyPages,
     layoutCoverPage(getClosingText(content.cover.title), theme, context),
-  ].map((page, index) =>
-    addFooter(page, index + 1, content.cover.title, context),
-  );
+  ].map((page, index) => addFooter(page, index + 1, footerTitle, context));
 }
 
 function createContext(
