@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { listCategories } from '@/db/repositories/categories';
+import { setPhotoExcluded } from '@/lib/moments/edit-moment';
 import { COVER_THEMES } from '@/theme/cover-styles';
 import {
   addMoment,
   createTestStory,
-  excludePhoto,
   importTestPhoto,
 } from '../support/factories';
 import { press, pressButton, renderApp } from '../support/render-app';
@@ -33,7 +33,7 @@ it('acceptance 9: a category plays its cover, 5 captioned slides and the closing
   for (const [startDate, caption] of Object.entries(CAPTIONS_BY_DATE)) {
     const photos = [await importTestPhoto(story), await importTestPhoto(story)];
     await addMoment(story, { startDate, photos, categoryId: category.id });
-    await excludePhoto(story, photos[0].id);
+    await setPhotoExcluded(story, photos[0].id, true);
     expectedSlides.push({ caption, testID: `slide-photo-${photos[1].id}` });
   }
   await addMoment(story, { title: 'Not in it', startDate: '1980-01-01' });

@@ -1,0 +1,1 @@
+CREATE INDEX `moments_private` ON `moments` (`story_id`,`deleted_at`,`start_date`,`category_id`) WHERE json_array_length(private_flag, '$.activeIds') > 0;
