@@ -10,6 +10,7 @@ import {
   previewDeviceLock,
 } from './stand-ins/account';
 import { CanvasBlurhashView } from './stand-ins/CanvasBlurhashView';
+import { CanvasExportableSvg } from './stand-ins/CanvasExportableSvg';
 import { CanvasPdfView } from './stand-ins/CanvasPdfView';
 import {
   browserConnectivity,
@@ -21,6 +22,10 @@ import {
   createBrowserPhotoPicker,
 } from './stand-ins/file-dialogs';
 import { createRemoteFileSystem } from './stand-ins/file-system';
+import {
+  createBrowserMusicPlayer,
+  createBrowserScreenWake,
+} from './stand-ins/slideshow';
 import {
   createBrowserLinkSource,
   createBrowserSystemIndex,
@@ -43,6 +48,7 @@ export function createPreviewServices(deviceId: string): Services {
     connectivity: browserConnectivity,
     embedder: createWordVectorEmbedder(assetReader),
     deviceLock: previewDeviceLock,
+    ExportableSvg: CanvasExportableSvg,
     fileExporter: createBrowserFileExporter(fileSystem),
     filePicker: createBrowserFilePicker(fileSystem),
     fileSystem,
@@ -67,6 +73,7 @@ export function createPreviewServices(deviceId: string): Services {
       },
     },
     linkSource: createBrowserLinkSource(),
+    musicPlayer: createBrowserMusicPlayer(fileSystem),
     openSqlDriver: () =>
       Promise.resolve(
         createRemoteService<SqlDriver>(deviceId, 'sqlDriver', [
@@ -79,6 +86,7 @@ export function createPreviewServices(deviceId: string): Services {
     photoPicker: createBrowserPhotoPicker(fileSystem),
     secureStorage: createBrowserSecureStorage(deviceId),
     placeSearch: createTownPlaceSearch(assetReader),
+    screenWake: createBrowserScreenWake(),
     systemIndex: createBrowserSystemIndex(),
   };
 }

@@ -4,13 +4,16 @@ import { createWordVectorEmbedder } from '@/lib/search/word-vector-embedder';
 import type { Services } from '@/services/services';
 import { BlurhashView } from './BlurhashView';
 import { connectivity, iCloudDrive, secureStorage } from './cloud';
+import { ExportableSvg } from './ExportableSvg';
 import { fileExporter, filePicker } from './file-exchange';
 import { assetReader, fileSystem } from './file-system';
 import { imageProcessor } from './image-processor';
 import { createLinkSource } from './link-source';
+import { musicPlayer } from './music-player';
 import { PdfView } from './PdfView';
 import { photoPicker } from './photo-picker';
 import { placeSearch } from './place-search';
+import { screenWake } from './screen-wake';
 import { openSqlDriver } from './sql-driver';
 import { systemIndex } from './system-index';
 
@@ -21,6 +24,7 @@ export function createNativeServices(): Services {
     clock: { getTime: () => Date.now() },
     connectivity,
     embedder: createWordVectorEmbedder(assetReader),
+    ExportableSvg,
     fileExporter,
     filePicker,
     fileSystem,
@@ -29,11 +33,13 @@ export function createNativeServices(): Services {
     imageProcessor,
     launchScreen: { hide: () => BootSplash.hide({ fade: true }) },
     linkSource: createLinkSource(),
+    musicPlayer,
     openSqlDriver,
     PdfView,
     photoPicker,
     placeSearch,
     secureStorage,
+    screenWake,
     systemIndex,
   };
 }

@@ -15,6 +15,7 @@ import { familyScreens } from './groups/family-screens';
 import { mapScreens } from './groups/map-screens';
 import { momentScreens } from './groups/moment-screens';
 import { onboardingScreens } from './groups/onboarding-screens';
+import { presentScreens } from './groups/present-screens';
 import { searchScreens } from './groups/search-screens';
 import { settingsScreens } from './groups/settings-screens';
 import { syncScreens } from './groups/sync-screens';
@@ -54,6 +55,7 @@ export function RootNavigator(): ReactNode {
                 {momentScreens}
                 {familyScreens}
                 {mapScreens}
+                {presentScreens}
                 {searchScreens}
                 {settingsScreens}
                 {syncScreens}

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PlacementKind } from '@/domain/family/placement';
+import type { MomentSelection } from '@/domain/present/scope';
 import type { SignInProvider } from '@/services/authenticator';
 
 export type TabParams = {
@@ -35,6 +36,9 @@ export type StackParams = {
   PersonMoments: { personId: string };
   PhotoViewer: { momentId: string; photoIndex: number };
   SystemSearch: undefined;
+  PresentSetup: undefined;
+  Slideshow: MomentSelection;
+  ShareCard: { momentId: string };
   MomentMap: { momentId: string };
   LifeMap: undefined;
   PlaceMoments: { momentIds: string[] };

@@ -3,12 +3,15 @@ import type { Billing } from './billing';
 import type { Connectivity, ICloudDrive, SecureStorage } from './cloud';
 import type { Clock, FlagStore, LaunchScreen } from './device';
 import type { DeviceLock } from './device-lock';
+import type { ExportableSvg } from './exportable-svg';
 import type { FileExporter, FilePicker } from './file-exchange';
 import type { AssetReader, FileSystem } from './file-system';
 import type { LinkSource } from './link-source';
+import type { MusicPlayer } from './music-player';
 import type { PdfView } from './pdf-view';
 import type { BlurhashView, ImageProcessor, PhotoPicker } from './photos';
 import type { PlaceSearch } from './place-search';
+import type { ScreenWake } from './screen-wake';
 import type { Embedder, SystemIndex } from './search';
 import type { SqlDriver } from './sql-driver';
 
@@ -22,6 +25,7 @@ export interface Services {
   connectivity: Connectivity;
   embedder: Embedder;
   deviceLock: DeviceLock;
+  ExportableSvg: ExportableSvg;
   fileExporter: FileExporter;
   filePicker: FilePicker;
   fileSystem: FileSystem;
@@ -31,10 +35,12 @@ export interface Services {
   imageProcessor: ImageProcessor;
   launchScreen: LaunchScreen;
   linkSource: LinkSource;
+  musicPlayer: MusicPlayer;
   openSqlDriver: () => Promise<SqlDriver>;
   PdfView: PdfView;
   photoPicker: PhotoPicker;
   placeSearch: PlaceSearch;
   secureStorage: SecureStorage;
+  screenWake: ScreenWake;
   systemIndex: SystemIndex;
 }

@@ -11,10 +11,12 @@ import {
   FakeSecureStorage,
 } from '../fakes/fake-cloud-services';
 import { FakeDeviceLock } from '../fakes/fake-device-lock';
+import { createFakeExportableSvg } from '../fakes/fake-exportable-svg';
 import { FakeFileExporter, FakeFilePicker } from '../fakes/fake-file-exchange';
 import { FakeLinkSource } from '../fakes/fake-link-source';
 import { FakePhotoPicker } from '../fakes/fake-photo-picker';
 import { FakePlaceSearch } from '../fakes/fake-place-search';
+import { FakeMusicPlayer, FakeScreenWake } from '../fakes/fake-slideshow';
 import { FakeSystemIndex } from '../fakes/fake-system-index';
 import { addCleanup } from './cleanups';
 
@@ -39,6 +41,7 @@ export async function createTestServices(
     clock: new FakeClock(),
     connectivity: new FakeConnectivity(),
     deviceLock: new FakeDeviceLock(),
+    ExportableSvg: createFakeExportableSvg(fileSystem),
     fileExporter: new FakeFileExporter(fileSystem),
     filePicker: new FakeFilePicker(fileSystem),
     flagStore: {
@@ -48,10 +51,12 @@ export async function createTestServices(
     iCloudDrive: null,
     launchScreen: { hide: async () => {} },
     linkSource: new FakeLinkSource(),
+    musicPlayer: new FakeMusicPlayer(),
     PdfView: () => null,
     photoPicker: new FakePhotoPicker(fileSystem),
     secureStorage: new FakeSecureStorage(),
     placeSearch: new FakePlaceSearch(),
+    screenWake: new FakeScreenWake(),
     systemIndex: new FakeSystemIndex(),
   };
   const database = await openDatabase(services);

@@ -10,10 +10,23 @@ export function CoverBackground({
 }: {
   coverStyle: CoverStyle;
 }): ReactNode {
+  return (
+    <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <CoverGradient coverStyle={coverStyle} />
+    </Svg>
+  );
+}
+
+/** The gradient alone, for use inside another Svg. */
+export function CoverGradient({
+  coverStyle,
+}: {
+  coverStyle: CoverStyle;
+}): ReactNode {
   const gradientId = useId();
   const theme = COVER_THEMES[coverStyle];
   return (
-    <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
+    <>
       <Defs>
         <RadialGradient id={gradientId} cx="50%" cy="42%" r="75%">
           <Stop offset="0" stopColor={theme.gradientCenterColor} />
@@ -21,6 +34,6 @@ export function CoverBackground({
         </RadialGradient>
       </Defs>
       <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-    </Svg>
+    </>
   );
 }

@@ -40,6 +40,9 @@ export const categories = sqliteTable(
   table => [index('categories_story').on(table.storyId)],
 );
 
+/** `isPrivate` in SQL. A query uses the partial index only with this exact expression. */
+export const IS_PRIVATE_MOMENT = sql`json_array_length(private_flag, '$.activeIds') > 0`;
+
 export const moments = sqliteTable(
   'moments',
   {
@@ -68,6 +71,9 @@ export const moments = sqliteTable(
       table.id,
       table.categoryId,
     ),
+    index('moments_private')
+      .on(table.storyId, table.deletedAt, table.startDate, table.categoryId)
+      .where(IS_PRIVATE_MOMENT),
   ],
 );
 

@@ -8,11 +8,11 @@ import {
 import { MomentBody } from '@/components/moment-detail/MomentBody';
 import { MomentNotFound } from '@/components/moment-detail/MomentNotFound';
 import { PhotoCarousel } from '@/components/moment-detail/PhotoCarousel';
+import { SharingFooter } from '@/components/moment-detail/SharingFooter';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { MomentDetails } from '@/domain/moment';
 import { useMoment } from '@/hooks/moments/use-moment';
-import { useBottomClearance } from '@/hooks/use-bottom-clearance';
 import type { StackScreenProps } from '@/navigation/routes';
 
 const PHOTO_SHARE_OF_HEIGHT = 0.44;
@@ -34,14 +34,13 @@ function MomentDetail({ moment }: { moment: MomentDetails }): ReactNode {
   const photoHeight = useWindowDimensions().height * PHOTO_SHARE_OF_HEIGHT;
   const { top, left, right } = useSafeAreaInsets();
   const toolbarBottom = top + TOOLBAR_HEIGHT;
-  const paddingBottom = useBottomClearance();
   const [isScrolledPastPhoto, setIsScrolledPastPhoto] = useState(false);
   const hasPhotos = moment.photos.length > 0;
 
   return (
     <View className="flex-1 bg-background">
       <ScrollView
-        contentContainerStyle={{ flexGrow: 1, paddingBottom }}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: 16 }}
         scrollEventThrottle={32}
         onScroll={event =>
           setIsScrolledPastPhoto(
@@ -62,6 +61,7 @@ function MomentDetail({ moment }: { moment: MomentDetails }): ReactNode {
           <MomentBody moment={moment} />
         </View>
       </ScrollView>
+      <SharingFooter moment={moment} />
       <DetailToolbar
         momentId={moment.id}
         isOverPhoto={hasPhotos && !isScrolledPastPhoto}

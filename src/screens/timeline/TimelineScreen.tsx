@@ -2,6 +2,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { SafekeepingReminder } from '@/components/sync/SafekeepingReminder';
+import { PresentButton } from '@/components/present/PresentButton';
 import { CategoryChips } from '@/components/timeline/CategoryChips';
 import { DraftCallout } from '@/components/timeline/DraftCallout';
 import { EmptyTimeline } from '@/components/timeline/EmptyTimeline';
@@ -30,6 +31,7 @@ export function TimelineScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title={story.name} subtitle={formatStorySpan(decades)}>
+        {hasMoments && <PresentButton />}
         {hasMoments && <TimelineMenu />}
       </TabHeader>
       {hasMoments && (
