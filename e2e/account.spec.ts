@@ -1,22 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 import { openApp, openTab, pressButton, test } from './support/app';
+import { dragFinger } from './support/touch';
 
 async function openCategories(page: Page) {
   await openApp(page, 'empty-story');
   await openTab(page, 'Settings');
   await pressButton(page, /^Categories/);
-}
-
-async function dragVertically(page: Page, testId: string, distance: number) {
-  await page.getByTestId(testId).hover();
-  const { x, y, width, height } = await page.getByTestId(testId).boundingBox();
-  await page.mouse.down();
-  // The row lifts on press-in, which Pressable delays.
-  await page.waitForTimeout(500);
-  await page.mouse.move(x + width / 2, y + height / 2 + distance, {
-    steps: 12,
-  });
-  await page.mouse.up();
 }
 
 test('a dragged category keeps its position after a relaunch', async ({
@@ -25,7 +14,9 @@ test('a dragged category keeps its position after a relaunch', async ({
   const rows = page.getByRole('button', { name: /, 0 moments$/ });
   await openCategories(page);
 
-  await dragVertically(page, 'drag-handle-Family', 150);
+  const handle = await page.getByTestId('drag-handle-Family').boundingBox();
+  const start = { x: handle.x + 20, y: handle.y + 20 };
+  await dragFinger(page, start, { ...start, y: start.y + 160 });
   await expect(rows.nth(2)).toContainText('Family');
   // Writes run in order, so the move has committed once this later write shows.
   await pressButton(page, 'New category');

@@ -16,7 +16,7 @@ export function SignInRow(): ReactNode {
       const isConfirmed = await confirmAction({
         title: 'Sign out?',
         message: 'Your stories stay on this phone and in your own cloud.',
-        confirmLabel: 'Sign out',
+        confirmLabel: 'Yes, sign out',
       });
       if (isConfirmed) await signOut(services);
     },
