@@ -2,9 +2,12 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import BootSplash from 'react-native-bootsplash';
 import { createWordVectorEmbedder } from '@/lib/search/word-vector-embedder';
 import type { Services } from '@/services/services';
+import { authenticator } from './authenticator';
+import { createBilling } from './billing';
 import { BlurhashView } from './BlurhashView';
 import { connectivity, iCloudDrive, secureStorage } from './cloud';
 import { ExportableSvg } from './ExportableSvg';
+import { deviceLock } from './device-lock';
 import { fileExporter, filePicker } from './file-exchange';
 import { assetReader, fileSystem } from './file-system';
 import { imageProcessor } from './image-processor';
@@ -18,17 +21,21 @@ import { openSqlDriver } from './sql-driver';
 import { systemIndex } from './system-index';
 
 export function createNativeServices(): Services {
+  const flagStore = createAsyncStorage('flags');
   return {
     assetReader,
+    authenticator,
+    billing: createBilling(flagStore),
     BlurhashView,
     clock: { getTime: () => Date.now() },
     connectivity,
+    deviceLock,
     embedder: createWordVectorEmbedder(assetReader),
     ExportableSvg,
     fileExporter,
     filePicker,
     fileSystem,
-    flagStore: createAsyncStorage('flags'),
+    flagStore,
     iCloudDrive,
     imageProcessor,
     launchScreen: { hide: () => BootSplash.hide({ fade: true }) },

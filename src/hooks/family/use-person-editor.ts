@@ -52,12 +52,13 @@ interface PersonEditor {
 export function usePersonEditor(
   params: EditorParams,
   family: FamilyDetails,
+  accountName: string,
 ): PersonEditor {
   const services = useServices();
   const navigation = useNavigation();
   const { id: storyId } = useActiveStory();
   const [defaultValues] = useState(() =>
-    createInitialForm(params, family, storyId),
+    createInitialForm(params, family, storyId, accountName),
   );
   const [placementState, setPlacementState] = useState(() =>
     createInitialPlacement(params, family),
@@ -147,14 +148,16 @@ function createInitialForm(
   params: EditorParams,
   family: FamilyDetails,
   storyId: string,
+  accountName: string,
 ): PersonForm {
   const node =
     params.mode === 'edit'
       ? family.graph.nodesById.get(params.personId)
       : undefined;
+  const name = params.mode === 'self' ? accountName : '';
   const person =
     node?.person ??
-    createPerson({ id: createUuid(), storyId, name: '', createdAt: 0 });
+    createPerson({ id: createUuid(), storyId, name, createdAt: 0 });
   return toPersonForm(person, family.portraits[person.id]);
 }
 

@@ -10,6 +10,8 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { findPlacementError } from '@/domain/family/placement-choices';
 import { useFamily, type FamilyDetails } from '@/hooks/family/use-family';
 import { usePersonEditor } from '@/hooks/family/use-person-editor';
+import { useSetting } from '@/hooks/use-setting';
+import { ACCOUNT } from '@/lib/account/account';
 import type { StackParams, StackScreenProps } from '@/navigation/routes';
 
 type EditorParams = StackParams['PersonEditor'];
@@ -25,10 +27,15 @@ export function PersonEditorScreen({
   route,
 }: StackScreenProps<'PersonEditor'>): ReactNode {
   const family = useFamily();
+  const account = useSetting(ACCOUNT);
   return (
     <Screen>
-      {family ? (
-        <PersonEditor params={route.params} family={family} />
+      {family && account !== undefined ? (
+        <PersonEditor
+          params={route.params}
+          family={family}
+          accountName={account?.name ?? ''}
+        />
       ) : (
         <Skeleton className="mx-5 mt-[68px] h-20" />
       )}
@@ -39,11 +46,13 @@ export function PersonEditorScreen({
 function PersonEditor({
   params,
   family,
+  accountName,
 }: {
   params: EditorParams;
   family: FamilyDetails;
+  accountName: string;
 }): ReactNode {
-  const editor = usePersonEditor(params, family);
+  const editor = usePersonEditor(params, family, accountName);
   const { placementState } = editor;
   // Checked against the family as it was, or a saved placement would show as a duplicate.
   const [initialFamily] = useState(family);
