@@ -1,0 +1,37 @@
+import { SHARED_PHOTO_NAMES } from '../../demo/shared-photo-names';
+import { StandInShareInbox } from '../../stand-in-share-inbox';
+import type { Scenario, Scenarios } from '../scenario';
+
+function createShareScenario(description: string, names: string[]): Scenario {
+  return {
+    description,
+    seed: 'shared-photos',
+    overrideServices: ({ fileSystem }) => ({
+      shareInbox: new StandInShareInbox(
+        fileSystem,
+        names.map(name => `${fileSystem.cacheDirectory}/${name}`),
+      ),
+    }),
+  };
+}
+
+export const scenarios: Scenarios = {
+  'shared-photos': createShareScenario(
+    'Another app shares three photos',
+    SHARED_PHOTO_NAMES,
+  ),
+  'shared-photo-downloading': createShareScenario(
+    'A shared photo is still downloading',
+    ['not-local.jpg'],
+  ),
+  'backup-no-space': {
+    description: 'There is no room for a backup',
+    seed: 'demo',
+    overrideServices: ({ fileSystem }) => ({
+      fileSystem: {
+        ...fileSystem,
+        getFreeByteCount: () => Promise.resolve(12_000_000),
+      },
+    }),
+  },
+};

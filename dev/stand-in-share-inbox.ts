@@ -1,0 +1,27 @@
+import type { FileSystem } from '@/services/file-system';
+import { PHOTO_NOT_LOCAL_CODE, type ShareInbox } from '@/services/share-inbox';
+
+/** A shared photo's id is a path on the device. Without a file, it is still downloading. */
+export class StandInShareInbox implements ShareInbox {
+  constructor(
+    private fileSystem: FileSystem,
+    public sharedPaths: string[] = [],
+  ) {}
+
+  getDirectory(): Promise<string> {
+    return Promise.resolve(`${this.fileSystem.documentsDirectory}/share-queue`);
+  }
+
+  takeSharedPhotoIds(): Promise<string[]> {
+    return Promise.resolve(this.sharedPaths.splice(0));
+  }
+
+  async copySharedPhoto(path: string, outputPath: string): Promise<void> {
+    if (!(await this.fileSystem.getFileInfo(path))) {
+      throw Object.assign(new Error(`path ${path} does not exist`), {
+        code: PHOTO_NOT_LOCAL_CODE,
+      });
+    }
+    await this.fileSystem.copyFile(path, outputPath);
+  }
+}

@@ -1,0 +1,65 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLastBackupText } from '@/hooks/backup/use-create-backup';
+import { Button } from '../ui/Button';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { ListGroup } from '../ui/ListGroup';
+import { ScreenBody, ScreenFooter } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { StorySummaryCard } from './StorySummaryCard';
+
+interface BackupOptionsProps {
+  storyName: string;
+  onSubmit: (isFamilyCopy: boolean) => void;
+}
+
+export function BackupOptions({
+  storyName,
+  onSubmit,
+}: BackupOptionsProps): ReactNode {
+  const [isFamilyCopy, setIsFamilyCopy] = useState(false);
+  const lastBackupText = useLastBackupText();
+  return (
+    <>
+      <ScreenBody>
+        <View className="gap-2">
+          <Text role="heading" variant="heading">
+            Your story, in one file
+          </Text>
+          <Text className="text-muted-foreground">
+            Restore it on a new phone, or read it on any computer, even without
+            Heartwood.
+          </Text>
+        </View>
+        <StorySummaryCard name={storyName} subtitle={lastBackupText} />
+        <ListGroup
+          title="What goes in"
+          footer="The file has no password. Anyone you give it to can read all of it."
+        >
+          <ChoiceRow
+            title="Full backup"
+            subtitle="Everything, including your Private moments"
+            icon={Lock}
+            isSelected={!isFamilyCopy}
+            onPress={() => setIsFamilyCopy(false)}
+          />
+          <ChoiceRow
+            title="Family copy"
+            subtitle="Leaves out Private moments and their photos"
+            icon={Users}
+            isSelected={isFamilyCopy}
+            onPress={() => setIsFamilyCopy(true)}
+          />
+        </ListGroup>
+      </ScreenBody>
+      <ScreenFooter>
+        <Button
+          label={isFamilyCopy ? 'Make family copy' : 'Make backup'}
+          onPress={() => onSubmit(isFamilyCopy)}
+        />
+      </ScreenFooter>
+    </>
+  );
+}

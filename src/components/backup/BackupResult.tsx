@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import Download from 'lucide-react-native/icons/download';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Lock from 'lucide-react-native/icons/lock';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatByteCount } from '@/domain/byte-count';
+import { formatCount, joinDetails } from '@/domain/text';
+import { useExportBackup } from '@/hooks/backup/use-create-backup';
+import type { BackupFile } from '@/lib/backup/create-backup';
+import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { ScreenBody, ScreenFooter } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { StorySummaryCard } from './StorySummaryCard';
+
+export function BackupResult({ file }: { file: BackupFile }): ReactNode {
+  const navigation = useNavigation();
+  const [isExported, setIsExported] = useState(false);
+  const { mutate, isPending, variables } = useExportBackup(file, () =>
+    setIsExported(true),
+  );
+  const noun = file.isFamilyCopy ? 'family copy' : 'backup';
+
+  return (
+    <>
+      <ScreenBody>
+        <View aria-live="polite" className="gap-2">
+          <Text role="heading" variant="heading">
+            {isExported ? `Your ${noun} is done` : `Your ${noun} is ready`}
+          </Text>
+          <Text className="text-muted-foreground">
+            {isExported
+              ? 'To read it on a computer, unzip the file and open “index.html”.'
+              : 'One last step: save or share it, so that it’s kept somewhere other than this phone.'}
+          </Text>
+        </View>
+        <StorySummaryCard
+          name={file.story.name}
+          subtitle={joinDetails([formatByteCount(file.byteCount), 'Checked'])}
+          counts={file.counts}
+        />
+        <BackupNotes file={file} />
+      </ScreenBody>
+      <ScreenFooter>
+        <View className="flex-row flex-wrap gap-3">
+          <Button
+            label="Share"
+            icon={Share}
+            variant="secondary"
+            className="grow"
+            isBusy={isPending && variables === 'shareFile'}
+            onPress={() => mutate('shareFile')}
+          />
+          <Button
+            label="Save"
+            icon={Download}
+            variant={isExported ? 'secondary' : 'primary'}
+            className="grow"
+            isBusy={isPending && variables === 'saveFile'}
+            onPress={() => mutate('saveFile')}
+          />
+        </View>
+        {isExported && (
+          <Button label="Done" onPress={() => navigation.goBack()} />
+        )}
+      </ScreenFooter>
+    </>
+  );
+}
+
+function BackupNotes({ file }: { file: BackupFile }): ReactNode {
+  const { counts, downloadingPhotoCount, missingPhotoCount } = file;
+  return (
+    <>
+      {downloadingPhotoCount > 0 && (
+        <Callout
+          icon={CloudDownload}
+          title={`${formatCount(downloadingPhotoCount, 'photo is', 'photos are')} still downloading`}
+          message="Only photos on this phone are in the file. Make another once your cloud has finished."
+        />
+      )}
+      {missingPhotoCount > 0 && (
+        <Callout
+          icon={ImageOff}
+          title={`${formatCount(missingPhotoCount, 'photo is', 'photos are')} missing`}
+          message="Only photos on this phone are in the file, so keep any older backups too."
+        />
+      )}
+      {counts.privateMomentCount > 0 && (
+        <Callout
+          icon={Lock}
+          title={`Includes ${formatCount(counts.privateMomentCount, 'Private moment')}`}
+          message="To give your story to someone else, make a family copy instead."
+        />
+      )}
+      {file.isFamilyCopy && (
+        <Callout
+          icon={Lock}
+          title="No Private moments"
+          message="For your own safekeeping, make a full backup as well."
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import { UserFacingError } from '../errors';
+
+export const UNREADABLE_BACKUP_TITLE = 'This backup can’t be read';
+
+/** `reason` is the cause in the user's words. A screen shows it beneath the title. */
+export class UnreadableBackupError extends UserFacingError {
+  readonly reason: string;
+
+  constructor(message: string, reason: string) {
+    super(message, `${UNREADABLE_BACKUP_TITLE}. ${reason}`);
+    this.reason = reason;
+  }
+}

@@ -1,0 +1,78 @@
+import { groupBy } from 'es-toolkit';
+import type { Category } from '../category';
+import { isFlagSet } from '../enable-wins-flag';
+import { filterShareable, isPrivate, type Moment } from '../moment';
+import type { Person, Relation } from '../person';
+import type { Photo } from '../photo';
+import type { Story } from '../story';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  manifestSchema,
+  type Manifest,
+} from './manifest';
+import { dropUnknownPeople } from './repair-manifest';
+
+/** Every record of one story. Each owner's photos are in their order. */
+export interface StoryRecords {
+  story: Story;
+  categories: Category[];
+  moments: Moment[];
+  people: Person[];
+  relations: Relation[];
+  photos: Photo[];
+}
+
+export function buildManifest(
+  records: StoryRecords,
+  { isFamilyCopy, time }: { isFamilyCopy: boolean; time: number },
+): Manifest {
+  const { story, categories, moments, people, relations, photos } = isFamilyCopy
+    ? omitPrivateMoments(records)
+    : records;
+  const photosByOwner = groupBy(photos, photo => photo.ownerId);
+  // Parsing strips the columns that belong to sync and to the device.
+  const manifest = manifestSchema.parse({
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    exportedAt: new Date(time).toISOString(),
+    isFamilyCopy,
+    story: {
+      ...story,
+      isUncategorizedSearchable: !isFlagSet(
+        story.uncategorizedUnsearchableFlag,
+      ),
+    },
+    categories: categories.map(category => ({
+      ...category,
+      isSearchable: !isFlagSet(category.unsearchableFlag),
+    })),
+    moments: moments.map(moment => ({
+      ...moment,
+      isPrivate: isPrivate(moment),
+      photos: photosByOwner[moment.id] ?? [],
+    })),
+    people: people.map(person => ({
+      ...person,
+      photos: photosByOwner[person.id] ?? [],
+    })),
+    relations,
+  } satisfies Manifest);
+  // A person in Recently deleted keeps their tags and relations.
+  return dropUnknownPeople(manifest);
+}
+
+/** An answered prompt, or a category of only Private moments, would reveal their subject. */
+function omitPrivateMoments(records: StoryRecords): StoryRecords {
+  const moments = filterShareable(records.moments, { includesPrivate: false });
+  const usedIds = new Set(records.moments.map(moment => moment.categoryId));
+  const sharedIds = new Set(moments.map(moment => moment.categoryId));
+  return {
+    ...records,
+    story: { ...records.story, answeredPromptIds: [] },
+    categories: records.categories.filter(
+      ({ id }) => sharedIds.has(id) || !usedIds.has(id),
+    ),
+    moments,
+  };
+}

@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { UnreadableBackupError } from './backup-error';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  listManifestIds,
+  MANIFEST_FILE_NAME,
+  manifestSchema,
+  type Manifest,
+} from './manifest';
+
+/** What every version of the format starts with. */
+const headerSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  version: z.number(),
+});
+
+/** Validates the bytes of backup.json. Throws UnreadableBackupError. */
+export function parseManifest(bytes: Uint8Array): Manifest {
+  const json = parseJson(bytes);
+  assertSupportedVersion(json);
+  const { data, error } = manifestSchema.safeParse(json);
+  if (error) {
+    const path = z.core.toDotPath(error.issues[0]?.path ?? []);
+    throw createDamageError(`“${path}” is missing or wrong`, error.message);
+  }
+  assertUniqueIds(data);
+  return data;
+}
+
+function parseJson(bytes: Uint8Array): unknown {
+  try {
+    // TextDecoder drops a byte order mark.
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  } catch (error) {
+    throw createDamageError('the text isn’t valid UTF-8 JSON', String(error));
+  }
+}
+
+function assertSupportedVersion(json: unknown): void {
+  const { data: header } = headerSchema.safeParse(json);
+  if (!header) {
+    throw new UnreadableBackupError(
+      `format is not "${BACKUP_FORMAT}", or version is not a number`,
+      `The ${MANIFEST_FILE_NAME} inside it wasn’t written by Heartwood.`,
+    );
+  }
+  if (header.version > BACKUP_VERSION) {
+    throw new UnreadableBackupError(
+      `version ${header.version} is newer than ${BACKUP_VERSION}`,
+      'It was made by a newer version of Heartwood. Update the app, then try again.',
+    );
+  }
+}
+
+function assertUniqueIds(manifest: Manifest): void {
+  const seenIds = new Set<string>();
+  for (const id of listManifestIds(manifest)) {
+    if (seenIds.has(id)) {
+      throw createDamageError(`${id} is used twice`, `id ${id} is not unique`);
+    }
+    seenIds.add(id);
+  }
+}
+
+function createDamageError(
+  detail: string,
+  message: string,
+): UnreadableBackupError {
+  return new UnreadableBackupError(
+    message,
+    `The story inside it is damaged, so try another copy. In ${MANIFEST_FILE_NAME}, ${detail}.`,
+  );
+}

@@ -1,0 +1,55 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { formatDay } from '@/domain/backup/backup-text';
+import type { AppServices } from '@/lib/app-services';
+import type { BackupFile, BackupRequest } from '@/lib/backup/create-backup';
+import { exportBackup } from '@/lib/backup/export-backup';
+import { getLastBackupSetting } from '@/lib/backup/last-backup';
+import type { TaskOptions } from '@/lib/cancellation';
+import type { ExportOutcome, FileExporter } from '@/services/file-exchange';
+import { useActiveStory } from '../stories/use-active-story';
+import { useServices } from '../use-services';
+import { useSetting } from '../use-setting';
+import { useTask } from '../use-task';
+import { useTemporaryPath } from '../use-temporary-path';
+
+/** The file lives until the task is reset or the screen closes. */
+export function useCreateBackup(): ReturnType<
+  typeof useTask<BackupRequest, BackupFile>
+> {
+  const services = useServices();
+  const task = useTask((request: BackupRequest, options) =>
+    loadAndCreateBackup(services, request, options),
+  );
+  useTemporaryPath(task.data?.directory);
+  return task;
+}
+
+export function useExportBackup(
+  file: BackupFile,
+  onCompleted: () => void,
+): UseMutationResult<ExportOutcome, Error, keyof FileExporter> {
+  const services = useServices();
+  return useMutation({
+    mutationFn: (method: keyof FileExporter) =>
+      exportBackup(services, file, method),
+    onSuccess: outcome => {
+      if (outcome === 'completed') onCompleted();
+    },
+  });
+}
+
+/** Returns undefined until the setting is read. */
+export function useLastBackupText(): string | undefined {
+  const time = useSetting(getLastBackupSetting(useActiveStory().id));
+  if (time === undefined) return undefined;
+  return time === null ? 'No backup yet' : `Last backup ${formatDay(time)}`;
+}
+
+async function loadAndCreateBackup(
+  services: AppServices,
+  request: BackupRequest,
+  options: TaskOptions,
+): Promise<BackupFile> {
+  const { createBackup } = await import('@/lib/backup/create-backup');
+  return createBackup(services, request, options);
+}

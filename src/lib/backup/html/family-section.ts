@@ -1,0 +1,68 @@
+import { groupBy, keyBy, sortBy } from 'es-toolkit';
+import {
+  buildManifestGraph,
+  getPhotoFileName,
+  type Manifest,
+} from '@/domain/backup/manifest';
+import { computeGenerations } from '@/domain/family/generations';
+import { compareByBirth, type FamilyNode } from '@/domain/family/graph';
+import { formatLifespan, getInitial } from '@/domain/family/person-text';
+import { joinDetails, joinWithAnd } from '@/domain/text';
+import { html, type Markup } from './markup';
+
+/** Lists the family a generation at a time, oldest first, then anyone unconnected. */
+export function renderFamily(
+  manifest: Manifest,
+  photoFileNames: Set<string>,
+): Markup {
+  const graph = buildManifestGraph(manifest);
+  const generations = computeGenerations(graph.self ?? graph.nodes[0] ?? null);
+  const peopleById = keyBy(manifest.people, ({ id }) => id);
+  const nodes = graph.nodes.filter(isKnown).sort(compareByBirth);
+  const groups = sortBy(
+    Object.entries(
+      groupBy(nodes, ({ person }) => generations.get(person.id) ?? Infinity),
+    ),
+    [([generation]) => Number(generation)],
+  );
+  const findPortrait = ({ person }: FamilyNode): string | undefined =>
+    peopleById[person.id]?.photos
+      .map(({ id }) => getPhotoFileName(id, 'thumbnail'))
+      .find(fileName => photoFileNames.has(fileName));
+
+  return html`<section id="family">
+    <h2>The family</h2>
+    ${groups.map(
+      ([, group]) =>
+        html`<ul class="generation">
+          ${group.map(node => renderPerson(node, findPortrait(node)))}
+        </ul>`,
+    )}
+  </section>`;
+}
+
+function renderPerson(node: FamilyNode, portraitFileName?: string): Markup {
+  const { person, parents, partners } = node;
+  return html`<li>
+    ${
+      portraitFileName
+        ? html`<img class="portrait" src="${portraitFileName}" alt="" />`
+        : html`<span class="portrait">${getInitial(person)}</span>`
+    }
+    <div>
+      <h3 dir="auto">${person.name}</h3>
+      <p>${joinDetails([formatLifespan(person), person.listLabel])}</p>
+      ${renderRelatives('Child of', parents)}
+      ${renderRelatives('Partner of', partners)}
+    </div>
+  </li>`;
+}
+
+function renderRelatives(label: string, nodes: FamilyNode[]): Markup | null {
+  const names = nodes.filter(isKnown).map(({ person }) => person.name);
+  return names.length > 0 ? html`<p>${label} ${joinWithAnd(names)}</p>` : null;
+}
+
+function isKnown({ person }: FamilyNode): boolean {
+  return !person.isPlaceholder;
+}

@@ -1,0 +1,86 @@
+import { groupBy, uniq } from 'es-toolkit';
+import { formatBackupCounts, formatDay } from '@/domain/backup/backup-text';
+import { countManifest, type Manifest } from '@/domain/backup/manifest';
+import { formatDecade, getDecade, getYear } from '@/domain/dates';
+import { KEEPSAKE_STYLESHEET } from '@/theme/keepsake-stylesheet';
+import { LOGO_RINGS, LOGO_SIZE } from '@/theme/logo';
+import { renderFamily } from './family-section';
+import { html, type Markup } from './markup';
+import { createMomentRenderer } from './moment-article';
+
+/** Renders index.html, which needs no script and no network. */
+export function renderStoryPage(
+  manifest: Manifest,
+  photoFileNames: Set<string>,
+): string {
+  const renderMoment = createMomentRenderer(manifest, photoFileNames);
+  // Integer keys are listed in ascending order.
+  const decades = Object.entries(
+    groupBy(manifest.moments, moment => getDecade(moment.startDate)),
+  ).map(([decade, moments]) => ({
+    label: formatDecade(Number(decade)),
+    moments,
+  }));
+  const hasFamily = manifest.people.length > 0;
+
+  return html`<!doctype html>
+    <html lang="en-GB">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${manifest.story.name}</title>
+        ${{ markup: `<style>${KEEPSAKE_STYLESHEET}</style>` }}
+      </head>
+      <body>
+        ${renderCover(manifest)}
+        <nav aria-label="Contents">
+          ${decades.map(({ label }) => html`<a href="#${label}">${label}</a>`)}
+          ${hasFamily && html`<a href="#family">Family</a>`}
+        </nav>
+        <main>
+          ${decades.map(
+            ({ label, moments }) =>
+              html`<section id="${label}">
+                <h2>The ${label}</h2>
+                ${moments.map(renderMoment)}
+              </section>`,
+          )}
+          ${hasFamily && renderFamily(manifest, photoFileNames)}
+        </main>
+        <footer>
+          <p>
+            Kept with Heartwood · ${formatDay(Date.parse(manifest.exportedAt))}
+          </p>
+          <p class="hint">
+            No pictures? Unzip the whole file first, and open this page from the
+            folder it makes.
+          </p>
+        </footer>
+      </body>
+    </html>`.markup;
+}
+
+function renderCover(manifest: Manifest): Markup {
+  const years = [manifest.moments[0], manifest.moments.at(-1)].flatMap(
+    moment => (moment ? getYear(moment.startDate) : []),
+  );
+  const rings = LOGO_RINGS.map(
+    ({ path, isFilled, strokeWidth }) =>
+      html`<path
+        d="${path}"
+        fill="${isFilled ? 'currentColor' : 'none'}"
+        stroke="currentColor"
+        stroke-width="${strokeWidth}"
+      />`,
+  );
+  return html`<header>
+    <div class="frame">
+      <svg viewBox="0 0 ${LOGO_SIZE} ${LOGO_SIZE}" aria-hidden="true">
+        ${rings}
+      </svg>
+      <h1 dir="auto">${manifest.story.name}</h1>
+      <p class="years">${uniq(years).join(' – ')}</p>
+      <p class="label">${formatBackupCounts(countManifest(manifest))}</p>
+    </div>
+  </header>`;
+}

@@ -1,0 +1,100 @@
+import { sumBy } from 'es-toolkit';
+import { UnreadableBackupError } from '@/domain/backup/backup-error';
+import {
+  getPhotoFileName,
+  listManifestPhotos,
+  MANIFEST_FILE_NAME,
+  type Manifest,
+} from '@/domain/backup/manifest';
+import { parseManifest } from '@/domain/backup/parse-manifest';
+import { repairManifest, type Repairs } from '@/domain/backup/repair-manifest';
+import { getErrorCode } from '@/domain/errors';
+import { CORRUPT_ARCHIVE_CODE, type ArchiveEntry } from '@/services/archiver';
+import type { AppServices } from '../app-services';
+import { createWorkDirectory } from '../files/export-files';
+import { assertManifestSize, validateEntries } from './archive-rules';
+import { assertFreeSpace } from './free-space';
+
+type ReadServices = Pick<AppServices, 'archiver' | 'fileSystem'>;
+
+/** A validated archive, of which nothing has been imported yet. */
+export interface Backup {
+  archivePath: string;
+  /** What precedes each file's name in the archive: empty, or ending in a slash. */
+  entryPrefix: string;
+  entryPaths: Set<string>;
+  manifest: Manifest;
+  repairs: Repairs;
+  missingPhotoCount: number;
+}
+
+/** Throws UnreadableBackupError, and leaves nothing behind either way. */
+export async function readBackup(
+  services: ReadServices,
+  archivePath: string,
+): Promise<Backup> {
+  const entries = await listArchive(services, archivePath);
+  const manifestEntry = validateEntries(entries);
+  await assertFreeSpace(
+    services.fileSystem,
+    sumBy(entries, entry => entry.size),
+    (message, reason) => new UnreadableBackupError(message, reason),
+  );
+  const { manifest, repairs } = repairManifest(
+    await readManifest(services, archivePath, manifestEntry.path),
+  );
+  const entryPrefix = manifestEntry.path.slice(0, -MANIFEST_FILE_NAME.length);
+  const entryPaths = new Set(entries.map(entry => entry.path));
+  const missingPhotoCount = listManifestPhotos(manifest).filter(
+    ({ id }) => !entryPaths.has(entryPrefix + getPhotoFileName(id, 'full')),
+  ).length;
+  return {
+    archivePath,
+    entryPrefix,
+    entryPaths,
+    manifest,
+    repairs,
+    missingPhotoCount,
+  };
+}
+
+export async function readManifest(
+  { archiver, fileSystem }: ReadServices,
+  archivePath: string,
+  entryPath: string,
+): Promise<Manifest> {
+  const outputDirectory = await createWorkDirectory(fileSystem);
+  const path = `${outputDirectory}/${entryPath}`;
+  try {
+    await archiver
+      .extractArchive({ archivePath, outputDirectory, entryPath })
+      .catch(rethrowDamageError);
+    // The archive's directory may understate the size.
+    assertManifestSize((await fileSystem.getFileInfo(path))?.size ?? 0);
+    return parseManifest(await fileSystem.readBytes(path));
+  } finally {
+    await fileSystem.deletePath(outputDirectory);
+  }
+}
+
+async function listArchive(
+  { archiver, fileSystem }: ReadServices,
+  archivePath: string,
+): Promise<ArchiveEntry[]> {
+  const signature = await fileSystem.readRange(archivePath, 0, 2);
+  if (String.fromCharCode(...signature) !== 'PK') {
+    throw new UnreadableBackupError(
+      `archivePath ${archivePath} has no zip signature`,
+      'It isn’t a zip file. A Heartwood backup has a name that ends in “.zip”.',
+    );
+  }
+  return archiver.listEntries(archivePath).catch(rethrowDamageError);
+}
+
+function rethrowDamageError(error: unknown): never {
+  if (getErrorCode(error) !== CORRUPT_ARCHIVE_CODE) throw error;
+  throw new UnreadableBackupError(
+    String(error),
+    'The file is damaged or was cut short. Download or copy it again, then try once more.',
+  );
+}

@@ -1,0 +1,29 @@
+import type { Connection } from '@/db/database';
+import { listCategories } from '@/db/repositories/categories';
+import { listMoments } from '@/db/repositories/moments';
+import { listPhotos } from '@/db/repositories/photos';
+import type { StoryRecords } from '@/domain/backup/build-manifest';
+import type { DevicePhoto } from '@/domain/photo';
+import type { Story } from '@/domain/story';
+import { readFamily } from '../family/read-family';
+
+/** Leaves out what is in Recently deleted. */
+export async function readStoryRecords(
+  connection: Connection,
+  story: Story,
+): Promise<StoryRecords & { photos: DevicePhoto[] }> {
+  const moments = await listMoments(connection, { storyId: story.id });
+  const { people, relations } = await readFamily(connection, story.id);
+  const portraits = await listPhotos(
+    connection,
+    people.map(({ id }) => id),
+  );
+  return {
+    story,
+    categories: await listCategories(connection, story.id),
+    moments,
+    people,
+    relations,
+    photos: [...moments.flatMap(moment => moment.photos), ...portraits],
+  };
+}

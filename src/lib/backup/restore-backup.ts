@@ -1,0 +1,75 @@
+import type { Transaction } from '@/db/database';
+import { deleteRecords, insertRecords } from '@/db/records';
+import { setActiveStory } from '@/db/repositories/stories';
+import type { StoryRecords } from '@/domain/backup/build-manifest';
+import { buildRecords, createIdMapper } from '@/domain/backup/build-records';
+import type { Story } from '@/domain/story';
+import type { AppServices } from '../app-services';
+import { throwIfCancelled, type TaskOptions } from '../cancellation';
+import { deletePhotoFiles } from '../photos/photo-files';
+import type { Backup } from './read-backup';
+import { restorePhotoFiles, type PhotoServices } from './restore-photos';
+
+export interface RestoreRequest {
+  backup: Backup;
+  /** The story that moves to Recently deleted, or null to keep every story. */
+  replacedStoryId: string | null;
+}
+
+export interface RestoreResult {
+  story: Story;
+  missingPhotoCount: number;
+}
+
+/** Imports a backup under new ids, all or nothing, and opens its story. */
+export async function restoreBackup(
+  services: PhotoServices & Pick<AppServices, 'database'>,
+  { backup, replacedStoryId }: RestoreRequest,
+  options: TaskOptions,
+): Promise<RestoreResult> {
+  const mapId = createIdMapper(backup.manifest);
+  const records = buildRecords(backup.manifest, mapId);
+  try {
+    const storedIds = await restorePhotoFiles(services, backup, mapId, options);
+    // The commit is the last step: nothing after it can fail.
+    await services.database.write(async transaction => {
+      await insertStory(transaction, records, storedIds);
+      if (replacedStoryId !== null) {
+        await deleteRecords(transaction, 'story', [replacedStoryId]);
+      }
+      await setActiveStory(transaction, records.story.id);
+      throwIfCancelled(options.signal);
+    });
+    return {
+      story: records.story,
+      missingPhotoCount: records.photos.length - storedIds.size,
+    };
+  } catch (error) {
+    await deletePhotoFiles(
+      services.fileSystem,
+      records.photos.map(({ id }) => id),
+    );
+    throwIfCancelled(options.signal);
+    throw error;
+  }
+}
+
+async function insertStory(
+  transaction: Transaction,
+  records: StoryRecords,
+  storedPhotoIds: Set<string>,
+): Promise<void> {
+  await insertRecords(transaction, 'story', [records.story]);
+  await insertRecords(transaction, 'category', records.categories);
+  await insertRecords(transaction, 'person', records.people);
+  await insertRecords(transaction, 'relation', records.relations);
+  await insertRecords(transaction, 'moment', records.moments);
+  await insertRecords(
+    transaction,
+    'photo',
+    records.photos.map(photo => ({
+      ...photo,
+      status: storedPhotoIds.has(photo.id) ? 'local' : 'missing',
+    })),
+  );
+}

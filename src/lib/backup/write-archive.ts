@@ -1,0 +1,97 @@
+import { isEqual, sumBy } from 'es-toolkit';
+import {
+  listManifestIds,
+  MANIFEST_FILE_NAME,
+  type Manifest,
+} from '@/domain/backup/manifest';
+import { UserFacingError } from '@/domain/errors';
+import type { AppServices } from '../app-services';
+import { throwIfCancelled, type TaskOptions } from '../cancellation';
+import { validateEntries } from './archive-rules';
+import { assertFreeSpace } from './free-space';
+import { renderStoryPage } from './html/story-page';
+import { readManifest } from './read-backup';
+import { createStepOptions } from './step-options';
+
+type WriteServices = Pick<AppServices, 'archiver' | 'fileSystem'>;
+
+export interface SourceFile {
+  directory: string;
+  name: string;
+  size: number;
+}
+
+interface ArchiveRequest {
+  manifest: Manifest;
+  photoFiles: SourceFile[];
+  workDirectory: string;
+  archivePath: string;
+}
+
+/** Packs and verifies the archive. Photos are read in place, by the archiver alone. */
+export async function writeArchive(
+  services: WriteServices,
+  request: ArchiveRequest,
+  options: TaskOptions,
+): Promise<void> {
+  const { archivePath, manifest, photoFiles } = request;
+  const files = [...(await writeTextFiles(services, request)), ...photoFiles];
+  await assertFreeSpace(
+    services.fileSystem,
+    sumBy(files, file => file.size),
+  );
+  throwIfCancelled(options.signal);
+  await services.archiver.createArchive(
+    {
+      archivePath,
+      sourcePaths: files.map(({ directory, name }) => `${directory}/${name}`),
+    },
+    createStepOptions(options, 0.05, 0.95),
+  );
+  await verifyArchive(services, archivePath, files, manifest).catch(
+    (error: unknown) => {
+      throw new UserFacingError(
+        `archivePath ${archivePath} failed verification: ${String(error)}`,
+        'The file didn’t pass Heartwood’s check, so it wasn’t kept. Your story is unharmed. Please try again.',
+      );
+    },
+  );
+}
+
+async function writeTextFiles(
+  { fileSystem }: WriteServices,
+  { manifest, photoFiles, workDirectory }: ArchiveRequest,
+): Promise<SourceFile[]> {
+  const photoFileNames = new Set(photoFiles.map(file => file.name));
+  const texts = {
+    'index.html': renderStoryPage(manifest, photoFileNames),
+    [MANIFEST_FILE_NAME]: JSON.stringify(manifest, null, 2),
+  };
+  const files = [];
+  for (const [name, text] of Object.entries(texts)) {
+    const bytes = new TextEncoder().encode(text);
+    await fileSystem.writeBytes(`${workDirectory}/${name}`, bytes);
+    files.push({ directory: workDirectory, name, size: bytes.length });
+  }
+  return files;
+}
+
+/** Reads the archive back by the rules of a restore. */
+async function verifyArchive(
+  services: WriteServices,
+  archivePath: string,
+  files: SourceFile[],
+  manifest: Manifest,
+): Promise<void> {
+  const entries = await services.archiver.listEntries(archivePath);
+  const sizesByPath = new Map(entries.map(({ path, size }) => [path, size]));
+  const badFile = files.find(file => sizesByPath.get(file.name) !== file.size);
+  if (badFile) {
+    throw new Error(`entry ${badFile.name} is not ${badFile.size} bytes`);
+  }
+  const { path } = validateEntries(entries);
+  const storedManifest = await readManifest(services, archivePath, path);
+  if (!isEqual(listManifestIds(storedManifest), listManifestIds(manifest))) {
+    throw new Error(`entry ${path} lists other records than were written`);
+  }
+}

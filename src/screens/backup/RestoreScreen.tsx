@@ -1,0 +1,117 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import FileX from 'lucide-react-native/icons/file-x';
+import type { ReactNode } from 'react';
+import { RestoreReview } from '@/components/backup/RestoreReview';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { ProgressState } from '@/components/ui/ProgressState';
+import { Screen, ScreenBody } from '@/components/ui/Screen';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { Text } from '@/components/ui/Text';
+import {
+  UNREADABLE_BACKUP_TITLE,
+  UnreadableBackupError,
+} from '@/domain/backup/backup-error';
+import { getUserMessage } from '@/domain/errors';
+import {
+  usePickBackup,
+  useRestoreBackup,
+} from '@/hooks/backup/use-restore-backup';
+import type { Backup } from '@/lib/backup/read-backup';
+import { CancelledError } from '@/lib/cancellation';
+
+export function RestoreScreen(): ReactNode {
+  const { data: backup, error, isPending, mutate } = usePickBackup();
+  return (
+    <Screen>
+      <StackHeader title="Restore" />
+      {backup ? (
+        <RestoreSteps backup={backup} />
+      ) : (
+        <ScreenBody>
+          {error ? (
+            <UnreadableFile error={error} onPick={mutate} />
+          ) : (
+            <FilePrompt isBusy={isPending} onPick={mutate} />
+          )}
+        </ScreenBody>
+      )}
+    </Screen>
+  );
+}
+
+function FilePrompt(props: { isBusy: boolean; onPick: () => void }): ReactNode {
+  return (
+    <EmptyState
+      icon={ArchiveRestore}
+      title="Bring a story back"
+      message="Look for a zip file with “Heartwood” in its name. You’ll see what it holds before anything changes."
+    >
+      <Button
+        label={props.isBusy ? 'Opening the file' : 'Choose a backup file'}
+        isBusy={props.isBusy}
+        onPress={props.onPick}
+      />
+    </EmptyState>
+  );
+}
+
+function UnreadableFile({
+  error,
+  onPick,
+}: {
+  error: Error;
+  onPick: () => void;
+}): ReactNode {
+  return (
+    <EmptyState
+      icon={FileX}
+      title={UNREADABLE_BACKUP_TITLE}
+      message={
+        error instanceof UnreadableBackupError
+          ? error.reason
+          : getUserMessage(error)
+      }
+    >
+      <Button label="Choose another file" onPress={onPick} />
+      <Text variant="secondary" className="text-center">
+        Your stories are just as they were.
+      </Text>
+    </EmptyState>
+  );
+}
+
+function RestoreSteps({ backup }: { backup: Backup }): ReactNode {
+  const task = useRestoreBackup();
+
+  if (task.isPending || task.isSuccess) {
+    return (
+      <ScreenBody>
+        <ProgressState
+          title="Restoring your story"
+          message="Putting every moment and photo back. Please keep Heartwood open."
+          progress={task.progress}
+          onCancel={task.cancel}
+        />
+      </ScreenBody>
+    );
+  }
+  if (task.isError && !(task.error instanceof CancelledError)) {
+    return (
+      <ScreenBody>
+        <ErrorState
+          title="The story couldn’t be restored"
+          error={task.error}
+          onRetry={() => task.mutate(task.variables)}
+        />
+      </ScreenBody>
+    );
+  }
+  return (
+    <RestoreReview
+      backup={backup}
+      onSubmit={replacedStoryId => task.mutate({ backup, replacedStoryId })}
+    />
+  );
+}
