@@ -4,11 +4,13 @@ import { copyFile } from 'node:fs/promises';
 import { UserFacingError } from '@/domain/errors';
 import { resolveDevicePath } from '../node/file-system';
 import { withTemporaryDevice, type NodeDevice } from '../node/node-device';
+import { inspectBackup } from './inspect-backup';
 import { inspectPhoto } from './inspect-photo';
 
 type Inspector = (device: NodeDevice, path: string) => Promise<unknown>;
 
 const INSPECTORS: Record<string, Inspector> = {
+  backup: inspectBackup,
   photo: inspectPhoto,
 };
 

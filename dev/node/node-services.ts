@@ -4,6 +4,7 @@ import { createWordVectorEmbedder } from '@/lib/search/word-vector-embedder';
 import type { AssetReader } from '@/services/file-system';
 import type { Services } from '@/services/services';
 import { PROJECT_DIRECTORY } from '../project-directory';
+import { createNodeArchiver } from './archiver';
 import { createNodeFileSystem, resolveDevicePath } from './file-system';
 import { createNodeImageProcessor } from './image-processor';
 import { openNodeSqlDriver } from './sql-driver';
@@ -12,6 +13,7 @@ export const DATABASE_FILE_NAME = 'heartwood.db';
 
 export type NodeServices = Pick<
   Services,
+  | 'archiver'
   | 'assetReader'
   | 'clock'
   | 'embedder'
@@ -28,6 +30,7 @@ export function createNodeServices(rootDirectory: string): NodeServices {
       new Uint8Array(await readFile(resolveDevicePath(assetDirectory, name))),
   };
   return {
+    archiver: createNodeArchiver(rootDirectory),
     assetReader,
     clock: { getTime: () => Date.now() },
     embedder: createWordVectorEmbedder(assetReader),

@@ -3,12 +3,14 @@ import type { AssetReader } from '@/services/file-system';
 import type { ImageProcessor } from '@/services/photos';
 import type { Services } from '@/services/services';
 import type { SqlDriver } from '@/services/sql-driver';
+import { StandInShareInbox } from '../stand-in-share-inbox';
 import { createRemoteService } from './remote-device';
 import {
   previewAuthenticator,
   previewBilling,
   previewDeviceLock,
 } from './stand-ins/account';
+import { createRemoteArchiver } from './stand-ins/archiver';
 import { CanvasBlurhashView } from './stand-ins/CanvasBlurhashView';
 import { CanvasExportableSvg } from './stand-ins/CanvasExportableSvg';
 import { CanvasPdfView } from './stand-ins/CanvasPdfView';
@@ -40,6 +42,7 @@ export function createPreviewServices(deviceId: string): Services {
   );
   const fileSystem = createRemoteFileSystem(deviceId);
   return {
+    archiver: createRemoteArchiver(deviceId),
     assetReader,
     authenticator: previewAuthenticator,
     billing: previewBilling,
@@ -87,6 +90,7 @@ export function createPreviewServices(deviceId: string): Services {
     secureStorage: createBrowserSecureStorage(deviceId),
     placeSearch: createTownPlaceSearch(assetReader),
     screenWake: createBrowserScreenWake(),
+    shareInbox: new StandInShareInbox(fileSystem),
     systemIndex: createBrowserSystemIndex(),
   };
 }

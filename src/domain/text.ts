@@ -16,3 +16,9 @@ export function formatCount(
 export function joinDetails(parts: (string | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Formats "Tom, Claire and James". Hermes has no Intl.ListFormat. */
+export function joinWithAnd(items: string[]): string {
+  const leadingItems = items.slice(0, -1).join(', ');
+  return [leadingItems, items.at(-1)].filter(Boolean).join(' and ');
+}

@@ -4,6 +4,7 @@ import { createWordVectorEmbedder } from '@/lib/search/word-vector-embedder';
 import type { Services } from '@/services/services';
 import { authenticator } from './authenticator';
 import { createBilling } from './billing';
+import { archiver } from './archiver';
 import { BlurhashView } from './BlurhashView';
 import { connectivity, iCloudDrive, secureStorage } from './cloud';
 import { ExportableSvg } from './ExportableSvg';
@@ -17,12 +18,14 @@ import { PdfView } from './PdfView';
 import { photoPicker } from './photo-picker';
 import { placeSearch } from './place-search';
 import { screenWake } from './screen-wake';
+import { shareInbox } from './share-inbox';
 import { openSqlDriver } from './sql-driver';
 import { systemIndex } from './system-index';
 
 export function createNativeServices(): Services {
   const flagStore = createAsyncStorage('flags');
   return {
+    archiver,
     assetReader,
     authenticator,
     billing: createBilling(flagStore),
@@ -47,6 +50,7 @@ export function createNativeServices(): Services {
     placeSearch,
     secureStorage,
     screenWake,
+    shareInbox,
     systemIndex,
   };
 }

@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { PremiumSheet } from '@/components/premium/PremiumSheet';
+import { SharedPhotosHandler } from '@/components/shared-photos/SharedPhotosHandler';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { StackHeader } from '@/components/ui/StackHeader';
 import {
@@ -11,6 +12,7 @@ import {
 } from '@/hooks/stories/use-active-story';
 import { useServices } from '@/hooks/use-services';
 import { showError } from '@/stores/notices';
+import { backupScreens } from './groups/backup-screens';
 import { familyScreens } from './groups/family-screens';
 import { mapScreens } from './groups/map-screens';
 import { momentScreens } from './groups/moment-screens';
@@ -58,6 +60,7 @@ export function RootNavigator(): ReactNode {
                 {presentScreens}
                 {searchScreens}
                 {settingsScreens}
+                {backupScreens}
                 {syncScreens}
                 {storybookScreens}
               </>
@@ -68,6 +71,7 @@ export function RootNavigator(): ReactNode {
           <PremiumSheet />
           <ConfirmationSheet />
           {story && <DeepLinkHandler />}
+          {story && <SharedPhotosHandler />}
         </BottomSheetModalProvider>
       </NavigationContainer>
     </ActiveStoryContext>

@@ -24,6 +24,10 @@ export type StackParams = {
   Categories: undefined;
   RecentlyDeleted: undefined;
   About: undefined;
+  Backup: undefined;
+  Restore: undefined;
+  /** The ids come from `ShareInbox.takeSharedPhotoIds`. */
+  SharedPhotos: { photoIds: string[] };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Storybook: undefined;
   MomentDetail: { momentId: string };

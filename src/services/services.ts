@@ -1,3 +1,4 @@
+import type { Archiver } from './archiver';
 import type { Authenticator } from './authenticator';
 import type { Billing } from './billing';
 import type { Connectivity, ICloudDrive, SecureStorage } from './cloud';
@@ -13,10 +14,12 @@ import type { BlurhashView, ImageProcessor, PhotoPicker } from './photos';
 import type { PlaceSearch } from './place-search';
 import type { ScreenWake } from './screen-wake';
 import type { Embedder, SystemIndex } from './search';
+import type { ShareInbox } from './share-inbox';
 import type { SqlDriver } from './sql-driver';
 
 /** Everything that touches the platform. Each entry point passes its own to App. */
 export interface Services {
+  archiver: Archiver;
   assetReader: AssetReader;
   authenticator: Authenticator;
   billing: Billing;
@@ -42,5 +45,6 @@ export interface Services {
   placeSearch: PlaceSearch;
   secureStorage: SecureStorage;
   screenWake: ScreenWake;
+  shareInbox: ShareInbox;
   systemIndex: SystemIndex;
 }

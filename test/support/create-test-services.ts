@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { openDatabase } from '@/db/database';
 import { createNodeServices } from '../../dev/node/node-services';
+import { StandInShareInbox } from '../../dev/stand-in-share-inbox';
 import { FakeAuthenticator } from '../fakes/fake-authenticator';
 import { FakeBilling } from '../fakes/fake-billing';
 import { FakeClock } from '../fakes/fake-clock';
@@ -57,6 +58,7 @@ export async function createTestServices(
     secureStorage: new FakeSecureStorage(),
     placeSearch: new FakePlaceSearch(),
     screenWake: new FakeScreenWake(),
+    shareInbox: new StandInShareInbox(fileSystem),
     systemIndex: new FakeSystemIndex(),
   };
   const database = await openDatabase(services);

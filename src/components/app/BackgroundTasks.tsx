@@ -1,5 +1,6 @@
 import { useEntitlementRefresh } from '@/hooks/premium/use-billing';
 import { useIndexing } from '@/hooks/search/use-indexing';
+import { useShareDestination } from '@/hooks/shared-photos/use-share-destination';
 import { useMaintenance } from '@/hooks/use-maintenance';
 
 /** Runs the work that goes on for as long as the app is open. */
@@ -7,5 +8,6 @@ export function BackgroundTasks(): null {
   useEntitlementRefresh();
   useIndexing();
   useMaintenance();
+  useShareDestination();
   return null;
 }

@@ -34,12 +34,7 @@ export async function importPhoto(
       maxEdge: PHOTO_SIZES.full,
       quality: 0.88,
     });
-    await imageProcessor.resizeImage({
-      sourcePath: fullPath,
-      outputPath: thumbnailPath,
-      maxEdge: PHOTO_SIZES.thumbnail,
-      quality: 0.8,
-    });
+    await writeThumbnail(services, id);
     const blurhash = await imageProcessor.encodeBlurhash(thumbnailPath);
     const sha256 = await fileSystem.computeSha256(sourcePath);
     return { id, ...size, ...metadata, blurhash, sha256 };
@@ -49,6 +44,19 @@ export async function importPhoto(
       ? new NotAnImageError(sourcePath)
       : error;
   }
+}
+
+/** Makes a stored photo's thumbnail from its full-size file. */
+export async function writeThumbnail(
+  { fileSystem, imageProcessor }: ImportServices,
+  photoId: string,
+): Promise<void> {
+  await imageProcessor.resizeImage({
+    sourcePath: getPhotoPath(fileSystem, photoId, 'full'),
+    outputPath: getPhotoPath(fileSystem, photoId, 'thumbnail'),
+    maxEdge: PHOTO_SIZES.thumbnail,
+    quality: 0.8,
+  });
 }
 
 export async function importPickedPhoto(

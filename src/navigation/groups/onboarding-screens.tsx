@@ -3,6 +3,7 @@ import { SignInScreen } from '@/screens/onboarding/SignInScreen';
 import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
 import { RecentlyDeletedScreen } from '@/screens/settings/RecentlyDeletedScreen';
 import { Stack } from '../stack';
+import { restoreScreen } from './backup-screens';
 import { joinServerScreen } from './sync-screens';
 
 /** The routes while the device holds no story. The first one opens. */
@@ -11,6 +12,7 @@ export const onboardingScreens = (
     <Stack.Screen name="CloudCheck" component={CloudCheckScreen} />
     {joinServerScreen}
     <Stack.Screen name="Welcome" component={WelcomeScreen} />
+    {restoreScreen}
     <Stack.Screen name="SignIn" component={SignInScreen} />
     <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
   </>

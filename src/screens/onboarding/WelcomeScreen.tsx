@@ -41,6 +41,12 @@ export function WelcomeScreen({
         isBusy={isCreating}
         onSubmit={startStory}
       />
+      <Button
+        label="Restore from backup file"
+        variant="secondary"
+        isDisabled={isCreating}
+        onPress={() => navigation.navigate('Restore')}
+      />
       {deletedStoryCount > 0 && (
         <Button
           label="Bring back a deleted story"

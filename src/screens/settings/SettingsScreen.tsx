@@ -5,11 +5,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SignInRow } from '@/components/account/SignInRow';
 import { AppLockRow } from '@/components/app-lock/AppLockRow';
+import { BackupRows } from '@/components/backup/BackupRows';
 import { CategoriesRow } from '@/components/categories/CategoriesRow';
 import { FreeTierBanner } from '@/components/premium/FreeTierBanner';
 import { PremiumRow } from '@/components/premium/PremiumRow';
 import { RecentlyDeletedRow } from '@/components/recently-deleted/RecentlyDeletedRow';
 import { SystemSearchRow } from '@/components/search/SystemSearchRow';
+import { WaitingPhotosCallout } from '@/components/shared-photos/WaitingPhotosCallout';
 import { StoryCard } from '@/components/stories/StoryCard';
 import { StorybookRow } from '@/components/storybook/StorybookRow';
 import { CloudRow } from '@/components/sync/CloudRow';
@@ -37,9 +39,11 @@ export function SettingsScreen(): ReactNode {
             onPress={() => navigation.navigate('Stories')}
           />
           <FreeTierBanner />
+          <WaitingPhotosCallout />
         </View>
         <ListGroup title="Keeping it safe">
           <CloudRow />
+          <BackupRows />
           <RecentlyDeletedRow />
         </ListGroup>
         <ListGroup title="Privacy">
