@@ -4,6 +4,7 @@ import {
   formatDecade,
   formatMomentDate,
   getDecade,
+  getLocalDate,
   getYear,
 } from '@/domain/dates';
 import { formatDecadeAges } from '@/domain/family/ages';
@@ -54,7 +55,7 @@ export interface BookContent {
   family: FamilyGraph;
 }
 
-type ContentServices = Pick<AppServices, 'database' | 'fileSystem'>;
+type ContentServices = Pick<AppServices, 'clock' | 'database' | 'fileSystem'>;
 
 export async function readBookContent(
   services: ContentServices,
@@ -68,10 +69,13 @@ export async function readBookContent(
   );
   const family = buildFamilyGraph(people, relations);
   const birth = family.self?.person.birth;
+  const currentYear = getYear(getLocalDate(services.clock.getTime()));
   const chapters = Object.entries(groupBy(moments, ({ decade }) => decade)).map(
     ([decade, decadeMoments]) => ({
       title: formatDecade(Number(decade)),
-      ageRange: birth ? formatDecadeAges(birth, Number(decade)) : null,
+      ageRange: birth
+        ? formatDecadeAges(birth, Number(decade), currentYear)
+        : null,
       moments: decadeMoments,
     }),
   );

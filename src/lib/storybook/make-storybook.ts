@@ -28,7 +28,7 @@ export type StorybookResult =
 export async function makeStorybook(
   services: Pick<
     AppServices,
-    'assetReader' | 'database' | 'fileSystem' | 'imageProcessor'
+    'assetReader' | 'clock' | 'database' | 'fileSystem' | 'imageProcessor'
   >,
   { story, options, acceptsOmissions }: StorybookRequest,
   task: TaskOptions,

@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
+import { insertRecords } from '@/db/records';
+import { createPerson } from '@/domain/family/person-input';
 import {
   addMoment,
   createTestStory,
@@ -166,4 +169,23 @@ it('names the file after the story', async () => {
   });
 
   expect(file.path).toBe(`${file.directory}/Mum Dad.pdf`);
+});
+
+it('opens a decade with the storyteller’s ages', async () => {
+  const story = await createThreeDecadeStory();
+  const self = createPerson({
+    id: randomUUID(),
+    storyId: story.storyId,
+    name: 'Margaret',
+    isSelf: true,
+    birth: { date: '1956-03-09', precision: 'day', isApproximate: false },
+    createdAt: 0,
+  });
+  await story.database.write(transaction =>
+    insertRecords(transaction, 'person', [self]),
+  );
+
+  const { pages } = await makeAndReadBook(story);
+
+  expect(pages[2].text).toContain('1980s Age 24 to 33');
 });

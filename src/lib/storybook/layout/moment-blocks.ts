@@ -23,6 +23,7 @@ const PARAGRAPH_GAP = 9;
 const PHOTO_SHARE = { min: 0.45, max: 0.82 };
 const ASIDE_PHOTO_SHARE = 0.5;
 const MIN_ASIDE_PHOTO_HEIGHT = 130;
+const MAX_ASIDE_TEXT_HEIGHT = 260;
 const CENTERED_INDENT = 36;
 
 /** A moment that can flow over pages: its head stays whole, and its lines break. */
@@ -31,10 +32,13 @@ export interface MomentFlow {
   lines: Block[];
 }
 
-/** Sets photos above text. The photos take the part of `height` that the text leaves. */
+/**
+ * The photos take the part of `height` that the text leaves. Below another moment
+ * the title comes first, or the photos would seem to belong to that moment.
+ */
 export function layoutMomentFlow(
   moment: BookMoment,
-  height: number,
+  { height, startsPage }: { height: number; startsPage: boolean },
   context: LayoutContext,
 ): MomentFlow {
   const { body } = context;
@@ -57,10 +61,18 @@ export function layoutMomentFlow(
   });
   const x = body.x + (body.width - grid.width) / 2;
   const photos = {
-    height: grid.height + PHOTO_TEXT_GAP,
+    height: grid.height,
     elements: transformElements(grid, { x, y: 0, scale: 1 }),
   };
-  return { head: stackBlocks([photos, head]), lines };
+  const blocks = startsPage
+    ? [photos, createSpacer(PHOTO_TEXT_GAP), head]
+    : [
+        head,
+        createSpacer(PHOTO_TEXT_GAP * 0.3),
+        photos,
+        createSpacer(PHOTO_TEXT_GAP * 0.7),
+      ];
+  return { head: stackBlocks(blocks), lines };
 }
 
 /** Sets a moment within `maxHeight`, or returns null when it needs more room. */
@@ -70,7 +82,11 @@ export function layoutWholeMoment(
   context: LayoutContext,
 ): Block | null {
   const fullSize = joinFlow(
-    layoutMomentFlow(moment, context.body.height, context),
+    layoutMomentFlow(
+      moment,
+      { height: context.body.height, startsPage: false },
+      context,
+    ),
   );
   if (fullSize.height <= maxHeight) return fullSize;
   if (moment.photos.length !== 1) return null;
@@ -111,7 +127,7 @@ function layoutTextBesidePhoto(
   const text = joinFlow(
     layoutText(moment, column, TEXT_STYLES.asideTitle, context),
   );
-  if (text.height > maxHeight) return null;
+  if (text.height > Math.min(maxHeight, MAX_ASIDE_TEXT_HEIGHT)) return null;
 
   const height = Math.max(grid.height, text.height);
   return {

@@ -50,7 +50,12 @@ export class MomentPaginator {
     }
 
     const { head, lines } =
-      sharedFlow ?? layoutMomentFlow(moment, body.height, this.context);
+      sharedFlow ??
+      layoutMomentFlow(
+        moment,
+        { height: body.height, startsPage: true },
+        this.context,
+      );
     this.addBlock(head);
     this.getCurrentPage().headings.push(toMomentHeading(moment));
     // The last two lines stay together, so that no page begins with a lone line.
@@ -72,7 +77,11 @@ export class MomentPaginator {
     if (block) return { head: block, lines: [] };
     if (!this.isMostlyFree(maxHeight)) return null;
 
-    const flow = layoutMomentFlow(moment, maxHeight, this.context);
+    const flow = layoutMomentFlow(
+      moment,
+      { height: maxHeight, startsPage: false },
+      this.context,
+    );
     const opening = stackBlocks([flow.head, ...flow.lines.slice(0, 3)]);
     return opening.height <= maxHeight + FIT_TOLERANCE ? flow : null;
   }
