@@ -19,6 +19,10 @@ captureScreen('search-results', { isMain: true }, page =>
   searchFor(page, 'sea', 'Related in meaning'),
 );
 
+captureScreen('search-related', {}, page =>
+  searchFor(page, 'when did we get married', 'Related in meaning'),
+);
+
 captureScreen('search-people', {}, page => searchFor(page, 'tom', 'People'));
 
 captureScreen('search-no-results', {}, page =>
@@ -39,6 +43,9 @@ captureScreen('system-search', {}, async page => {
   await openSystemSearch(page);
   await page.getByRole('switch', { name: 'Work' }).click();
   await page.getByRole('switch', { name: 'Let my phone find moments' }).click();
+  await page
+    .getByRole('switch', { name: 'Let my phone find moments', checked: true })
+    .waitFor();
 });
 
 captureScreen(

@@ -90,7 +90,7 @@ function EmptyStory(): ReactNode {
     <EmptyState
       icon={Search}
       title="Nothing to find yet"
-      message="Once you’ve added a moment, you can find it here by a word, a name, a place or a year."
+      message="Every moment you add can be found here."
     >
       <Button label="Add a moment" onPress={startMoment} />
     </EmptyState>

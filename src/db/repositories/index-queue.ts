@@ -10,7 +10,7 @@ import { readPersonNames } from './search';
 export const INDEXED_TABLES = [moments, categories, people, stories];
 
 /** Small enough that a batch delays neither a save nor a keystroke. */
-const BATCH_SIZE = 50;
+const BATCH_SIZE = 25;
 
 export type IndexedMoment = Moment & {
   deletedAt: number | null;

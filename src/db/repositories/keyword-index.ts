@@ -1,7 +1,7 @@
 // keyword_index holds terms that tokenizeText has already split and normalized.
 // Its own tokenizer only separates them at spaces.
 import { sql } from 'drizzle-orm';
-import { listDateTerms } from '@/domain/search/date-terms';
+import { isDateQuery, listDateTerms } from '@/domain/search/date-terms';
 import type { Phrase } from '@/domain/search/query';
 import { joinTerms } from '@/domain/search/tokens';
 import { isOneOf } from '../conditions';
@@ -33,7 +33,10 @@ export async function replaceKeywordDocuments(
     order by document.id`);
 }
 
-/** Lists the ids of the moments that match every phrase, the best match first. */
+/**
+ * Lists the ids of the moments that match every phrase: the best match first,
+ * or the earliest first when the query is only a date.
+ */
 export async function findKeywordMatches(
   connection: Connection,
   storyId: string,
@@ -42,12 +45,15 @@ export async function findKeywordMatches(
   if (phrases.length === 0) return [];
   const expression = phrases.map(formatMatchExpression).join(' AND ');
   // The bm25 arguments weigh the columns title, details and text.
+  const order = isDateQuery(phrases)
+    ? sql`(select start_date from moments where moments.id = document.moment_id)`
+    : sql`bm25(keyword_index, 8, 3, 1)`;
   const rows = await connection.values<[string]>(sql`
     select document.moment_id
     from keyword_index
     join ${keywordDocuments} document on document.id = keyword_index.rowid
     where keyword_index match ${expression} and document.story_id = ${storyId}
-    order by bm25(keyword_index, 8, 3, 1)`);
+    order by ${order}`);
   return rows.map(([momentId]) => momentId);
 }
 

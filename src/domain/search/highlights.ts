@@ -36,11 +36,16 @@ export function createSnippet(text: string, phrases: Phrase[]): string {
   const line = text.replace(/\s+/g, ' ').trim();
   const tokens = tokenizeText(line);
   const matchStart = findMatches(tokens, phrases)[0]?.start ?? 0;
+  // The "t" of "didn’t" is a token, but no place to cut.
+  const wordTokens = tokens.filter(
+    ({ start }) =>
+      start === matchStart || !/['’-]/.test(line.charAt(start - 1)),
+  );
   const start =
     matchStart > MAX_LEAD_LENGTH
-      ? findTokenStart(tokens, matchStart - MAX_LEAD_LENGTH)
+      ? findTokenStart(wordTokens, matchStart - MAX_LEAD_LENGTH)
       : 0;
-  const end = findTokenStart(tokens, (start ?? 0) + MAX_SNIPPET_LENGTH);
+  const end = findTokenStart(wordTokens, (start ?? 0) + MAX_SNIPPET_LENGTH);
   return [
     start ? '…' : '',
     line.slice(start, end).trimEnd(),

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { getTableName } from 'drizzle-orm';
+import { useEffect } from 'react';
 import { INDEXED_TABLES } from '@/db/repositories/index-queue';
 import { MOMENT_DETAILS_TABLES } from '@/db/repositories/moments';
 import { listPeople } from '@/db/repositories/people';
@@ -38,6 +39,14 @@ export function useMeaningSearch(query: string): MeaningResult | undefined {
   return useSearchQuery('meaningSearch', query, (storyId, signal) =>
     searchMeaning(services, storyId, query, signal),
   );
+}
+
+/** Loads the model before the first keystroke. A search reports a failure to load. */
+export function useEmbedderPreload(): void {
+  const { embedder } = useServices();
+  useEffect(() => {
+    void Promise.allSettled([embedder.embedText('')]);
+  }, [embedder]);
 }
 
 /** Returns undefined until the people are read. */

@@ -31,6 +31,14 @@ describe('createSnippet', () => {
     );
   });
 
+  it('does not start inside a word with an apostrophe', () => {
+    const text = 'For years people didn’t speak of it then. Tom did.';
+
+    expect(createSnippet(text, parseQuery('tom'))).toBe(
+      '…speak of it then. Tom did.',
+    );
+  });
+
   it('keeps the start of the text when nothing matches', () => {
     expect(createSnippet('“Hello,”\n\nshe said.', parseQuery('sea'))).toBe(
       '“Hello,” she said.',

@@ -104,6 +104,16 @@ describe('matching', () => {
     expect(titles).toEqual(['Sea', 'Word', 'Prefix']);
   });
 
+  it('lists the moments of a decade in date order', async () => {
+    for (const title of ['1984', '1989', '1981']) {
+      await addMoment(story, { title, startDate: `${title}-01-01` });
+    }
+
+    const titles = await readTitles(story, await search('1980s'));
+
+    expect(titles).toEqual(['1981', '1984', '1989']);
+  });
+
   it('leaves out the moments of another story', async () => {
     const { id: storyId } = await createStory(story, 'Other');
     await addMoment({ ...story, storyId }, { title: 'Picnic' });
