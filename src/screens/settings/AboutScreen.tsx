@@ -27,7 +27,7 @@ const OUTGOING_DATA = [
     icon: MapPin,
     title: 'Place names',
     subtitle:
-      'What you type in a place field goes to Apple or Google for suggestions. So can a photo’s or a pin’s position, to find its name.',
+      'What you type in a place field goes to Apple or Google for suggestions.',
   },
   {
     icon: Sparkles,

@@ -42,8 +42,8 @@ export function TimelineScreen(): ReactNode {
         />
       )}
       <DraftCallout />
-      <SafekeepingReminder />
       <TimelineList
+        header={category ? undefined : <SafekeepingReminder />}
         filter={{ storyId: story.id, categoryId: category?.id }}
         emptyState={
           category ? (
