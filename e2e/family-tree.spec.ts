@@ -1,31 +1,9 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 import { openApp, pressButton, test } from './support/app';
 import { getPerson, openList, openTree } from './support/family';
+import { dragFinger, pinchFingers } from './support/touch';
 
-type Point = { x: number; y: number };
-
-const STEP_COUNT = 10;
 const SCREEN_CENTER_X = 195;
-
-/** Moves one finger along each [start, end] pair, holds still for `holdMs`, and lifts. */
-async function moveTouches(page: Page, paths: [Point, Point][], holdMs = 200) {
-  const session = await page.context().newCDPSession(page);
-  for (let step = 0; step <= STEP_COUNT; step++) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: paths.map(([start, end], id) => ({
-        id,
-        x: start.x + ((end.x - start.x) * step) / STEP_COUNT,
-        y: start.y + ((end.y - start.y) * step) / STEP_COUNT,
-      })),
-    });
-  }
-  await page.waitForTimeout(holdMs);
-  await session.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
-    touchPoints: [],
-  });
-}
 
 async function getCenter(node: Locator) {
   const box = await node.boundingBox();
@@ -50,16 +28,7 @@ test.describe('a blended family', () => {
   test('a pinch zooms the tree', async ({ page }) => {
     const margaret = getPerson(page, 'Margaret');
     const { x, y, width } = await getCenter(margaret);
-    await moveTouches(page, [
-      [
-        { x: x - 40, y },
-        { x: x - 130, y },
-      ],
-      [
-        { x: x + 40, y },
-        { x: x + 130, y },
-      ],
-    ]);
+    await pinchFingers(page, { x, y }, 80, 260);
     await pollCenter(margaret, 'width').toBeGreaterThan(width * 1.5);
     await pollCenter(margaret, 'x').toBeCloseTo(x, -2);
   });
@@ -69,12 +38,7 @@ test.describe('a blended family', () => {
   }) => {
     const margaret = getPerson(page, 'Margaret');
     const { x, y } = await getCenter(margaret);
-    await moveTouches(page, [
-      [
-        { x, y },
-        { x: x + 120, y },
-      ],
-    ]);
+    await dragFinger(page, { x, y }, { x: x + 120, y });
     await pollCenter(margaret, 'x').toBeGreaterThan(x + 80);
     await expect(page.getByRole('dialog')).toBeHidden();
   });
@@ -119,8 +83,7 @@ test.describe('a blended family', () => {
   });
 
   test('a long press opens a person’s sheet', async ({ page }) => {
-    const center = await getCenter(getPerson(page, 'Edith'));
-    await moveTouches(page, [[center, center]], 1500);
+    await getPerson(page, 'Edith').click({ delay: 1500 });
     await expect(page.getByText('Your mother · 1929–2016')).toBeVisible();
   });
 

@@ -74,3 +74,29 @@ captureScreen('family-who-was-there', blended, async page => {
   await pressButton(page, 'Edit');
   await pressButton(page, 'Who was there');
 });
+
+captureScreen('family-partner-focus', blended, async page => {
+  await openTree(page);
+  await getPerson(page, 'Tom').click();
+});
+
+captureScreen('family-overview', {}, async page => {
+  await openTree(page);
+  await pressButton(page, 'Zoom out');
+});
+
+captureScreen(
+  'family-first-sibling',
+  { scenario: 'empty-story' },
+  async page => {
+    await openTab(page, 'Family');
+    await pressButton(page, 'Add yourself');
+    await page.getByLabel('Name', { exact: true }).fill('Margaret Hale');
+    await pressButton(page, 'Save');
+    await getPerson(page, 'Margaret').click();
+    await pressButton(page, 'Add a sibling');
+    await page.getByLabel('Name', { exact: true }).fill('Peter Hale');
+    await pressButton(page, 'Save');
+    await getPerson(page, 'Peter').waitFor();
+  },
+);

@@ -1,7 +1,17 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { deletePerson } from '@/lib/family/delete-person';
-import { addMoment, createTestStory, readMoment } from '../support/factories';
+import {
+  addMoment,
+  buildJpeg,
+  createTestStory,
+  readMoment,
+} from '../support/factories';
 import {
   addTestPerson,
   addTestSelf,
@@ -113,6 +123,23 @@ describe('the person editor', () => {
     expect(await findButton('Edith, Mum')).toBeOnTheScreen();
   });
 
+  it('saves a picked photo as the portrait', async () => {
+    const { story } = await createSmallFamily();
+    story.photoPicker.nextFiles = [await buildJpeg()];
+    await renderApp(story);
+    await openPersonSheet('Edith');
+    await pressButton('Edit Edith');
+    await pressButton('Add a photo');
+    await findButton('Change the photo');
+    await pressButton('Save');
+    const row = await findButton('Edith, Mother');
+    expect(
+      await within(row).findByTestId('photo-thumbnail', {
+        includeHiddenElements: true,
+      }),
+    ).toBeOnTheScreen();
+  });
+
   it('refuses a death before the birth', async () => {
     await renderApp((await createSmallFamily()).story);
     await openPersonSheet('Edith');
@@ -166,7 +193,7 @@ describe('the person editor', () => {
     await pressButton('Delete this person');
     await pressButton('Delete');
     await screen.findByText('1 person');
-    await pressButton('Undo');
+    fireEvent.press(await screen.findByText('Undo'));
     expect(await findButton('Edith, Mother')).toBeOnTheScreen();
   });
 });

@@ -84,13 +84,13 @@ export function useCameraGesture(
   viewport: Size,
 ): {
   gesture: ReturnType<typeof useSimultaneousGestures>;
-  /** Whether the latest touch moved the tree, and so was not a press. */
-  hasMoved: SharedValue<boolean>;
+  /** True from the start of a drag to the end of its momentum. */
+  isPanning: SharedValue<boolean>;
 } {
-  const hasMoved = useSharedValue(false);
+  const isPanning = useSharedValue(false);
   function moveBy(changeX: number, changeY: number): void {
     'worklet';
-    hasMoved.set(true);
+
     x.set(clamp(x.get() + changeX, bounds.left, bounds.right));
     y.set(clamp(y.get() + changeY, bounds.top, bounds.bottom));
   }
@@ -111,28 +111,35 @@ export function useCameraGesture(
     averageTouches: true,
     enableTrackpadTwoFingerGesture: true,
     onBegin: () => {
-      if (hasMoved.get()) [x, y].forEach(value => cancelAnimation(value));
-      hasMoved.set(false);
+      if (isPanning.get()) [x, y].forEach(value => cancelAnimation(value));
     },
     onUpdate: ({ changeX, changeY }) => {
       moveBy(-changeX / scale.get(), -changeY / scale.get());
+      isPanning.set(true);
     },
     onDeactivate: ({ velocityX, velocityY }) => {
+      const { left, right, top, bottom } = bounds;
+      // The faster axis is the last to stop.
+      const isFasterAlongX = Math.abs(velocityX) > Math.abs(velocityY);
       x.set(
-        withDecay({
-          velocity: -velocityX / scale.get(),
-          clamp: [bounds.left, bounds.right],
-        }),
+        withDecay(
+          { velocity: -velocityX / scale.get(), clamp: [left, right] },
+          () => {
+            if (isFasterAlongX) isPanning.set(false);
+          },
+        ),
       );
       y.set(
-        withDecay({
-          velocity: -velocityY / scale.get(),
-          clamp: [bounds.top, bounds.bottom],
-        }),
+        withDecay(
+          { velocity: -velocityY / scale.get(), clamp: [top, bottom] },
+          () => {
+            if (!isFasterAlongX) isPanning.set(false);
+          },
+        ),
       );
     },
   });
-  return { gesture: useSimultaneousGestures(pinch, pan), hasMoved };
+  return { gesture: useSimultaneousGestures(pinch, pan), isPanning };
 }
 
 /** Follows the camera in steps, so that React renders only when the margin runs low. */

@@ -71,7 +71,7 @@ function TreeCanvas({
   const scene = useTreeScene(family.graph, focusId);
   const camera = useSceneCamera(scene, viewport);
   const cameraStyle = useCameraStyle(camera.values, viewport);
-  const { gesture, hasMoved } = useCameraGesture(
+  const { gesture, isPanning } = useCameraGesture(
     camera.values,
     scene.bounds,
     viewport,
@@ -84,7 +84,8 @@ function TreeCanvas({
   const selfId = family.graph.self?.person.id;
 
   function handlePress(personId: string, isLongPress: boolean): void {
-    if (hasMoved.get()) return;
+    // A node follows a pointer that drags it, so the release can look like a press.
+    if (isPanning.get()) return;
     if (isLongPress || personId === focusId) onOpenPerson(personId);
     else onFocusPerson(personId);
   }
