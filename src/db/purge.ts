@@ -8,10 +8,12 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 import type { RecordKind } from '@/domain/record';
+import { createResidualTombstone } from '@/domain/sync-record';
 import { isOneOf } from './conditions';
 import type { Connection, Transaction } from './database';
-import { RECORD_TABLES, type RecordTable } from './records';
+import { RECORD_TABLES } from './records';
 import { updateAllAppliedBatches } from './repositories/applied-batches';
+import { listStoredRecords } from './repositories/sync-records';
 import { replaceTombstones } from './repositories/tombstones';
 import {
   categories,
@@ -22,16 +24,16 @@ import {
   tombstones,
 } from './schema/records';
 
-/** For each table, the columns that name a record which its rows belong to. */
-const OWNER_COLUMNS: [RecordTable, SQLWrapper[]][] = [
-  [categories, [categories.storyId]],
-  [moments, [moments.storyId]],
-  [people, [people.storyId]],
+/** For each kind, the columns that `getOwnerIds` reads. */
+const OWNER_COLUMNS: [RecordKind, SQLWrapper[]][] = [
+  ['category', [categories.storyId]],
+  ['moment', [moments.storyId]],
+  ['person', [people.storyId]],
   [
-    relations,
+    'relation',
     [relations.storyId, relations.fromPersonId, relations.toPersonId],
   ],
-  [photos, [photos.storyId, photos.ownerId]],
+  ['photo', [photos.storyId, photos.ownerId]],
 ];
 
 /**
@@ -63,7 +65,7 @@ export async function purgeRecords(
   // Any batch may hold an earlier state of these records.
   await updateAllAppliedBatches(transaction, { holdsPurgedContent: true });
   if (kind === 'photo') return versions.map(({ id }) => id);
-  return (await dropDependentRecords(transaction)).photoIds;
+  return dropDependentRecords(transaction);
 }
 
 /** Lists the records whose deletion this device first saw at or before `time`. */
@@ -80,25 +82,38 @@ export async function listIdsDeletedBefore(
   return rows.map(({ id }) => id);
 }
 
-/** Drops every record that belongs to a purged one, and leaves no tombstone for it. */
+/** Drops every record that belongs to a purged one, and returns the dropped photos' ids. */
 export async function dropDependentRecords(
   transaction: Transaction,
-): Promise<{ recordIds: string[]; photoIds: string[] }> {
-  const idsByTable = new Map<RecordTable, string[]>();
-  for (const [table, ownerColumns] of OWNER_COLUMNS) {
+): Promise<string[]> {
+  let photoIds: string[] = [];
+  for (const [kind, ownerColumns] of OWNER_COLUMNS) {
+    const table = RECORD_TABLES[kind];
     const rows = await transaction
       .select({ id: table.id })
       .from(table)
       .where(or(...ownerColumns.map(isPurged)));
-    if (rows.length === 0) continue;
     const ids = rows.map(({ id }) => id);
-    await transaction.delete(table).where(isOneOf(table.id, ids));
-    idsByTable.set(table, ids);
+    if (ids.length > 0) await dropRecords(transaction, kind, ids);
+    if (kind === 'photo') photoIds = ids;
   }
-  return {
-    recordIds: [...idsByTable.values()].flat(),
-    photoIds: idsByTable.get(photos) ?? [],
-  };
+  return photoIds;
+}
+
+async function dropRecords(
+  transaction: Transaction,
+  kind: RecordKind,
+  ids: string[],
+): Promise<void> {
+  const table = RECORD_TABLES[kind];
+  const records = await listStoredRecords(transaction, kind, ids);
+  await transaction.delete(table).where(isOneOf(table.id, ids));
+  await replaceTombstones(
+    transaction,
+    records
+      .flatMap(record => createResidualTombstone(record) ?? [])
+      .map(({ id, version }) => ({ ...version, id, kind, batchKey: null })),
+  );
 }
 
 function isPurged(idColumn: SQLWrapper): SQL {

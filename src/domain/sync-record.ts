@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
 import { categorySchema } from './category';
 import {
+  isFlagSet,
   mergeFlags,
   UNSET_FLAG,
   type EnableWinsFlag,
@@ -16,6 +17,13 @@ import {
   type RecordVersion,
 } from './record';
 import { storySchema } from './story';
+
+/** The deletionCount of a tombstone that every other state of its record beats. */
+const WEAK_DELETION_COUNT = -1;
+
+const versionSchema = recordVersionSchema.extend({
+  deletionCount: z.number().int().min(WEAK_DELETION_COUNT),
+});
 
 export const syncRecordSchema = z
   .discriminatedUnion('kind', [
@@ -54,6 +62,33 @@ export function mergeRecords(
   if (!winner.content) return winner;
   const flag = mergeFlags(getFlag(first), getFlag(second));
   return { ...winner, content: replaceFlag(winner.content, flag) };
+}
+
+/** Returns the ids of the records whose purge drops this one. */
+export function getOwnerIds(content: SyncContent): string[] {
+  if (!('storyId' in content)) return [];
+  if ('ownerId' in content) return [content.storyId, content.ownerId];
+  if ('fromPersonId' in content) {
+    return [content.storyId, content.fromPersonId, content.toPersonId];
+  }
+  return [content.storyId];
+}
+
+/**
+ * Returns what must remain of a record that is dropped with its owner, if
+ * anything. Another device may yet restore the owner, with a stale copy of the
+ * record, which must not undo a deletion or clear a flag.
+ */
+export function createResidualTombstone(record: SyncRecord): SyncRecord | null {
+  const { kind, id, version } = record;
+  if (version.deletedAt !== null) return { kind, id, version, content: null };
+  if (!isFlagSet(getFlag(record))) return null;
+  const weakVersion = {
+    ...version,
+    deletedAt: version.updatedAt,
+    deletionCount: WEAK_DELETION_COUNT,
+  };
+  return { kind, id, version: weakVersion, content: null };
 }
 
 export function isSameState(first: SyncRecord, second: SyncRecord): boolean {
@@ -106,13 +141,13 @@ function createRecordSchema<Kind extends RecordKind, Content extends z.ZodType>(
 ): z.ZodObject<{
   kind: z.ZodLiteral<Kind>;
   id: typeof idSchema;
-  version: typeof recordVersionSchema;
+  version: typeof versionSchema;
   content: z.ZodNullable<Content>;
 }> {
   return z.object({
     kind: z.literal(kind),
     id: idSchema,
-    version: recordVersionSchema,
+    version: versionSchema,
     content: contentSchema.nullable(),
   });
 }

@@ -8,8 +8,11 @@ import {
   writeStoredRecords,
   type StoredRecord,
 } from '@/db/repositories/sync-records';
+import { listPurgedIds } from '@/db/repositories/tombstones';
 import { RECORD_KINDS, type RecordKind } from '@/domain/record';
 import {
+  createResidualTombstone,
+  getOwnerIds,
   isSameState,
   mergeRecords,
   type SyncRecord,
@@ -21,43 +24,44 @@ export async function mergeBatch(
   key: string,
   records: SyncRecord[],
 ): Promise<void> {
-  const purgedIds = new Set<string>();
+  // RECORD_KINDS lists owners first, so a restore in this batch is seen in time.
   for (const kind of RECORD_KINDS) {
     const group = records.filter(record => record.kind === kind);
-    if (group.length === 0) continue;
-    for (const merged of await mergeKind(transaction, key, kind, group)) {
-      if (!merged.content) purgedIds.add(merged.id);
-    }
+    if (group.length > 0) await mergeKind(transaction, key, kind, group);
   }
-  const dropped = await dropDependentRecords(transaction);
-  dropped.recordIds.forEach(id => purgedIds.add(id));
+  await dropDependentRecords(transaction);
 
+  const purgedIds = new Set(await listPurgedIds(transaction));
   await insertAppliedBatch(transaction, {
     key,
     holdsPurgedContent: records.some(
-      ({ id, content }) => content && purgedIds.has(id),
+      record =>
+        record.content &&
+        (purgedIds.has(record.id) || hasPurgedOwner(record, purgedIds)),
     ),
   });
 }
 
-/** Returns the merged state of each of `remoteRecords`. */
 async function mergeKind(
   transaction: Transaction,
   key: string,
   kind: RecordKind,
   remoteRecords: SyncRecord[],
-): Promise<SyncRecord[]> {
+): Promise<void> {
+  const purgedIds = new Set(await listPurgedIds(transaction));
   const ids = remoteRecords.map(({ id }) => id);
   const localRecords = await listStoredRecords(transaction, kind, ids);
   const localById = new Map(localRecords.map(local => [local.id, local]));
-  const mergedRecords: SyncRecord[] = [];
   const changedRecords: StoredRecord[] = [];
   const identicalRecords: SyncRecord[] = [];
 
   for (const remote of remoteRecords) {
     const local = localById.get(remote.id);
-    const merged = local ? mergeRecords(local, remote) : remote;
-    mergedRecords.push(merged);
+    const incoming = hasPurgedOwner(remote, purgedIds)
+      ? createResidualTombstone(remote)
+      : remote;
+    if (!incoming) continue;
+    const merged = local ? mergeRecords(local, incoming) : incoming;
     if (!local || !isSameState(merged, local)) {
       if (local) await keepReplacedWording(transaction, local, merged);
       changedRecords.push({
@@ -74,7 +78,13 @@ async function mergeKind(
 
   await writeStoredRecords(transaction, kind, changedRecords, localById);
   await setBatchKey(transaction, identicalRecords, key);
-  return mergedRecords;
+}
+
+function hasPurgedOwner(
+  { content }: SyncRecord,
+  purgedIds: ReadonlySet<string>,
+): boolean {
+  return content !== null && getOwnerIds(content).some(id => purgedIds.has(id));
 }
 
 function getDeletionSeenAt(

@@ -2,7 +2,7 @@ import type { ICloudDrive, ICloudFile } from '@/services/cloud';
 import type { FileSystem } from '@/services/file-system';
 
 /** One phone's iCloud Drive. Phones that share `files` share an account. */
-export class InMemoryICloudDrive implements ICloudDrive {
+export class FakeICloudDrive implements ICloudDrive {
   accountId: string | null = 'margaret';
   /** While it is not `normal`, a new file stays on this phone. */
   uploadState: 'normal' | 'stalled' | 'overQuota' = 'normal';

@@ -1,0 +1,44 @@
+import type { Page } from '@playwright/test';
+import type { TemporaryServer } from '../../dev/server/temporary-server';
+import { openTab, pressButton } from './app';
+
+export async function openCloudSettings(page: Page) {
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Your cloud/);
+}
+
+export async function openServerSetup(page: Page) {
+  await openCloudSettings(page);
+  await page.getByRole('radio', { name: 'A family server' }).click();
+  await pressButton(page, 'Set it up with a setup code');
+}
+
+export async function submitServerSetup(
+  page: Page,
+  { url, setupCode }: Pick<TemporaryServer, 'url' | 'setupCode'>,
+) {
+  await openServerSetup(page);
+  await page.getByLabel('Server address').fill(url);
+  await page.getByLabel('Setup code', { exact: true }).fill(setupCode);
+  await pressButton(page, 'Continue');
+}
+
+/** Goes through the three steps, and returns the 12 words. */
+export async function connectServer(page: Page, server: TemporaryServer) {
+  await submitServerSetup(page, server);
+  await page.getByRole('heading', { name: 'Write these down' }).waitFor();
+  const items = await page.getByRole('listitem').allTextContents();
+  const words = items.map(item => item.replace(/\d/g, ''));
+  await pressButton(page, 'I’ve written them down');
+
+  await page.getByRole('heading', { name: 'A quick check' }).waitFor();
+  for (const field of await page
+    .getByRole('textbox', { name: /^Word/ })
+    .all()) {
+    const label = await field.getAttribute('aria-label');
+    await field.fill(words[Number(label?.replace('Word ', '')) - 1] ?? '');
+  }
+  await pressButton(page, 'Connect');
+  await page.getByRole('heading', { name: 'Up to date' }).waitFor();
+  return words;
+}

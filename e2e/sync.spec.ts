@@ -1,0 +1,114 @@
+import { gzipSync } from 'node:zlib';
+import { expect, test, type Browser, type Page } from '@playwright/test';
+import { queryDatabase } from '../dev/server/postgres';
+import {
+  startTemporaryServer,
+  type TemporaryServer,
+} from '../dev/server/temporary-server';
+import { chooseFiles, openApp, openTab, pressButton } from './support/app';
+import { buildPhotoFile } from './support/photos';
+import { connectServer, openCloudSettings } from './support/sync';
+
+const TITLE = 'Paddling at Robin Hood’s Bay';
+
+let server: TemporaryServer;
+
+// Playwright's own `test` is used: the browser logs each refused connection as an error.
+test.beforeEach(async () => {
+  server = await startTemporaryServer();
+});
+test.afterEach(() => server.dispose());
+
+async function addMomentWithPhoto(page: Page) {
+  await pressButton(page, 'Back');
+  await openTab(page, 'Timeline');
+  await pressButton(page, 'Add a moment');
+  await page.getByLabel('Title', { exact: true }).fill(TITLE);
+  await chooseFiles(page, 'Add photo 1', [
+    await buildPhotoFile({ takenAt: '1975:08:02 12:00:00' }),
+  ]);
+  await page.getByRole('button', { name: 'Photo 1', exact: true }).waitFor();
+  await pressButton(page, 'Save');
+  await page.getByRole('button', { name: 'Edit', exact: true }).waitFor();
+  await pressButton(page, 'Back');
+}
+
+async function joinFromNewPhone(browser: Browser, words: string[]) {
+  const page = await (await browser.newContext()).newPage();
+  await openApp(page, 'fresh-install');
+  await pressButton(page, 'Join a family server');
+  await page.getByLabel('Server address').fill(server.url);
+  await page
+    .getByLabel('Your 12 words')
+    .fill(words.map((word, index) => `${index + 1}. ${word}`).join('\n'));
+  await pressButton(page, 'Join');
+  await page.getByRole('heading', { name: 'My story' }).waitFor();
+  return page;
+}
+
+/** Every value of every table, as bytes. */
+async function readWholeDatabase() {
+  const tables = await queryDatabase(
+    server.databaseUrl,
+    "SELECT tablename FROM pg_tables WHERE schemaname = 'public'",
+  );
+  const values: Buffer[] = [];
+  for (const { tablename } of tables) {
+    const rows = await queryDatabase(
+      server.databaseUrl,
+      `SELECT * FROM "${tablename}"`,
+    );
+    for (const value of rows.flatMap(row => Object.values(row))) {
+      values.push(Buffer.isBuffer(value) ? value : Buffer.from(String(value)));
+    }
+  }
+  return Buffer.concat(values);
+}
+
+test('a moment and its photo reach a second phone across a server restart', async ({
+  page,
+  browser,
+}) => {
+  await openApp(page, 'empty-story');
+  const words = await connectServer(page, server);
+  const secondPhone = await joinFromNewPhone(browser, words);
+
+  await server.stop();
+  await addMomentWithPhoto(page);
+  await openCloudSettings(page);
+  await expect(
+    page.getByText('2 changes are safe on this phone'),
+  ).toBeVisible();
+  await server.start();
+
+  await expect(
+    secondPhone.getByRole('button', { name: TITLE }).locator('img'),
+  ).toHaveJSProperty('naturalWidth', 640, { timeout: 120_000 });
+  await secondPhone.context().close();
+});
+
+test('the server’s database holds no title, name or JPEG header', async ({
+  page,
+}) => {
+  await openApp(page, 'empty-story');
+  await connectServer(page, server);
+
+  await addMomentWithPhoto(page);
+  await expect
+    .poll(async () => (await readWholeDatabase()).includes('/full'))
+    .toBe(true);
+
+  const content = await readWholeDatabase();
+  const plaintextMarkers = {
+    title: Buffer.from('Paddling'),
+    storyName: Buffer.from('My story'),
+    jpegHeader: Buffer.from('ffd8ffdb', 'hex'),
+    jfifHeader: Buffer.from('ffd8ffe0', 'hex'),
+    // A batch that was only compressed would hide its text too.
+    gzipHeader: gzipSync('').subarray(0, 8),
+  };
+  const foundMarkers = Object.entries(plaintextMarkers)
+    .filter(([, marker]) => content.includes(marker))
+    .map(([name]) => name);
+  expect(foundMarkers).toEqual([]);
+});

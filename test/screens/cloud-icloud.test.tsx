@@ -1,0 +1,194 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { writeSetting } from '@/db/repositories/settings';
+import { getLastBackupSetting } from '@/lib/backup/last-backup';
+import { connectICloud } from '@/lib/cloud/cloud-config';
+import { saveMoment } from '@/lib/moments/save-moment';
+import { isReminderDue } from '@/lib/sync/safekeeping-reminder';
+import { findActiveStory } from '@/db/repositories/stories';
+import { syncOnce } from '../../dev/cloud/sync-once';
+import { addICloud, createSyncedPhones } from '../support/cloud';
+import { createTestServices } from '../support/create-test-services';
+import {
+  addMoment,
+  addMoments,
+  createTestStory,
+  type TestStory,
+} from '../support/factories';
+import {
+  openTab,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../support/render-app';
+
+async function openCloudSettings(phone: TestStory) {
+  await renderApp(phone);
+  await openTab('Settings');
+  await pressButton(/^Your cloud,/);
+}
+
+describe('the first screen', () => {
+  it('says that an empty iCloud holds no story', async () => {
+    await renderApp(addICloud(await createTestServices()));
+
+    expect(
+      await screen.findByText(/no story in your iCloud/),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens the story when a retry reaches iCloud', async () => {
+    const oldPhone = addICloud(await createTestStory());
+    await syncOnce(oldPhone, oldPhone.store);
+    const phone = addICloud(
+      await createTestServices(),
+      oldPhone.iCloudDrive.files,
+    );
+    phone.iCloudDrive.isReachable = false;
+    await renderApp(phone);
+    await screen.findByText(/There may still be a story/);
+
+    phone.iCloudDrive.isReachable = true;
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Add your first moment')).toBeOnTheScreen();
+  });
+
+  it('lets the user go on when iCloud cannot be reached', async () => {
+    const phone = addICloud(await createTestServices());
+    phone.iCloudDrive.isReachable = false;
+    await renderApp(phone);
+
+    await pressButton('Go on without it');
+
+    expect(await screen.findByText('Start new story')).toBeOnTheScreen();
+  });
+});
+
+describe('the status', () => {
+  it('gives the time when it is up to date', async () => {
+    await openCloudSettings(addICloud(await createTestStory()));
+
+    expect(await screen.findByText(/Last checked today at/)).toBeOnTheScreen();
+  });
+
+  it('counts the changes that wait for iCloud', async () => {
+    const phone = addICloud(await createTestStory());
+    await syncOnce(phone, phone.store);
+    await addMoments(phone, 2);
+    phone.iCloudDrive.isReachable = false;
+
+    await openCloudSettings(phone);
+
+    expect(await screen.findByText(/^2 changes are safe/)).toBeOnTheScreen();
+    expect(
+      screen.getByRole('heading', { name: 'Waiting for iCloud' }),
+    ).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Your iCloud is full', { uploadState: 'overQuota' }],
+    ['Waiting for iCloud', { uploadState: 'stalled' }],
+    ['Signed out of iCloud', { accountId: null }],
+  ])('reads "%s" when the drive has %o', async (name, driveState) => {
+    const phone = addICloud(await createTestStory());
+    Object.assign(phone.iCloudDrive, driveState);
+
+    await openCloudSettings(phone);
+
+    expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+  });
+});
+
+describe('after the iCloud account has changed', () => {
+  async function openWithChangedAccount() {
+    const phone = addICloud(await createTestStory());
+    await connectICloud(phone);
+    phone.iCloudDrive.accountId = 'someone else';
+    await openCloudSettings(phone);
+    await screen.findByRole('heading', { name: 'A different iCloud account' });
+    return phone.iCloudDrive;
+  }
+
+  it('uploads nothing', async () => {
+    expect((await openWithChangedAccount()).files.size).toBe(0);
+  });
+
+  it('uploads once the user agrees', async () => {
+    const drive = await openWithChangedAccount();
+
+    await pressButton('Use this account');
+    await pressButton('Use iCloud');
+
+    await waitFor(() => expect(drive.files.size).toBe(1));
+  });
+});
+
+it('finds a moment that sync has pulled in search', async () => {
+  const otherPhone = addICloud(await createTestStory());
+  await addMoment(otherPhone, { title: 'Regatta day' });
+  await syncOnce(otherPhone, otherPhone.store);
+  await renderApp(
+    addICloud(await createTestServices(), otherPhone.iCloudDrive.files),
+  );
+
+  await openTab('Search');
+  await typeText('Search your story', 'regatta');
+
+  expect(
+    await screen.findByRole('button', { name: /Regatta day/ }),
+  ).toBeOnTheScreen();
+});
+
+it('restores wording from Earlier versions', async () => {
+  const { first, second, moment, syncPhones } = await createSyncedPhones();
+  await saveMoment(second, { ...moment, title: 'Reworded' });
+  await syncPhones(second, first);
+  await renderApp(first);
+
+  await pressButton(/^Reworded/);
+  await pressButton(/^Earlier versions/);
+  await pressButton('Use this wording');
+
+  expect(
+    await screen.findByRole('heading', { name: moment.title }),
+  ).toBeOnTheScreen();
+});
+
+describe('the reminder', () => {
+  async function createWeekOldStory() {
+    const phone = await createTestStory();
+    await addMoments(phone, 3);
+    phone.clock.advanceDays(7);
+    return phone;
+  }
+
+  it('appears without a cloud or a backup, until it is dismissed', async () => {
+    await renderApp(await createWeekOldStory());
+    await screen.findByText('Keep a second copy');
+
+    await pressButton('Not now');
+
+    await waitFor(() =>
+      expect(screen.queryByText('Keep a second copy')).not.toBeOnTheScreen(),
+    );
+  });
+
+  it.each([
+    [29, false],
+    [31, true],
+  ])('%i days after a backup is due: %s', async (dayCount, expectedIsDue) => {
+    const { clock, database, storyId } = await createWeekOldStory();
+    await database.write(transaction =>
+      writeSetting(transaction, getLastBackupSetting(storyId), clock.getTime()),
+    );
+    const story = await database.read(findActiveStory);
+
+    clock.advanceDays(dayCount);
+
+    expect(
+      await database.read(connection =>
+        isReminderDue(connection, story!, clock.getTime()),
+      ),
+    ).toBe(expectedIsDue);
+  });
+});
