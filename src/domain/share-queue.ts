@@ -14,7 +14,7 @@ export const shareEntrySchema = z.object({
   /** Absent for no category. */
   categoryId: idSchema.optional(),
   /** Absent when each moment takes its own date as its title. */
-  title: momentSchema.shape.title.optional(),
+  title: momentSchema.shape.title.optional().catch(undefined),
   sharedAt: timestampSchema,
   photoCount: z.number().int().positive(),
 });

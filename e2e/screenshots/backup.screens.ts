@@ -1,0 +1,57 @@
+import { pickBy } from 'es-toolkit';
+import { unzipSync, zipSync } from 'fflate';
+import { openTab, pressButton } from '../support/app';
+import { chooseBackup, downloadBackup, openBackup } from '../support/backup';
+import { captureScreen } from '../support/capture-screen';
+
+captureScreen('backup-options', { isMain: true }, openBackup);
+
+captureScreen('backup-ready', {}, async page => {
+  await openBackup(page);
+  await pressButton(page, 'Make backup');
+  await page.getByText('Your backup is ready').waitFor();
+});
+
+captureScreen('backup-done', {}, downloadBackup);
+
+captureScreen(
+  'backup-no-space',
+  { scenario: 'backup-no-space' },
+  async page => {
+    await openBackup(page);
+    await pressButton(page, 'Make backup');
+    await page.getByText('The backup couldn’t be made').waitFor();
+  },
+);
+
+captureScreen('restore-start', { scenario: 'fresh-install' }, async page => {
+  await pressButton(page, 'Get started');
+  await pressButton(page, 'Restore from backup file');
+});
+
+captureScreen('restore-review', { isMain: true }, async page => {
+  const files = unzipSync(await downloadBackup(page));
+  await pressButton(page, 'Done');
+  const removedName = Object.keys(files).find(name => name.includes('.full.'));
+  const otherFiles = pickBy(files, (_, name) => name !== removedName);
+  await chooseBackup(page, zipSync(otherFiles, { level: 0 }));
+  await page.getByText('Here’s what it holds').waitFor();
+});
+
+captureScreen('restore-unreadable', {}, async page => {
+  await openTab(page, 'Settings');
+  await chooseBackup(page, Buffer.from('PK, cut short'));
+  await page.getByText('This backup can’t be read').waitFor();
+});
+
+captureScreen(
+  'shared-photos',
+  { scenario: 'shared-photos', isMain: true },
+  page => page.getByLabel('Title', { exact: true }).waitFor(),
+);
+
+captureScreen(
+  'shared-photo-downloading',
+  { scenario: 'shared-photo-downloading' },
+  page => page.getByText(/^Photo still downloading/).waitFor(),
+);

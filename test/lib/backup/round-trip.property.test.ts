@@ -1,0 +1,208 @@
+import { randomUUID } from 'node:crypto';
+import { cloneDeepWith, uniq } from 'es-toolkit';
+import fc from 'fast-check';
+import { insertRecords } from '@/db/records';
+import { setActiveStory } from '@/db/repositories/stories';
+import { UNSET_FLAG, updateFlag } from '@/domain/enable-wins-flag';
+import { PHOTO_DIRECTORY } from '@/domain/photo';
+import { getPhotoPath } from '@/lib/photos/photo-files';
+import {
+  backUpStory,
+  readActiveRecords,
+  restoreBytes,
+} from '../../support/backup';
+import {
+  createTestServices,
+  type TestServices,
+} from '../../support/create-test-services';
+
+const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
+const record = <T>(model: { [K in keyof T]: fc.Arbitrary<T[K]> }) =>
+  fc.record(model, { noNullPrototype: true });
+const text = fc.string({ unit: 'grapheme', maxLength: 8 });
+const name = fc.oneof(
+  fc.string({ unit: 'binary', maxLength: 15 }).map(value => `a${value}z`),
+  fc.constantFrom('<script>', '../x', '"quoted"', '__proto__'),
+);
+const flag = fc.boolean().map(isSet => updateFlag(UNSET_FLAG, isSet));
+const date = fc
+  .date({ min: new Date('1000'), max: new Date('2100'), noInvalidDate: true })
+  .map(value => value.toISOString().slice(0, 10));
+const precision = fc.constantFrom('day', 'month', 'year');
+const coordinate = fc.option(
+  fc.integer({ min: -9e7, max: 9e7 }).map(n => n / 1e6),
+);
+const partialDate = fc.option(
+  record({ date, precision, isApproximate: fc.boolean() }),
+);
+/** Few distinct values, so that ids have ties to break. */
+const createdAt = fc.integer({ min: 0, max: 1 });
+
+function isTrimmedName(value: string) {
+  return value === value.trim() && !/\p{Surrogate}/u.test(value);
+}
+
+const photos = fc.array(
+  record({
+    width: fc.integer({ min: 1, max: 2560 }),
+    height: fc.integer({ min: 1, max: 2560 }),
+    blurhash: fc.string(),
+    sha256: fc.string(),
+    takenAt: fc.option(date.map(value => `${value}T14:30:00`)),
+    exifLat: coordinate,
+    exifLng: coordinate,
+    excludeFromPresent: fc.boolean(),
+    bytes: fc.option(fc.uint8Array({ minLength: 1 })),
+  }),
+  { maxLength: 5 },
+);
+
+const storyPlan = record({
+  story: record({
+    name,
+    createdAt,
+    uncategorizedUnsearchableFlag: flag,
+    answeredPromptIds: fc.array(fc.string()),
+  }),
+  categories: fc.array(
+    record({
+      name,
+      color: fc.constantFrom('#B0503A', '#2D6A8A'),
+      order: fc.nat(2),
+      unsearchableFlag: flag,
+    }),
+  ),
+  people: fc.array(
+    record({
+      name,
+      gender: fc.constantFrom('female', 'male', null),
+      birth: partialDate,
+      death: partialDate,
+      listLabel: fc.option(name),
+      isSelf: fc.boolean(),
+      isPlaceholder: fc.boolean(),
+      importId: fc.option(text),
+      createdAt,
+      photos,
+    }),
+    { minLength: 1 },
+  ),
+  relations: fc.array(
+    record({
+      kind: fc.constantFrom('parent', 'partner'),
+      fromIndex: fc.nat(),
+      toIndex: fc.nat(),
+    }),
+  ),
+  moments: fc.array(
+    record({
+      title: name,
+      text: fc.string({ unit: 'binary', maxLength: 60 }),
+      startDate: fc.oneof(date, fc.constant('1987-06-14')),
+      endDate: fc.option(fc.constant('2101-01-01')),
+      precision,
+      isApproximate: fc.boolean(),
+      place: fc.option(
+        record({
+          label: name,
+          lat: coordinate,
+          lng: coordinate,
+          source: fc.constantFrom('photo', 'search', 'pin', 'typed'),
+        }),
+      ),
+      privateFlag: flag,
+      createdAt,
+      categoryIndex: fc.nat(10),
+      personIndexes: fc.array(fc.nat()),
+      photos,
+    }),
+  ),
+});
+
+type StoryPlan = typeof storyPlan extends fc.Arbitrary<infer T> ? T : never;
+
+async function insertStory(services: TestServices, plan: StoryPlan) {
+  const { database, fileSystem } = services;
+  const storyId = randomUUID();
+  const addIds = <T>(items: T[]) =>
+    items.map(item => ({ ...item, id: randomUUID(), storyId }));
+  const categories = addIds(plan.categories);
+  const people = addIds(plan.people);
+  const getPersonId = (index: number) => people[index % people.length].id;
+  const relations = addIds(plan.relations).map(relation => ({
+    ...relation,
+    fromPersonId: getPersonId(relation.fromIndex),
+    toPersonId: getPersonId(relation.toIndex),
+  }));
+  const moments = addIds(plan.moments).map(moment => ({
+    ...moment,
+    categoryId: categories[moment.categoryIndex]?.id ?? null,
+    personIds: uniq(moment.personIndexes.map(getPersonId)),
+  }));
+  const allPhotos = [...moments, ...people].flatMap(owner =>
+    addIds(owner.photos).map((photo, order) => ({
+      ...photo,
+      ownerId: owner.id,
+      order,
+      status: photo.bytes ? ('local' as const) : ('missing' as const),
+    })),
+  );
+
+  await fileSystem.createDirectory(`/documents/${PHOTO_DIRECTORY}`);
+  for (const { id, bytes } of allPhotos.filter(photo => photo.bytes)) {
+    for (const size of ['full', 'thumbnail'] as const) {
+      await fileSystem.writeBytes(getPhotoPath(fileSystem, id, size), bytes);
+    }
+  }
+  await database.write(async transaction => {
+    await insertRecords(transaction, 'story', [{ ...plan.story, id: storyId }]);
+    await insertRecords(transaction, 'category', categories);
+    await insertRecords(transaction, 'person', people);
+    await insertRecords(transaction, 'relation', relations);
+    await insertRecords(transaction, 'moment', moments);
+    await insertRecords(transaction, 'photo', allPhotos);
+    await setActiveStory(transaction, storyId);
+  });
+}
+
+/** The open story as the app lists it, with each id replaced by its order of appearance. */
+async function readStoryWithoutIds(services: TestServices) {
+  const { fileSystem } = services;
+  const records = await readActiveRecords(services);
+  const photoFiles = await Promise.all(
+    records.photos
+      .filter(({ status }) => status === 'local')
+      .map(({ id }) =>
+        fileSystem.computeSha256(getPhotoPath(fileSystem, id, 'full')),
+      ),
+  );
+  const ids: string[] = [];
+  return cloneDeepWith({ ...records, photoFiles }, (value, key) => {
+    if (key === 'updatedAt' || key === 'revisionId') return null;
+    if (key === 'activeIds') return value.length;
+    if (typeof value !== 'string' || !UUID_PATTERN.test(value)) return;
+    if (!ids.includes(value)) ids.push(value);
+    return ids.indexOf(value);
+  });
+}
+
+it('restores any story unchanged but for its ids', async () => {
+  const [source, target] = [
+    await createTestServices(),
+    await createTestServices(),
+  ];
+
+  await fc.assert(
+    fc.asyncProperty(storyPlan, async plan => {
+      await insertStory(source, plan);
+
+      await restoreBytes(target, (await backUpStory(source)).bytes);
+
+      expect(await readStoryWithoutIds(target)).toEqual(
+        await readStoryWithoutIds(source),
+      );
+    }),
+    { seed: 7, numRuns: 30, endOnFailure: true },
+  );
+});

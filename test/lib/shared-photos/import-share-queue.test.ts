@@ -1,0 +1,190 @@
+import { range } from 'es-toolkit';
+import { listMoments } from '@/db/repositories/moments';
+import type { ShareEntry } from '@/domain/share-queue';
+import { importShareQueue } from '@/lib/shared-photos/import-share-queue';
+import {
+  enqueueShare,
+  listQueuedShares,
+} from '@/lib/shared-photos/share-queue';
+import { createStory } from '@/lib/stories/create-story';
+import { deleteStory } from '@/lib/stories/manage-stories';
+import { setPremium } from '../../../dev/demo/set-premium';
+import { injectFailure, readActiveRecords } from '../../support/backup';
+import {
+  addMoments,
+  buildJpeg,
+  createTestStory,
+  readMoments,
+  writeCacheFile,
+  type TestStory,
+} from '../../support/factories';
+
+function buildJpegs(photoCount: number) {
+  return Promise.all(range(photoCount).map(n => buildJpeg({ width: 60 + n })));
+}
+
+async function shareFiles(
+  story: TestStory,
+  files: Uint8Array[],
+  details: Partial<ShareEntry> = {},
+) {
+  const paths = await Promise.all(
+    files.map(bytes => writeCacheFile(story, bytes)),
+  );
+  await enqueueShare(story, { storyId: story.storyId, ...details }, paths);
+}
+
+it('makes a moment with the chosen title and category', async () => {
+  const story = await createTestStory();
+  const [{ id: categoryId }] = (await readActiveRecords(story)).categories;
+  await shareFiles(story, await buildJpegs(1), { title: 'Whitby', categoryId });
+
+  await importShareQueue(story);
+
+  expect(await readMoments(story)).toMatchObject([
+    { title: 'Whitby', categoryId, photos: [{ width: 60 }] },
+  ]);
+});
+
+it('takes the date, the default title and the place from the photo', async () => {
+  const story = await createTestStory();
+  const location = { lat: 54.486, lng: -0.615 };
+  await shareFiles(story, [
+    await buildJpeg({ takenAt: '1958:07:21 14:30:00', location }),
+  ]);
+
+  await importShareQueue(story);
+
+  expect(await readMoments(story)).toMatchObject([
+    { title: '21 July 1958', startDate: '1958-07-21', place: location },
+  ]);
+});
+
+it('imports an entry as the Share Extension writes it', async () => {
+  const story = await createTestStory();
+  const { fileSystem, storyId } = story;
+  const directory = `${await story.shareInbox.getDirectory()}/E621E1F8-C36C-495A-93FC-0C247A3E6E5F`;
+  await fileSystem.createDirectory(directory);
+  await fileSystem.writeBytes(`${directory}/0`, await buildJpeg());
+  await fileSystem.writeBytes(
+    `${directory}/entry.json`,
+    Buffer.from(
+      `{"photoCount":1,"sharedAt":1084363200000,"version":1,"storyId":"${storyId}"}`,
+    ),
+  );
+
+  await importShareQueue(story);
+
+  expect(await readMoments(story)).toMatchObject([
+    { title: expect.stringMatching(/May 2004$/), categoryId: null },
+  ]);
+});
+
+it.each([
+  { isPremium: false, expectedCounts: [1, 1, 1, 1, 1] },
+  { isPremium: true, expectedCounts: [4, 1] },
+])(
+  'splits five photos into $expectedCounts when isPremium is $isPremium',
+  async ({ isPremium, expectedCounts }) => {
+    const story = await createTestStory({ isPremium });
+    await shareFiles(story, await buildJpegs(5));
+
+    await importShareQueue(story);
+
+    const moments = await readMoments(story);
+    expect(moments.map(({ photos }) => photos.length)).toEqual(expectedCounts);
+  },
+);
+
+it('imports into the story that was open at the time of the share', async () => {
+  const story = await createTestStory();
+  await shareFiles(story, await buildJpegs(1));
+  await createStory(story, 'Opened later');
+
+  await importShareQueue(story);
+
+  expect(await readMoments(story)).toHaveLength(1);
+});
+
+it('imports into the open story when the chosen one was deleted', async () => {
+  const story = await createTestStory();
+  await shareFiles(story, await buildJpegs(1));
+  const { id: storyId } = await createStory(story, 'Opened later');
+  await deleteStory(story, story.storyId);
+
+  await importShareQueue(story);
+
+  expect(
+    await story.database.read(connection =>
+      listMoments(connection, { storyId }),
+    ),
+  ).toHaveLength(1);
+});
+
+it('keeps the share while the device holds no story', async () => {
+  const story = await createTestStory();
+  await shareFiles(story, await buildJpegs(1));
+  await deleteStory(story, story.storyId);
+
+  await importShareQueue(story);
+
+  expect(await listQueuedShares(story)).toHaveLength(1);
+});
+
+it('reports a file that is not a picture, and imports the rest', async () => {
+  const story = await createTestStory();
+  await shareFiles(story, [Buffer.from('Dear Edith'), await buildJpeg()]);
+
+  const result = await importShareQueue(story);
+
+  expect(result).toMatchObject({ skippedFileCount: 1, addedMoments: [{}] });
+});
+
+it('holds back what passes the free limit until Premium is unlocked', async () => {
+  const story = await createTestStory();
+  await addMoments(story, 49);
+  await shareFiles(story, await buildJpegs(3));
+
+  const { waitingPhotoCount } = await importShareQueue(story);
+  await setPremium(story, true);
+  await importShareQueue(story);
+
+  const { photos } = await readActiveRecords(story);
+  expect(waitingPhotoCount).toBe(2);
+  expect(photos.map(({ width }) => width).sort()).toEqual([60, 61, 62]);
+});
+
+describe('exactly once', () => {
+  it('imports once when two imports overlap', async () => {
+    const story = await createTestStory();
+    await shareFiles(story, await buildJpegs(1));
+
+    await Promise.all([importShareQueue(story), importShareQueue(story)]);
+
+    expect(await readMoments(story)).toHaveLength(1);
+  });
+
+  it('imports each photo once after a failure at any step', async () => {
+    const story = await createTestStory();
+    const files = await buildJpegs(2);
+
+    let failureCount = 0;
+    for (; ; failureCount++) {
+      await story.fileSystem.deletePath(await story.shareInbox.getDirectory());
+      const { id: storyId } = await createStory(story, 'A story');
+      await shareFiles(story, files, { storyId });
+      const removeInjection = injectFailure(
+        [story.fileSystem, story.imageProcessor, story.database],
+        failureCount,
+      );
+      await Promise.allSettled([importShareQueue(story)]);
+      if (!removeInjection()) break;
+
+      await importShareQueue(story);
+
+      const { photos } = await readActiveRecords(story);
+      expect(photos.map(({ width }) => width).sort()).toEqual([60, 61]);
+    }
+    expect(failureCount).toBeGreaterThan(20);
+  });
+});

@@ -1,0 +1,105 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { listStories } from '@/db/repositories/stories';
+import { deletePhotoFiles } from '@/lib/photos/photo-files';
+import { backUpStory, createSmallStory } from '../support/backup';
+import { addMoment, type TestStory } from '../support/factories';
+import { openTab, press, pressButton, renderApp } from '../support/render-app';
+import { listWorkDirectories } from '../support/storybook';
+
+async function openBackup(story: TestStory) {
+  await renderApp(story);
+  await openTab('Settings');
+  await pressButton('Back up to a file, No backup yet');
+}
+
+async function openOwnBackup(story: TestStory) {
+  const { bytes } = await backUpStory(story);
+  story.filePicker.nextFile = { fileName: 'backup.zip', bytes };
+  await renderApp(story);
+  await openTab('Settings');
+  await pressButton('Restore from backup file');
+  await pressButton('Choose a backup file');
+}
+
+it('shows the date of the last backup in Settings', async () => {
+  const story = await createSmallStory();
+  story.clock.setTime(new Date(2031, 4, 12, 12).getTime());
+  await openBackup(story);
+
+  await pressButton('Make backup');
+  await pressButton('Share');
+  await pressButton('Done');
+
+  expect(await screen.findByText('Last backup 12 May 2031')).toBeOnTheScreen();
+});
+
+it('deletes the file when the screen closes', async () => {
+  const story = await createSmallStory();
+  await openBackup(story);
+  await pressButton('Make backup');
+  await screen.findByText('Your backup is ready');
+
+  await pressButton('Back');
+
+  await waitFor(async () =>
+    expect(await listWorkDirectories(story)).toEqual([]),
+  );
+});
+
+it.each([
+  ['Full backup', 'Make backup', 'Includes 1 Private moment'],
+  ['Family copy', 'Make family copy', 'No Private moments'],
+])('says what %s holds', async (choice, buttonName, expectedText) => {
+  const story = await createSmallStory();
+  await addMoment(story, { isPrivate: true });
+  await openBackup(story);
+
+  await press('radio', choice);
+  await pressButton(buttonName);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('reports a missing photo after a backup', async () => {
+  const story = await createSmallStory();
+  await deletePhotoFiles(story.fileSystem, [story.photoId]);
+  await openBackup(story);
+
+  await pressButton('Make backup');
+
+  expect(await screen.findByText('1 photo is missing')).toBeOnTheScreen();
+});
+
+it('reports a missing photo before a restore', async () => {
+  const story = await createSmallStory();
+  await deletePhotoFiles(story.fileSystem, [story.photoId]);
+
+  await openOwnBackup(story);
+
+  expect(
+    await screen.findByText('1 photo isn’t in the file'),
+  ).toBeOnTheScreen();
+});
+
+it('adds the backup as a new story by default', async () => {
+  const story = await createSmallStory();
+  await openOwnBackup(story);
+
+  await pressButton('Restore story');
+
+  await screen.findByText('“My story” is restored.');
+  expect(await story.database.read(listStories)).toHaveLength(2);
+});
+
+it('replaces the current story when asked to', async () => {
+  const story = await createSmallStory();
+  await openOwnBackup(story);
+
+  await press('radio', 'Replace the current story');
+  await pressButton('Replace and restore');
+
+  await screen.findByText('“My story” is restored.');
+  expect(await story.database.read(listStories)).toEqual([
+    expect.not.objectContaining({ id: story.storyId }),
+  ]);
+});

@@ -1,0 +1,113 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { simulateAppState } from '../support/app-state';
+import {
+  addMoments,
+  buildJpeg,
+  createTestStory,
+  readMoments,
+  writeCacheFile,
+  type TestStory,
+} from '../support/factories';
+import {
+  openTab,
+  press,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../support/render-app';
+
+async function sharePhoto(story: TestStory) {
+  const bytes = await buildJpeg({ takenAt: '1958:07:21 14:30:00' });
+  story.shareInbox.sharedPaths = [await writeCacheFile(story, bytes)];
+}
+
+it('opens with the photo’s date as the title when the app returns', async () => {
+  const story = await createTestStory();
+  const setAppState = simulateAppState();
+  await renderApp(story);
+  await setAppState('background');
+  await sharePhoto(story);
+
+  await setAppState('active');
+
+  expect(await screen.findByDisplayValue('21 July 1958')).toBeOnTheScreen();
+});
+
+it('saves the moment with the typed title and the chosen category', async () => {
+  const story = await createTestStory();
+  await sharePhoto(story);
+  await renderApp(story);
+
+  await typeText('Title', 'The pier');
+  await pressButton('Category, None');
+  await press('radio', 'Travel');
+  await pressButton('Save');
+
+  await screen.findByText('Added 1 moment to “My story”.');
+  expect(await readMoments(story)).toMatchObject([
+    { title: 'The pier', category: { name: 'Travel' } },
+  ]);
+});
+
+it('opens the photo on Try again once it has downloaded', async () => {
+  const story = await createTestStory();
+  story.shareInbox.sharedPaths = ['/cache/photo.jpg'];
+  await renderApp(story);
+  await screen.findByText(/^Photo still downloading/);
+  await story.fileSystem.writeBytes('/cache/photo.jpg', await buildJpeg());
+
+  await pressButton('Try again');
+
+  expect(await screen.findByLabelText('Title')).toBeOnTheScreen();
+});
+
+describe('a full free story', () => {
+  async function shareIntoFullStory() {
+    const story = await createTestStory();
+    await addMoments(story, 50);
+    await sharePhoto(story);
+    await renderApp(story);
+    await pressButton('Save');
+    return story;
+  }
+
+  it('takes the waiting photo once Premium is unlocked', async () => {
+    const story = await shareIntoFullStory();
+
+    await pressButton(/^Unlock/);
+
+    await waitFor(async () =>
+      expect(await readMoments(story)).toHaveLength(51),
+    );
+  });
+
+  it('says in Settings that the photo is waiting', async () => {
+    await shareIntoFullStory();
+
+    await pressButton('Not now');
+    await openTab('Settings');
+
+    expect(
+      await screen.findByText('1 shared photo is waiting'),
+    ).toBeOnTheScreen();
+  });
+});
+
+it('tells the Share Extension of the open story', async () => {
+  const story = await createTestStory();
+  const path = `${await story.shareInbox.getDirectory()}/destination.json`;
+
+  await renderApp(story);
+
+  await waitFor(async () => {
+    const text = Buffer.from(await story.fileSystem.readBytes(path)).toString();
+    expect(JSON.parse(text)).toEqual({
+      storyId: story.storyId,
+      storyName: 'My story',
+      photosPerMoment: 1,
+      categories: expect.arrayContaining([
+        { id: expect.any(String), name: 'Travel' },
+      ]),
+    });
+  });
+});
