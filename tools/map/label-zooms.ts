@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
-import { MAX_DATA_ZOOM } from '@/domain/map/data-format';
 import {
   getLabelRectangle,
+  isLabelInZoomRange,
   padRectangle,
   type MapLabel,
 } from '@/domain/map/labels';
@@ -18,8 +18,8 @@ const CELL_SIZE = 128;
 
 /** The clear space on each side of a label, in points. It sets the map's density. */
 const PADDING = {
-  country: { x: 3, y: 3 },
-  city: { x: 8, y: 11 },
+  country: { x: 2, y: 0 },
+  city: { x: 4, y: 6 },
   town: { x: 10, y: 14 },
 };
 
@@ -31,9 +31,7 @@ const PADDING = {
 export function assignLabelZooms(labels: MapLabel[]): void {
   for (const zoom of range(MIN_ZOOM, MAX_ZOOM + 1)) {
     const grid = new CollisionGrid();
-    const drawn = labels.filter(
-      ({ kind }) => kind !== 'country' || zoom <= MAX_DATA_ZOOM,
-    );
+    const drawn = labels.filter(label => isLabelInZoomRange(label, zoom));
     for (const label of drawn.filter(({ minZoom }) => minZoom < zoom)) {
       grid.addRectangles(listPaddedRectangles(label, zoom));
     }

@@ -38,18 +38,25 @@ export function DraggablePin({
     [position, coordinates],
   );
 
+  const dragStart = useSharedValue({
+    pin: toWorldPoint(coordinates),
+    finger: { x: 0, y: 0 },
+  });
   const dragGesture = usePanGesture({
     minDistance: 2,
     maxPointers: 1,
     block: panGesture,
-    onUpdate: ({ changeX, changeY }) => {
-      position.set(
-        offsetWorldPoint(
-          position.get(),
-          { x: changeX, y: changeY },
-          camera.get().zoom,
-        ),
-      );
+    // Translation starts only at activation, which would leave the pin behind the finger.
+    onBegin: ({ absoluteX, absoluteY }) => {
+      dragStart.set({
+        pin: position.get(),
+        finger: { x: absoluteX, y: absoluteY },
+      });
+    },
+    onUpdate: ({ absoluteX, absoluteY }) => {
+      const { pin, finger } = dragStart.get();
+      const offset = { x: absoluteX - finger.x, y: absoluteY - finger.y };
+      position.set(offsetWorldPoint(pin, offset, camera.get().zoom));
     },
     onDeactivate: () => {
       scheduleOnRN(onMove, position.get());

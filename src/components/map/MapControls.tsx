@@ -29,7 +29,7 @@ export function MapControls({
   return (
     <View className="absolute top-4 gap-3" style={{ right }}>
       <View
-        className="rounded-full border border-border bg-card"
+        className="rounded-full border border-border bg-card dark:border-control"
         style={FLOATING_SHADOW}
       >
         <IconButton
@@ -49,7 +49,7 @@ export function MapControls({
         />
       </View>
       <View
-        className="rounded-full border border-border bg-card"
+        className="rounded-full border border-border bg-card dark:border-control"
         style={FLOATING_SHADOW}
       >
         <IconButton

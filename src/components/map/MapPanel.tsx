@@ -15,7 +15,7 @@ export function MapPanel({ title, hint, children }: MapPanelProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <View
-      className="absolute bottom-0 max-h-[48%] w-full max-w-content self-center rounded-t-[26px] bg-card"
+      className="absolute bottom-0 max-h-[48%] w-full max-w-content self-center rounded-t-[26px] bg-card dark:border-t dark:border-control"
       style={FLOATING_SHADOW}
     >
       <ScrollView

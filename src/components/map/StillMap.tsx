@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
-import { panCamera, toViewportPoint, TOWN_ZOOM } from '@/domain/map/camera';
+import { panCamera, toViewportPoint } from '@/domain/map/camera';
 import { getTileKey } from '@/domain/map/data-format';
 import { TILE_SIZE, toWorldPoint, type Size } from '@/domain/map/projection';
 import { layOutStillLabels } from '@/domain/map/still-labels';
@@ -15,7 +15,12 @@ import { MapLabels } from './MapLabels';
 import { PinShape } from './PinShape';
 import { TileShapes } from './TileShapes';
 
+/** Wide enough to show a well-known town or two in a small frame. */
+const ZOOM = 7;
 const PIN_SIZE = { width: 32, height: 40 };
+
+/** A neighbor's name right below the pin would read as the name of the place. */
+const TIP_CLEARANCE = 4;
 
 interface StillMapProps {
   coordinates: Coordinates;
@@ -53,11 +58,12 @@ function Surroundings({
 }): ReactNode {
   // The pin is centered, so the place is at its tip, half its height lower.
   const camera = panCamera(
-    { ...toWorldPoint(coordinates), zoom: TOWN_ZOOM },
+    { ...toWorldPoint(coordinates), zoom: ZOOM },
     { x: 0, y: PIN_SIZE.height / 2 },
   );
   const pinRectangle = {
-    ...PIN_SIZE,
+    width: PIN_SIZE.width,
+    height: PIN_SIZE.height + TIP_CLEARANCE,
     x: (viewport.width - PIN_SIZE.width) / 2,
     y: (viewport.height - PIN_SIZE.height) / 2,
   };

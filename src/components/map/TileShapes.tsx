@@ -21,7 +21,11 @@ export function TileShapes({ tile }: { tile: Tile }): ReactNode {
       strokeLinejoin="round"
       strokeLinecap="round"
     >
-      {land ? <Path d={land} fill={colors.land} stroke={colors.coast} /> : null}
+      {/* The fill covers the stroke where land is cut in two at the antimeridian. */}
+      {land ? (
+        <Path d={land} stroke={colors.coast} strokeWidth={2 * lineWidth} />
+      ) : null}
+      {land ? <Path d={land} fill={colors.land} /> : null}
       {rivers && hasCoarseLines ? (
         <Path d={rivers} stroke={colors.river} strokeWidth={1.4 * lineWidth} />
       ) : null}

@@ -26,12 +26,22 @@ export const LABEL_METRICS = {
   town: { fontSize: 12, characterWidth: 7 },
 } satisfies Record<LabelKind, unknown>;
 
+/** Closer in, a country's name would only displace its cities. */
+const MAX_COUNTRY_ZOOM = 5;
+
 /** The distance from a town's dot to the start of its name. */
 export const LABEL_TEXT_OFFSET = 7;
 
 const LABEL_HEIGHT = 16;
 const DOT_CLEARANCE = 4;
 const MIN_CITY_POPULATION = 100_000;
+
+export function isLabelInZoomRange(
+  { kind, minZoom }: MapLabel,
+  zoom: number,
+): boolean {
+  return minZoom <= zoom && (kind !== 'country' || zoom <= MAX_COUNTRY_ZOOM);
+}
 
 export function getTownKind(population: number): LabelKind {
   return population >= MIN_CITY_POPULATION ? 'city' : 'town';

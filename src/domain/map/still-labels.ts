@@ -42,7 +42,8 @@ export function layOutStillLabels(
     return isInside && !occupied.some(other => isOverlapping(rectangle, other));
   }
 
-  for (const town of orderBy(towns, ['population'], ['desc'])) {
+  const prominentTowns = towns.filter(town => town.minZoom <= camera.zoom + 1);
+  for (const town of orderBy(prominentTowns, ['population'], ['desc'])) {
     const anchor = toViewportPoint(
       getNearestCopy(toWorldPoint(town), camera),
       camera,

@@ -13,6 +13,7 @@ import { containsCoordinates, type GeoBounds } from '@/domain/map/geography';
 import {
   getLabelRectangle,
   getTownKind,
+  isLabelInZoomRange,
   type MapLabel,
   type PlacedLabel,
 } from '@/domain/map/labels';
@@ -116,7 +117,8 @@ async function listLabels(
       OVERVIEW_LABELS_FILE_NAME,
     );
     return labels.filter(
-      label => label.minZoom <= zoom && containsCoordinates(bounds, label),
+      label =>
+        isLabelInZoomRange(label, zoom) && containsCoordinates(bounds, label),
     );
   }
   const towns = await listTowns(services, bounds);

@@ -47,7 +47,7 @@ function MomentMap({ moment }: { moment: Moment }): ReactNode {
   return (
     <MapScreenLayout
       header={
-        <StackHeader title={moment.title}>
+        <StackHeader title="Map">
           <Button
             label="Save"
             size="compact"
