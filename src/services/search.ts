@@ -3,7 +3,7 @@ export interface Embedder {
   readonly modelVersion: string;
   /**
    * Returns a vector of unit length, or null when the model knows no word of
-   * `text`. Rejects when the model cannot be loaded.
+   * `text`, whose first line is its title. Rejects when the model cannot be loaded.
    */
   embedText(text: string): Promise<Float32Array | null>;
 }

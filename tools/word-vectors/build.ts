@@ -51,7 +51,7 @@ function blendWords(vectors: WordVectors, words: string[]): Vector {
 function blendSenses(word: string, vector: Vector, lemmas: Sense[][]): Vector {
   const senseVector = blendVectors(
     lemmas.flatMap(senses =>
-      senses.slice(0, SENSES_PER_LEMMA).map((sense, rank) => {
+      senses.slice(0, SENSES_PER_LEMMA).map((sense, rank): [Vector, number] => {
         const otherWords = sense.filter(other => other !== word);
         const description = blendWords(glove, otherWords);
         const agreement = Math.max(0, computeDotProduct(description, vector));

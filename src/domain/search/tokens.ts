@@ -16,10 +16,10 @@ const UNSPACED_PATTERN = new RegExp(`^[${UNSPACED_RANGES}]`, 'u');
 /** One unspaced character, one emoji or flag, or a run of letters and digits. */
 const TOKEN_PATTERN = new RegExp(
   [
-    `[${UNSPACED_RANGES}][\\u3099\\u309A\\uFF9E\\uFF9F]?`,
-    '\\p{Extended_Pictographic}[\\uFE0F\\u{1F3FB}-\\u{1F3FF}]?',
+    `[${UNSPACED_RANGES}][\\u3099-\\u309A\\uFF9E-\\uFF9F]?`,
+    '\\p{Extended_Pictographic}(?:\\uFE0F|\\p{Emoji_Modifier})?',
     '[\\u{1F1E6}-\\u{1F1FF}]{2}',
-    `(?:(?![${UNSPACED_RANGES}\\uFE0F\\u20E3])[\\p{L}\\p{N}\\p{M}])+`,
+    `(?:(?![${UNSPACED_RANGES}]|\\uFE0F|\\u20E3)[\\p{L}\\p{N}\\p{M}])+`,
   ].join('|'),
   'gu',
 );

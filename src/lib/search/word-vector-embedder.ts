@@ -10,7 +10,10 @@ import {
 } from './word-vector-file';
 
 /** Change it with the asset or the calibration, so that stored embeddings are redone. */
-const MODEL_VERSION = 'glove-wordnet-1';
+const MODEL_VERSION = 'glove-wordnet-2';
+
+/** The least length of a title's vector, relative to that of the text below it. */
+const MIN_TITLE_RATIO = 0.6;
 
 /** The cosine of two word-vector means above which their texts are related. */
 const RELATED_COSINE = 0.185;
@@ -39,9 +42,18 @@ export function createWordVectorEmbedder(assetReader: AssetReader): Embedder {
 
   return {
     modelVersion: MODEL_VERSION,
-    embedText: async text =>
-      calibrateVector(sumWordVectors(await loadModel(), text)),
+    embedText: async text => calibrateVector(sumLines(await loadModel(), text)),
   };
+}
+
+/** The first line is a title, which a long text must not outweigh. */
+function sumLines(findVector: WordVectorLookup, text: string): Float32Array {
+  const [firstLine = '', ...otherLines] = text.split('\n');
+  const title = sumWordVectors(findVector, firstLine);
+  const body = sumWordVectors(findVector, otherLines.join(' '));
+  const lengthRatio = Math.hypot(...body) / (Math.hypot(...title) || 1);
+  const titleWeight = Math.max(1, MIN_TITLE_RATIO * lengthRatio);
+  return title.map((value, index) => value * titleWeight + (body[index] ?? 0));
 }
 
 function sumWordVectors(
