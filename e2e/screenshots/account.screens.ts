@@ -14,8 +14,11 @@ function pressInSettings(...buttonNames: (string | RegExp)[]) {
   };
 }
 
-captureScreen('welcome', { ...FRESH_INSTALL, isMain: true });
+captureScreen('welcome', { ...FRESH_INSTALL, isMain: true }, page =>
+  pressButton(page, 'Get started'),
+);
 captureScreen('sign-in', FRESH_INSTALL, async page => {
+  await pressButton(page, 'Get started');
   await page.getByLabel('Name of the story').fill('Margaret’s story');
   await pressButton(page, 'Start new story');
 });

@@ -23,7 +23,7 @@ export function useAppLock(isEnabled: boolean): AppLock {
     isEnabled ? 'lockedAtLaunch' : 'unlocked',
   );
   /** Becoming active at or after this time prompts. Null while the app has not been left. */
-  const promptTimeRef = useRef<number | null>(isEnabled ? 0 : null);
+  const promptTimeRef = useRef<number | null>(null);
 
   const { mutate: unlock, isPending: isVerifying } = useMutation({
     mutationFn: () => deviceLock.verifyOwner('Open your story'),
@@ -62,8 +62,14 @@ export function useAppLock(isEnabled: boolean): AppLock {
     }
   });
 
+  const promptAtLaunch = useEffectEvent(() => {
+    if (!isEnabled) return;
+    if (AppState.currentState === 'active') unlock();
+    else promptTimeRef.current = 0;
+  });
+
   useEffect(() => {
-    if (AppState.currentState === 'active') handleAppState('active');
+    promptAtLaunch();
     const subscription = AppState.addEventListener('change', appState =>
       handleAppState(appState),
     );
