@@ -56,7 +56,8 @@ export function getOpeningCardText(
 export function getClosingCardText(storyName: string): BookCoverText {
   return {
     eyebrow: 'Thank you for watching',
-    title: 'The story goes on',
+    // The no-break space keeps the last word from a line of its own.
+    title: 'The story goes\u00A0on',
     footnote: storyName,
   };
 }

@@ -23,7 +23,7 @@ const CENTER_X = CARD_WIDTH / 2;
 const MARGIN = 54;
 
 /** The share of a cropped height that is taken from the top, where faces usually are. */
-const TOP_CROP_SHARE = 0.2;
+const TOP_CROP_SHARE = 0.1;
 
 export interface ShareCardLayout {
   elements: PageElement[];
