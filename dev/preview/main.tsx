@@ -1,3 +1,4 @@
+import './polyfills';
 import './preview.css';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';

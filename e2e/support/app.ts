@@ -7,6 +7,8 @@ const LIBRARY_WARNINGS = [
   /`useNativeDriver` is not supported/,
   // @gorhom/bottom-sheet, when the safe area changes under an open sheet.
   /Reading from `value` during component render/,
+  // @gorhom/bottom-sheet, whose web build treats a text field as a scroll view.
+  /could not find scrollable ref/,
 ];
 
 /** Playwright's `test`, failing on any error or warning in the console. */
