@@ -11,6 +11,21 @@ function replaceImportMeta({ types }) {
   };
 }
 
+/** Jest runs CommonJS modules, in which `import()` throws without a Node flag. */
+function replaceDynamicImport({ template }) {
+  return {
+    visitor: {
+      Import({ parentPath: call }) {
+        const [specifier] = call.node.arguments;
+        call.replaceWith(
+          template.expression
+            .ast`Promise.resolve().then(() => require(${specifier}))`,
+        );
+      },
+    },
+  };
+}
+
 module.exports = api => {
   // Tests run without the compiler: its cache variables break jest.mock factories.
   const isTest = api.env('test');
@@ -19,7 +34,7 @@ module.exports = api => {
     // nativewind/babel includes the worklets plugin, which must run last.
     presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
     plugins: [
-      ...(isTest ? [] : ['babel-plugin-react-compiler']),
+      isTest ? replaceDynamicImport : 'babel-plugin-react-compiler',
       ['module-resolver', { alias: { '@': './src' } }],
       // zod uses `export * as`, which the React Native preset leaves as it is.
       '@babel/plugin-transform-export-namespace-from',

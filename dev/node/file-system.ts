@@ -32,8 +32,12 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
     createDirectory: async directory => {
       await fs.mkdir(resolve(directory), { recursive: true });
     },
-    readBytes: async filePath =>
-      new Uint8Array(await fs.readFile(resolve(filePath))),
+    readBytes: async filePath => {
+      const { buffer, byteOffset, length } = await fs.readFile(
+        resolve(filePath),
+      );
+      return new Uint8Array(buffer, byteOffset, length);
+    },
     readRange: (filePath, offset, length) =>
       readRange(resolve(filePath), offset, length),
     writeBytes: (filePath, bytes) => fs.writeFile(resolve(filePath), bytes),
