@@ -24,10 +24,15 @@ interface ClusterMarkerProps {
   onPress: (cluster: Cluster) => void;
 }
 
-function getMarkerLabel(cover: MomentDetails, momentCount: number): string {
+function getMarkerLabel(
+  cover: MomentDetails | null | undefined,
+  momentCount: number,
+): string {
   return joinDetails([
-    momentCount === 1 ? cover.title : formatCount(momentCount, 'moment'),
-    getShortPlaceName(cover.place),
+    cover && momentCount === 1
+      ? cover.title
+      : formatCount(momentCount, 'moment'),
+    getShortPlaceName(cover?.place ?? null),
   ]);
 }
 
@@ -41,7 +46,6 @@ export function ClusterMarker({
   const { x, y } = cluster.anchor;
   const position = useDerivedValue(() => ({ x, y }));
   const momentCount = cluster.moments.length;
-  if (!cover) return null;
 
   return (
     <MapMarker map={map} position={position} size={MARKER_SIZE}>

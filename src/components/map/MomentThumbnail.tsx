@@ -8,7 +8,8 @@ import { mergeClassNames } from '../ui/class-names';
 import { Icon } from '../ui/Icon';
 
 interface MomentThumbnailProps {
-  moment: MomentDetails;
+  /** Absent while it loads. */
+  moment: MomentDetails | null | undefined;
   /** Gives the size and the shape. */
   className: string;
 }
@@ -18,8 +19,8 @@ export function MomentThumbnail({
   moment,
   className,
 }: MomentThumbnailProps): ReactNode {
-  const backgroundColor = useCategoryColor(moment.category?.color);
-  const [photo] = moment.photos;
+  const backgroundColor = useCategoryColor(moment?.category?.color);
+  const photo = moment?.photos[0];
   if (photo)
     return (
       <PhotoImage
