@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { DatePrecision, PartialDate } from '../dates';
 import { personSchema, type Person } from '../person';
 import { importedPhotoSchema } from '../photo';

@@ -70,7 +70,7 @@ export function TreeNodeView(props: TreeNodeViewProps): ReactNode {
           maxFontSizeMultiplier={1}
           className={mergeClassNames(
             'mt-1 font-serif-semibold text-[15px] leading-[20px]',
-            (name?.length ?? 0) > 9 && 'text-[13px] leading-[20px]',
+            name.length > 9 && 'text-[13px] leading-[20px]',
             person.isPlaceholder && 'text-muted-foreground',
           )}
         >
