@@ -76,7 +76,9 @@ export function CoverCard({
               style={{
                 color: titleColor,
                 fontSize: titleSize,
-                lineHeight: titleSize * 1.18,
+                lineHeight: titleSize * 1.2,
+                // Literata's descenders reach below the line box, which numberOfLines clips.
+                paddingBottom: titleSize * 0.12,
               }}
             >
               {title}

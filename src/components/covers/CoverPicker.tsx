@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { COVER_STYLES, type CoverStyle } from '@/domain/cover-style';
 import { COVER_THEMES } from '@/theme/cover-styles';
 import { mergeClassNames } from '../ui/class-names';
 import { Text } from '../ui/Text';
 import { CoverCard, type CoverText } from './CoverCard';
 import { CoverThumbnail } from './CoverThumbnail';
+
+/** A shorter window gets a smaller preview, so that the options below it show. */
+const MIN_HEIGHT_FOR_FULL_PREVIEW = 700;
 
 interface CoverPickerProps {
   value: CoverStyle;
@@ -19,11 +22,16 @@ export function CoverPicker({
   onChange,
   previewText,
 }: CoverPickerProps): ReactNode {
+  const scale =
+    useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_PREVIEW ? 0.34 : 0.55;
   return (
     <View className="items-center gap-2">
       {previewText && (
-        <View className="mb-1 h-[238px] w-[190px] overflow-hidden rounded-xl">
-          <CoverCard coverStyle={value} scale={0.55} {...previewText} />
+        <View
+          className="mb-1 aspect-[4/5] overflow-hidden rounded-xl"
+          style={{ width: 345 * scale }}
+        >
+          <CoverCard coverStyle={value} scale={scale} {...previewText} />
         </View>
       )}
       <View

@@ -1,6 +1,13 @@
+import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from './Text';
+
+const TITLE_SIZES = { min: 21, max: 30 };
+
+/** The width of the padding and of two buttons, and of a typical title in ems. */
+const RESERVED_WIDTH = 140;
+const TYPICAL_TITLE_EMS = 8.3;
 
 interface TabHeaderProps {
   title: string;
@@ -15,25 +22,29 @@ export function TabHeader({
   subtitle,
   children,
 }: TabHeaderProps): ReactNode {
+  const fittingSize =
+    (useWindowDimensions().width - RESERVED_WIDTH) / TYPICAL_TITLE_EMS;
+  const fontSize = clamp(fittingSize, TITLE_SIZES.min, TITLE_SIZES.max);
   return (
-    <View className="flex-row items-center gap-2 px-5 pb-2 pt-3">
-      <View className="flex-1">
+    <View className="px-5 pb-2 pt-3">
+      <View className="min-h-11 flex-row items-center gap-2">
         <Text
           role="heading"
           variant="screenTitle"
           numberOfLines={2}
-          className="pb-0.5"
+          className="flex-1 pb-0.5"
           maxFontSizeMultiplier={1.2}
+          style={{ fontSize, lineHeight: fontSize * 1.27 }}
         >
           {title}
         </Text>
-        {subtitle !== undefined && (
-          <Text variant="secondary" maxFontSizeMultiplier={1.4}>
-            {subtitle}
-          </Text>
-        )}
+        <View className="-mr-1 flex-row gap-2">{children}</View>
       </View>
-      <View className="-mr-1 flex-row gap-2">{children}</View>
+      {subtitle !== undefined && (
+        <Text variant="secondary" maxFontSizeMultiplier={1.4} className="-mt-1">
+          {subtitle}
+        </Text>
+      )}
     </View>
   );
 }
