@@ -17,6 +17,7 @@ const UNTRANSPILED_PACKAGES = [
   'brotli',
   'dfa',
   'fontkit',
+  'iconv-lite',
   'linebreak',
   'lucide-react-native',
   'nativewind',

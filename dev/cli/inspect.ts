@@ -5,12 +5,14 @@ import { UserFacingError } from '@/domain/errors';
 import { resolveDevicePath } from '../node/file-system';
 import { withTemporaryDevice, type NodeDevice } from '../node/node-device';
 import { inspectBackup } from './inspect-backup';
+import { inspectGedcom } from './inspect-gedcom';
 import { inspectPhoto } from './inspect-photo';
 
 type Inspector = (device: NodeDevice, path: string) => Promise<unknown>;
 
 const INSPECTORS: Record<string, Inspector> = {
   backup: inspectBackup,
+  gedcom: inspectGedcom,
   photo: inspectPhoto,
 };
 

@@ -37,6 +37,7 @@ export type StackParams = {
     | { mode: 'self' | 'unconnected' }
     | { mode: 'relative'; anchorId: string; kind?: PlacementKind }
     | { mode: 'edit'; personId: string };
+  GedcomImport: undefined;
   PersonMoments: { personId: string };
   PhotoViewer: { momentId: string; photoIndex: number };
   SystemSearch: undefined;

@@ -21,6 +21,11 @@ export function EmptyFamily(): ReactNode {
           label="Add yourself"
           onPress={() => navigation.navigate('PersonEditor', { mode: 'self' })}
         />
+        <Button
+          label="Import a tree"
+          variant="text"
+          onPress={() => navigation.navigate('GedcomImport')}
+        />
       </EmptyState>
     </ScreenBody>
   );

@@ -91,7 +91,7 @@ export function isSameLink(first: RelationLink, second: RelationLink): boolean {
   return isSameDirection || (first.kind === 'partner' && isReversed);
 }
 
-function connectNodes(
+export function connectNodes(
   kind: Relation['kind'],
   from: FamilyNode,
   to: FamilyNode,

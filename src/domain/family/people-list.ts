@@ -51,10 +51,10 @@ export function listPersonEntries(
 }
 
 /** Keeps the entries that contain every word of `query`, ignoring case and accents. */
-export function filterEntries(
-  entries: PersonEntry[],
+export function filterEntries<Entry extends Pick<PersonEntry, 'searchText'>>(
+  entries: Entry[],
   query: string,
-): PersonEntry[] {
+): Entry[] {
   const words = normalizeText(query).split(/\s+/);
   return entries.filter(({ searchText }) =>
     words.every(word => searchText.includes(word)),
@@ -87,6 +87,6 @@ export function buildPeopleListRows(
   });
 }
 
-function normalizeText(text: string): string {
+export function normalizeText(text: string): string {
   return deburr(text).toLowerCase().replace(/’/g, "'");
 }

@@ -47,17 +47,27 @@ export function validateRelation(
   const from = graph.nodesById.get(link.fromPersonId);
   const to = graph.nodesById.get(link.toPersonId);
   if (!from || !to) return createUnknownPersonError();
+  return (
+    validateLink(link.kind, from, to) ??
+    validateGenerations(family, graph, link)
+  );
+}
+
+/** Checks every rule but the generation limit, which depends on the whole family. */
+export function validateLink(
+  kind: RelationLink['kind'],
+  from: FamilyNode,
+  to: FamilyNode,
+): FamilyRuleError | null {
   if (from === to) {
     return new FamilyRuleError(
       'samePerson',
       `${from.person.name} can’t be their own relative.`,
     );
   }
-  const error =
-    link.kind === 'parent'
-      ? validateParent(from, to)
-      : validatePartner(from, to);
-  return error ?? validateGenerations(family, graph, link);
+  return kind === 'parent'
+    ? validateParent(from, to)
+    : validatePartner(from, to);
 }
 
 export function createUnknownPersonError(): FamilyRuleError {

@@ -3,7 +3,9 @@ import type { Connection } from '@/db/database';
 import { countMoments } from '@/db/repositories/moments';
 import { countPeople } from '@/db/repositories/people';
 import { readSetting, type Setting } from '@/db/repositories/settings';
-import { assertWithinLimit } from '@/domain/limits';
+import { assertWithinLimit, getLimit } from '@/domain/limits';
+
+type StoryLimitKind = 'moments' | 'people';
 
 const entitlementSchema = z.object({
   isPremium: z.boolean(),
@@ -25,16 +27,34 @@ export async function readIsPremium(connection: Connection): Promise<boolean> {
 export async function assertCanAdd(
   connection: Connection,
   storyId: string,
-  kind: 'moments' | 'people',
+  kind: StoryLimitKind,
   addedCount = 1,
 ): Promise<void> {
   // Premium has no limit on either, so a large story is never counted.
   if (await readIsPremium(connection)) return;
-  const currentCount = await (kind === 'moments'
-    ? countMoments(connection, { storyId })
-    : countPeople(connection, storyId));
+  const currentCount = await countItems(connection, storyId, kind);
   assertWithinLimit(kind, false, {
     currentCount,
     newCount: currentCount + addedCount,
   });
+}
+
+/** How many more the story has room for, for an import that explains the limit first. */
+export async function readRemainingCapacity(
+  connection: Connection,
+  storyId: string,
+  kind: StoryLimitKind,
+): Promise<number> {
+  const limit = getLimit(kind, await readIsPremium(connection));
+  return Math.max(0, limit - (await countItems(connection, storyId, kind)));
+}
+
+function countItems(
+  connection: Connection,
+  storyId: string,
+  kind: StoryLimitKind,
+): Promise<number> {
+  return kind === 'moments'
+    ? countMoments(connection, { storyId })
+    : countPeople(connection, storyId);
 }

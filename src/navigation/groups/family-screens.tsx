@@ -1,3 +1,4 @@
+import { GedcomImportScreen } from '@/screens/family/GedcomImportScreen';
 import { PersonEditorScreen } from '@/screens/family/PersonEditorScreen';
 import { PersonMomentsScreen } from '@/screens/family/PersonMomentsScreen';
 import { SLIDE_UP, Stack } from '../stack';
@@ -10,5 +11,10 @@ export const familyScreens = (
       options={SLIDE_UP}
     />
     <Stack.Screen name="PersonMoments" component={PersonMomentsScreen} />
+    <Stack.Screen
+      name="GedcomImport"
+      component={GedcomImportScreen}
+      options={SLIDE_UP}
+    />
   </>
 );

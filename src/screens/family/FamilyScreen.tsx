@@ -64,7 +64,7 @@ function Family({
             onPress={view.toggleList}
           />
         )}
-        <FamilyMenu selfId={self?.person.id} />
+        <FamilyMenu selfId={self?.person.id} hasPeople={focus !== undefined} />
       </TabHeader>
       {focus && !self && <MissingSelfCallout />}
       {focusId === undefined ? (

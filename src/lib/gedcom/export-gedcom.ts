@@ -1,0 +1,33 @@
+import { buildFamilyGraph } from '@/domain/family/graph';
+import { writeGedcom } from '@/domain/gedcom/write-gedcom';
+import type { Story } from '@/domain/story';
+import type { ExportOutcome } from '@/services/file-exchange';
+import type { AppServices } from '../app-services';
+import { readFamily } from '../family/read-family';
+import { createWorkDirectory, toFileName } from '../files/export-files';
+
+export async function exportGedcom(
+  {
+    database,
+    fileExporter,
+    fileSystem,
+  }: Pick<AppServices, 'database' | 'fileExporter' | 'fileSystem'>,
+  story: Pick<Story, 'id' | 'name'>,
+): Promise<ExportOutcome> {
+  const { people, relations } = await database.read(connection =>
+    readFamily(connection, story.id),
+  );
+  const text = writeGedcom(buildFamilyGraph(people, relations));
+  const directory = await createWorkDirectory(fileSystem);
+  try {
+    const path = `${directory}/${toFileName(story.name, 'ged')}`;
+    await fileSystem.writeBytes(path, new TextEncoder().encode(text));
+    // Android would add ".txt" to the name of a text/plain file.
+    return await fileExporter.saveFile({
+      path,
+      mimeType: 'application/octet-stream',
+    });
+  } finally {
+    await fileSystem.deletePath(directory);
+  }
+}

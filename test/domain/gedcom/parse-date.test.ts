@@ -1,0 +1,47 @@
+import { formatPartialDate } from '@/domain/dates';
+import { parseGedcomDate } from '@/domain/gedcom/parse-date';
+
+describe('parseGedcomDate', () => {
+  it.each([
+    ['12 JUN 1950', '12 June 1950'],
+    ['12 June 1950', '12 June 1950'],
+    ['June 12, 1950', '12 June 1950'],
+    ['1950-06-12', '12 June 1950'],
+    ['JUL 1931', 'July 1931'],
+    ['  742', '742'],
+    ['ABT 1890', 'About 1890'],
+    ['Abt. 1890', 'About 1890'],
+    ['c1890', 'About 1890'],
+    ['Bef 1900', 'About 1900'],
+    ['INT 1700 (about seventeen hundred)', 'About 1700'],
+    ['BET 1900 AND 1905', 'About 1902'],
+    ['1731/32', 'About 1732'],
+    ['11 FEB 1731/32', '11 February 1732'],
+    ['@#DJULIAN@ 11 FEB 1731/32', '22 February 1732'],
+    ['JULIAN 25 OCT 1917', '7 November 1917'],
+    ['@#DJULIAN@ 29 FEB 1900', '13 March 1900'],
+    ['@#DHEBREW@ 5 IYR 5708', '14 May 1948'],
+    ['@#DHEBREW@ 15 NSN 5783', '6 April 2023'],
+    ['@#DHEBREW@ 5708', 'About 1948'],
+    ['@#DFRENCH R@ 18 BRUM 8', '9 November 1799'],
+    ['FRENCH_R 1 VEND 1', '22 September 1792'],
+  ])('reads %s as %s', (text, expected) => {
+    expect(formatPartialDate(parseGedcomDate(text))).toBe(expected);
+  });
+
+  it.each([
+    'Deceased',
+    '(in the war)',
+    '01/02/1950',
+    '10 JAN',
+    'JAN 10',
+    '29 FEB 1900',
+    '12 FOO 1950',
+    '1731/35',
+    '44 BC',
+    '@#DROMAN@ 1900',
+    '@#DFRENCH R@ 31 BRUM 8',
+  ])('does not guess %s', text => {
+    expect(parseGedcomDate(text)).toBeNull();
+  });
+});

@@ -1,0 +1,31 @@
+/** Wraps records, whose lines are separated by "|", in a header and a trailer. */
+export function buildGedcom(...records: string[]) {
+  return ['0 HEAD', '1 CHAR UTF-8', ...records, '0 TRLR']
+    .join('|')
+    .replaceAll('|', '\n');
+}
+
+export const SMALL_FAMILY = [
+  '0 @I1@ INDI|1 NAME Zoë /Hale/|1 SEX F|1 BIRT|2 DATE 3 MAR 1956|2 PLAC Whitby, , England',
+  '0 @I2@ INDI|1 NAME Arthur John /Hale/|1 SEX M|1 BIRT|2 DATE ABT 1926',
+  '0 @I3@ INDI|1 NAME Edith /Cole/|1 SEX F',
+  '0 @F1@ FAM|1 HUSB @I2@|1 WIFE @I3@|1 CHIL @I1@|1 MARR|2 DATE JUN 1951',
+];
+
+/** A line of descent in which person 1 is the youngest. */
+export function buildAncestors(personCount: number) {
+  return Array.from(
+    { length: personCount },
+    (_, index) =>
+      `0 @I${index + 1}@ INDI|1 NAME Person${index + 1}|0 @F${index + 1}@ FAM|1 HUSB @I${index + 2}@|1 CHIL @I${index + 1}@`,
+  );
+}
+
+/** Person 1 and their children. */
+export function buildChildren(childCount: number) {
+  const children = Array.from(
+    { length: childCount },
+    (_, index) => `0 @C${index}@ INDI|1 NAME Child${index}|1 FAMC @F1@`,
+  );
+  return ['0 @I1@ INDI|1 NAME Parent|1 FAMS @F1@', ...children];
+}
