@@ -1,6 +1,5 @@
 import { v4 as createUuid } from 'uuid';
 import { createMomentInput } from '@/domain/moment-input';
-import { PHOTO_DIRECTORY } from '@/domain/photo';
 import { saveMoment } from '@/lib/moments/save-moment';
 import { seedGeneratedStory } from '../demo/generated-story';
 import type { NodeDevice } from '../node/node-device';
@@ -16,7 +15,4 @@ export async function seedDevice(device: NodeDevice): Promise<void> {
     precision: 'year',
   });
   await saveMoment(device, input);
-  await device.fileSystem.deletePath(
-    `${device.fileSystem.documentsDirectory}/${PHOTO_DIRECTORY}`,
-  );
 }

@@ -5,9 +5,15 @@ import {
   startStorybook,
 } from '../support/storybook';
 
-captureScreen('storybook-options', { isMain: true }, openStorybook);
+captureScreen('storybook-options', { isMain: true }, async page => {
+  await openStorybook(page);
+  await page.getByText('Make my storybook').waitFor();
+});
 
-captureScreen('storybook-empty', { scenario: 'empty-story' }, openStorybook);
+captureScreen('storybook-empty', { scenario: 'empty-story' }, async page => {
+  await openStorybook(page);
+  await page.getByText('Nothing to print yet').waitFor();
+});
 
 captureScreen(
   'storybook-progress',

@@ -7,6 +7,9 @@ export const scenarios: Scenarios = {
   'storybook-omissions': {
     description: 'A storybook with missing photos and unprintable characters',
     seed: 'storybook-omissions',
+    overrideServices: ({ fileSystem }) => ({
+      fileSystem: { ...fileSystem, listDirectory: () => Promise.resolve([]) },
+    }),
   },
   'storybook-slow': {
     description: 'A storybook that takes a long time to write',
