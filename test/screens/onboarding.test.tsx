@@ -97,6 +97,7 @@ it('offers sign-in again after signing out', async () => {
 
 it('fills in the signed-in name in "Add yourself"', async () => {
   await renderApp(await createTestServices());
+  await pressButton('Get started');
   await pressButton('Skip');
   await pressButton('Sign in with Apple');
 
