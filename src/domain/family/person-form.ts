@@ -51,10 +51,11 @@ export const validPersonFormSchema = personFormSchema.transform(
       birth: parseField('birth'),
       death: parseField('death'),
     });
-    for (const { path, message } of result.error?.issues ?? []) {
+    if (result.success) return result.data;
+    for (const { path, message } of result.error.issues) {
       context.addIssue({ code: 'custom', path, message });
     }
-    return result.data ?? z.NEVER;
+    return z.NEVER;
   },
 );
 
