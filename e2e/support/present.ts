@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { range } from 'es-toolkit';
 import { pressButton } from './app';
 
 export function getCurrentSlide(page: Page) {
@@ -10,7 +9,9 @@ export function getCurrentSlide(page: Page) {
 export async function pauseOnSlide(page: Page, slideIndex: number) {
   await pressButton(page, 'Start');
   await pressButton(page, 'Pause');
-  for (const _ of range(slideIndex)) await pressButton(page, 'Next');
+  for (let index = 0; index < slideIndex; index++) {
+    await pressButton(page, 'Next');
+  }
 }
 
 export async function openShareCard(page: Page) {

@@ -24,11 +24,12 @@ export function ExportableSvg({
 
   useImperativeHandle(ref, () => ({
     async writePng(outputPath) {
+      const svg = svgRef.current;
+      if (!svg) throw new Error('the Svg is not mounted');
       const base64 = await new Promise<string | undefined>(resolve => {
-        if (!svgRef.current) return resolve(undefined);
         // iOS takes the size in points, and Android in pixels.
         const size = Platform.OS === 'ios' ? layoutSize : imageSize;
-        svgRef.current.toDataURL(resolve, size);
+        svg.toDataURL(resolve, size);
       });
       if (!base64) throw new Error('toDataURL returned no image');
       await fileSystem.writeBytes(outputPath, toByteArray(base64));

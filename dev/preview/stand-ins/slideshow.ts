@@ -12,7 +12,10 @@ export function createBrowserMusicPlayer(fileSystem: FileSystem): MusicPlayer {
       await audio.play();
       document.body.append(audio);
       return {
-        pause: () => Promise.resolve(audio.pause()),
+        pause() {
+          audio.pause();
+          return Promise.resolve();
+        },
         resume: () => audio.play(),
         setVolume(volume) {
           audio.volume = volume;

@@ -53,10 +53,10 @@ function CardElement({ element }: { element: PageElement }): ReactNode {
   const { kind, x, y } = element;
   if (kind === 'text') {
     const { text, style, color, width, height } = element;
+    const baselineY = y + height / 2 + style.size * BASELINE_OFFSET;
     return (
       <Text
-        x={x + width / 2}
-        y={y + height / 2 + style.size * BASELINE_OFFSET}
+        transform={`translate(${x + width / 2} ${baselineY})`}
         textAnchor="middle"
         fontFamily={style.font}
         fontSize={style.size}
@@ -74,7 +74,13 @@ function CardElement({ element }: { element: PageElement }): ReactNode {
   if (kind === 'box') {
     const { width, height, radius } = element;
     return (
-      <Rect x={x} y={y} width={width} height={height} rx={radius} {...paint} />
+      <Rect
+        transform={`translate(${x} ${y})`}
+        width={width}
+        height={height}
+        rx={radius}
+        {...paint}
+      />
     );
   }
   const transform = `translate(${x} ${y}) scale(${element.scale})`;

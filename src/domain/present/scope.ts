@@ -71,15 +71,15 @@ export const dateRangeFormSchema = z
     end: dateInputSchema,
   })
   .transform(({ precision, start, end }, context): DateRangeScope => {
-    function parseField(name: string, input: DateInput): CalendarDate | null {
+    function parseField(name: string, input: DateInput): CalendarDate {
       const { date, userMessage: message } = parseDateInput(input, precision);
       if (message) context.addIssue({ code: 'custom', path: [name], message });
-      return date ?? null;
+      // After an issue, zod discards the result.
+      return date ?? '';
     }
     const startDate = parseField('start', start);
     const endDate = parseField('end', end);
-    if (startDate === null || endDate === null) return z.NEVER;
-    if (endDate < startDate) {
+    if (endDate !== '' && endDate < startDate) {
       context.addIssue({
         code: 'custom',
         path: ['end'],
