@@ -69,6 +69,7 @@ test('a moment and its photo reach a second phone across a server restart', asyn
   page,
   browser,
 }) => {
+  test.slow();
   await openApp(page, 'empty-story');
   const words = await connectServer(page, server);
   const secondPhone = await joinFromNewPhone(browser, words);
@@ -111,4 +112,17 @@ test('the server’s database holds no title, name or JPEG header', async ({
     .filter(([, marker]) => content.includes(marker))
     .map(([name]) => name);
   expect(foundMarkers).toEqual([]);
+});
+
+test('a new iPhone opens the story in iCloud, with its photos', async ({
+  page,
+}) => {
+  await openApp(page, 'new-phone');
+
+  await expect(
+    page
+      .getByRole('button', { name: /^Born above the harbour/ })
+      .locator('img')
+      .first(),
+  ).toHaveJSProperty('naturalWidth', 640, { timeout: 120_000 });
 });

@@ -1,17 +1,31 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemeColors } from '@/hooks/use-theme';
 import type { CloudCheckSummary } from '@/lib/sync/cloud-check-summary';
 import { Icon } from '../ui/Icon';
 import { Logo } from '../ui/Logo';
 
+const DIAMETER = 168;
+const BODY_TOP_PADDING = 8;
+
 export function CloudCheckEmblem({
   outcome,
 }: Pick<CloudCheckSummary, 'outcome'>): ReactNode {
   const { primary } = useThemeColors();
+  const { height } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+  // Concentric with the rings of OnboardingLayout, a quarter of the way down.
+  const marginTop = Math.max(
+    0,
+    height / 4 - top - BODY_TOP_PADDING - DIAMETER / 2,
+  );
   return (
-    <View className="my-4 rounded-full border border-border bg-card p-6">
+    <View
+      className="mb-auto items-center justify-center rounded-full border border-border bg-card"
+      style={{ width: DIAMETER, height: DIAMETER, marginTop }}
+    >
       <Logo size={120} color={primary} />
       {outcome !== 'empty' && (
         <View className="absolute bottom-0 right-0 h-12 w-12 items-center justify-center rounded-full border border-border bg-card">

@@ -58,7 +58,7 @@ function getWording(status: SyncStatus, context: SummaryContext): Wording {
       return {
         title: 'A different iCloud account',
         message:
-          'This phone is now signed in to another iCloud account. Nothing has been sent to it, and nothing will be unless you say so.',
+          'This phone is now signed in to another iCloud account. Nothing goes to it unless you say so.',
       };
     case 'storageFull':
       return describeFullStorage(context);
@@ -77,7 +77,8 @@ function describeProgress(progress: SyncProgress): Wording {
   return {
     title: 'Syncing…',
     message: `${STEP_MESSAGES[progress.step]}. You can carry on as usual.`,
-    progress: progress.completedCount / progress.totalCount,
+    // The item under way counts as half done, so the bar is never empty.
+    progress: (progress.completedCount + 0.5) / (progress.totalCount + 0.5),
   };
 }
 
