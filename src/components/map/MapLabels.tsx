@@ -29,11 +29,14 @@ const LABEL_STYLES = {
 /** Moves the baseline so that the capitals are centered on the anchor. */
 const BASELINE_SHIFT_EM = 0.36;
 
-function getTextAlignment({ kind, x, isFlipped }: PlacedLabel): TextProps {
-  if (kind === 'country') return { x, textAnchor: 'middle' };
+function getTextAlignment({ kind, isFlipped }: PlacedLabel): {
+  offsetX: number;
+  textAnchor: TextProps['textAnchor'];
+} {
+  if (kind === 'country') return { offsetX: 0, textAnchor: 'middle' };
   return isFlipped
-    ? { x: x - LABEL_TEXT_OFFSET, textAnchor: 'end' }
-    : { x: x + LABEL_TEXT_OFFSET, textAnchor: 'start' };
+    ? { offsetX: -LABEL_TEXT_OFFSET, textAnchor: 'end' }
+    : { offsetX: LABEL_TEXT_OFFSET, textAnchor: 'start' };
 }
 
 export function MapLabels({ labels }: { labels: PlacedLabel[] }): ReactNode {
@@ -43,9 +46,10 @@ export function MapLabels({ labels }: { labels: PlacedLabel[] }): ReactNode {
     const { fontFamily, color, dotRadius } = LABEL_STYLES[kind];
     const { fontSize } = LABEL_METRICS[kind];
     const isCountry = kind === 'country';
+    const { offsetX, textAnchor } = getTextAlignment(label);
     const textProps: TextProps = {
-      ...getTextAlignment(label),
-      y: y + fontSize * BASELINE_SHIFT_EM,
+      textAnchor,
+      transform: `translate(${x + offsetX} ${y + fontSize * BASELINE_SHIFT_EM})`,
       fontFamily,
       fontSize,
       children: isCountry ? name.toUpperCase() : name,

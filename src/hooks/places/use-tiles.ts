@@ -31,7 +31,7 @@ export function useTiles(
     queryFn: () =>
       Promise.all(
         listTileAddresses(tileRange).map(address =>
-          queryClient.fetchQuery({
+          queryClient.query({
             ...TILE_OPTIONS,
             queryKey: ['mapTile', address],
             queryFn: () => loadTile(services, address),
