@@ -1,8 +1,11 @@
+import type { ShareDestination } from '@/domain/share-queue';
 import type { FileSystem } from '@/services/file-system';
 import { PHOTO_NOT_LOCAL_CODE, type ShareInbox } from '@/services/share-inbox';
 
 /** A shared photo's id is a path on the device. Without a file, it is still downloading. */
 export class StandInShareInbox implements ShareInbox {
+  destination: ShareDestination | null = null;
+
   constructor(
     private fileSystem: FileSystem,
     public sharedPaths: string[] = [],
@@ -10,6 +13,11 @@ export class StandInShareInbox implements ShareInbox {
 
   getDirectory(): Promise<string> {
     return Promise.resolve(`${this.fileSystem.documentsDirectory}/share-queue`);
+  }
+
+  publishDestination(destination: ShareDestination | null): Promise<void> {
+    this.destination = destination;
+    return Promise.resolve();
   }
 
   takeSharedPhotoIds(): Promise<string[]> {

@@ -1,23 +1,24 @@
+import { Mutex } from 'async-mutex';
 import { withTimeout } from 'es-toolkit';
 import NativePhotoPicker from 'heartwood-native/src/NativePhotoPicker';
 import NativeShareIntent from 'heartwood-native/src/NativeShareIntent';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { getErrorCode } from '@/domain/errors';
+import type { ShareDestination } from '@/domain/share-queue';
+import { writeJson } from '@/lib/files/write-json';
 import { PHOTO_NOT_LOCAL_CODE, type ShareInbox } from '@/services/share-inbox';
 import { fileSystem } from './file-system';
 
 const APP_GROUP = 'group.app.heartwood';
 const COPY_TIMEOUT_MS = 15_000;
 
+const publishMutex = new Mutex();
+
 export const shareInbox: ShareInbox = {
-  async getDirectory() {
-    const parentDirectory =
-      Platform.OS === 'ios'
-        ? await BlobUtil.fs.pathForAppGroup(APP_GROUP)
-        : fileSystem.documentsDirectory;
-    return `${parentDirectory}/share-queue`;
-  },
+  getDirectory,
+  publishDestination: destination =>
+    publishMutex.runExclusive(() => writeDestination(destination)),
   takeSharedPhotoIds: async () =>
     (await NativeShareIntent?.takeSharedUris()) ?? [],
   async copySharedPhoto(uri, outputPath) {
@@ -35,3 +36,24 @@ export const shareInbox: ShareInbox = {
     }
   },
 };
+
+async function getDirectory(): Promise<string> {
+  const parentDirectory =
+    Platform.OS === 'ios'
+      ? await BlobUtil.fs.pathForAppGroup(APP_GROUP)
+      : fileSystem.documentsDirectory;
+  return `${parentDirectory}/share-queue`;
+}
+
+async function writeDestination(
+  destination: ShareDestination | null,
+): Promise<void> {
+  // Android's share screen runs in the app, and reads the database.
+  if (Platform.OS !== 'ios') return;
+  const directory = await getDirectory();
+  const path = `${directory}/destination.json`;
+  await fileSystem.createDirectory(directory);
+  await (destination
+    ? writeJson(fileSystem, path, destination)
+    : fileSystem.deletePath(path));
+}

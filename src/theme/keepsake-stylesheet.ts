@@ -46,6 +46,10 @@ article h3 { margin: 0.3rem 0; font-size: 1.65rem; }
 .text { white-space: pre-line; }
 .photos { --max-height: 32rem; display: flex; flex-wrap: wrap; justify-content: center; gap: 0.75rem; margin: 1.25rem 0; }
 .photos a { flex: calc(var(--ratio) * 100) 1 calc(var(--ratio) * 11rem); max-width: calc(var(--ratio) * var(--max-height)); }
+/* Four photos make two rows of two. */
+.photos:has(a:nth-child(4)) { row-gap: 0.375rem; }
+.photos:has(a:nth-child(4))::after { content: ''; order: 1; width: 100%; }
+.photos a:nth-child(n + 3) { order: 2; }
 .photos img { display: block; width: 100%; height: auto; border: 0.45rem solid ${colors.card}; box-shadow: 0 1px 6px ${colors.control}; }
 
 .generation { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(17rem, 100%), 1fr)); gap: 1.5rem; padding: 1.75rem 0; }

@@ -26,7 +26,7 @@ export type BackupMoment = z.infer<typeof backupMomentSchema>;
 export const manifestSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
   version: z.literal(BACKUP_VERSION),
-  exportedAt: z.iso.datetime(),
+  exportedAt: z.iso.datetime({ offset: true }),
   isFamilyCopy: z.boolean(),
   story: storySchema
     .omit({ uncategorizedUnsearchableFlag: true })

@@ -1,15 +1,11 @@
 import { sortBy } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
-import {
-  shareEntrySchema,
-  type ShareDestination,
-  type ShareEntry,
-} from '@/domain/share-queue';
+import { shareEntrySchema, type ShareEntry } from '@/domain/share-queue';
 import type { FileSystem } from '@/services/file-system';
 import type { AppServices } from '../app-services';
+import { writeJson } from '../files/write-json';
 
 const ENTRY_FILE_NAME = 'entry.json';
-const DESTINATION_FILE_NAME = 'destination.json';
 
 /** An entry's file is written last, so a newer directory without one may still get it. */
 const ABANDONED_AGE_MS = 24 * 60 * 60 * 1000;
@@ -77,19 +73,6 @@ export async function deleteQueuedShare(
   await fileSystem.deletePath(directory);
 }
 
-/** `destination` is null while the device holds no story. */
-export async function publishDestination(
-  { fileSystem, shareInbox }: QueueServices,
-  destination: ShareDestination | null,
-): Promise<void> {
-  const directory = await shareInbox.getDirectory();
-  const path = `${directory}/${DESTINATION_FILE_NAME}`;
-  await fileSystem.createDirectory(directory);
-  await (destination
-    ? writeJson(fileSystem, path, destination)
-    : fileSystem.deletePath(path));
-}
-
 /** An entry that cannot be read stays on disk, and does not block the others. */
 function parseEntry(bytes: Uint8Array): ShareEntry | null {
   try {
@@ -98,16 +81,4 @@ function parseEntry(bytes: Uint8Array): ShareEntry | null {
     console.error(error);
     return null;
   }
-}
-
-/** A reader never sees half of the file. */
-async function writeJson(
-  fileSystem: FileSystem,
-  path: string,
-  value: unknown,
-): Promise<void> {
-  const temporaryPath = `${path}.${createUuid()}`;
-  const bytes = new TextEncoder().encode(JSON.stringify(value));
-  await fileSystem.writeBytes(temporaryPath, bytes);
-  await fileSystem.moveFile(temporaryPath, path);
 }
