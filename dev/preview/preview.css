@@ -97,3 +97,10 @@ textarea {
   color: inherit;
   font: inherit;
 }
+
+/* A covered screen keeps its layout, as on a phone. Under `display: none`,
+   FlashList measures every row as 0 high, and so mounts them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

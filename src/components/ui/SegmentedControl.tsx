@@ -37,7 +37,10 @@ export function SegmentedControl<Value>({
               option.value === value && 'bg-card dark:bg-control',
             )}
           >
-            <Text className="text-center font-sans-semibold text-[14px] leading-[20px]">
+            <Text
+              maxFontSizeMultiplier={1.3}
+              className="text-center font-sans-semibold text-[14px] leading-[20px]"
+            >
               {option.label}
             </Text>
           </View>
