@@ -52,7 +52,7 @@ export function OmissionsReview({
         )}
         {unprintableSources.length > 0 && (
           <ListGroup
-            title="Characters the book’s type lacks"
+            title="Characters that won’t print"
             footer={
               hiddenCount > 0
                 ? `And ${formatNumber(hiddenCount)} more.`

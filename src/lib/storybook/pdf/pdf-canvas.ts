@@ -65,11 +65,14 @@ export class PdfCanvas {
     const { x, y } = element;
     switch (element.kind) {
       case 'text':
-        return this.drawText(element);
+        this.drawText(element);
+        return;
       case 'photo':
-        return this.drawPhoto(element, images.get(element));
+        this.drawPhoto(element, images.get(element));
+        return;
       case 'gradient':
-        return this.drawGradient(element);
+        this.drawGradient(element);
+        return;
       case 'box':
         document.roundedRect(
           x,
@@ -78,7 +81,8 @@ export class PdfCanvas {
           element.height,
           element.radius,
         );
-        return this.paintPath(element);
+        this.paintPath(element);
+        return;
       case 'path':
         document.save().translate(x, y).scale(element.scale).path(element.path);
         this.paintPath(element);
