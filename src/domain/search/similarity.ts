@@ -26,10 +26,17 @@ export function scanEmbeddings(
   return related;
 }
 
+/** Takes four terms a step, because Hermes interprets the loop's own instructions too. */
 function computeDotProduct(first: number[], second: Float32Array): number {
   let sum = 0;
-  for (let index = first.length - 1; index >= 0; index--) {
-    sum += (first[index] ?? 0) * (second[index] ?? 0);
+  let index = first.length;
+  while (index >= 4) {
+    sum +=
+      (first[--index] ?? 0) * (second[index] ?? 0) +
+      (first[--index] ?? 0) * (second[index] ?? 0) +
+      (first[--index] ?? 0) * (second[index] ?? 0) +
+      (first[--index] ?? 0) * (second[index] ?? 0);
   }
+  while (index > 0) sum += (first[--index] ?? 0) * (second[index] ?? 0);
   return sum;
 }
