@@ -13,6 +13,7 @@ import {
   type MomentInput,
 } from './moment-input';
 import { importedPhotoSchema } from './photo';
+import type { Prompt } from './prompts/prompts';
 
 /** The editor's values at any point, valid or not. A draft stores exactly this. */
 export const momentFormSchema = momentSchema
@@ -35,6 +36,8 @@ export const momentFormSchema = momentSchema
     isPrivate: z.boolean(),
     photos: z.array(importedPhotoSchema),
     editBase: editBaseSchema.optional(),
+    /** The question that this moment answers. */
+    prompt: z.object({ id: z.string(), question: z.string() }).optional(),
   });
 export type MomentForm = z.infer<typeof momentFormSchema>;
 
@@ -61,15 +64,20 @@ export const validMomentFormSchema = momentFormSchema.transform(
     for (const { path, message } of issues) {
       if (message) context.addIssue({ code: 'custom', path, message });
     }
-    return result.data ?? z.NEVER;
+    return result.success ? result.data : z.NEVER;
   },
 );
 
-export function createEmptyMomentForm(id: string, storyId: string): MomentForm {
+export function createEmptyMomentForm(
+  id: string,
+  storyId: string,
+  prompt?: Prompt,
+): MomentForm {
   return {
     id,
     storyId,
-    title: '',
+    prompt,
+    title: prompt?.momentTitle ?? '',
     text: '',
     startDate: EMPTY_DATE_INPUT,
     endDate: null,
@@ -78,7 +86,7 @@ export function createEmptyMomentForm(id: string, storyId: string): MomentForm {
     isDateSetByUser: false,
     place: null,
     categoryId: null,
-    personIds: [],
+    personIds: prompt?.personId ? [prompt.personId] : [],
     isPrivate: false,
     photos: [],
   };

@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { CancelledError, type TaskOptions } from '@/lib/cancellation';
 
-type Task<Input, Output> = UseMutationResult<Output, Error, Input> & {
+export type Task<Input, Output> = UseMutationResult<Output, Error, Input> & {
   progress: number;
   cancel: () => void;
 };

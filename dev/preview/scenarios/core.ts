@@ -9,6 +9,13 @@ export const scenarios: Scenarios = {
   },
   'small-story': { description: '100 moments', seed: 'small-story' },
   'large-story': { description: '10,000 moments', seed: 'large-story' },
+  anniversary: {
+    description: 'Today is Margaret’s wedding anniversary',
+    seed: 'demo',
+    overrideServices: () => ({
+      clock: { getTime: () => new Date(2029, 5, 16, 12).getTime() },
+    }),
+  },
   'photos-denied': {
     description: 'Photo access is denied',
     seed: 'empty-story',

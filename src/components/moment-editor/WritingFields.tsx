@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { MAX_TEXT_LENGTH } from '@/domain/moment';
 import type { MomentForm } from '@/domain/moment-form';
@@ -13,6 +13,7 @@ import { TextInput } from '../ui/TextInput';
 export function WritingFields(): ReactNode {
   const title = useController<MomentForm, 'title'>({ name: 'title' });
   const text = useController<MomentForm, 'text'>({ name: 'text' });
+  const prompt = useWatch<MomentForm, 'prompt'>({ name: 'prompt' });
   const { length } = text.field.value;
 
   return (
@@ -32,6 +33,11 @@ export function WritingFields(): ReactNode {
         className="min-h-11 py-1.5"
       />
       <FieldError message={title.fieldState.error?.message} />
+      {prompt && (
+        <Text variant="story" className="font-serif-italic text-primary">
+          {prompt.question}
+        </Text>
+      )}
       <TextInput
         label="What happened"
         placeholder="What do you remember?"

@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from './Button';
+import { mergeClassNames } from './class-names';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -23,9 +24,11 @@ export function StackHeader({
 }: StackHeaderProps): ReactNode {
   const navigation = useNavigation();
   const goBack = (): void => navigation.goBack();
+  // Equal sides keep the title centred, and grow with large text.
+  const sideWidth = children ? 'min-w-[72px]' : 'min-w-11';
   return (
     <View className="min-h-[60px] flex-row items-center gap-2 px-4 py-2">
-      <View className="min-w-11 grow basis-0 items-start">
+      <View className={mergeClassNames('items-start', sideWidth)}>
         {dismissKind === 'back' && (
           <IconButton icon={ChevronLeft} label="Back" onPress={goBack} />
         )}
@@ -47,11 +50,13 @@ export function StackHeader({
         variant="button"
         numberOfLines={2}
         maxFontSizeMultiplier={1.4}
-        className="shrink text-center"
+        className="flex-1 text-center"
       >
         {title}
       </Text>
-      <View className="min-w-11 grow basis-0 items-end">{children}</View>
+      <View className={mergeClassNames('items-end', sideWidth)}>
+        {children}
+      </View>
     </View>
   );
 }

@@ -12,6 +12,7 @@ import {
   readEditorState,
   type EditorState,
 } from '@/lib/moments/drafts';
+import type { StackParams } from '@/navigation/routes';
 import { runWithPremiumOffer } from '@/stores/premium-store';
 import { setMomentToReveal } from '@/stores/timeline-store';
 import { useActiveStory } from '../stories/use-active-story';
@@ -27,13 +28,15 @@ interface MomentEditor {
 }
 
 /** Read once for each visit: later writes must not replace what is being typed. */
-export function useEditorState(momentId: string): EditorState | undefined {
+export function useEditorState(
+  params: StackParams['MomentEditor'],
+): EditorState | undefined {
   const { id: storyId } = useActiveStory();
   const visitId = useId();
   return useDatabaseQuery({
-    key: ['editorState', momentId, visitId],
+    key: ['editorState', params.momentId, visitId],
     tables: [],
-    read: connection => readEditorState(connection, storyId, momentId),
+    read: connection => readEditorState(connection, storyId, params),
   }).data;
 }
 
@@ -56,7 +59,10 @@ export function useMomentEditor({
 
   async function saveAndLeave(input: MomentInput): Promise<void> {
     flushDraft();
-    if (!(await runWithPremiumOffer(() => commitDraft(services, input))))
+    const promptId = form.getValues('prompt')?.id;
+    if (
+      !(await runWithPremiumOffer(() => commitDraft(services, input, promptId)))
+    )
       return;
     // After a double tap, the first save has already left this screen.
     if (!navigation.isFocused()) return;

@@ -8,7 +8,9 @@ import {
   type MomentForm,
 } from '@/domain/moment-form';
 import type { MomentInput } from '@/domain/moment-input';
+import type { Prompt } from '@/domain/prompts/prompts';
 import type { AppServices } from '../app-services';
+import { markPromptAnswered } from '../prompts/prompts';
 import { writeMoment } from './save-moment';
 
 type DraftServices = Pick<AppServices, 'database'>;
@@ -31,14 +33,14 @@ export async function readDraftForms(
 export async function readEditorState(
   connection: Connection,
   storyId: string,
-  momentId: string,
+  { momentId, prompt }: { momentId: string; prompt?: Prompt },
 ): Promise<EditorState> {
   const moment = await findMoment(connection, momentId);
   const draftForms = await readDraftForms(connection, storyId);
   return {
     savedForm: moment
       ? toMomentForm(moment)
-      : createEmptyMomentForm(momentId, storyId),
+      : createEmptyMomentForm(momentId, storyId, prompt),
     draftForm: draftForms.find(({ id }) => id === momentId) ?? null,
   };
 }
@@ -69,9 +71,12 @@ export function discardDraft(
 export function commitDraft(
   { database }: DraftServices,
   input: MomentInput,
+  promptId?: string,
 ): Promise<void> {
   return database.write(async transaction => {
     await writeMoment(transaction, input);
     await deleteDraft(transaction, input.id);
+    if (promptId)
+      await markPromptAnswered(transaction, input.storyId, promptId);
   });
 }

@@ -1,6 +1,8 @@
 import { MomentDetailScreen } from '@/screens/moments/MomentDetailScreen';
 import { MomentEditorScreen } from '@/screens/moments/MomentEditorScreen';
 import { PhotoViewerScreen } from '@/screens/moments/PhotoViewerScreen';
+import { PhotoImportScreen } from '@/screens/photo-import/PhotoImportScreen';
+import { PromptsScreen } from '@/screens/prompts/PromptsScreen';
 import { FADE, SLIDE_UP, Stack } from '../stack';
 
 export const momentScreens = (
@@ -16,5 +18,11 @@ export const momentScreens = (
       component={PhotoViewerScreen}
       options={FADE}
     />
+    <Stack.Screen
+      name="PhotoImport"
+      component={PhotoImportScreen}
+      options={SLIDE_UP}
+    />
+    <Stack.Screen name="Prompts" component={PromptsScreen} />
   </>
 );

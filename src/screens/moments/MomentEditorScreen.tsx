@@ -21,7 +21,7 @@ export function MomentEditorScreen({
   route,
 }: StackScreenProps<'MomentEditor'>): ReactNode {
   const { momentId } = route.params;
-  const state = useEditorState(momentId);
+  const state = useEditorState(route.params);
   return (
     <Screen>
       {state ? (

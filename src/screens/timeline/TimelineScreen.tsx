@@ -1,13 +1,13 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { SafekeepingReminder } from '@/components/sync/SafekeepingReminder';
 import { PresentButton } from '@/components/present/PresentButton';
 import { CategoryChips } from '@/components/timeline/CategoryChips';
 import { DraftCallout } from '@/components/timeline/DraftCallout';
 import { EmptyTimeline } from '@/components/timeline/EmptyTimeline';
 import { TimelineList } from '@/components/timeline/TimelineList';
 import { TimelineMenu } from '@/components/timeline/TimelineMenu';
+import { TimelineSuggestions } from '@/components/timeline/TimelineSuggestions';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -32,7 +32,7 @@ export function TimelineScreen(): ReactNode {
     <Screen>
       <TabHeader title={story.name} subtitle={formatStorySpan(decades)}>
         {hasMoments && <PresentButton />}
-        {hasMoments && <TimelineMenu />}
+        <TimelineMenu hasMoments={hasMoments} />
       </TabHeader>
       {hasMoments && (
         <CategoryChips
@@ -43,7 +43,7 @@ export function TimelineScreen(): ReactNode {
       )}
       <DraftCallout />
       <TimelineList
-        header={category ? undefined : <SafekeepingReminder />}
+        header={category ? undefined : <TimelineSuggestions />}
         filter={{ storyId: story.id, categoryId: category?.id }}
         emptyState={
           category ? (

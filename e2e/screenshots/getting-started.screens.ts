@@ -1,0 +1,43 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import { chooseFiles, pressButton } from '../support/app';
+import { captureScreen } from '../support/capture-screen';
+import { listIllustrationFiles } from '../support/photos';
+
+const OPTIONS = { scenario: 'empty-story' };
+
+async function openReview(page: Page) {
+  await pressButton(page, 'Start from your photos');
+  const unreadableFile = {
+    name: 'notes.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await readFile(__filename),
+  };
+  await chooseFiles(page, 'Choose photos', [
+    ...(await listIllustrationFiles()),
+    unreadableFile,
+  ]);
+  await page.getByRole('button', { name: /^Save/ }).waitFor();
+}
+
+captureScreen('photo-import-start', OPTIONS, page =>
+  pressButton(page, 'Start from your photos'),
+);
+
+captureScreen('photo-import-review', { ...OPTIONS, isMain: true }, openReview);
+
+captureScreen('photo-import-edit', OPTIONS, async page => {
+  await openReview(page);
+  await pressButton(page, /^Edit Lisbon/);
+});
+
+captureScreen('questions', {}, async page => {
+  await pressButton(page, 'More');
+  await pressButton(page, 'Questions');
+});
+
+captureScreen('editor-question', OPTIONS, page =>
+  pressButton(page, 'Where were you born?'),
+);
+
+captureScreen('timeline-on-this-day', { scenario: 'anniversary' });

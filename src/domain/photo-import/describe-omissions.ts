@@ -1,0 +1,31 @@
+import { formatCount, joinWithAnd } from '../text';
+
+const MAX_NAMED_FILE_COUNT = 3;
+
+interface Omissions {
+  duplicateCount: number;
+  unreadableFileNames: string[];
+  undatedCount: number;
+}
+
+/** Says which of the picked photos will not be saved. Returns an empty string for none. */
+export function describeOmissions({
+  duplicateCount,
+  unreadableFileNames,
+  undatedCount,
+}: Omissions): string {
+  const otherCount = unreadableFileNames.length - MAX_NAMED_FILE_COUNT;
+  const names = [
+    ...unreadableFileNames.slice(0, MAX_NAMED_FILE_COUNT),
+    ...(otherCount > 0 ? [formatCount(otherCount, 'other')] : []),
+  ];
+  return [
+    undatedCount > 0 &&
+      `${formatCount(undatedCount, 'moment needs', 'moments need')} a year, at the end of the list.`,
+    duplicateCount > 0 &&
+      `${formatCount(duplicateCount, 'photo is', 'photos are')} already in your story.`,
+    names.length > 0 && `${joinWithAnd(names)} couldn’t be opened.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}

@@ -1,0 +1,147 @@
+import { range } from 'es-toolkit';
+import {
+  formatCaptionDate,
+  formatMomentDate,
+  type MomentDates,
+} from '../dates';
+import { getPhotoDate, type ImportedPhoto } from '../photo';
+import { getShortPlaceName, type Place } from '../place';
+
+/** A photo of the library that has been looked at and not yet imported. */
+export type CandidatePhoto = Pick<
+  ImportedPhoto,
+  'takenAt' | 'exifLat' | 'exifLng'
+> & {
+  /** The picker's id and name for the photo. */
+  id: string;
+  fileName: string;
+  previewPath: string;
+};
+
+/** A moment that the import proposes. */
+export interface Proposal {
+  /** The id that the moment will have. */
+  id: string;
+  /** Empty until the user types one. */
+  customTitle: string;
+  /** Null while none of the photos has a date and the user has given none. */
+  dates: MomentDates | null;
+  place: Place | null;
+  photos: CandidatePhoto[];
+  /** Null until the user chooses. */
+  chosenPhotoIds: string[] | null;
+  isSkipped: boolean;
+}
+
+export type ReadyProposal = Proposal & { dates: MomentDates };
+
+/** `photos` are in the order in which they were taken. */
+export function createProposal(
+  id: string,
+  photos: CandidatePhoto[],
+  place: Place | null,
+): Proposal {
+  const [startDate, ...laterDates] = photos.flatMap(
+    photo => getPhotoDate(photo) ?? [],
+  );
+  const endDate = laterDates.filter(date => date !== startDate).at(-1) ?? null;
+  const dates: MomentDates | null = startDate
+    ? { startDate, endDate, precision: 'day', isApproximate: false }
+    : null;
+  return {
+    id,
+    customTitle: '',
+    dates,
+    place,
+    photos,
+    chosenPhotoIds: null,
+    isSkipped: false,
+  };
+}
+
+export function isReady(proposal: Proposal): proposal is ReadyProposal {
+  return !proposal.isSkipped && proposal.dates !== null;
+}
+
+/** Without a title from the user, gives "Lisbon, May 2004", or else the date. */
+export function getProposalTitle({
+  customTitle,
+  place,
+  dates,
+}: Proposal): string {
+  if (customTitle.trim()) return customTitle.trim();
+  const placeName = getShortPlaceName(place);
+  if (!dates) return placeName ?? 'When was this?';
+  return placeName
+    ? `${placeName}, ${formatCaptionDate(dates)}`
+    : formatMomentDate({ ...dates, endDate: null });
+}
+
+/** Without a choice from the user, spreads `photoLimit` photos evenly over the group. */
+export function getChosenPhotos(
+  { photos, chosenPhotoIds }: Proposal,
+  photoLimit: number,
+): CandidatePhoto[] {
+  if (chosenPhotoIds)
+    return photos
+      .filter(({ id }) => chosenPhotoIds.includes(id))
+      .slice(0, photoLimit);
+  const count = Math.min(photoLimit, photos.length);
+  return range(count).flatMap(
+    index => photos[Math.floor((index * photos.length) / count)] ?? [],
+  );
+}
+
+/** Choosing a photo past `photoLimit` gives up the one that was chosen first. */
+export function togglePhoto(
+  proposal: Proposal,
+  photoId: string,
+  photoLimit: number,
+): Proposal {
+  const ids =
+    proposal.chosenPhotoIds ??
+    getChosenPhotos(proposal, photoLimit).map(({ id }) => id);
+  const chosenPhotoIds = ids.includes(photoId)
+    ? ids.filter(id => id !== photoId)
+    : [...ids, photoId].slice(-photoLimit);
+  return { ...proposal, chosenPhotoIds };
+}
+
+/** Merges the proposal with `id` into the one before it. */
+export function mergeWithPrevious(
+  proposals: Proposal[],
+  id: string,
+): Proposal[] {
+  const index = proposals.findIndex(proposal => proposal.id === id);
+  const [previous, current] = [proposals[index - 1], proposals[index]];
+  if (!previous || !current) return proposals;
+  const merged: Proposal = {
+    ...previous,
+    customTitle: previous.customTitle || current.customTitle,
+    dates: mergeDates(previous.dates, current.dates),
+    place: previous.place ?? current.place,
+    photos: [...previous.photos, ...current.photos],
+    isSkipped: false,
+  };
+  return [
+    ...proposals.slice(0, index - 1),
+    merged,
+    ...proposals.slice(index + 1),
+  ];
+}
+
+function mergeDates(
+  first: MomentDates | null,
+  second: MomentDates | null,
+): MomentDates | null {
+  if (!first || !second || first.precision !== second.precision)
+    return first ?? second;
+  const [startDate = first.startDate, ...laterDates] = [first, second]
+    .flatMap(dates => [dates.startDate, dates.endDate ?? dates.startDate])
+    .sort();
+  return {
+    ...first,
+    startDate,
+    endDate: laterDates.filter(date => date !== startDate).at(-1) ?? null,
+  };
+}

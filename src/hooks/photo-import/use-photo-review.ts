@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { settings } from '@/db/schema/device';
+import { moments } from '@/db/schema/records';
+import { getLimit } from '@/domain/limits';
+import {
+  isReady,
+  mergeWithPrevious,
+  type Proposal,
+  type ReadyProposal,
+} from '@/domain/photo-import/proposal';
+import { formatCount } from '@/domain/text';
+import { CancelledError } from '@/lib/cancellation';
+import { saveProposals } from '@/lib/photo-import/save-proposals';
+import { readRemainingCapacity } from '@/lib/premium/entitlement';
+import { showError, showNotice } from '@/stores/notices';
+import { useIsPremium } from '../premium/use-is-premium';
+import { useActiveStory } from '../stories/use-active-story';
+import { useConfirmLeave } from '../use-confirm-leave';
+import { useDatabaseQuery } from '../use-database-query';
+import { useServices } from '../use-services';
+import { useTask, type Task } from '../use-task';
+
+export interface PhotoReview {
+  /** Those not saved yet. */
+  proposals: Proposal[];
+  /** Those that Save adds: dated, not skipped, and within the free limit. */
+  savableCount: number;
+  overLimitCount: number;
+  photoLimit: number;
+  updateProposal: (proposal: Proposal) => void;
+  mergeProposal: (id: string) => void;
+  save: () => void;
+  saving: Pick<Task<unknown, unknown>, 'isPending' | 'progress' | 'cancel'>;
+}
+
+export function usePhotoReview(initialProposals: Proposal[]): PhotoReview {
+  const services = useServices();
+  const navigation = useNavigation();
+  const { id: storyId } = useActiveStory();
+  const [proposals, setProposals] = useState(initialProposals);
+  const photoLimit = getLimit('photos', useIsPremium());
+  const { data: capacity = 0 } = useDatabaseQuery({
+    key: ['momentCapacity', storyId],
+    tables: [moments, settings],
+    read: connection => readRemainingCapacity(connection, storyId, 'moments'),
+  });
+  const readyProposals = proposals.filter(isReady);
+  const savableProposals = readyProposals.slice(0, capacity);
+  const keptCount = proposals.filter(({ isSkipped }) => !isSkipped).length;
+  const allowLeave = useConfirmLeave(keptCount > 0);
+
+  const saving = useTask(async (batch: ReadyProposal[], options) => {
+    const onSaved = (id: string): void =>
+      setProposals(current => current.filter(proposal => proposal.id !== id));
+    const { unreadableCount } = await saveProposals(
+      services,
+      { storyId, proposals: batch, photoLimit, onSaved },
+      options,
+    );
+    const problem =
+      unreadableCount > 0
+        ? `, without ${formatCount(unreadableCount, 'photo')} that could no longer be read`
+        : '';
+    showNotice(`${formatCount(batch.length, 'moment')} added${problem}`);
+  });
+
+  function save(): void {
+    const isEverything = savableProposals.length === keptCount;
+    saving.mutate(savableProposals, {
+      onSuccess: () => {
+        if (!isEverything) return;
+        allowLeave();
+        navigation.goBack();
+      },
+      onError: error => {
+        if (!(error instanceof CancelledError)) showError(error);
+      },
+    });
+  }
+
+  return {
+    proposals,
+    savableCount: savableProposals.length,
+    overLimitCount: readyProposals.length - savableProposals.length,
+    photoLimit,
+    updateProposal: updated =>
+      setProposals(current =>
+        current.map(proposal =>
+          proposal.id === updated.id ? updated : proposal,
+        ),
+      ),
+    mergeProposal: id =>
+      setProposals(current => mergeWithPrevious(current, id)),
+    save,
+    saving,
+  };
+}

@@ -1,0 +1,58 @@
+import { createMomentInput } from '@/domain/moment-input';
+import type { ImportedPhoto } from '@/domain/photo';
+import {
+  getChosenPhotos,
+  getProposalTitle,
+  type ReadyProposal,
+} from '@/domain/photo-import/proposal';
+import type { AppServices } from '../app-services';
+import { throwIfCancelled, type TaskOptions } from '../cancellation';
+import { saveMoment } from '../moments/save-moment';
+import { importPickedPhoto } from '../photos/import-photo';
+import { toUnreadable } from './scan-photos';
+
+interface SaveRequest {
+  storyId: string;
+  proposals: ReadyProposal[];
+  photoLimit: number;
+  /** Called after each moment is committed, so the caller knows how far a cancelled run got. */
+  onSaved: (proposalId: string) => void;
+}
+
+/** Saves each proposal as a moment of its own. Returns how many photos could no longer be read. */
+export async function saveProposals(
+  services: Pick<
+    AppServices,
+    'database' | 'fileSystem' | 'imageProcessor' | 'photoPicker'
+  >,
+  { storyId, proposals, photoLimit, onSaved }: SaveRequest,
+  { signal, onProgress }: TaskOptions,
+): Promise<{ unreadableCount: number }> {
+  let unreadableCount = 0;
+  for (const [index, proposal] of proposals.entries()) {
+    throwIfCancelled(signal);
+    const photos: ImportedPhoto[] = [];
+    for (const candidate of getChosenPhotos(proposal, photoLimit)) {
+      const result = await importPickedPhoto(services, candidate).catch(
+        toUnreadable,
+      );
+      if (result === 'unreadable') unreadableCount++;
+      else photos.push(result);
+    }
+    const { id, dates, place } = proposal;
+    await saveMoment(
+      services,
+      createMomentInput({
+        id,
+        storyId,
+        title: getProposalTitle(proposal),
+        ...dates,
+        place,
+        photos,
+      }),
+    );
+    onSaved(id);
+    onProgress((index + 1) / proposals.length);
+  }
+  return { unreadableCount };
+}
