@@ -43,7 +43,7 @@ export function buildFamily(
   return { people, relations, graph: buildFamilyGraph(people, relations) };
 }
 
-export function buildPersonInput(
+function buildPersonInput(
   { storyId }: TestStory,
   name: string,
   overrides: Partial<PersonInput> = {},

@@ -3,7 +3,7 @@ import type { Person } from '../person';
 import { computeGenerations } from './generations';
 import type { FamilyGraph } from './graph';
 
-export interface PersonEntry {
+interface PersonEntry {
   person: Person;
   /** The user's own label, or else the kinship. */
   label: string | null;

@@ -5,7 +5,7 @@ import { importedPhotoSchema } from '../photo';
 
 export const PLACEHOLDER_NAME = 'Unknown parent';
 
-export const DEATH_BEFORE_BIRTH_MESSAGE =
+const DEATH_BEFORE_BIRTH_MESSAGE =
   'The date they died can’t be before the date they were born.';
 
 /** What a caller provides to save a person. */
