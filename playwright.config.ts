@@ -21,11 +21,13 @@ export default defineConfig({
     {
       name: 'screenshots',
       testMatch: '*.screens.ts',
-      use: { deviceScaleFactor: 2 },
+      fullyParallel: true,
     },
   ],
   webServer: {
-    command: 'npm run preview',
+    command: 'npm run preview -- --build',
+    env: { NODE_ENV: 'development' },
+    timeout: 600_000,
     port: PREVIEW_PORT,
     reuseExistingServer: true,
   },

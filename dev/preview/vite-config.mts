@@ -62,6 +62,9 @@ export function createViteConfig(port: number): InlineConfig {
     build: {
       outDir: path.join(PROJECT_DIRECTORY, '.cache', 'preview', 'build'),
       emptyOutDir: true,
+      // React Navigation's warnings go by the names of components.
+      minify: false,
+      reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
     },
   };

@@ -61,6 +61,7 @@ function DecadeList({
 }): ReactNode {
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
   const [currentDecade, setCurrentDecade] = useState<number>();
+  const [isScrolled, setIsScrolled] = useState(false);
   const paddingBottom = useBottomClearance();
   const prefetchMoments = usePrefetchMoments(filter);
   const rows = buildTimelineRows(decades);
@@ -95,7 +96,9 @@ function DecadeList({
   function renderRow({
     item,
     target,
-  }: ListRenderItemInfo<TimelineRow>): ReactElement {
+  }: ListRenderItemInfo<TimelineRow>): ReactElement | null {
+    // FlashList pins a header only on a scroll, and until then would cover `header` with it.
+    if (target === 'StickyHeader' && !isScrolled) return null;
     return (
       <View className={hasRail ? 'pl-5 pr-9' : 'px-5'}>
         {item.kind === 'decade' ? (
@@ -125,6 +128,7 @@ function DecadeList({
         getItemType={getRowKind}
         stickyHeaderIndices={getHeaderIndexes(decades)}
         onViewableItemsChanged={handleViewableRows}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
         viewabilityConfig={VIEWABILITY}
         ListHeaderComponent={header}
         contentContainerStyle={{ paddingBottom }}
