@@ -21,7 +21,9 @@ function waitForHeading(page: Page, name: string) {
 captureScreen('cloud-check', { scenario: 'fresh-install', isMain: true });
 captureScreen('cloud-check-looking', { scenario: 'new-phone-slow' });
 captureScreen('cloud-check-offline', { scenario: 'new-phone-offline' });
-captureScreen('cloud-reminder', { scenario: 'no-second-copy' });
+captureScreen('cloud-reminder', { scenario: 'no-second-copy' }, page =>
+  page.getByText('Keep a second copy').waitFor(),
+);
 
 for (const [scenario, heading] of [
   ['empty-story', 'On this phone only'],
@@ -91,6 +93,8 @@ test.describe('with a server', () => {
 
   captureScreen('cloud-server-show-words', EMPTY_STORY, async page => {
     await connectServer(page, server);
+    page.once('dialog', dialog => dialog.accept());
     await pressButton(page, 'Show my 12 words');
+    await waitForHeading(page, 'Your 12 words');
   });
 });

@@ -30,7 +30,7 @@ export function ConnectServerScreen({
 
   return (
     <Screen>
-      <StackHeader title={`Step ${stepNumber} of 3`} dismissKind="cancel" />
+      <StackHeader title={`Step ${stepNumber} of 3`} dismissKind="close" />
       {/* The key returns each step to the top of the scroll view. */}
       <ScreenBody key={stepNumber}>
         {!account && <ServerSetupForm onRegistered={setAccount} />}

@@ -42,7 +42,7 @@ export function JoinServerScreen({
 
   return (
     <Screen>
-      <StackHeader title="Join a family server" dismissKind="cancel" />
+      <StackHeader title="Join a family server" dismissKind="close" />
       <ScreenBody>
         <FormIntro
           icon={KeyRound}
