@@ -40,14 +40,14 @@ export function BackupOptions({
         >
           <ChoiceRow
             title="Full backup"
-            subtitle="Everything, including your Private moments"
+            subtitle="Includes your Private moments"
             icon={Lock}
             isSelected={!isFamilyCopy}
             onPress={() => setIsFamilyCopy(false)}
           />
           <ChoiceRow
             title="Family copy"
-            subtitle="Leaves out Private moments and their photos"
+            subtitle="Leaves out your Private moments"
             icon={Users}
             isSelected={isFamilyCopy}
             onPress={() => setIsFamilyCopy(true)}

@@ -48,7 +48,7 @@ export function RestoreReview({
           <ListGroup title="Where it goes">
             <ChoiceRow
               title="Add as a new story"
-              subtitle="The stories on this phone stay as they are"
+              subtitle="Nothing else changes"
               icon={BookPlus}
               isSelected={replacedStoryId === null}
               onPress={() => setReplacedStoryId(null)}

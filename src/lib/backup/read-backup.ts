@@ -95,6 +95,6 @@ function rethrowDamageError(error: unknown): never {
   if (getErrorCode(error) !== CORRUPT_ARCHIVE_CODE) throw error;
   throw new UnreadableBackupError(
     String(error),
-    'The file is damaged or was cut short. Download or copy it again, then try once more.',
+    'The file is damaged or was cut short. Try a fresh copy of it.',
   );
 }

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { BackupOptions } from '@/components/backup/BackupOptions';
 import { BackupResult } from '@/components/backup/BackupResult';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { ProgressState } from '@/components/ui/ProgressState';
-import { Screen, ScreenBody } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { TaskStatus } from '@/components/ui/TaskStatus';
 import { useCreateBackup } from '@/hooks/backup/use-create-backup';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
-import { CancelledError } from '@/lib/cancellation';
 
 export function BackupScreen(): ReactNode {
   return (
@@ -23,27 +21,14 @@ function CurrentStep(): ReactNode {
   const task = useCreateBackup();
 
   if (task.isSuccess) return <BackupResult file={task.data} />;
-  if (task.isPending) {
+  if (!task.isIdle) {
     return (
-      <ScreenBody>
-        <ProgressState
-          title="Packing your story"
-          message="Gathering every moment and photo, then checking the file. Please keep Heartwood open."
-          progress={task.progress}
-          onCancel={task.cancel}
-        />
-      </ScreenBody>
-    );
-  }
-  if (task.isError && !(task.error instanceof CancelledError)) {
-    return (
-      <ScreenBody>
-        <ErrorState
-          title="The backup couldn’t be made"
-          error={task.error}
-          onRetry={() => task.mutate(task.variables)}
-        />
-      </ScreenBody>
+      <TaskStatus
+        task={task}
+        title="Packing your story"
+        message="Gathering every moment and photo, then checking the file. Please keep Heartwood open."
+        errorTitle="The backup couldn’t be made"
+      />
     );
   }
   return (

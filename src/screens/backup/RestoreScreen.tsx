@@ -4,10 +4,9 @@ import type { ReactNode } from 'react';
 import { RestoreReview } from '@/components/backup/RestoreReview';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { ProgressState } from '@/components/ui/ProgressState';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { TaskStatus } from '@/components/ui/TaskStatus';
 import { Text } from '@/components/ui/Text';
 import {
   UNREADABLE_BACKUP_TITLE,
@@ -19,7 +18,6 @@ import {
   useRestoreBackup,
 } from '@/hooks/backup/use-restore-backup';
 import type { Backup } from '@/lib/backup/read-backup';
-import { CancelledError } from '@/lib/cancellation';
 
 export function RestoreScreen(): ReactNode {
   const { data: backup, error, isPending, mutate } = usePickBackup();
@@ -85,27 +83,14 @@ function UnreadableFile({
 function RestoreSteps({ backup }: { backup: Backup }): ReactNode {
   const task = useRestoreBackup();
 
-  if (task.isPending || task.isSuccess) {
+  if (!task.isIdle) {
     return (
-      <ScreenBody>
-        <ProgressState
-          title="Restoring your story"
-          message="Putting every moment and photo back. Please keep Heartwood open."
-          progress={task.progress}
-          onCancel={task.cancel}
-        />
-      </ScreenBody>
-    );
-  }
-  if (task.isError && !(task.error instanceof CancelledError)) {
-    return (
-      <ScreenBody>
-        <ErrorState
-          title="The story couldn’t be restored"
-          error={task.error}
-          onRetry={() => task.mutate(task.variables)}
-        />
-      </ScreenBody>
+      <TaskStatus
+        task={task}
+        title="Restoring your story"
+        message="Putting every moment and photo back. Please keep Heartwood open."
+        errorTitle="The story couldn’t be restored"
+      />
     );
   }
   return (

@@ -18,7 +18,7 @@ export function SharedPhotosScreen({
 }: StackScreenProps<'SharedPhotos'>): ReactNode {
   return (
     <Screen>
-      <StackHeader title="Add to Heartwood" dismissKind="cancel" />
+      <StackHeader title="Add photos" dismissKind="cancel" />
       <Content photoIds={route.params.photoIds} />
     </Screen>
   );
