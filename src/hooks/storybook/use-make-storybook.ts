@@ -1,13 +1,12 @@
-import { useEffect } from 'react';
 import type { TaskOptions } from '@/lib/cancellation';
 import type { AppServices } from '@/lib/app-services';
 import type {
   StorybookRequest,
   StorybookResult,
 } from '@/lib/storybook/make-storybook';
-import { showError } from '@/stores/notices';
 import { useServices } from '../use-services';
 import { useTask } from '../use-task';
+import { useTemporaryPath } from '../use-temporary-path';
 
 export type StorybookTask = ReturnType<
   typeof useTask<StorybookRequest, StorybookResult>
@@ -19,14 +18,9 @@ export function useMakeStorybook(): StorybookTask {
   const task = useTask((request: StorybookRequest, options) =>
     loadAndMakeStorybook(services, request, options),
   );
-
-  const { fileSystem } = services;
-  const directory =
-    task.data?.kind === 'file' ? task.data.file.directory : null;
-  useEffect(() => {
-    if (directory === null) return;
-    return () => void fileSystem.deletePath(directory).catch(showError);
-  }, [directory, fileSystem]);
+  useTemporaryPath(
+    task.data?.kind === 'file' ? task.data.file.directory : undefined,
+  );
   return task;
 }
 

@@ -3,15 +3,13 @@ import type { ReactNode } from 'react';
 import { OmissionsReview } from '@/components/storybook/OmissionsReview';
 import { StorybookOptionsForm } from '@/components/storybook/StorybookOptionsForm';
 import { StorybookPreview } from '@/components/storybook/StorybookPreview';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { ProgressState } from '@/components/ui/ProgressState';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { TaskStatus } from '@/components/ui/TaskStatus';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
 import { useMakeStorybook } from '@/hooks/storybook/use-make-storybook';
 import { useStorybookOptions } from '@/hooks/storybook/use-storybook-options';
-import { CancelledError } from '@/lib/cancellation';
 
 export function StorybookScreen(): ReactNode {
   return (
@@ -40,27 +38,14 @@ function CurrentStep(): ReactNode {
   const makeStorybook = (acceptsOmissions: boolean): void =>
     task.mutate({ story, options: optionsState.options, acceptsOmissions });
 
-  if (task.isPending) {
+  if (task.isPending || task.isError) {
     return (
-      <ScreenBody>
-        <ProgressState
-          title="Making your storybook"
-          message="Setting the type and placing each photo. Please keep Heartwood open."
-          progress={task.progress}
-          onCancel={task.cancel}
-        />
-      </ScreenBody>
-    );
-  }
-  if (task.isError && !(task.error instanceof CancelledError)) {
-    return (
-      <ScreenBody>
-        <ErrorState
-          title="The storybook couldn’t be made"
-          error={task.error}
-          onRetry={() => task.mutate(task.variables)}
-        />
-      </ScreenBody>
+      <TaskStatus
+        task={task}
+        title="Making your storybook"
+        message="Setting the type and placing each photo. Please keep Heartwood open."
+        errorTitle="The storybook couldn’t be made"
+      />
     );
   }
   if (task.data?.kind === 'file')
