@@ -31,7 +31,37 @@ const transformIgnorePatterns = [
   `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
 ];
 
+function createScreensProject(platform) {
+  return {
+    ...shared,
+    displayName: platform,
+    haste: {
+      defaultPlatform: platform,
+      platforms: ['android', 'ios', 'native'],
+    },
+    preset: '@react-native/jest-preset',
+    resolver: 'react-native-reanimated/jest/resolver',
+    testMatch: ['<rootDir>/test/**/*.test.tsx'],
+    transform: { '\\.(m?js|jsx|tsx?)$': 'babel-jest' },
+    transformIgnorePatterns,
+    moduleNameMapper: {
+      ...shared.moduleNameMapper,
+      '\\.css$': '<rootDir>/test/setup/empty-module.js',
+    },
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+    ],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/screens.tsx',
+      ...shared.setupFilesAfterEnv,
+    ],
+  };
+}
+
 module.exports = {
+  // Each test file leaves a copy of the app in its worker's memory.
+  workerIdleMemoryLimit: '1500MB',
   testTimeout: 120_000,
   projects: [
     {
@@ -54,26 +84,7 @@ module.exports = {
       },
       transformIgnorePatterns,
     },
-    {
-      ...shared,
-      displayName: 'screens',
-      preset: '@react-native/jest-preset',
-      resolver: 'react-native-reanimated/jest/resolver',
-      testMatch: ['<rootDir>/test/**/*.test.tsx'],
-      transform: { '\\.(m?js|jsx|tsx?)$': 'babel-jest' },
-      transformIgnorePatterns,
-      moduleNameMapper: {
-        ...shared.moduleNameMapper,
-        '\\.css$': '<rootDir>/test/setup/empty-module.js',
-      },
-      setupFiles: [
-        'react-native-gesture-handler/jestSetup',
-        '@shopify/flash-list/jestSetup',
-      ],
-      setupFilesAfterEnv: [
-        '<rootDir>/test/setup/screens.tsx',
-        ...shared.setupFilesAfterEnv,
-      ],
-    },
+    createScreensProject('ios'),
+    createScreensProject('android'),
   ],
 };

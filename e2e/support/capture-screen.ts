@@ -73,14 +73,18 @@ export function captureScreen(
     await openApp(page, options.scenario);
     await navigate(page);
 
-    for (const device of [
+    const devices = [
       PHONE,
       SMALL_PHONE,
       ...(options.isMain ? [TABLET, LARGE_TEXT] : []),
-    ]) {
-      await emulateDevice(device);
-      for (const colorScheme of ['light', 'dark'] as const) {
-        await page.emulateMedia({ colorScheme });
+    ];
+    for (const colorScheme of ['light', 'dark'] as const) {
+      // react-native-web misses a change of scheme during a render, so it changes while nothing else does.
+      await page.emulateMedia({ colorScheme });
+      for (const device of colorScheme === 'light'
+        ? devices
+        : devices.toReversed()) {
+        await emulateDevice(device);
         await page.waitForTimeout(SETTLE_DELAY_MS);
         await page.screenshot({
           path: `screenshots/${name}.${device.name}.${colorScheme}.png`,
