@@ -19,17 +19,28 @@ const fontScalePlugin: PostcssPlugin = {
   },
 };
 
-/** This library ships raw worklets, and pre-bundling skips the Babel plugins below. */
+const WORKLETS_PLUGIN = 'react-native-worklets/plugin';
+const RAW_WORKLETS_PATTERN = /react-native-reorderable-list/;
+
+/** Of the libraries, only one needs its worklets compiled for a browser. */
+function getBabelPlugins(id: string): string[] {
+  if (RAW_WORKLETS_PATTERN.test(id)) return [WORKLETS_PLUGIN];
+  return id.includes('node_modules')
+    ? []
+    : ['babel-plugin-react-compiler', WORKLETS_PLUGIN];
+}
+
+/** The development server pre-bundles libraries, without `getBabelPlugins`. */
 const dependencyWorkletsPlugin: Rolldown.Plugin = {
   name: 'dependency-worklets',
   transform: {
-    filter: { id: /react-native-reorderable-list/ },
+    filter: { id: RAW_WORKLETS_PATTERN },
     async handler(code, filename) {
       const result = await transformAsync(code, {
         filename,
         configFile: false,
         parserOpts: { plugins: ['jsx'] },
-        plugins: ['react-native-worklets/plugin'],
+        plugins: [WORKLETS_PLUGIN],
       });
       return result?.code;
     },
@@ -45,12 +56,7 @@ export function createViteConfig(port: number): InlineConfig {
     plugins: [
       rnw({
         jsxImportSource: 'nativewind',
-        babel: {
-          plugins: [
-            'babel-plugin-react-compiler',
-            'react-native-worklets/plugin',
-          ],
-        },
+        babel: id => ({ plugins: getBabelPlugins(id) }),
       }),
       createDevicePlugin(),
     ],
