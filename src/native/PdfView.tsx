@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { lazy, Suspense, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Pdf from 'react-native-pdf';
 import type { PdfViewProps } from '@/services/pdf-view';
+
+// Metro does not inline a default import, which would be evaluated at start-up.
+const Pdf = lazy(() => import('react-native-pdf'));
 
 const FIT_WIDTH = 0;
 
@@ -15,13 +17,15 @@ export function PdfView({
   onError,
 }: PdfViewProps): ReactNode {
   return (
-    <Pdf
-      source={{ uri }}
-      fitPolicy={FIT_WIDTH}
-      spacing={12}
-      onPageChanged={pageNumber => onPageChange(pageNumber)}
-      onError={onError}
-      style={styles.view}
-    />
+    <Suspense>
+      <Pdf
+        source={{ uri }}
+        fitPolicy={FIT_WIDTH}
+        spacing={12}
+        onPageChanged={pageNumber => onPageChange(pageNumber)}
+        onError={onError}
+        style={styles.view}
+      />
+    </Suspense>
   );
 }
