@@ -20,6 +20,7 @@ export function ProgressBar({
   return (
     <View
       role="progressbar"
+      accessible
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}

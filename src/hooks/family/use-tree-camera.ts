@@ -111,7 +111,10 @@ export function useCameraGesture(
     averageTouches: true,
     enableTrackpadTwoFingerGesture: true,
     onBegin: () => {
-      if (isPanning.get()) [x, y].forEach(value => cancelAnimation(value));
+      if (!isPanning.get()) return;
+      // Not forEach: React Compiler would move its callback out of the worklet.
+      cancelAnimation(x);
+      cancelAnimation(y);
     },
     onUpdate: ({ changeX, changeY }) => {
       moveBy(-changeX / scale.get(), -changeY / scale.get());
