@@ -58,6 +58,18 @@ for (const timezoneId of ['Pacific/Pago_Pago', 'Pacific/Kiritimati']) {
   });
 }
 
+test('Save brings an error below a long text into view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await startMoment(page, 'A long evening');
+  await page.getByLabel('What happened').fill('We talked. '.repeat(100));
+
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText('Type the year in full')).toBeInViewport({
+    ratio: 1,
+  });
+});
+
 test('going back after a save shows that moment in view', async ({ page }) => {
   await startMoment(page, 'Far down the list', 'small-story');
   await page.getByLabel('When year').fill('2011');

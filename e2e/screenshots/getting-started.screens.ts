@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { chooseFiles, pressButton } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
-import { listIllustrationFiles } from '../support/photos';
+import { buildPhotoFile, listIllustrationFiles } from '../support/photos';
 
 const OPTIONS = { scenario: 'empty-story' };
 
@@ -29,6 +29,12 @@ captureScreen('photo-import-review', { ...OPTIONS, isMain: true }, openReview);
 captureScreen('photo-import-edit', OPTIONS, async page => {
   await openReview(page);
   await pressButton(page, /^Edit Lisbon/);
+});
+
+captureScreen('photo-import-scan', OPTIONS, async page => {
+  await pressButton(page, 'Start from your photos');
+  await chooseFiles(page, 'Choose photos', [await buildPhotoFile()]);
+  await pressButton(page, 'Add the missing years');
 });
 
 captureScreen('questions', {}, async page => {

@@ -1,3 +1,4 @@
+import { dropRightWhile } from 'es-toolkit';
 import { z } from 'zod';
 
 /** `YYYY-MM-DD`. It is never converted to a Date, so no time zone can shift it. */
@@ -101,17 +102,20 @@ export function formatPartialDate(value: PartialDate): string {
   return value.isApproximate ? `About ${text}` : text;
 }
 
-/** Formats a single date, or a range such as "1980 – 1984". */
+/** Formats a single date, or a range such as "1980 – 1984" or "18 – 30 June 1979". */
 export function formatMomentDate(dates: MomentDates): string {
   const { startDate, endDate, precision, isApproximate } = dates;
-  const start = formatPartialDate({
-    date: startDate,
-    precision,
-    isApproximate,
-  });
-  return endDate === null || endDate === startDate
-    ? start
-    : `${start} – ${formatDate(endDate, precision)}`;
+  if (endDate === null || endDate === startDate)
+    return formatPartialDate({ date: startDate, precision, isApproximate });
+
+  const end = formatDate(endDate, precision);
+  const endWords = end.split(' ');
+  const distinctStartWords = dropRightWhile(
+    formatDate(startDate, precision).split(' '),
+    (word, index) => index > 0 && word === endWords[index],
+  );
+  const range = `${distinctStartWords.join(' ')} – ${end}`;
+  return isApproximate ? `About ${range}` : range;
 }
 
 /** Formats the start as "May 2004", or "2004" at year precision. */

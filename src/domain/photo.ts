@@ -7,6 +7,8 @@ import { idSchema } from './record';
 export const PHOTO_SIZES = { full: 2560, thumbnail: 640 } as const;
 export type PhotoSize = keyof typeof PHOTO_SIZES;
 
+export const MAX_PHOTO_MEGABYTES = 100;
+
 export const PHOTO_DIRECTORY = 'photos';
 
 /** A photo whose files are stored, before a moment or a person owns it. */
@@ -23,6 +25,11 @@ export const importedPhotoSchema = z.object({
   exifLng: longitudeSchema.nullable(),
 });
 export type ImportedPhoto = z.infer<typeof importedPhotoSchema>;
+
+export type PhotoMetadata = Pick<
+  ImportedPhoto,
+  'takenAt' | 'exifLat' | 'exifLng'
+>;
 
 export const photoSchema = importedPhotoSchema.extend({
   storyId: idSchema,

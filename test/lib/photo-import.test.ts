@@ -54,6 +54,20 @@ describe('scanPhotos', () => {
     });
   });
 
+  it('skips the other photos of an occasion that is in the story', async () => {
+    const story = await createTestStory();
+    await addMoment(story, {
+      photos: [await importTestPhoto(story, LISBON_PHOTO)],
+    });
+
+    const { proposals } = await scanFiles(story, [
+      buildJpeg(LISBON_PHOTO),
+      buildJpeg({ ...LISBON_PHOTO, takenAt: '2004:05:12 15:00:00' }),
+    ]);
+
+    expect(proposals).toMatchObject([{ isSkipped: true }]);
+  });
+
   it('goes on after an unreadable file', async () => {
     const result = await scanFiles(await createTestStory(), [
       Buffer.from('notes'),

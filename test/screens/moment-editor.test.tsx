@@ -65,6 +65,28 @@ describe('saving', () => {
       await screen.findByText('Type the year in full, such as 1962.'),
     ).toBeOnTheScreen();
   });
+
+  it('clears the missing month’s error when the user switches to Year', async () => {
+    await openNewMoment(await createTestStory());
+    await press('radio', 'Month');
+    await typeText('When year', '1962');
+    await pressButton('Save');
+    await screen.findByText(/^Choose the month/);
+
+    await press('radio', 'Year');
+
+    await waitFor(() =>
+      expect(screen.queryByText(/^Choose the month/)).not.toBeOnTheScreen(),
+    );
+  });
+
+  it('says that the text is too long before Save', async () => {
+    await openNewMoment(await createTestStory());
+
+    await typeText('What happened', 'a'.repeat(2001));
+
+    expect(await screen.findByText(/^Keep this to 2,000/)).toBeOnTheScreen();
+  });
 });
 
 describe('drafts', () => {
@@ -86,6 +108,19 @@ describe('drafts', () => {
     await typeText('When year', '1962');
 
     await saveAndWait();
+
+    expect(await readDrafts(story)).toEqual([]);
+  });
+
+  it('leaves no draft when the text changes during the save', async () => {
+    const story = await createTestStory();
+    await openNewMoment(story);
+    await typeText('When year', '1962');
+    const titleInput = screen.getByLabelText('Title');
+
+    await pressButton('Save');
+    fireEvent.changeText(titleInput, 'First bicycles');
+    await screen.findByRole('button', { name: 'Edit' });
 
     expect(await readDrafts(story)).toEqual([]);
   });

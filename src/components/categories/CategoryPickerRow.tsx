@@ -35,6 +35,7 @@ export function CategoryPickerRow({
         icon={Bookmark}
         title="Category"
         value={selected?.name ?? 'None'}
+        valueMarker={selected && <CategoryDot color={selected.color} />}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Category">

@@ -87,7 +87,10 @@ function CategoryFields({
     resolver: zodResolver(categoryFormSchema),
     defaultValues: initialForm,
   });
-  const name = useController({ control, name: 'name' });
+  const {
+    field: { ref, value: name, onChange: setName },
+    fieldState,
+  } = useController({ control, name: 'name' });
   const color = useController({ control, name: 'color' });
   const { mutate, isPending } = useMutation({
     mutationFn: onSubmit,
@@ -96,12 +99,13 @@ function CategoryFields({
   return (
     <>
       <TextField
+        ref={ref}
         label="Name of the category"
         placeholder="For example, School days"
-        value={name.field.value}
-        errorMessage={name.fieldState.error?.message}
+        value={name}
+        errorMessage={fieldState.error?.message}
         returnKeyType="done"
-        onChangeText={name.field.onChange}
+        onChangeText={setName}
       />
       <CategoryColorPicker
         value={color.field.value}

@@ -3,75 +3,92 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import EqualApproximately from 'lucide-react-native/icons/equal-approximately';
 import { useState, type ReactNode } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
-import { View } from 'react-native';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { EMPTY_DATE_INPUT } from '@/domain/date-input';
+import type { DatePrecision } from '@/domain/dates';
 import type { MomentForm } from '@/domain/moment-form';
-import { DateField, PRECISION_OPTIONS } from '../ui/DateField';
+import { DateField } from '../ui/DateField';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
-import { SegmentedControl } from '../ui/SegmentedControl';
+import { PrecisionRow } from '../ui/PrecisionRow';
 import { SwitchRow } from '../ui/SwitchRow';
 
+/** `deps` revalidates the later fields, so that an error leaves as soon as it is put right. */
 export function DateFields(): ReactNode {
   const { setValue } = useFormContext<MomentForm>();
   const { field: precision } = useController<MomentForm, 'precision'>({
     name: 'precision',
+    rules: { deps: ['startDate', 'endDate'] },
   });
-  const start = useController<MomentForm, 'startDate'>({ name: 'startDate' });
-  const end = useController<MomentForm, 'endDate'>({ name: 'endDate' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController<MomentForm, 'startDate'>({
+    name: 'startDate',
+    rules: { deps: 'endDate' },
+  });
+  const endDate = useWatch<MomentForm, 'endDate'>({ name: 'endDate' });
 
   return (
     <ListGroup>
-      <View className="px-3 py-3">
-        <SegmentedControl
-          label="How exactly do you know the date?"
-          options={PRECISION_OPTIONS}
-          value={precision.value}
-          onChange={value => {
-            setValue('isDateSetByUser', true);
-            precision.onChange(value);
-          }}
-        />
-      </View>
-      <DateField
-        label={end.field.value ? 'From' : 'When'}
-        icon={Calendar}
-        precision={precision.value}
-        value={start.field.value}
-        errorMessage={start.fieldState.error?.message}
-        onChange={value => {
+      <PrecisionRow
+        value={precision.value}
+        onChange={newPrecision => {
           setValue('isDateSetByUser', true);
-          start.field.onChange(value);
+          precision.onChange(newPrecision);
         }}
       />
-      {end.field.value ? (
-        <>
-          <DateField
-            label="Until"
-            icon={CalendarRange}
-            precision={precision.value}
-            value={end.field.value}
-            errorMessage={end.fieldState.error?.message}
-            onChange={end.field.onChange}
-          />
-          <ListRow
-            icon={CalendarX}
-            title="Remove the end date"
-            tone="action"
-            onPress={() => end.field.onChange(null)}
-          />
-        </>
-      ) : (
-        <ListRow
-          icon={CalendarRange}
-          title="Add an end date"
-          tone="action"
-          onPress={() => end.field.onChange(EMPTY_DATE_INPUT)}
-        />
-      )}
+      <DateField
+        inputRef={ref}
+        label={endDate ? 'From' : 'When'}
+        icon={Calendar}
+        precision={precision.value}
+        value={value}
+        errorMessage={fieldState.error?.message}
+        onChange={startDate => {
+          setValue('isDateSetByUser', true);
+          onChange(startDate);
+        }}
+      />
+      <EndDateRows precision={precision.value} />
       <ApproximateRow />
     </ListGroup>
+  );
+}
+
+function EndDateRows({ precision }: { precision: DatePrecision }): ReactNode {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController<MomentForm, 'endDate'>({ name: 'endDate' });
+  if (!value) {
+    return (
+      <ListRow
+        icon={CalendarRange}
+        title="Add an end date"
+        tone="action"
+        onPress={() => onChange(EMPTY_DATE_INPUT)}
+      />
+    );
+  }
+  return (
+    <>
+      <DateField
+        inputRef={ref}
+        label="Until"
+        icon={CalendarRange}
+        precision={precision}
+        value={value}
+        errorMessage={fieldState.error?.message}
+        onChange={onChange}
+      />
+      <ListRow
+        icon={CalendarX}
+        title="Remove the end date"
+        tone="action"
+        onPress={() => onChange(null)}
+      />
+    </>
   );
 }
 

@@ -3,13 +3,14 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { MAX_PHOTOS_PER_MOMENT } from '@/domain/limits';
 import {
   useIsPickingPhotos,
   useMomentPhotos,
 } from '@/hooks/moments/use-moment-photos';
+import { useSheetSelection } from '@/hooks/use-sheet-selection';
 import { PhotoAccessCallout } from '../photos/PhotoAccessCallout';
 import { PhotoImage } from '../photos/PhotoImage';
 import { MenuSheet } from '../ui/MenuSheet';
@@ -26,8 +27,8 @@ export function PhotoSlots(): ReactNode {
     swapWithNext,
   } = useMomentPhotos();
   const isPicking = useIsPickingPhotos();
-  const [menu, setMenu] = useState({ isOpen: false, index: 0 });
-  const { index } = menu;
+  const menu = useSheetSelection<number>();
+  const index = menu.item ?? 0;
 
   return (
     <View className="gap-3">
@@ -38,7 +39,7 @@ export function PhotoSlots(): ReactNode {
             role="button"
             aria-label={`Photo ${photoIndex + 1}`}
             disabled={isPicking}
-            onPress={() => setMenu({ isOpen: true, index: photoIndex })}
+            onPress={() => menu.open(photoIndex)}
             className="flex-1 active:opacity-70"
           >
             <PhotoImage
@@ -62,8 +63,7 @@ export function PhotoSlots(): ReactNode {
       </View>
       {isAccessDenied && <PhotoAccessCallout />}
       <MenuSheet
-        isOpen={menu.isOpen}
-        onClose={() => setMenu({ isOpen: false, index })}
+        {...menu.sheetProps}
         title={`Photo ${index + 1}`}
         items={[
           {

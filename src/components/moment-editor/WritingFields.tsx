@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { MAX_TEXT_LENGTH } from '@/domain/moment';
+import { MAX_TEXT_LENGTH, momentSchema } from '@/domain/moment';
 import type { MomentForm } from '@/domain/moment-form';
 import { formatNumber } from '@/domain/text';
 import { mergeClassNames } from '../ui/class-names';
@@ -11,54 +11,74 @@ import { TextInput } from '../ui/TextInput';
 
 /** Neither field has a `maxLength`, which would silently cut pasted text short. */
 export function WritingFields(): ReactNode {
-  const title = useController<MomentForm, 'title'>({ name: 'title' });
-  const text = useController<MomentForm, 'text'>({ name: 'text' });
   const prompt = useWatch<MomentForm, 'prompt'>({ name: 'prompt' });
-  const { length } = text.field.value;
-
   return (
     <View className="gap-1">
-      <TextInput
-        label="Title"
-        placeholder="Give it a title"
-        variant="heading"
-        multiline
-        scrollEnabled={false}
-        submitBehavior="blurAndSubmit"
-        enterKeyHint="done"
-        value={title.field.value}
-        onChangeText={value =>
-          title.field.onChange(value.replaceAll('\n', ' '))
-        }
-        className="min-h-11 py-1.5"
-      />
-      <FieldError message={title.fieldState.error?.message} />
+      <TitleField />
       {prompt && (
         <Text variant="story" className="font-serif-italic text-primary">
           {prompt.question}
         </Text>
       )}
+      <StoryTextField />
+    </View>
+  );
+}
+
+function TitleField(): ReactNode {
+  const { setFocus } = useFormContext<MomentForm>();
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController<MomentForm, 'title'>({ name: 'title' });
+  return (
+    <>
       <TextInput
+        ref={ref}
+        label="Title"
+        placeholder="Give it a title"
+        variant="heading"
+        multiline
+        scrollEnabled={false}
+        submitBehavior="submit"
+        enterKeyHint="next"
+        value={value}
+        onChangeText={title => onChange(title.replaceAll('\n', ' '))}
+        onSubmitEditing={() => setFocus('text')}
+        className="min-h-11 py-1.5"
+      />
+      <FieldError message={fieldState.error?.message} />
+    </>
+  );
+}
+
+function StoryTextField(): ReactNode {
+  const {
+    field: { ref, value, onChange },
+  } = useController<MomentForm, 'text'>({ name: 'text' });
+  // Checked on every change: at Save it is too late to learn that the text is too long.
+  const { error } = momentSchema.shape.text.safeParse(value);
+  return (
+    <>
+      <TextInput
+        ref={ref}
         label="What happened"
         placeholder="What do you remember?"
         variant="story"
         multiline
         scrollEnabled={false}
         textAlignVertical="top"
-        value={text.field.value}
-        onChangeText={text.field.onChange}
+        value={value}
+        onChangeText={onChange}
         className="min-h-[64px]"
       />
+      <FieldError message={error?.issues[0]?.message} />
       <Text
         variant="secondary"
-        className={mergeClassNames(
-          'text-right',
-          length > MAX_TEXT_LENGTH && 'text-destructive',
-        )}
+        className={mergeClassNames('text-right', error && 'text-destructive')}
       >
-        {formatNumber(length)} / {formatNumber(MAX_TEXT_LENGTH)}
+        {formatNumber(value.length)} / {formatNumber(MAX_TEXT_LENGTH)}
       </Text>
-      <FieldError message={text.fieldState.error?.message} />
-    </View>
+    </>
   );
 }

@@ -22,6 +22,10 @@ export function PhotoChooser({
   photoLimit,
   onChange,
 }: PhotoChooserProps): ReactNode {
+  const [firstPhoto, secondPhoto] = proposal.photos;
+  if (firstPhoto && !secondPhoto)
+    return <CandidateImage photo={firstPhoto} isWhole />;
+
   const chosenPhotos = getChosenPhotos(proposal, photoLimit);
   return (
     <View className="gap-2">

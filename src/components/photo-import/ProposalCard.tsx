@@ -18,6 +18,7 @@ import { CandidateImage } from './CandidateImage';
 interface ProposalCardProps {
   proposal: Proposal;
   photoLimit: number;
+  isOverLimit: boolean;
   onEdit: () => void;
   onChange: (proposal: Proposal) => void;
 }
@@ -25,6 +26,7 @@ interface ProposalCardProps {
 export function ProposalCard({
   proposal,
   photoLimit,
+  isOverLimit,
   onEdit,
   onChange,
 }: ProposalCardProps): ReactNode {
@@ -37,6 +39,9 @@ export function ProposalCard({
       ? `${chosenPhotos.length} of ${photoCount}`
       : photoCount;
   const dateText = dates ? formatMomentDate(dates) : 'Tap to give it a year';
+  const skippedText = proposal.isOccasionInStory
+    ? 'Your story already has a photo of this'
+    : 'Skipped';
 
   return (
     <Card className="mx-5 mb-3">
@@ -59,8 +64,13 @@ export function ProposalCard({
               !dates && !isSkipped && 'font-sans-semibold text-primary',
             )}
           >
-            {isSkipped ? 'Skipped' : `${dateText} · ${photoText}`}
+            {isSkipped ? skippedText : `${dateText} · ${photoText}`}
           </Text>
+          {isOverLimit && (
+            <Text variant="label" className="pt-1 text-premium-foreground">
+              Needs Premium
+            </Text>
+          )}
         </View>
         {!isSkipped && chosenPhotos.length > 0 && (
           <View className="flex-row gap-2">

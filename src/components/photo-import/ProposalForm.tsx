@@ -12,18 +12,20 @@ import type { DatePrecision } from '@/domain/dates';
 import { MAX_TITLE_LENGTH } from '@/domain/moment';
 import {
   getProposalTitle,
+  moveStartDate,
   type Proposal,
 } from '@/domain/photo-import/proposal';
 import { Button } from '../ui/Button';
-import { DateField, PRECISION_OPTIONS } from '../ui/DateField';
+import { DateField } from '../ui/DateField';
 import { ListGroup } from '../ui/ListGroup';
-import { SegmentedControl } from '../ui/SegmentedControl';
+import { PrecisionRow } from '../ui/PrecisionRow';
 import { TextField } from '../ui/TextField';
 import { PhotoChooser } from './PhotoChooser';
 
 interface ProposalFormProps {
   proposal: Proposal;
   photoLimit: number;
+  doneLabel: string;
   /** Called for every valid change, so that closing the sheet loses nothing. */
   onChange: (proposal: Proposal) => void;
   /** Absent for the first proposal. */
@@ -34,18 +36,19 @@ interface ProposalFormProps {
 export function ProposalForm({
   proposal,
   photoLimit,
+  doneLabel,
   onChange,
   onMerge,
   onDone,
 }: ProposalFormProps): ReactNode {
-  const { dates } = proposal;
+  const [initialDates] = useState(proposal.dates);
   // The sheet's portal renders a step late, which would move the caret of a field fed from outside it.
   const [customTitle, setCustomTitle] = useState(proposal.customTitle);
-  const [precision, setPrecision] = useState<DatePrecision>(
-    dates?.precision ?? 'year',
-  );
+  const [precision, setPrecision] = useState(initialDates?.precision ?? 'year');
   const [dateInput, setDateInput] = useState(
-    dates ? toDateInput(dates.startDate, dates.precision) : EMPTY_DATE_INPUT,
+    initialDates
+      ? toDateInput(initialDates.startDate, initialDates.precision)
+      : EMPTY_DATE_INPUT,
   );
   const [isErrorShown, setIsErrorShown] = useState(false);
   const { userMessage } = parseDateInput(dateInput, precision);
@@ -54,16 +57,11 @@ export function ProposalForm({
     setDateInput(input);
     setPrecision(newPrecision);
     const { date } = parseDateInput(input, newPrecision);
-    if (date)
-      onChange({
-        ...proposal,
-        dates: {
-          startDate: date,
-          endDate: null,
-          precision: newPrecision,
-          isApproximate: false,
-        },
-      });
+    if (!date) return;
+    onChange({
+      ...proposal,
+      dates: moveStartDate(initialDates, date, newPrecision),
+    });
   }
 
   return (
@@ -75,8 +73,11 @@ export function ProposalForm({
       />
       <TextField
         label="Title"
-        placeholder={dates ? getProposalTitle(proposal) : 'Give it a title'}
+        placeholder={
+          proposal.dates ? getProposalTitle(proposal) : 'Give it a title'
+        }
         maxLength={MAX_TITLE_LENGTH}
+        enterKeyHint="done"
         value={customTitle}
         onChangeText={text => {
           setCustomTitle(text);
@@ -84,14 +85,10 @@ export function ProposalForm({
         }}
       />
       <ListGroup>
-        <View className="p-3">
-          <SegmentedControl
-            label="How exactly do you know the date?"
-            options={PRECISION_OPTIONS}
-            value={precision}
-            onChange={value => changeDate(dateInput, value)}
-          />
-        </View>
+        <PrecisionRow
+          value={precision}
+          onChange={value => changeDate(dateInput, value)}
+        />
         <DateField
           label="When"
           icon={Calendar}
@@ -103,7 +100,7 @@ export function ProposalForm({
       </ListGroup>
       <View className="gap-1">
         <Button
-          label="Done"
+          label={doneLabel}
           onPress={() => (userMessage ? setIsErrorShown(true) : onDone())}
         />
         {onMerge && (

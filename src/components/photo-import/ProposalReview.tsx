@@ -1,14 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { needsDate } from '@/domain/photo-import/proposal';
 import { formatCount } from '@/domain/text';
-import { usePhotoReview } from '@/hooks/photo-import/use-photo-review';
+import {
+  usePhotoReview,
+  type PhotoReview,
+} from '@/hooks/photo-import/use-photo-review';
+import { useSheetSelection } from '@/hooks/use-sheet-selection';
 import type { ScanResult } from '@/lib/photo-import/scan-photos';
+import { requestPremium } from '@/stores/premium-store';
 import { Button } from '../ui/Button';
 import { ProgressState } from '../ui/ProgressState';
 import { ScreenBody, ScreenFooter } from '../ui/Screen';
-import { Sheet } from '../ui/Sheet';
 import { ProposalCard } from './ProposalCard';
-import { ProposalForm } from './ProposalForm';
+import { ProposalSheet } from './ProposalSheet';
 import { ReviewNotes } from './ReviewNotes';
 
 export function ProposalReview({
@@ -19,16 +24,8 @@ export function ProposalReview({
   isAccessDenied: boolean;
 }): ReactNode {
   const review = usePhotoReview(scan.proposals);
-  const { proposals, photoLimit, savableCount, saving, updateProposal } =
-    review;
-  const [sheet, setSheet] = useState({ isOpen: false, proposalId: '' });
-  const edited = proposals.find(({ id }) => id === sheet.proposalId);
-  const closeSheet = (): void => setSheet({ ...sheet, isOpen: false });
-
-  function mergeEdited(): void {
-    review.mergeProposal(sheet.proposalId);
-    closeSheet();
-  }
+  const { proposals, photoLimit, overLimitIds, saving } = review;
+  const selection = useSheetSelection<string>();
 
   if (saving.isPending) {
     return (
@@ -46,7 +43,7 @@ export function ProposalReview({
     <>
       <FlashList
         data={proposals}
-        extraData={photoLimit}
+        extraData={review}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={
           <ReviewNotes
@@ -59,30 +56,49 @@ export function ProposalReview({
           <ProposalCard
             proposal={item}
             photoLimit={photoLimit}
-            onChange={updateProposal}
-            onEdit={() => setSheet({ isOpen: true, proposalId: item.id })}
+            isOverLimit={overLimitIds.has(item.id)}
+            onChange={review.updateProposal}
+            onEdit={() => selection.open(item.id)}
           />
         )}
       />
       <ScreenFooter>
-        <Button
-          label={`Save ${formatCount(savableCount, 'moment')}`}
-          isDisabled={savableCount === 0}
-          onPress={review.save}
-        />
+        <NextStepButton review={review} onEdit={selection.open} />
       </ScreenFooter>
-      <Sheet isOpen={sheet.isOpen} onClose={closeSheet}>
-        {edited && (
-          <ProposalForm
-            key={edited.id}
-            proposal={edited}
-            photoLimit={photoLimit}
-            onChange={updateProposal}
-            onMerge={edited === proposals[0] ? undefined : mergeEdited}
-            onDone={closeSheet}
-          />
-        )}
-      </Sheet>
+      <ProposalSheet
+        review={review}
+        proposalId={selection.item}
+        onSelect={selection.open}
+        {...selection.sheetProps}
+      />
     </>
+  );
+}
+
+/** Saves what can be saved. When nothing can, it leads to what is in the way. */
+function NextStepButton({
+  review: { proposals, savableCount, overLimitIds, save },
+  onEdit,
+}: {
+  review: PhotoReview;
+  onEdit: (proposalId: string) => void;
+}): ReactNode {
+  if (savableCount > 0) {
+    const label = `Save ${formatCount(savableCount, 'moment')}`;
+    return <Button label={label} onPress={save} />;
+  }
+  if (overLimitIds.size > 0) {
+    return (
+      <Button
+        label="Add these with Premium"
+        onPress={() => void requestPremium('moments')}
+      />
+    );
+  }
+  const undated = proposals.find(needsDate);
+  return undated ? (
+    <Button label="Add the missing years" onPress={() => onEdit(undated.id)} />
+  ) : (
+    <Button label="Tick a moment to save it" isDisabled onPress={save} />
   );
 }

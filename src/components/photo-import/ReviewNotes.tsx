@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FREE_LIMITS } from '@/domain/limits';
 import { describeOmissions } from '@/domain/photo-import/describe-omissions';
-import { formatCount } from '@/domain/text';
+import { needsDate } from '@/domain/photo-import/proposal';
+import { formatNumber } from '@/domain/text';
 import type { PhotoReview } from '@/hooks/photo-import/use-photo-review';
 import type { ScanResult } from '@/lib/photo-import/scan-photos';
 import { requestPremium } from '@/stores/premium-store';
@@ -25,9 +26,7 @@ export function ReviewNotes({
   review,
   isAccessDenied,
 }: ReviewNotesProps): ReactNode {
-  const undatedCount = review.proposals.filter(
-    ({ dates, isSkipped }) => !dates && !isSkipped,
-  ).length;
+  const undatedCount = review.proposals.filter(needsDate).length;
   const omissions = describeOmissions({ ...scan, undatedCount });
   return (
     <View className="gap-3 px-5 pb-4">
@@ -43,14 +42,15 @@ export function ReviewNotes({
 }
 
 function FreeLimitCallout({ review }: { review: PhotoReview }): ReactNode {
-  const { proposals, overLimitCount, photoLimit } = review;
+  const { proposals, overLimitIds, photoLimit } = review;
+  const overLimitCount = overLimitIds.size;
   const arePhotosLimited =
     photoLimit === FREE_LIMITS.photos &&
     proposals.some(({ photos }) => photos.length > photoLimit);
   if (overLimitCount === 0 && !arePhotosLimited) return null;
   const message =
     overLimitCount > 0
-      ? `A free story holds ${FREE_LIMITS.moments} moments with one photo each, so the last ${formatCount(overLimitCount, 'moment')} here won’t be saved.`
+      ? `A free story holds ${FREE_LIMITS.moments} moments with one photo each, so ${formatNumber(overLimitCount)} of these won’t be saved.`
       : 'A free story keeps one photo for each moment.';
   return (
     <Callout icon={Sparkles} message={message}>

@@ -2,9 +2,10 @@ import Images from 'lucide-react-native/icons/images';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
 import Network from 'lucide-react-native/icons/network';
 import { useEffect, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { FREE_LIMITS, type LimitKind } from '@/domain/limits';
 import { useIsPremium } from '@/hooks/premium/use-is-premium';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { closePremiumSheet, usePremiumStore } from '@/stores/premium-store';
 import { COVER_THEMES } from '@/theme/cover-styles';
 import { ListGroup } from '../ui/ListGroup';
@@ -26,15 +27,11 @@ const BENEFITS = [
   { icon: Images, title: 'Four photos for every moment' },
 ];
 
-/** In a shorter window the illustrated layout would push the price out of view. */
-const MIN_ILLUSTRATED_HEIGHT = 720;
-
 /** Answers `requestPremium`. It is mounted once, at the root. */
 export function PremiumSheet(): ReactNode {
   const { request, isOpen } = usePremiumStore();
   const isPremium = useIsPremium();
-  const { height, fontScale } = useWindowDimensions();
-  const isIllustrated = height / fontScale >= MIN_ILLUSTRATED_HEIGHT;
+  const isIllustrated = !useIsShortWindow();
 
   // Covers a purchase, a restore, and a pending payment that is approved meanwhile.
   useEffect(() => {

@@ -25,7 +25,10 @@ export function StoryNameForm({
     resolver: zodResolver(storyFormSchema),
     defaultValues: { name: initialName },
   });
-  const { field, fieldState } = useController({ control, name: 'name' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'name' });
 
   function submit(): void {
     if (!isBusy) void handleSubmit(({ name }) => onSubmit(name))();
@@ -34,12 +37,13 @@ export function StoryNameForm({
   return (
     <View className="gap-3">
       <TextField
+        ref={ref}
         label="Name of the story"
         placeholder="For example, Margaret’s story"
-        value={field.value}
+        value={value}
         errorMessage={fieldState.error?.message}
         returnKeyType="done"
-        onChangeText={field.onChange}
+        onChangeText={onChange}
         onSubmitEditing={submit}
       />
       <Button label={submitLabel} isBusy={isBusy} onPress={submit} />

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
+import type { RefCallBack } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
 import type { DateInput } from '@/domain/date-input';
 import { MONTH_NAMES, type DatePrecision } from '@/domain/dates';
@@ -9,7 +10,7 @@ import { IconTile } from './IconTile';
 import { ListRowLayout } from './ListRow';
 import { MonthSheet } from './MonthSheet';
 import { Text } from './Text';
-import { TextInput } from './TextInput';
+import { TextInput, type TextInputProps } from './TextInput';
 
 export const PRECISION_OPTIONS = [
   { value: 'day', label: 'Day' },
@@ -17,8 +18,7 @@ export const PRECISION_OPTIONS = [
   { value: 'year', label: 'Year' },
 ] as const;
 
-const PART_CLASS_NAME =
-  'min-h-11 rounded-xl bg-secondary text-center font-sans-semibold';
+const YEAR_LENGTH = 4;
 
 interface DateFieldProps {
   /** Its inputs are labelled "<label> day", "<label> month" and "<label> year". */
@@ -28,6 +28,8 @@ interface DateFieldProps {
   value: DateInput;
   onChange: (value: DateInput) => void;
   errorMessage?: string;
+  /** A form field's `ref`. It gets the year, or the day once the year is complete. */
+  inputRef?: RefCallBack;
 }
 
 /** A ListGroup row for a date. The year is typed, never scrolled to. */
@@ -38,7 +40,9 @@ export function DateField({
   value,
   onChange,
   errorMessage,
+  inputRef,
 }: DateFieldProps): ReactNode {
+  const isDayNext = precision === 'day' && value.year.length === YEAR_LENGTH;
   return (
     <View>
       <ListRowLayout leading={<IconTile icon={icon} />}>
@@ -46,16 +50,14 @@ export function DateField({
           <Text>{label}</Text>
           <View className="flex-row gap-1.5">
             {precision === 'day' && (
-              <TextInput
+              <NumberInput
+                ref={isDayNext ? inputRef : undefined}
                 label={`${label} day`}
                 placeholder="Day"
-                inputMode="numeric"
                 maxLength={2}
-                maxFontSizeMultiplier={1.3}
-                selectTextOnFocus
                 value={value.day}
                 onChangeText={day => onChange({ ...value, day })}
-                className={mergeClassNames(PART_CLASS_NAME, 'w-[50px]')}
+                className="w-[50px]"
               />
             )}
             {precision !== 'year' && (
@@ -65,16 +67,14 @@ export function DateField({
                 onChange={month => onChange({ ...value, month })}
               />
             )}
-            <TextInput
+            <NumberInput
+              ref={isDayNext ? undefined : inputRef}
               label={`${label} year`}
               placeholder="Year"
-              inputMode="numeric"
-              maxLength={4}
-              maxFontSizeMultiplier={1.3}
-              selectTextOnFocus
+              maxLength={YEAR_LENGTH}
               value={value.year}
               onChangeText={year => onChange({ ...value, year })}
-              className={mergeClassNames(PART_CLASS_NAME, 'w-[68px]')}
+              className="w-[68px]"
             />
           </View>
         </View>
@@ -85,6 +85,23 @@ export function DateField({
         </View>
       )}
     </View>
+  );
+}
+
+function NumberInput({ className, ...props }: TextInputProps): ReactNode {
+  return (
+    <TextInput
+      inputMode="numeric"
+      // Gives iOS's number pad, which has no return key, a Done button.
+      enterKeyHint="done"
+      maxFontSizeMultiplier={1.3}
+      selectTextOnFocus
+      className={mergeClassNames(
+        'min-h-11 rounded-xl bg-secondary text-center font-sans-semibold',
+        className,
+      )}
+      {...props}
+    />
   );
 }
 

@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useThemeColors } from '@/hooks/use-theme';
+import { mergeClassNames } from './class-names';
 import { Icon } from './Icon';
 import { Logo } from './Logo';
 import { Text } from './Text';
@@ -22,17 +24,35 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   const colors = useThemeColors();
+  const isCompact = useIsShortWindow();
   return (
-    <View className="w-full max-w-[420px] grow justify-center gap-6 self-center py-6">
-      <View className="self-center rounded-full bg-accent p-7">
+    <View
+      className={mergeClassNames(
+        'w-full max-w-[420px] grow justify-center self-center',
+        isCompact ? 'gap-3' : 'gap-6 py-6',
+      )}
+    >
+      <View
+        className={mergeClassNames(
+          'self-center rounded-full bg-accent',
+          isCompact ? 'p-3' : 'p-7',
+        )}
+      >
         {icon ? (
-          <Icon icon={icon} size={48} color="primary" />
+          <Icon icon={icon} size={isCompact ? 32 : 48} color="primary" />
         ) : (
-          <Logo size={112} color={colors.primary} />
+          <Logo size={isCompact ? 44 : 112} color={colors.primary} />
         )}
       </View>
       <View className="gap-2 px-2">
-        <Text role="heading" variant="heading" className="text-center">
+        <Text
+          role="heading"
+          variant="heading"
+          className={mergeClassNames(
+            'text-center',
+            isCompact && 'text-[22px] leading-[28px]',
+          )}
+        >
           {title}
         </Text>
         <Text className="text-center text-muted-foreground">{message}</Text>

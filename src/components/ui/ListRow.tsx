@@ -14,6 +14,8 @@ export interface ListRowContentProps {
   /** Takes the place of `icon`, for an avatar or a color. */
   leading?: ReactNode;
   value?: string;
+  /** Shown before `value`, such as its color. */
+  valueMarker?: ReactNode;
   trailing?: ReactNode;
   tone?: 'default' | 'action' | 'destructive';
 }
@@ -46,6 +48,7 @@ export function ListRowContent({
   icon,
   leading,
   value,
+  valueMarker,
   trailing,
   tone,
 }: ListRowContentProps): ReactNode {
@@ -74,7 +77,10 @@ export function ListRowContent({
           )}
         </View>
         {value !== undefined && (
-          <Text className="shrink text-muted-foreground">{value}</Text>
+          <View className="shrink flex-row items-center gap-2">
+            {valueMarker}
+            <Text className="shrink text-muted-foreground">{value}</Text>
+          </View>
         )}
       </View>
       {trailing}

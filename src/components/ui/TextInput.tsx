@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { VariantProps } from 'class-variance-authority';
 import { cssInterop } from 'nativewind';
 import { useContext, type ReactNode } from 'react';
+import type { RefCallBack } from 'react-hook-form';
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
@@ -15,7 +16,11 @@ import { getTextClassName } from './Text';
 const SheetTextInput = cssInterop(BottomSheetTextInput, { className: 'style' });
 
 export type TextInputProps = NativeTextInputProps &
-  VariantProps<typeof getTextClassName> & { label: string };
+  VariantProps<typeof getTextClassName> & {
+    label: string;
+    /** A form field's `ref`. A failed submit focuses the input, which scrolls it into view. */
+    ref?: RefCallBack;
+  };
 
 /** An input without a frame, in the theme's type and colors. */
 export function TextInput({

@@ -1,3 +1,4 @@
+import { MAX_PHOTO_MEGABYTES } from '../photo';
 import { formatCount, joinWithAnd } from '../text';
 
 const MAX_NAMED_FILE_COUNT = 3;
@@ -24,7 +25,8 @@ export function describeOmissions({
       `${formatCount(undatedCount, 'moment needs', 'moments need')} a year, at the end of the list.`,
     duplicateCount > 0 &&
       `${formatCount(duplicateCount, 'photo is', 'photos are')} already in your story.`,
-    names.length > 0 && `${joinWithAnd(names)} couldn’t be opened.`,
+    names.length > 0 &&
+      `${joinWithAnd(names)} couldn’t be opened as a photo of up to ${MAX_PHOTO_MEGABYTES} MB.`,
   ]
     .filter(Boolean)
     .join(' ');

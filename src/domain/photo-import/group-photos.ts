@@ -1,5 +1,5 @@
 import { getDistanceKm } from '../map/geography';
-import type { ImportedPhoto } from '../photo';
+import type { PhotoMetadata } from '../photo';
 import type { Coordinates } from '../place';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -8,8 +8,6 @@ const MAX_GAP_MS = 8 * HOUR_MS;
 const MAX_GAP_IN_PLACE_MS = 48 * HOUR_MS;
 const MAX_DURATION_MS = 15 * 24 * HOUR_MS;
 const MAX_DISTANCE_KM = 50;
-
-type PhotoMetadata = Pick<ImportedPhoto, 'takenAt' | 'exifLat' | 'exifLng'>;
 
 interface Group<Photo> {
   photos: Photo[];

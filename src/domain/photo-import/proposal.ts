@@ -2,16 +2,15 @@ import { range } from 'es-toolkit';
 import {
   formatCaptionDate,
   formatMomentDate,
+  type CalendarDate,
+  type DatePrecision,
   type MomentDates,
 } from '../dates';
-import { getPhotoDate, type ImportedPhoto } from '../photo';
+import { getPhotoDate, type PhotoMetadata } from '../photo';
 import { getShortPlaceName, type Place } from '../place';
 
 /** A photo of the library that has been looked at and not yet imported. */
-export type CandidatePhoto = Pick<
-  ImportedPhoto,
-  'takenAt' | 'exifLat' | 'exifLng'
-> & {
+export type CandidatePhoto = PhotoMetadata & {
   /** The picker's id and name for the photo. */
   id: string;
   fileName: string;
@@ -30,6 +29,8 @@ export interface Proposal {
   photos: CandidatePhoto[];
   /** Null until the user chooses. */
   chosenPhotoIds: string[] | null;
+  /** Another photo of the same occasion is in the story, so the proposal starts skipped. */
+  isOccasionInStory: boolean;
   isSkipped: boolean;
 }
 
@@ -40,6 +41,7 @@ export function createProposal(
   id: string,
   photos: CandidatePhoto[],
   place: Place | null,
+  isOccasionInStory = false,
 ): Proposal {
   const [startDate, ...laterDates] = photos.flatMap(
     photo => getPhotoDate(photo) ?? [],
@@ -55,12 +57,37 @@ export function createProposal(
     place,
     photos,
     chosenPhotoIds: null,
-    isSkipped: false,
+    isOccasionInStory,
+    isSkipped: isOccasionInStory,
   };
 }
 
 export function isReady(proposal: Proposal): proposal is ReadyProposal {
   return !proposal.isSkipped && proposal.dates !== null;
+}
+
+export function needsDate(proposal: Proposal): boolean {
+  return !proposal.isSkipped && proposal.dates === null;
+}
+
+/** For a proposal of undated photos, returns the next one that still needs a date. */
+export function findNextUndated(
+  proposals: Proposal[],
+  current: Proposal,
+): Proposal | undefined {
+  if (current.photos.some(({ takenAt }) => takenAt)) return undefined;
+  return proposals.slice(proposals.indexOf(current) + 1).find(needsDate);
+}
+
+/** A range keeps its end only while its start and its precision are unchanged. */
+export function moveStartDate(
+  dates: MomentDates | null,
+  startDate: CalendarDate,
+  precision: DatePrecision,
+): MomentDates {
+  return dates?.startDate === startDate && dates.precision === precision
+    ? dates
+    : { startDate, endDate: null, precision, isApproximate: false };
 }
 
 /** Without a title from the user, gives "Lisbon, May 2004", or else the date. */
@@ -121,6 +148,7 @@ export function mergeWithPrevious(
     dates: mergeDates(previous.dates, current.dates),
     place: previous.place ?? current.place,
     photos: [...previous.photos, ...current.photos],
+    chosenPhotoIds: previous.chosenPhotoIds ?? current.chosenPhotoIds,
     isSkipped: false,
   };
   return [

@@ -23,14 +23,15 @@ export function useLatestDraft(): MomentForm | undefined {
 
 /**
  * Keeps a draft for as long as the form differs from `savedForm`. Returns a
- * function that writes a pending change now, to call before the draft is dropped.
+ * function that stops this and deletes the draft. A change that arrives later,
+ * such as the keyboard's last autocorrection, then cannot bring it back.
  */
 export function useDraftAutosave(
   { subscribe }: Pick<UseFormReturn<MomentForm>, 'subscribe'>,
   savedForm: MomentForm,
-): () => void {
+): () => Promise<void> {
   const services = useServices();
-  const flushRef = useRef<() => void>(null);
+  const stopRef = useRef<() => void>(null);
 
   useEffect(() => {
     const storeDraft = throttle((form: MomentForm) => {
@@ -39,7 +40,6 @@ export function useDraftAutosave(
         : saveDraft(services, form);
       write.catch(showError);
     }, AUTOSAVE_INTERVAL_MS);
-    flushRef.current = storeDraft.flush;
     const unsubscribe = subscribe({
       formState: { values: true },
       callback: ({ values }) => storeDraft(cloneDeep(values)),
@@ -48,12 +48,17 @@ export function useDraftAutosave(
       'change',
       storeDraft.flush,
     );
-    return () => {
+    function stopAutosave(): void {
       unsubscribe();
       appStateSubscription.remove();
       storeDraft.flush();
-    };
+    }
+    stopRef.current = stopAutosave;
+    return stopAutosave;
   }, [savedForm, services, subscribe]);
 
-  return () => flushRef.current?.();
+  return () => {
+    stopRef.current?.();
+    return discardDraft(services, savedForm.id);
+  };
 }

@@ -8,7 +8,6 @@ import { validMomentFormSchema, type MomentForm } from '@/domain/moment-form';
 import type { MomentInput } from '@/domain/moment-input';
 import {
   commitDraft,
-  discardDraft,
   readEditorState,
   type EditorState,
 } from '@/lib/moments/drafts';
@@ -51,19 +50,16 @@ export function useMomentEditor({
     resolver: zodResolver(validMomentFormSchema),
   });
   const { isDirty } = useFormState({ control: form.control });
-  const flushDraft = useDraftAutosave(form, savedForm);
-  const allowLeave = useConfirmLeave(isDirty || draftForm !== null, () => {
-    flushDraft();
-    return discardDraft(services, savedForm.id);
-  });
+  const closeDraft = useDraftAutosave(form, savedForm);
+  const allowLeave = useConfirmLeave(isDirty || draftForm !== null, closeDraft);
 
   async function saveAndLeave(input: MomentInput): Promise<void> {
-    flushDraft();
     const promptId = form.getValues('prompt')?.id;
-    if (
-      !(await runWithPremiumOffer(() => commitDraft(services, input, promptId)))
-    )
-      return;
+    const isSaved = await runWithPremiumOffer(() =>
+      commitDraft(services, input, promptId),
+    );
+    if (!isSaved) return;
+    await closeDraft();
     // After a double tap, the first save has already left this screen.
     if (!navigation.isFocused()) return;
     allowLeave();

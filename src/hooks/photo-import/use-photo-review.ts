@@ -14,6 +14,7 @@ import { CancelledError } from '@/lib/cancellation';
 import { saveProposals } from '@/lib/photo-import/save-proposals';
 import { readRemainingCapacity } from '@/lib/premium/entitlement';
 import { showError, showNotice } from '@/stores/notices';
+import { setMomentToReveal } from '@/stores/timeline-store';
 import { useIsPremium } from '../premium/use-is-premium';
 import { useActiveStory } from '../stories/use-active-story';
 import { useConfirmLeave } from '../use-confirm-leave';
@@ -26,7 +27,7 @@ export interface PhotoReview {
   proposals: Proposal[];
   /** Those that Save adds: dated, not skipped, and within the free limit. */
   savableCount: number;
-  overLimitCount: number;
+  overLimitIds: Set<string>;
   photoLimit: number;
   updateProposal: (proposal: Proposal) => void;
   mergeProposal: (id: string) => void;
@@ -69,6 +70,7 @@ export function usePhotoReview(initialProposals: Proposal[]): PhotoReview {
     const isEverything = savableProposals.length === keptCount;
     saving.mutate(savableProposals, {
       onSuccess: () => {
+        setMomentToReveal(savableProposals[0]?.id ?? null);
         if (!isEverything) return;
         allowLeave();
         navigation.goBack();
@@ -82,7 +84,7 @@ export function usePhotoReview(initialProposals: Proposal[]): PhotoReview {
   return {
     proposals,
     savableCount: savableProposals.length,
-    overLimitCount: readyProposals.length - savableProposals.length,
+    overLimitIds: new Set(readyProposals.slice(capacity).map(({ id }) => id)),
     photoLimit,
     updateProposal: updated =>
       setProposals(current =>

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { listPhotoHashes } from '@/db/repositories/photo-hashes';
 import { getErrorCode } from '@/domain/errors';
+import type { PhotoMetadata } from '@/domain/photo';
 import { groupPhotos } from '@/domain/photo-import/group-photos';
 import {
   createProposal,
@@ -21,6 +22,14 @@ type ScanServices = Pick<
   'assetReader' | 'database' | 'fileSystem' | 'imageProcessor'
 > & { photoPicker: Pick<PhotoPicker, 'copyPhotoToCache'> };
 
+/** A photo that is in the story already has only its metadata. */
+type ScannedPhoto = CandidatePhoto | PhotoMetadata;
+
+interface KnownHashes {
+  stored: Set<string>;
+  scanned: Set<string>;
+}
+
 export interface ScanResult {
   proposals: Proposal[];
   /** Photos that are in the story already, or were picked twice. */
@@ -37,13 +46,15 @@ export async function scanPhotos(
   { signal, onProgress }: TaskOptions,
 ): Promise<ScanResult> {
   const { storyId, pickedPhotos } = request;
-  const knownHashes = new Set(
-    await services.database.read(connection =>
-      listPhotoHashes(connection, storyId),
-    ),
+  const storedHashes = await services.database.read(connection =>
+    listPhotoHashes(connection, storyId),
   );
+  const knownHashes: KnownHashes = {
+    stored: new Set(storedHashes),
+    scanned: new Set(),
+  };
   const directory = await createWorkDirectory(services.fileSystem);
-  const candidates: CandidatePhoto[] = [];
+  const photos: ScannedPhoto[] = [];
   const unreadableFileNames: string[] = [];
 
   try {
@@ -56,13 +67,15 @@ export async function scanPhotos(
         knownHashes,
       ).catch(toUnreadable);
       if (result === 'unreadable') unreadableFileNames.push(picked.fileName);
-      else if (result !== 'duplicate') candidates.push(result);
+      else if (result !== 'duplicate') photos.push(result);
       onProgress((index + 1) / pickedPhotos.length);
     }
     const duplicateCount =
-      pickedPhotos.length - candidates.length - unreadableFileNames.length;
+      pickedPhotos.length -
+      photos.filter(isCandidate).length -
+      unreadableFileNames.length;
     return {
-      proposals: await proposeMoments(services, candidates),
+      proposals: await proposeMoments(services, photos),
       duplicateCount,
       unreadableFileNames,
       directory,
@@ -83,39 +96,44 @@ async function scanPhoto(
   services: ScanServices,
   picked: PickedPhoto,
   previewPath: string,
-  knownHashes: Set<string>,
-): Promise<CandidatePhoto | 'duplicate'> {
+  knownHashes: KnownHashes,
+): Promise<ScannedPhoto | 'duplicate'> {
   const { fileSystem, imageProcessor, photoPicker } = services;
   const sourcePath = await photoPicker.copyPhotoToCache(picked);
   try {
     const metadata = await readPhotoMetadata(services, sourcePath);
     const sha256 = await fileSystem.computeSha256(sourcePath);
-    if (knownHashes.has(sha256)) return 'duplicate';
+    if (knownHashes.stored.has(sha256)) return metadata;
+    if (knownHashes.scanned.has(sha256)) return 'duplicate';
     await imageProcessor.resizeImage({
       sourcePath,
       outputPath: previewPath,
       maxEdge: PREVIEW_EDGE,
       quality: 0.7,
     });
-    knownHashes.add(sha256);
+    knownHashes.scanned.add(sha256);
     return { ...picked, ...metadata, previewPath };
   } finally {
     await fileSystem.deletePath(sourcePath);
   }
 }
 
+function isCandidate(photo: ScannedPhoto): photo is CandidatePhoto {
+  return 'previewPath' in photo;
+}
+
 async function proposeMoments(
   services: ScanServices,
-  candidates: CandidatePhoto[],
+  photos: ScannedPhoto[],
 ): Promise<Proposal[]> {
   const proposals = [];
-  for (const photos of groupPhotos(candidates)) {
+  for (const group of groupPhotos(photos)) {
+    const candidates = group.filter(isCandidate);
+    if (candidates.length === 0) continue;
+    const place = await findPhotoPlace(services, group);
+    const isOccasionInStory = candidates.length < group.length;
     proposals.push(
-      createProposal(
-        createUuid(),
-        photos,
-        await findPhotoPlace(services, photos),
-      ),
+      createProposal(createUuid(), candidates, place, isOccasionInStory),
     );
   }
   return proposals;

@@ -1,20 +1,17 @@
 import ExifReader, { type ExpandedTags } from 'exifreader';
-import { importedPhotoSchema, type ImportedPhoto } from '@/domain/photo';
+import {
+  importedPhotoSchema,
+  MAX_PHOTO_MEGABYTES,
+  type PhotoMetadata,
+} from '@/domain/photo';
 import { coordinatesSchema, type Coordinates } from '@/domain/place';
 import type { FileSystem } from '@/services/file-system';
 import { NotAnImageError, PhotoTooLargeError } from './photo-errors';
-
-const MAX_PHOTO_MEGABYTES = 100;
 
 /** A JPEG keeps its EXIF block at the start; HEIC and PNG may keep it anywhere. */
 const JPEG_HEADER_LENGTH = 256 * 1024;
 
 const EXIF_DATE_PATTERN = /^(\d{4})\D(\d\d)\D(\d\d)\D(\d\d:\d\d:\d\d)/;
-
-export type PhotoMetadata = Pick<
-  ImportedPhoto,
-  'takenAt' | 'exifLat' | 'exifLng'
->;
 
 /** Reads when and where a photo was taken, and refuses a file that is too large. */
 export async function readPhotoMetadata(

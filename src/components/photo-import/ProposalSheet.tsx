@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { findNextUndated } from '@/domain/photo-import/proposal';
+import type { PhotoReview } from '@/hooks/photo-import/use-photo-review';
+import { Sheet } from '../ui/Sheet';
+import { ProposalForm } from './ProposalForm';
+
+interface ProposalSheetProps {
+  review: PhotoReview;
+  proposalId: string | undefined;
+  isOpen: boolean;
+  onSelect: (proposalId: string) => void;
+  onClose: () => void;
+}
+
+/** Edits one proposal, and stays open from one undated photo to the next. */
+export function ProposalSheet({
+  review: { proposals, photoLimit, updateProposal, mergeProposal },
+  proposalId,
+  isOpen,
+  onSelect,
+  onClose,
+}: ProposalSheetProps): ReactNode {
+  const proposal = proposals.find(({ id }) => id === proposalId);
+  const nextUndated = proposal && findNextUndated(proposals, proposal);
+
+  function mergeAndClose(id: string): void {
+    mergeProposal(id);
+    onClose();
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose}>
+      {proposal && (
+        <ProposalForm
+          key={proposal.id}
+          proposal={proposal}
+          photoLimit={photoLimit}
+          doneLabel={nextUndated ? 'Next photo' : 'Done'}
+          onChange={updateProposal}
+          onMerge={
+            proposal === proposals[0]
+              ? undefined
+              : () => mergeAndClose(proposal.id)
+          }
+          onDone={nextUndated ? () => onSelect(nextUndated.id) : onClose}
+        />
+      )}
+    </Sheet>
+  );
+}
