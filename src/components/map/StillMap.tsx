@@ -1,26 +1,15 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
-import { panCamera, toViewportPoint } from '@/domain/map/camera';
-import { getTileKey } from '@/domain/map/data-format';
-import { TILE_SIZE, toWorldPoint, type Size } from '@/domain/map/projection';
-import { layOutStillLabels } from '@/domain/map/still-labels';
-import { getTileCorner, getTileRange } from '@/domain/map/tiles';
+import { lazy, Suspense, type ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Coordinates } from '@/domain/place';
 import { useMapColors } from '@/hooks/places/use-map-colors';
-import { useNearbyTowns } from '@/hooks/places/use-nearby-towns';
-import { useTiles } from '@/hooks/places/use-tiles';
 import { useViewport } from '@/hooks/places/use-viewport';
-import { MapLabels } from './MapLabels';
 import { PinShape } from './PinShape';
-import { TileShapes } from './TileShapes';
 
-/** Wide enough to show a well-known town or two in a small frame. */
-const ZOOM = 7;
 const PIN_SIZE = { width: 32, height: 40 };
 
-/** A neighbor's name right below the pin would read as the name of the place. */
-const TIP_CLEARANCE = 4;
+const StillMapSurroundings = lazy(async () => ({
+  default: (await import('./StillMapSurroundings')).StillMapSurroundings,
+}));
 
 interface StillMapProps {
   coordinates: Coordinates;
@@ -40,64 +29,17 @@ export function StillMap({ coordinates, height }: StillMapProps): ReactNode {
       style={{ height, backgroundColor: colors.water }}
     >
       {viewport && (
-        <Surroundings coordinates={coordinates} viewport={viewport} />
+        <Suspense>
+          <StillMapSurroundings
+            coordinates={coordinates}
+            viewport={viewport}
+            pinSize={PIN_SIZE}
+          />
+        </Suspense>
       )}
       <View>
         <PinShape width={PIN_SIZE.width} />
       </View>
     </View>
-  );
-}
-
-function Surroundings({
-  coordinates,
-  viewport,
-}: {
-  coordinates: Coordinates;
-  viewport: Size;
-}): ReactNode {
-  // The pin is centered, so the place is at its tip, half its height lower.
-  const camera = panCamera(
-    { ...toWorldPoint(coordinates), zoom: ZOOM },
-    { x: 0, y: PIN_SIZE.height / 2 },
-  );
-  const pinRectangle = {
-    width: PIN_SIZE.width,
-    height: PIN_SIZE.height + TIP_CLEARANCE,
-    x: (viewport.width - PIN_SIZE.width) / 2,
-    y: (viewport.height - PIN_SIZE.height) / 2,
-  };
-  const towns = useNearbyTowns(coordinates);
-  // An unreadable map must not take the moment around it off the screen.
-  const tiles = useTiles(getTileRange(camera, viewport, 0), {
-    throwOnError: false,
-  });
-
-  return (
-    <>
-      {tiles.map(tile => {
-        const { x, y } = toViewportPoint(
-          getTileCorner(tile.address),
-          camera,
-          viewport,
-        );
-        return (
-          <View
-            key={getTileKey(tile.address)}
-            className="absolute"
-            style={{ left: Math.round(x), top: Math.round(y) }}
-          >
-            <Svg width={TILE_SIZE + 1} height={TILE_SIZE + 1}>
-              <TileShapes tile={tile} />
-            </Svg>
-          </View>
-        );
-      })}
-      <Svg {...viewport} style={StyleSheet.absoluteFill}>
-        <MapLabels
-          labels={layOutStillLabels(towns, camera, viewport, pinRectangle)}
-        />
-      </Svg>
-    </>
   );
 }

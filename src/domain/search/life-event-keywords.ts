@@ -23,8 +23,8 @@ const SYNONYM_GROUPS = [
 ];
 
 /**
- * The system index matches words only. With these keywords, "When did we get
- * married?" finds "Our wedding day".
+ * Lists the synonyms of each life event that `title` names, so that "When did we
+ * get married?" finds "Our wedding day".
  */
 export function listLifeEventKeywords(title: string): string[] {
   const terms = tokenizeText(title).map(({ term }) => term);
