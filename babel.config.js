@@ -1,3 +1,5 @@
+const replaceDynamicImport = require('./test/setup/replace-dynamic-import');
+
 /** Hermes rejects `import.meta`. pdfkit reads it only for PDF/A, which the app does not write. */
 function replaceImportMeta({ types }) {
   return {
@@ -6,21 +8,6 @@ function replaceImportMeta({ types }) {
         if (path.node.meta.name === 'import') {
           path.replaceWith(types.objectExpression([]));
         }
-      },
-    },
-  };
-}
-
-/** Jest runs CommonJS modules, in which `import()` throws without a Node flag. */
-function replaceDynamicImport({ template }) {
-  return {
-    visitor: {
-      Import({ parentPath: call }) {
-        const [specifier] = call.node.arguments;
-        call.replaceWith(
-          template.expression
-            .ast`Promise.resolve().then(() => require(${specifier}))`,
-        );
       },
     },
   };

@@ -78,7 +78,10 @@ module.exports = {
           {
             configFile: false,
             presets: ['module:@react-native/babel-preset'],
-            plugins: ['@babel/plugin-transform-export-namespace-from'],
+            plugins: [
+              '@babel/plugin-transform-export-namespace-from',
+              './test/setup/replace-dynamic-import',
+            ],
           },
         ],
       },

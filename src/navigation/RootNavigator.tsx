@@ -1,6 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { Suspense, type ReactNode } from 'react';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { PremiumSheet } from '@/components/premium/PremiumSheet';
 import { SharedPhotosHandler } from '@/components/shared-photos/SharedPhotosHandler';
@@ -47,7 +47,7 @@ export function RootNavigator(): ReactNode {
             screenOptions={{ headerShown: false }}
             screenLayout={({ children }) => (
               <ErrorBoundary header={<StackHeader title="" />}>
-                {children}
+                <Suspense>{children}</Suspense>
               </ErrorBoundary>
             )}
           >

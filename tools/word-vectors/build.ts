@@ -7,13 +7,19 @@ import {
 } from '@/lib/search/word-vector-file';
 import { readGloveVectors } from './glove';
 import {
+  addScaledVector,
   blendVectors,
   computeDotProduct,
   type Vector,
   type WordVectors,
 } from './vectors';
 import { EVERYDAY_WORDS, STOP_WORDS } from './word-lists';
-import { readWordNet, type Sense, type SenseLookup } from './wordnet';
+import {
+  readFirstPersonExamples,
+  readWordNet,
+  type Sense,
+  type SenseLookup,
+} from './wordnet';
 
 const ASSET_DIRECTORY = new URL('../../assets/', import.meta.url);
 
@@ -82,6 +88,24 @@ function buildVocabulary(findSenses: SenseLookup): WordVectors {
   return vocabulary;
 }
 
+/**
+ * Removes the direction that everyday sentences share. It adds up over a long
+ * text, which would then be related to any query in everyday words.
+ */
+function removeCommonComponent(vocabulary: WordVectors): WordVectors {
+  const commonComponent = blendVectors(
+    readFirstPersonExamples().map(words => [blendWords(vocabulary, words), 1]),
+  );
+  return new Map(
+    [...vocabulary].map(([word, vector]) => {
+      const residual = vector.slice();
+      const projection = computeDotProduct(vector, commonComponent);
+      addScaledVector(residual, commonComponent, -projection);
+      return [word, residual];
+    }),
+  );
+}
+
 function readLicenses(): string {
   const { resolve } = createRequire(import.meta.url);
   return [
@@ -93,7 +117,8 @@ function readLicenses(): string {
     .join('\n\n');
 }
 
-const entries = [...buildVocabulary(readWordNet())].map(([word, vector]) => ({
+const vocabulary = removeCommonComponent(buildVocabulary(readWordNet()));
+const entries = [...vocabulary].map(([word, vector]) => ({
   word,
   vector: vector.map(value => value * getWeight(word)),
 }));

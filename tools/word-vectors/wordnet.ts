@@ -41,6 +41,7 @@ const PARTS_OF_SPEECH = [
 /** Hypernym, instance hypernym, topic domain and derived form. */
 const RELATED_POINTER_SYMBOLS = ['@', '@i', ';c', '+'];
 const LEMMAS_PER_RELATED_SYNSET = 2;
+const FIRST_PERSON_WORDS = ['i', 'me', 'my', 'we', 'our'];
 
 export function readWordNet(): SenseLookup {
   const synsets = new Map<string, Synset>();
@@ -63,6 +64,18 @@ export function readWordNet(): SenseLookup {
       .map(key => synsetIdsByLemma.get(key))
       .filter(ids => ids !== undefined)
       .map(ids => ids.map(id => describeSynset(synsets, id)));
+}
+
+/** Lists the words of each example sentence that is in the first person, as a life story is. */
+export function readFirstPersonExamples(): string[][] {
+  return PARTS_OF_SPEECH.flatMap(({ name }) => readLines(`data.${name}`))
+    .flatMap(line => line.toLowerCase().match(/"[^"]*"/g) ?? [])
+    .map(listWords)
+    .filter(words => words.some(word => FIRST_PERSON_WORDS.includes(word)));
+}
+
+function listWords(text: string): string[] {
+  return text.match(/[a-z]+/g) ?? [];
 }
 
 function readLines(fileName: string): string[] {
@@ -105,5 +118,5 @@ function describeSynset(synsets: Map<string, Synset>, id: string): Sense {
       synsets.get(relatedId)?.lemmas.slice(0, LEMMAS_PER_RELATED_SYNSET) ?? [],
   );
   const text = [...synset.lemmas, synset.definition, ...relatedLemmas];
-  return text.join(' ').match(/[a-z]+/g) ?? [];
+  return listWords(text.join(' '));
 }

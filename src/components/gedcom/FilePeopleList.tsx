@@ -2,8 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatLifespan } from '@/domain/family/person-text';
-import { filterEntries, normalizeText } from '@/domain/family/people-list';
 import type { GedcomPerson } from '@/domain/gedcom/gedcom-file';
+import { filterEntries, toSearchText } from '@/domain/search/text-filter';
 import { joinDetails } from '@/domain/text';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
 import { PersonAvatar } from '../family/PersonAvatar';
@@ -27,7 +27,7 @@ export function FilePeopleList({
   const paddingBottom = useBottomClearance();
   const entries = people.map(person => ({
     person,
-    searchText: normalizeText(person.name),
+    searchText: toSearchText(person.name),
   }));
   const matches = filterEntries(entries, useDeferredValue(query));
 
