@@ -3,6 +3,7 @@
 declare module 'pdfkit' {
   interface DocumentOptions {
     autoFirstPage: boolean;
+    compress: boolean;
     /** Null skips the default font, Helvetica, whose metrics are not bundled. */
     font: null;
     pdfVersion: '1.7';
@@ -16,6 +17,12 @@ declare module 'pdfkit' {
     addItem(title: string): Outline;
   }
 
+  /** An indirect object. `id` is its object number. */
+  interface Reference {
+    id: number;
+    end(stream: string): void;
+  }
+
   interface Gradient {
     stop(position: number, color: string): this;
   }
@@ -26,6 +33,10 @@ declare module 'pdfkit' {
     on(event: 'data', listener: (chunk: Uint8Array) => void): this;
     on(event: 'end', listener: () => void): this;
     end(): void;
+
+    page: { xobjects: Record<string, Reference> };
+    ref(dictionary: Record<string, string | number>): Reference;
+    addContent(operators: string): this;
 
     addPage(options: { size: [number, number]; margin: number }): this;
     addNamedDestination(name: string, fit: 'Fit'): void;
@@ -44,15 +55,17 @@ declare module 'pdfkit' {
         characterSpacing: number;
       },
     ): this;
-    image(
-      bytes: Uint8Array,
-      x: number,
-      y: number,
-      options: { fit: [number, number]; align: 'center'; valign: 'center' },
-    ): this;
 
     save(): this;
     restore(): this;
+    transform(
+      a: number,
+      b: number,
+      c: number,
+      d: number,
+      e: number,
+      f: number,
+    ): this;
     translate(x: number, y: number): this;
     scale(factor: number): this;
     path(svgPath: string): this;

@@ -4,6 +4,7 @@ import * as fs from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { pathToFileURL } from 'node:url';
+import { Mutex } from 'async-mutex';
 import { getErrorCode } from '@/domain/errors';
 import type { FileInfo, FileSystem } from '@/services/file-system';
 import { DEVICE_DIRECTORIES } from '../device-directories';
@@ -42,6 +43,8 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
       readRange(resolve(filePath), offset, length),
     writeBytes: (filePath, bytes) => fs.writeFile(resolve(filePath), bytes),
     appendBytes: (filePath, bytes) => fs.appendFile(resolve(filePath), bytes),
+    appendFile: (filePath, source, sourceOffset) =>
+      appendFile(resolve(filePath), resolve(source), sourceOffset),
     copyFile: (source, target) => fs.copyFile(resolve(source), resolve(target)),
     moveFile: (source, target) => fs.rename(resolve(source), resolve(target)),
     deletePath: filePath =>
@@ -95,4 +98,27 @@ async function readRange(
   } finally {
     await file.close();
   }
+}
+
+/** Node has no file-to-file append. One shared buffer keeps the copy free of garbage. */
+const copyBuffer = new Uint8Array(2 * 1024 * 1024);
+const copyMutex = new Mutex();
+
+function appendFile(
+  hostPath: string,
+  sourceHostPath: string,
+  sourceOffset: number,
+): Promise<void> {
+  return copyMutex.runExclusive(async () => {
+    const source = await fs.open(sourceHostPath);
+    try {
+      for (let position = sourceOffset; ; position += copyBuffer.length) {
+        const { bytesRead } = await source.read(copyBuffer, { position });
+        await fs.appendFile(hostPath, copyBuffer.subarray(0, bytesRead));
+        if (bytesRead < copyBuffer.length) return;
+      }
+    } finally {
+      await source.close();
+    }
+  });
 }

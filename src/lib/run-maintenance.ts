@@ -1,6 +1,7 @@
 import type { AppServices } from './app-services';
 import { readCloudConfig } from './cloud/cloud-config';
 import { purgeExpiredRecords } from './deletion/purge';
+import { deleteStaleWorkDirectories } from './files/export-files';
 import { deleteUnreferencedPhotoFiles } from './photos/delete-unreferenced-photo-files';
 
 export async function runMaintenance(
@@ -9,6 +10,7 @@ export async function runMaintenance(
     'clock' | 'database' | 'fileSystem' | 'iCloudDrive'
   >,
 ): Promise<void> {
+  await deleteStaleWorkDirectories(services);
   const config = await services.database.read(connection =>
     readCloudConfig(connection, services),
   );

@@ -44,6 +44,7 @@ export const fileSystem: FileSystem = {
       .appendFile(path, fromByteArray(bytes), 'base64')
       .catch(rethrowStorageError);
   },
+  appendFile,
   copyFile: async (sourcePath, targetPath) => {
     await clearTarget(sourcePath, targetPath);
     await fs.cp(sourcePath, targetPath).catch(rethrowStorageError);
@@ -97,7 +98,6 @@ async function readBytes(path: string): Promise<Uint8Array> {
   return toByteArray(z.string().parse(await fs.readFile(path, 'base64')));
 }
 
-/** The library reads a range only by copying it to another file. */
 async function readRange(
   path: string,
   offset: number,
@@ -107,13 +107,43 @@ async function readRange(
   const end = Math.min(size, offset + length);
   if (end <= offset) return new Uint8Array();
   if (offset === 0 && end === size) return readBytes(path);
+  return withSlice(path, offset, end, readBytes);
+}
 
+/** The library reads a range only by copying it to another file. */
+async function withSlice<Result>(
+  path: string,
+  start: number,
+  end: number,
+  callback: (slicePath: string) => Promise<Result>,
+): Promise<Result> {
   const slicePath = createTemporaryPath();
   try {
-    await fs.slice(path, slicePath, offset, end).catch(rethrowStorageError);
-    return await readBytes(slicePath);
+    await fs.slice(path, slicePath, start, end).catch(rethrowStorageError);
+    return await callback(slicePath);
   } finally {
     await deletePath(slicePath);
+  }
+}
+
+async function appendFile(
+  path: string,
+  sourcePath: string,
+  sourceOffset: number,
+): Promise<void> {
+  const { size: sourceSize } = await fs.stat(sourcePath);
+  if (sourceOffset > 0) {
+    return withSlice(sourcePath, sourceOffset, sourceSize, slicePath =>
+      appendFile(path, slicePath, 0),
+    );
+  }
+  const expectedSize = (await fs.stat(path)).size + sourceSize;
+  await fs.appendFile(path, sourcePath, 'uri').catch(rethrowStorageError);
+  // On iOS, the library ignores a failed write.
+  if ((await fs.stat(path)).size !== expectedSize) {
+    throw Object.assign(new Error(`${path} is not ${expectedSize} bytes`), {
+      code: 'ENOSPC',
+    });
   }
 }
 

@@ -22,7 +22,14 @@ export interface FileSystem {
   /** Returns fewer than `length` bytes at the end of the file. */
   readRange(path: string, offset: number, length: number): Promise<Uint8Array>;
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** Creates the file when it is missing. */
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** Appends `sourcePath`, from `sourceOffset` on, to an existing file. The bytes do not enter JavaScript. */
+  appendFile(
+    path: string,
+    sourcePath: string,
+    sourceOffset: number,
+  ): Promise<void>;
   /** Replaces an existing file at `targetPath`. */
   copyFile(sourcePath: string, targetPath: string): Promise<void>;
   /** Replaces an existing file at `targetPath`. */

@@ -13,6 +13,7 @@ export function createRemoteFileSystem(deviceId: string): FileSystem {
       'readRange',
       'writeBytes',
       'appendBytes',
+      'appendFile',
       'copyFile',
       'moveFile',
       'deletePath',
