@@ -5,13 +5,12 @@ import { createWorkDirectory, toFileName } from '../files/export-files';
 import type { BookContent } from './book-content';
 import type { FontSet } from './fonts/font-set';
 import { layoutStorybook } from './layout/layout-storybook';
-import {
-  computeEmailDpi,
-  listPhotoElements,
-  readPageImages,
-} from './pdf/page-images';
-import { PdfCanvas } from './pdf/pdf-canvas';
-import { PdfFileWriter } from './pdf/pdf-file-writer';
+import type { Page } from './layout/page';
+import { computeEmailDpi, downsamplePhoto } from './pdf/email-photos';
+import { readStrippedJpeg } from './pdf/jpeg';
+import { PdfCanvas, type PhotoPlaceholder } from './pdf/pdf-canvas';
+import { PdfFile } from './pdf/pdf-file';
+import { PhotoUpdate } from './pdf/photo-update';
 import { runInSlices } from './time-slicing';
 
 type WriteServices = Pick<AppServices, 'fileSystem' | 'imageProcessor'>;
@@ -28,8 +27,15 @@ export interface StorybookFile {
   path: string;
   pageCount: number;
   byteCount: number;
-  /** Photos whose files are damaged. Each is printed as an empty frame. */
+  /** Photos whose files are damaged. Each is printed as a blank panel. */
   damagedPhotoCount: number;
+}
+
+/** The PDF being written. Each page and each photo is one step. */
+interface Output {
+  file: PdfFile;
+  directory: string;
+  finishStep: () => void;
 }
 
 /** Writes the PDF into the cache. Failure or cancellation leaves no file. */
@@ -51,40 +57,92 @@ async function writePdf(
   services: WriteServices,
   { content, fontSet, preferences }: WriteRequest,
   directory: string,
-  { signal, onProgress }: TaskOptions,
+  task: TaskOptions,
 ): Promise<StorybookFile> {
-  const canvas = new PdfCanvas(content.cover.title, fontSet);
+  const path = `${directory}/${toFileName(content.cover.title, 'pdf')}`;
+  const file = new PdfFile(services.fileSystem, path);
+  const canvas = new PdfCanvas(fontSet, {
+    title: content.cover.title,
+    isCompressed: preferences.quality === 'email',
+    onData: bytes => file.queueBytes(bytes),
+  });
+  await runInSlices(canvas.prepareFonts(), task.signal);
   const pages = await runInSlices(
     layoutStorybook(content, preferences, (text, style) =>
       canvas.measureText(text, style),
     ),
-    signal,
+    task.signal,
   );
-  const downsampling =
-    preferences.quality === 'email'
-      ? { dpi: computeEmailDpi(pages), scratchPath: `${directory}/photo.jpg` }
-      : null;
 
-  const path = `${directory}/${toFileName(content.cover.title, 'pdf')}`;
-  const writer = new PdfFileWriter(canvas.document, services.fileSystem, path);
-  let damagedPhotoCount = 0;
-  for (const [index, page] of pages.entries()) {
-    throwIfCancelled(signal);
-    const images = await readPageImages(services, page, downsampling);
-    damagedPhotoCount += listPhotoElements(page).length - images.size;
-    canvas.drawPage(page, images);
-    await writer.flushChunks();
-    // Whole percents spare the screen a render for each of thousands of pages.
-    onProgress(Math.floor((100 * (index + 1)) / pages.length) / 100);
-  }
-  await writer.finishFile();
-  throwIfCancelled(signal);
-  const { byteCount } = writer;
+  const output = { file, directory, finishStep: trackProgress(pages, task) };
+  await writePages(canvas, pages, output);
+  const damagedPhotoCount = await writePhotos(
+    services,
+    canvas.placeholders,
+    preferences,
+    output,
+  );
+  throwIfCancelled(task.signal);
   return {
     directory,
     path,
     pageCount: pages.length,
-    byteCount,
+    byteCount: file.byteCount,
     damagedPhotoCount,
   };
+}
+
+function trackProgress(
+  pages: Page[],
+  { signal, onProgress }: TaskOptions,
+): Output['finishStep'] {
+  const photos = pages.flatMap(page =>
+    page.elements.filter(({ kind }) => kind === 'photo'),
+  );
+  const stepCount = pages.length + photos.length;
+  let finishedCount = 0;
+  return () => {
+    // Whole percents spare the screen a render for each of thousands of steps.
+    onProgress(Math.floor((100 * ++finishedCount) / stepCount) / 100);
+    throwIfCancelled(signal);
+  };
+}
+
+/** pdfkit's browser stream has no backpressure, so each page is flushed. */
+async function writePages(
+  canvas: PdfCanvas,
+  pages: Page[],
+  { file, finishStep }: Output,
+): Promise<void> {
+  for (const page of pages) {
+    await canvas.drawPage(page);
+    await file.flushChunks();
+    finishStep();
+  }
+  await canvas.endDocument();
+}
+
+/** Returns the number of damaged photos, whose placeholders stay. */
+async function writePhotos(
+  services: WriteServices,
+  placeholders: PhotoPlaceholder[],
+  { quality }: StorybookPreferences,
+  { file, directory, finishStep }: Output,
+): Promise<number> {
+  const dpi = computeEmailDpi(placeholders.map(({ element }) => element));
+  const outputPath = `${directory}/photo.jpg`;
+  const update = await PhotoUpdate.start(file);
+  let damagedPhotoCount = 0;
+  for (const { element, objectNumber } of placeholders) {
+    const jpeg =
+      quality === 'email'
+        ? await downsamplePhoto(services, element, { dpi, outputPath })
+        : await readStrippedJpeg(services.fileSystem, element.photo.path);
+    if (jpeg) await update.replaceImage(objectNumber, jpeg);
+    else damagedPhotoCount++;
+    finishStep();
+  }
+  await update.finish();
+  await services.fileSystem.deletePath(outputPath);
+  return damagedPhotoCount;
 }

@@ -83,6 +83,39 @@ it('embeds the stored file unchanged at print quality', async () => {
   );
 });
 
+it('embeds a photo whose header is longer than the first read', async () => {
+  const { story, photoPath } = await createStoryWithPhoto();
+  const original = await story.fileSystem.readBytes(photoPath);
+  const comment = Buffer.alloc(20_002, ' ');
+  comment.writeUInt16BE(0xfffe);
+  comment.writeUInt16BE(20_000, 2);
+  await story.fileSystem.writeBytes(
+    photoPath,
+    Buffer.concat([original.subarray(0, 2), comment, original.subarray(2)]),
+  );
+
+  const { bytes } = await makeBookFile(story);
+
+  const [embedded] = await listEmbeddedJpegs(bytes);
+  expect(embedded.equals(original)).toBe(true);
+});
+
+it('points the last cross-reference table at the photo', async () => {
+  const { story } = await createStoryWithPhoto();
+
+  const text = Buffer.from((await makeBookFile(story)).bytes).toString(
+    'latin1',
+  );
+
+  const xrefOffset = Number(text.match(/(\d+)\n%%EOF\n$/)?.[1]);
+  const photoOffset = Number(
+    text.slice(xrefOffset).match(/(\d+) 00000 n/)?.[1],
+  );
+  expect(text.slice(photoOffset, photoOffset + 100)).toMatch(
+    /^\d+ 0 obj\n<<.*DCTDecode/,
+  );
+});
+
 it('resizes a full-width photo to 150 dpi at email quality', async () => {
   const { story } = await createStoryWithPhoto();
 

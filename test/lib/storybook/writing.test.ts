@@ -1,6 +1,14 @@
 import { CancelledError } from '@/lib/cancellation';
-import { addMoment, createTestStory } from '../../support/factories';
-import { listWorkDirectories, makeBookFile } from '../../support/storybook';
+import {
+  addMoment,
+  createTestStory,
+  importTestPhoto,
+} from '../../support/factories';
+import {
+  listWorkDirectories,
+  makeBookFile,
+  runMakeStorybook,
+} from '../../support/storybook';
 
 async function createFiveDecadeStory() {
   const story = await createTestStory();
@@ -20,6 +28,16 @@ it('writes the file page by page', async () => {
   });
 
   expect(new Set(appendCounts).size).toBeGreaterThanOrEqual(pageCount - 1);
+});
+
+it('does not read a photo into memory at print quality', async () => {
+  const story = await createTestStory();
+  await addMoment(story, { photos: [await importTestPhoto(story)] });
+  const readBytes = jest.spyOn(story.fileSystem, 'readBytes');
+
+  await runMakeStorybook(story);
+
+  expect(readBytes).not.toHaveBeenCalled();
 });
 
 it('reports progress that rises to 1', async () => {

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { PDFDocument, type Outline } from 'pdfkit';
-import { PRINT_COLORS, type TextStyle } from '@/theme/storybook-theme';
+import type { TextStyle } from '@/theme/storybook-theme';
 import type { FontSet, TextRun } from '../fonts/font-set';
 import type {
   Heading,
@@ -14,30 +14,57 @@ import type {
 /** The distance from the middle of a line box down to its baseline, in ems. */
 const BASELINE_OFFSET = 0.35;
 
-/** Holds the JPEG of each photo on a page. An unreadable photo has no entry. */
-export type PageImages = Map<PhotoElement, Uint8Array>;
+/** One light gray pixel, in ASCIIHexDecode's encoding. */
+const PLACEHOLDER_PIXEL = 'EE>';
+
+/** An image object that stands where a photo goes, until `PhotoUpdate` replaces it. */
+export interface PhotoPlaceholder {
+  element: PhotoElement;
+  objectNumber: number;
+}
+
+interface CanvasOptions {
+  title: string;
+  /** Deflates the pages' text, in JavaScript. */
+  isCompressed: boolean;
+  onData: (bytes: Uint8Array) => void;
+}
 
 /** Draws laid-out pages through pdfkit. */
 export class PdfCanvas {
-  readonly document: PDFDocument;
+  /** In ascending order of `objectNumber`. */
+  readonly placeholders: PhotoPlaceholder[] = [];
+  private readonly document: PDFDocument;
   private chapterOutline: Outline;
   private pageCount = 0;
 
   constructor(
-    title: string,
     private readonly fontSet: FontSet,
+    { title, isCompressed, onData }: CanvasOptions,
   ) {
     this.document = new PDFDocument({
       autoFirstPage: false,
+      compress: isCompressed,
       font: null,
       pdfVersion: '1.7',
       lang: 'en-GB',
       displayTitle: true,
       info: { Title: title, Creator: 'Heartwood' },
     });
+    this.document.on('data', onData);
     this.chapterOutline = this.document.outline;
     for (const { name, bytes } of fontSet.files) {
       this.document.registerFont(name, bytes);
+    }
+  }
+
+  /** A font's shaping tables are parsed on first use, which is too slow to share a step. */
+  *prepareFonts(): Generator<void, void> {
+    for (const { name } of this.fontSet.files) {
+      this.document.font(name, 1);
+      yield;
+      this.document.widthOfString('Aa');
+      yield;
     }
   }
 
@@ -48,11 +75,17 @@ export class PdfCanvas {
     );
   }
 
-  drawPage({ size, headings, elements }: Page, images: PageImages): void {
+  async drawPage({ size, headings, elements }: Page): Promise<void> {
     this.document.addPage({ size: [size.width, size.height], margin: 0 });
     this.document.addNamedDestination(toDestination(++this.pageCount), 'Fit');
     for (const heading of headings) this.addBookmark(heading);
-    for (const element of elements) this.drawElement(element, images);
+    for (const element of elements) this.drawElement(element);
+    // The document calls onData in a microtask.
+    await Promise.resolve();
+  }
+
+  endDocument(): Promise<void> {
+    return new Promise(resolve => this.document.on('end', resolve).end());
   }
 
   private addBookmark({ title, level }: Heading): void {
@@ -60,7 +93,7 @@ export class PdfCanvas {
     else this.chapterOutline = this.document.outline.addItem(title);
   }
 
-  private drawElement(element: PageElement, images: PageImages): void {
+  private drawElement(element: PageElement): void {
     const { document } = this;
     const { x, y } = element;
     switch (element.kind) {
@@ -68,7 +101,7 @@ export class PdfCanvas {
         this.drawText(element);
         return;
       case 'photo':
-        this.drawPhoto(element, images.get(element));
+        this.drawPlaceholder(element);
         return;
       case 'gradient':
         this.drawGradient(element);
@@ -121,18 +154,28 @@ export class PdfCanvas {
     return width + style.letterSpacing * text.length;
   }
 
-  private drawPhoto(element: PhotoElement, jpeg: Uint8Array | undefined): void {
+  private drawPlaceholder(element: PhotoElement): void {
+    const { document } = this;
+    const image = document.ref({
+      Type: 'XObject',
+      Subtype: 'Image',
+      Width: 1,
+      Height: 1,
+      BitsPerComponent: 8,
+      ColorSpace: 'DeviceGray',
+      Filter: 'ASCIIHexDecode',
+    });
+    image.end(PLACEHOLDER_PIXEL);
+    this.placeholders.push({ element, objectNumber: image.id });
+
+    const name = `Photo${image.id}`;
     const { x, y, width, height } = element;
-    if (jpeg) {
-      this.document.image(jpeg, x, y, {
-        fit: [width, height],
-        align: 'center',
-        valign: 'center',
-      });
-    } else {
-      this.document.rect(x, y, width, height);
-      this.paintPath({ stroke: PRINT_COLORS.rule });
-    }
+    document.page.xobjects[name] = image;
+    document
+      .save()
+      .transform(width, 0, 0, -height, x, y + height)
+      .addContent(`/${name} Do`)
+      .restore();
   }
 
   private drawGradient(element: PageElement & { kind: 'gradient' }): void {

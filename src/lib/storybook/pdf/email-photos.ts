@@ -1,0 +1,45 @@
+import { clamp, sumBy } from 'es-toolkit';
+import { getErrorCode } from '@/domain/errors';
+import { MAX_EMAIL_BYTE_COUNT } from '@/domain/storybook';
+import type { AppServices } from '../../app-services';
+import type { PhotoElement } from '../layout/page';
+import { readStrippedJpeg, type StrippedJpeg } from './jpeg';
+
+const POINTS_PER_INCH = 72;
+const EMAIL_DPI = { min: 50, max: 150 };
+const EMAIL_JPEG_QUALITY = 0.65;
+/** A detailed photo at EMAIL_JPEG_QUALITY. Most need less. */
+const EMAIL_BYTES_PER_PIXEL = 0.2;
+
+/** Returns the resolution at which all of `elements` fit into an email. */
+export function computeEmailDpi(elements: PhotoElement[]): number {
+  const squareInches =
+    sumBy(elements, ({ width, height }) => width * height) /
+    POINTS_PER_INCH ** 2;
+  const pixelBudget = MAX_EMAIL_BYTE_COUNT / EMAIL_BYTES_PER_PIXEL;
+  return clamp(
+    Math.sqrt(pixelBudget / squareInches),
+    EMAIL_DPI.min,
+    EMAIL_DPI.max,
+  );
+}
+
+/** Resizes a photo to `dpi` on the page. Returns null when it cannot be decoded. */
+export async function downsamplePhoto(
+  services: Pick<AppServices, 'fileSystem' | 'imageProcessor'>,
+  { photo, width, height }: PhotoElement,
+  { dpi, outputPath }: { dpi: number; outputPath: string },
+): Promise<StrippedJpeg | null> {
+  try {
+    await services.imageProcessor.resizeImage({
+      sourcePath: photo.path,
+      outputPath,
+      maxEdge: Math.ceil((Math.max(width, height) / POINTS_PER_INCH) * dpi),
+      quality: EMAIL_JPEG_QUALITY,
+    });
+  } catch (error) {
+    if (getErrorCode(error) === 'EDECODE') return null;
+    throw error;
+  }
+  return readStrippedJpeg(services.fileSystem, outputPath);
+}
