@@ -18,6 +18,7 @@ interface QuantizedVector {
 
 export type WordVectorLookup = (word: string) => QuantizedVector | undefined;
 
+/** @public Used by tools/word-vectors/build.ts. */
 export function encodeWordVectors(
   entries: { word: string; vector: Float32Array }[],
 ): Uint8Array {
