@@ -30,6 +30,7 @@ const LARGE_TEXT = { ...PHONE, name: 'large-text', fontScale: 2 };
 
 /** Long enough for a sheet's spring and a photo's load. */
 const SETTLE_DELAY_MS = 700;
+const MAX_IDLE_WAIT_MS = 4000;
 
 interface CaptureOptions {
   scenario?: string;
@@ -72,6 +73,7 @@ export function captureScreen(
     await emulateDevice(PHONE);
     await openApp(page, options.scenario);
     await navigate(page);
+    await waitForDeviceIdle(page);
 
     const devices = [
       PHONE,
@@ -109,4 +111,19 @@ async function findSeriousViolations(page: Page) {
         node => `${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`,
       ),
     );
+}
+
+/** Waits until the app stops reading its database and files, or gives up on a screen that keeps at it. */
+async function waitForDeviceIdle(page: Page) {
+  const deadline = Date.now() + MAX_IDLE_WAIT_MS;
+  let isIdle = false;
+  while (!isIdle && Date.now() < deadline) {
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    isIdle = await page
+      .waitForEvent('requestfinished', { timeout: SETTLE_DELAY_MS })
+      .then(
+        () => false,
+        () => true,
+      );
+  }
 }
