@@ -72,6 +72,7 @@ describe('the Family tab', () => {
     await renderApp(story);
     await openPersonSheet('Olive');
     await pressButton('This is me');
+    await pressButton('Yes, that’s me');
     expect(await findButton('Olive, You')).toBeOnTheScreen();
   });
 });

@@ -6,7 +6,7 @@ import {
   createTestStory,
   type TestStory,
 } from '../support/factories';
-import { addTestPerson } from '../support/family-factories';
+import { addTestPerson, addTestSelf } from '../support/family-factories';
 import {
   openTab,
   pressButton,
@@ -89,6 +89,18 @@ it('lists a person whose name matches', async () => {
 
   expect(
     await screen.findByRole('button', { name: /^Edith Hartley/ }),
+  ).toBeOnTheScreen();
+});
+
+it('lists a person by their kinship', async () => {
+  const story = await createTestStory();
+  const self = await addTestSelf(story, { name: 'Margaret' });
+  await addTestPerson(story, 'Tom', { kind: 'partner', anchorId: self.id });
+
+  await searchFor(story, 'partner');
+
+  expect(
+    await screen.findByRole('button', { name: 'Tom, Partner' }),
   ).toBeOnTheScreen();
 });
 

@@ -4,21 +4,18 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   buildPeopleListRows,
-  filterEntries,
   listPersonEntries,
   type PeopleListRow,
 } from '@/domain/family/people-list';
-import { formatLifespan } from '@/domain/family/person-text';
-import { joinDetails } from '@/domain/text';
+import { filterEntries } from '@/domain/search/text-filter';
 import type { FamilyDetails } from '@/hooks/family/use-family';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
 import { mergeClassNames } from '../ui/class-names';
 import { EmptyState } from '../ui/EmptyState';
-import { ListRow } from '../ui/ListRow';
 import { ScreenBody } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
 import { Text } from '../ui/Text';
-import { PersonAvatar } from './PersonAvatar';
+import { PersonRow } from './PersonRow';
 
 interface PeopleListProps {
   family: FamilyDetails;
@@ -48,23 +45,15 @@ export function PeopleList({
         </Text>
       );
     }
-    const { person, label } = item.entry;
     return (
       <CardSegment
         isFirst={rows[index - 1]?.kind !== 'person'}
         isLast={rows[index + 1]?.kind !== 'person'}
       >
-        <ListRow
-          title={person.name}
-          subtitle={joinDetails([label, formatLifespan(person)]) || undefined}
-          leading={
-            <PersonAvatar
-              person={person}
-              portrait={family.portraits[person.id]}
-              size={40}
-            />
-          }
-          onPress={() => onOpenPerson(person.id)}
+        <PersonRow
+          entry={item.entry}
+          portraits={family.portraits}
+          onOpen={onOpenPerson}
         />
       </CardSegment>
     );
@@ -98,7 +87,7 @@ export function PeopleList({
           <EmptyState
             icon={SearchX}
             title="Nobody found"
-            message="Try part of a name, or a word such as “cousin”."
+            message="Try the start of a name, or a word such as “cousin”."
           />
         </ScreenBody>
       )}

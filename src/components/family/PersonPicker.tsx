@@ -1,10 +1,13 @@
 import { partition } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { filterEntries, listPersonEntries } from '@/domain/family/people-list';
-import { formatLifespan } from '@/domain/family/person-text';
+import {
+  formatEntryDetails,
+  listPersonEntries,
+} from '@/domain/family/people-list';
 import { MAX_PERSON_NAME_LENGTH, type Person } from '@/domain/person';
-import { formatNumber, joinDetails } from '@/domain/text';
+import { filterEntries } from '@/domain/search/text-filter';
+import { formatNumber } from '@/domain/text';
 import type { FamilyDetails } from '@/hooks/family/use-family';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { ListGroup } from '../ui/ListGroup';
@@ -67,23 +70,21 @@ export function PersonPicker(props: PersonPickerProps): ReactNode {
       </View>
       {(matches.length > 0 || lastRow !== undefined) && (
         <ListGroup>
-          {matches.slice(0, MAX_ROW_COUNT).map(({ person, label }) => (
+          {matches.slice(0, MAX_ROW_COUNT).map(entry => (
             <ChoiceRow
-              key={person.id}
+              key={entry.person.id}
               role={role}
-              title={person.name}
-              subtitle={
-                joinDetails([label, formatLifespan(person)]) || undefined
-              }
+              title={entry.person.name}
+              subtitle={formatEntryDetails(entry)}
               leading={
                 <PersonAvatar
-                  person={person}
-                  portrait={family.portraits[person.id]}
+                  person={entry.person}
+                  portrait={family.portraits[entry.person.id]}
                   size={40}
                 />
               }
-              isSelected={selectedIds.includes(person.id)}
-              onPress={() => onSelect(person)}
+              isSelected={selectedIds.includes(entry.person.id)}
+              onPress={() => onSelect(entry.person)}
             />
           ))}
           {lastRow}

@@ -12,9 +12,9 @@ import { formatCount, formatNumber, joinDetails } from '@/domain/text';
 import { useMoment } from '@/hooks/moments/use-moment';
 import type { MapCamera } from '@/hooks/places/use-map-camera';
 import { FLOATING_SHADOW } from '@/theme/effects';
+import { MomentThumbnail } from '../photos/MomentThumbnail';
 import { Text } from '../ui/Text';
 import { MapMarker } from './MapMarker';
-import { MomentThumbnail } from './MomentThumbnail';
 
 const MARKER_SIZE = { width: CLUSTER_SPACING, height: CLUSTER_SPACING };
 

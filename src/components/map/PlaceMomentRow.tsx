@@ -8,11 +8,11 @@ import { isPrivate } from '@/domain/moment';
 import { getShortPlaceName } from '@/domain/place';
 import { joinDetails } from '@/domain/text';
 import { useMoment } from '@/hooks/moments/use-moment';
+import { MomentThumbnail } from '../photos/MomentThumbnail';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
-import { MomentThumbnail } from './MomentThumbnail';
 
 export function PlaceMomentRow({ momentId }: { momentId: string }): ReactNode {
   const navigation = useNavigation();

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Feather from 'lucide-react-native/icons/feather';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
@@ -9,9 +8,8 @@ import { getShortPlaceName } from '@/domain/place';
 import { createSnippet, matchesAnyPhrase } from '@/domain/search/highlights';
 import type { Phrase } from '@/domain/search/query';
 import { joinDetails } from '@/domain/text';
-import { useCategoryColor } from '@/hooks/use-theme';
 import type { MomentResult } from '@/lib/search/search-results';
-import { PhotoImage } from '../photos/PhotoImage';
+import { MomentThumbnail } from '../photos/MomentThumbnail';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Highlights } from './Highlights';
@@ -42,7 +40,7 @@ export function MomentResultRow({
       className="flex-row gap-3.5 pl-3.5 active:bg-secondary"
     >
       <View className="py-3">
-        <Thumbnail moment={moment} />
+        <MomentThumbnail moment={moment} className="h-16 w-16 rounded-field" />
       </View>
       <View className="flex-1 gap-0.5 border-t border-border py-3 pr-3.5">
         <View className="flex-row items-center gap-2">
@@ -79,21 +77,4 @@ function formatDetails(moment: MomentResult, phrases: Phrase[]): string {
     isMatch(place?.label) ? place?.label : getShortPlaceName(place),
     ...[category?.name, ...personNames].filter(name => isMatch(name)),
   ]);
-}
-
-function Thumbnail({ moment }: { moment: MomentResult }): ReactNode {
-  const color = useCategoryColor(moment.category?.color);
-  const [photo] = moment.photos;
-  return photo ? (
-    <PhotoImage
-      photo={photo}
-      size="thumbnail"
-      isCompact
-      className="h-16 w-16 rounded-field"
-    />
-  ) : (
-    <View className="h-16 w-16 items-center justify-center rounded-field bg-secondary">
-      <Feather aria-hidden size={24} color={color} />
-    </View>
-  );
 }

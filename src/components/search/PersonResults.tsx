@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import type { Person } from '@/domain/person';
 import { useOpenPerson } from '@/hooks/family/use-open-person';
 import { useResultPage } from '@/hooks/search/use-result-page';
-import { StoredPersonAvatar } from '../family/StoredPersonAvatar';
-import { ListRow } from '../ui/ListRow';
+import type { PersonResult } from '@/hooks/search/use-search';
+import { PersonRow } from '../family/PersonRow';
 import { ResultSection } from './ResultSection';
 
 /** Few enough that the moments below stay in view. */
@@ -11,7 +10,7 @@ const PERSON_PAGE_SIZE = 3;
 
 interface PersonResultsProps {
   query: string;
-  people: Person[];
+  people: PersonResult;
 }
 
 export function PersonResults({
@@ -19,16 +18,15 @@ export function PersonResults({
   people,
 }: PersonResultsProps): ReactNode {
   const openPerson = useOpenPerson();
-  const page = useResultPage(query, people, PERSON_PAGE_SIZE);
+  const page = useResultPage(query, people.entries, PERSON_PAGE_SIZE);
   return (
     <ResultSection title="People" onShowMore={page.showMore}>
-      {page.shownResults.map(person => (
-        <ListRow
-          key={person.id}
-          title={person.name}
-          subtitle={person.listLabel ?? undefined}
-          leading={<StoredPersonAvatar person={person} size={40} />}
-          onPress={() => openPerson(person.id)}
+      {page.shownResults.map(entry => (
+        <PersonRow
+          key={entry.person.id}
+          entry={entry}
+          portraits={people.portraits}
+          onOpen={openPerson}
         />
       ))}
     </ResultSection>

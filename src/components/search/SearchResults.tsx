@@ -29,7 +29,8 @@ function ResultSections({ keywords }: { keywords: KeywordResult }): ReactNode {
   const relatedIds = listRelatedIds(meaning, momentIds);
   if (!people) return <Skeleton className="h-48" />;
 
-  const isEmpty = people.length + momentIds.length + relatedIds.length === 0;
+  const hasPeople = people.entries.length > 0;
+  const isEmpty = !hasPeople && momentIds.length + relatedIds.length === 0;
   return (
     <>
       {meaning?.isAvailable === false && (
@@ -39,7 +40,7 @@ function ResultSections({ keywords }: { keywords: KeywordResult }): ReactNode {
           message="You can still search for the words you wrote, and for names, places and years."
         />
       )}
-      {people.length > 0 && <PersonResults query={query} people={people} />}
+      {hasPeople && <PersonResults query={query} people={people} />}
       {momentIds.length > 0 && (
         <MomentResults
           title={formatCount(momentIds.length, 'match', 'matches')}

@@ -1,9 +1,12 @@
-import { deburr, groupBy, upperFirst } from 'es-toolkit';
+import { groupBy, upperFirst } from 'es-toolkit';
 import type { Person } from '../person';
+import { toSearchText } from '../search/text-filter';
+import { joinDetails } from '../text';
 import { computeGenerations } from './generations';
 import type { FamilyGraph } from './graph';
+import { formatLifespan } from './person-text';
 
-interface PersonEntry {
+export interface PersonEntry {
   person: Person;
   /** The user's own label, or else the kinship. */
   label: string | null;
@@ -43,22 +46,19 @@ export function listPersonEntries(
     return {
       person,
       label: person.listLabel || (kinship ? upperFirst(kinship) : null),
-      searchText: normalizeText(
+      searchText: toSearchText(
         [person.name, person.listLabel, kinship].join(' '),
       ),
     };
   });
 }
 
-/** Keeps the entries that contain every word of `query`, ignoring case and accents. */
-export function filterEntries<Entry extends Pick<PersonEntry, 'searchText'>>(
-  entries: Entry[],
-  query: string,
-): Entry[] {
-  const words = normalizeText(query).split(/\s+/);
-  return entries.filter(({ searchText }) =>
-    words.every(word => searchText.includes(word)),
-  );
+/** Formats "Mum · 1929–2016". Undefined without a label or a date. */
+export function formatEntryDetails({
+  person,
+  label,
+}: PersonEntry): string | undefined {
+  return joinDetails([label, formatLifespan(person)]) || undefined;
 }
 
 /** Groups `entries` under a heading for each generation, nearest to self first. */
@@ -85,8 +85,4 @@ export function buildPeopleListRows(
     const group = groups[title];
     return group ? [{ kind: 'heading', title }, ...group.map(toRow)] : [];
   });
-}
-
-export function normalizeText(text: string): string {
-  return deburr(text).toLowerCase().replace(/’/g, "'");
 }

@@ -147,15 +147,20 @@ function addMissingLinks(family: Family, links: RelationLink[]): Family {
   );
 }
 
-/** A parent fills in the child's placeholder parent, when there is one. */
+/** A parent fills in the child's placeholder parent, unless they are its partner. */
 function addLink(family: Family, link: RelationLink): Family {
   const { nodesById } = buildFamilyGraph(family.people, family.relations);
   const child = nodesById.get(link.toPersonId);
   const placeholder = findPlaceholderParent(child);
+  const isLinkedPerson = ({ person }: FamilyNode): boolean =>
+    person.id === link.fromPersonId;
   const isNewParent =
-    link.kind === 'parent' &&
-    !child?.parents.some(({ person }) => person.id === link.fromPersonId);
-  if (placeholder && isNewParent) {
+    link.kind === 'parent' && !child?.parents.some(isLinkedPerson);
+  if (
+    isNewParent &&
+    placeholder &&
+    !placeholder.partners.some(isLinkedPerson)
+  ) {
     return replacePlaceholder(family, placeholder, link.fromPersonId);
   }
   const error = validateRelation(family, link);

@@ -13,13 +13,17 @@ export interface FamilyDetails extends StoredFamily {
   portraits: Portraits;
 }
 
-/** Reads everyone in the open story. `usePeople` reads only a few. */
-export function useFamily(): FamilyDetails | undefined {
+/**
+ * Reads everyone in the open story; `usePeople` reads only a few. A tab stays
+ * mounted, so it passes false while hidden, or every saved photo would read them again.
+ */
+export function useFamily(isEnabled = true): FamilyDetails | undefined {
   const { id: storyId } = useActiveStory();
   // The graph is built outside the query, whose cache compares results recursively.
   const { data } = useDatabaseQuery({
     key: ['family', storyId],
     tables: [people, relations, photos],
+    isEnabled,
     read: async connection => {
       const family = await readFamily(connection, storyId);
       return {

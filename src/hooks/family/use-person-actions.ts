@@ -62,9 +62,20 @@ export function useUnlinkRelative(
   }).mutate;
 }
 
+/** Asks first, as no screen takes the mark off again. */
 export function useMarkAsSelf(person: Person): () => void {
   const services = useServices();
-  return useMutation({ mutationFn: () => markAsSelf(services, person) }).mutate;
+  return useMutation({
+    mutationFn: async () => {
+      const isConfirmed = await confirmAction({
+        title: `Are you ${person.name}?`,
+        message:
+          'Everyone in the tree will be shown by how they’re related to you.',
+        confirmLabel: 'Yes, that’s me',
+      });
+      if (isConfirmed) await markAsSelf(services, person);
+    },
+  }).mutate;
 }
 
 /** Adds an unconnected person by name alone, and passes their id to `onAdded`. */

@@ -30,7 +30,7 @@ export function useTreeScene(graph: FamilyGraph, focusId: string): TreeScene {
   return scene;
 }
 
-interface SceneCamera {
+export interface SceneCamera {
   values: CameraValues;
   mountedCamera: Camera;
   showFocus: () => void;

@@ -1,20 +1,24 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { getTableName } from 'drizzle-orm';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { INDEXED_TABLES } from '@/db/repositories/index-queue';
 import { MOMENT_DETAILS_TABLES } from '@/db/repositories/moments';
-import { listPeople } from '@/db/repositories/people';
 import { people } from '@/db/schema/records';
-import type { Person } from '@/domain/person';
-import { findPeople, indexPeople } from '@/domain/search/person-search';
+import {
+  listPersonEntries,
+  type PersonEntry,
+} from '@/domain/family/people-list';
 import { parseQuery } from '@/domain/search/query';
+import { filterEntries } from '@/domain/search/text-filter';
+import type { Portraits } from '@/lib/family/read-portraits';
 import { searchKeywords } from '@/lib/search/keyword-search';
 import { searchMeaning, type MeaningResult } from '@/lib/search/meaning-search';
 import {
   readMomentResults,
   type MomentResult,
 } from '@/lib/search/search-results';
+import { useFamily } from '../family/use-family';
 import { useActiveStory } from '../stories/use-active-story';
 import { useDatabaseQuery } from '../use-database-query';
 import { useServices } from '../use-services';
@@ -49,16 +53,22 @@ export function useEmbedderPreload(): void {
   }, [embedder]);
 }
 
+export interface PersonResult {
+  entries: PersonEntry[];
+  portraits: Portraits;
+}
+
 /** Returns undefined until the people are read. */
-export function usePersonSearch(query: string): Person[] | undefined {
-  const { id: storyId } = useActiveStory();
-  const { data: index } = useDatabaseQuery({
-    key: ['searchablePeople', storyId],
-    tables: [people],
-    read: async connection =>
-      indexPeople(await listPeople(connection, storyId)),
-  });
-  return index && findPeople(index, parseQuery(query));
+export function usePersonSearch(query: string): PersonResult | undefined {
+  const { graph, kinships, portraits } = useFamily(useIsFocused()) ?? {};
+  // A keystroke must not tokenize every name again.
+  const entries = useMemo(
+    () => graph && kinships && listPersonEntries(graph, kinships),
+    [graph, kinships],
+  );
+  if (!entries || !portraits) return undefined;
+  const hasWords = parseQuery(query).length > 0;
+  return { entries: hasWords ? filterEntries(entries, query) : [], portraits };
 }
 
 export function useMomentResults(

@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import List from 'lucide-react-native/icons/list';
 import Network from 'lucide-react-native/icons/network';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -26,7 +26,7 @@ import type { TabParams } from '@/navigation/routes';
 export function FamilyScreen({
   route,
 }: BottomTabScreenProps<TabParams, 'Family'>): ReactNode {
-  const family = useFamily();
+  const family = useFamily(useIsFocused());
   const view = useFamilyView(route.params);
   return (
     <Screen>

@@ -1,9 +1,9 @@
 import { computeKinships } from '@/domain/family/kinship';
 import {
   buildPeopleListRows,
-  filterEntries,
   listPersonEntries,
 } from '@/domain/family/people-list';
+import { filterEntries } from '@/domain/search/text-filter';
 import {
   formatLifespan,
   getInitial,

@@ -131,6 +131,21 @@ describe('addRelative', () => {
 });
 
 describe('linkRelative', () => {
+  it('makes the placeholder’s partner a second parent', async () => {
+    const { story, self } = await createStoryWithSelf();
+    await addTestPerson(story, 'Peter', { kind: 'sibling', anchorId: self.id });
+    const family = await readTestFamily(story);
+    const mum = await addTestPerson(story, 'Mum', {
+      kind: 'partner',
+      anchorId: family.people.find(person => person.isPlaceholder).id,
+    });
+    await linkRelative(story, mum, { kind: 'parent', anchorId: self.id });
+    expect(await readRelativeNames(story, 'Me', 'parents')).toEqual([
+      'Mum',
+      'Unknown parent',
+    ]);
+  });
+
   it.each([
     ['an ancestor as a child', 'mum', 'child', 'child', 'cycle'],
     ['a parent twice', 'mum', 'parent', 'self', 'duplicate'],

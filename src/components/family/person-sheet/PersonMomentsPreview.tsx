@@ -1,4 +1,3 @@
-import Feather from 'lucide-react-native/icons/feather';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
@@ -8,9 +7,8 @@ import type { MomentDetails } from '@/domain/moment';
 import type { Person } from '@/domain/person';
 import { formatCount } from '@/domain/text';
 import { usePersonMoments } from '@/hooks/family/use-person-moments';
-import { PhotoImage } from '../../photos/PhotoImage';
+import { MomentThumbnail } from '../../photos/MomentThumbnail';
 import { Button } from '../../ui/Button';
-import { Icon } from '../../ui/Icon';
 import { Skeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 
@@ -78,7 +76,6 @@ function MomentTile({
   moment: MomentDetails;
   onPress: () => void;
 }): ReactNode {
-  const [photo] = moment.photos;
   const date = formatMomentDate({
     ...moment,
     endDate: null,
@@ -91,18 +88,7 @@ function MomentTile({
       onPress={() => onPress()}
       className="w-32 active:opacity-70"
     >
-      {photo ? (
-        <PhotoImage
-          photo={photo}
-          size="thumbnail"
-          isCompact
-          className="h-24 rounded-field"
-        />
-      ) : (
-        <View className="h-24 items-center justify-center rounded-field bg-accent">
-          <Icon icon={Feather} size={28} color="accentForeground" />
-        </View>
-      )}
+      <MomentThumbnail moment={moment} className="h-24 rounded-field" />
       <Text
         variant="cardTitle"
         numberOfLines={2}

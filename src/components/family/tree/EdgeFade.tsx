@@ -1,6 +1,7 @@
 import { useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import type { Edge } from '@/domain/family/tree-camera';
 import { useThemeColors } from '@/hooks/use-theme';
 
 const FADES = {
@@ -16,10 +17,15 @@ const FADES = {
     className: 'absolute inset-x-0 top-0 h-8',
     direction: { x1: 0, y1: 0, x2: 0, y2: 1 },
   },
+  // Opaque from the middle of the tab bar down, so that no name shows below it.
+  bottom: {
+    className: 'absolute inset-x-0 bottom-0 h-32',
+    direction: { x1: 0, y1: 0.55, x2: 0, y2: 0 },
+  },
 };
 
 /** Fades the tree into the background where it runs off an edge. */
-export function EdgeFade({ edge }: { edge: keyof typeof FADES }): ReactNode {
+export function EdgeFade({ edge }: { edge: Edge }): ReactNode {
   const gradientId = useId();
   const { background } = useThemeColors();
   const { className, direction } = FADES[edge];

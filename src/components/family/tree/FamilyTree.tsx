@@ -1,16 +1,9 @@
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  getVisibleBox,
-  isScaleReadable,
-  type Size,
-} from '@/domain/family/tree-camera';
+import { getVisibleBox, type Size } from '@/domain/family/tree-camera';
 import { listNodesInBox, toLayoutBox } from '@/domain/family/tree-scene';
 import type { FamilyDetails } from '@/hooks/family/use-family';
 import {
@@ -21,10 +14,10 @@ import {
 } from '@/hooks/family/use-tree-camera';
 import { useSceneCamera, useTreeScene } from '@/hooks/family/use-tree-scene';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
-import { IconButton } from '../../ui/IconButton';
 import { EdgeArrows } from './EdgeArrows';
 import { EdgeFade } from './EdgeFade';
 import { TreeConnectors } from './TreeConnectors';
+import { TreeControls } from './TreeControls';
 import { TreeNodeView } from './TreeNodeView';
 
 interface FamilyTreeProps {
@@ -122,29 +115,17 @@ function TreeCanvas({
           </Animated.View>
         </View>
       </GestureDetector>
-      {edges.map(
-        edge => edge !== 'bottom' && <EdgeFade key={edge} edge={edge} />,
-      )}
+      {edges.map(edge => (
+        <EdgeFade key={edge} edge={edge} />
+      ))}
       <View pointerEvents="box-none" className="absolute" style={viewport}>
         <EdgeArrows edges={edges} onPress={camera.stepToward} />
-        <View className="absolute bottom-0 right-[25px] gap-2">
-          {!isScaleReadable(camera.mountedCamera.scale) ? (
-            <IconButton icon={ZoomIn} label="Zoom in" onPress={camera.zoomIn} />
-          ) : (
-            edges.length > 0 && (
-              <IconButton
-                icon={ZoomOut}
-                label="Zoom out"
-                onPress={camera.showOverview}
-              />
-            )
-          )}
-          <IconButton
-            icon={LocateFixed}
-            label={selfId === undefined ? 'Centre the tree' : 'Back to you'}
-            onPress={showSelf}
-          />
-        </View>
+        <TreeControls
+          camera={camera}
+          hasOverflow={edges.length > 0}
+          homeLabel={selfId === undefined ? 'Centre the tree' : 'Back to you'}
+          onHome={showSelf}
+        />
       </View>
     </>
   );

@@ -9,9 +9,9 @@ import {
   listConnectorsInBox,
   type TreeScene,
 } from '@/domain/family/tree-scene';
+import { useFadeIn } from '@/hooks/family/use-fade-in';
 import { TREE_TIMING } from '@/hooks/family/use-tree-camera';
 import { useThemeColors } from '@/hooks/use-theme';
-import { useFadeIn } from '@/hooks/family/use-fade-in';
 
 const CORNER_RADIUS = 12;
 

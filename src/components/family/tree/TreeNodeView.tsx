@@ -9,11 +9,11 @@ import type { TreeNode } from '@/domain/family/tree-layout';
 import { SCREEN_LAYOUT_OPTIONS } from '@/domain/family/tree-scene';
 import type { DevicePhoto } from '@/domain/photo';
 import { formatCount } from '@/domain/text';
+import { useFadeIn } from '@/hooks/family/use-fade-in';
 import { TREE_TIMING } from '@/hooks/family/use-tree-camera';
 import { mergeClassNames } from '../../ui/class-names';
 import { Text } from '../../ui/Text';
 import { PersonAvatar } from '../PersonAvatar';
-import { useFadeIn } from '@/hooks/family/use-fade-in';
 
 const { nodeWidth, nodeHeight, avatarSize } = SCREEN_LAYOUT_OPTIONS;
 const FOCUS_AVATAR_SIZE = 78;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { MomentDetails } from '@/domain/moment';
 import { useCategoryColor } from '@/hooks/use-theme';
-import { PhotoImage } from '../photos/PhotoImage';
+import { PhotoImage } from './PhotoImage';
 import { mergeClassNames } from '../ui/class-names';
 import { Icon } from '../ui/Icon';
 
