@@ -23,7 +23,7 @@ export function TreeControls({
 }: TreeControlsProps): ReactNode {
   const isReadable = isScaleReadable(camera.mountedCamera.scale);
   return (
-    <View className="absolute bottom-0 right-[25px] gap-2">
+    <View className="absolute bottom-0 right-[25px] flex-row gap-2">
       {!isReadable && (
         <IconButton icon={ZoomIn} label="Zoom in" onPress={camera.zoomIn} />
       )}

@@ -67,6 +67,8 @@ export function TreeNodeView(props: TreeNodeViewProps): ReactNode {
         <RingedAvatar {...props} />
         <Text
           numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.8}
           maxFontSizeMultiplier={1}
           className={mergeClassNames(
             'mt-1 font-serif-semibold text-[15px] leading-[20px]',
