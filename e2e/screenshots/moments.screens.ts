@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
-import { chooseFiles, pressButton } from '../support/app';
+import { chooseFiles, openTab, pressButton } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
-import { openMoment } from '../support/map';
 import { buildPhotoFile } from '../support/photos';
 
 async function openWedding(page: Page) {
-  await openMoment(page, 'Our wedding day');
+  await openTab(page, 'Search');
+  await page.getByRole('searchbox').fill('wedding');
+  await pressButton(page, /^Our wedding day/);
   await page.getByRole('button', { name: 'Edit', exact: true }).waitFor();
 }
 
