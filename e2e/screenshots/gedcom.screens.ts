@@ -12,7 +12,7 @@ const OPTIONS = { scenario: 'empty-story' };
 const COUSINS = Array.from(
   { length: 26 },
   (_, index) =>
-    `0 @C${index}@ INDI|1 NAME ${['Ann', 'Peter', 'Rose'][index % 3]} /Hale/|1 BIRT|2 DATE ${index === 1 ? '01/02/1950' : 1950 + index}|1 FAMC @F1@`,
+    `0 @C${index}@ INDI|1 NAME ${['Ann', 'Peter', 'Rose'][index % 3]} /Hale/|1 BIRT|2 DATE ${1950 + index}|${index === 1 ? '1 DEAT|2 DATE 01/02/2010|' : ''}1 FAMC @F1@`,
 );
 const STRANGERS = buildAncestors(2).map(record =>
   record.replaceAll('@I', '@X').replaceAll('@F', '@G'),

@@ -46,4 +46,6 @@ captureScreen('editor-question', OPTIONS, page =>
   pressButton(page, 'Where were you born?'),
 );
 
-captureScreen('timeline-on-this-day', { scenario: 'anniversary' });
+captureScreen('timeline-on-this-day', { scenario: 'anniversary' }, page =>
+  page.getByTestId('moment-card').first().waitFor(),
+);

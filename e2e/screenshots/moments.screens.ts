@@ -21,11 +21,14 @@ async function writeMoment(page: Page) {
   await page.getByLabel('When year').fill('1963');
 }
 
-captureScreen('timeline', { isMain: true });
-
-captureScreen('timeline-jumped', {}, page =>
-  pressButton(page, 'Go to the 1980s'),
+captureScreen('timeline', { isMain: true }, page =>
+  page.getByTestId('moment-card').first().waitFor(),
 );
+
+captureScreen('timeline-jumped', {}, async page => {
+  await pressButton(page, 'Go to the 1980s');
+  await page.getByRole('button', { name: /^Nights at the Gazette/ }).waitFor();
+});
 
 captureScreen('timeline-empty', { scenario: 'empty-story' });
 
@@ -48,7 +51,9 @@ captureScreen('timeline-draft', {}, async page => {
   await page.getByText('You were in the middle').waitFor();
 });
 
-captureScreen('timeline-missing-photos', { scenario: 'photos-missing' });
+captureScreen('timeline-missing-photos', { scenario: 'photos-missing' }, page =>
+  page.getByLabel('Photo missing').first().waitFor(),
+);
 
 captureScreen('timeline-menu', {}, page => pressButton(page, 'More'));
 

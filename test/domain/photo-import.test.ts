@@ -76,6 +76,17 @@ describe('a proposal', () => {
     expect(getChosenPhotos(proposal, 1)).toEqual([photos[3]]);
   });
 
+  it('keeps a chosen photo after a merge', () => {
+    const proposals = [
+      createProposal('a', [buildPhoto('10T09')], null),
+      togglePhoto(createProposal('b', photos, null), photos[3].id, 1),
+    ];
+
+    const [merged] = mergeWithPrevious(proposals, 'b');
+
+    expect(getChosenPhotos(merged, 1)).toEqual([photos[3]]);
+  });
+
   it('spans both dates after a merge', () => {
     const proposals = [
       createProposal('a', photos, null),

@@ -35,7 +35,7 @@ it('names the people who are left out before anything is written', async () => {
   );
   await pressButton(/^Zoë Hale/);
 
-  await pressButton('Not connected to you, 1');
+  await pressButton('Not linked to you, 1');
 
   expect(await screen.findByText('A Stranger')).toBeOnTheScreen();
 });

@@ -55,7 +55,8 @@ export function ImportReview({
             {hasPeople ? `${addedText} to add` : 'Nobody new to add'}
           </Text>
           <Text className="text-muted-foreground">
-            With you as {file.people.find(({ id }) => id === selfId)?.name}.
+            In this tree, you are{' '}
+            {file.people.find(({ id }) => id === selfId)?.name}.
           </Text>
         </View>
         <ListGroup>

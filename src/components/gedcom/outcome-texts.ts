@@ -34,7 +34,7 @@ export const OUTCOME_TEXTS: Record<
   },
   unconnected: {
     icon: Unlink,
-    title: 'Not connected to you',
+    title: 'Not linked to you',
     message: 'Nothing in the file links these people to you.',
   },
 };

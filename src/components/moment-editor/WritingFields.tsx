@@ -20,7 +20,11 @@ export function WritingFields(): ReactNode {
           {prompt.question}
         </Text>
       )}
-      <StoryTextField />
+      <StoryTextField
+        placeholder={
+          prompt ? 'Write your answer here' : 'What do you remember?'
+        }
+      />
     </View>
   );
 }
@@ -52,7 +56,7 @@ function TitleField(): ReactNode {
   );
 }
 
-function StoryTextField(): ReactNode {
+function StoryTextField({ placeholder }: { placeholder: string }): ReactNode {
   const {
     field: { ref, value, onChange },
   } = useController<MomentForm, 'text'>({ name: 'text' });
@@ -63,7 +67,7 @@ function StoryTextField(): ReactNode {
       <TextInput
         ref={ref}
         label="What happened"
-        placeholder="What do you remember?"
+        placeholder={placeholder}
         variant="story"
         multiline
         scrollEnabled={false}

@@ -1,8 +1,6 @@
-import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { formatMomentDate } from '@/domain/dates';
-import { MAX_PHOTOS_PER_MOMENT } from '@/domain/limits';
 import {
   getChosenPhotos,
   getProposalTitle,
@@ -33,28 +31,29 @@ export function ProposalCard({
   const { dates, photos, isSkipped } = proposal;
   const title = getProposalTitle(proposal);
   const chosenPhotos = getChosenPhotos(proposal, photoLimit);
-  const photoCount = formatCount(photos.length, 'photo');
-  const photoText =
-    chosenPhotos.length < photos.length
-      ? `${chosenPhotos.length} of ${photoCount}`
-      : photoCount;
-  const dateText = dates ? formatMomentDate(dates) : 'Tap to give it a year';
-  const skippedText = proposal.isOccasionInStory
-    ? 'Your story already has a photo of this'
-    : 'Skipped';
+  const leadPhoto = chosenPhotos[0] ?? photos[0];
+  const details = listDetails(proposal, chosenPhotos.length).filter(
+    detail => detail !== title,
+  );
 
   return (
-    <Card className="mx-5 mb-3">
+    <Card className="mx-5 mb-2.5 flex-row">
       <Pressable
         role="button"
-        aria-label={`Edit ${title}, ${dateText}`}
+        aria-label={[`Edit ${title}`, ...details].join(', ')}
         onPress={onEdit}
-        className="gap-3 p-4 active:opacity-70"
+        className="flex-1 flex-row items-center gap-3 py-2.5 pl-2.5 active:opacity-70"
       >
-        <View className="gap-0.5 pr-10">
+        <View className={mergeClassNames('w-20', isSkipped && 'opacity-40')}>
+          {leadPhoto && <CandidateImage photo={leadPhoto} />}
+        </View>
+        <View className="flex-1">
           <Text
             variant="cardTitle"
-            className={mergeClassNames(isSkipped && 'text-muted-foreground')}
+            className={mergeClassNames(
+              'text-[17px] leading-[23px]',
+              isSkipped && 'text-muted-foreground',
+            )}
           >
             {title}
           </Text>
@@ -64,7 +63,7 @@ export function ProposalCard({
               !dates && !isSkipped && 'font-sans-semibold text-primary',
             )}
           >
-            {isSkipped ? skippedText : `${dateText} · ${photoText}`}
+            {details.join('\n')}
           </Text>
           {isOverLimit && (
             <Text variant="label" className="pt-1 text-premium-foreground">
@@ -72,27 +71,32 @@ export function ProposalCard({
             </Text>
           )}
         </View>
-        {!isSkipped && chosenPhotos.length > 0 && (
-          <View className="flex-row gap-2">
-            {range(MAX_PHOTOS_PER_MOMENT).map(index => (
-              <View key={index} className="flex-1">
-                {chosenPhotos[index] && (
-                  <CandidateImage photo={chosenPhotos[index]} />
-                )}
-              </View>
-            ))}
-          </View>
-        )}
       </Pressable>
       <Pressable
         role="checkbox"
         aria-label={`Include ${title}`}
         aria-checked={!isSkipped}
         onPress={() => onChange({ ...proposal, isSkipped: !isSkipped })}
-        className="absolute right-0 top-0 p-4 active:opacity-60"
+        className="justify-center pl-2 pr-3 active:opacity-60"
       >
         <CheckMark isChecked={!isSkipped} />
       </Pressable>
     </Card>
   );
+}
+
+function listDetails(
+  { dates, photos, isSkipped, isOccasionInStory }: Proposal,
+  chosenCount: number,
+): string[] {
+  if (isSkipped)
+    return [isOccasionInStory ? 'Already in your story' : 'Skipped'];
+  if (!dates) return ['Tap to give it a year'];
+  const photoCountText = formatCount(photos.length, 'photo');
+  return [
+    formatMomentDate(dates),
+    chosenCount < photos.length
+      ? `${chosenCount} of ${photoCountText}`
+      : photoCountText,
+  ];
 }

@@ -1,5 +1,4 @@
 import Info from 'lucide-react-native/icons/info';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FREE_LIMITS } from '@/domain/limits';
@@ -27,41 +26,45 @@ export function ReviewNotes({
   isAccessDenied,
 }: ReviewNotesProps): ReactNode {
   const undatedCount = review.proposals.filter(needsDate).length;
-  const omissions = describeOmissions({ ...scan, undatedCount });
+  const limitText = describeFreeLimit(review);
+  const message = [describeOmissions({ ...scan, undatedCount }), limitText]
+    .filter(Boolean)
+    .join(' ');
+  const limitKind = review.overLimitIds.size > 0 ? 'moments' : 'photos';
+
   return (
     <View className="gap-3 px-5 pb-4">
       <Text className="text-muted-foreground">
-        Tap a moment to change its title, date or photos. Untick any you don’t
-        want.
+        Tap a moment to change it. Untick any you don’t want.
       </Text>
       {isAccessDenied && <PhotoAccessCallout />}
-      <FreeLimitCallout review={review} />
-      {omissions !== '' && <Callout icon={Info} message={omissions} />}
+      {message !== '' && (
+        <Callout icon={Info} message={message}>
+          {limitText && (
+            <Button
+              label="See Premium"
+              variant="text"
+              size="compact"
+              onPress={() => void requestPremium(limitKind)}
+            />
+          )}
+        </Callout>
+      )}
     </View>
   );
 }
 
-function FreeLimitCallout({ review }: { review: PhotoReview }): ReactNode {
-  const { proposals, overLimitIds, photoLimit } = review;
-  const overLimitCount = overLimitIds.size;
+function describeFreeLimit({
+  proposals,
+  overLimitIds,
+  photoLimit,
+}: PhotoReview): string | undefined {
+  if (overLimitIds.size > 0)
+    return `A free story holds ${FREE_LIMITS.moments} moments with one photo each, so ${formatNumber(overLimitIds.size)} of these won’t be saved.`;
   const arePhotosLimited =
     photoLimit === FREE_LIMITS.photos &&
     proposals.some(({ photos }) => photos.length > photoLimit);
-  if (overLimitCount === 0 && !arePhotosLimited) return null;
-  const message =
-    overLimitCount > 0
-      ? `A free story holds ${FREE_LIMITS.moments} moments with one photo each, so ${formatNumber(overLimitCount)} of these won’t be saved.`
-      : 'A free story keeps one photo for each moment.';
-  return (
-    <Callout icon={Sparkles} message={message}>
-      <Button
-        label="See Premium"
-        variant="text"
-        size="compact"
-        onPress={() =>
-          void requestPremium(overLimitCount > 0 ? 'moments' : 'photos')
-        }
-      />
-    </Callout>
-  );
+  return arePhotosLimited
+    ? 'A free story keeps one photo for each moment.'
+    : undefined;
 }

@@ -131,6 +131,7 @@ function DecadeList({
         onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
         viewabilityConfig={VIEWABILITY}
         ListHeaderComponent={header}
+        ListHeaderComponentStyle={hasRail && RAIL_CLEARANCE}
         contentContainerStyle={{ paddingBottom }}
         showsVerticalScrollIndicator={!hasRail}
       />
@@ -146,6 +147,9 @@ function DecadeList({
     </View>
   );
 }
+
+/** Added to the margin of `header`, so that it ends where the cards do. */
+const RAIL_CLEARANCE = { paddingRight: 16 };
 
 const VIEWABILITY = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 };
 

@@ -9,6 +9,7 @@ import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBackButton } from '@/hooks/use-android-back-button';
+import { useRevealFocusedInput } from '@/hooks/use-reveal-focused-input';
 import { IsInSheetContext } from './sheet-context';
 import { Text } from './Text';
 
@@ -33,6 +34,7 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const insets = useSafeAreaInsets();
+  const { scrollViewRef, contentRef } = useRevealFocusedInput(isOpen);
   useAndroidBackButton(isOpen, onClose);
 
   const setPresented = useEffectEvent((isPresented: boolean) => {
@@ -65,9 +67,13 @@ export function Sheet({
       backgroundComponent={Background}
       handleComponent={Handle}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+      >
         <IsInSheetContext value>
           <View
+            ref={contentRef}
             role="dialog"
             aria-modal
             aria-label={title ?? 'Sheet'}

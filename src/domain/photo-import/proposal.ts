@@ -142,13 +142,16 @@ export function mergeWithPrevious(
   const index = proposals.findIndex(proposal => proposal.id === id);
   const [previous, current] = [proposals[index - 1], proposals[index]];
   if (!previous || !current) return proposals;
+  const chosenPhotoIds = [previous, current].flatMap(
+    proposal => proposal.chosenPhotoIds ?? [],
+  );
   const merged: Proposal = {
     ...previous,
     customTitle: previous.customTitle || current.customTitle,
     dates: mergeDates(previous.dates, current.dates),
     place: previous.place ?? current.place,
     photos: [...previous.photos, ...current.photos],
-    chosenPhotoIds: previous.chosenPhotoIds ?? current.chosenPhotoIds,
+    chosenPhotoIds: chosenPhotoIds.length > 0 ? chosenPhotoIds : null,
     isSkipped: false,
   };
   return [

@@ -43,7 +43,9 @@ export function WelcomeScreen({
       />
       <Button
         label="Restore from backup file"
-        variant="secondary"
+        variant="text"
+        size="compact"
+        className="mt-1"
         isDisabled={isCreating}
         onPress={() => navigation.navigate('Restore')}
       />

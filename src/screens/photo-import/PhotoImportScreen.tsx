@@ -71,7 +71,7 @@ function getIntroduction({ data, error }: PhotoScan): {
       message: describeOmissions({ ...data, undatedCount: 0 }),
     };
   return {
-    title: 'Let your photos begin',
+    title: 'Turn photos into moments',
     message:
       'Choose as many as you like. We’ll sort them into moments by when and where they were taken, and you check them before anything is saved.',
   };

@@ -41,7 +41,7 @@ export function TimelineScreen(): ReactNode {
           onSelect={selectCategory}
         />
       )}
-      <DraftCallout />
+      {!hasMoments && <DraftCallout />}
       <TimelineList
         header={category ? undefined : <TimelineSuggestions />}
         filter={{ storyId: story.id, categoryId: category?.id }}

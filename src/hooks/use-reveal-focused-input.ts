@@ -1,0 +1,32 @@
+import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type RefObject } from 'react';
+import { Keyboard, TextInput, type View } from 'react-native';
+
+/** The room left above the input, for its label. */
+const TOP_CLEARANCE = 80;
+
+/**
+ * The keyboard shortens a tall sheet, and iOS does not scroll its content.
+ * While `isActive`, this scrolls to the focused input once the keyboard is up.
+ */
+export function useRevealFocusedInput(isActive: boolean): {
+  scrollViewRef: RefObject<BottomSheetScrollViewMethods | null>;
+  contentRef: RefObject<View | null>;
+} {
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
+
+  useEffect(() => {
+    if (!isActive) return undefined;
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      const content = contentRef.current;
+      if (!content) return;
+      TextInput.State.currentlyFocusedInput()?.measureLayout(content, (_x, y) =>
+        scrollViewRef.current?.scrollTo({ y: Math.max(0, y - TOP_CLEARANCE) }),
+      );
+    });
+    return () => subscription.remove();
+  }, [isActive]);
+
+  return { scrollViewRef, contentRef };
+}
