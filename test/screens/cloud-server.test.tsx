@@ -103,6 +103,24 @@ describe('joining from a new phone', () => {
   });
 });
 
+it('does not join when the user declines to share the phone’s stories', async () => {
+  const { phrase } = await createServerAccount(getServer());
+  const phone = await createTestStory();
+  await renderApp(phone);
+  await openCloudSettings();
+  await press('radio', 'A family server');
+  await pressButton('Join with my 12 words');
+  await typeText('Server address', getServer().url);
+  await typeText('Your 12 words', phrase);
+  await pressButton('Join');
+  await screen.findByText(/Private moments too/);
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Cancel' }).at(-1)!);
+
+  await screen.findByRole('button', { name: 'Join', busy: false });
+  expect(phone.secureStorage.secrets.size).toBe(0);
+});
+
 describe('with a connected server', () => {
   async function createConnectedPhone() {
     const account = await createServerAccount(getServer());
@@ -164,6 +182,7 @@ describe('with a connected server', () => {
     await pressButton('Type my 12 words');
     await typeText('Your 12 words', account.phrase);
     await pressButton('Join');
+    await pressButton('Share and join');
 
     expect(await findHeading('Up to date')).toBeOnTheScreen();
   });

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { setAppLockEnabled } from '@/lib/app-lock/app-lock-setting';
 import { simulateAppState } from '../support/app-state';
 import {
   addMoments,
@@ -61,6 +62,17 @@ it('opens the photo on Try again once it has downloaded', async () => {
   expect(await screen.findByLabelText('Title')).toBeOnTheScreen();
 });
 
+it('leaves out a shared file that is not a picture', async () => {
+  const story = await createTestStory();
+  await sharePhoto(story);
+  const textPath = await writeCacheFile(story, Buffer.from('not a picture'));
+  story.shareInbox.sharedPaths.push(textPath);
+
+  await renderApp(story);
+
+  expect(await screen.findByText(/^1 file couldn’t be/)).toBeOnTheScreen();
+});
+
 describe('a full free story', () => {
   async function shareIntoFullStory() {
     const story = await createTestStory();
@@ -106,6 +118,20 @@ it('tells the Share Extension of the open story', async () => {
       categories: expect.arrayContaining([
         { id: expect.any(String), name: 'Travel' },
       ]),
+    });
+  });
+});
+
+it('gives the Share Extension no names while the app lock is on', async () => {
+  const story = await createTestStory();
+  await setAppLockEnabled(story, true);
+
+  await renderApp(story);
+
+  await waitFor(() => {
+    expect(story.shareInbox.destination).toMatchObject({
+      storyName: 'Your story',
+      categories: [],
     });
   });
 });

@@ -82,7 +82,7 @@ function RestoreNotes({ backup }: { backup: Backup }): ReactNode {
         <Callout
           icon={Users}
           title="This is a family copy"
-          message="It holds no Private moments, so it can’t bring any back."
+          message="It holds no Private moments. If it replaces your own story, you’ll lose the ones you have."
         />
       )}
       {missingPhotoCount > 0 && (

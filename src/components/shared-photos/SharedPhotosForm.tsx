@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { getLimit } from '@/domain/limits';
 import { momentSchema } from '@/domain/moment';
-import { formatNumber } from '@/domain/text';
+import { formatCount, formatNumber } from '@/domain/text';
 import { useIsPremium } from '@/hooks/premium/use-is-premium';
 import { useSaveShare } from '@/hooks/shared-photos/use-received-photos';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
@@ -13,6 +14,7 @@ import { useConfirmLeave } from '@/hooks/use-confirm-leave';
 import type { ReceivedPhotos } from '@/lib/shared-photos/receive-photos';
 import { CategoryPickerRow } from '../categories/CategoryPickerRow';
 import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { ScreenBody, ScreenFooter } from '../ui/Screen';
@@ -54,6 +56,12 @@ export function SharedPhotosForm({
         <SharedPhotoGrid
           paths={received.photos.map(photo => photo.thumbnailPath)}
         />
+        {received.skippedFileCount > 0 && (
+          <Callout
+            icon={ImageOff}
+            message={`${formatCount(received.skippedFileCount, 'file')} couldn’t be opened as a picture, and will be left out.`}
+          />
+        )}
         <TextField
           label="Title"
           value={title.field.value}

@@ -45,7 +45,7 @@ export function ServerSetupForm({
     gcTime: 0,
   });
 
-  function submit(): void {
+  function submitForm(): void {
     if (registration.isPending) return;
     void handleSubmit(values => registration.mutate(values))();
   }
@@ -69,7 +69,7 @@ export function ServerSetupForm({
         name="setupCode"
         label="Setup code"
         returnKeyType="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {registration.error && (
         <FieldError message={getUserMessage(registration.error)} />
@@ -77,7 +77,7 @@ export function ServerSetupForm({
       <Button
         label="Continue"
         isBusy={registration.isPending}
-        onPress={submit}
+        onPress={submitForm}
       />
     </>
   );

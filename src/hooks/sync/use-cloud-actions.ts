@@ -25,7 +25,7 @@ interface CloudActions {
 }
 
 export function useCloudActions(config: CloudConfig): CloudActions {
-  const askThen = useAskThen();
+  const runAfterConfirmation = useRunAfterConfirmation();
   const iCloudChoice = useCloudChange(switchToICloud);
   const disconnection = useCloudChange(disconnectCloud);
   const deletion = useCloudChange(deleteServerData);
@@ -33,19 +33,19 @@ export function useCloudActions(config: CloudConfig): CloudActions {
 
   return {
     chooseICloud: () =>
-      askThen(iCloudChoice.mutate, {
+      runAfterConfirmation(iCloudChoice.mutate, {
         title: 'Use this phone’s iCloud?',
         message: `Every story on this phone, Private moments too, will be copied to the iCloud account it is signed in to.${wordsMessage}`,
         confirmLabel: 'Use iCloud',
       }),
     disconnect: () =>
-      askThen(disconnection.mutate, {
+      runAfterConfirmation(disconnection.mutate, {
         title: 'Keep your story on this phone only?',
         message: `Everything stays on this phone, and the copy in your cloud is left as it is. New changes won’t be copied.${wordsMessage}`,
         confirmLabel: 'Disconnect',
       }),
     deleteData: serverUrl =>
-      askThen(
+      runAfterConfirmation(
         () =>
           deletion.mutate(serverUrl, {
             onSuccess: () => showNotice('Your data is gone from the server.'),
@@ -63,9 +63,12 @@ export function useCloudActions(config: CloudConfig): CloudActions {
 }
 
 /** The question also warns about photos that only the current cloud has. */
-function useAskThen(): (action: () => void, question: Question) => void {
+function useRunAfterConfirmation(): (
+  action: () => void,
+  question: Question,
+) => void {
   const { database } = useServices();
-  async function ask(question: Question): Promise<boolean> {
+  async function askQuestion(question: Question): Promise<boolean> {
     const photoCount = await database.read(countDownloadingPhotos);
     const warning = `\n\nThis phone is still waiting for ${formatCount(photoCount, 'photo')}, which it will have to do without.`;
     return confirmAction({
@@ -74,7 +77,7 @@ function useAskThen(): (action: () => void, question: Question) => void {
     });
   }
   return (action, question) => {
-    ask(question)
+    askQuestion(question)
       .then(isConfirmed => {
         if (isConfirmed) action();
       })

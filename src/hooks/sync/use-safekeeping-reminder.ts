@@ -1,23 +1,17 @@
 import { useSyncExternalStore } from 'react';
 import { settings } from '@/db/schema/device';
 import { moments } from '@/db/schema/records';
+import { LAST_SYNC_AT } from '@/lib/cloud/cloud-config';
 import {
+  isCloudFailing,
   isReminderDue,
   REMINDER_DISMISSED_AT,
 } from '@/lib/sync/safekeeping-reminder';
 import { useActiveStory } from '../stories/use-active-story';
 import { useDatabaseQuery } from '../use-database-query';
 import { useServices } from '../use-services';
-import { useSetSetting } from '../use-setting';
+import { useSetSetting, useSetting } from '../use-setting';
 import { useSyncScheduler } from './use-sync';
-
-/** The states in which nothing reaches a cloud until the user acts. */
-const UNPROTECTED_STATES = [
-  'off',
-  'signedOut',
-  'accountChanged',
-  'storageFull',
-];
 
 export function useSafekeepingReminder(): {
   isDue: boolean;
@@ -26,8 +20,9 @@ export function useSafekeepingReminder(): {
   const { clock } = useServices();
   const story = useActiveStory();
   const { subscribe, getStatus } = useSyncScheduler();
+  const lastSyncAt = useSetting(LAST_SYNC_AT) ?? null;
   const isUnprotected = useSyncExternalStore(subscribe, () =>
-    UNPROTECTED_STATES.includes(getStatus().state),
+    isCloudFailing(getStatus().state, lastSyncAt, clock.getTime()),
   );
   const setDismissedAt = useSetSetting(REMINDER_DISMISSED_AT);
   const { data: isDue = false } = useDatabaseQuery({

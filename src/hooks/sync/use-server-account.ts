@@ -3,6 +3,8 @@ import {
   useQuery,
   type UseMutationResult,
 } from '@tanstack/react-query';
+import { countRecords } from '@/db/repositories/batch-keys';
+import type { AppServices } from '@/lib/app-services';
 import {
   connectServer,
   LAST_SYNC_AT,
@@ -14,18 +16,25 @@ import {
   type ServerAccount,
   type ServerUsage,
 } from '@/lib/cloud/server-account';
+import { confirmAction } from '@/stores/confirmation-store';
 import { useServices } from '../use-services';
 import { useSetting } from '../use-setting';
 import { useSyncScheduler } from './use-sync';
 
-/** The form shows `error` itself. */
-export function useJoinServer(): UseMutationResult<void, Error, ServerAccount> {
+/** Its data is false when the user declines. The form shows `error` itself. */
+export function useJoinServer(): UseMutationResult<
+  boolean,
+  Error,
+  ServerAccount
+> {
   const services = useServices();
   const scheduler = useSyncScheduler();
   return useMutation({
     mutationFn: async account => {
       await verifyServerAccount(account);
+      if (!(await confirmUpload(services))) return false;
       await scheduler.changeCloud(() => connectServer(services, account));
+      return true;
     },
     onError: () => undefined,
     gcTime: 0,
@@ -60,5 +69,16 @@ export function useRevealPhrase(
       return (await readServerAccount(services, serverUrl)).phrase;
     },
     gcTime: 0,
+  });
+}
+
+/** The phrase may be a relative's, whose phones would then receive this device's stories. */
+async function confirmUpload({ database }: AppServices): Promise<boolean> {
+  if ((await database.read(countRecords)) === 0) return true;
+  return confirmAction({
+    title: 'Share the stories on this phone?',
+    message:
+      'Every story here, Private moments too, will be copied to every phone that uses these 12 words. That can’t be undone.',
+    confirmLabel: 'Share and join',
   });
 }

@@ -20,7 +20,6 @@ import type { Story } from '@/domain/story';
 import type { AppServices } from '../app-services';
 import { writeMoment } from '../moments/save-moment';
 import { importPhoto } from '../photos/import-photo';
-import { NotAnImageError, PhotoTooLargeError } from '../photos/photo-errors';
 import { findPhotoPlace } from '../places/find-photo-place';
 import { assertCanAdd, readIsPremium } from '../premium/entitlement';
 import {
@@ -29,6 +28,7 @@ import {
   type QueuedShare,
   type QueueServices,
 } from './share-queue';
+import { isUnusableFileError } from './unusable-file';
 
 type ImportServices = QueueServices &
   Pick<AppServices, 'assetReader' | 'database' | 'imageProcessor'>;
@@ -140,9 +140,7 @@ async function importFiles(
     try {
       photos.push(await importPhoto(services, `${share.directory}/${index}`));
     } catch (error) {
-      const isPermanent =
-        error instanceof NotAnImageError || error instanceof PhotoTooLargeError;
-      if (!isPermanent) throw error;
+      if (!isUnusableFileError(error)) throw error;
     }
   }
   return photos;

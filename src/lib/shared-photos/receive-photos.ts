@@ -11,6 +11,7 @@ import { throwIfCancelled, type TaskOptions } from '../cancellation';
 import { createWorkDirectory } from '../files/export-files';
 import { NotAnImageError } from '../photos/photo-errors';
 import { readPhotoMetadata } from '../photos/read-photo-metadata';
+import { isUnusableFileError } from './unusable-file';
 
 type ReceiveServices = Pick<
   AppServices,
@@ -21,6 +22,8 @@ export interface ReceivedPhotos {
   /** Holds the files. The caller deletes it. */
   directory: string;
   photos: { path: string; thumbnailPath: string; date: string | null }[];
+  /** Files that are not pictures, or are too large. */
+  skippedFileCount: number;
   defaultTitle: string;
 }
 
@@ -38,22 +41,34 @@ export async function receivePhotos(
 ): Promise<ReceivedPhotos> {
   const { clock, fileSystem } = services;
   const directory = await createWorkDirectory(fileSystem);
-  const photos = [];
+  const photos: ReceivedPhotos['photos'] = [];
+  const fileErrors: unknown[] = [];
   try {
     for (const [index, photoId] of photoIds.entries()) {
-      photos.push(
-        await receivePhoto(services, photoId, `${directory}/${index}`),
-      );
+      try {
+        photos.push(
+          await receivePhoto(services, photoId, `${directory}/${index}`),
+        );
+      } catch (error) {
+        if (!isUnusableFileError(error)) throw error;
+        fileErrors.push(error);
+      }
       throwIfCancelled(signal);
-      onProgress(photos.length / photoIds.length);
+      onProgress((index + 1) / photoIds.length);
     }
+    if (photos.length === 0) throw fileErrors[0];
   } catch (error) {
     await fileSystem.deletePath(directory);
     throw error;
   }
   const date =
     photos.find(photo => photo.date)?.date ?? getLocalDate(clock.getTime());
-  return { directory, photos, defaultTitle: getDefaultTitle(date) };
+  return {
+    directory,
+    photos,
+    skippedFileCount: fileErrors.length,
+    defaultTitle: getDefaultTitle(date),
+  };
 }
 
 async function receivePhoto(

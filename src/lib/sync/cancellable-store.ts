@@ -6,7 +6,7 @@ export function createCancellableStore(
   store: CloudStore,
   signal: AbortSignal,
 ): CloudStore {
-  function call<T>(operation: () => Promise<T>): Promise<T> {
+  function callStore<T>(operation: () => Promise<T>): Promise<T> {
     return new Promise((resolve, reject) => {
       throwIfCancelled(signal);
       const cancel = (): void => reject(new CancelledError());
@@ -17,10 +17,10 @@ export function createCancellableStore(
     });
   }
   return {
-    listKeys: prefix => call(() => store.listKeys(prefix)),
-    readObject: key => call(() => store.readObject(key)),
-    writeObject: (key, bytes) => call(() => store.writeObject(key, bytes)),
-    deleteObject: key => call(() => store.deleteObject(key)),
-    getUploadQueue: () => call(() => store.getUploadQueue()),
+    listKeys: prefix => callStore(() => store.listKeys(prefix)),
+    readObject: key => callStore(() => store.readObject(key)),
+    writeObject: (key, bytes) => callStore(() => store.writeObject(key, bytes)),
+    deleteObject: key => callStore(() => store.deleteObject(key)),
+    getUploadQueue: () => callStore(() => store.getUploadQueue()),
   };
 }

@@ -17,6 +17,7 @@ import {
   mergeRecords,
   type SyncRecord,
 } from '@/domain/sync-record';
+import { retainEditedStory } from './retain-edited-story';
 
 /** Merges a batch into this device's records, and marks it as applied. */
 export async function mergeBatch(
@@ -24,6 +25,11 @@ export async function mergeBatch(
   key: string,
   records: SyncRecord[],
 ): Promise<void> {
+  for (const record of records) {
+    if (record.kind === 'story' && !record.content) {
+      await retainEditedStory(transaction, record);
+    }
+  }
   // RECORD_KINDS lists owners first, so a restore in this batch is seen in time.
   for (const kind of RECORD_KINDS) {
     const group = records.filter(record => record.kind === kind);

@@ -1,14 +1,15 @@
 import { purgeExpiredRecords } from '../deletion/purge';
-import { CloudError } from './cloud-error';
+import { CloudError, hasReason } from './cloud-error';
 import {
   beginCompaction,
   deleteObsoleteBatches,
   isCompactionDue,
 } from './compaction';
+import { PHOTO_PREFIX } from './object-keys';
 import { pullBatches } from './pull-batches';
 import { pushRecords } from './push-records';
 import type { SyncContext } from './sync-session';
-import { transferPhotos } from './transfer-photos';
+import { deletePurgedPhotos, transferPhotos } from './transfer-photos';
 
 export interface SyncResult {
   /** Objects that the store has accepted, but not yet sent to the cloud. */
@@ -24,7 +25,7 @@ export async function runSyncPass(context: SyncContext): Promise<SyncResult> {
   if (await database.read(isCompactionDue)) {
     await database.write(beginCompaction);
   }
-  await pushRecords(context);
+  await pushRecordsOrFreeSpace(context);
   await deleteObsoleteBatches(context);
   await transferPhotos(context);
 
@@ -39,4 +40,17 @@ export async function runSyncPass(context: SyncContext): Promise<SyncResult> {
     queuedObjectCount: keys.length,
     unreadableObjectCount: session.unreadableKeys.size,
   };
+}
+
+/** Without this, a cloud too full for a batch would never lose its purged photos. */
+async function pushRecordsOrFreeSpace(context: SyncContext): Promise<void> {
+  try {
+    await pushRecords(context);
+  } catch (error) {
+    if (hasReason(error, 'storageFull')) {
+      const photoKeys = await context.session.listKeys(PHOTO_PREFIX);
+      await deletePurgedPhotos(context, photoKeys);
+    }
+    throw error;
+  }
 }

@@ -33,7 +33,7 @@ export async function transferPhotos(context: SyncContext): Promise<void> {
   if (session.arePhotosVerified()) return;
   const photos = await database.read(listTransferablePhotos);
   const inventory = await readInventory(context);
-  await deletePurgedPhotos(context, inventory);
+  await deletePurgedPhotos(context, inventory.cloudKeys);
   await saveStatuses(context, photos, inventory);
 
   const { downloads, uploads } = planPhotoTransfers(photos, inventory);
@@ -57,9 +57,9 @@ async function readInventory({
   return { cloudKeys, localPaths: new Set(paths) };
 }
 
-async function deletePurgedPhotos(
+export async function deletePurgedPhotos(
   { database, session }: SyncContext,
-  { cloudKeys }: PhotoInventory,
+  cloudKeys: ReadonlySet<string>,
 ): Promise<void> {
   const purgedIds = new Set(await database.read(listPurgedIds));
   const keys = [...cloudKeys].filter(key => isPurgedPhotoKey(key, purgedIds));

@@ -26,7 +26,7 @@ export function CloudCheckScreen({
     isICloud,
   );
   const hasDeletedStory = useDeletedItemCount() > 0;
-  const goOn = (): void => navigation.navigate('Welcome');
+  const openWelcome = (): void => navigation.navigate('Welcome');
 
   // Someone who has just deleted their last story has nothing to look for.
   useEffect(() => {
@@ -40,7 +40,9 @@ export function CloudCheckScreen({
       message={message}
     >
       <View className="gap-3">
-        {outcome === 'empty' && <Button label="Get started" onPress={goOn} />}
+        {outcome === 'empty' && (
+          <Button label="Get started" onPress={openWelcome} />
+        )}
         {outcome === 'unknown' && (
           <Button label="Try again" onPress={() => scheduler.restartSync()} />
         )}
@@ -53,7 +55,11 @@ export function CloudCheckScreen({
         )}
       </View>
       {outcome !== 'empty' && (
-        <Button label="Go on without it" variant="mutedText" onPress={goOn} />
+        <Button
+          label="Go on without it"
+          variant="mutedText"
+          onPress={openWelcome}
+        />
       )}
     </OnboardingLayout>
   );

@@ -23,7 +23,7 @@ export function ConnectServerScreen({
   const allowLeave = useConfirmLeave(account !== null);
   const stepNumber = account ? 2 + Number(isChecking) : 1;
 
-  function finish(): void {
+  function closeScreen(): void {
     allowLeave();
     navigation.goBack();
   }
@@ -44,7 +44,9 @@ export function ConnectServerScreen({
           <PhraseCheckForm
             phrase={account.phrase}
             isBusy={connection.isPending}
-            onVerified={() => connection.mutate(account, { onSuccess: finish })}
+            onVerified={() =>
+              connection.mutate(account, { onSuccess: closeScreen })
+            }
             onShowWords={() => setIsChecking(false)}
           />
         )}

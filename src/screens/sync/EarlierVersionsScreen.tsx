@@ -22,7 +22,7 @@ export function EarlierVersionsScreen({
   const versions = useEarlierVersions(route.params.momentId);
   const restoration = useRestoreEarlierVersion();
 
-  function restore(version: EarlierVersion): void {
+  function restoreVersion(version: EarlierVersion): void {
     restoration.mutate(version, {
       onSuccess: () => {
         showNotice('Wording restored. The other version is kept too.');
@@ -45,7 +45,7 @@ export function EarlierVersionsScreen({
             key={version.id}
             version={version}
             isDisabled={restoration.isPending}
-            onRestore={() => restore(version)}
+            onRestore={() => restoreVersion(version)}
           />
         ))}
       </ScreenBody>

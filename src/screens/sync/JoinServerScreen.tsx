@@ -29,11 +29,12 @@ export function JoinServerScreen({
     resolver: zodResolver(formSchema),
     defaultValues: { serverUrl: route.params?.serverUrl ?? '', phrase: '' },
   });
-  const { mutate: join, isPending, error } = useJoinServer();
+  const { mutate: joinServer, isPending, error } = useJoinServer();
   const allowLeave = useConfirmLeave(formState.isDirty);
-  const submit = handleSubmit(account =>
-    join(account, {
-      onSuccess: () => {
+  const submitForm = handleSubmit(account =>
+    joinServer(account, {
+      onSuccess: hasJoined => {
+        if (!hasJoined) return;
         allowLeave();
         navigation.goBack();
       },
@@ -47,7 +48,7 @@ export function JoinServerScreen({
         <FormIntro
           icon={KeyRound}
           title="Bring your story here"
-          message="Use the 12 words you wrote down. Any story already on this phone will be shared with your other phones too."
+          message="Use the 12 words you wrote down. Phones with the same words share every story."
         />
         <VerbatimField
           control={control}
@@ -66,7 +67,11 @@ export function JoinServerScreen({
           className="min-h-[124px] leading-[25px]"
         />
         {error && <FieldError message={getUserMessage(error)} />}
-        <Button label="Join" isBusy={isPending} onPress={() => void submit()} />
+        <Button
+          label="Join"
+          isBusy={isPending}
+          onPress={() => void submitForm()}
+        />
       </ScreenBody>
     </Screen>
   );

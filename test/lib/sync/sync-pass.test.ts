@@ -1,8 +1,11 @@
 import { gzipSync } from 'node:zlib';
 import { range } from 'es-toolkit';
+import { deleteRecords } from '@/db/records';
+import { purgeNow } from '@/lib/deletion/purge';
 import { saveMoment } from '@/lib/moments/save-moment';
 import { getPhotoPath } from '@/lib/photos/photo-files';
 import { encodeBatch } from '@/lib/sync/batch-format';
+import { CloudError } from '@/lib/sync/cloud-error';
 import {
   beginCompaction,
   MAX_SURPLUS_BATCH_COUNT,
@@ -62,6 +65,20 @@ it('does not upload again what a lagging listing omits', async () => {
   await syncOnce(phone, cloud, { session });
 
   expect(cloud.objects.size).toBe(1);
+});
+
+it('deletes purged photos from a cloud that is too full for a batch', async () => {
+  const { cloud, first, moment } = await createSyncedPhones();
+  cloud.writeObject = () =>
+    Promise.reject(new CloudError('storageFull', 'the quota is full'));
+  await first.database.write(transaction =>
+    deleteRecords(transaction, 'moment', [moment.id]),
+  );
+  await purgeNow(first, 'moment', [moment.id]);
+
+  await Promise.allSettled([syncOnce(first, cloud)]);
+
+  expect(await cloud.listKeys('photos/')).toEqual([]);
 });
 
 describe('an untrusted batch', () => {

@@ -1,0 +1,80 @@
+import { deleteRecords } from '@/db/records';
+import { listStories } from '@/db/repositories/stories';
+import { restoreItem } from '@/lib/deletion/restore-item';
+import { InMemoryCloudStore } from '../../../dev/cloud/in-memory-cloud-store';
+import { syncOnce } from '../../../dev/cloud/sync-once';
+import { createSyncedPhones } from '../../support/cloud';
+import {
+  addMoment,
+  importTestPhoto,
+  readMoment,
+} from '../../support/factories';
+import { readAllRecords } from '../../support/sync';
+
+/** The second phone is offline from before the deletion until after the purge. */
+async function purgeStoryOnFirstPhone() {
+  const phones = await createSyncedPhones();
+  const { first, syncPhones } = phones;
+  await first.database.write(transaction =>
+    deleteRecords(transaction, 'story', [first.storyId]),
+  );
+  first.clock.advanceDays(31);
+  await syncPhones(first);
+  return phones;
+}
+
+it('purges the story on a phone that has not edited it', async () => {
+  const { second, syncPhones } = await purgeStoryOnFirstPhone();
+
+  await syncPhones(second);
+
+  expect(await readAllRecords(second)).toMatchObject([{ content: null }]);
+});
+
+describe('a purged story that an offline phone has edited', () => {
+  async function syncOfflineEdit() {
+    const phones = await purgeStoryOnFirstPhone();
+    const { first, second, syncPhones } = phones;
+    const photos = [await importTestPhoto(second)];
+    const offlineMoment = await addMoment(second, { photos });
+    await syncPhones(second, first);
+    return { ...phones, offlineMoment };
+  }
+
+  it('stays deleted', async () => {
+    const { second } = await syncOfflineEdit();
+
+    expect(await second.database.read(listStories)).toEqual([]);
+  });
+
+  it('can be restored with the edit on either phone', async () => {
+    const { first, offlineMoment } = await syncOfflineEdit();
+
+    await restoreItem(first, { kind: 'story', id: first.storyId });
+
+    expect(await readMoment(first, offlineMoment.id)).toMatchObject({
+      photos: [{ status: 'local' }],
+    });
+  });
+
+  it('is purged 30 days later', async () => {
+    const { second, syncPhones } = await syncOfflineEdit();
+
+    second.clock.advanceDays(31);
+    await syncPhones(second);
+
+    expect(await readAllRecords(second)).toMatchObject([{ content: null }]);
+  });
+});
+
+it('retains a later edit whose batch has not left the phone', async () => {
+  const { second, syncPhones } = await purgeStoryOnFirstPhone();
+  second.clock.advanceDays(1);
+  const moment = await addMoment(second);
+  await syncOnce(second, new InMemoryCloudStore());
+
+  await syncPhones(second);
+  await restoreItem(second, { kind: 'story', id: second.storyId });
+
+  expect(await readMoment(second, moment.id)).not.toBeNull();
+});
