@@ -1,4 +1,5 @@
 import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { isNil } from 'es-toolkit';
 import { useEffect, useRef, type RefObject } from 'react';
 import { Keyboard, TextInput, type View } from 'react-native';
 
@@ -20,8 +21,10 @@ export function useRevealFocusedInput(isActive: boolean): {
     if (!isActive) return undefined;
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
       const content = contentRef.current;
-      if (!content) return;
-      TextInput.State.currentlyFocusedInput()?.measureLayout(content, (_x, y) =>
+      // Null for the keyboard of a system dialog, although its type says otherwise.
+      const input = TextInput.State.currentlyFocusedInput();
+      if (!content || isNil(input)) return;
+      input.measureLayout(content, (_x, y) =>
         scrollViewRef.current?.scrollTo({ y: Math.max(0, y - TOP_CLEARANCE) }),
       );
     });
