@@ -8,8 +8,15 @@ export function waitForMap(page: Page) {
   return page.waitForTimeout(MAP_SETTLE_DELAY_MS);
 }
 
+/** Scrolls down to the card first, as the timeline mounts only those near the viewport. */
 export async function openMoment(page: Page, title: string) {
-  await pressButton(page, new RegExp(`^${title}`));
+  const card = page.getByRole('button', { name: new RegExp(`^${title}`) });
+  await page.getByTestId('moment-card').first().hover();
+  await expect(async () => {
+    if ((await card.count()) === 0) await page.mouse.wheel(0, 600);
+    await expect(card).toBeAttached({ timeout: 500 });
+  }).toPass({ intervals: [0], timeout: 60_000 });
+  await card.click();
 }
 
 export async function openMomentMap(page: Page, title: string) {

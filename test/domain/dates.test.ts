@@ -14,6 +14,9 @@ it.each([
   [{ precision: 'month' }, 'May 2004'],
   [{ precision: 'year' }, '2004'],
   [{ precision: 'year', endDate: '2008-01-01' }, '2004 – 2008'],
+  [{ precision: 'day', endDate: '2004-05-20' }, '12 – 20 May 2004'],
+  [{ precision: 'day', endDate: '2004-06-12' }, '12 May – 12 June 2004'],
+  [{ precision: 'day', endDate: '2005-05-12' }, '12 May 2004 – 12 May 2005'],
   [{ precision: 'year', isApproximate: true }, 'About 2004'],
 ])('formatMomentDate formats %j as %s', (overrides, expected) => {
   expect(formatMomentDate({ ...DATES, ...overrides })).toBe(expected);

@@ -35,7 +35,10 @@ export function SharedPhotosForm({
     resolver: zodResolver(shareFormSchema),
     defaultValues: { title: received.defaultTitle, categoryId: null },
   });
-  const title = useController({ control, name: 'title' });
+  const {
+    field: { ref: titleRef, ...title },
+    fieldState: titleState,
+  } = useController({ control, name: 'title' });
   const category = useController({ control, name: 'categoryId' });
   const allowLeave = useConfirmLeave(formState.isDirty);
   const saving = useSaveShare(received);
@@ -64,11 +67,12 @@ export function SharedPhotosForm({
         )}
         <TextField
           label="Title"
-          value={title.field.value}
-          errorMessage={title.fieldState.error?.message}
+          ref={titleRef}
+          value={title.value}
+          errorMessage={titleState.error?.message}
           selectTextOnFocus
           returnKeyType="done"
-          onChangeText={title.field.onChange}
+          onChangeText={title.onChange}
         />
         <ListGroup
           footer={describeMoments(received.photos.length, photosPerMoment)}

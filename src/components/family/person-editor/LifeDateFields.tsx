@@ -4,23 +4,28 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import EqualApproximately from 'lucide-react-native/icons/equal-approximately';
 import Flower from 'lucide-react-native/icons/flower-2';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { useController, type RefCallBack } from 'react-hook-form';
 import {
   EMPTY_LIFE_DATE,
   isLifeDateEmpty,
   type LifeDate,
   type PersonForm,
 } from '@/domain/family/person-form';
-import { DateField, PRECISION_OPTIONS } from '../../ui/DateField';
+import { DateField } from '../../ui/DateField';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
-import { SegmentedControl } from '../../ui/SegmentedControl';
+import { PrecisionRow } from '../../ui/PrecisionRow';
 import { SwitchRow } from '../../ui/SwitchRow';
 
 export function LifeDateFields(): ReactNode {
-  const birth = useController<PersonForm, 'birth'>({ name: 'birth' });
-  const death = useController<PersonForm, 'death'>({ name: 'death' });
+  const {
+    field: { ref: birthRef, ...birth },
+    fieldState: birthState,
+  } = useController<PersonForm, 'birth'>({ name: 'birth' });
+  const {
+    field: { ref: deathRef, ...death },
+    fieldState: deathState,
+  } = useController<PersonForm, 'death'>({ name: 'death' });
   return (
     <>
       <ListGroup>
@@ -28,34 +33,36 @@ export function LifeDateFields(): ReactNode {
           label="Born"
           noun="birth"
           icon={Cake}
-          value={birth.field.value}
-          onChange={birth.field.onChange}
-          errorMessage={birth.fieldState.error?.message}
+          inputRef={birthRef}
+          value={birth.value}
+          onChange={birth.onChange}
+          errorMessage={birthState.error?.message}
         />
-        {!death.field.value && (
+        {!death.value && (
           <ListRow
             icon={Flower}
             title="Add a date of death"
             tone="action"
-            onPress={() => death.field.onChange(EMPTY_LIFE_DATE)}
+            onPress={() => death.onChange(EMPTY_LIFE_DATE)}
           />
         )}
       </ListGroup>
-      {death.field.value && (
+      {death.value && (
         <ListGroup>
           <LifeDateRows
             label="Died"
             noun="death"
             icon={Flower}
-            value={death.field.value}
-            onChange={death.field.onChange}
-            errorMessage={death.fieldState.error?.message}
+            inputRef={deathRef}
+            value={death.value}
+            onChange={death.onChange}
+            errorMessage={deathState.error?.message}
           />
           <ListRow
             icon={CalendarX}
             title="Remove the date of death"
             tone="action"
-            onPress={() => death.field.onChange(null)}
+            onPress={() => death.onChange(null)}
           />
         </ListGroup>
       )}
@@ -70,6 +77,7 @@ interface LifeDateRowsProps {
   value: LifeDate;
   onChange: (value: LifeDate) => void;
   errorMessage: string | undefined;
+  inputRef: RefCallBack;
 }
 
 function LifeDateRows({
@@ -80,14 +88,11 @@ function LifeDateRows({
 }: LifeDateRowsProps): ReactNode {
   return (
     <>
-      <View className="p-3">
-        <SegmentedControl
-          label={`How exactly do you know the date of ${noun}?`}
-          options={PRECISION_OPTIONS}
-          value={value.precision}
-          onChange={precision => onChange({ ...value, precision })}
-        />
-      </View>
+      <PrecisionRow
+        label={`How exactly do you know the date of ${noun}?`}
+        value={value.precision}
+        onChange={precision => onChange({ ...value, precision })}
+      />
       <DateField
         {...fieldProps}
         precision={value.precision}

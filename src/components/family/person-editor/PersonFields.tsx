@@ -15,8 +15,14 @@ const GENDER_OPTIONS = [
 ] as const;
 
 export function PersonFields({ isSelf }: { isSelf: boolean }): ReactNode {
-  const name = useController<PersonForm, 'name'>({ name: 'name' });
-  const label = useController<PersonForm, 'listLabel'>({ name: 'listLabel' });
+  const {
+    field: { ref: nameRef, ...name },
+    fieldState: nameState,
+  } = useController<PersonForm, 'name'>({ name: 'name' });
+  const {
+    field: { ref: labelRef, ...label },
+    fieldState: labelState,
+  } = useController<PersonForm, 'listLabel'>({ name: 'listLabel' });
   const { field: gender } = useController<PersonForm, 'gender'>({
     name: 'gender',
   });
@@ -30,18 +36,20 @@ export function PersonFields({ isSelf }: { isSelf: boolean }): ReactNode {
             placeholder={isSelf ? 'Your full name' : 'Their full name'}
             autoCapitalize="words"
             autoCorrect={false}
-            value={name.field.value}
-            onChangeText={name.field.onChange}
-            errorMessage={name.fieldState.error?.message}
+            ref={nameRef}
+            value={name.value}
+            onChangeText={name.onChange}
+            errorMessage={nameState.error?.message}
           />
         </View>
       </View>
       <TextField
         label="Label in lists"
         placeholder={isSelf ? 'Optional' : 'Optional, such as Nana'}
-        value={label.field.value}
-        onChangeText={label.field.onChange}
-        errorMessage={label.fieldState.error?.message}
+        ref={labelRef}
+        value={label.value}
+        onChangeText={label.onChange}
+        errorMessage={labelState.error?.message}
       />
       <LifeDateFields />
       <View className="gap-2">
