@@ -72,6 +72,28 @@ it('remembers the paper size but not the tick for Private moments', async () => 
   ).not.toBeChecked();
 });
 
+it('unticks Private moments once a book is made', async () => {
+  await openStorybook(await createStoryWithPrivateMoment());
+  await press('switch', 'Include Private moments');
+  await makeBook();
+
+  await pressButton('Back');
+
+  expect(
+    await screen.findByRole('switch', { name: 'Include Private moments' }),
+  ).not.toBeChecked();
+});
+
+it('keeps the screen awake only while the book is being made', async () => {
+  const story = await createStoryWithPrivateMoment();
+  const setKeepAwake = jest.spyOn(story.screenWake, 'setKeepAwake');
+  await openStorybook(story);
+
+  await makeBook();
+
+  expect(setKeepAwake.mock.calls).toEqual([[true], [false]]);
+});
+
 it('deletes the file when the user leaves the preview', async () => {
   const story = await createStoryWithPrivateMoment();
   await openStorybook(story);

@@ -92,7 +92,11 @@ export function StorybookOptionsForm({
         )}
       </ScreenBody>
       <ScreenFooter>
-        <Text variant="secondary" className="text-center">
+        <Text
+          variant="secondary"
+          maxFontSizeMultiplier={1.4}
+          className="text-center"
+        >
           {isEmpty
             ? 'Every moment is Private. Include them to make a book.'
             : contents}

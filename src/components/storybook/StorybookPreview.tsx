@@ -47,7 +47,11 @@ export function StorybookPreview({ file }: { file: StorybookFile }): ReactNode {
         )}
       </View>
       <ScreenFooter>
-        <Text variant="secondary" className="text-center">
+        <Text
+          variant="secondary"
+          maxFontSizeMultiplier={1.4}
+          className="text-center"
+        >
           {describeFile(file, pageNumber)}
         </Text>
         <View className="flex-row flex-wrap gap-3">

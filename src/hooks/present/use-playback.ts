@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { moveToSlide, type PlaybackState } from '@/domain/present/playback';
 import type { SoundtrackStatus } from '@/lib/present/soundtrack';
-import { useServices } from '../use-services';
+import { useKeepAwake } from '../use-keep-awake';
 
 export interface Playback extends PlaybackState {
   lastIndex: number;
@@ -56,13 +56,4 @@ function usePausedState(): [boolean, (isPaused: boolean) => void] {
     [navigation],
   );
   return [isPaused, setIsPaused];
-}
-
-function useKeepAwake(isEnabled: boolean): void {
-  const { screenWake } = useServices();
-  useEffect(() => {
-    if (!isEnabled) return;
-    screenWake.setKeepAwake(true);
-    return () => screenWake.setKeepAwake(false);
-  }, [screenWake, isEnabled]);
 }

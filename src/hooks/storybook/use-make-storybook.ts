@@ -4,6 +4,7 @@ import type {
   StorybookRequest,
   StorybookResult,
 } from '@/lib/storybook/make-storybook';
+import { useKeepAwake } from '../use-keep-awake';
 import { useServices } from '../use-services';
 import { useTask } from '../use-task';
 import { useTemporaryPath } from '../use-temporary-path';
@@ -18,6 +19,8 @@ export function useMakeStorybook(): StorybookTask {
   const task = useTask((request: StorybookRequest, options) =>
     loadAndMakeStorybook(services, request, options),
   );
+  // A large book takes minutes, and a phone that locks suspends the app.
+  useKeepAwake(task.isPending);
   useTemporaryPath(
     task.data?.kind === 'file' ? task.data.file.directory : undefined,
   );

@@ -24,8 +24,13 @@ function CurrentStep(): ReactNode {
   const story = useActiveStory();
   const optionsState = useStorybookOptions(story.id);
   const task = useMakeStorybook();
-  // Back leads from a result to the options, which are as the user left them.
-  usePreventRemove(task.isSuccess || task.isError, () => task.reset());
+  // Back leads from a result to the options. The Private tick lasts for one book.
+  usePreventRemove(task.isSuccess || task.isError, () => {
+    if (task.data?.kind === 'file') {
+      optionsState?.changeOptions({ includesPrivate: false });
+    }
+    task.reset();
+  });
 
   if (!optionsState) {
     return (

@@ -51,17 +51,13 @@ export function* layoutStorybook(
     context,
   );
 
-  const footerTitle = truncateText(
-    content.cover.title,
-    { style: TEXT_STYLES.footer, width: context.body.width * 0.8 },
-    measureText,
-  );
-  return [
+  const pages = [
     layoutCoverPage(content.cover, theme, context),
     ...contentsPages,
     ...bodyPages,
     layoutCoverPage(getClosingText(content.cover.title), theme, context),
-  ].map((page, index) => addFooter(page, index + 1, footerTitle, context));
+  ];
+  return yield* addFooters(pages, content.cover.title, context);
 }
 
 function createContext(
@@ -139,6 +135,24 @@ function* layoutContents(
     yield;
   }
   return pages;
+}
+
+function* addFooters(
+  pages: Page[],
+  title: string,
+  context: LayoutContext,
+): LayoutSteps<Page[]> {
+  const shortTitle = truncateText(
+    title,
+    { style: TEXT_STYLES.footer, width: context.body.width * 0.8 },
+    context.measureText,
+  );
+  const numberedPages = [];
+  for (const [index, page] of pages.entries()) {
+    numberedPages.push(addFooter(page, index + 1, shortTitle, context));
+    yield;
+  }
+  return numberedPages;
 }
 
 /** The page number sits at the outer edge: right on odd pages, left on even ones. */
