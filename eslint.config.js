@@ -108,6 +108,8 @@ module.exports = defineConfig(
         { allowNumber: true },
       ],
       '@typescript-eslint/switch-exhaustiveness-check': 'error',
+      // A zod transform reports failure by returning z.NEVER.
+      '@typescript-eslint/no-unsafe-never': 'off',
       eqeqeq: 'error',
     },
   },

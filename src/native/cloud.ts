@@ -1,4 +1,6 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, {
+  type NetInfoStateType,
+} from '@react-native-community/netinfo';
 import NativeICloudDrive from 'heartwood-native/src/NativeICloudDrive';
 import {
   ACCESSIBLE,
@@ -14,7 +16,7 @@ import type {
 } from '@/services/cloud';
 
 /** Null on Android. */
-export const iCloudDrive: ICloudDrive | null = NativeICloudDrive ?? null;
+export const iCloudDrive: ICloudDrive | null = NativeICloudDrive;
 
 export const secureStorage: SecureStorage = {
   readSecret: async name => {
@@ -39,7 +41,7 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const connectivity: Connectivity = {
   subscribeToReconnect: listener => {
-    let previousType: string | undefined;
+    let previousType: NetInfoStateType | undefined;
     return NetInfo.addEventListener(({ type, isConnected }) => {
       // A change from mobile data to Wi-Fi counts: it can bring a home server in reach.
       const hasChanged = previousType !== undefined && previousType !== type;

@@ -187,7 +187,7 @@ describe('the reminder', () => {
 
     expect(
       await database.read(connection =>
-        isReminderDue(connection, story!, clock.getTime()),
+        isReminderDue(connection, story, clock.getTime()),
       ),
     ).toBe(expectedIsDue);
   });

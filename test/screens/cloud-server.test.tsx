@@ -115,7 +115,7 @@ it('does not join when the user declines to share the phone’s stories', async 
   await pressButton('Join');
   await screen.findByText(/Private moments too/);
 
-  fireEvent.press(screen.getAllByRole('button', { name: 'Cancel' }).at(-1)!);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Cancel' }).at(-1));
 
   await screen.findByRole('button', { name: 'Join', busy: false });
   expect(phone.secureStorage.secrets.size).toBe(0);

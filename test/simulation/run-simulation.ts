@@ -63,16 +63,16 @@ class Simulation {
   }
 
   async start() {
-    for (const _index of range(3)) {
+    while (this.devices.length < 3) {
       this.devices.push(await SimulatedDevice.create(this.cloud));
     }
-    await createStory(this.devices[0]!, 'My story');
+    await createStory(this.devices[0], 'My story');
     this.watchBatchDeletions();
   }
 
   async runStep() {
     this.cloud.time += this.random.getInteger(5000);
-    const device = this.random.pickItem(this.devices)!;
+    const device = this.random.pickItem(this.devices);
     await this.random.pickItem(this.events)!(device);
     // Every pass now runs until its next cloud call.
     await setImmediate();
@@ -101,7 +101,7 @@ class Simulation {
 
   private async runUserAction(device: SimulatedDevice) {
     const before = await readAllRecords(device);
-    const action = this.random.pickItem(expandWeights(USER_ACTIONS))!;
+    const action = this.random.pickItem(expandWeights(USER_ACTIONS));
     await action(device, this.random);
     this.history.recordAction(before, await readAllRecords(device));
   }

@@ -89,7 +89,7 @@ function createMemoryFileSystem(files: Map<string, Uint8Array>) {
     writeBytes: async (path: string, bytes: Uint8Array) =>
       void files.set(path, bytes),
     moveFile: async (sourcePath: string, targetPath: string) => {
-      files.set(targetPath, files.get(sourcePath)!);
+      files.set(targetPath, files.get(sourcePath));
       files.delete(sourcePath);
     },
     deletePath: async (path: string) => void files.delete(path),

@@ -31,7 +31,7 @@ describe.each(range(1, SEED_COUNT + 1))('with seed %i', seed => {
   beforeAll(async () => {
     mockRandom = new Random(seed);
     result = await runSimulation(mockRandom);
-    records = await readAllRecords(result.devices[0]!);
+    records = await readAllRecords(result.devices[0]);
     recordsById = keyBy(records, record => record.id);
     unpurgedWrites = result.history.writtenRecords.filter(
       record => !result.history.wasPurged(record),
@@ -151,7 +151,7 @@ describe.each(range(1, SEED_COUNT + 1))('with seed %i', seed => {
   it('no photo file is orphaned on a device', () => {
     const orphanedPaths = result.devices
       .flatMap(device => [...device.files.keys()])
-      .filter(path => !recordsById[/([\w-]+)\./.exec(path)![1]!]?.content);
+      .filter(path => !recordsById[/([\w-]+)\./.exec(path)[1]]?.content);
 
     expect(orphanedPaths).toEqual([]);
   });

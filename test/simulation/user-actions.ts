@@ -49,9 +49,9 @@ async function editMoment(device: SimulatedDevice, random: Random) {
     ),
   );
   if (!record) return;
-  const moment = (await device.database.read(connection =>
+  const moment = await device.database.read(connection =>
     findMoment(connection, record.id),
-  ))!;
+  );
   const photos = moment.photos
     .filter(() => !random.isChosen(15))
     .slice(0, 3)

@@ -34,6 +34,6 @@ export async function readCloudRecords(
 ) {
   const batches = keys
     .filter(key => key.startsWith(BATCH_PREFIX) && objects.has(key))
-    .map(key => decodeBatchOnce(objects.get(key)!));
+    .map(key => decodeBatchOnce(objects.get(key)));
   return (await Promise.all(batches)).flat();
 }

@@ -50,7 +50,7 @@ export function usePrefetchMoments(
       momentIndex + PREFETCH_DISTANCE,
     ].map(getPageIndex);
     for (const pageIndex of uniq(pageIndexes)) {
-      await queryClient.prefetchQuery(
+      await queryClient.query(
         toQueryOptions(database, createPageQuery(filter, pageIndex)),
       );
     }

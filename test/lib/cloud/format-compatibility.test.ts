@@ -39,7 +39,7 @@ it('downloads a photo of format 1', async () => {
   const phone = await openFixture();
   const story = await phone.database.read(findActiveStory);
 
-  const [moment] = await readMoments({ ...phone, storyId: story!.id });
+  const [moment] = await readMoments({ ...phone, storyId: story.id });
 
   expect(moment?.photos).toMatchObject([{ status: 'local' }]);
 });

@@ -56,7 +56,7 @@ describe('two edits', () => {
     const { first, moment } = await editOnBothPhones();
     const [version] = await readEarlierVersions(first, moment.id);
 
-    await restoreEarlierVersion(first, version!);
+    await restoreEarlierVersion(first, version);
 
     expect(await readEarlierVersions(first, moment.id)).toMatchObject([
       { title: 'Later' },
@@ -82,7 +82,7 @@ it('a later edit from a stale phone does not clear Private', async () => {
 
   await syncPhones(first, second);
 
-  expect(isPrivate((await readMoment(second, moment.id))!)).toBe(true);
+  expect(isPrivate(await readMoment(second, moment.id))).toBe(true);
 });
 
 it('a later edit does not revive a deleted moment', async () => {
@@ -105,7 +105,7 @@ describe('a restore that meets a purge', () => {
     await restoreMoment(second, moment.id);
     await purgeNow(first, 'moment', [moment.id]);
     await syncPhones(first, second, first);
-    return (await readMoment(first, moment.id))!;
+    return await readMoment(first, moment.id);
   }
 
   it('brings the moment back with its photo', async () => {
@@ -144,7 +144,7 @@ describe('a story that a stale phone restores after its purge', () => {
       saveMoment(phone, { ...moment, isPrivate: true }),
     );
 
-    expect(isPrivate(restored!)).toBe(true);
+    expect(isPrivate(restored)).toBe(true);
   });
 
   it('keeps a moment deleted', async () => {

@@ -48,7 +48,7 @@ it('refills a cloud that was emptied', async () => {
   await syncOnce(newPhone, cloud);
 
   expect(await readMoment(newPhone, moment.id)).toMatchObject({
-    photos: (await readMoment(first, moment.id))!.photos.map(({ id }) => ({
+    photos: (await readMoment(first, moment.id)).photos.map(({ id }) => ({
       id,
       status: 'local',
     })),
