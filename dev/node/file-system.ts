@@ -5,6 +5,7 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { pathToFileURL } from 'node:url';
 import { Mutex } from 'async-mutex';
+import { chunk } from 'es-toolkit';
 import { getErrorCode } from '@/domain/errors';
 import type { FileInfo, FileSystem } from '@/services/file-system';
 import { DEVICE_DIRECTORIES } from '../device-directories';
@@ -79,9 +80,12 @@ async function getFileInfo(hostPath: string): Promise<FileInfo | null> {
 async function listDirectory(hostPath: string): Promise<FileInfo[]> {
   if (!(await getFileInfo(hostPath))) return [];
   const names = await fs.readdir(hostPath);
-  const entries = await Promise.all(
-    names.map(name => getFileInfo(path.join(hostPath, name))),
-  );
+  const entries = [];
+  // Thousands of stats at once would stall the event loop and raise peak memory.
+  for (const batch of chunk(names, 64)) {
+    const hostPaths = batch.map(name => path.join(hostPath, name));
+    entries.push(...(await Promise.all(hostPaths.map(getFileInfo))));
+  }
   return entries.filter(entry => entry !== null);
 }
 
