@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { Clock } from '@/services/device';
 import type { SqlDriver, SqlValue } from '@/services/sql-driver';
@@ -57,22 +58,33 @@ function createDatabase(driver: SqlDriver, clock: Clock): Database {
   const transaction = Object.assign(connection, { clock });
 
   return {
-    read: callback => mutex.runExclusive(() => callback(connection)),
+    read: callback =>
+      mutex
+        .runExclusive(() => callback(connection))
+        .catch(rethrowWithoutParams),
     write: callback =>
-      mutex.runExclusive(async () => {
-        changedTableNames = new Set();
-        const result = await runInTransaction(driver, () =>
-          callback(transaction),
-        );
-        listeners.forEach(listener => listener(changedTableNames));
-        return result;
-      }),
+      mutex
+        .runExclusive(async () => {
+          changedTableNames = new Set();
+          const result = await runInTransaction(driver, () =>
+            callback(transaction),
+          );
+          listeners.forEach(listener => listener(changedTableNames));
+          return result;
+        })
+        .catch(rethrowWithoutParams),
     subscribe: listener => {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
     close: () => mutex.runExclusive(() => driver.close()),
   };
+}
+
+/** Drizzle's message lists the bound values, which would put a story's text in the system log. */
+function rethrowWithoutParams(error: unknown): never {
+  if (!(error instanceof DrizzleQueryError)) throw error;
+  throw new Error(`query ${error.query} failed: ${String(error.cause)}`);
 }
 
 // drizzle-orm/op-sqlite is not usable: it commits before a transaction's body runs.

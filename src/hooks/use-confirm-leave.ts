@@ -3,6 +3,13 @@ import { useRef } from 'react';
 import { confirmAction } from '@/stores/confirmation-store';
 import { showError } from '@/stores/notices';
 
+const FORM_QUESTION = {
+  title: 'Leave without saving?',
+  message: 'The changes you made here will be lost.',
+  confirmLabel: 'Discard changes',
+  cancelLabel: 'Keep editing',
+};
+
 /**
  * Asks before a form with unsaved changes is left. Returns a function to call
  * after saving, which lets the next navigation through without asking.
@@ -10,16 +17,14 @@ import { showError } from '@/stores/notices';
 export function useConfirmLeave(
   hasUnsavedChanges: boolean,
   onDiscard?: () => Promise<void>,
+  question = FORM_QUESTION,
 ): () => void {
   const navigation = useNavigation();
   const isLeaveAllowedRef = useRef(false);
 
   async function confirmDiscard(): Promise<boolean> {
     const isConfirmed = await confirmAction({
-      title: 'Leave without saving?',
-      message: 'The changes you made here will be lost.',
-      confirmLabel: 'Discard changes',
-      cancelLabel: 'Keep editing',
+      ...question,
       isDestructive: true,
     });
     if (isConfirmed) await onDiscard?.();

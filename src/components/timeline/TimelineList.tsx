@@ -130,7 +130,9 @@ function DecadeList({
         onViewableItemsChanged={handleViewableRows}
         onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
         viewabilityConfig={VIEWABILITY}
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          <View className={hasRail ? 'pr-4' : undefined}>{header}</View>
+        }
         ListHeaderComponentStyle={hasRail && RAIL_CLEARANCE}
         contentContainerStyle={{ paddingBottom }}
         showsVerticalScrollIndicator={!hasRail}

@@ -1,10 +1,10 @@
 // A record's batchKey names a cloud batch that holds exactly its current state.
-import { and, isNotNull, isNull, not } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, not, or } from 'drizzle-orm';
 import type { SyncRecord } from '@/domain/sync-record';
 import { isOneOf } from '../conditions';
 import type { Connection, Transaction } from '../database';
 import { RECORD_TABLES, type RecordTable } from '../records';
-import { tombstones } from '../schema/records';
+import { moments, people, photos, tombstones } from '../schema/records';
 
 type SyncedTable = RecordTable | typeof tombstones;
 
@@ -29,6 +29,26 @@ export async function countUnsyncedRecords(
     recordCount += await connection.$count(table, isNull(table.batchKey));
   }
   return recordCount;
+}
+
+/**
+ * Whether the story has a moment, person or photo that is in no batch, or was
+ * edited after `time`. iCloud accepts a batch while the device is offline.
+ */
+export async function hasUnsyncedOrLaterEdits(
+  connection: Connection,
+  storyId: string,
+  time: number,
+): Promise<boolean> {
+  for (const table of [moments, people, photos]) {
+    const condition = and(
+      eq(table.storyId, storyId),
+      or(isNull(table.batchKey), gt(table.updatedAt, time)),
+      isNull(table.deletedAt),
+    );
+    if ((await connection.$count(table, condition)) > 0) return true;
+  }
+  return false;
 }
 
 /** Skips a record that was edited or purged after it was read. */
