@@ -33,13 +33,14 @@ it('shows the date of the last backup in Settings', async () => {
   expect(await screen.findByText('Last backup 12 May 2031')).toBeOnTheScreen();
 });
 
-it('deletes the file when the screen closes', async () => {
+it('deletes the file when the user confirms leaving without it', async () => {
   const story = await createSmallStory();
   await openBackup(story);
   await pressButton('Make backup');
   await screen.findByText('Your backup is ready');
 
   await pressButton('Back');
+  await pressButton('Leave');
 
   await waitFor(async () =>
     expect(await listWorkDirectories(story)).toEqual([]),

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { formatByteCount } from '@/domain/byte-count';
 import { formatCount, joinDetails } from '@/domain/text';
 import { useExportBackup } from '@/hooks/backup/use-create-backup';
+import { useConfirmLeave } from '@/hooks/use-confirm-leave';
 import type { BackupFile } from '@/lib/backup/create-backup';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
@@ -16,12 +17,20 @@ import { ScreenBody, ScreenFooter } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { StorySummaryCard } from './StorySummaryCard';
 
+const LEAVE_QUESTION = {
+  title: 'Leave without saving the file?',
+  message: 'It isn’t kept anywhere until you save or share it.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Stay here',
+};
+
 export function BackupResult({ file }: { file: BackupFile }): ReactNode {
   const navigation = useNavigation();
   const [isExported, setIsExported] = useState(false);
   const { mutate, isPending, variables } = useExportBackup(file, () =>
     setIsExported(true),
   );
+  useConfirmLeave(!isExported, undefined, LEAVE_QUESTION);
   const noun = file.isFamilyCopy ? 'family copy' : 'backup';
 
   return (
