@@ -2,9 +2,10 @@ import { pressButton } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 import { openShareCard, pauseOnSlide } from '../support/present';
 
-captureScreen('present-setup', { isMain: true }, page =>
-  pressButton(page, 'Present'),
-);
+captureScreen('present-setup', { isMain: true }, async page => {
+  await pressButton(page, 'Present');
+  await page.getByRole('button', { name: 'Start', exact: true }).waitFor();
+});
 
 captureScreen('present-scope', {}, async page => {
   await pressButton(page, 'Present');

@@ -12,7 +12,7 @@ const FRAME_BYTE_COUNT = 10;
 /** Covers the header of any file that import writes. */
 const USUAL_HEADER_BYTE_COUNT = 8 * 1024;
 
-export interface JpegFrame {
+interface JpegFrame {
   width: number;
   height: number;
   componentCount: number;
