@@ -14,7 +14,7 @@ export function formatFamilySize(graph: FamilyGraph): string {
   ]);
 }
 
-/** Formats "1929–2016", "b. 1953" or "d. c. 1901". Null without either date. */
+/** Formats "1929–2016", "b. 1953" or "d. abt 1901". Null without either date. */
 export function formatLifespan({
   birth,
   death,
@@ -47,5 +47,5 @@ export function getInitial({
 }
 
 function formatYear({ date, isApproximate }: PartialDate): string {
-  return `${isApproximate ? 'c. ' : ''}${getYear(date)}`;
+  return `${isApproximate ? 'abt ' : ''}${getYear(date)}`;
 }
