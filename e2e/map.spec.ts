@@ -22,7 +22,9 @@ function getLabel(page: Page, name: string) {
 }
 
 async function getLabelTop(page: Page, name: string) {
-  return (await getLabel(page, name).boundingBox()).y;
+  // The labels are replaced after each zoom, so one can vanish while it is measured.
+  const box = await getLabel(page, name).boundingBox();
+  return box ? box.y : getLabelTop(page, name);
 }
 
 function getSaveButton(page: Page) {

@@ -76,6 +76,7 @@ function DecadeList({
     await prefetchMoments(row.momentIndex);
     await listRef.current?.scrollToIndex({
       index,
+      animated: false,
       viewOffset: -DECADE_HEADER_HEIGHT,
     });
   }
