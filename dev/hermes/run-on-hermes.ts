@@ -41,9 +41,11 @@ export async function runOnHermes<Result>(
 }
 
 async function bundleWorkload(entryPath: string): Promise<string> {
+  // This release of the VM predates Array.prototype.at, which the phone's has.
   // The timer rethrows a rejection, which the VM would otherwise ignore.
   const contents = `
     import { runWorkload } from ${JSON.stringify(entryPath)};
+    Array.prototype.at ??= function (index) { return this[index < 0 ? this.length + index : index]; };
     Promise.resolve().then(runWorkload).then(
       result => print(JSON.stringify(result)),
       error => setTimeout(() => { throw error; }, 0),

@@ -131,9 +131,7 @@ function DecadeList({
         onViewableItemsChanged={handleViewableRows}
         onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
         viewabilityConfig={VIEWABILITY}
-        ListHeaderComponent={
-          <View className={hasRail ? 'pr-4' : undefined}>{header}</View>
-        }
+        ListHeaderComponent={header}
         ListHeaderComponentStyle={hasRail && RAIL_CLEARANCE}
         contentContainerStyle={{ paddingBottom }}
         showsVerticalScrollIndicator={!hasRail}

@@ -7,7 +7,7 @@ import {
 import { throwIfCancelled, yieldToEventLoop } from '../cancellation';
 
 /** Takes well under one frame on Hermes, so a keystroke never waits for the scan. */
-export const SCAN_CHUNK_SIZE = 1000;
+export const SCAN_CHUNK_SIZE = 2000;
 
 /** Lists the ids of the moments that are related to `queryVector`, the closest first. */
 export async function rankEmbeddings(
