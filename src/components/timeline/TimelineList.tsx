@@ -25,6 +25,8 @@ import { DecadeRail } from './DecadeRail';
 import { MomentRow } from './MomentRow';
 
 const DECADE_HEADER_HEIGHT = 48;
+/** Without a limit, every jump leaves more cards mounted off screen. */
+const MAX_RECYCLED_ROW_COUNT = 8;
 const MIN_DECADES_FOR_RAIL = 3;
 
 interface TimelineListProps {
@@ -127,6 +129,7 @@ function DecadeList({
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowKind}
+        maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
         stickyHeaderIndices={getHeaderIndexes(decades)}
         onViewableItemsChanged={handleViewableRows}
         onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
