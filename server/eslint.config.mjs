@@ -20,6 +20,8 @@ export default defineConfig(
         'error',
         { allowWithDecorator: true },
       ],
+      // Nest declares DTOs and options as classes, and takes plain objects for them.
+      '@typescript-eslint/no-unsafe-class-instance-assignment': 'off',
       '@typescript-eslint/restrict-template-expressions': [
         'error',
         { allowNumber: true },

@@ -26,6 +26,6 @@ export function Authenticated(): ReturnType<typeof applyDecorators> {
 }
 
 export const CurrentAccount = createParamDecorator(
-  (_data: unknown, context: ExecutionContext) =>
+  (_data: unknown, context) =>
     context.switchToHttp().getRequest<AuthenticatedRequest>().account,
 );

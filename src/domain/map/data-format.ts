@@ -36,6 +36,7 @@ export const shapeLayerSchema = z.enum([
   'states',
   'borders',
 ]);
+/** @public Used by tools/map/. */
 export type ShapeLayer = z.infer<typeof shapeLayerSchema>;
 
 /** The SVG path data of each layer that the tile has. */
