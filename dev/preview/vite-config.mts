@@ -63,7 +63,7 @@ export function createViteConfig(port: number): InlineConfig {
     resolve: { tsconfigPaths: true },
     optimizeDeps: { rolldownOptions: { plugins: [dependencyWorkletsPlugin] } },
     css: { postcss: { plugins: [tailwind(), fontScalePlugin] } },
-    server: { port, strictPort: true },
+    server: { port, strictPort: true, warmup: { clientFiles: ['./main.tsx'] } },
     preview: { port, strictPort: true },
     build: {
       outDir: path.join(PROJECT_DIRECTORY, '.cache', 'preview', 'build'),

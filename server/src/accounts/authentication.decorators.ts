@@ -2,7 +2,6 @@ import {
   applyDecorators,
   createParamDecorator,
   UseGuards,
-  type ExecutionContext,
 } from '@nestjs/common';
 import {
   ApiBearerAuth,
