@@ -73,7 +73,7 @@ class Simulation {
   async runStep() {
     this.cloud.time += this.random.getInteger(5000);
     const device = this.random.pickItem(this.devices);
-    await this.random.pickItem(this.events)!(device);
+    await this.random.pickItem(this.events)(device);
     // Every pass now runs until its next cloud call.
     await setImmediate();
   }
