@@ -69,15 +69,16 @@ function countHiddenRelatives(
   node: FamilyNode,
   { verticesByNode }: VertexSet,
 ): number {
-  const relatives = node.partners.concat(
-    node.children,
-    node.parents,
-    ...node.parents.map(parent => parent.children),
-  );
-  return relatives.filter(
-    (relative, position) =>
-      !verticesByNode[relative.index] &&
-      !relative.person.isPlaceholder &&
-      relatives.indexOf(relative) === position,
-  ).length;
+  const relativeLists = [node.partners, node.children, node.parents];
+  for (const parent of node.parents) relativeLists.push(parent.children);
+
+  const hidden: FamilyNode[] = [];
+  for (const relatives of relativeLists) {
+    for (const relative of relatives) {
+      const isHidden =
+        !verticesByNode[relative.index] && !relative.person.isPlaceholder;
+      if (isHidden && !hidden.includes(relative)) hidden.push(relative);
+    }
+  }
+  return hidden.length;
 }

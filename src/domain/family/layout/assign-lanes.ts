@@ -61,11 +61,15 @@ function assignLane(span: Span): void {
       lane = Math.max(lane, other.union.lane + 1);
     }
   }
-  const occupiesLane = ({ state, union }: Span): boolean =>
-    state === 'assigned' && union.lane === lane;
-  while (span.overlapping.some(occupiesLane)) lane++;
+  while (isLaneOccupied(span.overlapping, lane)) lane++;
   span.union.lane = lane;
   span.state = 'assigned';
+}
+
+function isLaneOccupied(spans: Span[], lane: number): boolean {
+  return spans.some(
+    ({ state, union }) => state === 'assigned' && union.lane === lane,
+  );
 }
 
 /** The lower stem passes through the upper lane, and the upper children's lines through the lower. */

@@ -65,17 +65,20 @@ function placeGrandparents(left: Pedigree, right: Pedigree): Vertex[] {
   const leftBranch = placeAncestors(left, 'left');
   const rightBranch = placeAncestors(right, 'right');
   const cluster = createCluster();
-  const getRightBranchX = (): number => rightBranch[0]?.x ?? 0;
   shiftVertices(rightBranch, 1);
-  const initialX = getRightBranchX();
+  const initialX = getRootX(rightBranch);
   packBranch(cluster, leftBranch, 'left');
   packBranch(cluster, rightBranch, 'right');
 
-  const stemDistance = 1 + getRightBranchX() - initialX;
+  const stemDistance = 1 + getRootX(rightBranch) - initialX;
   shiftVertices(cluster.vertices, -stemDistance / 2);
   right.vertex.x = Math.min(stemDistance, MAX_COUPLE_DISTANCE) / 2;
   left.vertex.x = -right.vertex.x;
   return cluster.vertices;
+}
+
+function getRootX(branch: Vertex[]): number {
+  return branch[0]?.x ?? 0;
 }
 
 /** Places an ancestor's other partners beside it, then its siblings if none has children. */
@@ -95,17 +98,18 @@ function placeBlock(ancestor: Vertex, side: Side): Vertex[] {
 
 /** A parent with side branches goes on the outside, where they cross nothing. */
 function orderCouple(parents: Vertex[], outerSide: Side | null): void {
-  const getSortKey = (parent: Vertex): number => {
-    const { gender } = parent.node.person;
-    const genderKey = Number(gender === 'female') - Number(gender === 'male');
-    if (!outerSide || !hasSideBranches(parent)) return genderKey;
-    return genderKey + (outerSide === 'left' ? -3 : 3);
-  };
   parents.sort(
     (first, second) =>
-      getSortKey(first) - getSortKey(second) ||
+      getSortKey(first, outerSide) - getSortKey(second, outerSide) ||
       first.node.index - second.node.index,
   );
+}
+
+function getSortKey(parent: Vertex, outerSide: Side | null): number {
+  const { gender } = parent.node.person;
+  const genderKey = Number(gender === 'female') - Number(gender === 'male');
+  if (!outerSide || !hasSideBranches(parent)) return genderKey;
+  return genderKey + (outerSide === 'left' ? -3 : 3);
 }
 
 function hasSideBranches(ancestor: Vertex): boolean {
