@@ -6,6 +6,8 @@ const { withNativeWind } = require('nativewind/metro');
 const EXCLUDED_DIRECTORIES = ['.cache', 'server', 'tools'];
 
 const config = mergeConfig(getDefaultConfig(__dirname), {
+  // Metro's cache is shared by all projects, and holds an absolute path for each import().
+  cacheVersion: __dirname,
   resolver: {
     blockList: EXCLUDED_DIRECTORIES.map(
       name =>
