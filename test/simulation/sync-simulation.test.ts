@@ -21,12 +21,6 @@ jest.mock('uuid', () => ({
   v4: () => jest.requireActual('uuid').v4({ random: mockRandom.getBytes(16) }),
 }));
 
-// A real timer would race with the simulation's steps, and a seed would not repeat.
-jest.mock('es-toolkit', () => ({
-  ...jest.requireActual('es-toolkit'),
-  delay: async () => {},
-}));
-
 describe.each(range(1, SEED_COUNT + 1))('with seed %i', seed => {
   let result: SimulationResult;
   let records: SyncRecord[];

@@ -35,6 +35,7 @@ async function addMoment(device: SimulatedDevice, random: Random) {
   return saveMoment(
     device,
     buildMomentInput(story.id, {
+      id: createUuid(),
       title: createUuid(),
       isPrivate: random.isChosen(20),
       photos: random.isChosen(50) ? [createPhoto(device)] : [],
