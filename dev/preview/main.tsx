@@ -1,3 +1,4 @@
+import './font-scale';
 import './polyfills';
 import './preview.css';
 import { createRoot } from 'react-dom/client';

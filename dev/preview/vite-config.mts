@@ -5,15 +5,16 @@ import tailwind from 'tailwindcss';
 import type { InlineConfig, Rolldown } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
 import { PROJECT_DIRECTORY } from '../project-directory';
+import { scaleFontLength } from './font-scale-css';
 import { createDevicePlugin } from './host/device-plugin';
 
-/** Browsers ignore the system's text size, so `--font-scale` stands in for it. */
+/** Scales the sizes that class names set. font-scale.ts scales inline styles. */
 const fontScalePlugin: PostcssPlugin = {
   postcssPlugin: 'font-scale',
   OnceExit(root) {
     root.walkDecls(/^(font-size|line-height)$/, declaration => {
-      if (/^\d+px$/.test(declaration.value)) {
-        declaration.value = `calc(${declaration.value} * var(--font-scale, 1))`;
+      if (/^[\d.]+(px|rem)$/.test(declaration.value)) {
+        declaration.value = scaleFontLength(declaration.value);
       }
     });
   },

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { FONT_SCALE_PROPERTY } from '../../dev/preview/font-scale-css';
 import { openApp, test } from './app';
 
 const PHONE = {
@@ -61,12 +62,9 @@ export function captureScreen(
       });
       await page.setViewportSize({ width, height });
       await page.evaluate(
-        scale =>
-          document.documentElement.style.setProperty(
-            '--font-scale',
-            String(scale),
-          ),
-        fontScale,
+        ({ name, value }) =>
+          document.documentElement.style.setProperty(name, value),
+        { name: FONT_SCALE_PROPERTY, value: String(fontScale) },
       );
     }
 
