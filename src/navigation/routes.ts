@@ -38,7 +38,13 @@ export type StackParams = {
   Prompts: undefined;
   PersonEditor:
     | { mode: 'self' | 'unconnected' }
-    | { mode: 'relative'; anchorId: string; kind?: PlacementKind }
+    | {
+        mode: 'relative';
+        anchorId: string;
+        kind?: PlacementKind;
+        /** Someone already in the story, to link instead of adding a new person. */
+        linkedPersonId?: string;
+      }
     | { mode: 'edit'; personId: string };
   GedcomImport: undefined;
   PersonMoments: { personId: string };

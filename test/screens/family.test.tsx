@@ -58,6 +58,30 @@ describe('the Family tab', () => {
     expect(await findButton('Margaret Hale, You')).toBeOnTheScreen();
   });
 
+  it('offers a first relative as soon as self is added', async () => {
+    await renderApp(await createTestStory());
+    await openTab('Family');
+    await pressButton('Add yourself');
+    await saveNewPerson('Margaret Hale');
+
+    await pressButton('Add a parent');
+
+    expect(await findButton('Parent of Margaret Hale')).toBeOnTheScreen();
+  });
+
+  it('links an unconnected person from their sheet', async () => {
+    const { story } = await createSmallFamily();
+    await addTestPerson(story, 'Tom');
+    await renderApp(story);
+    await openPersonSheet('Tom');
+
+    await pressButton('Link to your tree');
+    await press('radio', 'Partner');
+    await pressButton('Save');
+
+    expect(await findButton('Tom, Partner')).toBeOnTheScreen();
+  });
+
   it('narrows the list to a search', async () => {
     await renderApp((await createSmallFamily()).story);
     await openPeopleList();
@@ -87,6 +111,34 @@ describe('the person editor', () => {
     await press('checkbox', 'Arthur');
     await saveNewPerson('Susan');
     expect(await findButton('Susan, Half-sibling')).toBeOnTheScreen();
+  });
+
+  it('asks which parents are shared when only the linked sibling has any', async () => {
+    const { story, self } = await createSmallFamily();
+    await addTestPerson(story, 'Arthur', { kind: 'parent', anchorId: self.id });
+    await addTestPerson(story, 'Susan');
+    await renderApp(story);
+    await openPersonSheet('Susan');
+    await pressButton('Add a sibling');
+    await pressButton('Choose someone already in the tree');
+    await press('radio', 'Margaret Hale');
+
+    await press('checkbox', 'Edith');
+    await pressButton('Save');
+
+    expect(await findButton('Susan, Half-sibling')).toBeOnTheScreen();
+  });
+
+  it('takes the mark off a person who was wrongly made self', async () => {
+    await renderApp((await createSmallFamily()).story);
+    await openPersonSheet('Margaret');
+    await pressButton('Edit Margaret Hale');
+
+    await pressButton('This isn’t me');
+    await pressButton('That’s not me');
+    await pressButton('Cancel');
+
+    expect(await findButton('Add yourself')).toBeOnTheScreen();
   });
 
   it('gives a second parent to the anchor’s siblings by default', async () => {

@@ -1,21 +1,20 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { CoverStyle } from '@/domain/cover-style';
+import type { BookCoverText } from '@/domain/storybook';
 import { COVER_THEMES } from '@/theme/cover-styles';
+import { fitFontSize } from '@/theme/fit-font-size';
 import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
 import { CoverBackground } from './CoverBackground';
 import { CoverFrame } from './CoverFrame';
+import { CoverOrnament } from './CoverOrnament';
 
 const LONG_TITLE_LENGTH = 28;
+/** At scale 1, the room inside the frame of the narrowest cover. */
+const TITLE_WIDTH = 256;
 
-export interface CoverText {
-  eyebrow: string;
-  title: string;
-  footnote?: string;
-}
-
-interface CoverCardProps extends CoverText {
+interface CoverCardProps extends BookCoverText {
   coverStyle: CoverStyle;
   /** 1 fills a phone's screen; a preview uses about 0.55. */
   scale: number;
@@ -34,7 +33,8 @@ export function CoverCard({
 }: CoverCardProps): ReactNode {
   const { accentColor, titleColor, gradientEdgeColor } =
     COVER_THEMES[coverStyle];
-  const titleSize = (title.length > LONG_TITLE_LENGTH ? 28 : 42) * scale;
+  const preferredSize = title.length > LONG_TITLE_LENGTH ? 30 : 42;
+  const titleSize = fitFontSize(title, preferredSize, TITLE_WIDTH) * scale;
   const margin = {
     marginTop: insets?.top,
     marginBottom: insets?.bottom,
@@ -83,7 +83,7 @@ export function CoverCard({
             >
               {title}
             </Text>
-            <Ornament color={accentColor} scale={scale} />
+            <CoverOrnament color={accentColor} scale={scale} />
             {footnote !== undefined && (
               <Text
                 allowFontScaling={false}
@@ -100,28 +100,6 @@ export function CoverCard({
           </View>
         </CoverFrame>
       </View>
-    </View>
-  );
-}
-
-function Ornament({
-  color,
-  scale,
-}: {
-  color: string;
-  scale: number;
-}): ReactNode {
-  const rule = (
-    <View style={{ width: 44 * scale, height: 1, backgroundColor: color }} />
-  );
-  return (
-    <View className="flex-row items-center" style={{ gap: 8 * scale }}>
-      {rule}
-      <View
-        className="rotate-45"
-        style={{ width: 6 * scale, height: 6 * scale, backgroundColor: color }}
-      />
-      {rule}
     </View>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { COVER_STYLES, type CoverStyle } from '@/domain/cover-style';
+import type { BookCoverText } from '@/domain/storybook';
 import { COVER_THEMES } from '@/theme/cover-styles';
 import { mergeClassNames } from '../ui/class-names';
 import { Text } from '../ui/Text';
-import { CoverCard, type CoverText } from './CoverCard';
+import { CoverCard } from './CoverCard';
 import { CoverThumbnail } from './CoverThumbnail';
 
 /** A shorter window gets a smaller preview, so that the options below it show. */
@@ -14,7 +15,7 @@ interface CoverPickerProps {
   value: CoverStyle;
   onChange: (coverStyle: CoverStyle) => void;
   /** Shows a live preview with these words above the choices. */
-  previewText?: CoverText;
+  previewText?: BookCoverText;
 }
 
 export function CoverPicker({

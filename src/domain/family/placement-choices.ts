@@ -34,13 +34,8 @@ export function createDefaultPlacement(
           .map(({ person }) => person.id),
       };
     case 'partner':
-      return { kind, anchorId };
     case 'sibling':
-      return {
-        kind,
-        anchorId,
-        sharedParentIds: anchor.parents.map(({ person }) => person.id),
-      };
+      return { kind, anchorId };
     case 'child':
       return {
         kind,

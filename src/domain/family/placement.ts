@@ -33,7 +33,7 @@ export type Placement = { anchorId: string } & (
   | { kind: 'partner' }
   | {
       kind: 'sibling';
-      /** Defaults to all of the anchor's parents. */
+      /** Defaults to all of `listShareableParents`. */
       sharedParentIds?: string[];
     }
   | { kind: 'child'; otherParentId?: string }
@@ -95,6 +95,14 @@ export function findPlaceholderParent(
   return node?.parents.find(parent => parent.person.isPlaceholder);
 }
 
+/** The anchor's parents or, when it has none, those of a sibling who is already in the tree. */
+export function listShareableParents(
+  anchor: FamilyNode,
+  sibling: FamilyNode | undefined,
+): FamilyNode[] {
+  return anchor.parents.length > 0 ? anchor.parents : (sibling?.parents ?? []);
+}
+
 function addSibling(
   family: Family,
   personId: string,
@@ -112,14 +120,14 @@ function addSibling(
     );
   }
 
-  const knownParents = (anchor.parents.length > 0 ? anchor : sibling).parents;
+  const knownParents = listShareableParents(anchor, sibling);
   const placeholders = knownParents.length > 0 ? [] : [createPlaceholder()];
   const parents = [
     ...knownParents.map(({ person }) => person),
     ...placeholders,
   ];
   const sharedParents =
-    sharedParentIds && anchor.parents.length > 0
+    sharedParentIds && knownParents.length > 0
       ? parents.filter(({ id }) => sharedParentIds.includes(id))
       : parents;
   if (sharedParents.length === 0) {

@@ -4,9 +4,10 @@ import type { RelationLink } from '@/domain/family/graph';
 import { createPersonInput } from '@/domain/family/person-input';
 import type { Person } from '@/domain/person';
 import { RETENTION_DAYS } from '@/domain/record';
-import { deletePerson, restorePerson } from '@/lib/family/delete-person';
+import { restoreItem } from '@/lib/deletion/restore-item';
+import { deletePerson } from '@/lib/family/delete-person';
 import { unlinkRelatives } from '@/lib/family/relatives';
-import { markAsSelf, savePerson } from '@/lib/family/save-person';
+import { markAsSelf, savePerson, unmarkAsSelf } from '@/lib/family/save-person';
 import { confirmAction } from '@/stores/confirmation-store';
 import { showError, showNotice } from '@/stores/notices';
 import { runWithPremiumOffer } from '@/stores/premium-store';
@@ -32,7 +33,10 @@ export function useDeletePerson(
       onDeleted();
       showNotice(`${person.name} deleted`, {
         label: 'Undo',
-        onPress: () => void restorePerson(services, person.id).catch(showError),
+        onPress: () =>
+          void restoreItem(services, { kind: 'person', id: person.id }).catch(
+            showError,
+          ),
       });
     },
   }).mutate;
@@ -62,7 +66,7 @@ export function useUnlinkRelative(
   }).mutate;
 }
 
-/** Asks first, as no screen takes the mark off again. */
+/** Asks first. */
 export function useMarkAsSelf(person: Person): () => void {
   const services = useServices();
   return useMutation({
@@ -74,6 +78,22 @@ export function useMarkAsSelf(person: Person): () => void {
         confirmLabel: 'Yes, that’s me',
       });
       if (isConfirmed) await markAsSelf(services, person);
+    },
+  }).mutate;
+}
+
+/** Asks first. */
+export function useUnmarkAsSelf(person: Person): () => void {
+  const services = useServices();
+  return useMutation({
+    mutationFn: async () => {
+      const isConfirmed = await confirmAction({
+        title: `You aren’t ${person.name}?`,
+        message:
+          'They stay in the tree, with all their links. You can then add yourself, or open your own name and choose “This is me”.',
+        confirmLabel: 'That’s not me',
+      });
+      if (isConfirmed) await unmarkAsSelf(services, person.id);
     },
   }).mutate;
 }

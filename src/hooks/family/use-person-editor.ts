@@ -43,10 +43,10 @@ interface PersonEditor {
   /** Null unless a relative is being added. */
   placementState: PlacementState | null;
   setPlacementState: (state: PlacementState) => void;
-  save: () => void;
+  submitForm: () => void;
   isBusy: boolean;
   /** Leaves the screen without asking about unsaved changes. */
-  leave: () => void;
+  closeEditor: () => void;
 }
 
 export function usePersonEditor(
@@ -60,21 +60,23 @@ export function usePersonEditor(
   const [defaultValues] = useState(() =>
     createInitialForm(params, family, storyId, accountName),
   );
-  const [placementState, setPlacementState] = useState(() =>
+  const [initialPlacementState] = useState(() =>
     createInitialPlacement(params, family),
   );
+  const [placementState, setPlacementState] = useState(initialPlacementState);
   const form = useForm({
     defaultValues,
     resolver: zodResolver(validPersonFormSchema),
   });
   const { isDirty } = useFormState({ control: form.control });
   const allowLeave = useConfirmLeave(
-    isDirty || Boolean(placementState?.linkedPerson),
+    isDirty ||
+      placementState?.linkedPerson !== initialPlacementState?.linkedPerson,
   );
   const isPickingPortrait =
     useIsMutating({ mutationKey: PICK_MUTATION_KEY }) > 0;
 
-  function leave(): void {
+  function closeEditor(): void {
     // After a double tap, the first save has already left this screen.
     if (!navigation.isFocused()) return;
     allowLeave();
@@ -93,13 +95,13 @@ export function usePersonEditor(
     );
   }
 
-  async function saveAndLeave(input: PersonInput): Promise<void> {
+  async function saveAndClose(input: PersonInput): Promise<void> {
     const isSaved = await runWithPremiumOffer(() => {
       if (placementState)
         return addRelative(services, input, placementState.placement);
       return (params.mode === 'self' ? addSelf : savePerson)(services, input);
     });
-    if (isSaved) leave();
+    if (isSaved) closeEditor();
   }
 
   const { mutate, isPending } = useMutation({
@@ -111,9 +113,9 @@ export function usePersonEditor(
           placementState.linkedPerson,
           placementState.placement,
         );
-        leave();
+        closeEditor();
       } else {
-        await form.handleSubmit(saveAndLeave)();
+        await form.handleSubmit(saveAndClose)();
       }
     },
   });
@@ -122,9 +124,9 @@ export function usePersonEditor(
     form,
     placementState,
     setPlacementState,
-    save: mutate,
+    submitForm: mutate,
     isBusy,
-    leave,
+    closeEditor,
   };
 }
 
@@ -171,5 +173,6 @@ function createInitialPlacement(
   const placement = params.kind
     ? createDefaultPlacement(anchor, params.kind)
     : suggestPlacement(family, anchor);
-  return { placement, linkedPerson: null };
+  const linkedNode = family.graph.nodesById.get(params.linkedPersonId ?? '');
+  return { placement, linkedPerson: linkedNode?.person ?? null };
 }

@@ -1,4 +1,4 @@
-import { deleteRecords, restoreRecords } from '@/db/records';
+import { deleteRecords } from '@/db/records';
 import type { AppServices } from '../app-services';
 
 type Services = Pick<AppServices, 'database'>;
@@ -10,14 +10,5 @@ export function deletePerson(
 ): Promise<void> {
   return database.write(transaction =>
     deleteRecords(transaction, 'person', [personId]),
-  );
-}
-
-export function restorePerson(
-  { database }: Services,
-  personId: string,
-): Promise<void> {
-  return database.write(transaction =>
-    restoreRecords(transaction, 'person', [personId]),
   );
 }

@@ -40,6 +40,16 @@ export function markAsSelf(
   return database.write(transaction => writeSelfFlag(transaction, person));
 }
 
+/** Leaves the story without a storyteller, so that another person can be marked. */
+export function unmarkAsSelf(
+  { database }: Services,
+  personId: string,
+): Promise<void> {
+  return database.write(transaction =>
+    updateRecords(transaction, 'person', [personId], { isSelf: false }),
+  );
+}
+
 /** `savePerson` as one step of a larger transaction. Saving a placeholder fills it in. */
 export async function writePerson(
   transaction: Transaction,

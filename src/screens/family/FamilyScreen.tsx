@@ -10,6 +10,7 @@ import {
   MissingSelfCallout,
 } from '@/components/family/EmptyFamily';
 import { FamilyMenu } from '@/components/family/FamilyMenu';
+import { FirstRelativePrompt } from '@/components/family/FirstRelativePrompt';
 import { PeopleList } from '@/components/family/PeopleList';
 import { PersonSheet } from '@/components/family/person-sheet/PersonSheet';
 import { FamilyTree } from '@/components/family/tree/FamilyTree';
@@ -19,6 +20,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { TabActionButton } from '@/components/ui/TabActionButton';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { formatFamilySize } from '@/domain/family/person-text';
+import type { Person } from '@/domain/person';
 import { useFamily, type FamilyDetails } from '@/hooks/family/use-family';
 import { useFamilyView, type FamilyView } from '@/hooks/family/use-family-view';
 import type { TabParams } from '@/navigation/routes';
@@ -67,17 +69,10 @@ function Family({
         <FamilyMenu selfId={self?.person.id} hasPeople={focus !== undefined} />
       </TabHeader>
       {focus && !self && <MissingSelfCallout />}
-      {focusId === undefined ? (
-        <EmptyFamily />
-      ) : view.isList ? (
-        <PeopleList family={family} onOpenPerson={view.openSheet} />
+      {focus ? (
+        <FamilyContent family={family} focus={focus.person} view={view} />
       ) : (
-        <FamilyTree
-          family={family}
-          focusId={focusId}
-          onFocusPerson={view.focusPerson}
-          onOpenPerson={view.openSheet}
-        />
+        <EmptyFamily />
       )}
       {sheetPerson && (
         <PersonSheet
@@ -98,6 +93,32 @@ function Family({
               : { mode: 'self' },
           )
         }
+      />
+    </>
+  );
+}
+
+function FamilyContent({
+  family,
+  focus,
+  view,
+}: {
+  family: FamilyDetails;
+  focus: Person;
+  view: FamilyView;
+}): ReactNode {
+  if (view.isList)
+    return <PeopleList family={family} onOpenPerson={view.openSheet} />;
+  return (
+    <>
+      {focus.isSelf && family.people.length === 1 && (
+        <FirstRelativePrompt selfId={focus.id} />
+      )}
+      <FamilyTree
+        family={family}
+        focus={focus}
+        onFocusPerson={view.focusPerson}
+        onOpenPerson={view.openSheet}
       />
     </>
   );

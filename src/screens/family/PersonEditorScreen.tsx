@@ -75,7 +75,7 @@ function PersonEditor({
           label="Save"
           size="compact"
           isDisabled={editor.isBusy || placementError !== null}
-          onPress={editor.save}
+          onPress={editor.submitForm}
         />
       </StackHeader>
       <ScreenBody>
@@ -90,13 +90,14 @@ function PersonEditor({
         {!placementState?.linkedPerson && !placementError && (
           <PersonFields
             isSelf={params.mode === 'self' || node === family.graph.self}
+            hasDeathFields={params.mode !== 'self'}
           />
         )}
         {node && (
           <SavedPersonActions
             family={family}
             node={node}
-            onDeleted={editor.leave}
+            onDeleted={editor.closeEditor}
           />
         )}
       </ScreenBody>

@@ -2,7 +2,6 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StatusBar, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
-import type { CoverText } from '@/components/covers/CoverCard';
 import { FullScreenCard } from '@/components/present/playback/FullScreenCard';
 import { MomentSlide } from '@/components/present/playback/MomentSlide';
 import { PlaybackControls } from '@/components/present/playback/PlaybackControls';
@@ -13,6 +12,7 @@ import {
   getOpeningCardText,
   type SlideshowPreferences,
 } from '@/domain/present/slideshow';
+import type { BookCoverText } from '@/domain/storybook';
 import { useCategories } from '@/hooks/categories/use-categories';
 import { useSoundtrack } from '@/hooks/present/use-music';
 import { usePlayback } from '@/hooks/present/use-playback';
@@ -55,8 +55,8 @@ interface SlideshowProps {
   selection: MomentSelection;
   momentCount: number;
   preferences: SlideshowPreferences;
-  openingText: CoverText;
-  closingText: CoverText;
+  openingText: BookCoverText;
+  closingText: BookCoverText;
 }
 
 function Slideshow({

@@ -6,7 +6,8 @@ import {
   type Placement,
 } from '@/domain/family/placement';
 import { LimitReachedError } from '@/domain/limits';
-import { deletePerson, restorePerson } from '@/lib/family/delete-person';
+import { restoreItem } from '@/lib/deletion/restore-item';
+import { deletePerson } from '@/lib/family/delete-person';
 import { linkRelative, unlinkRelatives } from '@/lib/family/relatives';
 import { markAsSelf, savePerson } from '@/lib/family/save-person';
 import { createTestStory } from '../../support/factories';
@@ -228,10 +229,10 @@ describe('deletePerson', () => {
     expect(await readRelativeNames(story, 'Me', 'parents')).toEqual(['Dad']);
   });
 
-  it('is undone, with the relations, by restorePerson', async () => {
+  it('is undone, with the relations, by restoreItem', async () => {
     const { story, mum } = await createSevenGenerations();
     await deletePerson(story, mum.id);
-    await restorePerson(story, mum.id);
+    await restoreItem(story, { kind: 'person', id: mum.id });
     expect(await readRelativeNames(story, 'Me', 'parents')).toEqual([
       'Dad',
       'Mum',

@@ -17,7 +17,11 @@ import { ListRow } from '../../ui/ListRow';
 import { PrecisionRow } from '../../ui/PrecisionRow';
 import { SwitchRow } from '../../ui/SwitchRow';
 
-export function LifeDateFields(): ReactNode {
+export function LifeDateFields({
+  hasDeathFields,
+}: {
+  hasDeathFields: boolean;
+}): ReactNode {
   const {
     field: { ref: birthRef, ...birth },
     fieldState: birthState,
@@ -28,7 +32,7 @@ export function LifeDateFields(): ReactNode {
   } = useController<PersonForm, 'death'>({ name: 'death' });
   return (
     <>
-      <ListGroup>
+      <ListGroup title="Date of birth">
         <LifeDateRows
           label="Born"
           noun="birth"
@@ -38,7 +42,7 @@ export function LifeDateFields(): ReactNode {
           onChange={birth.onChange}
           errorMessage={birthState.error?.message}
         />
-        {!death.value && (
+        {hasDeathFields && !death.value && (
           <ListRow
             icon={Flower}
             title="Add a date of death"
@@ -48,7 +52,7 @@ export function LifeDateFields(): ReactNode {
         )}
       </ListGroup>
       {death.value && (
-        <ListGroup>
+        <ListGroup title="Date of death">
           <LifeDateRows
             label="Died"
             noun="death"

@@ -14,7 +14,16 @@ const GENDER_OPTIONS = [
   { value: null, label: 'Not set' },
 ] as const;
 
-export function PersonFields({ isSelf }: { isSelf: boolean }): ReactNode {
+interface PersonFieldsProps {
+  isSelf: boolean;
+  /** False while users add themselves. */
+  hasDeathFields: boolean;
+}
+
+export function PersonFields({
+  isSelf,
+  hasDeathFields,
+}: PersonFieldsProps): ReactNode {
   const {
     field: { ref: nameRef, ...name },
     fieldState: nameState,
@@ -51,7 +60,7 @@ export function PersonFields({ isSelf }: { isSelf: boolean }): ReactNode {
         onChangeText={label.onChange}
         errorMessage={labelState.error?.message}
       />
-      <LifeDateFields />
+      <LifeDateFields hasDeathFields={hasDeathFields} />
       <View className="gap-2">
         <Text variant="label" className="px-4">
           Gender

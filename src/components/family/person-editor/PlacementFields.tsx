@@ -78,6 +78,7 @@ export function PlacementFields({
         <PlacementQuestions
           family={family}
           anchor={anchor}
+          relative={family.graph.nodesById.get(linkedPerson?.id ?? '')}
           placement={placement}
           onChange={next => onChange({ ...state, placement: next })}
         />

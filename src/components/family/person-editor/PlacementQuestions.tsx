@@ -11,6 +11,7 @@ import { PLACEHOLDER_NAME } from '@/domain/family/person-input';
 import { getShortName } from '@/domain/family/person-text';
 import {
   findPlaceholderParent,
+  listShareableParents,
   type Placement,
 } from '@/domain/family/placement';
 import {
@@ -27,6 +28,8 @@ import { PersonAvatar } from '../PersonAvatar';
 interface QuestionProps<Kind = Placement['kind']> {
   family: FamilyDetails;
   anchor: FamilyNode;
+  /** Set when the relative is already in the tree. */
+  relative: FamilyNode | undefined;
   placement: Extract<Placement, { kind: Kind }>;
   onChange: (placement: Placement) => void;
 }
@@ -100,11 +103,14 @@ function ParentQuestions({
 function SharedParentsQuestion({
   family,
   anchor,
+  relative,
   placement,
   onChange,
 }: QuestionProps<'sibling'>): ReactNode {
-  const { sharedParentIds = [] } = placement;
-  if (anchor.parents.length === 0) {
+  const parents = listShareableParents(anchor, relative);
+  const { sharedParentIds = parents.map(({ person }) => person.id) } =
+    placement;
+  if (parents.length === 0) {
     return (
       <Callout
         icon={Info}
@@ -112,7 +118,7 @@ function SharedParentsQuestion({
       />
     );
   }
-  if (anchor.parents.length === 1) return null;
+  if (parents.length === 1) return null;
   return (
     <ListGroup
       title="Which parents do they share?"
@@ -121,7 +127,7 @@ function SharedParentsQuestion({
       <PersonChoices
         family={family}
         role="checkbox"
-        nodes={anchor.parents}
+        nodes={parents}
         selectedIds={sharedParentIds}
         onPress={id =>
           onChange({

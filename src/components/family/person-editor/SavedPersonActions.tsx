@@ -9,6 +9,7 @@ import type { FamilyDetails } from '@/hooks/family/use-family';
 import {
   useDeletePerson,
   useUnlinkRelative,
+  useUnmarkAsSelf,
 } from '@/hooks/family/use-person-actions';
 import { Button } from '../../ui/Button';
 import { ListGroup } from '../../ui/ListGroup';
@@ -21,7 +22,7 @@ interface SavedPersonActionsProps {
   onDeleted: () => void;
 }
 
-/** Removing a link and deleting take effect at once, without Save. */
+/** These actions take effect at once, without Save. */
 export function SavedPersonActions({
   family,
   node,
@@ -29,6 +30,7 @@ export function SavedPersonActions({
 }: SavedPersonActionsProps): ReactNode {
   const unlinkRelative = useUnlinkRelative(node.person);
   const deletePerson = useDeletePerson(node.person, onDeleted);
+  const unmarkAsSelf = useUnmarkAsSelf(node.person);
   const links = listLinks(node);
   return (
     <>
@@ -62,6 +64,14 @@ export function SavedPersonActions({
             />
           ))}
         </ListGroup>
+      )}
+      {node.person.isSelf && (
+        <Button
+          label="This isn’t me"
+          variant="text"
+          size="compact"
+          onPress={unmarkAsSelf}
+        />
       )}
       <Button
         label="Delete this person"

@@ -18,14 +18,16 @@ const ICONS: Record<PlacementKind, LucideIcon> = {
 };
 
 export function AddRelativeTiles({
+  title = 'Add a relative',
   onAdd,
 }: {
+  title?: string;
   onAdd: (kind: PlacementKind) => void;
 }): ReactNode {
   return (
     <View className="gap-2.5">
       <Text role="heading" variant="label">
-        Add a relative
+        {title}
       </Text>
       <View className="flex-row gap-2">
         {PLACEMENT_KINDS.map(kind => (

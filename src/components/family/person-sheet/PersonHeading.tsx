@@ -1,13 +1,19 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatLifespan } from '@/domain/family/person-text';
 import type { Person } from '@/domain/person';
 import { joinDetails } from '@/domain/text';
 import type { FamilyDetails } from '@/hooks/family/use-family';
+import { fitFontSize } from '@/theme/fit-font-size';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { PersonAvatar } from '../PersonAvatar';
+
+const NAME_FONT_SIZE = 24;
+const MAX_NAME_FONT_SCALE = 1.4;
+/** The width of the sheet's padding, the avatar, the button and the gaps. */
+const RESERVED_WIDTH = 192;
 
 interface PersonHeadingProps {
   family: FamilyDetails;
@@ -26,6 +32,12 @@ export function PersonHeading({
     isSelf ? 'You' : kinship && `Your ${kinship}`,
     formatLifespan(person),
   ]);
+  const { width, fontScale } = useWindowDimensions();
+  const fontSize = fitFontSize(
+    person.name,
+    NAME_FONT_SIZE * Math.min(fontScale, MAX_NAME_FONT_SCALE),
+    width - RESERVED_WIDTH,
+  );
   return (
     <View className="flex-row items-center gap-4">
       <PersonAvatar
@@ -37,8 +49,9 @@ export function PersonHeading({
         <Text
           role="heading"
           variant="heading"
-          maxFontSizeMultiplier={1.4}
-          className="max-w-full text-[24px] leading-[30px]"
+          allowFontScaling={false}
+          className="max-w-full"
+          style={{ fontSize, lineHeight: fontSize * 1.25 }}
         >
           {person.name}
         </Text>

@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
 import Network from 'lucide-react-native/icons/network';
 import Unlink from 'lucide-react-native/icons/unlink';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
@@ -41,23 +42,48 @@ export function PersonSheet({
     navigation.navigate('PersonEditor', params);
   }
 
+  function editPerson(): void {
+    openEditor({ mode: 'edit', personId: person.id });
+  }
+
   return (
     <Sheet
       isOpen={view.isSheetOpen && isScreenFocused}
       onClose={view.closeSheet}
     >
-      <PersonHeading
-        family={family}
-        person={person}
-        onEdit={() => openEditor({ mode: 'edit', personId: person.id })}
-      />
+      <PersonHeading family={family} person={person} onEdit={editPerson} />
       {isUnconnected && (
         <Callout
           icon={Unlink}
-          message="Not linked to you yet. To link them, add a relative below and choose someone who is already in the tree."
-        />
+          message="Not linked to you yet. If they’re family, say how you’re related."
+        >
+          <Button
+            label="Link to your tree"
+            variant="text"
+            size="compact"
+            onPress={() =>
+              openEditor({
+                mode: 'relative',
+                anchorId: self.person.id,
+                linkedPersonId: person.id,
+              })
+            }
+          />
+        </Callout>
       )}
-      {!person.isPlaceholder && (
+      {person.isPlaceholder ? (
+        <Callout
+          icon={Info}
+          message="This stands in for a parent, to keep brothers and sisters together."
+        >
+          <Button
+            label="Add their name"
+            variant="text"
+            size="compact"
+            onPress={editPerson}
+          />
+        </Callout>
+      ) : (
         <PersonMomentsPreview
           person={person}
           isSelf={person.id === self?.person.id}

@@ -5,6 +5,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getVisibleBox, type Size } from '@/domain/family/tree-camera';
 import { listNodesInBox, toLayoutBox } from '@/domain/family/tree-scene';
+import type { Person } from '@/domain/person';
 import type { FamilyDetails } from '@/hooks/family/use-family';
 import {
   MOUNT_MARGIN,
@@ -16,13 +17,14 @@ import { useSceneCamera, useTreeScene } from '@/hooks/family/use-tree-scene';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
 import { EdgeArrows } from './EdgeArrows';
 import { EdgeFade } from './EdgeFade';
+import { FocusDetailsButton } from './FocusDetailsButton';
 import { TreeConnectors } from './TreeConnectors';
 import { TreeControls } from './TreeControls';
 import { TreeNodeView } from './TreeNodeView';
 
 interface FamilyTreeProps {
   family: FamilyDetails;
-  focusId: string;
+  focus: Person;
   onFocusPerson: (personId: string) => void;
   onOpenPerson: (personId: string) => void;
 }
@@ -56,11 +58,12 @@ export function FamilyTree(props: FamilyTreeProps): ReactNode {
 
 function TreeCanvas({
   family,
-  focusId,
+  focus,
   onFocusPerson,
   onOpenPerson,
   viewport,
 }: FamilyTreeProps & { viewport: Size }): ReactNode {
+  const focusId = focus.id;
   const scene = useTreeScene(family.graph, focusId);
   const camera = useSceneCamera(scene, viewport);
   const cameraStyle = useCameraStyle(camera.values, viewport);
@@ -120,6 +123,11 @@ function TreeCanvas({
       ))}
       <View pointerEvents="box-none" className="absolute" style={viewport}>
         <EdgeArrows edges={edges} onPress={camera.stepToward} />
+        <FocusDetailsButton
+          person={focus}
+          portrait={family.portraits[focusId]}
+          onPress={() => onOpenPerson(focusId)}
+        />
         <TreeControls
           camera={camera}
           hasOverflow={edges.length > 0}

@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, {
@@ -7,6 +8,7 @@ import Animated, {
 import { formatLifespan, getShortName } from '@/domain/family/person-text';
 import type { TreeNode } from '@/domain/family/tree-layout';
 import { SCREEN_LAYOUT_OPTIONS } from '@/domain/family/tree-scene';
+import type { Person } from '@/domain/person';
 import type { DevicePhoto } from '@/domain/photo';
 import { formatCount } from '@/domain/text';
 import { useFadeIn } from '@/hooks/family/use-fade-in';
@@ -18,6 +20,7 @@ import { PersonAvatar } from '../PersonAvatar';
 const { nodeWidth, nodeHeight, avatarSize } = SCREEN_LAYOUT_OPTIONS;
 const FOCUS_AVATAR_SIZE = 78;
 const RING_WIDTH = 3;
+const MAX_CAPTION_LENGTH = 13;
 
 interface TreeNodeViewProps {
   node: TreeNode;
@@ -40,9 +43,9 @@ export function TreeNodeView(props: TreeNodeViewProps): ReactNode {
     left: withTiming(left, TREE_TIMING),
     top: withTiming(top, TREE_TIMING),
   }));
-  const [name, caption] = person.isPlaceholder
+  const [name = '', caption] = person.isPlaceholder
     ? person.name.split(' ')
-    : [getShortName(person), isSelf ? 'You' : formatLifespan(person)];
+    : [getShortName(person), isSelf ? 'You' : formatCaption(person, kinship)];
   const spokenParts = [
     person.name,
     isSelf ? 'you' : kinship,
@@ -90,6 +93,14 @@ export function TreeNodeView(props: TreeNodeViewProps): ReactNode {
         {hiddenRelativeCount > 0 && <CountBadge count={hiddenRelativeCount} />}
       </Pressable>
     </Animated.View>
+  );
+}
+
+/** The lifespan or, without one, a kinship that is short enough for the node. */
+function formatCaption(person: Person, kinship = ''): string {
+  return (
+    formatLifespan(person) ??
+    (kinship.length <= MAX_CAPTION_LENGTH ? upperFirst(kinship) : '')
   );
 }
 

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import type { CoverStyle } from '@/domain/cover-style';
+import type { BookCoverText } from '@/domain/storybook';
 import { useStage } from '@/hooks/present/use-stage';
-import { CoverCard, type CoverText } from '../../covers/CoverCard';
+import { CoverCard } from '../../covers/CoverCard';
 
 export function FullScreenCard(
-  props: CoverText & { coverStyle: CoverStyle },
+  props: BookCoverText & { coverStyle: CoverStyle },
 ): ReactNode {
   const { scale, insets } = useStage();
   return <CoverCard {...props} scale={scale} insets={insets} />;
