@@ -8,7 +8,7 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 import type { RecordKind } from '@/domain/record';
-import { createResidualTombstone } from '@/domain/sync-record';
+import { createResidualTombstone, type SyncRecord } from '@/domain/sync-record';
 import { isOneOf } from './conditions';
 import type { Connection, Transaction } from './database';
 import { RECORD_TABLES } from './records';
@@ -65,7 +65,10 @@ export async function purgeRecords(
   // Any batch may hold an earlier state of these records.
   await updateAllAppliedBatches(transaction, { holdsPurgedContent: true });
   if (kind === 'photo') return versions.map(({ id }) => id);
-  return dropDependentRecords(transaction);
+  const droppedRecords = await dropDependentRecords(transaction);
+  return droppedRecords
+    .filter(record => record.kind === 'photo')
+    .map(({ id }) => id);
 }
 
 /** Lists the records whose deletion this device first saw at or before `time`. */
@@ -82,11 +85,11 @@ export async function listIdsDeletedBefore(
   return rows.map(({ id }) => id);
 }
 
-/** Drops every record that belongs to a purged one, and returns the dropped photos' ids. */
+/** Drops every record that belongs to a purged one, and returns those records. */
 export async function dropDependentRecords(
   transaction: Transaction,
-): Promise<string[]> {
-  let photoIds: string[] = [];
+): Promise<SyncRecord[]> {
+  const recordGroups: SyncRecord[][] = [];
   for (const [kind, ownerColumns] of OWNER_COLUMNS) {
     const table = RECORD_TABLES[kind];
     const rows = await transaction
@@ -94,17 +97,17 @@ export async function dropDependentRecords(
       .from(table)
       .where(or(...ownerColumns.map(isPurged)));
     const ids = rows.map(({ id }) => id);
-    if (ids.length > 0) await dropRecords(transaction, kind, ids);
-    if (kind === 'photo') photoIds = ids;
+    if (ids.length === 0) continue;
+    recordGroups.push(await dropRecords(transaction, kind, ids));
   }
-  return photoIds;
+  return recordGroups.flat();
 }
 
 async function dropRecords(
   transaction: Transaction,
   kind: RecordKind,
   ids: string[],
-): Promise<void> {
+): Promise<SyncRecord[]> {
   const table = RECORD_TABLES[kind];
   const records = await listStoredRecords(transaction, kind, ids);
   await transaction.delete(table).where(isOneOf(table.id, ids));
@@ -114,6 +117,7 @@ async function dropRecords(
       .flatMap(record => createResidualTombstone(record) ?? [])
       .map(({ id, version }) => ({ ...version, id, kind, batchKey: null })),
   );
+  return records;
 }
 
 function isPurged(idColumn: SQLWrapper): SQL {

@@ -38,8 +38,12 @@ export class History {
 
   /** Whether any device ever purged the record, or a record that it belongs to. */
   wasPurged({ id, content }: SyncRecord) {
-    return [id, content?.storyId, content?.ownerId].some(ownerId =>
-      this.purgedIds.has(ownerId),
-    );
+    return [
+      id,
+      content?.storyId,
+      content?.ownerId,
+      content?.fromPersonId,
+      content?.toPersonId,
+    ].some(ownerId => this.purgedIds.has(ownerId));
   }
 }

@@ -1,7 +1,8 @@
 import { v4 as createUuid } from 'uuid';
-import { deleteRecords, restoreRecords } from '@/db/records';
+import { deleteRecords, insertRecords, restoreRecords } from '@/db/records';
 import { findMoment } from '@/db/repositories/moments';
 import { listStories } from '@/db/repositories/stories';
+import { createPerson } from '@/domain/family/person-input';
 import { isPrivate } from '@/domain/moment';
 import { importedPhotoSchema } from '@/domain/photo';
 import { purgeNow } from '@/lib/deletion/purge';
@@ -20,9 +21,10 @@ export const USER_ACTIONS: [UserAction, number][] = [
   [device => createStory(device, 'Another story'), 1],
   [addMoment, 10],
   [editMoment, 24],
-  [deleteRecord, 8],
-  [restoreRecord, 5],
-  [purgeRecord, 4],
+  [addRelative, 6],
+  [deleteRecord, 11],
+  [restoreRecord, 6],
+  [purgeRecord, 6],
 ];
 
 export function buildPhotoBytes(photoId: string) {
@@ -69,10 +71,38 @@ async function editMoment(device: SimulatedDevice, random: Random) {
   );
 }
 
+/** Adds a person, as the partner of another where the story has one. */
+async function addRelative(device: SimulatedDevice, random: Random) {
+  const story = random.pickItem(await device.database.read(listStories));
+  if (!story) return;
+  const storyId = story.id;
+  const anchor = random.pickItem(
+    (await readAllRecords(device)).filter(
+      ({ kind, content }) => kind === 'person' && content?.storyId === storyId,
+    ),
+  );
+  const id = createUuid();
+  await device.database.write(async transaction => {
+    await insertRecords(transaction, 'person', [
+      createPerson({ id, storyId, name: id, createdAt: 0 }),
+    ]);
+    if (!anchor) return;
+    await insertRecords(transaction, 'relation', [
+      {
+        id: createUuid(),
+        storyId,
+        fromPersonId: anchor.id,
+        toPersonId: id,
+        kind: 'partner',
+      },
+    ]);
+  });
+}
+
 async function deleteRecord(device: SimulatedDevice, random: Random) {
-  const kind = random.isChosen(75)
+  const kind = random.isChosen(60)
     ? 'moment'
-    : random.pickItem(['story', 'category']);
+    : random.pickItem(['story', 'category', 'person']);
   const record = random.pickItem(
     (await readAllRecords(device)).filter(
       candidate => candidate.kind === kind && !candidate.version.deletedAt,

@@ -1,5 +1,14 @@
 // A record's batchKey names a cloud batch that holds exactly its current state.
-import { and, eq, gt, isNotNull, isNull, not, or } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  gt,
+  isNotNull,
+  isNull,
+  not,
+  or,
+  type Column,
+} from 'drizzle-orm';
 import type { SyncRecord } from '@/domain/sync-record';
 import { isOneOf } from '../conditions';
 import type { Connection, Transaction } from '../database';
@@ -11,6 +20,13 @@ type SyncedTable = RecordTable | typeof tombstones;
 export const SYNCED_TABLES: SyncedTable[] = [
   ...Object.values(RECORD_TABLES),
   tombstones,
+];
+
+/** The tables whose edits outlast a purge, with the columns that name a row or its owners. */
+const EDITED_TABLES: [RecordTable, Column[]][] = [
+  [moments, [moments.id, moments.storyId]],
+  [people, [people.id, people.storyId]],
+  [photos, [photos.ownerId, photos.storyId]],
 ];
 
 export async function countRecords(connection: Connection): Promise<number> {
@@ -32,17 +48,17 @@ export async function countUnsyncedRecords(
 }
 
 /**
- * Whether the story has a moment, person or photo that is in no batch, or was
- * edited after `time`. iCloud accepts a batch while the device is offline.
+ * Whether the record `id`, or a moment, person or photo that belongs to it, is in
+ * no batch or was edited after `time`. iCloud accepts a batch while the device is offline.
  */
 export async function hasUnsyncedOrLaterEdits(
   connection: Connection,
-  storyId: string,
+  id: string,
   time: number,
 ): Promise<boolean> {
-  for (const table of [moments, people, photos]) {
+  for (const [table, idColumns] of EDITED_TABLES) {
     const condition = and(
-      eq(table.storyId, storyId),
+      or(...idColumns.map(column => eq(column, id))),
       or(isNull(table.batchKey), gt(table.updatedAt, time)),
       isNull(table.deletedAt),
     );

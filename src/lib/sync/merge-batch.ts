@@ -1,6 +1,9 @@
 import type { Transaction } from '@/db/database';
 import { dropDependentRecords } from '@/db/purge';
-import { insertAppliedBatch } from '@/db/repositories/applied-batches';
+import {
+  clearAppliedBatches,
+  insertAppliedBatch,
+} from '@/db/repositories/applied-batches';
 import { setBatchKey } from '@/db/repositories/batch-keys';
 import { insertEarlierVersion } from '@/db/repositories/earlier-versions';
 import {
@@ -17,7 +20,7 @@ import {
   mergeRecords,
   type SyncRecord,
 } from '@/domain/sync-record';
-import { retainEditedStory } from './retain-edited-story';
+import { retainEditedRecords } from './retain-edited-records';
 
 /** Merges a batch into this device's records, and marks it as applied. */
 export async function mergeBatch(
@@ -25,17 +28,12 @@ export async function mergeBatch(
   key: string,
   records: SyncRecord[],
 ): Promise<void> {
-  for (const record of records) {
-    if (record.kind === 'story' && !record.content) {
-      await retainEditedStory(transaction, record);
-    }
-  }
+  await retainEditedRecords(transaction, records);
   // RECORD_KINDS lists owners first, so a restore in this batch is seen in time.
   for (const kind of RECORD_KINDS) {
     const group = records.filter(record => record.kind === kind);
     if (group.length > 0) await mergeKind(transaction, key, kind, group);
   }
-  await dropDependentRecords(transaction);
 
   const purgedIds = new Set(await listPurgedIds(transaction));
   await insertAppliedBatch(transaction, {
@@ -46,6 +44,11 @@ export async function mergeBatch(
         (purgedIds.has(record.id) || hasPurgedOwner(record, purgedIds)),
     ),
   });
+
+  // A dropped record may have beaten a tombstone in an applied batch, this one
+  // included. Other devices hold that tombstone, so the pull has to reread it.
+  const droppedRecords = await dropDependentRecords(transaction);
+  if (droppedRecords.length > 0) await clearAppliedBatches(transaction);
 }
 
 async function mergeKind(

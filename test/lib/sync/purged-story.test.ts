@@ -1,6 +1,8 @@
 import { deleteRecords } from '@/db/records';
 import { listStories } from '@/db/repositories/stories';
+import { purgeNow } from '@/lib/deletion/purge';
 import { restoreItem } from '@/lib/deletion/restore-item';
+import { saveMoment } from '@/lib/moments/save-moment';
 import { InMemoryCloudStore } from '../../../dev/cloud/in-memory-cloud-store';
 import { syncOnce } from '../../../dev/cloud/sync-once';
 import { createSyncedPhones } from '../../support/cloud';
@@ -29,6 +31,21 @@ it('purges the story on a phone that has not edited it', async () => {
   await syncPhones(second);
 
   expect(await readAllRecords(second)).toMatchObject([{ content: null }]);
+});
+
+it('leaves the same tombstones on a phone that missed the last edit', async () => {
+  const { first, second, moment, syncPhones } = await createSyncedPhones();
+  await saveMoment(first, { ...moment, isPrivate: true });
+  await syncPhones(first, second);
+  await saveMoment(first, { ...moment, isPrivate: true, title: 'Renamed' });
+  await first.database.write(transaction =>
+    deleteRecords(transaction, 'story', [first.storyId]),
+  );
+  await purgeNow(first, 'story', [first.storyId]);
+
+  await syncPhones(first, second, first, second);
+
+  expect(await readAllRecords(second)).toEqual(await readAllRecords(first));
 });
 
 describe('a purged story that an offline phone has edited', () => {
