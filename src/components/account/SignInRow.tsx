@@ -1,11 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useServices } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-setting';
 import { ACCOUNT, signIn, signOut } from '@/lib/account/account';
 import { confirmAction } from '@/stores/confirmation-store';
-import { ListRow } from '../ui/ListRow';
+import { ListRow, ListRowLayout } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { AppleSignInButton } from './AppleSignInButton';
+
+const SIGN_IN_HINT = 'Optional. It only fills in your name.';
 
 export function SignInRow(): ReactNode {
   const services = useServices();
@@ -24,21 +29,40 @@ export function SignInRow(): ReactNode {
   const { provider } = services.authenticator;
   if (provider === null) return null;
 
-  return account ? (
-    <ListRow
-      title="Sign out"
-      subtitle={
-        account.name
-          ? `Signed in as ${account.name}`
-          : `Signed in with ${provider}`
-      }
-      icon={CircleUserRound}
-      onPress={signOutMutation.mutate}
-    />
-  ) : (
+  if (account) {
+    return (
+      <ListRow
+        title="Sign out"
+        subtitle={
+          account.name
+            ? `Signed in as ${account.name}`
+            : `Signed in with ${provider}`
+        }
+        icon={CircleUserRound}
+        onPress={signOutMutation.mutate}
+      />
+    );
+  }
+  if (provider === 'Apple') {
+    return (
+      <ListRowLayout>
+        <View className="flex-1 gap-2 pb-3 pt-4">
+          <AppleSignInButton
+            size="compact"
+            isDisabled={signInMutation.isPending}
+            onPress={signInMutation.mutate}
+          />
+          <Text variant="secondary" className="text-center">
+            {SIGN_IN_HINT}
+          </Text>
+        </View>
+      </ListRowLayout>
+    );
+  }
+  return (
     <ListRow
       title={`Sign in with ${provider}`}
-      subtitle="Optional. It only fills in your name."
+      subtitle={SIGN_IN_HINT}
       icon={CircleUserRound}
       onPress={signInMutation.isPending ? undefined : signInMutation.mutate}
     />

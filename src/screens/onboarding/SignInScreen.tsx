@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { AppleSignInButton } from '@/components/account/AppleSignInButton';
 import { OnboardingLayout } from '@/components/onboarding/OnboardingLayout';
 import { StoryCoverPreview } from '@/components/onboarding/StoryCoverPreview';
 import { Button } from '@/components/ui/Button';
@@ -29,12 +30,19 @@ export function SignInScreen({ route }: StackScreenProps<'SignIn'>): ReactNode {
       title="Make it yours"
       message="Signing in only fills in your name for the family tree. Everything works without it, and nothing is sent to us."
     >
-      <Button
-        label={`Sign in with ${provider}`}
-        isBusy={signInMutation.isPending}
-        isDisabled={isCreating}
-        onPress={signInMutation.mutate}
-      />
+      {provider === 'Apple' ? (
+        <AppleSignInButton
+          isDisabled={isCreating || signInMutation.isPending}
+          onPress={signInMutation.mutate}
+        />
+      ) : (
+        <Button
+          label={`Sign in with ${provider}`}
+          isBusy={signInMutation.isPending}
+          isDisabled={isCreating}
+          onPress={signInMutation.mutate}
+        />
+      )}
       <Button
         label="Later"
         variant="text"
