@@ -1,3 +1,4 @@
+import NativeZipWriter from 'heartwood-native/src/NativeZipWriter';
 import {
   cancel,
   ErrorCodes,
@@ -12,6 +13,7 @@ import {
   CORRUPT_ARCHIVE_CODE,
   type ArchiveOptions,
   type Archiver,
+  type PackRequest,
 } from '@/services/archiver';
 import { rethrowStorageError } from './storage-errors';
 
@@ -24,42 +26,70 @@ const CORRUPT_ARCHIVE_CODES: unknown[] = [
 ];
 const WRITE_FAILURE_PATTERN = /failed to write|No space left on device/;
 
+/** A task on a native thread, which reports its progress and can be stopped. */
+interface NativeOperation {
+  run(): Promise<unknown>;
+  cancel(): void;
+  subscribe(onProgress: (progress: number) => void): { remove(): void };
+}
+
 export const archiver: Archiver = {
-  createArchive({ sourcePaths, archivePath }, options) {
-    // Only a list of files can be cancelled on iOS. For a list, Android's
-    // progress is always 1, but both platforms emit one event for each file.
-    let eventCount = 0;
-    return runOperation(
-      // Nearly all of the bytes are JPEG, which does not compress.
-      () => zip(sourcePaths, archivePath, NO_COMPRESSION),
-      () => Math.min(1, eventCount++ / sourcePaths.length),
-      options,
-    ).catch(rethrowStorageError);
-  },
+  createArchive: (request, options) =>
+    runOperation(createPackOperation(request), options).catch(
+      rethrowStorageError,
+    ),
   listEntries: archivePath => listContents(archivePath).catch(rethrowReadError),
   extractArchive({ archivePath, outputDirectory, entryPath }, options) {
     const entries = entryPath === undefined ? undefined : [entryPath];
-    return runOperation(
-      () => unzip(archivePath, outputDirectory, { entries }),
-      progress => progress,
-      options,
-    ).catch(rethrowReadError);
+    const operation = createLibraryOperation(() =>
+      unzip(archivePath, outputDirectory, { entries }),
+    );
+    return runOperation(operation, options).catch(rethrowReadError);
   },
 };
 
+/** Neither writer compresses: nearly all of the bytes are JPEG. */
+function createPackOperation({
+  sourcePaths,
+  archivePath,
+}: PackRequest): NativeOperation {
+  const zipWriter = NativeZipWriter;
+  if (!zipWriter) {
+    return createLibraryOperation(() =>
+      zip(sourcePaths, archivePath, NO_COMPRESSION),
+    );
+  }
+  let fileCount = 0;
+  return {
+    run: () => zipWriter.writeArchive(sourcePaths, archivePath),
+    cancel: () => zipWriter.cancelWrite(),
+    subscribe: onProgress =>
+      zipWriter.onFileWritten(() =>
+        onProgress(++fileCount / sourcePaths.length),
+      ),
+  };
+}
+
 /** The library's own `signal` option rejects while the native thread is still writing. */
+function createLibraryOperation(run: () => Promise<unknown>): NativeOperation {
+  return {
+    run,
+    cancel: () => void cancel().catch(console.error),
+    subscribe: onProgress => subscribe(({ progress }) => onProgress(progress)),
+  };
+}
+
 async function runOperation(
-  operation: () => Promise<unknown>,
-  computeProgress: (reportedProgress: number) => number,
+  operation: NativeOperation,
   options?: ArchiveOptions,
 ): Promise<void> {
-  const cancelOperation = (): void => void cancel().catch(console.error);
-  const subscription = subscribe(({ progress }) =>
-    options?.onProgress(computeProgress(progress)),
+  const cancelOperation = (): void => operation.cancel();
+  const subscription = operation.subscribe(progress =>
+    options?.onProgress(progress),
   );
   options?.signal.addEventListener('abort', cancelOperation);
   try {
-    await operation();
+    await operation.run();
   } finally {
     options?.signal.removeEventListener('abort', cancelOperation);
     subscription.remove();

@@ -1,19 +1,22 @@
 import {
   errorCodes,
-  keepLocalCopy,
   pick,
   saveDocuments,
   types,
 } from '@react-native-documents/picker';
+import NativeShareSheet from 'heartwood-native/src/NativeShareSheet';
 import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import { getErrorCode } from '@/domain/errors';
+import { createWorkDirectory } from '@/lib/files/export-files';
 import type {
+  ExportedFile,
   ExportOutcome,
   FileExporter,
   FilePicker,
 } from '@/services/file-exchange';
-import { createTemporaryPath, fileSystem } from './file-system';
+import { fileSystem } from './file-system';
 import { toFilePath, toFileUri } from './file-uris';
 import { rethrowStorageError } from './storage-errors';
 
@@ -25,21 +28,18 @@ export const filePicker: FilePicker = {
     if (!files) return null;
     const [{ uri, name }] = files;
     const fileName = name ?? 'File';
-    return { path: await copyToCache(uri, fileName), fileName };
+    // Audio players choose a decoder by the extension.
+    const extension = /\.\w+$/.exec(fileName)?.[0] ?? '';
+    const path = await createWorkFile(`picked${extension}`, outputPath =>
+      importPickedFile(uri, outputPath),
+    );
+    return { path, fileName };
   },
 };
 
 export const fileExporter: FileExporter = {
-  async shareFile({ path, mimeType }): Promise<ExportOutcome> {
-    const sharedPath =
-      Platform.OS === 'android' ? await copyForRecipient(path) : path;
-    const { success } = await Share.open({
-      url: toFileUri(sharedPath),
-      type: mimeType,
-      failOnCancel: false,
-    });
-    return success ? 'completed' : 'cancelled';
-  },
+  shareFile: async (file): Promise<ExportOutcome> =>
+    (await openShareSheet(file)) ? 'completed' : 'cancelled',
   async saveFile({ path, mimeType }): Promise<ExportOutcome> {
     const results = await catchCancellation(
       saveDocuments({
@@ -63,39 +63,56 @@ async function catchCancellation<T>(dialog: Promise<T>): Promise<T | null> {
     return await dialog;
   } catch (error) {
     if (getErrorCode(error) === errorCodes.OPERATION_CANCELED) return null;
-    throw error;
+    return rethrowStorageError(error);
   }
-}
-
-async function copyToCache(uri: string, fileName: string): Promise<string> {
-  // Audio players choose a decoder by the extension.
-  const extension = /\.\w+$/.exec(fileName)?.[0] ?? '';
-  const [copy] = await keepLocalCopy({
-    files: [{ uri, fileName: `picked${extension}` }],
-    destination: 'cachesDirectory',
-  });
-  if (copy.status === 'error') {
-    rethrowStorageError(new Error(`copying ${uri} failed: ${copy.copyError}`));
-  }
-  // keepLocalCopy creates a directory that the caller would not delete.
-  const copyPath = toFilePath(copy.localUri);
-  const outputPath = createTemporaryPath() + extension;
-  await fileSystem.moveFile(copyPath, outputPath);
-  await fileSystem.deletePath(copyPath.slice(0, copyPath.lastIndexOf('/')));
-  return outputPath;
 }
 
 /**
- * Android resolves when the user chooses an app, before that app reads the file.
- * The caller may then delete `path`, so the app gets a copy that lasts until the next share.
+ * iOS returns a copy that the app owns, and Android a content URI. The picker's
+ * keepLocalCopy rejects an empty file, and leaves a partial copy after a failure.
  */
-async function copyForRecipient(path: string): Promise<string> {
-  const directory = `${fileSystem.cacheDirectory}/shared`;
-  const copyPath = `${directory}/${getFileName(path)}`;
-  await fileSystem.deletePath(directory);
-  await fileSystem.createDirectory(directory);
-  await fileSystem.copyFile(path, copyPath);
-  return copyPath;
+function importPickedFile(uri: string, outputPath: string): Promise<unknown> {
+  return Platform.OS === 'ios'
+    ? fileSystem.moveFile(toFilePath(uri), outputPath)
+    : BlobUtil.fs.cp(uri, outputPath).catch(rethrowStorageError);
+}
+
+/** Resolves with whether the user chose a recipient. */
+async function openShareSheet({
+  path,
+  mimeType,
+}: ExportedFile): Promise<boolean> {
+  if (!NativeShareSheet) {
+    const { success } = await Share.open({
+      url: toFileUri(path),
+      type: mimeType,
+      failOnCancel: false,
+    });
+    return success;
+  }
+  // On Android the recipient may read the file after the caller has deleted `path`.
+  const copyPath = await createWorkFile(getFileName(path), outputPath =>
+    fileSystem.copyFile(path, outputPath),
+  );
+  const isShared = await NativeShareSheet.shareFile(copyPath, mimeType);
+  if (!isShared) await fileSystem.deletePath(copyPath);
+  return isShared;
+}
+
+/** Returns the path of a new file in a work directory, which a later launch deletes. */
+async function createWorkFile(
+  fileName: string,
+  writeFile: (outputPath: string) => Promise<unknown>,
+): Promise<string> {
+  const directory = await createWorkDirectory(fileSystem);
+  const outputPath = `${directory}/${fileName}`;
+  try {
+    await writeFile(outputPath);
+    return outputPath;
+  } catch (error) {
+    await fileSystem.deletePath(directory);
+    throw error;
+  }
 }
 
 function getFileName(path: string): string {

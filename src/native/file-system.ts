@@ -120,6 +120,7 @@ async function withSlice<Result>(
   const slicePath = createTemporaryPath();
   try {
     await fs.slice(path, slicePath, start, end).catch(rethrowStorageError);
+    await assertFileSize(slicePath, end - start);
     return await callback(slicePath);
   } finally {
     await deletePath(slicePath);
@@ -139,7 +140,14 @@ async function appendFile(
   }
   const expectedSize = (await fs.stat(path)).size + sourceSize;
   await fs.appendFile(path, sourcePath, 'uri').catch(rethrowStorageError);
-  // On iOS, the library ignores a failed write.
+  await assertFileSize(path, expectedSize);
+}
+
+/** On iOS, the library ignores a failed write from one file to another. */
+async function assertFileSize(
+  path: string,
+  expectedSize: number,
+): Promise<void> {
   if ((await fs.stat(path)).size !== expectedSize) {
     throw Object.assign(new Error(`${path} is not ${expectedSize} bytes`), {
       code: 'ENOSPC',

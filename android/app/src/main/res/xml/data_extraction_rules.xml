@@ -9,8 +9,8 @@
         <exclude domain="external" path="." />
     </cloud-backup>
 
-    <!-- A direct transfer has no quota. It takes everything but the keychain's
-         entries, which only the old phone's Keystore can decrypt. -->
+    <!-- A direct transfer takes everything but the keychain's entries, which only
+         the old phone's Keystore can decrypt. -->
     <device-transfer>
         <exclude domain="file" path="datastore" />
     </device-transfer>
