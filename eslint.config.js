@@ -108,10 +108,13 @@ module.exports = defineConfig(
         { allowNumber: true },
       ],
       '@typescript-eslint/switch-exhaustiveness-check': 'error',
-      // A zod transform reports failure by returning z.NEVER.
-      '@typescript-eslint/no-unsafe-never': 'off',
       eqeqeq: 'error',
     },
+  },
+  {
+    // These schemas' transforms report failure as zod documents: by returning z.NEVER.
+    files: ['src/domain/**/{*-form,server-address}.ts'],
+    rules: { '@typescript-eslint/no-unsafe-never': 'off' },
   },
   {
     files: ['App.tsx', 'src/{components,hooks,navigation,screens}/**'],

@@ -10,18 +10,31 @@ import { SERVER_DIRECTORY, startServerProcess } from './server-process';
 
 async function runDevServer(): Promise<void> {
   if (!existsSync(path.join(SERVER_DIRECTORY, 'node_modules'))) {
-    console.log('The server is off: run "npm ci --prefix server" to install its packages.');
+    console.log(
+      'The server is off: run "npm ci --prefix server" to install its packages.',
+    );
     return;
   }
-  const databaseUrl = await createDatabase('heartwood_dev').catch((error: unknown) => {
-    const reason = (error instanceof Error && error.message) || String(getErrorCode(error));
-    console.log(`The server is off: PostgreSQL at ${new URL(DATABASE_URL).host} is not usable (${reason}).`);
-  });
+  const databaseUrl = await createDatabase('heartwood_dev').catch(
+    (error: unknown) => {
+      const reason =
+        (error instanceof Error && error.message) ||
+        String(getErrorCode(error));
+      console.log(
+        `The server is off: PostgreSQL at ${new URL(DATABASE_URL).host} is not usable (${reason}).`,
+      );
+    },
+  );
   if (!databaseUrl) return;
 
-  execSync('npm run --silent build', { cwd: SERVER_DIRECTORY, stdio: 'inherit' });
+  execSync('npm run --silent build', {
+    cwd: SERVER_DIRECTORY,
+    stdio: 'inherit',
+  });
   await startServerProcess({ databaseUrl, port: DEV_SERVER_PORT });
-  console.log(`Server: http://localhost:${DEV_SERVER_PORT}  Setup code: ${DEV_SETUP_CODE}`);
+  console.log(
+    `Server: http://localhost:${DEV_SERVER_PORT}  Setup code: ${DEV_SETUP_CODE}`,
+  );
 }
 
 void runDevServer();

@@ -16,7 +16,9 @@ interface ServerOptions {
 }
 
 /** Starts the built server, and resolves once it is healthy to the function that stops it. */
-export async function startServerProcess(options: ServerOptions): Promise<() => Promise<void>> {
+export async function startServerProcess(
+  options: ServerOptions,
+): Promise<() => Promise<void>> {
   const { databaseUrl, port, environment, stdio = 'inherit' } = options;
   const child = spawn(process.execPath, ['dist/main.js'], {
     cwd: SERVER_DIRECTORY,
@@ -35,7 +37,11 @@ export async function startServerProcess(options: ServerOptions): Promise<() => 
   const exitController = new AbortController();
   child.once('exit', () => exitController.abort());
 
-  await retry(() => fetch(`http://127.0.0.1:${port}/health`), { retries: 600, delay: 100, signal: exitController.signal });
+  await retry(() => fetch(`http://127.0.0.1:${port}/health`), {
+    retries: 600,
+    delay: 100,
+    signal: exitController.signal,
+  });
   return async () => {
     child.kill('SIGTERM');
     await exit;

@@ -26,9 +26,15 @@ export async function findFreePort(): Promise<number> {
 }
 
 /** Starts the real server on a new database. Run `npm run build:server` first. */
-export async function startTemporaryServer(environment?: Record<string, string>): Promise<TemporaryServer> {
+export async function startTemporaryServer(
+  environment?: Record<string, string>,
+): Promise<TemporaryServer> {
   const databaseName = `heartwood_test_${randomBytes(6).toString('hex')}`;
-  const options = { databaseUrl: await createDatabase(databaseName), port: await findFreePort(), environment };
+  const options = {
+    databaseUrl: await createDatabase(databaseName),
+    port: await findFreePort(),
+    environment,
+  };
   let stopProcess = await startServerProcess(options);
   return {
     url: `http://127.0.0.1:${options.port}`,

@@ -1,3 +1,4 @@
+import { Logger } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { AppModule } from './app.module';
@@ -10,9 +11,11 @@ async function startServer(): Promise<void> {
     APP_OPTIONS,
   );
   configureApp(app);
-  app.enableShutdownHooks();
+  // Otherwise Nest ends by sending itself the signal, which a container's first process ignores.
+  app.enableShutdownHooks([], { useProcessExit: true });
   const { PORT, HOST } = app.get(Environment);
   await app.listen(PORT, HOST);
+  new Logger('Server').log(`Listening at ${await app.getUrl()}`);
 }
 
 void startServer();

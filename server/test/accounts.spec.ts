@@ -84,6 +84,17 @@ describe('authentication', () => {
     expect(statuses).toEqual([...Array(10).fill(401), 429]);
   });
 
+  it('counts failures for each address that a trusted proxy forwards', async () => {
+    const app = await startTestServer({ TRUSTED_PROXY_COUNT: 1 });
+    await failAuthentication(app, 11);
+
+    const response = await createClient(app, createAccessToken())
+      .getAccount()
+      .set('x-forwarded-for', '203.0.113.7');
+
+    expect(response.status).toBe(401);
+  });
+
   it('serves a valid token from an address whose failures are throttled', async () => {
     const app = await startTestServer();
     const client = await createRegisteredClient(app);

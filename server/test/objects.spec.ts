@@ -84,6 +84,20 @@ describe('PUT /v1/objects/{key}', () => {
     );
   });
 
+  it('refuses an oversized object that declares no length', async () => {
+    const app = await startTestServer();
+    const { accessToken } = await createRegisteredClient(app);
+
+    const response = await fetch(`${await app.getUrl()}/v1/objects/key`, {
+      method: 'PUT',
+      headers: { authorization: `Bearer ${accessToken}` },
+      body: new Blob([Buffer.alloc(MAX_OBJECT_BYTES + 1)]).stream(),
+      duplex: 'half',
+    });
+
+    expect(response.status).toBe(413);
+  });
+
   it('refuses an unknown token before reading the body', async () => {
     expect(
       await sendHeadersOnly(await startTestServer(), createAccessToken(), 100),

@@ -11,8 +11,13 @@ export const REGISTRATION_TOKEN = randomBytes(24).toString('base64url');
 
 const cleanups: (() => Promise<unknown>)[] = [];
 
+/** Runs `cleanup` after the current test, in reverse order of registration. */
+export function addCleanup(cleanup: () => Promise<unknown>) {
+  cleanups.unshift(cleanup);
+}
+
 afterEach(async () => {
-  for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
+  for (const cleanup of cleanups.splice(0)) await cleanup();
 });
 
 async function runAdminQuery(sql: string) {
@@ -27,7 +32,7 @@ async function runAdminQuery(sql: string) {
 export async function createTestDatabase() {
   const name = `heartwood_test_${randomBytes(6).toString('hex')}`;
   await runAdminQuery(`CREATE DATABASE ${name}`);
-  cleanups.push(() => runAdminQuery(`DROP DATABASE ${name} WITH (FORCE)`));
+  addCleanup(() => runAdminQuery(`DROP DATABASE ${name} WITH (FORCE)`));
   const url = new URL(process.env.DATABASE_URL);
   url.pathname = name;
   return url.href;
@@ -47,7 +52,7 @@ export async function startTestServer(variables: Record<string, unknown> = {}) {
   const app = module.createNestApplication<NestExpressApplication>(APP_OPTIONS);
   configureApp(app);
   await app.listen(0, '127.0.0.1');
-  cleanups.push(() => app.close());
+  addCleanup(() => app.close());
   return app;
 }
 

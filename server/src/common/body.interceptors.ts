@@ -2,6 +2,7 @@
 // Parsing here means that no body is read before its sender is authenticated.
 import { promisify } from 'node:util';
 import {
+  HttpException,
   Injectable,
   PayloadTooLargeException,
   type CallHandler,
@@ -13,6 +14,24 @@ import type { Observable } from 'rxjs';
 
 export const MAX_OBJECT_BYTES = 32 * 1024 * 1024;
 const MAX_JSON_BYTES = 1024;
+
+/** Nest logs any other error, and the message of a JSON error quotes the body. */
+function toHttpException(error: unknown): unknown {
+  return isParserError(error)
+    ? new HttpException(`The body is unreadable: ${error.type}`, error.status)
+    : error;
+}
+
+function isParserError(
+  error: unknown,
+): error is { type: string; status: number } {
+  return (
+    typeof error === 'object' &&
+    error !== null &&
+    'type' in error &&
+    'status' in error
+  );
+}
 
 abstract class BodyInterceptor implements NestInterceptor {
   protected abstract readonly limit: number;
@@ -36,7 +55,9 @@ abstract class BodyInterceptor implements NestInterceptor {
       inflate: false,
       type: () => true,
     });
-    await promisify(parseBody)(request, response);
+    await promisify(parseBody)(request, response).catch((error: unknown) => {
+      throw toHttpException(error);
+    });
     return next.handle();
   }
 }
