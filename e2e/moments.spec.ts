@@ -109,3 +109,17 @@ test('a pinch zooms the photo in the viewer', async ({ page }) => {
     )
     .toBeGreaterThan(600);
 });
+
+test('Undo brings a deleted moment back', async ({ page }) => {
+  await startMoment(page, 'On the pier');
+  await page.getByLabel('When year').fill('1975');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Delete this moment');
+  await pressButton(page, 'Delete');
+
+  await pressButton(page, 'Undo');
+
+  await expect(
+    page.getByRole('button', { name: /^On the pier/ }),
+  ).toBeVisible();
+});

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { partialDateSchema } from './dates';
+import { createNameSchema } from './name';
 import { idSchema, timestampSchema } from './record';
 
 export const MAX_PERSON_NAME_LENGTH = 120;
@@ -11,14 +12,7 @@ export type Gender = z.infer<typeof genderSchema>;
 export const personSchema = z.object({
   id: idSchema,
   storyId: idSchema,
-  name: z
-    .string()
-    .trim()
-    .min(1, 'Type their name.')
-    .max(
-      MAX_PERSON_NAME_LENGTH,
-      `Keep the name to ${MAX_PERSON_NAME_LENGTH} characters.`,
-    ),
+  name: createNameSchema(MAX_PERSON_NAME_LENGTH, 'Type their name.'),
   gender: genderSchema.nullable(),
   birth: partialDateSchema.nullable(),
   death: partialDateSchema.nullable(),

@@ -1,18 +1,15 @@
 import { z } from 'zod';
 import { enableWinsFlagSchema } from './enable-wins-flag';
+import { createNameSchema } from './name';
 import { idSchema, timestampSchema } from './record';
 
 export const DEFAULT_STORY_NAME = 'My story';
-export const MAX_STORY_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 
-export const storyNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Give your story a name.')
-  .max(
-    MAX_STORY_NAME_LENGTH,
-    `Keep the name to ${MAX_STORY_NAME_LENGTH} characters.`,
-  );
+export const storyNameSchema = createNameSchema(
+  MAX_NAME_LENGTH,
+  'Give your story a name.',
+);
 
 export const storySchema = z.object({
   id: idSchema,

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 import type { Connection, Database } from '@/db/database';
 import { findMoment } from '@/db/repositories/moments';
-import { listStories, setActiveStory } from '@/db/repositories/stories';
+import { findStory, setActiveStory } from '@/db/repositories/stories';
 import { parseMomentUrl } from '@/domain/search/moment-link';
 import type { Story } from '@/domain/story';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
@@ -66,8 +66,7 @@ async function followLink(
 async function findStoryOfMoment(
   connection: Connection,
   momentId: string,
-): Promise<Story | undefined> {
+): Promise<Story | null> {
   const moment = await findMoment(connection, momentId);
-  const stories = await listStories(connection);
-  return stories.find(({ id }) => id === moment?.storyId);
+  return moment && findStory(connection, moment.storyId);
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   addMoment,
   createTestStory,
@@ -52,7 +52,7 @@ it('brings a deleted moment back on Undo', async () => {
   await pressButton('Delete this moment');
   await pressButton('Delete');
 
-  fireEvent.press(await screen.findByText('Undo'));
+  await pressButton('Undo');
 
   await waitFor(async () => expect(await readMoments(story)).toHaveLength(1));
 });

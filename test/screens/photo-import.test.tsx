@@ -50,6 +50,19 @@ it('saves two merged moments as one', async () => {
   ]);
 });
 
+it('proposes both moments again when their merge is undone', async () => {
+  await startFromPhotos(TWO_DAYS);
+  await pressButton(/^Edit 20 May 2004/);
+  await pressButton('Merge with the one above');
+
+  await pressButton(/^Edit 12 May 2004/);
+  await pressButton('Undo the merge');
+
+  expect(
+    await screen.findByRole('button', { name: 'Save 2 moments' }),
+  ).toBeOnTheScreen();
+});
+
 it('saves a scan under the title and the year that the user gives', async () => {
   const story = await startFromPhotos([{}]);
 

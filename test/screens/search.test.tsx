@@ -13,6 +13,7 @@ import {
   renderApp,
   typeText,
 } from '../support/render-app';
+import { readCategory } from '../support/search';
 
 async function searchFor(story: TestStory, query: string) {
   await renderApp(story);
@@ -145,4 +146,16 @@ it('shows keyword matches while the meaning search is still running', async () =
   await searchFor(story, 'picnic');
 
   await expectResults(['Picnic']);
+});
+
+it('does not suggest a category without moments', async () => {
+  const story = await createTestStory();
+  await addMoment(story, {
+    categoryId: (await readCategory(story, 'Love')).id,
+  });
+
+  await searchFor(story, '');
+
+  await screen.findByRole('button', { name: 'Love' });
+  expect(screen.queryByRole('button', { name: 'Travel' })).toBeNull();
 });

@@ -1,5 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Merge from 'lucide-react-native/icons/merge';
+import Split from 'lucide-react-native/icons/split';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
@@ -30,6 +31,7 @@ interface ProposalFormProps {
   onChange: (proposal: Proposal) => void;
   /** Absent for the first proposal. */
   onMerge?: () => void;
+  onUndoMerge: () => void;
   onDone: () => void;
 }
 
@@ -39,6 +41,7 @@ export function ProposalForm({
   doneLabel,
   onChange,
   onMerge,
+  onUndoMerge,
   onDone,
 }: ProposalFormProps): ReactNode {
   const [initialDates] = useState(proposal.dates);
@@ -103,6 +106,15 @@ export function ProposalForm({
           label={doneLabel}
           onPress={() => (userMessage ? setIsErrorShown(true) : onDone())}
         />
+        {proposal.mergedFrom && (
+          <Button
+            label="Undo the merge"
+            icon={Split}
+            variant="text"
+            size="compact"
+            onPress={onUndoMerge}
+          />
+        )}
         {onMerge && (
           <Button
             label="Merge with the one above"

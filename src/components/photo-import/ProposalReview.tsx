@@ -77,7 +77,7 @@ export function ProposalReview({
 
 /** Saves what can be saved. When nothing can, it leads to what is in the way. */
 function NextStepButton({
-  review: { proposals, savableCount, overLimitIds, save },
+  review: { proposals, savableCount, overLimitIds, saveMoments },
   onEdit,
 }: {
   review: PhotoReview;
@@ -85,7 +85,7 @@ function NextStepButton({
 }): ReactNode {
   if (savableCount > 0) {
     const label = `Save ${formatCount(savableCount, 'moment')}`;
-    return <Button label={label} onPress={save} />;
+    return <Button label={label} onPress={saveMoments} />;
   }
   if (overLimitIds.size > 0) {
     return (
@@ -99,6 +99,6 @@ function NextStepButton({
   return undated ? (
     <Button label="Add the missing years" onPress={() => onEdit(undated.id)} />
   ) : (
-    <Button label="Tick a moment to save it" isDisabled onPress={save} />
+    <Button label="Tick a moment to save it" isDisabled onPress={saveMoments} />
   );
 }

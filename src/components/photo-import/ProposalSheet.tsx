@@ -14,7 +14,7 @@ interface ProposalSheetProps {
 
 /** Edits one proposal, and stays open from one undated photo to the next. */
 export function ProposalSheet({
-  review: { proposals, photoLimit, updateProposal, mergeProposal },
+  review: { proposals, photoLimit, updateProposal, mergeProposal, undoMerge },
   proposalId,
   isOpen,
   onSelect,
@@ -25,6 +25,11 @@ export function ProposalSheet({
 
   function mergeAndClose(id: string): void {
     mergeProposal(id);
+    onClose();
+  }
+
+  function splitAndClose(id: string): void {
+    undoMerge(id);
     onClose();
   }
 
@@ -42,6 +47,7 @@ export function ProposalSheet({
               ? undefined
               : () => mergeAndClose(proposal.id)
           }
+          onUndoMerge={() => splitAndClose(proposal.id)}
           onDone={nextUndated ? () => onSelect(nextUndated.id) : onClose}
         />
       )}

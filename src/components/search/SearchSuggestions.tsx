@@ -1,10 +1,8 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Search from 'lucide-react-native/icons/search';
-import { uniqBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatDecade } from '@/domain/dates';
-import { useCategories } from '@/hooks/categories/use-categories';
 import { useStartMoment } from '@/hooks/moments/use-start-moment';
 import { useSearchSuggestions } from '@/hooks/search/use-search-suggestions';
 import { Button } from '../ui/Button';
@@ -23,10 +21,10 @@ export function SearchSuggestions({
   onSelect,
 }: SearchSuggestionsProps): ReactNode {
   const suggestions = useSearchSuggestions();
-  const categories = useCategories();
-  if (!suggestions || !categories) return <Skeleton className="h-48" />;
 
-  const { personNames, placeNames, decades } = suggestions;
+  if (!suggestions) return <Skeleton className="h-48" />;
+
+  const { personNames, placeNames, decades, categories } = suggestions;
   if (decades.length === 0) return <EmptyStory />;
 
   const renderChip = (label: string, leading?: ReactNode): ReactNode => (
@@ -58,7 +56,7 @@ export function SearchSuggestions({
       />
       <ChipGroup
         title="Categories"
-        chips={uniqBy(categories, ({ name }) => name).map(({ name, color }) =>
+        chips={categories.map(({ name, color }) =>
           renderChip(name, <CategoryDot color={color} />),
         )}
       />

@@ -1,10 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import FlashMessage, {
+  hideMessage,
   type MessageComponentProps,
 } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { NoticeAction } from '@/stores/notices';
 import { FLOATING_SHADOW } from '@/theme/effects';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -28,23 +30,40 @@ function Notice({ message }: MessageComponentProps): ReactNode {
       <View
         role="alert"
         style={FLOATING_SHADOW}
-        className="min-h-[52px] flex-row items-center gap-3 rounded-card bg-foreground px-4 py-3"
+        className="min-h-[52px] flex-row rounded-card bg-foreground"
       >
-        {message.type === 'danger' && (
-          <Icon icon={CircleAlert} color="background" />
-        )}
-        <Text className="flex-1 text-[15px] leading-[21px] text-background">
-          {message.message}
-        </Text>
-        {Boolean(message.description) && (
-          <Text
-            variant="button"
-            className="text-[15px] leading-[21px] text-accent"
-          >
-            {message.description}
+        <Pressable
+          role="button"
+          accessibilityHint="Dismisses this message"
+          onPress={() => hideMessage()}
+          className="flex-1 flex-row items-center gap-3 px-4 py-3 active:opacity-70"
+        >
+          {message.type === 'danger' && (
+            <Icon icon={CircleAlert} color="background" />
+          )}
+          <Text className="flex-1 text-[15px] leading-[21px] text-background">
+            {message.message}
           </Text>
-        )}
+        </Pressable>
+        {message.action && <ActionButton action={message.action} />}
       </View>
     </View>
+  );
+}
+
+function ActionButton({ action }: { action: NoticeAction }): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => {
+        hideMessage();
+        action.onPress();
+      }}
+      className="justify-center px-5 active:opacity-60"
+    >
+      <Text variant="button" className="text-[15px] leading-[21px] text-accent">
+        {action.label}
+      </Text>
+    </Pressable>
   );
 }

@@ -25,20 +25,6 @@ export async function readPersonNames(
   );
 }
 
-/** Lists the decades in which a moment starts, the earliest first. */
-export async function listDecades(
-  connection: Connection,
-  storyId: string,
-): Promise<number[]> {
-  const decade = sql<number>`substr(${moments.startDate}, 1, 3) * 10`;
-  const rows = await connection
-    .selectDistinct({ decade })
-    .from(moments)
-    .where(matchMoments({ storyId }))
-    .orderBy(decade);
-  return rows.map(row => row.decade);
-}
-
 export async function listFrequentPlaces(
   connection: Connection,
   storyId: string,

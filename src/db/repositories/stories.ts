@@ -22,6 +22,15 @@ export function listStories(connection: Connection): Promise<Story[]> {
     .orderBy(stories.createdAt, stories.id);
 }
 
+/** Returns null for a story that is deleted or unknown. */
+export async function findStory(
+  connection: Connection,
+  storyId: string,
+): Promise<Story | null> {
+  const allStories = await listStories(connection);
+  return allStories.find(({ id }) => id === storyId) ?? null;
+}
+
 export async function listStorySummaries(
   connection: Connection,
 ): Promise<StorySummary[]> {

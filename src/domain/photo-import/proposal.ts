@@ -32,6 +32,8 @@ export interface Proposal {
   /** Another photo of the same occasion is in the story, so the proposal starts skipped. */
   isOccasionInStory: boolean;
   isSkipped: boolean;
+  /** The two proposals that this one was merged from, as they were. */
+  mergedFrom?: [Proposal, Proposal];
 }
 
 export type ReadyProposal = Proposal & { dates: MomentDates };
@@ -153,12 +155,20 @@ export function mergeWithPrevious(
     photos: [...previous.photos, ...current.photos],
     chosenPhotoIds: chosenPhotoIds.length > 0 ? chosenPhotoIds : null,
     isSkipped: false,
+    mergedFrom: [previous, current],
   };
   return [
     ...proposals.slice(0, index - 1),
     merged,
     ...proposals.slice(index + 1),
   ];
+}
+
+/** Undoes the last merge of the proposal with `id`. */
+export function splitProposal(proposals: Proposal[], id: string): Proposal[] {
+  return proposals.flatMap(proposal =>
+    proposal.id === id ? (proposal.mergedFrom ?? proposal) : proposal,
+  );
 }
 
 function mergeDates(

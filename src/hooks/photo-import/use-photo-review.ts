@@ -6,6 +6,7 @@ import { getLimit } from '@/domain/limits';
 import {
   isReady,
   mergeWithPrevious,
+  splitProposal,
   type Proposal,
   type ReadyProposal,
 } from '@/domain/photo-import/proposal';
@@ -31,7 +32,8 @@ export interface PhotoReview {
   photoLimit: number;
   updateProposal: (proposal: Proposal) => void;
   mergeProposal: (id: string) => void;
-  save: () => void;
+  undoMerge: (id: string) => void;
+  saveMoments: () => void;
   saving: Pick<Task<unknown, unknown>, 'isPending' | 'progress' | 'cancel'>;
 }
 
@@ -66,7 +68,7 @@ export function usePhotoReview(initialProposals: Proposal[]): PhotoReview {
     showNotice(`${formatCount(batch.length, 'moment')} added${problem}`);
   });
 
-  function save(): void {
+  function saveMoments(): void {
     const isEverything = savableProposals.length === keptCount;
     saving.mutate(savableProposals, {
       onSuccess: () => {
@@ -94,7 +96,8 @@ export function usePhotoReview(initialProposals: Proposal[]): PhotoReview {
       ),
     mergeProposal: id =>
       setProposals(current => mergeWithPrevious(current, id)),
-    save,
+    undoMerge: id => setProposals(current => splitProposal(current, id)),
+    saveMoments,
     saving,
   };
 }

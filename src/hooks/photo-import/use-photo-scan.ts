@@ -1,9 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { scanPhotos, type ScanResult } from '@/lib/photo-import/scan-photos';
-import { showError } from '@/stores/notices';
 import { useActiveStory } from '../stories/use-active-story';
 import { useServices } from '../use-services';
 import { useTask, type Task } from '../use-task';
+import { useTemporaryPath } from '../use-temporary-path';
 
 const MAX_PICKED_COUNT = 10_000;
 
@@ -32,12 +32,7 @@ export function usePhotoScan(): Task<void, ScanResult | null> & {
     },
   );
 
-  const directory = task.data?.directory;
-  useEffect(() => {
-    if (!directory) return undefined;
-    return () =>
-      void services.fileSystem.deletePath(directory).catch(showError);
-  }, [directory, services]);
+  useTemporaryPath(task.data?.directory);
 
   return { ...task, pickedCount, isAccessDenied };
 }

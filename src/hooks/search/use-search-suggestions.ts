@@ -1,13 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
-import { compact, uniq } from 'es-toolkit';
+import { compact, uniq, uniqBy } from 'es-toolkit';
+import type { Connection } from '@/db/database';
 import {
-  listDecades,
+  countMomentsByCategory,
+  listCategories,
+} from '@/db/repositories/categories';
+import {
   listFrequentPersonNames,
   listFrequentPlaces,
 } from '@/db/repositories/search';
-import type { Connection } from '@/db/database';
+import { listDecades } from '@/db/repositories/timeline';
+import { categories, moments, people } from '@/db/schema/records';
+import type { Category } from '@/domain/category';
 import { getShortPlaceName } from '@/domain/place';
-import { moments, people } from '@/db/schema/records';
 import { useActiveStory } from '../stories/use-active-story';
 import { useDatabaseQuery } from '../use-database-query';
 
@@ -17,6 +22,7 @@ export interface SearchSuggestions {
   personNames: string[];
   placeNames: string[];
   decades: number[];
+  categories: Category[];
 }
 
 /** Reads only while the screen is focused, so that it adds nothing to a save elsewhere. */
@@ -24,7 +30,7 @@ export function useSearchSuggestions(): SearchSuggestions | undefined {
   const { id: storyId } = useActiveStory();
   return useDatabaseQuery({
     key: ['searchSuggestions', storyId],
-    tables: [moments, people],
+    tables: [categories, moments, people],
     isEnabled: useIsFocused(),
     keepsPreviousData: true,
     read: async connection => ({
@@ -34,7 +40,10 @@ export function useSearchSuggestions(): SearchSuggestions | undefined {
         SUGGESTION_COUNT,
       ),
       placeNames: await listPlaceNames(connection, storyId),
-      decades: await listDecades(connection, storyId),
+      decades: (await listDecades(connection, { storyId })).map(
+        ({ decade }) => decade,
+      ),
+      categories: await listUsedCategories(connection, storyId),
     }),
   }).data;
 }
@@ -49,4 +58,17 @@ async function listPlaceNames(
     SUGGESTION_COUNT,
   );
   return uniq(compact(places.map(getShortPlaceName)));
+}
+
+/** Two phones can each add a category of the same name, and one query finds both. */
+async function listUsedCategories(
+  connection: Connection,
+  storyId: string,
+): Promise<Category[]> {
+  const momentCounts = await countMomentsByCategory(connection, storyId);
+  const allCategories = await listCategories(connection, storyId);
+  return uniqBy(
+    allCategories.filter(({ id }) => momentCounts.has(id)),
+    ({ name }) => name,
+  );
 }

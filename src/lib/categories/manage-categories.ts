@@ -7,7 +7,7 @@ import {
   listCategories,
   listCategoryMomentIds,
 } from '@/db/repositories/categories';
-import { listStories } from '@/db/repositories/stories';
+import { findStory } from '@/db/repositories/stories';
 import { categorySchema, type Category } from '@/domain/category';
 import { isFlagSet, UNSET_FLAG, updateFlag } from '@/domain/enable-wins-flag';
 import { UserFacingError } from '@/domain/errors';
@@ -104,8 +104,7 @@ async function excludeUncategorized(
   transaction: Transaction,
   storyId: string,
 ): Promise<void> {
-  const stories = await listStories(transaction);
-  const story = stories.find(({ id }) => id === storyId);
+  const story = await findStory(transaction, storyId);
   if (!story) return;
   // A new id keeps the flag set even if another device concurrently clears the current one.
   const clearedFlag = updateFlag(story.uncategorizedUnsearchableFlag, false);

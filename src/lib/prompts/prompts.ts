@@ -8,7 +8,7 @@ import {
   writeSetting,
   type Setting,
 } from '@/db/repositories/settings';
-import { listStories } from '@/db/repositories/stories';
+import { findStory } from '@/db/repositories/stories';
 import { findUntaggedRelative } from '@/db/repositories/suggestions';
 import { getLocalDate, getYear, type CalendarDate } from '@/domain/dates';
 import { suggestPrompt, type Prompt } from '@/domain/prompts/prompts';
@@ -79,9 +79,7 @@ export async function markPromptAnswered(
   storyId: string,
   promptId: string,
 ): Promise<void> {
-  const story = (await listStories(transaction)).find(
-    ({ id }) => id === storyId,
-  );
+  const story = await findStory(transaction, storyId);
   await updateRecords(transaction, 'story', [storyId], {
     answeredPromptIds: union(story?.answeredPromptIds ?? [], [promptId]),
   });

@@ -1,6 +1,6 @@
 import { updateRecords } from '@/db/records';
 import { listCategories } from '@/db/repositories/categories';
-import { listStories } from '@/db/repositories/stories';
+import { findStory } from '@/db/repositories/stories';
 import { updateFlag } from '@/domain/enable-wins-flag';
 import type { AppServices } from '../app-services';
 
@@ -18,8 +18,7 @@ export function setSearchable(
 ): Promise<void> {
   return database.write(async transaction => {
     if (categoryId === null) {
-      const stories = await listStories(transaction);
-      const story = stories.find(({ id }) => id === storyId);
+      const story = await findStory(transaction, storyId);
       if (!story) return;
       await updateRecords(transaction, 'story', [storyId], {
         uncategorizedUnsearchableFlag: updateFlag(

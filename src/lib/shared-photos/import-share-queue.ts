@@ -9,7 +9,7 @@ import {
   writeSetting,
   type Setting,
 } from '@/db/repositories/settings';
-import { findActiveStory, listStories } from '@/db/repositories/stories';
+import { findActiveStory, findStory } from '@/db/repositories/stories';
 import { getLocalDate } from '@/domain/dates';
 import { getLimit, LimitReachedError } from '@/domain/limits';
 import { createMomentInput } from '@/domain/moment-input';
@@ -82,7 +82,9 @@ async function importShare(
   result: ShareImportResult,
 ): Promise<void> {
   const { database, fileSystem } = services;
-  const story = await database.read(connection => findStory(connection, share));
+  const story = await database.read(connection =>
+    findTargetStory(connection, share),
+  );
   if (!story) return;
   let index = startIndex;
   try {
@@ -171,14 +173,12 @@ async function addMoment(
 }
 
 /** The story that was open at the time of the share or, if it is deleted, the one open now. */
-async function findStory(
+async function findTargetStory(
   connection: Connection,
   share: QueuedShare,
 ): Promise<Story | null> {
-  const stories = await listStories(connection);
   return (
-    stories.find(({ id }) => id === share.storyId) ??
-    findActiveStory(connection)
+    (await findStory(connection, share.storyId)) ?? findActiveStory(connection)
   );
 }
 

@@ -1,7 +1,6 @@
 import { BackupScreen } from '@/screens/backup/BackupScreen';
 import { RestoreScreen } from '@/screens/backup/RestoreScreen';
-import { SharedPhotosScreen } from '@/screens/shared-photos/SharedPhotosScreen';
-import { SLIDE_UP, Stack } from '../stack';
+import { Stack } from '../stack';
 
 /** Welcome offers it too, while the device holds no story. */
 export const restoreScreen = (
@@ -12,11 +11,5 @@ export const backupScreens = (
   <>
     <Stack.Screen name="Backup" component={BackupScreen} />
     {restoreScreen}
-    <Stack.Screen
-      name="SharedPhotos"
-      component={SharedPhotosScreen}
-      getId={({ params }) => params.photoIds.join()}
-      options={SLIDE_UP}
-    />
   </>
 );

@@ -3,6 +3,7 @@ import { MomentEditorScreen } from '@/screens/moments/MomentEditorScreen';
 import { PhotoViewerScreen } from '@/screens/moments/PhotoViewerScreen';
 import { PhotoImportScreen } from '@/screens/photo-import/PhotoImportScreen';
 import { PromptsScreen } from '@/screens/prompts/PromptsScreen';
+import { SharedPhotosScreen } from '@/screens/shared-photos/SharedPhotosScreen';
 import { FADE, SLIDE_UP, Stack } from '../stack';
 
 export const momentScreens = (
@@ -21,6 +22,12 @@ export const momentScreens = (
     <Stack.Screen
       name="PhotoImport"
       component={PhotoImportScreen}
+      options={SLIDE_UP}
+    />
+    <Stack.Screen
+      name="SharedPhotos"
+      component={SharedPhotosScreen}
+      getId={({ params }) => params.photoIds.join()}
       options={SLIDE_UP}
     />
     <Stack.Screen name="Prompts" component={PromptsScreen} />
