@@ -1,7 +1,7 @@
 import './global.css';
 import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { StatusBar } from 'react-native';
+import { Platform, StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -24,7 +24,10 @@ export function App({ services }: { services: Services }): ReactNode {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+          {/* For the screens outside the navigator, which iOS styles by itself. */}
+          {Platform.OS === 'android' && (
+            <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+          )}
           <QueryClientProvider client={queryClient}>
             <ErrorBoundary
               onCatch={() => void services.launchScreen.hide().catch(showError)}

@@ -15,6 +15,14 @@ export function useThemeColors(): ThemeColors {
   return THEME_COLORS[useScheme()];
 }
 
+/**
+ * For a screen's `statusBarStyle` option. React Native's StatusBar calls
+ * UIApplication methods that have no effect with the iOS 27 SDK.
+ */
+export function useStatusBarStyle(): 'light' | 'dark' {
+  return useScheme() === 'dark' ? 'light' : 'dark';
+}
+
 export function useCategoryColor(storedColor: string | undefined): string {
   return getCategoryColor(storedColor, useScheme());
 }

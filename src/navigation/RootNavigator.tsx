@@ -11,6 +11,7 @@ import {
   useActiveStoryQuery,
 } from '@/hooks/stories/use-active-story';
 import { useServices } from '@/hooks/use-services';
+import { useStatusBarStyle } from '@/hooks/use-theme';
 import { showError } from '@/stores/notices';
 import { backupScreens } from './groups/backup-screens';
 import { familyScreens } from './groups/family-screens';
@@ -30,6 +31,7 @@ import { useNavigationTheme } from './use-navigation-theme';
 export function RootNavigator(): ReactNode {
   const { launchScreen } = useServices();
   const theme = useNavigationTheme();
+  const statusBarStyle = useStatusBarStyle();
   const { data: story } = useActiveStoryQuery();
   if (story === undefined) return null;
 
@@ -44,7 +46,7 @@ export function RootNavigator(): ReactNode {
       >
         <BottomSheetModalProvider>
           <Stack.Navigator
-            screenOptions={{ headerShown: false }}
+            screenOptions={{ headerShown: false, statusBarStyle }}
             screenLayout={({ children }) => (
               <ErrorBoundary header={<StackHeader title="" />}>
                 <Suspense>{children}</Suspense>

@@ -1,9 +1,10 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
-import { StatusBar, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStatusBarStyle } from '@/hooks/use-theme';
 import { mergeClassNames } from '../ui/class-names';
 import { IconButton } from '../ui/IconButton';
 
@@ -18,9 +19,14 @@ export function DetailToolbar({
   isOverPhoto: boolean;
 }): ReactNode {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
+  const themeStatusBarStyle = useStatusBarStyle();
   const { top, left, right } = useSafeAreaInsets();
   const variant = isOverPhoto ? 'overlay' : 'outline';
+  const statusBarStyle = isOverPhoto ? 'light' : themeStatusBarStyle;
+
+  useEffect(() => {
+    navigation.setOptions({ statusBarStyle });
+  }, [navigation, statusBarStyle]);
 
   return (
     <View
@@ -31,7 +37,6 @@ export function DetailToolbar({
       )}
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
     >
-      {isOverPhoto && isFocused && <StatusBar barStyle="light-content" />}
       <View
         pointerEvents="box-none"
         className="flex-row items-center justify-between px-4"

@@ -17,7 +17,7 @@ export const momentScreens = (
     <Stack.Screen
       name="PhotoViewer"
       component={PhotoViewerScreen}
-      options={FADE}
+      options={{ ...FADE, statusBarStyle: 'light' }}
     />
     <Stack.Screen
       name="PhotoImport"

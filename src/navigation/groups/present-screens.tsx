@@ -13,7 +13,12 @@ export const presentScreens = (
     <Stack.Screen
       name="Slideshow"
       component={SlideshowScreen}
-      options={{ ...FADE, gestureEnabled: false, autoHideHomeIndicator: true }}
+      options={{
+        ...FADE,
+        gestureEnabled: false,
+        autoHideHomeIndicator: true,
+        statusBarHidden: true,
+      }}
     />
     <Stack.Screen
       name="ShareCard"

@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { StatusBar, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OverlayLabel } from '@/components/photos/OverlayLabel';
 import { ZoomablePhoto } from '@/components/photos/ZoomablePhoto';
@@ -25,7 +25,6 @@ export function PhotoViewerScreen({
 
   return (
     <View className="flex-1 bg-overlay">
-      <StatusBar barStyle="light-content" />
       {photo && <ZoomablePhoto key={photo.id} photo={photo} onSwipe={moveBy} />}
       <View
         className="absolute"

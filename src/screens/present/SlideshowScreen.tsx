@@ -1,6 +1,6 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StatusBar, View } from 'react-native';
+import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { FullScreenCard } from '@/components/present/playback/FullScreenCard';
 import { MomentSlide } from '@/components/present/playback/MomentSlide';
@@ -29,11 +29,9 @@ export function SlideshowScreen({
   const categories = useCategories();
   const summary = useSelectionSummary(selection);
   const preferences = useSetting(SLIDESHOW_PREFERENCES);
-  const isFocused = useIsFocused();
 
   return (
     <View className="flex-1 bg-overlay">
-      {isFocused && <StatusBar hidden />}
       {categories && summary && preferences && (
         <Slideshow
           selection={selection}
