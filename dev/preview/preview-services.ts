@@ -55,14 +55,6 @@ export function createPreviewServices(deviceId: string): Services {
     fileExporter: createBrowserFileExporter(fileSystem),
     filePicker: createBrowserFilePicker(fileSystem),
     fileSystem,
-    flagStore: {
-      getItem: key =>
-        Promise.resolve(localStorage.getItem(`${deviceId}:${key}`)),
-      setItem: (key, value) => {
-        localStorage.setItem(`${deviceId}:${key}`, value);
-        return Promise.resolve();
-      },
-    },
     iCloudDrive: null,
     imageProcessor: createRemoteService<ImageProcessor>(
       deviceId,

@@ -23,12 +23,11 @@ import { openSqlDriver } from './sql-driver';
 import { systemIndex } from './system-index';
 
 export function createNativeServices(): Services {
-  const flagStore = createAsyncStorage('flags');
   return {
     archiver,
     assetReader,
     authenticator,
-    billing: createBilling(flagStore),
+    billing: createBilling(createAsyncStorage('flags')),
     BlurhashView,
     clock: { getTime: () => Date.now() },
     connectivity,
@@ -38,7 +37,6 @@ export function createNativeServices(): Services {
     fileExporter,
     filePicker,
     fileSystem,
-    flagStore,
     iCloudDrive,
     imageProcessor,
     launchScreen: { hide: () => BootSplash.hide({ fade: true }) },

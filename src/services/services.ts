@@ -2,7 +2,7 @@ import type { Archiver } from './archiver';
 import type { Authenticator } from './authenticator';
 import type { Billing } from './billing';
 import type { Connectivity, ICloudDrive, SecureStorage } from './cloud';
-import type { Clock, FlagStore, LaunchScreen } from './device';
+import type { Clock, LaunchScreen } from './device';
 import type { DeviceLock } from './device-lock';
 import type { ExportableSvg } from './exportable-svg';
 import type { FileExporter, FilePicker } from './file-exchange';
@@ -32,7 +32,6 @@ export interface Services {
   fileExporter: FileExporter;
   filePicker: FilePicker;
   fileSystem: FileSystem;
-  flagStore: FlagStore;
   /** Null on a platform without iCloud. */
   iCloudDrive: ICloudDrive | null;
   imageProcessor: ImageProcessor;

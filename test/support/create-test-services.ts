@@ -33,7 +33,6 @@ export async function createTestServices(
 ) {
   const nodeServices = createNodeServices(rootDirectory);
   const { fileSystem } = nodeServices;
-  const flags = new Map<string, string>();
   const services = {
     ...nodeServices,
     authenticator: new FakeAuthenticator(),
@@ -45,10 +44,6 @@ export async function createTestServices(
     ExportableSvg: createFakeExportableSvg(fileSystem),
     fileExporter: new FakeFileExporter(fileSystem),
     filePicker: new FakeFilePicker(fileSystem),
-    flagStore: {
-      getItem: async (key: string) => flags.get(key) ?? null,
-      setItem: async (key: string, value: string) => void flags.set(key, value),
-    },
     iCloudDrive: null,
     launchScreen: { hide: async () => {} },
     linkSource: new FakeLinkSource(),

@@ -3,7 +3,10 @@ import type { ZodType } from 'zod';
 import type { Connection, Transaction } from '../database';
 import { settings } from '../schema/device';
 
-/** A value that belongs to this device. Each feature declares its own. */
+/**
+ * A value that belongs to this device. Each feature declares its own. Unlike a
+ * flag of `FlagStore`, it is written in a transaction, and queries follow it.
+ */
 export interface Setting<Value> {
   key: string;
   schema: ZodType<Value>;

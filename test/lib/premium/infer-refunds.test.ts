@@ -2,7 +2,12 @@ import { inferRefunds } from '@/lib/premium/infer-refunds';
 import { createTestServices } from '../../support/create-test-services';
 
 async function createPlayStore() {
-  const { billing: store, flagStore } = await createTestServices();
+  const { billing: store } = await createTestServices();
+  const flags = new Map<string, string>();
+  const flagStore = {
+    getItem: async (key: string) => flags.get(key) ?? null,
+    setItem: async (key: string, value: string) => void flags.set(key, value),
+  };
   return { store, billing: inferRefunds(store, flagStore) };
 }
 
