@@ -1,10 +1,15 @@
 import { spawnSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import swiftGrammar from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
 import { DOMParser, onWarningStopParsing, type Element } from '@xmldom/xmldom';
 import { chunk } from 'es-toolkit';
-import { NATIVE_DIRECTORIES, readSourceFiles } from './step';
+import {
+  NATIVE_DIRECTORIES,
+  readSourceFiles,
+  withTemporaryDirectory,
+} from './step';
 
 const XML_PATTERN = /\.(xml|plist|entitlements|xcprivacy|storyboard|xcscheme)$/;
 
@@ -33,15 +38,34 @@ function findInvalidNodes(parent: SgNode): SgNode[] {
 /** ktlint embeds the Kotlin compiler's parser. Its style rules are disabled. */
 export function checkKotlin(rootDirectory: string): string[] {
   const files = readSourceFiles(rootDirectory, NATIVE_DIRECTORIES, /\.kt$/);
+  const problems = runKtlint(
+    rootDirectory,
+    files.map(file => file.path),
+  );
+  if (problems.length > 0) return problems;
+  return isUnclosedCallReported() ? [] : ['ktlint accepts an unclosed call'];
+}
+
+/** With every rule disabled, a pass means something only if ktlint still parses. */
+function isUnclosedCallReported(): boolean {
+  return withTemporaryDirectory(directory => {
+    writeFileSync(path.join(directory, 'Invalid.kt'), 'val items = listOf(');
+    return runKtlint(directory, ['Invalid.kt']).some(problem =>
+      problem.includes('Invalid.kt'),
+    );
+  });
+}
+
+function runKtlint(directory: string, filePaths: string[]): string[] {
   const result = spawnSync(
     'ktlint',
     [
       `--editorconfig=${path.join(__dirname, 'ktlint.editorconfig')}`,
       '--log-level=none',
       '--relative',
-      ...files.map(file => file.path),
+      ...filePaths,
     ],
-    { cwd: rootDirectory, encoding: 'utf8' },
+    { cwd: directory, encoding: 'utf8' },
   );
   if (result.error) return [`ktlint must be on PATH: ${result.error.message}`];
   return result.status === 0 ? [] : [(result.stdout + result.stderr).trim()];

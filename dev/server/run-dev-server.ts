@@ -7,6 +7,7 @@ import { getErrorCode } from '@/domain/errors';
 import { DATABASE_URL, DEV_SERVER_PORT, DEV_SETUP_CODE } from './logins';
 import { createDatabase } from './postgres';
 import { SERVER_DIRECTORY, startServerProcess } from './server-process';
+import { findFreePort } from './temporary-server';
 
 async function runDevServer(): Promise<void> {
   if (!existsSync(path.join(SERVER_DIRECTORY, 'node_modules'))) {
@@ -27,13 +28,18 @@ async function runDevServer(): Promise<void> {
   );
   if (!databaseUrl) return;
 
+  const port = await findFreePort(DEV_SERVER_PORT).catch(() => {
+    console.log(`The server is off: port ${DEV_SERVER_PORT} is in use.`);
+  });
+  if (!port) return;
+
   execSync('npm run --silent build', {
     cwd: SERVER_DIRECTORY,
     stdio: 'inherit',
   });
-  await startServerProcess({ databaseUrl, port: DEV_SERVER_PORT });
+  await startServerProcess({ databaseUrl, port });
   console.log(
-    `Server: http://localhost:${DEV_SERVER_PORT}  Setup code: ${DEV_SETUP_CODE}`,
+    `Server: http://localhost:${port}  Setup code: ${DEV_SETUP_CODE}`,
   );
 }
 

@@ -17,8 +17,9 @@ export interface TemporaryServer {
   dispose(): Promise<void>;
 }
 
-export async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
+/** Rejects when `requestedPort` is in use. Without it, the system chooses a port. */
+export async function findFreePort(requestedPort = 0): Promise<number> {
+  const server = createServer().listen(requestedPort, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
   await once(server.close(), 'close');

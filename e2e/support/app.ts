@@ -1,14 +1,13 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
-/** Warnings of development builds that come from libraries, and not from the app. */
+/** Libraries give these warnings on the web alone, about code that is right on a phone. */
 const LIBRARY_WARNINGS = [
-  // react-native-web, about props that are right on a phone.
-  /props\.pointerEvents is deprecated/,
-  /`useNativeDriver` is not supported/,
-  // @gorhom/bottom-sheet, when the safe area changes under an open sheet.
-  /Reading from `value` during component render/,
-  // @gorhom/bottom-sheet, whose web build treats a text field as a scroll view.
-  /could not find scrollable ref/,
+  // react-native-web, about a prop that React Navigation and the bottom sheet pass.
+  /^props\.pointerEvents is deprecated/,
+  // react-native-web, about FlashList's sticky headers. On a phone they need that driver.
+  /^Animated: `useNativeDriver` is not supported/,
+  // @gorhom/bottom-sheet, whose findNodeHandle.web.ts takes a text field for a scroll view.
+  /^could not find scrollable ref!$/,
 ];
 
 /** Playwright's `test`, failing on any error or warning in the console. */

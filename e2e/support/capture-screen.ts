@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { remove } from 'es-toolkit';
 import { FONT_SCALE_PROPERTY } from '../../dev/preview/font-scale-css';
 import { openApp, test } from './app';
 
@@ -33,6 +34,9 @@ const LARGE_TEXT = { ...PHONE, name: 'large-text', fontScale: 2 };
 const SETTLE_DELAY_MS = 700;
 const MAX_IDLE_WAIT_MS = 4000;
 
+/** @gorhom/bottom-sheet gives it when this file changes the device under an open sheet. */
+const SAFE_AREA_CHANGE_WARNING = /Reading from `value` during component render/;
+
 interface CaptureOptions {
   scenario?: string;
   /** Also captures the screen at tablet width and with large text. */
@@ -48,7 +52,7 @@ export function captureScreen(
   options: CaptureOptions,
   navigate: (page: Page) => Promise<unknown> = async () => {},
 ) {
-  test(name, async ({ page }) => {
+  test(name, async ({ page, consoleProblems }) => {
     const session = await page.context().newCDPSession(page);
     async function emulateDevice({
       width,
@@ -73,6 +77,8 @@ export function captureScreen(
     await navigate(page);
     await waitForDeviceIdle(page);
 
+    expect.soft(consoleProblems).toEqual([]);
+
     const devices = [
       PHONE,
       SMALL_PHONE,
@@ -93,6 +99,7 @@ export function captureScreen(
           expect.soft(await findSeriousViolations(page)).toEqual([]);
       }
     }
+    remove(consoleProblems, problem => SAFE_AREA_CHANGE_WARNING.test(problem));
   });
 }
 

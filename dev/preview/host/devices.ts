@@ -14,7 +14,7 @@ import { PROJECT_DIRECTORY } from '../../project-directory';
 const PREVIEW_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache', 'preview');
 
 /** What the browser can call on one simulated phone. */
-export type HostedDevice = NodeServices & { sqlDriver: SqlDriver };
+type HostedDevice = NodeServices & { sqlDriver: SqlDriver };
 
 const openDevices = new Map<string, HostedDevice>();
 
