@@ -77,12 +77,13 @@ export function getOwnerIds(content: SyncContent): string[] {
 /**
  * Returns what must remain of a record that is dropped with its owner, if
  * anything. Another device may yet restore the owner, with a stale copy of the
- * record, which must not undo a deletion or clear a flag.
+ * record, which must not undo a deletion or clear a flag. If it has no copy of
+ * a photo, only the photo's tombstone identifies the objects to delete.
  */
 export function createResidualTombstone(record: SyncRecord): SyncRecord | null {
   const { kind, id, version } = record;
   if (version.deletedAt !== null) return { kind, id, version, content: null };
-  if (!isFlagSet(getFlag(record))) return null;
+  if (kind !== 'photo' && !isFlagSet(getFlag(record))) return null;
   const weakVersion = {
     ...version,
     deletedAt: version.updatedAt,
