@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '@/hooks/use-bottom-clearance';
 import { FLOATING_SHADOW } from '@/theme/effects';
 import { Text } from '../ui/Text';
 
@@ -12,7 +12,7 @@ interface MapPanelProps {
 
 /** The card at the bottom of a full map. It carries the credit that GeoNames' licence asks for. */
 export function MapPanel({ title, hint, children }: MapPanelProps): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   return (
     <View
       className="absolute bottom-0 max-h-[48%] w-full max-w-content self-center rounded-t-[26px] bg-card dark:border-t dark:border-control"

@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBottomClearance } from '@/hooks/use-bottom-clearance';
+import {
+  useBottomClearance,
+  useBottomInset,
+} from '@/hooks/use-bottom-clearance';
 
 /** The root of a route: the background, the top safe area and a readable width. */
 export function Screen({ children }: { children: ReactNode }): ReactNode {
@@ -44,7 +47,7 @@ export function ScreenBody({
 
 /** The screen's main actions, fixed below its body. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   return (
     <View
       className="gap-2 bg-background px-5 pt-3"

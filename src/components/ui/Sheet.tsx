@@ -9,6 +9,7 @@ import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBackButton } from '@/hooks/use-android-back-button';
+import { useBottomInset } from '@/hooks/use-bottom-clearance';
 import { useRevealFocusedInput } from '@/hooks/use-reveal-focused-input';
 import { IsInSheetContext } from './sheet-context';
 import { Text } from './Text';
@@ -34,6 +35,7 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const { scrollViewRef, contentRef } = useRevealFocusedInput(isOpen);
   useAndroidBackButton(isOpen, onClose);
 
@@ -79,7 +81,7 @@ export function Sheet({
             aria-label={title ?? 'Sheet'}
             onAccessibilityEscape={onClose}
             className="w-full max-w-content gap-4 self-center px-5 pt-2"
-            style={{ paddingBottom: Math.max(insets.bottom, 20) }}
+            style={{ paddingBottom: Math.max(bottomInset, 20) }}
           >
             {title !== undefined && (
               <Text
