@@ -7,6 +7,7 @@ import {
   openShareCard,
   pauseOnSlide,
 } from './support/present';
+import { dragFinger } from './support/touch';
 
 async function openSetup(page: Page) {
   await openApp(page);
@@ -46,6 +47,15 @@ test('a decade plays by itself from the cover card to the closing card', async (
   await expect(slide).toContainText('The 1950s');
   await expect(slide).toContainText(/[A-Z][a-z]+ 1956/);
   await expect(slide).toContainText('The story goes on', { timeout: 60_000 });
+});
+
+test('a swipe to the left shows the next slide', async ({ page }) => {
+  await openSetup(page);
+  await pauseOnSlide(page, 0);
+
+  await dragFinger(page, { x: 300, y: 400 }, { x: 100, y: 400 });
+
+  await expect(getCurrentSlide(page)).toContainText('Born above the harbour');
 });
 
 test('a photo pans and zooms while its slide plays', async ({ page }) => {

@@ -10,7 +10,7 @@ export async function openCloudSettings(page: Page) {
 export async function openServerSetup(page: Page) {
   await openCloudSettings(page);
   await page.getByRole('radio', { name: 'A family server' }).click();
-  await pressButton(page, 'Set it up with a setup code');
+  await pressButton(page, /^Set it up with a setup code/);
 }
 
 export async function submitServerSetup(

@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { CancelledError, type TaskOptions } from '@/lib/cancellation';
+import { useKeepAwake } from './use-keep-awake';
 
 export type Task<Input, Output> = UseMutationResult<Output, Error, Input> & {
   progress: number;
@@ -28,6 +29,8 @@ export function useTask<Input, Output>(
     onError: () => undefined,
   });
   const { error, reset } = mutation;
+  // A task can take minutes, and a phone that locks suspends the app.
+  useKeepAwake(mutation.isPending);
 
   useEffect(() => {
     if (error instanceof CancelledError) reset();

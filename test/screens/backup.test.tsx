@@ -61,6 +61,30 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+it('makes the backup, and says so, when there is no room to check its photos', async () => {
+  const story = await createSmallStory();
+  await openBackup(story);
+  jest
+    .spyOn(story.fileSystem, 'getFreeByteCount')
+    .mockResolvedValueOnce(1e9)
+    .mockResolvedValue(0);
+
+  await pressButton('Make backup');
+
+  expect(await screen.findByText('Only partly checked')).toBeOnTheScreen();
+});
+
+it('keeps the screen awake only while the backup is being made', async () => {
+  const story = await createSmallStory();
+  const setKeepAwake = jest.spyOn(story.screenWake, 'setKeepAwake');
+  await openBackup(story);
+
+  await pressButton('Make backup');
+  await screen.findByText('Your backup is ready');
+
+  expect(setKeepAwake.mock.calls).toEqual([[true], [false]]);
+});
+
 it('reports a missing photo after a backup', async () => {
   const story = await createSmallStory();
   await deletePhotoFiles(story.fileSystem, [story.photoId]);

@@ -30,7 +30,7 @@ describe('setting up a server', () => {
     await renderApp(phone);
     await openCloudSettings();
     await press('radio', 'A family server');
-    await pressButton('Set it up with a setup code');
+    await pressButton(/^Set it up with a setup code/);
     await typeText('Server address', getServer().url);
     await typeText('Setup code', setupCode);
     await pressButton('Continue');
@@ -64,6 +64,14 @@ describe('setting up a server', () => {
 
     expect(await screen.findAllByText(/Have another look/)).toHaveLength(3);
     expect(phone.secureStorage.secrets.size).toBe(0);
+  });
+
+  it('shows the address beside the words to write down', async () => {
+    await submitSetupCode(getServer().setupCode);
+
+    await findHeading('Write these down');
+
+    expect(screen.getByText(getServer().url)).toBeOnTheScreen();
   });
 
   it('says that a wrong setup code is wrong', async () => {
@@ -109,7 +117,7 @@ it('does not join when the user declines to share the phone’s stories', async 
   await renderApp(phone);
   await openCloudSettings();
   await press('radio', 'A family server');
-  await pressButton('Join with my 12 words');
+  await pressButton(/^Join with my 12 words/);
   await typeText('Server address', getServer().url);
   await typeText('Your 12 words', phrase);
   await pressButton('Join');

@@ -44,6 +44,13 @@ async function createSmallFamily() {
   return { story, self, edith };
 }
 
+/** The tree draws nothing until it has a size. */
+async function measureTree() {
+  fireEvent(await screen.findByTestId('family-tree'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 700 } },
+  });
+}
+
 function findButton(name: string | RegExp) {
   return screen.findByRole('button', { name });
 }
@@ -67,6 +74,16 @@ describe('the Family tab', () => {
     await pressButton('Add a parent');
 
     expect(await findButton('Parent of Margaret Hale')).toBeOnTheScreen();
+  });
+
+  it('centres the tree on a relative chosen under "Close family"', async () => {
+    await renderApp((await createSmallFamily()).story);
+    await openPersonSheet('Margaret');
+
+    await pressButton('Show Edith, mother, in the tree');
+    await measureTree();
+
+    expect(await findButton('Details of Edith')).toBeOnTheScreen();
   });
 
   it('links an unconnected person from their sheet', async () => {

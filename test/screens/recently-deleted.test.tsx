@@ -1,12 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { deleteRecords } from '@/db/records';
 import { PHOTO_DIRECTORY } from '@/domain/photo';
+import { deletePerson } from '@/lib/family/delete-person';
 import {
   addMoment,
   createTestStory,
   importTestPhoto,
   type TestStory,
 } from '../support/factories';
+import { addTestPerson } from '../support/family-factories';
 import { openTab, pressButton, renderApp } from '../support/render-app';
 
 async function createStoryWithDeletedMoment() {
@@ -56,4 +58,17 @@ it('removes the photo files on "Delete now"', async () => {
   await waitFor(async () =>
     expect(await fileSystem.listDirectory(photoDirectory)).toEqual([]),
   );
+});
+
+it('erases items of every kind on "Delete all now"', async () => {
+  const story = await createStoryWithDeletedMoment();
+  await deletePerson(story, (await addTestPerson(story, 'Edith')).id);
+  await renderApp(story);
+  await openTab('Settings');
+  await pressButton('Recently deleted, 2');
+
+  await pressButton('Delete all now');
+  await pressButton('Delete for good');
+
+  expect(await screen.findByText('Nothing here')).toBeOnTheScreen();
 });

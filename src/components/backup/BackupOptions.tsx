@@ -1,13 +1,13 @@
+import Archive from 'lucide-react-native/icons/archive';
 import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useLastBackupText } from '@/hooks/backup/use-create-backup';
 import { Button } from '../ui/Button';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { ListGroup } from '../ui/ListGroup';
 import { ScreenBody, ScreenFooter } from '../ui/Screen';
-import { Text } from '../ui/Text';
+import { StepIntro } from '../ui/StepIntro';
 import { StorySummaryCard } from './StorySummaryCard';
 
 interface BackupOptionsProps {
@@ -24,15 +24,11 @@ export function BackupOptions({
   return (
     <>
       <ScreenBody>
-        <View className="gap-2">
-          <Text role="heading" variant="heading">
-            Your story, in one file
-          </Text>
-          <Text className="text-muted-foreground">
-            Restore it on a new phone, or read it on any computer, even without
-            Heartwood.
-          </Text>
-        </View>
+        <StepIntro
+          icon={Archive}
+          title="Your story, in one file"
+          message="Restore it on a new phone, or read it on any computer, even without Heartwood."
+        />
         <StorySummaryCard name={storyName} subtitle={lastBackupText} />
         <ListGroup
           title="What goes in"

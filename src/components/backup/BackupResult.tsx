@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Download from 'lucide-react-native/icons/download';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
@@ -14,7 +17,7 @@ import type { BackupFile } from '@/lib/backup/create-backup';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { ScreenBody, ScreenFooter } from '../ui/Screen';
-import { Text } from '../ui/Text';
+import { StepIntro } from '../ui/StepIntro';
 import { StorySummaryCard } from './StorySummaryCard';
 
 const LEAVE_QUESTION = {
@@ -36,19 +39,27 @@ export function BackupResult({ file }: { file: BackupFile }): ReactNode {
   return (
     <>
       <ScreenBody>
-        <View aria-live="polite" className="gap-2">
-          <Text role="heading" variant="heading">
-            {isExported ? `Your ${noun} is done` : `Your ${noun} is ready`}
-          </Text>
-          <Text className="text-muted-foreground">
-            {isExported
-              ? 'To read it on a computer, unzip the file and open “index.html”.'
-              : 'One last step: save or share it, so that it’s kept somewhere other than this phone.'}
-          </Text>
+        <View aria-live="polite">
+          {isExported ? (
+            <StepIntro
+              icon={CircleCheck}
+              title={`Your ${noun} is done`}
+              message="To read it on a computer, unzip the file and open “index.html”."
+            />
+          ) : (
+            <StepIntro
+              icon={Archive}
+              title={`Your ${noun} is ready`}
+              message="One last step: save or share it, so that it’s kept somewhere other than this phone."
+            />
+          )}
         </View>
         <StorySummaryCard
           name={file.story.name}
-          subtitle={joinDetails([formatByteCount(file.byteCount), 'Checked'])}
+          subtitle={joinDetails([
+            formatByteCount(file.byteCount),
+            file.areChecksumsVerified ? 'Checked' : null,
+          ])}
           counts={file.counts}
         />
         <BackupNotes file={file} />
@@ -96,6 +107,13 @@ function BackupNotes({ file }: { file: BackupFile }): ReactNode {
           icon={ImageOff}
           title={`${formatCount(missingPhotoCount, 'photo is', 'photos are')} missing`}
           message="Only photos on this phone are in the file, so keep any older backups too."
+        />
+      )}
+      {!file.areChecksumsVerified && (
+        <Callout
+          icon={HardDrive}
+          title="Only partly checked"
+          message="This phone had no room to read the photos back from the file. Keep any older backups too."
         />
       )}
       {counts.privateMomentCount > 0 && (

@@ -1,3 +1,4 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import BookPlus from 'lucide-react-native/icons/book-plus';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Network from 'lucide-react-native/icons/network';
@@ -16,7 +17,7 @@ import { Callout } from '../ui/Callout';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { ListGroup } from '../ui/ListGroup';
 import { ScreenBody, ScreenFooter } from '../ui/Screen';
-import { Text } from '../ui/Text';
+import { StepIntro } from '../ui/StepIntro';
 import { StorySummaryCard } from './StorySummaryCard';
 
 interface RestoreReviewProps {
@@ -35,9 +36,11 @@ export function RestoreReview({
   return (
     <>
       <ScreenBody>
-        <Text role="heading" variant="heading">
-          Here’s what it holds
-        </Text>
+        <StepIntro
+          icon={ArchiveRestore}
+          title="Here’s what it holds"
+          message="Nothing changes until you restore it."
+        />
         <StorySummaryCard
           name={manifest.story.name}
           subtitle={`Made on ${formatDay(Date.parse(manifest.exportedAt))}`}

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { COVER_STYLES, type CoverStyle } from '@/domain/cover-style';
@@ -8,8 +9,11 @@ import { Text } from '../ui/Text';
 import { CoverCard } from './CoverCard';
 import { CoverThumbnail } from './CoverThumbnail';
 
-/** A shorter window gets a smaller preview, so that the options below it show. */
-const MIN_HEIGHT_FOR_FULL_PREVIEW = 700;
+/** The preview takes the height that the header, the options and the footer leave. */
+const RESERVED_HEIGHT = 420;
+const HEIGHT_PER_SCALE = 770;
+const COVER_WIDTH = 345;
+const MIN_SCALE = 0.34;
 
 interface CoverPickerProps {
   value: CoverStyle;
@@ -23,14 +27,18 @@ export function CoverPicker({
   onChange,
   previewText,
 }: CoverPickerProps): ReactNode {
-  const scale =
-    useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_PREVIEW ? 0.34 : 0.55;
+  const { width, height } = useWindowDimensions();
+  const fittingScale = Math.min(
+    (height - RESERVED_HEIGHT) / HEIGHT_PER_SCALE,
+    (width - 40) / COVER_WIDTH,
+  );
+  const scale = clamp(fittingScale, MIN_SCALE, 1);
   return (
     <View className="items-center gap-2">
       {previewText && (
         <View
           className="mb-1 aspect-[4/5] overflow-hidden rounded-xl"
-          style={{ width: 345 * scale }}
+          style={{ width: COVER_WIDTH * scale }}
         >
           <CoverCard coverStyle={value} scale={scale} {...previewText} />
         </View>

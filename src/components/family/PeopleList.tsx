@@ -10,7 +10,7 @@ import {
 import { filterEntries } from '@/domain/search/text-filter';
 import type { FamilyDetails } from '@/hooks/family/use-family';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
-import { mergeClassNames } from '../ui/class-names';
+import { CardSegment } from '../ui/CardSegment';
 import { EmptyState } from '../ui/EmptyState';
 import { ScreenBody } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
@@ -91,31 +91,6 @@ export function PeopleList({
           />
         </ScreenBody>
       )}
-    </View>
-  );
-}
-
-/** One row's share of a card, as a virtualized list has no view around a group. */
-function CardSegment({
-  isFirst,
-  isLast,
-  children,
-}: {
-  isFirst: boolean;
-  isLast: boolean;
-  children: ReactNode;
-}): ReactNode {
-  return (
-    <View className="px-5">
-      <View
-        className={mergeClassNames(
-          'overflow-hidden border-x border-border bg-card',
-          isFirst && 'rounded-t-card border-t',
-          isLast && 'rounded-b-card border-b',
-        )}
-      >
-        <View className={isFirst ? '-mt-px' : 'mt-0'}>{children}</View>
-      </View>
     </View>
   );
 }

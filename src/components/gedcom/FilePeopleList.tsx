@@ -7,6 +7,7 @@ import { filterEntries, toSearchText } from '@/domain/search/text-filter';
 import { joinDetails } from '@/domain/text';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
 import { PersonAvatar } from '../family/PersonAvatar';
+import { CardSegment } from '../ui/CardSegment';
 import { ListRow } from '../ui/ListRow';
 import { SearchField } from '../ui/SearchField';
 import { Text } from '../ui/Text';
@@ -55,18 +56,23 @@ export function FilePeopleList({
             Nobody here has that name. Try a maiden name, or just a first name.
           </Text>
         }
-        renderItem={({ item: { person } }) => (
-          <ListRow
-            title={person.name}
-            subtitle={
-              joinDetails([
-                formatLifespan(person),
-                person.birthPlace?.split(',')[0],
-              ]) || undefined
-            }
-            leading={<PersonAvatar person={person} size={40} />}
-            onPress={onSelect && (() => onSelect(person))}
-          />
+        renderItem={({ item: { person }, index }) => (
+          <CardSegment
+            isFirst={index === 0}
+            isLast={index === matches.length - 1}
+          >
+            <ListRow
+              title={person.name}
+              subtitle={
+                joinDetails([
+                  formatLifespan(person),
+                  person.birthPlace?.split(',')[0],
+                ]) || undefined
+              }
+              leading={<PersonAvatar person={person} size={40} />}
+              onPress={onSelect && (() => onSelect(person))}
+            />
+          </CardSegment>
         )}
       />
     </View>

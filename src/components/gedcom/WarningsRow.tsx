@@ -1,9 +1,10 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState, type ReactNode } from 'react';
 import { formatCount, formatNumber } from '@/domain/text';
+import { Button } from '../ui/Button';
+import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
 
 /** A sheet's content is not virtualized. */
 const MAX_SHOWN_COUNT = 200;
@@ -11,6 +12,7 @@ const MAX_SHOWN_COUNT = 200;
 export function WarningsRow({ messages }: { messages: string[] }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   if (messages.length === 0) return null;
+  const hiddenCount = messages.length - MAX_SHOWN_COUNT;
   return (
     <>
       <ListRow
@@ -24,14 +26,18 @@ export function WarningsRow({ messages }: { messages: string[] }): ReactNode {
         onClose={() => setIsOpen(false)}
         title="Worth checking"
       >
-        {messages.slice(0, MAX_SHOWN_COUNT).map((message, index) => (
-          <Text key={index}>{message}</Text>
-        ))}
-        {messages.length > MAX_SHOWN_COUNT && (
-          <Text variant="secondary">
-            And {formatCount(messages.length - MAX_SHOWN_COUNT, 'more note')}.
-          </Text>
-        )}
+        <ListGroup
+          footer={
+            hiddenCount > 0
+              ? `And ${formatCount(hiddenCount, 'more note')}.`
+              : undefined
+          }
+        >
+          {messages.slice(0, MAX_SHOWN_COUNT).map((message, index) => (
+            <ListRow key={index} title={message} />
+          ))}
+        </ListGroup>
+        <Button label="Done" onPress={() => setIsOpen(false)} />
       </Sheet>
     </>
   );

@@ -8,6 +8,7 @@ import { useIsPremium } from '@/hooks/premium/use-is-premium';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { closePremiumSheet, usePremiumStore } from '@/stores/premium-store';
 import { COVER_THEMES } from '@/theme/cover-styles';
+import { Icon } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Logo } from '../ui/Logo';
@@ -48,7 +49,7 @@ export function PremiumSheet(): ReactNode {
         </Text>
         <Text className="text-center text-muted-foreground">
           {request.limitKind && `${LIMIT_SENTENCES[request.limitKind]} `}
-          Unlock Heartwood once and it’s yours for good.
+          Pay once, and Premium is yours for good.
         </Text>
       </View>
       {isIllustrated ? (
@@ -58,12 +59,23 @@ export function PremiumSheet(): ReactNode {
           ))}
         </ListGroup>
       ) : (
-        <Text className="text-center font-sans-medium">
-          {BENEFITS.map(({ title }) => title).join('\n')}
-        </Text>
+        <CompactBenefits />
       )}
       <PurchaseActions onDecline={() => closePremiumSheet(false)} />
     </Sheet>
+  );
+}
+
+function CompactBenefits(): ReactNode {
+  return (
+    <View className="max-w-full gap-1 self-center">
+      {BENEFITS.map(({ icon, title }) => (
+        <View key={title} className="flex-row items-center gap-2.5">
+          <Icon icon={icon} color="primary" />
+          <Text className="shrink font-sans-medium">{title}</Text>
+        </View>
+      ))}
+    </View>
   );
 }
 

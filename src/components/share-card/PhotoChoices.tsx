@@ -1,12 +1,9 @@
-import Type from 'lucide-react-native/icons/type';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { DevicePhoto } from '@/domain/photo';
 import { PhotoImage } from '../photos/PhotoImage';
 import { mergeClassNames } from '../ui/class-names';
-import { Icon } from '../ui/Icon';
-
-const TILE_CLASS_NAME = 'h-11 w-11 rounded-lg';
+import { Text } from '../ui/Text';
 
 interface PhotoChoicesProps {
   photos: DevicePhoto[];
@@ -45,16 +42,16 @@ export function PhotoChoices({
                 photo={photo}
                 size="thumbnail"
                 isCompact
-                className={TILE_CLASS_NAME}
+                className="h-11 w-11 rounded-lg"
               />
             ) : (
-              <View
-                className={mergeClassNames(
-                  TILE_CLASS_NAME,
-                  'items-center justify-center bg-secondary',
-                )}
-              >
-                <Icon icon={Type} />
+              <View className="h-11 justify-center rounded-lg bg-secondary px-3">
+                <Text
+                  maxFontSizeMultiplier={1.3}
+                  className="font-sans-medium text-[14px] leading-[20px]"
+                >
+                  Words only
+                </Text>
               </View>
             )}
           </Pressable>

@@ -8,7 +8,9 @@ import type { SvgExporter } from '@/services/exportable-svg';
 import { ShareCardArtwork } from './ShareCardArtwork';
 
 const MAX_WIDTH = 480;
-const MAX_SHARE_OF_HEIGHT = 0.43;
+const SCREEN_PADDING = 20;
+/** The share of the window's height that leaves room for the choices below. */
+const HEIGHT_SHARES = { withPhotos: 0.43, withoutPhotos: 0.52 };
 
 interface ShareCardPreviewProps {
   exporterRef: Ref<SvgExporter>;
@@ -19,15 +21,21 @@ interface ShareCardPreviewProps {
 
 export function ShareCardPreview({
   exporterRef,
-  card: { design, layout, discardPhoto },
+  card: { design, layout, photos, discardPhoto },
   title,
   onPhotoLoad,
 }: ShareCardPreviewProps): ReactNode {
   const { ExportableSvg, fileSystem } = useServices();
   const window = useWindowDimensions();
   const aspectRatio = SHARE_CARD_SIZE.width / SHARE_CARD_SIZE.height;
+  const heightShare =
+    HEIGHT_SHARES[photos.length > 0 ? 'withPhotos' : 'withoutPhotos'];
   const displayWidth = Math.round(
-    Math.min(MAX_WIDTH, window.height * MAX_SHARE_OF_HEIGHT * aspectRatio),
+    Math.min(
+      MAX_WIDTH,
+      window.width - 2 * SCREEN_PADDING,
+      window.height * heightShare * aspectRatio,
+    ),
   );
   const { photo, coverStyle } = design;
   const photoUri = photo

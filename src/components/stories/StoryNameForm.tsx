@@ -30,7 +30,7 @@ export function StoryNameForm({
     fieldState,
   } = useController({ control, name: 'name' });
 
-  function submit(): void {
+  function submitForm(): void {
     if (!isBusy) void handleSubmit(({ name }) => onSubmit(name))();
   }
 
@@ -44,9 +44,9 @@ export function StoryNameForm({
         errorMessage={fieldState.error?.message}
         returnKeyType="done"
         onChangeText={onChange}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
-      <Button label={submitLabel} isBusy={isBusy} onPress={submit} />
+      <Button label={submitLabel} isBusy={isBusy} onPress={submitForm} />
     </View>
   );
 }

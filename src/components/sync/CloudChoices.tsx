@@ -10,7 +10,8 @@ import { useServices } from '@/hooks/use-services';
 import type { CloudConfig } from '@/lib/cloud/cloud-config';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { ListGroup } from '../ui/ListGroup';
-import { MenuSheet } from '../ui/MenuSheet';
+import { ListRow } from '../ui/ListRow';
+import { Sheet } from '../ui/Sheet';
 
 interface CloudChoicesProps {
   config: CloudConfig;
@@ -72,22 +73,28 @@ function ServerMenu(props: {
   onClose: () => void;
 }): ReactNode {
   const navigation = useNavigation();
+
+  function openScreen(name: 'ConnectServer' | 'JoinServer'): void {
+    props.onClose();
+    navigation.navigate(name);
+  }
+
   return (
-    <MenuSheet
-      {...props}
-      title="A family server"
-      items={[
-        {
-          title: 'Set it up with a setup code',
-          icon: Plus,
-          onPress: () => navigation.navigate('ConnectServer'),
-        },
-        {
-          title: 'Join with my 12 words',
-          icon: KeyRound,
-          onPress: () => navigation.navigate('JoinServer'),
-        },
-      ]}
-    />
+    <Sheet {...props} title="A family server">
+      <ListGroup>
+        <ListRow
+          title="Set it up with a setup code"
+          subtitle="If this is your first phone to use it"
+          icon={Plus}
+          onPress={() => openScreen('ConnectServer')}
+        />
+        <ListRow
+          title="Join with my 12 words"
+          subtitle="If you’ve set it up before"
+          icon={KeyRound}
+          onPress={() => openScreen('JoinServer')}
+        />
+      </ListGroup>
+    </Sheet>
   );
 }

@@ -10,7 +10,7 @@ import {
   splitRecoveryWords,
 } from '@/domain/recovery-phrase';
 import { Button } from '../ui/Button';
-import { FormIntro } from './FormIntro';
+import { StepIntro } from '../ui/StepIntro';
 import { VerbatimField } from './VerbatimField';
 
 const CHECKED_WORD_COUNT = 3;
@@ -38,7 +38,7 @@ export function PhraseCheckForm({
   });
   return (
     <>
-      <FormIntro
+      <StepIntro
         icon={ListChecks}
         title="A quick check"
         message="Type these three from your piece of paper, so you know you have them right."

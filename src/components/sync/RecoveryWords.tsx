@@ -1,27 +1,37 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { splitRecoveryWords } from '@/domain/recovery-phrase';
+import { formatServerAddress } from '@/domain/server-address';
+import type { ServerAccount } from '@/lib/cloud/server-account';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 
-/** Two words to a line, or one when large text leaves no room. */
-export function RecoveryWords({ phrase }: { phrase: string }): ReactNode {
+/** What another phone needs to join. Two words to a line, or one when large text leaves no room. */
+export function RecoveryWords({ phrase, serverUrl }: ServerAccount): ReactNode {
   return (
-    <Card role="list" className="flex-row flex-wrap px-2 py-3">
-      {splitRecoveryWords(phrase).map((word, index) => (
-        <View
-          key={index}
-          role="listitem"
-          accessible
-          aria-label={`Word ${index + 1}: ${word}`}
-          className="min-w-[50%] grow flex-row items-baseline gap-2.5 py-2 pl-1"
-        >
-          <Text variant="secondary" className="min-w-6 text-right">
-            {index + 1}
-          </Text>
-          <Text variant="cardTitle">{word}</Text>
-        </View>
-      ))}
+    <Card>
+      <View role="list" className="flex-row flex-wrap px-2 py-3">
+        {splitRecoveryWords(phrase).map((word, index) => (
+          <View
+            key={index}
+            role="listitem"
+            accessible
+            aria-label={`Word ${index + 1}: ${word}`}
+            className="min-w-[50%] grow flex-row items-baseline gap-2.5 py-2 pl-1"
+          >
+            <Text variant="secondary" className="min-w-6 text-right">
+              {index + 1}
+            </Text>
+            <Text variant="cardTitle">{word}</Text>
+          </View>
+        ))}
+      </View>
+      <View accessible className="gap-0.5 border-t border-border px-4 py-3">
+        <Text variant="label">Server address</Text>
+        <Text selectable className="font-sans-medium">
+          {formatServerAddress(serverUrl)}
+        </Text>
+      </View>
     </Card>
   );
 }

@@ -4,7 +4,6 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactNode } from 'react';
 import { formatByteCount } from '@/domain/byte-count';
-import { formatServerAddress } from '@/domain/server-address';
 import {
   useRevealPhrase,
   useServerUsage,
@@ -62,10 +61,10 @@ export function ServerDetails({
       </ListGroup>
       <Sheet isOpen={Boolean(phrase)} onClose={reset} title="Your 12 words">
         <Text className="text-center text-muted-foreground">
-          On another phone, join {formatServerAddress(serverUrl)} with these.
-          Anyone who has them can read your story.
+          Use these to join from another phone. Anyone who has them can read
+          your story.
         </Text>
-        {phrase && <RecoveryWords phrase={phrase} />}
+        {phrase && <RecoveryWords phrase={phrase} serverUrl={serverUrl} />}
         <Button label="Done" onPress={reset} />
       </Sheet>
     </>

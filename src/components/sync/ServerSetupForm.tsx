@@ -13,7 +13,8 @@ import {
 } from '@/lib/cloud/server-account';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/FieldError';
-import { FormIntro } from './FormIntro';
+import { StepIntro } from '../ui/StepIntro';
+import { ServerAddressField } from './ServerAddressField';
 import { VerbatimField } from './VerbatimField';
 
 const formSchema = z.object({
@@ -52,18 +53,12 @@ export function ServerSetupForm({
 
   return (
     <>
-      <FormIntro
+      <StepIntro
         icon={Server}
         title="Your family’s server"
         message="Whoever looks after it can give you its address and setup code."
       />
-      <VerbatimField
-        control={control}
-        name="serverUrl"
-        label="Server address"
-        placeholder="story.example.org"
-        inputMode="url"
-      />
+      <ServerAddressField control={control} name="serverUrl" />
       <VerbatimField
         control={control}
         name="setupCode"

@@ -7,29 +7,31 @@ import {
 } from 'react-hook-form';
 import { TextField } from '../ui/TextField';
 
-type VerbatimFieldProps<Values extends FieldValues> = ComponentProps<
-  typeof TextField
-> & {
+export interface FormFieldProps<Values extends FieldValues> {
   control: Control<Values>;
   name: FieldPath<Values>;
-};
+}
 
 /** A form field that the keyboard neither corrects, capitalizes nor suggests for. */
 export function VerbatimField<Values extends FieldValues>({
   control,
   name,
   ...props
-}: VerbatimFieldProps<Values>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+}: FormFieldProps<Values> & ComponentProps<typeof TextField>): ReactNode {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   return (
     <TextField
-      value={field.value}
+      ref={ref}
+      value={value}
       errorMessage={fieldState.error?.message}
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
       spellCheck={false}
-      onChangeText={field.onChange}
+      onChangeText={onChange}
       {...props}
     />
   );

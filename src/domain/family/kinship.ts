@@ -42,7 +42,7 @@ export function computeKinships(graph: FamilyGraph): Map<string, string> {
 type NodeTerm = [node: FamilyNode, term: string];
 
 /** Lists the parents, partners, siblings and children of `node`, with what each is to it. */
-function listImmediateTerms(node: FamilyNode | undefined): NodeTerm[] {
+export function listImmediateTerms(node: FamilyNode | undefined): NodeTerm[] {
   if (!node) return [];
   return [
     ...node.parents.map(parent =>

@@ -9,13 +9,11 @@ import type { ExportOutcome, FileExporter } from '@/services/file-exchange';
 import { useActiveStory } from '../stories/use-active-story';
 import { useServices } from '../use-services';
 import { useSetting } from '../use-setting';
-import { useTask } from '../use-task';
+import { useTask, type Task } from '../use-task';
 import { useTemporaryPath } from '../use-temporary-path';
 
 /** The file lives until the task is reset or the screen closes. */
-export function useCreateBackup(): ReturnType<
-  typeof useTask<BackupRequest, BackupFile>
-> {
+export function useCreateBackup(): Task<BackupRequest, BackupFile> {
   const services = useServices();
   const task = useTask((request: BackupRequest, options) =>
     loadAndCreateBackup(services, request, options),

@@ -6,7 +6,7 @@ import type { RestoreRequest } from '@/lib/backup/restore-backup';
 import type { TaskOptions } from '@/lib/cancellation';
 import { showNotice } from '@/stores/notices';
 import { useServices } from '../use-services';
-import { useTask } from '../use-task';
+import { useTask, type Task } from '../use-task';
 import { useTemporaryPath } from '../use-temporary-path';
 
 /** The data is null when the user closes the picker. The screen shows `error` itself. */
@@ -21,9 +21,7 @@ export function usePickBackup(): UseMutationResult<Backup | null, Error, void> {
 }
 
 /** The restored story opens, which replaces the screen that asked for it. */
-export function useRestoreBackup(): ReturnType<
-  typeof useTask<RestoreRequest, undefined>
-> {
+export function useRestoreBackup(): Task<RestoreRequest, undefined> {
   const services = useServices();
   return useTask((request: RestoreRequest, options) =>
     restoreAndNotify(services, request, options),

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { uniq } from 'es-toolkit';
 import { useContext } from 'react';
 import {
   countDeletedItems,
@@ -6,6 +7,7 @@ import {
   listDeletedItems,
 } from '@/db/repositories/recently-deleted';
 import type { DeletedItem, DeletedItemKind } from '@/domain/deleted-item';
+import { formatNumber } from '@/domain/text';
 import { purgeNow } from '@/lib/deletion/purge';
 import {
   restoreItem,
@@ -84,6 +86,29 @@ export function usePurgeItem(): (item: DeletedItem) => void {
         isDestructive: true,
       });
       if (isConfirmed) await purgeNow(services, kind, [id]);
+    },
+  }).mutate;
+}
+
+/** Asks first. */
+export function usePurgeAllItems(): (items: DeletedItem[]) => void {
+  const services = useServices();
+  return useMutation({
+    mutationFn: async (items: DeletedItem[]) => {
+      const isConfirmed = await confirmAction({
+        title: `Delete all ${formatNumber(items.length)} for good?`,
+        message:
+          'Everything in this list will be erased, with its photos. This can’t be undone.',
+        confirmLabel: 'Delete for good',
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      for (const kind of uniq(items.map(item => item.kind))) {
+        const ids = items
+          .filter(item => item.kind === kind)
+          .map(({ id }) => id);
+        await purgeNow(services, kind, ids);
+      }
     },
   }).mutate;
 }

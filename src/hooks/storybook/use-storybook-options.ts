@@ -11,7 +11,7 @@ import {
   type StorybookSummary,
 } from '@/lib/storybook/storybook-summary';
 import { useDatabaseQuery } from '../use-database-query';
-import { useSetSetting, useSetting } from '../use-setting';
+import { useEditableSetting } from '../use-editable-setting';
 
 const STORYBOOK_PREFERENCES: Setting<StorybookPreferences> = {
   key: 'storybookPreferences',
@@ -33,10 +33,10 @@ export interface StorybookOptionsState {
 export function useStorybookOptions(
   storyId: string,
 ): StorybookOptionsState | null {
-  const storedPreferences = useSetting(STORYBOOK_PREFERENCES);
-  const storePreferences = useSetSetting(STORYBOOK_PREFERENCES);
-  const [changedOptions, setChangedOptions] = useState<StorybookOptions>();
-  const includesPrivate = changedOptions?.includesPrivate ?? false;
+  const [preferences, setPreferences] = useEditableSetting(
+    STORYBOOK_PREFERENCES,
+  );
+  const [includesPrivate, setIncludesPrivate] = useState(false);
   const { data: summary } = useDatabaseQuery({
     key: ['storybookSummary', storyId, includesPrivate],
     tables: [moments, people],
@@ -44,16 +44,19 @@ export function useStorybookOptions(
       readStorybookSummary(connection, storyId, { includesPrivate }),
     keepsPreviousData: true,
   });
-  if (!storedPreferences || !summary) return null;
+  if (!preferences || !summary) return null;
 
-  const options = changedOptions ?? { ...storedPreferences, includesPrivate };
+  const options = { ...preferences, includesPrivate };
   return {
     options,
     summary,
     changeOptions: changes => {
-      const nextOptions = { ...options, ...changes };
-      setChangedOptions(nextOptions);
-      storePreferences(storybookPreferencesSchema.parse(nextOptions));
+      const { includesPrivate: isTicked, ...nextPreferences } = {
+        ...options,
+        ...changes,
+      };
+      setIncludesPrivate(isTicked);
+      setPreferences(nextPreferences);
     },
   };
 }

@@ -14,6 +14,7 @@ import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
 import { createWorkDirectory, toFileName } from '../files/export-files';
 import { readStoryRecords } from './read-story-records';
+import type { Verification } from './verify-archive';
 import { writeArchive, type SourceFile } from './write-archive';
 
 export interface BackupRequest {
@@ -28,7 +29,8 @@ interface AbsentPhotoCounts {
   missingPhotoCount: number;
 }
 
-export interface BackupFile extends BackupRequest, AbsentPhotoCounts {
+export interface BackupFile
+  extends BackupRequest, AbsentPhotoCounts, Verification {
   /** Holds the archive. The caller deletes it. */
   directory: string;
   path: string;
@@ -53,7 +55,7 @@ export async function createBackup(
   const path = `${directory}/${getArchiveName(request, time)}`;
 
   try {
-    await writeArchive(
+    const verification = await writeArchive(
       services,
       { manifest, photoFiles, workDirectory: directory, archivePath: path },
       options,
@@ -61,6 +63,7 @@ export async function createBackup(
     throwIfCancelled(options.signal);
     return {
       ...request,
+      ...verification,
       ...countAbsentPhotos(manifest, photoFiles, records.photos),
       directory,
       path,

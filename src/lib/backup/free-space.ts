@@ -5,6 +5,15 @@ import type { FileSystem } from '@/services/file-system';
 /** Room for the database's growth and the archive's own headers. */
 const RESERVED_BYTE_COUNT = 50_000_000;
 
+export async function hasFreeSpace(
+  fileSystem: FileSystem,
+  byteCount: number,
+): Promise<boolean> {
+  return (
+    byteCount + RESERVED_BYTE_COUNT <= (await fileSystem.getFreeByteCount())
+  );
+}
+
 export async function assertFreeSpace(
   fileSystem: FileSystem,
   byteCount: number,

@@ -1,17 +1,12 @@
-import { isEqual, sumBy } from 'es-toolkit';
-import {
-  listManifestIds,
-  MANIFEST_FILE_NAME,
-  type Manifest,
-} from '@/domain/backup/manifest';
+import { sumBy } from 'es-toolkit';
+import { MANIFEST_FILE_NAME, type Manifest } from '@/domain/backup/manifest';
 import { UserFacingError } from '@/domain/errors';
 import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
-import { validateEntries } from './archive-rules';
 import { assertFreeSpace } from './free-space';
 import { renderStoryPage } from './html/story-page';
-import { readManifest } from './read-backup';
 import { createStepOptions } from './step-options';
+import { verifyArchive, type Verification } from './verify-archive';
 
 type WriteServices = Pick<AppServices, 'archiver' | 'fileSystem'>;
 
@@ -33,7 +28,7 @@ export async function writeArchive(
   services: WriteServices,
   request: ArchiveRequest,
   options: TaskOptions,
-): Promise<void> {
+): Promise<Verification> {
   const { archivePath, manifest, photoFiles } = request;
   const files = [...(await writeTextFiles(services, request)), ...photoFiles];
   await assertFreeSpace(
@@ -46,16 +41,18 @@ export async function writeArchive(
       archivePath,
       sourcePaths: files.map(({ directory, name }) => `${directory}/${name}`),
     },
-    createStepOptions(options, 0.05, 0.95),
+    createStepOptions(options, 0.05, 0.55),
   );
-  await verifyArchive(services, archivePath, files, manifest).catch(
-    (error: unknown) => {
-      throw new UserFacingError(
-        `archivePath ${archivePath} failed verification: ${String(error)}`,
-        'The file didn’t pass Heartwood’s check, so it wasn’t kept. Your story is unharmed. Please try again.',
-      );
-    },
-  );
+  return verifyArchive(
+    services,
+    { archivePath, files, manifest },
+    createStepOptions(options, 0.55, 0.95),
+  ).catch((error: unknown) => {
+    throw new UserFacingError(
+      `archivePath ${archivePath} failed verification: ${String(error)}`,
+      'The file didn’t pass Heartwood’s check, so it wasn’t kept. Your story is unharmed. Please try again.',
+    );
+  });
 }
 
 async function writeTextFiles(
@@ -74,24 +71,4 @@ async function writeTextFiles(
     files.push({ directory: workDirectory, name, size: bytes.length });
   }
   return files;
-}
-
-/** Reads the archive back by the rules of a restore. */
-async function verifyArchive(
-  services: WriteServices,
-  archivePath: string,
-  files: SourceFile[],
-  manifest: Manifest,
-): Promise<void> {
-  const entries = await services.archiver.listEntries(archivePath);
-  const sizesByPath = new Map(entries.map(({ path, size }) => [path, size]));
-  const badFile = files.find(file => sizesByPath.get(file.name) !== file.size);
-  if (badFile) {
-    throw new Error(`entry ${badFile.name} is not ${badFile.size} bytes`);
-  }
-  const { path } = validateEntries(entries);
-  const storedManifest = await readManifest(services, archivePath, path);
-  if (!isEqual(listManifestIds(storedManifest), listManifestIds(manifest))) {
-    throw new Error(`entry ${path} lists other records than were written`);
-  }
 }

@@ -9,7 +9,10 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { Text } from '@/components/ui/Text';
 import { RETENTION_DAYS } from '@/domain/record';
-import { useDeletedItems } from '@/hooks/recently-deleted/use-deleted-items';
+import {
+  useDeletedItems,
+  usePurgeAllItems,
+} from '@/hooks/recently-deleted/use-deleted-items';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
 import type { StackScreenProps } from '@/navigation/routes';
 
@@ -19,6 +22,7 @@ export function RecentlyDeletedScreen({
   navigation,
 }: StackScreenProps<'RecentlyDeleted'>): ReactNode {
   const items = useDeletedItems();
+  const purgeAllItems = usePurgeAllItems();
   const paddingBottom = useBottomClearance();
   return (
     <Screen>
@@ -41,6 +45,16 @@ export function RecentlyDeletedScreen({
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <DeletedItemCard item={item} />}
           contentContainerStyle={{ paddingBottom }}
+          ListFooterComponent={
+            items.length > 1 ? (
+              <Button
+                label="Delete all now"
+                variant="destructiveText"
+                className="self-center"
+                onPress={() => purgeAllItems(items)}
+              />
+            ) : null
+          }
           ListHeaderComponent={
             <Text variant="secondary" className="px-9 pb-4 pt-1 text-center">
               {EXPLANATION}

@@ -1,17 +1,25 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState, type ReactNode } from 'react';
-import { FormIntro } from '@/components/sync/FormIntro';
 import { PhraseCheckForm } from '@/components/sync/PhraseCheckForm';
 import { RecoveryWords } from '@/components/sync/RecoveryWords';
 import { ServerSetupForm } from '@/components/sync/ServerSetupForm';
 import { Button } from '@/components/ui/Button';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { StepIntro } from '@/components/ui/StepIntro';
 import { useCloudChange } from '@/hooks/sync/use-sync';
 import { useConfirmLeave } from '@/hooks/use-confirm-leave';
 import { connectServer } from '@/lib/cloud/cloud-config';
 import type { ServerAccount } from '@/lib/cloud/server-account';
 import type { StackScreenProps } from '@/navigation/routes';
+
+const LEAVE_QUESTION = {
+  title: 'Leave without connecting?',
+  message:
+    'Nothing has gone to the server yet. If you start again, you’ll get 12 new words.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Stay here',
+};
 
 /** Nothing is uploaded until the user has shown that the words are written down. */
 export function ConnectServerScreen({
@@ -20,7 +28,11 @@ export function ConnectServerScreen({
   const [account, setAccount] = useState<ServerAccount | null>(null);
   const [isChecking, setIsChecking] = useState(false);
   const connection = useCloudChange(connectServer);
-  const allowLeave = useConfirmLeave(account !== null);
+  const allowLeave = useConfirmLeave(
+    account !== null,
+    undefined,
+    LEAVE_QUESTION,
+  );
   const stepNumber = account ? 2 + Number(isChecking) : 1;
 
   function closeScreen(): void {
@@ -35,10 +47,7 @@ export function ConnectServerScreen({
       <ScreenBody key={stepNumber}>
         {!account && <ServerSetupForm onRegistered={setAccount} />}
         {account && !isChecking && (
-          <WordsStep
-            phrase={account.phrase}
-            onDone={() => setIsChecking(true)}
-          />
+          <WordsStep account={account} onDone={() => setIsChecking(true)} />
         )}
         {account && isChecking && (
           <PhraseCheckForm
@@ -56,20 +65,20 @@ export function ConnectServerScreen({
 }
 
 function WordsStep({
-  phrase,
+  account,
   onDone,
 }: {
-  phrase: string;
+  account: ServerAccount;
   onDone: () => void;
 }): ReactNode {
   return (
     <>
-      <FormIntro
+      <StepIntro
         icon={PenLine}
         title="Write these down"
-        message="These 12 words are the only key to your story on the server. Put them on paper, in order, somewhere safe. Nobody can get them back for you."
+        message="These 12 words are the only key to your story on the server. Put them on paper, in order, with the address. Nobody can get them back for you."
       />
-      <RecoveryWords phrase={phrase} />
+      <RecoveryWords {...account} />
       <Button label="I’ve written them down" onPress={onDone} />
     </>
   );

@@ -3,12 +3,13 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { FormIntro } from '@/components/sync/FormIntro';
+import { ServerAddressField } from '@/components/sync/ServerAddressField';
 import { VerbatimField } from '@/components/sync/VerbatimField';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { StepIntro } from '@/components/ui/StepIntro';
 import { getUserMessage } from '@/domain/errors';
 import { recoveryPhraseSchema } from '@/domain/recovery-phrase';
 import { serverAddressSchema } from '@/domain/server-address';
@@ -21,6 +22,13 @@ const formSchema = z.object({
   phrase: recoveryPhraseSchema,
 });
 
+const LEAVE_QUESTION = {
+  title: 'Leave without joining?',
+  message: 'What you typed here won’t be kept.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Stay here',
+};
+
 export function JoinServerScreen({
   navigation,
   route,
@@ -30,7 +38,11 @@ export function JoinServerScreen({
     defaultValues: { serverUrl: route.params?.serverUrl ?? '', phrase: '' },
   });
   const { mutate: joinServer, isPending, error } = useJoinServer();
-  const allowLeave = useConfirmLeave(formState.isDirty);
+  const allowLeave = useConfirmLeave(
+    formState.isDirty,
+    undefined,
+    LEAVE_QUESTION,
+  );
   const submitForm = handleSubmit(account =>
     joinServer(account, {
       onSuccess: hasJoined => {
@@ -45,18 +57,12 @@ export function JoinServerScreen({
     <Screen>
       <StackHeader title="Join a family server" dismissKind="close" />
       <ScreenBody>
-        <FormIntro
+        <StepIntro
           icon={KeyRound}
           title="Bring your story here"
           message="Use the 12 words you wrote down. Phones with the same words share every story."
         />
-        <VerbatimField
-          control={control}
-          name="serverUrl"
-          label="Server address"
-          placeholder="story.example.org"
-          inputMode="url"
-        />
+        <ServerAddressField control={control} name="serverUrl" />
         <VerbatimField
           control={control}
           name="phrase"

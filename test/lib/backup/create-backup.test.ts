@@ -175,6 +175,25 @@ describe('a backup that cannot be finished', () => {
     await expect(backUpStory(story)).rejects.toThrow('failed verification');
   });
 
+  it('fails verification when a photo’s bytes are damaged in the archive', async () => {
+    const story = await createSmallStory();
+    const { archiver, fileSystem } = story;
+    const { createArchive } = archiver;
+    archiver.createArchive = async request => {
+      await createArchive(request);
+      const bytes = Buffer.from(
+        await fileSystem.readBytes(request.archivePath),
+      );
+      const jpegOffset = bytes.indexOf('ffd8ff', 0, 'hex');
+      await fileSystem.writeBytes(
+        request.archivePath,
+        bytes.fill(0, jpegOffset, jpegOffset + 1),
+      );
+    };
+
+    await expect(backUpStory(story)).rejects.toThrow('fails its checksum');
+  });
+
   it('names the space that it needs', async () => {
     const story = await createSmallStory();
     story.fileSystem.getFreeByteCount = async () => 2_000_000;

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
 import { formatMomentDate } from '@/domain/dates';
 import { getShortName } from '@/domain/family/person-text';
 import type { MomentDetails } from '@/domain/moment';
@@ -11,6 +10,7 @@ import { MomentThumbnail } from '../../photos/MomentThumbnail';
 import { Button } from '../../ui/Button';
 import { Skeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
+import { SidewaysScrollView } from './SidewaysScrollView';
 
 interface PersonMomentsPreviewProps {
   person: Person;
@@ -50,13 +50,7 @@ export function PersonMomentsPreview({
           onPress={onSeeAll}
         />
       </View>
-      {/* The gesture handler's ScrollView scrolls sideways inside a sheet on Android. */}
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={{ marginHorizontal: -20 }}
-        contentContainerStyle={{ gap: 10, paddingHorizontal: 20 }}
-      >
+      <SidewaysScrollView>
         {result.moments.map(moment => (
           <MomentTile
             key={moment.id}
@@ -64,7 +58,7 @@ export function PersonMomentsPreview({
             onPress={() => onOpenMoment(moment.id)}
           />
         ))}
-      </ScrollView>
+      </SidewaysScrollView>
     </View>
   );
 }

@@ -13,6 +13,7 @@ import { Button } from '../../ui/Button';
 import { Callout } from '../../ui/Callout';
 import { Sheet } from '../../ui/Sheet';
 import { AddRelativeTiles } from './AddRelativeTiles';
+import { CloseFamily } from './CloseFamily';
 import { PersonHeading } from './PersonHeading';
 import { PersonMomentsPreview } from './PersonMomentsPreview';
 
@@ -99,6 +100,11 @@ export function PersonSheet({
         onAdd={kind =>
           openEditor({ mode: 'relative', anchorId: person.id, kind })
         }
+      />
+      <CloseFamily
+        family={family}
+        personId={person.id}
+        onSelect={view.focusPerson}
       />
       {!self && !person.isPlaceholder && (
         <Button

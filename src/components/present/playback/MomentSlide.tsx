@@ -7,6 +7,7 @@ import { useSlide } from '@/hooks/present/use-selection';
 import { useStage } from '@/hooks/present/use-stage';
 import { COVER_THEMES } from '@/theme/cover-styles';
 import { CoverBackground } from '../../covers/CoverBackground';
+import { CoverOrnament } from '../../covers/CoverOrnament';
 import { Logo } from '../../ui/Logo';
 import { PhotoSlide } from './PhotoSlide';
 import { SlideCaption } from './SlideCaption';
@@ -67,12 +68,13 @@ function TypographicBackground({
     >
       <CoverBackground coverStyle={coverStyle} />
       <View
-        className="absolute opacity-[0.09]"
+        className="absolute opacity-[0.07]"
         style={{ right: -ringSize * 0.3, bottom: -ringSize * 0.3 }}
       >
         <Logo size={ringSize} color={accentColor} />
       </View>
-      <View className="w-full max-w-content px-3">{children}</View>
+      <View className="mb-6 w-full max-w-content px-3">{children}</View>
+      <CoverOrnament color={accentColor} scale={scale} />
     </View>
   );
 }

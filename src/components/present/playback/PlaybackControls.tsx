@@ -5,7 +5,7 @@ import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   withTiming,
@@ -19,6 +19,7 @@ import {
 } from '@/theme/slideshow-theme';
 import { mergeClassNames } from '../../ui/class-names';
 import { IconButton } from '../../ui/IconButton';
+import { SlideshowSurface } from './SlideshowSurface';
 
 const IDLE_TIMEOUT_MS = 6000;
 
@@ -48,17 +49,12 @@ export function PlaybackControls({
     opacity: withTiming(isVisible ? 1 : 0, { duration: FADE_DURATION_MS }),
   }));
   const clearance = FRAME_CLEARANCE * scale;
+  const isOnCard = playback.slideIndex === 0 || playback.status === 'ended';
 
   return (
     <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
-      <Pressable
-        testID="slideshow-surface"
-        accessible={false}
-        focusable={false}
-        onPress={recordActivity}
-        className="absolute inset-0"
-      />
-      <SlideProgressBar playback={playback} />
+      <SlideshowSurface onPress={recordActivity} onSwipe={playback.moveBy} />
+      {!isOnCard && <SlideProgressBar playback={playback} />}
       <View
         className="absolute"
         style={{ top: insets.top + clearance, right: insets.right + clearance }}
@@ -110,7 +106,7 @@ function SlideProgressBar({ playback }: { playback: Playback }): ReactNode {
       aria-valuemin={0}
       aria-valuemax={lastIndex}
       aria-valuenow={slideIndex}
-      className="absolute h-[3px] overflow-hidden rounded-full bg-overlay-foreground/25"
+      className="absolute h-[3px] overflow-hidden rounded-full bg-muted-foreground/60"
       style={{
         top: insets.top + 6,
         left: insets.left + 20,

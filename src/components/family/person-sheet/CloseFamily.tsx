@@ -1,0 +1,67 @@
+import { uniqBy, upperFirst } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { listImmediateTerms } from '@/domain/family/kinship';
+import { getShortName } from '@/domain/family/person-text';
+import type { FamilyDetails } from '@/hooks/family/use-family';
+import { Text } from '../../ui/Text';
+import { PersonAvatar } from '../PersonAvatar';
+import { SidewaysScrollView } from './SidewaysScrollView';
+
+interface CloseFamilyProps {
+  family: FamilyDetails;
+  personId: string;
+  onSelect: (personId: string) => void;
+}
+
+/** A person's parents, partners, siblings and children, whom a large tree draws far apart. */
+export function CloseFamily({
+  family,
+  personId,
+  onSelect,
+}: CloseFamilyProps): ReactNode {
+  const relatives = uniqBy(
+    listImmediateTerms(family.graph.nodesById.get(personId)),
+    ([node]) => node,
+  ).filter(([{ person }]) => !person.isPlaceholder);
+  if (relatives.length === 0) return null;
+  return (
+    <View className="gap-2.5">
+      <Text role="heading" variant="label">
+        Close family
+      </Text>
+      <SidewaysScrollView>
+        {relatives.map(([{ person }, term]) => (
+          <Pressable
+            key={person.id}
+            role="button"
+            aria-label={`Show ${person.name}, ${term}, in the tree`}
+            onPress={() => onSelect(person.id)}
+            className="flex-row items-center gap-2 rounded-full border border-border bg-card py-1 pl-1.5 pr-4 active:bg-secondary"
+          >
+            <PersonAvatar
+              person={person}
+              portrait={family.portraits[person.id]}
+              size={36}
+            />
+            <View>
+              <Text
+                maxFontSizeMultiplier={1.4}
+                className="font-serif-semibold text-[15px] leading-[20px]"
+              >
+                {getShortName(person)}
+              </Text>
+              <Text
+                variant="secondary"
+                maxFontSizeMultiplier={1.4}
+                className="text-[13px] leading-[18px]"
+              >
+                {upperFirst(term)}
+              </Text>
+            </View>
+          </Pressable>
+        ))}
+      </SidewaysScrollView>
+    </View>
+  );
+}

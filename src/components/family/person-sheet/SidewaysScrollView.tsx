@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+// Unlike React Native's own, this ScrollView scrolls sideways inside a sheet on Android.
+import { ScrollView } from 'react-native-gesture-handler';
+
+/** A row in a Sheet that runs out to the sheet's edges. */
+export function SidewaysScrollView({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={{ marginHorizontal: -20 }}
+      contentContainerStyle={{ gap: 10, paddingHorizontal: 20 }}
+    >
+      {children}
+    </ScrollView>
+  );
+}

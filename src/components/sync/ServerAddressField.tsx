@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { VerbatimField, type FormFieldProps } from './VerbatimField';
+
+export function ServerAddressField<Values extends FieldValues>(
+  props: FormFieldProps<Values>,
+): ReactNode {
+  return (
+    <VerbatimField
+      {...props}
+      label="Server address"
+      placeholder="story.example.org"
+      inputMode="url"
+    />
+  );
+}
