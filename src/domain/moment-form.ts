@@ -12,7 +12,7 @@ import {
   momentInputSchema,
   type MomentInput,
 } from './moment-input';
-import { importedPhotoSchema } from './photo';
+import { getPhotoDate, importedPhotoSchema } from './photo';
 import type { Prompt } from './prompts/prompts';
 
 /** The editor's values at any point, valid or not. A draft stores exactly this. */
@@ -68,10 +68,16 @@ export const validMomentFormSchema = momentFormSchema.transform(
   },
 );
 
+/** What a new moment starts with. */
+export interface MomentPreset {
+  prompt?: Prompt;
+  categoryId?: string;
+}
+
 export function createEmptyMomentForm(
   id: string,
   storyId: string,
-  prompt?: Prompt,
+  { prompt, categoryId }: MomentPreset = {},
 ): MomentForm {
   return {
     id,
@@ -85,7 +91,7 @@ export function createEmptyMomentForm(
     isApproximate: false,
     isDateSetByUser: false,
     place: null,
-    categoryId: null,
+    categoryId: categoryId ?? null,
     personIds: prompt?.personId ? [prompt.personId] : [],
     isPrivate: false,
     photos: [],
@@ -102,4 +108,16 @@ export function toMomentForm(moment: MomentDetails): MomentForm {
     isPrivate: isPrivate(moment),
     editBase: { privateFlag, photoIds: photos.map(({ id }) => id) },
   });
+}
+
+/** Returns the date that the photos give the form, or null when the user has set one. */
+export function getDateFromPhotos(
+  form: MomentForm,
+): Pick<MomentForm, 'startDate' | 'precision'> | null {
+  if (form.isDateSetByUser && !isDateInputEmpty(form.startDate)) return null;
+  const date = form.photos.map(getPhotoDate).find(Boolean);
+  if (date) return { startDate: toDateInput(date, 'day'), precision: 'day' };
+  return form.isDateSetByUser
+    ? null
+    : { startDate: EMPTY_DATE_INPUT, precision: 'year' };
 }

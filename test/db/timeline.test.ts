@@ -1,4 +1,8 @@
-import { countEarlierMoments, listDecades } from '@/db/repositories/timeline';
+import {
+  countEarlierMoments,
+  findAdjacentMoments,
+  listDecades,
+} from '@/db/repositories/timeline';
 import { addMoment, createTestStory, readMoments } from '../support/factories';
 
 describe('listMoments', () => {
@@ -62,3 +66,24 @@ it('countEarlierMoments gives each moment its index in the list', async () => {
 
   expect(indexes).toEqual([0, 1, 2, 3]);
 });
+
+it.each([
+  [0, [undefined, '1980']],
+  [1, ['1970', '1990']],
+  [2, ['1980', undefined]],
+])(
+  'findAdjacentMoments gives the moment at index %d the neighbors %j',
+  async (index, expectedTitles) => {
+    const story = await createTestStory();
+    for (const title of ['1970', '1980', '1990']) {
+      await addMoment(story, { title, startDate: `${title}-01-01` });
+    }
+    const moments = await readMoments(story);
+
+    const { earlier, later } = await story.database.read(connection =>
+      findAdjacentMoments(connection, moments[index]),
+    );
+
+    expect([earlier?.title, later?.title]).toEqual(expectedTitles);
+  },
+);

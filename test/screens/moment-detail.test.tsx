@@ -56,3 +56,25 @@ it('brings a deleted moment back on Undo', async () => {
 
   await waitFor(async () => expect(await readMoments(story)).toHaveLength(1));
 });
+
+it('leads on to the next moment of the timeline', async () => {
+  const story = await createTestStory();
+  await addMoment(story, { title: 'The regatta', startDate: '1970-06-01' });
+  await addMoment(story, { title: 'The flood', startDate: '1980-06-01' });
+  await renderApp(story);
+  await pressButton(/^The regatta/);
+
+  await pressButton('Later: The flood');
+
+  expect(
+    await screen.findByRole('heading', { name: 'The flood' }),
+  ).toBeOnTheScreen();
+});
+
+it('opens the editor from a moment without text', async () => {
+  await openMoment();
+
+  await pressButton('Write what you remember');
+
+  expect(await screen.findByLabelText('What happened')).toBeOnTheScreen();
+});

@@ -170,6 +170,17 @@ describe('photos', () => {
     ]);
   });
 
+  it('clears the date that a removed photo filled', async () => {
+    const story = await createTestStory();
+    await openNewMoment(story);
+    await pickPhoto(story, await buildJpeg({ takenAt: '2020:01:05 10:00:00' }));
+
+    await pressButton('Photo 1');
+    await pressButton('Remove');
+
+    expect(screen.getByLabelText('When year')).toHaveDisplayValue('');
+  });
+
   it('says that a file is not a picture', async () => {
     const story = await createTestStory();
     await openNewMoment(story);
@@ -231,4 +242,19 @@ it('saves the Private switch', async () => {
   await saveAndWait();
 
   expect(screen.getByText('Private')).toBeOnTheScreen();
+});
+
+it('returns to the timeline when an edited moment is deleted', async () => {
+  const story = await createTestStory();
+  await addMoment(story, { title: 'The regatta' });
+  await renderApp(story);
+  await pressButton(/^The regatta/);
+  await pressButton('Edit');
+  await typeText('Title', 'The last regatta');
+
+  await pressButton('Delete this moment');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Add your first moment')).toBeOnTheScreen();
+  expect(await readDrafts(story)).toEqual([]);
 });

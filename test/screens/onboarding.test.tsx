@@ -19,6 +19,17 @@ it('creates "My story" when the user skips', async () => {
   ).toBeOnTheScreen();
 });
 
+it('goes back from Welcome to the offer of a family server', async () => {
+  await renderApp(await createTestServices());
+  await pressButton('Get started');
+
+  await pressButton('Back');
+
+  expect(
+    await screen.findByRole('button', { name: 'Join a family server' }),
+  ).toBeOnTheScreen();
+});
+
 it.each([
   ['blank', '   ', 'Give your story a name.'],
   ['61 characters long', 'a'.repeat(61), 'Keep the name to 60 characters.'],

@@ -134,3 +134,25 @@ it('leaves a filled place alone when a photo has a location', async () => {
 
   expect(await saveAndReadPlace(story)).toEqual(WHITBY);
 });
+
+it('clears the place that a removed photo filled', async () => {
+  const story = await openEditor();
+  await addLisbonPhoto(story);
+  await screen.findByText('From your photo');
+
+  await pressButton('Photo 1');
+  await pressButton('Remove');
+
+  expect(await saveAndReadPlace(story)).toBeNull();
+});
+
+it('keeps a saved place when a photo is removed', async () => {
+  const place = { ...WHITBY, source: 'photo' } as const;
+  const story = await openEditor(place);
+  await addLisbonPhoto(story);
+
+  await pressButton('Photo 1');
+  await pressButton('Remove');
+
+  expect(await saveAndReadPlace(story)).toEqual(place);
+});

@@ -136,6 +136,18 @@ it('says that meaning search is unavailable, and still finds keywords', async ()
   expect(screen.getByText('Meaning search unavailable')).toBeOnTheScreen();
 });
 
+it('says that meaning search is unavailable before anything is typed', async () => {
+  const story = await createTestStory();
+  await addMoment(story);
+  jest.spyOn(story.embedder, 'embedText').mockRejectedValue(new Error('EIO'));
+
+  await searchFor(story, '');
+
+  expect(
+    await screen.findByText('Meaning search unavailable'),
+  ).toBeOnTheScreen();
+});
+
 it('shows keyword matches while the meaning search is still running', async () => {
   const story = await createTestStory();
   await addMoment(story, { title: 'Picnic' });

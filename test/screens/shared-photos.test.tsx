@@ -73,6 +73,17 @@ it('leaves out a shared file that is not a picture', async () => {
   expect(await screen.findByText(/^1 file couldn’t be/)).toBeOnTheScreen();
 });
 
+it('says that a photo without a date goes under today', async () => {
+  const story = await createTestStory();
+  story.shareInbox.sharedPaths = [
+    await writeCacheFile(story, await buildJpeg()),
+  ];
+
+  await renderApp(story);
+
+  expect(await screen.findByText(/^A photo without a date/)).toBeOnTheScreen();
+});
+
 describe('a full free story', () => {
   async function shareIntoFullStory() {
     const story = await createTestStory();

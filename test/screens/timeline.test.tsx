@@ -33,7 +33,20 @@ it('says so when the chosen category is empty', async () => {
 
   await press('radio', 'Travel');
 
-  expect(await screen.findByText('Nothing in Travel yet')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('No moments in “Travel” yet'),
+  ).toBeOnTheScreen();
+});
+
+it('starts a new moment in the chosen category', async () => {
+  await renderStoryWithCategorizedMoment();
+  await press('radio', 'Family');
+
+  await pressButton('Add a moment');
+
+  expect(
+    await screen.findByRole('button', { name: 'Category, Family' }),
+  ).toBeOnTheScreen();
 });
 
 it('drops a filter that would hide the moment that was just saved', async () => {
@@ -41,6 +54,8 @@ it('drops a filter that would hide the moment that was just saved', async () => 
   await press('radio', 'Family');
 
   await pressButton('Add a moment');
+  await pressButton('Category, Family');
+  await press('radio', 'None');
   await typeText('Title', 'No category');
   await typeText('When year', '1962');
   await pressButton('Save');

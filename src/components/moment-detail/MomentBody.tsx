@@ -1,21 +1,37 @@
-import Trash from 'lucide-react-native/icons/trash';
+import { useNavigation } from '@react-navigation/native';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { MomentDetails } from '@/domain/moment';
 import { useDeleteMoment } from '@/hooks/moments/use-delete-moment';
-import { PlaceCard } from '../map/PlaceCard';
 import { PersonChips } from '../family/PersonChips';
+import { PlaceCard } from '../map/PlaceCard';
 import { EarlierVersionsRow } from '../sync/EarlierVersionsRow';
-import { Button } from '../ui/Button';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
+import { AdjacentMoments } from './AdjacentMoments';
+import { DeleteMomentButton } from './DeleteMomentButton';
 import { MomentHeading } from './MomentHeading';
 
 export function MomentBody({ moment }: { moment: MomentDetails }): ReactNode {
-  const deleteMoment = useDeleteMoment(moment);
+  const navigation = useNavigation();
+  const deleteMoment = useDeleteMoment(moment, () => navigation.goBack());
   return (
     <View className="w-full max-w-content grow gap-4 self-center px-5">
       <MomentHeading moment={moment} />
-      {moment.text !== '' && (
+      {moment.text.trim() === '' ? (
+        <ListGroup>
+          <ListRow
+            icon={PenLine}
+            title="Write what you remember"
+            tone="action"
+            onPress={() =>
+              navigation.navigate('MomentEditor', { momentId: moment.id })
+            }
+          />
+        </ListGroup>
+      ) : (
         <Text variant="story" selectable>
           {moment.text}
         </Text>
@@ -23,14 +39,10 @@ export function MomentBody({ moment }: { moment: MomentDetails }): ReactNode {
       <PersonChips personIds={moment.personIds} />
       <PlaceCard moment={moment} />
       <EarlierVersionsRow momentId={moment.id} />
-      <Button
-        label="Delete this moment"
-        icon={Trash}
-        variant="destructiveText"
-        size="compact"
-        className="mt-auto"
-        onPress={deleteMoment}
-      />
+      <View className="mt-auto gap-3 pt-2">
+        <AdjacentMoments moment={moment} />
+        <DeleteMomentButton onPress={deleteMoment} />
+      </View>
     </View>
   );
 }

@@ -8,8 +8,12 @@ import { joinDetails } from '@/domain/text';
 import { useAgeText } from '@/hooks/family/use-ages';
 import { useCategoryColor } from '@/hooks/use-theme';
 import { CategoryDot } from '../ui/CategoryDot';
+import { mergeClassNames } from '../ui/class-names';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+
+/** A longer title is set smaller, so that it does not fill the page. */
+const MAX_SHORT_TITLE_LENGTH = 44;
 
 export function MomentHeading({
   moment,
@@ -28,7 +32,16 @@ export function MomentHeading({
           </View>
         )}
       </View>
-      <Text role="heading" variant="screenTitle" selectable>
+      <Text
+        role="heading"
+        variant="screenTitle"
+        selectable
+        maxFontSizeMultiplier={1.4}
+        className={mergeClassNames(
+          moment.title.length > MAX_SHORT_TITLE_LENGTH &&
+            'text-[24px] leading-[31px]',
+        )}
+      >
         {moment.title}
       </Text>
       <Text variant="secondary" className="text-[15px] leading-[21px]">

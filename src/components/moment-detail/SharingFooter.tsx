@@ -47,7 +47,7 @@ export function SharingFooter({ moment }: { moment: Moment }): ReactNode {
 
   return (
     <ScreenFooter>
-      <View className="w-full max-w-content flex-row flex-wrap gap-2 self-center">
+      <View className="w-full max-w-[600px] flex-row flex-wrap gap-2 self-center">
         <Button
           label="Share card"
           variant="secondary"

@@ -61,13 +61,17 @@ function EndDateRows({ precision }: { precision: DatePrecision }): ReactNode {
     field: { ref, value, onChange },
     fieldState,
   } = useController<MomentForm, 'endDate'>({ name: 'endDate' });
+  const [isJustAdded, setIsJustAdded] = useState(false);
   if (!value) {
     return (
       <ListRow
         icon={CalendarRange}
         title="Add an end date"
         tone="action"
-        onPress={() => onChange(EMPTY_DATE_INPUT)}
+        onPress={() => {
+          setIsJustAdded(true);
+          onChange(EMPTY_DATE_INPUT);
+        }}
       />
     );
   }
@@ -75,6 +79,7 @@ function EndDateRows({ precision }: { precision: DatePrecision }): ReactNode {
     <>
       <DateField
         inputRef={ref}
+        autoFocus={isJustAdded}
         label="Until"
         icon={CalendarRange}
         precision={precision}

@@ -6,6 +6,7 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 import { useThemeColors } from '@/hooks/use-theme';
 import { mergeClassNames } from '../ui/class-names';
 import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
 
 interface EmptyPhotoSlotProps {
   slotNumber: number;
@@ -52,8 +53,16 @@ export function EmptyPhotoSlot({
             color={isNext ? 'primary' : 'control'}
           />
         )}
+        {isNext && !isBusy && (
+          <Text
+            maxFontSizeMultiplier={1.1}
+            className="pt-0.5 font-sans-medium text-[11px] leading-[14px] text-primary"
+          >
+            Add photo
+          </Text>
+        )}
         {needsPremium && (
-          <View className="absolute right-1.5 top-1.5 rounded-full bg-premium p-1">
+          <View className="absolute right-1 top-1 rounded-full bg-premium p-1">
             <Icon icon={Sparkles} size={12} color="premiumForeground" />
           </View>
         )}

@@ -1,3 +1,4 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +9,10 @@ import Svg, {
   Rect,
   Stop,
 } from 'react-native-svg';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useThemeColors } from '@/hooks/use-theme';
+import { mergeClassNames } from '../ui/class-names';
+import { IconButton } from '../ui/IconButton';
 import { Logo } from '../ui/Logo';
 import { ScreenBody } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -16,8 +20,8 @@ import { Text } from '../ui/Text';
 const RING_RADII = [64, 108, 150, 196, 240];
 
 interface OnboardingLayoutProps {
-  /** Fixed above the scrolling content. */
-  header?: ReactNode;
+  /** Absent for a step that has none before it. */
+  onBack?: () => void;
   illustration: ReactNode;
   title: string;
   message: string;
@@ -26,14 +30,14 @@ interface OnboardingLayoutProps {
 }
 
 export function OnboardingLayout({
-  header,
+  onBack,
   illustration,
   title,
   message,
   children,
 }: OnboardingLayoutProps): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
-  const colors = useThemeColors();
+  const isCompact = useIsShortWindow();
   return (
     <View
       className="flex-1 bg-background"
@@ -41,23 +45,22 @@ export function OnboardingLayout({
     >
       <RingsBackdrop />
       <View className="w-full max-w-[480px] flex-1 self-center">
-        {header}
         <ScreenBody>
           <View className="grow items-center justify-center">
             {illustration}
           </View>
           <View className="items-center gap-2">
-            <View className="flex-row items-center gap-1.5">
-              <Logo size={24} color={colors.primary} />
-              <Text variant="label" className="text-primary">
-                Heartwood
-              </Text>
-            </View>
+            {!isCompact && <Wordmark />}
             <Text
               role="heading"
               variant="screenTitle"
               maxFontSizeMultiplier={1.4}
-              className="text-center text-[33px] leading-[40px]"
+              className={mergeClassNames(
+                'text-center',
+                isCompact
+                  ? 'text-[26px] leading-[32px]'
+                  : 'text-[33px] leading-[40px]',
+              )}
             >
               {title}
             </Text>
@@ -65,7 +68,27 @@ export function OnboardingLayout({
           </View>
           <View className="gap-1">{children}</View>
         </ScreenBody>
+        {onBack && (
+          <IconButton
+            icon={ChevronLeft}
+            label="Back"
+            className="absolute left-4 top-2"
+            onPress={onBack}
+          />
+        )}
       </View>
+    </View>
+  );
+}
+
+function Wordmark(): ReactNode {
+  const { primary } = useThemeColors();
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <Logo size={24} color={primary} />
+      <Text variant="label" className="text-primary">
+        Heartwood
+      </Text>
     </View>
   );
 }

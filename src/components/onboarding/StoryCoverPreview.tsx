@@ -7,7 +7,7 @@ import { CoverCard } from '../covers/CoverCard';
 /** The size of a cover at scale 1. */
 const COVER_SIZE = { width: 350, height: 460 };
 /** The height of the rest of the sign-in screen. */
-const RESERVED_HEIGHT = 470;
+const RESERVED_HEIGHT = 390;
 
 export function StoryCoverPreview({
   storyName,

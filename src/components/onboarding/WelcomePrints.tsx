@@ -25,7 +25,7 @@ export function WelcomePrints(): ReactNode {
   const width = clamp(
     (window.height - RESERVED_HEIGHT) / FAN_HEIGHT_RATIO,
     64,
-    Math.min(window.width * 0.36, 220),
+    Math.min(window.width * 0.36, 176),
   );
   return (
     <View

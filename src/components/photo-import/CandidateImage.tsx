@@ -17,7 +17,7 @@ export function CandidateImage({
     <View
       className={mergeClassNames(
         'w-full overflow-hidden rounded-xl bg-secondary',
-        isWhole ? 'h-44' : 'aspect-square',
+        isWhole ? 'h-40' : 'aspect-square',
       )}
     >
       <Image

@@ -34,7 +34,7 @@ export function ProposalSheet({
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose}>
+    <Sheet isOpen={isOpen} onClose={onClose} title="About this moment">
       {proposal && (
         <ProposalForm
           key={proposal.id}

@@ -5,7 +5,6 @@ import type { MomentDetails } from '@/domain/moment';
 import { useCategoryColor } from '@/hooks/use-theme';
 import { PhotoImage } from './PhotoImage';
 import { mergeClassNames } from '../ui/class-names';
-import { Icon } from '../ui/Icon';
 
 interface MomentThumbnailProps {
   /** Absent while it loads. */
@@ -14,12 +13,12 @@ interface MomentThumbnailProps {
   className: string;
 }
 
-/** A moment's first photo, or without one a quill on its category's color. */
+/** A moment's first photo, or without one a quill on a tint of its category's color. */
 export function MomentThumbnail({
   moment,
   className,
 }: MomentThumbnailProps): ReactNode {
-  const backgroundColor = useCategoryColor(moment?.category?.color);
+  const color = useCategoryColor(moment?.category?.color);
   const photo = moment?.photos[0];
   if (photo)
     return (
@@ -32,10 +31,16 @@ export function MomentThumbnail({
     );
   return (
     <View
-      className={mergeClassNames('items-center justify-center', className)}
-      style={{ backgroundColor }}
+      className={mergeClassNames(
+        'items-center justify-center overflow-hidden bg-card',
+        className,
+      )}
     >
-      <Icon icon={Feather} color="card" />
+      <View
+        className="absolute inset-0 opacity-15"
+        style={{ backgroundColor: color }}
+      />
+      <Feather aria-hidden color={color} size={22} />
     </View>
   );
 }

@@ -13,12 +13,13 @@ export function OverlayLabel({
   text?: string;
 }): ReactNode {
   return (
-    <View className="flex-row items-center gap-1.5 rounded-full bg-overlay/60 px-2.5 py-1.5">
+    <View className="max-w-full flex-row items-center gap-1.5 rounded-full bg-overlay/60 px-2.5 py-1.5">
       {icon && <Icon icon={icon} size={15} color="overlayForeground" />}
       {text !== undefined && (
         <Text
           maxFontSizeMultiplier={1.3}
-          className="font-sans-medium text-[13px] leading-[18px] text-overlay-foreground"
+          numberOfLines={1}
+          className="shrink font-sans-medium text-[13px] leading-[18px] text-overlay-foreground"
         >
           {text}
         </Text>

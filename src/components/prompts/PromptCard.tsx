@@ -20,7 +20,7 @@ export function PromptCard(): ReactNode {
       <Pressable
         role="button"
         aria-label={`Answer: ${prompt.question}`}
-        onPress={() => startMoment(prompt)}
+        onPress={() => startMoment({ prompt })}
         className="flex-1 gap-0.5 py-3 pl-4 active:opacity-60"
       >
         <Text variant="label" className="text-accent-foreground">

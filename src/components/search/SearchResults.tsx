@@ -1,4 +1,3 @@
-import Info from 'lucide-react-native/icons/info';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
@@ -10,9 +9,9 @@ import {
   type KeywordResult,
 } from '@/hooks/search/use-search';
 import { listRelatedIds } from '@/lib/search/meaning-search';
-import { Callout } from '../ui/Callout';
 import { EmptyState } from '../ui/EmptyState';
 import { Skeleton } from '../ui/Skeleton';
+import { MeaningUnavailableCallout } from './MeaningUnavailableCallout';
 import { MomentResults } from './MomentResults';
 import { PersonResults } from './PersonResults';
 
@@ -33,13 +32,7 @@ function ResultSections({ keywords }: { keywords: KeywordResult }): ReactNode {
   const isEmpty = !hasPeople && momentIds.length + relatedIds.length === 0;
   return (
     <>
-      {meaning?.isAvailable === false && (
-        <Callout
-          icon={Info}
-          title="Meaning search unavailable"
-          message="You can still search for the words you wrote, and for names, places and years."
-        />
-      )}
+      {meaning?.isAvailable === false && <MeaningUnavailableCallout />}
       {hasPeople && <PersonResults query={query} people={people} />}
       {momentIds.length > 0 && (
         <MomentResults

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatDecade } from '@/domain/dates';
 import { useStartMoment } from '@/hooks/moments/use-start-moment';
+import { useIsMeaningAvailable } from '@/hooks/search/use-search';
 import { useSearchSuggestions } from '@/hooks/search/use-search-suggestions';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
@@ -12,6 +13,7 @@ import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
+import { MeaningUnavailableCallout } from './MeaningUnavailableCallout';
 
 interface SearchSuggestionsProps {
   onSelect: (query: string) => void;
@@ -22,6 +24,7 @@ export function SearchSuggestions({
 }: SearchSuggestionsProps): ReactNode {
   const suggestions = useSearchSuggestions();
 
+  const isMeaningAvailable = useIsMeaningAvailable();
   if (!suggestions) return <Skeleton className="h-48" />;
 
   const { personNames, placeNames, decades, categories } = suggestions;
@@ -37,11 +40,15 @@ export function SearchSuggestions({
   );
   return (
     <>
-      <Callout
-        icon={Sparkles}
-        title="You don’t need the exact words"
-        message="Type “seaside” and you’ll find that day on the beach, too."
-      />
+      {isMeaningAvailable ? (
+        <Callout
+          icon={Sparkles}
+          title="You don’t need the exact words"
+          message="Type “seaside” and you’ll find that day on the beach, too."
+        />
+      ) : (
+        <MeaningUnavailableCallout />
+      )}
       <ChipGroup
         title="People"
         chips={personNames.map(name => renderChip(name))}

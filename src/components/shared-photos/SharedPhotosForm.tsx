@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -63,6 +64,12 @@ export function SharedPhotosForm({
           <Callout
             icon={ImageOff}
             message={`${formatCount(received.skippedFileCount, 'file')} couldn’t be opened as a picture, and will be left out.`}
+          />
+        )}
+        {received.photos.some(({ date }) => date === null) && (
+          <Callout
+            icon={CalendarClock}
+            message="A photo without a date goes under today’s. You can change that afterwards, by editing its moment."
           />
         )}
         <TextField

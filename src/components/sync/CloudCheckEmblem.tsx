@@ -2,12 +2,13 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useThemeColors } from '@/hooks/use-theme';
 import type { CloudCheckSummary } from '@/lib/sync/cloud-check-summary';
 import { Icon } from '../ui/Icon';
 import { Logo } from '../ui/Logo';
 
-const DIAMETER = 168;
+const DIAMETERS = { regular: 168, compact: 112 };
 const BODY_TOP_PADDING = 8;
 
 export function CloudCheckEmblem({
@@ -15,18 +16,19 @@ export function CloudCheckEmblem({
 }: Pick<CloudCheckSummary, 'outcome'>): ReactNode {
   const { primary } = useThemeColors();
   const { height } = useWindowDimensions();
+  const diameter = DIAMETERS[useIsShortWindow() ? 'compact' : 'regular'];
   const { top } = useSafeAreaInsets();
   // Concentric with the rings of OnboardingLayout, a quarter of the way down.
   const marginTop = Math.max(
     0,
-    height / 4 - top - BODY_TOP_PADDING - DIAMETER / 2,
+    height / 4 - top - BODY_TOP_PADDING - diameter / 2,
   );
   return (
     <View
       className="mb-auto items-center justify-center rounded-full border border-border bg-card"
-      style={{ width: DIAMETER, height: DIAMETER, marginTop }}
+      style={{ width: diameter, height: diameter, marginTop }}
     >
-      <Logo size={120} color={primary} />
+      <Logo size={diameter * 0.72} color={primary} />
       {outcome !== 'empty' && (
         <View className="absolute bottom-0 right-0 h-12 w-12 items-center justify-center rounded-full border border-border bg-card">
           {outcome === 'pending' ? (

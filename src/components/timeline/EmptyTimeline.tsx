@@ -45,7 +45,7 @@ export function EmptyTimeline(): ReactNode {
             key={prompt.id}
             icon={OPENING_ICONS[prompt.id] ?? MessageCircleQuestionMark}
             title={prompt.question}
-            onPress={() => startMoment(prompt)}
+            onPress={() => startMoment({ prompt })}
           />
         ))}
       </ListGroup>

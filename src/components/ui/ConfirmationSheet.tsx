@@ -18,6 +18,7 @@ export function ConfirmationSheet(): ReactNode {
       isOpen={isOpen}
       onClose={() => answerConfirmation(false)}
       title={request.title}
+      hasCloseButton={false}
     >
       <Text className="-mt-1 text-center text-muted-foreground">
         {request.message}

@@ -30,6 +30,8 @@ interface DateFieldProps {
   errorMessage?: string;
   /** A form field's `ref`. It gets the year, or the day once the year is complete. */
   inputRef?: RefCallBack;
+  /** Focuses the first typed part when the row appears. */
+  autoFocus?: boolean;
 }
 
 /** A ListGroup row for a date. The year is typed, never scrolled to. */
@@ -41,6 +43,7 @@ export function DateField({
   onChange,
   errorMessage,
   inputRef,
+  autoFocus = false,
 }: DateFieldProps): ReactNode {
   const isDayNext = precision === 'day' && value.year.length === YEAR_LENGTH;
   return (
@@ -54,6 +57,7 @@ export function DateField({
                 ref={isDayNext ? inputRef : undefined}
                 label={`${label} day`}
                 placeholder="Day"
+                autoFocus={autoFocus}
                 maxLength={2}
                 value={value.day}
                 onChangeText={day => onChange({ ...value, day })}
@@ -71,6 +75,7 @@ export function DateField({
               ref={isDayNext ? undefined : inputRef}
               label={`${label} year`}
               placeholder="Year"
+              autoFocus={autoFocus && precision !== 'day'}
               maxLength={YEAR_LENGTH}
               value={value.year}
               onChangeText={year => onChange({ ...value, year })}
@@ -97,7 +102,8 @@ function NumberInput({ className, ...props }: TextInputProps): ReactNode {
       maxFontSizeMultiplier={1.3}
       selectTextOnFocus
       className={mergeClassNames(
-        'min-h-11 rounded-xl bg-secondary text-center font-sans-semibold',
+        'min-h-11 rounded-xl border border-control bg-background text-center focus:border-primary',
+        props.value && 'font-sans-semibold',
         className,
       )}
       {...props}
@@ -122,14 +128,11 @@ function MonthButton({
         role="button"
         aria-label={monthName ? `${label}, ${monthName}` : label}
         onPress={() => setIsSheetOpen(true)}
-        className="min-h-11 justify-center rounded-xl bg-secondary px-3 active:opacity-60"
+        className="min-h-11 justify-center rounded-xl border border-control bg-background px-3 active:opacity-60"
       >
         <Text
           maxFontSizeMultiplier={1.3}
-          className={mergeClassNames(
-            'font-sans-semibold',
-            !monthName && 'text-muted-foreground',
-          )}
+          className={monthName ? 'font-sans-semibold' : 'text-muted-foreground'}
         >
           {monthName?.slice(0, 3) ?? 'Month'}
         </Text>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { DatePrecision } from '@/domain/dates';
 import { PRECISION_OPTIONS } from './DateField';
 import { SegmentedControl } from './SegmentedControl';
+import { Text } from './Text';
 
 interface PrecisionRowProps {
   label?: string;
@@ -16,7 +17,10 @@ export function PrecisionRow({
   ...props
 }: PrecisionRowProps): ReactNode {
   return (
-    <View className="p-3">
+    <View className="gap-2 p-3">
+      <Text aria-hidden variant="secondary" className="px-1">
+        {label}
+      </Text>
       <SegmentedControl label={label} options={PRECISION_OPTIONS} {...props} />
     </View>
   );

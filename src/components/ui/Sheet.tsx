@@ -5,12 +5,15 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBackButton } from '@/hooks/use-android-back-button';
 import { useBottomInset } from '@/hooks/use-bottom-clearance';
 import { useRevealFocusedInput } from '@/hooks/use-reveal-focused-input';
+import { mergeClassNames } from './class-names';
+import { IconButton } from './IconButton';
 import { IsInSheetContext } from './sheet-context';
 import { Text } from './Text';
 
@@ -19,6 +22,8 @@ interface SheetProps {
   /** Called when the user dismisses the sheet, and not when `isOpen` closes it. */
   onClose: () => void;
   title?: string;
+  /** False for a sheet with a cancel button of its own. Needs `title`. */
+  hasCloseButton?: boolean;
   children: ReactNode;
 }
 
@@ -30,6 +35,7 @@ export function Sheet({
   isOpen,
   onClose,
   title,
+  hasCloseButton = true,
   children,
 }: SheetProps): ReactNode {
   const modalRef = useRef<BottomSheetModal>(null);
@@ -84,19 +90,46 @@ export function Sheet({
             style={{ paddingBottom: Math.max(bottomInset, 20) }}
           >
             {title !== undefined && (
-              <Text
-                role="heading"
-                variant="heading"
-                className="text-center text-[22px] leading-[28px]"
-              >
-                {title}
-              </Text>
+              <SheetHeader
+                title={title}
+                onClose={hasCloseButton ? onClose : undefined}
+              />
             )}
             {children}
           </View>
         </IsInSheetContext>
       </BottomSheetScrollView>
     </BottomSheetModal>
+  );
+}
+
+function SheetHeader({
+  title,
+  onClose,
+}: {
+  title: string;
+  onClose: (() => void) | undefined;
+}): ReactNode {
+  return (
+    <View className={mergeClassNames(onClose && 'px-9')}>
+      <Text
+        role="heading"
+        variant="heading"
+        maxFontSizeMultiplier={1.5}
+        className="text-center text-[22px] leading-[28px]"
+      >
+        {title}
+      </Text>
+      {onClose && (
+        <IconButton
+          icon={X}
+          label="Close"
+          variant="plain"
+          className="absolute -right-2 -top-2"
+          onPress={onClose}
+        />
+      )}
+    </View>
   );
 }
 

@@ -3,11 +3,13 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Text } from './Text';
 
-const TITLE_SIZES = { min: 21, max: 30 };
+const TITLE_SIZES = { min: 20, max: 30 };
 
-/** The width of the padding and of two buttons, and of a typical title in ems. */
+/** The width of the padding and of two buttons. */
 const RESERVED_WIDTH = 140;
-const TYPICAL_TITLE_EMS = 8.3;
+const CHARACTER_WIDTH_EMS = 0.52;
+/** A shorter title is sized as one of this length, so that the tabs' titles match. */
+const TYPICAL_TITLE_LENGTH = 16;
 
 interface TabHeaderProps {
   title: string;
@@ -22,8 +24,9 @@ export function TabHeader({
   subtitle,
   children,
 }: TabHeaderProps): ReactNode {
-  const fittingSize =
-    (useWindowDimensions().width - RESERVED_WIDTH) / TYPICAL_TITLE_EMS;
+  const titleEms =
+    Math.max(title.length, TYPICAL_TITLE_LENGTH) * CHARACTER_WIDTH_EMS;
+  const fittingSize = (useWindowDimensions().width - RESERVED_WIDTH) / titleEms;
   const fontSize = clamp(fittingSize, TITLE_SIZES.min, TITLE_SIZES.max);
   return (
     <View className="px-5 pb-2 pt-3">
@@ -32,7 +35,7 @@ export function TabHeader({
           role="heading"
           variant="screenTitle"
           numberOfLines={2}
-          className="flex-1 pb-0.5"
+          className="min-w-0 flex-1 pb-0.5"
           maxFontSizeMultiplier={1.2}
           style={{ fontSize, lineHeight: fontSize * 1.27 }}
         >

@@ -4,7 +4,12 @@ import type { Moment } from '@/domain/moment';
 import type { DecadeSummary } from '@/domain/timeline';
 import type { Connection } from '../database';
 import { moments } from '../schema/records';
-import { matchMoments, TIMELINE_ORDER, type MomentFilter } from './moments';
+import {
+  listMoments,
+  matchMoments,
+  TIMELINE_ORDER,
+  type MomentFilter,
+} from './moments';
 
 /** Reads only the timeline index, and no moment's row. */
 export async function listDecades(
@@ -42,4 +47,26 @@ export async function countEarlierMoments(
     .from(moments)
     .where(and(matchMoments(filter), sql`${TIMELINE_ORDER} < ${sortKey}`));
   return row?.momentCount ?? 0;
+}
+
+export interface AdjacentMoments {
+  earlier?: Moment;
+  later?: Moment;
+}
+
+/** Finds the moments directly before and after `moment` on its story's timeline. */
+export async function findAdjacentMoments(
+  connection: Connection,
+  moment: Moment,
+): Promise<AdjacentMoments> {
+  const filter = { storyId: moment.storyId };
+  const momentIndex = await countEarlierMoments(connection, filter, moment);
+  const page = await listMoments(connection, filter, {
+    offset: Math.max(0, momentIndex - 1),
+    limit: 3,
+  });
+  const index = page.findIndex(({ id }) => id === moment.id);
+  return index === -1
+    ? {}
+    : { earlier: page[index - 1], later: page[index + 1] };
 }

@@ -1,31 +1,39 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { Moment } from '@/domain/moment';
 import { RETENTION_DAYS } from '@/domain/record';
-import { deleteMoment, restoreMoment } from '@/lib/moments/edit-moment';
+import { restoreItem } from '@/lib/deletion/restore-item';
+import { deleteMoment } from '@/lib/moments/edit-moment';
 import { confirmAction } from '@/stores/confirmation-store';
 import { showError, showNotice } from '@/stores/notices';
+import { setMomentToReveal } from '@/stores/timeline-store';
 import { useServices } from '../use-services';
 
-/** Asks, deletes the moment, leaves its screen and offers Undo. */
-export function useDeleteMoment(moment: Moment): () => void {
+/** Asks, deletes the moment, calls `leaveScreen` and offers Undo. */
+export function useDeleteMoment(
+  { id, title }: Pick<Moment, 'id' | 'title'>,
+  leaveScreen: () => Promise<void> | void,
+): () => void {
   const services = useServices();
-  const navigation = useNavigation();
+
+  async function undoDeletion(): Promise<void> {
+    await restoreItem(services, { kind: 'moment', id });
+    setMomentToReveal(id);
+  }
 
   return useMutation({
     mutationFn: async () => {
       const isConfirmed = await confirmAction({
         title: 'Delete this moment?',
-        message: `“${moment.title}” will stay in Recently deleted for ${RETENTION_DAYS} days.`,
+        message: `“${title}” will stay in Recently deleted for ${RETENTION_DAYS} days.`,
         confirmLabel: 'Delete',
         isDestructive: true,
       });
       if (!isConfirmed) return;
-      await deleteMoment(services, moment.id);
-      navigation.goBack();
+      await deleteMoment(services, id);
+      await leaveScreen();
       showNotice('Moment deleted', {
         label: 'Undo',
-        onPress: () => void restoreMoment(services, moment.id).catch(showError),
+        onPress: () => void undoDeletion().catch(showError),
       });
     },
   }).mutate;

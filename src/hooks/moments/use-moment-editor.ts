@@ -18,12 +18,14 @@ import { useActiveStory } from '../stories/use-active-story';
 import { useConfirmLeave } from '../use-confirm-leave';
 import { useDatabaseQuery } from '../use-database-query';
 import { useServices } from '../use-services';
+import { useDeleteMoment } from './use-delete-moment';
 import { useDraftAutosave } from './use-drafts';
 
 interface MomentEditor {
   form: UseFormReturn<MomentForm, unknown, MomentInput>;
-  save: () => void;
+  saveMoment: () => void;
   isSaving: boolean;
+  deleteMoment: () => void;
 }
 
 /** Read once for each visit: later writes must not replace what is being typed. */
@@ -75,5 +77,15 @@ export function useMomentEditor({
       return form.handleSubmit(saveAndLeave)();
     },
   });
-  return { form, save: mutate, isSaving: isPending };
+
+  const deleteMoment = useDeleteMoment(savedForm, async () => {
+    await closeDraft();
+    allowLeave();
+    // The moment's own page is below the editor, unless a draft was resumed from the timeline.
+    const isAboveDetail =
+      navigation.getState()?.routes.at(-2)?.name === 'MomentDetail';
+    navigation.dispatch(StackActions.pop(isAboveDetail ? 2 : 1));
+  });
+
+  return { form, saveMoment: mutate, isSaving: isPending, deleteMoment };
 }

@@ -4,13 +4,12 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { getLimit } from '@/domain/limits';
 import type { MomentForm } from '@/domain/moment-form';
 import type { ImportedPhoto } from '@/domain/photo';
-import { getDateFromPhotos } from '@/lib/moments/apply-photo-metadata';
 import { importPickedPhoto } from '@/lib/photos/import-photo';
-import { findPhotoPlace } from '@/lib/places/find-photo-place';
 import { showError } from '@/stores/notices';
 import { requestPremium } from '@/stores/premium-store';
 import { useIsPremium } from '../premium/use-is-premium';
 import { useServices } from '../use-services';
+import { usePhotoAutofill } from './use-photo-autofill';
 
 const PICK_MUTATION_KEY = ['pickMomentPhotos'];
 
@@ -36,6 +35,7 @@ export function useMomentPhotos(): MomentPhotos {
   const photos = useWatch({ control, name: 'photos' });
   const photoLimit = getLimit('photos', useIsPremium());
   const [isAccessDenied, setIsAccessDenied] = useState(false);
+  const autofillFields = usePhotoAutofill();
 
   function splicePhotos(
     index: number,
@@ -47,16 +47,9 @@ export function useMomentPhotos(): MomentPhotos {
     setValue('photos', newPhotos, { shouldDirty: true });
   }
 
-  function fillDateFromPhotos(): void {
-    const dates = getDateFromPhotos(getValues());
-    if (!dates) return;
-    setValue('precision', dates.precision);
-    setValue('startDate', dates.startDate, { shouldValidate: true });
-  }
-
-  async function fillPlaceFromPhotos(added: ImportedPhoto[]): Promise<void> {
-    const place = await findPhotoPlace(services, added);
-    if (place && !getValues('place')) setValue('place', place);
+  function removePhoto(index: number): void {
+    splicePhotos(index, 1, []);
+    autofillFields([]).catch(showError);
   }
 
   /** One unreadable file is reported, and does not stop the others. */
@@ -86,8 +79,7 @@ export function useMomentPhotos(): MomentPhotos {
       const imported = await pickAndImport(maxCount);
       if (imported.length === 0) return;
       splicePhotos(index, 1, imported);
-      fillDateFromPhotos();
-      await fillPlaceFromPhotos(imported);
+      await autofillFields(imported);
     },
   });
 
@@ -104,7 +96,7 @@ export function useMomentPhotos(): MomentPhotos {
     isAccessDenied,
     addPhotos: () => void addPhotos().catch(showError),
     replacePhoto: index => pickIntoSlots({ index, maxCount: 1 }),
-    removePhoto: index => splicePhotos(index, 1, []),
+    removePhoto,
     swapWithNext: index =>
       splicePhotos(index, 2, photos.slice(index, index + 2).reverse()),
   };

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { v4 as createUuid } from 'uuid';
-import type { Prompt } from '@/domain/prompts/prompts';
+import type { MomentPreset } from '@/domain/moment-form';
 import { assertCanAdd } from '@/lib/premium/entitlement';
 import { showError } from '@/stores/notices';
 import { runWithPremiumOffer } from '@/stores/premium-store';
@@ -8,17 +8,17 @@ import { useActiveStory } from '../stories/use-active-story';
 import { useServices } from '../use-services';
 
 /** Opens the editor on a new moment, offering Premium first when the story is full. */
-export function useStartMoment(): (prompt?: Prompt) => void {
+export function useStartMoment(): (preset?: MomentPreset) => void {
   const { database } = useServices();
   const { id: storyId } = useActiveStory();
   const navigation = useNavigation();
 
-  return prompt => {
+  return preset => {
     runWithPremiumOffer(async () => {
       await database.read(connection =>
         assertCanAdd(connection, storyId, 'moments'),
       );
-      navigation.navigate('MomentEditor', { momentId: createUuid(), prompt });
+      navigation.navigate('MomentEditor', { momentId: createUuid(), preset });
     }).catch(showError);
   };
 }

@@ -20,10 +20,10 @@ export interface PinEditor {
   setIsNameAccepted: (isAccepted: boolean) => void;
   isMoved: boolean;
   canSave: boolean;
-  save: () => void;
+  savePin: () => void;
 }
 
-/** Holds a moved pin in memory. Only `save` writes it. */
+/** Holds a moved pin in memory. Only `savePin` writes it. */
 export function usePinEditor({ id, place }: Moment): PinEditor {
   const services = useServices();
   const navigation = useNavigation();
@@ -61,7 +61,7 @@ export function usePinEditor({ id, place }: Moment): PinEditor {
     setIsNameAccepted,
     isMoved: movedPin !== null,
     canSave: movedPin !== null && !isFetching && !isPending,
-    save: () => {
+    savePin: () => {
       if (movedPin) mutate(movedPin);
     },
   };

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { getTableName } from 'drizzle-orm';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { INDEXED_TABLES } from '@/db/repositories/index-queue';
 import { MOMENT_DETAILS_TABLES } from '@/db/repositories/moments';
 import { people } from '@/db/schema/records';
@@ -45,12 +45,9 @@ export function useMeaningSearch(query: string): MeaningResult | undefined {
   );
 }
 
-/** Loads the model before the first keystroke. A search reports a failure to load. */
-export function useEmbedderPreload(): void {
-  const { embedder } = useServices();
-  useEffect(() => {
-    void Promise.allSettled([embedder.embedText('')]);
-  }, [embedder]);
+/** True until the model fails to load. Asking loads it before the first keystroke. */
+export function useIsMeaningAvailable(): boolean {
+  return useMeaningSearch('')?.isAvailable ?? true;
 }
 
 export interface PersonResult {

@@ -5,9 +5,13 @@ import {
   MOMENT_DETAILS_TABLES,
   type MomentFilter,
 } from '@/db/repositories/moments';
-import { listDecades } from '@/db/repositories/timeline';
+import {
+  findAdjacentMoments,
+  listDecades,
+  type AdjacentMoments,
+} from '@/db/repositories/timeline';
 import { moments } from '@/db/schema/records';
-import type { MomentDetails } from '@/domain/moment';
+import type { Moment, MomentDetails } from '@/domain/moment';
 import type { DecadeSummary } from '@/domain/timeline';
 import {
   toQueryOptions,
@@ -36,6 +40,16 @@ export function useTimelineMoment(
     createPageQuery(filter, getPageIndex(momentIndex)),
   );
   return page?.[momentIndex % PAGE_SIZE];
+}
+
+export function useAdjacentMoments(
+  moment: Moment,
+): AdjacentMoments | undefined {
+  return useDatabaseQuery({
+    key: ['adjacentMoments', moment.id, moment.startDate, moment.endDate],
+    tables: [moments],
+    read: connection => findAdjacentMoments(connection, moment),
+  }).data;
 }
 
 /** Returns a function that loads the moments around a position before they are shown. */

@@ -6,9 +6,9 @@ import {
   momentFormSchema,
   toMomentForm,
   type MomentForm,
+  type MomentPreset,
 } from '@/domain/moment-form';
 import type { MomentInput } from '@/domain/moment-input';
-import type { Prompt } from '@/domain/prompts/prompts';
 import type { AppServices } from '../app-services';
 import { markPromptAnswered } from '../prompts/prompts';
 import { writeMoment } from './save-moment';
@@ -33,14 +33,14 @@ export async function readDraftForms(
 export async function readEditorState(
   connection: Connection,
   storyId: string,
-  { momentId, prompt }: { momentId: string; prompt?: Prompt },
+  { momentId, preset }: { momentId: string; preset?: MomentPreset },
 ): Promise<EditorState> {
   const moment = await findMoment(connection, momentId);
   const draftForms = await readDraftForms(connection, storyId);
   return {
     savedForm: moment
       ? toMomentForm(moment)
-      : createEmptyMomentForm(momentId, storyId, prompt),
+      : createEmptyMomentForm(momentId, storyId, preset),
     draftForm: draftForms.find(({ id }) => id === momentId) ?? null,
   };
 }

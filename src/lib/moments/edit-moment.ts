@@ -1,4 +1,4 @@
-import { deleteRecords, restoreRecords, updateRecords } from '@/db/records';
+import { deleteRecords, updateRecords } from '@/db/records';
 import { deleteDraft } from '@/db/repositories/drafts';
 import type { AppServices } from '../app-services';
 
@@ -13,15 +13,6 @@ export function deleteMoment(
     await deleteRecords(transaction, 'moment', [momentId]);
     await deleteDraft(transaction, momentId);
   });
-}
-
-export function restoreMoment(
-  { database }: EditServices,
-  momentId: string,
-): Promise<void> {
-  return database.write(transaction =>
-    restoreRecords(transaction, 'moment', [momentId]),
-  );
 }
 
 export function setPhotoExcluded(

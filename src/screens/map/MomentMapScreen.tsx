@@ -52,7 +52,7 @@ function MomentMap({ moment }: { moment: Moment }): ReactNode {
             label="Save"
             size="compact"
             isDisabled={!editor.canSave}
-            onPress={editor.save}
+            onPress={editor.savePin}
           />
         </StackHeader>
       }

@@ -61,7 +61,9 @@ function MomentDetail({ moment }: { moment: MomentDetails }): ReactNode {
           <MomentBody moment={moment} />
         </View>
       </ScrollView>
-      <SharingFooter moment={moment} />
+      <View className="border-t border-border">
+        <SharingFooter moment={moment} />
+      </View>
       <DetailToolbar
         momentId={moment.id}
         isOverPhoto={hasPhotos && !isScrolledPastPhoto}

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { DeleteMomentButton } from '@/components/moment-detail/DeleteMomentButton';
 import { DateFields } from '@/components/moment-editor/DateFields';
 import { DetailFields } from '@/components/moment-editor/DetailFields';
 import { PhotoSlots } from '@/components/moment-editor/PhotoSlots';
@@ -34,20 +35,21 @@ export function MomentEditorScreen({
 }
 
 function MomentEditor({ state }: { state: EditorState }): ReactNode {
-  const { form, save, isSaving } = useMomentEditor(state);
+  const { form, saveMoment, isSaving, deleteMoment } = useMomentEditor(state);
   const isPickingPhotos = useIsPickingPhotos();
   const [isPlaceFocused, setIsPlaceFocused] = useState(false);
+  const isNew = state.savedForm.editBase === undefined;
   return (
     <FormProvider {...form}>
       <StackHeader
-        title={state.savedForm.editBase ? 'Edit moment' : 'New moment'}
+        title={isNew ? 'New moment' : 'Edit moment'}
         dismissKind="cancel"
       >
         <Button
           label="Save"
           size="compact"
           isDisabled={isSaving || isPickingPhotos}
-          onPress={save}
+          onPress={saveMoment}
         />
       </StackHeader>
       <ScreenBody
@@ -57,6 +59,7 @@ function MomentEditor({ state }: { state: EditorState }): ReactNode {
         <WritingFields />
         <DateFields />
         <DetailFields onPlaceFocusChange={setIsPlaceFocused} />
+        {!isNew && <DeleteMomentButton onPress={deleteMoment} />}
       </ScreenBody>
     </FormProvider>
   );

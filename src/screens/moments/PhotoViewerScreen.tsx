@@ -15,20 +15,28 @@ export function PhotoViewerScreen({
   route,
   navigation,
 }: StackScreenProps<'PhotoViewer'>): ReactNode {
-  const photos = useMoment(route.params.momentId)?.photos ?? [];
+  const moment = useMoment(route.params.momentId);
+  const photos = moment?.photos ?? [];
   const [index, setIndex] = useState(route.params.photoIndex);
   const insets = useSafeAreaInsets();
   const lastIndex = photos.length - 1;
   const photo = photos[index];
-  const moveBy = (step: number): void =>
+  const stepPhoto = (step: number): void =>
     setIndex(clamp(index + step, 0, lastIndex));
 
   return (
     <View className="flex-1 bg-overlay">
-      {photo && <ZoomablePhoto key={photo.id} photo={photo} onSwipe={moveBy} />}
+      {photo && (
+        <ZoomablePhoto key={photo.id} photo={photo} onSwipe={stepPhoto} />
+      )}
       <View
-        className="absolute"
-        style={{ top: insets.top + 8, left: insets.left + 16 }}
+        pointerEvents="box-none"
+        className="absolute flex-row items-center gap-3"
+        style={{
+          top: insets.top + 8,
+          left: insets.left + 16,
+          right: insets.right + 72,
+        }}
       >
         <IconButton
           icon={X}
@@ -36,6 +44,9 @@ export function PhotoViewerScreen({
           variant="overlay"
           onPress={() => navigation.goBack()}
         />
+        <View pointerEvents="none" className="flex-1 items-center">
+          {moment && <OverlayLabel text={moment.title} />}
+        </View>
       </View>
       {photos.length > 1 && (
         <View
@@ -47,7 +58,7 @@ export function PhotoViewerScreen({
             label="Previous photo"
             variant="overlay"
             isDisabled={index === 0}
-            onPress={() => moveBy(-1)}
+            onPress={() => stepPhoto(-1)}
           />
           <OverlayLabel text={`${index + 1} of ${photos.length}`} />
           <IconButton
@@ -55,7 +66,7 @@ export function PhotoViewerScreen({
             label="Next photo"
             variant="overlay"
             isDisabled={index === lastIndex}
-            onPress={() => moveBy(1)}
+            onPress={() => stepPhoto(1)}
           />
         </View>
       )}

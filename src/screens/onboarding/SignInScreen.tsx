@@ -4,14 +4,16 @@ import { AppleSignInButton } from '@/components/account/AppleSignInButton';
 import { OnboardingLayout } from '@/components/onboarding/OnboardingLayout';
 import { StoryCoverPreview } from '@/components/onboarding/StoryCoverPreview';
 import { Button } from '@/components/ui/Button';
-import { StackHeader } from '@/components/ui/StackHeader';
 import { useCreateStory } from '@/hooks/stories/use-stories';
 import { useServices } from '@/hooks/use-services';
 import { signIn } from '@/lib/account/account';
 import type { StackScreenProps } from '@/navigation/routes';
 
 /** The last step of onboarding. Leaving it forward creates the story. */
-export function SignInScreen({ route }: StackScreenProps<'SignIn'>): ReactNode {
+export function SignInScreen({
+  route,
+  navigation,
+}: StackScreenProps<'SignIn'>): ReactNode {
   const { storyName, provider } = route.params;
   const services = useServices();
   const creation = useCreateStory();
@@ -25,7 +27,7 @@ export function SignInScreen({ route }: StackScreenProps<'SignIn'>): ReactNode {
 
   return (
     <OnboardingLayout
-      header={<StackHeader title="" />}
+      onBack={() => navigation.goBack()}
       illustration={<StoryCoverPreview storyName={storyName} />}
       title="Make it yours"
       message="Signing in only fills in your name for the family tree. Everything works without it, and nothing is sent to us."

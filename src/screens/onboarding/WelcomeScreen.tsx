@@ -30,6 +30,7 @@ export function WelcomeScreen({
 
   return (
     <OnboardingLayout
+      onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}
       illustration={<WelcomePrints />}
       title={'Every life is worth\u00A0telling'}
       message={

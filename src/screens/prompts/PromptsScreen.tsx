@@ -52,7 +52,7 @@ export function PromptsScreen(): ReactNode {
               <ListRow
                 key={prompt.id}
                 title={prompt.question}
-                onPress={() => startMoment(prompt)}
+                onPress={() => startMoment({ prompt })}
               />
             ))}
           </ListGroup>

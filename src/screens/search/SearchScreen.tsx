@@ -12,14 +12,12 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { MAX_QUERY_LENGTH } from '@/domain/search/query';
-import { useEmbedderPreload } from '@/hooks/search/use-search';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
 
 export function SearchScreen(): ReactNode {
   const [text, setText] = useState('');
   // Deferring lets a keystroke draw before the results do.
   const query = useDeferredValue(text.trim());
-  useEmbedderPreload();
   return (
     <Screen>
       <TabHeader title="Search" />

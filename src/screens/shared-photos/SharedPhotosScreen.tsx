@@ -26,7 +26,7 @@ export function SharedPhotosScreen({
 
 function Content({ photoIds }: { photoIds: string[] }): ReactNode {
   const { data, error, mutate, progress } = useReceivedPhotos(photoIds);
-  const retry = (): void => mutate(photoIds);
+  const receiveAgain = (): void => mutate(photoIds);
 
   if (data) return <SharedPhotosForm received={data} />;
   if (error instanceof PhotoDownloadingError) {
@@ -37,7 +37,7 @@ function Content({ photoIds }: { photoIds: string[] }): ReactNode {
           title={error.userMessage}
           message="It’s in your photo library’s cloud, and hasn’t reached this phone yet."
         >
-          <Button label="Try again" onPress={retry} />
+          <Button label="Try again" onPress={receiveAgain} />
         </EmptyState>
       </ScreenBody>
     );
@@ -48,7 +48,7 @@ function Content({ photoIds }: { photoIds: string[] }): ReactNode {
         <ErrorState
           title="A photo couldn’t be opened"
           error={error}
-          onRetry={retry}
+          onRetry={receiveAgain}
         />
       </ScreenBody>
     );

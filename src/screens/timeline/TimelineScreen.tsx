@@ -26,6 +26,7 @@ export function TimelineScreen(): ReactNode {
   const categories = useCategories() ?? [];
   const [category, selectCategory] = useCategoryFilter(categories);
   const startMoment = useStartMoment();
+  const addMoment = (): void => startMoment({ categoryId: category?.id });
   const hasMoments = decades.length > 0;
 
   return (
@@ -49,6 +50,7 @@ export function TimelineScreen(): ReactNode {
           category ? (
             <EmptyCategory
               name={category.name}
+              onAdd={addMoment}
               onShowAll={() => selectCategory(undefined)}
             />
           ) : (
@@ -56,27 +58,31 @@ export function TimelineScreen(): ReactNode {
           )
         }
       />
-      <TabActionButton icon={Plus} label="Add a moment" onPress={startMoment} />
+      <TabActionButton icon={Plus} label="Add a moment" onPress={addMoment} />
     </Screen>
   );
 }
 
 function EmptyCategory({
   name,
+  onAdd,
   onShowAll,
 }: {
   name: string;
+  onAdd: () => void;
   onShowAll: () => void;
 }): ReactNode {
   return (
     <EmptyState
       icon={Bookmark}
-      title={`Nothing in ${name} yet`}
-      message="Choose this category when you write or edit a moment, and it will appear here."
+      title={`No moments in “${name}” yet`}
+      message="Write one now, or edit a moment you already have and choose this category."
     >
+      <Button label="Write a moment" onPress={onAdd} />
       <Button
         label="Show all moments"
-        variant="secondary"
+        variant="text"
+        size="compact"
         onPress={onShowAll}
       />
     </EmptyState>
