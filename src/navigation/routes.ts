@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PlacementKind } from '@/domain/family/placement';
 import type { MomentSelection } from '@/domain/present/scope';
-import type { Prompt } from '@/domain/prompts/prompts';
+import type { MomentPreset } from '@/domain/moment-form';
 import type { SignInProvider } from '@/services/authenticator';
 
 export type TabParams = {
@@ -33,7 +33,7 @@ export type StackParams = {
   Storybook: undefined;
   MomentDetail: { momentId: string };
   /** Edits the moment or the draft with `momentId`, or starts a new one under that id. */
-  MomentEditor: { momentId: string; prompt?: Prompt };
+  MomentEditor: { momentId: string; preset?: MomentPreset };
   PhotoImport: undefined;
   Prompts: undefined;
   PersonEditor:
