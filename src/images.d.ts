@@ -4,3 +4,10 @@ declare module '*.jpg' {
   const source: ImageRequireSource;
   export default source;
 }
+
+declare module '*.png' {
+  import type { ImageRequireSource } from 'react-native';
+
+  const source: ImageRequireSource;
+  export default source;
+}

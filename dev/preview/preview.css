@@ -1,4 +1,8 @@
 @font-face {
+  font-family: 'GoogleSans-Medium';
+  src: url('../../assets/fonts/GoogleSans-Medium.ttf');
+}
+@font-face {
   font-family: 'Inter-Medium';
   src: url('../../assets/fonts/Inter-Medium.ttf');
 }

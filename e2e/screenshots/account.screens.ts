@@ -3,6 +3,7 @@ import { openTab, pressButton } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 
 const FRESH_INSTALL = { scenario: 'fresh-install' };
+const GOOGLE_SIGN_IN = { scenario: 'google-sign-in' };
 const RECENTLY_DELETED = { scenario: 'recently-deleted' };
 const EMPTY_STORY = { scenario: 'empty-story' };
 
@@ -21,6 +22,19 @@ captureScreen('sign-in', FRESH_INSTALL, async page => {
   await pressButton(page, 'Get started');
   await page.getByLabel('Name of the story').fill('Margaret’s story');
   await pressButton(page, 'Start new story');
+});
+captureScreen('sign-in-google', GOOGLE_SIGN_IN, async page => {
+  await pressButton(page, 'Get started');
+  await pressButton(page, 'Skip');
+});
+captureScreen('settings-sign-in-google', GOOGLE_SIGN_IN, async page => {
+  await pressButton(page, 'Get started');
+  await pressButton(page, 'Skip');
+  await pressButton(page, 'Later');
+  await openTab(page, 'Settings');
+  await page
+    .getByText('It only fills in your name.')
+    .evaluate(element => element.scrollIntoView({ block: 'center' }));
 });
 
 captureScreen(

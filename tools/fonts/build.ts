@@ -46,6 +46,14 @@ const FONT_FAMILIES: FontFamily[] = [
     },
   },
   {
+    name: 'GoogleSans',
+    packageName: 'google-sans',
+    outputDirectory: 'fonts',
+    styles: { Medium: '500Medium' },
+    // The label of GoogleSignInButton.
+    characters: 'Sign in with Google',
+  },
+  {
     name: 'NotoEmoji',
     packageName: 'noto-emoji',
     outputDirectory: 'storybook-fonts',

@@ -35,6 +35,13 @@ export const scenarios: Scenarios = {
     getPrice: () => Promise.resolve(null),
     restorePurchase: () => Promise.resolve({ status: 'unreachable' }),
   }),
+  'google-sign-in': {
+    description: 'The first launch, with Android’s sign-in',
+    seed: 'empty',
+    overrideServices: ({ authenticator }) => ({
+      authenticator: { ...authenticator, provider: 'Google' },
+    }),
+  },
   'recently-deleted': {
     description: 'Two stories, and some deleted items',
     seed: 'recently-deleted',

@@ -6,7 +6,6 @@ import { mergeClassNames } from '../ui/class-names';
 import { Text } from '../ui/Text';
 
 const LABEL = 'Sign in with Apple';
-const HEIGHTS = { regular: 54, compact: 44 };
 const FONT_SIZE_TO_HEIGHT_RATIO = 0.43;
 
 /** Apple's artwork for this button, through react-apple-signin-auth (MIT). Its box includes the required padding. */
@@ -18,20 +17,19 @@ const LOGO = {
 
 interface AppleSignInButtonProps {
   onPress: () => void;
-  size?: keyof typeof HEIGHTS;
-  isDisabled?: boolean;
+  height: number;
+  isDisabled: boolean;
 }
 
 /** App Review checks the label, logo, colors and proportions against Apple's Human Interface Guidelines. */
 export function AppleSignInButton({
   onPress,
-  size = 'regular',
-  isDisabled = false,
+  height,
+  isDisabled,
 }: AppleSignInButtonProps): ReactNode {
   const { overlay: black, overlayForeground: white } = useThemeColors();
   const [backgroundColor, color] =
     useScheme() === 'dark' ? [white, black] : [black, white];
-  const height = HEIGHTS[size];
   const fontSize = Math.round(height * FONT_SIZE_TO_HEIGHT_RATIO);
 
   return (

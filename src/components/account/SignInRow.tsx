@@ -8,9 +8,7 @@ import { ACCOUNT, signIn, signOut } from '@/lib/account/account';
 import { confirmAction } from '@/stores/confirmation-store';
 import { ListRow, ListRowLayout } from '../ui/ListRow';
 import { Text } from '../ui/Text';
-import { AppleSignInButton } from './AppleSignInButton';
-
-const SIGN_IN_HINT = 'Optional. It only fills in your name.';
+import { SignInButton } from './SignInButton';
 
 export function SignInRow(): ReactNode {
   const services = useServices();
@@ -43,28 +41,19 @@ export function SignInRow(): ReactNode {
       />
     );
   }
-  if (provider === 'Apple') {
-    return (
-      <ListRowLayout>
-        <View className="flex-1 gap-2 pb-3 pt-4">
-          <AppleSignInButton
-            size="compact"
-            isDisabled={signInMutation.isPending}
-            onPress={signInMutation.mutate}
-          />
-          <Text variant="secondary" className="text-center">
-            {SIGN_IN_HINT}
-          </Text>
-        </View>
-      </ListRowLayout>
-    );
-  }
   return (
-    <ListRow
-      title={`Sign in with ${provider}`}
-      subtitle={SIGN_IN_HINT}
-      icon={CircleUserRound}
-      onPress={signInMutation.isPending ? undefined : signInMutation.mutate}
-    />
+    <ListRowLayout>
+      <View className="flex-1 gap-2 pb-3 pt-4">
+        <SignInButton
+          provider={provider}
+          size="compact"
+          isDisabled={signInMutation.isPending}
+          onPress={signInMutation.mutate}
+        />
+        <Text variant="secondary" className="text-center">
+          Optional. It only fills in your name.
+        </Text>
+      </View>
+    </ListRowLayout>
   );
 }

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { AppleSignInButton } from '@/components/account/AppleSignInButton';
+import { SignInButton } from '@/components/account/SignInButton';
 import { OnboardingLayout } from '@/components/onboarding/OnboardingLayout';
 import { StoryCoverPreview } from '@/components/onboarding/StoryCoverPreview';
 import { Button } from '@/components/ui/Button';
@@ -32,19 +32,12 @@ export function SignInScreen({
       title="Make it yours"
       message="Signing in only fills in your name for the family tree. Everything works without it, and nothing is sent to us."
     >
-      {provider === 'Apple' ? (
-        <AppleSignInButton
-          isDisabled={isCreating || signInMutation.isPending}
-          onPress={signInMutation.mutate}
-        />
-      ) : (
-        <Button
-          label={`Sign in with ${provider}`}
-          isBusy={signInMutation.isPending}
-          isDisabled={isCreating}
-          onPress={signInMutation.mutate}
-        />
-      )}
+      <SignInButton
+        provider={provider}
+        size="regular"
+        isDisabled={isCreating || signInMutation.isPending}
+        onPress={signInMutation.mutate}
+      />
       <Button
         label="Later"
         variant="text"

@@ -52,7 +52,7 @@ const CREDITS = [
   {
     title: 'Typefaces',
     subtitle:
-      'Literata, Inter and Noto, by their project authors. SIL Open Font Licence 1.1.',
+      'Literata, Inter, Noto and Google Sans, by their project authors. SIL Open Font Licence 1.1.',
   },
   {
     title: 'Maps',
