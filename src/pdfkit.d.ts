@@ -1,6 +1,8 @@
 // The part of pdfkit's browser build that the storybook uses. @types/pdfkit
 // describes the Node build, and would declare Node's globals for the whole app.
 declare module 'pdfkit' {
+  import type { Font } from 'fontkit';
+
   interface DocumentOptions {
     autoFirstPage: boolean;
     compress: boolean;
@@ -42,7 +44,7 @@ declare module 'pdfkit' {
     addNamedDestination(name: string, fit: 'Fit'): void;
     goTo(x: number, y: number, w: number, h: number, name: string): this;
 
-    registerFont(name: string, bytes: Uint8Array): this;
+    registerFont(name: string, font: Font): this;
     font(name: string, size: number): this;
     widthOfString(text: string): number;
     text(
@@ -66,8 +68,6 @@ declare module 'pdfkit' {
       e: number,
       f: number,
     ): this;
-    translate(x: number, y: number): this;
-    scale(factor: number): this;
     path(svgPath: string): this;
     rect(x: number, y: number, w: number, h: number): this;
     roundedRect(x: number, y: number, w: number, h: number, r: number): this;

@@ -1,12 +1,19 @@
 import { createHash } from 'node:crypto';
-import { createReadStream, mkdirSync } from 'node:fs';
+import {
+  appendFileSync,
+  closeSync,
+  createReadStream,
+  mkdirSync,
+  openSync,
+  readSync,
+  statSync,
+} from 'node:fs';
 import * as fs from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { setImmediate } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
-import { Mutex } from 'async-mutex';
 import { chunk } from 'es-toolkit';
-import { getErrorCode } from '@/domain/errors';
 import type { FileInfo, FileSystem } from '@/services/file-system';
 import { DEVICE_DIRECTORIES } from '../device-directories';
 
@@ -29,7 +36,8 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
   return {
     ...DEVICE_DIRECTORIES,
     toUri: filePath => pathToFileURL(resolve(filePath)).href,
-    getFileInfo: filePath => getFileInfo(resolve(filePath)),
+    getFileInfo: filePath =>
+      runInNextTurn(() => getFileInfo(resolve(filePath))),
     listDirectory: directory => listDirectory(resolve(directory)),
     createDirectory: async directory => {
       await fs.mkdir(resolve(directory), { recursive: true });
@@ -41,11 +49,14 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
       return new Uint8Array(buffer, byteOffset, length);
     },
     readRange: (filePath, offset, length) =>
-      readRange(resolve(filePath), offset, length),
+      runInNextTurn(() => readRange(resolve(filePath), offset, length)),
     writeBytes: (filePath, bytes) => fs.writeFile(resolve(filePath), bytes),
-    appendBytes: (filePath, bytes) => fs.appendFile(resolve(filePath), bytes),
+    appendBytes: (filePath, bytes) =>
+      runInNextTurn(() => appendFileSync(resolve(filePath), bytes)),
     appendFile: (filePath, source, sourceOffset) =>
-      appendFile(resolve(filePath), resolve(source), sourceOffset),
+      runInNextTurn(() =>
+        appendFile(resolve(filePath), resolve(source), sourceOffset),
+      ),
     copyFile: (source, target) => fs.copyFile(resolve(source), resolve(target)),
     moveFile: (source, target) => fs.rename(resolve(source), resolve(target)),
     deletePath: filePath =>
@@ -62,67 +73,77 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
   };
 }
 
-async function getFileInfo(hostPath: string): Promise<FileInfo | null> {
-  try {
-    const stats = await fs.stat(hostPath);
-    return {
-      name: path.basename(hostPath),
-      size: stats.size,
-      modifiedAt: stats.mtimeMs,
-      isDirectory: stats.isDirectory(),
-    };
-  } catch (error) {
-    if (getErrorCode(error) === 'ENOENT') return null;
-    throw error;
-  }
+/**
+ * A phone's native call takes one turn of the event loop. With fs/promises, each
+ * open, read, write and close inside `callback` would take a turn of its own.
+ */
+async function runInNextTurn<Result>(callback: () => Result): Promise<Result> {
+  await setImmediate();
+  return callback();
+}
+
+function getFileInfo(hostPath: string): FileInfo | null {
+  const stats = statSync(hostPath, { throwIfNoEntry: false });
+  if (!stats) return null;
+  return {
+    name: path.basename(hostPath),
+    size: stats.size,
+    modifiedAt: stats.mtimeMs,
+    isDirectory: stats.isDirectory(),
+  };
 }
 
 async function listDirectory(hostPath: string): Promise<FileInfo[]> {
-  if (!(await getFileInfo(hostPath))) return [];
-  const names = await fs.readdir(hostPath);
+  if (!getFileInfo(hostPath)) return [];
   const entries = [];
-  // Thousands of stats at once would stall the event loop and raise peak memory.
-  for (const batch of chunk(names, 64)) {
-    const hostPaths = batch.map(name => path.join(hostPath, name));
-    entries.push(...(await Promise.all(hostPaths.map(getFileInfo))));
+  // Thousands of stats in one turn would stall the event loop.
+  for (const names of chunk(await fs.readdir(hostPath), 256)) {
+    const hostPaths = names.map(name => path.join(hostPath, name));
+    entries.push(...(await runInNextTurn(() => hostPaths.map(getFileInfo))));
   }
   return entries.filter(entry => entry !== null);
 }
 
-async function readRange(
+function readRange(
   hostPath: string,
   offset: number,
   length: number,
-): Promise<Uint8Array> {
-  const file = await fs.open(hostPath);
-  try {
-    const bytes = new Uint8Array(length);
-    const { bytesRead } = await file.read(bytes, 0, length, offset);
-    return bytes.subarray(0, bytesRead);
-  } finally {
-    await file.close();
-  }
+): Uint8Array {
+  const bytes = new Uint8Array(length);
+  const byteCount = withOpenFile(hostPath, 'r', file =>
+    readSync(file, bytes, { position: offset }),
+  );
+  return bytes.subarray(0, byteCount);
 }
 
 /** Node has no file-to-file append. One shared buffer keeps the copy free of garbage. */
-const copyBuffer = new Uint8Array(2 * 1024 * 1024);
-const copyMutex = new Mutex();
+const copyBuffer = new Uint8Array(256 * 1024);
 
 function appendFile(
   hostPath: string,
   sourceHostPath: string,
   sourceOffset: number,
-): Promise<void> {
-  return copyMutex.runExclusive(async () => {
-    const source = await fs.open(sourceHostPath);
-    try {
+): void {
+  withOpenFile(sourceHostPath, 'r', source =>
+    withOpenFile(hostPath, 'a', target => {
       for (let position = sourceOffset; ; position += copyBuffer.length) {
-        const { bytesRead } = await source.read(copyBuffer, { position });
-        await fs.appendFile(hostPath, copyBuffer.subarray(0, bytesRead));
-        if (bytesRead < copyBuffer.length) return;
+        const byteCount = readSync(source, copyBuffer, { position });
+        appendFileSync(target, copyBuffer.subarray(0, byteCount));
+        if (byteCount < copyBuffer.length) return;
       }
-    } finally {
-      await source.close();
-    }
-  });
+    }),
+  );
+}
+
+function withOpenFile<Result>(
+  hostPath: string,
+  flags: 'r' | 'a',
+  callback: (descriptor: number) => Result,
+): Result {
+  const descriptor = openSync(hostPath, flags);
+  try {
+    return callback(descriptor);
+  } finally {
+    closeSync(descriptor);
+  }
 }

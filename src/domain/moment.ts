@@ -18,12 +18,14 @@ export const momentSchema = z.object({
     .trim()
     .min(1, 'Give this moment a title.')
     .max(MAX_TITLE_LENGTH, `Keep the title to ${MAX_TITLE_LENGTH} characters.`),
-  text: z
-    .string()
-    .max(
-      MAX_TEXT_LENGTH,
-      `Keep this to ${formatNumber(MAX_TEXT_LENGTH)} characters. The rest could be a moment of its own.`,
-    ),
+  text: z.string().max(
+    MAX_TEXT_LENGTH,
+    // A function keeps the locale data of formatNumber from loading at import.
+    {
+      error: () =>
+        `Keep this to ${formatNumber(MAX_TEXT_LENGTH)} characters. The rest could be a moment of its own.`,
+    },
+  ),
   startDate: calendarDateSchema,
   endDate: calendarDateSchema.nullable(),
   precision: datePrecisionSchema,

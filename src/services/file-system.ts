@@ -24,7 +24,10 @@ export interface FileSystem {
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   /** Creates the file when it is missing. */
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
-  /** Appends `sourcePath`, from `sourceOffset` on, to an existing file. The bytes do not enter JavaScript. */
+  /**
+   * Appends `sourcePath`, from `sourceOffset` on, to an existing file. The bytes do not enter
+   * JavaScript. iOS may not report a failed write, so the caller checks the final size.
+   */
   appendFile(
     path: string,
     sourcePath: string,

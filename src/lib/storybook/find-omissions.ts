@@ -1,4 +1,4 @@
-import { sumBy, uniq } from 'es-toolkit';
+import { memoize, sumBy, uniq } from 'es-toolkit';
 import { listBookMoments, type BookContent } from './book-content';
 import { isPlainText, splitClusters } from './fonts/characters';
 import type { FontSet } from './fonts/font-set';
@@ -46,22 +46,18 @@ export function* listTextSources(
 }
 
 /** Returns null when everything can be printed. */
-export function findOmissions(
+export function* findOmissions(
   content: BookContent,
   sources: TextSource[],
   fontSet: FontSet,
-): Omissions | null {
-  const unprintableClusters = new Set(
-    listClusters(sources).filter(cluster => !fontSet.canPrint(cluster)),
-  );
-  const unprintableSources = sources
-    .map(source => ({
-      ...source,
-      clusters: source.clusters.filter(cluster =>
-        unprintableClusters.has(cluster),
-      ),
-    }))
-    .filter(({ clusters }) => clusters.length > 0);
+): Generator<void, Omissions | null> {
+  const canPrint = memoize((cluster: string) => fontSet.canPrint(cluster));
+  const unprintableSources = [];
+  for (const source of sources) {
+    const clusters = source.clusters.filter(cluster => !canPrint(cluster));
+    if (clusters.length > 0) unprintableSources.push({ ...source, clusters });
+    yield;
+  }
   const missingPhotoCount = sumBy(
     listBookMoments(content),
     moment => moment.missingPhotoCount,
@@ -71,6 +67,13 @@ export function findOmissions(
     : null;
 }
 
-export function listClusters(sources: TextSource[]): string[] {
-  return uniq(sources.flatMap(source => source.clusters));
+export function* listClusters(
+  sources: TextSource[],
+): Generator<void, string[]> {
+  const clusters = new Set<string>();
+  for (const source of sources) {
+    for (const cluster of source.clusters) clusters.add(cluster);
+    yield;
+  }
+  return [...clusters];
 }

@@ -36,9 +36,14 @@ export async function makeStorybook(
   const content = await readBookContent(services, story, options, task.signal);
   const sources = await runInSlices(listTextSources(content), task.signal);
   const fontSet = new FontSet(services.assetReader);
-  await fontSet.loadFonts(listClusters(sources));
+  await fontSet.loadFonts(
+    await runInSlices(listClusters(sources), task.signal),
+  );
 
-  const omissions = findOmissions(content, sources, fontSet);
+  const omissions = await runInSlices(
+    findOmissions(content, sources, fontSet),
+    task.signal,
+  );
   if (omissions && !acceptsOmissions) return { kind: 'omissions', omissions };
 
   const request = { content, fontSet, preferences: options };

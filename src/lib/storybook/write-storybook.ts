@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import type { StorybookPreferences } from '@/domain/storybook';
 import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
@@ -11,7 +12,12 @@ import { readStrippedJpeg } from './pdf/jpeg';
 import { PdfCanvas, type PhotoPlaceholder } from './pdf/pdf-canvas';
 import { PdfFile } from './pdf/pdf-file';
 import { PhotoUpdate } from './pdf/photo-update';
+import { forEachPrefetched } from './prefetch';
 import { runInSlices } from './time-slicing';
+
+const PAGES_PER_FLUSH = 16;
+/** At email quality, each of these photos is being decoded. */
+const PHOTO_PREFETCH_COUNT = 3;
 
 type WriteServices = Pick<AppServices, 'fileSystem' | 'imageProcessor'>;
 
@@ -75,13 +81,14 @@ async function writePdf(
   );
 
   const output = { file, directory, finishStep: trackProgress(pages, task) };
-  await writePages(canvas, pages, output);
+  await writePages(canvas, pages, output, task.signal);
   const damagedPhotoCount = await writePhotos(
     services,
     canvas.placeholders,
     preferences,
     output,
   );
+  await file.verifySize();
   throwIfCancelled(task.signal);
   return {
     directory,
@@ -108,16 +115,23 @@ function trackProgress(
   };
 }
 
-/** pdfkit's browser stream has no backpressure, so each page is flushed. */
+/** pdfkit's browser stream has no backpressure, so the pages are flushed in batches. */
 async function writePages(
   canvas: PdfCanvas,
   pages: Page[],
   { file, finishStep }: Output,
+  signal: AbortSignal,
 ): Promise<void> {
-  for (const page of pages) {
-    await canvas.drawPage(page);
+  function* drawPages(batch: Page[]): Generator<void, void> {
+    for (const page of batch) {
+      canvas.drawPage(page);
+      finishStep();
+      yield;
+    }
+  }
+  for (const batch of chunk(pages, PAGES_PER_FLUSH)) {
+    await runInSlices(drawPages(batch), signal);
     await file.flushChunks();
-    finishStep();
   }
   await canvas.endDocument();
 }
@@ -129,20 +143,29 @@ async function writePhotos(
   { quality }: StorybookPreferences,
   { file, directory, finishStep }: Output,
 ): Promise<number> {
+  const { fileSystem } = services;
   const dpi = computeEmailDpi(placeholders.map(({ element }) => element));
-  const outputPath = `${directory}/photo.jpg`;
+  const resizedDirectory = `${directory}/resized`;
+  await fileSystem.createDirectory(resizedDirectory);
   const update = await PhotoUpdate.start(file);
   let damagedPhotoCount = 0;
-  for (const { element, objectNumber } of placeholders) {
-    const jpeg =
+  await forEachPrefetched(
+    placeholders,
+    PHOTO_PREFETCH_COUNT,
+    ({ element, objectNumber }) =>
       quality === 'email'
-        ? await downsamplePhoto(services, element, { dpi, outputPath })
-        : await readStrippedJpeg(services.fileSystem, element.photo.path);
-    if (jpeg) await update.replaceImage(objectNumber, jpeg);
-    else damagedPhotoCount++;
-    finishStep();
-  }
+        ? downsamplePhoto(services, element, {
+            dpi,
+            outputPath: `${resizedDirectory}/${objectNumber}.jpg`,
+          })
+        : readStrippedJpeg(fileSystem, element.photo.path),
+    async ({ objectNumber }, jpeg) => {
+      if (jpeg) await update.replaceImage(objectNumber, jpeg);
+      else damagedPhotoCount++;
+      finishStep();
+    },
+  );
   await update.finish();
-  await services.fileSystem.deletePath(outputPath);
+  await fileSystem.deletePath(resizedDirectory);
   return damagedPhotoCount;
 }

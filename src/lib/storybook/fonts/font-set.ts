@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { create as parseFont, type Font } from 'fontkit';
 import type { AssetReader } from '@/services/file-system';
 import { FONT_FAMILIES } from '@/theme/fonts';
@@ -8,10 +9,10 @@ import {
   splitClusters,
   toVisibleText,
 } from './characters';
+import { withPairShaping } from './pair-shaping';
 
 interface FontFile {
   name: string;
-  bytes: Uint8Array;
   font: Font;
 }
 
@@ -33,6 +34,10 @@ const KANA_PATTERN = /[\u3041-\u30FA]/;
 /** The fonts of one storybook, and the choice among them for each character. */
 export class FontSet {
   readonly files: FontFile[] = [];
+  /** Only `splitRuns` uses this cache, once `loadFonts` has finished. */
+  private readonly getRunFinder = memoize((preferredFont: PrintFont) =>
+    memoize((cluster: string) => this.findRun(cluster, preferredFont)),
+  );
 
   constructor(private readonly assetReader: AssetReader) {}
 
@@ -64,13 +69,14 @@ export class FontSet {
   /** Leaves out the clusters that no font covers, which would print as boxes. */
   splitRuns(text: string, preferredFont: PrintFont): TextRun[] {
     if (isPlainText(text)) return [{ fontName: preferredFont, text }];
+    const findCachedRun = this.getRunFinder(preferredFont);
     const runs: TextRun[] = [];
     for (const cluster of splitClusters(text)) {
-      const run = this.findRun(cluster, preferredFont);
+      const run = findCachedRun(cluster);
       const lastRun = runs.at(-1);
       if (!run) continue;
       if (lastRun?.fontName === run.fontName) lastRun.text += run.text;
-      else runs.push(run);
+      else runs.push({ ...run });
     }
     return runs;
   }
@@ -103,6 +109,13 @@ export class FontSet {
     const bytes = await this.assetReader.readAsset(`${directory}/${name}.ttf`);
     const font = parseFont(bytes);
     if ('fonts' in font) throw new Error(`${name} is a font collection`);
-    this.files.push({ name, bytes, font });
+    this.files.push({ name, font: chooseShaping(name, font) });
   }
+}
+
+/** An emoji can be a ligature of many code points, and CJK glyphs are not kerned. */
+function chooseShaping(name: string, font: Font): Font {
+  if (name === EMOJI_FONT) return font;
+  const isCjk = name === CHINESE_FONT || name === JAPANESE_FONT;
+  return withPairShaping(font, { isKerned: !isCjk });
 }

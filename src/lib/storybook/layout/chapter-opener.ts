@@ -1,4 +1,4 @@
-import { formatCount, joinDetails } from '@/domain/text';
+import { joinDetails } from '@/domain/text';
 import { PRINT_COLORS, TEXT_STYLES } from '@/theme/storybook-theme';
 import type { BookChapter } from '../book-content';
 import { layoutLogo } from './ornaments';
@@ -24,10 +24,7 @@ export function layoutChapterOpener(
   const momentCount = chapter.moments.length;
   const subtitle = joinDetails([
     chapter.ageRange,
-    formatCount(momentCount, 'moment').replace(
-      /^\S+/,
-      spellNumber(momentCount),
-    ),
+    `${spellNumber(momentCount)} ${momentCount === 1 ? 'moment' : 'moments'}`,
   ]);
   const text = stackBlocks([
     layoutParagraph(

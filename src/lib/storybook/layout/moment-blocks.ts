@@ -5,6 +5,7 @@ import {
   type TextStyle,
 } from '@/theme/storybook-theme';
 import type { BookMoment } from '../book-content';
+import { layoutLineGroups } from './line-groups';
 import { layoutLogo } from './ornaments';
 import {
   createSpacer,
@@ -15,21 +16,39 @@ import {
   type LayoutContext,
 } from './page';
 import { layoutPhotoGrid } from './photo-grid';
-import { layoutLine, layoutParagraph, wrapText, type TextFormat } from './text';
+import { layoutParagraph, type TextFormat } from './text';
 
 const PHOTO_TEXT_GAP = 22;
-const PARAGRAPH_GAP = 9;
 /** The share of a page's height that photos take, whatever the text's length. */
 const PHOTO_SHARE = { min: 0.45, max: 0.82 };
+/** The share of the free height that photos take above a text that runs on to the next page. */
+const RUN_ON_PHOTO_SHARE = 0.66;
 const ASIDE_PHOTO_SHARE = 0.5;
 const MIN_ASIDE_PHOTO_HEIGHT = 130;
 const MAX_ASIDE_TEXT_HEIGHT = 260;
 const CENTERED_INDENT = 36;
 
-/** A moment that can flow over pages: its head stays whole, and its lines break. */
+/** A moment that can flow over pages: a page can end after its head or any of its line groups. */
 export interface MomentFlow {
   head: Block;
-  lines: Block[];
+  lineGroups: Block[];
+}
+
+/** A moment with its text set across the page, which most of its layouts share. */
+export type TypesetMoment = BookMoment & { fullWidthText: MomentFlow };
+
+export function typesetMoment(
+  moment: BookMoment,
+  context: LayoutContext,
+): TypesetMoment {
+  const { body } = context;
+  const fullWidthText = layoutText(
+    moment,
+    { x: body.x, width: body.width },
+    TEXT_STYLES.momentTitle,
+    context,
+  );
+  return { ...moment, fullWidthText };
 }
 
 /**
@@ -37,25 +56,21 @@ export interface MomentFlow {
  * the title comes first, or the photos would seem to belong to that moment.
  */
 export function layoutMomentFlow(
-  moment: BookMoment,
+  moment: TypesetMoment,
   { height, startsPage }: { height: number; startsPage: boolean },
-  context: LayoutContext,
+  { body }: LayoutContext,
 ): MomentFlow {
-  const { body } = context;
-  const { head, lines } = layoutText(
-    moment,
-    body,
-    TEXT_STYLES.momentTitle,
-    context,
-  );
-  if (moment.photos.length === 0) return { head, lines };
+  const { head, lineGroups } = moment.fullWidthText;
+  if (moment.photos.length === 0) return { head, lineGroups };
 
-  const textHeight = sumBy([head, ...lines], block => block.height);
+  const textHeight = sumBy([head, ...lineGroups], block => block.height);
+  const spareHeight = height - textHeight - PHOTO_TEXT_GAP;
+  const minHeight = body.height * PHOTO_SHARE.min;
   const grid = layoutPhotoGrid(moment.photos, {
     width: body.width,
     height: clamp(
-      height - textHeight - PHOTO_TEXT_GAP,
-      body.height * PHOTO_SHARE.min,
+      spareHeight >= minHeight ? spareHeight : height * RUN_ON_PHOTO_SHARE,
+      minHeight,
       body.height * PHOTO_SHARE.max,
     ),
   });
@@ -72,12 +87,12 @@ export function layoutMomentFlow(
         photos,
         createSpacer(PHOTO_TEXT_GAP * 0.7),
       ];
-  return { head: stackBlocks(blocks), lines };
+  return { head: stackBlocks(blocks), lineGroups };
 }
 
 /** Sets a moment within `maxHeight`, or returns null when it needs more room. */
 export function layoutWholeMoment(
-  moment: BookMoment,
+  moment: TypesetMoment,
   maxHeight: number,
   context: LayoutContext,
 ): Block | null {
@@ -139,8 +154,8 @@ function layoutTextBesidePhoto(
   };
 }
 
-function joinFlow({ head, lines }: MomentFlow): Block {
-  return stackBlocks([head, ...lines]);
+function joinFlow({ head, lineGroups }: MomentFlow): Block {
+  return stackBlocks([head, ...lineGroups]);
 }
 
 function layoutText(
@@ -169,20 +184,8 @@ function layoutText(
     ),
     createSpacer(7),
   ]);
-  const lines = moment.text
-    .trim()
-    .split(/\n\s*\n/)
-    .flatMap((paragraph, paragraphIndex) =>
-      paragraph
-        .split('\n')
-        .flatMap(line => wrapText(line, format, measureText))
-        .map((line, lineIndex) => {
-          const hasGap = paragraphIndex > 0 && lineIndex === 0;
-          return stackBlocks([
-            createSpacer(hasGap ? PARAGRAPH_GAP : 0),
-            layoutLine(line, format, measureText),
-          ]);
-        }),
-    );
-  return { head, lines };
+  return {
+    head,
+    lineGroups: layoutLineGroups(moment.text, format, measureText),
+  };
 }

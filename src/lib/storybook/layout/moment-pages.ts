@@ -4,7 +4,9 @@ import {
   layoutCenteredMoment,
   layoutMomentFlow,
   layoutWholeMoment,
+  typesetMoment,
   type MomentFlow,
+  type TypesetMoment,
 } from './moment-blocks';
 import { layoutDivider } from './ornaments';
 import {
@@ -31,7 +33,8 @@ export class MomentPaginator {
 
   constructor(private readonly context: LayoutContext) {}
 
-  addMoment(moment: BookMoment): void {
+  addMoment(bookMoment: BookMoment): void {
+    const moment = typesetMoment(bookMoment, this.context);
     const { pageSize, body } = this.context;
     const sharedFlow = this.fitOnCurrentPage(moment);
     if (sharedFlow) {
@@ -49,7 +52,7 @@ export class MomentPaginator {
       this.soleMoment = moment;
     }
 
-    const { head, lines } =
+    const { head, lineGroups } =
       sharedFlow ??
       layoutMomentFlow(
         moment,
@@ -58,10 +61,9 @@ export class MomentPaginator {
       );
     this.addBlock(head);
     this.getCurrentPage().headings.push(toMomentHeading(moment));
-    // The last two lines stay together, so that no page begins with a lone line.
-    for (const line of [...lines.slice(0, -2), stackBlocks(lines.slice(-2))]) {
-      if (line.height > this.freeHeight + FIT_TOLERANCE) this.startPage();
-      this.addBlock(line);
+    for (const lines of lineGroups) {
+      if (lines.height > this.freeHeight + FIT_TOLERANCE) this.startPage();
+      this.addBlock(lines);
     }
   }
 
@@ -70,11 +72,11 @@ export class MomentPaginator {
     return this.pages;
   }
 
-  private fitOnCurrentPage(moment: BookMoment): MomentFlow | null {
+  private fitOnCurrentPage(moment: TypesetMoment): MomentFlow | null {
     const maxHeight = this.freeHeight - DIVIDER_HEIGHT;
     if (maxHeight <= 0) return null;
     const block = layoutWholeMoment(moment, maxHeight, this.context);
-    if (block) return { head: block, lines: [] };
+    if (block) return { head: block, lineGroups: [] };
     if (!this.isMostlyFree(maxHeight)) return null;
 
     const flow = layoutMomentFlow(
@@ -82,7 +84,7 @@ export class MomentPaginator {
       { height: maxHeight, startsPage: false },
       this.context,
     );
-    const opening = stackBlocks([flow.head, ...flow.lines.slice(0, 3)]);
+    const opening = stackBlocks([flow.head, ...flow.lineGroups.slice(0, 2)]);
     return opening.height <= maxHeight + FIT_TOLERANCE ? flow : null;
   }
 

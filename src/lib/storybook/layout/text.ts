@@ -20,23 +20,41 @@ export function wrapText(
   { style, width }: Pick<TextFormat, 'style' | 'width'>,
   measureText: MeasureText,
 ): string[] {
-  const lines = [];
+  const lines: string[] = [];
   let line = '';
   let lineWidth = 0;
-  for (const { substring } of new LineBreaker(text.trim())) {
-    const isTooWide = measureText(substring, style) > width;
-    for (const part of isTooWide ? splitClusters(substring) : [substring]) {
-      const partWidth = measureText(part, style);
-      if (line !== '' && lineWidth + partWidth > width) {
-        lines.push(line.trim());
-        line = '';
-        lineWidth = 0;
+  const addPart = (part: string, partWidth: number): void => {
+    if (line !== '' && lineWidth + partWidth > width) {
+      lines.push(line.trim());
+      line = '';
+      lineWidth = 0;
+    }
+    line += part;
+    lineWidth += partWidth;
+  };
+  for (const word of splitAtBreaks(text.trim())) {
+    const wordWidth = measureText(word, style);
+    if (wordWidth <= width) {
+      addPart(word, wordWidth);
+    } else {
+      for (const cluster of splitClusters(word)) {
+        addPart(cluster, measureText(cluster, style));
       }
-      line += part;
-      lineWidth += partWidth;
     }
   }
   return [...lines, line.trim()].filter(Boolean);
+}
+
+/** LineBreaker's own iterator takes several times as long. */
+function splitAtBreaks(text: string): string[] {
+  const breaker = new LineBreaker(text);
+  const words = [];
+  let start = 0;
+  for (let next = breaker.nextBreak(); next; next = breaker.nextBreak()) {
+    words.push(text.slice(start, next.position));
+    start = next.position;
+  }
+  return words;
 }
 
 /** Shortens `text` to one line, ending in an ellipsis when it is too wide. */

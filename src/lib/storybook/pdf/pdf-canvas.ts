@@ -1,6 +1,6 @@
-import { sumBy } from 'es-toolkit';
+import { round, sumBy } from 'es-toolkit';
 import { PDFDocument, type Outline } from 'pdfkit';
-import type { TextStyle } from '@/theme/storybook-theme';
+import { TEXT_STYLES, type TextStyle } from '@/theme/storybook-theme';
 import type { FontSet, TextRun } from '../fonts/font-set';
 import type {
   Heading,
@@ -37,6 +37,8 @@ export class PdfCanvas {
   private readonly document: PDFDocument;
   private chapterOutline: Outline;
   private pageCount = 0;
+  /** The fill color, while only text has been drawn since it was set. */
+  private textColor: string | null = null;
 
   constructor(
     private readonly fontSet: FontSet,
@@ -53,17 +55,18 @@ export class PdfCanvas {
     });
     this.document.on('data', onData);
     this.chapterOutline = this.document.outline;
-    for (const { name, bytes } of fontSet.files) {
-      this.document.registerFont(name, bytes);
+    for (const { name, font } of fontSet.files) {
+      this.document.registerFont(name, font);
     }
   }
 
-  /** A font's shaping tables are parsed on first use, which is too slow to share a step. */
+  /** A font's tables are parsed on first use, and one moment would parse three fonts in a step. */
   *prepareFonts(): Generator<void, void> {
-    for (const { name } of this.fontSet.files) {
-      this.document.font(name, 1);
+    const { label, momentTitle, body } = TEXT_STYLES;
+    for (const style of [label, momentTitle, body]) {
+      this.measureText('A', style);
       yield;
-      this.document.widthOfString('Aa');
+      this.measureText('Aa', style);
       yield;
     }
   }
@@ -75,13 +78,15 @@ export class PdfCanvas {
     );
   }
 
-  async drawPage({ size, headings, elements }: Page): Promise<void> {
+  drawPage({ size, headings, elements }: Page): void {
     this.document.addPage({ size: [size.width, size.height], margin: 0 });
     this.document.addNamedDestination(toDestination(++this.pageCount), 'Fit');
     for (const heading of headings) this.addBookmark(heading);
-    for (const element of elements) this.drawElement(element);
-    // The document calls onData in a microtask.
-    await Promise.resolve();
+    this.textColor = null;
+    for (const element of elements) {
+      this.drawElement(element);
+      this.textColor = element.kind === 'text' ? element.color : null;
+    }
   }
 
   endDocument(): Promise<void> {
@@ -117,7 +122,10 @@ export class PdfCanvas {
         this.paintPath(element);
         return;
       case 'path':
-        document.save().translate(x, y).scale(element.scale).path(element.path);
+        document
+          .save()
+          .transform(element.scale, 0, 0, element.scale, x, y)
+          .path(element.path);
         this.paintPath(element);
         document.restore();
         return;
@@ -136,16 +144,17 @@ export class PdfCanvas {
   private drawText({ text, style, color, x, y }: TextElement): void {
     const baseline = y + style.lineHeight / 2 + style.size * BASELINE_OFFSET;
     let runX = x;
-    for (const run of this.fontSet.splitRuns(text, style.font)) {
+    const runs = this.fontSet.splitRuns(text, style.font);
+    if (color !== this.textColor) this.document.fillColor(color);
+    for (const run of runs) {
       this.document
         .font(run.fontName, style.size)
-        .fillColor(color)
         .text(run.text, runX, baseline, {
           lineBreak: false,
           baseline: 'alphabetic',
           characterSpacing: style.letterSpacing,
         });
-      runX += this.measureRun(run, style);
+      if (run !== runs.at(-1)) runX += this.measureRun(run, style);
     }
   }
 
@@ -171,11 +180,10 @@ export class PdfCanvas {
     const name = `Photo${image.id}`;
     const { x, y, width, height } = element;
     document.page.xobjects[name] = image;
-    document
-      .save()
-      .transform(width, 0, 0, -height, x, y + height)
-      .addContent(`/${name} Do`)
-      .restore();
+    const matrix = [width, 0, 0, -height, x, y + height]
+      .map(value => round(value, 3))
+      .join(' ');
+    document.addContent(`q ${matrix} cm /${name} Do Q`);
   }
 
   private drawGradient(element: PageElement & { kind: 'gradient' }): void {

@@ -36,6 +36,16 @@ export class PdfFile {
     this.byteCount += jpeg.byteCount - jpeg.prefix.length;
   }
 
+  /** `FileSystem.appendFile` may not report a full disk. */
+  async verifySize(): Promise<void> {
+    const size = (await this.fileSystem.getFileInfo(this.path))?.size ?? 0;
+    if (size === this.byteCount) return;
+    throw Object.assign(
+      new Error(`${this.path} has ${size} bytes, expected ${this.byteCount}`),
+      { code: 'ENOSPC' },
+    );
+  }
+
   /** Returns the last `length` bytes as Latin-1 text. */
   async readTail(length: number): Promise<string> {
     await this.flushChunks();
