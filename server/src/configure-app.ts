@@ -1,6 +1,7 @@
 import type { NestApplicationOptions } from '@nestjs/common';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { Logger } from 'nestjs-pino';
+import { forbidCaching } from './common/forbid-caching.middleware';
 import { Environment } from './config/environment';
 
 /** Routes parse their own bodies: see common/body.interceptors.ts. */
@@ -13,6 +14,7 @@ export function configureApp(app: NestExpressApplication): void {
   const environment = app.get(Environment);
   app.useLogger(app.get(Logger));
   app.disable('x-powered-by');
+  app.use(forbidCaching);
   app.set('trust proxy', environment.TRUSTED_PROXY_COUNT);
   if (environment.CORS_ORIGIN)
     app.enableCors({ origin: environment.CORS_ORIGIN });

@@ -128,6 +128,19 @@ describe('GET /v1/objects', () => {
   });
 });
 
+it.each([
+  ['a listing', client => client.listKeys()],
+  ['an object', client => client.readObject('batches/a')],
+  ['a missing object', client => client.readObject('batches/b')],
+])('forbids caching the response for %s', async (_, sendRequest) => {
+  const client = await createRegisteredClient(await startTestServer());
+  await client.writeObject('batches/a');
+
+  const response = await sendRequest(client);
+
+  expect(response.headers['cache-control']).toBe('no-store');
+});
+
 describe('another account', () => {
   async function createClients() {
     const app = await startTestServer();
