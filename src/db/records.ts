@@ -70,7 +70,10 @@ export async function insertRecords<Kind extends RecordKind>(
   for (const tombstone of await removeTombstones(transaction, ids)) {
     await transaction
       .update(table)
-      .set({ deletionCount: tombstone.deletionCount + 1 })
+      .set({
+        deletionCount: tombstone.deletionCount + 1,
+        updatedAt: Math.max(version.updatedAt, tombstone.updatedAt + 1),
+      })
       .where(eq(table.id, tombstone.id));
   }
 }

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk, uniq } from 'es-toolkit';
 import { isOneOf } from '../conditions';
 import type { Connection, Transaction } from '../database';
 import { tombstones } from '../schema/records';
@@ -11,6 +11,18 @@ const TOMBSTONES_PER_INSERT = 1000;
 export async function listPurgedIds(connection: Connection): Promise<string[]> {
   const rows = await connection.select({ id: tombstones.id }).from(tombstones);
   return rows.map(({ id }) => id);
+}
+
+/** Returns those of `ids` that have a tombstone. */
+export async function filterPurgedIds(
+  connection: Connection,
+  ids: string[],
+): Promise<Set<string>> {
+  const rows = await connection
+    .select({ id: tombstones.id })
+    .from(tombstones)
+    .where(isOneOf(tombstones.id, uniq(ids)));
+  return new Set(rows.map(({ id }) => id));
 }
 
 export async function replaceTombstones(

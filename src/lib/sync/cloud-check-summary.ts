@@ -32,6 +32,13 @@ export function summarizeCloudCheck(
   if (state === 'upToDate' && status.unreadableObjectCount === 0) {
     return describeEmptyCloud(`There’s no story ${location} yet.`);
   }
+  if (state === 'upToDate') {
+    return {
+      outcome: 'unknown',
+      title: 'We couldn’t\nread your story',
+      message: `The copy ${location} is damaged. To mend it, open Settings on a phone that has your story, tap Your cloud, then Check now.`,
+    };
+  }
   if (state === 'updateNeeded') {
     return {
       outcome: 'unknown',

@@ -11,7 +11,7 @@ import {
   writeStoredRecords,
   type StoredRecord,
 } from '@/db/repositories/sync-records';
-import { listPurgedIds } from '@/db/repositories/tombstones';
+import { filterPurgedIds } from '@/db/repositories/tombstones';
 import { RECORD_KINDS, type RecordKind } from '@/domain/record';
 import {
   createResidualTombstone,
@@ -35,14 +35,15 @@ export async function mergeBatch(
     if (group.length > 0) await mergeKind(transaction, key, kind, group);
   }
 
-  const purgedIds = new Set(await listPurgedIds(transaction));
+  const purgedIds = await filterPurgedIds(
+    transaction,
+    records.flatMap(({ id, content }) =>
+      content ? [id, ...getOwnerIds(content)] : [],
+    ),
+  );
   await insertAppliedBatch(transaction, {
     key,
-    holdsPurgedContent: records.some(
-      record =>
-        record.content &&
-        (purgedIds.has(record.id) || hasPurgedOwner(record, purgedIds)),
-    ),
+    holdsPurgedContent: purgedIds.size > 0,
   });
 
   // A dropped record may have beaten a tombstone in an applied batch, this one
@@ -57,7 +58,12 @@ async function mergeKind(
   kind: RecordKind,
   remoteRecords: SyncRecord[],
 ): Promise<void> {
-  const purgedIds = new Set(await listPurgedIds(transaction));
+  const purgedIds = await filterPurgedIds(
+    transaction,
+    remoteRecords.flatMap(({ content }) =>
+      content ? getOwnerIds(content) : [],
+    ),
+  );
   const ids = remoteRecords.map(({ id }) => id);
   const localRecords = await listStoredRecords(transaction, kind, ids);
   const localById = new Map(localRecords.map(local => [local.id, local]));
@@ -102,9 +108,8 @@ function getDeletionSeenAt(
   { version }: SyncRecord,
 ): number | null {
   if (version.deletedAt === null) return null;
-  return local?.version.deletionCount === version.deletionCount
-    ? local.deletionSeenAt
-    : clock.getTime();
+  const isSameDeletion = local?.version.deletionCount === version.deletionCount;
+  return (isSameDeletion ? local.deletionSeenAt : null) ?? clock.getTime();
 }
 
 async function keepReplacedWording(

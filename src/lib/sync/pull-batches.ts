@@ -4,9 +4,14 @@ import {
   listAppliedBatches,
 } from '@/db/repositories/applied-batches';
 import { clearBatchKeysExcept } from '@/db/repositories/batch-keys';
+import type { SyncRecord } from '@/domain/sync-record';
 import { decodeBatch } from './batch-format';
 import { mergeBatch } from './merge-batch';
 import { BATCH_PREFIX } from './object-keys';
+import {
+  deletesEditedRecord,
+  retainEditedRecords,
+} from './retain-edited-records';
 import { runConcurrently } from './run-concurrently';
 import type { SyncContext } from './sync-session';
 
@@ -38,6 +43,7 @@ async function applyBatches(
   keys: string[],
 ): Promise<string[]> {
   const unavailableKeys: string[] = [];
+  const deferredBatches = new Map<string, SyncRecord[]>();
   let completedCount = 0;
   session.setPhotosVerified(false);
   onProgress({ step: 'pull', completedCount, totalCount: keys.length });
@@ -45,15 +51,24 @@ async function applyBatches(
   await runConcurrently(keys, async key => {
     const records = await session.readObject(key, decodeBatch);
     if (records) {
-      await database.write(transaction =>
-        mergeBatch(transaction, key, records),
-      );
+      await database.write(async transaction => {
+        if (!(await deletesEditedRecord(transaction, records))) {
+          return mergeBatch(transaction, key, records);
+        }
+        // Another batch may hold that record's tombstone, and a record that is
+        // already deleted is not retained. So every tombstone goes first.
+        await retainEditedRecords(transaction, records);
+        deferredBatches.set(key, records);
+      });
     } else {
       unavailableKeys.push(key);
     }
     completedCount++;
     onProgress({ step: 'pull', completedCount, totalCount: keys.length });
   });
+  for (const [key, records] of deferredBatches) {
+    await database.write(transaction => mergeBatch(transaction, key, records));
+  }
   return unavailableKeys;
 }
 

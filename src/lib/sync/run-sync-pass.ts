@@ -10,6 +10,7 @@ import { pullBatches } from './pull-batches';
 import { pushRecords } from './push-records';
 import type { SyncContext } from './sync-session';
 import { deletePurgedPhotos, transferPhotos } from './transfer-photos';
+import { hasUnreadableAppliedBatch } from './verify-batches';
 
 export interface SyncResult {
   /** Objects that the store has accepted, but not yet sent to the cloud. */
@@ -20,9 +21,11 @@ export interface SyncResult {
 /** Brings this device and the cloud up to date. It is safe to interrupt at any point. */
 export async function runSyncPass(context: SyncContext): Promise<SyncResult> {
   const { database, session } = context;
+  const isRepairDue =
+    context.shouldVerifyBatches && (await hasUnreadableAppliedBatch(context));
   await pullBatches(context);
   await purgeExpiredRecords(context);
-  if (await database.read(isCompactionDue)) {
+  if (isRepairDue || (await database.read(isCompactionDue))) {
     await database.write(beginCompaction);
   }
   await pushRecordsOrFreeSpace(context);

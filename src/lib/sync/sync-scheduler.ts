@@ -33,6 +33,7 @@ export class SyncScheduler {
   private sessionController = new AbortController();
   private isStarted = false;
   private isPassQueued = false;
+  private isVerificationRequested = false;
   /** Passes since the last request. Each one doubles the delay before the next. */
   private repeatCount = 0;
   private repeatTimer?: ReturnType<typeof setTimeout>;
@@ -81,11 +82,10 @@ export class SyncScheduler {
     this.queuePass();
   }
 
-  /** Like `requestSync`, but visibly, and it rereads what was found unreadable. */
+  /** Like `requestSync`, but visibly, and it rereads every batch and what was found unreadable. */
   restartSync(): void {
-    this.endSession();
-    this.setStatus({ state: 'checking' });
-    this.requestSync();
+    this.isVerificationRequested = true;
+    this.restartSession();
   }
 
   /** Runs `change` while no pass is running, then syncs with the cloud that it chose. */
@@ -93,7 +93,7 @@ export class SyncScheduler {
     this.endSession();
     // The priority puts the change ahead of a pass that is already queued.
     await this.mutex.runExclusive(
-      () => change().finally(() => this.restartSync()),
+      () => change().finally(() => this.restartSession()),
       1,
     );
   }
@@ -127,6 +127,8 @@ export class SyncScheduler {
     const { clock, database } = this.services;
     const session = this.session ?? (await this.openSession(signal));
     if (!session) return { state: 'off' };
+    const shouldVerifyBatches = this.isVerificationRequested;
+    this.isVerificationRequested = false;
 
     const { queuedObjectCount, unreadableObjectCount } = await runSyncPass({
       ...this.services,
@@ -135,6 +137,7 @@ export class SyncScheduler {
         if (!signal.aborted) this.setStatus({ state: 'syncing', progress });
       },
       shouldYield: () => this.hasQueuedPass(),
+      shouldVerifyBatches,
     });
     if (queuedObjectCount > 0) return { state: 'waiting', queuedObjectCount };
     await database.write(transaction =>
@@ -151,6 +154,12 @@ export class SyncScheduler {
       this.services.clock,
     );
     return this.session;
+  }
+
+  private restartSession(): void {
+    this.endSession();
+    this.setStatus({ state: 'checking' });
+    this.requestSync();
   }
 
   private endSession(): void {

@@ -21,6 +21,8 @@ export type SyncContext = Pick<
   onProgress: (progress: SyncProgress) => void;
   /** When it returns true, photo transfers stop so that a new pass can start. */
   shouldYield: () => boolean;
+  /** Makes the pass reread the applied batches, and replace them if one is damaged. */
+  shouldVerifyBatches?: boolean;
 };
 
 /** One cloud, with what is remembered between passes. Losing it only repeats work. */

@@ -22,6 +22,9 @@ interface SummaryContext {
 
 type Wording = Omit<SyncSummary, 'state'>;
 
+/** An empty bar would look stalled. */
+const MIN_VISIBLE_PROGRESS = 0.06;
+
 const STEP_MESSAGES: Record<SyncProgress['step'], string> = {
   pull: 'Fetching the latest changes',
   push: 'Sending your changes',
@@ -73,12 +76,15 @@ function getWording(status: SyncStatus, context: SummaryContext): Wording {
   }
 }
 
-function describeProgress(progress: SyncProgress): Wording {
+function describeProgress({
+  step,
+  completedCount,
+  totalCount,
+}: SyncProgress): Wording {
   return {
     title: 'Syncing…',
-    message: `${STEP_MESSAGES[progress.step]}. You can carry on as usual.`,
-    // The item under way counts as half done, so the bar is never empty.
-    progress: (progress.completedCount + 0.5) / (progress.totalCount + 0.5),
+    message: `${STEP_MESSAGES[step]}. You can carry on as usual.`,
+    progress: Math.max(completedCount / totalCount, MIN_VISIBLE_PROGRESS),
   };
 }
 
@@ -86,13 +92,15 @@ function describeSuccess(
   unreadableObjectCount: number,
   { lastSyncAt, time }: SummaryContext,
 ): Wording {
-  const checkMessage = `Last checked ${formatTimestamp(lastSyncAt ?? time, time)}.`;
   if (unreadableObjectCount === 0) {
-    return { title: 'Up to date', message: checkMessage };
+    return {
+      title: 'Up to date',
+      message: `Last checked ${formatTimestamp(lastSyncAt ?? time, time)}.`,
+    };
   }
   return {
     title: 'Partly up to date',
-    message: `Heartwood couldn’t read ${formatCount(unreadableObjectCount, 'item')} in your cloud. Nothing on this phone was harmed. ${checkMessage}`,
+    message: `Heartwood couldn’t read ${formatCount(unreadableObjectCount, 'item')} in your cloud. Nothing on this phone was harmed. To mend it, tap Check now on a phone that has your whole story, and add again any photo that is still missing here.`,
   };
 }
 

@@ -71,6 +71,21 @@ it('uploads on reconnect', async () => {
   expect(drive.files.size).toBe(1);
 });
 
+it('replaces a damaged batch when the user asks for a check', async () => {
+  const { drive, scheduler, start, waitForState } = await createScheduler();
+  start();
+  await waitForState('upToDate');
+  const [damagedName] = drive.files.keys();
+  drive.files.set(damagedName, Uint8Array.of(0));
+
+  scheduler.restartSync();
+  await waitForState('upToDate');
+
+  expect([...drive.files.keys()]).toEqual([
+    expect.not.stringContaining(damagedName),
+  ]);
+});
+
 it('doubles the delay between retries, up to five minutes', async () => {
   const { drive, start, waitForState } = await createScheduler();
   drive.isReachable = false;
