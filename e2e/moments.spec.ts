@@ -82,6 +82,26 @@ test('going back after a save shows that moment in view', async ({ page }) => {
   ).toBeInViewport({ ratio: 1 });
 });
 
+test('going back after saving the last moment shows it above the tab bar', async ({
+  page,
+}) => {
+  await startMoment(page, 'The very last', 'small-story');
+  await page.getByLabel('When year').fill('2099');
+  await pressButton(page, 'Save');
+
+  await pressButton(page, 'Back');
+
+  const tabBar = await page.getByRole('tablist').boundingBox();
+  await expect
+    .poll(async () => {
+      const card = await page
+        .getByRole('button', { name: /^The very last/ })
+        .boundingBox();
+      return card ? card.y + card.height : Infinity;
+    })
+    .toBeLessThan(tabBar.y);
+});
+
 test('the decade rail jumps to the first moment of a decade', async ({
   page,
 }) => {

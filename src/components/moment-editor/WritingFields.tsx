@@ -42,6 +42,7 @@ function TitleField(): ReactNode {
         label="Title"
         placeholder="Give it a title"
         variant="heading"
+        maxFontSizeMultiplier={1.6}
         multiline
         scrollEnabled={false}
         submitBehavior="submit"

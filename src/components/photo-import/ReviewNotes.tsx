@@ -29,7 +29,7 @@ export function ReviewNotes({
   const limitText = describeFreeLimit(review);
   const message = [describeOmissions({ ...scan, undatedCount }), limitText]
     .filter(Boolean)
-    .join('\n\n');
+    .join('\n');
   const limitKind = review.overLimitIds.size > 0 ? 'moments' : 'photos';
 
   return (

@@ -1,15 +1,17 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import type { PhotoSize, PhotoStatus } from '@/domain/photo';
+import { Image, StyleSheet, View, type ImageStyle } from 'react-native';
+import type { ImportedPhoto, PhotoSize, PhotoStatus } from '@/domain/photo';
 import { useServices } from '@/hooks/use-services';
 import { getPhotoUri } from '@/lib/photos/photo-files';
 import { mergeClassNames } from '../ui/class-names';
 import { OverlayLabel } from './OverlayLabel';
 
 interface PhotoImageProps {
-  photo: { id: string; blurhash: string; status?: PhotoStatus };
+  photo: Pick<ImportedPhoto, 'id' | 'blurhash' | 'width' | 'height'> & {
+    status?: PhotoStatus;
+  };
   /** Lists use `thumbnail`. */
   size: PhotoSize;
   fit?: 'cover' | 'contain';
@@ -56,11 +58,29 @@ export function PhotoImage({
           resizeMode={fit}
           accessibilityIgnoresInvertColors
           onError={() => setFailedLoadKey(loadKey)}
-          style={StyleSheet.absoluteFill}
+          style={
+            fit === 'cover'
+              ? getCoverStyle(photo.width / photo.height)
+              : StyleSheet.absoluteFill
+          }
         />
       )}
     </View>
   );
+}
+
+/** Crops an upright photo mostly from below, because its faces are near the top. */
+function getCoverStyle(aspectRatio: number): ImageStyle {
+  if (aspectRatio >= 1) return StyleSheet.absoluteFill;
+  return {
+    position: 'absolute',
+    left: 0,
+    width: '100%',
+    minHeight: '100%',
+    aspectRatio,
+    top: '15%',
+    transform: [{ translateY: '-15%' }],
+  };
 }
 
 function UnavailableBadge({

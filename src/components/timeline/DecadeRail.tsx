@@ -24,6 +24,7 @@ export function DecadeRail({
   const stops = decades.filter((_, index) => index % step === 0);
   const currentStop = stops.filter(decade => decade <= currentDecade).at(-1);
 
+  const spansCentury = Math.max(...decades) - Math.min(...decades) >= 100;
   return (
     <View
       pointerEvents="box-none"
@@ -36,11 +37,11 @@ export function DecadeRail({
           role="button"
           aria-label={`Go to the ${formatDecade(decade)}`}
           onPress={() => onSelect(decade)}
-          className="h-11 shrink items-end justify-center pr-1 active:opacity-50"
+          className="h-11 shrink items-end justify-center pr-[3px] active:opacity-50"
         >
           <View
             className={mergeClassNames(
-              'w-7 rounded-full py-1',
+              'w-[30px] rounded-full py-1',
               decade === currentStop && 'bg-accent',
             )}
           >
@@ -48,12 +49,13 @@ export function DecadeRail({
               maxFontSizeMultiplier={1}
               className={mergeClassNames(
                 'text-center font-sans-semibold text-[11px] leading-[14px]',
+                spansCentury && 'text-[10px] leading-[14px]',
                 decade === currentStop
                   ? 'text-accent-foreground'
                   : 'text-muted-foreground',
               )}
             >
-              ’{String(decade).slice(-2)}
+              {spansCentury ? decade : `’${String(decade).slice(-2)}`}
             </Text>
           </View>
         </Pressable>

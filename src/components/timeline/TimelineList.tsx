@@ -62,7 +62,7 @@ function DecadeList({
   decades: DecadeSummary[];
 }): ReactNode {
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
-  const [currentDecade, setCurrentDecade] = useState<number>();
+  const [topRowIndex, setTopRowIndex] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
   const paddingBottom = useBottomClearance();
   const prefetchMoments = usePrefetchMoments(filter);
@@ -88,22 +88,26 @@ function DecadeList({
   }: {
     viewableItems: ViewToken<TimelineRow>[];
   }): void {
-    const row = viewableItems
-      .map(({ item }) => item)
-      .find(item => item.kind === 'moment');
-    if (!row) return;
-    setCurrentDecade(row.decade);
-    prefetchMoments(row.momentIndex).catch(showError);
+    const { item, index } =
+      viewableItems.find(token => token.item.kind === 'moment') ?? {};
+    if (item?.kind !== 'moment') return;
+    setTopRowIndex(index ?? 0);
+    prefetchMoments(item.momentIndex).catch(showError);
   }
 
   function renderRow({
     item,
+    index,
     target,
   }: ListRenderItemInfo<TimelineRow>): ReactElement | null {
     // FlashList pins a header only on a scroll, and until then would cover `header` with it.
     if (target === 'StickyHeader' && !isScrolled) return null;
     return (
-      <View className={hasRail ? 'pl-5 pr-9' : 'px-5'}>
+      <View
+        className={hasRail ? 'pl-5 pr-9' : 'px-5'}
+        // FlashList's `scrollToIndex` stops short of a container's bottom padding.
+        style={index === rows.length - 1 && { paddingBottom }}
+      >
         {item.kind === 'decade' ? (
           <DecadeHeader
             decade={item.decade}
@@ -136,13 +140,12 @@ function DecadeList({
         viewabilityConfig={VIEWABILITY}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={hasRail && RAIL_CLEARANCE}
-        contentContainerStyle={{ paddingBottom }}
         showsVerticalScrollIndicator={!hasRail}
       />
       {hasRail && (
         <DecadeRail
           decades={decades.map(({ decade }) => decade)}
-          currentDecade={currentDecade ?? decades[0]?.decade ?? 0}
+          currentDecade={rows[topRowIndex]?.decade ?? 0}
           onSelect={decade =>
             void scrollToMoment(row => row.decade === decade).catch(showError)
           }

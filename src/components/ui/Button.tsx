@@ -78,6 +78,8 @@ export function Button({
       {!isBusy && icon && <Icon icon={icon} color={colorToken} />}
       <Text
         variant="button"
+        // A compact button shares its row, as in a header.
+        maxFontSizeMultiplier={size === 'compact' ? 1.4 : 2}
         className={mergeClassNames(
           'shrink text-center',
           size === 'compact' && 'text-[16px] leading-[22px]',

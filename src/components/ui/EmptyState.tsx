@@ -48,6 +48,7 @@ export function EmptyState({
         <Text
           role="heading"
           variant="heading"
+          maxFontSizeMultiplier={1.6}
           className={mergeClassNames(
             'text-center',
             isCompact && 'text-[22px] leading-[28px]',

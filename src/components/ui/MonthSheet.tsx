@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { MONTH_NAMES } from '@/domain/dates';
 import { mergeClassNames } from './class-names';
 import { Sheet } from './Sheet';
@@ -18,6 +18,7 @@ export function MonthSheet({
   month,
   onSelect,
 }: MonthSheetProps): ReactNode {
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title="Which month?">
       <View
@@ -39,10 +40,12 @@ export function MonthSheet({
               }}
               className={mergeClassNames(
                 'min-h-[52px] min-w-[30%] grow basis-0 items-center justify-center rounded-field border border-border bg-card px-1 active:opacity-60',
+                hasLargeText && 'min-w-[45%]',
                 isSelected && 'border-primary bg-primary',
               )}
             >
               <Text
+                maxFontSizeMultiplier={1.6}
                 className={mergeClassNames(
                   'font-sans-medium text-[15px] leading-[21px]',
                   isSelected && 'text-primary-foreground',

@@ -22,12 +22,12 @@ export function describeOmissions({
   ];
   return [
     undatedCount > 0 &&
-      `At the end of the list, ${formatCount(undatedCount, 'moment needs', 'moments need')} a year.`,
+      `${formatCount(undatedCount, 'moment below needs', 'moments below need')} a year.`,
     duplicateCount > 0 &&
       `${formatCount(duplicateCount, 'photo is', 'photos are')} already in your story.`,
     names.length > 0 &&
       `${joinWithAnd(names)} couldn’t be opened. Heartwood takes photos of up to ${MAX_PHOTO_MEGABYTES} MB.`,
   ]
     .filter(Boolean)
-    .join('\n\n');
+    .join('\n');
 }

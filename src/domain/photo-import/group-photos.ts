@@ -1,12 +1,12 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { getDistanceKm } from '../map/geography';
 import type { PhotoMetadata } from '../photo';
 import type { Coordinates } from '../place';
 
-const HOUR_MS = 60 * 60 * 1000;
-const MAX_GAP_MS = 8 * HOUR_MS;
+const MAX_GAP_MS = 8 * millisecondsInHour;
 /** Photos that are known to share a place may be days apart, as on a holiday. */
-const MAX_GAP_IN_PLACE_MS = 48 * HOUR_MS;
-const MAX_DURATION_MS = 15 * 24 * HOUR_MS;
+const MAX_GAP_IN_PLACE_MS = 48 * millisecondsInHour;
+const MAX_DURATION_MS = 15 * millisecondsInDay;
 const MAX_DISTANCE_KM = 50;
 
 interface Group<Photo> {

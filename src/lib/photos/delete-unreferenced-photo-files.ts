@@ -1,10 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { listDraftPhotoIds } from '@/db/repositories/drafts';
 import { filterStoredPhotoIds } from '@/db/repositories/photos';
 import { PHOTO_DIRECTORY } from '@/domain/photo';
 import type { AppServices } from '../app-services';
 
 /** Files are written before their row, so a recent one may be about to get it. */
-const MIN_AGE_MS = 24 * 60 * 60 * 1000;
+const MIN_AGE_MS = millisecondsInDay;
 
 /** Deletes the files that an abandoned edit or an interrupted import left behind. */
 export async function deleteUnreferencedPhotoFiles({

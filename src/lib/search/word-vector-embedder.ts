@@ -3,7 +3,7 @@ import type { Embedder } from '@/services/search';
 import type { WordVectorModel } from './word-vector-model';
 
 /** Change it with the asset or the model's code, so that stored embeddings are redone. */
-const MODEL_VERSION = 'glove-wordnet-3';
+const MODEL_VERSION = 'glove-wordnet-4';
 
 /** Loads the model's code and vectors on first use, and again after a failure. */
 export function createWordVectorEmbedder(assetReader: AssetReader): Embedder {

@@ -1,3 +1,4 @@
+import { MONTH_NAMES } from '@/domain/dates';
 import { listLifeEventKeywords } from '@/domain/search/life-event-keywords';
 import { MIN_SIMILARITY } from '@/domain/search/similarity';
 import { tokenizeText } from '@/domain/search/tokens';
@@ -21,6 +22,12 @@ const RELATED_COSINE = 0.185;
  */
 const CONSTANT_SHARE = (MIN_SIMILARITY - RELATED_COSINE) / (1 - RELATED_COSINE);
 
+/** Photo import titles a moment with its date, whose month would relate it to any event. */
+const DATE_PATTERN = new RegExp(
+  `\\b(${MONTH_NAMES.join('|')}) \\d{4}\\b`,
+  'gi',
+);
+
 /** Embeds a text as the weighted mean of its words' vectors. */
 export type WordVectorModel = (text: string) => Float32Array | null;
 
@@ -35,7 +42,7 @@ export async function loadWordVectorModel(
 /** The first line is a title, which a long text must not outweigh. */
 function sumLines(findVector: WordVectorLookup, text: string): Float32Array {
   const [firstLine = '', ...otherLines] = text.split('\n');
-  const title = sumTitle(findVector, firstLine);
+  const title = sumTitle(findVector, firstLine.replace(DATE_PATTERN, ''));
   const body = sumWordVectors(findVector, otherLines.join(' '));
   const lengthRatio = Math.hypot(...body) / (Math.hypot(...title) || 1);
   const titleWeight = Math.max(1, MIN_TITLE_RATIO * lengthRatio);

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { sortBy } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import { shareEntrySchema, type ShareEntry } from '@/domain/share-queue';
@@ -8,7 +9,7 @@ import { writeJson } from '../files/write-json';
 const ENTRY_FILE_NAME = 'entry.json';
 
 /** An entry's file is written last, so a newer directory without one may still get it. */
-const ABANDONED_AGE_MS = 24 * 60 * 60 * 1000;
+const ABANDONED_AGE_MS = millisecondsInDay;
 
 export type QueueServices = Pick<
   AppServices,

@@ -15,7 +15,8 @@ import type { MomentDetails } from '@/domain/moment';
 import { useMoment } from '@/hooks/moments/use-moment';
 import type { StackScreenProps } from '@/navigation/routes';
 
-const PHOTO_SHARE_OF_HEIGHT = 0.44;
+/** The share of the window's height that the photos take, by the shape of the first. */
+const PHOTO_HEIGHT_RATIOS = { landscape: 0.44, portrait: 0.56 };
 
 export function MomentDetailScreen({
   route,
@@ -31,7 +32,11 @@ export function MomentDetailScreen({
 }
 
 function MomentDetail({ moment }: { moment: MomentDetails }): ReactNode {
-  const photoHeight = useWindowDimensions().height * PHOTO_SHARE_OF_HEIGHT;
+  const [firstPhoto] = moment.photos;
+  const isPortrait = firstPhoto && firstPhoto.height > firstPhoto.width;
+  const photoHeight =
+    useWindowDimensions().height *
+    PHOTO_HEIGHT_RATIOS[isPortrait ? 'portrait' : 'landscape'];
   const { top, left, right } = useSafeAreaInsets();
   const toolbarBottom = top + TOOLBAR_HEIGHT;
   const [isScrolledPastPhoto, setIsScrolledPastPhoto] = useState(false);

@@ -1,7 +1,7 @@
 import { findPlaceName } from '@/lib/places/find-place-name';
 import { createTestServices } from '../../support/create-test-services';
 
-async function getName(lat: number, lng: number) {
+async function findNameAt(lat: number, lng: number) {
   return findPlaceName(await createTestServices(), { lat, lng });
 }
 
@@ -15,7 +15,7 @@ describe('findPlaceName', () => {
   ])(
     'names %s after its city, not a nearer suburb',
     async (_, lat, lng, expectedName) => {
-      expect(await getName(lat, lng)).toBe(expectedName);
+      expect(await findNameAt(lat, lng)).toBe(expectedName);
     },
   );
 
@@ -26,24 +26,28 @@ describe('findPlaceName', () => {
   ])(
     'names %s after its own town, not a larger neighbor',
     async (_, lat, lng, expectedName) => {
-      expect(await getName(lat, lng)).toBe(expectedName);
+      expect(await findNameAt(lat, lng)).toBe(expectedName);
     },
   );
 
   it('names a city state once', async () => {
-    expect(await getName(1.2834, 103.8607)).toBe('Singapore');
+    expect(await findNameAt(1.2834, 103.8607)).toBe('Singapore');
   });
 
   it('says "Near" in the countryside', async () => {
-    expect(await getName(56.7969, -5.0036)).toBe('Near Fort William, Scotland');
+    expect(await findNameAt(56.7969, -5.0036)).toBe(
+      'Near Fort William, Scotland',
+    );
   });
 
   it('gives the distance and direction far from any town', async () => {
-    expect(await getName(23, 12)).toBe('180 miles south-east of Ghat, Libya');
+    expect(await findNameAt(23, 12)).toBe(
+      '180 miles south-east of Ghat, Libya',
+    );
   });
 
   it('finds a town across the antimeridian', async () => {
-    expect(await getName(-16.8, -179.99)).toBe(
+    expect(await findNameAt(-16.8, -179.99)).toBe(
       '50 miles south-east of Labasa, Fiji',
     );
   });
@@ -54,7 +58,7 @@ describe('findPlaceName', () => {
   ])(
     'gives the coordinates at %d, %d, where no town is in range',
     async (lat, lng, expectedName) => {
-      expect(await getName(lat, lng)).toBe(expectedName);
+      expect(await findNameAt(lat, lng)).toBe(expectedName);
     },
   );
 

@@ -20,7 +20,7 @@ beforeEach(async () => {
   story = await createTestStory({ isPremium: true });
 });
 
-function search(query: string) {
+function searchIds(query: string) {
   return searchKeywords(story, story.storyId, query);
 }
 
@@ -53,7 +53,7 @@ describe('matching', () => {
     await addMoment(story, { title: 'Other', startDate: '2001-01-01' });
     const moment = await addMoment(story, fields);
 
-    expect(await search(query)).toEqual([moment.id]);
+    expect(await searchIds(query)).toEqual([moment.id]);
   });
 
   it.each([
@@ -67,7 +67,7 @@ describe('matching', () => {
   ])('does not find a moment by %s', async (_, fields, query) => {
     await addMoment(story, fields);
 
-    expect(await search(query)).toEqual([]);
+    expect(await searchIds(query)).toEqual([]);
   });
 
   it.each(['whitby', 'travel', 'edith'])(
@@ -79,7 +79,7 @@ describe('matching', () => {
         personIds: [(await addTestPerson(story, 'Edith')).id],
       });
 
-      expect(await search(query)).toEqual([moment.id]);
+      expect(await searchIds(query)).toEqual([moment.id]);
     },
   );
 
@@ -88,7 +88,9 @@ describe('matching', () => {
     const query = fc.oneof(fc.string(), fc.string({ unit: 'binary' }));
 
     await fc.assert(
-      fc.asyncProperty(query, async text => Array.isArray(await search(text))),
+      fc.asyncProperty(query, async text =>
+        Array.isArray(await searchIds(text)),
+      ),
       { seed: 5, numRuns: 500 },
     );
   });
@@ -99,7 +101,7 @@ describe('matching', () => {
     await addMoment(story, { title: 'Word', text: 'The sea' });
     await addMoment(story, { title: 'Sea', text: 'The title' });
 
-    const titles = await readTitles(story, await search('sea'));
+    const titles = await readTitles(story, await searchIds('sea'));
 
     expect(titles).toEqual(['Sea', 'Word', 'Prefix']);
   });
@@ -109,7 +111,7 @@ describe('matching', () => {
       await addMoment(story, { title, startDate: `${title}-01-01` });
     }
 
-    const titles = await readTitles(story, await search('1980s'));
+    const titles = await readTitles(story, await searchIds('1980s'));
 
     expect(titles).toEqual(['1981', '1984', '1989']);
   });
@@ -118,20 +120,20 @@ describe('matching', () => {
     const { id: storyId } = await createStory(story, 'Other');
     await addMoment({ ...story, storyId }, { title: 'Picnic' });
 
-    expect(await search('picnic')).toEqual([]);
+    expect(await searchIds('picnic')).toEqual([]);
   });
 
   it('finds every match when they fill several batches', async () => {
     await addMoments(story, 120);
 
-    expect(await search('moment')).toHaveLength(120);
+    expect(await searchIds('moment')).toHaveLength(120);
   });
 });
 
 describe('after a write', () => {
   async function addIndexedMoment(fields = {}) {
     const moment = await addMoment(story, { title: 'Picnic', ...fields });
-    await search('picnic');
+    await searchIds('picnic');
     return moment;
   }
 
@@ -140,7 +142,7 @@ describe('after a write', () => {
 
     await addMoment(story, { id, title: 'Barbecue' });
 
-    expect([await search('barbecue'), await search('picnic')]).toEqual([
+    expect([await searchIds('barbecue'), await searchIds('picnic')]).toEqual([
       [id],
       [],
     ]);
@@ -156,17 +158,21 @@ describe('after a write', () => {
         .onConflictDoUpdate({ target: moments.id, set: { title: 'Barbecue' } });
     });
 
-    expect(await search('barbecue')).toEqual([id]);
+    expect(await searchIds('barbecue')).toEqual([id]);
   });
 
   it('leaves out a deleted moment until it is restored', async () => {
     const { id } = await addIndexedMoment();
 
-    await story.database.write(tx => deleteRecords(tx, 'moment', [id]));
-    const idsWhileDeleted = await search('picnic');
-    await story.database.write(tx => restoreRecords(tx, 'moment', [id]));
+    await story.database.write(transaction =>
+      deleteRecords(transaction, 'moment', [id]),
+    );
+    const idsWhileDeleted = await searchIds('picnic');
+    await story.database.write(transaction =>
+      restoreRecords(transaction, 'moment', [id]),
+    );
 
-    expect([idsWhileDeleted, await search('picnic')]).toEqual([[], [id]]);
+    expect([idsWhileDeleted, await searchIds('picnic')]).toEqual([[], [id]]);
   });
 
   it('drops the words of a purged story', async () => {
@@ -176,7 +182,7 @@ describe('after a write', () => {
       await deleteRecords(transaction, 'story', [story.storyId]);
       await purgeRecords(transaction, 'story', [story.storyId]);
     });
-    await search('picnic');
+    await searchIds('picnic');
 
     const rows = await story.database.read(connection =>
       connection.values(sql`select rowid from keyword_index('picnic')`),
@@ -190,7 +196,7 @@ describe('after a write', () => {
 
     await addTestPerson(story, 'Edith', undefined, { id: personId });
 
-    expect(await search('edith')).toEqual([id]);
+    expect(await searchIds('edith')).toEqual([id]);
   });
 
   describe.each(['category', 'person'] as const)('to a %s', kind => {
@@ -212,15 +218,17 @@ describe('after a write', () => {
         updateRecords(transaction, kind, ids, { name: 'Renamed' }),
       );
 
-      expect(await search('renamed')).toEqual([momentId]);
+      expect(await searchIds('renamed')).toEqual([momentId]);
     });
 
     it('forgets the name of a deleted one', async () => {
       const { ids } = await addTaggedMoment();
 
-      await story.database.write(tx => deleteRecords(tx, kind, ids));
+      await story.database.write(transaction =>
+        deleteRecords(transaction, kind, ids),
+      );
 
-      expect(await search('home')).toEqual([]);
+      expect(await searchIds('home')).toEqual([]);
     });
   });
 });

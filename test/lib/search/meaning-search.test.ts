@@ -23,19 +23,19 @@ async function createStoryWithFakeEmbedder() {
   return { ...story, embedder: new FakeEmbedder(DEGREES) };
 }
 
-async function relaunch(story: TestStory, embedder: FakeEmbedder) {
+async function relaunchApp(story: TestStory, embedder: FakeEmbedder) {
   const database = await openDatabase(story);
   addCleanup(() => database.close());
   return { ...story, database, embedder };
 }
 
-function search(story: TestStory, query: string, signal?: AbortSignal) {
+function runSearch(story: TestStory, query: string, signal?: AbortSignal) {
   signal ??= new AbortController().signal;
   return searchMeaning(story, story.storyId, query, signal);
 }
 
 async function searchTitles(story: TestStory, query = 'query') {
-  return readTitles(story, (await search(story, query)).momentIds);
+  return readTitles(story, (await runSearch(story, query)).momentIds);
 }
 
 describe('searchMeaning', () => {
@@ -63,9 +63,11 @@ describe('searchMeaning', () => {
     const { id } = await addMoment(story, { title: 'close' });
     await searchTitles(story);
 
-    await story.database.write(tx => deleteRecords(tx, 'moment', [id]));
+    await story.database.write(transaction =>
+      deleteRecords(transaction, 'moment', [id]),
+    );
 
-    expect((await search(story, 'query')).momentIds).toEqual([]);
+    expect((await runSearch(story, 'query')).momentIds).toEqual([]);
   });
 
   it('leaves out the moments of another story', async () => {
@@ -81,9 +83,9 @@ describe('searchMeaning', () => {
     const story = await createStoryWithFakeEmbedder();
     await addMoments(story, 520);
     await getEmbeddingIndex(story).updateEmbeddings();
-    const relaunched = await relaunch(story, new FakeEmbedder(DEGREES));
+    const relaunched = await relaunchApp(story, new FakeEmbedder(DEGREES));
 
-    const { momentIds } = await search(relaunched, 'query');
+    const { momentIds } = await runSearch(relaunched, 'query');
 
     expect(momentIds).toHaveLength(520);
     expect(relaunched.embedder.embeddedTexts).toEqual(['query']);
@@ -95,7 +97,7 @@ describe('searchMeaning', () => {
     await getEmbeddingIndex(story).updateEmbeddings();
     const newModel = new FakeEmbedder({ query: 0, unrelated: 0 }, 'fake-2');
 
-    const titles = await searchTitles(await relaunch(story, newModel));
+    const titles = await searchTitles(await relaunchApp(story, newModel));
 
     expect(titles).toEqual(['unrelated']);
   });
@@ -104,9 +106,9 @@ describe('searchMeaning', () => {
     const story = await createStoryWithFakeEmbedder();
     await addMoment(story, { title: 'close' });
 
-    await expect(search(story, 'query', AbortSignal.abort())).rejects.toThrow(
-      CancelledError,
-    );
+    await expect(
+      runSearch(story, 'query', AbortSignal.abort()),
+    ).rejects.toThrow(CancelledError);
   });
 });
 
@@ -134,6 +136,13 @@ describe('the bundled model', () => {
     },
   );
 
+  it('does not relate a moment by the date in its title', async () => {
+    const story = await createTestStory();
+    await addMoment(story, { title: '1 March 2015' });
+
+    expect(await searchTitles(story, 'the wedding')).toEqual([]);
+  });
+
   it('is unavailable while its file is cut short, and loads once it is whole', async () => {
     const story = await createTestStory();
     const readAsset = jest
@@ -143,8 +152,8 @@ describe('the bundled model', () => {
       );
     const embedder = createWordVectorEmbedder({ readAsset });
 
-    const first = await search({ ...story, embedder }, 'beach');
-    const second = await search({ ...story, embedder }, 'beach');
+    const first = await runSearch({ ...story, embedder }, 'beach');
+    const second = await runSearch({ ...story, embedder }, 'beach');
 
     expect([first.isAvailable, second.isAvailable]).toEqual([false, true]);
   });

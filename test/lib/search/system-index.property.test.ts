@@ -35,7 +35,7 @@ interface StoryModel {
   unsearchableIds: Set<string | null>;
 }
 
-const rarely = fc.nat(3).map(value => value === 0);
+const rareTrueArbitrary = fc.nat(3).map(value => value === 0);
 const stepArbitrary = fc.record({
   action: fc.constantFrom(
     ...(['save', 'save', 'save', 'delete', 'restore', 'purge'] as const),
@@ -46,7 +46,7 @@ const stepArbitrary = fc.record({
   momentIndex: fc.nat(MOMENT_COUNT - 1),
   categoryIndex: fc.nat(CATEGORY_COUNT),
   title: fc.constantFrom('Picnic', 'Wedding', 'Storm'),
-  isRestricted: rarely,
+  isRestricted: rareTrueArbitrary,
   reconcile: fc.constantFrom('after', 'during', 'later', 'relaunch'),
 });
 type Step = typeof stepArbitrary extends fc.Arbitrary<infer T> ? T : never;
@@ -58,7 +58,9 @@ async function createSimulation() {
   const otherStory = await createStory(services, 'Other');
   const stories: StoryModel[] = [];
   for (const id of [services.storyId, otherStory.id]) {
-    const categories = await database.read(db => listCategories(db, id));
+    const categories = await database.read(connection =>
+      listCategories(connection, id),
+    );
     stories.push({
       id,
       momentIds: range(MOMENT_COUNT).map(() => randomUUID()),
@@ -87,11 +89,15 @@ async function createSimulation() {
         break;
       }
       case 'delete':
-        await database.write(tx => deleteRecords(tx, 'moment', [id]));
+        await database.write(transaction =>
+          deleteRecords(transaction, 'moment', [id]),
+        );
         if (moment) moment.isDeleted = true;
         break;
       case 'restore':
-        await database.write(tx => restoreRecords(tx, 'moment', [id]));
+        await database.write(transaction =>
+          restoreRecords(transaction, 'moment', [id]),
+        );
         if (moment) moment.isDeleted = false;
         break;
       case 'purge':
@@ -124,7 +130,9 @@ async function createSimulation() {
         isEnabled = !isRestricted;
         break;
       case 'switchStory':
-        await database.write(tx => setActiveStory(tx, storyId));
+        await database.write(transaction =>
+          setActiveStory(transaction, storyId),
+        );
         activeStory = story;
     }
   }
