@@ -42,6 +42,19 @@ captureScreen(
   { scenario: 'free-limit', isMain: true },
   pressInSettings(),
 );
+captureScreen('settings-premium', { scenario: 'demo-premium' }, async page => {
+  await openTab(page, 'Settings');
+  await page
+    .getByRole('button', { name: 'About and privacy' })
+    .scrollIntoViewIfNeeded();
+});
+
+captureScreen(
+  'story-delete',
+  EMPTY_STORY,
+  pressInSettings(/Switch or add/, /^Rename or delete/, 'Delete'),
+);
+
 captureScreen('about', EMPTY_STORY, pressInSettings('About and privacy'));
 captureScreen('stories', RECENTLY_DELETED, pressInSettings(/Switch or add/));
 captureScreen(

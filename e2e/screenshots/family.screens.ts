@@ -8,17 +8,31 @@ import {
   openTree,
 } from '../support/family';
 
+const emptyStory = { scenario: 'empty-story' };
 const blended = { scenario: 'blended-family' };
 
 async function openMoment(page: Page) {
   await pressButton(page, /^Our wedding day/);
 }
 
+async function addSelf(page: Page, name: string) {
+  await openTab(page, 'Family');
+  await pressButton(page, 'Add yourself');
+  await page.getByLabel('Name', { exact: true }).fill(name);
+  await pressButton(page, 'Save');
+}
+
+async function addFirstSibling(page: Page) {
+  await addSelf(page, 'Margaret Hale');
+  await pressButton(page, 'Add a sibling');
+  await page.getByLabel('Name', { exact: true }).fill('Peter Hale');
+  await pressButton(page, 'Save');
+  await getPerson(page, 'Peter').waitFor();
+}
+
 captureScreen('family-tree', { isMain: true }, openTree);
 
-captureScreen('family-empty', { scenario: 'empty-story' }, page =>
-  openTab(page, 'Family'),
-);
+captureScreen('family-empty', emptyStory, page => openTab(page, 'Family'));
 
 captureScreen('family-blended', blended, openTree);
 
@@ -85,18 +99,43 @@ captureScreen('family-overview', {}, async page => {
   await pressButton(page, 'Zoom out');
 });
 
-captureScreen(
-  'family-first-sibling',
-  { scenario: 'empty-story' },
-  async page => {
-    await openTab(page, 'Family');
-    await pressButton(page, 'Add yourself');
-    await page.getByLabel('Name', { exact: true }).fill('Margaret Hale');
-    await pressButton(page, 'Save');
-    await getPerson(page, 'Margaret').click();
-    await pressButton(page, 'Add a sibling');
-    await page.getByLabel('Name', { exact: true }).fill('Peter Hale');
-    await pressButton(page, 'Save');
-    await getPerson(page, 'Peter').waitFor();
-  },
+captureScreen('family-only-self', { ...emptyStory, isMain: true }, page =>
+  addSelf(page, 'Margaret Hale'),
 );
+
+captureScreen('family-first-sibling', emptyStory, addFirstSibling);
+
+captureScreen('family-unknown-parent', emptyStory, async page => {
+  await addFirstSibling(page);
+  await getPerson(page, 'Unknown parent').click({ delay: 900 });
+});
+
+captureScreen('family-long-name', emptyStory, async page => {
+  await addSelf(page, 'Dorothy Featherstonehaugh');
+  await pressButton(page, /^Details of/);
+});
+
+captureScreen('family-link', blended, async page => {
+  await openPersonSheet(page, 'Olive');
+  await pressButton(page, 'Link to your tree');
+});
+
+captureScreen('family-choose-person', blended, async page => {
+  await openPersonSheet(page, 'Margaret');
+  await pressButton(page, 'Add a partner');
+  await pressButton(page, 'Choose someone already in the tree');
+});
+
+captureScreen('family-without-self', blended, async page => {
+  await openPersonSheet(page, 'Margaret');
+  await pressButton(page, 'Edit Margaret Hale');
+  await pressButton(page, 'This isn’t me');
+  await pressButton(page, 'That’s not me');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Show as a tree');
+});
+
+captureScreen('family-nobody-found', blended, async page => {
+  await openList(page);
+  await page.getByLabel('Search your family').fill('Zebedee');
+});

@@ -31,4 +31,32 @@ captureScreen('present-slide', { isMain: true }, async page => {
   await pauseOnSlide(page, 1);
 });
 
+captureScreen('present-empty-scope', {}, async page => {
+  await pressButton(page, 'Present');
+  await pressButton(page, /^Show,/);
+  await page.getByRole('radio', { name: 'Between two dates' }).click();
+  await page.getByLabel('From year').fill('1900');
+  await page.getByLabel('To year').fill('1910');
+  await pressButton(page, 'Show these dates');
+});
+
+captureScreen('present-words', { scenario: 'blended-family' }, async page => {
+  await pressButton(page, 'Present');
+  await page.getByRole('radio', { name: 'Antique Gold' }).click();
+  await pauseOnSlide(page, 2);
+});
+
+captureScreen('present-closing', { scenario: 'blended-family' }, async page => {
+  await pressButton(page, 'Present');
+  await page.getByRole('radio', { name: 'Midnight & Rose Gold' }).click();
+  await pressButton(page, 'Start');
+  await page.getByRole('button', { name: 'Watch again' }).waitFor();
+});
+
+captureScreen('share-card-words', {}, async page => {
+  await openShareCard(page);
+  await page.getByRole('radio', { name: 'Words only' }).click();
+  await page.getByRole('radio', { name: 'Oxblood & Silver' }).click();
+});
+
 captureScreen('share-card', { isMain: true }, openShareCard);

@@ -44,6 +44,11 @@ for (const [scenario, heading] of [
   );
 }
 
+captureScreen('cloud-server-menu', EMPTY_STORY, async page => {
+  await openCloudSettings(page);
+  await page.getByRole('radio', { name: 'A family server' }).click();
+});
+
 captureScreen('cloud-server-setup', EMPTY_STORY, openServerSetup);
 
 captureScreen(

@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Lock from 'lucide-react-native/icons/lock';
+import Mail from 'lucide-react-native/icons/mail';
+import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { getCoverText } from '@/domain/storybook';
 import { formatCount, joinDetails } from '@/domain/text';
 import type { StorybookOptionsState } from '@/hooks/storybook/use-storybook-options';
@@ -23,11 +26,13 @@ const PAPER_SIZES = [
 const QUALITIES = [
   {
     value: 'print',
+    icon: Printer,
     title: 'Print quality',
     subtitle: 'The sharpest photos, in a large file',
   },
   {
     value: 'email',
+    icon: Mail,
     title: 'Small enough to email',
     subtitle: 'Best for reading on a screen',
   },
@@ -63,13 +68,15 @@ export function StorybookOptionsForm({
           onChange={coverStyle => changeOptions({ coverStyle })}
           previewText={getCoverText(storyName, firstYear)}
         />
-        <SegmentedControl
-          label="Paper size"
-          options={PAPER_SIZES}
-          value={options.paperSize}
-          onChange={paperSize => changeOptions({ paperSize })}
-        />
         <ListGroup>
+          <View className="p-3">
+            <SegmentedControl
+              label="Paper size"
+              options={PAPER_SIZES}
+              value={options.paperSize}
+              onChange={paperSize => changeOptions({ paperSize })}
+            />
+          </View>
           {QUALITIES.map(({ value, ...row }) => (
             <ChoiceRow
               key={value}
@@ -78,9 +85,7 @@ export function StorybookOptionsForm({
               onPress={() => changeOptions({ quality: value })}
             />
           ))}
-        </ListGroup>
-        {privateMomentCount > 0 && (
-          <ListGroup>
+          {privateMomentCount > 0 && (
             <SwitchRow
               icon={Lock}
               title="Include Private moments"
@@ -88,8 +93,8 @@ export function StorybookOptionsForm({
               isOn={options.includesPrivate}
               onChange={includesPrivate => changeOptions({ includesPrivate })}
             />
-          </ListGroup>
-        )}
+          )}
+        </ListGroup>
       </ScreenBody>
       <ScreenFooter>
         <Text

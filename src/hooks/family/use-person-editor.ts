@@ -22,6 +22,7 @@ import { addRelative, linkRelative } from '@/lib/family/relatives';
 import { addSelf, savePerson } from '@/lib/family/save-person';
 import { importPickedPhoto } from '@/lib/photos/import-photo';
 import type { StackParams } from '@/navigation/routes';
+import { showNotice } from '@/stores/notices';
 import { runWithPremiumOffer } from '@/stores/premium-store';
 import { useActiveStory } from '../stories/use-active-story';
 import { useConfirmLeave } from '../use-confirm-leave';
@@ -101,7 +102,10 @@ export function usePersonEditor(
         return addRelative(services, input, placementState.placement);
       return (params.mode === 'self' ? addSelf : savePerson)(services, input);
     });
-    if (isSaved) closeEditor();
+    if (!isSaved) return;
+    closeEditor();
+    // A large tree can draw the new relative off screen.
+    if (placementState) showNotice(`${input.name} is in your tree.`);
   }
 
   const { mutate, isPending } = useMutation({

@@ -9,6 +9,7 @@ import type { FamilyRuleError } from '@/domain/family/validate-relation';
 import type { Person } from '@/domain/person';
 import type { FamilyDetails } from '@/hooks/family/use-family';
 import type { PlacementState } from '@/hooks/family/use-person-editor';
+import { Button } from '../../ui/Button';
 import { FieldError } from '../../ui/FieldError';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
@@ -157,6 +158,14 @@ function PersonChoiceRow(props: PersonChoiceRowProps): ReactNode {
           role="radio"
           selectedIds={person ? [person.id] : []}
           excludedId={excludedId}
+          action={
+            <Button
+              label="Close"
+              variant="secondary"
+              size="compact"
+              onPress={() => setIsOpen(false)}
+            />
+          }
           onSelect={selected => {
             setIsOpen(false);
             onSelect(selected);
