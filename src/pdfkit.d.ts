@@ -20,7 +20,7 @@ declare module 'pdfkit' {
   }
 
   /** An indirect object. `id` is its object number. */
-  interface Reference {
+  export interface Reference {
     id: number;
     end(stream: string): void;
   }

@@ -17,18 +17,22 @@ const HERMES_PATH = path.join(
 
 /**
  * Calls the `runWorkload` export of the TypeScript file at `entryPath` on the
- * Hermes VM, and returns its result, which may be a promise of any JSON value.
+ * Hermes VM with `input`, and returns its result or the value of its promise. Both are JSON.
  * The file and its imports can use neither Node nor React Native.
  */
 export async function runOnHermes<Result>(
   entryPath: string,
   resultSchema: ZodType<Result>,
+  input: unknown = null,
 ): Promise<Result> {
   const script = await transpileScript(await bundleWorkload(entryPath));
   const directory = await mkdtemp(path.join(tmpdir(), 'heartwood-hermes-'));
   try {
     const scriptPath = path.join(directory, 'workload.js');
-    await writeFile(scriptPath, script);
+    await writeFile(
+      scriptPath,
+      `var input = ${JSON.stringify(input)};\n${script}`,
+    );
     const { stdout } = await promisify(execFile)(HERMES_PATH, [
       '-O',
       '-w',
@@ -46,7 +50,7 @@ async function bundleWorkload(entryPath: string): Promise<string> {
   const contents = `
     import { runWorkload } from ${JSON.stringify(entryPath)};
     Array.prototype.at ??= function (index) { return this[index < 0 ? this.length + index : index]; };
-    Promise.resolve().then(runWorkload).then(
+    Promise.resolve().then(() => runWorkload(globalThis.input)).then(
       result => print(JSON.stringify(result)),
       error => setTimeout(() => { throw error; }, 0),
     );`;
@@ -54,6 +58,9 @@ async function bundleWorkload(entryPath: string): Promise<string> {
     stdin: { contents, resolveDir: PROJECT_DIRECTORY },
     tsconfig: path.join(PROJECT_DIRECTORY, 'tsconfig.json'),
     bundle: true,
+    // A package's browser variant may need globals that Hermes lacks.
+    platform: 'neutral',
+    mainFields: ['module', 'main'],
     format: 'iife',
     target: 'es2020',
     write: false,

@@ -7,12 +7,14 @@ import {
   openSync,
   readSync,
   statSync,
+  writeFile,
 } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { setImmediate } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
+import { promisify } from 'node:util';
 import { chunk } from 'es-toolkit';
 import type { FileInfo, FileSystem } from '@/services/file-system';
 import { DEVICE_DIRECTORIES } from '../device-directories';
@@ -49,14 +51,14 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
       return new Uint8Array(buffer, byteOffset, length);
     },
     readRange: (filePath, offset, length) =>
-      runInNextTurn(() => readRange(resolve(filePath), offset, length)),
+      runInNextTurn(() =>
+        readInto(new Uint8Array(length), resolve(filePath), offset),
+      ),
     writeBytes: (filePath, bytes) => fs.writeFile(resolve(filePath), bytes),
     appendBytes: (filePath, bytes) =>
       runInNextTurn(() => appendFileSync(resolve(filePath), bytes)),
     appendFile: (filePath, source, sourceOffset) =>
-      runInNextTurn(() =>
-        appendFile(resolve(filePath), resolve(source), sourceOffset),
-      ),
+      appendFile(resolve(filePath), resolve(source), sourceOffset),
     copyFile: (source, target) => fs.copyFile(resolve(source), resolve(target)),
     moveFile: (source, target) => fs.rename(resolve(source), resolve(target)),
     deletePath: filePath =>
@@ -104,46 +106,42 @@ async function listDirectory(hostPath: string): Promise<FileInfo[]> {
   return entries.filter(entry => entry !== null);
 }
 
-function readRange(
+/** Returns the part of `buffer` that the file filled. */
+function readInto(
+  buffer: Uint8Array,
   hostPath: string,
-  offset: number,
-  length: number,
+  position: number,
 ): Uint8Array {
-  const bytes = new Uint8Array(length);
-  const byteCount = withOpenFile(hostPath, 'r', file =>
-    readSync(file, bytes, { position: offset }),
-  );
-  return bytes.subarray(0, byteCount);
+  const descriptor = openSync(hostPath, 'r');
+  try {
+    return buffer.subarray(0, readSync(descriptor, buffer, { position }));
+  } finally {
+    closeSync(descriptor);
+  }
 }
 
-/** Node has no file-to-file append. One shared buffer keeps the copy free of garbage. */
-const copyBuffer = new Uint8Array(256 * 1024);
+const appendToDescriptor = promisify(writeFile);
 
-function appendFile(
+/** Node has no file-to-file append. Reusing the buffer keeps the copy free of garbage. */
+const spareBuffers: Uint8Array[] = [];
+const COPY_BUFFER_BYTE_COUNT = 2 * 1024 * 1024;
+
+/** Returns while another thread writes, as the phone's native call does. */
+async function appendFile(
   hostPath: string,
   sourceHostPath: string,
   sourceOffset: number,
-): void {
-  withOpenFile(sourceHostPath, 'r', source =>
-    withOpenFile(hostPath, 'a', target => {
-      for (let position = sourceOffset; ; position += copyBuffer.length) {
-        const byteCount = readSync(source, copyBuffer, { position });
-        appendFileSync(target, copyBuffer.subarray(0, byteCount));
-        if (byteCount < copyBuffer.length) return;
-      }
-    }),
-  );
-}
-
-function withOpenFile<Result>(
-  hostPath: string,
-  flags: 'r' | 'a',
-  callback: (descriptor: number) => Result,
-): Result {
-  const descriptor = openSync(hostPath, flags);
+): Promise<void> {
+  const buffer = spareBuffers.pop() ?? new Uint8Array(COPY_BUFFER_BYTE_COUNT);
+  const target = openSync(hostPath, 'a');
   try {
-    return callback(descriptor);
+    for (let position = sourceOffset; ; position += buffer.length) {
+      const bytes = readInto(buffer, sourceHostPath, position);
+      await appendToDescriptor(target, bytes);
+      if (bytes.length < buffer.length) return;
+    }
   } finally {
-    closeSync(descriptor);
+    closeSync(target);
+    spareBuffers.push(buffer);
   }
 }

@@ -1,5 +1,5 @@
 import { groupBy } from 'es-toolkit';
-import { listMoments } from '@/db/repositories/moments';
+import { countMoments, listMoments } from '@/db/repositories/moments';
 import {
   formatDecade,
   formatMomentDate,
@@ -21,7 +21,11 @@ import { getCoverText, type BookCoverText } from '@/domain/storybook';
 import { joinDetails } from '@/domain/text';
 import type { FileSystem } from '@/services/file-system';
 import type { AppServices } from '../app-services';
-import { throwIfCancelled } from '../cancellation';
+import {
+  throwIfCancelled,
+  yieldToEventLoop,
+  type TaskOptions,
+} from '../cancellation';
 import { readFamily } from '../family/read-family';
 import { getPhotoPath } from '../photos/photo-files';
 import type { BookPhoto } from './layout/page';
@@ -61,9 +65,9 @@ export async function readBookContent(
   services: ContentServices,
   story: Pick<Story, 'id' | 'name'>,
   options: { includesPrivate: boolean },
-  signal: AbortSignal,
+  task: TaskOptions,
 ): Promise<BookContent> {
-  const moments = await readBookMoments(services, story.id, options, signal);
+  const moments = await readBookMoments(services, story.id, options, task);
   const { people, relations } = await services.database.read(connection =>
     readFamily(connection, story.id),
   );
@@ -94,13 +98,14 @@ async function readBookMoments(
   { database, fileSystem }: ContentServices,
   storyId: string,
   options: { includesPrivate: boolean },
-  signal: AbortSignal,
+  { signal, onProgress }: TaskOptions,
 ): Promise<BookMoment[]> {
   const findPhoto = await createPhotoFinder(fileSystem);
   // One read holds the database for all the batches, so sync cannot shift them.
   return database.read(async connection => {
+    const momentCount = await countMoments(connection, { storyId });
     const moments = [];
-    for (let offset = 0; ; offset += BATCH_SIZE) {
+    for (let offset = 0; offset < momentCount; offset += BATCH_SIZE) {
       throwIfCancelled(signal);
       const batch = await listMoments(
         connection,
@@ -110,8 +115,10 @@ async function readBookMoments(
       for (const moment of filterShareable(batch, options)) {
         moments.push(toBookMoment(moment, findPhoto));
       }
-      if (batch.length < BATCH_SIZE) return moments;
+      onProgress((offset + batch.length) / momentCount);
+      await yieldToEventLoop();
     }
+    return moments;
   });
 }
 

@@ -2,6 +2,7 @@ import { memoize, sumBy, uniq } from 'es-toolkit';
 import { listBookMoments, type BookContent } from './book-content';
 import { isPlainText, splitClusters } from './fonts/characters';
 import type { FontSet } from './fonts/font-set';
+import type { Steps } from './time-slicing';
 
 /** A moment, a person or the story's name, with the clusters that may need a fallback font. */
 export interface TextSource {
@@ -18,9 +19,7 @@ export interface Omissions {
   missingPhotoCount: number;
 }
 
-export function* listTextSources(
-  content: BookContent,
-): Generator<void, TextSource[]> {
+export function* listTextSources(content: BookContent): Steps<TextSource[]> {
   const { title } = content.cover;
   const candidates = [
     { kind: 'story', id: 'story', name: title, texts: [title] } as const,
@@ -50,7 +49,7 @@ export function* findOmissions(
   content: BookContent,
   sources: TextSource[],
   fontSet: FontSet,
-): Generator<void, Omissions | null> {
+): Steps<Omissions | null> {
   const canPrint = memoize((cluster: string) => fontSet.canPrint(cluster));
   const unprintableSources = [];
   for (const source of sources) {
@@ -67,9 +66,7 @@ export function* findOmissions(
     : null;
 }
 
-export function* listClusters(
-  sources: TextSource[],
-): Generator<void, string[]> {
+export function* listClusters(sources: TextSource[]): Steps<string[]> {
   const clusters = new Set<string>();
   for (const source of sources) {
     for (const cluster of source.clusters) clusters.add(cluster);

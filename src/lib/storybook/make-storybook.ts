@@ -10,8 +10,11 @@ import {
   type Omissions,
 } from './find-omissions';
 import { FontSet } from './fonts/font-set';
+import { createProgressReporter } from './progress';
 import { runInSlices } from './time-slicing';
 import { writeStorybook, type StorybookFile } from './write-storybook';
+
+const STAGE_WEIGHTS = { reading: 1, writing: 9 };
 
 export interface StorybookRequest {
   story: Pick<Story, 'id' | 'name'>;
@@ -31,21 +34,28 @@ export async function makeStorybook(
     'assetReader' | 'clock' | 'database' | 'fileSystem' | 'imageProcessor'
   >,
   { story, options, acceptsOmissions }: StorybookRequest,
-  task: TaskOptions,
+  { signal, onProgress }: TaskOptions,
 ): Promise<StorybookResult> {
-  const content = await readBookContent(services, story, options, task.signal);
-  const sources = await runInSlices(listTextSources(content), task.signal);
+  const reportProgress = createProgressReporter(STAGE_WEIGHTS, onProgress);
+  const content = await readBookContent(services, story, options, {
+    signal,
+    onProgress: progress => reportProgress('reading', progress),
+  });
+  reportProgress('reading', 1);
+  const sources = await runInSlices(listTextSources(content), signal);
   const fontSet = new FontSet(services.assetReader);
-  await fontSet.loadFonts(
-    await runInSlices(listClusters(sources), task.signal),
-  );
+  await fontSet.loadFonts(await runInSlices(listClusters(sources), signal));
 
   const omissions = await runInSlices(
     findOmissions(content, sources, fontSet),
-    task.signal,
+    signal,
   );
   if (omissions && !acceptsOmissions) return { kind: 'omissions', omissions };
 
-  const request = { content, fontSet, preferences: options };
-  return { kind: 'file', file: await writeStorybook(services, request, task) };
+  const file = await writeStorybook(
+    services,
+    { content, fontSet, preferences: options },
+    { signal, onProgress: progress => reportProgress('writing', progress) },
+  );
+  return { kind: 'file', file };
 }

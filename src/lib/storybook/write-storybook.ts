@@ -1,23 +1,23 @@
-import { chunk } from 'es-toolkit';
 import type { StorybookPreferences } from '@/domain/storybook';
 import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
 import { createWorkDirectory, toFileName } from '../files/export-files';
-import type { BookContent } from './book-content';
+import { listBookMoments, type BookContent } from './book-content';
 import type { FontSet } from './fonts/font-set';
 import { layoutStorybook } from './layout/layout-storybook';
-import type { Page } from './layout/page';
-import { computeEmailDpi, downsamplePhoto } from './pdf/email-photos';
-import { readStrippedJpeg } from './pdf/jpeg';
-import { PdfCanvas, type PhotoPlaceholder } from './pdf/pdf-canvas';
-import { PdfFile } from './pdf/pdf-file';
-import { PhotoUpdate } from './pdf/photo-update';
+import type { BookPhoto, Page } from './layout/page';
+import { createPhotoDownsampler } from './pdf/email-photos';
+import { readStrippedJpeg, type LoadJpeg } from './pdf/jpeg';
+import { PdfAssembler } from './pdf/pdf-assembler';
+import { PdfCanvas } from './pdf/pdf-canvas';
 import { forEachPrefetched } from './prefetch';
-import { runInSlices } from './time-slicing';
+import { createProgressReporter } from './progress';
+import { runInSlices, runSlice, type Steps } from './time-slicing';
 
-const PAGES_PER_FLUSH = 16;
 /** At email quality, each of these photos is being decoded. */
 const PHOTO_PREFETCH_COUNT = 3;
+/** About as long as the file system takes to copy a photo. */
+const COPY_DURATION_MS = 1;
 
 type WriteServices = Pick<AppServices, 'fileSystem' | 'imageProcessor'>;
 
@@ -37,13 +37,6 @@ export interface StorybookFile {
   damagedPhotoCount: number;
 }
 
-/** The PDF being written. Each page and each photo is one step. */
-interface Output {
-  file: PdfFile;
-  directory: string;
-  finishStep: () => void;
-}
-
 /** Writes the PDF into the cache. Failure or cancellation leaves no file. */
 export async function writeStorybook(
   services: WriteServices,
@@ -52,120 +45,145 @@ export async function writeStorybook(
 ): Promise<StorybookFile> {
   const directory = await createWorkDirectory(services.fileSystem);
   try {
-    return await writePdf(services, request, directory, task);
+    return await new BookWriter(services, request, directory, task).writePdf();
   } catch (error) {
     await services.fileSystem.deletePath(directory);
     throw error;
   }
 }
 
-async function writePdf(
-  services: WriteServices,
-  { content, fontSet, preferences }: WriteRequest,
-  directory: string,
-  task: TaskOptions,
-): Promise<StorybookFile> {
-  const path = `${directory}/${toFileName(content.cover.title, 'pdf')}`;
-  const file = new PdfFile(services.fileSystem, path);
-  const canvas = new PdfCanvas(fontSet, {
-    title: content.cover.title,
-    isCompressed: preferences.quality === 'email',
-    onData: bytes => file.queueBytes(bytes),
-  });
-  await runInSlices(canvas.prepareFonts(), task.signal);
-  const pages = await runInSlices(
-    layoutStorybook(content, preferences, (text, style) =>
-      canvas.measureText(text, style),
-    ),
-    task.signal,
-  );
+/** Lays out and draws the pages while the file system copies the photos. */
+class BookWriter {
+  private readonly path: string;
+  private readonly temporaryDirectory: string;
+  private readonly photos: BookPhoto[];
+  /** The layout has about one step for each moment and each person. */
+  private readonly layoutStepCount: number;
+  private readonly assembler: PdfAssembler;
+  private readonly canvas: PdfCanvas;
+  private readonly reportProgress: (
+    stage: 'layout' | 'drawing' | 'photos',
+    stageProgress: number,
+  ) => void;
 
-  const output = { file, directory, finishStep: trackProgress(pages, task) };
-  await writePages(canvas, pages, output, task.signal);
-  const damagedPhotoCount = await writePhotos(
-    services,
-    canvas.placeholders,
-    preferences,
-    output,
-  );
-  await file.verifySize();
-  throwIfCancelled(task.signal);
-  return {
-    directory,
-    path,
-    pageCount: pages.length,
-    byteCount: file.byteCount,
-    damagedPhotoCount,
-  };
-}
+  constructor(
+    private readonly services: WriteServices,
+    private readonly request: WriteRequest,
+    private readonly directory: string,
+    private readonly task: TaskOptions,
+  ) {
+    const { content, fontSet, preferences } = request;
+    const moments = listBookMoments(content);
+    this.path = `${directory}/${toFileName(content.cover.title, 'pdf')}`;
+    this.temporaryDirectory = `${directory}/parts`;
+    this.photos = moments.flatMap(moment => moment.photos);
+    this.layoutStepCount = 1 + moments.length + content.family.nodes.length;
+    this.assembler = new PdfAssembler(services.fileSystem, {
+      outputPath: this.path,
+      temporaryPath: `${this.temporaryDirectory}/pages`,
+    });
+    this.canvas = new PdfCanvas(fontSet, {
+      title: content.cover.title,
+      isCompressed: preferences.quality === 'email',
+      onData: bytes => this.assembler.queueBytes(bytes),
+    });
+    this.reportProgress = createProgressReporter(
+      {
+        layout: this.layoutStepCount,
+        drawing: this.layoutStepCount,
+        photos: this.photos.length,
+      },
+      task.onProgress,
+    );
+  }
 
-function trackProgress(
-  pages: Page[],
-  { signal, onProgress }: TaskOptions,
-): Output['finishStep'] {
-  const photos = pages.flatMap(page =>
-    page.elements.filter(({ kind }) => kind === 'photo'),
-  );
-  const stepCount = pages.length + photos.length;
-  let finishedCount = 0;
-  return () => {
-    // Whole percents spare the screen a render for each of thousands of steps.
-    onProgress(Math.floor((100 * ++finishedCount) / stepCount) / 100);
+  async writePdf(): Promise<StorybookFile> {
+    const { assembler, canvas, directory, path } = this;
+    const { fileSystem } = this.services;
+    const { signal } = this.task;
+    await fileSystem.createDirectory(this.temporaryDirectory);
+    await runInSlices(canvas.addPlaceholders(this.photos), signal);
+    assembler.endHead();
+
+    const { pageSteps, loadJpeg } = await this.planWork();
+    const damagedPhotoCount = await this.writePhotos(loadJpeg, pageSteps);
+    await runInSlices(pageSteps, signal, () => assembler.flushPages());
+    await canvas.endDocument();
+    const byteCount = await assembler.finish();
+    await fileSystem.deletePath(this.temporaryDirectory);
     throwIfCancelled(signal);
-  };
-}
+    const { pageCount } = canvas;
+    return { directory, path, pageCount, byteCount, damagedPhotoCount };
+  }
 
-/** pdfkit's browser stream has no backpressure, so the pages are flushed in batches. */
-async function writePages(
-  canvas: PdfCanvas,
-  pages: Page[],
-  { file, finishStep }: Output,
-  signal: AbortSignal,
-): Promise<void> {
-  function* drawPages(batch: Page[]): Generator<void, void> {
-    for (const page of batch) {
-      canvas.drawPage(page);
-      finishStep();
+  /** At email quality the layout comes first, because it decides each photo's size. */
+  private async planWork(): Promise<{ pageSteps: Steps; loadJpeg: LoadJpeg }> {
+    const { services, temporaryDirectory } = this;
+    if (this.request.preferences.quality === 'print') {
+      return {
+        pageSteps: this.layoutAndDrawPages(),
+        loadJpeg: ({ path }) => readStrippedJpeg(services.fileSystem, path),
+      };
+    }
+    const pages = await runInSlices(this.layoutPages(), this.task.signal);
+    return {
+      pageSteps: this.drawPages(pages),
+      loadJpeg: createPhotoDownsampler(services, pages, temporaryDirectory),
+    };
+  }
+
+  /** Advances `pageSteps` during each copy. Returns the number of damaged photos. */
+  private async writePhotos(
+    loadJpeg: LoadJpeg,
+    pageSteps: Steps,
+  ): Promise<number> {
+    const { assembler, canvas, photos } = this;
+    let finishedCount = 0;
+    let damagedCount = 0;
+    await forEachPrefetched(
+      photos,
+      PHOTO_PREFETCH_COUNT,
+      loadJpeg,
+      async (photo, jpeg) => {
+        if (jpeg) {
+          await assembler.appendPhoto(canvas.getObjectNumber(photo), jpeg, () =>
+            runSlice(pageSteps, COPY_DURATION_MS),
+          );
+          await assembler.flushPages();
+        } else {
+          damagedCount++;
+        }
+        this.reportProgress('photos', ++finishedCount / photos.length);
+        throwIfCancelled(this.task.signal);
+      },
+    );
+    return damagedCount;
+  }
+
+  private *layoutAndDrawPages(): Steps {
+    yield* this.drawPages(yield* this.layoutPages());
+  }
+
+  private *layoutPages(): Steps<Page[]> {
+    const { content, preferences } = this.request;
+    yield* this.canvas.prepareFonts();
+    const steps = layoutStorybook(content, preferences, (text, style) =>
+      this.canvas.measureText(text, style),
+    );
+    for (let stepCount = 1; ; stepCount++) {
+      const step = steps.next();
+      const progress = step.done ? 1 : stepCount / this.layoutStepCount;
+      this.reportProgress('layout', progress);
+      if (step.done) return step.value;
       yield;
     }
   }
-  for (const batch of chunk(pages, PAGES_PER_FLUSH)) {
-    await runInSlices(drawPages(batch), signal);
-    await file.flushChunks();
-  }
-  await canvas.endDocument();
-}
 
-/** Returns the number of damaged photos, whose placeholders stay. */
-async function writePhotos(
-  services: WriteServices,
-  placeholders: PhotoPlaceholder[],
-  { quality }: StorybookPreferences,
-  { file, directory, finishStep }: Output,
-): Promise<number> {
-  const { fileSystem } = services;
-  const dpi = computeEmailDpi(placeholders.map(({ element }) => element));
-  const resizedDirectory = `${directory}/resized`;
-  await fileSystem.createDirectory(resizedDirectory);
-  const update = await PhotoUpdate.start(file);
-  let damagedPhotoCount = 0;
-  await forEachPrefetched(
-    placeholders,
-    PHOTO_PREFETCH_COUNT,
-    ({ element, objectNumber }) =>
-      quality === 'email'
-        ? downsamplePhoto(services, element, {
-            dpi,
-            outputPath: `${resizedDirectory}/${objectNumber}.jpg`,
-          })
-        : readStrippedJpeg(fileSystem, element.photo.path),
-    async ({ objectNumber }, jpeg) => {
-      if (jpeg) await update.replaceImage(objectNumber, jpeg);
-      else damagedPhotoCount++;
-      finishStep();
-    },
-  );
-  await update.finish();
-  await fileSystem.deletePath(resizedDirectory);
-  return damagedPhotoCount;
+  private *drawPages(pages: Page[]): Steps {
+    for (const [index, page] of pages.entries()) {
+      this.canvas.drawPage(page);
+      this.reportProgress('drawing', (index + 1) / pages.length);
+      yield;
+    }
+  }
 }

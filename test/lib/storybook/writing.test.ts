@@ -27,10 +27,10 @@ async function createStoryWithPhotos(photoCount: number) {
   return story;
 }
 
-it('starts writing the file before the last page is drawn', async () => {
+it('flushes a long book before its last page is drawn', async () => {
   const story = await createTestStory();
-  for (const year of range(1910, 2020, 10)) {
-    await addMoment(story, { startDate: `${year}-01-01` });
+  for (const _ of range(12)) {
+    await addMoment(story, { text: 'a\n'.repeat(1000) });
   }
   const appendBytes = jest.spyOn(story.fileSystem, 'appendBytes');
   const appendCounts: number[] = [];
@@ -60,6 +60,18 @@ it('reports progress that rises to 1', async () => {
 
   expect(values).toEqual(values.toSorted((first, second) => first - second));
   expect(values.at(-1)).toBe(1);
+});
+
+it('reports progress before it reads a font', async () => {
+  const story = await createFiveDecadeStory();
+  const readAsset = jest.spyOn(story.assetReader, 'readAsset');
+  const readCounts: number[] = [];
+
+  await makeBookFile(story, {
+    onProgress: () => readCounts.push(readAsset.mock.calls.length),
+  });
+
+  expect(readCounts[0]).toBe(0);
 });
 
 it.each([0.5, 1])(

@@ -6,6 +6,7 @@ import {
   TEXT_STYLES,
 } from '@/theme/storybook-theme';
 import type { BookContent } from '../book-content';
+import type { Steps } from '../time-slicing';
 import { layoutTreePages, TREE_HEADING } from '../tree/tree-pages';
 import { layoutChapterOpener, toChapterHeading } from './chapter-opener';
 import { layoutContentsPage, paginateContents } from './contents-pages';
@@ -24,15 +25,12 @@ import { layoutLine, truncateText } from './text';
 const MARGINS = { side: 62, top: 62, bottom: 74 };
 const FOOTER_OFFSET = 48;
 
-/** Yields after each small step, so that the caller can let the UI run. */
-type LayoutSteps<Result> = Generator<void, Result>;
-
 /** A pure function from a story to its pages. The cover is page 1. */
 export function* layoutStorybook(
   content: BookContent,
   preferences: StorybookPreferences,
   measureText: MeasureText,
-): LayoutSteps<Page[]> {
+): Steps<Page[]> {
   const context = createContext(preferences, measureText);
   const theme = COVER_THEMES[preferences.coverStyle];
   const contentsGroups = paginateContents(listHeadings(content), context);
@@ -91,7 +89,7 @@ function listHeadings({ chapters, family }: BookContent): Heading[] {
 function* layoutChapters(
   { chapters }: BookContent,
   context: LayoutContext,
-): LayoutSteps<Page[]> {
+): Steps<Page[]> {
   const pages = [];
   for (const [index, chapter] of chapters.entries()) {
     const paginator = new MomentPaginator(context);
@@ -123,7 +121,7 @@ function* layoutContents(
   groups: Heading[][],
   pageNumbers: Map<string, number>,
   context: LayoutContext,
-): LayoutSteps<Page[]> {
+): Steps<Page[]> {
   const pages = [];
   for (const [index, headings] of groups.entries()) {
     const entries = headings.map(heading => {
@@ -141,7 +139,7 @@ function* addFooters(
   pages: Page[],
   title: string,
   context: LayoutContext,
-): LayoutSteps<Page[]> {
+): Steps<Page[]> {
   const shortTitle = truncateText(
     title,
     { style: TEXT_STYLES.footer, width: context.body.width * 0.8 },

@@ -1,5 +1,6 @@
 import type { FileSystem } from '@/services/file-system';
 import { concatBytes } from '../../bytes';
+import type { BookPhoto } from '../layout/page';
 
 const START_OF_IMAGE = 0xffd8;
 const START_OF_SCAN = 0xffda;
@@ -12,6 +13,13 @@ const FRAME_BYTE_COUNT = 10;
 /** Covers the header of any file that import writes. */
 const USUAL_HEADER_BYTE_COUNT = 8 * 1024;
 
+const RGB_COLOR_SPACE = '/DeviceRGB';
+/** By component count. A CMYK JPEG stores inverted values. */
+const OTHER_COLOR_SPACES: Record<number, string> = {
+  1: '/DeviceGray',
+  4: '/DeviceCMYK /Decode [1 0 1 0 1 0 1 0]',
+};
+
 interface JpegFrame {
   width: number;
   height: number;
@@ -23,8 +31,11 @@ export interface StrippedJpeg extends JpegFrame {
   path: string;
   prefix: Uint8Array;
   bodyOffset: number;
-  byteCount: number;
+  bodyByteCount: number;
 }
+
+/** Resolves with null for a damaged photo. */
+export type LoadJpeg = (photo: BookPhoto) => Promise<StrippedJpeg | null>;
 
 /** Reads only the header. Returns null when the file is missing or its header is damaged. */
 export async function readStrippedJpeg(
@@ -37,13 +48,21 @@ export async function readStrippedJpeg(
     parseHeader(await fileSystem.readRange(path, 0, USUAL_HEADER_BYTE_COUNT)) ??
     parseHeader(await fileSystem.readBytes(path));
   if (!header) return null;
-  const byteCount = header.prefix.length + file.size - header.bodyOffset;
-  return { ...header, path, byteCount };
+  return { ...header, path, bodyByteCount: file.size - header.bodyOffset };
+}
+
+export function formatImageDictionary(jpeg: StrippedJpeg): string {
+  const colorSpace = OTHER_COLOR_SPACES[jpeg.componentCount] ?? RGB_COLOR_SPACE;
+  return [
+    '<< /Type /XObject /Subtype /Image /Filter /DCTDecode /BitsPerComponent 8',
+    `/Width ${jpeg.width} /Height ${jpeg.height} /ColorSpace ${colorSpace}`,
+    `/Length ${jpeg.prefix.length + jpeg.bodyByteCount} >>`,
+  ].join('\n');
 }
 
 function parseHeader(
   bytes: Uint8Array,
-): Omit<StrippedJpeg, 'path' | 'byteCount'> | null {
+): Omit<StrippedJpeg, 'path' | 'bodyByteCount'> | null {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   if (bytes.length < 2 || view.getUint16(0) !== START_OF_IMAGE) return null;
 

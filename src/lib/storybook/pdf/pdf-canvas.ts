@@ -1,8 +1,9 @@
 import { round, sumBy } from 'es-toolkit';
-import { PDFDocument, type Outline } from 'pdfkit';
+import { PDFDocument, type Outline, type Reference } from 'pdfkit';
 import { TEXT_STYLES, type TextStyle } from '@/theme/storybook-theme';
 import type { FontSet, TextRun } from '../fonts/font-set';
 import type {
+  BookPhoto,
   Heading,
   Page,
   PageElement,
@@ -10,18 +11,13 @@ import type {
   PhotoElement,
   TextElement,
 } from '../layout/page';
+import type { Steps } from '../time-slicing';
 
 /** The distance from the middle of a line box down to its baseline, in ems. */
 const BASELINE_OFFSET = 0.35;
 
 /** One light gray pixel, in ASCIIHexDecode's encoding. */
 const PLACEHOLDER_PIXEL = 'EE>';
-
-/** An image object that stands where a photo goes, until `PhotoUpdate` replaces it. */
-export interface PhotoPlaceholder {
-  element: PhotoElement;
-  objectNumber: number;
-}
 
 interface CanvasOptions {
   title: string;
@@ -32,11 +28,10 @@ interface CanvasOptions {
 
 /** Draws laid-out pages through pdfkit. */
 export class PdfCanvas {
-  /** In ascending order of `objectNumber`. */
-  readonly placeholders: PhotoPlaceholder[] = [];
+  pageCount = 0;
+  private readonly placeholders = new Map<BookPhoto, Reference>();
   private readonly document: PDFDocument;
   private chapterOutline: Outline;
-  private pageCount = 0;
   /** The fill color, while only text has been drawn since it was set. */
   private textColor: string | null = null;
 
@@ -60,8 +55,30 @@ export class PdfCanvas {
     }
   }
 
+  /** Adds an image object for each photo, which `PdfAssembler` replaces unless the photo is damaged. */
+  *addPlaceholders(photos: BookPhoto[]): Steps {
+    for (const photo of photos) {
+      const image = this.document.ref({
+        Type: 'XObject',
+        Subtype: 'Image',
+        Width: 1,
+        Height: 1,
+        BitsPerComponent: 8,
+        ColorSpace: 'DeviceGray',
+        Filter: 'ASCIIHexDecode',
+      });
+      image.end(PLACEHOLDER_PIXEL);
+      this.placeholders.set(photo, image);
+      yield;
+    }
+  }
+
+  getObjectNumber(photo: BookPhoto): number {
+    return this.getPlaceholder(photo).id;
+  }
+
   /** A font's tables are parsed on first use, and one moment would parse three fonts in a step. */
-  *prepareFonts(): Generator<void, void> {
+  *prepareFonts(): Steps {
     const { label, momentTitle, body } = TEXT_STYLES;
     for (const style of [label, momentTitle, body]) {
       this.measureText('A', style);
@@ -106,7 +123,7 @@ export class PdfCanvas {
         this.drawText(element);
         return;
       case 'photo':
-        this.drawPlaceholder(element);
+        this.drawPhoto(element);
         return;
       case 'gradient':
         this.drawGradient(element);
@@ -163,20 +180,15 @@ export class PdfCanvas {
     return width + style.letterSpacing * text.length;
   }
 
-  private drawPlaceholder(element: PhotoElement): void {
-    const { document } = this;
-    const image = document.ref({
-      Type: 'XObject',
-      Subtype: 'Image',
-      Width: 1,
-      Height: 1,
-      BitsPerComponent: 8,
-      ColorSpace: 'DeviceGray',
-      Filter: 'ASCIIHexDecode',
-    });
-    image.end(PLACEHOLDER_PIXEL);
-    this.placeholders.push({ element, objectNumber: image.id });
+  private getPlaceholder(photo: BookPhoto): Reference {
+    const image = this.placeholders.get(photo);
+    if (!image) throw new Error(`photo ${photo.path} has no placeholder`);
+    return image;
+  }
 
+  private drawPhoto(element: PhotoElement): void {
+    const { document } = this;
+    const image = this.getPlaceholder(element.photo);
     const name = `Photo${image.id}`;
     const { x, y, width, height } = element;
     document.page.xobjects[name] = image;

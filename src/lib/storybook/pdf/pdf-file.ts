@@ -1,11 +1,11 @@
 import type { FileSystem } from '@/services/file-system';
 import { concatBytes } from '../../bytes';
-import type { StrippedJpeg } from './jpeg';
 
 /** A file that is written from front to back. Small chunks wait in memory until a flush. */
 export class PdfFile {
   /** Includes the queued chunks, so it is the offset of the next byte. */
   byteCount = 0;
+  queuedByteCount = 0;
   private readonly chunks: Uint8Array[] = [];
 
   constructor(
@@ -16,6 +16,7 @@ export class PdfFile {
   queueBytes(bytes: Uint8Array): void {
     this.chunks.push(bytes);
     this.byteCount += bytes.length;
+    this.queuedByteCount += bytes.length;
   }
 
   /** `text` is ASCII. */
@@ -23,17 +24,27 @@ export class PdfFile {
     this.queueBytes(new TextEncoder().encode(text));
   }
 
+  /** Returns the queued chunks, which are then no part of this file. */
+  takeQueuedBytes(): Uint8Array {
+    this.byteCount -= this.queuedByteCount;
+    this.queuedByteCount = 0;
+    return concatBytes(this.chunks.splice(0));
+  }
+
   async flushChunks(): Promise<void> {
-    if (this.chunks.length === 0) return;
+    this.queuedByteCount = 0;
     const bytes = concatBytes(this.chunks.splice(0));
     await this.fileSystem.appendBytes(this.path, bytes);
   }
 
-  async appendJpeg(jpeg: StrippedJpeg): Promise<void> {
-    this.queueBytes(jpeg.prefix);
-    await this.flushChunks();
-    await this.fileSystem.appendFile(this.path, jpeg.path, jpeg.bodyOffset);
-    this.byteCount += jpeg.byteCount - jpeg.prefix.length;
+  /** Appends the last `byteCount` bytes of a file, which start at `offset`. No chunk is queued. */
+  async appendFile(
+    sourcePath: string,
+    offset: number,
+    byteCount: number,
+  ): Promise<void> {
+    this.byteCount += byteCount;
+    await this.fileSystem.appendFile(this.path, sourcePath, offset);
   }
 
   /** `FileSystem.appendFile` may not report a full disk. */
@@ -44,13 +55,5 @@ export class PdfFile {
       new Error(`${this.path} has ${size} bytes, expected ${this.byteCount}`),
       { code: 'ENOSPC' },
     );
-  }
-
-  /** Returns the last `length` bytes as Latin-1 text. */
-  async readTail(length: number): Promise<string> {
-    await this.flushChunks();
-    const offset = Math.max(0, this.byteCount - length);
-    const bytes = await this.fileSystem.readRange(this.path, offset, length);
-    return String.fromCharCode(...bytes);
   }
 }

@@ -11,6 +11,7 @@ import {
   type LayoutContext,
 } from '../layout/page';
 import { layoutLine, layoutParagraph, type TextFormat } from '../layout/text';
+import type { Steps } from '../time-slicing';
 
 const MEDALLION_SIZE = 24;
 const LABEL_GAP = 2;
@@ -130,7 +131,7 @@ export class PersonNodes {
 export function* measureLongestWord(
   people: Person[],
   { measureText }: LayoutContext,
-): Generator<void, number> {
+): Steps<number> {
   let maxWidth = 0;
   for (const { name } of people) {
     for (const word of name.split(/[ -]/)) {

@@ -10,6 +10,7 @@ import {
   type TreeLayoutOptions,
 } from '@/domain/family/tree-layout';
 import type { Person } from '@/domain/person';
+import type { Steps } from '../time-slicing';
 import {
   indexHouseholds,
   listLinks,
@@ -36,7 +37,7 @@ export interface BranchRules {
 export function* splitBranches(
   graph: FamilyGraph,
   rules: BranchRules,
-): Generator<void, Branch[]> {
+): Steps<Branch[]> {
   const householdIndex = indexHouseholds(graph);
   const drawn = new Set<Household>();
   const listUndrawn = (node: FamilyNode): Household[] =>

@@ -11,6 +11,7 @@ import {
   type Size,
 } from '../layout/page';
 import { layoutLine } from '../layout/text';
+import type { Steps } from '../time-slicing';
 import {
   addCaption,
   CAPTION_HEIGHT,
@@ -36,7 +37,7 @@ export function* layoutTreePages(
   graph: FamilyGraph,
   firstPageNumber: number,
   context: LayoutContext,
-): Generator<void, Page[]> {
+): Steps<Page[]> {
   const people = graph.nodes.map(({ person }) => person);
   const personNodes = new PersonNodes(
     yield* measureLongestWord(people, context),
@@ -84,7 +85,7 @@ function* packBranches(
   graph: FamilyGraph,
   personNodes: PersonNodes,
   paperSize: Size,
-): Generator<void, Packing<SizedBranch>[]> {
+): Steps<Packing<SizedBranch>[]> {
   const area = getTreeArea(toLandscape(paperSize));
   const [first, ...others] = yield* splitBranches(graph, {
     getLayoutOptions: people => personNodes.getLayoutOptions(people),
