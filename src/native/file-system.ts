@@ -132,15 +132,13 @@ async function appendFile(
   sourcePath: string,
   sourceOffset: number,
 ): Promise<void> {
-  const { size: sourceSize } = await fs.stat(sourcePath);
   if (sourceOffset > 0) {
-    return withSlice(sourcePath, sourceOffset, sourceSize, slicePath =>
+    const { size } = await fs.stat(sourcePath);
+    return withSlice(sourcePath, sourceOffset, size, slicePath =>
       appendFile(path, slicePath, 0),
     );
   }
-  const expectedSize = (await fs.stat(path)).size + sourceSize;
   await fs.appendFile(path, sourcePath, 'uri').catch(rethrowStorageError);
-  await assertFileSize(path, expectedSize);
 }
 
 /** On iOS, the library ignores a failed write from one file to another. */
