@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createRecoveryPhrase } from '@/domain/recovery-phrase';
 import { connectServer } from '@/lib/cloud/cloud-config';
 import { syncOnce } from '../../dev/cloud/sync-once';
@@ -166,7 +166,7 @@ describe('with a connected server', () => {
     await openTab('Timeline');
 
     expect(await screen.findByText('Our wedding')).toBeOnTheScreen();
-    expect(await store.listKeys('batches/')).toHaveLength(1);
+    expect(await act(() => store.listKeys('batches/'))).toHaveLength(1);
   });
 
   it('deletes the account after asking', async () => {
@@ -176,9 +176,9 @@ describe('with a connected server', () => {
     await pressButton('Delete from the server');
     await findHeading('On this phone only');
 
-    await expect(store.listKeys('')).rejects.toMatchObject({
-      reason: 'signedOut',
-    });
+    await act(() =>
+      expect(store.listKeys('')).rejects.toMatchObject({ reason: 'signedOut' }),
+    );
   });
 
   it('asks for the words when the keychain has lost them', async () => {

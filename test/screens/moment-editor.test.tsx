@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readDraftForms } from '@/lib/moments/drafts';
 import {
   addMoment,
@@ -151,7 +151,10 @@ describe('photos', () => {
     const story = await createTestStory();
     await openNewMoment(story);
 
-    await pickPhoto(story, await buildJpeg({ takenAt: '1958:07:21 23:04:00' }));
+    await pickPhoto(
+      story,
+      await act(() => buildJpeg({ takenAt: '1958:07:21 23:04:00' })),
+    );
     await saveAfterImport();
 
     expect(await screen.findByText('21 July 1958')).toBeOnTheScreen();
@@ -162,7 +165,10 @@ describe('photos', () => {
     await openNewMoment(story);
     await typeText('When year', '1962');
 
-    await pickPhoto(story, await buildJpeg({ takenAt: '2020:01:05 10:00:00' }));
+    await pickPhoto(
+      story,
+      await act(() => buildJpeg({ takenAt: '2020:01:05 10:00:00' })),
+    );
     await saveAfterImport();
 
     expect(await readMoments(story)).toMatchObject([
@@ -173,7 +179,10 @@ describe('photos', () => {
   it('clears the date that a removed photo filled', async () => {
     const story = await createTestStory();
     await openNewMoment(story);
-    await pickPhoto(story, await buildJpeg({ takenAt: '2020:01:05 10:00:00' }));
+    await pickPhoto(
+      story,
+      await act(() => buildJpeg({ takenAt: '2020:01:05 10:00:00' })),
+    );
 
     await pressButton('Photo 1');
     await pressButton('Remove');

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   addMoments,
   buildJpeg,
@@ -13,7 +13,9 @@ const TWO_DAYS = [
 ];
 
 async function pickPhotos(story, photoOptions) {
-  story.photoPicker.nextFiles = await Promise.all(photoOptions.map(buildJpeg));
+  story.photoPicker.nextFiles = await act(() =>
+    Promise.all(photoOptions.map(buildJpeg)),
+  );
   await pressButton('Choose photos');
 }
 

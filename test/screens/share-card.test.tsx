@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import sharp from 'sharp';
 import type { MomentInput } from '@/domain/moment-input';
 import {
@@ -28,7 +28,7 @@ async function shareTextCard() {
 it('shares an image of 1080×1350 without EXIF', async () => {
   const { file } = await shareTextCard();
 
-  const { width, height, exif } = await sharp(file.bytes).metadata();
+  const { width, height, exif } = await act(() => sharp(file.bytes).metadata());
 
   expect([width, height, exif]).toEqual([1080, 1350, undefined]);
 });

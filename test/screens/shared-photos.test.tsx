@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { setAppLockEnabled } from '@/lib/app-lock/app-lock-setting';
 import { simulateAppState } from '../support/app-state';
 import {
@@ -27,7 +27,7 @@ it('opens with the photo’s date as the title when the app returns', async () =
   const setAppState = simulateAppState();
   await renderApp(story);
   await setAppState('background');
-  await sharePhoto(story);
+  await act(() => sharePhoto(story));
 
   await setAppState('active');
 
@@ -55,7 +55,9 @@ it('opens the photo on Try again once it has downloaded', async () => {
   story.shareInbox.sharedPaths = ['/cache/photo.jpg'];
   await renderApp(story);
   await screen.findByText(/^Photo still downloading/);
-  await story.fileSystem.writeBytes('/cache/photo.jpg', await buildJpeg());
+  await act(async () =>
+    story.fileSystem.writeBytes('/cache/photo.jpg', await buildJpeg()),
+  );
 
   await pressButton('Try again');
 

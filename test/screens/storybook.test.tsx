@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   addMoment,
   createTestStory,
@@ -32,7 +32,7 @@ async function makeBook(buttonName = 'Make my storybook') {
 async function shareAndReadBook({ fileExporter }: TestStory) {
   await pressButton('Share');
   await waitFor(() => expect(fileExporter.exportedFiles).toHaveLength(1));
-  return readPdf(fileExporter.exportedFiles[0].bytes);
+  return act(() => readPdf(fileExporter.exportedFiles[0].bytes));
 }
 
 it('shares a book without Private moments by default', async () => {

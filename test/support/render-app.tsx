@@ -3,7 +3,6 @@ import { useConfirmationStore } from '@/stores/confirmation-store';
 import { usePremiumStore } from '@/stores/premium-store';
 import type { Services } from '@/services/services';
 import { App } from '../../App';
-import { addCleanup } from './cleanups';
 
 /** Launches the whole app. It opens its own connection, so arrange data first. */
 export async function renderApp(services: Services) {
@@ -11,7 +10,6 @@ export async function renderApp(services: Services) {
     store.setState(store.getInitialState());
   }
   const app = render(<App services={services} />);
-  addCleanup(() => app.unmount());
   await screen.findAllByRole('heading');
   return app;
 }
