@@ -1,7 +1,10 @@
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(\\.cache|server|tools)/'],
-  setupFilesAfterEnv: ['<rootDir>/test/setup/dispose-devices.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/setup/dispose-devices.ts',
+    '<rootDir>/test/setup/fail-on-console.ts',
+  ],
 };
 
 // Packages that publish ES modules or untranspiled JSX only.
@@ -53,6 +56,7 @@ function createScreensProject(platform) {
       '@shopify/flash-list/jestSetup',
     ],
     setupFilesAfterEnv: [
+      '<rootDir>/test/setup/unmount-app.ts',
       '<rootDir>/test/setup/screens.tsx',
       ...shared.setupFilesAfterEnv,
     ],
