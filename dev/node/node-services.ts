@@ -9,7 +9,7 @@ import { createNodeFileSystem, resolveDevicePath } from './file-system';
 import { createNodeImageProcessor } from './image-processor';
 import { openNodeSqlDriver } from './sql-driver';
 
-export const DATABASE_FILE_NAME = 'heartwood.db';
+const DATABASE_FILE_NAME = 'heartwood.db';
 
 export type NodeServices = Pick<
   Services,

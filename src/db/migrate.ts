@@ -3,7 +3,7 @@ import type { SqlDriver } from '@/services/sql-driver';
 import migrations from '../../drizzle/migrations.json';
 import { runInTransaction } from './transaction';
 
-export class NewerDatabaseError extends UserFacingError {
+class NewerDatabaseError extends UserFacingError {
   constructor(version: number) {
     super(
       `user_version ${version} is newer than the supported ${migrations.length}`,

@@ -31,7 +31,7 @@ export const RECORD_TABLES = {
 
 export type RecordTable = (typeof RECORD_TABLES)[RecordKind];
 
-export interface RecordContent {
+interface RecordContent {
   story: Story;
   category: Category;
   moment: Moment;
@@ -41,7 +41,7 @@ export interface RecordContent {
 }
 
 /** Keeps one statement under SQLite's limit of 32,766 parameters. */
-export const ROWS_PER_INSERT = 500;
+const ROWS_PER_INSERT = 500;
 
 export async function insertRecords<Kind extends RecordKind>(
   transaction: Transaction,

@@ -17,7 +17,7 @@ export type DateInput = z.infer<typeof dateInputSchema>;
 
 export const EMPTY_DATE_INPUT: DateInput = { day: '', month: null, year: '' };
 
-export type DateInputResult =
+type DateInputResult =
   | { date: CalendarDate; userMessage?: undefined }
   | { date?: undefined; userMessage: string };
 

@@ -12,16 +12,12 @@ import { readFamily } from '@/lib/family/read-family';
 import { addRelative } from '@/lib/family/relatives';
 import { addSelf, savePerson } from '@/lib/family/save-person';
 import { parseFamilyNotation } from '../../dev/demo/family-notation';
+import { parsePartialDate } from '../../dev/demo/parse-partial-date';
 import type { TestStory } from './factories';
 
 /** Parses "1950", "1950-05" or "1950-05-03". */
 export function buildDate(text: string, isApproximate = false): PartialDate {
-  const precisions = ['year', 'month', 'day'] as const;
-  return {
-    date: `${text}-01-01`.slice(0, 10),
-    precision: precisions[text.split('-').length - 1] ?? 'day',
-    isApproximate,
-  };
+  return { ...parsePartialDate(text), isApproximate };
 }
 
 /** Builds a family from `parseFamilyNotation` lines. A name is also the id, and "Me" is self. */

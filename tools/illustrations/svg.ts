@@ -3,7 +3,7 @@ export type Markup = string;
 export type Point = [x: number, y: number];
 export type Box = [x: number, y: number, width: number, height: number];
 export type Circle = [x: number, y: number, radius: number];
-export type Ellipse = [x: number, y: number, radiusX: number, radiusY: number];
+type Ellipse = [x: number, y: number, radiusX: number, radiusY: number];
 
 /** A hex colour, or the stops of a vertical gradient from top to bottom. */
 export type Fill = string | string[];

@@ -28,7 +28,7 @@ const CAPITAL_WEIGHTS: Record<string, number> = { PPLC: 8, PPLA: 2 };
 
 const MAX_TOWNS_PER_FILE = 1200;
 
-export type LabeledTown = Town & MapLabel;
+type LabeledTown = Town & MapLabel;
 
 function getWeight({ population, featureCode }: City): number {
   return population * (CAPITAL_WEIGHTS[featureCode] ?? 1);

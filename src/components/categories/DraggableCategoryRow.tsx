@@ -9,7 +9,7 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-export interface CategoryMove {
+interface CategoryMove {
   title: string;
   onPress: () => void;
 }

@@ -5,7 +5,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
 import type { BillingStatus } from '@/hooks/premium/use-billing';
 
-export type UnsuccessfulStatus = Exclude<BillingStatus, 'purchased'>;
+type UnsuccessfulStatus = Exclude<BillingStatus, 'purchased'>;
 
 export const BILLING_MESSAGES: Record<
   UnsuccessfulStatus,

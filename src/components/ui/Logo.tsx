@@ -22,7 +22,7 @@ export function Logo({
 }
 
 /** The mark's paths alone, for use inside another Svg. */
-export function LogoRings({ color }: { color: string }): ReactNode {
+function LogoRings({ color }: { color: string }): ReactNode {
   return LOGO_RINGS.map(({ path, isFilled, strokeWidth }) => (
     <Path
       key={path}

@@ -2,7 +2,7 @@ import { isOneOf } from '../conditions';
 import type { Connection, Transaction } from '../database';
 import { appliedBatches } from '../schema/sync';
 
-export type AppliedBatch = typeof appliedBatches.$inferSelect;
+type AppliedBatch = typeof appliedBatches.$inferSelect;
 
 export function listAppliedBatches(
   connection: Connection,

@@ -2,7 +2,7 @@ import { desc, eq } from 'drizzle-orm';
 import type { Connection, Transaction } from '../database';
 import { drafts } from '../schema/device';
 
-export type DraftRow = typeof drafts.$inferSelect;
+type DraftRow = typeof drafts.$inferSelect;
 
 /** Lists a story's drafts, the most recent first. */
 export function listDrafts(

@@ -17,7 +17,7 @@ import {
 import { findEvent, readPerson } from './read-person';
 import { getLinkKey, readRelations, type GedcomFamily } from './read-relations';
 
-export class NotGedcomError extends UserFacingError {
+class NotGedcomError extends UserFacingError {
   constructor() {
     super(
       'the file does not start with "0 HEAD"',

@@ -12,7 +12,7 @@ import {
 } from './gedcom-file';
 import { findChild, getChildText, type GedcomNode } from './parse-lines';
 
-export type DateParser = (text: string) => PartialDate | null;
+type DateParser = (text: string) => PartialDate | null;
 
 const GENDERS: Record<string, Gender | undefined> = { F: 'female', M: 'male' };
 

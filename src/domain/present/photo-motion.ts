@@ -4,7 +4,7 @@ const FADE_SHARE = 0.4;
 /** A photo is never larger than its frame, so no part of it is cut off. */
 const MIN_SCALE = 0.93;
 
-export interface PhotoTurn {
+interface PhotoTurn {
   photoIndex: number;
   photoCount: number;
 }

@@ -2,7 +2,7 @@ import { sortBy } from 'es-toolkit';
 import type { Phrase } from './query';
 import { tokenizeText, type Token } from './tokens';
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

@@ -18,7 +18,7 @@ import { useDatabaseQuery } from '../use-database-query';
 
 const SUGGESTION_COUNT = 6;
 
-export interface SearchSuggestions {
+interface SearchSuggestions {
   personNames: string[];
   placeNames: string[];
   decades: number[];

@@ -16,7 +16,7 @@ export interface RestoreRequest {
   replacedStoryId: string | null;
 }
 
-export interface RestoreResult {
+interface RestoreResult {
   story: Story;
   missingPhotoCount: number;
 }

@@ -14,7 +14,7 @@ const ACCESS_TOKEN_LABEL = 'heartwood/v1/access-token';
 const ENCRYPTION_KEY_LABEL = 'heartwood/v1/encryption-key';
 const NONCE_BYTE_COUNT = 12;
 
-export interface Credentials {
+interface Credentials {
   /** 32 bytes in lower-case hexadecimal. */
   accessToken: string;
   encryptionKey: CryptoKey;

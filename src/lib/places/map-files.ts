@@ -2,7 +2,7 @@ import { strFromU8 } from 'fflate';
 import type { z } from 'zod';
 import type { AssetReader } from '@/services/file-system';
 
-export type MapFileReader<Content> = (
+type MapFileReader<Content> = (
   assetReader: AssetReader,
   fileName: string,
 ) => Promise<Content>;

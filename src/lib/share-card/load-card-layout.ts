@@ -3,10 +3,7 @@ import type { ShareCardDesign } from '@/domain/share-card';
 import type { AssetReader } from '@/services/file-system';
 import type { ShareCardLayout } from './layout-share-card';
 
-export type LayoutCard = (
-  moment: Moment,
-  design: ShareCardDesign,
-) => ShareCardLayout;
+type LayoutCard = (moment: Moment, design: ShareCardDesign) => ShareCardLayout;
 
 /** The font parser and the line breaker are large, so they load on first use. */
 export async function loadCardLayout(

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-export const MAX_CONCURRENT_REQUESTS = 4;
+const MAX_CONCURRENT_REQUESTS = 4;
 
 /**
  * Runs `callback` on a few items at a time. After a failure it starts no more,

@@ -5,7 +5,7 @@ import {
   type TreeLayout,
 } from '@/domain/family/tree-layout';
 
-export const OPTIONS = {
+const OPTIONS = {
   nodeWidth: 80,
   nodeHeight: 100,
   avatarSize: 60,

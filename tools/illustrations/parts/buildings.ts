@@ -129,7 +129,7 @@ export function drawLighthouse(palette: Palette, transform: Transform): Markup {
 }
 
 /** Hangs items at even intervals on a line that sags between two points. */
-export function drawGarland(
+function drawGarland(
   color: string,
   [startX, startY]: Point,
   [endX, endY]: Point,

@@ -112,7 +112,7 @@ const HEADWEAR = {
   hat: 'M-9.5 -8.5L-5 -10L-4 -15.5Q0 -14.5 4 -15.5L5 -10L9.5 -9.5Q0 -6 -9.5 -8.5Z',
 };
 
-export interface Figure extends Transform {
+interface Figure extends Transform {
   outfit: keyof typeof OUTFITS;
   color: string;
   headwear: keyof typeof HEADWEAR;

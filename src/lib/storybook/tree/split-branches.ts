@@ -25,7 +25,7 @@ export interface Branch {
   layout: TreeLayout;
 }
 
-export interface BranchRules {
+interface BranchRules {
   getLayoutOptions(people: Person[]): TreeLayoutOptions;
   canFit(layout: TreeLayout, isFirstBranch: boolean): boolean;
 }
