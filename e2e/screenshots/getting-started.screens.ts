@@ -1,21 +1,20 @@
-import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { chooseFiles, pressButton } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
-import { buildPhotoFile, listIllustrationFiles } from '../support/photos';
+import {
+  buildPhotoFile,
+  listIllustrationFiles,
+  NOT_A_PHOTO_FILE,
+} from '../support/photos';
 
 const OPTIONS = { scenario: 'empty-story' };
 
 async function openReview(page: Page) {
   await pressButton(page, 'Start from your photos');
-  const unreadableFile = {
-    name: 'notes.jpg',
-    mimeType: 'image/jpeg',
-    buffer: await readFile(__filename),
-  };
+
   await chooseFiles(page, 'Choose photos', [
     ...(await listIllustrationFiles()),
-    unreadableFile,
+    NOT_A_PHOTO_FILE,
   ]);
   await page.getByRole('button', { name: /^Save/ }).waitFor();
 }
@@ -35,6 +34,12 @@ captureScreen('photo-import-scan', OPTIONS, async page => {
   await pressButton(page, 'Start from your photos');
   await chooseFiles(page, 'Choose photos', [await buildPhotoFile()]);
   await pressButton(page, 'Add the missing years');
+});
+
+captureScreen('photo-import-nothing-new', OPTIONS, async page => {
+  await pressButton(page, 'Start from your photos');
+  await chooseFiles(page, 'Choose photos', [NOT_A_PHOTO_FILE]);
+  await page.getByText('Nothing new here').waitFor();
 });
 
 captureScreen('questions', {}, async page => {

@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { chooseFiles, openTab, pressButton } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
-import { buildPhotoFile } from '../support/photos';
+import { buildPhotoFile, NOT_A_PHOTO_FILE } from '../support/photos';
 
 async function openWedding(page: Page) {
   await openTab(page, 'Search');
@@ -69,6 +70,31 @@ captureScreen(
   },
 );
 
+captureScreen('detail-end', { isMain: true }, async page => {
+  await openWedding(page);
+  await page
+    .getByRole('button', { name: 'Delete this moment' })
+    .scrollIntoViewIfNeeded();
+});
+
+captureScreen(
+  'detail-private-question',
+  { scenario: 'empty-story' },
+  async page => {
+    await writeMoment(page);
+    await page.getByRole('switch', { name: 'Private' }).click();
+    await pressButton(page, 'Save');
+    await pressButton(page, 'Share card');
+  },
+);
+
+captureScreen('detail-not-found', {}, async page => {
+  const launchUrl = `${page.url()}#heartwood://moment/${randomUUID()}`;
+  await page.goto('about:blank');
+  await page.goto(launchUrl);
+  await page.getByText('This moment isn’t here').waitFor();
+});
+
 captureScreen('detail-delete', {}, async page => {
   await openWedding(page);
   await pressButton(page, 'Delete this moment');
@@ -94,17 +120,32 @@ captureScreen('editor', { isMain: true }, async page => {
   await pressButton(page, 'Edit');
 });
 
+captureScreen('editor-photo-menu', {}, async page => {
+  await openWedding(page);
+  await pressButton(page, 'Edit');
+  await pressButton(page, 'Photo 2');
+});
+
+captureScreen('editor-leave', { scenario: 'empty-story' }, async page => {
+  await writeMoment(page);
+  await pressButton(page, 'Cancel');
+});
+
 captureScreen('editor-errors', { scenario: 'empty-story' }, async page => {
   await pressButton(page, 'Add a moment');
   await pressButton(page, 'Add an end date');
   await pressButton(page, 'Save');
 });
 
-captureScreen('editor-month', { scenario: 'empty-story' }, async page => {
-  await pressButton(page, 'Add a moment');
-  await page.getByRole('radio', { name: 'Month' }).click();
-  await pressButton(page, 'When month');
-});
+captureScreen(
+  'editor-month',
+  { scenario: 'empty-story', isMain: true },
+  async page => {
+    await pressButton(page, 'Add a moment');
+    await page.getByRole('radio', { name: 'Month' }).click();
+    await pressButton(page, 'When month');
+  },
+);
 
 captureScreen('editor-category', { scenario: 'empty-story' }, async page => {
   await pressButton(page, 'Add a moment');
@@ -126,13 +167,7 @@ captureScreen(
   { scenario: 'empty-story' },
   async page => {
     await pressButton(page, 'Add a moment');
-    await chooseFiles(page, 'Add photo 1', [
-      {
-        name: 'notes.jpg',
-        mimeType: 'image/jpeg',
-        buffer: Buffer.from('notes'),
-      },
-    ]);
+    await chooseFiles(page, 'Add photo 1', [NOT_A_PHOTO_FILE]);
     await page.getByRole('alert').waitFor();
   },
 );

@@ -69,6 +69,17 @@ captureScreen('life-map', { isMain: true }, async page => {
   await waitForMap(page);
 });
 
+captureScreen('life-map-empty', { scenario: 'empty-story' }, async page => {
+  await pressButton(page, 'Add a moment');
+  await page.getByLabel('Title').fill('A walk');
+  await page.getByLabel('When year').fill('1975');
+  await pressButton(page, 'Save');
+  await page.getByRole('button', { name: 'Edit', exact: true }).waitFor();
+  await pressButton(page, 'Back');
+  await openLifeMap(page);
+  await page.getByText('No places yet').waitFor();
+});
+
 captureScreen('life-map-same-spot', WORLD, async page => {
   await openLifeMap(page);
   await pressButton(page, /^3 moments/);

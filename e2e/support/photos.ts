@@ -1,6 +1,12 @@
 import { readdir } from 'node:fs/promises';
 import sharp from 'sharp';
 
+export const NOT_A_PHOTO_FILE = {
+  name: 'notes.jpg',
+  mimeType: 'image/jpeg',
+  buffer: Buffer.from('notes'),
+};
+
 /** A JPEG as `chooseFiles` takes it. `takenAt` is as EXIF writes it: `1958:07:21 14:30:00`. */
 export async function buildPhotoFile({ takenAt }: { takenAt?: string } = {}) {
   const buffer = await sharp({

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { Suspense, type ReactNode } from 'react';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
+import { LoadingScreen } from '@/components/app/LoadingScreen';
 import { PremiumSheet } from '@/components/premium/PremiumSheet';
 import { SharedPhotosHandler } from '@/components/shared-photos/SharedPhotosHandler';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
@@ -49,7 +50,7 @@ export function RootNavigator(): ReactNode {
             screenOptions={{ headerShown: false, statusBarStyle }}
             screenLayout={({ children }) => (
               <ErrorBoundary header={<StackHeader title="" />}>
-                <Suspense>{children}</Suspense>
+                <Suspense fallback={<LoadingScreen />}>{children}</Suspense>
               </ErrorBoundary>
             )}
           >

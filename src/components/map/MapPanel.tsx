@@ -24,10 +24,16 @@ export function MapPanel({ title, hint, children }: MapPanelProps): ReactNode {
       >
         <View className="gap-3 px-5 pt-4">
           <View aria-live="polite" className="gap-0.5">
-            <Text variant="cardTitle" numberOfLines={2}>
+            <Text
+              variant="cardTitle"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+            >
               {title}
             </Text>
-            <Text variant="secondary">{hint}</Text>
+            <Text variant="secondary" maxFontSizeMultiplier={1.4}>
+              {hint}
+            </Text>
           </View>
           {children}
           <Text

@@ -64,7 +64,12 @@ export function OnboardingLayout({
             >
               {title}
             </Text>
-            <Text className="text-center text-muted-foreground">{message}</Text>
+            <Text
+              maxFontSizeMultiplier={1.6}
+              className="text-center text-muted-foreground"
+            >
+              {message}
+            </Text>
           </View>
           <View className="gap-1">{children}</View>
         </ScreenBody>

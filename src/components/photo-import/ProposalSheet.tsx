@@ -34,7 +34,7 @@ export function ProposalSheet({
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title="About this moment">
+    <Sheet isOpen={isOpen} onClose={onClose} title="Edit moment">
       {proposal && (
         <ProposalForm
           key={proposal.id}

@@ -50,7 +50,7 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
   const bottom = useBottomInset();
   return (
     <View
-      className="gap-2 bg-background px-5 pt-3"
+      className="gap-2 border-t border-border bg-background px-5 pt-3"
       style={{ paddingBottom: Math.max(bottom, 16) }}
     >
       {children}

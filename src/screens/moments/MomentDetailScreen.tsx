@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LoadingScreen } from '@/components/app/LoadingScreen';
 import {
   DetailToolbar,
   TOOLBAR_HEIGHT,
@@ -9,34 +10,31 @@ import { MomentBody } from '@/components/moment-detail/MomentBody';
 import { MomentNotFound } from '@/components/moment-detail/MomentNotFound';
 import { PhotoCarousel } from '@/components/moment-detail/PhotoCarousel';
 import { SharingFooter } from '@/components/moment-detail/SharingFooter';
-import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
 import type { MomentDetails } from '@/domain/moment';
 import { useMoment } from '@/hooks/moments/use-moment';
 import type { StackScreenProps } from '@/navigation/routes';
 
 /** The share of the window's height that the photos take, by the shape of the first. */
 const PHOTO_HEIGHT_RATIOS = { landscape: 0.44, portrait: 0.56 };
+const MIN_PHOTO_HEIGHT = 240;
 
 export function MomentDetailScreen({
   route,
 }: StackScreenProps<'MomentDetail'>): ReactNode {
   const moment = useMoment(route.params.momentId);
   if (moment === null) return <MomentNotFound />;
-  if (moment) return <MomentDetail moment={moment} />;
-  return (
-    <Screen>
-      <Skeleton className="m-5 h-72" />
-    </Screen>
-  );
+  return moment ? <MomentDetail moment={moment} /> : <LoadingScreen />;
 }
 
 function MomentDetail({ moment }: { moment: MomentDetails }): ReactNode {
   const [firstPhoto] = moment.photos;
   const isPortrait = firstPhoto && firstPhoto.height > firstPhoto.width;
-  const photoHeight =
-    useWindowDimensions().height *
+  const heightRatio =
     PHOTO_HEIGHT_RATIOS[isPortrait ? 'portrait' : 'landscape'];
+  const photoHeight = Math.max(
+    MIN_PHOTO_HEIGHT,
+    useWindowDimensions().height * heightRatio,
+  );
   const { top, left, right } = useSafeAreaInsets();
   const toolbarBottom = top + TOOLBAR_HEIGHT;
   const [isScrolledPastPhoto, setIsScrolledPastPhoto] = useState(false);
@@ -66,9 +64,7 @@ function MomentDetail({ moment }: { moment: MomentDetails }): ReactNode {
           <MomentBody moment={moment} />
         </View>
       </ScrollView>
-      <View className="border-t border-border">
-        <SharingFooter moment={moment} />
-      </View>
+      <SharingFooter moment={moment} />
       <DetailToolbar
         momentId={moment.id}
         isOverPhoto={hasPhotos && !isScrolledPastPhoto}
