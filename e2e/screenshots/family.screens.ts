@@ -131,6 +131,7 @@ captureScreen('family-without-self', blended, async page => {
   await pressButton(page, 'Edit Margaret Hale');
   await pressButton(page, 'This isn’t me');
   await pressButton(page, 'That’s not me');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Show as a tree');
 });

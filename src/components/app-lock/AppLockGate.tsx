@@ -19,7 +19,7 @@ function LockableContent({
   isEnabled: boolean;
   children: ReactNode;
 }): ReactNode {
-  const { status, isVerifying, unlock } = useAppLock(isEnabled);
+  const { status, isVerifying, unlockApp } = useAppLock(isEnabled);
   const isLocked = status !== 'unlocked';
   return (
     <View className="flex-1">
@@ -27,7 +27,9 @@ function LockableContent({
       <View aria-hidden={isLocked} collapsable={false} className="z-0 flex-1">
         {status !== 'lockedAtLaunch' && children}
       </View>
-      {isLocked && <LockScreen isVerifying={isVerifying} onUnlock={unlock} />}
+      {isLocked && (
+        <LockScreen isVerifying={isVerifying} onUnlock={unlockApp} />
+      )}
     </View>
   );
 }

@@ -22,7 +22,9 @@ export function StorySummaryCard({
       <View className="flex-row items-center gap-3.5 px-4 py-3.5">
         <CoverThumbnail coverStyle="forestBrass" />
         <View className="flex-1">
-          <Text variant="cardTitle">{name}</Text>
+          <Text variant="cardTitle" maxFontSizeMultiplier={1.4}>
+            {name}
+          </Text>
           <Text variant="secondary">{subtitle}</Text>
         </View>
       </View>

@@ -9,8 +9,7 @@ import { Text } from '../ui/Text';
 import { CoverCard } from './CoverCard';
 import { CoverThumbnail } from './CoverThumbnail';
 
-/** The preview takes the height that the header, the options and the footer leave. */
-const RESERVED_HEIGHT = 420;
+/** The window height that one unit of the preview's scale costs. */
 const HEIGHT_PER_SCALE = 770;
 const COVER_WIDTH = 345;
 const MIN_SCALE = 0.34;
@@ -20,16 +19,19 @@ interface CoverPickerProps {
   onChange: (coverStyle: CoverStyle) => void;
   /** Shows a live preview with these words above the choices. */
   previewText?: BookCoverText;
+  /** The window height that the rest of the screen needs, which the preview shrinks for. */
+  reservedHeight?: number;
 }
 
 export function CoverPicker({
   value,
   onChange,
   previewText,
+  reservedHeight = 420,
 }: CoverPickerProps): ReactNode {
   const { width, height } = useWindowDimensions();
   const fittingScale = Math.min(
-    (height - RESERVED_HEIGHT) / HEIGHT_PER_SCALE,
+    (height - reservedHeight) / HEIGHT_PER_SCALE,
     (width - 40) / COVER_WIDTH,
   );
   const scale = clamp(fittingScale, MIN_SCALE, 1);

@@ -39,6 +39,7 @@ export function WhoWasThereRow(): ReactNode {
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title="Who was there?"
+        hasCloseButton={false}
       >
         <WhoWasTherePicker
           personIds={field.value}

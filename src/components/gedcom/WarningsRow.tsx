@@ -1,7 +1,6 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState, type ReactNode } from 'react';
 import { formatCount, formatNumber } from '@/domain/text';
-import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
@@ -37,7 +36,6 @@ export function WarningsRow({ messages }: { messages: string[] }): ReactNode {
             <ListRow key={index} title={message} />
           ))}
         </ListGroup>
-        <Button label="Done" onPress={() => setIsOpen(false)} />
       </Sheet>
     </>
   );

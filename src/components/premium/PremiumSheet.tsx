@@ -44,7 +44,12 @@ export function PremiumSheet(): ReactNode {
     <Sheet isOpen={isOpen} onClose={() => closePremiumSheet(false)}>
       {isIllustrated && <PremiumMark />}
       <View className="gap-1.5">
-        <Text role="heading" variant="heading" className="text-center">
+        <Text
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={1.4}
+          className="text-center"
+        >
           There’s more to tell
         </Text>
         <Text className="text-center text-muted-foreground">
@@ -71,7 +76,9 @@ function CompactBenefits(): ReactNode {
     <View className="max-w-full gap-1 self-center">
       {BENEFITS.map(({ icon, title }) => (
         <View key={title} className="flex-row items-center gap-2.5">
-          <Icon icon={icon} color="primary" />
+          <View>
+            <Icon icon={icon} color="primary" />
+          </View>
           <Text className="shrink font-sans-medium">{title}</Text>
         </View>
       ))}

@@ -39,7 +39,9 @@ export function StoryCard({
               {badge}
             </Text>
           )}
-          <Text variant="cardTitle">{name}</Text>
+          <Text variant="cardTitle" maxFontSizeMultiplier={1.4}>
+            {name}
+          </Text>
           <Text variant="secondary">{subtitle}</Text>
         </View>
         {trailing}

@@ -67,6 +67,7 @@ export function StorybookOptionsForm({
           value={options.coverStyle}
           onChange={coverStyle => changeOptions({ coverStyle })}
           previewText={getCoverText(storyName, firstYear)}
+          reservedHeight={480}
         />
         <ListGroup>
           <View className="p-3">

@@ -52,13 +52,16 @@ export function CloudChoices({
           isSelected={config.kind === 'server'}
           onPress={() => setIsServerMenuOpen(true)}
         />
-        <ChoiceRow
-          title="No cloud"
-          subtitle="This phone only"
-          icon={Smartphone}
-          isSelected={config.kind === 'none'}
-          onPress={() => config.kind !== 'none' && onChooseNone()}
-        />
+        {/* A connected server has its own row for this, "Disconnect this phone". */}
+        {config.kind !== 'server' && (
+          <ChoiceRow
+            title="No cloud"
+            subtitle="This phone only"
+            icon={Smartphone}
+            isSelected={config.kind === 'none'}
+            onPress={() => config.kind !== 'none' && onChooseNone()}
+          />
+        )}
       </ListGroup>
       <ServerMenu
         isOpen={isServerMenuOpen}

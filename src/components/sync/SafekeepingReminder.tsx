@@ -26,7 +26,7 @@ export function SafekeepingReminder(): ReactNode {
         />
         <Button
           label="Not now"
-          variant="text"
+          variant="mutedText"
           size="compact"
           onPress={dismiss}
         />

@@ -9,7 +9,7 @@ export function ServerAddressField<Values extends FieldValues>(
     <VerbatimField
       {...props}
       label="Server address"
-      placeholder="story.example.org"
+      placeholder="Such as story.example.org"
       inputMode="url"
     />
   );

@@ -29,7 +29,11 @@ export function ServerDetails({
   onDeleteData,
 }: ServerDetailsProps): ReactNode {
   const usage = useServerUsage(serverUrl);
-  const { data: phrase, mutate: reveal, reset } = useRevealPhrase(serverUrl);
+  const {
+    data: phrase,
+    mutate: revealPhrase,
+    reset,
+  } = useRevealPhrase(serverUrl);
   return (
     <>
       <ListGroup
@@ -43,7 +47,11 @@ export function ServerDetails({
             value={`${formatByteCount(usage.usedBytes)} of ${formatByteCount(usage.quotaBytes)}`}
           />
         )}
-        <ListRow title="Show my 12 words" icon={KeyRound} onPress={reveal} />
+        <ListRow
+          title="Show my 12 words"
+          icon={KeyRound}
+          onPress={revealPhrase}
+        />
         <ListRow
           title="Disconnect this phone"
           icon={Unplug}
@@ -59,7 +67,12 @@ export function ServerDetails({
           onPress={isDeletingData ? undefined : onDeleteData}
         />
       </ListGroup>
-      <Sheet isOpen={Boolean(phrase)} onClose={reset} title="Your 12 words">
+      <Sheet
+        isOpen={Boolean(phrase)}
+        onClose={reset}
+        title="Your 12 words"
+        hasCloseButton={false}
+      >
         <Text className="text-center text-muted-foreground">
           Use these to join from another phone. Anyone who has them can read
           your story.

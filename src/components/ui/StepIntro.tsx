@@ -21,7 +21,12 @@ export function StepIntro({ icon, title, message }: StepIntroProps): ReactNode {
           <Icon icon={icon} size={28} color="primary" />
         </View>
       )}
-      <Text role="heading" variant="heading" className="text-center">
+      <Text
+        role="heading"
+        variant="heading"
+        maxFontSizeMultiplier={1.4}
+        className="text-center"
+      >
         {title}
       </Text>
       <Text className="text-center text-muted-foreground">{message}</Text>

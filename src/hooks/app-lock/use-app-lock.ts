@@ -12,7 +12,7 @@ interface AppLock {
   /** `lockedAtLaunch` lasts until the first unlock. */
   status: 'lockedAtLaunch' | 'locked' | 'unlocked';
   isVerifying: boolean;
-  unlock: () => void;
+  unlockApp: () => void;
 }
 
 /** Locks at launch and when the app is left, and prompts once on each return. */
@@ -25,7 +25,7 @@ export function useAppLock(isEnabled: boolean): AppLock {
   /** Becoming active at or after this time prompts. Null while the app has not been left. */
   const promptTimeRef = useRef<number | null>(null);
 
-  const { mutate: unlock, isPending: isVerifying } = useMutation({
+  const { mutate: unlockApp, isPending: isVerifying } = useMutation({
     mutationFn: () => deviceLock.verifyOwner('Open your story'),
     onSuccess: async verification => {
       if (verification === 'notVerified') return;
@@ -39,7 +39,7 @@ export function useAppLock(isEnabled: boolean): AppLock {
     },
   });
 
-  function lock(): void {
+  function lockApp(): void {
     setStatus(current => (current === 'unlocked' ? 'locked' : current));
   }
 
@@ -51,20 +51,20 @@ export function useAppLock(isEnabled: boolean): AppLock {
       promptTimeRef.current = isExempt
         ? clock.getTime() + SYSTEM_DIALOG_TIMEOUT_MS
         : 0;
-      if (!isExempt) lock();
+      if (!isExempt) lockApp();
     }
     if (appState === 'active') {
       const promptTime = promptTimeRef.current;
       promptTimeRef.current = null;
       if (promptTime === null || clock.getTime() < promptTime) return;
-      lock();
-      unlock();
+      lockApp();
+      unlockApp();
     }
   });
 
   const promptAtLaunch = useEffectEvent(() => {
     if (!isEnabled) return;
-    if (AppState.currentState === 'active') unlock();
+    if (AppState.currentState === 'active') unlockApp();
     else promptTimeRef.current = 0;
   });
 
@@ -80,5 +80,5 @@ export function useAppLock(isEnabled: boolean): AppLock {
     [deviceLock, isEnabled],
   );
 
-  return { status, isVerifying, unlock };
+  return { status, isVerifying, unlockApp };
 }

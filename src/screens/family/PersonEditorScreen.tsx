@@ -70,7 +70,12 @@ function PersonEditor({
 
   return (
     <FormProvider {...editor.form}>
-      <StackHeader title={TITLES[params.mode]} dismissKind="cancel">
+      <StackHeader
+        title={
+          placementState?.linkedPerson ? 'Link a relative' : TITLES[params.mode]
+        }
+        dismissKind="cancel"
+      >
         <Button
           label="Save"
           size="compact"

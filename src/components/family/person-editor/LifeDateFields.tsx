@@ -32,7 +32,7 @@ export function LifeDateFields({
   } = useController<PersonForm, 'death'>({ name: 'death' });
   return (
     <>
-      <ListGroup title="Date of birth">
+      <ListGroup>
         <LifeDateRows
           label="Born"
           noun="birth"
@@ -52,7 +52,7 @@ export function LifeDateFields({
         )}
       </ListGroup>
       {death.value && (
-        <ListGroup title="Date of death">
+        <ListGroup>
           <LifeDateRows
             label="Died"
             noun="death"

@@ -9,7 +9,6 @@ import type { FamilyRuleError } from '@/domain/family/validate-relation';
 import type { Person } from '@/domain/person';
 import type { FamilyDetails } from '@/hooks/family/use-family';
 import type { PlacementState } from '@/hooks/family/use-person-editor';
-import { Button } from '../../ui/Button';
 import { FieldError } from '../../ui/FieldError';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
@@ -75,6 +74,9 @@ export function PlacementFields({
           </View>
         )}
       </ListGroup>
+      {family.people.length > 1 && !isAnchorFull && (
+        <LinkedPersonFields family={family} state={state} onChange={onChange} />
+      )}
       {!isAnchorFull && (
         <PlacementQuestions
           family={family}
@@ -83,9 +85,6 @@ export function PlacementFields({
           placement={placement}
           onChange={next => onChange({ ...state, placement: next })}
         />
-      )}
-      {family.people.length > 1 && !isAnchorFull && (
-        <LinkedPersonFields family={family} state={state} onChange={onChange} />
       )}
     </>
   );
@@ -158,14 +157,7 @@ function PersonChoiceRow(props: PersonChoiceRowProps): ReactNode {
           role="radio"
           selectedIds={person ? [person.id] : []}
           excludedId={excludedId}
-          action={
-            <Button
-              label="Close"
-              variant="secondary"
-              size="compact"
-              onPress={() => setIsOpen(false)}
-            />
-          }
+
           onSelect={selected => {
             setIsOpen(false);
             onSelect(selected);

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { listImmediateTerms } from '@/domain/family/kinship';
 import { getShortName } from '@/domain/family/person-text';
+import type { Person } from '@/domain/person';
 import type { FamilyDetails } from '@/hooks/family/use-family';
 import { Text } from '../../ui/Text';
 import { PersonAvatar } from '../PersonAvatar';
@@ -10,25 +11,27 @@ import { SidewaysScrollView } from './SidewaysScrollView';
 
 interface CloseFamilyProps {
   family: FamilyDetails;
-  personId: string;
+  person: Person;
   onSelect: (personId: string) => void;
 }
 
 /** A person's parents, partners, siblings and children, whom a large tree draws far apart. */
 export function CloseFamily({
   family,
-  personId,
+  person: subject,
   onSelect,
 }: CloseFamilyProps): ReactNode {
   const relatives = uniqBy(
-    listImmediateTerms(family.graph.nodesById.get(personId)),
+    listImmediateTerms(family.graph.nodesById.get(subject.id)),
     ([node]) => node,
   ).filter(([{ person }]) => !person.isPlaceholder);
   if (relatives.length === 0) return null;
   return (
     <View className="gap-2.5">
       <Text role="heading" variant="label">
-        Close family
+        {subject.isSelf || subject.isPlaceholder
+          ? 'Close family'
+          : `${getShortName(subject)}’s close family`}
       </Text>
       <SidewaysScrollView>
         {relatives.map(([{ person }, term]) => (

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -12,8 +13,9 @@ import { PersonAvatar } from '../PersonAvatar';
 
 const NAME_FONT_SIZE = 24;
 const MAX_NAME_FONT_SCALE = 1.4;
-/** The width of the sheet's padding, the avatar, the button and the gaps. */
-const RESERVED_WIDTH = 192;
+/** The width of the sheet's padding, the button and the gaps. */
+const RESERVED_WIDTH = 116;
+const MIN_REGULAR_WIDTH = 360;
 
 interface PersonHeadingProps {
   family: FamilyDetails;
@@ -28,22 +30,25 @@ export function PersonHeading({
 }: PersonHeadingProps): ReactNode {
   const kinship = family.kinships.get(person.id);
   const isSelf = person.id === family.graph.self?.person.id;
-  const details = joinDetails([
+  const detailParts = compact([
     isSelf ? 'You' : kinship && `Your ${kinship}`,
     formatLifespan(person),
   ]);
   const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
+  const details = isNarrow ? detailParts.join('\n') : joinDetails(detailParts);
+  const avatarSize = isNarrow ? 56 : 76;
   const fontSize = fitFontSize(
     person.name,
     NAME_FONT_SIZE * Math.min(fontScale, MAX_NAME_FONT_SCALE),
-    width - RESERVED_WIDTH,
+    width - RESERVED_WIDTH - avatarSize,
   );
   return (
     <View className="flex-row items-center gap-4">
       <PersonAvatar
         person={person}
         portrait={family.portraits[person.id]}
-        size={76}
+        size={avatarSize}
       />
       <View className="flex-1 items-start gap-0.5">
         <Text

@@ -8,6 +8,7 @@ import type { Person } from '@/domain/person';
 import type { FamilyDetails } from '@/hooks/family/use-family';
 import type { FamilyView } from '@/hooks/family/use-family-view';
 import { useMarkAsSelf } from '@/hooks/family/use-person-actions';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import type { StackParams } from '@/navigation/routes';
 import { Button } from '../../ui/Button';
 import { Callout } from '../../ui/Callout';
@@ -31,6 +32,7 @@ export function PersonSheet({
 }: PersonSheetProps): ReactNode {
   const navigation = useNavigation();
   const isScreenFocused = useIsFocused();
+  const isShortWindow = useIsShortWindow();
   const markAsSelf = useMarkAsSelf(person);
   const { self } = family.graph;
   const isUnconnected =
@@ -103,7 +105,7 @@ export function PersonSheet({
       />
       <CloseFamily
         family={family}
-        personId={person.id}
+        person={person}
         onSelect={view.focusPerson}
       />
       {!self && !person.isPlaceholder && (
@@ -122,6 +124,10 @@ export function PersonSheet({
           size="compact"
           onPress={() => view.focusPerson(person.id)}
         />
+      )}
+      {/* The sheet can fill a short window, which leaves no backdrop to tap. */}
+      {isShortWindow && (
+        <Button label="Close" variant="secondary" onPress={view.closeSheet} />
       )}
     </Sheet>
   );

@@ -132,7 +132,7 @@ function TransportButtons({
   onActivity: () => void;
 }): ReactNode {
   const { slideIndex, status, moveBy, togglePlayback } = playback;
-  const withActivity = (action: () => void) => (): void => {
+  const createPressHandler = (action: () => void) => (): void => {
     onActivity();
     action();
   };
@@ -143,20 +143,20 @@ function TransportButtons({
         label="Previous"
         variant="overlay"
         isDisabled={slideIndex === 0}
-        onPress={withActivity(() => moveBy(-1))}
+        onPress={createPressHandler(() => moveBy(-1))}
       />
       <IconButton
         {...MAIN_BUTTONS[status]}
         variant="overlay"
         className="h-[60px] w-[60px]"
-        onPress={withActivity(togglePlayback)}
+        onPress={createPressHandler(togglePlayback)}
       />
       <IconButton
         icon={SkipForward}
         label="Next"
         variant="overlay"
         isDisabled={status === 'ended'}
-        onPress={withActivity(() => moveBy(1))}
+        onPress={createPressHandler(() => moveBy(1))}
       />
     </View>
   );

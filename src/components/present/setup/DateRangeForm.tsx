@@ -8,9 +8,9 @@ import {
   type DateRangeScope,
 } from '@/domain/present/scope';
 import { Button } from '../../ui/Button';
-import { DateField, PRECISION_OPTIONS } from '../../ui/DateField';
+import { DateField } from '../../ui/DateField';
 import { ListGroup } from '../../ui/ListGroup';
-import { SegmentedControl } from '../../ui/SegmentedControl';
+import { PrecisionRow } from '../../ui/PrecisionRow';
 
 const DATE_FIELDS = [
   { name: 'start', label: 'From' },
@@ -44,13 +44,12 @@ export function DateRangeForm({
 
   return (
     <>
-      <SegmentedControl
-        label="How exact the dates are"
-        options={PRECISION_OPTIONS}
-        value={precision.value}
-        onChange={precision.onChange}
-      />
       <ListGroup>
+        <PrecisionRow
+          label="How exact are the dates?"
+          value={precision.value}
+          onChange={precision.onChange}
+        />
         {DATE_FIELDS.map(({ name, label }) => (
           <Controller
             key={name}
@@ -61,6 +60,7 @@ export function DateRangeForm({
                 label={label}
                 icon={Calendar}
                 precision={precision.value}
+                inputRef={field.ref}
                 value={field.value}
                 onChange={field.onChange}
                 errorMessage={fieldState.error?.message}
