@@ -70,8 +70,9 @@ captureScreen(
   },
 );
 
-captureScreen('detail-end', { isMain: true }, async page => {
+captureScreen('detail-end', {}, async page => {
   await openWedding(page);
+  await page.getByRole('button', { name: /^Later/ }).waitFor();
   await page
     .getByRole('button', { name: 'Delete this moment' })
     .scrollIntoViewIfNeeded();

@@ -1,6 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { updateRecords } from '@/db/records';
-import { listCategories } from '@/db/repositories/categories';
 import { UNSET_FLAG, updateFlag } from '@/domain/enable-wins-flag';
 import { CATEGORY_COLORS } from '@/theme/category-colors';
 import { createTestStory, type TestStory } from '../support/factories';
@@ -11,15 +10,12 @@ import {
   renderApp,
   typeText,
 } from '../support/render-app';
+import { readCategories } from '../support/search';
 
 async function openCategories(story: TestStory) {
   await renderApp(story);
   await openTab('Settings');
   await pressButton(/^Categories/);
-}
-
-function readCategories({ database, storyId }: TestStory) {
-  return database.read(connection => listCategories(connection, storyId));
 }
 
 it('renames and recolors a category', async () => {

@@ -71,6 +71,19 @@ it('leads on to the next moment of the timeline', async () => {
   ).toBeOnTheScreen();
 });
 
+it('does not name the next moment when it is Private', async () => {
+  const story = await createTestStory();
+  await addMoment(story, { title: 'The regatta', startDate: '1970-06-01' });
+  await addMoment(story, { startDate: '1980-06-01', isPrivate: true });
+  await renderApp(story);
+
+  await pressButton(/^The regatta/);
+
+  expect(
+    await screen.findByRole('button', { name: 'Later: A Private moment' }),
+  ).toBeOnTheScreen();
+});
+
 it('opens the editor from a moment without text', async () => {
   await openMoment();
 

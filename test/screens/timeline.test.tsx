@@ -1,17 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { listCategories } from '@/db/repositories/categories';
 import {
   addMoment,
   createTestStory,
   importTestPhoto,
 } from '../support/factories';
 import { press, pressButton, renderApp, typeText } from '../support/render-app';
+import { readCategory } from '../support/search';
 
 async function renderStoryWithCategorizedMoment() {
   const story = await createTestStory();
-  const [family] = await story.database.read(connection =>
-    listCategories(connection, story.storyId),
-  );
+  const family = await readCategory(story, 'Family');
   await addMoment(story, { title: 'Sunday lunch', categoryId: family.id });
   await addMoment(story, { title: 'A walk alone' });
   await renderApp(story);

@@ -5,10 +5,12 @@ import { IS_SYSTEM_INDEX_ENABLED } from '@/lib/search/system-index';
 import type { TestServices } from './create-test-services';
 import type { TestStory } from './factories';
 
+export function readCategories({ database, storyId }: TestStory) {
+  return database.read(connection => listCategories(connection, storyId));
+}
+
 export async function readCategory(story: TestStory, name: string) {
-  const categories = await story.database.read(connection =>
-    listCategories(connection, story.storyId),
-  );
+  const categories = await readCategories(story);
   const category = categories.find(candidate => candidate.name === name);
   if (!category) throw new Error(`no category is named ${name}`);
   return category;

@@ -15,8 +15,8 @@ import {
   type CategoryForm,
 } from '@/lib/categories/manage-categories';
 import { Button } from '../ui/Button';
+import { FormTextField } from '../ui/FormTextField';
 import { Sheet } from '../ui/Sheet';
-import { TextField } from '../ui/TextField';
 import { CategoryColorPicker } from './CategoryColorPicker';
 
 interface CategorySheetProps {
@@ -87,10 +87,6 @@ function CategoryFields({
     resolver: zodResolver(categoryFormSchema),
     defaultValues: initialForm,
   });
-  const {
-    field: { ref, value: name, onChange: setName },
-    fieldState,
-  } = useController({ control, name: 'name' });
   const color = useController({ control, name: 'color' });
   const { mutate, isPending } = useMutation({
     mutationFn: onSubmit,
@@ -98,14 +94,12 @@ function CategoryFields({
   });
   return (
     <>
-      <TextField
-        ref={ref}
+      <FormTextField
+        control={control}
+        name="name"
         label="Name of the category"
         placeholder="For example, School days"
-        value={name}
-        errorMessage={fieldState.error?.message}
         returnKeyType="done"
-        onChangeText={setName}
       />
       <CategoryColorPicker
         value={color.field.value}

@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import type { Moment } from '@/domain/moment';
+import { isPrivate, type Moment } from '@/domain/moment';
 import { useAdjacentMoments } from '@/hooks/timeline/use-timeline';
 import { mergeClassNames } from '../ui/class-names';
 import { Icon } from '../ui/Icon';
@@ -30,10 +30,12 @@ function MomentLink({
 }): ReactNode {
   const navigation = useNavigation();
   const isLater = label === 'Later';
+  // Someone else may be reading the moment that is open.
+  const title = isPrivate(moment) ? 'A Private moment' : moment.title;
   return (
     <Pressable
       role="button"
-      aria-label={`${label}: ${moment.title}`}
+      aria-label={`${label}: ${title}`}
       onPress={() =>
         navigation.dispatch(
           StackActions.replace('MomentDetail', { momentId: moment.id }),
@@ -69,7 +71,7 @@ function MomentLink({
           isLater && 'text-right',
         )}
       >
-        {moment.title}
+        {title}
       </Text>
     </Pressable>
   );

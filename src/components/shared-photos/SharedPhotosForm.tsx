@@ -16,10 +16,10 @@ import type { ReceivedPhotos } from '@/lib/shared-photos/receive-photos';
 import { CategoryPickerRow } from '../categories/CategoryPickerRow';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
+import { FormTextField } from '../ui/FormTextField';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { ScreenBody, ScreenFooter } from '../ui/Screen';
-import { TextField } from '../ui/TextField';
 import { SharedPhotoGrid } from './SharedPhotoGrid';
 
 const shareFormSchema = momentSchema.pick({ title: true, categoryId: true });
@@ -36,10 +36,6 @@ export function SharedPhotosForm({
     resolver: zodResolver(shareFormSchema),
     defaultValues: { title: received.defaultTitle, categoryId: null },
   });
-  const {
-    field: { ref: titleRef, ...title },
-    fieldState: titleState,
-  } = useController({ control, name: 'title' });
   const category = useController({ control, name: 'categoryId' });
   const allowLeave = useConfirmLeave(formState.isDirty);
   const saving = useSaveShare(received);
@@ -72,14 +68,12 @@ export function SharedPhotosForm({
             message="A photo without a date goes under today’s. You can change that afterwards, by editing its moment."
           />
         )}
-        <TextField
+        <FormTextField
+          control={control}
+          name="title"
           label="Title"
-          ref={titleRef}
-          value={title.value}
-          errorMessage={titleState.error?.message}
           selectTextOnFocus
           returnKeyType="done"
-          onChangeText={title.onChange}
         />
         <ListGroup
           footer={describeMoments(received.photos.length, photosPerMoment)}

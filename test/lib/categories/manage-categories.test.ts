@@ -1,5 +1,4 @@
 import { updateRecords } from '@/db/records';
-import { listCategories } from '@/db/repositories/categories';
 import { findActiveStory } from '@/db/repositories/stories';
 import { isFlagSet, UNSET_FLAG, updateFlag } from '@/domain/enable-wins-flag';
 import {
@@ -13,12 +12,8 @@ import {
   addMoment,
   createTestStory,
   readMoment,
-  type TestStory,
 } from '../../support/factories';
-
-function readCategories({ database, storyId }: TestStory) {
-  return database.read(connection => listCategories(connection, storyId));
-}
+import { readCategories } from '../../support/search';
 
 it('createCategory appends the category with a trimmed name', async () => {
   const story = await createTestStory();
