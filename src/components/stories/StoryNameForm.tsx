@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { storySchema } from '@/domain/story';
 import { Button } from '../ui/Button';
-import { TextField } from '../ui/TextField';
+import { FormTextField } from '../ui/FormTextField';
 
 const storyFormSchema = storySchema.pick({ name: true });
 
@@ -25,10 +25,6 @@ export function StoryNameForm({
     resolver: zodResolver(storyFormSchema),
     defaultValues: { name: initialName },
   });
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name: 'name' });
 
   function submitForm(): void {
     if (!isBusy) void handleSubmit(({ name }) => onSubmit(name))();
@@ -36,14 +32,12 @@ export function StoryNameForm({
 
   return (
     <View className="gap-3">
-      <TextField
-        ref={ref}
+      <FormTextField
+        control={control}
+        name="name"
         label="Name of the story"
         placeholder="For example, Margaret’s story"
-        value={value}
-        errorMessage={fieldState.error?.message}
         returnKeyType="done"
-        onChangeText={onChange}
         onSubmitEditing={submitForm}
       />
       <Button label={submitLabel} isBusy={isBusy} onPress={submitForm} />

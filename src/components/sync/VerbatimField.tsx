@@ -1,11 +1,6 @@
-import type { ComponentProps, ReactNode } from 'react';
-import {
-  useController,
-  type Control,
-  type FieldPath,
-  type FieldValues,
-} from 'react-hook-form';
-import { TextField } from '../ui/TextField';
+import type { ReactNode } from 'react';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { FormTextField, type FormTextFieldProps } from '../ui/FormTextField';
 
 export interface FormFieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -13,25 +8,15 @@ export interface FormFieldProps<Values extends FieldValues> {
 }
 
 /** A form field that the keyboard neither corrects, capitalizes nor suggests for. */
-export function VerbatimField<Values extends FieldValues>({
-  control,
-  name,
-  ...props
-}: FormFieldProps<Values> & ComponentProps<typeof TextField>): ReactNode {
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name });
+export function VerbatimField<Values extends FieldValues>(
+  props: FormTextFieldProps<Values>,
+): ReactNode {
   return (
-    <TextField
-      ref={ref}
-      value={value}
-      errorMessage={fieldState.error?.message}
+    <FormTextField
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
       spellCheck={false}
-      onChangeText={onChange}
       {...props}
     />
   );

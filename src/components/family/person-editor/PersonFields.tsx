@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import type { PersonForm } from '@/domain/family/person-form';
+import { FormTextField } from '../../ui/FormTextField';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
 import { LifeDateFields } from './LifeDateFields';
 import { PortraitField } from './PortraitField';
 
@@ -24,14 +24,6 @@ export function PersonFields({
   isSelf,
   hasDeathFields,
 }: PersonFieldsProps): ReactNode {
-  const {
-    field: { ref: nameRef, ...name },
-    fieldState: nameState,
-  } = useController<PersonForm, 'name'>({ name: 'name' });
-  const {
-    field: { ref: labelRef, ...label },
-    fieldState: labelState,
-  } = useController<PersonForm, 'listLabel'>({ name: 'listLabel' });
   const { field: gender } = useController<PersonForm, 'gender'>({
     name: 'gender',
   });
@@ -40,25 +32,19 @@ export function PersonFields({
       <View className="flex-row gap-4">
         <PortraitField />
         <View className="flex-1">
-          <TextField
+          <FormTextField<PersonForm>
+            name="name"
             label="Name"
             placeholder={isSelf ? 'Your full name' : 'Their full name'}
             autoCapitalize="words"
             autoCorrect={false}
-            ref={nameRef}
-            value={name.value}
-            onChangeText={name.onChange}
-            errorMessage={nameState.error?.message}
           />
         </View>
       </View>
-      <TextField
+      <FormTextField<PersonForm>
+        name="listLabel"
         label="Label in lists"
         placeholder={isSelf ? 'Optional' : 'Optional, such as Nana'}
-        ref={labelRef}
-        value={label.value}
-        onChangeText={label.onChange}
-        errorMessage={labelState.error?.message}
       />
       <LifeDateFields hasDeathFields={hasDeathFields} />
       <View className="gap-2">
