@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { forEachPrefetched } from '@/lib/storybook/prefetch';
 
 async function waitForTurns(turnCount: number) {
-  for (const _ of range(turnCount)) await setImmediate();
+  for (let count = 0; count < turnCount; count++) await setImmediate();
 }
 
 it('consumes items in order when later ones load first', async () => {

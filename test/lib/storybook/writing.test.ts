@@ -1,4 +1,3 @@
-import { range } from 'es-toolkit';
 import { CancelledError } from '@/lib/cancellation';
 import {
   addMoment,
@@ -21,7 +20,7 @@ async function createFiveDecadeStory() {
 
 async function createStoryWithPhotos(photoCount: number) {
   const story = await createTestStory();
-  for (const _ of range(photoCount)) {
+  for (let count = 0; count < photoCount; count++) {
     await addMoment(story, { photos: [await importTestPhoto(story)] });
   }
   return story;
@@ -29,7 +28,7 @@ async function createStoryWithPhotos(photoCount: number) {
 
 it('flushes a long book before its last page is drawn', async () => {
   const story = await createTestStory();
-  for (const _ of range(12)) {
+  for (let count = 0; count < 12; count++) {
     await addMoment(story, { text: 'a\n'.repeat(1000) });
   }
   const appendBytes = jest.spyOn(story.fileSystem, 'appendBytes');

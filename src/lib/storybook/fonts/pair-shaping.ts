@@ -22,7 +22,7 @@ const UNMARKED_TEXT_FEATURES = {
   numr: false,
 };
 
-/** Returns `font` with a `layout` that uses {@link createPairShaper}. */
+/** Returns `font` with a faster `layout`, which takes only the text. pdfkit shapes through it. */
 export function withPairShaping(
   font: Font,
   options: { isKerned: boolean },
