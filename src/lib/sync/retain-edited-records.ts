@@ -1,5 +1,4 @@
 import { keyBy } from 'es-toolkit';
-import { v4 as createUuid } from 'uuid';
 import type { Connection, Transaction } from '@/db/database';
 import { hasUnsyncedOrLaterEdits } from '@/db/repositories/batch-keys';
 import {
@@ -8,6 +7,7 @@ import {
   type StoredRecord,
 } from '@/db/repositories/sync-records';
 import type { DeletedItemKind } from '@/domain/deleted-item';
+import type { RecordVersion } from '@/domain/record';
 import {
   compareVersions,
   mergeRecords,
@@ -15,6 +15,7 @@ import {
 } from '@/domain/sync-record';
 
 const RETAINED_KINDS: DeletedItemKind[] = ['story', 'moment', 'person'];
+const TIMESTAMP_DIGIT_COUNT = 16;
 
 /** A remote deletion that beats a local record whose edits the deleting device cannot have seen. */
 interface DeletionConflict {
@@ -84,7 +85,7 @@ async function retainRecord(
   // later updatedAt, so a record that someone restored is not deleted again.
   const version = {
     ...deletion.version,
-    revisionId: createUuid(),
+    revisionId: deriveRevisionId(local.version),
     deletionCount: deletion.version.deletionCount + 1,
   };
   const retained = {
@@ -98,4 +99,10 @@ async function retainRecord(
     [retained],
     new Map([[local.id, local]]),
   );
+}
+
+/** Devices that retain the same edit derive the same id, and a later edit derives a greater one. */
+function deriveRevisionId({ updatedAt, revisionId }: RecordVersion): string {
+  const timestamp = String(updatedAt).padStart(TIMESTAMP_DIGIT_COUNT, '0');
+  return `${timestamp}-${revisionId}`;
 }

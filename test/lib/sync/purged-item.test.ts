@@ -138,3 +138,19 @@ it('purges a retained moment that replaced an earlier restore', async () => {
     expect.objectContaining({ id: moment.id, content: null }),
   );
 });
+
+it('keeps the later of two offline edits to a purged moment', async () => {
+  const { first, second, moment, syncPhones } = await createSyncedPhones();
+  const third = { ...(await createTestServices()), storyId: first.storyId };
+  await syncPhones(third);
+  await deleteAndPurge(first, 'moment', moment.id);
+  await syncPhones(first);
+  await saveMoment(second, { ...moment, text: 'Earlier' });
+  third.clock.advanceDays(1);
+  await saveMoment(third, { ...moment, text: 'Later' });
+
+  await syncPhones(second, third, first, second, third);
+  await restoreItem(first, { kind: 'moment', id: moment.id });
+
+  expect((await readMoment(first, moment.id))?.text).toBe('Later');
+});
