@@ -12,12 +12,6 @@ import { MonthSheet } from './MonthSheet';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 
-export const PRECISION_OPTIONS = [
-  { value: 'day', label: 'Day' },
-  { value: 'month', label: 'Month' },
-  { value: 'year', label: 'Year' },
-] as const;
-
 const YEAR_LENGTH = 4;
 
 interface DateFieldProps {

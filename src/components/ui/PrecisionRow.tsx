@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { DatePrecision } from '@/domain/dates';
-import { PRECISION_OPTIONS } from './DateField';
 import { SegmentedControl } from './SegmentedControl';
 import { Text } from './Text';
+
+const PRECISION_OPTIONS = [
+  { value: 'day', label: 'Day' },
+  { value: 'month', label: 'Month' },
+  { value: 'year', label: 'Year' },
+] as const;
 
 interface PrecisionRowProps {
   label?: string;

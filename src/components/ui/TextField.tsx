@@ -7,23 +7,19 @@ import { TextInput, type TextInputProps } from './TextInput';
 
 type TextFieldProps = TextInputProps & {
   errorMessage?: string;
-  /** For a field whose purpose the screen already states. */
-  isLabelHidden?: boolean;
 };
 
 export function TextField({
   errorMessage,
-  isLabelHidden = false,
+
   className,
   ...props
 }: TextFieldProps): ReactNode {
   return (
     <View className="gap-2">
-      {!isLabelHidden && (
-        <Text variant="label" className="px-4">
-          {props.label}
-        </Text>
-      )}
+      <Text variant="label" className="px-4">
+        {props.label}
+      </Text>
       <TextInput
         className={mergeClassNames(
           'min-h-[54px] rounded-field border border-border bg-card px-4 py-3 text-[17px] leading-[22px] focus:border-primary',
