@@ -1,6 +1,16 @@
+import type { Page } from '@playwright/test';
 import { pressButton } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 import { openShareCard, pauseOnSlide } from '../support/present';
+
+async function enterYears(page: Page, startYear: string, endYear: string) {
+  await pressButton(page, 'Present');
+  await pressButton(page, /^Show,/);
+  await page.getByRole('radio', { name: 'Between two dates' }).click();
+  await page.getByLabel('From year').fill(startYear);
+  await page.getByLabel('To year').fill(endYear);
+  await pressButton(page, 'Show these dates');
+}
 
 captureScreen('present-setup', { isMain: true }, async page => {
   await pressButton(page, 'Present');
@@ -12,14 +22,7 @@ captureScreen('present-scope', {}, async page => {
   await pressButton(page, /^Show,/);
 });
 
-captureScreen('present-dates', {}, async page => {
-  await pressButton(page, 'Present');
-  await pressButton(page, /^Show,/);
-  await page.getByRole('radio', { name: 'Between two dates' }).click();
-  await page.getByLabel('From year').fill('1990');
-  await page.getByLabel('To year').fill('1980');
-  await pressButton(page, 'Show these dates');
-});
+captureScreen('present-dates', {}, page => enterYears(page, '1990', '1980'));
 
 captureScreen('present-cover', {}, async page => {
   await pressButton(page, 'Present');
@@ -31,14 +34,9 @@ captureScreen('present-slide', { isMain: true }, async page => {
   await pauseOnSlide(page, 1);
 });
 
-captureScreen('present-empty-scope', {}, async page => {
-  await pressButton(page, 'Present');
-  await pressButton(page, /^Show,/);
-  await page.getByRole('radio', { name: 'Between two dates' }).click();
-  await page.getByLabel('From year').fill('1900');
-  await page.getByLabel('To year').fill('1910');
-  await pressButton(page, 'Show these dates');
-});
+captureScreen('present-empty-scope', {}, page =>
+  enterYears(page, '1900', '1910'),
+);
 
 captureScreen('present-words', { scenario: 'blended-family' }, async page => {
   await pressButton(page, 'Present');

@@ -38,7 +38,7 @@ export function MissingSelfCallout(): ReactNode {
     <View className="px-5 pb-2">
       <Callout
         icon={UserRound}
-        message="Add yourself to see how everyone is related to you. If you’re already here, open your name and choose “This is me”."
+        message="Nobody here is marked as you. Open your name and choose “This is me”, or add yourself."
       >
         <Button
           label="Add yourself"
