@@ -41,6 +41,7 @@ captureScreen(
     await pressButton(page, 'Save');
     await pressButton(page, 'Back');
     await page.getByRole('radio', { name: 'Love' }).click();
+    await page.getByText('No moments in “Love” yet').waitFor();
   },
 );
 

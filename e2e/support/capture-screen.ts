@@ -32,6 +32,8 @@ const LARGE_TEXT = { ...PHONE, name: 'large-text', fontScale: 2 };
 
 /** Long enough for a sheet's spring and a photo's load. */
 const SETTLE_DELAY_MS = 700;
+/** The web's safe area provider reports new insets after a CSS transition. */
+const INSET_DELAY_MS = 250;
 const MAX_IDLE_WAIT_MS = 4000;
 
 /** @gorhom/bottom-sheet gives it when this file changes the device under an open sheet. */
@@ -64,6 +66,8 @@ export function captureScreen(
       await session.send('Emulation.setSafeAreaInsetsOverride', {
         insets: { top, bottom },
       });
+      // An open sheet reads the insets only when the window resizes.
+      await page.waitForTimeout(INSET_DELAY_MS);
       await page.setViewportSize({ width, height });
       await page.evaluate(
         ({ name, value }) =>

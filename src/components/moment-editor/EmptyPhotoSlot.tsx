@@ -62,7 +62,7 @@ export function EmptyPhotoSlot({
           </Text>
         )}
         {needsPremium && (
-          <View className="absolute right-1 top-1 rounded-full bg-premium p-1">
+          <View className="absolute -right-1 -top-1 rounded-full bg-premium p-1">
             <Icon icon={Sparkles} size={12} color="premiumForeground" />
           </View>
         )}

@@ -46,32 +46,34 @@ export function OnboardingLayout({
       <RingsBackdrop />
       <View className="w-full max-w-[480px] flex-1 self-center">
         <ScreenBody>
-          <View className="grow items-center justify-center">
-            {illustration}
+          <View className="grow justify-center gap-5">
+            <View className="max-h-[500px] grow items-center justify-center">
+              {illustration}
+            </View>
+            <View className="items-center gap-2">
+              {!isCompact && <Wordmark />}
+              <Text
+                role="heading"
+                variant="screenTitle"
+                maxFontSizeMultiplier={1.4}
+                className={mergeClassNames(
+                  'text-center',
+                  isCompact
+                    ? 'text-[26px] leading-[32px]'
+                    : 'text-[33px] leading-[40px]',
+                )}
+              >
+                {title}
+              </Text>
+              <Text
+                maxFontSizeMultiplier={1.6}
+                className="text-center text-muted-foreground"
+              >
+                {message}
+              </Text>
+            </View>
+            <View className="gap-1">{children}</View>
           </View>
-          <View className="items-center gap-2">
-            {!isCompact && <Wordmark />}
-            <Text
-              role="heading"
-              variant="screenTitle"
-              maxFontSizeMultiplier={1.4}
-              className={mergeClassNames(
-                'text-center',
-                isCompact
-                  ? 'text-[26px] leading-[32px]'
-                  : 'text-[33px] leading-[40px]',
-              )}
-            >
-              {title}
-            </Text>
-            <Text
-              maxFontSizeMultiplier={1.6}
-              className="text-center text-muted-foreground"
-            >
-              {message}
-            </Text>
-          </View>
-          <View className="gap-1">{children}</View>
         </ScreenBody>
         {onBack && (
           <IconButton

@@ -1,19 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import type { Prompt } from '@/domain/prompts/prompts';
 import { useStartMoment } from '@/hooks/moments/use-start-moment';
-import {
-  useDismissPrompt,
-  useSuggestedPrompt,
-} from '@/hooks/prompts/use-prompts';
+import { useDismissPrompt } from '@/hooks/prompts/use-prompts';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
-export function PromptCard(): ReactNode {
-  const prompt = useSuggestedPrompt();
+export function PromptCard({ prompt }: { prompt: Prompt }): ReactNode {
   const startMoment = useStartMoment();
   const dismissPrompt = useDismissPrompt();
-  if (!prompt) return null;
 
   return (
     <View className="mx-5 mb-1 mt-2 flex-row rounded-card bg-accent">
@@ -23,7 +19,11 @@ export function PromptCard(): ReactNode {
         onPress={() => startMoment({ prompt })}
         className="flex-1 gap-0.5 py-3 pl-4 active:opacity-60"
       >
-        <Text variant="label" className="text-accent-foreground">
+        <Text
+          variant="label"
+          maxFontSizeMultiplier={1.4}
+          className="text-accent-foreground"
+        >
           A question for you
         </Text>
         <Text variant="story" className="leading-[24px]">

@@ -23,7 +23,6 @@ export function SearchSuggestions({
   onSelect,
 }: SearchSuggestionsProps): ReactNode {
   const suggestions = useSearchSuggestions();
-
   const isMeaningAvailable = useIsMeaningAvailable();
   if (!suggestions) return <Skeleton className="h-48" />;
 

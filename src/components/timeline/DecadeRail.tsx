@@ -23,8 +23,8 @@ export function DecadeRail({
   const step = Math.ceil(decades.length / MAX_STOP_COUNT);
   const stops = decades.filter((_, index) => index % step === 0);
   const currentStop = stops.filter(decade => decade <= currentDecade).at(-1);
-
   const spansCentury = Math.max(...decades) - Math.min(...decades) >= 100;
+
   return (
     <View
       pointerEvents="box-none"

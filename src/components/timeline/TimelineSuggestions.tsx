@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useLatestDraft } from '@/hooks/moments/use-drafts';
+import { useSuggestedPrompt } from '@/hooks/prompts/use-prompts';
 import { useSafekeepingReminder } from '@/hooks/sync/use-safekeeping-reminder';
 import { OnThisDayCard } from '../prompts/OnThisDayCard';
 import { PromptCard } from '../prompts/PromptCard';
@@ -10,11 +11,17 @@ import { DraftCallout } from './DraftCallout';
 export function TimelineSuggestions(): ReactNode {
   const { isDue } = useSafekeepingReminder();
   const draft = useLatestDraft();
+  // It stays loaded behind a draft. Arriving late, it would shift the moment that was just saved.
+  const prompt = useSuggestedPrompt();
   if (draft) return <DraftCallout />;
   return (
     <>
       <OnThisDayCard />
-      {isDue ? <SafekeepingReminder /> : <PromptCard />}
+      {isDue ? (
+        <SafekeepingReminder />
+      ) : (
+        prompt && <PromptCard prompt={prompt} />
+      )}
     </>
   );
 }

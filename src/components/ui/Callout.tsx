@@ -32,7 +32,7 @@ export function Callout({
           {message}
         </Text>
         {children !== undefined && (
-          <View className="-mb-3 -ml-4 flex-row flex-wrap">{children}</View>
+          <View className="-mx-4 -mb-3 flex-row flex-wrap">{children}</View>
         )}
       </View>
     </View>

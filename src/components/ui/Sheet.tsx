@@ -8,7 +8,10 @@ import {
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { useAndroidBackButton } from '@/hooks/use-android-back-button';
 import { useBottomInset } from '@/hooks/use-bottom-clearance';
 import { useRevealFocusedInput } from '@/hooks/use-reveal-focused-input';
@@ -40,7 +43,8 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
-  const insets = useSafeAreaInsets();
+  const topInset = useSafeAreaInsets().top + 8;
+  const availableHeight = useSafeAreaFrame().height - topInset;
   const bottomInset = useBottomInset();
   const { scrollViewRef, contentRef } = useRevealFocusedInput(isOpen);
   useAndroidBackButton(isOpen, onClose);
@@ -65,7 +69,9 @@ export function Sheet({
       ref={modalRef}
       onDismiss={handleDismiss}
       stackBehavior="push"
-      topInset={insets.top + 8}
+      topInset={topInset}
+      // When the window resizes, the library does not move a sheet whose new position is 0.
+      maxDynamicContentSize={availableHeight - 1}
       keyboardBlurBehavior="restore"
       // An accessible sheet is one element to VoiceOver, which hides its content.
       accessible={false}

@@ -11,7 +11,6 @@ type TextFieldProps = TextInputProps & {
 
 export function TextField({
   errorMessage,
-
   className,
   ...props
 }: TextFieldProps): ReactNode {

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { findMoment } from '@/db/repositories/moments';
 import type { Category } from '@/domain/category';
 import { showError } from '@/stores/notices';
@@ -16,15 +16,19 @@ export function useCategoryFilter(
   const [categoryId, setCategoryId] = useState<string>();
   const momentId = useTimelineStore(state => state.momentIdToReveal);
 
-  useEffect(() => {
-    if (!momentId) return;
+  const dropFilterIfHiding = useEffectEvent((id: string) => {
+    if (!categoryId) return;
     database
-      .read(connection => findMoment(connection, momentId))
-      .then(moment =>
-        setCategoryId(id => (id === moment?.categoryId ? id : undefined)),
-      )
+      .read(connection => findMoment(connection, id))
+      .then(moment => {
+        if (moment?.categoryId !== categoryId) setCategoryId(undefined);
+      })
       .catch(showError);
-  }, [database, momentId]);
+  });
+
+  useEffect(() => {
+    if (momentId) dropFilterIfHiding(momentId);
+  }, [momentId]);
 
   return [categories.find(({ id }) => id === categoryId), setCategoryId];
 }
