@@ -27,7 +27,7 @@ async function addFirstSibling(page: Page) {
   await pressButton(page, 'Add a sibling');
   await page.getByLabel('Name', { exact: true }).fill('Peter Hale');
   await pressButton(page, 'Save');
-  await getPerson(page, 'Peter').waitFor();
+  await getPerson(page, 'Peter').and(page.getByTestId('tree-node')).waitFor();
 }
 
 captureScreen('family-tree', { isMain: true }, openTree);

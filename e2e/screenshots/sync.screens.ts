@@ -31,6 +31,7 @@ for (const [scenario, heading] of [
   ['icloud-slow-upload', 'Syncing…'],
   ['icloud-offline', 'Waiting for iCloud'],
   ['icloud-full', 'Your iCloud is full'],
+  ['icloud-damaged', 'Partly up to date'],
   ['icloud-signed-out', 'Signed out of iCloud'],
   ['icloud-account-changed', 'A different iCloud account'],
 ]) {

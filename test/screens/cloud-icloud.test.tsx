@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { writeSetting } from '@/db/repositories/settings';
 import { getLastBackupSetting } from '@/lib/backup/last-backup';
 import { connectICloud } from '@/lib/cloud/cloud-config';
 import { saveMoment } from '@/lib/moments/save-moment';
+import { createBatchKey } from '@/lib/sync/object-keys';
 import { isReminderDue } from '@/lib/sync/safekeeping-reminder';
 import { findActiveStory } from '@/db/repositories/stories';
 import { syncOnce } from '../../dev/cloud/sync-once';
@@ -12,6 +13,7 @@ import {
   addMoment,
   addMoments,
   createTestStory,
+  importTestPhoto,
   type TestStory,
 } from '../support/factories';
 import {
@@ -85,6 +87,18 @@ describe('the status', () => {
     ).toBeOnTheScreen();
   });
 
+  it('reads "Partly up to date" when a batch is damaged', async () => {
+    const phone = addICloud(await createTestStory());
+    await phone.store.writeObject(createBatchKey(), Uint8Array.of(0));
+
+    await openCloudSettings(phone);
+
+    expect(await screen.findByText(/couldn’t read 1 item/)).toBeOnTheScreen();
+    expect(
+      screen.getByRole('heading', { name: 'Partly up to date' }),
+    ).toBeOnTheScreen();
+  });
+
   it.each([
     ['Your iCloud is full', { uploadState: 'overQuota' }],
     ['Waiting for iCloud', { uploadState: 'stalled' }],
@@ -137,6 +151,27 @@ it('finds a moment that sync has pulled in search', async () => {
   expect(
     await screen.findByRole('button', { name: /Regatta day/ }),
   ).toBeOnTheScreen();
+});
+
+it('shows a photo that downloads after its moment is on screen', async () => {
+  const otherPhone = addICloud(await createTestStory());
+  await addMoment(otherPhone, { photos: [await importTestPhoto(otherPhone)] });
+  await syncOnce(otherPhone, otherPhone.store);
+  const { files } = otherPhone.iCloudDrive;
+  const batchFiles = [...files].filter(([name]) => name.startsWith('batches'));
+  const phone = addICloud(await createTestServices(), new Map(batchFiles));
+  await renderApp(phone);
+  fireEvent(await screen.findByTestId('photo-thumbnail'), 'error');
+  await screen.findByLabelText('Photo downloading');
+
+  phone.iCloudDrive.files = files;
+  await openTab('Settings');
+  await pressButton(/^Your cloud,/);
+  await pressButton('Check now');
+  await pressButton('Back');
+  await openTab('Timeline');
+
+  expect(await screen.findByTestId('photo-thumbnail')).toBeOnTheScreen();
 });
 
 it('restores wording from Earlier versions', async () => {

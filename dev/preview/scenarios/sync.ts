@@ -1,5 +1,6 @@
 import { delay } from 'es-toolkit';
 import type { ICloudDrive } from '@/services/cloud';
+import type { FileSystem } from '@/services/file-system';
 import { createDirectoryICloudDrive } from '../../cloud/directory-icloud-drive';
 import type { Scenario, Scenarios } from '../scenario';
 
@@ -8,20 +9,44 @@ const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 function createICloudScenario(
   description: string,
   seed: string,
-  overrideDrive?: (drive: ICloudDrive) => Partial<ICloudDrive>,
+  overrideDrive?: (
+    drive: ICloudDrive,
+    fileSystem: FileSystem,
+  ) => Partial<ICloudDrive>,
 ): Scenario {
   return {
     description,
     seed,
     overrideServices: ({ fileSystem }) => {
       const drive = createDirectoryICloudDrive(fileSystem);
-      return { iCloudDrive: { ...drive, ...overrideDrive?.(drive) } };
+      return {
+        iCloudDrive: { ...drive, ...overrideDrive?.(drive, fileSystem) },
+      };
     },
   };
 }
 
 function makeUnreachable(): Partial<ICloudDrive> {
   return { listFiles: () => Promise.reject(new Error('no connection')) };
+}
+
+function addDamagedBatch(
+  drive: ICloudDrive,
+  fileSystem: FileSystem,
+): Partial<ICloudDrive> {
+  const file = {
+    name: 'batches+damaged.object',
+    isUploaded: true,
+    isOverQuota: false,
+  };
+  return {
+    listFiles: async () => [...(await drive.listFiles()), file],
+    downloadFile: async (name, targetPath) => {
+      if (name !== file.name) return drive.downloadFile(name, targetPath);
+      await fileSystem.writeBytes(targetPath, Uint8Array.of(0));
+      return true;
+    },
+  };
 }
 
 export const scenarios: Scenarios = {
@@ -49,6 +74,11 @@ export const scenarios: Scenarios = {
           isOverQuota: true,
         })),
     }),
+  ),
+  'icloud-damaged': createICloudScenario(
+    'A file in iCloud is damaged',
+    'empty-story',
+    addDamagedBatch,
   ),
   'icloud-signed-out': createICloudScenario(
     'The phone is signed out of iCloud',

@@ -25,7 +25,9 @@ export function StorySummaryCard({
           <Text variant="cardTitle" maxFontSizeMultiplier={1.4}>
             {name}
           </Text>
-          <Text variant="secondary">{subtitle}</Text>
+          <Text variant="secondary" maxFontSizeMultiplier={1.6}>
+            {subtitle}
+          </Text>
         </View>
       </View>
       {counts && (

@@ -42,7 +42,9 @@ export function StoryCard({
           <Text variant="cardTitle" maxFontSizeMultiplier={1.4}>
             {name}
           </Text>
-          <Text variant="secondary">{subtitle}</Text>
+          <Text variant="secondary" maxFontSizeMultiplier={1.6}>
+            {subtitle}
+          </Text>
         </View>
         {trailing}
       </Pressable>

@@ -30,7 +30,7 @@ export function CloudCheckEmblem({
     >
       <Logo size={diameter * 0.72} color={primary} />
       {outcome !== 'empty' && (
-        <View className="absolute bottom-0 right-0 h-12 w-12 items-center justify-center rounded-full border border-border bg-card">
+        <View className="absolute left-[72%] top-[72%] h-12 w-12 items-center justify-center rounded-full border border-border bg-card">
           {outcome === 'pending' ? (
             <ActivityIndicator aria-label="Looking" color={primary} />
           ) : (

@@ -1,4 +1,5 @@
 import {
+  CONTROLS_HEIGHT,
   getOpeningCamera,
   getVisibleBox,
   listOverflowEdges,
@@ -21,6 +22,16 @@ describe('getOpeningCamera', () => {
       0.94,
       2,
     );
+  });
+
+  it('fits a tall tree above the controls', () => {
+    const { scene, camera, visibleBox } = openScene([
+      'A > B',
+      'B > Me',
+      'Me > C',
+    ]);
+    const bottomGap = (visibleBox.bottom - scene.bounds.bottom) * camera.scale;
+    expect(bottomGap).toBeGreaterThanOrEqual(CONTROLS_HEIGHT);
   });
 
   it('keeps a wide tree at full scale, overflowing both sides', () => {

@@ -216,6 +216,41 @@ describe('a backup that cannot be finished', () => {
     );
     expect(await listWorkDirectories(story)).toEqual([]);
   });
+
+  describe('during checksum verification', () => {
+    async function createStoryWithExtractionHook(onExtracted: () => void) {
+      const story = await createSmallStory();
+      const { extractArchive } = story.archiver;
+      story.archiver.extractArchive = async (request, options) => {
+        await extractArchive(request, options);
+        if (request.entryPath === undefined) onExtracted();
+      };
+      return story;
+    }
+
+    it('leaves no extracted file after a failure', async () => {
+      const story = await createStoryWithExtractionHook(() => {
+        throw new Error('extraction failed');
+      });
+
+      await expect(backUpStory(story)).rejects.toThrow('extraction failed');
+      expect(await listWorkDirectories(story)).toEqual([]);
+    });
+
+    it('leaves no extracted file after Cancel', async () => {
+      const controller = new AbortController();
+      const story = await createStoryWithExtractionHook(() => {
+        controller.abort();
+        throw new Error('extraction aborted');
+      });
+      const options = createTaskOptions({ signal: controller.signal });
+
+      await expect(backUpStory(story, { options })).rejects.toThrow(
+        CancelledError,
+      );
+      expect(await listWorkDirectories(story)).toEqual([]);
+    });
+  });
 });
 
 it.each([

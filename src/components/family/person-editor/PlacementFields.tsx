@@ -157,7 +157,6 @@ function PersonChoiceRow(props: PersonChoiceRowProps): ReactNode {
           role="radio"
           selectedIds={person ? [person.id] : []}
           excludedId={excludedId}
-
           onSelect={selected => {
             setIsOpen(false);
             onSelect(selected);

@@ -95,6 +95,7 @@ function useIdleState(): [boolean, () => void] {
   ];
 }
 
+/** The dark outline keeps the pale bar visible on a light slide. */
 function SlideProgressBar({ playback }: { playback: Playback }): ReactNode {
   const { insets } = useStage();
   const { slideIndex, lastIndex } = playback;
@@ -106,20 +107,22 @@ function SlideProgressBar({ playback }: { playback: Playback }): ReactNode {
       aria-valuemin={0}
       aria-valuemax={lastIndex}
       aria-valuenow={slideIndex}
-      className="absolute h-[3px] overflow-hidden rounded-full bg-muted-foreground/60"
+      className="absolute rounded-full bg-overlay/50 p-[2px]"
       style={{
-        top: insets.top + 6,
+        top: insets.top + 4,
         left: insets.left + 20,
         right: insets.right + 20,
       }}
     >
-      <View
-        className="h-full rounded-full"
-        style={{
-          width: `${(100 * slideIndex) / lastIndex}%`,
-          backgroundColor: PHOTO_CAPTION_COLORS.accentColor,
-        }}
-      />
+      <View className="h-[3px] rounded-full bg-overlay-foreground/25">
+        <View
+          className="h-full rounded-full"
+          style={{
+            width: `${(100 * slideIndex) / lastIndex}%`,
+            backgroundColor: PHOTO_CAPTION_COLORS.accentColor,
+          }}
+        />
+      </View>
     </View>
   );
 }
