@@ -6,15 +6,15 @@ const SLICE_DURATION_MS = 12;
 /** A long computation that yields after each small step. */
 export type Steps<Result = void> = Generator<void, Result>;
 
-/** Runs at least one of `steps`, and more until `durationMs` has passed. */
+/** Runs at least one of `steps`, and more until the slice has passed or `shouldStop` returns true. */
 export function runSlice<Result>(
   steps: Steps<Result>,
-  durationMs: number,
+  shouldStop?: () => boolean,
 ): IteratorResult<void, Result> {
-  const endTime = Date.now() + durationMs;
+  const endTime = Date.now() + SLICE_DURATION_MS;
   for (;;) {
     const step = steps.next();
-    if (step.done || Date.now() >= endTime) return step;
+    if (step.done || shouldStop?.() || Date.now() >= endTime) return step;
   }
 }
 
@@ -25,7 +25,7 @@ export async function runInSlices<Result>(
   onPause?: () => Promise<void>,
 ): Promise<Result> {
   for (;;) {
-    const step = runSlice(steps, SLICE_DURATION_MS);
+    const step = runSlice(steps);
     if (step.done) return step.value;
     await Promise.all([onPause?.(), yieldToEventLoop()]);
     throwIfCancelled(signal);

@@ -16,8 +16,6 @@ import { runInSlices, runSlice, type Steps } from './time-slicing';
 
 /** At email quality, each of these photos is being decoded. */
 const PHOTO_PREFETCH_COUNT = 3;
-/** About as long as the file system takes to copy a photo. */
-const COPY_DURATION_MS = 1;
 
 type WriteServices = Pick<AppServices, 'fileSystem' | 'imageProcessor'>;
 
@@ -62,9 +60,11 @@ class BookWriter {
   private readonly assembler: PdfAssembler;
   private readonly canvas: PdfCanvas;
   private readonly reportProgress: (
-    stage: 'layout' | 'drawing' | 'photos',
+    stage: 'text' | 'photos',
     stageProgress: number,
   ) => void;
+  /** From 0 to 1: the layout is the first half, and the drawing the second. */
+  private textProgress = 0;
 
   constructor(
     private readonly services: WriteServices,
@@ -88,11 +88,7 @@ class BookWriter {
       onData: bytes => this.assembler.queueBytes(bytes),
     });
     this.reportProgress = createProgressReporter(
-      {
-        layout: this.layoutStepCount,
-        drawing: this.layoutStepCount,
-        photos: this.photos.length,
-      },
+      { text: 2 * this.layoutStepCount, photos: this.photos.length },
       task.onProgress,
     );
   }
@@ -132,7 +128,7 @@ class BookWriter {
     };
   }
 
-  /** Advances `pageSteps` during each copy. Returns the number of damaged photos. */
+  /** Spreads `pageSteps` evenly over the copies. Returns the number of damaged photos. */
   private async writePhotos(
     loadJpeg: LoadJpeg,
     pageSteps: Steps,
@@ -140,6 +136,8 @@ class BookWriter {
     const { assembler, canvas, photos } = this;
     let finishedCount = 0;
     let damagedCount = 0;
+    const isTextAhead = (): boolean =>
+      this.textProgress > finishedCount / photos.length;
     await forEachPrefetched(
       photos,
       PHOTO_PREFETCH_COUNT,
@@ -147,7 +145,7 @@ class BookWriter {
       async (photo, jpeg) => {
         if (jpeg) {
           await assembler.appendPhoto(canvas.getObjectNumber(photo), jpeg, () =>
-            runSlice(pageSteps, COPY_DURATION_MS),
+            runSlice(pageSteps, isTextAhead),
           );
           await assembler.flushPages();
         } else {
@@ -173,7 +171,7 @@ class BookWriter {
     for (let stepCount = 1; ; stepCount++) {
       const step = steps.next();
       const progress = step.done ? 1 : stepCount / this.layoutStepCount;
-      this.reportProgress('layout', progress);
+      this.reportTextProgress(Math.min(progress, 1) / 2);
       if (step.done) return step.value;
       yield;
     }
@@ -182,8 +180,13 @@ class BookWriter {
   private *drawPages(pages: Page[]): Steps {
     for (const [index, page] of pages.entries()) {
       this.canvas.drawPage(page);
-      this.reportProgress('drawing', (index + 1) / pages.length);
+      this.reportTextProgress((1 + (index + 1) / pages.length) / 2);
       yield;
     }
+  }
+
+  private reportTextProgress(progress: number): void {
+    this.textProgress = progress;
+    this.reportProgress('text', progress);
   }
 }
