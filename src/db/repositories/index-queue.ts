@@ -25,6 +25,17 @@ export interface QueueBatch {
   moments: IndexedMoment[];
 }
 
+/** Runs before every keyword search, so it is plain SQL, which is quicker to build. */
+export async function isQueueEmpty(
+  connection: Connection,
+  indexName: IndexName,
+): Promise<boolean> {
+  const rows = await connection.values(
+    sql`select 1 from ${indexQueue} where index_name = ${indexName} limit 1`,
+  );
+  return rows.length === 0;
+}
+
 /** Reads the newest entries, so that an edit does not wait behind a bulk import. */
 export async function readQueueBatch(
   connection: Connection,

@@ -1,5 +1,9 @@
 import type { Database } from '@/db/database';
-import { dequeueBatch, readQueueBatch } from '@/db/repositories/index-queue';
+import {
+  dequeueBatch,
+  isQueueEmpty,
+  readQueueBatch,
+} from '@/db/repositories/index-queue';
 import {
   findKeywordMatches,
   replaceKeywordDocuments,
@@ -14,7 +18,11 @@ export async function searchKeywords(
   storyId: string,
   query: string,
 ): Promise<string[]> {
-  await updateKeywordIndex(services);
+  // An update opens a write transaction, which most searches do not need.
+  const isIndexCurrent = await services.database.read(connection =>
+    isQueueEmpty(connection, 'keywords'),
+  );
+  if (!isIndexCurrent) await updateKeywordIndex(services);
   return services.database.read(connection =>
     findKeywordMatches(connection, storyId, parseQuery(query)),
   );

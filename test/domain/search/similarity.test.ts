@@ -1,0 +1,33 @@
+import { range } from 'es-toolkit';
+import { scanEmbeddings } from '@/domain/search/similarity';
+
+const QUERY_VECTOR = Float32Array.of(0.6, 0, 0.8);
+
+describe('scanEmbeddings', () => {
+  it.each([0, 1, 4, 7])('scores each of %i embeddings', embeddingCount => {
+    const angles = range(embeddingCount).map(index => index / 10);
+    const embeddings = angles.map(angle => ({
+      momentId: `moment-${angle}`,
+      vector: Float32Array.of(
+        0.6 * Math.cos(angle),
+        Math.sin(angle),
+        0.8 * Math.cos(angle),
+      ),
+    }));
+
+    expect(scanEmbeddings(embeddings, QUERY_VECTOR)).toEqual(
+      angles.map(angle => ({
+        momentId: `moment-${angle}`,
+        similarity: expect.closeTo(Math.cos(angle), 5),
+      })),
+    );
+  });
+
+  it('leaves out an embedding below the minimum similarity', () => {
+    const embeddings = [
+      { momentId: 'unrelated', vector: Float32Array.of(0, 1, 0) },
+    ];
+
+    expect(scanEmbeddings(embeddings, QUERY_VECTOR)).toEqual([]);
+  });
+});
