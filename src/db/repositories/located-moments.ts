@@ -5,6 +5,8 @@ import type { Connection } from '../database';
 import { moments, photos } from '../schema/records';
 import { matchMoments, TIMELINE_ORDER } from './moments';
 
+type LocatedMomentRow = [id: string, lat: number, lng: number, hasPhoto: 0 | 1];
+
 /** Lists a story's moments that have coordinates, in timeline order. */
 export async function listLocatedMoments(
   connection: Connection,
@@ -17,16 +19,20 @@ export async function listLocatedMoments(
       .select({ id: photos.id })
       .from(photos)
       .where(and(eq(photos.ownerId, moments.id), isNull(photos.deletedAt))),
-  ).mapWith(Boolean);
+  );
 
-  const rows = await connection
+  const query = connection
     .select({ id: moments.id, lat, lng, hasPhoto })
     .from(moments)
     .where(and(matchMoments({ storyId }), isNotNull(lat), isNotNull(lng)))
     .orderBy(...TIMELINE_ORDER);
-  return rows.map(row => ({
-    id: row.id,
-    hasPhoto: row.hasPhoto,
-    ...toWorldPoint(row),
-  }));
+  // Drizzle's mapping of rows to objects would add half to the query's duration.
+  const rows = await connection.values<LocatedMomentRow>(query);
+  return rows.map(toLocatedMoment);
+}
+
+function toLocatedMoment(row: LocatedMomentRow): LocatedMoment {
+  const [id, lat, lng, hasPhoto] = row;
+  const { x, y } = toWorldPoint({ lat, lng });
+  return { id, hasPhoto: hasPhoto === 1, x, y };
 }

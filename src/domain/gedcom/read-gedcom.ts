@@ -76,7 +76,7 @@ const createFamily: (id: string) => GedcomFamily = () => ({
   partnerIds: [],
   arePartners: true,
   pedigreesByChild: new Map(),
-  pedigreesByLink: new Map(),
+  pedigreesByLink: null,
 });
 
 function addPersonToFamilies(
@@ -109,11 +109,12 @@ function addFamilyRecord(record: GedcomNode, family: GedcomFamily): string[] {
     if (line.children.length === 0) continue;
     for (const [parentTag, pedigreeTag] of Object.entries(PEDIGREE_TAGS)) {
       const pedigree = getChildText(line, pedigreeTag);
-      if (pedigree)
-        family.pedigreesByLink.set(
-          getLinkKey(getChildText(record, parentTag), childId),
-          pedigree,
-        );
+      if (!pedigree) continue;
+      family.pedigreesByLink ??= new Map();
+      family.pedigreesByLink.set(
+        getLinkKey(getChildText(record, parentTag), childId),
+        pedigree,
+      );
     }
   }
   return partnerIds;

@@ -10,8 +10,8 @@ export interface GedcomFamily {
   arePartners: boolean;
   /** For each child: the pedigree that the file states, such as "adopted", or an empty string. */
   pedigreesByChild: Map<string, string>;
-  /** Pedigrees that hold for one parent only, by `getLinkKey` of the parent and the child. */
-  pedigreesByLink: Map<string, string>;
+  /** Pedigrees that hold for one parent only, by `getLinkKey` of the parent and the child. Null in most families. */
+  pedigreesByLink: Map<string, string> | null;
 }
 
 interface ParentCandidate {
@@ -49,10 +49,9 @@ export function readRelations(
     if (parentIds.length === 0) siblingGroups.push(childIds);
     for (const childId of childIds) {
       const candidates = listCandidates(family, parentIds, childId);
-      candidatesByChild.set(childId, [
-        ...(candidatesByChild.get(childId) ?? []),
-        ...candidates,
-      ]);
+      const earlierCandidates = candidatesByChild.get(childId);
+      if (earlierCandidates) earlierCandidates.push(...candidates);
+      else candidatesByChild.set(childId, candidates);
     }
   }
 
@@ -83,7 +82,7 @@ function listCandidates(
     .map(id => ({
       id,
       pedigree: (
-        family.pedigreesByLink.get(getLinkKey(id, childId)) ??
+        family.pedigreesByLink?.get(getLinkKey(id, childId)) ??
         family.pedigreesByChild.get(childId) ??
         ''
       ).toLowerCase(),

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import iconv from 'iconv-lite';
 // read-gedcom exports its ANSEL decoder only from this module.
 import { decodeAnsel } from 'read-gedcom/dist/cjs/parse/decoding/ansel';
@@ -27,6 +28,12 @@ const ENCODINGS_BY_CHARACTER_SET: Record<string, string | undefined> = {
   ASCII: 'utf-8',
 };
 
+/**
+ * One non-ASCII character in ANSEL: a prefix byte, such as a diacritic, with the next
+ * byte, or a single byte. iconv-lite's latin1 maps some of 0x80 to 0x9F above U+00FF.
+ */
+const ANSEL_CHARACTER_PATTERN = /[\xD7-\xD9\xE0-\xFF][\s\S]|[\x80-\uFFFF]/g;
+
 /** Decodes the bytes in the character set that they declare. GEDCOM 7 declares none, and is UTF-8. */
 export function decodeGedcom(bytes: Uint8Array): string {
   const header = iconv.decode(bytes.subarray(0, HEADER_LENGTH), 'latin1');
@@ -38,10 +45,20 @@ export function decodeGedcom(bytes: Uint8Array): string {
     ENCODINGS_BY_CHARACTER_SET[characterSet] ??
     characterSet;
 
-  if (encoding === 'ANSEL') return decodeAnsel(new Uint8Array(bytes).buffer);
+  if (encoding === 'ANSEL') return decodeAnselText(bytes);
   if (iconv.encodingExists(encoding)) return iconv.decode(bytes, encoding);
   throw new UserFacingError(
     `character set ${characterSet} is not supported`,
     `This file is written in a character set, ${characterSet}, that Heartwood can’t read. Export it again as UTF-8.`,
   );
+}
+
+/** `decodeAnsel` allocates a string for each byte, so it gets only the distinct non-ASCII characters. */
+function decodeAnselText(bytes: Uint8Array): string {
+  const decodeCharacter = memoize((character: string) =>
+    decodeAnsel(new Uint8Array(iconv.encode(character, 'latin1')).buffer),
+  );
+  return iconv
+    .decode(bytes, 'latin1')
+    .replace(ANSEL_CHARACTER_PATTERN, decodeCharacter);
 }
