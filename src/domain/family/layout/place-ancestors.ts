@@ -25,8 +25,8 @@ export function claimPedigree(
   outerSide: Side | null,
 ): Pedigree {
   const [union] = vertex.parentUnions;
-  const parents = [union?.first, union?.second].flatMap(parent =>
-    parent && !parent.isPlaced ? [parent] : [],
+  const parents = [union?.first, union?.second].filter(
+    (parent): parent is Vertex => parent?.isPlaced === false,
   );
   for (const parent of parents) parent.isPlaced = true;
   orderCouple(parents, outerSide);

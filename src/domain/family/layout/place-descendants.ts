@@ -41,7 +41,9 @@ export function placeDescendants(root: Vertex, partnerSide: Side): Vertex[] {
 
 /** Marks the unplaced partners of `vertex`, and theirs, as placed. Lists them outward. */
 export function claimPartners(vertex: Vertex): Vertex[] {
-  return claimPartnerChains(vertex).flat();
+  const partners: Vertex[] = [];
+  for (const chain of claimPartnerChains(vertex)) partners.push(...chain);
+  return partners;
 }
 
 /** Lists one chain for each partner: that partner, then their other partners. */
@@ -66,7 +68,7 @@ function placePartners(root: Vertex, partnerSide: Side): Vertex[] {
   const firstChain = chains[0] ?? [];
   if (chains.length < 2) {
     placeBeside(root, firstChain, partnerSide);
-    return [root].concat(firstChain);
+    return [root, ...firstChain];
   }
   const others = chains.slice(1).flat();
   placeBeside(root, firstChain, 'left');

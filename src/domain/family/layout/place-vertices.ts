@@ -35,8 +35,11 @@ export function placeVertices({ focus, vertices }: VertexSet): void {
   packChildren(cluster, siblings.slice(focusIndex + 1), 0, 'right');
 
   for (let row = focus.row - 1; row >= 0; row--) {
-    const rowVertices = ancestors.filter(ancestor => ancestor.row === row);
-    const unions = new Set(rowVertices.flatMap(vertex => vertex.unions));
+    const unions = new Set<Union>();
+    for (const ancestor of ancestors) {
+      if (ancestor.row !== row) continue;
+      for (const union of ancestor.unions) unions.add(union);
+    }
     packSideBranches(cluster, [...unions]);
   }
   packRemainder(cluster, vertices);

@@ -20,14 +20,14 @@ export function routeConnector(
     x: geometry.getX(getStemX(union)),
     y: geometry.getRowTop(first.row) + (second ? avatarSize / 2 : nodeHeight),
   };
-  const descents = children.map(child =>
+  const lines = children.map(child =>
     routeDescent(stem, union, child, geometry),
   );
-  const lines = second
-    ? [routeCouple(first, second, stem, geometry)].concat(descents)
-    : descents;
+  if (second) lines.unshift(routeCouple(first, second, stem, geometry));
   return {
-    parentIds: (second ? [first, second] : [first]).map(getPersonId),
+    parentIds: second
+      ? [getPersonId(first), getPersonId(second)]
+      : [getPersonId(first)],
     childIds: children.map(getPersonId),
     lines,
   };
