@@ -5,6 +5,7 @@ import { formatNumber } from '@/domain/text';
 import { CoverThumbnail } from '../covers/CoverThumbnail';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { StoryTitle } from '../stories/StoryTitle';
 
 interface StorySummaryCardProps {
   name: string;
@@ -22,12 +23,7 @@ export function StorySummaryCard({
       <View className="flex-row items-center gap-3.5 px-4 py-3.5">
         <CoverThumbnail coverStyle="forestBrass" />
         <View className="flex-1">
-          <Text variant="cardTitle" maxFontSizeMultiplier={1.4}>
-            {name}
-          </Text>
-          <Text variant="secondary" maxFontSizeMultiplier={1.6}>
-            {subtitle}
-          </Text>
+          <StoryTitle name={name} subtitle={subtitle} />
         </View>
       </View>
       {counts && (

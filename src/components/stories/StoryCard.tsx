@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { CoverThumbnail } from '../covers/CoverThumbnail';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { StoryTitle } from './StoryTitle';
 
 interface StoryCardProps {
   name: string;
@@ -39,12 +40,7 @@ export function StoryCard({
               {badge}
             </Text>
           )}
-          <Text variant="cardTitle" maxFontSizeMultiplier={1.4}>
-            {name}
-          </Text>
-          <Text variant="secondary" maxFontSizeMultiplier={1.6}>
-            {subtitle}
-          </Text>
+          <StoryTitle name={name} subtitle={subtitle} />
         </View>
         {trailing}
       </Pressable>
