@@ -1,3 +1,6 @@
+import { screen } from '@testing-library/react-native';
+import { createTestStory } from './factories';
+import { addTestPerson, addTestSelf, buildDate } from './family-factories';
 import { openTab, pressButton, typeText } from './render-app';
 
 export async function openPeopleList() {
@@ -13,4 +16,20 @@ export async function openPersonSheet(name: string) {
 export async function saveNewPerson(name: string) {
   await typeText('Name', name);
   await pressButton('Save');
+}
+
+export async function createSmallFamily() {
+  const story = await createTestStory();
+  const self = await addTestSelf(story, { birth: buildDate('1956-03-12') });
+  const edith = await addTestPerson(
+    story,
+    'Edith',
+    { kind: 'parent', anchorId: self.id },
+    { gender: 'female' },
+  );
+  return { story, self, edith };
+}
+
+export function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
 }
