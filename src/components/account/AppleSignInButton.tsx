@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useScheme, useThemeColors } from '@/hooks/use-theme';
 import { Text } from '../ui/Text';
-import { BrandedButton, type SignInButtonProps } from './BrandedButton';
+import { BrandedButton, type ProviderButtonProps } from './BrandedButton';
 
 const LABEL = 'Sign in with Apple';
 const FONT_SIZE_TO_HEIGHT_RATIO = 0.43;
@@ -15,7 +15,7 @@ const LOGO = {
 };
 
 /** App Review checks the label, logo, colors and proportions against Apple's Human Interface Guidelines. */
-export function AppleSignInButton(props: SignInButtonProps): ReactNode {
+export function AppleSignInButton(props: ProviderButtonProps): ReactNode {
   const { height } = props;
   const { overlay: black, overlayForeground: white } = useThemeColors();
   const [backgroundColor, color] =

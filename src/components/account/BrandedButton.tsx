@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { Pressable, type ViewStyle } from 'react-native';
 import { mergeClassNames } from '../ui/class-names';
 
-export interface SignInButtonProps {
+export interface ProviderButtonProps {
   onPress: () => void;
   height: number;
   isDisabled: boolean;
 }
 
-interface BrandedButtonProps extends SignInButtonProps {
+interface BrandedButtonProps extends ProviderButtonProps {
   label: string;
   style: ViewStyle;
   children: ReactNode;

@@ -3,7 +3,7 @@ import { Image } from 'react-native';
 import { useScheme } from '@/hooks/use-theme';
 import { GOOGLE_BUTTON_THEME } from '@/theme/google-button-theme';
 import { Text } from '../ui/Text';
-import { BrandedButton, type SignInButtonProps } from './BrandedButton';
+import { BrandedButton, type ProviderButtonProps } from './BrandedButton';
 // Google's trademark, rasterized from @ridemountainpig/svgl-react (MIT).
 import logo from './images/google-logo.png';
 
@@ -11,7 +11,7 @@ import logo from './images/google-logo.png';
 const LABEL = 'Sign in with Google';
 
 /** Google's verification checks the label, logo, colors and proportions against its branding guidelines. */
-export function GoogleSignInButton(props: SignInButtonProps): ReactNode {
+export function GoogleSignInButton(props: ProviderButtonProps): ReactNode {
   const { height } = props;
   const { colors, fontFamily, sizes } = GOOGLE_BUTTON_THEME;
   const { fill, stroke, label } = colors[useScheme()];

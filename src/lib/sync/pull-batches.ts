@@ -9,7 +9,7 @@ import { decodeBatch } from './batch-format';
 import { mergeBatch } from './merge-batch';
 import { BATCH_PREFIX } from './object-keys';
 import {
-  deletesEditedRecord,
+  hasConflictingDeletion,
   retainEditedRecords,
 } from './retain-edited-records';
 import { runConcurrently } from './run-concurrently';
@@ -52,7 +52,7 @@ async function applyBatches(
     const records = await session.readObject(key, decodeBatch);
     if (records) {
       await database.write(async transaction => {
-        if (!(await deletesEditedRecord(transaction, records))) {
+        if (!(await hasConflictingDeletion(transaction, records))) {
           return mergeBatch(transaction, key, records);
         }
         // Another batch may hold that record's tombstone, and a record that is

@@ -35,7 +35,7 @@ export async function retainEditedRecords(
 }
 
 /** Whether `remoteRecords` would delete an edited record without purging it. */
-export async function deletesEditedRecord(
+export async function hasConflictingDeletion(
   connection: Connection,
   remoteRecords: SyncRecord[],
 ): Promise<boolean> {
