@@ -38,7 +38,8 @@ export function encodeWordVectors(
   return bytes;
 }
 
-export function decodeWordVectors(bytes: Uint8Array): WordVectorLookup {
+/** Returns the vocabulary, the most frequent word first. */
+export function decodeWords(bytes: Uint8Array): string[] {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const wordCount = view.getUint32(0, true);
   const wordBytes = bytes.subarray(getRowOffset(wordCount));
@@ -46,6 +47,12 @@ export function decodeWordVectors(bytes: Uint8Array): WordVectorLookup {
   if (words.length !== wordCount) {
     throw new Error(`wordCount is ${wordCount}, but found ${words.length}`);
   }
+  return words;
+}
+
+export function decodeWordVectors(bytes: Uint8Array): WordVectorLookup {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const words = decodeWords(bytes);
   const rowIndexes = new Map(words.map((word, rowIndex) => [word, rowIndex]));
 
   return word => {
