@@ -1,5 +1,5 @@
 import { maxBy, range, sumBy } from 'es-toolkit';
-import type { BookPhoto, PhotoElement, Rect, Size } from './page';
+import type { BookPhoto, PhotoElement, Size } from './page';
 
 const GAP = 7;
 /** How much more the first photo's size counts than another's. */
@@ -11,7 +11,12 @@ const WIDTH_WEIGHT = 3;
 interface Arrangement {
   slope: number;
   offset: number;
-  positionPhotos: (rect: Rect) => PhotoElement[];
+  positionPhotos: (
+    x: number,
+    y: number,
+    width: number,
+    height: number,
+  ) => PhotoElement[];
 }
 
 type PhotoGrid = Size & { elements: PhotoElement[] };
@@ -25,8 +30,11 @@ export function layoutPhotoGrid(photos: BookPhoto[], bounds: Size): PhotoGrid {
     const { slope, offset } = arrangement;
     const height = Math.min(bounds.height, (bounds.width - offset) / slope);
     const width = slope * height + offset;
-    const rect = { x: 0, y: 0, width, height };
-    return { width, height, elements: arrangement.positionPhotos(rect) };
+    return {
+      width,
+      height,
+      elements: arrangement.positionPhotos(0, 0, width, height),
+    };
   });
   const validGrids = grids.filter(({ elements }) =>
     elements.every(({ width, height }) => width > 0 && height > 0),
@@ -50,7 +58,9 @@ function listArrangements(photos: BookPhoto[]): Arrangement[] {
     return photos.map(photo => ({
       slope: photo.width / photo.height,
       offset: 0,
-      positionPhotos: rect => [{ kind: 'photo', photo, ...rect }],
+      positionPhotos: (x, y, width, height) => [
+        { kind: 'photo', photo, x, y, width, height },
+      ],
     }));
   }
   return range(1, photos.length).flatMap(splitIndex =>
@@ -67,16 +77,12 @@ function joinInRow(left: Arrangement, right: Arrangement): Arrangement {
   return {
     slope: left.slope + right.slope,
     offset: left.offset + right.offset + GAP,
-    positionPhotos: rect => {
-      const width = left.slope * rect.height + left.offset;
-      return [
-        ...left.positionPhotos({ ...rect, width }),
-        ...right.positionPhotos({
-          ...rect,
-          x: rect.x + width + GAP,
-          width: rect.width - width - GAP,
-        }),
-      ];
+    positionPhotos: (x, y, width, height) => {
+      const leftWidth = left.slope * height + left.offset;
+      const indent = leftWidth + GAP;
+      return left
+        .positionPhotos(x, y, leftWidth, height)
+        .concat(right.positionPhotos(x + indent, y, width - indent, height));
     },
   };
 }
@@ -87,16 +93,12 @@ function joinInColumn(top: Arrangement, bottom: Arrangement): Arrangement {
     slope,
     offset:
       slope * (top.offset / top.slope + bottom.offset / bottom.slope - GAP),
-    positionPhotos: rect => {
-      const height = (rect.width - top.offset) / top.slope;
-      return [
-        ...top.positionPhotos({ ...rect, height }),
-        ...bottom.positionPhotos({
-          ...rect,
-          y: rect.y + height + GAP,
-          height: rect.height - height - GAP,
-        }),
-      ];
+    positionPhotos: (x, y, width, height) => {
+      const topHeight = (width - top.offset) / top.slope;
+      const indent = topHeight + GAP;
+      return top
+        .positionPhotos(x, y, width, topHeight)
+        .concat(bottom.positionPhotos(x, y + indent, width, height - indent));
     },
   };
 }
