@@ -1,8 +1,6 @@
 // The part of pdfkit's browser build that the storybook uses. @types/pdfkit
 // describes the Node build, and would declare Node's globals for the whole app.
 declare module 'pdfkit' {
-  import type { Font } from 'fontkit';
-
   interface DocumentOptions {
     autoFirstPage: boolean;
     compress: boolean;
@@ -19,10 +17,14 @@ declare module 'pdfkit' {
     addItem(title: string): Outline;
   }
 
+  /** A primitive string is written as a name, and a String object as a string. */
+  type Dictionary = Record<string, string | number | object>;
+
   /** An indirect object. `id` is its object number. */
   export interface Reference {
     id: number;
-    end(stream: string): void;
+    data: Dictionary;
+    end(stream?: string | Uint8Array): void;
   }
 
   interface Gradient {
@@ -36,27 +38,13 @@ declare module 'pdfkit' {
     on(event: 'end', listener: () => void): this;
     end(): void;
 
-    page: { xobjects: Record<string, Reference> };
-    ref(dictionary: Record<string, string | number>): Reference;
+    page: Record<'fonts' | 'xobjects', Record<string, Reference>>;
+    ref(dictionary: Dictionary): Reference;
     addContent(operators: string): this;
 
     addPage(options: { size: [number, number]; margin: number }): this;
     addNamedDestination(name: string, fit: 'Fit'): void;
     goTo(x: number, y: number, w: number, h: number, name: string): this;
-
-    registerFont(name: string, font: Font): this;
-    font(name: string, size: number): this;
-    widthOfString(text: string): number;
-    text(
-      text: string,
-      x: number,
-      y: number,
-      options: {
-        lineBreak: boolean;
-        baseline: 'alphabetic';
-        characterSpacing: number;
-      },
-    ): this;
 
     save(): this;
     restore(): this;

@@ -52,5 +52,5 @@ function extractBookmarks(items) {
 const pages = await Promise.all(
   Array.from({ length: pdf.numPages }, (_, index) => extractPage(index + 1)),
 );
-const bookmarks = await extractBookmarks(await pdf.getOutline());
+const bookmarks = await extractBookmarks((await pdf.getOutline()) ?? []);
 await writeFile(jsonPath, JSON.stringify({ pages, bookmarks }));

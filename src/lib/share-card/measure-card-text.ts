@@ -1,7 +1,8 @@
 import { sumBy } from 'es-toolkit';
 import type { AssetReader } from '@/services/file-system';
+import { PRINT_FONTS } from '@/theme/storybook-theme';
 import { splitClusters } from '../storybook/fonts/characters';
-import { FontSet } from '../storybook/fonts/font-set';
+import { readFont } from '../storybook/fonts/read-font';
 import type { MeasureText } from '../storybook/layout/page';
 
 /** In ems. The system draws what our fonts lack, and its widest glyphs are emoji. */
@@ -11,10 +12,11 @@ const FALLBACK_ADVANCE = 1.3;
 export async function loadTextMeasurer(
   assetReader: AssetReader,
 ): Promise<MeasureText> {
-  const fontSet = new FontSet(assetReader);
-  await fontSet.loadFonts([]);
+  const fonts = await Promise.all(
+    PRINT_FONTS.map(name => readFont(assetReader, 'fonts', name)),
+  );
   return (text, style) => {
-    const font = fontSet.files.find(({ name }) => name === style.font)?.font;
+    const font = fonts[PRINT_FONTS.indexOf(style.font)];
     return sumBy(splitClusters(text), cluster => {
       const codePoint = cluster.codePointAt(0) ?? 0;
       const advance = font?.hasGlyphForCodePoint(codePoint)

@@ -163,10 +163,9 @@ class BookWriter {
   }
 
   private *layoutPages(): Steps<Page[]> {
-    const { content, preferences } = this.request;
-    yield* this.canvas.prepareFonts();
+    const { content, fontSet, preferences } = this.request;
     const steps = layoutStorybook(content, preferences, (text, style) =>
-      this.canvas.measureText(text, style),
+      fontSet.measureText(text, style),
     );
     for (let stepCount = 1; ; stepCount++) {
       const step = steps.next();

@@ -16,6 +16,15 @@ export function splitClusters(text: string): string[] {
   return text.normalize('NFC').match(CLUSTER_PATTERN) ?? [];
 }
 
+/** Each word keeps its trailing space. Words are shaped one by one, so that they can be cached. */
+export function splitWords(text: string): string[] {
+  return text.match(/[^ ]* |[^ ]+/g) ?? [];
+}
+
+export function listCodePoints(text: string): number[] {
+  return Array.from(text, character => character.codePointAt(0) ?? 0);
+}
+
 /** Turns white space into a space, and removes the code points that have no glyph. */
 export function toVisibleText(cluster: string): string {
   return cluster

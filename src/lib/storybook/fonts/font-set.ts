@@ -1,24 +1,30 @@
-import { memoize } from 'es-toolkit';
-import { create as parseFont, type Font } from 'fontkit';
+import { memoize, sumBy } from 'es-toolkit';
+import { strFromU8 } from 'fflate';
 import type { AssetReader } from '@/services/file-system';
 import { FONT_FAMILIES } from '@/theme/fonts';
-import { PRINT_FONTS, type PrintFont } from '@/theme/storybook-theme';
+import {
+  PRINT_FONTS,
+  type PrintFont,
+  type TextStyle,
+} from '@/theme/storybook-theme';
+import { BookFont } from './book-font';
 import {
   isEmoji,
   isPlainText,
+  listCodePoints,
   splitClusters,
   toVisibleText,
 } from './characters';
-import { withPairShaping } from './pair-shaping';
-
-interface FontFile {
-  name: string;
-  font: Font;
-}
+import {
+  EMPTY_KERNING_TABLE,
+  getKerningAssetName,
+  kerningTableSchema,
+} from './kerning-table';
+import { readFont } from './read-font';
 
 /** A stretch of text that one font draws. */
-export interface TextRun {
-  fontName: string;
+interface TextRun {
+  font: BookFont;
   text: string;
 }
 
@@ -33,7 +39,7 @@ const KANA_PATTERN = /[\u3041-\u30FA]/;
 
 /** The fonts of one storybook, and the choice among them for each character. */
 export class FontSet {
-  readonly files: FontFile[] = [];
+  private readonly fonts = new Map<string, BookFont>();
   /** Only `splitRuns` uses this cache, once `loadFonts` has finished. */
   private readonly getRunFinder = memoize((preferredFont: PrintFont) =>
     memoize((cluster: string) => this.findRun(cluster, preferredFont)),
@@ -43,13 +49,13 @@ export class FontSet {
 
   /** Reads the text fonts, and only those fallbacks that `clusters` need. */
   async loadFonts(clusters: string[]): Promise<void> {
-    for (const name of PRINT_FONTS) await this.loadFont('fonts', name);
+    for (const name of PRINT_FONTS) await this.loadTextFont(name);
 
     const needsEmojiFont = clusters.some(
       cluster =>
         isEmoji(cluster) || this.isMissing(cluster, PICTOGRAPH_PATTERN),
     );
-    if (needsEmojiFont) await this.loadFont('storybook-fonts', EMOJI_FONT);
+    if (needsEmojiFont) await this.loadFallbackFont(EMOJI_FONT);
 
     // The two fonts draw the same Han characters differently. Kana marks Japanese.
     const cjkFonts = clusters.some(cluster => KANA_PATTERN.test(cluster))
@@ -57,7 +63,7 @@ export class FontSet {
       : [CHINESE_FONT, JAPANESE_FONT];
     for (const name of cjkFonts) {
       if (clusters.some(cluster => this.isMissing(cluster, CJK_PATTERN))) {
-        await this.loadFont('storybook-fonts', name);
+        await this.loadFallbackFont(name);
       }
     }
   }
@@ -66,16 +72,26 @@ export class FontSet {
     return this.findRun(cluster, FONT_FAMILIES.serif) !== null;
   }
 
+  /** Returns the width in points. */
+  measureText(text: string, style: TextStyle): number {
+    return sumBy(
+      this.splitRuns(text, style.font),
+      run =>
+        run.font.measureText(run.text) * style.size +
+        style.letterSpacing * run.text.length,
+    );
+  }
+
   /** Leaves out the clusters that no font covers, which would print as boxes. */
   splitRuns(text: string, preferredFont: PrintFont): TextRun[] {
-    if (isPlainText(text)) return [{ fontName: preferredFont, text }];
+    if (isPlainText(text)) return [{ font: this.getFont(preferredFont), text }];
     const findCachedRun = this.getRunFinder(preferredFont);
     const runs: TextRun[] = [];
     for (const cluster of splitClusters(text)) {
       const run = findCachedRun(cluster);
       const lastRun = runs.at(-1);
       if (!run) continue;
-      if (lastRun?.fontName === run.fontName) lastRun.text += run.text;
+      if (lastRun?.font === run.font) lastRun.text += run.text;
       else runs.push({ ...run });
     }
     return runs;
@@ -83,39 +99,47 @@ export class FontSet {
 
   private findRun(cluster: string, preferredFont: PrintFont): TextRun | null {
     const text = toVisibleText(cluster);
-    const codePoints = Array.from(text, character => character.codePointAt(0));
-    const coveringNames = this.files
+    const codePoints = listCodePoints(text);
+    const coveringNames = [...this.fonts.values()]
       .filter(({ font }) =>
-        codePoints.every(codePoint =>
-          font.hasGlyphForCodePoint(codePoint ?? 0),
-        ),
+        codePoints.every(codePoint => font.hasGlyphForCodePoint(codePoint)),
       )
       .map(({ name }) => name);
     // The emoji font needs the invisible joiners, to form a family or a flag.
     if (isEmoji(cluster) && coveringNames.includes(EMOJI_FONT)) {
-      return { fontName: EMOJI_FONT, text: cluster };
+      return { font: this.getFont(EMOJI_FONT), text: cluster };
     }
     const fontName = coveringNames.includes(preferredFont)
       ? preferredFont
       : coveringNames[0];
-    return fontName === undefined ? null : { fontName, text };
+    return fontName === undefined
+      ? null
+      : { font: this.getFont(fontName), text };
+  }
+
+  private getFont(name: string): BookFont {
+    const font = this.fonts.get(name);
+    if (!font) throw new Error(`font ${name} is not loaded`);
+    return font;
   }
 
   private isMissing(cluster: string, pattern: RegExp): boolean {
     return pattern.test(cluster) && !this.canPrint(cluster);
   }
 
-  private async loadFont(directory: string, name: string): Promise<void> {
-    const bytes = await this.assetReader.readAsset(`${directory}/${name}.ttf`);
-    const font = parseFont(bytes);
-    if ('fonts' in font) throw new Error(`${name} is a font collection`);
-    this.files.push({ name, font: chooseShaping(name, font) });
+  private async loadTextFont(name: PrintFont): Promise<void> {
+    const [font, tableBytes] = await Promise.all([
+      readFont(this.assetReader, 'fonts', name),
+      this.assetReader.readAsset(getKerningAssetName(name)),
+    ]);
+    const table = kerningTableSchema.parse(JSON.parse(strFromU8(tableBytes)));
+    this.fonts.set(name, new BookFont(name, font, table));
   }
-}
 
-/** An emoji can be a ligature of many code points, and CJK glyphs are not kerned. */
-function chooseShaping(name: string, font: Font): Font {
-  if (name === EMOJI_FONT) return font;
-  const isCjk = name === CHINESE_FONT || name === JAPANESE_FONT;
-  return withPairShaping(font, { isKerned: !isCjk });
+  /** An emoji can be a ligature of many code points, and CJK glyphs are not kerned. */
+  private async loadFallbackFont(name: string): Promise<void> {
+    const font = await readFont(this.assetReader, 'storybook-fonts', name);
+    const table = name === EMOJI_FONT ? null : EMPTY_KERNING_TABLE;
+    this.fonts.set(name, new BookFont(name, font, table));
+  }
 }

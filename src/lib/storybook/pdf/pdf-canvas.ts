@@ -1,7 +1,7 @@
-import { round, sumBy } from 'es-toolkit';
+import { round } from 'es-toolkit';
 import { PDFDocument, type Outline, type Reference } from 'pdfkit';
-import { TEXT_STYLES, type TextStyle } from '@/theme/storybook-theme';
-import type { FontSet, TextRun } from '../fonts/font-set';
+import type { BookFont } from '../fonts/book-font';
+import type { FontSet } from '../fonts/font-set';
 import type {
   BookPhoto,
   Heading,
@@ -12,6 +12,7 @@ import type {
   TextElement,
 } from '../layout/page';
 import type { Steps } from '../time-slicing';
+import { PdfFont } from './pdf-font';
 
 /** The distance from the middle of a line box down to its baseline, in ems. */
 const BASELINE_OFFSET = 0.35;
@@ -30,6 +31,7 @@ interface CanvasOptions {
 export class PdfCanvas {
   pageCount = 0;
   private readonly placeholders = new Map<BookPhoto, Reference>();
+  private readonly fonts = new Map<BookFont, PdfFont>();
   private readonly document: PDFDocument;
   private chapterOutline: Outline;
   /** The fill color, while only text has been drawn since it was set. */
@@ -50,9 +52,6 @@ export class PdfCanvas {
     });
     this.document.on('data', onData);
     this.chapterOutline = this.document.outline;
-    for (const { name, font } of fontSet.files) {
-      this.document.registerFont(name, font);
-    }
   }
 
   /** Adds an image object for each photo, which `PdfAssembler` replaces unless the photo is damaged. */
@@ -77,24 +76,6 @@ export class PdfCanvas {
     return this.getPlaceholder(photo).id;
   }
 
-  /** A font's tables are parsed on first use, and one moment would parse three fonts in a step. */
-  *prepareFonts(): Steps {
-    const { label, momentTitle, body } = TEXT_STYLES;
-    for (const style of [label, momentTitle, body]) {
-      this.measureText('A', style);
-      yield;
-      this.measureText('Aa', style);
-      yield;
-    }
-  }
-
-  /** Measuring through the document shares its cache of shaped words with drawing. */
-  measureText(text: string, style: TextStyle): number {
-    return sumBy(this.fontSet.splitRuns(text, style.font), run =>
-      this.measureRun(run, style),
-    );
-  }
-
   drawPage({ size, headings, elements }: Page): void {
     this.document.addPage({ size: [size.width, size.height], margin: 0 });
     this.document.addNamedDestination(toDestination(++this.pageCount), 'Fit');
@@ -107,6 +88,7 @@ export class PdfCanvas {
   }
 
   endDocument(): Promise<void> {
+    for (const font of this.fonts.values()) font.embedSubset();
     return new Promise(resolve => this.document.on('end', resolve).end());
   }
 
@@ -160,24 +142,26 @@ export class PdfCanvas {
 
   private drawText({ text, style, color, x, y }: TextElement): void {
     const baseline = y + style.lineHeight / 2 + style.size * BASELINE_OFFSET;
-    let runX = x;
     const runs = this.fontSet.splitRuns(text, style.font);
+    const operators = runs.map(run =>
+      this.addPageFont(run.font).encodeText(run.text),
+    );
+    const matrix = formatNumbers([style.size, 0, 0, -style.size, x, baseline]);
+    const spacing = formatNumbers([style.letterSpacing / style.size]);
     if (color !== this.textColor) this.document.fillColor(color);
-    for (const run of runs) {
-      this.document
-        .font(run.fontName, style.size)
-        .text(run.text, runX, baseline, {
-          lineBreak: false,
-          baseline: 'alphabetic',
-          characterSpacing: style.letterSpacing,
-        });
-      if (run !== runs.at(-1)) runX += this.measureRun(run, style);
-    }
+    this.document.addContent(
+      `BT ${matrix} Tm ${spacing} Tc ${operators.join(' ')} ET`,
+    );
   }
 
-  private measureRun({ fontName, text }: TextRun, style: TextStyle): number {
-    const width = this.document.font(fontName, style.size).widthOfString(text);
-    return width + style.letterSpacing * text.length;
+  /** Adds `bookFont` to the resources of the current page. */
+  private addPageFont(bookFont: BookFont): PdfFont {
+    const { document, fonts } = this;
+    const font =
+      fonts.get(bookFont) ?? new PdfFont(document, bookFont, fonts.size);
+    fonts.set(bookFont, font);
+    document.page.fonts[bookFont.name] = font.reference;
+    return font;
   }
 
   private getPlaceholder(photo: BookPhoto): Reference {
@@ -192,9 +176,7 @@ export class PdfCanvas {
     const name = `Photo${image.id}`;
     const { x, y, width, height } = element;
     document.page.xobjects[name] = image;
-    const matrix = [width, 0, 0, -height, x, y + height]
-      .map(value => round(value, 3))
-      .join(' ');
+    const matrix = formatNumbers([width, 0, 0, -height, x, y + height]);
     document.addContent(`q ${matrix} cm /${name} Do Q`);
   }
 
@@ -219,4 +201,8 @@ export class PdfCanvas {
 
 function toDestination(pageNumber: number): string {
   return `page-${pageNumber}`;
+}
+
+function formatNumbers(values: number[]): string {
+  return values.map(value => round(value, 4)).join(' ');
 }
