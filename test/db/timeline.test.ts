@@ -87,3 +87,17 @@ it.each([
     expect([earlier?.title, later?.title]).toEqual(expectedTitles);
   },
 );
+
+it('findAdjacentMoments follows the timeline among moments of one date', async () => {
+  const story = await createTestStory();
+  for (const endDate of [null, '1990-01-01', null, '1991-01-01']) {
+    await addMoment(story, { endDate });
+  }
+  const moments = await readMoments(story);
+
+  const { earlier, later } = await story.database.read(connection =>
+    findAdjacentMoments(connection, moments[2]),
+  );
+
+  expect([earlier?.id, later?.id]).toEqual([moments[1].id, moments[3].id]);
+});

@@ -1,15 +1,10 @@
-import { and, count, max, min, sql } from 'drizzle-orm';
+import { and, count, desc, max, min, sql } from 'drizzle-orm';
 import { getYear } from '@/domain/dates';
 import type { Moment } from '@/domain/moment';
 import type { DecadeSummary } from '@/domain/timeline';
 import type { Connection } from '../database';
 import { moments } from '../schema/records';
-import {
-  listMoments,
-  matchMoments,
-  TIMELINE_ORDER,
-  type MomentFilter,
-} from './moments';
+import { matchMoments, TIMELINE_ORDER, type MomentFilter } from './moments';
 
 /** Reads only the timeline index, and no moment's row. */
 export async function listDecades(
@@ -40,12 +35,12 @@ export async function countEarlierMoments(
   filter: MomentFilter,
   moment: Moment,
 ): Promise<number> {
-  const { startDate, endDate, createdAt, id } = moment;
-  const sortKey = [startDate, Number(endDate === null), createdAt, id];
   const [row] = await connection
     .select({ momentCount: count() })
     .from(moments)
-    .where(and(matchMoments(filter), sql`${TIMELINE_ORDER} < ${sortKey}`));
+    .where(
+      and(matchMoments(filter), sql`${TIMELINE_ORDER} < ${getSortKey(moment)}`),
+    );
   return row?.momentCount ?? 0;
 }
 
@@ -59,14 +54,25 @@ export async function findAdjacentMoments(
   connection: Connection,
   moment: Moment,
 ): Promise<AdjacentMoments> {
-  const filter = { storyId: moment.storyId };
-  const momentIndex = await countEarlierMoments(connection, filter, moment);
-  const page = await listMoments(connection, filter, {
-    offset: Math.max(0, momentIndex - 1),
-    limit: 3,
-  });
-  const index = page.findIndex(({ id }) => id === moment.id);
-  return index === -1
-    ? {}
-    : { earlier: page[index - 1], later: page[index + 1] };
+  const inStory = matchMoments({ storyId: moment.storyId });
+  const sortKey = getSortKey(moment);
+  const [earlier] = await connection
+    .select()
+    .from(moments)
+    .where(and(inStory, sql`${TIMELINE_ORDER} < ${sortKey}`))
+    .orderBy(...TIMELINE_ORDER.map(desc))
+    .limit(1);
+  const [later] = await connection
+    .select()
+    .from(moments)
+    .where(and(inStory, sql`${TIMELINE_ORDER} > ${sortKey}`))
+    .orderBy(...TIMELINE_ORDER)
+    .limit(1);
+  return { earlier, later };
+}
+
+/** Returns the values of TIMELINE_ORDER for `moment`. */
+function getSortKey(moment: Moment): (string | number)[] {
+  const { startDate, endDate, createdAt, id } = moment;
+  return [startDate, Number(endDate === null), createdAt, id];
 }
