@@ -7,7 +7,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSyncScheduler, useSyncStatus } from '@/hooks/sync/use-sync';
+import { useSyncScheduler } from '@/hooks/sync/use-sync';
 import { useSyncSummary } from '@/hooks/sync/use-sync-summary';
 import type { CloudConfig } from '@/lib/cloud/cloud-config';
 import type { SyncSummary } from '@/lib/sync/sync-summary';
@@ -21,6 +21,7 @@ const ICONS: Record<SyncSummary['state'], LucideIcon> = {
   checking: RefreshCw,
   syncing: RefreshCw,
   upToDate: CloudCheck,
+  damaged: CloudAlert,
   off: Smartphone,
   waiting: CloudOff,
   signedOut: CloudOff,
@@ -37,18 +38,14 @@ interface SyncStatusCardProps {
 
 export function SyncStatusCard(props: SyncStatusCardProps): ReactNode {
   const { state, title, message, progress } = useSyncSummary();
-  const status = useSyncStatus();
-  const isDamaged =
-    status.state === 'upToDate' && status.unreadableObjectCount > 0;
-  const isHealthy =
-    !isDamaged && ['checking', 'syncing', 'upToDate'].includes(state);
+  const isHealthy = ['checking', 'syncing', 'upToDate'].includes(state);
   return (
     <Card className="items-center gap-4 p-5">
       <View
         className={`rounded-full p-4 ${isHealthy ? 'bg-accent' : 'bg-premium'}`}
       >
         <Icon
-          icon={isDamaged ? CloudAlert : ICONS[state]}
+          icon={ICONS[state]}
           size={32}
           color={isHealthy ? 'primary' : 'premiumForeground'}
         />
@@ -105,7 +102,9 @@ function StatusAction({
   return (
     <Button
       label={
-        ['upToDate', 'checking'].includes(state) ? 'Check now' : 'Try again'
+        ['upToDate', 'damaged', 'checking'].includes(state)
+          ? 'Check now'
+          : 'Try again'
       }
       variant="secondary"
       size="compact"

@@ -6,7 +6,8 @@ import type { SyncStatus } from './sync-status';
 
 /** The sync status in the user's words. */
 export interface SyncSummary {
-  state: SyncStatus['state'];
+  /** `damaged` is up to date, except for objects that could not be read. */
+  state: SyncStatus['state'] | 'damaged';
   title: string;
   message: string;
   /** From 0 to 1, while syncing. */
@@ -36,7 +37,12 @@ export function summarizeSync(
   status: SyncStatus,
   context: SummaryContext,
 ): SyncSummary {
-  return { state: status.state, ...getWording(status, context) };
+  const isDamaged =
+    status.state === 'upToDate' && status.unreadableObjectCount > 0;
+  return {
+    state: isDamaged ? 'damaged' : status.state,
+    ...getWording(status, context),
+  };
 }
 
 function getWording(status: SyncStatus, context: SummaryContext): Wording {
