@@ -1,5 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Mutex } from 'async-mutex';
 import { writeSetting } from '@/db/repositories/settings';
+import type { PhotoSize } from '@/domain/photo';
 import { getLastBackupSetting } from '@/lib/backup/last-backup';
 import { connectICloud } from '@/lib/cloud/cloud-config';
 import { saveMoment } from '@/lib/moments/save-moment';
@@ -7,6 +9,7 @@ import { createBatchKey } from '@/lib/sync/object-keys';
 import { isReminderDue } from '@/lib/sync/safekeeping-reminder';
 import { findActiveStory } from '@/db/repositories/stories';
 import { syncOnce } from '../../dev/cloud/sync-once';
+import { addCleanup } from '../support/cleanups';
 import { addICloud, createSyncedPhones } from '../support/cloud';
 import { createTestServices } from '../support/create-test-services';
 import {
@@ -172,6 +175,54 @@ it('shows a photo that downloads after its moment is on screen', async () => {
   await openTab('Timeline');
 
   expect(await screen.findByTestId('photo-thumbnail')).toBeOnTheScreen();
+});
+
+describe('on a new phone that is downloading a photo', () => {
+  /** Returns a function that completes the download of one size, which is blocked until then. */
+  async function renderDownloadingPhoto() {
+    const oldPhone = addICloud(await createTestStory());
+    await addMoment(oldPhone, { photos: [await importTestPhoto(oldPhone)] });
+    await syncOnce(oldPhone, oldPhone.store);
+    const { files } = oldPhone.iCloudDrive;
+    const phone = addICloud(await createTestServices(), files);
+    const drive = phone.iCloudDrive;
+    const downloadFile = drive.downloadFile.bind(drive);
+    const locks = { thumbnail: new Mutex(), full: new Mutex() };
+    await locks.thumbnail.acquire();
+    await locks.full.acquire();
+    drive.downloadFile = (name, targetPath) => {
+      if (name.startsWith('batches')) return downloadFile(name, targetPath);
+      const lock = name.includes('thumbnail') ? locks.thumbnail : locks.full;
+      return lock.runExclusive(() => downloadFile(name, targetPath));
+    };
+    // A download that stays blocked would leave its timeout's timer running.
+    addCleanup(() => locks.full.cancel());
+    await renderApp(phone);
+    fireEvent(await screen.findByTestId('photo-thumbnail'), 'error');
+    await screen.findByLabelText('Photo downloading');
+    return (size: PhotoSize) => act(async () => locks[size].release());
+  }
+
+  it('shows the thumbnail before the full size arrives', async () => {
+    const completeDownload = await renderDownloadingPhoto();
+
+    await completeDownload('thumbnail');
+
+    expect(await screen.findByTestId('photo-thumbnail')).toBeOnTheScreen();
+  });
+
+  it('does not reload the thumbnail when the full size arrives', async () => {
+    const completeDownload = await renderDownloadingPhoto();
+    await completeDownload('thumbnail');
+    const thumbnail = await screen.findByTestId('photo-thumbnail');
+
+    await completeDownload('full');
+    await openTab('Settings');
+    await screen.findByRole('button', { name: /^Your cloud, Up to date/ });
+    await openTab('Timeline');
+
+    expect(thumbnail).toBeOnTheScreen();
+  });
 });
 
 it('restores wording from Earlier versions', async () => {

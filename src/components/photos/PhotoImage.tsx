@@ -3,6 +3,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View, type ImageStyle } from 'react-native';
 import type { ImportedPhoto, PhotoSize, PhotoStatus } from '@/domain/photo';
+import { useIsPhotoDownloaded } from '@/hooks/sync/use-sync';
 import { useServices } from '@/hooks/use-services';
 import { getPhotoUri } from '@/lib/photos/photo-files';
 import { mergeClassNames } from '../ui/class-names';
@@ -30,8 +31,11 @@ export function PhotoImage({
   className,
 }: PhotoImageProps): ReactNode {
   const { fileSystem, BlurhashView } = useServices();
-  // A recycled list cell gets another photo, and a download changes the status.
-  const loadKey = `${photo.id}:${photo.status ?? 'local'}`;
+  // `status` stays `downloading` until both sizes have arrived.
+  const isDownloaded = useIsPhotoDownloaded(photo.id, size);
+  const fileStatus = isDownloaded ? 'downloaded' : (photo.status ?? 'local');
+  // A failed load is retried when the file arrives, or a recycled list cell gets another photo.
+  const loadKey = `${photo.id}:${fileStatus}`;
   const [failedLoadKey, setFailedLoadKey] = useState<string>();
   const isUnavailable = failedLoadKey === loadKey || photo.status === 'missing';
 

@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { createContext, useContext, useSyncExternalStore } from 'react';
 import { settings } from '@/db/schema/device';
+import type { PhotoSize } from '@/domain/photo';
 import type { AppServices } from '@/lib/app-services';
 import { readCloudConfig, type CloudConfig } from '@/lib/cloud/cloud-config';
 import type { SyncScheduler } from '@/lib/sync/sync-scheduler';
@@ -19,6 +20,17 @@ export function useSyncScheduler(): SyncScheduler {
 export function useSyncStatus(): SyncStatus {
   const { subscribe, getStatus } = useSyncScheduler();
   return useSyncExternalStore(subscribe, getStatus);
+}
+
+/** Becomes true when sync downloads this file. No other download renders the caller. */
+export function useIsPhotoDownloaded(
+  photoId: string,
+  size: PhotoSize,
+): boolean {
+  const scheduler = useSyncScheduler();
+  return useSyncExternalStore(scheduler.subscribe, () =>
+    scheduler.isPhotoDownloaded(photoId, size),
+  );
 }
 
 /** Returns undefined until the value is read. */

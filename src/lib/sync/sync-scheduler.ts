@@ -6,6 +6,7 @@ import {
   SYNCED_TABLES,
 } from '@/db/repositories/batch-keys';
 import { writeSetting } from '@/db/repositories/settings';
+import { getRelativePhotoPath, type PhotoSize } from '@/domain/photo';
 import type { AppServices } from '../app-services';
 import { CancelledError } from '../cancellation';
 import { LAST_SYNC_AT, type CloudServices } from '../cloud/cloud-config';
@@ -28,6 +29,7 @@ export class SyncScheduler {
   private readonly services: SchedulerServices;
   private readonly mutex = new Mutex();
   private readonly listeners = new Set<() => void>();
+  private readonly downloadedPhotoPaths = new Set<string>();
   private status: SyncStatus = { state: 'checking' };
   private session: SyncSession | null = null;
   private sessionController = new AbortController();
@@ -44,7 +46,12 @@ export class SyncScheduler {
 
   readonly getStatus = (): SyncStatus => this.status;
 
-  /** Returns the function that unsubscribes. */
+  /** Whether a pass has downloaded this file since launch. */
+  isPhotoDownloaded(photoId: string, size: PhotoSize): boolean {
+    return this.downloadedPhotoPaths.has(getRelativePhotoPath(photoId, size));
+  }
+
+  /** Calls `listener` after each status and each downloaded photo file. Returns the function that unsubscribes. */
   readonly subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
@@ -136,6 +143,10 @@ export class SyncScheduler {
       onProgress: progress => {
         if (!signal.aborted) this.setStatus({ state: 'syncing', progress });
       },
+      onPhotoDownloaded: (photoId, size) => {
+        this.downloadedPhotoPaths.add(getRelativePhotoPath(photoId, size));
+        this.notifyListeners();
+      },
       shouldYield: () => this.hasQueuedPass(),
       shouldVerifyBatches,
     });
@@ -184,6 +195,10 @@ export class SyncScheduler {
 
   private setStatus(status: SyncStatus): void {
     this.status = status;
+    this.notifyListeners();
+  }
+
+  private notifyListeners(): void {
     this.listeners.forEach(listener => listener());
   }
 }

@@ -1,3 +1,4 @@
+import type { PhotoSize } from '@/domain/photo';
 import type { CloudStore } from '@/services/cloud';
 import type { Clock } from '@/services/device';
 import type { AppServices } from '../app-services';
@@ -19,6 +20,8 @@ export type SyncContext = Pick<
 > & {
   session: SyncSession;
   onProgress: (progress: SyncProgress) => void;
+  /** Called for each file, once it can be read at its final path. */
+  onPhotoDownloaded?: (photoId: string, size: PhotoSize) => void;
   /** When it returns true, photo transfers stop so that a new pass can start. */
   shouldYield: () => boolean;
   /** Makes the pass reread the applied batches, and replace them if one is damaged. */

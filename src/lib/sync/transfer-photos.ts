@@ -101,7 +101,7 @@ async function uploadPhoto(
 }
 
 async function downloadPhoto(
-  { fileSystem, session }: SyncContext,
+  { fileSystem, session, onPhotoDownloaded }: SyncContext,
   { photo, size, key }: PhotoTransfer,
   inventory: PhotoInventory,
 ): Promise<void> {
@@ -118,6 +118,7 @@ async function downloadPhoto(
     getPhotoPath(fileSystem, photo.id, size),
   );
   inventory.localPaths.add(getRelativePhotoPath(photo.id, size));
+  onPhotoDownloaded?.(photo.id, size);
 }
 
 function validateJpeg(bytes: Uint8Array): Uint8Array {
