@@ -56,6 +56,15 @@ captureScreen(
 );
 
 captureScreen('about', EMPTY_STORY, pressInSettings('About and privacy'));
+captureScreen(
+  'about-credits',
+  {
+    ...EMPTY_STORY,
+    isMain: true,
+    getScrollTarget: page => page.getByText(/The Apple and Google logos/),
+  },
+  pressInSettings('About and privacy'),
+);
 captureScreen('stories', RECENTLY_DELETED, pressInSettings(/Switch or add/));
 captureScreen(
   'story-name-error',

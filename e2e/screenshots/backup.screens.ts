@@ -12,6 +12,20 @@ captureScreen('backup-ready', {}, async page => {
   await page.getByText('Your backup is ready').waitFor();
 });
 
+captureScreen(
+  'backup-partly-checked',
+  {
+    scenario: 'backup-fills-disk',
+    isMain: true,
+    getScrollTarget: page => page.getByText('Only partly checked'),
+  },
+  async page => {
+    await openBackup(page);
+    await pressButton(page, 'Make backup');
+    await page.getByText('Only partly checked').waitFor();
+  },
+);
+
 captureScreen('backup-done', {}, downloadBackup);
 
 captureScreen(

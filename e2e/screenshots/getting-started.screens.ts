@@ -30,6 +30,23 @@ captureScreen('photo-import-edit', OPTIONS, async page => {
   await pressButton(page, /^Edit Lisbon/);
 });
 
+captureScreen(
+  'photo-import-merged',
+  {
+    ...OPTIONS,
+    isMain: true,
+    getScrollTarget: page =>
+      page.getByRole('button', { name: 'Undo the merge' }),
+  },
+  async page => {
+    await openReview(page);
+    await pressButton(page, /^Edit Lisbon/);
+    await pressButton(page, 'Merge with the one above');
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
+    await pressButton(page, /^Edit Lisbon/);
+  },
+);
+
 captureScreen('photo-import-scan', OPTIONS, async page => {
   await pressButton(page, 'Start from your photos');
   await chooseFiles(page, 'Choose photos', [await buildPhotoFile()]);

@@ -21,6 +21,11 @@ function waitForHeading(page: Page, name: string) {
 captureScreen('cloud-check', { scenario: 'fresh-install', isMain: true });
 captureScreen('cloud-check-looking', { scenario: 'new-phone-slow' });
 captureScreen('cloud-check-offline', { scenario: 'new-phone-offline' });
+captureScreen(
+  'cloud-check-damaged',
+  { scenario: 'new-phone-damaged', isMain: true },
+  page => waitForHeading(page, 'We couldn’t read your story'),
+);
 captureScreen('cloud-reminder', { scenario: 'no-second-copy' }, page =>
   page.getByText('Keep a second copy').waitFor(),
 );

@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { remove } from 'es-toolkit';
 import { FONT_SCALE_PROPERTY } from '../../dev/preview/font-scale-css';
 import { openApp, test } from './app';
@@ -43,6 +43,8 @@ interface CaptureOptions {
   scenario?: string;
   /** Also captures the screen at tablet width and with large text. */
   isMain?: boolean;
+  /** Is scrolled into view at each size. */
+  getScrollTarget?: (page: Page) => Locator;
 }
 
 /**
@@ -96,6 +98,12 @@ export function captureScreen(
         : devices.toReversed()) {
         await emulateDevice(device);
         await page.waitForTimeout(SETTLE_DELAY_MS);
+        // Without `container`, a sheet's clipping ancestors would scroll too.
+        await options
+          .getScrollTarget?.(page)
+          .evaluate(element =>
+            element.scrollIntoView({ block: 'center', container: 'nearest' }),
+          );
         await page.screenshot({
           path: `screenshots/${name}.${device.name}.${colorScheme}.png`,
         });

@@ -34,4 +34,24 @@ export const scenarios: Scenarios = {
       },
     }),
   },
+  'backup-fills-disk': {
+    description: 'There is room for a backup, but not for checking it',
+    seed: 'demo',
+    overrideServices: ({ archiver, fileSystem }) => {
+      let freeByteCount = 1_000_000_000;
+      return {
+        archiver: {
+          ...archiver,
+          createArchive: async (...args) => {
+            await archiver.createArchive(...args);
+            freeByteCount = 12_000_000;
+          },
+        },
+        fileSystem: {
+          ...fileSystem,
+          getFreeByteCount: () => Promise.resolve(freeByteCount),
+        },
+      };
+    },
+  },
 };

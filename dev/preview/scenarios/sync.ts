@@ -107,6 +107,11 @@ export const scenarios: Scenarios = {
     'empty',
     makeUnreachable,
   ),
+  'new-phone-damaged': createICloudScenario(
+    'The first launch, with only a damaged file in iCloud',
+    'empty',
+    addDamagedBatch,
+  ),
   'earlier-versions': {
     description: 'Another phone reworded a moment',
     seed: 'earlier-versions',

@@ -58,7 +58,7 @@ export function BackupResult({ file }: { file: BackupFile }): ReactNode {
           name={file.story.name}
           subtitle={joinDetails([
             formatByteCount(file.byteCount),
-            file.areChecksumsVerified ? 'Checked' : null,
+            file.areChecksumsVerified ? 'Checked' : 'Partly checked',
           ])}
           counts={file.counts}
         />
@@ -113,7 +113,7 @@ function BackupNotes({ file }: { file: BackupFile }): ReactNode {
         <Callout
           icon={HardDrive}
           title="Only partly checked"
-          message="This phone had no room to read the photos back from the file. Keep any older backups too."
+          message="This phone had no room to check the photos in the file. Keep any older backups too."
         />
       )}
       {counts.privateMomentCount > 0 && (

@@ -46,7 +46,7 @@ export function OnboardingLayout({
       <RingsBackdrop />
       <View className="w-full max-w-[480px] flex-1 self-center">
         <ScreenBody>
-          <View className="grow justify-center gap-5">
+          <View className="grow gap-5">
             <View className="max-h-[500px] grow items-center justify-center">
               {illustration}
             </View>

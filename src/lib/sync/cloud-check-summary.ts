@@ -36,7 +36,7 @@ export function summarizeCloudCheck(
     return {
       outcome: 'unknown',
       title: 'We couldn’t\nread your story',
-      message: `The copy ${location} is damaged. To mend it, open Settings on a phone that has your story, tap Your cloud, then Check now.`,
+      message: `The copy ${location} is damaged. To mend it, open Settings on a phone with your story. Tap “Your cloud”, then “Check now”.`,
     };
   }
   if (state === 'updateNeeded') {
