@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { storySchema } from '@/domain/story';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
@@ -21,6 +21,10 @@ export function StoryNameForm({
   isBusy,
   onSubmit,
 }: StoryNameFormProps): ReactNode {
+  // A placeholder cannot wrap, and the long one just fits a 320-point screen at a fontScale of 1.
+  const { fontScale } = useWindowDimensions();
+  const placeholder =
+    fontScale > 1 ? 'e.g. My story' : 'For example, Margaret’s story';
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(storyFormSchema),
     defaultValues: { name: initialName },
@@ -36,7 +40,7 @@ export function StoryNameForm({
         control={control}
         name="name"
         label="Name of the story"
-        placeholder="For example, Margaret’s story"
+        placeholder={placeholder}
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
