@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { chooseFiles, openApp, pressButton, test } from './support/app';
 import {
@@ -25,6 +25,10 @@ function getPictureTransform(page: Page) {
   return getCurrentSlide(page)
     .getByTestId('slide-picture')
     .evaluate(element => element.style.transform);
+}
+
+function getRectangle(locator: Locator) {
+  return locator.evaluate(element => element.getBoundingClientRect());
 }
 
 async function exportCard(page: Page) {
@@ -56,6 +60,20 @@ test('a swipe to the left shows the next slide', async ({ page }) => {
   await dragFinger(page, { x: 300, y: 400 }, { x: 100, y: 400 });
 
   await expect(getCurrentSlide(page)).toContainText('Born above the harbour');
+});
+
+test('in landscape the caption is beside the photo', async ({ page }) => {
+  await openSetup(page);
+  await pauseOnSlide(page, 1);
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  const slide = getCurrentSlide(page);
+  await expect(async () => {
+    const picture = await getRectangle(slide.getByTestId('slide-picture'));
+    const title = await getRectangle(slide.getByRole('heading'));
+    expect(title.left).toBeGreaterThanOrEqual(picture.right);
+  }).toPass({ timeout: 30_000 });
 });
 
 test('a photo pans and zooms while its slide plays', async ({ page }) => {

@@ -5,6 +5,3 @@ export const PHOTO_CAPTION_COLORS = {
   accentColor: '#F0D79B',
   titleColor: '#FBF5E6',
 };
-
-/** In landscape, the width of the column that holds the caption and the controls. */
-export const SIDE_COLUMN_WIDTH = 236;

@@ -69,13 +69,18 @@ describe('setup', () => {
     expect(await screen.findByText('Moon River')).toBeOnTheScreen();
   });
 
-  it('stops the pace at 2 seconds', async () => {
+  it.each([
+    ['2 seconds', 'Less time for each slide', 2],
+    ['10 seconds', 'More time for each slide', 6],
+  ])('stops the pace at %s', async (pace, buttonName, pressCount) => {
     await openSetup();
 
-    await pressButton('Less time for each slide');
-    await pressButton('Less time for each slide');
+    for (let count = 0; count < pressCount; count++) {
+      await pressButton(buttonName);
+    }
 
-    expect(screen.getByLabelText('Less time for each slide')).toBeDisabled();
+    expect(screen.getByText(pace)).toBeOnTheScreen();
+    expect(screen.getByLabelText(buttonName)).toBeDisabled();
   });
 
   it.each([

@@ -2,13 +2,10 @@ import { useId, type ReactNode } from 'react';
 import { ClipPath, Defs, Image, Path, Rect, Text } from 'react-native-svg';
 import type { CoverStyle } from '@/domain/cover-style';
 import type { ShareCardLayout } from '@/lib/share-card/layout-share-card';
-import type { PageElement } from '@/lib/storybook/layout/page';
+import { getBaseline, type PageElement } from '@/lib/storybook/layout/page';
 import { CoverGradient } from '../covers/CoverBackground';
 
 const PHOTO_RADIUS = 14;
-
-/** In ems, from the middle of a line box down to its baseline. */
-const BASELINE_OFFSET = 0.35;
 
 interface ShareCardArtworkProps {
   coverStyle: CoverStyle;
@@ -52,11 +49,10 @@ export function ShareCardArtwork({
 function CardElement({ element }: { element: PageElement }): ReactNode {
   const { kind, x, y } = element;
   if (kind === 'text') {
-    const { text, style, color, width, height } = element;
-    const baselineY = y + height / 2 + style.size * BASELINE_OFFSET;
+    const { text, style, color, width } = element;
     return (
       <Text
-        transform={`translate(${x + width / 2} ${baselineY})`}
+        transform={`translate(${x + width / 2} ${y + getBaseline(style)})`}
         textAnchor="middle"
         fontFamily={style.font}
         fontSize={style.size}

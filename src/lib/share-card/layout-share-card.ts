@@ -5,7 +5,11 @@ import { SHARE_CARD_SIZE, type ShareCardDesign } from '@/domain/share-card';
 import { joinDetails } from '@/domain/text';
 import { COVER_THEMES, type CoverTheme } from '@/theme/cover-styles';
 import { CARD_TEXT_STYLES } from '@/theme/share-card-theme';
-import { layoutDivider, layoutLogo } from '../storybook/layout/ornaments';
+import {
+  layoutDivider,
+  layoutFrame,
+  layoutLogo,
+} from '../storybook/layout/ornaments';
 import {
   createSpacer,
   moveDown,
@@ -21,6 +25,10 @@ import { layoutShrunkText, layoutTruncatedText } from './fit-text';
 const { width: CARD_WIDTH, height: CARD_HEIGHT } = SHARE_CARD_SIZE;
 const CENTER_X = CARD_WIDTH / 2;
 const MARGIN = 54;
+const FRAMES = [
+  { inset: MARGIN, radius: 15, strokeWidth: 3 },
+  { inset: MARGIN + 16, radius: 7.5, strokeWidth: 1.5 },
+];
 
 /** The share of a cropped height that is taken from the top, where faces usually are. */
 const TOP_CROP_SHARE = 0.1;
@@ -133,8 +141,9 @@ function layoutTextCard(moment: Moment, context: CardContext): PageElement[] {
     ),
   ]);
   return [
-    createBorder(MARGIN, 3, theme),
-    createBorder(MARGIN + 16, 1.5, theme),
+    ...FRAMES.map(frame =>
+      layoutFrame(SHARE_CARD_SIZE, theme.accentColor, frame),
+    ),
     ...moveDown(text, (CARD_HEIGHT - text.height) / 2),
   ];
 }
@@ -171,23 +180,6 @@ interface Column {
 
 function createColumn(width: number): Column {
   return { x: CENTER_X - width / 2, width, align: 'center' };
-}
-
-function createBorder(
-  inset: number,
-  strokeWidth: number,
-  theme: CoverTheme,
-): PageElement {
-  return {
-    kind: 'box',
-    x: inset,
-    y: inset,
-    width: CARD_WIDTH - 2 * inset,
-    height: CARD_HEIGHT - 2 * inset,
-    radius: 5 * strokeWidth,
-    stroke: theme.accentColor,
-    strokeWidth,
-  };
 }
 
 /** Control characters go too, as XML cannot hold them. */

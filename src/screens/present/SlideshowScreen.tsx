@@ -95,6 +95,8 @@ function Slideshow({
       />
       <PlaybackControls
         playback={playback}
+        selection={selection}
+        coverStyle={coverStyle}
         onClose={() => navigation.goBack()}
       />
     </>

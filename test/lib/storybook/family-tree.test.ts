@@ -155,6 +155,25 @@ it('refers from a person to another page that shows them', async () => {
   }
 });
 
+it('centers the parent of a branch above the children', async () => {
+  const names = ['Loner', 'Mum', 'Ann', 'Bob', 'Cyd', 'Dot', 'Eve'];
+
+  const { treePages } = await printFamily(storyId =>
+    buildFamily(storyId, names, ([, parentId, ...childIds]) =>
+      childIds.map(childId => createParentLink(parentId, childId)),
+    ),
+  );
+
+  const [parentX, childX] = ['Mum', 'Cyd'].map(name => {
+    // The branch's caption also names the parent, before the tree.
+    const { x, width } = treePages[1].texts.findLast(
+      ({ text }) => text === name,
+    ) as PdfText;
+    return x + width / 2;
+  });
+  expect(parentX).toBeCloseTo(childX, 0);
+});
+
 it('splitBranches draws every parent relation in some branch', async () => {
   const { people, relations } = buildLargeFamily(randomUUID());
   const options = {

@@ -11,10 +11,7 @@ import type { Slide } from '@/domain/present/slideshow';
 import { useStage } from '@/hooks/present/use-stage';
 import { useServices } from '@/hooks/use-services';
 import { getPhotoUri } from '@/lib/photos/photo-files';
-import {
-  PHOTO_CAPTION_COLORS,
-  SIDE_COLUMN_WIDTH,
-} from '@/theme/slideshow-theme';
+import { PHOTO_CAPTION_COLORS } from '@/theme/slideshow-theme';
 import { SlideCaption } from './SlideCaption';
 
 /** The room that the progress bar and the transport buttons take. */
@@ -80,7 +77,7 @@ function PortraitLayout({ photos, picture, children }: LayoutProps): ReactNode {
 }
 
 function LandscapeLayout({ picture, children }: LayoutProps): ReactNode {
-  const { scale, insets } = useStage();
+  const { sideColumnWidth, insets } = useStage();
   return (
     <View
       className="flex-1 flex-row"
@@ -92,10 +89,7 @@ function LandscapeLayout({ picture, children }: LayoutProps): ReactNode {
       }}
     >
       <View className="flex-1">{picture}</View>
-      <View
-        className="justify-center pb-8"
-        style={{ width: SIDE_COLUMN_WIDTH * Math.max(scale, 1) }}
-      >
+      <View className="justify-center pb-8" style={{ width: sideColumnWidth }}>
         {children}
       </View>
     </View>

@@ -10,15 +10,14 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
+import type { CoverStyle } from '@/domain/cover-style';
+import type { MomentSelection } from '@/domain/present/scope';
 import type { Playback } from '@/hooks/present/use-playback';
 import { useStage } from '@/hooks/present/use-stage';
 import { FADE_DURATION_MS } from '@/theme/effects';
-import {
-  PHOTO_CAPTION_COLORS,
-  SIDE_COLUMN_WIDTH,
-} from '@/theme/slideshow-theme';
 import { mergeClassNames } from '../../ui/class-names';
 import { IconButton } from '../../ui/IconButton';
+import { SlideProgressBar } from './SlideProgressBar';
 import { SlideshowSurface } from './SlideshowSurface';
 
 const IDLE_TIMEOUT_MS = 6000;
@@ -34,15 +33,19 @@ const MAIN_BUTTONS = {
 
 interface PlaybackControlsProps {
   playback: Playback;
+  selection: MomentSelection;
+  coverStyle: CoverStyle;
   onClose: () => void;
 }
 
 /** The controls fade while the slideshow plays untouched, but stay in reach of screen readers. */
 export function PlaybackControls({
   playback,
+  selection,
+  coverStyle,
   onClose,
 }: PlaybackControlsProps): ReactNode {
-  const { insets, isLandscape, scale } = useStage();
+  const { insets, isLandscape, scale, sideColumnWidth } = useStage();
   const [isIdle, recordActivity] = useIdleState();
   const isVisible = !isIdle || playback.status !== 'playing';
   const fadeStyle = useAnimatedStyle(() => ({
@@ -54,7 +57,22 @@ export function PlaybackControls({
   return (
     <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
       <SlideshowSurface onPress={recordActivity} onSwipe={playback.moveBy} />
-      {!isOnCard && <SlideProgressBar playback={playback} />}
+      {!isOnCard && (
+        <View
+          className="absolute"
+          style={{
+            top: insets.top + 8,
+            left: insets.left + clearance,
+            right: insets.right + clearance,
+          }}
+        >
+          <SlideProgressBar
+            playback={playback}
+            selection={selection}
+            coverStyle={coverStyle}
+          />
+        </View>
+      )}
       <View
         className="absolute"
         style={{ top: insets.top + clearance, right: insets.right + clearance }}
@@ -69,8 +87,8 @@ export function PlaybackControls({
       <View
         className={mergeClassNames('absolute', !isLandscape && 'self-center')}
         style={[
-          { bottom: insets.bottom + clearance, width: SIDE_COLUMN_WIDTH },
-          isLandscape && { right: insets.right + clearance / 4 },
+          { bottom: insets.bottom + clearance },
+          isLandscape && { right: insets.right, width: sideColumnWidth },
         ]}
       >
         <TransportButtons playback={playback} onActivity={recordActivity} />
@@ -93,38 +111,6 @@ function useIdleState(): [boolean, () => void] {
     idleActivityCount === activityCount,
     () => setActivityCount(count => count + 1),
   ];
-}
-
-/** The dark outline keeps the pale bar visible on a light slide. */
-function SlideProgressBar({ playback }: { playback: Playback }): ReactNode {
-  const { insets } = useStage();
-  const { slideIndex, lastIndex } = playback;
-  return (
-    <View
-      role="progressbar"
-      accessible
-      aria-label="Slideshow"
-      aria-valuemin={0}
-      aria-valuemax={lastIndex}
-      aria-valuenow={slideIndex}
-      className="absolute rounded-full bg-overlay/50 p-[2px]"
-      style={{
-        top: insets.top + 4,
-        left: insets.left + 20,
-        right: insets.right + 20,
-      }}
-    >
-      <View className="h-[3px] rounded-full bg-overlay-foreground/25">
-        <View
-          className="h-full rounded-full"
-          style={{
-            width: `${(100 * slideIndex) / lastIndex}%`,
-            backgroundColor: PHOTO_CAPTION_COLORS.accentColor,
-          }}
-        />
-      </View>
-    </View>
-  );
 }
 
 function TransportButtons({

@@ -32,11 +32,13 @@ export function SlideCaption({
     color,
     fontSize: fontSize * scale,
     lineHeight: fontSize * scale * 1.25,
+    // Literata's descenders reach below the line box, which numberOfLines clips.
+    paddingBottom: fontSize * scale * 0.1,
     textAlign: 'center',
   });
 
   return (
-    <View className="px-5" style={{ gap: fontSizes.date * scale * 0.7 }}>
+    <View className="px-5" style={{ gap: fontSizes.date * scale * 0.55 }}>
       <Text
         variant="label"
         maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}

@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { PRINT_COLORS, TEXT_STYLES } from '@/theme/storybook-theme';
 import {
   createSpacer,
+  getBaseline,
   moveDown,
   stackBlocks,
   type Block,
@@ -114,7 +115,7 @@ function layoutEntry(
         kind: 'path',
         path: `M${leaderStart} 0H${leaderEnd}`,
         x: body.x,
-        y: height / 2 + style.size * 0.35,
+        y: getBaseline(style),
         scale: 1,
         stroke: PRINT_COLORS.rule,
         strokeWidth: 0.4,

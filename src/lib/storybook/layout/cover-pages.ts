@@ -1,7 +1,7 @@
 import type { BookCoverText } from '@/domain/storybook';
 import type { CoverTheme } from '@/theme/cover-styles';
 import { TEXT_STYLES, type TextStyle } from '@/theme/storybook-theme';
-import { layoutDivider, layoutLogo } from './ornaments';
+import { layoutDivider, layoutFrame, layoutLogo } from './ornaments';
 import {
   createSpacer,
   moveDown,
@@ -19,6 +19,10 @@ const TEXT_MARGIN = 82;
 const MAX_TITLE_LINE_COUNT = 3;
 const TITLE_SCALES = [1, 0.85, 0.72, 0.6, 0.5];
 const MIN_TITLE_SCALE = 0.42;
+const FRAMES = [
+  { inset: 34, radius: 9, strokeWidth: 1.5 },
+  { inset: 44, radius: 4, strokeWidth: 0.6 },
+];
 
 /** Sets the front cover, and the closing page that matches it. */
 export function layoutCoverPage(
@@ -90,20 +94,6 @@ function fitTitleStyle(
 }
 
 function layoutBackground(size: Size, theme: CoverTheme): PageElement[] {
-  const layoutFrame = (
-    inset: number,
-    radius: number,
-    strokeWidth: number,
-  ): PageElement => ({
-    kind: 'box',
-    x: inset,
-    y: inset,
-    width: size.width - 2 * inset,
-    height: size.height - 2 * inset,
-    radius,
-    stroke: theme.accentColor,
-    strokeWidth,
-  });
   return [
     {
       kind: 'gradient',
@@ -113,7 +103,6 @@ function layoutBackground(size: Size, theme: CoverTheme): PageElement[] {
       centerColor: theme.gradientCenterColor,
       edgeColor: theme.gradientEdgeColor,
     },
-    layoutFrame(34, 9, 1.5),
-    layoutFrame(44, 4, 0.6),
+    ...FRAMES.map(frame => layoutFrame(size, theme.accentColor, frame)),
   ];
 }

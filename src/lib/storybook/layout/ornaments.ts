@@ -1,5 +1,5 @@
 import { LOGO_RINGS, LOGO_SIZE } from '@/theme/logo';
-import type { Block, PageElement } from './page';
+import type { Block, PageElement, Size } from './page';
 
 /** The tree-ring mark. `strokeScale` thins its lines when it is drawn large. */
 export function layoutLogo(
@@ -36,4 +36,26 @@ export function layoutDivider(
     { ...origin, path: 'M0 -3L3 0L0 3L-3 0Z', fill: color },
   ];
   return { height, elements };
+}
+
+/** A rounded rule that runs `inset` inside the edges of `size`. */
+export function layoutFrame(
+  size: Size,
+  color: string,
+  {
+    inset,
+    radius,
+    strokeWidth,
+  }: Record<'inset' | 'radius' | 'strokeWidth', number>,
+): PageElement {
+  return {
+    kind: 'box',
+    x: inset,
+    y: inset,
+    width: size.width - 2 * inset,
+    height: size.height - 2 * inset,
+    radius,
+    stroke: color,
+    strokeWidth,
+  };
 }

@@ -84,6 +84,14 @@ export const PAPER_SIZES: Record<StorybookOptions['paperSize'], Size> = {
   letter: { width: 612, height: 792 },
 };
 
+/** The distance from the middle of a line box down to its baseline, in ems. */
+const BASELINE_OFFSET = 0.35;
+
+/** Returns the distance from the top of a line box down to its baseline. */
+export function getBaseline({ lineHeight, size }: TextStyle): number {
+  return lineHeight / 2 + size * BASELINE_OFFSET;
+}
+
 export function moveDown(block: Block, distance: number): PageElement[] {
   return block.elements.map(element => ({
     ...element,

@@ -2,20 +2,18 @@ import { round } from 'es-toolkit';
 import { PDFDocument, type Outline, type Reference } from 'pdfkit';
 import type { BookFont } from '../fonts/book-font';
 import type { FontSet } from '../fonts/font-set';
-import type {
-  BookPhoto,
-  Heading,
-  Page,
-  PageElement,
-  Paint,
-  PhotoElement,
-  TextElement,
+import {
+  getBaseline,
+  type BookPhoto,
+  type Heading,
+  type Page,
+  type PageElement,
+  type Paint,
+  type PhotoElement,
+  type TextElement,
 } from '../layout/page';
 import type { Steps } from '../time-slicing';
 import { PdfFont } from './pdf-font';
-
-/** The distance from the middle of a line box down to its baseline, in ems. */
-const BASELINE_OFFSET = 0.35;
 
 /** One light gray pixel, in ASCIIHexDecode's encoding. */
 const PLACEHOLDER_PIXEL = 'EE>';
@@ -141,11 +139,12 @@ export class PdfCanvas {
   }
 
   private drawText({ text, style, color, x, y }: TextElement): void {
-    const baseline = y + style.lineHeight / 2 + style.size * BASELINE_OFFSET;
+    const baseline = y + getBaseline(style);
     const runs = this.fontSet.splitRuns(text, style.font);
     const operators = runs.map(run =>
       this.addPageFont(run.font).encodeText(run.text),
     );
+    // pdfkit's y axis points down, so the matrix flips the glyphs. It also scales the spacing.
     const matrix = formatNumbers([style.size, 0, 0, -style.size, x, baseline]);
     const spacing = formatNumbers([style.letterSpacing / style.size]);
     if (color !== this.textColor) this.document.fillColor(color);

@@ -1,7 +1,7 @@
 // pdfkit's text() shapes each line three times, and retains the position of every glyph of
 // every distinct word. This file writes the same kind of font (ISO 32000-1, 9.7) without either.
 import { memoize, round } from 'es-toolkit';
-import type { Glyph, Subset } from 'fontkit';
+import type { Glyph } from 'fontkit';
 import type { PDFDocument, Reference } from 'pdfkit';
 import type { BookFont, ShapedGlyph } from '../fonts/book-font';
 import { splitWords } from '../fonts/characters';
@@ -15,16 +15,21 @@ const SYMBOLIC_FLAG = 4;
 /** A font inside one PDF: it encodes text, and then embeds the glyphs that the text used. */
 export class PdfFont {
   readonly reference: Reference;
-  private readonly subset: Subset;
   private readonly subsetName: string;
-  /** The index is the glyph's id in the subset, which is also its character code. */
-  private readonly subsetGlyphs: Glyph[];
-  private readonly getCode = memoize((glyph: Glyph) => this.addGlyph(glyph));
+  /**
+   * The index is the character code. fontkit has one Glyph for each text that a glyph id
+   * stands for, such as "fi" and U+FB01, so each text gets a code and is read back as itself.
+   */
+  private readonly glyphs: Glyph[];
+  private readonly getCode = memoize((glyph: Glyph) =>
+    formatHexString([this.glyphs.push(glyph) - 1]),
+  );
   private readonly encodeWord = memoize((word: string) =>
     this.bookFont
       .shapeWord(word)
       .map(glyph => this.encodeGlyph(glyph))
       .join('')
+      // Adjacent hex strings merge into one.
       .replace(/></g, ''),
   );
 
@@ -42,9 +47,8 @@ export class PdfFont {
       BaseFont: this.subsetName,
       Encoding: 'Identity-H',
     });
-    this.subset = bookFont.font.createSubset();
-    // Every subset starts with the font's .notdef glyph.
-    this.subsetGlyphs = [bookFont.font.getGlyph(0)];
+    // Code 0 is reserved for the .notdef glyph.
+    this.glyphs = [bookFont.font.getGlyph(0)];
   }
 
   /** Returns the operators that show `text` at a font size of 1. */
@@ -55,8 +59,10 @@ export class PdfFont {
 
   /** Called once, after the last `encodeText`. */
   embedSubset(): void {
-    const { document, reference } = this;
-    const glyphFont = document.ref({
+    const { glyphs, reference } = this;
+    const subset = this.bookFont.font.createSubset();
+    const subsetIds = glyphs.map(glyph => subset.includeGlyph(glyph));
+    const cidFont = this.document.ref({
       Type: 'Font',
       Subtype: 'CIDFontType2',
       BaseFont: this.subsetName,
@@ -65,27 +71,28 @@ export class PdfFont {
         Ordering: new String('Identity'),
         Supplement: 0,
       },
-      CIDToGIDMap: 'Identity',
-      FontDescriptor: this.writeDescriptor(),
-      W: [
-        0,
-        this.subsetGlyphs.map(glyph => this.toGlyphUnits(glyph.advanceWidth)),
-      ],
+      CIDToGIDMap: this.writeStream({}, encodeGlyphIds(subsetIds)),
+      FontDescriptor: this.writeDescriptor(subset.encode()),
+      W: [0, glyphs.map(glyph => this.toGlyphUnits(glyph.advanceWidth))],
     });
-    glyphFont.end();
-    const unicodeMap = document.ref({});
-    unicodeMap.end(formatUnicodeMap(this.subsetGlyphs));
-    reference.data.DescendantFonts = [glyphFont];
-    reference.data.ToUnicode = unicodeMap;
+    cidFont.end();
+    reference.data.DescendantFonts = [cidFont];
+    reference.data.ToUnicode = this.writeStream({}, formatUnicodeMap(glyphs));
     reference.end();
   }
 
-  private writeDescriptor(): Reference {
+  private writeStream(
+    dictionary: Reference['data'],
+    content: string | Uint8Array,
+  ): Reference {
+    const stream = this.document.ref(dictionary);
+    stream.end(content);
+    return stream;
+  }
+
+  private writeDescriptor(fontBytes: Uint8Array): Reference {
     const { font } = this.bookFont;
     const { minX, minY, maxX, maxY } = font.bbox;
-    const fontBytes = this.subset.encode();
-    const fontFile = this.document.ref({ Length1: fontBytes.length });
-    fontFile.end(fontBytes);
     const descriptor = this.document.ref({
       Type: 'FontDescriptor',
       FontName: this.subsetName,
@@ -96,7 +103,7 @@ export class PdfFont {
       Descent: this.toGlyphUnits(font.descent),
       CapHeight: this.toGlyphUnits(font.capHeight),
       StemV: 0,
-      FontFile2: fontFile,
+      FontFile2: this.writeStream({ Length1: fontBytes.length }, fontBytes),
     });
     descriptor.end();
     return descriptor;
@@ -124,16 +131,17 @@ export class PdfFont {
     return distance === 0 ? '' : ` ${-this.toGlyphUnits(distance)} `;
   }
 
-  private addGlyph(glyph: Glyph): string {
-    const subsetId = this.subset.includeGlyph(glyph);
-    this.subsetGlyphs[subsetId] = glyph;
-    return formatHexString([subsetId]);
-  }
-
   private toGlyphUnits(fontUnits: number): number {
     return round(
       (fontUnits * GLYPH_UNITS_PER_EM) / this.bookFont.unitsPerEm,
       3,
     );
   }
+}
+
+/** Each id takes two bytes, the high byte first. */
+function encodeGlyphIds(glyphIds: number[]): Uint8Array {
+  const view = new DataView(new ArrayBuffer(2 * glyphIds.length));
+  for (const [index, id] of glyphIds.entries()) view.setUint16(2 * index, id);
+  return new Uint8Array(view.buffer);
 }

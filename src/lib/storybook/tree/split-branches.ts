@@ -49,7 +49,7 @@ export function* splitBranches(
       if (drawn.has(household)) continue;
       const isFirstBranch = branches.length === 0;
       // Seen from a child, both parents' families are blood relatives.
-      const focus = isFirstBranch ? node : (household.children[0] ?? node);
+      const focus = isFirstBranch ? node : (getMiddleChild(household) ?? node);
       const households = [household];
       let layout = layoutHouseholds(households, focus, rules).layout;
       drawn.add(household);
@@ -80,6 +80,11 @@ export function* splitBranches(
     }
   }
   return branches;
+}
+
+/** The layout puts the parents above its focus, so this child centers them. */
+function getMiddleChild({ children }: Household): FamilyNode | undefined {
+  return children[Math.floor(children.length / 2)];
 }
 
 /** The layout leaves out a partner's own relatives, and is then not complete. */
