@@ -98,12 +98,8 @@ export function captureScreen(
         : devices.toReversed()) {
         await emulateDevice(device);
         await page.waitForTimeout(SETTLE_DELAY_MS);
-        // Without `container`, a sheet's clipping ancestors would scroll too.
-        await options
-          .getScrollTarget?.(page)
-          .evaluate(element =>
-            element.scrollIntoView({ block: 'center', container: 'nearest' }),
-          );
+        if (options.getScrollTarget)
+          await scrollToCenter(options.getScrollTarget(page));
         await page.screenshot({
           path: `screenshots/${name}.${device.name}.${colorScheme}.png`,
         });
@@ -113,6 +109,19 @@ export function captureScreen(
     }
     remove(consoleProblems, problem => SAFE_AREA_CHANGE_WARNING.test(problem));
   });
+}
+
+/** Moves only the scroll view. `scrollIntoView` would also move a sheet within its clipping ancestors. */
+async function scrollToCenter(target: Locator) {
+  await target.evaluate(element => {
+    let scrollView = element.parentElement;
+    while (scrollView && getComputedStyle(scrollView).overflowY !== 'auto') {
+      scrollView = scrollView.parentElement;
+    }
+    const { top, height } = element.getBoundingClientRect();
+    scrollView?.scrollBy(0, top + height / 2 - innerHeight / 2);
+  });
+  await expect(target).toBeInViewport();
 }
 
 async function findSeriousViolations(page: Page) {
