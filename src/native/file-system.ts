@@ -3,6 +3,7 @@ import BlobUtil from 'react-native-blob-util';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
+import { assertFileSize } from '@/lib/files/assert-file-size';
 import type { AssetReader, FileInfo, FileSystem } from '@/services/file-system';
 import { toFileUri } from './file-uris';
 import { rethrowStorageError } from './storage-errors';
@@ -120,7 +121,7 @@ async function withSlice<Result>(
   const slicePath = createTemporaryPath();
   try {
     await fs.slice(path, slicePath, start, end).catch(rethrowStorageError);
-    await assertFileSize(slicePath, end - start);
+    await assertFileSize(fileSystem, slicePath, end - start);
     return await callback(slicePath);
   } finally {
     await deletePath(slicePath);
@@ -139,18 +140,6 @@ async function appendFile(
     );
   }
   await fs.appendFile(path, sourcePath, 'uri').catch(rethrowStorageError);
-}
-
-/** On iOS, the library ignores a failed write from one file to another. */
-async function assertFileSize(
-  path: string,
-  expectedSize: number,
-): Promise<void> {
-  if ((await fs.stat(path)).size !== expectedSize) {
-    throw Object.assign(new Error(`${path} is not ${expectedSize} bytes`), {
-      code: 'ENOSPC',
-    });
-  }
 }
 
 /** On iOS, cp and mv reject an existing target. */

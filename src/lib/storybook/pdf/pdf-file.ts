@@ -1,5 +1,6 @@
 import type { FileSystem } from '@/services/file-system';
 import { concatBytes } from '../../bytes';
+import { assertFileSize } from '../../files/assert-file-size';
 
 /** A file that is written from front to back. Small chunks wait in memory until a flush. */
 export class PdfFile {
@@ -47,13 +48,7 @@ export class PdfFile {
     await this.fileSystem.appendFile(this.path, sourcePath, offset);
   }
 
-  /** `FileSystem.appendFile` may not report a full disk. */
   async verifySize(): Promise<void> {
-    const size = (await this.fileSystem.getFileInfo(this.path))?.size ?? 0;
-    if (size === this.byteCount) return;
-    throw Object.assign(
-      new Error(`${this.path} has ${size} bytes, expected ${this.byteCount}`),
-      { code: 'ENOSPC' },
-    );
+    await assertFileSize(this.fileSystem, this.path, this.byteCount);
   }
 }
