@@ -121,7 +121,8 @@ async function withSlice<Result>(
   const slicePath = createTemporaryPath();
   try {
     await fs.slice(path, slicePath, start, end).catch(rethrowStorageError);
-    await assertFileSize(fileSystem, slicePath, end - start);
+    const { size } = await fs.stat(slicePath);
+    assertFileSize(slicePath, size, end - start);
     return await callback(slicePath);
   } finally {
     await deletePath(slicePath);

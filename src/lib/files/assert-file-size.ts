@@ -1,12 +1,9 @@
-import type { FileSystem } from '@/services/file-system';
-
-/** On iOS, a copy from one file into another does not report a full disk. This throws ENOSPC for it. */
-export async function assertFileSize(
-  fileSystem: Pick<FileSystem, 'getFileInfo'>,
+/** Throws ENOSPC for a wrong `size`, because on iOS a copy between files does not report a full disk. */
+export function assertFileSize(
   path: string,
+  size: number,
   expectedSize: number,
-): Promise<void> {
-  const size = (await fileSystem.getFileInfo(path))?.size ?? 0;
+): void {
   if (size === expectedSize) return;
   throw Object.assign(
     new Error(`${path} has ${size} bytes, expected ${expectedSize}`),

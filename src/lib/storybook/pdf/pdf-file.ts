@@ -49,6 +49,7 @@ export class PdfFile {
   }
 
   async verifySize(): Promise<void> {
-    await assertFileSize(this.fileSystem, this.path, this.byteCount);
+    const file = await this.fileSystem.getFileInfo(this.path);
+    assertFileSize(this.path, file?.size ?? 0, this.byteCount);
   }
 }
