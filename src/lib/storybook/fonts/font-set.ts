@@ -100,24 +100,20 @@ export class FontSet {
   private findRun(cluster: string, preferredFont: PrintFont): TextRun | null {
     const text = toVisibleText(cluster);
     const codePoints = listCodePoints(text);
-    const coveringNames = [...this.fonts.values()]
-      .filter(({ font }) =>
-        codePoints.every(codePoint => font.hasGlyphForCodePoint(codePoint)),
-      )
-      .map(({ name }) => name);
+    const coveringFonts = [...this.fonts.values()].filter(({ font }) =>
+      codePoints.every(codePoint => font.hasGlyphForCodePoint(codePoint)),
+    );
+    const emojiFont = coveringFonts.find(({ name }) => name === EMOJI_FONT);
     // The emoji font needs the invisible joiners, to form a family or a flag.
-    if (isEmoji(cluster) && coveringNames.includes(EMOJI_FONT)) {
-      return { font: this.getFont(EMOJI_FONT), text: cluster };
-    }
-    const fontName = coveringNames.includes(preferredFont)
-      ? preferredFont
-      : coveringNames[0];
-    return fontName === undefined
-      ? null
-      : { font: this.getFont(fontName), text };
+    if (emojiFont && isEmoji(cluster))
+      return { font: emojiFont, text: cluster };
+    const font =
+      coveringFonts.find(({ name }) => name === preferredFont) ??
+      coveringFonts[0];
+    return font ? { font, text } : null;
   }
 
-  private getFont(name: string): BookFont {
+  private getFont(name: PrintFont): BookFont {
     const font = this.fonts.get(name);
     if (!font) throw new Error(`font ${name} is not loaded`);
     return font;
