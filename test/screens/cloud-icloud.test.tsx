@@ -156,11 +156,16 @@ it('finds a moment that sync has pulled in search', async () => {
   ).toBeOnTheScreen();
 });
 
-it('shows a photo that downloads after its moment is on screen', async () => {
+/** Returns the iCloud files of another phone, whose only moment has a photo. */
+async function uploadMomentWithPhoto() {
   const otherPhone = addICloud(await createTestStory());
   await addMoment(otherPhone, { photos: [await importTestPhoto(otherPhone)] });
   await syncOnce(otherPhone, otherPhone.store);
-  const { files } = otherPhone.iCloudDrive;
+  return otherPhone.iCloudDrive.files;
+}
+
+it('shows a photo that downloads after its moment is on screen', async () => {
+  const files = await uploadMomentWithPhoto();
   const batchFiles = [...files].filter(([name]) => name.startsWith('batches'));
   const phone = addICloud(await createTestServices(), new Map(batchFiles));
   await renderApp(phone);
@@ -180,10 +185,7 @@ it('shows a photo that downloads after its moment is on screen', async () => {
 describe('on a new phone that is downloading a photo', () => {
   /** Returns a function that completes the download of one size, which is blocked until then. */
   async function renderDownloadingPhoto() {
-    const oldPhone = addICloud(await createTestStory());
-    await addMoment(oldPhone, { photos: [await importTestPhoto(oldPhone)] });
-    await syncOnce(oldPhone, oldPhone.store);
-    const { files } = oldPhone.iCloudDrive;
+    const files = await uploadMomentWithPhoto();
     const phone = addICloud(await createTestServices(), files);
     const drive = phone.iCloudDrive;
     const downloadFile = drive.downloadFile.bind(drive);
