@@ -33,7 +33,7 @@ it('plays again from the start when the track ends', async () => {
   expect(sound.resumePlayer).toHaveBeenCalled();
 });
 
-it('stays silent when the track ends as it is paused', async () => {
+it('does not resume when the track ends while paused', async () => {
   const { sound, track, finishPlayback } = await startTrack();
   await track.pause();
 

@@ -48,7 +48,7 @@ describe('the person editor', () => {
     expect(await findButton('Susan, Half-sibling')).toBeOnTheScreen();
   });
 
-  it('takes the mark off a person who was wrongly made self', async () => {
+  it('clears isSelf with "This isn’t me"', async () => {
     await renderApp((await createSmallFamily()).story);
     await openPersonSheet('Margaret');
     await pressButton('Edit Margaret Hale');

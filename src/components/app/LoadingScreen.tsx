@@ -4,7 +4,7 @@ import { Screen } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
 import { StackHeader } from '../ui/StackHeader';
 
-/** Stands for a pushed screen whose code or data is loading, and keeps its way back. */
+/** The placeholder, with a back button, for a pushed screen whose code or data is loading. */
 export function LoadingScreen(): ReactNode {
   return (
     <Screen>

@@ -21,7 +21,6 @@ export function Logo({
   );
 }
 
-/** The mark's paths alone, for use inside another Svg. */
 function LogoRings({ color }: { color: string }): ReactNode {
   return LOGO_RINGS.map(({ path, isFilled, strokeWidth }) => (
     <Path

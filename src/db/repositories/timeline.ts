@@ -54,18 +54,18 @@ export async function findAdjacentMoments(
   connection: Connection,
   moment: Moment,
 ): Promise<AdjacentMoments> {
-  const inStory = matchMoments({ storyId: moment.storyId });
+  const storyCondition = matchMoments({ storyId: moment.storyId });
   const sortKey = getSortKey(moment);
   const [earlier] = await connection
     .select()
     .from(moments)
-    .where(and(inStory, sql`${TIMELINE_ORDER} < ${sortKey}`))
+    .where(and(storyCondition, sql`${TIMELINE_ORDER} < ${sortKey}`))
     .orderBy(...TIMELINE_ORDER.map(desc))
     .limit(1);
   const [later] = await connection
     .select()
     .from(moments)
-    .where(and(inStory, sql`${TIMELINE_ORDER} > ${sortKey}`))
+    .where(and(storyCondition, sql`${TIMELINE_ORDER} > ${sortKey}`))
     .orderBy(...TIMELINE_ORDER)
     .limit(1);
   return { earlier, later };

@@ -18,6 +18,7 @@ export interface ShapedGlyph {
  * has thousands, so a word that needs only kerning and ligatures is shaped from `kerningTable`.
  */
 export class BookFont {
+  /** Cached, because fontkit's getter looks up a table on each read. */
   readonly unitsPerEm: number;
   private readonly glyphTextPattern: RegExp;
   private readonly getGlyph = memoize((text: string) => this.findGlyph(text));

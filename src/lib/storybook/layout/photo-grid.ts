@@ -79,10 +79,10 @@ function joinInRow(left: Arrangement, right: Arrangement): Arrangement {
     offset: left.offset + right.offset + GAP,
     positionPhotos: (x, y, width, height) => {
       const leftWidth = left.slope * height + left.offset;
-      const indent = leftWidth + GAP;
+      const shift = leftWidth + GAP;
       return left
         .positionPhotos(x, y, leftWidth, height)
-        .concat(right.positionPhotos(x + indent, y, width - indent, height));
+        .concat(right.positionPhotos(x + shift, y, width - shift, height));
     },
   };
 }
@@ -95,10 +95,10 @@ function joinInColumn(top: Arrangement, bottom: Arrangement): Arrangement {
       slope * (top.offset / top.slope + bottom.offset / bottom.slope - GAP),
     positionPhotos: (x, y, width, height) => {
       const topHeight = (width - top.offset) / top.slope;
-      const indent = topHeight + GAP;
+      const shift = topHeight + GAP;
       return top
         .positionPhotos(x, y, width, topHeight)
-        .concat(bottom.positionPhotos(x, y + indent, width, height - indent));
+        .concat(bottom.positionPhotos(x, y + shift, width, height - shift));
     },
   };
 }
