@@ -1,3 +1,20 @@
+/** A flag, or a base character with its marks, skin tone, tags and joined emoji. Hermes has no Intl.Segmenter. */
+export const CLUSTER_PATTERN =
+  /\p{Regional_Indicator}{2}|[^](?:[\p{M}\p{Emoji_Modifier}\u{E0020}-\u{E007F}]|\u200D\p{Extended_Pictographic})*/gu;
+
+/** Cuts `text` to at most `maxLength` UTF-16 code units, without splitting an emoji or an accented letter. */
+export function truncateToLength(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  // Three more code units (a joiner and a surrogate pair) show whether a cluster goes on.
+  const clusters = text.slice(0, maxLength + 3).match(CLUSTER_PATTERN) ?? [];
+  let result = '';
+  for (const cluster of clusters) {
+    if (result.length + cluster.length > maxLength) break;
+    result += cluster;
+  }
+  return result;
+}
+
 /** Formats 2000 as "2,000". */
 export function formatNumber(value: number): string {
   return value.toLocaleString('en-GB');

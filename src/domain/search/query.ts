@@ -1,4 +1,5 @@
 import { uniqBy } from 'es-toolkit';
+import { truncateToLength } from '../text';
 import { isUnspacedToken, tokenizeText, type Token } from './tokens';
 
 export const MAX_QUERY_LENGTH = 200;
@@ -11,8 +12,7 @@ export type Phrase = string[];
 
 /** A result must match every phrase. No character of `query` is an operator. */
 export function parseQuery(query: string): Phrase[] {
-  const text = query
-    .slice(0, MAX_QUERY_LENGTH)
+  const text = truncateToLength(query, MAX_QUERY_LENGTH)
     .replace(/(\d0)['’]s\b/gi, '$1s')
     .replace(/(\S)['’]s\b/gi, '$1');
   const phrases: Phrase[] = [];

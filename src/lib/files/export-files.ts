@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import { truncateToLength } from '@/domain/text';
 import type { FileSystem } from '@/services/file-system';
 import type { AppServices } from '../app-services';
 
@@ -8,10 +9,8 @@ const STALE_AGE_MS = 10 * 60 * 1000;
 
 /** Turns the user's text into a file name that is valid on every system. */
 export function toFileName(text: string, extension: string): string {
-  const characters = Array.from(text.replace(/[\p{Cc}/\\:*?"<>|%#]/gu, ' '));
-  const baseName = characters
-    .slice(0, MAX_BASE_NAME_LENGTH)
-    .join('')
+  const safeText = text.replace(/[\p{Cc}/\\:*?"<>|%#]/gu, ' ');
+  const baseName = truncateToLength(safeText, MAX_BASE_NAME_LENGTH)
     .replace(/\s+/g, ' ')
     .replace(/^[\s.]+|[\s.]+$/g, '');
   return `${baseName || 'Heartwood'}.${extension}`;

@@ -1,5 +1,6 @@
 import { uniqBy, withTimeout } from 'es-toolkit';
 import { MAX_PLACE_LABEL_LENGTH, type Place } from '@/domain/place';
+import { truncateToLength } from '@/domain/text';
 import type { AppServices } from '../app-services';
 
 export const SUGGESTION_TIMEOUT_MS = 5000;
@@ -18,7 +19,7 @@ export async function suggestPlaces(
   if (!suggestions) return null;
 
   const places = suggestions.map(({ label, lat, lng }): Place => ({
-    label: label.trim().slice(0, MAX_PLACE_LABEL_LENGTH),
+    label: truncateToLength(label.trim(), MAX_PLACE_LABEL_LENGTH),
     lat,
     lng,
     source: 'search',

@@ -1,6 +1,4 @@
-/** A flag, or a base character with its marks, skin tone, tags and joined emoji. */
-const CLUSTER_PATTERN =
-  /\p{Regional_Indicator}{2}|[^](?:[\p{M}\p{Emoji_Modifier}\u{E0020}-\u{E007F}]|\u200D\p{Extended_Pictographic})*/gu;
+import { CLUSTER_PATTERN } from '@/domain/text';
 
 const INVISIBLE_PATTERN = /[\p{Cc}\p{Default_Ignorable_Code_Point}]/gu;
 
@@ -11,7 +9,7 @@ export function isPlainText(text: string): boolean {
   return PLAIN_TEXT_PATTERN.test(text);
 }
 
-/** Splits `text` into the units that one font must draw whole. Hermes has no Intl.Segmenter. */
+/** Splits `text` into the units that one font must draw whole. */
 export function splitClusters(text: string): string[] {
   return text.normalize('NFC').match(CLUSTER_PATTERN) ?? [];
 }
