@@ -69,6 +69,11 @@ function createLayerConfig([layer, forbiddenLayers]) {
     allowTypeImports: true,
     message: 'Import the single module: Metro bundles a whole barrel.',
   }));
+  paths.push({
+    name: '@tanstack/react-query',
+    importNames: ['useMutation'],
+    message: 'Import it from hooks/use-mutation, which ignores a double tap.',
+  });
   return {
     files: [`src/${layer}/**`],
     rules: { 'no-restricted-imports': ['error', { patterns, paths }] },
@@ -119,6 +124,15 @@ module.exports = defineConfig(
   {
     files: ['App.tsx', 'src/{components,hooks,navigation,screens}/**'],
     extends: [reactHooks.configs.flat.recommended],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          property: 'mutateAsync',
+          message: 'Use mutate, which ignores a double tap.',
+        },
+      ],
+    },
   },
   Object.entries(FORBIDDEN_LAYERS).map(createLayerConfig),
   {

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import {
   readSetting,
   writeSetting,
@@ -6,6 +5,7 @@ import {
 } from '@/db/repositories/settings';
 import { settings } from '@/db/schema/device';
 import { useDatabaseQuery } from './use-database-query';
+import { useMutation } from './use-mutation';
 import { useServices } from './use-services';
 
 /** Returns undefined until the value is read. */

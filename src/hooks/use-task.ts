@@ -1,7 +1,8 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { CancelledError, type TaskOptions } from '@/lib/cancellation';
 import { useKeepAwake } from './use-keep-awake';
+import { useMutation } from './use-mutation';
 
 export type Task<Input, Output> = UseMutationResult<Output, Error, Input> & {
   progress: number;

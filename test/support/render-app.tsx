@@ -23,6 +23,15 @@ export function pressButton(name: string | RegExp) {
   return press('button', name);
 }
 
+/** Both presses arrive before the next render, as on a slow phone. */
+export async function doublePressButton(name: string | RegExp) {
+  const element = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => {
+    fireEvent.press(element);
+    fireEvent.press(element);
+  });
+}
+
 export function openTab(name: string) {
   return press('tab', name);
 }

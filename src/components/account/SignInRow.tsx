@@ -1,7 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useMutation } from '@/hooks/use-mutation';
 import { useServices } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-setting';
 import { ACCOUNT, signIn, signOut } from '@/lib/account/account';

@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { ReactNode } from 'react';
+import { useMutation } from '@/hooks/use-mutation';
 import { useServices } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-setting';
 import {

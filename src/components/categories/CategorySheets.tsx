@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import type { Category } from '@/domain/category';
 import { getUserMessage } from '@/domain/errors';
 import { useCategories } from '@/hooks/categories/use-categories';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
+import { useMutation } from '@/hooks/use-mutation';
 import { useServices } from '@/hooks/use-services';
 import {
   categoryFormSchema,

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import type { MomentDetails } from '@/domain/moment';
 import type { Photo } from '@/domain/photo';
+import { useMutation } from '@/hooks/use-mutation';
 import { useServices } from '@/hooks/use-services';
 import { setPhotoExcluded } from '@/lib/moments/edit-moment';
 import { OverlayLabel } from '../photos/OverlayLabel';

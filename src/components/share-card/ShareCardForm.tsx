@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import Scan from 'lucide-react-native/icons/scan';
 import Share from 'lucide-react-native/icons/share';
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { MomentDetails } from '@/domain/moment';
 import { useShareCard } from '@/hooks/share-card/use-share-card';
+import { useMutation } from '@/hooks/use-mutation';
 import { useServices } from '@/hooks/use-services';
 import { exportShareCard } from '@/lib/share-card/export-share-card';
 import type { SvgExporter } from '@/services/exportable-svg';

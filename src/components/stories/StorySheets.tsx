@@ -1,7 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import type { Story } from '@/domain/story';
 import { useCreateStory } from '@/hooks/stories/use-stories';
+import { useMutation } from '@/hooks/use-mutation';
 import { useServices } from '@/hooks/use-services';
 import { renameStory } from '@/lib/stories/manage-stories';
 import { Sheet } from '../ui/Sheet';

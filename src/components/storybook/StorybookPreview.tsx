@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
@@ -6,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { MAX_EMAIL_BYTE_COUNT } from '@/domain/storybook';
 import { formatCount, formatNumber, joinDetails } from '@/domain/text';
+import { useMutation } from '@/hooks/use-mutation';
 import { useServices } from '@/hooks/use-services';
 import type { StorybookFile } from '@/lib/storybook/write-storybook';
 import { showNotice } from '@/stores/notices';

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import Server from 'lucide-react-native/icons/server';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -7,6 +6,7 @@ import { z } from 'zod';
 import { getUserMessage } from '@/domain/errors';
 import { createRecoveryPhrase } from '@/domain/recovery-phrase';
 import { serverAddressSchema, setupCodeSchema } from '@/domain/server-address';
+import { useMutation } from '@/hooks/use-mutation';
 import {
   registerServerAccount,
   type ServerAccount,

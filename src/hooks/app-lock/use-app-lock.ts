@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 import { setAppLockEnabled } from '@/lib/app-lock/app-lock-setting';
 import { showNotice } from '@/stores/notices';
+import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 
 /** The user can leave the app from inside a picker, so its exemption expires. */

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { formatDay } from '@/domain/backup/backup-text';
 import type { AppServices } from '@/lib/app-services';
 import type { BackupFile, BackupRequest } from '@/lib/backup/create-backup';
@@ -7,6 +7,7 @@ import { getLastBackupSetting } from '@/lib/backup/last-backup';
 import type { TaskOptions } from '@/lib/cancellation';
 import type { ExportOutcome, FileExporter } from '@/services/file-exchange';
 import { useActiveStory } from '../stories/use-active-story';
+import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 import { useSetting } from '../use-setting';
 import { useTask, type Task } from '../use-task';

@@ -1,10 +1,11 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { formatCount } from '@/domain/text';
 import type { AppServices } from '@/lib/app-services';
 import type { Backup } from '@/lib/backup/read-backup';
 import type { RestoreRequest } from '@/lib/backup/restore-backup';
 import type { TaskOptions } from '@/lib/cancellation';
 import { showNotice } from '@/stores/notices';
+import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 import { useTask, type Task } from '../use-task';
 import { useTemporaryPath } from '../use-temporary-path';

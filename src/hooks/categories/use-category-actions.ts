@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { reorderItems } from 'react-native-reorderable-list';
 import { countMomentsByCategory } from '@/db/repositories/categories';
@@ -13,6 +12,7 @@ import { confirmAction } from '@/stores/confirmation-store';
 import { showError, showNotice } from '@/stores/notices';
 import { useActiveStory } from '../stories/use-active-story';
 import { useDatabaseQuery } from '../use-database-query';
+import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 
 export function useCategoryMomentCounts():

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { v4 as createUuid } from 'uuid';
 import type { RelationLink } from '@/domain/family/graph';
 import { createPersonInput } from '@/domain/family/person-input';
@@ -12,6 +11,7 @@ import { confirmAction } from '@/stores/confirmation-store';
 import { showError, showNotice } from '@/stores/notices';
 import { runWithPremiumOffer } from '@/stores/premium-store';
 import { useActiveStory } from '../stories/use-active-story';
+import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 
 /** Asks, deletes the person, calls `onDeleted` and offers Undo. */

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useId } from 'react';
 import { settings } from '@/db/schema/device';
 import type { GedcomFile } from '@/domain/gedcom/gedcom-file';
@@ -13,6 +13,7 @@ import {
 import { showNotice } from '@/stores/notices';
 import { useActiveStory } from '../stories/use-active-story';
 import { useDatabaseQuery } from '../use-database-query';
+import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 
 /** The screen shows `error` itself. */

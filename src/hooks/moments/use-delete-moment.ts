@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { Moment } from '@/domain/moment';
 import { RETENTION_DAYS } from '@/domain/record';
 import { restoreItem } from '@/lib/deletion/restore-item';
@@ -6,6 +5,7 @@ import { deleteMoment } from '@/lib/moments/edit-moment';
 import { confirmAction } from '@/stores/confirmation-store';
 import { showError, showNotice } from '@/stores/notices';
 import { setMomentToReveal } from '@/stores/timeline-store';
+import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 
 /** Asks, deletes the moment, calls `leaveScreen` and offers Undo. */

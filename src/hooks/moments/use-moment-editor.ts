@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useId } from 'react';
 import { useForm, useFormState, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -17,6 +16,7 @@ import { setMomentToReveal } from '@/stores/timeline-store';
 import { useActiveStory } from '../stories/use-active-story';
 import { useConfirmLeave } from '../use-confirm-leave';
 import { useDatabaseQuery } from '../use-database-query';
+import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 import { useDeleteMoment } from './use-delete-moment';
 import { useDraftAutosave } from './use-drafts';

@@ -1,4 +1,4 @@
-import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useIsMutating } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { getLimit } from '@/domain/limits';
@@ -8,6 +8,7 @@ import { importPickedPhoto } from '@/lib/photos/import-photo';
 import { showError } from '@/stores/notices';
 import { requestPremium } from '@/stores/premium-store';
 import { useIsPremium } from '../premium/use-is-premium';
+import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 import { usePhotoAutofill } from './use-photo-autofill';
 

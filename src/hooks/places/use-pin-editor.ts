@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { shouldOfferName } from '@/domain/map/pin';
 import type { Moment } from '@/domain/moment';
@@ -7,6 +7,7 @@ import { getCoordinates, type Coordinates } from '@/domain/place';
 import { findPlaceName } from '@/lib/places/find-place-name';
 import { setMomentPlace } from '@/lib/places/set-moment-place';
 import { useConfirmLeave } from '../use-confirm-leave';
+import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 
 export interface PinEditor {

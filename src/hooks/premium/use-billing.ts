@@ -1,5 +1,4 @@
 import {
-  useMutation,
   useQuery,
   type UseMutationResult,
   type UseQueryResult,
@@ -13,6 +12,7 @@ import {
 } from '@/lib/premium/apply-billing-result';
 import type { BillingResult } from '@/services/billing';
 import { showNotice } from '@/stores/notices';
+import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 
 type BillingRequest = 'getEntitlement' | 'purchasePremium' | 'restorePurchase';

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import {
   chooseMusic,
@@ -8,6 +7,7 @@ import {
 } from '@/lib/present/music-file';
 import { Soundtrack, type SoundtrackStatus } from '@/lib/present/soundtrack';
 import { showError } from '@/stores/notices';
+import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 import { useSetting } from '../use-setting';
 

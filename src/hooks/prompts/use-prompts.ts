@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { MOMENT_DETAILS_TABLES } from '@/db/repositories/moments';
 import { settings } from '@/db/schema/device';
 import { moments, people } from '@/db/schema/records';
@@ -9,6 +8,7 @@ import { dismissPrompt, readSuggestedPrompt } from '@/lib/prompts/prompts';
 import { useActiveStory } from '../stories/use-active-story';
 import { useDecades } from '../timeline/use-timeline';
 import { useDatabaseQuery } from '../use-database-query';
+import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 import { useToday } from '../use-today';
 

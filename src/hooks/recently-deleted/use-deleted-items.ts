@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { uniq } from 'es-toolkit';
 import { useContext } from 'react';
 import {
@@ -17,6 +16,7 @@ import { confirmAction } from '@/stores/confirmation-store';
 import { showNotice } from '@/stores/notices';
 import { ActiveStoryContext } from '../stories/use-active-story';
 import { useDatabaseQuery } from '../use-database-query';
+import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 
 const RESTORED_LOCATIONS: Record<DeletedItemKind, string> = {

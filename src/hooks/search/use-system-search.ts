@@ -1,8 +1,9 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import {
   setSearchable,
   type SearchableChange,
 } from '@/lib/search/set-searchable';
+import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 
 /** Returns undefined until the phone has answered. */

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import {
   receivePhotos,
@@ -7,6 +7,7 @@ import {
 import { enqueueShare } from '@/lib/shared-photos/share-queue';
 import { showError } from '@/stores/notices';
 import { useActiveStory } from '../stories/use-active-story';
+import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 import { useTask } from '../use-task';
 import { useTemporaryPath } from '../use-temporary-path';

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import {
   listStorySummaries,
   type StorySummary,
@@ -11,6 +11,7 @@ import { deleteStory } from '@/lib/stories/manage-stories';
 import { confirmAction } from '@/stores/confirmation-store';
 import { showNotice } from '@/stores/notices';
 import { useDatabaseQuery } from '../use-database-query';
+import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 
 export function useStorySummaries(): StorySummary[] | undefined {

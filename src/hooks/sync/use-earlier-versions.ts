@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import {
   listEarlierVersions,
   type EarlierVersion,
@@ -6,6 +6,7 @@ import {
 import { earlierVersions } from '@/db/schema/device';
 import { restoreEarlierVersion } from '@/lib/sync/restore-earlier-version';
 import { useDatabaseQuery } from '../use-database-query';
+import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 
 export function useEarlierVersions(

@@ -1,8 +1,4 @@
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { countRecords } from '@/db/repositories/batch-keys';
 import type { AppServices } from '@/lib/app-services';
 import {
@@ -17,6 +13,7 @@ import {
   type ServerUsage,
 } from '@/lib/cloud/server-account';
 import { confirmAction } from '@/stores/confirmation-store';
+import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 import { useSetting } from '../use-setting';
 import { useSyncScheduler } from './use-sync';

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { createContext, useContext, useSyncExternalStore } from 'react';
 import { settings } from '@/db/schema/device';
 import type { PhotoSize } from '@/domain/photo';
@@ -7,6 +7,7 @@ import { readCloudConfig, type CloudConfig } from '@/lib/cloud/cloud-config';
 import type { SyncScheduler } from '@/lib/sync/sync-scheduler';
 import type { SyncStatus } from '@/lib/sync/sync-status';
 import { useDatabaseQuery } from '../use-database-query';
+import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 
 export const SyncSchedulerContext = createContext<SyncScheduler | null>(null);

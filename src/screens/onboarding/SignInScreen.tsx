@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { SignInButton } from '@/components/account/SignInButton';
 import { OnboardingLayout } from '@/components/onboarding/OnboardingLayout';
 import { StoryCoverPreview } from '@/components/onboarding/StoryCoverPreview';
 import { Button } from '@/components/ui/Button';
 import { useCreateStory } from '@/hooks/stories/use-stories';
+import { useMutation } from '@/hooks/use-mutation';
 import { useServices } from '@/hooks/use-services';
 import { signIn } from '@/lib/account/account';
 import type { StackScreenProps } from '@/navigation/routes';

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -21,6 +20,7 @@ import type { StorySummary } from '@/db/repositories/stories';
 import { formatCount } from '@/domain/text';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
 import { useDeleteStory, useStorySummaries } from '@/hooks/stories/use-stories';
+import { useMutation } from '@/hooks/use-mutation';
 import { useServices } from '@/hooks/use-services';
 import { switchStory } from '@/lib/stories/manage-stories';
 import type { StackScreenProps } from '@/navigation/routes';
