@@ -23,7 +23,7 @@ interface SaveRequest {
 export async function saveProposals(
   services: Pick<
     AppServices,
-    'database' | 'fileSystem' | 'imageProcessor' | 'photoPicker'
+    'clock' | 'database' | 'fileSystem' | 'imageProcessor' | 'photoPicker'
   >,
   { storyId, proposals, photoLimit, onSaved }: SaveRequest,
   { signal, onProgress }: TaskOptions,

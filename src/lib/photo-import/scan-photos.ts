@@ -19,7 +19,7 @@ const PREVIEW_EDGE = 320;
 
 type ScanServices = Pick<
   AppServices,
-  'assetReader' | 'database' | 'fileSystem' | 'imageProcessor'
+  'assetReader' | 'clock' | 'database' | 'fileSystem' | 'imageProcessor'
 > & { photoPicker: Pick<PhotoPicker, 'copyPhotoToCache'> };
 
 /** A photo that is in the story already has only its metadata. */

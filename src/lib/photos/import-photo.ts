@@ -11,7 +11,10 @@ import { NotAnImageError } from './photo-errors';
 import { deletePhotoFiles, getPhotoPath } from './photo-files';
 import { readPhotoMetadata } from './read-photo-metadata';
 
-type ImportServices = Pick<AppServices, 'fileSystem' | 'imageProcessor'>;
+type ImportServices = Pick<
+  AppServices,
+  'clock' | 'fileSystem' | 'imageProcessor'
+>;
 
 /** Stores a photo's files, or nothing on failure. `setOwnerPhotos` adds its row. */
 export async function importPhoto(
@@ -48,7 +51,7 @@ export async function importPhoto(
 
 /** Makes a stored photo's thumbnail from its full-size file. */
 export async function writeThumbnail(
-  { fileSystem, imageProcessor }: ImportServices,
+  { fileSystem, imageProcessor }: Omit<ImportServices, 'clock'>,
   photoId: string,
 ): Promise<void> {
   await imageProcessor.resizeImage({

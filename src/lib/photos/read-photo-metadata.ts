@@ -1,11 +1,12 @@
 import ExifReader, { type ExpandedTags } from 'exifreader';
+import { isCameraDatePlausible } from '@/domain/date-plausibility';
 import {
   importedPhotoSchema,
   MAX_PHOTO_MEGABYTES,
   type PhotoMetadata,
 } from '@/domain/photo';
 import { coordinatesSchema, type Coordinates } from '@/domain/place';
-import type { FileSystem } from '@/services/file-system';
+import type { AppServices } from '../app-services';
 import { NotAnImageError, PhotoTooLargeError } from './photo-errors';
 
 /** A JPEG keeps its EXIF block at the start; HEIC and PNG may keep it anywhere. */
@@ -15,7 +16,7 @@ const EXIF_DATE_PATTERN = /^(\d{4})\D(\d\d)\D(\d\d)\D(\d\d:\d\d:\d\d)/;
 
 /** Reads when and where a photo was taken, and refuses a file that is too large. */
 export async function readPhotoMetadata(
-  { fileSystem }: { fileSystem: FileSystem },
+  { clock, fileSystem }: Pick<AppServices, 'clock' | 'fileSystem'>,
   path: string,
 ): Promise<PhotoMetadata> {
   const size = (await fileSystem.getFileInfo(path))?.size ?? 0;
@@ -30,7 +31,7 @@ export async function readPhotoMetadata(
   const tags = parseTags(bytes, path);
   const location = getLocation(tags);
   return {
-    takenAt: getTakenAt(tags),
+    takenAt: getTakenAt(tags, clock.getTime()),
     exifLat: location?.lat ?? null,
     exifLng: location?.lng ?? null,
   };
@@ -47,13 +48,18 @@ function parseTags(bytes: Uint8Array, path: string): ExpandedTags {
   }
 }
 
-/** Only DateTimeOriginal counts: the other dates say when a print was scanned or edited. */
-function getTakenAt(tags: ExpandedTags): string | null {
+/**
+ * Only DateTimeOriginal counts: the other dates say when a print was scanned or
+ * edited. An implausible date reads as null, so that the user is asked for one.
+ */
+function getTakenAt(tags: ExpandedTags, currentTime: number): string | null {
   const text = tags.exif?.DateTimeOriginal?.description ?? '';
   const match = EXIF_DATE_PATTERN.exec(text);
   if (!match) return null;
   const [, year, month, day, time] = match;
-  const takenAt = `${[year, month, day].join('-')}T${time ?? ''}`;
+  const date = [year, month, day].join('-');
+  if (!isCameraDatePlausible(date, currentTime)) return null;
+  const takenAt = `${date}T${time ?? ''}`;
   return importedPhotoSchema.shape.takenAt.safeParse(takenAt).data ?? null;
 }
 

@@ -30,6 +30,8 @@ describe('the date', () => {
     ['2004:05:12 23:04:00', '2004-05-12'],
     ['1958:07:21 00:00:01', '1958-07-21'],
     ['0000:00:00 00:00:00', null],
+    ['1970:01:01 00:00:00', null],
+    ['2091:03:04 10:00:00', null],
     [undefined, null],
   ])('of DateTimeOriginal %s is %s', async (takenAt, expectedDate) => {
     const photo = await importTestPhoto(await createTestServices(), {
