@@ -24,7 +24,7 @@ export function getCoordinates(place: Place | null): Coordinates | null {
   return { lat: place.lat, lng: place.lng };
 }
 
-/** Shortens "Whitby, North Yorkshire" to "Whitby", for cards and captions. */
-export function getShortPlaceName(place: Place | null): string | null {
-  return place?.label.split(',')[0]?.trim() || null;
+/** The whole label, as no part of "12, Church Street, Whitby" can stand for it. Null when blank. */
+export function getPlaceLabel(place: Place | null): string | null {
+  return place?.label.trim() || null;
 }

@@ -31,7 +31,9 @@ describe('scanPhotos', () => {
       buildJpeg(LISBON_PHOTO),
     ]);
 
-    expect(proposals.map(getProposalTitle)).toEqual(['Lisbon, May 2004']);
+    expect(proposals.map(getProposalTitle)).toEqual([
+      'Lisbon, Portugal, May 2004',
+    ]);
   });
 
   it('gives no date to a photo without one', async () => {
@@ -112,6 +114,9 @@ it('saveProposals keeps the whole moments that it saved before a cancel', async 
 
   await expect(saving).rejects.toThrow(CancelledError);
   expect(await readMoments(story)).toMatchObject([
-    { title: 'Lisbon, May 2004', photos: [{ takenAt: '2004-05-12T14:00:00' }] },
+    {
+      title: 'Lisbon, Portugal, May 2004',
+      photos: [{ takenAt: '2004-05-12T14:00:00' }],
+    },
   ]);
 });

@@ -78,3 +78,14 @@ it('crops nothing when showsWholePhoto is set', async () => {
   expect(picture?.image.height).toBeCloseTo(picture?.frame.height ?? 0);
   expect(picture?.image.width).toBeCloseTo(picture?.frame.width ?? 0);
 });
+
+it('wraps a long address instead of dropping its town', async () => {
+  const label = 'Flat 2, 12, Church Street, Robin Hood’s Bay, Whitby, England';
+  const { lines } = await layoutCard({
+    place: { label, lat: null, lng: null, source: 'typed' },
+  });
+
+  expect(lines.map(({ text }) => text).join(' ')).toContain(
+    label.toUpperCase(),
+  );
+});

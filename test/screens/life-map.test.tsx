@@ -45,7 +45,7 @@ it('opens a moment from its marker', async () => {
   await openLifeMap(story);
   await layOutMap();
 
-  await pressButton('Our wedding day · Whitby');
+  await pressButton('Our wedding day · Whitby, North Yorkshire');
 
   expect(
     await screen.findByRole('heading', { name: 'Our wedding day' }),
@@ -59,7 +59,7 @@ it('opens one of several moments at the very same spot', async () => {
   await openLifeMap(story);
   await layOutMap();
 
-  await pressButton('2 moments · Whitby');
+  await pressButton('2 moments · Whitby, North Yorkshire');
   await pressButton(/^Fishing off the pier · /);
 
   expect(

@@ -64,10 +64,8 @@ export function FilePeopleList({
             <ListRow
               title={person.name}
               subtitle={
-                joinDetails([
-                  formatLifespan(person),
-                  person.birthPlace?.split(',')[0],
-                ]) || undefined
+                joinDetails([formatLifespan(person), person.birthPlace]) ||
+                undefined
               }
               leading={<PersonAvatar person={person} size={40} />}
               onPress={onSelect && (() => onSelect(person))}

@@ -7,7 +7,7 @@ import {
   type Cluster,
 } from '@/domain/map/clusters';
 import type { MomentDetails } from '@/domain/moment';
-import { getShortPlaceName } from '@/domain/place';
+import { getPlaceLabel } from '@/domain/place';
 import { formatCount, formatNumber, joinDetails } from '@/domain/text';
 import { useMoment } from '@/hooks/moments/use-moment';
 import type { MapCamera } from '@/hooks/places/use-map-camera';
@@ -32,7 +32,7 @@ function getMarkerLabel(
     cover && momentCount === 1
       ? cover.title
       : formatCount(momentCount, 'moment'),
-    getShortPlaceName(cover?.place ?? null),
+    getPlaceLabel(cover?.place ?? null),
   ]);
 }
 

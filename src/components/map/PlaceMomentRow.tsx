@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { formatMomentDate } from '@/domain/dates';
 import { isPrivate } from '@/domain/moment';
-import { getShortPlaceName } from '@/domain/place';
+import { getPlaceLabel } from '@/domain/place';
 import { joinDetails } from '@/domain/text';
 import { useMoment } from '@/hooks/moments/use-moment';
 import { MomentThumbnail } from '../photos/MomentThumbnail';
@@ -22,7 +22,7 @@ export function PlaceMomentRow({ momentId }: { momentId: string }): ReactNode {
 
   const details = joinDetails([
     formatMomentDate(moment),
-    getShortPlaceName(moment.place),
+    getPlaceLabel(moment.place),
   ]);
   return (
     <Pressable

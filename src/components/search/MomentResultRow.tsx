@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import { formatMomentDate } from '@/domain/dates';
 import { isPrivate } from '@/domain/moment';
-import { getShortPlaceName } from '@/domain/place';
+import { getPlaceLabel } from '@/domain/place';
 import { createSnippet, matchesAnyPhrase } from '@/domain/search/highlights';
 import type { Phrase } from '@/domain/search/query';
 import { joinDetails } from '@/domain/text';
@@ -74,7 +74,7 @@ function formatDetails(moment: MomentResult, phrases: Phrase[]): string {
   const isMatch = (text = ''): boolean => matchesAnyPhrase(text, phrases);
   return joinDetails([
     formatMomentDate(moment),
-    isMatch(place?.label) ? place?.label : getShortPlaceName(place),
+    getPlaceLabel(place),
     ...[category?.name, ...personNames].filter(name => isMatch(name)),
   ]);
 }

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { formatMomentDate } from '@/domain/dates';
 import { isPrivate, type MomentDetails } from '@/domain/moment';
-import { getShortPlaceName } from '@/domain/place';
+import { getPlaceLabel } from '@/domain/place';
 import { joinDetails } from '@/domain/text';
 import { useCategoryColor } from '@/hooks/use-theme';
 import { AvatarStack } from '../family/AvatarStack';
@@ -21,7 +21,7 @@ export function MomentCard({ moment }: { moment: MomentDetails }): ReactNode {
     formatMomentDate(moment),
     moment.category?.name,
   ]);
-  const placeName = getShortPlaceName(moment.place);
+  const placeName = getPlaceLabel(moment.place);
   const spokenParts = [
     moment.title,
     dateAndCategory,
@@ -78,7 +78,7 @@ function PlaceLabel({ name }: { name: string }): ReactNode {
   return (
     <View className="shrink flex-row items-center gap-1">
       <Icon icon={MapPin} size={14} color="mutedForeground" />
-      <Text variant="secondary" numberOfLines={1} className="shrink">
+      <Text variant="secondary" numberOfLines={2} className="shrink">
         {name}
       </Text>
     </View>

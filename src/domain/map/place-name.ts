@@ -14,7 +14,7 @@ export function formatTownName({ name, region }: Town): string {
   return name === region ? name : `${name}, ${region}`;
 }
 
-/** Formats "48.9° S 123.4° W". It has no comma, as a short place name ends at one. */
+/** Formats "48.9° S 123.4° W". */
 export function formatCoordinates({ lat, lng }: Coordinates): string {
   const latitude = `${Math.abs(lat).toFixed(1)}° ${lat < 0 ? 'S' : 'N'}`;
   const longitude = `${Math.abs(lng).toFixed(1)}° ${lng < 0 ? 'W' : 'E'}`;

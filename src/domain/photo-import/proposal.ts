@@ -7,7 +7,7 @@ import {
   type MomentDates,
 } from '../dates';
 import { getPhotoDate, type PhotoMetadata } from '../photo';
-import { getShortPlaceName, type Place } from '../place';
+import { getPlaceLabel, type Place } from '../place';
 
 /** A photo of the library that has been looked at and not yet imported. */
 export type CandidatePhoto = PhotoMetadata & {
@@ -92,14 +92,14 @@ export function moveStartDate(
     : { startDate, endDate: null, precision, isApproximate: false };
 }
 
-/** Without a title from the user, gives "Lisbon, May 2004", or else the date. */
+/** Without a title from the user, gives "Lisbon, Portugal, May 2004", or else the date. */
 export function getProposalTitle({
   customTitle,
   place,
   dates,
 }: Proposal): string {
   if (customTitle.trim()) return customTitle.trim();
-  const placeName = getShortPlaceName(place);
+  const placeName = getPlaceLabel(place);
   if (!dates) return placeName ?? 'When was this?';
   return placeName
     ? `${placeName}, ${formatCaptionDate(dates)}`

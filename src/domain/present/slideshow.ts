@@ -3,7 +3,7 @@ import { COVER_STYLES } from '../cover-style';
 import { formatCaptionDate } from '../dates';
 import type { MomentDetails } from '../moment';
 import type { DevicePhoto } from '../photo';
-import { getShortPlaceName } from '../place';
+import { getPlaceLabel } from '../place';
 import { getCoverText, type BookCoverText } from '../storybook';
 import { formatCount } from '../text';
 
@@ -39,7 +39,7 @@ export function buildSlide(moment: MomentDetails): Slide {
   return {
     dateText: formatCaptionDate(moment),
     title: moment.title,
-    placeName: getShortPlaceName(moment.place),
+    placeName: getPlaceLabel(moment.place),
     photos: moment.photos.filter(photo => !photo.excludeFromPresent),
   };
 }

@@ -12,7 +12,7 @@ import {
 import { listDecades } from '@/db/repositories/timeline';
 import { categories, moments, people } from '@/db/schema/records';
 import type { Category } from '@/domain/category';
-import { getShortPlaceName } from '@/domain/place';
+import { getPlaceLabel } from '@/domain/place';
 import { useActiveStory } from '../stories/use-active-story';
 import { useDatabaseQuery } from '../use-database-query';
 
@@ -57,7 +57,7 @@ async function listPlaceNames(
     storyId,
     SUGGESTION_COUNT,
   );
-  return uniq(compact(places.map(getShortPlaceName)));
+  return uniq(compact(places.map(getPlaceLabel)));
 }
 
 /** Two phones can each add a category of the same name, and one query finds both. */

@@ -1,6 +1,6 @@
 import { formatMomentDate } from '@/domain/dates';
 import type { Moment } from '@/domain/moment';
-import { getShortPlaceName } from '@/domain/place';
+import { getPlaceLabel } from '@/domain/place';
 import { SHARE_CARD_SIZE, type ShareCardDesign } from '@/domain/share-card';
 import { joinDetails } from '@/domain/text';
 import { COVER_THEMES, type CoverTheme } from '@/theme/cover-styles';
@@ -155,17 +155,17 @@ function layoutLabel(
 ): Block {
   const { label: style } = CARD_TEXT_STYLES;
   const format = { ...column, style, color: theme.accentColor };
-  const parts = [formatMomentDate(moment), getShortPlaceName(moment.place)].map(
+  const parts = [formatMomentDate(moment), getPlaceLabel(moment.place)].map(
     part => collapseWhitespace(part ?? '').toUpperCase(),
   );
   const line = joinDetails(parts);
   const lines = measureText(line, style) <= column.width ? [line] : parts;
   return stackBlocks(
     lines.map((text, index) =>
-      // The date is never cut short, and a long place is.
+      // The date has one line and is never truncated; the place has up to two.
       (index === 0 ? layoutShrunkText : layoutTruncatedText)(
         text,
-        { ...format, maxHeight: style.lineHeight },
+        { ...format, maxHeight: (index + 1) * style.lineHeight },
         measureText,
       ),
     ),

@@ -15,7 +15,7 @@ import {
   PHOTO_DIRECTORY,
   type DevicePhoto,
 } from '@/domain/photo';
-import { getShortPlaceName } from '@/domain/place';
+import { getPlaceLabel } from '@/domain/place';
 import type { Story } from '@/domain/story';
 import { getCoverText, type BookCoverText } from '@/domain/storybook';
 import { joinDetails } from '@/domain/text';
@@ -142,7 +142,7 @@ function toBookMoment(moment: MomentDetails, findPhoto: FindPhoto): BookMoment {
   const photos = moment.photos.flatMap(photo => findPhoto(photo) ?? []);
   const label = joinDetails([
     formatMomentDate(moment),
-    getShortPlaceName(moment.place),
+    getPlaceLabel(moment.place),
   ]);
   return {
     id: moment.id,

@@ -189,3 +189,15 @@ it('opens a decade with the storyteller’s ages', async () => {
 
   expect(pages[2].text).toContain('1980s Age 24 to 33');
 });
+
+it('prints the whole label of a place', async () => {
+  const story = await createTestStory();
+  const label = '12, Church Street, Whitby';
+  await addMoment(story, {
+    place: { label, lat: null, lng: null, source: 'typed' },
+  });
+
+  const { text } = await makeAndReadBook(story);
+
+  expect(text).toContain(label.toUpperCase());
+});
