@@ -2,7 +2,7 @@ import type { AppServices } from './app-services';
 import { readCloudConfig } from './cloud/cloud-config';
 import { purgeExpiredRecords } from './deletion/purge';
 import { deleteStaleWorkDirectories } from './files/export-files';
-import { deleteUnreferencedPhotoFiles } from './photos/delete-unreferenced-photo-files';
+import { deleteDiscardedPhotoFiles } from './photos/discarded-photo-files';
 
 export async function runMaintenance(
   services: Pick<
@@ -20,5 +20,5 @@ export async function runMaintenance(
       : config.kind !== 'none';
   // With a cloud, sync purges after each pull, which may first bring a restore.
   if (!hasCloud) await purgeExpiredRecords(services);
-  await deleteUnreferencedPhotoFiles(services);
+  await deleteDiscardedPhotoFiles(services);
 }

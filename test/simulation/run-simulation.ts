@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { range } from 'es-toolkit';
-import { deleteUnreferencedPhotoFiles } from '@/lib/photos/delete-unreferenced-photo-files';
+import { deleteDiscardedPhotoFiles } from '@/lib/photos/discarded-photo-files';
 import { createStory } from '@/lib/stories/create-story';
 import { beginCompaction } from '@/lib/sync/compaction';
 import { LISTING_LAG_MS } from '@/lib/sync/sync-session';
@@ -28,7 +28,7 @@ export async function runSimulation(random: Random) {
   const { cloud, devices } = simulation;
   const newDevice = await SimulatedDevice.create(cloud);
   await newDevice.startPass();
-  for (const device of devices) await deleteUnreferencedPhotoFiles(device);
+  for (const device of devices) await deleteDiscardedPhotoFiles(device);
   return { ...simulation, newDevice, hasSettled };
 }
 

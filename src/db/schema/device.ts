@@ -34,3 +34,17 @@ export const earlierVersions = sqliteTable(
   },
   table => [index('earlier_versions_moment').on(table.momentId)],
 );
+
+/**
+ * The photos whose files may be deleted. An import adds its row before it writes a file.
+ * Triggers add one when a photo's row is deleted, and remove it when the row is inserted.
+ */
+export const fileDeletions = sqliteTable('file_deletions', {
+  photoId: text().primaryKey(),
+  dueAt: integer().notNull(),
+});
+
+/** A trigger adds a row for each new tombstone. It stays until no copy of the content is left. */
+export const pendingErasures = sqliteTable('pending_erasures', {
+  id: integer().primaryKey({ autoIncrement: true }),
+});

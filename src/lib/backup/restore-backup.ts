@@ -6,6 +6,7 @@ import { buildRecords, createIdMapper } from '@/domain/backup/build-records';
 import type { Story } from '@/domain/story';
 import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
+import { recordPhotoImport } from '../photos/discarded-photo-files';
 import { deletePhotoFiles } from '../photos/photo-files';
 import type { Backup } from './read-backup';
 import { restorePhotoFiles, type PhotoServices } from './restore-photos';
@@ -29,6 +30,8 @@ export async function restoreBackup(
 ): Promise<RestoreResult> {
   const mapId = createIdMapper(backup.manifest);
   const records = buildRecords(backup.manifest, mapId);
+  const photoIds = records.photos.map(({ id }) => id);
+  await recordPhotoImport(services, photoIds);
   try {
     const storedIds = await restorePhotoFiles(services, backup, mapId, options);
     // The commit is the last step: nothing after it can fail.
@@ -45,10 +48,7 @@ export async function restoreBackup(
       missingPhotoCount: records.photos.length - storedIds.size,
     };
   } catch (error) {
-    await deletePhotoFiles(
-      services.fileSystem,
-      records.photos.map(({ id }) => id),
-    );
+    await deletePhotoFiles(services.fileSystem, photoIds);
     throwIfCancelled(options.signal);
     throw error;
   }

@@ -7,6 +7,7 @@ import {
 } from '@/domain/photo';
 import type { PickedPhoto } from '@/services/photos';
 import type { AppServices } from '../app-services';
+import { recordPhotoImport } from './discarded-photo-files';
 import { NotAnImageError } from './photo-errors';
 import { deletePhotoFiles, getPhotoPath } from './photo-files';
 import { readPhotoMetadata } from './read-photo-metadata';
@@ -18,7 +19,7 @@ type ImportServices = Pick<
 
 /** Stores a photo's files, or nothing on failure. `setOwnerPhotos` adds its row. */
 export async function importPhoto(
-  services: ImportServices,
+  services: ImportServices & Pick<AppServices, 'database'>,
   sourcePath: string,
 ): Promise<ImportedPhoto> {
   const { fileSystem, imageProcessor } = services;
@@ -27,6 +28,7 @@ export async function importPhoto(
   const fullPath = getPhotoPath(fileSystem, id, 'full');
   const thumbnailPath = getPhotoPath(fileSystem, id, 'thumbnail');
 
+  await recordPhotoImport(services, [id]);
   try {
     await fileSystem.createDirectory(
       `${fileSystem.documentsDirectory}/${PHOTO_DIRECTORY}`,
@@ -63,7 +65,7 @@ export async function writeThumbnail(
 }
 
 export async function importPickedPhoto(
-  services: ImportServices & Pick<AppServices, 'photoPicker'>,
+  services: ImportServices & Pick<AppServices, 'database' | 'photoPicker'>,
   photo: PickedPhoto,
 ): Promise<ImportedPhoto> {
   const path = await services.photoPicker.copyPhotoToCache(photo);

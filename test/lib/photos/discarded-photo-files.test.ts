@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { purgeRecords } from '@/db/purge';
+import { fileDeletions } from '@/db/schema/device';
 import { createEmptyMomentForm } from '@/domain/moment-form';
 import { saveDraft } from '@/lib/moments/drafts';
 import { deleteMoment } from '@/lib/moments/edit-moment';
-import { deleteUnreferencedPhotoFiles } from '@/lib/photos/delete-unreferenced-photo-files';
+import { deleteDiscardedPhotoFiles } from '@/lib/photos/discarded-photo-files';
 import {
   addMoment,
   createTestStory,
@@ -11,16 +13,16 @@ import {
 
 async function countFilesAfterCleanup(story, elapsedDayCount) {
   story.clock.advanceDays(elapsedDayCount);
-  await deleteUnreferencedPhotoFiles(story);
+  await deleteDiscardedPhotoFiles(story);
   return (await story.fileSystem.listDirectory('/documents/photos')).length;
 }
 
-describe('deleteUnreferencedPhotoFiles', () => {
+describe('deleteDiscardedPhotoFiles', () => {
   it.each([
     [0, 2],
     [2, 0],
   ])(
-    'after %d days leaves %d files of an unreferenced photo',
+    'after %d days leaves %d files of an import that was never saved',
     async (elapsedDayCount, expectedCount) => {
       const story = await createTestStory();
       await importTestPhoto(story);
@@ -30,6 +32,29 @@ describe('deleteUnreferencedPhotoFiles', () => {
       );
     },
   );
+
+  it('keeps files that the database does not know', async () => {
+    const story = await createTestStory();
+    await importTestPhoto(story);
+    await story.database.write(transaction =>
+      transaction.delete(fileDeletions),
+    );
+
+    expect(await countFilesAfterCleanup(story, 400)).toBe(2);
+  });
+
+  it('deletes the files that a crash left after a purge was committed', async () => {
+    const story = await createTestStory();
+    const { id } = await addMoment(story, {
+      photos: [await importTestPhoto(story)],
+    });
+    await deleteMoment(story, id);
+    await story.database.write(transaction =>
+      purgeRecords(transaction, 'moment', [id]),
+    );
+
+    expect(await countFilesAfterCleanup(story, 0)).toBe(0);
+  });
 
   it('keeps the photo of a draft', async () => {
     const story = await createTestStory();
