@@ -1,5 +1,9 @@
 import { AccessibilityInfo } from 'react-native';
-import { showMessage } from 'react-native-flash-message';
+import {
+  hideMessage,
+  showMessage,
+  type MessageOptions,
+} from 'react-native-flash-message';
 import { getUserMessage, UserFacingError } from '@/domain/errors';
 
 export interface NoticeAction {
@@ -20,10 +24,13 @@ declare module 'react-native-flash-message' {
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 8000;
 
+let isSuspended = false;
+/** Only the latest is kept, because a notice replaces the previous one. */
+let deferredNotice: MessageOptions | null = null;
+
 /** Shows a brief notice, optionally with one action such as Undo. */
 export function showNotice(message: string, action?: NoticeAction): void {
-  AccessibilityInfo.announceForAccessibility(message);
-  showMessage({
+  presentNotice({
     message,
     action,
     duration: action ? LONG_DURATION_MS : SHORT_DURATION_MS,
@@ -33,6 +40,26 @@ export function showNotice(message: string, action?: NoticeAction): void {
 export function showError(error: unknown): void {
   if (!(error instanceof UserFacingError)) console.error(error);
   const message = getUserMessage(error);
-  AccessibilityInfo.announceForAccessibility(message);
-  showMessage({ message, type: 'danger', duration: LONG_DURATION_MS });
+  presentNotice({ message, type: 'danger', duration: LONG_DURATION_MS });
+}
+
+/** Hides the current notice, and defers new ones until `resumeNotices`. */
+export function suspendNotices(): void {
+  isSuspended = true;
+  hideMessage();
+}
+
+export function resumeNotices(): void {
+  isSuspended = false;
+  if (deferredNotice) presentNotice(deferredNotice);
+  deferredNotice = null;
+}
+
+function presentNotice(notice: MessageOptions): void {
+  if (isSuspended) {
+    deferredNotice = notice;
+    return;
+  }
+  AccessibilityInfo.announceForAccessibility(notice.message);
+  showMessage(notice);
 }

@@ -1,7 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { writeSetting } from '@/db/repositories/settings';
+import { AccessibilityInfo } from 'react-native';
+import { readSetting, writeSetting } from '@/db/repositories/settings';
 import { IS_APP_LOCK_ENABLED } from '@/lib/app-lock/app-lock-setting';
 import type { OwnerVerification } from '@/services/device-lock';
+import { showNotice } from '@/stores/notices';
 import { simulateAppState } from '../support/app-state';
 import { createTestStory } from '../support/factories';
 import {
@@ -159,4 +161,74 @@ it('locks on return from a system picker that outlasted the timeout', async () =
   await setAppState('active');
 
   expect(await screen.findByText(LOCK_TITLE)).toBeOnTheScreen();
+});
+
+it('keeps the lock on when turning it off is not verified', async () => {
+  const { database, deviceLock } = await launchAndUnlockApp();
+  await openTab('Settings');
+
+  await press('switch', 'Lock the app');
+
+  await waitFor(() => expect(deviceLock.promptCount).toBe(2));
+  expect(
+    await act(() =>
+      database.read(connection => readSetting(connection, IS_APP_LOCK_ENABLED)),
+    ),
+  ).toBe(true);
+});
+
+it('turns the lock off once the owner is verified', async () => {
+  const { deviceLock } = await launchAndUnlockApp();
+  await openTab('Settings');
+  deviceLock.verification = 'verified';
+
+  await press('switch', 'Lock the app');
+
+  await waitFor(() => expect(deviceLock.isSwitcherCoverEnabled).toBe(false));
+});
+
+it('shows a failure of the prompt on the lock screen', async () => {
+  const { deviceLock } = await launchLockedApp('notVerified');
+  await waitForPromptToClose();
+  deviceLock.verifyOwner = () => Promise.reject(new Error('no sensor'));
+
+  await pressButton('Unlock');
+
+  expect(await screen.findByText(/couldn’t check/)).toBeOnTheScreen();
+});
+
+describe('a notice that arrives while the app is locked', () => {
+  const NOTICE = '“Margaret’s story” is restored.';
+
+  async function lockAndNotify() {
+    const story = await launchAndUnlockApp();
+    await leaveAndReturn();
+    await waitForPromptToClose();
+    await act(async () => showNotice(NOTICE));
+    return story;
+  }
+
+  it('is not shown', async () => {
+    await lockAndNotify();
+
+    expect(screen.queryByText(NOTICE)).not.toBeOnTheScreen();
+  });
+
+  it('is not announced', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    announce.mockClear();
+
+    await lockAndNotify();
+
+    expect(announce).not.toHaveBeenCalled();
+  });
+
+  it('is shown after the unlock', async () => {
+    const { deviceLock } = await lockAndNotify();
+    deviceLock.verification = 'verified';
+
+    await pressButton('Unlock');
+
+    expect(await screen.findByText(NOTICE)).toBeOnTheScreen();
+  });
 });

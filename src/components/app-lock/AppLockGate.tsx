@@ -1,11 +1,12 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppLock } from '@/hooks/app-lock/use-app-lock';
 import { useSetting } from '@/hooks/use-setting';
 import { IS_APP_LOCK_ENABLED } from '@/lib/app-lock/app-lock-setting';
+import { resumeNotices, suspendNotices } from '@/stores/notices';
 import { LockScreen } from './LockScreen';
 
-/** Keeps `children` out of sight, reach and screen readers while the app is locked. */
+/** Keeps `children` and notices out of sight, reach and screen readers while the app is locked. */
 export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
   const isEnabled = useSetting(IS_APP_LOCK_ENABLED);
   if (isEnabled === undefined) return null;
@@ -19,8 +20,14 @@ function LockableContent({
   isEnabled: boolean;
   children: ReactNode;
 }): ReactNode {
-  const { status, isVerifying, unlockApp } = useAppLock(isEnabled);
+  const { status, isVerifying, hasError, unlockApp } = useAppLock(isEnabled);
   const isLocked = status !== 'unlocked';
+  useLayoutEffect(() => {
+    if (!isLocked) return;
+    suspendNotices();
+    return resumeNotices;
+  }, [isLocked]);
+
   return (
     <View className="flex-1">
       {/* Once shown, the content stays mounted, so that locking loses no unsaved work. */}
@@ -28,7 +35,11 @@ function LockableContent({
         {status !== 'lockedAtLaunch' && children}
       </View>
       {isLocked && (
-        <LockScreen isVerifying={isVerifying} onUnlock={unlockApp} />
+        <LockScreen
+          isVerifying={isVerifying}
+          hasError={hasError}
+          onUnlock={unlockApp}
+        />
       )}
     </View>
   );

@@ -12,6 +12,8 @@ interface AppLock {
   /** `lockedAtLaunch` lasts until the first unlock. */
   status: 'lockedAtLaunch' | 'locked' | 'unlocked';
   isVerifying: boolean;
+  /** The last prompt threw. A refusal or a cancellation is not an error. */
+  hasError: boolean;
   unlockApp: () => void;
 }
 
@@ -25,7 +27,11 @@ export function useAppLock(isEnabled: boolean): AppLock {
   /** Becoming active at or after this time prompts. Null while the app has not been left. */
   const promptTimeRef = useRef<number | null>(null);
 
-  const { mutate: unlockApp, isPending: isVerifying } = useMutation({
+  const {
+    mutate: unlockApp,
+    isPending: isVerifying,
+    isError: hasError,
+  } = useMutation({
     mutationFn: () => deviceLock.verifyOwner('Open your story'),
     onSuccess: async verification => {
       if (verification === 'notVerified') return;
@@ -37,6 +43,8 @@ export function useAppLock(isEnabled: boolean): AppLock {
         );
       }
     },
+    // Notices are suspended, so the lock screen shows the failure.
+    onError: () => undefined,
   });
 
   function lockApp(): void {
@@ -80,5 +88,5 @@ export function useAppLock(isEnabled: boolean): AppLock {
     [deviceLock, isEnabled],
   );
 
-  return { status, isVerifying, unlockApp };
+  return { status, isVerifying, hasError, unlockApp };
 }

@@ -9,20 +9,20 @@ export const IS_APP_LOCK_ENABLED: Setting<boolean> = {
   defaultValue: false,
 };
 
-/** Enabling verifies the owner first, so that nobody sets a lock they cannot open. */
+/** Verifies the owner first: only they may remove the lock, or set one that they can open. */
 export async function setAppLockEnabled(
   { database, deviceLock }: Pick<AppServices, 'database' | 'deviceLock'>,
   isEnabled: boolean,
 ): Promise<void> {
-  if (isEnabled) {
-    const verification = await deviceLock.verifyOwner('Turn on the lock');
-    if (verification === 'noPasscode') {
-      throw new UserFacingError(
-        'the device has no passcode',
-        'Heartwood uses your phone’s own lock. Set a passcode in your phone’s settings first.',
-      );
-    }
-    if (verification === 'notVerified') return;
+  const verification = await deviceLock.verifyOwner(
+    isEnabled ? 'Turn on the lock' : 'Turn off the lock',
+  );
+  if (verification === 'notVerified') return;
+  if (verification === 'noPasscode' && isEnabled) {
+    throw new UserFacingError(
+      'the device has no passcode',
+      'Heartwood uses your phone’s own lock. Set a passcode in your phone’s settings first.',
+    );
   }
   await database.write(transaction =>
     writeSetting(transaction, IS_APP_LOCK_ENABLED, isEnabled),
