@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import sharp from 'sharp';
+import { insertRecords } from '@/db/records';
 import { getPhotoPath } from '@/lib/photos/photo-files';
 import { layoutPhotoGrid } from '@/lib/storybook/layout/photo-grid';
 import {
@@ -65,6 +66,30 @@ it.each([0, 1, 2, 3, 4])(
       Array.from({ length: photoCount }, () => importTestPhoto(story)),
     );
     await addMoment(story, { photos });
+
+    const { bytes } = await makeBookFile(story);
+
+    expect(await listEmbeddedJpegs(bytes)).toHaveLength(photoCount);
+  },
+);
+
+it.each([5, 10, 50])(
+  'embeds all %i photos that sync gave one moment',
+  async photoCount => {
+    const story = await createTestStory();
+    const { id: ownerId, storyId } = await addMoment(story);
+    const photos = await Promise.all(
+      Array.from({ length: photoCount }, async (_, order) => ({
+        ...(await importTestPhoto(story)),
+        storyId,
+        ownerId,
+        order,
+        excludeFromPresent: false,
+      })),
+    );
+    await story.database.write(transaction =>
+      insertRecords(transaction, 'photo', photos),
+    );
 
     const { bytes } = await makeBookFile(story);
 

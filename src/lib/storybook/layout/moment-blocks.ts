@@ -15,7 +15,7 @@ import {
   type Block,
   type LayoutContext,
 } from './page';
-import { layoutPhotoGrid } from './photo-grid';
+import { layoutPhotoBlock, layoutPhotoGrid, splitPhotos } from './photo-grid';
 import { layoutParagraph, type TextFormat } from './text';
 
 const PHOTO_TEXT_GAP = 22;
@@ -54,6 +54,7 @@ export function typesetMoment(
 /**
  * The photos take the part of `height` that the text leaves. Below another moment
  * the title comes first, or the photos would seem to belong to that moment.
+ * Photos beyond the first grid follow the text.
  */
 export function layoutMomentFlow(
   moment: TypesetMoment,
@@ -61,24 +62,21 @@ export function layoutMomentFlow(
   { body }: LayoutContext,
 ): MomentFlow {
   const { head, lineGroups } = moment.fullWidthText;
-  if (moment.photos.length === 0) return { head, lineGroups };
+  const [firstPhotos, ...otherGroups] = splitPhotos(moment.photos);
+  if (!firstPhotos) return { head, lineGroups };
 
   const textHeight = sumBy([head, ...lineGroups], block => block.height);
   const spareHeight = height - textHeight - PHOTO_TEXT_GAP;
   const minHeight = body.height * PHOTO_SHARE.min;
-  const grid = layoutPhotoGrid(moment.photos, {
-    width: body.width,
-    height: clamp(
+  const photos = layoutPhotoBlock(
+    firstPhotos,
+    body,
+    clamp(
       spareHeight >= minHeight ? spareHeight : height * RUN_ON_PHOTO_SHARE,
       minHeight,
       body.height * PHOTO_SHARE.max,
     ),
-  });
-  const x = body.x + (body.width - grid.width) / 2;
-  const photos = {
-    height: grid.height,
-    elements: transformElements(grid, { x, y: 0, scale: 1 }),
-  };
+  );
   const blocks = startsPage
     ? [photos, createSpacer(PHOTO_TEXT_GAP), head]
     : [
@@ -87,7 +85,16 @@ export function layoutMomentFlow(
         photos,
         createSpacer(PHOTO_TEXT_GAP * 0.7),
       ];
-  return { head: stackBlocks(blocks), lineGroups };
+  const trailingPhotos = otherGroups.map(group =>
+    stackBlocks([
+      createSpacer(PHOTO_TEXT_GAP),
+      layoutPhotoBlock(group, body, minHeight),
+    ]),
+  );
+  return {
+    head: stackBlocks(blocks),
+    lineGroups: [...lineGroups, ...trailingPhotos],
+  };
 }
 
 /** Sets a moment within `maxHeight`, or returns null when it needs more room. */

@@ -1,7 +1,16 @@
 import { maxBy, range, sumBy } from 'es-toolkit';
-import type { BookPhoto, PhotoElement, Size } from './page';
+import {
+  transformElements,
+  type Block,
+  type BookPhoto,
+  type PhotoElement,
+  type Rect,
+  type Size,
+} from './page';
 
 const GAP = 7;
+/** The number of arrangements is exponential in the number of photos. */
+const MAX_GRID_PHOTO_COUNT = 4;
 /** How much more the first photo's size counts than another's. */
 const FIRST_PHOTO_WEIGHT = 2;
 /** How much it counts that the grid is as wide as the text below it. */
@@ -21,8 +30,18 @@ interface Arrangement {
 
 type PhotoGrid = Size & { elements: PhotoElement[] };
 
+/** Splits `photos` evenly into groups that each fit one grid. Sync can give a moment any number. */
+export function splitPhotos(photos: BookPhoto[]): BookPhoto[][] {
+  const groupCount = Math.ceil(photos.length / MAX_GRID_PHOTO_COUNT);
+  const getOffset = (groupIndex: number): number =>
+    Math.ceil((groupIndex * photos.length) / groupCount);
+  return range(groupCount).map(index =>
+    photos.slice(getOffset(index), getOffset(index + 1)),
+  );
+}
+
 /**
- * Arranges `photos`, in order, as large and as evenly as `bounds` allows.
+ * Arranges one group of `splitPhotos`, in order, as large and as evenly as `bounds` allows.
  * No photo is cropped, so no face is cut off.
  */
 export function layoutPhotoGrid(photos: BookPhoto[], bounds: Size): PhotoGrid {
@@ -40,6 +59,23 @@ export function layoutPhotoGrid(photos: BookPhoto[], bounds: Size): PhotoGrid {
     elements.every(({ width, height }) => width > 0 && height > 0),
   );
   return maxBy(validGrids, scoreGrid) ?? { width: 0, height: 0, elements: [] };
+}
+
+/** Centers a grid of at most `maxHeight` across `body`. */
+export function layoutPhotoBlock(
+  photos: BookPhoto[],
+  body: Rect,
+  maxHeight: number,
+): Block {
+  const grid = layoutPhotoGrid(photos, {
+    width: body.width,
+    height: maxHeight,
+  });
+  const x = body.x + (body.width - grid.width) / 2;
+  return {
+    height: grid.height,
+    elements: transformElements(grid, { x, y: 0, scale: 1 }),
+  };
 }
 
 /** Logarithms make one tiny photo cost more than a huge one gains. */
