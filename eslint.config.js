@@ -41,6 +41,13 @@ const NATIVE_ONLY_PACKAGES = [
   'react-native-zip-archive',
 ];
 
+/** The code that makes something for other people. */
+const OUTPUT_FILES = [
+  'src/{lib,hooks,components,screens}/{present,share-card,storybook}/**',
+  'src/lib/backup/html/**',
+  'src/lib/gedcom/export-gedcom.ts',
+];
+
 function createLayerConfig([layer, forbiddenLayers]) {
   const patterns = [
     {
@@ -135,6 +142,25 @@ module.exports = defineConfig(
     },
   },
   Object.entries(FORBIDDEN_LAYERS).map(createLayerConfig),
+  {
+    files: OUTPUT_FILES,
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex:
+                '/(repositories/(?!settings$)|read-family$|read-story-records$|use-moment$)',
+              allowImportNames: ['MOMENT_DETAILS_TABLES'],
+              message:
+                'An output for other people reads only from lib/shareable-story.',
+            },
+          ],
+        },
+      ],
+    },
+  },
   {
     files: ['test/**'],
     extends: [jest.configs['flat/recommended']],

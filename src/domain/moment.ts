@@ -47,13 +47,3 @@ export type MomentDetails = Moment & {
 export function isPrivate(moment: Pick<Moment, 'privateFlag'>): boolean {
   return isFlagSet(moment.privateFlag);
 }
-
-/** Private moments reach other people only when ticked in for that one run. */
-export function filterShareable<T extends Pick<Moment, 'privateFlag'>>(
-  moments: T[],
-  options: { includesPrivate: boolean },
-): T[] {
-  return options.includesPrivate
-    ? moments
-    : moments.filter(moment => !isPrivate(moment));
-}

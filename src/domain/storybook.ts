@@ -9,6 +9,12 @@ export const storybookPreferencesSchema = z.object({
 });
 export type StorybookPreferences = z.infer<typeof storybookPreferencesSchema>;
 
+export const DEFAULT_STORYBOOK_PREFERENCES: StorybookPreferences = {
+  coverStyle: 'forestBrass',
+  paperSize: 'a4',
+  quality: 'print',
+};
+
 export type StorybookOptions = StorybookPreferences & {
   includesPrivate: boolean;
 };

@@ -52,7 +52,7 @@ export type StackParams = {
   SystemSearch: undefined;
   PresentSetup: undefined;
   Slideshow: MomentSelection;
-  ShareCard: { momentId: string };
+  ShareCard: { momentId: string; includesPrivate: boolean };
   MomentMap: { momentId: string };
   LifeMap: undefined;
   PlaceMoments: { momentIds: string[] };

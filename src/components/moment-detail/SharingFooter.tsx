@@ -28,7 +28,11 @@ export function SharingFooter({ moment }: { moment: Moment }): ReactNode {
       message: 'Anyone you send the card to can keep it and pass it on.',
       confirmLabel: 'Make a card anyway',
     });
-    if (isConfirmed) navigation.navigate('ShareCard', { momentId: moment.id });
+    if (!isConfirmed) return;
+    navigation.navigate('ShareCard', {
+      momentId: moment.id,
+      includesPrivate: isPrivate(moment),
+    });
   }
 
   async function presentFromHere(): Promise<void> {

@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit';
 import type { Category } from '../category';
 import { isFlagSet } from '../enable-wins-flag';
-import { filterShareable, isPrivate, type Moment } from '../moment';
+import { isPrivate, type Moment } from '../moment';
 import type { Person, Relation } from '../person';
 import type { Photo } from '../photo';
 import type { Story } from '../story';
@@ -27,9 +27,7 @@ export function buildManifest(
   records: StoryRecords,
   { isFamilyCopy, time }: { isFamilyCopy: boolean; time: number },
 ): Manifest {
-  const { story, categories, moments, people, relations, photos } = isFamilyCopy
-    ? omitPrivateMoments(records)
-    : records;
+  const { story, categories, moments, people, relations, photos } = records;
   const photosByOwner = groupBy(photos, photo => photo.ownerId);
   // Parsing strips the columns that belong to sync and to the device.
   const manifest = manifestSchema.parse({
@@ -60,19 +58,4 @@ export function buildManifest(
   } satisfies Manifest);
   // A person in Recently deleted keeps their tags and relations.
   return dropUnknownPeople(manifest);
-}
-
-/** An answered prompt, or a category of only Private moments, would reveal their subject. */
-function omitPrivateMoments(records: StoryRecords): StoryRecords {
-  const moments = filterShareable(records.moments, { includesPrivate: false });
-  const usedIds = new Set(records.moments.map(moment => moment.categoryId));
-  const sharedIds = new Set(moments.map(moment => moment.categoryId));
-  return {
-    ...records,
-    story: { ...records.story, answeredPromptIds: [] },
-    categories: records.categories.filter(
-      ({ id }) => sharedIds.has(id) || !usedIds.has(id),
-    ),
-    moments,
-  };
 }

@@ -45,6 +45,15 @@ export function buildFamilyGraph(
   return { nodes, nodesById, self };
 }
 
+/** Lists self and everyone who has a link. The others are friends. */
+export function listFamilyNodes({ nodes, self }: FamilyGraph): FamilyNode[] {
+  return nodes.filter(
+    node =>
+      node === self ||
+      node.parents.length + node.children.length + node.partners.length > 0,
+  );
+}
+
 /** Orders by birth date, with undated people last in the order they were added. */
 export function compareByBirth(first: FamilyNode, second: FamilyNode): number {
   const firstDate = first.person.birth?.date;

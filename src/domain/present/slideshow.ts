@@ -25,6 +25,8 @@ export interface SelectionSummary {
   privateMomentCount: number;
   /** Null when `momentCount` is 0. */
   firstYear: number | null;
+  /** Undefined for a scope without a name, and for a category with no included moment. */
+  scopeName: string | undefined;
 }
 
 export interface Slide {

@@ -1,9 +1,9 @@
 import { MOMENT_DETAILS_TABLES } from '@/db/repositories/moments';
-import { summarizeSelection } from '@/db/repositories/slideshow';
-import { moments } from '@/db/schema/records';
+import { categories, moments } from '@/db/schema/records';
 import type { MomentSelection } from '@/domain/present/scope';
 import type { SelectionSummary, Slide } from '@/domain/present/slideshow';
 import { readSlide } from '@/lib/present/read-slide';
+import { summarizeShareableMoments } from '@/lib/shareable-story';
 import { useDatabaseQuery } from '../use-database-query';
 import { useServices } from '../use-services';
 
@@ -12,8 +12,8 @@ export function useSelectionSummary(
 ): SelectionSummary | undefined {
   return useDatabaseQuery({
     key: ['selectionSummary', selection],
-    tables: [moments],
-    read: connection => summarizeSelection(connection, selection),
+    tables: [moments, categories],
+    read: connection => summarizeShareableMoments(connection, selection),
     keepsPreviousData: true,
   }).data;
 }

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import type { Setting } from '@/db/repositories/settings';
-import { moments, people } from '@/db/schema/records';
+import { moments, people, relations } from '@/db/schema/records';
 import {
+  DEFAULT_STORYBOOK_PREFERENCES,
   storybookPreferencesSchema,
   type StorybookOptions,
   type StorybookPreferences,
@@ -16,11 +17,7 @@ import { useEditableSetting } from '../use-editable-setting';
 const STORYBOOK_PREFERENCES: Setting<StorybookPreferences> = {
   key: 'storybookPreferences',
   schema: storybookPreferencesSchema,
-  defaultValue: {
-    coverStyle: 'forestBrass',
-    paperSize: 'a4',
-    quality: 'print',
-  },
+  defaultValue: DEFAULT_STORYBOOK_PREFERENCES,
 };
 
 export interface StorybookOptionsState {
@@ -39,7 +36,7 @@ export function useStorybookOptions(
   const [includesPrivate, setIncludesPrivate] = useState(false);
   const { data: summary } = useDatabaseQuery({
     key: ['storybookSummary', storyId, includesPrivate],
-    tables: [moments, people],
+    tables: [moments, people, relations],
     read: connection =>
       readStorybookSummary(connection, storyId, { includesPrivate }),
     keepsPreviousData: true,

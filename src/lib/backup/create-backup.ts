@@ -13,13 +13,15 @@ import type { FileSystem } from '@/services/file-system';
 import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
 import { createWorkDirectory, toFileName } from '../files/export-files';
+import { readShareableStory } from '../shareable-story';
 import { readStoryRecords } from './read-story-records';
+import { createStepOptions } from './step-options';
 import type { Verification } from './verify-archive';
 import { writeArchive, type SourceFile } from './write-archive';
 
 export interface BackupRequest {
   story: Story;
-  /** A family copy holds nothing of a Private moment. */
+  /** A family copy holds only the shareable story. */
   isFamilyCopy: boolean;
 }
 
@@ -47,7 +49,14 @@ export async function createBackup(
   const { clock, database, fileSystem } = services;
   const time = clock.getTime();
   const records = await database.read(connection =>
-    readStoryRecords(connection, request.story),
+    request.isFamilyCopy
+      ? readShareableStory(
+          connection,
+          request.story,
+          { includesPrivate: false },
+          createStepOptions(options, 0, 0.05),
+        )
+      : readStoryRecords(connection, request.story),
   );
   const manifest = buildManifest(records, { ...request, time });
   const photoFiles = await listPhotoFiles(fileSystem, manifest);

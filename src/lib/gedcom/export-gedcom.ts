@@ -3,8 +3,8 @@ import { writeGedcom } from '@/domain/gedcom/write-gedcom';
 import type { Story } from '@/domain/story';
 import type { ExportOutcome } from '@/services/file-exchange';
 import type { AppServices } from '../app-services';
-import { readFamily } from '../family/read-family';
 import { createWorkDirectory, toFileName } from '../files/export-files';
+import { readShareablePeople } from '../shareable-story';
 
 export async function exportGedcom(
   {
@@ -15,7 +15,7 @@ export async function exportGedcom(
   story: Pick<Story, 'id' | 'name'>,
 ): Promise<ExportOutcome> {
   const { people, relations } = await database.read(connection =>
-    readFamily(connection, story.id),
+    readShareablePeople(connection, story.id),
   );
   const text = writeGedcom(buildFamilyGraph(people, relations));
   const directory = await createWorkDirectory(fileSystem);

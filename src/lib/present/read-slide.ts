@@ -1,9 +1,9 @@
 import type { Connection } from '@/db/database';
-import { findSelectedMoment } from '@/db/repositories/slideshow';
 import type { MomentSelection } from '@/domain/present/scope';
 import { buildSlide, type Slide } from '@/domain/present/slideshow';
 import type { FileSystem } from '@/services/file-system';
 import { filterAvailablePhotos } from '../photos/filter-available-photos';
+import { findShareableMomentAt } from '../shareable-story';
 
 /** Returns null when the selection has no moment at `momentIndex`. */
 export async function readSlide(
@@ -14,7 +14,11 @@ export async function readSlide(
   selection: MomentSelection,
   momentIndex: number,
 ): Promise<Slide | null> {
-  const moment = await findSelectedMoment(connection, selection, momentIndex);
+  const moment = await findShareableMomentAt(
+    connection,
+    selection,
+    momentIndex,
+  );
   if (!moment) return null;
   const slide = buildSlide(moment);
   return {

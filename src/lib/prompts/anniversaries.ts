@@ -7,7 +7,7 @@ import {
   toCalendarDate,
   type CalendarDate,
 } from '@/domain/dates';
-import { filterShareable, type MomentDetails } from '@/domain/moment';
+import { isPrivate, type MomentDetails } from '@/domain/moment';
 
 const MAX_YEAR_COUNT = 200;
 
@@ -30,5 +30,5 @@ export async function listAnniversaries(
     connection,
     await listMomentIdsOnDates(connection, storyId, dates),
   );
-  return filterShareable(moments, { includesPrivate: false });
+  return moments.filter(moment => !isPrivate(moment));
 }

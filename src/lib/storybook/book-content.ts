@@ -1,5 +1,4 @@
 import { groupBy } from 'es-toolkit';
-import { countMoments, listMoments } from '@/db/repositories/moments';
 import {
   formatDecade,
   formatMomentDate,
@@ -9,29 +8,24 @@ import {
 } from '@/domain/dates';
 import { formatDecadeAges } from '@/domain/family/ages';
 import { buildFamilyGraph, type FamilyGraph } from '@/domain/family/graph';
-import { filterShareable, type MomentDetails } from '@/domain/moment';
+import type { MomentDetails } from '@/domain/moment';
 import {
   getRelativePhotoPath,
   PHOTO_DIRECTORY,
   type DevicePhoto,
 } from '@/domain/photo';
 import { getPlaceLabel } from '@/domain/place';
+import type { SharingOptions } from '@/domain/shareable-story';
 import type { Story } from '@/domain/story';
 import { getCoverText, type BookCoverText } from '@/domain/storybook';
 import { joinDetails } from '@/domain/text';
 import type { FileSystem } from '@/services/file-system';
 import type { AppServices } from '../app-services';
-import {
-  throwIfCancelled,
-  yieldToEventLoop,
-  type TaskOptions,
-} from '../cancellation';
-import { readFamily } from '../family/read-family';
+import type { TaskOptions } from '../cancellation';
 import { getPhotoPath } from '../photos/photo-files';
+import { listShareableMoments, readShareableFamily } from '../shareable-story';
 import type { BookPhoto } from './layout/page';
-
-/** Few enough that reading one batch does not stall the UI. */
-const BATCH_SIZE = 100;
+import { runInSlices, type Steps } from './time-slicing';
 
 export interface BookMoment {
   id: string;
@@ -64,12 +58,24 @@ type ContentServices = Pick<AppServices, 'clock' | 'database' | 'fileSystem'>;
 export async function readBookContent(
   services: ContentServices,
   story: Pick<Story, 'id' | 'name'>,
-  options: { includesPrivate: boolean },
+  options: SharingOptions,
   task: TaskOptions,
 ): Promise<BookContent> {
-  const moments = await readBookMoments(services, story.id, options, task);
-  const { people, relations } = await services.database.read(connection =>
-    readFamily(connection, story.id),
+  const { shareableMoments, people, relations } = await services.database.read(
+    async connection => ({
+      shareableMoments: await listShareableMoments(
+        connection,
+        story.id,
+        options,
+        task,
+      ),
+      ...(await readShareableFamily(connection, story.id)),
+    }),
+  );
+  const findPhoto = await createPhotoFinder(services.fileSystem);
+  const moments = await runInSlices(
+    toBookMoments(shareableMoments, findPhoto),
+    task.signal,
   );
   const family = buildFamilyGraph(people, relations);
   const birth = family.self?.person.birth;
@@ -94,34 +100,6 @@ export function listBookMoments({ chapters }: BookContent): BookMoment[] {
   return chapters.flatMap(chapter => chapter.moments);
 }
 
-async function readBookMoments(
-  { database, fileSystem }: ContentServices,
-  storyId: string,
-  options: { includesPrivate: boolean },
-  { signal, onProgress }: TaskOptions,
-): Promise<BookMoment[]> {
-  const findPhoto = await createPhotoFinder(fileSystem);
-  // One read holds the database for all the batches, so sync cannot shift them.
-  return database.read(async connection => {
-    const momentCount = await countMoments(connection, { storyId });
-    const moments = [];
-    for (let offset = 0; offset < momentCount; offset += BATCH_SIZE) {
-      throwIfCancelled(signal);
-      const batch = await listMoments(
-        connection,
-        { storyId },
-        { offset, limit: BATCH_SIZE },
-      );
-      for (const moment of filterShareable(batch, options)) {
-        moments.push(toBookMoment(moment, findPhoto));
-      }
-      onProgress((offset + batch.length) / momentCount);
-      await yieldToEventLoop();
-    }
-    return moments;
-  });
-}
-
 type FindPhoto = (photo: DevicePhoto) => BookPhoto | null;
 
 /** Only a full-size file is printed: a thumbnail would be blurred on paper. */
@@ -136,6 +114,18 @@ async function createPhotoFinder(fileSystem: FileSystem): Promise<FindPhoto> {
     storedPaths.has(getRelativePhotoPath(id, 'full'))
       ? { path: getPhotoPath(fileSystem, id, 'full'), width, height }
       : null;
+}
+
+function* toBookMoments(
+  moments: MomentDetails[],
+  findPhoto: FindPhoto,
+): Steps<BookMoment[]> {
+  const bookMoments = [];
+  for (const moment of moments) {
+    bookMoments.push(toBookMoment(moment, findPhoto));
+    yield;
+  }
+  return bookMoments;
 }
 
 function toBookMoment(moment: MomentDetails, findPhoto: FindPhoto): BookMoment {

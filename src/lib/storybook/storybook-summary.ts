@@ -1,29 +1,26 @@
 import type { Connection } from '@/db/database';
-import { listMomentPrivacy } from '@/db/repositories/storybook';
-import { countPeople } from '@/db/repositories/people';
-import { getYear } from '@/domain/dates';
-import { filterShareable, isPrivate } from '@/domain/moment';
+import { WHOLE_STORY } from '@/domain/present/scope';
+import type { SelectionSummary } from '@/domain/present/slideshow';
+import type { SharingOptions } from '@/domain/shareable-story';
+import {
+  readShareableFamily,
+  summarizeShareableMoments,
+} from '../shareable-story';
 
 /** What a storybook would hold, for the options screen. */
-export interface StorybookSummary {
-  momentCount: number;
-  privateMomentCount: number;
+export interface StorybookSummary extends SelectionSummary {
   personCount: number;
-  firstYear: number | null;
 }
 
 export async function readStorybookSummary(
   connection: Connection,
   storyId: string,
-  options: { includesPrivate: boolean },
+  { includesPrivate }: SharingOptions,
 ): Promise<StorybookSummary> {
-  const moments = await listMomentPrivacy(connection, storyId);
-  const included = filterShareable(moments, options);
-  const [firstMoment] = included;
+  const selection = { storyId, scope: WHOLE_STORY, includesPrivate };
+  const { people } = await readShareableFamily(connection, storyId);
   return {
-    momentCount: included.length,
-    privateMomentCount: moments.filter(isPrivate).length,
-    personCount: await countPeople(connection, storyId),
-    firstYear: firstMoment ? getYear(firstMoment.startDate) : null,
+    ...(await summarizeShareableMoments(connection, selection)),
+    personCount: people.filter(person => !person.isPlaceholder).length,
   };
 }

@@ -6,14 +6,13 @@ import { FullScreenCard } from '@/components/present/playback/FullScreenCard';
 import { MomentSlide } from '@/components/present/playback/MomentSlide';
 import { PlaybackControls } from '@/components/present/playback/PlaybackControls';
 import { SlideStack } from '@/components/present/playback/SlideStack';
-import { getScopeName, type MomentSelection } from '@/domain/present/scope';
+import type { MomentSelection } from '@/domain/present/scope';
 import {
   getClosingCardText,
   getOpeningCardText,
   type SlideshowPreferences,
 } from '@/domain/present/slideshow';
 import type { BookCoverText } from '@/domain/storybook';
-import { useCategories } from '@/hooks/categories/use-categories';
 import { useSoundtrack } from '@/hooks/present/use-music';
 import { usePlayback } from '@/hooks/present/use-playback';
 import { useSelectionSummary } from '@/hooks/present/use-selection';
@@ -26,20 +25,19 @@ export function SlideshowScreen({
   route: { params: selection },
 }: StackScreenProps<'Slideshow'>): ReactNode {
   const { name: storyName } = useActiveStory();
-  const categories = useCategories();
   const summary = useSelectionSummary(selection);
   const preferences = useSetting(SLIDESHOW_PREFERENCES);
 
   return (
     <View className="flex-1 bg-overlay">
-      {categories && summary && preferences && (
+      {summary && preferences && (
         <Slideshow
           selection={selection}
           momentCount={summary.momentCount}
           preferences={preferences}
           openingText={getOpeningCardText(
             storyName,
-            getScopeName(selection.scope, categories),
+            summary.scopeName,
             summary.firstYear,
           )}
           closingText={getClosingCardText(storyName)}

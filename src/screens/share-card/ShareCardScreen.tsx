@@ -6,13 +6,15 @@ import {
 } from '@/components/share-card/ShareCardForm';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { useMoment } from '@/hooks/moments/use-moment';
+import { useShareableMoment } from '@/hooks/share-card/use-shareable-moment';
 import type { StackScreenProps } from '@/navigation/routes';
 
 export function ShareCardScreen({
-  route,
+  route: {
+    params: { momentId, includesPrivate },
+  },
 }: StackScreenProps<'ShareCard'>): ReactNode {
-  const moment = useMoment(route.params.momentId);
+  const moment = useShareableMoment(momentId, { includesPrivate });
   if (moment === null) return <MomentNotFound />;
   return (
     <Screen>

@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
-import { summarizeSelection } from '@/db/repositories/slideshow';
 import { WHOLE_STORY, type MomentSelection } from '@/domain/present/scope';
 import { deletePhotoFiles } from '@/lib/photos/photo-files';
 import { readSlide } from '@/lib/present/read-slide';
+import { summarizeShareableMoments } from '@/lib/shareable-story';
 import {
   addMoment,
   createTestStory,
@@ -16,7 +16,7 @@ function readSlideshow(
 ) {
   const selection = { storyId, scope, includesPrivate: false };
   return database.read(async connection => {
-    const summary = await summarizeSelection(connection, selection);
+    const summary = await summarizeShareableMoments(connection, selection);
     const slides = await Promise.all(
       range(summary.momentCount).map(index =>
         readSlide({ connection, fileSystem }, selection, index),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { range } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 import { insertRecords } from '@/db/records';
 import { buildFamilyGraph, type RelationLink } from '@/domain/family/graph';
 import { createPerson } from '@/domain/family/person-input';
@@ -58,12 +58,15 @@ const FAMILIES: [string, (storyId: string) => Family][] = [
       ),
   ],
   [
-    'people with no relations',
+    '15 unrelated pairs',
     storyId =>
       buildFamily(
         storyId,
         range(30).map(index => `Ann N${index}x`),
-        () => [],
+        ids =>
+          chunk(ids, 2).map(([parentId, childId]) =>
+            createParentLink(parentId, childId),
+          ),
       ),
   ],
   [
@@ -156,12 +159,13 @@ it('refers from a person to another page that shows them', async () => {
 });
 
 it('centers the parent of a branch above the children', async () => {
-  const names = ['Loner', 'Mum', 'Ann', 'Bob', 'Cyd', 'Dot', 'Eve'];
+  const names = ['Gran', 'Pat', 'Mum', 'Ann', 'Bob', 'Cyd', 'Dot', 'Eve'];
 
   const { treePages } = await printFamily(storyId =>
-    buildFamily(storyId, names, ([, parentId, ...childIds]) =>
-      childIds.map(childId => createParentLink(parentId, childId)),
-    ),
+    buildFamily(storyId, names, ([granId, patId, parentId, ...childIds]) => [
+      createParentLink(granId, patId),
+      ...childIds.map(childId => createParentLink(parentId, childId)),
+    ]),
   );
 
   const [parentX, childX] = ['Mum', 'Cyd'].map(name => {

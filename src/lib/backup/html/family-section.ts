@@ -5,20 +5,27 @@ import {
   type Manifest,
 } from '@/domain/backup/manifest';
 import { computeGenerations } from '@/domain/family/generations';
-import { compareByBirth, type FamilyNode } from '@/domain/family/graph';
+import {
+  compareByBirth,
+  listFamilyNodes,
+  type FamilyNode,
+} from '@/domain/family/graph';
 import { formatLifespan, getInitial } from '@/domain/family/person-text';
 import { joinDetails, joinWithAnd } from '@/domain/text';
 import { html, type Markup } from './markup';
 
-/** Lists the family a generation at a time, oldest first, then anyone unconnected. */
+/** Lists the family a generation at a time, oldest first. Returns null when there is nobody to list. */
 export function renderFamily(
   manifest: Manifest,
   photoFileNames: Set<string>,
-): Markup {
+): Markup | null {
   const graph = buildManifestGraph(manifest);
-  const generations = computeGenerations(graph.self ?? graph.nodes[0] ?? null);
+  const nodes = listFamilyNodes(graph).filter(isKnown).sort(compareByBirth);
+  const [eldest] = nodes;
+  if (!eldest) return null;
+
+  const generations = computeGenerations(graph.self ?? eldest);
   const peopleById = keyBy(manifest.people, ({ id }) => id);
-  const nodes = graph.nodes.filter(isKnown).sort(compareByBirth);
   const groups = sortBy(
     Object.entries(
       groupBy(nodes, ({ person }) => generations.get(person.id) ?? Infinity),

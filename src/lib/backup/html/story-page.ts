@@ -21,7 +21,7 @@ export function renderStoryPage(
     label: formatDecade(Number(decade)),
     moments,
   }));
-  const hasFamily = manifest.people.length > 0;
+  const familySection = renderFamily(manifest, photoFileNames);
 
   return html`<!doctype html>
     <html lang="en-GB">
@@ -35,7 +35,7 @@ export function renderStoryPage(
         ${renderCover(manifest)}
         <nav aria-label="Contents">
           ${decades.map(({ label }) => html`<a href="#${label}">${label}</a>`)}
-          ${hasFamily && html`<a href="#family">Family</a>`}
+          ${familySection && html`<a href="#family">Family</a>`}
         </nav>
         <main>
           ${decades.map(
@@ -45,7 +45,7 @@ export function renderStoryPage(
                 ${moments.map(renderMoment)}
               </section>`,
           )}
-          ${hasFamily && renderFamily(manifest, photoFileNames)}
+          ${familySection}
         </main>
         <footer>
           <p>

@@ -21,10 +21,10 @@ export type SizedBranch = Branch & Size & { caption: string | null };
 
 export function addCaption(branch: Branch): SizedBranch {
   const names = branch.heads.map(({ name }) => name).join(' and ');
-  const { nodes, width, height } = branch.layout;
+  const { width, height } = branch.layout;
   return {
     ...branch,
-    caption: nodes.length > 1 ? names : 'Also in the family',
+    caption: names,
     width: Math.max(width, MIN_CAPTION_WIDTH),
     height: height + CAPTION_HEIGHT,
   };

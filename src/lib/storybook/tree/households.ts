@@ -6,7 +6,7 @@ import type {
 } from '@/domain/family/graph';
 import { createParentLink, createPartnerLink } from '@/domain/family/placement';
 
-/** Parents with their children, a couple without any, or one unconnected person. */
+/** Parents with their children, a couple without any, or self before anyone is linked. */
 export interface Household {
   parents: FamilyNode[];
   children: FamilyNode[];

@@ -1,6 +1,6 @@
 import { and, between, count, eq, not, sql, type SQL } from 'drizzle-orm';
 import { getYear } from '@/domain/dates';
-import type { MomentDetails } from '@/domain/moment';
+import type { Moment, MomentDetails } from '@/domain/moment';
 import {
   getUpperDateBound,
   type MomentSelection,
@@ -14,7 +14,7 @@ import { findMoment, matchMoments, TIMELINE_ORDER } from './moments';
 export async function summarizeSelection(
   connection: Connection,
   selection: MomentSelection,
-): Promise<SelectionSummary> {
+): Promise<Omit<SelectionSummary, 'scopeName'>> {
   async function countInScope(condition?: SQL): Promise<number> {
     const [row] = await connection
       .select({ momentCount: count() })
@@ -41,6 +41,20 @@ export async function findSelectedMoment(
 ): Promise<MomentDetails | null> {
   const row = await findSelectedRow(connection, selection, momentIndex);
   return row ? findMoment(connection, row.id) : null;
+}
+
+/** Lists who is tagged in each moment of a story, deleted moments included. */
+export function listMomentTags(
+  connection: Connection,
+  storyId: string,
+): Promise<
+  (Pick<Moment, 'personIds' | 'privateFlag'> & { deletedAt: number | null })[]
+> {
+  const { personIds, privateFlag, deletedAt } = moments;
+  return connection
+    .select({ personIds, privateFlag, deletedAt })
+    .from(moments)
+    .where(eq(moments.storyId, storyId));
 }
 
 async function findSelectedRow(

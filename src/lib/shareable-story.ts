@@ -1,0 +1,179 @@
+// The only source of records for anything that is made for other people.
+import type { Connection } from '@/db/database';
+import { listCategories } from '@/db/repositories/categories';
+import {
+  findSelectedMoment,
+  listMomentTags,
+  summarizeSelection,
+} from '@/db/repositories/moment-selection';
+import {
+  countMoments,
+  findMoment,
+  listMoments,
+} from '@/db/repositories/moments';
+import { listPhotos } from '@/db/repositories/photos';
+import type { StoryRecords } from '@/domain/backup/build-manifest';
+import { buildFamilyGraph } from '@/domain/family/graph';
+import type { MomentDetails } from '@/domain/moment';
+import type { DevicePhoto } from '@/domain/photo';
+import { getScopeName, type MomentSelection } from '@/domain/present/scope';
+import type { SelectionSummary } from '@/domain/present/slideshow';
+import {
+  collectTaggedIds,
+  isShareable,
+  redactMoment,
+  redactPhoto,
+  redactStory,
+  selectCategories,
+  selectPeople,
+  type SharingOptions,
+} from '@/domain/shareable-story';
+import type { Story } from '@/domain/story';
+import {
+  throwIfCancelled,
+  yieldToEventLoop,
+  type TaskOptions,
+} from './cancellation';
+import { readFamily, type StoredFamily } from './family/read-family';
+
+/** Few enough that reading one batch does not stall the UI. */
+const BATCH_SIZE = 100;
+
+/** Holds the family, and only the friends and categories of the shareable moments. */
+export async function readShareableStory(
+  connection: Connection,
+  story: Story,
+  options: SharingOptions,
+  task: TaskOptions,
+): Promise<StoryRecords & { photos: DevicePhoto[] }> {
+  const moments = await listShareableMoments(
+    connection,
+    story.id,
+    options,
+    task,
+  );
+  const taggedIds = collectTaggedIds(moments);
+  const { people, relations } = await readPeople(connection, story.id, id =>
+    taggedIds.has(id),
+  );
+  const portraits = await listPhotos(
+    connection,
+    people.map(({ id }) => id),
+  );
+  return {
+    story: redactStory(story),
+    categories: selectCategories(
+      await listCategories(connection, story.id),
+      moments,
+    ),
+    moments,
+    people,
+    relations,
+    photos: [
+      ...moments.flatMap(moment => moment.photos),
+      ...portraits.map(redactPhoto),
+    ],
+  };
+}
+
+/** Lists in timeline order. The caller's one read keeps sync from shifting the batches. */
+export async function listShareableMoments(
+  connection: Connection,
+  storyId: string,
+  options: SharingOptions,
+  { signal, onProgress }: TaskOptions,
+): Promise<MomentDetails[]> {
+  const momentCount = await countMoments(connection, { storyId });
+  const moments = [];
+  for (let offset = 0; offset < momentCount; offset += BATCH_SIZE) {
+    throwIfCancelled(signal);
+    const batch = await listMoments(
+      connection,
+      { storyId },
+      { offset, limit: BATCH_SIZE },
+    );
+    moments.push(
+      ...batch.filter(moment => isShareable(moment, options)).map(redactMoment),
+    );
+    onProgress((offset + batch.length) / momentCount);
+    await yieldToEventLoop();
+  }
+  return moments;
+}
+
+/** Returns null for a moment that is unknown, deleted or withheld. */
+export async function findShareableMoment(
+  connection: Connection,
+  momentId: string,
+  options: SharingOptions,
+): Promise<MomentDetails | null> {
+  const moment = await findMoment(connection, momentId);
+  return moment && isShareable(moment, options) ? redactMoment(moment) : null;
+}
+
+/** Returns the moment at `momentIndex` of the selection, without reading the others. */
+export async function findShareableMomentAt(
+  connection: Connection,
+  selection: MomentSelection,
+  momentIndex: number,
+): Promise<MomentDetails | null> {
+  const moment = await findSelectedMoment(connection, selection, momentIndex);
+  return moment && redactMoment(moment);
+}
+
+export async function summarizeShareableMoments(
+  connection: Connection,
+  selection: MomentSelection,
+): Promise<SelectionSummary> {
+  const summary = await summarizeSelection(connection, selection);
+  const categories =
+    summary.momentCount > 0
+      ? await listCategories(connection, selection.storyId)
+      : [];
+  return { ...summary, scopeName: getScopeName(selection.scope, categories) };
+}
+
+/** Holds no friend. */
+export function readShareableFamily(
+  connection: Connection,
+  storyId: string,
+): Promise<StoredFamily> {
+  return readPeople(connection, storyId, () => false);
+}
+
+/** For a file of people: everyone but the friends who are only in Private or deleted moments. */
+export async function readShareablePeople(
+  connection: Connection,
+  storyId: string,
+): Promise<StoredFamily> {
+  const moments = await listMomentTags(connection, storyId);
+  const taggedIds = collectTaggedIds(moments);
+  const shareableIds = collectTaggedIds(
+    moments.filter(
+      moment =>
+        moment.deletedAt === null &&
+        isShareable(moment, { includesPrivate: false }),
+    ),
+  );
+  return readPeople(
+    connection,
+    storyId,
+    id => shareableIds.has(id) || !taggedIds.has(id),
+  );
+}
+
+async function readPeople(
+  connection: Connection,
+  storyId: string,
+  isFriendShareable: (personId: string) => boolean,
+): Promise<StoredFamily> {
+  const { people, relations } = await readFamily(connection, storyId);
+  const graph = buildFamilyGraph(people, relations);
+  return {
+    people: selectPeople(graph, isFriendShareable),
+    // A person in Recently deleted keeps their relations.
+    relations: relations.filter(({ fromPersonId, toPersonId }) =>
+      [fromPersonId, toPersonId].every(id => graph.nodesById.has(id)),
+    ),
+  };
+}

@@ -1,0 +1,127 @@
+import { range } from 'es-toolkit';
+import { strFromU8 } from 'fflate';
+import { listCategories } from '@/db/repositories/categories';
+import { WHOLE_STORY } from '@/domain/present/scope';
+import { exportGedcom } from '@/lib/gedcom/export-gedcom';
+import { getPhotoPath } from '@/lib/photos/photo-files';
+import { readSlide } from '@/lib/present/read-slide';
+import { loadCardLayout } from '@/lib/share-card/load-card-layout';
+import {
+  findShareableMoment,
+  summarizeShareableMoments,
+} from '@/lib/shareable-story';
+import { backUpToFiles } from './backup';
+import type { MarkedStory } from './marked-story';
+import { listEmbeddedJpegs, readPdf } from './read-pdf';
+import { makeBookFile } from './storybook';
+
+/** Everything that a recipient could read or see. */
+interface OutputContent {
+  text: string;
+  images: Uint8Array[];
+}
+
+/** Each output for other people, made with default options. Add every new output here. */
+export const SHARED_OUTPUTS: Record<
+  string,
+  (story: MarkedStory) => Promise<OutputContent>
+> = {
+  storybook: readStorybook,
+  'family copy': readFamilyCopy,
+  slideshows: readSlideshows,
+  'share cards': readShareCards,
+  'GEDCOM file': readGedcomFile,
+};
+
+async function readStorybook(story: MarkedStory) {
+  const { bytes } = await makeBookFile(story);
+  const { text, bookmarks } = await readPdf(bytes);
+  return {
+    text: text + JSON.stringify(bookmarks) + strFromU8(bytes, true),
+    images: await listEmbeddedJpegs(bytes),
+  };
+}
+
+async function readFamilyCopy(story: MarkedStory) {
+  const files = Object.entries(
+    await backUpToFiles(story, { isFamilyCopy: true }),
+  );
+  return {
+    text: files.map(([name, bytes]) => name + strFromU8(bytes, true)).join(),
+    images: files
+      .filter(([name]) => name.endsWith('.jpg'))
+      .map(([, bytes]) => bytes),
+  };
+}
+
+/** Presents the whole story, then each category. */
+async function readSlideshows(story: MarkedStory) {
+  const { database, fileSystem, storyId } = story;
+  const shows = await database.read(async connection => {
+    const scopes = (await listCategories(connection, storyId)).map(
+      ({ id }) => ({ kind: 'category', categoryId: id }) as const,
+    );
+    return Promise.all(
+      [WHOLE_STORY, ...scopes].map(async scope => {
+        const selection = { storyId, scope, includesPrivate: false };
+        const summary = await summarizeShareableMoments(connection, selection);
+        const slides = await Promise.all(
+          range(story.momentIds.length).map(index =>
+            readSlide({ connection, fileSystem }, selection, index),
+          ),
+        );
+        return { summary, slides };
+      }),
+    );
+  });
+  const photos = shows
+    .flatMap(show => show.slides)
+    .flatMap(slide => slide?.photos ?? []);
+  return {
+    text: JSON.stringify(shows),
+    images: await readPhotos(story, photos),
+  };
+}
+
+/** Asks for a card of every moment, without the confirmation that a Private one needs. */
+async function readShareCards(story: MarkedStory) {
+  const layoutCard = await loadCardLayout(story.assetReader);
+  const results = await story.database.read(connection =>
+    Promise.all(
+      story.momentIds.map(id =>
+        findShareableMoment(connection, id, { includesPrivate: false }),
+      ),
+    ),
+  );
+  const moments = results.filter(moment => moment !== null);
+  const layouts = moments.flatMap(moment =>
+    [null, ...moment.photos].map(photo =>
+      layoutCard(moment, {
+        coverStyle: 'forestBrass',
+        photo,
+        showsWholePhoto: true,
+      }),
+    ),
+  );
+  return {
+    text: JSON.stringify(layouts),
+    images: await readPhotos(
+      story,
+      moments.flatMap(moment => moment.photos),
+    ),
+  };
+}
+
+async function readGedcomFile(story: MarkedStory) {
+  await exportGedcom(story, { id: story.storyId, name: 'My story' });
+  const [{ bytes }] = story.fileExporter.exportedFiles;
+  return { text: strFromU8(bytes), images: [] };
+}
+
+function readPhotos({ fileSystem }: MarkedStory, photos: { id: string }[]) {
+  return Promise.all(
+    photos.map(({ id }) =>
+      fileSystem.readBytes(getPhotoPath(fileSystem, id, 'full')),
+    ),
+  );
+}
