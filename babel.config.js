@@ -1,5 +1,3 @@
-const replaceDynamicImport = require('./test/setup/replace-dynamic-import');
-
 /** Hermes rejects `import.meta`. pdfkit reads it only for PDF/A, which the app does not write. */
 function replaceImportMeta({ types }) {
   return {
@@ -21,7 +19,7 @@ module.exports = api => {
     // nativewind/babel includes the worklets plugin, which must run last.
     presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
     plugins: [
-      isTest ? replaceDynamicImport : 'babel-plugin-react-compiler',
+      ...(isTest ? [] : ['babel-plugin-react-compiler']),
       ['module-resolver', { alias: { '@': './src' } }],
       // zod uses `export * as`, which the React Native preset leaves as it is.
       '@babel/plugin-transform-export-namespace-from',

@@ -82,10 +82,7 @@ module.exports = {
           {
             configFile: false,
             presets: ['module:@react-native/babel-preset'],
-            plugins: [
-              '@babel/plugin-transform-export-namespace-from',
-              './test/setup/replace-dynamic-import',
-            ],
+            plugins: ['@babel/plugin-transform-export-namespace-from'],
           },
         ],
       },

@@ -1,8 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
-import { Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
-import { LoadingScreen } from '@/components/app/LoadingScreen';
 import { PremiumSheet } from '@/components/premium/PremiumSheet';
 import { SharedPhotosHandler } from '@/components/shared-photos/SharedPhotosHandler';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
@@ -42,7 +41,6 @@ export function RootNavigator(): ReactNode {
       <NavigationContainer
         key={story?.id}
         theme={theme}
-        documentTitle={{ enabled: false }}
         onReady={() => void launchScreen.hide().catch(showError)}
       >
         <BottomSheetModalProvider>
@@ -50,7 +48,7 @@ export function RootNavigator(): ReactNode {
             screenOptions={{ headerShown: false, statusBarStyle }}
             screenLayout={({ children }) => (
               <ErrorBoundary header={<StackHeader title="" />}>
-                <Suspense fallback={<LoadingScreen />}>{children}</Suspense>
+                {children}
               </ErrorBoundary>
             )}
           >

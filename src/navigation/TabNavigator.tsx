@@ -17,10 +17,10 @@ export function TabNavigator(): ReactNode {
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
     >
-      <Tab.Screen name="Timeline" component={TimelineScreen} />
-      <Tab.Screen name="Family" component={FamilyScreen} />
-      <Tab.Screen name="Search" component={SearchScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Timeline" getComponent={() => TimelineScreen} />
+      <Tab.Screen name="Family" getComponent={() => FamilyScreen} />
+      <Tab.Screen name="Search" getComponent={() => SearchScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/native-stack';
 import type { StackParams } from './routes';
 
+/** Give a screen `getComponent`: Metro then evaluates its modules when it opens, and not at launch. */
 export const Stack = createNativeStackNavigator<StackParams>();
 
 /** Not a native modal, which on iOS would cover the sheets and notices at the root. */

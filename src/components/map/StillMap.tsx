@@ -1,15 +1,12 @@
-import { lazy, Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Coordinates } from '@/domain/place';
 import { useMapColors } from '@/hooks/places/use-map-colors';
 import { useViewport } from '@/hooks/places/use-viewport';
 import { PinShape } from './PinShape';
+import { StillMapSurroundings } from './StillMapSurroundings';
 
 const PIN_SIZE = { width: 32, height: 40 };
-
-const StillMapSurroundings = lazy(async () => ({
-  default: (await import('./StillMapSurroundings')).StillMapSurroundings,
-}));
 
 interface StillMapProps {
   coordinates: Coordinates;
@@ -29,13 +26,11 @@ export function StillMap({ coordinates, height }: StillMapProps): ReactNode {
       style={{ height, backgroundColor: colors.water }}
     >
       {viewport && (
-        <Suspense>
-          <StillMapSurroundings
-            coordinates={coordinates}
-            viewport={viewport}
-            pinSize={PIN_SIZE}
-          />
-        </Suspense>
+        <StillMapSurroundings
+          coordinates={coordinates}
+          viewport={viewport}
+          pinSize={PIN_SIZE}
+        />
       )}
       <View>
         <PinShape width={PIN_SIZE.width} />

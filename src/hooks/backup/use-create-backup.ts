@@ -1,10 +1,12 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { formatDay } from '@/domain/backup/backup-text';
-import type { AppServices } from '@/lib/app-services';
-import type { BackupFile, BackupRequest } from '@/lib/backup/create-backup';
+import {
+  createBackup,
+  type BackupFile,
+  type BackupRequest,
+} from '@/lib/backup/create-backup';
 import { exportBackup } from '@/lib/backup/export-backup';
 import { getLastBackupSetting } from '@/lib/backup/last-backup';
-import type { TaskOptions } from '@/lib/cancellation';
 import type { ExportOutcome, FileExporter } from '@/services/file-exchange';
 import { useActiveStory } from '../stories/use-active-story';
 import { useMutation } from '../use-mutation';
@@ -17,7 +19,7 @@ import { useTemporaryPath } from '../use-temporary-path';
 export function useCreateBackup(): Task<BackupRequest, BackupFile> {
   const services = useServices();
   const task = useTask((request: BackupRequest, options) =>
-    loadAndCreateBackup(services, request, options),
+    createBackup(services, request, options),
   );
   useTemporaryPath(task.data?.directory);
   return task;
@@ -42,13 +44,4 @@ export function useLastBackupText(): string | undefined {
   const time = useSetting(getLastBackupSetting(useActiveStory().id));
   if (time === undefined) return undefined;
   return time === null ? 'No backup yet' : `Last backup ${formatDay(time)}`;
-}
-
-async function loadAndCreateBackup(
-  services: AppServices,
-  request: BackupRequest,
-  options: TaskOptions,
-): Promise<BackupFile> {
-  const { createBackup } = await import('@/lib/backup/create-backup');
-  return createBackup(services, request, options);
 }

@@ -1,8 +1,11 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { formatCount } from '@/domain/text';
 import type { AppServices } from '@/lib/app-services';
-import type { Backup } from '@/lib/backup/read-backup';
-import type { RestoreRequest } from '@/lib/backup/restore-backup';
+import { readBackup, type Backup } from '@/lib/backup/read-backup';
+import {
+  restoreBackup,
+  type RestoreRequest,
+} from '@/lib/backup/restore-backup';
 import type { TaskOptions } from '@/lib/cancellation';
 import { showNotice } from '@/stores/notices';
 import { useMutation } from '../use-mutation';
@@ -33,7 +36,6 @@ async function pickBackup(services: AppServices): Promise<Backup | null> {
   const file = await services.filePicker.pickFile('any');
   if (!file) return null;
   try {
-    const { readBackup } = await import('@/lib/backup/read-backup');
     return await readBackup(services, file.path);
   } catch (error) {
     await services.fileSystem.deletePath(file.path);
@@ -46,7 +48,6 @@ async function restoreAndNotify(
   request: RestoreRequest,
   options: TaskOptions,
 ): Promise<undefined> {
-  const { restoreBackup } = await import('@/lib/backup/restore-backup');
   const { story, missingPhotoCount } = await restoreBackup(
     services,
     request,

@@ -10,6 +10,7 @@ import {
   previewImport,
   type ImportPreview,
 } from '@/lib/gedcom/import-gedcom';
+import { pickGedcomFile } from '@/lib/gedcom/read-gedcom-file';
 import { showNotice } from '@/stores/notices';
 import { useActiveStory } from '../stories/use-active-story';
 import { useDatabaseQuery } from '../use-database-query';
@@ -24,11 +25,7 @@ export function usePickGedcomFile(): UseMutationResult<
 > {
   const services = useServices();
   return useMutation({
-    mutationFn: async () => {
-      // The character set tables stay out of start-up.
-      const { pickGedcomFile } = await import('@/lib/gedcom/read-gedcom-file');
-      return pickGedcomFile(services);
-    },
+    mutationFn: () => pickGedcomFile(services),
     onError: () => undefined,
   });
 }

@@ -1,8 +1,7 @@
-import type { TaskOptions } from '@/lib/cancellation';
-import type { AppServices } from '@/lib/app-services';
-import type {
-  StorybookRequest,
-  StorybookResult,
+import {
+  makeStorybook,
+  type StorybookRequest,
+  type StorybookResult,
 } from '@/lib/storybook/make-storybook';
 import { useServices } from '../use-services';
 import { useTask, type Task } from '../use-task';
@@ -12,20 +11,11 @@ import { useTemporaryPath } from '../use-temporary-path';
 export function useMakeStorybook(): Task<StorybookRequest, StorybookResult> {
   const services = useServices();
   const task = useTask((request: StorybookRequest, options) =>
-    loadAndMakeStorybook(services, request, options),
+    makeStorybook(services, request, options),
   );
 
   useTemporaryPath(
     task.data?.kind === 'file' ? task.data.file.directory : undefined,
   );
   return task;
-}
-
-async function loadAndMakeStorybook(
-  services: AppServices,
-  request: StorybookRequest,
-  options: TaskOptions,
-): Promise<StorybookResult> {
-  const { makeStorybook } = await import('@/lib/storybook/make-storybook');
-  return makeStorybook(services, request, options);
 }

@@ -1,6 +1,7 @@
 import type { ImportedPhoto } from '@/domain/photo';
 import type { Place } from '@/domain/place';
 import type { AppServices } from '../app-services';
+import { findPlaceName } from './find-place-name';
 
 /** Returns the place of the first of `photos` that has a location. */
 export async function findPhotoPlace(
@@ -9,7 +10,6 @@ export async function findPhotoPlace(
 ): Promise<Place | null> {
   for (const { exifLat: lat, exifLng: lng } of photos) {
     if (lat === null || lng === null) continue;
-    const { findPlaceName } = await import('./find-place-name');
     return {
       label: await findPlaceName(services, { lat, lng }),
       lat,

@@ -1,18 +1,16 @@
 import type { AssetReader } from '@/services/file-system';
 import type { Embedder } from '@/services/search';
-import type { WordVectorModel } from './word-vector-model';
+import { loadWordVectorModel, type WordVectorModel } from './word-vector-model';
 
 /** Change it with the asset or the model's code, so that stored embeddings are redone. */
 const MODEL_VERSION = 'glove-wordnet-4';
 
-/** Loads the model's code and vectors on first use, and again after a failure. */
+/** Loads the model on first use, and again after a failure. */
 export function createWordVectorEmbedder(assetReader: AssetReader): Embedder {
   let modelPromise: Promise<WordVectorModel> | undefined;
 
   async function loadModel(): Promise<WordVectorModel> {
-    modelPromise ??= import('./word-vector-model').then(
-      ({ loadWordVectorModel }) => loadWordVectorModel(assetReader),
-    );
+    modelPromise ??= loadWordVectorModel(assetReader);
     try {
       return await modelPromise;
     } catch (error) {

@@ -4,12 +4,12 @@ import { Stack } from '../stack';
 
 /** Welcome offers it too, while the device holds no story. */
 export const restoreScreen = (
-  <Stack.Screen name="Restore" component={RestoreScreen} />
+  <Stack.Screen name="Restore" getComponent={() => RestoreScreen} />
 );
 
 export const backupScreens = (
   <>
-    <Stack.Screen name="Backup" component={BackupScreen} />
+    <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
     {restoreScreen}
   </>
 );

@@ -7,13 +7,16 @@ export const familyScreens = (
   <>
     <Stack.Screen
       name="PersonEditor"
-      component={PersonEditorScreen}
+      getComponent={() => PersonEditorScreen}
       options={SLIDE_UP}
     />
-    <Stack.Screen name="PersonMoments" component={PersonMomentsScreen} />
+    <Stack.Screen
+      name="PersonMoments"
+      getComponent={() => PersonMomentsScreen}
+    />
     <Stack.Screen
       name="GedcomImport"
-      component={GedcomImportScreen}
+      getComponent={() => GedcomImportScreen}
       options={SLIDE_UP}
     />
   </>

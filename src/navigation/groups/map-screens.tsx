@@ -1,16 +1,7 @@
-import { lazy } from 'react';
+import { LifeMapScreen } from '@/screens/map/LifeMapScreen';
+import { MomentMapScreen } from '@/screens/map/MomentMapScreen';
+import { PlaceMomentsScreen } from '@/screens/map/PlaceMomentsScreen';
 import { Stack } from '../stack';
-
-const LifeMapScreen = lazy(async () => ({
-  default: (await import('@/screens/map/LifeMapScreen')).LifeMapScreen,
-}));
-const MomentMapScreen = lazy(async () => ({
-  default: (await import('@/screens/map/MomentMapScreen')).MomentMapScreen,
-}));
-const PlaceMomentsScreen = lazy(async () => ({
-  default: (await import('@/screens/map/PlaceMomentsScreen'))
-    .PlaceMomentsScreen,
-}));
 
 /** From iOS 26, a swipe anywhere on a screen goes back, which would take over a pan. */
 const MAP_OPTIONS = { fullScreenGestureEnabled: false };
@@ -19,14 +10,14 @@ export const mapScreens = (
   <>
     <Stack.Screen
       name="MomentMap"
-      component={MomentMapScreen}
+      getComponent={() => MomentMapScreen}
       options={MAP_OPTIONS}
     />
     <Stack.Screen
       name="LifeMap"
-      component={LifeMapScreen}
+      getComponent={() => LifeMapScreen}
       options={MAP_OPTIONS}
     />
-    <Stack.Screen name="PlaceMoments" component={PlaceMomentsScreen} />
+    <Stack.Screen name="PlaceMoments" getComponent={() => PlaceMomentsScreen} />
   </>
 );

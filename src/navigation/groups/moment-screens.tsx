@@ -8,28 +8,28 @@ import { FADE, SLIDE_UP, Stack } from '../stack';
 
 export const momentScreens = (
   <>
-    <Stack.Screen name="MomentDetail" component={MomentDetailScreen} />
+    <Stack.Screen name="MomentDetail" getComponent={() => MomentDetailScreen} />
     <Stack.Screen
       name="MomentEditor"
-      component={MomentEditorScreen}
+      getComponent={() => MomentEditorScreen}
       options={SLIDE_UP}
     />
     <Stack.Screen
       name="PhotoViewer"
-      component={PhotoViewerScreen}
+      getComponent={() => PhotoViewerScreen}
       options={{ ...FADE, statusBarStyle: 'light' }}
     />
     <Stack.Screen
       name="PhotoImport"
-      component={PhotoImportScreen}
+      getComponent={() => PhotoImportScreen}
       options={SLIDE_UP}
     />
     <Stack.Screen
       name="SharedPhotos"
-      component={SharedPhotosScreen}
+      getComponent={() => SharedPhotosScreen}
       getId={({ params }) => params.photoIds.join()}
       options={SLIDE_UP}
     />
-    <Stack.Screen name="Prompts" component={PromptsScreen} />
+    <Stack.Screen name="Prompts" getComponent={() => PromptsScreen} />
   </>
 );

@@ -9,11 +9,14 @@ import { joinServerScreen } from './sync-screens';
 /** The routes while the device holds no story. The first one opens. */
 export const onboardingScreens = (
   <>
-    <Stack.Screen name="CloudCheck" component={CloudCheckScreen} />
+    <Stack.Screen name="CloudCheck" getComponent={() => CloudCheckScreen} />
     {joinServerScreen}
-    <Stack.Screen name="Welcome" component={WelcomeScreen} />
+    <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
     {restoreScreen}
-    <Stack.Screen name="SignIn" component={SignInScreen} />
-    <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+    <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+    <Stack.Screen
+      name="RecentlyDeleted"
+      getComponent={() => RecentlyDeletedScreen}
+    />
   </>
 );

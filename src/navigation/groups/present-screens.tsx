@@ -7,12 +7,12 @@ export const presentScreens = (
   <>
     <Stack.Screen
       name="PresentSetup"
-      component={PresentSetupScreen}
+      getComponent={() => PresentSetupScreen}
       options={SLIDE_UP}
     />
     <Stack.Screen
       name="Slideshow"
-      component={SlideshowScreen}
+      getComponent={() => SlideshowScreen}
       options={{
         ...FADE,
         gestureEnabled: false,
@@ -22,7 +22,7 @@ export const presentScreens = (
     />
     <Stack.Screen
       name="ShareCard"
-      component={ShareCardScreen}
+      getComponent={() => ShareCardScreen}
       options={SLIDE_UP}
     />
   </>

@@ -2,5 +2,5 @@ import { SystemSearchScreen } from '@/screens/search/SystemSearchScreen';
 import { Stack } from '../stack';
 
 export const searchScreens = (
-  <Stack.Screen name="SystemSearch" component={SystemSearchScreen} />
+  <Stack.Screen name="SystemSearch" getComponent={() => SystemSearchScreen} />
 );

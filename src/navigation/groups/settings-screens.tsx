@@ -6,9 +6,12 @@ import { Stack } from '../stack';
 
 export const settingsScreens = (
   <>
-    <Stack.Screen name="Stories" component={StoriesScreen} />
-    <Stack.Screen name="Categories" component={CategoriesScreen} />
-    <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
-    <Stack.Screen name="About" component={AboutScreen} />
+    <Stack.Screen name="Stories" getComponent={() => StoriesScreen} />
+    <Stack.Screen name="Categories" getComponent={() => CategoriesScreen} />
+    <Stack.Screen
+      name="RecentlyDeleted"
+      getComponent={() => RecentlyDeletedScreen}
+    />
+    <Stack.Screen name="About" getComponent={() => AboutScreen} />
   </>
 );

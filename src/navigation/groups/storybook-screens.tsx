@@ -2,5 +2,5 @@ import { StorybookScreen } from '@/screens/storybook/StorybookScreen';
 import { Stack } from '../stack';
 
 export const storybookScreens = (
-  <Stack.Screen name="Storybook" component={StorybookScreen} />
+  <Stack.Screen name="Storybook" getComponent={() => StorybookScreen} />
 );

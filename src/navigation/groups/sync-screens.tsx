@@ -8,20 +8,23 @@ import { SLIDE_UP, Stack } from '../stack';
 export const joinServerScreen = (
   <Stack.Screen
     name="JoinServer"
-    component={JoinServerScreen}
+    getComponent={() => JoinServerScreen}
     options={SLIDE_UP}
   />
 );
 
 export const syncScreens = (
   <>
-    <Stack.Screen name="Cloud" component={CloudScreen} />
+    <Stack.Screen name="Cloud" getComponent={() => CloudScreen} />
     <Stack.Screen
       name="ConnectServer"
-      component={ConnectServerScreen}
+      getComponent={() => ConnectServerScreen}
       options={SLIDE_UP}
     />
     {joinServerScreen}
-    <Stack.Screen name="EarlierVersions" component={EarlierVersionsScreen} />
+    <Stack.Screen
+      name="EarlierVersions"
+      getComponent={() => EarlierVersionsScreen}
+    />
   </>
 );
