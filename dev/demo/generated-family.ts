@@ -57,7 +57,7 @@ export function buildGeneratedFamily(options: {
   const ids = new Set(people.map(({ id }) => id));
   const relations = generator.links
     .filter(link => ids.has(link.fromPersonId) && ids.has(link.toPersonId))
-    .map(link => ({ ...link, id: createUuid(), storyId }));
+    .map(link => ({ qualifier: null, ...link, id: createUuid(), storyId }));
   return { people, relations };
 }
 

@@ -81,6 +81,7 @@ export async function seedDevice(device: NodeDevice): Promise<void> {
     id: createUuid(),
     storyId,
     kind,
+    qualifier: null,
     fromPersonId: getId(fromPersonId),
     toPersonId: getId(toPersonId),
   }));

@@ -9,7 +9,11 @@ export type PhotoSize = keyof typeof PHOTO_SIZES;
 
 export const MAX_PHOTO_MEGABYTES = 100;
 
-export const PHOTO_DIRECTORY = 'photos';
+const checksumSchema = z.object({
+  byteCount: z.number().int().nonnegative(),
+  sha256: z.string(),
+});
+export type Checksum = z.infer<typeof checksumSchema>;
 
 /** A photo whose files are stored, before a moment or a person owns it. */
 export const importedPhotoSchema = z.object({
@@ -19,12 +23,18 @@ export const importedPhotoSchema = z.object({
   blurhash: z.string(),
   /** Of the picked file, so that a second import can recognize it. */
   sha256: z.string(),
+  /** Of the stored files. Null for a photo that format 1 stored. */
+  checksums: z
+    .object({ full: checksumSchema, thumbnail: checksumSchema })
+    .nullable(),
   /** The camera's wall-clock time, `YYYY-MM-DDTHH:MM:SS`, without a zone. */
   takenAt: z.iso.datetime({ local: true }).nullable(),
   exifLat: latitudeSchema.nullable(),
   exifLng: longitudeSchema.nullable(),
 });
 export type ImportedPhoto = z.infer<typeof importedPhotoSchema>;
+
+export type PhotoChecksums = ImportedPhoto['checksums'];
 
 export type PhotoMetadata = Pick<
   ImportedPhoto,
@@ -45,9 +55,9 @@ export type PhotoStatus = 'local' | 'downloading' | 'missing';
 
 export type DevicePhoto = Photo & { status: PhotoStatus };
 
-/** Relative to the documents directory, whose path changes when iOS updates the app. */
-export function getRelativePhotoPath(photoId: string, size: PhotoSize): string {
-  return `${PHOTO_DIRECTORY}/${photoId}.${size}.jpg`;
+/** The file's name on a device and in a backup. A UUID cannot hold a path. */
+export function getPhotoFileName(photoId: string, size: PhotoSize): string {
+  return `${photoId}.${size}.jpg`;
 }
 
 export function getPhotoDate(

@@ -14,6 +14,8 @@ export const storyNameSchema = createNameSchema(
 export const storySchema = z.object({
   id: idSchema,
   name: storyNameSchema,
+  /** False when the story tells someone else's life. */
+  isOwnLife: z.boolean(),
   createdAt: timestampSchema,
   /** Set when uncategorized moments must stay out of the system index. */
   uncategorizedUnsearchableFlag: enableWinsFlagSchema,

@@ -1,22 +1,18 @@
 import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
-import { categorySchema } from './category';
 import {
   isFlagSet,
   mergeFlags,
   UNSET_FLAG,
   type EnableWinsFlag,
 } from './enable-wins-flag';
-import { momentSchema } from './moment';
-import { personSchema, relationSchema } from './person';
-import { photoSchema } from './photo';
+import * as v2 from './formats/v2/contents';
 import {
   idSchema,
   recordVersionSchema,
   type RecordKind,
   type RecordVersion,
 } from './record';
-import { storySchema } from './story';
 
 /** The deletionCount of a tombstone that every other state of its record beats. */
 const WEAK_DELETION_COUNT = -1;
@@ -27,12 +23,12 @@ const versionSchema = recordVersionSchema.extend({
 
 export const syncRecordSchema = z
   .discriminatedUnion('kind', [
-    createRecordSchema('story', storySchema),
-    createRecordSchema('category', categorySchema),
-    createRecordSchema('moment', momentSchema),
-    createRecordSchema('person', personSchema),
-    createRecordSchema('relation', relationSchema),
-    createRecordSchema('photo', photoSchema),
+    createRecordSchema('story', v2.story),
+    createRecordSchema('category', v2.category),
+    createRecordSchema('moment', v2.moment),
+    createRecordSchema('person', v2.person),
+    createRecordSchema('relation', v2.relation),
+    createRecordSchema('photo', v2.photo),
   ])
   .refine(
     ({ id, version, content }) =>

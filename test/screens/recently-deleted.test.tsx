@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { deleteRecords } from '@/db/records';
-import { PHOTO_DIRECTORY } from '@/domain/photo';
 import { deletePerson } from '@/lib/family/delete-person';
+import { getPhotoDirectory } from '@/lib/photos/photo-files';
 import {
   addMoment,
   createTestStory,
@@ -49,7 +49,7 @@ it('puts a restored moment back on the timeline', async () => {
 it('removes the photo files on "Delete now"', async () => {
   const story = await createStoryWithDeletedMoment();
   const { fileSystem } = story;
-  const photoDirectory = `${fileSystem.documentsDirectory}/${PHOTO_DIRECTORY}`;
+  const photoDirectory = getPhotoDirectory(fileSystem);
   await openRecentlyDeleted(story);
 
   await pressButton('Delete now: Our wedding');

@@ -12,7 +12,7 @@ import {
 import type { DatePrecision, PartialDate } from '@/domain/dates';
 import type { EnableWinsFlag } from '@/domain/enable-wins-flag';
 import type { Gender, Relation } from '@/domain/person';
-import type { PhotoStatus } from '@/domain/photo';
+import type { PhotoChecksums, PhotoStatus } from '@/domain/photo';
 import type { Place } from '@/domain/place';
 import type { RecordKind } from '@/domain/record';
 import { recordColumns, versionColumns } from './columns';
@@ -20,6 +20,7 @@ import { recordColumns, versionColumns } from './columns';
 export const stories = sqliteTable('stories', {
   ...recordColumns,
   name: text().notNull(),
+  isOwnLife: integer({ mode: 'boolean' }).notNull().default(true),
   createdAt: integer().notNull(),
   uncategorizedUnsearchableFlag: text({ mode: 'json' })
     .$type<EnableWinsFlag>()
@@ -93,9 +94,14 @@ export const people = sqliteTable(
     ...recordColumns,
     storyId: text().notNull(),
     name: text().notNull(),
+    shortName: text(),
+    birthName: text(),
     gender: text().$type<Gender>(),
     birth: text({ mode: 'json' }).$type<PartialDate>(),
+    birthPlace: text(),
     death: text({ mode: 'json' }).$type<PartialDate>(),
+    isDeceased: integer({ mode: 'boolean' }).notNull().default(false),
+    note: text().notNull().default(''),
     listLabel: text(),
     isSelf: integer({ mode: 'boolean' }).notNull(),
     isPlaceholder: integer({ mode: 'boolean' }).notNull(),
@@ -113,6 +119,7 @@ export const relations = sqliteTable(
     fromPersonId: text().notNull(),
     toPersonId: text().notNull(),
     kind: text().$type<Relation['kind']>().notNull(),
+    qualifier: text().$type<Relation['qualifier']>(),
   },
   table => [index('relations_story').on(table.storyId)],
 );
@@ -128,6 +135,7 @@ export const photos = sqliteTable(
     height: integer().notNull(),
     blurhash: text().notNull(),
     sha256: text().notNull(),
+    checksums: text({ mode: 'json' }).$type<PhotoChecksums>(),
     takenAt: text(),
     exifLat: real(),
     exifLng: real(),

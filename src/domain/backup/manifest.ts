@@ -1,61 +1,22 @@
-// The schema of backup.json, which docs/backup-format.md describes.
-import { z } from 'zod';
-import { categorySchema } from '../category';
+// The newest version of backup.json, which docs/backup-format.md describes.
+import type { z } from 'zod';
 import { buildFamilyGraph, type FamilyGraph } from '../family/graph';
-import { momentSchema } from '../moment';
-import { personSchema, relationSchema } from '../person';
-import { photoSchema, type PhotoSize } from '../photo';
-import { storySchema } from '../story';
+import * as v2 from '../formats/v2/manifest';
 
 export const BACKUP_FORMAT = 'heartwood-backup';
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 export const MANIFEST_FILE_NAME = 'backup.json';
 
-const backupPhotoSchema = photoSchema.omit({
-  storyId: true,
-  ownerId: true,
-  order: true,
-});
-export type BackupPhoto = z.infer<typeof backupPhotoSchema>;
-
-const backupMomentSchema = momentSchema
-  .omit({ storyId: true, privateFlag: true })
-  .extend({ isPrivate: z.boolean(), photos: z.array(backupPhotoSchema) });
-export type BackupMoment = z.infer<typeof backupMomentSchema>;
-
-export const manifestSchema = z.object({
-  format: z.literal(BACKUP_FORMAT),
-  version: z.literal(BACKUP_VERSION),
-  exportedAt: z.iso.datetime({ offset: true }),
-  isFamilyCopy: z.boolean(),
-  story: storySchema
-    .omit({ uncategorizedUnsearchableFlag: true })
-    .extend({ isUncategorizedSearchable: z.boolean() }),
-  categories: z.array(
-    categorySchema
-      .omit({ storyId: true, unsearchableFlag: true })
-      .extend({ isSearchable: z.boolean() }),
-  ),
-  moments: z.array(backupMomentSchema),
-  people: z.array(
-    personSchema
-      .omit({ storyId: true })
-      .extend({ photos: z.array(backupPhotoSchema) }),
-  ),
-  relations: z.array(relationSchema.omit({ storyId: true })),
-});
+export const manifestSchema = v2.manifest;
 export type Manifest = z.infer<typeof manifestSchema>;
+export type BackupMoment = Manifest['moments'][number];
+export type BackupPhoto = BackupMoment['photos'][number];
 
 export interface BackupCounts {
   momentCount: number;
   privateMomentCount: number;
   personCount: number;
   photoCount: number;
-}
-
-/** The name of a photo's file in the archive. A UUID cannot hold a path. */
-export function getPhotoFileName(photoId: string, size: PhotoSize): string {
-  return `${photoId}.${size}.jpg`;
 }
 
 export function listManifestPhotos(manifest: Manifest): BackupPhoto[] {

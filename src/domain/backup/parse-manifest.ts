@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import * as v1 from '../formats/v1/manifest';
+import { upgradeManifest } from '../formats/v2/manifest';
 import { UnreadableBackupError } from './backup-error';
 import {
   BACKUP_FORMAT,
@@ -15,11 +17,14 @@ const headerSchema = z.object({
   version: z.number(),
 });
 
-/** Validates the bytes of backup.json. Throws UnreadableBackupError. */
+/** Validates the bytes of backup.json, and upgrades it to the newest version. Throws UnreadableBackupError. */
 export function parseManifest(bytes: Uint8Array): Manifest {
   const json = parseJson(bytes);
-  assertSupportedVersion(json);
-  const { data, error } = manifestSchema.safeParse(json);
+  const schema =
+    readSupportedVersion(json) === 1
+      ? v1.manifest.transform(upgradeManifest)
+      : manifestSchema;
+  const { data, error } = schema.safeParse(json);
   if (error) {
     const path = z.core.toDotPath(error.issues[0]?.path ?? []);
     throw createDamageError(`“${path}” is missing or wrong`, error.message);
@@ -37,7 +42,7 @@ function parseJson(bytes: Uint8Array): unknown {
   }
 }
 
-function assertSupportedVersion(json: unknown): void {
+function readSupportedVersion(json: unknown): number {
   const { data: header } = headerSchema.safeParse(json);
   if (!header) {
     throw new UnreadableBackupError(
@@ -51,6 +56,7 @@ function assertSupportedVersion(json: unknown): void {
       'It was made by a newer version of Heartwood. Update the app, then try again.',
     );
   }
+  return header.version;
 }
 
 function assertUniqueIds(manifest: Manifest): void {

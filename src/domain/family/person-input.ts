@@ -10,7 +10,15 @@ const DEATH_BEFORE_BIRTH_MESSAGE =
 
 /** What a caller provides to save a person. */
 export const personInputSchema = personSchema
-  .omit({ isSelf: true, isPlaceholder: true, importId: true, createdAt: true })
+  .pick({
+    id: true,
+    storyId: true,
+    name: true,
+    gender: true,
+    birth: true,
+    death: true,
+    listLabel: true,
+  })
   .extend({ portrait: importedPhotoSchema.nullable() })
   .refine(person => !isDeathBeforeBirth(person), {
     path: ['death'],
@@ -40,6 +48,11 @@ export function createPerson(
 ): Person {
   return {
     ...EMPTY_DETAILS,
+    shortName: null,
+    birthName: null,
+    birthPlace: null,
+    isDeceased: false,
+    note: '',
     isSelf: false,
     isPlaceholder: false,
     importId: null,

@@ -1,13 +1,12 @@
 import { buildManifest } from '@/domain/backup/build-manifest';
 import {
   countManifest,
-  getPhotoFileName,
   listManifestPhotos,
   type BackupCounts,
   type Manifest,
 } from '@/domain/backup/manifest';
 import { getLocalDate } from '@/domain/dates';
-import { PHOTO_DIRECTORY, type DevicePhoto } from '@/domain/photo';
+import { getPhotoFileName, type DevicePhoto } from '@/domain/photo';
 import type { Story } from '@/domain/story';
 import type { FileSystem } from '@/services/file-system';
 import type { AppServices } from '../app-services';
@@ -18,6 +17,7 @@ import { readStoryRecords } from './read-story-records';
 import { createStepOptions } from './step-options';
 import type { Verification } from './verify-archive';
 import { writeArchive, type SourceFile } from './write-archive';
+import { getPhotoDirectory } from '../photos/photo-files';
 
 export interface BackupRequest {
   story: Story;
@@ -100,7 +100,7 @@ async function listPhotoFiles(
   fileSystem: FileSystem,
   manifest: Manifest,
 ): Promise<SourceFile[]> {
-  const directory = `${fileSystem.documentsDirectory}/${PHOTO_DIRECTORY}`;
+  const directory = getPhotoDirectory(fileSystem);
   const expectedNames = new Set(
     listManifestPhotos(manifest).flatMap(({ id }) => [
       getPhotoFileName(id, 'full'),

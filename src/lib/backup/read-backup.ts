@@ -1,7 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { UnreadableBackupError } from '@/domain/backup/backup-error';
 import {
-  getPhotoFileName,
   listManifestPhotos,
   MANIFEST_FILE_NAME,
   type Manifest,
@@ -10,6 +9,7 @@ import { parseManifest } from '@/domain/backup/parse-manifest';
 import { repairManifest, type Repairs } from '@/domain/backup/repair-manifest';
 import { getErrorCode } from '@/domain/errors';
 import { CORRUPT_ARCHIVE_CODE, type ArchiveEntry } from '@/services/archiver';
+import { getPhotoFileName } from '@/domain/photo';
 import type { AppServices } from '../app-services';
 import { createWorkDirectory } from '../files/export-files';
 import { assertManifestSize, validateEntries } from './archive-rules';

@@ -3,6 +3,7 @@ import { deleteRecords, insertRecords } from '@/db/records';
 import { setActiveStory } from '@/db/repositories/stories';
 import type { StoryRecords } from '@/domain/backup/build-manifest';
 import { buildRecords, createIdMapper } from '@/domain/backup/build-records';
+import type { PhotoChecksums } from '@/domain/photo';
 import type { Story } from '@/domain/story';
 import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
@@ -33,10 +34,15 @@ export async function restoreBackup(
   const photoIds = records.photos.map(({ id }) => id);
   await recordPhotoImport(services, photoIds);
   try {
-    const storedIds = await restorePhotoFiles(services, backup, mapId, options);
+    const checksumsById = await restorePhotoFiles(
+      services,
+      backup,
+      mapId,
+      options,
+    );
     // The commit is the last step: nothing after it can fail.
     await services.database.write(async transaction => {
-      await insertStory(transaction, records, storedIds);
+      await insertStory(transaction, records, checksumsById);
       if (replacedStoryId !== null) {
         await deleteRecords(transaction, 'story', [replacedStoryId]);
       }
@@ -45,7 +51,7 @@ export async function restoreBackup(
     });
     return {
       story: records.story,
-      missingPhotoCount: records.photos.length - storedIds.size,
+      missingPhotoCount: records.photos.length - checksumsById.size,
     };
   } catch (error) {
     await deletePhotoFiles(services.fileSystem, photoIds);
@@ -57,7 +63,7 @@ export async function restoreBackup(
 async function insertStory(
   transaction: Transaction,
   records: StoryRecords,
-  storedPhotoIds: Set<string>,
+  checksumsById: Map<string, PhotoChecksums>,
 ): Promise<void> {
   await insertRecords(transaction, 'story', [records.story]);
   await insertRecords(transaction, 'category', records.categories);
@@ -69,7 +75,8 @@ async function insertStory(
     'photo',
     records.photos.map(photo => ({
       ...photo,
-      status: storedPhotoIds.has(photo.id) ? 'local' : 'missing',
+      checksums: checksumsById.get(photo.id) ?? photo.checksums,
+      status: checksumsById.has(photo.id) ? 'local' : 'missing',
     })),
   );
 }

@@ -1,13 +1,23 @@
 import type { IdMapper } from '@/domain/backup/build-records';
-import { getPhotoFileName, listManifestPhotos } from '@/domain/backup/manifest';
+import { listManifestPhotos } from '@/domain/backup/manifest';
 import { getErrorCode } from '@/domain/errors';
-import { PHOTO_DIRECTORY, type PhotoSize } from '@/domain/photo';
+import {
+  getPhotoFileName,
+  type Photo,
+  type PhotoChecksums,
+  type PhotoSize,
+} from '@/domain/photo';
 import { CORRUPT_ARCHIVE_CODE } from '@/services/archiver';
 import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
 import { createWorkDirectory } from '../files/export-files';
 import { writeThumbnail } from '../photos/import-photo';
-import { deletePhotoFiles, getPhotoPath } from '../photos/photo-files';
+import { computePhotoChecksums } from '../photos/photo-checksums';
+import {
+  getPhotoDirectory,
+  deletePhotoFiles,
+  getPhotoPath,
+} from '../photos/photo-files';
 import type { Backup } from './read-backup';
 import { createStepOptions } from './step-options';
 
@@ -19,6 +29,8 @@ export type PhotoServices = Pick<
 /** Moves one file of a photo to `targetPath`. Returns false when the backup lacks it. */
 type FileMover = (size: PhotoSize, targetPath: string) => Promise<boolean>;
 
+type StoredPhoto = Pick<Photo, 'id' | 'checksums'>;
+
 interface Extraction {
   backup: Backup;
   outputDirectory: string;
@@ -26,13 +38,13 @@ interface Extraction {
   isComplete: boolean;
 }
 
-/** Stores the photos' files under their new ids, and returns the ids that have them. */
+/** Stores the photos' files under their new ids, and returns the checksums of those that have them. */
 export async function restorePhotoFiles(
   services: PhotoServices,
   backup: Backup,
   mapId: IdMapper,
   options: TaskOptions,
-): Promise<Set<string>> {
+): Promise<Map<string, PhotoChecksums>> {
   const { archiver, fileSystem } = services;
   const photos = listManifestPhotos(backup.manifest);
   const outputDirectory = await createWorkDirectory(fileSystem);
@@ -43,45 +55,52 @@ export async function restorePhotoFiles(
         createStepOptions(options, 0, 0.7),
       ),
     );
-    await fileSystem.createDirectory(
-      `${fileSystem.documentsDirectory}/${PHOTO_DIRECTORY}`,
-    );
+    await fileSystem.createDirectory(getPhotoDirectory(fileSystem));
     const extraction = { backup, outputDirectory, isComplete };
     const { onProgress } = createStepOptions(options, 0.7, 0.95);
-    const storedIds = new Set<string>();
-    for (const [index, { id }] of photos.entries()) {
+    const checksumsById = new Map<string, PhotoChecksums>();
+    for (const [index, { id, checksums }] of photos.entries()) {
       throwIfCancelled(options.signal);
       const moveFile: FileMover = (size, targetPath) =>
         moveEntry(services, extraction, getPhotoFileName(id, size), targetPath);
-      if (await storePhoto(services, mapId(id), moveFile)) {
-        storedIds.add(mapId(id));
-      }
+      const photo = await storePhoto(
+        services,
+        { id: mapId(id), checksums },
+        moveFile,
+      );
+      if (photo) checksumsById.set(photo.id, photo.checksums);
       onProgress(index / photos.length);
     }
-    return storedIds;
+    return checksumsById;
   } finally {
     await fileSystem.deletePath(outputDirectory);
   }
 }
 
+/** Returns null when the backup has no usable file of the photo. */
 async function storePhoto(
   services: PhotoServices,
-  photoId: string,
+  photo: StoredPhoto,
   moveFile: FileMover,
-): Promise<boolean> {
+): Promise<StoredPhoto | null> {
   const { fileSystem } = services;
+  const photoId = photo.id;
   const [hasFullSize, hasThumbnail] = [
     await moveFile('full', getPhotoPath(fileSystem, photoId, 'full')),
     await moveFile('thumbnail', getPhotoPath(fileSystem, photoId, 'thumbnail')),
   ];
-  if (!hasFullSize || hasThumbnail) return hasFullSize;
+  if (!hasFullSize) return null;
+  if (hasThumbnail) return photo;
   try {
     await writeThumbnail(services, photoId);
-    return true;
+    return {
+      ...photo,
+      checksums: await computePhotoChecksums(fileSystem, photoId),
+    };
   } catch (error) {
     if (getErrorCode(error) !== 'EDECODE') throw error;
     await deletePhotoFiles(fileSystem, [photoId]);
-    return false;
+    return null;
   }
 }
 

@@ -77,7 +77,12 @@ async function writePlacement(
   await insertRecords(
     transaction,
     'relation',
-    addedLinks.map(link => ({ ...link, id: createUuid(), storyId })),
+    addedLinks.map(link => ({
+      qualifier: null,
+      ...link,
+      id: createUuid(),
+      storyId,
+    })),
   );
 
   // A filled-in placeholder is purged at once, so Recently deleted never lists it.

@@ -63,6 +63,7 @@ export function importGedcom(
       transaction,
       'relation',
       preview.plan.relations.map(link => ({
+        qualifier: null,
         ...link,
         id: createUuid(),
         storyId,

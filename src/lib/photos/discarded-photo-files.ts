@@ -10,9 +10,9 @@ import {
 } from '@/db/repositories/file-deletions';
 import { filterStoredPhotoIds } from '@/db/repositories/photos';
 import { filterPurgedIds } from '@/db/repositories/tombstones';
-import { PHOTO_DIRECTORY } from '@/domain/photo';
 import type { FileInfo, FileSystem } from '@/services/file-system';
 import type { AppServices } from '../app-services';
+import { getPhotoDirectory } from './photo-files';
 
 /** An import that has neither a row nor a draft after this time is abandoned. */
 const IMPORT_TIMEOUT_MS = millisecondsInDay;
@@ -61,7 +61,7 @@ export async function deleteDiscardedPhotoFiles({
 export async function listPhotoFiles(
   fileSystem: FileSystem,
 ): Promise<PhotoFile[]> {
-  const directory = `${fileSystem.documentsDirectory}/${PHOTO_DIRECTORY}`;
+  const directory = getPhotoDirectory(fileSystem);
   const files = await fileSystem.listDirectory(directory);
   return files.map(file => ({
     ...file,

@@ -1,15 +1,16 @@
 import { v4 as createUuid } from 'uuid';
 import { getErrorCode } from '@/domain/errors';
-import {
-  PHOTO_DIRECTORY,
-  PHOTO_SIZES,
-  type ImportedPhoto,
-} from '@/domain/photo';
+import { PHOTO_SIZES, type ImportedPhoto } from '@/domain/photo';
 import type { PickedPhoto } from '@/services/photos';
 import type { AppServices } from '../app-services';
 import { recordPhotoImport } from './discarded-photo-files';
+import { computePhotoChecksums } from './photo-checksums';
 import { NotAnImageError } from './photo-errors';
-import { deletePhotoFiles, getPhotoPath } from './photo-files';
+import {
+  getPhotoDirectory,
+  deletePhotoFiles,
+  getPhotoPath,
+} from './photo-files';
 import { readPhotoMetadata } from './read-photo-metadata';
 
 type ImportServices = Pick<
@@ -30,9 +31,7 @@ export async function importPhoto(
 
   await recordPhotoImport(services, [id]);
   try {
-    await fileSystem.createDirectory(
-      `${fileSystem.documentsDirectory}/${PHOTO_DIRECTORY}`,
-    );
+    await fileSystem.createDirectory(getPhotoDirectory(fileSystem));
     const size = await imageProcessor.resizeImage({
       sourcePath,
       outputPath: fullPath,
@@ -42,7 +41,8 @@ export async function importPhoto(
     await writeThumbnail(services, id);
     const blurhash = await imageProcessor.encodeBlurhash(thumbnailPath);
     const sha256 = await fileSystem.computeSha256(sourcePath);
-    return { id, ...size, ...metadata, blurhash, sha256 };
+    const checksums = await computePhotoChecksums(fileSystem, id);
+    return { id, ...size, ...metadata, blurhash, sha256, checksums };
   } catch (error) {
     await deletePhotoFiles(fileSystem, [id]);
     throw getErrorCode(error) === 'EDECODE'

@@ -1,12 +1,17 @@
-import { getRelativePhotoPath, type PhotoSize } from '@/domain/photo';
+import { getPhotoFileName, type PhotoSize } from '@/domain/photo';
 import type { FileSystem } from '@/services/file-system';
+
+/** No path is stored, because the documents directory moves when iOS updates the app. */
+export function getPhotoDirectory(fileSystem: FileSystem): string {
+  return `${fileSystem.documentsDirectory}/photos`;
+}
 
 export function getPhotoPath(
   fileSystem: FileSystem,
   photoId: string,
   size: PhotoSize,
 ): string {
-  return `${fileSystem.documentsDirectory}/${getRelativePhotoPath(photoId, size)}`;
+  return `${getPhotoDirectory(fileSystem)}/${getPhotoFileName(photoId, size)}`;
 }
 
 export function getPhotoUri(

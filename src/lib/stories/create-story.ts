@@ -24,6 +24,7 @@ export function createStory(
     const story: Story = {
       id: createUuid(),
       name: storyNameSchema.parse(name),
+      isOwnLife: true,
       createdAt: transaction.clock.getTime(),
       uncategorizedUnsearchableFlag: UNSET_FLAG,
       answeredPromptIds: [],

@@ -9,11 +9,7 @@ import {
 import { formatDecadeAges } from '@/domain/family/ages';
 import { buildFamilyGraph, type FamilyGraph } from '@/domain/family/graph';
 import type { MomentDetails } from '@/domain/moment';
-import {
-  getRelativePhotoPath,
-  PHOTO_DIRECTORY,
-  type DevicePhoto,
-} from '@/domain/photo';
+import { getPhotoFileName, type DevicePhoto } from '@/domain/photo';
 import { getPlaceLabel } from '@/domain/place';
 import type { SharingOptions } from '@/domain/shareable-story';
 import type { Story } from '@/domain/story';
@@ -22,7 +18,7 @@ import { joinDetails } from '@/domain/text';
 import type { FileSystem } from '@/services/file-system';
 import type { AppServices } from '../app-services';
 import type { TaskOptions } from '../cancellation';
-import { getPhotoPath } from '../photos/photo-files';
+import { getPhotoDirectory, getPhotoPath } from '../photos/photo-files';
 import { listShareableMoments, readShareableFamily } from '../shareable-story';
 import type { BookPhoto } from './layout/page';
 import { runInSlices, type Steps } from './time-slicing';
@@ -104,14 +100,10 @@ type FindPhoto = (photo: DevicePhoto) => BookPhoto | null;
 
 /** Only a full-size file is printed: a thumbnail would be blurred on paper. */
 async function createPhotoFinder(fileSystem: FileSystem): Promise<FindPhoto> {
-  const entries = await fileSystem.listDirectory(
-    `${fileSystem.documentsDirectory}/${PHOTO_DIRECTORY}`,
-  );
-  const storedPaths = new Set(
-    entries.map(({ name }) => `${PHOTO_DIRECTORY}/${name}`),
-  );
+  const entries = await fileSystem.listDirectory(getPhotoDirectory(fileSystem));
+  const fileNames = new Set(entries.map(({ name }) => name));
   return ({ id, width, height }) =>
-    storedPaths.has(getRelativePhotoPath(id, 'full'))
+    fileNames.has(getPhotoFileName(id, 'full'))
       ? { path: getPhotoPath(fileSystem, id, 'full'), width, height }
       : null;
 }

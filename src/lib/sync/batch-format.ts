@@ -1,6 +1,8 @@
 import { chunk, uniqBy } from 'es-toolkit';
 import { Gunzip, gzipSync, strFromU8, strToU8 } from 'fflate';
 import { z } from 'zod';
+import { ADDED_FIELDS } from '@/domain/formats/v2/contents';
+import { RECORD_KINDS } from '@/domain/record';
 import { syncRecordSchema, type SyncRecord } from '@/domain/sync-record';
 import { yieldToEventLoop } from '../cancellation';
 import { concatBytes } from '../bytes';
@@ -8,7 +10,7 @@ import { CloudError } from './cloud-error';
 
 export const MAX_RECORDS_PER_BATCH = 1000;
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 /** About twice the JSON of a full batch of the longest moments. */
 const MAX_JSON_BYTE_COUNT = 32 * 1024 * 1024;
 /** DEFLATE expands at most 1,032 times, so one step yields at most 17 MB. */
@@ -44,11 +46,28 @@ export async function decodeBatch(bytes: Uint8Array): Promise<SyncRecord[]> {
         `formatVersion ${formatVersion} is newer than the supported ${FORMAT_VERSION}`,
       );
     }
-    return await validateRecords(bodySchema.parse(json).records);
+    const { records } = bodySchema.parse(json);
+    return await validateRecords(
+      formatVersion === 1 ? records.map(upgradeRecord) : records,
+    );
   } catch (error) {
     if (error instanceof CloudError) throw error;
     throw new CloudError('unreadable', `batch is malformed: ${String(error)}`);
   }
+}
+
+function upgradeRecord(value: unknown): unknown {
+  const record = z
+    .looseObject({
+      kind: z.enum(RECORD_KINDS),
+      content: z.looseObject({}).nullable(),
+    })
+    .parse(value);
+  const { kind, content } = record;
+  return {
+    ...record,
+    content: content && { ...content, ...ADDED_FIELDS[kind] },
+  };
 }
 
 function inflateWithinLimit(bytes: Uint8Array): Uint8Array {

@@ -1,6 +1,6 @@
 import type { TransferablePhoto } from '@/db/repositories/photo-transfers';
 import {
-  getRelativePhotoPath,
+  getPhotoFileName,
   type PhotoSize,
   type PhotoStatus,
 } from '@/domain/photo';
@@ -34,7 +34,7 @@ export function planPhotoTransfers(
   for (const size of TRANSFER_ORDER) {
     for (const photo of photos) {
       const key = getPhotoKey(photo, size);
-      const isLocal = localPaths.has(getRelativePhotoPath(photo.id, size));
+      const isLocal = localPaths.has(getPhotoFileName(photo.id, size));
       if (isLocal === cloudKeys.has(key)) continue;
       (isLocal ? uploads : downloads).push({ photo, size, key });
     }
@@ -48,7 +48,7 @@ export function computePhotoStatus(
   time: number,
 ): PhotoStatus {
   const absentSizes = TRANSFER_ORDER.filter(
-    size => !localPaths.has(getRelativePhotoPath(photo.id, size)),
+    size => !localPaths.has(getPhotoFileName(photo.id, size)),
   );
   if (absentSizes.length === 0) return 'local';
   if (absentSizes.some(size => cloudKeys.has(getPhotoKey(photo, size)))) {

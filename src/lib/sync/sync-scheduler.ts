@@ -6,7 +6,7 @@ import {
   SYNCED_TABLES,
 } from '@/db/repositories/batch-keys';
 import { writeSetting } from '@/db/repositories/settings';
-import { getRelativePhotoPath, type PhotoSize } from '@/domain/photo';
+import { getPhotoFileName, type PhotoSize } from '@/domain/photo';
 import type { AppServices } from '../app-services';
 import { CancelledError } from '../cancellation';
 import { LAST_SYNC_AT, type CloudServices } from '../cloud/cloud-config';
@@ -48,7 +48,7 @@ export class SyncScheduler {
 
   /** Whether a pass has downloaded this file since launch. */
   isPhotoDownloaded(photoId: string, size: PhotoSize): boolean {
-    return this.downloadedPhotoPaths.has(getRelativePhotoPath(photoId, size));
+    return this.downloadedPhotoPaths.has(getPhotoFileName(photoId, size));
   }
 
   /** Calls `listener` after each status and each downloaded photo file. Returns the function that unsubscribes. */
@@ -144,7 +144,7 @@ export class SyncScheduler {
         if (!signal.aborted) this.setStatus({ state: 'syncing', progress });
       },
       onPhotoDownloaded: (photoId, size) => {
-        this.downloadedPhotoPaths.add(getRelativePhotoPath(photoId, size));
+        this.downloadedPhotoPaths.add(getPhotoFileName(photoId, size));
         this.notifyListeners();
       },
       shouldYield: () => this.hasQueuedPass(),

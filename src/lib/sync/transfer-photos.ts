@@ -6,12 +6,8 @@ import {
   type TransferablePhoto,
 } from '@/db/repositories/photo-transfers';
 import { listPurgedIds } from '@/db/repositories/tombstones';
-import {
-  getRelativePhotoPath,
-  PHOTO_DIRECTORY,
-  type PhotoStatus,
-} from '@/domain/photo';
-import { getPhotoPath } from '../photos/photo-files';
+import { getPhotoFileName, type PhotoStatus } from '@/domain/photo';
+import { getPhotoDirectory, getPhotoPath } from '../photos/photo-files';
 import { CloudError } from './cloud-error';
 import { isPurgedPhotoKey, PHOTO_PREFIX } from './object-keys';
 import {
@@ -50,10 +46,10 @@ async function readInventory({
   session,
 }: SyncContext): Promise<PhotoInventory> {
   const cloudKeys = await session.listKeys(PHOTO_PREFIX);
-  const directory = `${fileSystem.documentsDirectory}/${PHOTO_DIRECTORY}`;
+  const directory = getPhotoDirectory(fileSystem);
   await fileSystem.createDirectory(directory);
   const files = await fileSystem.listDirectory(directory);
-  const paths = files.map(({ name }) => `${PHOTO_DIRECTORY}/${name}`);
+  const paths = files.map(({ name }) => name);
   return { cloudKeys, localPaths: new Set(paths) };
 }
 
@@ -117,7 +113,7 @@ async function downloadPhoto(
     temporaryPath,
     getPhotoPath(fileSystem, photo.id, size),
   );
-  inventory.localPaths.add(getRelativePhotoPath(photo.id, size));
+  inventory.localPaths.add(getPhotoFileName(photo.id, size));
   onPhotoDownloaded?.(photo.id, size);
 }
 

@@ -200,6 +200,7 @@ describe('what sync can leave behind', () => {
       relations.push({
         id: randomUUID(),
         kind: 'parent',
+        qualifier: null,
         fromPersonId: relations[0].toPersonId,
         toPersonId: relations[0].fromPersonId,
       }),

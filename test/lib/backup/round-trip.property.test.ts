@@ -4,8 +4,7 @@ import fc from 'fast-check';
 import { insertRecords } from '@/db/records';
 import { setActiveStory } from '@/db/repositories/stories';
 import { UNSET_FLAG, updateFlag } from '@/domain/enable-wins-flag';
-import { PHOTO_DIRECTORY } from '@/domain/photo';
-import { getPhotoPath } from '@/lib/photos/photo-files';
+import { getPhotoDirectory, getPhotoPath } from '@/lib/photos/photo-files';
 import {
   backUpStory,
   readActiveRecords,
@@ -57,6 +56,7 @@ const photos = fc.array(
 const storyPlan = record({
   story: record({
     name,
+    isOwnLife: fc.boolean(),
     createdAt,
     uncategorizedUnsearchableFlag: flag,
     answeredPromptIds: fc.array(fc.string()),
@@ -72,6 +72,11 @@ const storyPlan = record({
   people: fc.array(
     record({
       name,
+      shortName: fc.option(name),
+      birthName: fc.option(name),
+      birthPlace: fc.option(name),
+      isDeceased: fc.boolean(),
+      note: text,
       gender: fc.constantFrom('female', 'male', null),
       birth: partialDate,
       death: partialDate,
@@ -87,6 +92,7 @@ const storyPlan = record({
   relations: fc.array(
     record({
       kind: fc.constantFrom('parent', 'partner'),
+      qualifier: fc.constantFrom('adoptive', 'married', 'former', null),
       fromIndex: fc.nat(),
       toIndex: fc.nat(),
     }),
@@ -145,7 +151,7 @@ async function insertStory(services: TestServices, plan: StoryPlan) {
     })),
   );
 
-  await fileSystem.createDirectory(`/documents/${PHOTO_DIRECTORY}`);
+  await fileSystem.createDirectory(getPhotoDirectory(fileSystem));
   for (const { id, bytes } of allPhotos.filter(photo => photo.bytes)) {
     for (const size of ['full', 'thumbnail'] as const) {
       await fileSystem.writeBytes(getPhotoPath(fileSystem, id, size), bytes);

@@ -1,9 +1,5 @@
 import { groupBy, keyBy, sortBy } from 'es-toolkit';
-import {
-  buildManifestGraph,
-  getPhotoFileName,
-  type Manifest,
-} from '@/domain/backup/manifest';
+import { buildManifestGraph, type Manifest } from '@/domain/backup/manifest';
 import { computeGenerations } from '@/domain/family/generations';
 import {
   compareByBirth,
@@ -12,6 +8,7 @@ import {
 } from '@/domain/family/graph';
 import { formatLifespan, getInitial } from '@/domain/family/person-text';
 import { joinDetails, joinWithAnd } from '@/domain/text';
+import { getPhotoFileName } from '@/domain/photo';
 import { html, type Markup } from './markup';
 
 /** Lists the family a generation at a time, oldest first. Returns null when there is nobody to list. */

@@ -1,12 +1,12 @@
 import { keyBy } from 'es-toolkit';
 import {
-  getPhotoFileName,
   type BackupMoment,
   type BackupPhoto,
   type Manifest,
 } from '@/domain/backup/manifest';
 import { formatMomentDate } from '@/domain/dates';
 import { joinDetails, joinWithAnd } from '@/domain/text';
+import { getPhotoFileName } from '@/domain/photo';
 import { html, type Markup } from './markup';
 
 export function createMomentRenderer(

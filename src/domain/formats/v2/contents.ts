@@ -1,0 +1,46 @@
+// A stored format holds no form limit, so raising one cannot make another phone reject a record.
+import { z } from 'zod';
+import * as v1 from '../v1/contents';
+
+const checksum = z.object({
+  byteCount: z.number().int().nonnegative(),
+  sha256: z.string(),
+});
+
+export const story = v1.story.extend({ isOwnLife: z.boolean() });
+
+export const category = v1.category;
+
+export const moment = v1.moment;
+
+export const person = v1.person.extend({
+  shortName: z.string().nullable(),
+  birthName: z.string().nullable(),
+  birthPlace: z.string().nullable(),
+  isDeceased: z.boolean(),
+  note: z.string(),
+});
+
+export const relation = v1.relation.extend({
+  qualifier: z.enum(['adoptive', 'married', 'former']).nullable(),
+});
+
+export const photo = v1.photo.extend({
+  checksums: z.object({ full: checksum, thumbnail: checksum }).nullable(),
+});
+
+/** What a format 1 record gains. The database migration gives its rows the same values. */
+export const ADDED_FIELDS = {
+  story: { isOwnLife: true },
+  category: {},
+  moment: {},
+  person: {
+    shortName: null,
+    birthName: null,
+    birthPlace: null,
+    isDeceased: false,
+    note: '',
+  },
+  relation: { qualifier: null },
+  photo: { checksums: null },
+};

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import * as v1 from '../v1/manifest';
+import {
+  ADDED_FIELDS,
+  moment,
+  person,
+  photo,
+  relation,
+  story,
+} from './contents';
+
+const photos = z.array(
+  photo.omit({ storyId: true, ownerId: true, order: true }),
+);
+
+export const manifest = v1.manifest.extend({
+  version: z.literal(2),
+  story: story
+    .omit({ uncategorizedUnsearchableFlag: true })
+    .extend({ isUncategorizedSearchable: z.boolean() }),
+  moments: z.array(
+    moment
+      .omit({ storyId: true, privateFlag: true })
+      .extend({ isPrivate: z.boolean(), photos }),
+  ),
+  people: z.array(person.omit({ storyId: true }).extend({ photos })),
+  relations: z.array(relation.omit({ storyId: true })),
+});
+
+type PreviousManifest = z.infer<typeof v1.manifest>;
+
+export function upgradeManifest(
+  previous: PreviousManifest,
+): z.infer<typeof manifest> {
+  return {
+    ...previous,
+    version: 2,
+    story: { ...previous.story, ...ADDED_FIELDS.story },
+    moments: previous.moments.map(item => ({
+      ...item,
+      ...ADDED_FIELDS.moment,
+      photos: upgradePhotos(item.photos),
+    })),
+    people: previous.people.map(item => ({
+      ...item,
+      ...ADDED_FIELDS.person,
+      photos: upgradePhotos(item.photos),
+    })),
+    relations: previous.relations.map(item => ({
+      ...item,
+      ...ADDED_FIELDS.relation,
+    })),
+  };
+}
+
+function upgradePhotos(
+  previous: PreviousManifest['moments'][number]['photos'],
+): z.infer<typeof photos> {
+  return previous.map(item => ({ ...item, ...ADDED_FIELDS.photo }));
+}
