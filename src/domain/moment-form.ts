@@ -6,17 +6,19 @@ import {
   parseDateInput,
   toDateInput,
 } from './date-input';
+import { UNSET_FLAG } from './enable-wins-flag';
 import { isPrivate, momentSchema, type MomentDetails } from './moment';
-import {
-  editBaseSchema,
-  momentInputSchema,
-  type MomentInput,
-} from './moment-input';
-import { getPhotoDate, importedPhotoSchema } from './photo';
+import { momentInputSchema, type MomentInput } from './moment-input';
+import { importedPhotoSchema } from './photo';
+import { placeSchema } from './place';
 import type { Prompt } from './prompts/prompts';
 
-/** The editor's values at any point, valid or not. A draft stores exactly this. */
-export const momentFormSchema = momentSchema
+/** A name added under "Who was there". Saving the moment creates the person. */
+const newPersonSchema = z.object({ id: z.string(), name: z.string() });
+export type NewPerson = z.infer<typeof newPersonSchema>;
+
+/** The editor's values at any point, valid or not. */
+const momentFormSchema = momentSchema
   .pick({
     id: true,
     storyId: true,
@@ -25,17 +27,22 @@ export const momentFormSchema = momentSchema
     place: true,
     categoryId: true,
     personIds: true,
+    privateFlag: true,
   })
   .extend({
     title: z.string(),
     text: z.string(),
     startDate: dateInputSchema,
     endDate: dateInputSchema.nullable(),
-    /** Until it is true, a photo's date may fill the moment's. */
-    isDateSetByUser: z.boolean(),
+    /** What a photo filled during this edit follows that photo until the user changes it. */
+    isDateFromPhoto: z.boolean(),
+    isPlaceFromPhoto: z.boolean(),
+    /** The place with coordinates that the user is typing over. */
+    pinnedPlace: placeSchema.nullable(),
+    newPeople: z.array(newPersonSchema),
+    /** The switch. `privateFlag` stays as it was read. */
     isPrivate: z.boolean(),
     photos: z.array(importedPhotoSchema),
-    editBase: editBaseSchema.optional(),
     /** The question that this moment answers. */
     prompt: z.object({ id: z.string(), question: z.string() }).optional(),
   });
@@ -68,6 +75,13 @@ export const validMomentFormSchema = momentFormSchema.transform(
   },
 );
 
+const INITIAL_EDIT_STATE = {
+  isDateFromPhoto: false,
+  isPlaceFromPhoto: false,
+  pinnedPlace: null,
+  newPeople: [],
+};
+
 /** What a new moment starts with. */
 export interface MomentPreset {
   prompt?: Prompt;
@@ -89,35 +103,23 @@ export function createEmptyMomentForm(
     endDate: null,
     precision: 'year',
     isApproximate: false,
-    isDateSetByUser: false,
     place: null,
     categoryId: categoryId ?? null,
     personIds: prompt?.personId ? [prompt.personId] : [],
+    privateFlag: UNSET_FLAG,
     isPrivate: false,
     photos: [],
+    ...INITIAL_EDIT_STATE,
   };
 }
 
 export function toMomentForm(moment: MomentDetails): MomentForm {
-  const { startDate, endDate, precision, privateFlag, photos } = moment;
+  const { startDate, endDate, precision } = moment;
   return momentFormSchema.parse({
     ...moment,
     startDate: toDateInput(startDate, precision),
     endDate: endDate === null ? null : toDateInput(endDate, precision),
-    isDateSetByUser: true,
     isPrivate: isPrivate(moment),
-    editBase: { privateFlag, photoIds: photos.map(({ id }) => id) },
+    ...INITIAL_EDIT_STATE,
   });
-}
-
-/** Returns the date that the photos give the form, or null when the user has set one. */
-export function getDateFromPhotos(
-  form: MomentForm,
-): Pick<MomentForm, 'startDate' | 'precision'> | null {
-  if (form.isDateSetByUser && !isDateInputEmpty(form.startDate)) return null;
-  const date = form.photos.map(getPhotoDate).find(Boolean);
-  if (date) return { startDate: toDateInput(date, 'day'), precision: 'day' };
-  return form.isDateSetByUser
-    ? null
-    : { startDate: EMPTY_DATE_INPUT, precision: 'year' };
 }

@@ -2,19 +2,12 @@ import { z } from 'zod';
 import { momentSchema } from './moment';
 import { importedPhotoSchema } from './photo';
 
-/** What an edit began from, so that saving it keeps what another device added since. */
-export const editBaseSchema = z.object({
-  privateFlag: momentSchema.shape.privateFlag,
-  photoIds: z.array(z.string()),
-});
-
 /** What a caller provides to save a moment. Its id makes a repeated save harmless. */
 export const momentInputSchema = momentSchema
   .omit({ privateFlag: true, createdAt: true })
   .extend({
     isPrivate: z.boolean(),
     photos: z.array(importedPhotoSchema),
-    editBase: editBaseSchema.optional(),
   })
   .refine(
     ({ startDate, endDate }) => endDate === null || endDate >= startDate,

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readDraftForms } from '@/lib/moments/drafts';
+import { simulateAppState } from '../support/app-state';
 import {
   addMoment,
   buildJpeg,
@@ -87,6 +88,43 @@ describe('saving', () => {
 
     expect(await screen.findByText(/^Keep this to 2,000/)).toBeOnTheScreen();
   });
+
+  it('says why Save did nothing, wherever the form is scrolled to', async () => {
+    await openNewMoment(await createTestStory());
+    await typeText('What happened', 'a'.repeat(2100));
+    await typeText('When year', '1962');
+
+    await pressButton('Save');
+
+    expect(
+      await screen.findByText(/^Not saved yet. Keep this to 2,000/),
+    ).toBeOnTheScreen();
+  });
+
+  it('saves nothing when the user corrects an implausible year', async () => {
+    const story = await createTestStory();
+    await openNewMoment(story);
+    await typeText('When year', '2962');
+
+    await pressButton('Save');
+    await pressButton('Change the date');
+
+    expect(await readMoments(story)).toEqual([]);
+  });
+
+  it('saves an implausible year that the user confirms', async () => {
+    const story = await createTestStory();
+    await openNewMoment(story);
+    await typeText('When year', '0196');
+
+    await pressButton('Save');
+    await pressButton('Yes, save it');
+    await screen.findByRole('button', { name: 'Edit' });
+
+    expect(await readMoments(story)).toMatchObject([
+      { startDate: '0196-01-01' },
+    ]);
+  });
 });
 
 describe('drafts', () => {
@@ -100,6 +138,23 @@ describe('drafts', () => {
     await pressButton('Carry on writing');
 
     expect(await screen.findByDisplayValue('First bicycle')).toBeOnTheScreen();
+  });
+
+  it('stores a change in the background without a timer', async () => {
+    const setAppState = simulateAppState();
+    const story = await createTestStory();
+    await openNewMoment(story);
+    await setAppState('background');
+    const titleInput = screen.getByLabelText('Title');
+
+    fireEvent.changeText(titleInput, 'First bike');
+    fireEvent.changeText(titleInput, 'First tricycle');
+    await act(() => new Promise(setImmediate));
+
+    expect(await readDrafts(story)).toMatchObject([
+      { title: 'First tricycle' },
+    ]);
+    await setAppState('active');
   });
 
   it('leaves no draft after a save', async () => {
@@ -190,6 +245,22 @@ describe('photos', () => {
     expect(screen.getByLabelText('When year')).toHaveDisplayValue('');
   });
 
+  it('clears that date after a tap on Year too', async () => {
+    const story = await createTestStory();
+    await openNewMoment(story);
+    await pickPhoto(
+      story,
+      await act(() => buildJpeg({ takenAt: '2020:01:05 10:00:00' })),
+    );
+    await screen.findByDisplayValue('2020');
+    await press('radio', 'Year');
+
+    await pressButton('Photo 1');
+    await pressButton('Remove');
+
+    expect(screen.getByLabelText('When year')).toHaveDisplayValue('');
+  });
+
   it('says that a file is not a picture', async () => {
     const story = await createTestStory();
     await openNewMoment(story);
@@ -253,17 +324,36 @@ it('saves the Private switch', async () => {
   expect(screen.getByText('Private')).toBeOnTheScreen();
 });
 
-it('returns to the timeline when an edited moment is deleted', async () => {
-  const story = await createTestStory();
-  await addMoment(story, { title: 'The regatta' });
-  await renderApp(story);
-  await pressButton(/^The regatta/);
-  await pressButton('Edit');
-  await typeText('Title', 'The last regatta');
+describe('deleting a moment with unsaved typing', () => {
+  async function editAndDelete() {
+    const story = await createTestStory();
+    await addMoment(story, { title: 'The regatta' });
+    await renderApp(story);
+    await pressButton(/^The regatta/);
+    await pressButton('Edit');
+    await typeText('Title', 'The last regatta');
+    await pressButton('Delete this moment');
+    await pressButton('Delete');
+    return story;
+  }
 
-  await pressButton('Delete this moment');
-  await pressButton('Delete');
+  it('returns to the timeline, and offers no draft', async () => {
+    const story = await editAndDelete();
 
-  expect(await screen.findByText('Add your first moment')).toBeOnTheScreen();
-  expect(await readDrafts(story)).toEqual([]);
+    expect(await screen.findByText('Add your first moment')).toBeOnTheScreen();
+    expect(await readDrafts(story)).toEqual([]);
+  });
+
+  it('brings the typing back on Undo, through the moment’s card and page', async () => {
+    await editAndDelete();
+
+    await pressButton('Undo');
+    await pressButton(/^The regatta.*Unsaved changes$/);
+    await screen.findByText('You have unsaved changes');
+    await pressButton('Carry on writing');
+
+    expect(
+      await screen.findByDisplayValue('The last regatta'),
+    ).toBeOnTheScreen();
+  });
 });

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { countPeople } from '@/db/repositories/people';
 import { deletePerson } from '@/lib/family/delete-person';
 import { addMoment, createTestStory, readMoment } from '../support/factories';
 import {
@@ -40,6 +41,24 @@ describe('people in moments', () => {
     expect(
       await screen.findByRole('checkbox', { name: 'Mrs Patel', checked: true }),
     ).toBeOnTheScreen();
+  });
+
+  it('leaves no new person behind when the changes are discarded', async () => {
+    const story = await createTestStory();
+    await addMoment(story);
+    await renderApp(story);
+    await openWhoWasThere();
+    await typeText('Search by name', 'Mrs Patel');
+    await pressButton('Add “Mrs Patel”');
+    await pressButton('Done');
+    await pressButton('Cancel');
+    await pressButton('Discard changes');
+    await findButton('Edit');
+    expect(
+      await story.database.read(connection =>
+        countPeople(connection, story.storyId),
+      ),
+    ).toBe(0);
   });
 
   it('opens a person’s sheet from their chip', async () => {

@@ -19,8 +19,9 @@ async function openEditor(place: Place | null = null) {
   return story;
 }
 
-async function saveAndReadPlace(story: TestStory) {
+async function saveAndReadPlace(story: TestStory, answer?: string) {
   await pressButton('Save');
+  if (answer) await pressButton(answer);
   await waitFor(() => expect(screen.queryByLabelText('Place')).toBeNull());
   const [moment] = await readMoments(story);
   return moment.place;
@@ -88,14 +89,26 @@ it('keeps the typed text without coordinates when offline', async () => {
   });
 });
 
-it('drops the coordinates when another place is typed', async () => {
+it('keeps the pin when a word is added to the name', async () => {
+  const story = await openEditor(WHITBY);
+  const label = `Harbour, ${WHITBY.label}`;
+
+  await typeText('Place', label);
+
+  expect(await saveAndReadPlace(story)).toEqual({ ...WHITBY, label });
+});
+
+it.each([
+  ['Yes, remove the pin', null],
+  ['No, keep the pin', WHITBY.lat],
+])('follows "%s" when another name is typed', async (answer, lat) => {
   const story = await openEditor(WHITBY);
 
   await typeText('Place', 'York');
 
-  expect(await saveAndReadPlace(story)).toMatchObject({
+  expect(await saveAndReadPlace(story, answer)).toMatchObject({
     label: 'York',
-    lat: null,
+    lat,
   });
 });
 
@@ -155,4 +168,33 @@ it('keeps a saved place when a photo is removed', async () => {
   await pressButton('Remove');
 
   expect(await saveAndReadPlace(story)).toEqual(place);
+});
+
+it('stops saying "From your photo" once that photo is removed', async () => {
+  const story = await openEditor();
+  await addLisbonPhoto(story);
+  await screen.findByText('From your photo');
+  await saveAndReadPlace(story);
+  await pressButton(/^Edit/);
+
+  await pressButton('Photo 1');
+  await pressButton('Remove');
+
+  expect(screen.queryByText('From your photo')).toBeNull();
+});
+
+it('clears the place that a removed photo filled before a restart', async () => {
+  const story = await openEditor();
+  await addLisbonPhoto(story);
+  await screen.findByText('From your photo');
+  screen.unmount();
+  await renderApp(story);
+  await pressButton('Carry on writing');
+
+  await pressButton('Photo 1');
+  await pressButton('Remove');
+
+  await waitFor(() =>
+    expect(screen.getByLabelText('Place')).toHaveDisplayValue(''),
+  );
 });

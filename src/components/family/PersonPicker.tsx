@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { buildFamilyGraph } from '@/domain/family/graph';
 import {
   formatEntryDetails,
   listPersonEntries,
@@ -20,6 +21,8 @@ const MAX_ROW_COUNT = 40;
 
 interface PersonPickerProps {
   family: FamilyDetails;
+  /** Listed with the family, although they have no record yet. */
+  unsavedPeople?: Person[];
   role: 'radio' | 'checkbox';
   selectedIds: string[];
   excludedId?: string;
@@ -38,10 +41,11 @@ export function PersonPicker(props: PersonPickerProps): ReactNode {
   const [query, setQuery] = useState('');
   // Rows keep their position while the selection changes.
   const [initialIds] = useState(selectedIds);
+  const unsavedGraph = buildFamilyGraph(props.unsavedPeople ?? [], []);
   const entries = partition(
-    listPersonEntries(family.graph, family.kinships).filter(
-      ({ person }) => person.id !== excludedId,
-    ),
+    [unsavedGraph, family.graph]
+      .flatMap(graph => listPersonEntries(graph, family.kinships))
+      .filter(({ person }) => person.id !== excludedId),
     ({ person }) => initialIds.includes(person.id),
   ).flat();
   const matches = filterEntries(entries, query);

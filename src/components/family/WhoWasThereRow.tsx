@@ -7,7 +7,7 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import type { MomentForm } from '@/domain/moment-form';
 import { useFamily } from '@/hooks/family/use-family';
-import { useAddNamedPerson } from '@/hooks/family/use-person-actions';
+import { useNewPeople, type NewPeople } from '@/hooks/moments/use-new-people';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
@@ -21,6 +21,7 @@ export function WhoWasThereRow(): ReactNode {
   const { field } = useController<MomentForm, 'personIds'>({
     name: 'personIds',
   });
+  const newPeopleField = useNewPeople();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -30,7 +31,10 @@ export function WhoWasThereRow(): ReactNode {
         onPress={() => setIsOpen(true)}
         trailing={
           <View className="flex-row items-center gap-1">
-            <AvatarStack personIds={field.value} />
+            <AvatarStack
+              personIds={field.value}
+              unsavedPeople={newPeopleField.newPeople}
+            />
             <Icon icon={ChevronRight} size={18} color="mutedForeground" />
           </View>
         }
@@ -42,6 +46,7 @@ export function WhoWasThereRow(): ReactNode {
         hasCloseButton={false}
       >
         <WhoWasTherePicker
+          {...newPeopleField}
           personIds={field.value}
           onChange={field.onChange}
           onDone={() => setIsOpen(false)}
@@ -56,28 +61,24 @@ function WhoWasTherePicker({
   personIds,
   onChange,
   onDone,
-}: {
+  newPeople,
+  addPerson,
+}: NewPeople & {
   personIds: string[];
   onChange: (personIds: string[]) => void;
   onDone: () => void;
 }): ReactNode {
   const family = useFamily();
-  const [addedCount, setAddedCount] = useState(0);
-  const togglePerson = (personId: string): void =>
-    onChange(xor(personIds, [personId]));
-  const { addPerson, isAdding } = useAddNamedPerson(personId => {
-    togglePerson(personId);
-    setAddedCount(count => count + 1);
-  });
   if (!family) return <Skeleton className="h-64" />;
   return (
     <PersonPicker
       // Starting afresh clears the search, and lists the new person near the top.
-      key={addedCount}
+      key={newPeople.length}
       family={family}
+      unsavedPeople={newPeople}
       role="checkbox"
       selectedIds={personIds}
-      onSelect={({ id }) => togglePerson(id)}
+      onSelect={({ id }) => onChange(xor(personIds, [id]))}
       action={<Button label="Done" size="compact" onPress={onDone} />}
       hint="Type a name to add someone new, whether family or a friend."
       renderLastRow={name => (
@@ -85,7 +86,7 @@ function WhoWasTherePicker({
           icon={UserRoundPlus}
           tone="action"
           title={`Add “${name}”`}
-          onPress={isAdding ? undefined : () => addPerson(name)}
+          onPress={() => addPerson(name)}
         />
       )}
     />

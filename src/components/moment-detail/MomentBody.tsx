@@ -13,6 +13,7 @@ import { Text } from '../ui/Text';
 import { AdjacentMoments } from './AdjacentMoments';
 import { DeleteMomentButton } from './DeleteMomentButton';
 import { MomentHeading } from './MomentHeading';
+import { UnsavedChangesCallout } from './UnsavedChangesCallout';
 
 export function MomentBody({ moment }: { moment: MomentDetails }): ReactNode {
   const navigation = useNavigation();
@@ -20,6 +21,7 @@ export function MomentBody({ moment }: { moment: MomentDetails }): ReactNode {
   return (
     <View className="w-full max-w-content grow gap-4 self-center px-5">
       <MomentHeading moment={moment} />
+      <UnsavedChangesCallout momentId={moment.id} />
       {moment.text.trim() === '' ? (
         <ListGroup>
           <ListRow

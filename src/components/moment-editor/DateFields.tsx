@@ -31,13 +31,7 @@ export function DateFields(): ReactNode {
 
   return (
     <ListGroup>
-      <PrecisionRow
-        value={precision.value}
-        onChange={newPrecision => {
-          setValue('isDateSetByUser', true);
-          precision.onChange(newPrecision);
-        }}
-      />
+      <PrecisionRow value={precision.value} onChange={precision.onChange} />
       <DateField
         inputRef={ref}
         label={endDate ? 'From' : 'When'}
@@ -46,7 +40,7 @@ export function DateFields(): ReactNode {
         value={value}
         errorMessage={fieldState.error?.message}
         onChange={startDate => {
-          setValue('isDateSetByUser', true);
+          setValue('isDateFromPhoto', false);
           onChange(startDate);
         }}
       />

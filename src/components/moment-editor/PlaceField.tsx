@@ -24,7 +24,8 @@ export function PlaceField({
 }: {
   onFocusChange: (isFocused: boolean) => void;
 }): ReactNode {
-  const { place, setPlace, typeLabel, relabeledPlace } = usePlaceField();
+  const { place, isFromPhoto, isRetyped, repinnedPlace, setPlace, typeLabel } =
+    usePlaceField();
   // Until the user turns to this field, a stored label is not sent to the geocoder.
   const [isSearching, setIsSearching] = useState(false);
   const coordinates = getCoordinates(place);
@@ -57,7 +58,7 @@ export function PlaceField({
             }}
             className="min-h-[52px]"
           />
-          {place?.source === 'photo' && (
+          {isFromPhoto && (
             <Text
               variant="secondary"
               className="pointer-events-none -mt-3.5 pb-2.5"
@@ -76,10 +77,11 @@ export function PlaceField({
           />
         )}
       </ListRowLayout>
-      {isSearching && !coordinates && (
+      {isSearching && (!coordinates || isRetyped) && (
         <PlaceSuggestions
           text={place?.label.trim() ?? ''}
-          relabeledPlace={relabeledPlace}
+          hasPin={coordinates !== null}
+          repinnedPlace={repinnedPlace}
           onSelect={choosePlace}
         />
       )}

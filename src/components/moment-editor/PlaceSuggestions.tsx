@@ -13,37 +13,39 @@ import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
-const KEPT_MESSAGE =
-  'Your own words will be kept, and you can add a pin later.';
-
 interface PlaceSuggestionsProps {
   text: string;
-  relabeledPlace: Place | null;
+  hasPin: boolean;
+  repinnedPlace: Place | null;
   onSelect: (place: Place) => void;
 }
 
 export function PlaceSuggestions({
   text,
-  relabeledPlace,
+  hasPin,
+  repinnedPlace,
   onSelect,
 }: PlaceSuggestionsProps): ReactNode {
   const { providerName } = useServices().placeSearch;
   const { status, places } = usePlaceSuggestions(text);
+  const keptMessage = hasPin
+    ? 'Your own words will be kept, and so will the pin.'
+    : 'Your own words will be kept, and you can add a pin later.';
   const messages: Record<SuggestionStatus, string> = {
     idle: `As you type, ${providerName} suggests places. Only this field is sent.`,
     loading: `Asking ${providerName} for suggestions…`,
     found: `Suggestions come from ${providerName}.`,
-    notFound: `${providerName} doesn’t know this place. ${KEPT_MESSAGE}`,
-    unavailable: `Suggestions aren’t available just now. ${KEPT_MESSAGE}`,
+    notFound: `${providerName} doesn’t know this place. ${keptMessage}`,
+    unavailable: `Suggestions aren’t available just now. ${keptMessage}`,
   };
 
   return (
     <>
-      {relabeledPlace && (
+      {repinnedPlace && (
         <SuggestionRow
           icon={Undo2}
           title="Keep the pin where it was"
-          onPress={() => onSelect(relabeledPlace)}
+          onPress={() => onSelect(repinnedPlace)}
         />
       )}
       {places.map(place => (

@@ -1,18 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { formatMomentDate } from '@/domain/dates';
 import { isPrivate, type MomentDetails } from '@/domain/moment';
 import { getPlaceLabel } from '@/domain/place';
 import { joinDetails } from '@/domain/text';
+import { useHasDraft } from '@/hooks/moments/use-drafts';
 import { useCategoryColor } from '@/hooks/use-theme';
 import { AvatarStack } from '../family/AvatarStack';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { PhotoMosaic } from './PhotoMosaic';
+
+const DRAFT_LABEL = 'Unsaved changes';
 
 export function MomentCard({ moment }: { moment: MomentDetails }): ReactNode {
   const navigation = useNavigation();
@@ -22,11 +26,13 @@ export function MomentCard({ moment }: { moment: MomentDetails }): ReactNode {
     moment.category?.name,
   ]);
   const placeName = getPlaceLabel(moment.place);
+  const hasDraft = useHasDraft(moment.id);
   const spokenParts = [
     moment.title,
     dateAndCategory,
     placeName,
     isPrivate(moment) && 'Private',
+    hasDraft && DRAFT_LABEL,
   ];
 
   return (
@@ -68,6 +74,7 @@ export function MomentCard({ moment }: { moment: MomentDetails }): ReactNode {
               <AvatarStack personIds={moment.personIds} />
             </View>
           )}
+          {hasDraft && <DraftLabel />}
         </View>
       </Card>
     </Pressable>
@@ -80,6 +87,20 @@ function PlaceLabel({ name }: { name: string }): ReactNode {
       <Icon icon={MapPin} size={14} color="mutedForeground" />
       <Text variant="secondary" numberOfLines={2} className="shrink">
         {name}
+      </Text>
+    </View>
+  );
+}
+
+function DraftLabel(): ReactNode {
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon icon={PenLine} size={14} color="primary" />
+      <Text
+        variant="secondary"
+        className="shrink font-sans-medium text-primary"
+      >
+        {DRAFT_LABEL}
       </Text>
     </View>
   );

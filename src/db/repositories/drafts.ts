@@ -1,18 +1,25 @@
-import { desc, eq } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull } from 'drizzle-orm';
 import type { Connection, Transaction } from '../database';
 import { drafts } from '../schema/device';
+import { moments } from '../schema/records';
 
 type DraftRow = typeof drafts.$inferSelect;
 
-/** Lists a story's drafts, the most recent first. */
+export type StoredDraft = DraftRow & { momentUpdatedAt: number | null };
+
+/** The tables that `listDrafts` reads. */
+export const DRAFT_TABLES = [drafts, moments];
+
+/** Lists a story's drafts, the most recent first, without those of deleted moments. */
 export function listDrafts(
   connection: Connection,
   storyId: string,
-): Promise<DraftRow[]> {
+): Promise<StoredDraft[]> {
   return connection
-    .select()
+    .select({ ...getTableColumns(drafts), momentUpdatedAt: moments.updatedAt })
     .from(drafts)
-    .where(eq(drafts.storyId, storyId))
+    .leftJoin(moments, eq(moments.id, drafts.momentId))
+    .where(and(eq(drafts.storyId, storyId), isNull(moments.deletedAt)))
     .orderBy(desc(drafts.updatedAt));
 }
 

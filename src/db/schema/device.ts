@@ -8,7 +8,7 @@ export const settings = sqliteTable('settings', {
 });
 
 export const drafts = sqliteTable('drafts', {
-  /** The id that the moment has, or will have once it is saved. */
+  /** The id that the moment has, or will have once saved. A trigger deletes a purged moment's draft. */
   momentId: text().primaryKey(),
   storyId: text()
     .notNull()

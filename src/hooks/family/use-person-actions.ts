@@ -1,16 +1,12 @@
-import { v4 as createUuid } from 'uuid';
 import type { RelationLink } from '@/domain/family/graph';
-import { createPersonInput } from '@/domain/family/person-input';
 import type { Person } from '@/domain/person';
 import { RETENTION_DAYS } from '@/domain/record';
 import { restoreItem } from '@/lib/deletion/restore-item';
 import { deletePerson } from '@/lib/family/delete-person';
 import { unlinkRelatives } from '@/lib/family/relatives';
-import { markAsSelf, savePerson, unmarkAsSelf } from '@/lib/family/save-person';
+import { markAsSelf, unmarkAsSelf } from '@/lib/family/save-person';
 import { confirmAction } from '@/stores/confirmation-store';
 import { showError, showNotice } from '@/stores/notices';
-import { runWithPremiumOffer } from '@/stores/premium-store';
-import { useActiveStory } from '../stories/use-active-story';
 import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 
@@ -96,22 +92,4 @@ export function useUnmarkAsSelf(person: Person): () => void {
       if (isConfirmed) await unmarkAsSelf(services, person.id);
     },
   }).mutate;
-}
-
-/** Adds an unconnected person by name alone, and passes their id to `onAdded`. */
-export function useAddNamedPerson(onAdded: (personId: string) => void): {
-  addPerson: (name: string) => void;
-  isAdding: boolean;
-} {
-  const services = useServices();
-  const { id: storyId } = useActiveStory();
-  const { mutate, isPending } = useMutation({
-    mutationFn: async (name: string) => {
-      const input = createPersonInput({ id: createUuid(), storyId, name });
-      if (await runWithPremiumOffer(() => savePerson(services, input))) {
-        onAdded(input.id);
-      }
-    },
-  });
-  return { addPerson: mutate, isAdding: isPending };
 }

@@ -11,7 +11,7 @@ import { useServices } from '../use-services';
 /** Asks, deletes the moment, calls `leaveScreen` and offers Undo. */
 export function useDeleteMoment(
   { id, title }: Pick<Moment, 'id' | 'title'>,
-  leaveScreen: () => Promise<void> | void,
+  leaveScreen: () => void,
 ): () => void {
   const services = useServices();
 
@@ -30,7 +30,7 @@ export function useDeleteMoment(
       });
       if (!isConfirmed) return;
       await deleteMoment(services, id);
-      await leaveScreen();
+      leaveScreen();
       showNotice('Moment deleted', {
         label: 'Undo',
         onPress: () => void undoDeletion().catch(showError),

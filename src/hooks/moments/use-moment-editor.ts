@@ -1,16 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useId } from 'react';
-import { useForm, useFormState, type UseFormReturn } from 'react-hook-form';
+import {
+  useForm,
+  useFormState,
+  type FieldErrors,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { validMomentFormSchema, type MomentForm } from '@/domain/moment-form';
 import type { MomentInput } from '@/domain/moment-input';
 import {
-  commitDraft,
+  discardDraft,
   readEditorState,
   type EditorState,
 } from '@/lib/moments/drafts';
+import { saveEdit } from '@/lib/moments/save-edit';
 import type { StackParams } from '@/navigation/routes';
+import { showNotice } from '@/stores/notices';
 import { runWithPremiumOffer } from '@/stores/premium-store';
 import { setMomentToReveal } from '@/stores/timeline-store';
 import { useActiveStory } from '../stories/use-active-story';
@@ -18,6 +25,8 @@ import { useConfirmLeave } from '../use-confirm-leave';
 import { useDatabaseQuery } from '../use-database-query';
 import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
+import { useToday } from '../use-today';
+import { confirmEdit } from './confirm-edit';
 import { useDeleteMoment } from './use-delete-moment';
 import { useDraftAutosave } from './use-drafts';
 
@@ -41,45 +50,48 @@ export function useEditorState(
   }).data;
 }
 
-export function useMomentEditor({
-  savedForm,
-  draftForm,
-}: EditorState): MomentEditor {
+export function useMomentEditor(state: EditorState): MomentEditor {
+  const { savedForm } = state;
   const services = useServices();
   const navigation = useNavigation();
+  const today = useToday();
   const form = useForm({
-    defaultValues: draftForm ?? savedForm,
+    defaultValues: state.form,
     resolver: zodResolver(validMomentFormSchema),
   });
   const { isDirty } = useFormState({ control: form.control });
-  const closeDraft = useDraftAutosave(form, savedForm);
-  const allowLeave = useConfirmLeave(isDirty || draftForm !== null, closeDraft);
+  const stopAutosave = useDraftAutosave(form, state);
+  const allowLeave = useConfirmLeave(isDirty || state.hasDraft, closeDraft);
 
-  async function saveAndLeave(input: MomentInput): Promise<void> {
-    const promptId = form.getValues('prompt')?.id;
-    const isSaved = await runWithPremiumOffer(() =>
-      commitDraft(services, input, promptId),
+  function closeDraft(): Promise<void> {
+    stopAutosave();
+    return discardDraft(services, savedForm.id);
+  }
+
+  async function saveAndLeave({ id: momentId }: MomentInput): Promise<void> {
+    const edit = await confirmEdit(
+      { savedForm, form: form.getValues() },
+      today,
     );
-    if (!isSaved) return;
+    if (!edit) return;
+    if (!(await runWithPremiumOffer(() => saveEdit(services, edit)))) return;
     await closeDraft();
-    // After a double tap, the first save has already left this screen.
+    // A late second tap finds that the first save has left this screen.
     if (!navigation.isFocused()) return;
     allowLeave();
-    setMomentToReveal(input.id);
-    navigation.dispatch(
-      StackActions.popTo('MomentDetail', { momentId: input.id }),
-    );
+    setMomentToReveal(momentId);
+    navigation.dispatch(StackActions.popTo('MomentDetail', { momentId }));
   }
 
   const { mutate, isPending } = useMutation({
     mutationFn: () => {
       Keyboard.dismiss();
-      return form.handleSubmit(saveAndLeave)();
+      return form.handleSubmit(saveAndLeave, showFirstError)();
     },
   });
 
-  const deleteMoment = useDeleteMoment(savedForm, async () => {
-    await closeDraft();
+  const deleteMoment = useDeleteMoment(savedForm, () => {
+    stopAutosave();
     allowLeave();
     // The moment's own page is below the editor, unless a draft was resumed from the timeline.
     const isAboveDetail =
@@ -88,4 +100,11 @@ export function useMomentEditor({
   });
 
   return { form, saveMoment: mutate, isSaving: isPending, deleteMoment };
+}
+
+/** The field's own error may be scrolled out of view. */
+function showFirstError(errors: FieldErrors<MomentForm>): void {
+  const { title, text, startDate, endDate } = errors;
+  const error = title ?? text ?? startDate ?? endDate;
+  showNotice(`Not saved yet. ${error?.message ?? ''}`);
 }

@@ -1,10 +1,8 @@
-import { isEqual } from 'es-toolkit';
-import { useRef } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { isDateInputEmpty } from '@/domain/date-input';
-import { getDateFromPhotos, type MomentForm } from '@/domain/moment-form';
+import type { MomentForm } from '@/domain/moment-form';
 import type { ImportedPhoto } from '@/domain/photo';
-import type { Place } from '@/domain/place';
+import { getDateFromPhotos } from '@/domain/photo-autofill';
 import { findPhotoPlace } from '@/lib/places/find-photo-place';
 import { useServices } from '../use-services';
 
@@ -15,28 +13,24 @@ import { useServices } from '../use-services';
 export function usePhotoAutofill(): (added: ImportedPhoto[]) => Promise<void> {
   const services = useServices();
   const { getValues, setValue } = useFormContext<MomentForm>();
-  const filledPlaceRef = useRef<Place>(null);
 
   function updateDate(): void {
     const date = getDateFromPhotos(getValues());
     if (!date) return;
+    setValue('isDateFromPhoto', date.isDateFromPhoto);
     setValue('precision', date.precision);
     setValue('startDate', date.startDate, {
       shouldValidate: !isDateInputEmpty(date.startDate),
     });
   }
 
-  function isPlaceAutofilled(): boolean {
-    const place = getValues('place');
-    return place !== null && isEqual(place, filledPlaceRef.current);
-  }
-
   async function updatePlace(added: ImportedPhoto[]): Promise<void> {
     // Otherwise only `added` counts, so a place that the user removed stays removed.
-    const photos = isPlaceAutofilled() ? getValues('photos') : added;
+    const photos = getValues('isPlaceFromPhoto') ? getValues('photos') : added;
     const place = await findPhotoPlace(services, photos);
-    if (getValues('place') !== null && !isPlaceAutofilled()) return;
-    filledPlaceRef.current = place;
+    if (getValues('place') !== null && !getValues('isPlaceFromPhoto')) return;
+    setValue('isPlaceFromPhoto', place !== null);
+    setValue('pinnedPlace', null);
     setValue('place', place);
   }
 

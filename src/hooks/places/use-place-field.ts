@@ -1,37 +1,46 @@
-import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import type { MomentForm } from '@/domain/moment-form';
-import { getCoordinates, type Place } from '@/domain/place';
+import { isPlaceOfPhoto } from '@/domain/photo-autofill';
+import {
+  createTypedPlace,
+  getCoordinates,
+  getRepinnedPlace,
+  type Place,
+} from '@/domain/place';
 
 interface PlaceFieldState {
   place: Place | null;
+  /** Whether one of the moment's present photos gave the place. */
+  isFromPhoto: boolean;
+  /** Whether the label has been typed since the coordinates were set. */
+  isRetyped: boolean;
+  repinnedPlace: Place | null;
   setPlace: (place: Place | null) => void;
-  /** Typed text has no coordinates, as it may name somewhere else. */
   typeLabel: (label: string) => void;
-  /** The typed label at the coordinates that typing removed, for a mere change of wording. */
-  relabeledPlace: Place | null;
 }
 
 export function usePlaceField(): PlaceFieldState {
-  const { field } = useController<MomentForm, 'place'>({ name: 'place' });
-  const [replacedPlace, setReplacedPlace] = useState<Place | null>(null);
+  const { control, setValue } = useFormContext<MomentForm>();
+  const { field } = useController({ control, name: 'place' });
+  const pinnedPlace = useWatch({ control, name: 'pinnedPlace' });
+  const photos = useWatch({ control, name: 'photos' });
   const place = field.value;
+
+  function changePlace(newPlace: Place | null, newPinned: Place | null): void {
+    setValue('isPlaceFromPhoto', false);
+    setValue('pinnedPlace', newPinned);
+    field.onChange(newPlace);
+  }
 
   return {
     place,
-    setPlace: newPlace => {
-      setReplacedPlace(null);
-      field.onChange(newPlace);
-    },
+    isFromPhoto: pinnedPlace === null && isPlaceOfPhoto(place, photos),
+    isRetyped: pinnedPlace !== null,
+    repinnedPlace: getRepinnedPlace({ place, pinnedPlace }),
+    setPlace: newPlace => changePlace(newPlace, null),
     typeLabel: label => {
-      if (getCoordinates(place)) setReplacedPlace(place);
-      field.onChange(
-        label.trim() ? { label, lat: null, lng: null, source: 'typed' } : null,
-      );
+      const newPinned = pinnedPlace ?? (getCoordinates(place) && place);
+      changePlace(createTypedPlace(label, newPinned), newPinned);
     },
-    relabeledPlace:
-      replacedPlace && place?.source === 'typed'
-        ? { ...replacedPlace, label: place.label }
-        : null,
   };
 }

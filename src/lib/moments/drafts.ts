@@ -1,33 +1,47 @@
+import { isEmptyObject } from 'es-toolkit';
 import type { Connection } from '@/db/database';
-import { deleteDraft, listDrafts, upsertDraft } from '@/db/repositories/drafts';
+import {
+  deleteDraft,
+  listDrafts,
+  upsertDraft,
+  type StoredDraft,
+} from '@/db/repositories/drafts';
 import { findMoment } from '@/db/repositories/moments';
+import { parseDraft, type Draft } from '@/domain/formats/parse-draft';
+import {
+  applyMomentChanges,
+  getMomentChanges,
+  type MomentEdit,
+} from '@/domain/moment-changes';
 import {
   createEmptyMomentForm,
-  momentFormSchema,
   toMomentForm,
   type MomentForm,
   type MomentPreset,
 } from '@/domain/moment-form';
-import type { MomentInput } from '@/domain/moment-input';
 import type { AppServices } from '../app-services';
-import { markPromptAnswered } from '../prompts/prompts';
-import { writeMoment } from './save-moment';
 
 type DraftServices = Pick<AppServices, 'database'>;
 
-export interface EditorState {
-  /** What is saved: the moment, or an empty form for a new one. */
-  savedForm: MomentForm;
-  /** What an earlier visit left unsaved. */
-  draftForm: MomentForm | null;
+/** What the editor opens with. For a new moment, `savedForm` is the empty form. */
+export interface EditorState extends MomentEdit {
+  isNew: boolean;
+  /** Whether `form` includes what an earlier visit left unsaved. */
+  hasDraft: boolean;
 }
 
+/** Reads each draft as the editor would show it, the most recent first. */
 export async function readDraftForms(
   connection: Connection,
   storyId: string,
 ): Promise<MomentForm[]> {
   const drafts = await listDrafts(connection, storyId);
-  return drafts.map(({ form }) => momentFormSchema.parse(form));
+  const states = await Promise.all(
+    drafts.map(({ momentId }) =>
+      readEditorState(connection, storyId, { momentId }),
+    ),
+  );
+  return states.map(({ form }) => form);
 }
 
 export async function readEditorState(
@@ -36,25 +50,43 @@ export async function readEditorState(
   { momentId, preset }: { momentId: string; preset?: MomentPreset },
 ): Promise<EditorState> {
   const moment = await findMoment(connection, momentId);
-  const draftForms = await readDraftForms(connection, storyId);
-  return {
-    savedForm: moment
-      ? toMomentForm(moment)
-      : createEmptyMomentForm(momentId, storyId, preset),
-    draftForm: draftForms.find(({ id }) => id === momentId) ?? null,
-  };
+  const savedForm = moment
+    ? toMomentForm(moment)
+    : createEmptyMomentForm(momentId, storyId);
+  const isNew = moment === null;
+  const drafts = await listDrafts(connection, storyId);
+  const draft = drafts.find(row => row.momentId === momentId);
+  if (draft) return { ...resumeEdit(savedForm, draft), isNew, hasDraft: true };
+
+  const form = isNew
+    ? createEmptyMomentForm(momentId, storyId, preset)
+    : savedForm;
+  return { savedForm, form, isNew, hasDraft: false };
 }
 
+function resumeEdit(storedForm: MomentForm, draft: StoredDraft): MomentEdit {
+  const { prompt, changes } = parseDraft(draft.form, {
+    storedForm,
+    isNewerThanDraft: (draft.momentUpdatedAt ?? 0) > draft.updatedAt,
+  });
+  return applyMomentChanges({ ...storedForm, prompt }, changes);
+}
+
+/** Stores what `edit` changed. An edit that changes nothing has no draft. */
 export function saveDraft(
-  { database }: DraftServices,
-  form: MomentForm,
+  services: DraftServices,
+  edit: MomentEdit,
 ): Promise<void> {
-  return database.write(transaction =>
+  const { id, storyId, prompt } = edit.form;
+  const changes = getMomentChanges(edit);
+  if (isEmptyObject(changes)) return discardDraft(services, id);
+  const draft: Draft = { format: 2, prompt, changes };
+  return services.database.write(transaction =>
     upsertDraft(transaction, {
-      momentId: form.id,
-      storyId: form.storyId,
-      form,
-      photoIds: form.photos.map(({ id }) => id),
+      momentId: id,
+      storyId,
+      form: draft,
+      photoIds: changes.photos?.added.map(photo => photo.id) ?? [],
       updatedAt: transaction.clock.getTime(),
     }),
   );
@@ -65,18 +97,4 @@ export function discardDraft(
   momentId: string,
 ): Promise<void> {
   return database.write(transaction => deleteDraft(transaction, momentId));
-}
-
-/** Saves the moment and drops its draft together, so a failure keeps the draft. */
-export function commitDraft(
-  { database }: DraftServices,
-  input: MomentInput,
-  promptId?: string,
-): Promise<void> {
-  return database.write(async transaction => {
-    await writeMoment(transaction, input);
-    await deleteDraft(transaction, input.id);
-    if (promptId)
-      await markPromptAnswered(transaction, input.storyId, promptId);
-  });
 }

@@ -1,18 +1,16 @@
 import { deleteRecords, updateRecords } from '@/db/records';
-import { deleteDraft } from '@/db/repositories/drafts';
 import type { AppServices } from '../app-services';
 
 type EditServices = Pick<AppServices, 'database'>;
 
-/** Moves the moment to Recently deleted. */
+/** Moves the moment to Recently deleted. Its draft stays, and returns with it. */
 export function deleteMoment(
   { database }: EditServices,
   momentId: string,
 ): Promise<void> {
-  return database.write(async transaction => {
-    await deleteRecords(transaction, 'moment', [momentId]);
-    await deleteDraft(transaction, momentId);
-  });
+  return database.write(transaction =>
+    deleteRecords(transaction, 'moment', [momentId]),
+  );
 }
 
 export function setPhotoExcluded(

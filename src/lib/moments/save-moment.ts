@@ -1,15 +1,14 @@
-import { unionBy } from 'es-toolkit';
 import type { Transaction } from '@/db/database';
 import { insertRecords, restoreRecords, updateRecords } from '@/db/records';
 import { findMoment } from '@/db/repositories/moments';
-import { mergeFlags, UNSET_FLAG, updateFlag } from '@/domain/enable-wins-flag';
+import { UNSET_FLAG, updateFlag } from '@/domain/enable-wins-flag';
 import { assertWithinLimit } from '@/domain/limits';
 import { momentInputSchema, type MomentInput } from '@/domain/moment-input';
 import type { AppServices } from '../app-services';
 import { setOwnerPhotos } from '../photos/set-owner-photos';
 import { assertCanAdd, readIsPremium } from '../premium/entitlement';
 
-/** Creates or updates a moment with its photos, all or nothing. */
+/** Writes every field of a moment, and its photos, all or nothing. The editor uses `saveEdit`. */
 export function saveMoment(
   { database }: Pick<AppServices, 'database'>,
   input: MomentInput,
@@ -22,9 +21,7 @@ export async function writeMoment(
   transaction: Transaction,
   input: MomentInput,
 ): Promise<void> {
-  const { photos, isPrivate, editBase, ...fields } =
-    momentInputSchema.parse(input);
-  // Another device may have deleted the moment while it was being edited.
+  const { photos, isPrivate, ...fields } = momentInputSchema.parse(input);
   await restoreRecords(transaction, 'moment', [fields.id]);
   const existing = await findMoment(transaction, fields.id);
   assertWithinLimit('photos', await readIsPremium(transaction), {
@@ -32,10 +29,9 @@ export async function writeMoment(
     newCount: photos.length,
   });
 
-  const storedFlag = existing?.privateFlag ?? UNSET_FLAG;
-  const privateFlag = mergeFlags(
-    storedFlag,
-    updateFlag(editBase?.privateFlag ?? storedFlag, isPrivate),
+  const privateFlag = updateFlag(
+    existing?.privateFlag ?? UNSET_FLAG,
+    isPrivate,
   );
   if (existing) {
     await updateRecords(transaction, 'moment', [fields.id], {
@@ -48,12 +44,5 @@ export async function writeMoment(
       { ...fields, privateFlag, createdAt: transaction.clock.getTime() },
     ]);
   }
-  const photosAddedElsewhere = (existing?.photos ?? []).filter(
-    ({ id }) => editBase && !editBase.photoIds.includes(id),
-  );
-  await setOwnerPhotos(
-    transaction,
-    fields,
-    unionBy(photos, photosAddedElsewhere, ({ id }) => id),
-  );
+  await setOwnerPhotos(transaction, fields, photos);
 }

@@ -38,7 +38,7 @@ function MomentEditor({ state }: { state: EditorState }): ReactNode {
   const { form, saveMoment, isSaving, deleteMoment } = useMomentEditor(state);
   const isPickingPhotos = useIsPickingPhotos();
   const [isPlaceFocused, setIsPlaceFocused] = useState(false);
-  const isNew = state.savedForm.editBase === undefined;
+  const { isNew } = state;
   return (
     <FormProvider {...form}>
       <StackHeader

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { purgeRecords } from '@/db/purge';
 import { fileDeletions } from '@/db/schema/device';
-import { createEmptyMomentForm } from '@/domain/moment-form';
 import { saveDraft } from '@/lib/moments/drafts';
 import { deleteMoment } from '@/lib/moments/edit-moment';
 import { deleteDiscardedPhotoFiles } from '@/lib/photos/discarded-photo-files';
+import { startEdit } from '../../support/editing';
 import {
   addMoment,
   createTestStory,
@@ -58,10 +58,8 @@ describe('deleteDiscardedPhotoFiles', () => {
 
   it('keeps the photo of a draft', async () => {
     const story = await createTestStory();
-    await saveDraft(story, {
-      ...createEmptyMomentForm(randomUUID(), story.storyId),
-      photos: [await importTestPhoto(story)],
-    });
+    const photos = [await importTestPhoto(story)];
+    await saveDraft(story, await startEdit(story, randomUUID(), { photos }));
 
     expect(await countFilesAfterCleanup(story, 2)).toBe(2);
   });

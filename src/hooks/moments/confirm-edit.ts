@@ -1,0 +1,44 @@
+import { describeImplausibleDate } from '@/domain/date-plausibility';
+import { parseDateInput } from '@/domain/date-input';
+import type { CalendarDate } from '@/domain/dates';
+import { getMomentChanges, type MomentEdit } from '@/domain/moment-changes';
+import type { MomentForm } from '@/domain/moment-form';
+import { getPlaceLabel, getRepinnedPlace } from '@/domain/place';
+import { confirmDate } from '@/stores/confirm-date';
+import { confirmAction } from '@/stores/confirmation-store';
+
+/** Asks about the doubtful parts of `edit`. Returns what to save, or null to go on editing. */
+export async function confirmEdit(
+  edit: MomentEdit,
+  today: CalendarDate,
+): Promise<MomentEdit | null> {
+  if (!(await confirmDate(describeChangedDates(edit, today)))) return null;
+  return { ...edit, form: await confirmPin(edit.form) };
+}
+
+function describeChangedDates(
+  edit: MomentEdit,
+  today: CalendarDate,
+): string | null {
+  const { dates } = getMomentChanges(edit);
+  if (!dates) return null;
+  const { startDate, endDate, precision } = dates;
+  const reasons = [startDate, endDate].map(input => {
+    const date = input && parseDateInput(input, precision).date;
+    return date && describeImplausibleDate({ date, precision }, today);
+  });
+  return reasons.find(Boolean) ?? null;
+}
+
+/** Dismissing the question keeps the pin. */
+async function confirmPin(form: MomentForm): Promise<MomentForm> {
+  const repinnedPlace = getRepinnedPlace(form);
+  if (!repinnedPlace) return form;
+  const isElsewhere = await confirmAction({
+    title: 'Is this somewhere else?',
+    message: `The pin on the map marks “${getPlaceLabel(form.pinnedPlace) ?? ''}”, and the place is now “${repinnedPlace.label.trim()}”.`,
+    confirmLabel: 'Yes, remove the pin',
+    cancelLabel: 'No, keep the pin',
+  });
+  return isElsewhere ? form : { ...form, place: repinnedPlace };
+}
