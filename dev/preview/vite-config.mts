@@ -21,9 +21,10 @@ const fontScalePlugin: PostcssPlugin = {
 };
 
 const WORKLETS_PLUGIN = 'react-native-worklets/plugin';
-const RAW_WORKLETS_PATTERN = /react-native-reorderable-list/;
+const RAW_WORKLETS_PATTERN =
+  /react-native-reorderable-list|@gorhom\/bottom-sheet/;
 
-/** Of the libraries, only one needs its worklets compiled for a browser. */
+/** Of the libraries, only two need their worklets compiled for a browser. */
 function getBabelPlugins(id: string): string[] {
   if (RAW_WORKLETS_PATTERN.test(id)) return [WORKLETS_PLUGIN];
   return id.includes('node_modules')
@@ -57,6 +58,8 @@ export function createViteConfig(port: number): InlineConfig {
     plugins: [
       rnw({
         jsxImportSource: 'nativewind',
+        // The plugin's default, plus the bottom sheet: its backdrop needs compiled worklets.
+        exclude: /\/node_modules\/(?!@?react-native|@gorhom\/bottom-sheet)/,
         babel: id => ({ plugins: getBabelPlugins(id) }),
       }),
       createDevicePlugin(),

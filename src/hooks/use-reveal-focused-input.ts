@@ -8,9 +8,9 @@ const TOP_CLEARANCE = 80;
 
 /**
  * The keyboard shortens a tall sheet, and iOS does not scroll its content.
- * While `isActive`, this scrolls to the focused input once the keyboard is up.
+ * This scrolls to the focused input once the keyboard is up.
  */
-export function useRevealFocusedInput(isActive: boolean): {
+export function useRevealFocusedInput(): {
   scrollViewRef: RefObject<BottomSheetScrollViewMethods | null>;
   contentRef: RefObject<View | null>;
 } {
@@ -18,7 +18,6 @@ export function useRevealFocusedInput(isActive: boolean): {
   const contentRef = useRef<View>(null);
 
   useEffect(() => {
-    if (!isActive) return undefined;
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
       const content = contentRef.current;
       // Null for the keyboard of a system dialog, although its type says otherwise.
@@ -29,7 +28,7 @@ export function useRevealFocusedInput(isActive: boolean): {
       );
     });
     return () => subscription.remove();
-  }, [isActive]);
+  }, []);
 
   return { scrollViewRef, contentRef };
 }

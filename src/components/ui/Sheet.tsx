@@ -6,7 +6,7 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import {
   useSafeAreaFrame,
@@ -34,29 +34,39 @@ interface SheetProps {
  * A bottom sheet as high as its content. The content renders in a portal at the
  * app's root, so it does not see the contexts of the screen around it.
  */
-export function Sheet({
-  isOpen,
+export function Sheet({ isOpen, ...props }: SheetProps): ReactNode {
+  // Each opening mounts a new modal: one that is dismissed before it has opened
+  // never opens again (gorhom/react-native-bottom-sheet#2762).
+  return isOpen && <PresentedSheet {...props} />;
+}
+
+/** Unmounting dismisses it. The portal keeps its content until it has slid away. */
+function PresentedSheet({
   onClose,
   title,
   hasCloseButton = true,
   children,
-}: SheetProps): ReactNode {
+}: Omit<SheetProps, 'isOpen'>): ReactNode {
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const topInset = useSafeAreaInsets().top + 8;
   const availableHeight = useSafeAreaFrame().height - topInset;
   const bottomInset = useBottomInset();
-  const { scrollViewRef, contentRef } = useRevealFocusedInput(isOpen);
-  useAndroidBackButton(isOpen, onClose);
+  const { scrollViewRef, contentRef } = useRevealFocusedInput();
+  useAndroidBackButton(true, onClose);
 
-  const setPresented = useEffectEvent((isPresented: boolean) => {
-    if (isPresentedRef.current === isPresented) return;
-    isPresentedRef.current = isPresented;
+  useEffect(() => {
+    const modal = modalRef.current;
+    isPresentedRef.current = true;
     Keyboard.dismiss();
-    if (isPresented) modalRef.current?.present();
-    else modalRef.current?.dismiss();
-  });
-  useEffect(() => setPresented(isOpen), [isOpen]);
+    modal?.present();
+    return () => {
+      if (!isPresentedRef.current) return;
+      isPresentedRef.current = false;
+      Keyboard.dismiss();
+      modal?.dismiss();
+    };
+  }, []);
 
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;
@@ -92,6 +102,8 @@ export function Sheet({
             aria-modal
             aria-label={title ?? 'Sheet'}
             onAccessibilityEscape={onClose}
+            // A closing sheet swallows touches, such as the second of a double tap.
+            onStartShouldSetResponderCapture={() => !isPresentedRef.current}
             className="w-full max-w-content gap-4 self-center px-5 pt-2"
             style={{ paddingBottom: Math.max(bottomInset, 20) }}
           >
