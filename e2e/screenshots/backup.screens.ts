@@ -65,6 +65,18 @@ captureScreen(
 );
 
 captureScreen(
+  'shared-photos-partly-new',
+  { scenario: 'shared-photos-partly-new' },
+  page => page.getByText(/already in your story/).waitFor(),
+);
+
+captureScreen(
+  'shared-photo-duplicate',
+  { scenario: 'shared-photo-duplicate' },
+  page => page.getByText('Nothing new here').waitFor(),
+);
+
+captureScreen(
   'shared-photo-downloading',
   { scenario: 'shared-photo-downloading' },
   page => page.getByText(/^Photo still downloading/).waitFor(),

@@ -1,21 +1,25 @@
 // The files that the app and the iOS Share Extension exchange. ShareQueue.swift mirrors them.
 import { z } from 'zod';
 import { formatDate, type CalendarDate } from './dates';
-import { momentSchema } from './moment';
-import { idSchema, timestampSchema } from './record';
+import { MAX_TITLE_LENGTH } from './moment';
+import { truncateToLength } from './text';
 
 export const PHOTO_DOWNLOADING_MESSAGE =
   'Photo still downloading — try again shortly';
 
-/** One share. Its photos are the files `0`, `1`, … beside it. */
+/**
+ * One share. Its photos are the files `0`, `1`, … beside it. Version 1 is released
+ * and frozen: a new shape needs a new version, and an upgrade step from this one.
+ */
 export const shareEntrySchema = z.object({
   version: z.literal(1),
-  storyId: idSchema,
+  storyId: z.string(),
   /** Absent for no category. */
-  categoryId: idSchema.optional(),
+  categoryId: z.string().optional(),
   /** Absent when each moment takes its own date as its title. */
-  title: momentSchema.shape.title.optional().catch(undefined),
-  sharedAt: timestampSchema,
+  title: z.string().optional(),
+  /** Milliseconds since 1970. */
+  sharedAt: z.number().int(),
   photoCount: z.number().int().positive(),
 });
 export type ShareEntry = z.infer<typeof shareEntrySchema>;
@@ -24,10 +28,16 @@ export type ShareEntry = z.infer<typeof shareEntrySchema>;
 export interface ShareDestination {
   storyId: string;
   storyName: string;
-  photosPerMoment: number;
   categories: { id: string; name: string }[];
 }
 
-export function getDefaultTitle(date: CalendarDate): string {
-  return formatDate(date, 'day');
+/** The title of a shared moment: `title` within today's limit, or else `startDate`. */
+export function getShareTitle(
+  title: string | undefined,
+  startDate: CalendarDate,
+): string {
+  return (
+    truncateToLength(title?.trim() ?? '', MAX_TITLE_LENGTH) ||
+    formatDate(startDate, 'day')
+  );
 }

@@ -1,14 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `isActive`, Android's back button calls `onPress` instead of navigating. */
-export function useAndroidBackButton(
-  isActive: boolean,
-  onPress: () => void,
-): void {
+/** While the caller is mounted, Android's back button calls `onPress` instead of navigating. */
+export function useAndroidBackButton(onPress: () => void): void {
   const handlePress = useEffectEvent(onPress);
   useEffect(() => {
-    if (!isActive || Platform.OS !== 'android') return undefined;
+    if (Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
@@ -17,5 +14,5 @@ export function useAndroidBackButton(
       },
     );
     return () => subscription.remove();
-  }, [isActive]);
+  }, []);
 }

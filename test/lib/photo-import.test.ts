@@ -1,3 +1,4 @@
+import { describeOmissions } from '@/domain/photo-import/describe-omissions';
 import { getProposalTitle } from '@/domain/photo-import/proposal';
 import { CancelledError } from '@/lib/cancellation';
 import { saveProposals } from '@/lib/photo-import/save-proposals';
@@ -52,8 +53,41 @@ describe('scanPhotos', () => {
 
     expect(await scanFiles(story, [buildJpeg(LISBON_PHOTO)])).toMatchObject({
       proposals: [],
-      duplicateCount: 1,
+      storedCount: 1,
     });
+  });
+
+  it('does not count a photo that was picked twice as in the story', async () => {
+    const result = await scanFiles(await createTestStory(), [
+      buildJpeg(LISBON_PHOTO),
+      buildJpeg(LISBON_PHOTO),
+    ]);
+
+    expect(describeOmissions({ ...result, undatedCount: 0 })).toBe(
+      '1 extra copy of a photo is left out.',
+    );
+  });
+
+  it('does not explain a truncated file by the size limit', async () => {
+    const bytes = await buildJpeg({ width: 1200 });
+
+    const result = await scanFiles(await createTestStory(), [
+      bytes.subarray(0, bytes.length / 2),
+    ]);
+
+    expect(describeOmissions({ ...result, undatedCount: 0 })).toBe(
+      'IMG_1.jpg couldn’t be opened, and may be damaged or incomplete.',
+    );
+  });
+
+  it('names the size limit for an oversized file', async () => {
+    const result = await scanFiles(await createTestStory(), [
+      Buffer.alloc(100_000_001),
+    ]);
+
+    expect(describeOmissions({ ...result, undatedCount: 0 })).toBe(
+      'IMG_1.jpg is too large. Heartwood takes photos of up to 100 MB.',
+    );
   });
 
   it('skips the other photos of an occasion that is in the story', async () => {

@@ -3,7 +3,13 @@ import { listStories } from '@/db/repositories/stories';
 import { deletePhotoFiles } from '@/lib/photos/photo-files';
 import { backUpStory, createSmallStory } from '../support/backup';
 import { addMoment, type TestStory } from '../support/factories';
-import { openTab, press, pressButton, renderApp } from '../support/render-app';
+import {
+  doublePressButton,
+  openTab,
+  press,
+  pressButton,
+  renderApp,
+} from '../support/render-app';
 import { listWorkDirectories } from '../support/storybook';
 
 async function openBackup(story: TestStory) {
@@ -111,6 +117,16 @@ it('adds the backup as a new story by default', async () => {
   await openOwnBackup(story);
 
   await pressButton('Restore story');
+
+  await screen.findByText('“My story” is restored.');
+  expect(await story.database.read(listStories)).toHaveLength(2);
+});
+
+it('restores once on a double tap', async () => {
+  const story = await createSmallStory();
+  await openOwnBackup(story);
+
+  await doublePressButton('Restore story');
 
   await screen.findByText('“My story” is restored.');
   expect(await story.database.read(listStories)).toHaveLength(2);

@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { listStorySummaries } from '@/db/repositories/stories';
 import { createTestServices } from '../support/create-test-services';
 import {
+  doublePressButton,
   openTab,
   pressButton,
   renderApp,
@@ -17,6 +19,20 @@ it('creates "My story" when the user skips', async () => {
   expect(
     await screen.findByRole('heading', { name: 'My story' }),
   ).toBeOnTheScreen();
+});
+
+it('creates one story on a double tap of Later', async () => {
+  const services = await createTestServices();
+  await renderApp(services);
+  await pressButton('Get started');
+  await pressButton('Skip');
+
+  await doublePressButton('Later');
+
+  await screen.findByRole('heading', { name: 'My story' });
+  expect(
+    await act(() => services.database.read(listStorySummaries)),
+  ).toHaveLength(1);
 });
 
 it('goes back from Welcome to the offer of a family server', async () => {

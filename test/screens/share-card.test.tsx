@@ -6,7 +6,12 @@ import {
   createTestStory,
   importTestPhoto,
 } from '../support/factories';
-import { press, pressButton, renderApp } from '../support/render-app';
+import {
+  doublePressButton,
+  press,
+  pressButton,
+  renderApp,
+} from '../support/render-app';
 
 async function pressShareCard(overrides: Partial<MomentInput> = {}) {
   const story = await createTestStory({ isPremium: true });
@@ -31,6 +36,16 @@ it('shares an image of 1080×1350 without EXIF', async () => {
   const { width, height, exif } = await act(() => sharp(file.bytes).metadata());
 
   expect([width, height, exif]).toEqual([1080, 1350, undefined]);
+});
+
+it('exports once on a double tap of Share', async () => {
+  const { fileExporter, fileSystem } = await pressShareCard({ photos: [] });
+  const createDirectory = jest.spyOn(fileSystem, 'createDirectory');
+
+  await doublePressButton('Share');
+
+  await waitFor(() => expect(fileExporter.exportedFiles).toHaveLength(1));
+  expect(createDirectory).toHaveBeenCalledTimes(1);
 });
 
 it('names the file after the title, without path characters', async () => {

@@ -1,4 +1,7 @@
-import { SHARED_PHOTO_NAMES } from '../../demo/shared-photo-names';
+import {
+  SHARED_PHOTO_NAMES,
+  STORED_PHOTO_NAME,
+} from '../../demo/shared-photo-names';
 import { StandInShareInbox } from '../../stand-in-share-inbox';
 import type { Scenario, Scenarios } from '../scenario';
 
@@ -19,6 +22,14 @@ export const scenarios: Scenarios = {
   'shared-photos': createShareScenario(
     'Another app shares three photos',
     SHARED_PHOTO_NAMES,
+  ),
+  'shared-photos-partly-new': createShareScenario(
+    'The story has one of two shared photos',
+    ['kite.jpg', STORED_PHOTO_NAME],
+  ),
+  'shared-photo-duplicate': createShareScenario(
+    'The story has the shared photo',
+    [STORED_PHOTO_NAME],
   ),
   'shared-photo-downloading': createShareScenario(
     'A shared photo is still downloading',

@@ -90,7 +90,11 @@ function listDetails(
   chosenCount: number,
 ): string[] {
   if (isSkipped)
-    return [isOccasionInStory ? 'Already in your story' : 'Skipped'];
+    return [
+      isOccasionInStory
+        ? 'Skipped: your story has another photo of this occasion'
+        : 'Skipped',
+    ];
   if (!dates) return ['Tap to give it a year'];
   const photoCountText = formatCount(photos.length, 'photo');
   return [

@@ -5,18 +5,16 @@ import { formatCount } from '@/domain/text';
 import { useServices } from '@/hooks/use-services';
 import { OverlayLabel } from '../photos/OverlayLabel';
 
-const MAX_TILE_COUNT = 4;
-
-/** The first photo large, with up to three more beside it. */
+/** The first photo large, with the moment's others beside it. */
 export function SharedPhotoGrid({ paths }: { paths: string[] }): ReactNode {
-  const [firstPath, ...otherPaths] = paths.slice(0, MAX_TILE_COUNT);
+  const [firstPath, ...otherPaths] = paths;
   const label = formatCount(paths.length, 'photo');
   return (
     <View
       accessible
       role="img"
       aria-label={label}
-      className="aspect-[3/2] max-h-[340px] w-full flex-row gap-0.5 overflow-hidden rounded-card"
+      className="aspect-[3/2] max-h-[340px] w-full flex-row gap-0.5"
     >
       <View className="flex-[2]">{firstPath && <Tile path={firstPath} />}</View>
       {otherPaths.length > 0 && (

@@ -1,17 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import { uniq } from 'es-toolkit';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import ImageOff from 'lucide-react-native/icons/image-off';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import { getLimit } from '@/domain/limits';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
 import { momentSchema } from '@/domain/moment';
-import { formatCount, formatNumber } from '@/domain/text';
+import { getShareTitle } from '@/domain/share-queue';
 import { useIsPremium } from '@/hooks/premium/use-is-premium';
 import { useSaveShare } from '@/hooks/shared-photos/use-received-photos';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
 import { useConfirmLeave } from '@/hooks/use-confirm-leave';
+import { describeShareNotes } from '@/lib/shared-photos/describe-share-notes';
 import type { ReceivedPhotos } from '@/lib/shared-photos/receive-photos';
 import { CategoryPickerRow } from '../categories/CategoryPickerRow';
 import { Button } from '../ui/Button';
@@ -20,9 +21,12 @@ import { FormTextField } from '../ui/FormTextField';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { ScreenBody, ScreenFooter } from '../ui/Screen';
-import { SharedPhotoGrid } from './SharedPhotoGrid';
+import { PlannedMoments } from './PlannedMoments';
 
-const shareFormSchema = momentSchema.pick({ title: true, categoryId: true });
+const shareFormSchema = z.object({
+  title: momentSchema.shape.title.or(z.literal('')),
+  categoryId: momentSchema.shape.categoryId,
+});
 
 export function SharedPhotosForm({
   received,
@@ -31,12 +35,16 @@ export function SharedPhotosForm({
 }): ReactNode {
   const navigation = useNavigation();
   const story = useActiveStory();
-  const photosPerMoment = getLimit('photos', useIsPremium());
+  const isPremium = useIsPremium();
+  const { moments } = received;
+  const hasSeveralMoments = moments.length > 1;
+  const notes = describeShareNotes(received);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(shareFormSchema),
-    defaultValues: { title: received.defaultTitle, categoryId: null },
+    defaultValues: { title: getInitialTitle(received), categoryId: null },
   });
   const category = useController({ control, name: 'categoryId' });
+  const title = useWatch({ control, name: 'title' });
   const allowLeave = useConfirmLeave(formState.isDirty);
   const saving = useSaveShare(received);
 
@@ -53,30 +61,24 @@ export function SharedPhotosForm({
   return (
     <>
       <ScreenBody>
-        <SharedPhotoGrid
-          paths={received.photos.map(photo => photo.thumbnailPath)}
-        />
-        {received.skippedFileCount > 0 && (
-          <Callout
-            icon={ImageOff}
-            message={`${formatCount(received.skippedFileCount, 'file')} couldn’t be opened as a picture, and will be left out.`}
-          />
-        )}
-        {received.photos.some(({ date }) => date === null) && (
-          <Callout
-            icon={CalendarClock}
-            message="A photo without a date goes under today’s. You can change that afterwards, by editing its moment."
-          />
-        )}
+        <PlannedMoments moments={moments} title={title} />
+        {notes !== '' && <Callout icon={Info} message={notes} />}
         <FormTextField
           control={control}
           name="title"
           label="Title"
+          placeholder={
+            hasSeveralMoments ? 'Each moment’s date' : 'The photo’s date'
+          }
           selectTextOnFocus
           returnKeyType="done"
         />
         <ListGroup
-          footer={describeMoments(received.photos.length, photosPerMoment)}
+          footer={
+            hasSeveralMoments && !isPremium
+              ? 'A free story keeps one photo for each moment.'
+              : undefined
+          }
         >
           <CategoryPickerRow
             categoryId={category.field.value}
@@ -96,13 +98,10 @@ export function SharedPhotosForm({
   );
 }
 
-function describeMoments(
-  photoCount: number,
-  photosPerMoment: number,
-): string | undefined {
-  const momentCount = Math.ceil(photoCount / photosPerMoment);
-  if (momentCount === 1) return undefined;
-  const capacity =
-    photosPerMoment === 1 ? 'one photo' : `${photosPerMoment} photos`;
-  return `A moment holds ${capacity}, so these become ${formatNumber(momentCount)} moments.`;
+/** The date that the moments have in common, or an empty string when they differ. */
+function getInitialTitle({ moments }: ReceivedPhotos): string {
+  const [title = '', ...otherTitles] = uniq(
+    moments.map(({ dates }) => getShareTitle('', dates.startDate)),
+  );
+  return otherTitles.length === 0 ? title : '';
 }

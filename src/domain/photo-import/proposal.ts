@@ -45,23 +45,26 @@ export function createProposal(
   place: Place | null,
   isOccasionInStory = false,
 ): Proposal {
-  const [startDate, ...laterDates] = photos.flatMap(
-    photo => getPhotoDate(photo) ?? [],
-  );
-  const endDate = laterDates.filter(date => date !== startDate).at(-1) ?? null;
-  const dates: MomentDates | null = startDate
-    ? { startDate, endDate, precision: 'day', isApproximate: false }
-    : null;
   return {
     id,
     customTitle: '',
-    dates,
+    dates: getDateSpan(photos),
     place,
     photos,
     chosenPhotoIds: null,
     isOccasionInStory,
     isSkipped: isOccasionInStory,
   };
+}
+
+/** `photos` are in the order in which they were taken. Returns null when none has a date. */
+export function getDateSpan(photos: PhotoMetadata[]): MomentDates | null {
+  const [startDate, ...laterDates] = photos.flatMap(
+    photo => getPhotoDate(photo) ?? [],
+  );
+  if (!startDate) return null;
+  const endDate = laterDates.filter(date => date !== startDate).at(-1) ?? null;
+  return { startDate, endDate, precision: 'day', isApproximate: false };
 }
 
 export function isReady(proposal: Proposal): proposal is ReadyProposal {

@@ -1,4 +1,5 @@
 import { uniq } from 'es-toolkit';
+import { describeDuplicates } from '@/domain/photo-import/describe-omissions';
 import { formatCount, joinWithAnd } from '@/domain/text';
 import type { AppServices } from '@/lib/app-services';
 import {
@@ -30,6 +31,7 @@ function describeResult(result: ShareImportResult): string {
   return [
     addedMoments.length > 0 &&
       `Added ${formatCount(addedMoments.length, 'moment')} to ${joinWithAnd(storyNames)}.`,
+    ...describeDuplicates(result),
     skippedFileCount > 0 &&
       `${formatCount(skippedFileCount, 'shared file')} couldn’t be opened as a picture.`,
   ]

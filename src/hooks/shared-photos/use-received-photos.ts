@@ -14,6 +14,7 @@ import { useTemporaryPath } from '../use-temporary-path';
 import { runShareImport } from './run-share-import';
 
 interface ShareDetails {
+  /** Empty when each moment takes its own date as its title. */
   title: string;
   categoryId: string | null;
 }
@@ -23,8 +24,9 @@ export function useReceivedPhotos(
   photoIds: string[],
 ): ReturnType<typeof useTask<string[], ReceivedPhotos>> {
   const services = useServices();
+  const { id: storyId } = useActiveStory();
   const task = useTask((ids: string[], options) =>
-    receivePhotos(services, ids, options),
+    receivePhotos(services, { storyId, photoIds: ids }, options),
   );
   const { mutate } = task;
   useEffect(() => mutate(photoIds), [mutate, photoIds]);
@@ -34,8 +36,7 @@ export function useReceivedPhotos(
 
 /** Succeeds once the share is safely queued. The import then runs in the background. */
 export function useSaveShare({
-  photos,
-  defaultTitle,
+  moments,
 }: ReceivedPhotos): UseMutationResult<void, Error, ShareDetails> {
   const services = useServices();
   const story = useActiveStory();
@@ -46,9 +47,9 @@ export function useSaveShare({
         {
           storyId: story.id,
           categoryId: categoryId ?? undefined,
-          title: title === defaultTitle ? undefined : title,
+          title: title || undefined,
         },
-        photos.map(({ path }) => path),
+        moments.flatMap(({ files }) => files.map(({ path }) => path)),
       ),
     onSuccess: () => void runShareImport(services).catch(showError),
   });

@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
-import { listPhotoHashes } from '@/db/repositories/photo-hashes';
 import { getErrorCode } from '@/domain/errors';
 import type { PhotoMetadata } from '@/domain/photo';
+import type { Omissions } from '@/domain/photo-import/describe-omissions';
 import { groupPhotos } from '@/domain/photo-import/group-photos';
 import {
   createProposal,
@@ -12,8 +12,10 @@ import type { PhotoPicker, PickedPhoto } from '@/services/photos';
 import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
 import { createWorkDirectory } from '../files/export-files';
+import { PhotoTooLargeError } from '../photos/photo-errors';
 import { readPhotoMetadata } from '../photos/read-photo-metadata';
 import { findPhotoPlace } from '../places/find-photo-place';
+import { createDuplicateCheck, type DuplicateCheck } from './duplicate-check';
 
 const PREVIEW_EDGE = 320;
 
@@ -25,16 +27,8 @@ type ScanServices = Pick<
 /** A photo that is in the story already has only its metadata. */
 type ScannedPhoto = CandidatePhoto | PhotoMetadata;
 
-interface KnownHashes {
-  stored: Set<string>;
-  scanned: Set<string>;
-}
-
-export interface ScanResult {
+export interface ScanResult extends Omissions {
   proposals: Proposal[];
-  /** Photos that are in the story already, or were picked twice. */
-  duplicateCount: number;
-  unreadableFileNames: string[];
   /** Holds the previews. The caller deletes it. */
   directory: string;
 }
@@ -46,16 +40,15 @@ export async function scanPhotos(
   { signal, onProgress }: TaskOptions,
 ): Promise<ScanResult> {
   const { storyId, pickedPhotos } = request;
-  const storedHashes = await services.database.read(connection =>
-    listPhotoHashes(connection, storyId),
-  );
-  const knownHashes: KnownHashes = {
-    stored: new Set(storedHashes),
-    scanned: new Set(),
-  };
+  const checkDuplicate = await createDuplicateCheck(services, storyId);
   const directory = await createWorkDirectory(services.fileSystem);
   const photos: ScannedPhoto[] = [];
-  const unreadableFileNames: string[] = [];
+  const omissions: Omissions = {
+    storedCount: 0,
+    repeatedCount: 0,
+    unreadableFileNames: [],
+    oversizedFileNames: [],
+  };
 
   try {
     for (const [index, picked] of pickedPhotos.entries()) {
@@ -64,22 +57,26 @@ export async function scanPhotos(
         services,
         picked,
         `${directory}/${index}.jpg`,
-        knownHashes,
-      ).catch(toUnreadable);
-      if (result === 'unreadable') unreadableFileNames.push(picked.fileName);
-      else if (result !== 'duplicate') photos.push(result);
+        checkDuplicate,
+      ).catch((error: unknown) =>
+        error instanceof PhotoTooLargeError
+          ? ('oversized' as const)
+          : toUnreadable(error),
+      );
+      if (result === 'unreadable') {
+        omissions.unreadableFileNames.push(picked.fileName);
+      } else if (result === 'oversized') {
+        omissions.oversizedFileNames.push(picked.fileName);
+      } else if (result === 'repeated') {
+        omissions.repeatedCount++;
+      } else {
+        photos.push(result);
+        if (!isCandidate(result)) omissions.storedCount++;
+      }
       onProgress((index + 1) / pickedPhotos.length);
     }
-    const duplicateCount =
-      pickedPhotos.length -
-      photos.filter(isCandidate).length -
-      unreadableFileNames.length;
-    return {
-      proposals: await proposeMoments(services, photos),
-      duplicateCount,
-      unreadableFileNames,
-      directory,
-    };
+    const proposals = await proposeMoments(services, photos);
+    return { ...omissions, proposals, directory };
   } catch (error) {
     await services.fileSystem.deletePath(directory);
     throw error;
@@ -96,22 +93,21 @@ async function scanPhoto(
   services: ScanServices,
   picked: PickedPhoto,
   previewPath: string,
-  knownHashes: KnownHashes,
-): Promise<ScannedPhoto | 'duplicate'> {
+  checkDuplicate: DuplicateCheck,
+): Promise<ScannedPhoto | 'repeated'> {
   const { fileSystem, imageProcessor, photoPicker } = services;
   const sourcePath = await photoPicker.copyPhotoToCache(picked);
   try {
     const metadata = await readPhotoMetadata(services, sourcePath);
-    const sha256 = await fileSystem.computeSha256(sourcePath);
-    if (knownHashes.stored.has(sha256)) return metadata;
-    if (knownHashes.scanned.has(sha256)) return 'duplicate';
+    const status = await checkDuplicate(sourcePath);
+    if (status === 'stored') return metadata;
+    if (status === 'repeated') return status;
     await imageProcessor.resizeImage({
       sourcePath,
       outputPath: previewPath,
       maxEdge: PREVIEW_EDGE,
       quality: 0.7,
     });
-    knownHashes.scanned.add(sha256);
     return { ...picked, ...metadata, previewPath };
   } finally {
     await fileSystem.deletePath(sourcePath);

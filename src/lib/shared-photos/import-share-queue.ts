@@ -1,27 +1,20 @@
 import { Mutex } from 'async-mutex';
-import { pick, range } from 'es-toolkit';
+import { difference, range } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
-import { z } from 'zod';
 import type { Connection, Transaction } from '@/db/database';
 import { listCategories } from '@/db/repositories/categories';
-import {
-  readSetting,
-  writeSetting,
-  type Setting,
-} from '@/db/repositories/settings';
 import { findActiveStory, findStory } from '@/db/repositories/stories';
-import { getLocalDate } from '@/domain/dates';
-import { getLimit, LimitReachedError } from '@/domain/limits';
 import { createMomentInput } from '@/domain/moment-input';
-import { getPhotoDate, type ImportedPhoto } from '@/domain/photo';
-import type { Place } from '@/domain/place';
-import { getDefaultTitle } from '@/domain/share-queue';
+import type { ImportedPhoto } from '@/domain/photo';
+import type { DuplicateCounts } from '@/domain/photo-import/describe-omissions';
+import { getShareTitle } from '@/domain/share-queue';
 import type { Story } from '@/domain/story';
 import type { AppServices } from '../app-services';
 import { writeMoment } from '../moments/save-moment';
 import { importPhoto } from '../photos/import-photo';
-import { findPhotoPlace } from '../places/find-photo-place';
-import { assertCanAdd, readIsPremium } from '../premium/entitlement';
+import { readRemainingCapacity } from '../premium/entitlement';
+import { markFilesDone, pruneImportProgress } from './import-progress';
+import { planShare, type PlannedMoment, type PlanServices } from './plan-share';
 import {
   deleteQueuedShare,
   listQueuedShares,
@@ -31,9 +24,15 @@ import {
 import { isUnusableFileError } from './unusable-file';
 
 type ImportServices = QueueServices &
-  Pick<AppServices, 'assetReader' | 'database' | 'imageProcessor'>;
+  PlanServices &
+  Pick<AppServices, 'imageProcessor'>;
 
-export interface ShareImportResult {
+interface QueuedFile {
+  index: number;
+  path: string;
+}
+
+export interface ShareImportResult extends DuplicateCounts {
   addedMoments: { id: string; storyName: string }[];
   /** Held back by the free limit. They stay in the queue. */
   waitingPhotoCount: number;
@@ -41,15 +40,13 @@ export interface ShareImportResult {
   skippedFileCount: number;
 }
 
-/**
- * For each entry, how many of its files are done. It is committed together with
- * each moment, which makes the import happen exactly once.
- */
-const IMPORTED_FILE_COUNTS: Setting<Record<string, number>> = {
-  key: 'importedShareFileCounts',
-  schema: z.record(z.string(), z.number()),
-  defaultValue: {},
-};
+interface ShareImport {
+  services: ImportServices;
+  share: QueuedShare;
+  story: Story;
+  /** Accumulates over all the shares. */
+  result: ShareImportResult;
+}
 
 const importMutex = new Mutex();
 
@@ -62,114 +59,127 @@ export function importShareQueue(
       addedMoments: [],
       waitingPhotoCount: 0,
       skippedFileCount: 0,
+      storedCount: 0,
+      repeatedCount: 0,
     };
     const shares = await listQueuedShares(services);
     if (shares.length === 0) return result;
-    const fileCounts = await services.database.write(transaction =>
-      pruneFileCounts(transaction, shares),
+    const shareIds = shares.map(({ id }) => id);
+    const progress = await services.database.write(transaction =>
+      pruneImportProgress(transaction, shareIds),
     );
     for (const share of shares) {
-      await importShare(services, share, fileCounts[share.id] ?? 0, result);
+      const story = await services.database.read(connection =>
+        findTargetStory(connection, share),
+      );
+      if (!story) continue;
+      await importShare({ services, share, story, result }, progress[share.id]);
     }
     return result;
   });
 }
 
+/** `doneIndexes` is undefined for a share that has not been planned before. */
 async function importShare(
-  services: ImportServices,
-  share: QueuedShare,
-  startIndex: number,
-  result: ShareImportResult,
+  shareImport: ShareImport,
+  doneIndexes: number[] | undefined,
 ): Promise<void> {
-  const { database, fileSystem } = services;
-  const story = await database.read(connection =>
-    findTargetStory(connection, share),
-  );
-  if (!story) return;
-  let index = startIndex;
-  try {
-    while (index < share.photoCount) {
-      index = await importMoment(services, share, story, index, result);
-    }
-    await deleteQueuedShare(fileSystem, share);
-  } catch (error) {
-    if (!(error instanceof LimitReachedError)) throw error;
-    result.waitingPhotoCount += share.photoCount - index;
+  const { services, share, story, result } = shareImport;
+  const hasCapacity = async (): Promise<boolean> =>
+    (await services.database.read(connection =>
+      readRemainingCapacity(connection, story.id, 'moments'),
+    )) > 0;
+  const indexes = difference(range(share.photoCount), doneIndexes ?? []);
+  // Spares a waiting share from being hashed at each return to the foreground.
+  if (doneIndexes && indexes.length > 0 && !(await hasCapacity())) {
+    result.waitingPhotoCount += indexes.length;
+    return;
   }
+  const moments = await planMoments(shareImport, indexes);
+  for (const [index, moment] of moments.entries()) {
+    if (!(await hasCapacity())) {
+      result.waitingPhotoCount += listIndexes(moments.slice(index)).length;
+      return;
+    }
+    await importMoment(shareImport, moment);
+  }
+  await deleteQueuedShare(services.fileSystem, share);
 }
 
-/** Makes a moment from the files at `startIndex`, and returns the next file's index. */
-async function importMoment(
-  services: ImportServices,
-  share: QueuedShare,
-  story: Story,
-  startIndex: number,
-  result: ShareImportResult,
-): Promise<number> {
-  const maxPhotoCount = await services.database.read(async connection => {
-    await assertCanAdd(connection, story.id, 'moments');
-    return getLimit('photos', await readIsPremium(connection));
-  });
-  const endIndex = Math.min(startIndex + maxPhotoCount, share.photoCount);
-  const photos = await importFiles(
-    services,
-    share,
-    range(startIndex, endIndex),
-  );
-  const place = await findPhotoPlace(services, photos);
-
-  await services.database.write(async transaction => {
-    const counts = await readSetting(transaction, IMPORTED_FILE_COUNTS);
-    await writeSetting(transaction, IMPORTED_FILE_COUNTS, {
-      ...counts,
-      [share.id]: endIndex,
-    });
-    if (photos.length === 0) return;
-    const id = await addMoment(transaction, share, story.id, { photos, place });
-    result.addedMoments.push({ id, storyName: story.name });
-  });
-  result.skippedFileCount += endIndex - startIndex - photos.length;
-  return endIndex;
-}
-
-async function importFiles(
-  services: ImportServices,
-  share: QueuedShare,
+/** Marks the files that no moment takes as done, so that they are reported once. */
+async function planMoments(
+  { services, share, story, result }: ShareImport,
   indexes: number[],
-): Promise<ImportedPhoto[]> {
-  const photos = [];
-  for (const index of indexes) {
+): Promise<PlannedMoment<QueuedFile>[]> {
+  const plan = await planShare(services, {
+    storyId: story.id,
+    sharedAt: share.sharedAt,
+    files: indexes.map(index => ({
+      index,
+      path: `${share.directory}/${index}`,
+    })),
+  });
+  const omittedIndexes = difference(indexes, listIndexes(plan.moments));
+  await services.database.write(transaction =>
+    markFilesDone(transaction, share.id, omittedIndexes),
+  );
+  result.skippedFileCount += plan.unusableCount;
+  result.storedCount += plan.storedCount;
+  result.repeatedCount += plan.repeatedCount;
+  return plan.moments;
+}
+
+async function importMoment(
+  { services, share, story, result }: ShareImport,
+  moment: PlannedMoment<QueuedFile>,
+): Promise<void> {
+  const photos: ImportedPhoto[] = [];
+  for (const { path } of moment.files) {
     try {
-      photos.push(await importPhoto(services, `${share.directory}/${index}`));
+      photos.push(await importPhoto(services, path));
     } catch (error) {
       if (!isUnusableFileError(error)) throw error;
+      result.skippedFileCount++;
     }
   }
-  return photos;
+  await services.database.write(async transaction => {
+    await markFilesDone(transaction, share.id, listIndexes([moment]));
+    if (photos.length === 0) return;
+    const id = await addMoment(transaction, share, story.id, {
+      ...moment,
+      photos,
+    });
+    result.addedMoments.push({ id, storyName: story.name });
+  });
 }
 
 async function addMoment(
   transaction: Transaction,
   share: QueuedShare,
   storyId: string,
-  content: { photos: ImportedPhoto[]; place: Place | null },
+  {
+    dates,
+    place,
+    photos,
+  }: PlannedMoment<QueuedFile> & { photos: ImportedPhoto[] },
 ): Promise<string> {
   const categories = await listCategories(transaction, storyId);
-  const startDate =
-    content.photos.map(getPhotoDate).find(Boolean) ??
-    getLocalDate(share.sharedAt);
   const input = createMomentInput({
-    ...content,
     id: createUuid(),
     storyId,
-    title: share.title ?? getDefaultTitle(startDate),
-    startDate,
-    precision: 'day',
+    title: getShareTitle(share.title, dates.startDate),
+    ...dates,
+    place,
+    photos,
     categoryId:
       categories.find(({ id }) => id === share.categoryId)?.id ?? null,
   });
   await writeMoment(transaction, input);
   return input.id;
+}
+
+function listIndexes(moments: PlannedMoment<QueuedFile>[]): number[] {
+  return moments.flatMap(({ files }) => files.map(({ index }) => index));
 }
 
 /** The story that was open at the time of the share or, if it is deleted, the one open now. */
@@ -180,16 +190,4 @@ async function findTargetStory(
   return (
     (await findStory(connection, share.storyId)) ?? findActiveStory(connection)
   );
-}
-
-async function pruneFileCounts(
-  transaction: Transaction,
-  shares: QueuedShare[],
-): Promise<Record<string, number>> {
-  const counts = pick(
-    await readSetting(transaction, IMPORTED_FILE_COUNTS),
-    shares.map(({ id }) => id),
-  );
-  await writeSetting(transaction, IMPORTED_FILE_COUNTS, counts);
-  return counts;
 }

@@ -2,10 +2,8 @@ import type { Connection } from '@/db/database';
 import { listCategories } from '@/db/repositories/categories';
 import { readSetting } from '@/db/repositories/settings';
 import { findActiveStory } from '@/db/repositories/stories';
-import { getLimit } from '@/domain/limits';
 import type { ShareDestination } from '@/domain/share-queue';
 import { IS_APP_LOCK_ENABLED } from '../app-lock/app-lock-setting';
-import { readIsPremium } from '../premium/entitlement';
 
 /** The Share Extension opens without the app lock, so it gets no names while that is on. */
 export async function readDestination(
@@ -18,7 +16,6 @@ export async function readDestination(
   return {
     storyId: story.id,
     storyName: isLocked ? 'Your story' : story.name,
-    photosPerMoment: getLimit('photos', await readIsPremium(connection)),
     categories: categories.map(({ id, name }) => ({ id, name })),
   };
 }

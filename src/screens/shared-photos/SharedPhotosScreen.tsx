@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactNode } from 'react';
 import { SharedPhotosForm } from '@/components/shared-photos/SharedPhotosForm';
@@ -9,7 +11,11 @@ import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useReceivedPhotos } from '@/hooks/shared-photos/use-received-photos';
-import { PhotoDownloadingError } from '@/lib/shared-photos/receive-photos';
+import { describeShareNotes } from '@/lib/shared-photos/describe-share-notes';
+import {
+  PhotoDownloadingError,
+  type ReceivedPhotos,
+} from '@/lib/shared-photos/receive-photos';
 import type { StackScreenProps } from '@/navigation/routes';
 
 /** Android's counterpart of the iOS Share Extension. */
@@ -28,6 +34,7 @@ function Content({ photoIds }: { photoIds: string[] }): ReactNode {
   const { data, error, mutate, progress } = useReceivedPhotos(photoIds);
   const receiveAgain = (): void => mutate(photoIds);
 
+  if (data?.moments.length === 0) return <NothingNew received={data} />;
   if (data) return <SharedPhotosForm received={data} />;
   if (error instanceof PhotoDownloadingError) {
     return (
@@ -57,6 +64,21 @@ function Content({ photoIds }: { photoIds: string[] }): ReactNode {
     <ScreenBody>
       <Skeleton className="aspect-[3/2] max-h-[340px] w-full" />
       <ProgressBar label="Opening your photos" progress={progress} />
+    </ScreenBody>
+  );
+}
+
+function NothingNew({ received }: { received: ReceivedPhotos }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <ScreenBody>
+      <EmptyState
+        icon={CircleCheck}
+        title="Nothing new here"
+        message={describeShareNotes(received)}
+      >
+        <Button label="Done" onPress={() => navigation.goBack()} />
+      </EmptyState>
     </ScreenBody>
   );
 }

@@ -1,6 +1,9 @@
 import { range } from 'es-toolkit';
+import { z } from 'zod';
 import { listMoments } from '@/db/repositories/moments';
+import { writeSetting } from '@/db/repositories/settings';
 import type { ShareEntry } from '@/domain/share-queue';
+import { deleteMoment } from '@/lib/moments/edit-moment';
 import { importShareQueue } from '@/lib/shared-photos/import-share-queue';
 import {
   enqueueShare,
@@ -20,7 +23,11 @@ import {
 } from '../../support/factories';
 
 function buildJpegs(photoCount: number) {
-  return Promise.all(range(photoCount).map(n => buildJpeg({ width: 60 + n })));
+  return Promise.all(
+    range(photoCount).map(n =>
+      buildJpeg({ width: 60 + n, takenAt: '2019:08:17 15:20:00' }),
+    ),
+  );
 }
 
 async function shareFiles(
@@ -154,6 +161,120 @@ it('holds back what passes the free limit until Premium is unlocked', async () =
   expect(photos.map(({ width }) => width).sort()).toEqual([60, 61, 62]);
 });
 
+describe('grouping', () => {
+  it('gives photos of different years their own date and place', async () => {
+    const story = await createTestStory({ isPremium: true });
+    const location = { lat: 38.7139, lng: -9.1394 };
+    await shareFiles(story, [
+      await buildJpeg({ takenAt: '2022:01:03 10:00:00' }),
+      await buildJpeg({ takenAt: '1979:06:01 10:00:00' }),
+      await buildJpeg({ takenAt: '2004:05:12 10:00:00', location }),
+    ]);
+
+    await importShareQueue(story);
+
+    expect(await readMoments(story)).toMatchObject([
+      { startDate: '1979-06-01', place: null },
+      { startDate: '2004-05-12', place: location },
+      { startDate: '2022-01-03', place: null },
+    ]);
+  });
+
+  it('gives the photos of a holiday one moment with a range', async () => {
+    const story = await createTestStory({ isPremium: true });
+    const location = { lat: 38.7139, lng: -9.1394 };
+    await shareFiles(story, [
+      await buildJpeg({ takenAt: '2004:05:13 10:00:00', location }),
+      await buildJpeg({ takenAt: '2004:05:12 10:00:00', location }),
+    ]);
+
+    await importShareQueue(story);
+
+    expect(await readMoments(story)).toMatchObject([
+      { startDate: '2004-05-12', endDate: '2004-05-13' },
+    ]);
+  });
+});
+
+describe('duplicates', () => {
+  it('makes one moment of a photo that is in two shares', async () => {
+    const story = await createTestStory();
+    await shareFiles(story, await buildJpegs(1));
+    await shareFiles(story, await buildJpegs(1));
+
+    const result = await importShareQueue(story);
+
+    expect(result).toMatchObject({ addedMoments: [{}], storedCount: 1 });
+  });
+
+  it('makes one moment of a photo that is twice in one share', async () => {
+    const story = await createTestStory();
+    await shareFiles(story, [await buildJpeg(), await buildJpeg()]);
+
+    const result = await importShareQueue(story);
+
+    expect(result).toMatchObject({ addedMoments: [{}], repeatedCount: 1 });
+  });
+
+  it('does not hold back a duplicate for a full story', async () => {
+    const story = await createTestStory();
+    await addMoments(story, 49);
+    await shareFiles(story, await buildJpegs(1));
+    await shareFiles(story, await buildJpegs(1));
+
+    await importShareQueue(story);
+
+    expect(await listQueuedShares(story)).toEqual([]);
+  });
+});
+
+describe('the stored format', () => {
+  it('writes exactly the shape of version 1', async () => {
+    const story = await createTestStory();
+    const details = { title: 'Whitby', categoryId: 'category-id' };
+    await shareFiles(story, await buildJpegs(2), details);
+
+    const [{ directory }] = await listQueuedShares(story);
+    const bytes = await story.fileSystem.readBytes(`${directory}/entry.json`);
+
+    expect(JSON.parse(Buffer.from(bytes).toString())).toStrictEqual({
+      version: 1,
+      storyId: story.storyId,
+      categoryId: 'category-id',
+      title: 'Whitby',
+      sharedAt: expect.any(Number),
+      photoCount: 2,
+    });
+  });
+
+  it('truncates a stored title that exceeds the limit of the form', async () => {
+    const story = await createTestStory();
+    await shareFiles(story, await buildJpegs(1), { title: 'a'.repeat(500) });
+
+    await importShareQueue(story);
+
+    expect(await readMoments(story)).toMatchObject([
+      { title: 'a'.repeat(120) },
+    ]);
+  });
+
+  it('resumes after the file count that format 1 stored', async () => {
+    const story = await createTestStory();
+    await shareFiles(story, await buildJpegs(3));
+    const [{ id }] = await listQueuedShares(story);
+    const setting = { key: 'importedShareFileCounts', schema: z.unknown() };
+    await story.database.write(transaction =>
+      writeSetting(transaction, setting, { [id]: 2 }),
+    );
+
+    await importShareQueue(story);
+
+    expect(await readMoments(story)).toMatchObject([
+      { photos: [{ width: 62 }] },
+    ]);
+  });
+});
+
 describe('exactly once', () => {
   it('imports once when two imports overlap', async () => {
     const story = await createTestStory();
@@ -162,6 +283,19 @@ describe('exactly once', () => {
     await Promise.all([importShareQueue(story), importShareQueue(story)]);
 
     expect(await readMoments(story)).toHaveLength(1);
+  });
+
+  it('does not import a photo again after its moment is deleted', async () => {
+    const story = await createTestStory();
+    await addMoments(story, 49);
+    await shareFiles(story, await buildJpegs(2));
+    const { addedMoments } = await importShareQueue(story);
+    await deleteMoment(story, addedMoments[0].id);
+
+    await importShareQueue(story);
+
+    const photos = (await readMoments(story)).flatMap(moment => moment.photos);
+    expect(photos).toMatchObject([{ width: 61 }]);
   });
 
   it('imports each photo once after a failure at any step', async () => {

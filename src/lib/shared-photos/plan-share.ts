@@ -1,0 +1,91 @@
+import { chunk } from 'es-toolkit';
+import { getLocalDate, type MomentDates } from '@/domain/dates';
+import { getLimit } from '@/domain/limits';
+import type { PhotoMetadata } from '@/domain/photo';
+import type { DuplicateCounts } from '@/domain/photo-import/describe-omissions';
+import { groupPhotos } from '@/domain/photo-import/group-photos';
+import { getDateSpan } from '@/domain/photo-import/proposal';
+import type { Place } from '@/domain/place';
+import type { AppServices } from '../app-services';
+import { createDuplicateCheck } from '../photo-import/duplicate-check';
+import { readPhotoMetadata } from '../photos/read-photo-metadata';
+import { findPhotoPlace } from '../places/find-photo-place';
+import { readIsPremium } from '../premium/entitlement';
+import { isUnusableFileError } from './unusable-file';
+
+export type PlanServices = Pick<
+  AppServices,
+  'assetReader' | 'clock' | 'database' | 'fileSystem'
+>;
+
+export interface PlannedMoment<File> {
+  files: (File & PhotoMetadata)[];
+  dates: MomentDates;
+  place: Place | null;
+}
+
+export interface SharePlan<File> extends DuplicateCounts {
+  moments: PlannedMoment<File>[];
+  /** Files that are not pictures, or are too large. */
+  unusableCount: number;
+}
+
+interface PlanRequest<File> {
+  storyId: string;
+  /** Dates the photos that have no date of their own. */
+  sharedAt: number;
+  files: File[];
+}
+
+/**
+ * Decides which moments a share becomes, for both the share screen and the import.
+ * A group with more photos than a moment holds becomes several, so none is dropped.
+ */
+export async function planShare<File extends { path: string }>(
+  services: PlanServices,
+  request: PlanRequest<File>,
+): Promise<SharePlan<File>> {
+  const { newFiles, ...counts } = await selectNewFiles(services, request);
+  const isPremium = await services.database.read(readIsPremium);
+  const shareDates: MomentDates = {
+    startDate: getLocalDate(request.sharedAt),
+    endDate: null,
+    precision: 'day',
+    isApproximate: false,
+  };
+  const moments = [];
+  for (const group of groupPhotos(newFiles)) {
+    for (const files of chunk(group, getLimit('photos', isPremium))) {
+      moments.push({
+        files,
+        dates: getDateSpan(files) ?? shareDates,
+        place: await findPhotoPlace(services, files),
+      });
+    }
+  }
+  return { ...counts, moments };
+}
+
+async function selectNewFiles<File extends { path: string }>(
+  services: PlanServices,
+  { storyId, files }: PlanRequest<File>,
+): Promise<
+  Omit<SharePlan<File>, 'moments'> & { newFiles: (File & PhotoMetadata)[] }
+> {
+  const checkDuplicate = await createDuplicateCheck(services, storyId);
+  const counts = { storedCount: 0, repeatedCount: 0, unusableCount: 0 };
+  const newFiles = [];
+  for (const file of files) {
+    try {
+      const metadata = await readPhotoMetadata(services, file.path);
+      const status = await checkDuplicate(file.path);
+      if (status === 'stored') counts.storedCount++;
+      else if (status === 'repeated') counts.repeatedCount++;
+      else newFiles.push({ ...file, ...metadata });
+    } catch (error) {
+      if (!isUnusableFileError(error)) throw error;
+      counts.unusableCount++;
+    }
+  }
+  return { ...counts, newFiles };
+}
