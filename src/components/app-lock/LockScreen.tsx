@@ -24,7 +24,7 @@ export function LockScreen({
   onUnlock,
 }: LockScreenProps): ReactNode {
   const { launchScreen } = useServices();
-  useAndroidBackButton(true, () => BackHandler.exitApp());
+  useAndroidBackButton(() => BackHandler.exitApp());
   useEffect(() => {
     // The keyboard, which suggests typed words, is drawn above this screen.
     Keyboard.dismiss();

@@ -53,7 +53,7 @@ function PresentedSheet({
   const availableHeight = useSafeAreaFrame().height - topInset;
   const bottomInset = useBottomInset();
   const { scrollViewRef, contentRef } = useRevealFocusedInput();
-  useAndroidBackButton(true, onClose);
+  useAndroidBackButton(onClose);
 
   useEffect(() => {
     const modal = modalRef.current;
