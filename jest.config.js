@@ -16,6 +16,7 @@ const UNTRANSPILED_PACKAGES = [
   '@gorhom',
   '@exodus',
   '@noble',
+  '@op-engineering',
   '@scure',
   'brotli',
   'dfa',

@@ -3,6 +3,7 @@ import { checkAssets } from './assets';
 import { checkAutolinking } from './autolinking';
 import { checkBundles } from './bundles';
 import { checkCodegen } from './codegen';
+import { checkRun } from './run';
 import type { Step } from './step';
 import { checkKotlin, checkSwift, checkXml } from './syntax';
 import { checkXcodeProject } from './xcode-project';
@@ -16,6 +17,7 @@ const STEPS = new Map<string, Step>([
   ['codegen', checkCodegen],
   ['autolinking', checkAutolinking],
   ['bundles', checkBundles],
+  ['run', checkRun],
 ]);
 
 function runStep(name: string): string[] {
