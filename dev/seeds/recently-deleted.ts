@@ -14,6 +14,8 @@ export async function seedDevice(device: NodeDevice): Promise<void> {
   const storyId = story.id;
 
   await createStory(device, 'Arthur Hale: the years at sea, 1944 to 1962');
+  await createStory(device, story.name);
+  await deleteStory(device, (await createStory(device, 'A first try')).id);
   await deleteStory(device, (await createStory(device, 'A first try')).id);
   await switchStory(device, storyId);
   await device.database.write(async transaction => {
@@ -23,5 +25,8 @@ export async function seedDevice(device: NodeDevice): Promise<void> {
     const moments = await listMoments(transaction, { storyId });
     const momentIds = moments.slice(0, 2).map(({ id }) => id);
     await deleteRecords(transaction, 'moment', momentIds);
+    const photos = moments.slice(2).flatMap(moment => moment.photos);
+    const photoIds = photos.slice(0, 1).map(({ id }) => id);
+    await deleteRecords(transaction, 'photo', photoIds);
   });
 }

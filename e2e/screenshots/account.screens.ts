@@ -83,6 +83,19 @@ captureScreen(
   pressInSettings(/^Recently deleted/),
 );
 captureScreen(
+  'recently-deleted-photo-question',
+  RECENTLY_DELETED,
+  pressInSettings(/^Recently deleted/, /^Delete now: Photo from/),
+);
+captureScreen(
+  'recently-deleted-stories',
+  {
+    ...RECENTLY_DELETED,
+    getScrollTarget: page => page.getByText('Delete all now'),
+  },
+  pressInSettings(/^Recently deleted/),
+);
+captureScreen(
   'recently-deleted-empty',
   EMPTY_STORY,
   pressInSettings('Recently deleted'),

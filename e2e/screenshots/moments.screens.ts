@@ -108,6 +108,28 @@ captureScreen('detail-deleted', {}, async page => {
   await pressButton(page, 'Delete');
 });
 
+async function leaveDraft(page: Page) {
+  await writeMoment(page);
+  await page
+    .getByLabel('Place')
+    .fill('12, Church Street, Robin Hood’s Bay, Whitby');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Edit');
+  await page.getByLabel('What happened').fill('Dad went first.');
+  await pressButton(page, 'Delete this moment');
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Undo');
+  await page.getByText('Unsaved changes', { exact: true }).waitFor();
+}
+
+captureScreen('timeline-unsaved', { scenario: 'empty-story' }, leaveDraft);
+
+captureScreen('detail-unsaved', { scenario: 'empty-story' }, async page => {
+  await leaveDraft(page);
+  await pressButton(page, /Unsaved changes$/);
+  await page.getByText('You have unsaved changes').waitFor();
+});
+
 captureScreen('photo-viewer', {}, async page => {
   await openWedding(page);
   await pressButton(page, /^Open photo 1/);
@@ -137,6 +159,43 @@ captureScreen('editor-errors', { scenario: 'empty-story' }, async page => {
   await pressButton(page, 'Add a moment');
   await pressButton(page, 'Add an end date');
   await pressButton(page, 'Save');
+});
+
+captureScreen('editor-too-long', { scenario: 'empty-story' }, async page => {
+  await writeMoment(page);
+  await page
+    .getByLabel('What happened')
+    .fill('The harbour froze. '.repeat(111));
+  await page.getByRole('switch', { name: 'Private' }).click();
+  await pressButton(page, 'Save');
+  await page.getByText(/^Not saved yet/).waitFor();
+});
+
+captureScreen(
+  'editor-date-question',
+  { scenario: 'empty-story' },
+  async page => {
+    await writeMoment(page);
+    await page.getByLabel('When year').fill('2962');
+    await pressButton(page, 'Save');
+    await page.getByText('Is the date right?').waitFor();
+  },
+);
+
+captureScreen('editor-pin-question', {}, async page => {
+  await openWedding(page);
+  await pressButton(page, 'Edit');
+  await page.getByLabel('Place', { exact: true }).fill('The old chapel');
+  await pressButton(page, 'Save');
+  await page.getByText('Is this somewhere else?').waitFor();
+});
+
+captureScreen('editor-new-person', { scenario: 'empty-story' }, async page => {
+  await writeMoment(page);
+  await pressButton(page, 'Who was there');
+  await page.getByLabel('Search by name').fill('Mrs Patel');
+  await pressButton(page, 'Add “Mrs Patel”');
+  await page.getByRole('checkbox', { name: 'Mrs Patel' }).waitFor();
 });
 
 captureScreen(

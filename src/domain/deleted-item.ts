@@ -2,9 +2,10 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { clamp } from 'es-toolkit';
 import type { DevicePhoto } from './photo';
 import { RETENTION_DAYS, RETENTION_MS } from './record';
-import { formatCount } from './text';
+import { formatCount, joinDetails } from './text';
+import { formatTimestamp } from './time-text';
 
-export type DeletedItemKind = 'story' | 'moment' | 'person';
+export type DeletedItemKind = 'story' | 'moment' | 'person' | 'photo';
 
 /** An entry of Recently deleted. */
 export interface DeletedItem {
@@ -12,6 +13,8 @@ export interface DeletedItem {
   id: string;
   title: string;
   photo: DevicePhoto | null;
+  /** Set for a story. */
+  momentCount?: number;
   /** The retention period starts when this device first sees the deletion. */
   deletionSeenAt: number | null;
 }
@@ -27,4 +30,16 @@ export function formatRemainingRetention(
     RETENTION_DAYS,
   );
   return dayCount === 1 ? 'Last day' : `${formatCount(dayCount, 'day')} left`;
+}
+
+/** Formats "48 moments · Deleted today at 14:05" for a story, and null for other items. */
+export function formatStoryDetails(
+  { momentCount, deletionSeenAt }: DeletedItem,
+  currentTime: number,
+): string | null {
+  if (momentCount === undefined) return null;
+  return joinDetails([
+    formatCount(momentCount, 'moment'),
+    `Deleted ${formatTimestamp(deletionSeenAt ?? currentTime, currentTime)}`,
+  ]);
 }

@@ -5,6 +5,7 @@ export interface DecadeSummary {
   decade: number;
   momentCount: number;
   firstYear: number;
+  /** Counts end dates, so it can lie in a later decade. */
   lastYear: number;
 }
 
@@ -40,8 +41,8 @@ export function getHeaderIndexes(decades: DecadeSummary[]): number[] {
 /** Formats "1956 to 2026 · 48 moments". Returns undefined for an empty story. */
 export function formatStorySpan(decades: DecadeSummary[]): string | undefined {
   const firstYear = decades[0]?.firstYear;
-  const lastYear = decades.at(-1)?.lastYear;
-  if (firstYear === undefined || lastYear === undefined) return undefined;
+  if (firstYear === undefined) return undefined;
+  const lastYear = Math.max(...decades.map(decade => decade.lastYear));
   return joinDetails([
     firstYear === lastYear ? String(firstYear) : `${firstYear} to ${lastYear}`,
     formatCount(

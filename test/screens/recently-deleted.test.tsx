@@ -2,10 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { deleteRecords } from '@/db/records';
 import { deletePerson } from '@/lib/family/delete-person';
 import { getPhotoDirectory } from '@/lib/photos/photo-files';
+import { saveMoment } from '@/lib/moments/save-moment';
 import {
   addMoment,
   createTestStory,
   importTestPhoto,
+  readMoment,
   type TestStory,
 } from '../support/factories';
 import { addTestPerson } from '../support/family-factories';
@@ -44,6 +46,19 @@ it('puts a restored moment back on the timeline', async () => {
   await openTab('Timeline');
 
   expect(await screen.findByText('Our wedding')).toBeOnTheScreen();
+});
+
+it('puts a removed photo back in its moment', async () => {
+  const story = await createTestStory();
+  const photos = [await importTestPhoto(story)];
+  const input = await addMoment(story, { title: 'Our wedding', photos });
+  await saveMoment(story, { ...input, photos: [] });
+  await openRecentlyDeleted(story);
+
+  await pressButton('Restore: Photo from “Our wedding”');
+  await screen.findByText('The photo is back where it was.');
+
+  expect((await readMoment(story, input.id)).photos).toMatchObject(photos);
 });
 
 it('removes the photo files on "Delete now"', async () => {

@@ -52,6 +52,18 @@ it('shows the timeline of the story that the user switches to', async () => {
   expect(await screen.findByText('Our wedding')).toBeOnTheScreen();
 });
 
+it('tells two stories of one name apart', async () => {
+  const story = await createTestStory();
+  await addMoment(story, { title: 'Our wedding' });
+  story.clock.advanceDays(1);
+  await createStory(story, 'My story');
+  await openStories(story);
+
+  await pressButton(/^My story \(1\), 1 moment · Started/);
+
+  expect(await screen.findByText('Our wedding')).toBeOnTheScreen();
+});
+
 it('lists a renamed story under its new name', async () => {
   await openStories(await createTestStory());
 

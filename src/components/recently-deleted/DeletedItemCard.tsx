@@ -1,11 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import History from 'lucide-react-native/icons/history';
+import ImageIcon from 'lucide-react-native/icons/image';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   formatRemainingRetention,
+  formatStoryDetails,
   type DeletedItem,
   type DeletedItemKind,
 } from '@/domain/deleted-item';
@@ -25,6 +27,7 @@ const KINDS: Record<DeletedItemKind, { label: string; icon: LucideIcon }> = {
   story: { label: 'Story', icon: BookOpen },
   moment: { label: 'Moment', icon: History },
   person: { label: 'Person', icon: UserRound },
+  photo: { label: 'Photo', icon: ImageIcon },
 };
 
 export function DeletedItemCard({ item }: { item: DeletedItem }): ReactNode {
@@ -33,6 +36,7 @@ export function DeletedItemCard({ item }: { item: DeletedItem }): ReactNode {
   const purgeItem = usePurgeItem();
   const { label, icon } = KINDS[item.kind];
   const retention = formatRemainingRetention(item, clock.getTime());
+  const storyDetails = formatStoryDetails(item, clock.getTime());
   return (
     <Card className="mx-5 mb-3">
       <View className="flex-row items-center gap-3.5 p-3.5">
@@ -53,6 +57,9 @@ export function DeletedItemCard({ item }: { item: DeletedItem }): ReactNode {
             {item.title}
           </Text>
           <Text variant="secondary">{joinDetails([label, retention])}</Text>
+          {storyDetails !== null && (
+            <Text variant="secondary">{storyDetails}</Text>
+          )}
         </View>
       </View>
       <View className="flex-row flex-wrap border-t border-border py-0.5">

@@ -1,37 +1,89 @@
 import { and, count, eq, isNotNull, type SQL } from 'drizzle-orm';
 import { groupBy, orderBy, sum } from 'es-toolkit';
-import type { DeletedItem, DeletedItemKind } from '@/domain/deleted-item';
+import type { DeletedItem } from '@/domain/deleted-item';
+import { getDistinctName } from '@/domain/distinct-name';
 import type { Connection } from '../database';
 import { moments, people, photos, stories } from '../schema/records';
+import { listDeletedPhotos } from './deleted-photos';
+import { countMoments } from './moments';
 import { listPhotos } from './photos';
 
 export const DELETED_ITEM_TABLES = [stories, moments, people, photos];
 
-interface DeletedItemSource {
-  kind: DeletedItemKind;
-  table: typeof stories | typeof moments | typeof people;
-  titleColumn: typeof stories.name | typeof moments.title | typeof people.name;
+interface OwnerSource {
+  kind: 'moment' | 'person';
+  table: typeof moments | typeof people;
+  titleColumn: typeof moments.title | typeof people.name;
   condition: SQL | undefined;
 }
 
-/** Lists every deleted story, and the deleted moments and people of `storyId`, the latest first. */
+/** Lists every deleted story, and the deleted moments, people and photos of `storyId`, the latest first. */
 export async function listDeletedItems(
   connection: Connection,
   storyId: string | null,
 ): Promise<DeletedItem[]> {
-  const sources = getSources(storyId);
+  const itemGroups = [await listStoryItems(connection)];
+  if (storyId !== null) {
+    itemGroups.push(
+      await listOwnerItems(connection, storyId),
+      await listPhotoItems(connection, storyId),
+    );
+  }
+  return orderBy(itemGroups.flat(), ['deletionSeenAt'], ['desc']);
+}
+
+export async function countDeletedItems(
+  connection: Connection,
+  storyId: string | null,
+): Promise<number> {
+  const storyCount = (await listStoryItems(connection)).length;
+  if (storyId === null) return storyCount;
   const rowGroups = await Promise.all(
-    sources.map(async ({ kind, table, titleColumn, condition }) => {
-      const rows = await connection
-        .select({
-          id: table.id,
-          title: titleColumn,
-          deletionSeenAt: table.deletionSeenAt,
-        })
-        .from(table)
-        .where(condition);
-      return rows.map(row => ({ ...row, kind }));
-    }),
+    getOwnerSources(storyId).map(({ table, condition }) =>
+      connection.select({ itemCount: count() }).from(table).where(condition),
+    ),
+  );
+  const photoCount = (await listDeletedPhotos(connection, storyId)).length;
+  return (
+    storyCount + photoCount + sum(rowGroups.flat().map(row => row.itemCount))
+  );
+}
+
+async function listStoryItems(connection: Connection): Promise<DeletedItem[]> {
+  const rows = await connection
+    .select()
+    .from(stories)
+    .where(isNotNull(stories.deletedAt));
+  return Promise.all(
+    rows.map(async story => ({
+      kind: 'story',
+      id: story.id,
+      title: getDistinctName(story, rows),
+      photo: null,
+      momentCount: await countMoments(connection, { storyId: story.id }),
+      deletionSeenAt: story.deletionSeenAt,
+    })),
+  );
+}
+
+async function listOwnerItems(
+  connection: Connection,
+  storyId: string,
+): Promise<DeletedItem[]> {
+  const rowGroups = await Promise.all(
+    getOwnerSources(storyId).map(
+      async ({ kind, table, titleColumn, condition }) => {
+        const rows = await connection
+          .select({
+            id: table.id,
+            title: titleColumn,
+            deletionSeenAt: table.deletionSeenAt,
+          })
+          .from(table)
+          .where(condition);
+        return rows.map(row => ({ ...row, kind }));
+      },
+    ),
   );
   const rows = rowGroups.flat();
   const photoRows = await listPhotos(
@@ -39,35 +91,31 @@ export async function listDeletedItems(
     rows.map(({ id }) => id),
   );
   const photosByOwner = groupBy(photoRows, photo => photo.ownerId);
-  const items = rows.map(row => ({
+  return rows.map(row => ({
     ...row,
     photo: photosByOwner[row.id]?.[0] ?? null,
   }));
-  return orderBy(items, ['deletionSeenAt'], ['desc']);
 }
 
-export async function countDeletedItems(
+async function listPhotoItems(
   connection: Connection,
-  storyId: string | null,
-): Promise<number> {
-  const rowGroups = await Promise.all(
-    getSources(storyId).map(({ table, condition }) =>
-      connection.select({ itemCount: count() }).from(table).where(condition),
-    ),
-  );
-  return sum(rowGroups.flat().map(row => row.itemCount));
+  storyId: string,
+): Promise<DeletedItem[]> {
+  const rows = await listDeletedPhotos(connection, storyId);
+  return rows.map(({ momentTitle, personName, deletionSeenAt, ...photo }) => ({
+    kind: 'photo',
+    id: photo.id,
+    title:
+      momentTitle === null
+        ? `Photo of ${personName ?? ''}`
+        : `Photo from “${momentTitle}”`,
+    photo,
+    deletionSeenAt,
+  }));
 }
 
-function getSources(storyId: string | null): DeletedItemSource[] {
-  const storySource: DeletedItemSource = {
-    kind: 'story',
-    table: stories,
-    titleColumn: stories.name,
-    condition: isNotNull(stories.deletedAt),
-  };
-  if (storyId === null) return [storySource];
+function getOwnerSources(storyId: string): OwnerSource[] {
   return [
-    storySource,
     {
       kind: 'moment',
       table: moments,

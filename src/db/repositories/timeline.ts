@@ -6,7 +6,7 @@ import type { Connection } from '../database';
 import { moments } from '../schema/records';
 import { matchMoments, TIMELINE_ORDER, type MomentFilter } from './moments';
 
-/** Reads only the timeline index, and no moment's row. */
+/** Reads the timeline index, and a moment's row only when it is a range. */
 export async function listDecades(
   connection: Connection,
   filter: MomentFilter,
@@ -23,8 +23,18 @@ export async function listDecades(
     .where(matchMoments(filter))
     .groupBy(decadePrefix)
     .orderBy(decadePrefix);
+  const rangeRows = await connection
+    .select({ decadePrefix, endYear: max(moments.endDate).mapWith(getYear) })
+    .from(moments)
+    // The index holds this exact expression; `is not null` would read every row.
+    .where(and(matchMoments(filter), sql`(${moments.endDate} is null) = 0`))
+    .groupBy(decadePrefix);
+  const endYears = new Map(
+    rangeRows.map(row => [row.decadePrefix, row.endYear]),
+  );
   return rows.map(({ decadePrefix: prefix, ...summary }) => ({
     ...summary,
+    lastYear: Math.max(summary.lastYear, endYears.get(prefix) ?? 0),
     decade: Number(prefix) * 10,
   }));
 }

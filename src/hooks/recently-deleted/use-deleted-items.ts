@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq, upperFirst } from 'es-toolkit';
 import { useContext } from 'react';
 import {
   countDeletedItems,
@@ -12,6 +12,7 @@ import {
   restoreItem,
   type RestoreAdjustment,
 } from '@/lib/deletion/restore-item';
+import { restorePhoto } from '@/lib/deletion/restore-photo';
 import { confirmAction } from '@/stores/confirmation-store';
 import { showNotice } from '@/stores/notices';
 import { ActiveStoryContext } from '../stories/use-active-story';
@@ -23,6 +24,7 @@ const RESTORED_LOCATIONS: Record<DeletedItemKind, string> = {
   story: 'among your stories',
   moment: 'on your timeline',
   person: 'in your family',
+  photo: 'where it was',
 };
 
 const ADJUSTMENT_SENTENCES: Record<RestoreAdjustment, string> = {
@@ -30,11 +32,20 @@ const ADJUSTMENT_SENTENCES: Record<RestoreAdjustment, string> = {
   relationRemoved: 'A link that no longer fits the tree was left out.',
 };
 
+const PORTRAIT_SENTENCE = 'The one that it replaces now waits here.';
+
 const PURGE_SENTENCES: Record<DeletedItemKind, string> = {
   story: 'The story will be erased, with its moments, photos and family tree.',
   moment: 'The moment will be erased, with its photos.',
   person: 'They will be erased from your family tree, with their photo.',
+  photo:
+    'It will be erased from this phone, and from your cloud if you have one.',
 };
+
+/** A photo's title quotes its moment's, so it cannot be quoted again. */
+function formatItemName({ kind, title }: DeletedItem): string {
+  return kind === 'photo' ? 'the photo' : `“${title}”`;
+}
 
 /** Null on Welcome, from where a deleted story can still be restored. */
 function useOptionalStoryId(): string | null {
@@ -62,12 +73,26 @@ export function useDeletedItemCount(): number {
 
 export function useRestoreItem(): (item: DeletedItem) => void {
   const services = useServices();
+
+  /** Returns a sentence for each other change that the restore made. */
+  async function restoreAndExplain({
+    kind,
+    id,
+    photo,
+  }: DeletedItem): Promise<string[]> {
+    if (kind === 'photo') {
+      const result = photo && (await restorePhoto(services, photo));
+      return result?.isPortraitReplaced ? [PORTRAIT_SENTENCE] : [];
+    }
+    const adjustments = await restoreItem(services, { kind, id });
+    return adjustments.map(adjustment => ADJUSTMENT_SENTENCES[adjustment]);
+  }
+
   return useMutation({
     mutationFn: async (item: DeletedItem) => {
-      const adjustments = await restoreItem(services, item);
       const sentences = [
-        `“${item.title}” is back ${RESTORED_LOCATIONS[item.kind]}.`,
-        ...adjustments.map(adjustment => ADJUSTMENT_SENTENCES[adjustment]),
+        `${upperFirst(formatItemName(item))} is back ${RESTORED_LOCATIONS[item.kind]}.`,
+        ...(await restoreAndExplain(item)),
       ];
       showNotice(sentences.join(' '));
     },
@@ -78,9 +103,10 @@ export function useRestoreItem(): (item: DeletedItem) => void {
 export function usePurgeItem(): (item: DeletedItem) => void {
   const services = useServices();
   return useMutation({
-    mutationFn: async ({ id, kind, title }: DeletedItem) => {
+    mutationFn: async (item: DeletedItem) => {
+      const { id, kind } = item;
       const isConfirmed = await confirmAction({
-        title: `Delete “${title}” for good?`,
+        title: `Delete ${formatItemName(item)} for good?`,
         message: `${PURGE_SENTENCES[kind]} This can’t be undone.`,
         confirmLabel: 'Delete for good',
         isDestructive: true,

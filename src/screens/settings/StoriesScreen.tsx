@@ -17,7 +17,9 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { Text } from '@/components/ui/Text';
 import type { StorySummary } from '@/db/repositories/stories';
-import { formatCount } from '@/domain/text';
+import { getDistinctName } from '@/domain/distinct-name';
+import { formatCount, joinDetails } from '@/domain/text';
+import { formatTimestamp } from '@/domain/time-text';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
 import { useDeleteStory, useStorySummaries } from '@/hooks/stories/use-stories';
 import { useMutation } from '@/hooks/use-mutation';
@@ -51,6 +53,7 @@ export function StoriesScreen({
             <StoryListItem
               key={story.id}
               story={story}
+              name={getDistinctName(story, stories)}
               isActive={story.id === activeStoryId}
               onOpen={() => openStory(story.id)}
             />
@@ -75,31 +78,40 @@ export function StoriesScreen({
 
 function StoryListItem({
   story,
+  name,
   isActive,
   onOpen,
 }: {
   story: StorySummary;
+  /** Numbered when another story has the same one. */
+  name: string;
   isActive: boolean;
   onOpen: () => void;
 }): ReactNode {
   const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | null>(null);
+  const { clock } = useServices();
   const deleteStory = useDeleteStory();
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <StoryCard
-      name={story.name}
+      name={name}
       badge={isActive ? 'Open now' : undefined}
-      subtitle={formatCount(story.momentCount, 'moment')}
+      subtitle={joinDetails([
+        formatCount(story.momentCount, 'moment'),
+        name === story.name
+          ? null
+          : `Started ${formatTimestamp(story.createdAt, clock.getTime())}`,
+      ])}
       onPress={onOpen}
     >
       <IconButton
         icon={Ellipsis}
-        label={`Rename or delete ${story.name}`}
+        label={`Rename or delete ${name}`}
         className="mr-3"
         onPress={() => setOpenSheet('menu')}
       />
       <MenuSheet
-        title={story.name}
+        title={name}
         isOpen={openSheet === 'menu'}
         onClose={closeSheet}
         items={[
@@ -112,7 +124,7 @@ function StoryListItem({
             title: 'Delete',
             icon: Trash,
             isDestructive: true,
-            onPress: () => deleteStory(story),
+            onPress: () => deleteStory({ ...story, name }),
           },
         ]}
       />

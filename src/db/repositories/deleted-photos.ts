@@ -1,0 +1,40 @@
+import { and, eq, getTableColumns, isNotNull, isNull, or } from 'drizzle-orm';
+import type { DevicePhoto } from '@/domain/photo';
+import type { Connection } from '../database';
+import { moments, people, photos } from '../schema/records';
+
+/** Exactly one of `momentTitle` and `personName` is set. */
+export type DeletedPhoto = DevicePhoto & {
+  deletionSeenAt: number | null;
+  momentTitle: string | null;
+  personName: string | null;
+};
+
+/** Leaves out the photos of a deleted owner, which have nowhere to return to. */
+export function listDeletedPhotos(
+  connection: Connection,
+  storyId: string,
+): Promise<DeletedPhoto[]> {
+  return connection
+    .select({
+      ...getTableColumns(photos),
+      momentTitle: moments.title,
+      personName: people.name,
+    })
+    .from(photos)
+    .leftJoin(
+      moments,
+      and(eq(moments.id, photos.ownerId), isNull(moments.deletedAt)),
+    )
+    .leftJoin(
+      people,
+      and(eq(people.id, photos.ownerId), isNull(people.deletedAt)),
+    )
+    .where(
+      and(
+        eq(photos.storyId, storyId),
+        isNotNull(photos.deletedAt),
+        or(isNotNull(moments.id), isNotNull(people.id)),
+      ),
+    );
+}
