@@ -29,18 +29,20 @@ export function App({ services }: { services: Services }): ReactNode {
             <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
           )}
           <QueryClientProvider client={queryClient}>
-            <ErrorBoundary
-              onCatch={() => void services.launchScreen.hide().catch(showError)}
-            >
-              <ServicesProvider services={services}>
+            <ServicesProvider services={services}>
+              <ErrorBoundary
+                onCatch={() =>
+                  void services.launchScreen.hide().catch(showError)
+                }
+              >
                 <SyncProvider>
                   <AppLockGate>
                     <RootNavigator />
                   </AppLockGate>
                 </SyncProvider>
                 <BackgroundTasks />
-              </ServicesProvider>
-            </ErrorBoundary>
+              </ErrorBoundary>
+            </ServicesProvider>
           </QueryClientProvider>
           <NoticeHost />
         </KeyboardProvider>

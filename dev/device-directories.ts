@@ -3,3 +3,5 @@ export const DEVICE_DIRECTORIES = {
   documentsDirectory: '/documents',
   cacheDirectory: '/cache',
 };
+
+export const DATABASE_DIRECTORY = '/';

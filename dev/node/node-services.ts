@@ -3,19 +3,20 @@ import path from 'node:path';
 import { createWordVectorEmbedder } from '@/lib/search/word-vector-embedder';
 import type { AssetReader } from '@/services/file-system';
 import type { Services } from '@/services/services';
+import { DATABASE_FILE_NAME } from '@/services/sql-driver';
+import { DATABASE_DIRECTORY } from '../device-directories';
 import { PROJECT_DIRECTORY } from '../project-directory';
 import { createNodeArchiver } from './archiver';
 import { createNodeFileSystem, resolveDevicePath } from './file-system';
 import { createNodeImageProcessor } from './image-processor';
 import { openNodeSqlDriver } from './sql-driver';
 
-const DATABASE_FILE_NAME = 'heartwood.db';
-
 export type NodeServices = Pick<
   Services,
   | 'archiver'
   | 'assetReader'
   | 'clock'
+  | 'databaseDirectory'
   | 'embedder'
   | 'fileSystem'
   | 'imageProcessor'
@@ -33,12 +34,13 @@ export function createNodeServices(rootDirectory: string): NodeServices {
     archiver: createNodeArchiver(rootDirectory),
     assetReader,
     clock: { getTime: () => Date.now() },
+    databaseDirectory: DATABASE_DIRECTORY,
     embedder: createWordVectorEmbedder(assetReader),
     fileSystem: createNodeFileSystem(rootDirectory),
     imageProcessor: createNodeImageProcessor(rootDirectory),
-    openSqlDriver: () =>
+    openSqlDriver: (fileName = DATABASE_FILE_NAME) =>
       Promise.resolve(
-        openNodeSqlDriver(path.join(rootDirectory, DATABASE_FILE_NAME)),
+        openNodeSqlDriver(resolveDevicePath(rootDirectory, fileName)),
       ),
   };
 }

@@ -1,5 +1,6 @@
 import Sqlite from 'better-sqlite3';
-import type { SqlDriver } from '@/services/sql-driver';
+import { getErrorCode } from '@/domain/errors';
+import { CORRUPT_DATABASE_CODE, type SqlDriver } from '@/services/sql-driver';
 
 export function openNodeSqlDriver(hostPath: string): SqlDriver {
   const connection = new Sqlite(hostPath);
@@ -21,5 +22,18 @@ export function openNodeSqlDriver(hostPath: string): SqlDriver {
 
 /** better-sqlite3 is synchronous, and the interface reports errors as rejections. */
 function runAsync<T>(callback: () => T): Promise<T> {
-  return Promise.resolve().then(callback);
+  return Promise.resolve().then(callback).catch(rethrowSqlError);
+}
+
+function rethrowSqlError(error: unknown): never {
+  const sqliteCode = String(getErrorCode(error));
+  if (/^SQLITE_(FULL|IOERR_SHMOPEN|IOERR_SHMSIZE)/.test(sqliteCode)) {
+    throw Object.assign(new Error(String(error)), { code: 'ENOSPC' });
+  }
+  if (/^SQLITE_(CORRUPT|NOTADB)/.test(sqliteCode)) {
+    throw Object.assign(new Error(String(error)), {
+      code: CORRUPT_DATABASE_CODE,
+    });
+  }
+  throw error;
 }

@@ -2,7 +2,7 @@ import { createWordVectorEmbedder } from '@/lib/search/word-vector-embedder';
 import type { AssetReader } from '@/services/file-system';
 import type { ImageProcessor } from '@/services/photos';
 import type { Services } from '@/services/services';
-import type { SqlDriver } from '@/services/sql-driver';
+import { DATABASE_DIRECTORY } from '../device-directories';
 import { StandInShareInbox } from '../stand-in-share-inbox';
 import { createRemoteService } from './remote-device';
 import {
@@ -28,6 +28,7 @@ import {
   createBrowserMusicPlayer,
   createBrowserScreenWake,
 } from './stand-ins/slideshow';
+import { createRemoteSqlDriver } from './stand-ins/sql-driver';
 import {
   createBrowserLinkSource,
   createBrowserSystemIndex,
@@ -49,6 +50,7 @@ export function createPreviewServices(deviceId: string): Services {
     BlurhashView: CanvasBlurhashView,
     clock: { getTime: () => Date.now() },
     connectivity: browserConnectivity,
+    databaseDirectory: DATABASE_DIRECTORY,
     embedder: createWordVectorEmbedder(assetReader),
     deviceLock: previewDeviceLock,
     ExportableSvg: CanvasExportableSvg,
@@ -69,14 +71,8 @@ export function createPreviewServices(deviceId: string): Services {
     },
     linkSource: createBrowserLinkSource(),
     musicPlayer: createBrowserMusicPlayer(fileSystem),
-    openSqlDriver: () =>
-      Promise.resolve(
-        createRemoteService<SqlDriver>(deviceId, 'sqlDriver', [
-          'runStatement',
-          'queryRows',
-          'close',
-        ]),
-      ),
+    openSqlDriver: fileName =>
+      Promise.resolve(createRemoteSqlDriver(deviceId, fileName)),
     PdfView: CanvasPdfView,
     photoPicker: createBrowserPhotoPicker(fileSystem),
     secureStorage: createBrowserSecureStorage(deviceId),

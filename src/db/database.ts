@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
-import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { Clock } from '@/services/device';
 import type { SqlDriver, SqlValue } from '@/services/sql-driver';
-import { migrateDatabase } from './migrate';
+import { connectDriver, type MigratedDriver } from './connect';
+import { DamagedDatabaseError, translateSqlError } from './errors';
 import { runInTransaction } from './transaction';
 
 /** What a repository function reads through. */
@@ -29,25 +29,31 @@ export interface Database {
 
 const WRITTEN_TABLE_PATTERN = /^(?:insert into|update|delete from) "(\w+)"/;
 
-export async function openDatabase(services: {
-  openSqlDriver: () => Promise<SqlDriver>;
-  clock: Clock;
-}): Promise<Database> {
-  const driver = await services.openSqlDriver();
-  try {
-    await migrateDatabase(driver);
-    await driver.queryRows('pragma journal_mode = wal', []);
-    // FULL makes each commit survive a power loss in WAL mode.
-    await driver.runStatement('pragma synchronous = full', []);
-    await driver.runStatement('pragma foreign_keys = on', []);
-  } catch (error) {
-    await driver.close();
-    throw error;
-  }
-  return createDatabase(driver, services.clock);
+export interface DatabaseCallbacks {
+  /** Called before the schema is created. If it rejects, the file stays empty. */
+  onEmptyFile?: () => Promise<void>;
+  /** Called when a read or a write rejects with DamagedDatabaseError. */
+  onDamage?: () => void;
 }
 
-function createDatabase(driver: SqlDriver, clock: Clock): Database {
+export async function openDatabase(
+  services: { openSqlDriver: () => Promise<SqlDriver>; clock: Clock },
+  { onEmptyFile, onDamage }: DatabaseCallbacks = {},
+): Promise<Database> {
+  try {
+    const openDriver = services.openSqlDriver;
+    const driver = await connectDriver({ openDriver, onEmptyFile });
+    return createDatabase(driver, services.clock, onDamage);
+  } catch (error) {
+    throw translateSqlError(error);
+  }
+}
+
+function createDatabase(
+  { driver, commitMigrations }: MigratedDriver,
+  clock: Clock,
+  onDamage?: () => void,
+): Database {
   const mutex = new Mutex();
   const listeners = new Set<ChangeListener>();
   let changedTableNames = new Set<string>();
@@ -57,34 +63,34 @@ function createDatabase(driver: SqlDriver, clock: Clock): Database {
   });
   const transaction = Object.assign(connection, { clock });
 
+  async function runExclusive<T>(callback: () => Promise<T>): Promise<T> {
+    try {
+      return await mutex.runExclusive(callback);
+    } catch (sqlError) {
+      const error = translateSqlError(sqlError);
+      if (error instanceof DamagedDatabaseError) onDamage?.();
+      throw error;
+    }
+  }
+
   return {
-    read: callback =>
-      mutex
-        .runExclusive(() => callback(connection))
-        .catch(rethrowWithoutParams),
+    read: callback => runExclusive(() => callback(connection)),
     write: callback =>
-      mutex
-        .runExclusive(async () => {
-          changedTableNames = new Set();
-          const result = await runInTransaction(driver, () =>
-            callback(transaction),
-          );
-          listeners.forEach(listener => listener(changedTableNames));
-          return result;
-        })
-        .catch(rethrowWithoutParams),
+      runExclusive(async () => {
+        await commitMigrations();
+        changedTableNames = new Set();
+        const result = await runInTransaction(driver, () =>
+          callback(transaction),
+        );
+        listeners.forEach(listener => listener(changedTableNames));
+        return result;
+      }),
     subscribe: listener => {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
     close: () => mutex.runExclusive(() => driver.close()),
   };
-}
-
-/** Drizzle's message lists the bound values, which would put a story's text in the system log. */
-function rethrowWithoutParams(error: unknown): never {
-  if (!(error instanceof DrizzleQueryError)) throw error;
-  throw new Error(`query ${error.query} failed: ${String(error.cause)}`);
 }
 
 // drizzle-orm/op-sqlite is not usable: it commits before a transaction's body runs.

@@ -1,4 +1,3 @@
-import { STORAGE_FULL_MESSAGE, UserFacingError } from '@/domain/errors';
 import type { SqlDriver } from '@/services/sql-driver';
 
 export async function runInTransaction<T>(
@@ -14,18 +13,6 @@ export async function runInTransaction<T>(
     // After a full disk or an I/O error SQLite has already rolled back, and
     // this statement fails. The first error is the one to report.
     await Promise.allSettled([driver.runStatement('rollback', [])]);
-    throw isDiskFullError(error)
-      ? new UserFacingError('SQLITE_FULL', STORAGE_FULL_MESSAGE)
-      : error;
+    throw error;
   }
-}
-
-/** op-sqlite reports no result code, and Drizzle wraps its error as `cause`. */
-function isDiskFullError(error: unknown): boolean {
-  if (typeof error !== 'object' || error === null) return false;
-  if ('cause' in error) return isDiskFullError(error.cause);
-  return (
-    'message' in error &&
-    String(error.message).includes('database or disk is full')
-  );
 }

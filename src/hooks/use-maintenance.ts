@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { startDatabaseMaintenance } from '@/lib/recovery/maintain-database';
 import { runMaintenance } from '@/lib/run-maintenance';
 import { useServices } from './use-services';
 
@@ -13,4 +14,5 @@ export function useMaintenance(): void {
     }, START_DELAY_MS);
     return () => clearTimeout(timer);
   }, [services]);
+  useEffect(() => startDatabaseMaintenance(services), [services]);
 }

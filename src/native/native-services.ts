@@ -19,7 +19,7 @@ import { photoPicker } from './photo-picker';
 import { placeSearch } from './place-search';
 import { screenWake } from './screen-wake';
 import { shareInbox } from './share-inbox';
-import { openSqlDriver } from './sql-driver';
+import { databaseDirectory, openSqlDriver } from './sql-driver';
 import { systemIndex } from './system-index';
 
 export function createNativeServices(): Services {
@@ -31,6 +31,7 @@ export function createNativeServices(): Services {
     BlurhashView,
     clock: { getTime: () => Date.now() },
     connectivity,
+    databaseDirectory,
     deviceLock,
     embedder: createWordVectorEmbedder(assetReader),
     ExportableSvg,

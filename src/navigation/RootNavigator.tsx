@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { PremiumSheet } from '@/components/premium/PremiumSheet';
+import { RecoveryHandler } from '@/components/recovery/RecoveryHandler';
 import { SharedPhotosHandler } from '@/components/shared-photos/SharedPhotosHandler';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { StackHeader } from '@/components/ui/StackHeader';
@@ -11,7 +12,9 @@ import {
   useActiveStoryQuery,
 } from '@/hooks/stories/use-active-story';
 import { useServices } from '@/hooks/use-services';
+import { useSetting } from '@/hooks/use-setting';
 import { useStatusBarStyle } from '@/hooks/use-theme';
+import { isRecovering, RECOVERY_STEP } from '@/lib/recovery/recovery-step';
 import { showError } from '@/stores/notices';
 import { backupScreens } from './groups/backup-screens';
 import { familyScreens } from './groups/family-screens';
@@ -33,7 +36,8 @@ export function RootNavigator(): ReactNode {
   const theme = useNavigationTheme();
   const statusBarStyle = useStatusBarStyle();
   const { data: story } = useActiveStoryQuery();
-  if (story === undefined) return null;
+  const recoveryStep = useSetting(RECOVERY_STEP);
+  if (story === undefined || recoveryStep === undefined) return null;
 
   return (
     <ActiveStoryContext value={story}>
@@ -45,6 +49,9 @@ export function RootNavigator(): ReactNode {
       >
         <BottomSheetModalProvider>
           <Stack.Navigator
+            initialRouteName={
+              !story && isRecovering(recoveryStep) ? 'Recovery' : undefined
+            }
             screenOptions={{ headerShown: false, statusBarStyle }}
             screenLayout={({ children }) => (
               <ErrorBoundary header={<StackHeader title="" />}>
@@ -73,6 +80,9 @@ export function RootNavigator(): ReactNode {
           <ConfirmationSheet />
           {story && <DeepLinkHandler />}
           {story && <SharedPhotosHandler />}
+          {story && isRecovering(recoveryStep) && (
+            <RecoveryHandler step={recoveryStep} />
+          )}
         </BottomSheetModalProvider>
       </NavigationContainer>
     </ActiveStoryContext>

@@ -14,6 +14,8 @@ export type TabParams = {
 };
 
 export type StackParams = {
+  Recovery: undefined;
+  FoundPhotos: undefined;
   CloudCheck: undefined;
   Cloud: undefined;
   ConnectServer: undefined;

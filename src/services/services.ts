@@ -15,7 +15,7 @@ import type { PlaceSearch } from './place-search';
 import type { ScreenWake } from './screen-wake';
 import type { Embedder, SystemIndex } from './search';
 import type { ShareInbox } from './share-inbox';
-import type { SqlDriver } from './sql-driver';
+import type { OpenSqlDriver } from './sql-driver';
 
 /** Everything that touches the platform. Each entry point passes its own to App. */
 export interface Services {
@@ -26,6 +26,8 @@ export interface Services {
   BlurhashView: BlurhashView;
   clock: Clock;
   connectivity: Connectivity;
+  /** The path, for `fileSystem`, of the directory in which `openSqlDriver` opens files. */
+  databaseDirectory: string;
   embedder: Embedder;
   deviceLock: DeviceLock;
   ExportableSvg: ExportableSvg;
@@ -38,7 +40,7 @@ export interface Services {
   launchScreen: LaunchScreen;
   linkSource: LinkSource;
   musicPlayer: MusicPlayer;
-  openSqlDriver: () => Promise<SqlDriver>;
+  openSqlDriver: OpenSqlDriver;
   PdfView: PdfView;
   photoPicker: PhotoPicker;
   placeSearch: PlaceSearch;

@@ -1,11 +1,11 @@
 import { getUserMessage, STORAGE_FULL_MESSAGE } from '@/domain/errors';
-import { rethrowStorageError } from '@/native/storage-errors';
+import { rethrowSqlError, rethrowStorageError } from '@/native/storage-errors';
+import { CORRUPT_DATABASE_CODE } from '@/services/sql-driver';
 
 describe('rethrowStorageError', () => {
   it.each([
     ['Android', new Error('write failed: ENOSPC (No space left on device)')],
     ['iOS', new Error('Code=28 "No space left on device"')],
-    ['SQLite', Object.assign(new Error('disk is full'), { code: 13 })],
   ])('turns a full disk on %s into the storage message', async (_, error) => {
     const message = await Promise.reject(error)
       .catch(rethrowStorageError)
@@ -20,5 +20,22 @@ describe('rethrowStorageError', () => {
     await expect(Promise.reject(error).catch(rethrowStorageError)).rejects.toBe(
       error,
     );
+  });
+});
+
+describe('rethrowSqlError', () => {
+  it.each([
+    ['SQLITE_FULL', 13, 13, 'ENOSPC'],
+    ['SQLITE_IOERR_SHMOPEN', 10, 4618, 'ENOSPC'],
+    ['SQLITE_IOERR_SHMSIZE', 10, 4874, 'ENOSPC'],
+    ['SQLITE_CORRUPT_VTAB', 11, 267, CORRUPT_DATABASE_CODE],
+    ['SQLITE_NOTADB', 26, 26, CORRUPT_DATABASE_CODE],
+    ['SQLITE_BUSY', 5, 5, 5],
+  ])('maps the code of %s', async (name, code, extendedCode, expectedCode) => {
+    const error = Object.assign(new Error(name), { code, extendedCode });
+
+    await expect(
+      Promise.reject(error).catch(rethrowSqlError),
+    ).rejects.toMatchObject({ code: expectedCode });
   });
 });

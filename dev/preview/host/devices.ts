@@ -4,17 +4,17 @@ import { cp, mkdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { memoize } from 'es-toolkit';
-import type { SqlDriver } from '@/services/sql-driver';
 import {
   createNodeServices,
   type NodeServices,
 } from '../../node/node-services';
 import { PROJECT_DIRECTORY } from '../../project-directory';
+import { SqlConnections } from './sql-connections';
 
 const PREVIEW_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache', 'preview');
 
 /** What the browser can call on one simulated phone. */
-type HostedDevice = NodeServices & { sqlDriver: SqlDriver };
+type HostedDevice = NodeServices & { sqlConnections: SqlConnections };
 
 const openDevices = new Map<string, HostedDevice>();
 
@@ -29,12 +29,12 @@ export function getDevice(deviceId: string): HostedDevice {
   return device;
 }
 
-/** A page load is an app launch: it ends the last connection and its transaction. */
+/** A page load is an app launch: it ends the last connections and their transactions. */
 export async function launchDevice(
   deviceId: string,
   seedName: string,
 ): Promise<void> {
-  await openDevices.get(deviceId)?.sqlDriver.close();
+  await openDevices.get(deviceId)?.sqlConnections.closeAll();
   const directory = getDeviceDirectory(deviceId);
   if (!existsSync(directory)) {
     const stagingDirectory = `${directory}.staging`;
@@ -46,7 +46,7 @@ export async function launchDevice(
   const services = createNodeServices(directory);
   openDevices.set(deviceId, {
     ...services,
-    sqlDriver: await services.openSqlDriver(),
+    sqlConnections: new SqlConnections(services.openSqlDriver),
   });
 }
 

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { Component, type ReactNode } from 'react';
 import { ErrorState } from '../ui/ErrorState';
 import { Screen, ScreenBody } from '../ui/Screen';
@@ -9,8 +10,19 @@ interface ErrorBoundaryProps {
   children: ReactNode;
 }
 
-export class ErrorBoundary extends Component<
-  ErrorBoundaryProps,
+export function ErrorBoundary(props: ErrorBoundaryProps): ReactNode {
+  const queryClient = useQueryClient();
+  // A failed query would throw its cached error again instead of refetching.
+  function resetFailedQueries(): void {
+    void queryClient.resetQueries({
+      predicate: ({ state }) => state.status === 'error',
+    });
+  }
+  return <RenderErrorBoundary {...props} onRetry={resetFailedQueries} />;
+}
+
+class RenderErrorBoundary extends Component<
+  ErrorBoundaryProps & { onRetry: () => void },
   { error: Error | null }
 > {
   override state = { error: null };
@@ -33,7 +45,10 @@ export class ErrorBoundary extends Component<
           <ErrorState
             title="This can’t be shown"
             error={error}
-            onRetry={() => this.setState({ error: null })}
+            onRetry={() => {
+              this.props.onRetry();
+              this.setState({ error: null });
+            }}
           />
         </ScreenBody>
       </Screen>

@@ -1,10 +1,14 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
-import { openDatabase } from '@/db/database';
 import { invalidateTables } from '@/hooks/query-client';
+import {
+  ReplaceDatabaseContext,
+  useAppDatabase,
+} from '@/hooks/recovery/use-app-database';
 import { ServicesContext } from '@/hooks/use-services';
-import { showError } from '@/stores/notices';
 import type { Services } from '@/services/services';
+import { showError } from '@/stores/notices';
+import { RepairScreen } from '../recovery/RepairScreen';
 import { DatabaseErrorScreen } from './DatabaseErrorScreen';
 
 interface ServicesProviderProps {
@@ -12,25 +16,14 @@ interface ServicesProviderProps {
   children: ReactNode;
 }
 
-/** Opens the database, and renders `children` once it is ready. */
+/** Opens the database, and renders `children` while it is open. */
 export function ServicesProvider({
   services,
   children,
 }: ServicesProviderProps): ReactNode {
   const queryClient = useQueryClient();
-  const {
-    data: appServices,
-    error,
-    refetch,
-  } = useQuery({
-    queryKey: ['appServices'],
-    queryFn: async () => ({
-      ...services,
-      database: await openDatabase(services),
-    }),
-    staleTime: 'static',
-    throwOnError: false,
-  });
+  const { appServices, error, isReplacing, replaceDatabase, retry } =
+    useAppDatabase(services);
 
   useEffect(
     () =>
@@ -43,8 +36,13 @@ export function ServicesProvider({
     if (error) services.launchScreen.hide().catch(showError);
   }, [error, services]);
 
-  if (error)
-    return <DatabaseErrorScreen error={error} onRetry={() => void refetch()} />;
-  if (!appServices) return null;
-  return <ServicesContext value={appServices}>{children}</ServicesContext>;
+  if (error) return <DatabaseErrorScreen error={error} onRetry={retry} />;
+  if (!appServices) return isReplacing ? <RepairScreen /> : null;
+  return (
+    <ServicesContext value={appServices}>
+      <ReplaceDatabaseContext value={replaceDatabase}>
+        {children}
+      </ReplaceDatabaseContext>
+    </ServicesContext>
+  );
 }

@@ -2,14 +2,21 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { SyncSchedulerContext } from '@/hooks/sync/use-sync';
 import { useServices } from '@/hooks/use-services';
+import { useSetting } from '@/hooks/use-setting';
+import { RECOVERY_STEP } from '@/lib/recovery/recovery-step';
 import { SyncScheduler } from '@/lib/sync/sync-scheduler';
 
 /** Keeps sync running for as long as the app is open. */
 export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const [scheduler] = useState(() => new SyncScheduler(services));
+  const recoveryStep = useSetting(RECOVERY_STEP);
+  const isPaused = recoveryStep === undefined || recoveryStep === 'choosing';
 
-  useEffect(() => scheduler.start(), [scheduler]);
+  useEffect(
+    () => (isPaused ? undefined : scheduler.start()),
+    [scheduler, isPaused],
+  );
   useEffect(() => {
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') scheduler.requestSync();

@@ -1,4 +1,5 @@
 import type { Database } from '@/db/database';
+import { DatabaseFullError } from '@/db/errors';
 import {
   dequeueBatch,
   isQueueEmpty,
@@ -22,7 +23,12 @@ export async function searchKeywords(
   const isIndexCurrent = await services.database.read(connection =>
     isQueueEmpty(connection, 'keywords'),
   );
-  if (!isIndexCurrent) await updateKeywordIndex(services);
+  try {
+    if (!isIndexCurrent) await updateKeywordIndex(services);
+  } catch (error) {
+    // On a full disk, an index that lacks the latest edits still answers.
+    if (!(error instanceof DatabaseFullError)) throw error;
+  }
   return services.database.read(connection =>
     findKeywordMatches(connection, storyId, parseQuery(query)),
   );

@@ -1,3 +1,4 @@
+import { FoundPhotosScreen } from '@/screens/recovery/FoundPhotosScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { CategoriesScreen } from '@/screens/settings/CategoriesScreen';
 import { RecentlyDeletedScreen } from '@/screens/settings/RecentlyDeletedScreen';
@@ -12,6 +13,7 @@ export const settingsScreens = (
       name="RecentlyDeleted"
       getComponent={() => RecentlyDeletedScreen}
     />
+    <Stack.Screen name="FoundPhotos" getComponent={() => FoundPhotosScreen} />
     <Stack.Screen name="About" getComponent={() => AboutScreen} />
   </>
 );

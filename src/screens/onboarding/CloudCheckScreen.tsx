@@ -35,6 +35,7 @@ export function CloudCheckScreen({
 
   return (
     <OnboardingLayout
+      onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}
       illustration={<CloudCheckEmblem outcome={outcome} />}
       title={title}
       message={message}

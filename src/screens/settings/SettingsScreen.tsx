@@ -10,6 +10,7 @@ import { CategoriesRow } from '@/components/categories/CategoriesRow';
 import { FreeTierBanner } from '@/components/premium/FreeTierBanner';
 import { PremiumRow } from '@/components/premium/PremiumRow';
 import { RecentlyDeletedRow } from '@/components/recently-deleted/RecentlyDeletedRow';
+import { FoundPhotosCallout } from '@/components/recovery/FoundPhotosCallout';
 import { SystemSearchRow } from '@/components/search/SystemSearchRow';
 import { WaitingPhotosCallout } from '@/components/shared-photos/WaitingPhotosCallout';
 import { StoryCard } from '@/components/stories/StoryCard';
@@ -40,6 +41,7 @@ export function SettingsScreen(): ReactNode {
           />
           <FreeTierBanner />
           <WaitingPhotosCallout />
+          <FoundPhotosCallout />
         </View>
         <ListGroup title="Keeping it safe">
           <CloudRow />

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { getTableName } from 'drizzle-orm';
+import { useEffect, useState } from 'react';
+import { fileDeletions } from '@/db/schema/device';
+import { photos } from '@/db/schema/records';
+import type { AppServices } from '@/lib/app-services';
+import type { PhotoFile } from '@/lib/photos/discarded-photo-files';
+import {
+  createFoundPhotoPicker,
+  discardImportedOriginals,
+  listFoundPhotos,
+} from '@/lib/recovery/found-photos';
+import { RECOVERY_STEP } from '@/lib/recovery/recovery-step';
+import { showError } from '@/stores/notices';
+import { useServices } from '../use-services';
+import { useSetting } from '../use-setting';
+
+/** Undefined while loading, and on a device that has never lost its database. */
+export function useFoundPhotos(): PhotoFile[] | undefined {
+  const services = useServices();
+  const step = useSetting(RECOVERY_STEP);
+  return useQuery({
+    queryKey: ['foundPhotos'],
+    queryFn: () => listFoundPhotos(services),
+    meta: { tableNames: [getTableName(photos), getTableName(fileDeletions)] },
+    enabled: Boolean(step),
+  }).data;
+}
+
+/** Services whose picker returns the found photos. Leaving the screen discards those that were imported. */
+export function useFoundPhotoServices(): AppServices {
+  const services = useServices();
+  const navigation = useNavigation();
+  const [importServices] = useState(() => ({
+    ...services,
+    photoPicker: createFoundPhotoPicker(services),
+  }));
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        discardImportedOriginals(services).catch(showError);
+      }),
+    [navigation, services],
+  );
+  return importServices;
+}

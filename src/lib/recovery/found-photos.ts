@@ -1,0 +1,125 @@
+// A found photo has a file but no row, because its row was in a database that was lost.
+import { sortBy } from 'es-toolkit';
+import { v4 as createUuid } from 'uuid';
+import {
+  insertFileDeletions,
+  listFileDeletions,
+} from '@/db/repositories/file-deletions';
+import { listPhotoHashes } from '@/db/repositories/photo-hashes';
+import { filterStoredPhotoIds } from '@/db/repositories/photos';
+import { listStories } from '@/db/repositories/stories';
+import { filterPurgedIds } from '@/db/repositories/tombstones';
+import type { PhotoPicker } from '@/services/photos';
+import type { AppServices } from '../app-services';
+import {
+  deleteDiscardedPhotoFiles,
+  filterUnreferencedPhotoIds,
+  listPhotoFiles,
+  type PhotoFile,
+} from '../photos/discarded-photo-files';
+import { getPhotoPath } from '../photos/photo-files';
+
+type FoundPhotoServices = Pick<AppServices, 'database' | 'fileSystem'>;
+
+/** Lists the full-size files, in the order in which they were added. */
+export async function listFoundPhotos(
+  services: FoundPhotoServices,
+): Promise<PhotoFile[]> {
+  const files = await listFullSizeFiles(services);
+  const fileIds = files.map(({ photoId }) => photoId);
+  return services.database.read(async connection => {
+    const unreferencedIds = await filterUnreferencedPhotoIds(
+      connection,
+      fileIds,
+    );
+    const discardedIds = new Set([
+      ...(await listFileDeletions(connection, Number.MAX_SAFE_INTEGER)),
+      ...(await filterPurgedIds(connection, fileIds)),
+    ]);
+    return sortBy(files, ['modifiedAt']).filter(
+      ({ photoId }) =>
+        unreferencedIds.has(photoId) && !discardedIds.has(photoId),
+    );
+  });
+}
+
+/** Lets photo import read the found photos as if the user had picked them all. */
+export function createFoundPhotoPicker(
+  services: FoundPhotoServices & Pick<AppServices, 'photoPicker'>,
+): PhotoPicker {
+  const { fileSystem, photoPicker } = services;
+  return {
+    requestAccess: () => Promise.resolve('granted'),
+    openSystemSettings: () => photoPicker.openSystemSettings(),
+    pickPhotos: async maxCount =>
+      (await listFoundPhotos(services))
+        .slice(0, maxCount)
+        .map(({ photoId }, index) => ({
+          id: photoId,
+          fileName: `Photo ${index + 1}`,
+        })),
+    copyPhotoToCache: async ({ id }) => {
+      const path = `${fileSystem.cacheDirectory}/${createUuid()}`;
+      await fileSystem.copyFile(getPhotoPath(fileSystem, id, 'full'), path);
+      return path;
+    },
+  };
+}
+
+/**
+ * Completes an import or a restore, which stored the photos under new ids, by discarding
+ * each found photo whose hash proves that a story has it. "Delete for good" would miss it.
+ */
+export async function discardImportedOriginals(
+  services: FoundPhotoServices & Pick<AppServices, 'clock'>,
+): Promise<void> {
+  const foundFiles = await listFoundPhotos(services);
+  if (foundFiles.length === 0) return;
+  const storedHashes = await listStoredHashes(services, foundFiles);
+  const importedIds: string[] = [];
+  for (const { photoId, path } of foundFiles) {
+    const hash = await services.fileSystem.computeSha256(path);
+    if (storedHashes.has(hash)) importedIds.push(photoId);
+  }
+  await services.database.write(transaction =>
+    insertFileDeletions(transaction, importedIds, 0),
+  );
+  await deleteDiscardedPhotoFiles(services);
+}
+
+/** The hashes of each photo's source, and of the stored files that could equal one of `foundFiles`. */
+async function listStoredHashes(
+  services: FoundPhotoServices,
+  foundFiles: PhotoFile[],
+): Promise<Set<string>> {
+  const foundSizes = new Set(foundFiles.map(({ size }) => size));
+  const files = (await listFullSizeFiles(services)).filter(({ size }) =>
+    foundSizes.has(size),
+  );
+  const hashes = new Set<string>();
+  const storedIds = await services.database.read(async connection => {
+    for (const story of await listStories(connection)) {
+      for (const hash of await listPhotoHashes(connection, story.id))
+        hashes.add(hash);
+    }
+    return new Set(
+      await filterStoredPhotoIds(
+        connection,
+        files.map(({ photoId }) => photoId),
+      ),
+    );
+  });
+  for (const { photoId, path } of files) {
+    if (storedIds.has(photoId))
+      hashes.add(await services.fileSystem.computeSha256(path));
+  }
+  return hashes;
+}
+
+async function listFullSizeFiles({
+  fileSystem,
+}: FoundPhotoServices): Promise<PhotoFile[]> {
+  return (await listPhotoFiles(fileSystem)).filter(
+    ({ photoId, path }) => path === getPhotoPath(fileSystem, photoId, 'full'),
+  );
+}

@@ -1,0 +1,97 @@
+import { Mutex } from 'async-mutex';
+import { millisecondsInDay } from 'date-fns/constants';
+import { eraseFreePages } from '@/db/database-file';
+import { RECORD_TABLES } from '@/db/records';
+import {
+  deletePurgedRemnants,
+  findLastErasureId,
+  removePendingErasures,
+} from '@/db/repositories/pending-erasures';
+import { listStories } from '@/db/repositories/stories';
+import { tombstones } from '@/db/schema/records';
+import { deleteDiscardedPhotoFiles } from '../photos/discarded-photo-files';
+import { updateKeywordIndex } from '../search/keyword-search';
+import { watchTables } from '../search/watch-tables';
+import {
+  deleteDatabase,
+  getDatabasePath,
+  PARTIAL_FILE_NAME,
+  SET_ASIDE_DIRECTORY,
+  SNAPSHOT_DIRECTORY,
+} from './database-files';
+import {
+  checkDatabase,
+  hasSpaceForSnapshot,
+  listSnapshots,
+  renewSnapshot,
+  type SnapshotServices,
+} from './snapshots';
+
+/** Lets the screen settle, and gathers the purges of one action. */
+const ERASURE_DELAY_MS = 2000;
+/** Keeps reading the whole file out of the way of the first screen. */
+const SNAPSHOT_DELAY_MS = 15_000;
+
+/** Both tasks write PARTIAL_FILE_NAME. */
+const mutex = new Mutex();
+
+/** Erases after each purge, local or synced, and keeps a daily snapshot. Returns the function that stops it. */
+export function startDatabaseMaintenance(
+  services: SnapshotServices,
+): () => void {
+  const stopErasures = watchTables(services.database, {
+    tables: [tombstones],
+    delayMs: ERASURE_DELAY_MS,
+    runTask: () => mutex.runExclusive(() => erasePurgedContent(services)),
+  });
+  const stopSnapshots = watchTables(services.database, {
+    tables: Object.values(RECORD_TABLES),
+    delayMs: SNAPSHOT_DELAY_MS,
+    runTask: () => mutex.runExclusive(() => takeDailySnapshot(services)),
+  });
+  return () => {
+    stopErasures();
+    stopSnapshots();
+  };
+}
+
+export async function takeDailySnapshot(
+  services: SnapshotServices,
+): Promise<void> {
+  const [snapshot] = await listSnapshots(services, SNAPSHOT_DIRECTORY);
+  // The absolute value keeps a clock that was set back from extending the period.
+  const ageMs = Math.abs(
+    services.clock.getTime() - (snapshot?.takenAt ?? -Infinity),
+  );
+  if (ageMs < millisecondsInDay) return;
+  // A snapshot without a story would only delay the first useful one by a day.
+  if ((await services.database.read(listStories)).length === 0) return;
+  if (!(await hasSpaceForSnapshot(services))) return;
+  await checkDatabase(services);
+  await renewSnapshot(services);
+}
+
+/** Removes every copy of what was purged. An interrupted run is repeated at the next launch. */
+export async function erasePurgedContent(
+  services: SnapshotServices,
+): Promise<void> {
+  const { database, fileSystem } = services;
+  const lastErasureId = await database.read(findLastErasureId);
+  if (lastErasureId === null) return;
+
+  await checkDatabase(services);
+  await fileSystem.deletePath(getDatabasePath(services, SET_ASIDE_DIRECTORY));
+  await updateKeywordIndex(services);
+  await database.write(deletePurgedRemnants);
+  await deleteDiscardedPhotoFiles(services);
+  if (await hasSpaceForSnapshot(services)) {
+    await renewSnapshot(services);
+  } else {
+    await fileSystem.deletePath(getDatabasePath(services, SNAPSHOT_DIRECTORY));
+    await deleteDatabase(services, PARTIAL_FILE_NAME);
+  }
+  await database.read(eraseFreePages);
+  await database.write(transaction =>
+    removePendingErasures(transaction, lastErasureId),
+  );
+}
