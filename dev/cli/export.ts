@@ -8,11 +8,10 @@ import { DEFAULT_STORYBOOK_PREFERENCES } from '@/domain/storybook';
 import { createBackup } from '@/lib/backup/create-backup';
 import { readBackup } from '@/lib/backup/read-backup';
 import { restoreBackup } from '@/lib/backup/restore-backup';
-import type { TaskOptions } from '@/lib/cancellation';
 import { makeStorybook } from '@/lib/storybook/make-storybook';
 import { resolveDevicePath } from '../node/file-system';
 import { withTemporaryDevice, type NodeDevice } from '../node/node-device';
-import { copyToDevice, runCommand } from './run-command';
+import { copyToDevice, runCommand, TASK_OPTIONS } from './run-command';
 
 /** Resolves with the device path of each output file, by file name. */
 type Exporter = (
@@ -23,11 +22,6 @@ type Exporter = (
 const EXPORTERS: Record<string, Exporter> = {
   storybook: exportStorybook,
   'family-copy': exportFamilyCopy,
-};
-
-const TASK_OPTIONS: TaskOptions = {
-  signal: new AbortController().signal,
-  onProgress: () => undefined,
 };
 
 async function exportStorybook(
@@ -69,6 +63,7 @@ runCommand(async (kind = '', backupPath = '', outputDirectory = '') => {
     const backup = await readBackup(
       device,
       await copyToDevice(device, backupPath),
+      TASK_OPTIONS,
     );
     const { story } = await restoreBackup(
       device,

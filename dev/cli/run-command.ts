@@ -1,7 +1,13 @@
 import { copyFile } from 'node:fs/promises';
 import { UserFacingError } from '@/domain/errors';
+import type { TaskOptions } from '@/lib/cancellation';
 import { resolveDevicePath } from '../node/file-system';
 import type { NodeDevice } from '../node/node-device';
+
+export const TASK_OPTIONS: TaskOptions = {
+  signal: new AbortController().signal,
+  onProgress: () => undefined,
+};
 
 /** Passes the command line's arguments to `command`, and exits 1 with the user's message when it throws. */
 export function runCommand(

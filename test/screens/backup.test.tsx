@@ -1,7 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { zipSync } from 'fflate';
 import { listStories } from '@/db/repositories/stories';
 import { deletePhotoFiles } from '@/lib/photos/photo-files';
-import { backUpStory, createSmallStory } from '../support/backup';
+import {
+  backUpStory,
+  backUpToFiles,
+  createSmallStory,
+} from '../support/backup';
 import { addMoment, type TestStory } from '../support/factories';
 import {
   doublePressButton,
@@ -19,7 +24,10 @@ async function openBackup(story: TestStory) {
 }
 
 async function openOwnBackup(story: TestStory) {
-  const { bytes } = await backUpStory(story);
+  await openBackupBytes(story, (await backUpStory(story)).bytes);
+}
+
+async function openBackupBytes(story: TestStory, bytes: Uint8Array) {
   story.filePicker.nextFile = { fileName: 'backup.zip', bytes };
   await renderApp(story);
   await openTab('Settings');
@@ -110,6 +118,16 @@ it('reports a missing photo before a restore', async () => {
   expect(
     await screen.findByText('1 photo isn’t in the file'),
   ).toBeOnTheScreen();
+});
+
+it('reports a damaged photo before a restore', async () => {
+  const story = await createSmallStory();
+  const files = await backUpToFiles(story);
+  const damagedFile = { [`${story.photoId}.full.jpg`]: new Uint8Array(9) };
+
+  await openBackupBytes(story, zipSync({ ...files, ...damagedFile }));
+
+  expect(await screen.findByText('1 photo is damaged')).toBeOnTheScreen();
 });
 
 it('adds the backup as a new story by default', async () => {

@@ -66,7 +66,11 @@ export async function readBackupBytes(
   services: TestServices,
   bytes: Uint8Array,
 ) {
-  return readBackup(services, await writeCacheFile(services, bytes));
+  return readBackup(
+    services,
+    await writeCacheFile(services, bytes),
+    createTaskOptions(),
+  );
 }
 
 export async function restoreBytes(

@@ -3,6 +3,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Download from 'lucide-react-native/icons/download';
+import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Lock from 'lucide-react-native/icons/lock';
@@ -92,7 +93,12 @@ export function BackupResult({ file }: { file: BackupFile }): ReactNode {
 }
 
 function BackupNotes({ file }: { file: BackupFile }): ReactNode {
-  const { counts, downloadingPhotoCount, missingPhotoCount } = file;
+  const {
+    counts,
+    downloadingPhotoCount,
+    missingPhotoCount,
+    damagedPhotoCount,
+  } = file;
   return (
     <>
       {downloadingPhotoCount > 0 && (
@@ -107,6 +113,13 @@ function BackupNotes({ file }: { file: BackupFile }): ReactNode {
           icon={ImageOff}
           title={`${formatCount(missingPhotoCount, 'photo is', 'photos are')} missing`}
           message="Only photos on this phone are in the file, so keep any older backups too."
+        />
+      )}
+      {damagedPhotoCount > 0 && (
+        <Callout
+          icon={FileExclamationPoint}
+          title={`${formatCount(damagedPhotoCount, 'photo is', 'photos are')} damaged`}
+          message="Only undamaged photos are in the file, so keep any older backups too."
         />
       )}
       {!file.areChecksumsVerified && (

@@ -1,5 +1,6 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import BookPlus from 'lucide-react-native/icons/book-plus';
+import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Network from 'lucide-react-native/icons/network';
 import Replace from 'lucide-react-native/icons/replace';
@@ -78,7 +79,7 @@ export function RestoreReview({
 }
 
 function RestoreNotes({ backup }: { backup: Backup }): ReactNode {
-  const { manifest, missingPhotoCount, repairs } = backup;
+  const { manifest, missingPhotoCount, damagedPhotoCount, repairs } = backup;
   return (
     <>
       {manifest.isFamilyCopy && (
@@ -86,6 +87,13 @@ function RestoreNotes({ backup }: { backup: Backup }): ReactNode {
           icon={Users}
           title="This is a family copy"
           message="It holds no Private moments. If it replaces your own story, you’ll lose the ones you have."
+        />
+      )}
+      {damagedPhotoCount > 0 && (
+        <Callout
+          icon={FileExclamationPoint}
+          title={`${formatCount(damagedPhotoCount, 'photo is', 'photos are')} damaged`}
+          message="Everything else can be restored. If you have another copy of this backup, try that one first."
         />
       )}
       {missingPhotoCount > 0 && (

@@ -1,4 +1,3 @@
-import type { UseMutationResult } from '@tanstack/react-query';
 import { formatCount } from '@/domain/text';
 import type { AppServices } from '@/lib/app-services';
 import { readBackup, type Backup } from '@/lib/backup/read-backup';
@@ -13,15 +12,26 @@ import { useServices } from '../use-services';
 import { useTask, type Task } from '../use-task';
 import { useTemporaryPath } from '../use-temporary-path';
 
-/** The data is null when the user closes the picker. The screen shows `error` itself. */
-export function usePickBackup(): UseMutationResult<Backup | null, Error, void> {
+export interface BackupChoice {
+  pickFile: () => void;
+  isPicking: boolean;
+  /** Reads the picked file. The screen shows its `error` itself. */
+  check: Task<string, Backup>;
+}
+
+export function useBackupChoice(): BackupChoice {
   const services = useServices();
-  const mutation = useMutation({
-    mutationFn: () => pickBackup(services),
-    onError: () => undefined,
+  const check = useTask((path: string, options) =>
+    readBackup(services, path, options),
+  );
+  const pick = useMutation({
+    mutationFn: () => services.filePicker.pickFile('any'),
+    onSuccess: file => {
+      if (file) check.mutate(file.path);
+    },
   });
-  useTemporaryPath(mutation.data?.archivePath);
-  return mutation;
+  useTemporaryPath(pick.data?.path);
+  return { pickFile: () => pick.mutate(), isPicking: pick.isPending, check };
 }
 
 /** The restored story opens, which replaces the screen that asked for it. */
@@ -30,17 +40,6 @@ export function useRestoreBackup(): Task<RestoreRequest, undefined> {
   return useTask((request: RestoreRequest, options) =>
     restoreAndNotify(services, request, options),
   );
-}
-
-async function pickBackup(services: AppServices): Promise<Backup | null> {
-  const file = await services.filePicker.pickFile('any');
-  if (!file) return null;
-  try {
-    return await readBackup(services, file.path);
-  } catch (error) {
-    await services.fileSystem.deletePath(file.path);
-    throw error;
-  }
 }
 
 async function restoreAndNotify(

@@ -1,23 +1,20 @@
 import { buildManifest } from '@/domain/backup/build-manifest';
-import {
-  countManifest,
-  listManifestPhotos,
-  type BackupCounts,
-  type Manifest,
-} from '@/domain/backup/manifest';
+import { countManifest, type BackupCounts } from '@/domain/backup/manifest';
 import { getLocalDate } from '@/domain/dates';
-import { getPhotoFileName, type DevicePhoto } from '@/domain/photo';
 import type { Story } from '@/domain/story';
-import type { FileSystem } from '@/services/file-system';
 import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
 import { createWorkDirectory, toFileName } from '../files/export-files';
 import { readShareableStory } from '../shareable-story';
+import {
+  collectPhotoFiles,
+  type OmittedPhotoCounts,
+} from './collect-photo-files';
 import { readStoryRecords } from './read-story-records';
 import { createStepOptions } from './step-options';
+import { stripPhotoMetadata } from './strip-photo-metadata';
 import type { Verification } from './verify-archive';
-import { writeArchive, type SourceFile } from './write-archive';
-import { getPhotoDirectory } from '../photos/photo-files';
+import { writeArchive } from './write-archive';
 
 export interface BackupRequest {
   story: Story;
@@ -25,14 +22,8 @@ export interface BackupRequest {
   isFamilyCopy: boolean;
 }
 
-/** Photos whose full-size file was not on this device. */
-interface AbsentPhotoCounts {
-  downloadingPhotoCount: number;
-  missingPhotoCount: number;
-}
-
 export interface BackupFile
-  extends BackupRequest, AbsentPhotoCounts, Verification {
+  extends BackupRequest, OmittedPhotoCounts, Verification {
   /** Holds the archive. The caller deletes it. */
   directory: string;
   path: string;
@@ -58,22 +49,38 @@ export async function createBackup(
         )
       : readStoryRecords(connection, request.story),
   );
-  const manifest = buildManifest(records, { ...request, time });
-  const photoFiles = await listPhotoFiles(fileSystem, manifest);
+  const { files: storedFiles, omittedCounts } = await collectPhotoFiles(
+    fileSystem,
+    records.photos,
+    createStepOptions(options, 0.05, 0.25),
+  );
   const directory = await createWorkDirectory(fileSystem);
   const path = `${directory}/${getArchiveName(request, time)}`;
 
   try {
+    const stored = { photos: records.photos, files: storedFiles };
+    const { photos, files } = request.isFamilyCopy
+      ? await stripPhotoMetadata(fileSystem, stored, directory, options.signal)
+      : stored;
+    const manifest = buildManifest(
+      { ...records, photos },
+      { ...request, time },
+    );
     const verification = await writeArchive(
       services,
-      { manifest, photoFiles, workDirectory: directory, archivePath: path },
-      options,
+      {
+        manifest,
+        photoFiles: files,
+        workDirectory: directory,
+        archivePath: path,
+      },
+      createStepOptions(options, 0.25, 1),
     );
     throwIfCancelled(options.signal);
     return {
       ...request,
       ...verification,
-      ...countAbsentPhotos(manifest, photoFiles, records.photos),
+      ...omittedCounts,
       directory,
       path,
       byteCount: (await fileSystem.getFileInfo(path))?.size ?? 0,
@@ -94,40 +101,4 @@ function getArchiveName(request: BackupRequest, time: number): string {
     /\.zip$/,
     ` - Heartwood ${label} ${getLocalDate(time)}.zip`,
   );
-}
-
-async function listPhotoFiles(
-  fileSystem: FileSystem,
-  manifest: Manifest,
-): Promise<SourceFile[]> {
-  const directory = getPhotoDirectory(fileSystem);
-  const expectedNames = new Set(
-    listManifestPhotos(manifest).flatMap(({ id }) => [
-      getPhotoFileName(id, 'full'),
-      getPhotoFileName(id, 'thumbnail'),
-    ]),
-  );
-  return (await fileSystem.listDirectory(directory))
-    .filter(({ name, size }) => expectedNames.has(name) && size > 0)
-    .map(({ name, size }) => ({ directory, name, size }));
-}
-
-function countAbsentPhotos(
-  manifest: Manifest,
-  photoFiles: SourceFile[],
-  devicePhotos: DevicePhoto[],
-): AbsentPhotoCounts {
-  const fileNames = new Set(photoFiles.map(file => file.name));
-  const absentIds = new Set(
-    listManifestPhotos(manifest)
-      .map(({ id }) => id)
-      .filter(id => !fileNames.has(getPhotoFileName(id, 'full'))),
-  );
-  const downloadingPhotoCount = devicePhotos.filter(
-    ({ id, status }) => absentIds.has(id) && status === 'downloading',
-  ).length;
-  return {
-    downloadingPhotoCount,
-    missingPhotoCount: absentIds.size - downloadingPhotoCount,
-  };
 }

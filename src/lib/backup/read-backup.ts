@@ -1,37 +1,41 @@
 import { sumBy } from 'es-toolkit';
 import { UnreadableBackupError } from '@/domain/backup/backup-error';
-import {
-  listManifestPhotos,
-  MANIFEST_FILE_NAME,
-  type Manifest,
-} from '@/domain/backup/manifest';
+import { MANIFEST_FILE_NAME, type Manifest } from '@/domain/backup/manifest';
 import { parseManifest } from '@/domain/backup/parse-manifest';
 import { repairManifest, type Repairs } from '@/domain/backup/repair-manifest';
 import { getErrorCode } from '@/domain/errors';
 import { CORRUPT_ARCHIVE_CODE, type ArchiveEntry } from '@/services/archiver';
-import { getPhotoFileName } from '@/domain/photo';
 import type { AppServices } from '../app-services';
+import type { TaskOptions } from '../cancellation';
 import { createWorkDirectory } from '../files/export-files';
 import { assertManifestSize, validateEntries } from './archive-rules';
+import {
+  extractPhotos,
+  getEntryPath,
+  type BackupArchive,
+  type ExtractedPhoto,
+  type PhotoServices,
+} from './extract-photos';
 import { assertFreeSpace } from './free-space';
 
 type ReadServices = Pick<AppServices, 'archiver' | 'fileSystem'>;
 
-/** A validated archive, of which nothing has been imported yet. */
-export interface Backup {
-  archivePath: string;
-  /** What precedes each file's name in the archive: empty, or ending in a slash. */
-  entryPrefix: string;
-  entryPaths: Set<string>;
-  manifest: Manifest;
-  repairs: Repairs;
+/** Photos that a restore will mark as missing. */
+interface UnusablePhotoCounts {
   missingPhotoCount: number;
+  damagedPhotoCount: number;
 }
 
-/** Throws UnreadableBackupError, and leaves nothing behind either way. */
+/** A validated archive, of which nothing has been imported yet. */
+export interface Backup extends BackupArchive, UnusablePhotoCounts {
+  repairs: Repairs;
+}
+
+/** Checks the manifest and every photo. Throws UnreadableBackupError, and leaves nothing behind either way. */
 export async function readBackup(
-  services: ReadServices,
+  services: PhotoServices,
   archivePath: string,
+  options: TaskOptions,
 ): Promise<Backup> {
   const entries = await listArchive(services, archivePath);
   const manifestEntry = validateEntries(entries);
@@ -43,19 +47,34 @@ export async function readBackup(
   const { manifest, repairs } = repairManifest(
     await readManifest(services, archivePath, manifestEntry.path),
   );
-  const entryPrefix = manifestEntry.path.slice(0, -MANIFEST_FILE_NAME.length);
-  const entryPaths = new Set(entries.map(entry => entry.path));
-  const missingPhotoCount = listManifestPhotos(manifest).filter(
-    ({ id }) => !entryPaths.has(entryPrefix + getPhotoFileName(id, 'full')),
-  ).length;
-  return {
+  const archive = {
     archivePath,
-    entryPrefix,
-    entryPaths,
+    entryPrefix: manifestEntry.path.slice(0, -MANIFEST_FILE_NAME.length),
+    entryPaths: new Set(entries.map(entry => entry.path)),
     manifest,
-    repairs,
-    missingPhotoCount,
   };
+  return {
+    ...archive,
+    ...(await countUnusablePhotos(services, archive, options)),
+    repairs,
+  };
+}
+
+async function countUnusablePhotos(
+  services: PhotoServices,
+  archive: BackupArchive,
+  options: TaskOptions,
+): Promise<UnusablePhotoCounts> {
+  const counts = { missingPhotoCount: 0, damagedPhotoCount: 0 };
+  function countPhoto({ photo, paths }: ExtractedPhoto): void {
+    if (paths.full !== null) return;
+    const hasEntry = archive.entryPaths.has(
+      getEntryPath(archive, photo.id, 'full'),
+    );
+    counts[hasEntry ? 'damagedPhotoCount' : 'missingPhotoCount'] += 1;
+  }
+  await extractPhotos(services, archive, countPhoto, options);
+  return counts;
 }
 
 export async function readManifest(

@@ -9,8 +9,9 @@ import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
 import { recordPhotoImport } from '../photos/discarded-photo-files';
 import { deletePhotoFiles } from '../photos/photo-files';
+import type { PhotoServices } from './extract-photos';
 import type { Backup } from './read-backup';
-import { restorePhotoFiles, type PhotoServices } from './restore-photos';
+import { restorePhotoFiles } from './restore-photos';
 
 export interface RestoreRequest {
   backup: Backup;

@@ -38,7 +38,7 @@ export async function importPhoto(
       maxEdge: PHOTO_SIZES.full,
       quality: 0.88,
     });
-    await writeThumbnail(services, id);
+    await writeThumbnail(imageProcessor, fullPath, thumbnailPath);
     const blurhash = await imageProcessor.encodeBlurhash(thumbnailPath);
     const sha256 = await fileSystem.computeSha256(sourcePath);
     const checksums = await computePhotoChecksums(fileSystem, id);
@@ -51,14 +51,14 @@ export async function importPhoto(
   }
 }
 
-/** Makes a stored photo's thumbnail from its full-size file. */
 export async function writeThumbnail(
-  { fileSystem, imageProcessor }: Omit<ImportServices, 'clock'>,
-  photoId: string,
+  imageProcessor: AppServices['imageProcessor'],
+  sourcePath: string,
+  outputPath: string,
 ): Promise<void> {
   await imageProcessor.resizeImage({
-    sourcePath: getPhotoPath(fileSystem, photoId, 'full'),
-    outputPath: getPhotoPath(fileSystem, photoId, 'thumbnail'),
+    sourcePath,
+    outputPath,
     maxEdge: PHOTO_SIZES.thumbnail,
     quality: 0.8,
   });

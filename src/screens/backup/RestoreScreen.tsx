@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { RestoreReview } from '@/components/backup/RestoreReview';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ProgressState } from '@/components/ui/ProgressState';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { TaskStatus } from '@/components/ui/TaskStatus';
@@ -14,13 +15,16 @@ import {
 } from '@/domain/backup/backup-error';
 import { getUserMessage } from '@/domain/errors';
 import {
-  usePickBackup,
+  useBackupChoice,
   useRestoreBackup,
+  type BackupChoice,
 } from '@/hooks/backup/use-restore-backup';
 import type { Backup } from '@/lib/backup/read-backup';
+import { CancelledError } from '@/lib/cancellation';
 
 export function RestoreScreen(): ReactNode {
-  const { data: backup, error, isPending, mutate } = usePickBackup();
+  const choice = useBackupChoice();
+  const backup = choice.check.data;
   return (
     <Screen>
       <StackHeader title="Restore" />
@@ -28,15 +32,28 @@ export function RestoreScreen(): ReactNode {
         <RestoreSteps backup={backup} />
       ) : (
         <ScreenBody>
-          {error ? (
-            <UnreadableFile error={error} onPick={mutate} />
-          ) : (
-            <FilePrompt isBusy={isPending} onPick={mutate} />
-          )}
+          <FileChoice {...choice} />
         </ScreenBody>
       )}
     </Screen>
   );
+}
+
+function FileChoice({ pickFile, isPicking, check }: BackupChoice): ReactNode {
+  if (check.isPending) {
+    return (
+      <ProgressState
+        title="Checking the backup"
+        message="Making sure that every photo can be read. Nothing changes yet."
+        progress={check.progress}
+        onCancel={check.cancel}
+      />
+    );
+  }
+  if (check.error && !isPicking && !(check.error instanceof CancelledError)) {
+    return <UnreadableFile error={check.error} onPick={pickFile} />;
+  }
+  return <FilePrompt isBusy={isPicking} onPick={pickFile} />;
 }
 
 function FilePrompt(props: { isBusy: boolean; onPick: () => void }): ReactNode {

@@ -2,8 +2,12 @@ import { clamp, sumBy } from 'es-toolkit';
 import { getErrorCode } from '@/domain/errors';
 import { MAX_EMAIL_BYTE_COUNT } from '@/domain/storybook';
 import type { AppServices } from '../../app-services';
+import {
+  readStrippedJpeg,
+  type StrippedJpeg,
+} from '../../photos/stripped-jpeg';
 import type { Page, PhotoElement } from '../layout/page';
-import { readStrippedJpeg, type LoadJpeg, type StrippedJpeg } from './jpeg';
+import type { LoadJpeg } from './jpeg';
 
 const POINTS_PER_INCH = 72;
 const EMAIL_DPI = { min: 50, max: 150 };

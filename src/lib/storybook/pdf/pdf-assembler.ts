@@ -6,7 +6,8 @@
 //
 // Its cross-reference table (ISO 32000-1, 7.5.4) is pdfkit's, with corrected offsets.
 import type { FileSystem } from '@/services/file-system';
-import { formatImageDictionary, type StrippedJpeg } from './jpeg';
+import type { StrippedJpeg } from '../../photos/stripped-jpeg';
+import { formatImageDictionary } from './jpeg';
 import { PdfFile } from './pdf-file';
 
 const FLUSH_BYTE_COUNT = 64 * 1024;
