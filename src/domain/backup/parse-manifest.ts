@@ -1,15 +1,18 @@
 import { z } from 'zod';
 import * as v1 from '../formats/v1/manifest';
 import { upgradeManifest } from '../formats/v2/manifest';
+import { countJsonValues } from '../json';
 import { UnreadableBackupError } from './backup-error';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
   listManifestIds,
-  MANIFEST_FILE_NAME,
   manifestSchema,
   type Manifest,
 } from './manifest';
+
+/** Over 100,000 moments with a photo each. It bounds the memory that JSON.parse needs. */
+const MAX_VALUE_COUNT = 4_000_000;
 
 /** What every version of the format starts with. */
 const headerSchema = z.object({
@@ -19,6 +22,7 @@ const headerSchema = z.object({
 
 /** Validates the bytes of backup.json, and upgrades it to the newest version. Throws UnreadableBackupError. */
 export function parseManifest(bytes: Uint8Array): Manifest {
+  assertValueCount(bytes);
   const json = parseJson(bytes);
   const schema =
     readSupportedVersion(json) === 1
@@ -27,10 +31,20 @@ export function parseManifest(bytes: Uint8Array): Manifest {
   const { data, error } = schema.safeParse(json);
   if (error) {
     const path = z.core.toDotPath(error.issues[0]?.path ?? []);
-    throw createDamageError(`“${path}” is missing or wrong`, error.message);
+    throw createDamageError(`field ${path} is missing or invalid`);
   }
   assertUniqueIds(data);
   return data;
+}
+
+function assertValueCount(bytes: Uint8Array): void {
+  const valueCount = countJsonValues(bytes);
+  if (valueCount > MAX_VALUE_COUNT) {
+    throw new UnreadableBackupError(
+      `value count ${valueCount} exceeds ${MAX_VALUE_COUNT}`,
+      'The story inside it is damaged, or larger than Heartwood can restore.',
+    );
+  }
 }
 
 function parseJson(bytes: Uint8Array): unknown {
@@ -38,7 +52,7 @@ function parseJson(bytes: Uint8Array): unknown {
     // TextDecoder drops a byte order mark.
     return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   } catch (error) {
-    throw createDamageError('the text isn’t valid UTF-8 JSON', String(error));
+    throw createDamageError(`bytes are not UTF-8 JSON: ${String(error)}`);
   }
 }
 
@@ -47,7 +61,7 @@ function readSupportedVersion(json: unknown): number {
   if (!header) {
     throw new UnreadableBackupError(
       `format is not "${BACKUP_FORMAT}", or version is not a number`,
-      `The ${MANIFEST_FILE_NAME} inside it wasn’t written by Heartwood.`,
+      'What is inside it wasn’t written by Heartwood.',
     );
   }
   if (header.version > BACKUP_VERSION) {
@@ -63,18 +77,15 @@ function assertUniqueIds(manifest: Manifest): void {
   const seenIds = new Set<string>();
   for (const id of listManifestIds(manifest)) {
     if (seenIds.has(id)) {
-      throw createDamageError(`${id} is used twice`, `id ${id} is not unique`);
+      throw createDamageError(`id ${id} is not unique`);
     }
     seenIds.add(id);
   }
 }
 
-function createDamageError(
-  detail: string,
-  message: string,
-): UnreadableBackupError {
+function createDamageError(message: string): UnreadableBackupError {
   return new UnreadableBackupError(
     message,
-    `The story inside it is damaged, so try another copy. In ${MANIFEST_FILE_NAME}, ${detail}.`,
+    'The story inside it is damaged. Try another copy of the file.',
   );
 }

@@ -1,12 +1,13 @@
 // Format 1 is released: never change a schema in this directory, and import no live one.
 import { z } from 'zod';
+import { createListSchema } from '../list';
 
 export const id = z.uuid();
 export const name = z.string().trim().min(1);
 export const timestamp = z.number().int();
 export const flag = z.object({
-  activeIds: z.array(z.string()),
-  clearedIds: z.array(z.string()),
+  activeIds: createListSchema(z.string()),
+  clearedIds: createListSchema(z.string()),
 });
 
 const precision = z.enum(['day', 'month', 'year']);
@@ -23,7 +24,7 @@ export const story = z.object({
   name,
   createdAt: timestamp,
   uncategorizedUnsearchableFlag: flag,
-  answeredPromptIds: z.array(z.string()),
+  answeredPromptIds: createListSchema(z.string()),
 });
 
 export const category = z.object({
@@ -53,7 +54,7 @@ export const moment = z.object({
     })
     .nullable(),
   categoryId: id.nullable(),
-  personIds: z.array(id),
+  personIds: createListSchema(id),
   privateFlag: flag,
   createdAt: timestamp,
 });

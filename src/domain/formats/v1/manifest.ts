@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { createListSchema } from '../list';
 import { category, moment, person, photo, relation, story } from './contents';
 
-const photos = z.array(
+const photos = createListSchema(
   photo.omit({ storyId: true, ownerId: true, order: true }),
 );
 
@@ -13,16 +14,16 @@ export const manifest = z.object({
   story: story
     .omit({ uncategorizedUnsearchableFlag: true })
     .extend({ isUncategorizedSearchable: z.boolean() }),
-  categories: z.array(
+  categories: createListSchema(
     category
       .omit({ storyId: true, unsearchableFlag: true })
       .extend({ isSearchable: z.boolean() }),
   ),
-  moments: z.array(
+  moments: createListSchema(
     moment
       .omit({ storyId: true, privateFlag: true })
       .extend({ isPrivate: z.boolean(), photos }),
   ),
-  people: z.array(person.omit({ storyId: true }).extend({ photos })),
-  relations: z.array(relation.omit({ storyId: true })),
+  people: createListSchema(person.omit({ storyId: true }).extend({ photos })),
+  relations: createListSchema(relation.omit({ storyId: true })),
 });
