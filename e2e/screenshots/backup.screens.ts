@@ -1,4 +1,5 @@
-import { pickBy } from 'es-toolkit';
+import { readFile } from 'node:fs/promises';
+import { mapValues, pickBy } from 'es-toolkit';
 import { unzipSync, zipSync } from 'fflate';
 import { openTab, pressButton } from '../support/app';
 import { chooseBackup, downloadBackup, openBackup } from '../support/backup';
@@ -23,6 +24,19 @@ captureScreen(
     await openBackup(page);
     await pressButton(page, 'Make backup');
     await page.getByText('Only partly checked').waitFor();
+  },
+);
+
+captureScreen(
+  'backup-damaged-photos',
+  {
+    scenario: 'backup-damaged-photos',
+    getScrollTarget: page => page.getByText(/photos are damaged/),
+  },
+  async page => {
+    await openBackup(page);
+    await pressButton(page, 'Make backup');
+    await page.getByText(/photos are damaged/).waitFor();
   },
 );
 
@@ -51,6 +65,26 @@ captureScreen('restore-review', { isMain: true }, async page => {
   await chooseBackup(page, zipSync(otherFiles, { level: 0 }));
   await page.getByText('Here’s what it holds').waitFor();
 });
+
+captureScreen('restore-checking', { scenario: 'restore-slow' }, async page => {
+  await openTab(page, 'Settings');
+  await chooseBackup(page, await readFile('test/fixtures/backup-v1.zip'));
+  await page.getByText('Checking the backup').waitFor();
+});
+
+captureScreen(
+  'restore-damaged-photos',
+  { getScrollTarget: page => page.getByText('3 photos are damaged') },
+  async page => {
+    const files = unzipSync(await readFile('test/fixtures/backup-v1.zip'));
+    const damagedFiles = mapValues(files, (bytes, name) =>
+      name.endsWith('.jpg') ? bytes.slice(0, 100) : bytes,
+    );
+    await openTab(page, 'Settings');
+    await chooseBackup(page, zipSync(damagedFiles));
+    await page.getByText('3 photos are damaged').waitFor();
+  },
+);
 
 captureScreen('restore-unreadable', {}, async page => {
   await openTab(page, 'Settings');

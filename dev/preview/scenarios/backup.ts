@@ -45,6 +45,31 @@ export const scenarios: Scenarios = {
       },
     }),
   },
+  'backup-damaged-photos': {
+    description: 'The stored photos no longer match their checksums',
+    seed: 'demo',
+    overrideServices: ({ fileSystem }) => ({
+      fileSystem: { ...fileSystem, computeSha256: () => Promise.resolve('') },
+    }),
+  },
+  'restore-slow': {
+    description: 'Checking a backup’s photos lasts until it is cancelled',
+    seed: 'demo',
+    overrideServices: ({ archiver }) => ({
+      archiver: {
+        ...archiver,
+        extractArchive: (request, options) =>
+          options
+            ? new Promise((_, reject) => {
+                options.onProgress(0.6);
+                options.signal.addEventListener('abort', () =>
+                  reject(new Error('extraction aborted')),
+                );
+              })
+            : archiver.extractArchive(request),
+      },
+    }),
+  },
   'backup-fills-disk': {
     description: 'There is room for a backup, but not for checking it',
     seed: 'demo',
