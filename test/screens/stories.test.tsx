@@ -59,7 +59,7 @@ it('tells two stories of one name apart', async () => {
   await createStory(story, 'My story');
   await openStories(story);
 
-  await pressButton(/^My story \(1\), 1 moment · Started/);
+  await pressButton(/^My story \(1\), 1 moment\sStarted/);
 
   expect(await screen.findByText('Our wedding')).toBeOnTheScreen();
 });

@@ -39,6 +39,7 @@ async function confirmPin(form: MomentForm): Promise<MomentForm> {
     message: `The pin on the map marks “${getPlaceLabel(form.pinnedPlace) ?? ''}”, and the place is now “${repinnedPlace.label.trim()}”.`,
     confirmLabel: 'Yes, remove the pin',
     cancelLabel: 'No, keep the pin',
+    isDestructive: true,
   });
   return isElsewhere ? form : { ...form, place: repinnedPlace };
 }

@@ -18,7 +18,7 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { Text } from '@/components/ui/Text';
 import type { StorySummary } from '@/db/repositories/stories';
 import { getDistinctName } from '@/domain/distinct-name';
-import { formatCount, joinDetails } from '@/domain/text';
+import { formatCount } from '@/domain/text';
 import { formatTimestamp } from '@/domain/time-text';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
 import { useDeleteStory, useStorySummaries } from '@/hooks/stories/use-stories';
@@ -91,17 +91,14 @@ function StoryListItem({
   const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | null>(null);
   const { clock } = useServices();
   const deleteStory = useDeleteStory();
+  const countText = formatCount(story.momentCount, 'moment');
+  const startText = `Started ${formatTimestamp(story.createdAt, clock.getTime())}`;
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <StoryCard
       name={name}
       badge={isActive ? 'Open now' : undefined}
-      subtitle={joinDetails([
-        formatCount(story.momentCount, 'moment'),
-        name === story.name
-          ? null
-          : `Started ${formatTimestamp(story.createdAt, clock.getTime())}`,
-      ])}
+      subtitle={name === story.name ? countText : `${countText}\n${startText}`}
       onPress={onOpen}
     >
       <IconButton
