@@ -60,6 +60,7 @@ declare module 'pdfkit' {
     rect(x: number, y: number, w: number, h: number): this;
     roundedRect(x: number, y: number, w: number, h: number, r: number): this;
     lineWidth(width: number): this;
+    dash(length: number): this;
     fillColor(color: string): this;
     fill(color: string | Gradient): this;
     stroke(color: string): this;

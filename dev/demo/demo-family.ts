@@ -40,15 +40,26 @@ export async function seedDemoFamily(
   }
   await markAsSelf(device, people.margaret);
 
-  for (const { partnerKeys, childKeys } of COUPLES) {
+  for (const couple of COUPLES) {
+    const {
+      partnerKeys,
+      qualifier = 'married',
+      childKeys,
+      adoptedChildKeys = [],
+    } = couple;
     const anchorId = people[partnerKeys[0]].id;
     const partner = people[partnerKeys[1]];
-    await linkRelative(device, partner, { kind: 'partner', anchorId });
-    for (const childKey of childKeys) {
+    await linkRelative(device, partner, {
+      kind: 'partner',
+      anchorId,
+      qualifier,
+    });
+    for (const childKey of [...childKeys, ...adoptedChildKeys]) {
       await linkRelative(device, people[childKey], {
         kind: 'child',
         anchorId,
         otherParentId: partner.id,
+        qualifier: adoptedChildKeys.includes(childKey) ? 'adoptive' : null,
       });
     }
   }

@@ -1,9 +1,15 @@
-import type { RelationLink } from '@/domain/family/graph';
+import type { RelationLink, RelationQualifier } from '@/domain/family/graph';
 import { createParentLink, createPartnerLink } from '@/domain/family/placement';
+
+const COUPLE_QUALIFIERS: Partial<Record<string, RelationQualifier>> = {
+  '=': 'married',
+  '/': 'former',
+};
 
 /**
  * Parses lines such as "Ann + Bob > Cy, Di" (partners and their children) or
- * "Ann > Cy" (one parent). The links use names as ids.
+ * "Ann > Cy" (one parent). "=" in place of "+" is a marriage and "/" a former one,
+ * and "~Cy" is adopted. The links use names as ids.
  */
 export function parseFamilyNotation(lines: string[]): {
   names: string[];
@@ -12,14 +18,27 @@ export function parseFamilyNotation(lines: string[]): {
   const names = new Set<string>();
   const links: RelationLink[] = [];
   for (const line of lines) {
-    const [parents = [], children = []] = line
+    const [parents = [], markedChildren = []] = line
       .split('>')
-      .map(part => part.split(/[+,]/).map(name => name.trim()));
-    [...parents, ...children].forEach(name => names.add(name));
+      .map(part => part.split(/[+=/,]/).map(name => name.trim()));
     const [first, second] = parents;
-    if (first && second) links.push(createPartnerLink(first, second));
+    parents.forEach(name => names.add(name));
+    if (first && second) {
+      const qualifier = COUPLE_QUALIFIERS[/[=/]/.exec(line)?.[0] ?? '+'];
+      links.push(createPartnerLink(first, second, qualifier));
+    }
     for (const parent of parents) {
-      links.push(...children.map(child => createParentLink(parent, child)));
+      for (const markedChild of markedChildren) {
+        const child = markedChild.replace('~', '');
+        names.add(child);
+        links.push(
+          createParentLink(
+            parent,
+            child,
+            child === markedChild ? null : 'adoptive',
+          ),
+        );
+      }
     }
   }
   return { names: [...names], links };

@@ -6,7 +6,7 @@ import { idSchema, timestampSchema } from './record';
 
 export const MAX_PERSON_NAME_LENGTH = 120;
 export const MAX_LIST_LABEL_LENGTH = 60;
-const MAX_NOTE_LENGTH = 2000;
+export const MAX_NOTE_LENGTH = 2000;
 
 export const genderSchema = z.enum(['female', 'male']);
 export type Gender = z.infer<typeof genderSchema>;
@@ -41,7 +41,8 @@ export const relationSchema = z.object({
   storyId: idSchema,
   fromPersonId: idSchema,
   toPersonId: idSchema,
-  kind: z.enum(['parent', 'partner']),
+  /** `standIn` is only stored: `resolveStandIns` applies it, and no reader of a family sees one. */
+  kind: z.enum(['parent', 'partner', 'standIn']),
   /** `adoptive` for a parent, `married` or `former` for a partner. Null is a birth parent, or simply a partner. */
   qualifier: z.enum(['adoptive', 'married', 'former']).nullable(),
 });

@@ -39,7 +39,8 @@ export type StackParams = {
   PhotoImport: undefined;
   Prompts: undefined;
   PersonEditor:
-    | { mode: 'self' | 'unconnected' }
+    | { mode: 'self'; isOwnLife: boolean }
+    | { mode: 'unconnected' }
     | {
         mode: 'relative';
         anchorId: string;
@@ -49,6 +50,9 @@ export type StackParams = {
       }
     | { mode: 'edit'; personId: string };
   GedcomImport: undefined;
+  Person: { personId: string };
+  /** Without `otherId`, the screen first asks who the other person is. */
+  MergePeople: { personId: string; otherId?: string };
   PersonMoments: { personId: string };
   PhotoViewer: { momentId: string; photoIndex: number };
   SystemSearch: undefined;

@@ -57,6 +57,7 @@ article h3 { margin: 0.3rem 0; font-size: 1.65rem; }
 .generation li { display: flex; gap: 1rem; break-inside: avoid; }
 .generation h3 { font-size: 1.15rem; }
 .generation p { color: ${colors.mutedForeground}; font-size: 0.85rem; line-height: 1.5; }
+.generation .note { margin-top: 0.35rem; color: inherit; font-family: inherit; font-size: 0.95rem; white-space: pre-line; }
 .portrait {
   flex: none; display: grid; place-content: center; width: 4rem; height: 4rem; border-radius: 50%; object-fit: cover;
   background: ${colors.accent}; color: ${colors.accentForeground}; font-size: 1.6rem;

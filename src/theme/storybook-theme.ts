@@ -67,6 +67,7 @@ export const TEXT_STYLES = {
   asideTitle: createStyle(serifSemibold, 19, 25),
   body: createStyle(serif, 13, 21),
   footer: createStyle(serif, 9.5, 14),
+  personDetail: createStyle(serifItalic, 11.5, 17),
   treeTitle: createStyle(serifSemibold, 22, 28),
   treeCaption: createStyle(serifItalic, 10, 14),
   treeInitial: createStyle(serifSemibold, 11, 14),

@@ -33,6 +33,48 @@ describe('the Family tab', () => {
     expect(await findButton('Margaret Hale, You')).toBeOnTheScreen();
   });
 
+  it('says the subject’s name in someone else’s story', async () => {
+    await renderApp(await createTestStory());
+    await openTab('Family');
+    await pressButton('This is someone else’s story');
+    await saveNewPerson('Edith Hale');
+    await pressButton('Show as a list');
+    expect(
+      await screen.findByRole('heading', { name: 'Edith’s generation' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens "Link to your tree" with no answer chosen', async () => {
+    const { story } = await createSmallFamily();
+    await addTestPerson(story, 'Tom');
+    await renderApp(story);
+    await openPersonSheet('Tom');
+
+    await pressButton('Link to your tree');
+
+    await screen.findByRole('radio', { name: 'Parent' });
+    expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+  });
+
+  it('suggests a merge of two mothers, and makes it', async () => {
+    const { story, self } = await createSmallFamily();
+    await addTestPerson(
+      story,
+      'Mum',
+      { kind: 'parent', anchorId: self.id },
+      { gender: 'female' },
+    );
+    await renderApp(story);
+    await openTab('Family');
+
+    await pressButton('Compare');
+    await pressButton('Yes, merge them');
+
+    expect(
+      await screen.findByText('2 people · 2 generations'),
+    ).toBeOnTheScreen();
+  });
+
   it('offers a first relative as soon as self is added', async () => {
     await renderApp(await createTestStory());
     await openTab('Family');

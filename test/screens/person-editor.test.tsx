@@ -1,5 +1,6 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { savePerson } from '@/lib/family/save-person';
 import { buildJpeg } from '../support/factories';
 import {
   addTestPerson,
@@ -60,18 +61,71 @@ describe('the person editor', () => {
     expect(await findButton('Add yourself')).toBeOnTheScreen();
   });
 
-  it('gives a second parent to the anchor’s siblings by default', async () => {
+  it('gives a second parent to a sibling who is ticked', async () => {
     const { story, self } = await createSmallFamily();
     await addTestPerson(story, 'Peter', { kind: 'sibling', anchorId: self.id });
     await renderApp(story);
     await openPersonSheet('Margaret');
     await pressButton('Add a parent');
+    await press('checkbox', 'Peter');
     await saveNewPerson('Arthur');
     await findButton('Arthur, Parent');
     expect(await readRelativeNames(story, 'Peter', 'parents')).toEqual([
       'Arthur',
       'Edith',
     ]);
+  });
+
+  it('asks whether a new parent is a sibling’s too, in place of guessing', async () => {
+    const { story, self } = await createSmallFamily();
+    await addTestPerson(story, 'Susan', { kind: 'sibling', anchorId: self.id });
+    await renderApp(story);
+    await openPersonSheet('Margaret');
+    await pressButton('Add a parent');
+    await saveNewPerson('Arthur');
+    expect(
+      await screen.findByText('Choose an answer under “Also the parent of”.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('asks about a parent who is younger than their child', async () => {
+    await renderApp((await createSmallFamily()).story);
+    await openPersonSheet('Edith');
+    await pressButton('Edit Edith');
+    await typeText('Born year', '1992');
+    await pressButton('Save');
+    expect(await findButton('Change the date')).toBeOnTheScreen();
+  });
+
+  it('warns before adding someone who is already there', async () => {
+    await renderApp((await createSmallFamily()).story);
+    await openPersonSheet('Edith');
+    await pressButton('Add a child');
+    await saveNewPerson('Margaret Hale');
+    expect(
+      await screen.findByText('Margaret Hale is already here'),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps a name that arrived while the editor was open', async () => {
+    const { story, edith } = await createSmallFamily();
+    await renderApp(story);
+    await openPersonSheet('Edith');
+    await pressButton('Edit Edith');
+    await typeText('Label in lists', 'Mum');
+    await act(() => savePerson(story, { ...edith, name: 'Edith Hale' }));
+    await pressButton('Save');
+    expect(await findButton('Edith Hale, Mum')).toBeOnTheScreen();
+  });
+
+  it('marks a saved link as adoptive', async () => {
+    await renderApp((await createSmallFamily()).story);
+    await openPersonSheet('Margaret');
+    await pressButton('Edit Margaret Hale');
+    await pressButton('Edith, Mother');
+    await press('switch', 'By adoption');
+    await pressButton('Done');
+    expect(await findButton('Edith, Adoptive mother')).toBeOnTheScreen();
   });
 
   it('links someone who is already in the story', async () => {
@@ -117,7 +171,7 @@ describe('the person editor', () => {
     await openPersonSheet('Edith');
     await pressButton('Edit Edith');
     await typeText('Born year', '1929');
-    await pressButton('Add a date of death');
+    await press('switch', 'They have died');
     await typeText('Died year', '1916');
     await pressButton('Save');
     expect(await screen.findByRole('alert')).toHaveTextContent(
@@ -150,6 +204,7 @@ describe('the person editor', () => {
     await renderApp((await createSmallFamily()).story);
     await openPersonSheet('Margaret');
     await pressButton('Edit Margaret Hale');
+    await pressButton('Edith, Mother');
     await pressButton('Unlink Edith');
     await pressButton('Remove link');
     await pressButton('Cancel');

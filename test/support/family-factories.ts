@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { listPhotos } from '@/db/repositories/photos';
 import type { PartialDate } from '@/domain/dates';
 import { buildFamilyGraph } from '@/domain/family/graph';
+import { computeKinships } from '@/domain/family/kinship';
 import {
   createPerson,
   createPersonInput,
@@ -98,4 +100,26 @@ export async function readRelativeNames(
   const { nodes } = buildFamilyGraph(people, relations);
   const node = nodes.find(({ person }) => person.name === name);
   return node?.[kind].map(({ person }) => person.name).sort();
+}
+
+export async function readPlaceholderId(story: TestStory) {
+  const { people } = await readTestFamily(story);
+  return people.find(person => person.isPlaceholder)?.id;
+}
+
+/** Returns what the stored person called `name` is to self. */
+export async function readKinship(story: TestStory, name: string) {
+  const { people, relations } = await readTestFamily(story);
+  const person = people.find(other => other.name === name);
+  return computeKinships(buildFamilyGraph(people, relations)).get(person?.id);
+}
+
+export async function readPortraitIds(
+  { database }: TestStory,
+  personId: string,
+) {
+  const photos = await database.read(connection =>
+    listPhotos(connection, [personId]),
+  );
+  return photos.map(({ id }) => id);
 }

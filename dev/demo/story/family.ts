@@ -1,4 +1,4 @@
-import type { Gender } from '@/domain/person';
+import type { Gender, Relation } from '@/domain/person';
 
 export interface DemoPerson {
   name: string;
@@ -7,6 +7,10 @@ export interface DemoPerson {
   birth: string;
   death?: string;
   listLabel?: string;
+  shortName?: string;
+  birthName?: string;
+  birthPlace?: string;
+  note?: string;
   /** The portrait is dev/demo/illustrations/portrait-KEY.jpg. */
   hasPortrait?: boolean;
 }
@@ -16,18 +20,24 @@ export const PEOPLE = {
     name: 'Margaret Ashworth',
     gender: 'female',
     birth: '1956-03-09',
+    birthName: 'Margaret Hale',
+    birthPlace: 'Whitby',
     hasPortrait: true,
   },
   tom: {
     name: 'Tom Ashworth',
     gender: 'male',
     birth: '1954-11-02',
+    note: 'Has never knowingly thrown away a piece of wood.',
     hasPortrait: true,
   },
   edith: {
     name: 'Edith Hale',
     gender: 'female',
     birth: '1929-04-18',
+    birthName: 'Edith Storr',
+    birthPlace: 'Whitby',
+    note: 'Played the chapel organ for forty years and never learned to read music.',
     death: '2016-01-23',
     listLabel: 'Mum',
     hasPortrait: true,
@@ -36,6 +46,8 @@ export const PEOPLE = {
     name: 'Arthur Hale',
     gender: 'male',
     birth: '1926-07-30',
+    birthPlace: 'Staithes',
+    note: 'Could tell tomorrow’s weather from the kitchen step, and was right about half the time.',
     death: '2003-05-29',
     listLabel: 'Dad',
     hasPortrait: true,
@@ -51,6 +63,7 @@ export const PEOPLE = {
     name: 'Nora Hale',
     gender: 'female',
     birth: '1901',
+    birthName: 'Nora Theaker',
     death: '1988-12',
     listLabel: 'Gran',
     hasPortrait: true,
@@ -67,6 +80,8 @@ export const PEOPLE = {
     name: 'Dorothy Hale',
     gender: 'female',
     birth: '1931-02',
+    shortName: 'Dot',
+    note: 'Kept peppermints in one pocket and her opinions in neither.',
     death: '2011',
     listLabel: 'Auntie Dot',
   },
@@ -84,6 +99,7 @@ export const PEOPLE = {
     name: 'Claire Murray',
     gender: 'female',
     birth: '1981-10-04',
+    birthName: 'Claire Ashworth',
     hasPortrait: true,
   },
   sam: { name: 'Sam Murray', gender: 'male', birth: '1980-05' },
@@ -97,6 +113,7 @@ export const PEOPLE = {
     name: 'Priya Ashworth',
     gender: 'female',
     birth: '1986-09-19',
+    birthName: 'Priya Nair',
     hasPortrait: true,
   },
   ellie: {
@@ -107,7 +124,12 @@ export const PEOPLE = {
   },
   oliver: { name: 'Oliver Murray', gender: 'male', birth: '2007-03-15' },
   maya: { name: 'Maya Ashworth', gender: 'female', birth: '2014-06-02' },
-  arun: { name: 'Arun Ashworth', gender: 'male', birth: '2018-01-08' },
+  arun: {
+    name: 'Arun Ashworth',
+    gender: 'male',
+    birth: '2018-01-08',
+    note: 'Came home to James and Priya at seven months old, and has been in charge ever since.',
+  },
   callum: { name: 'Callum Reid', gender: 'male', birth: '2001' },
   ivy: { name: 'Ivy Reid', gender: 'female', birth: '2026-08-30' },
 } satisfies Record<string, DemoPerson>;
@@ -116,7 +138,10 @@ export type PersonKey = keyof typeof PEOPLE;
 
 interface Couple {
   partnerKeys: [PersonKey, PersonKey];
+  /** Left out for a married couple. */
+  qualifier?: Relation['qualifier'];
   childKeys: PersonKey[];
+  adoptedChildKeys?: PersonKey[];
 }
 
 export const COUPLES: Couple[] = [
@@ -125,8 +150,16 @@ export const COUPLES: Couple[] = [
   { partnerKeys: ['edith', 'arthur'], childKeys: ['peter', 'margaret'] },
   { partnerKeys: ['walter', 'nora'], childKeys: ['arthur', 'dot'] },
   { partnerKeys: ['henry', 'rose'], childKeys: ['edith'] },
-  { partnerKeys: ['peter', 'susan'], childKeys: ['daniel'] },
+  {
+    partnerKeys: ['peter', 'susan'],
+    qualifier: 'former',
+    childKeys: ['daniel'],
+  },
   { partnerKeys: ['claire', 'sam'], childKeys: ['ellie', 'oliver'] },
-  { partnerKeys: ['james', 'priya'], childKeys: ['maya', 'arun'] },
-  { partnerKeys: ['ellie', 'callum'], childKeys: ['ivy'] },
+  {
+    partnerKeys: ['james', 'priya'],
+    childKeys: ['maya'],
+    adoptedChildKeys: ['arun'],
+  },
+  { partnerKeys: ['ellie', 'callum'], qualifier: null, childKeys: ['ivy'] },
 ];

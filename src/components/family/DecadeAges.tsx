@@ -2,8 +2,14 @@ import type { ReactNode } from 'react';
 import { useDecadeAgesText } from '@/hooks/family/use-ages';
 import { Text } from '../ui/Text';
 
-export function DecadeAges({ decade }: { decade: number }): ReactNode {
-  const text = useDecadeAgesText(decade);
+export function DecadeAges({
+  decade,
+  personId,
+}: {
+  decade: number;
+  personId?: string;
+}): ReactNode {
+  const text = useDecadeAgesText(decade, personId);
   if (text === null) return null;
   return (
     <Text

@@ -19,7 +19,22 @@ export function EmptyFamily(): ReactNode {
       >
         <Button
           label="Add yourself"
-          onPress={() => navigation.navigate('PersonEditor', { mode: 'self' })}
+          onPress={() =>
+            navigation.navigate('PersonEditor', {
+              mode: 'self',
+              isOwnLife: true,
+            })
+          }
+        />
+        <Button
+          label="This is someone else’s story"
+          variant="secondary"
+          onPress={() =>
+            navigation.navigate('PersonEditor', {
+              mode: 'self',
+              isOwnLife: false,
+            })
+          }
         />
         <Button
           label="Import a tree"
@@ -38,13 +53,29 @@ export function MissingSelfCallout(): ReactNode {
     <View className="px-5 pb-2">
       <Callout
         icon={UserRound}
-        message="Nobody here is marked as you. Open your name and choose “This is me”, or add yourself."
+        message="Whose story is this? If they’re here, open their details and say so."
       >
         <Button
           label="Add yourself"
           variant="text"
           size="compact"
-          onPress={() => navigation.navigate('PersonEditor', { mode: 'self' })}
+          onPress={() =>
+            navigation.navigate('PersonEditor', {
+              mode: 'self',
+              isOwnLife: true,
+            })
+          }
+        />
+        <Button
+          label="This is someone else’s story"
+          variant="text"
+          size="compact"
+          onPress={() =>
+            navigation.navigate('PersonEditor', {
+              mode: 'self',
+              isOwnLife: false,
+            })
+          }
         />
       </Callout>
     </View>

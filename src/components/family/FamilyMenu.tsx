@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
+import { upperFirst } from 'es-toolkit';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
+import { formatPossessive, type SubjectName } from '@/domain/family/subject';
 import { useExportGedcom } from '@/hooks/gedcom/use-gedcom';
 import { MoreMenu } from '../ui/MoreMenu';
 
 export function FamilyMenu({
   selfId,
+  subjectName,
   hasPeople,
 }: {
   selfId: string | undefined;
+  subjectName: SubjectName;
   hasPeople: boolean;
 }): ReactNode {
   const navigation = useNavigation();
@@ -19,10 +23,13 @@ export function FamilyMenu({
 
   return (
     <MoreMenu
-      title="Your family"
+      title={upperFirst(`${formatPossessive(subjectName)} family`)}
       items={[
         selfId !== undefined && {
-          title: 'Edit your own details',
+          title:
+            subjectName === null
+              ? 'Edit your own details'
+              : `Edit ${subjectName}’s details`,
           icon: UserRound,
           onPress: () =>
             navigation.navigate('PersonEditor', {

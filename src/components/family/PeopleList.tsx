@@ -7,6 +7,7 @@ import {
   listPersonEntries,
   type PeopleListRow,
 } from '@/domain/family/people-list';
+import { formatPossessive } from '@/domain/family/subject';
 import { filterEntries } from '@/domain/search/text-filter';
 import type { FamilyDetails } from '@/hooks/family/use-family';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
@@ -28,8 +29,8 @@ export function PeopleList({
 }: PeopleListProps): ReactNode {
   const [query, setQuery] = useState('');
   const paddingBottom = useBottomClearance();
-  const entries = listPersonEntries(family.graph, family.kinships);
-  const rows = buildPeopleListRows(family.graph, filterEntries(entries, query));
+  const entries = listPersonEntries(family);
+  const rows = buildPeopleListRows(family, filterEntries(entries, query));
 
   function renderRow({
     item,
@@ -63,7 +64,7 @@ export function PeopleList({
     <View className="flex-1">
       <View className="px-5 pb-2 pt-1">
         <SearchField
-          label="Search your family"
+          label={`Search ${formatPossessive(family.subjectName)} family`}
           value={query}
           onChangeText={setQuery}
         />

@@ -44,7 +44,7 @@ export function PersonPicker(props: PersonPickerProps): ReactNode {
   const unsavedGraph = buildFamilyGraph(props.unsavedPeople ?? [], []);
   const entries = partition(
     [unsavedGraph, family.graph]
-      .flatMap(graph => listPersonEntries(graph, family.kinships))
+      .flatMap(graph => listPersonEntries({ ...family, graph }))
       .filter(({ person }) => person.id !== excludedId),
     ({ person }) => initialIds.includes(person.id),
   ).flat();

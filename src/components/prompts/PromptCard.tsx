@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { Prompt } from '@/domain/prompts/prompts';
+import { useSubjectName } from '@/hooks/family/use-people';
 import { useStartMoment } from '@/hooks/moments/use-start-moment';
 import { useDismissPrompt } from '@/hooks/prompts/use-prompts';
 import { IconButton } from '../ui/IconButton';
@@ -10,6 +11,7 @@ import { Text } from '../ui/Text';
 export function PromptCard({ prompt }: { prompt: Prompt }): ReactNode {
   const startMoment = useStartMoment();
   const dismissPrompt = useDismissPrompt();
+  const subjectName = useSubjectName();
 
   return (
     <View className="mx-5 mb-1 mt-2 flex-row rounded-card bg-accent">
@@ -24,7 +26,7 @@ export function PromptCard({ prompt }: { prompt: Prompt }): ReactNode {
           maxFontSizeMultiplier={1.4}
           className="text-accent-foreground"
         >
-          A question for you
+          {`A question for ${subjectName ?? 'you'}`}
         </Text>
         <Text variant="story" className="leading-[24px]">
           {prompt.question}

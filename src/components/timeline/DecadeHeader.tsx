@@ -6,12 +6,15 @@ import { Text } from '../ui/Text';
 
 interface DecadeHeaderProps {
   decade: number;
+  /** Whose ages to show in place of the storyteller's. */
+  personId?: string;
   /** The pinned copy repeats a row of the list, so screen readers skip it. */
   isPinned: boolean;
 }
 
 export function DecadeHeader({
   decade,
+  personId,
   isPinned,
 }: DecadeHeaderProps): ReactNode {
   return (
@@ -27,7 +30,7 @@ export function DecadeHeader({
       >
         {formatDecade(decade)}
       </Text>
-      <DecadeAges decade={decade} />
+      <DecadeAges decade={decade} personId={personId} />
     </View>
   );
 }

@@ -111,6 +111,7 @@ function DecadeList({
         {item.kind === 'decade' ? (
           <DecadeHeader
             decade={item.decade}
+            personId={filter.personId}
             isPinned={target === 'StickyHeader'}
           />
         ) : (

@@ -9,7 +9,8 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 interface StackHeaderProps {
-  title: string;
+  /** Left out where the content starts with the screen's heading. */
+  title?: string;
   /** `close` for a screen that slides up, and `cancel` for a form. */
   dismissKind?: 'back' | 'close' | 'cancel';
   /** One action, shown at the trailing edge. */
@@ -46,7 +47,7 @@ export function StackHeader({
         )}
       </View>
       <Text
-        role="heading"
+        role={title === undefined ? undefined : 'heading'}
         variant="button"
         numberOfLines={2}
         maxFontSizeMultiplier={1.4}

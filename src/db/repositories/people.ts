@@ -35,6 +35,20 @@ export async function findPerson(
   return person ?? null;
 }
 
+/** Returns null unless the person is in Recently deleted. */
+export async function findDeletedPerson(
+  connection: Connection,
+  personId: string,
+): Promise<{ id: string; storyId: string; deletedAt: number } | null> {
+  const [person] = await connection
+    .select()
+    .from(people)
+    .where(eq(people.id, personId));
+  return person && person.deletedAt !== null
+    ? { id: person.id, storyId: person.storyId, deletedAt: person.deletedAt }
+    : null;
+}
+
 /** Two devices can each add a self. The earlier one counts, as in FamilyGraph. */
 export async function findSelf(
   connection: Connection,

@@ -2,12 +2,38 @@ import { round } from 'es-toolkit';
 import type { Point } from './layout/geometry';
 import type { TreeConnector } from './layout/route-connectors';
 
-/** Returns SVG path data with rounded corners, for react-native-svg or pdfkit's `path`. */
-export function getConnectorPath(
-  { lines }: Pick<TreeConnector, 'lines'>,
+/** SVG path data, for react-native-svg or pdfkit's `path`. */
+export interface ConnectorPaths {
+  solidPath: string;
+  /** Adoptions and former partnerships. */
+  dashedPath: string;
+}
+
+/** The gap between the two lines of a marriage, as a fraction of the corner radius. */
+const DOUBLE_LINE_GAP = 0.42;
+
+/** Rounds the corners, and doubles the line of a married couple. */
+export function getConnectorPaths(
+  connectors: TreeConnector[],
   cornerRadius: number,
-): string {
-  return lines.map(line => getLinePath(line, cornerRadius)).join('');
+): ConnectorPaths {
+  const paths = { solidPath: '', dashedPath: '' };
+  for (const { lines, qualifiers } of connectors) {
+    for (const [index, line] of lines.entries()) {
+      const qualifier = qualifiers[index];
+      const isDashed = qualifier === 'adoptive' || qualifier === 'former';
+      paths[isDashed ? 'dashedPath' : 'solidPath'] += getLinePath(
+        line,
+        cornerRadius,
+      );
+      if (qualifier !== 'married') continue;
+      const upperLine = line
+        .slice(-2)
+        .map(({ x, y }) => ({ x, y: y - cornerRadius * DOUBLE_LINE_GAP }));
+      paths.solidPath += getLinePath(upperLine, cornerRadius);
+    }
+  }
+  return paths;
 }
 
 function getLinePath(points: Point[], cornerRadius: number): string {

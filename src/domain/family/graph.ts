@@ -8,6 +8,8 @@ export interface FamilyNode {
   /** In birth order. */
   children: FamilyNode[];
   partners: FamilyNode[];
+  /** By relative. Null until a link has a qualifier, which spares a large tree the maps. */
+  qualifiers: Map<FamilyNode, RelationQualifier> | null;
 }
 
 /** Sync can merge a cycle or a third parent into a graph, so readers tolerate both. */
@@ -19,10 +21,10 @@ export interface FamilyGraph {
 }
 
 /** A relation without its record fields. */
-export type RelationLink = Pick<
-  Relation,
-  'kind' | 'fromPersonId' | 'toPersonId'
->;
+export type RelationLink = Omit<Relation, 'id' | 'storyId' | 'qualifier'> & {
+  qualifier?: RelationQualifier;
+};
+export type RelationQualifier = Relation['qualifier'];
 
 /** Ignores relations that are dangling, repeated or from a person to themselves. */
 export function buildFamilyGraph(
@@ -31,14 +33,26 @@ export function buildFamilyGraph(
 ): FamilyGraph {
   const nodesById = new Map<string, FamilyNode>();
   const nodes = people.map((person, index) => {
-    const node = { person, index, parents: [], children: [], partners: [] };
+    const node = {
+      person,
+      index,
+      parents: [],
+      children: [],
+      partners: [],
+      qualifiers: null,
+    };
     nodesById.set(person.id, node);
     return node;
   });
-  for (const { kind, fromPersonId, toPersonId } of relations) {
+  for (const { kind, fromPersonId, toPersonId, qualifier } of relations) {
     const from = nodesById.get(fromPersonId);
     const to = nodesById.get(toPersonId);
-    if (from && to && from !== to) connectNodes(kind, from, to);
+    if (!from || !to || from === to) continue;
+    connectNodes(kind, from, to);
+    if (qualifier) {
+      (from.qualifiers ??= new Map()).set(to, qualifier);
+      (to.qualifiers ??= new Map()).set(from, qualifier);
+    }
   }
 
   const self = nodes.find(node => node.person.isSelf) ?? null;
@@ -68,6 +82,32 @@ export function listSiblings(node: FamilyNode): FamilyNode[] {
   const siblings = new Set(node.parents.flatMap(parent => parent.children));
   siblings.delete(node);
   return [...siblings].sort(compareByBirth);
+}
+
+/** Lists the parents, partners, siblings and children of `node`. */
+export function listCloseRelatives(node: FamilyNode): FamilyNode[] {
+  const { parents, partners, children } = node;
+  return [
+    ...new Set([...parents, ...partners, ...listSiblings(node), ...children]),
+  ];
+}
+
+/** The order of the two nodes does not matter. */
+export function getQualifier(
+  first: FamilyNode,
+  second: FamilyNode,
+): RelationQualifier {
+  return first.qualifiers?.get(second) ?? null;
+}
+
+export function haveSameParents(
+  first: FamilyNode,
+  second: FamilyNode,
+): boolean {
+  return (
+    first.parents.length === second.parents.length &&
+    first.parents.every(parent => second.parents.includes(parent))
+  );
 }
 
 /** Lists partners, then the other parents of `node`'s children. */

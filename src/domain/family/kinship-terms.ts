@@ -1,4 +1,5 @@
 import type { Gender } from '../person';
+import type { RelationQualifier } from './graph';
 
 export interface BloodKinship {
   /** Generations up from the origin to the common ancestor. */
@@ -23,28 +24,83 @@ const TERMS = {
     male: ['nephew'],
     neutral: ['niece', 'nephew'],
   },
+  spouse: { female: ['wife'], male: ['husband'], neutral: ['spouse'] },
+  formerPartner: {
+    female: ['former wife'],
+    male: ['former husband'],
+    neutral: ['former partner'],
+  },
+  stepParent: {
+    female: ['stepmother'],
+    male: ['stepfather'],
+    neutral: ['step-parent'],
+  },
+  parentInLaw: {
+    female: ['mother-in-law'],
+    male: ['father-in-law'],
+    neutral: ['parent-in-law'],
+  },
+  siblingInLaw: {
+    female: ['sister-in-law'],
+    male: ['brother-in-law'],
+    neutral: ['sibling-in-law'],
+  },
+  childInLaw: {
+    female: ['daughter-in-law'],
+    male: ['son-in-law'],
+    neutral: ['child-in-law'],
+  },
 };
 
 const COUSIN_DEGREES = ['first', 'second', 'third', 'fourth', 'fifth'];
 const COUSIN_REMOVALS = ['', 'once', 'twice', 'three times', 'four times'];
+
+export function formatTerm(
+  term: keyof typeof TERMS,
+  gender: Gender | null,
+  prefix = '',
+): string {
+  return TERMS[term][gender ?? 'neutral']
+    .map(word => prefix + word)
+    .join(' or ');
+}
+
+export function formatPartnerTerm(
+  qualifier: RelationQualifier,
+  gender: Gender | null,
+): string {
+  if (qualifier === 'married') return formatTerm('spouse', gender);
+  return qualifier === 'former'
+    ? formatTerm('formerPartner', gender)
+    : 'partner';
+}
 
 export function formatBloodKinship(
   kinship: BloodKinship,
   gender: Gender | null,
 ): string {
   const { upCount, downCount, isHalf } = kinship;
-  const formatTerm = (prefix: string, term: keyof typeof TERMS): string =>
-    TERMS[term][gender ?? 'neutral'].map(word => prefix + word).join(' or ');
   const half = isHalf ? 'half-' : '';
 
-  if (downCount === 0) return formatTerm(getGrandPrefix(upCount), 'parent');
-  if (upCount === 0) return formatTerm(getGrandPrefix(downCount), 'child');
-  if (upCount === 1 && downCount === 1) return formatTerm(half, 'sibling');
+  if (downCount === 0)
+    return formatTerm('parent', gender, getGrandPrefix(upCount));
+  if (upCount === 0)
+    return formatTerm('child', gender, getGrandPrefix(downCount));
+  if (upCount === 1 && downCount === 1)
+    return formatTerm('sibling', gender, half);
   if (downCount === 1) {
-    return formatTerm(half + 'great-'.repeat(upCount - 2), 'parentSibling');
+    return formatTerm(
+      'parentSibling',
+      gender,
+      half + 'great-'.repeat(upCount - 2),
+    );
   }
   if (upCount === 1) {
-    return formatTerm(half + 'great-'.repeat(downCount - 2), 'siblingChild');
+    return formatTerm(
+      'siblingChild',
+      gender,
+      half + 'great-'.repeat(downCount - 2),
+    );
   }
   return formatCousin(kinship);
 }

@@ -1,10 +1,16 @@
+import {
+  listImmediateTerms,
+  listMarriageTerms,
+  listPartnerTerms,
+  type NodeTerm,
+} from './close-kinship';
 import { computeGenerations } from './generations';
-import { listSiblings, type FamilyGraph, type FamilyNode } from './graph';
+import { haveSameParents, type FamilyGraph, type FamilyNode } from './graph';
 import { formatBloodKinship, type BloodKinship } from './kinship-terms';
 
 /**
  * Maps the id of everyone connected to self to what they are to self, in lower
- * case: "grandmother", "half-sibling", "partner’s parent". Self has no entry.
+ * case: "grandmother", "stepfather", "partner’s parent". Self has no entry.
  */
 export function computeKinships(graph: FamilyGraph): Map<string, string> {
   const { self } = graph;
@@ -15,18 +21,27 @@ export function computeKinships(graph: FamilyGraph): Map<string, string> {
     if (node !== self && !kinships.has(id)) kinships.set(id, kinship);
   };
 
-  self.partners.forEach(partner => setKinship(partner, 'partner'));
+  const partnerTerms = listPartnerTerms(self);
   const bloodTerms = listBloodTerms(self);
-  bloodTerms.forEach(([node, term]) => setKinship(node, term));
-  for (const [node, term] of bloodTerms) {
-    node.partners.forEach(partner => setKinship(partner, `${term}’s partner`));
+  for (const [node, term] of [
+    ...partnerTerms,
+    ...listImmediateTerms(self),
+    ...bloodTerms,
+    ...listMarriageTerms(self),
+  ]) {
+    setKinship(node, term);
   }
-  for (const partner of self.partners) {
-    for (const [node, term] of listBloodTerms(partner)) {
-      setKinship(node, `partner’s ${term}`);
+  for (const [node, term] of bloodTerms) {
+    for (const [partner, partnerTerm] of listPartnerTerms(node)) {
+      setKinship(partner, `${term}’s ${partnerTerm}`);
     }
   }
-  // One more step covers in-laws such as "daughter’s partner’s mother".
+  for (const [partner, partnerTerm] of partnerTerms) {
+    for (const [node, term] of listBloodTerms(partner)) {
+      setKinship(node, `${partnerTerm}’s ${term}`);
+    }
+  }
+  // One more step covers "son-in-law’s mother".
   for (const [id, kinship] of [...kinships]) {
     for (const [node, term] of listImmediateTerms(graph.nodesById.get(id))) {
       setKinship(node, `${kinship}’s ${term}`);
@@ -37,43 +52,6 @@ export function computeKinships(graph: FamilyGraph): Map<string, string> {
       kinships.set(id, 'relative');
   }
   return kinships;
-}
-
-type NodeTerm = [node: FamilyNode, term: string];
-
-/** Lists the parents, partners, siblings and children of `node`, with what each is to it. */
-export function listImmediateTerms(node: FamilyNode | undefined): NodeTerm[] {
-  if (!node) return [];
-  return [
-    ...node.parents.map(parent =>
-      toNodeTerm(parent, { upCount: 1, downCount: 0, isHalf: false }),
-    ),
-    ...node.partners.map((partner): NodeTerm => [partner, 'partner']),
-    ...listSiblings(node).map(sibling =>
-      toNodeTerm(sibling, {
-        upCount: 1,
-        downCount: 1,
-        isHalf: !haveSameParents(node, sibling),
-      }),
-    ),
-    ...node.children.map(child =>
-      toNodeTerm(child, { upCount: 0, downCount: 1, isHalf: false }),
-    ),
-  ];
-}
-
-export function haveSameParents(
-  first: FamilyNode,
-  second: FamilyNode,
-): boolean {
-  return (
-    first.parents.length === second.parents.length &&
-    first.parents.every(parent => second.parents.includes(parent))
-  );
-}
-
-function toNodeTerm(node: FamilyNode, kinship: BloodKinship): NodeTerm {
-  return [node, formatBloodKinship(kinship, node.person.gender)];
 }
 
 /** The nearest common ancestor decides where there are several. */
@@ -106,5 +84,8 @@ function listBloodTerms(origin: FamilyNode): NodeTerm[] {
     }
   }
   kinships.delete(origin);
-  return [...kinships].map(([node, kinship]) => toNodeTerm(node, kinship));
+  return [...kinships].map(([node, kinship]) => [
+    node,
+    formatBloodKinship(kinship, node.person.gender),
+  ]);
 }

@@ -1,39 +1,47 @@
-import { groupBy, upperFirst } from 'es-toolkit';
+import { compact, groupBy, upperFirst } from 'es-toolkit';
 import type { Person } from '../person';
 import { toSearchText } from '../search/text-filter';
 import { joinDetails } from '../text';
 import { computeGenerations } from './generations';
 import type { FamilyGraph } from './graph';
 import { formatLifespan } from './person-text';
+import { formatPossessive, type SubjectName } from './subject';
 
 export interface PersonEntry {
   person: Person;
   /** The user's own label, or else the kinship. */
   label: string | null;
-  /** The name, label and kinship, normalized for `filterEntries`. */
+  /** The names, label, kinship, birthplace and note, normalized for `filterEntries`. */
   searchText: string;
 }
 
 export type PeopleListRow =
   { kind: 'heading'; title: string } | { kind: 'person'; entry: PersonEntry };
 
-const GENERATION_TITLES = new Map([
-  [0, 'Your generation'],
-  [-1, 'Your parents’ generation'],
-  [1, 'Your children’s generation'],
-  [-2, 'Your grandparents’ generation'],
-  [2, 'Your grandchildren’s generation'],
-  [-3, 'Your great-grandparents’ generation'],
-  [3, 'Your great-grandchildren’s generation'],
+const GENERATION_NAMES = new Map([
+  [0, 'generation'],
+  [-1, 'parents’ generation'],
+  [1, 'children’s generation'],
+  [-2, 'grandparents’ generation'],
+  [2, 'grandchildren’s generation'],
+  [-3, 'great-grandparents’ generation'],
+  [3, 'great-grandchildren’s generation'],
 ]);
 const OTHER_GENERATIONS_TITLE = 'Other generations';
-const UNCONNECTED_TITLE = 'Not linked to you';
+
+/** A family as the lists show it. */
+interface ListedFamily {
+  graph: FamilyGraph;
+  kinships: Map<string, string>;
+  subjectName: SubjectName;
+}
 
 /** Lists everyone but placeholders: self, relatives in the order of `kinships`, then the rest. */
-export function listPersonEntries(
-  graph: FamilyGraph,
-  kinships: Map<string, string>,
-): PersonEntry[] {
+export function listPersonEntries({
+  graph,
+  kinships,
+  subjectName,
+}: ListedFamily): PersonEntry[] {
   const nodes = new Set([
     graph.self,
     ...[...kinships.keys()].map(id => graph.nodesById.get(id)),
@@ -42,15 +50,55 @@ export function listPersonEntries(
   return [...nodes].flatMap(node => {
     if (!node || node.person.isPlaceholder) return [];
     const { person } = node;
-    const kinship = node === graph.self ? 'you' : kinships.get(person.id);
+    const kinship =
+      node === graph.self ? getSelfTerm(subjectName) : kinships.get(person.id);
     return {
       person,
       label: person.listLabel || (kinship ? upperFirst(kinship) : null),
       searchText: toSearchText(
-        [person.name, person.listLabel, kinship].join(' '),
+        [
+          person.name,
+          person.shortName,
+          person.birthName,
+          person.listLabel,
+          person.birthPlace,
+          person.note,
+          kinship,
+          kinship && respellKinship(kinship),
+        ].join(' '),
       ),
     };
   });
+}
+
+/** Lets "step-father" find a stepfather, and "ex-wife" a former wife. */
+function respellKinship(kinship: string): string {
+  return kinship.replace(/\bstep\B/g, 'step ').replace(/\bformer\b/g, 'ex');
+}
+
+/** Formats "You", "Your mother" or "Edith’s mother". Null for someone who is not linked. */
+export function formatKinship(
+  { graph, kinships, subjectName }: ListedFamily,
+  person: Person,
+): string | null {
+  if (person.id === graph.self?.person.id)
+    return upperFirst(getSelfTerm(subjectName));
+  const kinship = kinships.get(person.id);
+  return kinship
+    ? upperFirst(`${formatPossessive(subjectName)} ${kinship}`)
+    : null;
+}
+
+/** Lists whichever of the kinship and the lifespan are known. */
+export function describeRelative(
+  family: ListedFamily,
+  person: Person,
+): string[] {
+  return compact([formatKinship(family, person), formatLifespan(person)]);
+}
+
+function getSelfTerm(subjectName: SubjectName): string {
+  return subjectName === null ? 'you' : `${subjectName}’s story`;
 }
 
 /** Formats "Mum · 1929–2016". Undefined without a label or a date. */
@@ -63,7 +111,7 @@ export function formatEntryDetails({
 
 /** Groups `entries` under a heading for each generation, nearest to self first. */
 export function buildPeopleListRows(
-  graph: FamilyGraph,
+  { graph, subjectName }: Omit<ListedFamily, 'kinships'>,
   entries: PersonEntry[],
 ): PeopleListRow[] {
   const toRow = (entry: PersonEntry): PeopleListRow => ({
@@ -72,15 +120,19 @@ export function buildPeopleListRows(
   });
   if (!graph.self) return entries.map(toRow);
   const generations = computeGenerations(graph.self);
+  const formatTitle = (name: string): string =>
+    upperFirst(`${formatPossessive(subjectName)} ${name}`);
+  const unconnectedTitle = `Not linked to ${subjectName ?? 'you'}`;
   const groups = groupBy(entries, ({ person }) => {
     const generation = generations.get(person.id);
-    if (generation === undefined) return UNCONNECTED_TITLE;
-    return GENERATION_TITLES.get(generation) ?? OTHER_GENERATIONS_TITLE;
+    if (generation === undefined) return unconnectedTitle;
+    const name = GENERATION_NAMES.get(generation);
+    return name ? formatTitle(name) : OTHER_GENERATIONS_TITLE;
   });
   return [
-    ...GENERATION_TITLES.values(),
+    ...[...GENERATION_NAMES.values()].map(formatTitle),
     OTHER_GENERATIONS_TITLE,
-    UNCONNECTED_TITLE,
+    unconnectedTitle,
   ].flatMap((title): PeopleListRow[] => {
     const group = groups[title];
     return group ? [{ kind: 'heading', title }, ...group.map(toRow)] : [];

@@ -27,8 +27,13 @@ const personFormSchema = personSchema
   .pick({ id: true, storyId: true, gender: true })
   .extend({
     name: z.string(),
+    shortName: z.string(),
+    birthName: z.string(),
+    birthPlace: z.string(),
+    note: z.string(),
     listLabel: z.string(),
     birth: lifeDateSchema,
+    /** Null for the living, and empty for a death whose date is unknown. */
     death: lifeDateSchema.nullable(),
     portrait: importedPhotoSchema.nullable(),
   });
@@ -50,6 +55,7 @@ export const validPersonFormSchema = personFormSchema.transform(
       ...form,
       birth: parseField('birth'),
       death: parseField('death'),
+      isDeceased: form.death !== null,
     });
     if (result.success) return result.data;
     for (const { path, message } of result.error.issues) {
@@ -64,17 +70,29 @@ export function isLifeDateEmpty({ input, precision }: LifeDate): boolean {
   return precision === 'year' ? !input.year.trim() : isDateInputEmpty(input);
 }
 
-export function toPersonForm(
+/** Returns what saving `person` from an unchanged form would write. */
+export function toPersonInput(
   person: Person,
   portrait: ImportedPhoto | undefined,
-): PersonForm {
-  return personFormSchema.parse({
+): PersonInput {
+  return {
     ...person,
     name: person.isPlaceholder ? '' : person.name,
-    listLabel: person.listLabel ?? '',
-    birth: person.birth ? toLifeDate(person.birth) : EMPTY_LIFE_DATE,
-    death: person.death && toLifeDate(person.death),
-    portrait: portrait ?? null,
+    isDeceased: person.isDeceased || person.death !== null,
+    portrait: portrait ? importedPhotoSchema.parse(portrait) : null,
+  };
+}
+
+export function toPersonForm(input: PersonInput): PersonForm {
+  const emptyDeath = input.isDeceased ? EMPTY_LIFE_DATE : null;
+  return personFormSchema.parse({
+    ...input,
+    shortName: input.shortName ?? '',
+    birthName: input.birthName ?? '',
+    birthPlace: input.birthPlace ?? '',
+    listLabel: input.listLabel ?? '',
+    birth: input.birth ? toLifeDate(input.birth) : EMPTY_LIFE_DATE,
+    death: input.death ? toLifeDate(input.death) : emptyDeath,
   });
 }
 

@@ -1,7 +1,9 @@
+import { isEqual, pickBy } from 'es-toolkit';
 import type { z } from 'zod';
-import type { DatePrecision, PartialDate } from '../dates';
+import type { PartialDate } from '../dates';
 import { personSchema, type Person } from '../person';
 import { importedPhotoSchema } from '../photo';
+import { isPartialDateBefore } from './life-dates';
 
 export const PLACEHOLDER_NAME = 'Unknown parent';
 
@@ -10,28 +12,32 @@ const DEATH_BEFORE_BIRTH_MESSAGE =
 
 /** What a caller provides to save a person. */
 export const personInputSchema = personSchema
-  .pick({
-    id: true,
-    storyId: true,
-    name: true,
-    gender: true,
-    birth: true,
-    death: true,
-    listLabel: true,
-  })
+  .omit({ isSelf: true, isPlaceholder: true, importId: true, createdAt: true })
   .extend({ portrait: importedPhotoSchema.nullable() })
   .refine(person => !isDeathBeforeBirth(person), {
     path: ['death'],
     error: DEATH_BEFORE_BIRTH_MESSAGE,
-  });
+  })
+  .overwrite(person => ({
+    ...person,
+    shortName: person.shortName || null,
+    birthName: person.birthName || null,
+    birthPlace: person.birthPlace || null,
+    listLabel: person.listLabel || null,
+  }));
 export type PersonInput = z.infer<typeof personInputSchema>;
 
 type RequiredField = 'id' | 'storyId' | 'name';
 
 const EMPTY_DETAILS = {
+  shortName: null,
+  birthName: null,
   gender: null,
   birth: null,
+  birthPlace: null,
   death: null,
+  isDeceased: false,
+  note: '',
   listLabel: null,
 };
 
@@ -48,11 +54,6 @@ export function createPerson(
 ): Person {
   return {
     ...EMPTY_DETAILS,
-    shortName: null,
-    birthName: null,
-    birthPlace: null,
-    isDeceased: false,
-    note: '',
     isSelf: false,
     isPlaceholder: false,
     importId: null,
@@ -60,22 +61,17 @@ export function createPerson(
   };
 }
 
-const PREFIX_LENGTHS: Record<DatePrecision, number> = {
-  year: 'YYYY'.length,
-  month: 'YYYY-MM'.length,
-  day: 'YYYY-MM-DD'.length,
-};
+/** Returns the fields of `next` whose value differs in `previous`. */
+export function pickChangedFields<Fields extends Record<string, unknown>>(
+  previous: Fields,
+  next: Fields,
+): Partial<Fields> {
+  return pickBy(next, (value, field) => !isEqual(value, previous[field]));
+}
 
-/** Compares at the coarser precision, so "1950" is not before "3 May 1950". */
 export function isDeathBeforeBirth(dates: {
   birth: PartialDate | null;
   death: PartialDate | null;
 }): boolean {
-  const { birth, death } = dates;
-  if (!birth || !death) return false;
-  const length = Math.min(
-    PREFIX_LENGTHS[birth.precision],
-    PREFIX_LENGTHS[death.precision],
-  );
-  return death.date.slice(0, length) < birth.date.slice(0, length);
+  return isPartialDateBefore(dates.death, dates.birth);
 }

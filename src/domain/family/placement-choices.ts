@@ -1,9 +1,9 @@
 import {
   listPartnersAndCoParents,
+  getQualifier,
   listSiblings,
   type FamilyNode,
 } from './graph';
-import { haveSameParents } from './kinship';
 import { createPerson, PLACEHOLDER_NAME } from './person-input';
 import {
   applyPlacement,
@@ -12,12 +12,15 @@ import {
   type PlacementKind,
 } from './placement';
 import {
-  FamilyRuleError,
+  catchRuleError,
+  type FamilyRuleError,
   MAX_PARENT_COUNT,
   type Family,
 } from './validate-relation';
 
-/** Answers each question of the placement with the most common case. */
+const PREVIEW_FIELDS = { storyId: '', name: PLACEHOLDER_NAME, createdAt: 0 };
+
+/** Answers a question of the placement only where the tree leaves one likely answer. */
 export function createDefaultPlacement(
   anchor: FamilyNode,
   kind: PlacementKind,
@@ -29,19 +32,45 @@ export function createDefaultPlacement(
         kind,
         anchorId,
         partnerId: findOnlyKnownParent(anchor)?.person.id,
-        siblingIds: listSiblingsMissingParent(anchor)
-          .filter(sibling => haveSameParents(sibling, anchor))
-          .map(({ person }) => person.id),
       };
     case 'partner':
     case 'sibling':
       return { kind, anchorId };
-    case 'child':
+    case 'child': {
+      const [partner, ...others] = listPartnersAndCoParents(anchor);
+      const isOnlyChoice =
+        partner &&
+        others.length === 0 &&
+        getQualifier(anchor, partner) !== 'former';
       return {
         kind,
         anchorId,
-        otherParentId: listPartnersAndCoParents(anchor).at(-1)?.person.id,
+        otherParentId: isOnlyChoice ? partner.person.id : undefined,
       };
+    }
+  }
+}
+
+/** Returns the request to show while a question of `placement` has no answer, or null. */
+export function findUnansweredQuestion(
+  anchor: FamilyNode,
+  placement: Placement,
+  relative: FamilyNode | undefined,
+): string | null {
+  switch (placement.kind) {
+    case 'parent':
+    case 'partner':
+      return placement.childIds ||
+        listPossibleChildren(anchor, placement.kind, relative).length === 0
+        ? null
+        : 'Choose an answer under “Also the parent of”.';
+    case 'child':
+      return placement.otherParentId !== undefined ||
+        listPartnersAndCoParents(anchor).length === 0
+        ? null
+        : 'Choose who the other parent is.';
+    case 'sibling':
+      return null;
   }
 }
 
@@ -67,12 +96,35 @@ export function findOnlyKnownParent(node: FamilyNode): FamilyNode | undefined {
   return knownParents.length === 1 ? knownParents[0] : undefined;
 }
 
-/** Leaves out the siblings who get the new parent anyway, through a shared placeholder. */
-export function listSiblingsMissingParent(node: FamilyNode): FamilyNode[] {
-  return listSiblings(node).filter(
-    sibling =>
-      sibling.parents.length < MAX_PARENT_COUNT &&
-      !findPlaceholderParent(sibling),
+/**
+ * Lists who else could be a child of the anchor's new parent or partner. Leaves out
+ * the siblings who get a new parent anyway, through a shared placeholder.
+ */
+export function listPossibleChildren(
+  anchor: FamilyNode,
+  kind: 'parent' | 'partner',
+  relative: FamilyNode | undefined,
+): FamilyNode[] {
+  const candidates =
+    kind === 'parent'
+      ? listSiblings(anchor).filter(sibling => !findPlaceholderParent(sibling))
+      : anchor.children;
+  return candidates.filter(
+    node =>
+      node !== relative &&
+      node.parents.length < MAX_PARENT_COUNT &&
+      !relative?.children.includes(node),
+  );
+}
+
+/** Applies `placement` without storing it. Throws FamilyRuleError as `applyPlacement` does. */
+export function previewPlacement(
+  family: Family,
+  personId: string,
+  placement: Placement,
+): Family {
+  return applyPlacement(family, personId, placement, () =>
+    createPerson({ ...PREVIEW_FIELDS, id: 'placeholder', isPlaceholder: true }),
   );
 }
 
@@ -82,18 +134,17 @@ export function findPlacementError(
   placement: Placement,
   personId: string | null,
 ): FamilyRuleError | null {
-  const fields = { storyId: '', name: PLACEHOLDER_NAME, createdAt: 0 };
-  const newPerson = createPerson({ ...fields, id: 'new', name: 'This person' });
-  try {
-    applyPlacement(
-      { ...family, people: [...family.people, newPerson] },
+  const newPerson = createPerson({
+    ...PREVIEW_FIELDS,
+    id: 'new',
+    name: 'This person',
+  });
+  const people = [...family.people, newPerson];
+  return catchRuleError(() =>
+    previewPlacement(
+      { ...family, people },
       personId ?? newPerson.id,
       placement,
-      () => createPerson({ ...fields, id: 'placeholder', isPlaceholder: true }),
-    );
-    return null;
-  } catch (error) {
-    if (error instanceof FamilyRuleError) return error;
-    throw error;
-  }
+    ),
+  );
 }

@@ -1,14 +1,20 @@
 import type { Person } from '../person';
+import { computeGenerations, isGenerationAllowed } from './generations';
 import {
   buildFamilyGraph,
+  getQualifier,
   isSameLink,
   listSiblings,
   type FamilyNode,
   type RelationLink,
+  type RelationQualifier,
 } from './graph';
+import { getShortName } from './person-text';
+import { createStandInLink } from './stand-ins';
 import {
   createUnknownPersonError,
   FamilyRuleError,
+  formatGenerationLimit,
   validateRelation,
   type Family,
 } from './validate-relation';
@@ -21,22 +27,27 @@ export const PLACEMENT_KINDS = [
 ] as const;
 export type PlacementKind = (typeof PLACEMENT_KINDS)[number];
 
-/** What a person is to the anchor. */
-export type Placement = { anchorId: string } & (
+/** What a person is to the anchor. `qualifier` is that of the link which places them. */
+export type Placement = { anchorId: string; qualifier?: RelationQualifier } & (
   | {
       kind: 'parent';
-      /** The anchor's other parent, when the two are partners. */
+      /** The anchor's other parent, when the two are or were a couple. */
       partnerId?: string;
+      partnerQualifier?: RelationQualifier;
       /** The anchor's siblings who have this parent too. */
-      siblingIds?: string[];
+      childIds?: string[];
     }
-  | { kind: 'partner' }
+  | {
+      kind: 'partner';
+      /** The anchor's children who have this parent too. */
+      childIds?: string[];
+    }
   | {
       kind: 'sibling';
       /** Defaults to all of `listShareableParents`. */
       sharedParentIds?: string[];
     }
-  | { kind: 'child'; otherParentId?: string }
+  | { kind: 'child'; otherParentId?: string | null }
 );
 
 /**
@@ -49,25 +60,34 @@ export function applyPlacement(
   placement: Placement,
   createPlaceholder: () => Person,
 ): Family {
-  const { anchorId } = placement;
+  const { anchorId, qualifier } = placement;
+  const createChildLinks = (childIds: string[] = []): RelationLink[] =>
+    childIds.map(id => createParentLink(personId, id));
   switch (placement.kind) {
     case 'partner':
-      return addLink(family, createPartnerLink(anchorId, personId));
-    case 'parent': {
-      const { partnerId, siblingIds = [] } = placement;
       return addMissingLinks(
-        addLink(family, createParentLink(personId, anchorId)),
+        addLink(family, createPartnerLink(anchorId, personId, qualifier)),
+        createChildLinks(placement.childIds),
+      );
+    case 'parent': {
+      const { partnerId, partnerQualifier, childIds } = placement;
+      return addMissingLinks(
+        addLink(family, createParentLink(personId, anchorId, qualifier)),
         [
-          ...siblingIds.map(id => createParentLink(personId, id)),
-          ...(partnerId ? [createPartnerLink(partnerId, personId)] : []),
+          ...createChildLinks(childIds),
+          ...(partnerId
+            ? [createPartnerLink(partnerId, personId, partnerQualifier)]
+            : []),
         ],
       );
     }
     case 'child': {
       const { otherParentId } = placement;
       return addMissingLinks(
-        addLink(family, createParentLink(anchorId, personId)),
-        otherParentId ? [createParentLink(otherParentId, personId)] : [],
+        addLink(family, createParentLink(anchorId, personId, qualifier)),
+        otherParentId
+          ? [createParentLink(otherParentId, personId, qualifier)]
+          : [],
       );
     }
     case 'sibling':
@@ -75,18 +95,84 @@ export function applyPlacement(
   }
 }
 
+/** Gives `personId` the links of a placeholder, and records that they stand in for it. */
+export function replacePlaceholder(
+  family: Family,
+  placeholderId: string,
+  personId: string,
+): Family {
+  const { nodesById } = buildFamilyGraph(family.people, family.relations);
+  const placeholder = nodesById.get(placeholderId);
+  return addMissingLinks(
+    {
+      ...family,
+      people: family.people.filter(({ id }) => id !== placeholderId),
+      relations: [
+        ...family.relations,
+        createStandInLink(personId, placeholderId),
+      ],
+    },
+    (placeholder ? listNodeLinks(placeholder) : []).map(link =>
+      redirectLink(link, placeholderId, personId),
+    ),
+  );
+}
+
 export function createParentLink(
   parentId: string,
   childId: string,
+  qualifier: RelationQualifier = null,
 ): RelationLink {
-  return { kind: 'parent', fromPersonId: parentId, toPersonId: childId };
+  return {
+    kind: 'parent',
+    fromPersonId: parentId,
+    toPersonId: childId,
+    qualifier,
+  };
 }
 
 export function createPartnerLink(
   firstId: string,
   secondId: string,
+  qualifier: RelationQualifier = null,
 ): RelationLink {
-  return { kind: 'partner', fromPersonId: firstId, toPersonId: secondId };
+  return {
+    kind: 'partner',
+    fromPersonId: firstId,
+    toPersonId: secondId,
+    qualifier,
+  };
+}
+
+/** Lists the links to the parents, partners and children of `node`, in that order. */
+export function listNodeLinks(node: FamilyNode): RelationLink[] {
+  const { id } = node.person;
+  return [
+    ...node.parents.map(parent =>
+      createParentLink(parent.person.id, id, getQualifier(node, parent)),
+    ),
+    ...node.partners.map(partner =>
+      createPartnerLink(id, partner.person.id, getQualifier(node, partner)),
+    ),
+    ...node.children.map(child =>
+      createParentLink(id, child.person.id, getQualifier(node, child)),
+    ),
+  ];
+}
+
+/** Returns `link` with `personId` in the position of `replacedId`. */
+export function redirectLink(
+  link: RelationLink,
+  replacedId: string,
+  personId: string,
+): RelationLink {
+  const redirectId = (id: string): string =>
+    id === replacedId ? personId : id;
+  return {
+    ...link,
+    fromPersonId: redirectId(link.fromPersonId),
+    toPersonId: redirectId(link.toPersonId),
+  };
 }
 
 export function findPlaceholderParent(
@@ -106,10 +192,14 @@ export function listShareableParents(
 function addSibling(
   family: Family,
   personId: string,
-  { anchorId, sharedParentIds }: Extract<Placement, { kind: 'sibling' }>,
+  {
+    anchorId,
+    sharedParentIds,
+    qualifier,
+  }: Extract<Placement, { kind: 'sibling' }>,
   createPlaceholder: () => Person,
 ): Family {
-  const { nodesById } = buildFamilyGraph(family.people, family.relations);
+  const { nodesById, self } = buildFamilyGraph(family.people, family.relations);
   const anchor = nodesById.get(anchorId);
   const sibling = nodesById.get(personId);
   if (!anchor || !sibling) throw createUnknownPersonError();
@@ -121,6 +211,13 @@ function addSibling(
   }
 
   const knownParents = listShareableParents(anchor, sibling);
+  const generation = computeGenerations(self).get(anchorId) ?? 0;
+  if (generation < 0 && !isGenerationAllowed(generation - 1)) {
+    throw new FamilyRuleError(
+      'generationLimit',
+      `Brothers and sisters are joined through a parent, and ${getShortName(anchor.person)}’s parents would be one generation too far back. ${formatGenerationLimit(family.subjectName)}`,
+    );
+  }
   const placeholders = knownParents.length > 0 ? [] : [createPlaceholder()];
   const parents = [
     ...knownParents.map(({ person }) => person),
@@ -140,7 +237,7 @@ function addSibling(
     { ...family, people: [...family.people, ...placeholders] },
     sharedParents.flatMap(({ id }) => [
       createParentLink(id, anchorId),
-      createParentLink(id, personId),
+      createParentLink(id, personId, qualifier),
     ]),
   );
 }
@@ -169,23 +266,17 @@ function addLink(family: Family, link: RelationLink): Family {
     placeholder &&
     !placeholder.partners.some(isLinkedPerson)
   ) {
-    return replacePlaceholder(family, placeholder, link.fromPersonId);
+    const replaced = replacePlaceholder(
+      family,
+      placeholder.person.id,
+      link.fromPersonId,
+    );
+    const relations = replaced.relations.map(relation =>
+      isSameLink(relation, link) ? link : relation,
+    );
+    return { ...replaced, relations };
   }
   const error = validateRelation(family, link);
   if (error) throw error;
   return { ...family, relations: [...family.relations, link] };
-}
-
-function replacePlaceholder(
-  family: Family,
-  placeholder: FamilyNode,
-  personId: string,
-): Family {
-  const people = family.people.filter(person => person !== placeholder.person);
-  const { children, parents, partners } = placeholder;
-  return addMissingLinks({ ...family, people }, [
-    ...children.map(({ person }) => createParentLink(personId, person.id)),
-    ...parents.map(({ person }) => createParentLink(person.id, personId)),
-    ...partners.map(({ person }) => createPartnerLink(person.id, personId)),
-  ]);
 }

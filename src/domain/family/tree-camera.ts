@@ -26,8 +26,6 @@ export const MIN_SCALE = 0.3;
 export const MAX_SCALE = 2.5;
 const PADDING = 12;
 const TOP_ARROW_HEIGHT = 32;
-/** The buttons along the bottom of the viewport, which must not cover the last row. */
-export const CONTROLS_HEIGHT = 44;
 
 /** What the camera needs to know of a tree, all in one coordinate system. */
 export interface TreeOutline {
@@ -115,8 +113,7 @@ export function intersectBoxes(first: Box, second: Box): Box | null {
 function getFitScale(bounds: Box, viewport: Size): number {
   return Math.min(
     (viewport.width - 2 * PADDING) / (bounds.right - bounds.left),
-    (viewport.height - 2 * PADDING - CONTROLS_HEIGHT) /
-      (bounds.bottom - bounds.top),
+    (viewport.height - 2 * PADDING) / (bounds.bottom - bounds.top),
     MAX_FIT_SCALE,
   );
 }
@@ -133,10 +130,9 @@ function frameBounds(camera: Camera, bounds: Box, viewport: Size): Camera {
     if (max - min <= 2 * halfLength) return (min + max) / 2;
     return Math.min(Math.max(value, min + halfLength), max - halfLength);
   };
-  const bottom = bounds.bottom + CONTROLS_HEIGHT / camera.scale;
   return {
     x: frameAxis(camera.x, bounds.left, bounds.right, viewport.width),
-    y: frameAxis(camera.y, bounds.top, bottom, viewport.height),
+    y: frameAxis(camera.y, bounds.top, bounds.bottom, viewport.height),
     scale: camera.scale,
   };
 }

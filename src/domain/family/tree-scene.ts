@@ -1,6 +1,14 @@
 import { uniq } from 'es-toolkit';
-import type { FamilyGraph } from './graph';
-import { intersectBoxes, type Box, type TreeOutline } from './tree-camera';
+import { computeCloseFamilyLayout } from './close-family';
+import { listCloseRelatives, type FamilyGraph } from './graph';
+import {
+  getOpeningCamera,
+  getVisibleBox,
+  intersectBoxes,
+  type Box,
+  type Size,
+  type TreeOutline,
+} from './tree-camera';
 import {
   computeTreeLayout,
   type Point,
@@ -19,10 +27,18 @@ export const SCREEN_LAYOUT_OPTIONS: TreeLayoutOptions = {
   laneGap: 12,
 };
 
+export type TreeScope = 'whole' | 'close';
+
+const LAYOUT_FUNCTIONS = {
+  whole: computeTreeLayout,
+  close: computeCloseFamilyLayout,
+};
+
 /** A layout at a position. Its own coordinates start at the corner of `bounds`. */
 export interface TreeScene extends TreeOutline {
   graph: FamilyGraph;
   focusId: string;
+  scope: TreeScope;
   layout: TreeLayout;
 }
 
@@ -30,9 +46,10 @@ export interface TreeScene extends TreeOutline {
 export function createTreeScene(
   graph: FamilyGraph,
   focusId: string,
+  scope: TreeScope,
   previous?: TreeScene,
 ): TreeScene {
-  const layout = computeTreeLayout(graph, focusId, SCREEN_LAYOUT_OPTIONS);
+  const layout = LAYOUT_FUNCTIONS[scope](graph, focusId, SCREEN_LAYOUT_OPTIONS);
   const layoutPoint = findAvatarCenter(layout, focusId, {
     left: 0,
     top: 0,
@@ -50,7 +67,52 @@ export function createTreeScene(
     bottom: top + layout.height,
   };
   const rowTops = uniq(layout.nodes.map(({ y }) => top + y));
-  return { graph, focusId, layout, bounds, focusPoint, rowTops };
+  return { graph, focusId, scope, layout, bounds, focusPoint, rowTops };
+}
+
+/** Chooses the close family when it opens with more of the focus's parents, partners and children in view. */
+export function chooseOpeningScope(
+  graph: FamilyGraph,
+  focusId: string,
+  viewport: Size,
+): TreeScope {
+  const {
+    parents = [],
+    partners = [],
+    children = [],
+  } = graph.nodesById.get(focusId) ?? {};
+  const relatives = [...parents, ...partners, ...children].map(
+    ({ person }) => person,
+  );
+  const countVisibleRelatives = (scope: TreeScope): number => {
+    const scene = createTreeScene(graph, focusId, scope);
+    const box = getVisibleBox(
+      getOpeningCamera(scene, viewport, 1),
+      viewport,
+      0,
+    );
+    return listNodesInBox(scene.layout, box).filter(({ person }) =>
+      relatives.includes(person),
+    ).length;
+  };
+  return countVisibleRelatives('close') > countVisibleRelatives('whole')
+    ? 'close'
+    : 'whole';
+}
+
+/** False when the whole tree is drawn, and holds only the focus's close family. */
+export function hasDistantRelatives({
+  graph,
+  focusId,
+  scope,
+  layout,
+}: TreeScene): boolean {
+  const focus = graph.nodesById.get(focusId);
+  return (
+    scope === 'close' ||
+    (focus !== undefined &&
+      layout.nodes.length > listCloseRelatives(focus).length + 1)
+  );
 }
 
 /** Lists the nodes that touch `box`, which is in the layout's own coordinates. */

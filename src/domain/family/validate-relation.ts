@@ -8,15 +8,22 @@ import {
   type FamilyNode,
   type RelationLink,
 } from './graph';
+import { formatPossessive, type SubjectName } from './subject';
 
 export const MAX_PARENT_COUNT = 2;
 
-export const GENERATION_LIMIT_MESSAGE =
-  'The tree holds seven generations, from your great-grandparents to your great-grandchildren.';
+export function formatGenerationLimit(subjectName: SubjectName = null): string {
+  const possessive = formatPossessive(subjectName);
+  return `The tree holds seven generations, from ${possessive} great-grandparents to ${possessive} great-grandchildren.`;
+}
+
+export const GENERATION_LIMIT_MESSAGE = formatGenerationLimit();
 
 export interface Family {
   people: Person[];
   relations: RelationLink[];
+  /** How a refusal names self. Without it, the refusal says "you". */
+  subjectName?: SubjectName;
 }
 
 export type FamilyRule =
@@ -70,10 +77,41 @@ export function validateLink(
     : validatePartner(from, to);
 }
 
+/** Refuses `personId` as self when that would put a relative outside the seven generations. */
+export function validateSelf(
+  graph: FamilyGraph,
+  personId: string,
+  subjectName: SubjectName,
+): FamilyRuleError | null {
+  const node = graph.nodesById.get(personId);
+  if (!node) return createUnknownPersonError();
+  for (const [id, generation] of computeGenerations(node)) {
+    if (isGenerationAllowed(generation)) continue;
+    const name = graph.nodesById.get(id)?.person.name;
+    const distance = `${Math.abs(generation)} generations ${generation < 0 ? 'above' : 'below'}`;
+    return new FamilyRuleError(
+      'generationLimit',
+      `${name} is ${distance} ${node.person.name}, so would have to be unlinked first. ${formatGenerationLimit(subjectName)}`,
+    );
+  }
+  return null;
+}
+
+/** Runs `action`, and returns the FamilyRuleError that it throws, or null. */
+export function catchRuleError(action: () => void): FamilyRuleError | null {
+  try {
+    action();
+    return null;
+  } catch (error) {
+    if (error instanceof FamilyRuleError) return error;
+    throw error;
+  }
+}
+
 export function createUnknownPersonError(): FamilyRuleError {
   return new FamilyRuleError(
     'unknownPerson',
-    'That person is no longer in your family tree.',
+    'That person is no longer in the family tree.',
   );
 }
 
@@ -152,6 +190,9 @@ function validateGenerations(
       isGenerationAllowed((next.get(link.fromPersonId) ?? 0) + 1)
     );
   return movesPastLimit || extendsPastLimit
-    ? new FamilyRuleError('generationLimit', GENERATION_LIMIT_MESSAGE)
+    ? new FamilyRuleError(
+        'generationLimit',
+        formatGenerationLimit(family.subjectName),
+      )
     : null;
 }

@@ -32,7 +32,11 @@ export function highlightMatches(
 }
 
 /** Returns a line of `text` that starts shortly before its first match. */
-export function createSnippet(text: string, phrases: Phrase[]): string {
+export function createSnippet(
+  text: string,
+  phrases: Phrase[],
+  maxLength = MAX_SNIPPET_LENGTH,
+): string {
   const line = text.replace(/\s+/g, ' ').trim();
   const tokens = tokenizeText(line);
   const matchStart = findMatches(tokens, phrases)[0]?.start ?? 0;
@@ -45,7 +49,7 @@ export function createSnippet(text: string, phrases: Phrase[]): string {
     matchStart > MAX_LEAD_LENGTH
       ? findTokenStart(wordTokens, matchStart - MAX_LEAD_LENGTH)
       : 0;
-  const end = findTokenStart(wordTokens, (start ?? 0) + MAX_SNIPPET_LENGTH);
+  const end = findTokenStart(wordTokens, (start ?? 0) + maxLength);
   return [
     start ? '…' : '',
     line.slice(start, end).trimEnd(),

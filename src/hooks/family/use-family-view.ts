@@ -1,10 +1,13 @@
 import { useState } from 'react';
+import type { TreeScope } from '@/domain/family/tree-scene';
 import type { TabParams } from '@/navigation/routes';
 
 interface ViewState {
   /** The route params that this state has already taken in. */
   params: TabParams['Family'];
   isList: boolean;
+  /** Null until the user chooses, while the tree's size decides. */
+  scope: TreeScope | null;
   /** Null for self. */
   focusId: string | null;
   /** Stays set after closing, so the sheet keeps its content while it closes. */
@@ -14,6 +17,7 @@ interface ViewState {
 
 export interface FamilyView extends Omit<ViewState, 'params'> {
   toggleList: () => void;
+  setScope: (scope: TreeScope) => void;
   /** Shows the tree around a person, or around self for null. */
   focusPerson: (personId: string | null) => void;
   openSheet: (personId: string) => void;
@@ -23,6 +27,7 @@ export interface FamilyView extends Omit<ViewState, 'params'> {
 const INITIAL_STATE: ViewState = {
   params: undefined,
   isList: false,
+  scope: null,
   focusId: null,
   sheetPersonId: null,
   isSheetOpen: false,
@@ -46,6 +51,7 @@ export function useFamilyView(params: TabParams['Family']): FamilyView {
   return {
     ...state,
     toggleList: () => updateState({ isList: !state.isList }),
+    setScope: scope => updateState({ scope }),
     focusPerson: focusId =>
       updateState({ focusId, isList: false, isSheetOpen: false }),
     openSheet: sheetPersonId =>

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { people, photos, relations } from '@/db/schema/records';
 import { buildFamilyGraph, type FamilyGraph } from '@/domain/family/graph';
 import { computeKinships } from '@/domain/family/kinship';
+import { getSubjectName, type SubjectName } from '@/domain/family/subject';
 import { readFamily, type StoredFamily } from '@/lib/family/read-family';
 import { readPortraits, type Portraits } from '@/lib/family/read-portraits';
 import { useActiveStory } from '../stories/use-active-story';
@@ -11,6 +12,7 @@ export interface FamilyDetails extends StoredFamily {
   graph: FamilyGraph;
   kinships: Map<string, string>;
   portraits: Portraits;
+  subjectName: SubjectName;
 }
 
 /**
@@ -18,7 +20,7 @@ export interface FamilyDetails extends StoredFamily {
  * mounted, so it passes false while hidden, or every saved photo would read them again.
  */
 export function useFamily(isEnabled = true): FamilyDetails | undefined {
-  const { id: storyId } = useActiveStory();
+  const { id: storyId, isOwnLife } = useActiveStory();
   // The graph is built outside the query, whose cache compares results recursively.
   const { data } = useDatabaseQuery({
     key: ['family', storyId],
@@ -40,5 +42,9 @@ export function useFamily(isEnabled = true): FamilyDetails | undefined {
     const graph = buildFamilyGraph(family.people, family.relations);
     return { ...family, graph, kinships: computeKinships(graph) };
   }, [family]);
-  return details && portraits && { ...details, portraits };
+  const subjectName = getSubjectName(
+    { isOwnLife },
+    details?.graph.self?.person,
+  );
+  return details && portraits && { ...details, portraits, subjectName };
 }

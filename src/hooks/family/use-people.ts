@@ -1,6 +1,6 @@
 import { findSelf, listPeopleByIds } from '@/db/repositories/people';
 import { people, photos } from '@/db/schema/records';
-import type { PartialDate } from '@/domain/dates';
+import { getSubjectName, type SubjectName } from '@/domain/family/subject';
 import type { Person } from '@/domain/person';
 import type { DevicePhoto } from '@/domain/photo';
 import { readPortraits } from '@/lib/family/read-portraits';
@@ -29,12 +29,16 @@ export function usePeople(
   return personIds.length > 0 ? data : [];
 }
 
-export function useSelfBirth(): PartialDate | null {
+export function useSelf(): Person | null {
   const { id: storyId } = useActiveStory();
   const { data: self } = useDatabaseQuery({
     key: ['self', storyId],
     tables: [people],
     read: connection => findSelf(connection, storyId),
   });
-  return self?.birth ?? null;
+  return self ?? null;
+}
+
+export function useSubjectName(): SubjectName {
+  return getSubjectName(useActiveStory(), useSelf());
 }

@@ -1,10 +1,15 @@
 import type { RelationLink } from '@/domain/family/graph';
+import { getShortName } from '@/domain/family/person-text';
 import type { Person } from '@/domain/person';
 import { RETENTION_DAYS } from '@/domain/record';
 import { restoreItem } from '@/lib/deletion/restore-item';
 import { deletePerson } from '@/lib/family/delete-person';
-import { unlinkRelatives } from '@/lib/family/relatives';
-import { markAsSelf, unmarkAsSelf } from '@/lib/family/save-person';
+import { qualifyLink, unlinkRelatives } from '@/lib/family/relatives';
+import {
+  markAsSelf,
+  setIsOwnLife,
+  unmarkAsSelf,
+} from '@/lib/family/save-person';
 import { confirmAction } from '@/stores/confirmation-store';
 import { showError, showNotice } from '@/stores/notices';
 import { useMutation } from '../use-mutation';
@@ -19,21 +24,33 @@ export function useDeletePerson(
   return useMutation({
     mutationFn: async () => {
       const isConfirmed = await confirmAction({
-        title: `Delete ${person.name}?`,
-        message: `Their relatives and moments stay. You can bring them back from Recently deleted for ${RETENTION_DAYS} days.`,
-        confirmLabel: 'Delete',
+        ...(person.isPlaceholder
+          ? {
+              title: `Remove “${person.name}”?`,
+              message:
+                'The brothers and sisters it joins all stay, but are no longer linked through it.',
+              confirmLabel: 'Remove',
+            }
+          : {
+              title: `Delete ${person.name}?`,
+              message: `Their relatives and moments stay. You can bring them back from Recently deleted for ${RETENTION_DAYS} days.`,
+              confirmLabel: 'Delete',
+            }),
         isDestructive: true,
       });
       if (!isConfirmed) return;
       await deletePerson(services, person.id);
       onDeleted();
-      showNotice(`${person.name} deleted`, {
-        label: 'Undo',
-        onPress: () =>
-          void restoreItem(services, { kind: 'person', id: person.id }).catch(
-            showError,
-          ),
-      });
+      showNotice(
+        `${person.name} ${person.isPlaceholder ? 'removed' : 'deleted'}`,
+        {
+          label: 'Undo',
+          onPress: () =>
+            void restoreItem(services, { kind: 'person', id: person.id }).catch(
+              showError,
+            ),
+        },
+      );
     },
   }).mutate;
 }
@@ -53,7 +70,7 @@ export function useUnlinkRelative(
     }) => {
       const isConfirmed = await confirmAction({
         title: 'Remove this link?',
-        message: `${person.name} and ${relative.name} both stay in your family list, and you can link them again.`,
+        message: `${person.name} and ${relative.name} both stay in the family list, and you can link them again.`,
         confirmLabel: 'Remove link',
         isDestructive: true,
       });
@@ -62,34 +79,55 @@ export function useUnlinkRelative(
   }).mutate;
 }
 
-/** Asks first. */
-export function useMarkAsSelf(person: Person): () => void {
+export function useQualifyLink(storyId: string): (link: RelationLink) => void {
   const services = useServices();
   return useMutation({
-    mutationFn: async () => {
+    mutationFn: (link: RelationLink) => qualifyLink(services, storyId, link),
+  }).mutate;
+}
+
+/** Asks first. */
+export function useMarkAsSelf(person: Person): (isOwnLife: boolean) => void {
+  const services = useServices();
+  return useMutation({
+    mutationFn: async (isOwnLife: boolean) => {
       const isConfirmed = await confirmAction({
-        title: `Are you ${person.name}?`,
-        message:
-          'Everyone in the tree will be shown by how they’re related to you.',
-        confirmLabel: 'Yes, that’s me',
+        title: isOwnLife
+          ? `Are you ${person.name}?`
+          : `Is this ${person.name}’s story?`,
+        message: `Everyone in the tree will be shown by how they’re related to ${isOwnLife ? 'you' : getShortName(person)}.`,
+        confirmLabel: isOwnLife ? 'Yes, that’s me' : 'Yes, it is',
       });
-      if (isConfirmed) await markAsSelf(services, person);
+      if (isConfirmed) await markAsSelf(services, person, isOwnLife);
     },
   }).mutate;
 }
 
 /** Asks first. */
-export function useUnmarkAsSelf(person: Person): () => void {
+export function useUnmarkAsSelf(
+  person: Person,
+  isOwnLife: boolean,
+): () => void {
   const services = useServices();
   return useMutation({
     mutationFn: async () => {
       const isConfirmed = await confirmAction({
-        title: `You aren’t ${person.name}?`,
+        title: isOwnLife
+          ? `You aren’t ${person.name}?`
+          : `Not ${person.name}’s story?`,
         message:
-          'They stay in the tree, with all their links. You can then add yourself, or open your own name and choose “This is me”.',
-        confirmLabel: 'That’s not me',
+          'They stay in the tree, with all their links. You can then add the right person, or open their details to mark them.',
+        confirmLabel: isOwnLife ? 'That’s not me' : 'It’s not their story',
       });
       if (isConfirmed) await unmarkAsSelf(services, person.id);
     },
+  }).mutate;
+}
+
+export function useSetIsOwnLife(storyId: string): (isOwnLife: boolean) => void {
+  const services = useServices();
+  return useMutation({
+    mutationFn: (isOwnLife: boolean) =>
+      setIsOwnLife(services, storyId, isOwnLife),
   }).mutate;
 }

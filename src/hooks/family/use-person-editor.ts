@@ -7,6 +7,7 @@ import { Keyboard } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import {
   toPersonForm,
+  toPersonInput,
   validPersonFormSchema,
   type PersonForm,
 } from '@/domain/family/person-form';
@@ -14,13 +15,12 @@ import { createPerson, type PersonInput } from '@/domain/family/person-input';
 import type { Placement } from '@/domain/family/placement';
 import {
   createDefaultPlacement,
+  findUnansweredQuestion,
   suggestPlacement,
 } from '@/domain/family/placement-choices';
 import type { Person } from '@/domain/person';
-import type { ImportedPhoto } from '@/domain/photo';
 import { addRelative, linkRelative } from '@/lib/family/relatives';
 import { addSelf, savePerson } from '@/lib/family/save-person';
-import { importPickedPhoto } from '@/lib/photos/import-photo';
 import type { StackParams } from '@/navigation/routes';
 import { showNotice } from '@/stores/notices';
 import { runWithPremiumOffer } from '@/stores/premium-store';
@@ -28,14 +28,16 @@ import { useActiveStory } from '../stories/use-active-story';
 import { useConfirmLeave } from '../use-confirm-leave';
 import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
+import { useConfirmSave } from './use-confirm-save';
 import type { FamilyDetails } from './use-family';
+import { PICK_MUTATION_KEY } from './use-pick-portrait';
 
 type EditorParams = StackParams['PersonEditor'];
 
-const PICK_MUTATION_KEY = ['pickPortrait'];
-
 export interface PlacementState {
-  placement: Placement;
+  anchorId: string;
+  /** Null until the user says how the two are related. */
+  placement: Placement | null;
   /** Set when the relative is someone who is already in the story. */
   linkedPerson: Person | null;
 }
@@ -51,6 +53,7 @@ interface PersonEditor {
   closeEditor: () => void;
 }
 
+/** `family` is the family as it was when the editor opened. */
 export function usePersonEditor(
   params: EditorParams,
   family: FamilyDetails,
@@ -59,24 +62,25 @@ export function usePersonEditor(
   const services = useServices();
   const navigation = useNavigation();
   const { id: storyId } = useActiveStory();
-  const [defaultValues] = useState(() =>
-    createInitialForm(params, family, storyId, accountName),
+  const [initialInput] = useState(() =>
+    createInitialInput(params, family, storyId, accountName),
   );
   const [initialPlacementState] = useState(() =>
     createInitialPlacement(params, family),
   );
   const [placementState, setPlacementState] = useState(initialPlacementState);
+  const { placement, linkedPerson } = placementState ?? {};
   const form = useForm({
-    defaultValues,
+    defaultValues: toPersonForm(initialInput),
     resolver: zodResolver(validPersonFormSchema),
   });
   const { isDirty } = useFormState({ control: form.control });
   const allowLeave = useConfirmLeave(
-    isDirty ||
-      placementState?.linkedPerson !== initialPlacementState?.linkedPerson,
+    isDirty || linkedPerson !== initialPlacementState?.linkedPerson,
   );
   const isPickingPortrait =
     useIsMutating({ mutationKey: PICK_MUTATION_KEY }) > 0;
+  const confirmSave = useConfirmSave(family, placement);
 
   function closeEditor(): void {
     // After a double tap, the first save has already left this screen.
@@ -87,7 +91,7 @@ export function usePersonEditor(
       return;
     }
     // The tree around the anchor always includes the new relative.
-    const personId = placementState?.placement.anchorId ?? defaultValues.id;
+    const personId = placementState?.anchorId ?? initialInput.id;
     const isSheetOpen = params.mode === 'unconnected';
     navigation.dispatch(
       StackActions.popTo('Tabs', {
@@ -98,74 +102,72 @@ export function usePersonEditor(
   }
 
   async function saveAndClose(input: PersonInput): Promise<void> {
+    if (!(await confirmSave(createPerson({ ...input, createdAt: 0 })))) return;
     const isSaved = await runWithPremiumOffer(() => {
-      if (placementState)
-        return addRelative(services, input, placementState.placement);
-      return (params.mode === 'self' ? addSelf : savePerson)(services, input);
+      if (placement) return addRelative(services, input, placement);
+      if (params.mode === 'self')
+        return addSelf(services, input, params.isOwnLife);
+      return savePerson(services, input, initialInput);
     });
     if (!isSaved) return;
     closeEditor();
     // A large tree can draw the new relative off screen.
-    if (placementState) showNotice(`${input.name} is in your tree.`);
+    if (placement) showNotice(`${input.name} is in the tree.`);
   }
 
   const { mutate, isPending } = useMutation({
     mutationFn: async () => {
       Keyboard.dismiss();
-      if (placementState?.linkedPerson) {
-        await linkRelative(
-          services,
-          placementState.linkedPerson,
-          placementState.placement,
-        );
-        closeEditor();
-      } else {
+      const request =
+        placementState && findMissingAnswer(family, placementState);
+      if (request) {
+        showNotice(request);
+      } else if (!placement || !linkedPerson) {
         await form.handleSubmit(saveAndClose)();
+      } else if (await confirmSave(linkedPerson)) {
+        await linkRelative(services, linkedPerson, placement);
+        closeEditor();
       }
     },
   });
-  const isBusy = isPending || isPickingPortrait;
   return {
     form,
     placementState,
     setPlacementState,
     submitForm: mutate,
-    isBusy,
+    isBusy: isPending || isPickingPortrait,
     closeEditor,
   };
 }
 
-/** A portrait's location is not used, so picking one asks for no photo access. */
-export function usePickPortrait(onPicked: (photo: ImportedPhoto) => void): {
-  pickPortrait: () => void;
-  isPicking: boolean;
-} {
-  const services = useServices();
-  const { mutate, isPending } = useMutation({
-    mutationKey: PICK_MUTATION_KEY,
-    mutationFn: async () => {
-      const [picked] = await services.photoPicker.pickPhotos(1);
-      if (picked) onPicked(await importPickedPhoto(services, picked));
-    },
-  });
-  return { pickPortrait: mutate, isPicking: isPending };
+function findMissingAnswer(
+  { graph: { nodesById } }: FamilyDetails,
+  { anchorId, placement, linkedPerson }: PlacementState,
+): string | null {
+  const anchor = nodesById.get(anchorId);
+  if (!anchor || !placement) return 'Choose parent, partner, sibling or child.';
+  return findUnansweredQuestion(
+    anchor,
+    placement,
+    nodesById.get(linkedPerson?.id ?? ''),
+  );
 }
 
-function createInitialForm(
+function createInitialInput(
   params: EditorParams,
   family: FamilyDetails,
   storyId: string,
   accountName: string,
-): PersonForm {
+): PersonInput {
   const node =
     params.mode === 'edit'
       ? family.graph.nodesById.get(params.personId)
       : undefined;
-  const name = params.mode === 'self' ? accountName : '';
+  const name = params.mode === 'self' && params.isOwnLife ? accountName : '';
   const person =
     node?.person ??
     createPerson({ id: createUuid(), storyId, name, createdAt: 0 });
-  return toPersonForm(person, family.portraits[person.id]);
+  return toPersonInput(person, family.portraits[person.id]);
 }
 
 function createInitialPlacement(
@@ -173,11 +175,17 @@ function createInitialPlacement(
   family: FamilyDetails,
 ): PlacementState | null {
   if (params.mode !== 'relative') return null;
-  const anchor = family.graph.nodesById.get(params.anchorId);
+  const { anchorId, kind, linkedPersonId = '' } = params;
+  const anchor = family.graph.nodesById.get(anchorId);
   if (!anchor) return null;
-  const placement = params.kind
-    ? createDefaultPlacement(anchor, params.kind)
-    : suggestPlacement(family, anchor);
-  const linkedNode = family.graph.nodesById.get(params.linkedPersonId ?? '');
-  return { placement, linkedPerson: linkedNode?.person ?? null };
+  const linkedPerson =
+    family.graph.nodesById.get(linkedPersonId)?.person ?? null;
+  if (kind)
+    return {
+      anchorId,
+      placement: createDefaultPlacement(anchor, kind),
+      linkedPerson,
+    };
+  const placement = linkedPerson ? null : suggestPlacement(family, anchor);
+  return { anchorId, placement, linkedPerson };
 }

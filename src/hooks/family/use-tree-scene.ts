@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { FamilyGraph } from '@/domain/family/graph';
 import {
@@ -9,7 +9,12 @@ import {
   type Edge,
   type Size,
 } from '@/domain/family/tree-camera';
-import { createTreeScene, type TreeScene } from '@/domain/family/tree-scene';
+import {
+  chooseOpeningScope,
+  createTreeScene,
+  type TreeScene,
+  type TreeScope,
+} from '@/domain/family/tree-scene';
 import {
   animateCamera,
   readCamera,
@@ -22,10 +27,33 @@ const MAX_FONT_SCALE = 1.5;
 /** The share of the viewport that an edge arrow moves by. */
 const STEP_FRACTION = 0.6;
 
-export function useTreeScene(graph: FamilyGraph, focusId: string): TreeScene {
-  const [scene, setScene] = useState(() => createTreeScene(graph, focusId));
-  if (scene.graph !== graph || scene.focusId !== focusId) {
-    setScene(createTreeScene(graph, focusId, scene));
+/** Decided around self, so that the scope does not change from one tap to the next. */
+export function useOpeningScope(
+  graph: FamilyGraph,
+  focusId: string,
+  { width, height }: Size,
+): TreeScope {
+  const originId = graph.self?.person.id ?? focusId;
+  return useMemo(
+    () => chooseOpeningScope(graph, originId, { width, height }),
+    [graph, originId, width, height],
+  );
+}
+
+export function useTreeScene(
+  graph: FamilyGraph,
+  focusId: string,
+  scope: TreeScope,
+): TreeScene {
+  const [scene, setScene] = useState(() =>
+    createTreeScene(graph, focusId, scope),
+  );
+  if (
+    scene.graph !== graph ||
+    scene.focusId !== focusId ||
+    scene.scope !== scope
+  ) {
+    setScene(createTreeScene(graph, focusId, scope, scene));
   }
   return scene;
 }
@@ -39,7 +67,7 @@ export interface SceneCamera {
   stepToward: (edge: Edge) => void;
 }
 
-/** Centers on each new focus, and frames the tree again when it or the viewport changes size. */
+/** Centers on each new focus of the whole tree, and otherwise frames the tree again when it or the viewport changes. */
 export function useSceneCamera(scene: TreeScene, viewport: Size): SceneCamera {
   const { bounds, focusPoint, focusId, layout } = scene;
   // Labels have a fixed size in the tree, so large text zooms the whole of it.
@@ -71,7 +99,7 @@ export function useSceneCamera(scene: TreeScene, viewport: Size): SceneCamera {
   }
 
   const frameScene = useEffectEvent(() => {
-    if (framedFocusIdRef.current === focusId)
+    if (framedFocusIdRef.current === focusId || scene.scope === 'close')
       animateCamera(values, openingCamera);
     else showFocus();
     framedFocusIdRef.current = focusId;

@@ -29,6 +29,7 @@ const RESTORED_LOCATIONS: Record<DeletedItemKind, string> = {
 
 const ADJUSTMENT_SENTENCES: Record<RestoreAdjustment, string> = {
   selfCleared: 'The person now marked as you stays so.',
+  placeholderReplaced: 'They take the place of “Unknown parent”.',
   relationRemoved: 'A link that no longer fits the tree was left out.',
 };
 

@@ -57,11 +57,17 @@ export interface PersonResult {
 
 /** Returns undefined until the people are read. */
 export function usePersonSearch(query: string): PersonResult | undefined {
-  const { graph, kinships, portraits } = useFamily(useIsFocused()) ?? {};
+  const {
+    graph,
+    kinships,
+    portraits,
+    subjectName = null,
+  } = useFamily(useIsFocused()) ?? {};
   // A keystroke must not tokenize every name again.
   const entries = useMemo(
-    () => graph && kinships && listPersonEntries(graph, kinships),
-    [graph, kinships],
+    () =>
+      graph && kinships && listPersonEntries({ graph, kinships, subjectName }),
+    [graph, kinships, subjectName],
   );
   if (!entries || !portraits) return undefined;
   const hasWords = parseQuery(query).length > 0;

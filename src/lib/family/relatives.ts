@@ -1,10 +1,8 @@
 import { difference } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import type { Transaction } from '@/db/database';
-import { purgeRecords } from '@/db/purge';
-import { deleteRecords, insertRecords } from '@/db/records';
-import { listRelations } from '@/db/repositories/people';
-import { isSameLink, type RelationLink } from '@/domain/family/graph';
+import { insertRecords } from '@/db/records';
+import type { RelationLink } from '@/domain/family/graph';
 import {
   createPerson,
   PLACEHOLDER_NAME,
@@ -12,7 +10,8 @@ import {
 } from '@/domain/family/person-input';
 import { applyPlacement, type Placement } from '@/domain/family/placement';
 import type { AppServices } from '../app-services';
-import { readFamily } from './read-family';
+import { deleteLink, insertLinks, writeQualifier } from './links';
+import { readFamilyWithSubject } from './read-family';
 import { writePerson } from './save-person';
 
 type Services = Pick<AppServices, 'database'>;
@@ -46,11 +45,18 @@ export function unlinkRelatives(
   storyId: string,
   link: RelationLink,
 ): Promise<void> {
-  return database.write(async transaction => {
-    const relations = await listRelations(transaction, storyId);
-    const matches = relations.filter(relation => isSameLink(relation, link));
-    await deleteRecords(transaction, 'relation', matches.map(getId));
-  });
+  return database.write(transaction => deleteLink(transaction, storyId, link));
+}
+
+/** Marks an existing link as adoptive, married or former, or as none of them. */
+export function qualifyLink(
+  { database }: Services,
+  storyId: string,
+  link: RelationLink,
+): Promise<void> {
+  return database.write(transaction =>
+    writeQualifier(transaction, storyId, link),
+  );
 }
 
 async function writePlacement(
@@ -58,7 +64,7 @@ async function writePlacement(
   { id, storyId }: { id: string; storyId: string },
   placement: Placement,
 ): Promise<void> {
-  const family = await readFamily(transaction, storyId);
+  const family = await readFamilyWithSubject(transaction, storyId);
   const next = applyPlacement(family, id, placement, () =>
     createPerson({
       id: createUuid(),
@@ -68,30 +74,14 @@ async function writePlacement(
       createdAt: transaction.clock.getTime(),
     }),
   );
-  const addedLinks = difference(next.relations, family.relations);
   await insertRecords(
     transaction,
     'person',
     difference(next.people, family.people),
   );
-  await insertRecords(
+  await insertLinks(
     transaction,
-    'relation',
-    addedLinks.map(link => ({
-      qualifier: null,
-      ...link,
-      id: createUuid(),
-      storyId,
-    })),
+    storyId,
+    difference(next.relations, family.relations),
   );
-
-  // A filled-in placeholder is purged at once, so Recently deleted never lists it.
-  const placeholderIds = difference(family.people, next.people).map(getId);
-  if (placeholderIds.length === 0) return;
-  await deleteRecords(transaction, 'person', placeholderIds);
-  await purgeRecords(transaction, 'person', placeholderIds);
-}
-
-function getId({ id }: { id: string }): string {
-  return id;
 }

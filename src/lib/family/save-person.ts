@@ -1,43 +1,60 @@
+import { v4 as createUuid } from 'uuid';
 import type { Transaction } from '@/db/database';
 import { insertRecords, restoreRecords, updateRecords } from '@/db/records';
 import { findPerson, findSelf } from '@/db/repositories/people';
 import { UserFacingError } from '@/domain/errors';
+import { buildFamilyGraph } from '@/domain/family/graph';
 import {
   createPerson,
   personInputSchema,
+  pickChangedFields,
   type PersonInput,
 } from '@/domain/family/person-input';
+import { getSubjectName } from '@/domain/family/subject';
+import { validateSelf } from '@/domain/family/validate-relation';
 import type { AppServices } from '../app-services';
 import { setOwnerPhotos } from '../photos/set-owner-photos';
 import { assertCanAdd } from '../premium/entitlement';
+import { writeStandIn } from './links';
+import { readFamily } from './read-family';
 
 type Services = Pick<AppServices, 'database'>;
 
-/** Creates or updates a person, and leaves their relations as they are. */
+/**
+ * Creates or updates a person. With `initialInput`, the values that the editor opened
+ * with, it writes only what differs from them, so what sync brought meanwhile survives.
+ */
 export function savePerson(
   { database }: Services,
   input: PersonInput,
+  initialInput?: PersonInput,
 ): Promise<void> {
-  return database.write(transaction => writePerson(transaction, input));
+  return database.write(transaction =>
+    writePerson(transaction, input, initialInput),
+  );
 }
 
-/** Creates the storyteller's own person. */
+/** Creates the person whose life the story tells. */
 export function addSelf(
   { database }: Services,
   input: PersonInput,
+  isOwnLife = true,
 ): Promise<void> {
   return database.write(async transaction => {
     await writePerson(transaction, input);
-    await writeSelfFlag(transaction, input);
+    await writeSelfFlag(transaction, input, isOwnLife);
   });
 }
 
-/** Makes an existing person the storyteller, in a story that has none. */
+/** Makes an existing person the one whose life the story tells, in a story that has none. */
 export function markAsSelf(
   { database }: Services,
   person: { id: string; storyId: string },
+  isOwnLife = true,
 ): Promise<void> {
-  return database.write(transaction => writeSelfFlag(transaction, person));
+  return database.write(transaction =>
+    writeSelfFlag(transaction, person, isOwnLife),
+  );
 }
 
 /** Leaves the story without a storyteller, so that another person can be marked. */
@@ -50,42 +67,76 @@ export function unmarkAsSelf(
   );
 }
 
-/** `savePerson` as one step of a larger transaction. Saving a placeholder fills it in. */
+export function setIsOwnLife(
+  { database }: Services,
+  storyId: string,
+  isOwnLife: boolean,
+): Promise<void> {
+  return database.write(transaction =>
+    updateRecords(transaction, 'story', [storyId], { isOwnLife }),
+  );
+}
+
+/** `savePerson` as one step of a larger transaction. Saving a placeholder adds a person who stands in for it. */
 export async function writePerson(
   transaction: Transaction,
   input: PersonInput,
+  initialInput?: PersonInput,
 ): Promise<void> {
-  const { portrait, listLabel, ...parsed } = personInputSchema.parse(input);
-  const fields = { ...parsed, listLabel: listLabel || null };
+  const parsed = personInputSchema.parse(input);
   // Another device may have deleted the person while they were being edited.
-  await restoreRecords(transaction, 'person', [fields.id]);
-  const existing = await findPerson(transaction, fields.id);
-  if (!existing || existing.isPlaceholder) {
-    await assertCanAdd(transaction, fields.storyId, 'people');
-  }
-  if (existing) {
-    await updateRecords(transaction, 'person', [fields.id], {
-      ...fields,
-      isPlaceholder: false,
-    });
+  await restoreRecords(transaction, 'person', [parsed.id]);
+  const existing = await findPerson(transaction, parsed.id);
+  if (!existing) {
+    await insertPerson(transaction, parsed);
+  } else if (existing.isPlaceholder) {
+    const person = { ...parsed, id: createUuid() };
+    await insertPerson(transaction, person);
+    await writeStandIn(transaction, person.storyId, existing.id, person.id);
   } else {
-    await insertRecords(transaction, 'person', [
-      createPerson({ ...fields, createdAt: transaction.clock.getTime() }),
-    ]);
+    const { portrait, ...changes } = initialInput
+      ? pickChangedFields(initialInput, parsed)
+      : parsed;
+    await updateRecords(transaction, 'person', [parsed.id], changes);
+    if (portrait !== undefined)
+      await setOwnerPhotos(transaction, parsed, portrait ? [portrait] : []);
   }
+}
+
+async function insertPerson(
+  transaction: Transaction,
+  { portrait, ...fields }: PersonInput,
+): Promise<void> {
+  await assertCanAdd(transaction, fields.storyId, 'people');
+  await insertRecords(transaction, 'person', [
+    createPerson({ ...fields, createdAt: transaction.clock.getTime() }),
+  ]);
   await setOwnerPhotos(transaction, fields, portrait ? [portrait] : []);
 }
 
 async function writeSelfFlag(
   transaction: Transaction,
-  person: { id: string; storyId: string },
+  { id, storyId }: { id: string; storyId: string },
+  isOwnLife: boolean,
 ): Promise<void> {
-  const self = await findSelf(transaction, person.storyId);
-  if (self && self.id !== person.id) {
+  const self = await findSelf(transaction, storyId);
+  if (self && self.id !== id) {
     throw new UserFacingError(
-      `story ${person.storyId} already has self ${self.id}`,
-      `You’re already in the tree, as ${self.name}.`,
+      `story ${storyId} already has self ${self.id}`,
+      `This is already ${self.name}’s story.`,
     );
   }
-  await updateRecords(transaction, 'person', [person.id], { isSelf: true });
+  const { people, relations } = await readFamily(transaction, storyId);
+  const subjectName = getSubjectName(
+    { isOwnLife },
+    await findPerson(transaction, id),
+  );
+  const error = validateSelf(
+    buildFamilyGraph(people, relations),
+    id,
+    subjectName,
+  );
+  if (error) throw error;
+  await updateRecords(transaction, 'person', [id], { isSelf: true });
+  await updateRecords(transaction, 'story', [storyId], { isOwnLife });
 }

@@ -74,13 +74,13 @@ export async function readBookContent(
     task.signal,
   );
   const family = buildFamilyGraph(people, relations);
-  const birth = family.self?.person.birth;
+  const self = family.self?.person;
   const currentYear = getYear(getLocalDate(services.clock.getTime()));
   const chapters = Object.entries(groupBy(moments, ({ decade }) => decade)).map(
     ([decade, decadeMoments]) => ({
       title: formatDecade(Number(decade)),
-      ageRange: birth
-        ? formatDecadeAges(birth, Number(decade), currentYear)
+      ageRange: self
+        ? formatDecadeAges(self, Number(decade), currentYear)
         : null,
       moments: decadeMoments,
     }),

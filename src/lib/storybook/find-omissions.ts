@@ -28,8 +28,13 @@ export function* listTextSources(content: BookContent): Steps<TextSource[]> {
         ({ kind: 'moment', id, name, texts: [label, name, text] }) as const,
     ),
     ...content.family.nodes.map(
-      ({ person: { id, name } }) =>
-        ({ kind: 'person', id, name, texts: [name] }) as const,
+      ({ person: { id, name, shortName, birthName, birthPlace, note } }) =>
+        ({
+          kind: 'person',
+          id,
+          name,
+          texts: [name, shortName, birthName, birthPlace, note],
+        }) as const,
     ),
   ];
   const sources = [];

@@ -11,6 +11,7 @@ import {
 } from '@/components/family/EmptyFamily';
 import { FamilyMenu } from '@/components/family/FamilyMenu';
 import { FirstRelativePrompt } from '@/components/family/FirstRelativePrompt';
+import { DuplicateCallout } from '@/components/family/merge/DuplicateCallout';
 import { PeopleList } from '@/components/family/PeopleList';
 import { PersonSheet } from '@/components/family/person-sheet/PersonSheet';
 import { FamilyTree } from '@/components/family/tree/FamilyTree';
@@ -66,9 +67,14 @@ function Family({
             onPress={view.toggleList}
           />
         )}
-        <FamilyMenu selfId={self?.person.id} hasPeople={focus !== undefined} />
+        <FamilyMenu
+          selfId={self?.person.id}
+          subjectName={family.subjectName}
+          hasPeople={focus !== undefined}
+        />
       </TabHeader>
       {focus && !self && <MissingSelfCallout />}
+      {self && <DuplicateCallout graph={family.graph} />}
       {focus ? (
         <FamilyContent family={family} focus={focus.person} view={view} />
       ) : (
@@ -90,7 +96,7 @@ function Family({
             'PersonEditor',
             focusId
               ? { mode: 'relative', anchorId: focusId }
-              : { mode: 'self' },
+              : { mode: 'self', isOwnLife: true },
           )
         }
       />
@@ -117,6 +123,8 @@ function FamilyContent({
       <FamilyTree
         family={family}
         focus={focus}
+        chosenScope={view.scope}
+        onChangeScope={view.setScope}
         onFocusPerson={view.focusPerson}
         onOpenPerson={view.openSheet}
       />

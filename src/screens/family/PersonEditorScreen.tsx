@@ -1,6 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
-import { PersonFields } from '@/components/family/person-editor/PersonFields';
+import { FormProvider, useFormState } from 'react-hook-form';
+import {
+  DetailFields,
+  NameFields,
+} from '@/components/family/person-editor/PersonFields';
 import { PlacementFields } from '@/components/family/person-editor/PlacementFields';
 import { SavedPersonActions } from '@/components/family/person-editor/SavedPersonActions';
 import { Button } from '@/components/ui/Button';
@@ -15,13 +18,6 @@ import { ACCOUNT } from '@/lib/account/account';
 import type { StackParams, StackScreenProps } from '@/navigation/routes';
 
 type EditorParams = StackParams['PersonEditor'];
-
-const TITLES: Record<EditorParams['mode'], string> = {
-  self: 'Add yourself',
-  relative: 'Add a relative',
-  unconnected: 'Add someone',
-  edit: 'Edit details',
-};
 
 export function PersonEditorScreen({
   route,
@@ -52,28 +48,28 @@ function PersonEditor({
   family: FamilyDetails;
   accountName: string;
 }): ReactNode {
-  const editor = usePersonEditor(params, family, accountName);
-  const { placementState } = editor;
   // Checked against the family as it was, or a saved placement would show as a duplicate.
   const [initialFamily] = useState(family);
-  const placementError =
-    placementState &&
-    findPlacementError(
-      initialFamily,
-      placementState.placement,
-      placementState.linkedPerson?.id ?? null,
-    );
+  const editor = usePersonEditor(params, initialFamily, accountName);
+  const { isDirty } = useFormState({ control: editor.form.control });
+  const { placementState } = editor;
+  const { placement, linkedPerson } = placementState ?? {};
+  const placementError = placement
+    ? findPlacementError(initialFamily, placement, linkedPerson?.id ?? null)
+    : null;
   const node =
     params.mode === 'edit'
       ? family.graph.nodesById.get(params.personId)
       : undefined;
+  const isUser =
+    params.mode === 'self'
+      ? params.isOwnLife
+      : node === family.graph.self && family.subjectName === null;
 
   return (
     <FormProvider {...editor.form}>
       <StackHeader
-        title={
-          placementState?.linkedPerson ? 'Link a relative' : TITLES[params.mode]
-        }
+        title={linkedPerson ? 'Link a relative' : getTitle(params)}
         dismissKind="cancel"
       >
         <Button
@@ -84,6 +80,7 @@ function PersonEditor({
         />
       </StackHeader>
       <ScreenBody>
+        {!linkedPerson && <NameFields isUser={isUser} />}
         {placementState && (
           <PlacementFields
             family={initialFamily}
@@ -92,20 +89,34 @@ function PersonEditor({
             error={placementError}
           />
         )}
-        {!placementState?.linkedPerson && !placementError && (
-          <PersonFields
-            isSelf={params.mode === 'self' || node === family.graph.self}
-            hasDeathFields={params.mode !== 'self'}
+        {!linkedPerson && (
+          <DetailFields
+            isUser={isUser}
+            isInitiallyOpen={params.mode === 'edit'}
           />
         )}
         {node && (
           <SavedPersonActions
             family={family}
             node={node}
+            canMerge={!isDirty}
             onDeleted={editor.closeEditor}
           />
         )}
       </ScreenBody>
     </FormProvider>
   );
+}
+
+function getTitle(params: EditorParams): string {
+  switch (params.mode) {
+    case 'self':
+      return params.isOwnLife ? 'Add yourself' : 'Whose story is it?';
+    case 'relative':
+      return 'Add a relative';
+    case 'unconnected':
+      return 'Add someone';
+    case 'edit':
+      return 'Edit details';
+  }
 }

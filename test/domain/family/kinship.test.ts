@@ -1,5 +1,5 @@
 import { computeKinships } from '@/domain/family/kinship';
-import { buildFamily } from '../../support/family-factories';
+import { buildDate, buildFamily } from '../../support/family-factories';
 
 const LINES = [
   'GreatGran > Gran, GreatAunt',
@@ -18,6 +18,20 @@ const LINES = [
   'OtherGran > ChildsPartner',
   'Remote > OtherGran',
   'Stranger',
+];
+
+const QUALIFIED_LINES = [
+  'Dad / Mum > Me, Sibling, ~AdoptedSibling',
+  'Dad / DadsFormer',
+  'Mum = StepParent',
+  'StepParent > StepSibling',
+  'Me / Former',
+  'Former > FormersChild',
+  'Me = Spouse > Child, ~Adopted',
+  'Spouse > StepChild',
+  'SpousesParent > Spouse, SpousesSibling',
+  'Sibling = SiblingsSpouse',
+  'Child = ChildsSpouse',
 ];
 
 describe('computeKinships', () => {
@@ -58,6 +72,43 @@ describe('computeKinships', () => {
   ] as const)('names %s with gender %s "%s"', (id, gender, expected) => {
     const { graph } = buildFamily(LINES, { [id]: { gender } });
     expect(computeKinships(graph).get(id)).toBe(expected);
+  });
+
+  it.each([
+    ['Spouse', 'male', 'husband'],
+    ['Spouse', null, 'spouse'],
+    ['Former', 'female', 'former wife'],
+    ['FormersChild', 'male', 'former partner’s son'],
+    ['StepParent', 'male', 'stepfather'],
+    ['StepSibling', 'female', 'stepsister'],
+    ['StepChild', 'male', 'stepson'],
+    ['SpousesParent', 'female', 'mother-in-law'],
+    ['SpousesSibling', 'male', 'brother-in-law'],
+    ['SiblingsSpouse', 'female', 'sister-in-law'],
+    ['ChildsSpouse', 'male', 'son-in-law'],
+    ['Adopted', 'male', 'adopted son'],
+    ['AdoptedSibling', 'female', 'sister'],
+    ['DadsFormer', 'female', 'parent’s former wife'],
+    ['Dad', 'male', 'father'],
+  ] as const)(
+    'names %s with gender %s "%s" by the links’ qualifiers',
+    (id, gender, expected) => {
+      const { graph } = buildFamily(QUALIFIED_LINES, { [id]: { gender } });
+      expect(computeKinships(graph).get(id)).toBe(expected);
+    },
+  );
+
+  it('names an adoptive parent', () => {
+    const { graph } = buildFamily(['Mum > ~Me'], { Mum: { gender: 'female' } });
+    expect(computeKinships(graph).get('Mum')).toBe('adoptive mother');
+  });
+
+  it('does not call a parent’s spouse who died before the birth a step-parent', () => {
+    const { graph } = buildFamily(['Mum > Me', 'Mum = Jack'], {
+      Me: { birth: buildDate('1956') },
+      Jack: { death: buildDate('1951') },
+    });
+    expect(computeKinships(graph).get('Jack')).toBe('parent’s spouse');
   });
 
   it('names a cousin who is also the partner "partner"', () => {

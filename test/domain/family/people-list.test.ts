@@ -5,6 +5,7 @@ import {
 } from '@/domain/family/people-list';
 import { filterEntries } from '@/domain/search/text-filter';
 import {
+  formatLifeEvents,
   formatLifespan,
   getInitial,
   getShortName,
@@ -13,9 +14,17 @@ import { buildDate, buildFamily } from '../../support/family-factories';
 
 const { graph } = buildFamily(['Unknown > Zoë', 'Zoë + Bob > Me', 'Olive'], {
   Unknown: { isPlaceholder: true },
-  Zoë: { listLabel: 'Mam', gender: 'female' },
+  Zoë: {
+    listLabel: 'Mam',
+    gender: 'female',
+    shortName: 'Zizi',
+    birthName: 'Zoë Storr',
+    birthPlace: 'Whitby',
+    note: 'Played the organ.',
+  },
 });
-const entries = listPersonEntries(graph, computeKinships(graph));
+const family = { graph, kinships: computeKinships(graph), subjectName: null };
+const entries = listPersonEntries(family);
 
 describe('the people list', () => {
   it('labels a person with their own label, or else their kinship', () => {
@@ -27,17 +36,55 @@ describe('the people list', () => {
     ]);
   });
 
-  it.each(['zoe', 'MAM', 'mother', ' zo  mam '])(
-    'finds a person by "%s"',
-    query => {
-      expect(
-        filterEntries(entries, query).map(({ person }) => person.id),
-      ).toEqual(['Zoë']);
-    },
-  );
+  it.each([
+    'zoe',
+    'MAM',
+    'mother',
+    ' zo  mam ',
+    'zizi',
+    'storr',
+    'whitby',
+    'organ',
+  ])('finds a person by "%s"', query => {
+    expect(
+      filterEntries(entries, query).map(({ person }) => person.id),
+    ).toEqual(['Zoë']);
+  });
+
+  it.each([
+    ['husband', ['Tom', 'Frank']],
+    ['ex-husband', ['Frank']],
+    ['stepfather', ['Ron']],
+    ['step-father', ['Ron']],
+    ['in-law', ['Hilda']],
+    ['adopted', ['Cy']],
+  ])('finds people by the kinship word "%s"', (query, expectedIds) => {
+    const male = { gender: 'male' } as const;
+    const blended = buildFamily(
+      ['Me = Tom > ~Cy', 'Me / Frank', 'Mum > Me', 'Mum = Ron', 'Hilda > Tom'],
+      { Tom: male, Frank: male, Ron: male },
+    ).graph;
+    const blendedEntries = listPersonEntries({
+      graph: blended,
+      kinships: computeKinships(blended),
+      subjectName: null,
+    });
+    expect(
+      filterEntries(blendedEntries, query).map(({ person }) => person.id),
+    ).toEqual(expectedIds);
+  });
+
+  it('names the subject in the headings of someone else’s story', () => {
+    const rows = buildPeopleListRows({ graph, subjectName: 'Edith' }, entries);
+    expect(rows.flatMap(row => row.title ?? [])).toEqual([
+      'Edith’s generation',
+      'Edith’s parents’ generation',
+      'Not linked to Edith',
+    ]);
+  });
 
   it('groups people by generation, with the unconnected last', () => {
-    const rows = buildPeopleListRows(graph, entries);
+    const rows = buildPeopleListRows(family, entries);
     expect(
       rows.map(row =>
         row.kind === 'heading' ? row.title : row.entry.person.id,
@@ -69,6 +116,24 @@ describe('person text', () => {
     ['Aunt Vi Hale', 'Aunt Vi'],
   ])('getShortName shortens %s to %s', (name, expected) => {
     expect(getShortName({ name, isPlaceholder: false })).toBe(expected);
+  });
+
+  it.each([
+    [
+      {
+        birth: buildDate('1929-04-18'),
+        birthPlace: 'Whitby',
+        death: buildDate('2016'),
+      },
+      '18 April 1929, Whitby – 2016',
+    ],
+    [{ birth: buildDate('1950', true) }, 'Born about 1950'],
+    [{ birthPlace: 'Whitby', isDeceased: true }, 'Born in Whitby · Has died'],
+    [{}, ''],
+  ])('formatLifeEvents formats case %#', (details, expected) => {
+    expect(
+      formatLifeEvents(buildFamily(['Ann'], { Ann: details }).people[0]),
+    ).toBe(expected);
   });
 
   it('getInitial keeps a surrogate pair whole', () => {

@@ -1,5 +1,4 @@
 import {
-  CONTROLS_HEIGHT,
   getOpeningCamera,
   getVisibleBox,
   listOverflowEdges,
@@ -10,7 +9,7 @@ import { buildFamily } from '../../support/family-factories';
 const VIEWPORT = { width: 390, height: 600 };
 
 function openScene(lines: string[]) {
-  const scene = createTreeScene(buildFamily(lines).graph, 'Me');
+  const scene = createTreeScene(buildFamily(lines).graph, 'Me', 'whole');
   const camera = getOpeningCamera(scene, VIEWPORT, 1);
   return { scene, camera, visibleBox: getVisibleBox(camera, VIEWPORT, 0) };
 }
@@ -24,14 +23,9 @@ describe('getOpeningCamera', () => {
     );
   });
 
-  it('fits a tall tree above the controls', () => {
-    const { scene, camera, visibleBox } = openScene([
-      'A > B',
-      'B > Me',
-      'Me > C',
-    ]);
-    const bottomGap = (visibleBox.bottom - scene.bounds.bottom) * camera.scale;
-    expect(bottomGap).toBeGreaterThanOrEqual(CONTROLS_HEIGHT);
+  it('fits a tall tree in the viewport', () => {
+    const { scene, visibleBox } = openScene(['A > B', 'B > Me', 'Me > C']);
+    expect(listOverflowEdges(scene.bounds, visibleBox)).toEqual([]);
   });
 
   it('keeps a wide tree at full scale, overflowing both sides', () => {
@@ -64,11 +58,13 @@ describe('getOpeningCamera', () => {
 describe('createTreeScene', () => {
   it('keeps a new focus at its previous position', () => {
     const { graph } = buildFamily(['Me + Tom', 'Hilda > Tom, Joyce']);
-    const previous = createTreeScene(graph, 'Me');
+    const previous = createTreeScene(graph, 'Me', 'whole');
     const { x, y } = previous.focusPoint;
-    expect(createTreeScene(graph, 'Tom', previous).focusPoint).toEqual({
-      x: x + 94,
-      y,
-    });
+    expect(createTreeScene(graph, 'Tom', 'whole', previous).focusPoint).toEqual(
+      {
+        x: x + 94,
+        y,
+      },
+    );
   });
 });

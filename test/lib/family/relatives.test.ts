@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { people } from '@/db/schema/records';
+import { listDeletedItems } from '@/db/repositories/recently-deleted';
 import {
   createParentLink,
   createPartnerLink,
@@ -8,7 +8,11 @@ import {
 import { LimitReachedError } from '@/domain/limits';
 import { restoreItem } from '@/lib/deletion/restore-item';
 import { deletePerson } from '@/lib/family/delete-person';
-import { linkRelative, unlinkRelatives } from '@/lib/family/relatives';
+import {
+  linkRelative,
+  qualifyLink,
+  unlinkRelatives,
+} from '@/lib/family/relatives';
 import { markAsSelf, savePerson } from '@/lib/family/save-person';
 import { createTestStory } from '../../support/factories';
 import {
@@ -16,6 +20,8 @@ import {
   addTestPerson,
   addTestSelf,
   buildDate,
+  readKinship,
+  readPlaceholderId,
   readRelativeNames,
   readTestFamily,
 } from '../../support/family-factories';
@@ -91,13 +97,15 @@ describe('addRelative', () => {
     expect(await readRelativeNames(story, 'Peter', 'parents')).toEqual(['Mum']);
   });
 
-  it('leaves no deleted row for a filled-in placeholder', async () => {
+  it('keeps a filled-in placeholder out of Recently deleted', async () => {
     const { story, self } = await createStoryWithSelf();
     await addTestPerson(story, 'Peter', { kind: 'sibling', anchorId: self.id });
     await addTestPerson(story, 'Mum', { kind: 'parent', anchorId: self.id });
     expect(
-      await story.database.read(connection => connection.select().from(people)),
-    ).toHaveLength(3);
+      await story.database.read(connection =>
+        listDeletedItems(connection, story.storyId),
+      ),
+    ).toEqual([]);
   });
 
   it.each([
@@ -118,6 +126,41 @@ describe('addRelative', () => {
       expect(await readTestFamily(family.story)).toEqual(expected);
     },
   );
+
+  it('makes a partner the parent of the chosen children', async () => {
+    const { story, self, child } = await createSevenGenerations();
+    await addTestPerson(story, 'Sam', {
+      kind: 'partner',
+      anchorId: self.id,
+      childIds: [child.id],
+    });
+    expect(await readRelativeNames(story, 'Child', 'parents')).toEqual([
+      'Me',
+      'Sam',
+    ]);
+  });
+
+  it('keeps the qualifier of a parent who fills in a placeholder', async () => {
+    const { story, self } = await createStoryWithSelf();
+    await addTestPerson(story, 'Peter', { kind: 'sibling', anchorId: self.id });
+    await addTestPerson(story, 'Mum', {
+      kind: 'parent',
+      anchorId: self.id,
+      qualifier: 'adoptive',
+    });
+    expect(await readKinship(story, 'Mum')).toBe('adoptive parent');
+  });
+
+  it('explains why a great-grandparent can have no sibling', async () => {
+    const { story, top } = await createSevenGenerations();
+    await expect(
+      addTestPerson(story, 'Ida', { kind: 'sibling', anchorId: top.id }),
+    ).rejects.toMatchObject({
+      userMessage: expect.stringContaining(
+        'Brothers and sisters are joined through a parent',
+      ),
+    });
+  });
 
   it('refuses a sibling with no shared parent', async () => {
     const { story, self } = await createSevenGenerations();
@@ -222,11 +265,45 @@ describe('unlinkRelatives', () => {
   });
 });
 
+describe('qualifyLink', () => {
+  it('changes a partner into a former partner', async () => {
+    const { story, self, partner } = await createSevenGenerations();
+    await qualifyLink(
+      story,
+      story.storyId,
+      createPartnerLink(partner.id, self.id, 'former'),
+    );
+    expect(await readKinship(story, 'Tom')).toBe('former partner');
+  });
+});
+
 describe('deletePerson', () => {
   it('hides the person’s relations', async () => {
     const { story, mum } = await createSevenGenerations();
     await deletePerson(story, mum.id);
     expect(await readRelativeNames(story, 'Me', 'parents')).toEqual(['Dad']);
+  });
+
+  it('is undone without losing the children to a placeholder added since', async () => {
+    const { story, self } = await createStoryWithSelf();
+    const dad = await addTestPerson(story, 'Dad', {
+      kind: 'parent',
+      anchorId: self.id,
+    });
+    await deletePerson(story, dad.id);
+    await addTestPerson(story, 'Peter', { kind: 'sibling', anchorId: self.id });
+    const mum = await addTestPerson(story, 'Mum', {
+      kind: 'partner',
+      anchorId: await readPlaceholderId(story),
+      childIds: [self.id],
+    });
+
+    await restoreItem(story, { kind: 'person', id: dad.id });
+
+    expect(await readRelativeNames(story, 'Me', 'parents')).toEqual([
+      'Dad',
+      mum.name,
+    ]);
   });
 
   it('is undone, with the relations, by restoreItem', async () => {
@@ -262,6 +339,15 @@ describe('savePerson', () => {
 });
 
 describe('markAsSelf', () => {
+  it('refuses a person whose ancestors would pass the generation limit', async () => {
+    const story = await createTestStory();
+    const ann = await addTestPerson(story, 'Ann');
+    await addAncestors(story, ann.id, ['A', 'B', 'C', 'Dora']);
+    await expect(markAsSelf(story, ann)).rejects.toMatchObject({
+      userMessage: expect.stringContaining('Dora is 4 generations above Ann'),
+    });
+  });
+
   it('refuses a second self', async () => {
     const { story } = await createStoryWithSelf();
     await expect(

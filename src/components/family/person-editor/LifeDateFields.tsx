@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Cake from 'lucide-react-native/icons/cake';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Calendar from 'lucide-react-native/icons/calendar';
 import EqualApproximately from 'lucide-react-native/icons/equal-approximately';
 import Flower from 'lucide-react-native/icons/flower-2';
 import type { ReactNode } from 'react';
@@ -13,64 +13,58 @@ import {
 } from '@/domain/family/person-form';
 import { DateField } from '../../ui/DateField';
 import { ListGroup } from '../../ui/ListGroup';
-import { ListRow } from '../../ui/ListRow';
 import { PrecisionRow } from '../../ui/PrecisionRow';
 import { SwitchRow } from '../../ui/SwitchRow';
 
-export function LifeDateFields({
-  hasDeathFields,
-}: {
-  hasDeathFields: boolean;
-}): ReactNode {
+export function BirthFields(): ReactNode {
   const {
-    field: { ref: birthRef, ...birth },
-    fieldState: birthState,
+    field: { ref, value, onChange },
+    fieldState,
   } = useController<PersonForm, 'birth'>({ name: 'birth' });
-  const {
-    field: { ref: deathRef, ...death },
-    fieldState: deathState,
-  } = useController<PersonForm, 'death'>({ name: 'death' });
   return (
-    <>
-      <ListGroup>
+    <ListGroup>
+      <LifeDateRows
+        label="Born"
+        noun="birth"
+        icon={Cake}
+        inputRef={ref}
+        value={value}
+        onChange={onChange}
+        errorMessage={fieldState.error?.message}
+      />
+    </ListGroup>
+  );
+}
+
+/** Users are not asked whether they have died, but can correct a record that says so. */
+export function DeathFields({ isUser }: { isUser: boolean }): ReactNode {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController<PersonForm, 'death'>({ name: 'death' });
+  if (isUser && !value) return null;
+  return (
+    <ListGroup
+      footer={value ? 'Leave the date empty if you don’t know it.' : undefined}
+    >
+      <SwitchRow
+        icon={Flower}
+        title="They have died"
+        isOn={value !== null}
+        onChange={isOn => onChange(isOn ? EMPTY_LIFE_DATE : null)}
+      />
+      {value && (
         <LifeDateRows
-          label="Born"
-          noun="birth"
-          icon={Cake}
-          inputRef={birthRef}
-          value={birth.value}
-          onChange={birth.onChange}
-          errorMessage={birthState.error?.message}
+          label="Died"
+          noun="death"
+          icon={Calendar}
+          inputRef={ref}
+          value={value}
+          onChange={onChange}
+          errorMessage={fieldState.error?.message}
         />
-        {hasDeathFields && !death.value && (
-          <ListRow
-            icon={Flower}
-            title="Add a date of death"
-            tone="action"
-            onPress={() => death.onChange(EMPTY_LIFE_DATE)}
-          />
-        )}
-      </ListGroup>
-      {death.value && (
-        <ListGroup>
-          <LifeDateRows
-            label="Died"
-            noun="death"
-            icon={Flower}
-            inputRef={deathRef}
-            value={death.value}
-            onChange={death.onChange}
-            errorMessage={deathState.error?.message}
-          />
-          <ListRow
-            icon={CalendarX}
-            title="Remove the date of death"
-            tone="action"
-            onPress={() => death.onChange(null)}
-          />
-        </ListGroup>
       )}
-    </>
+    </ListGroup>
   );
 }
 

@@ -1,22 +1,19 @@
 import { upperFirst } from 'es-toolkit';
-import Link from 'lucide-react-native/icons/link';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { PLACEMENT_KINDS, type PlacementKind } from '@/domain/family/placement';
 import { createDefaultPlacement } from '@/domain/family/placement-choices';
 import type { FamilyRuleError } from '@/domain/family/validate-relation';
-import type { Person } from '@/domain/person';
 import type { FamilyDetails } from '@/hooks/family/use-family';
 import type { PlacementState } from '@/hooks/family/use-person-editor';
 import { FieldError } from '../../ui/FieldError';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { Sheet } from '../../ui/Sheet';
-import { PersonAvatar } from '../PersonAvatar';
-import { PersonPicker } from '../PersonPicker';
+import { PersonChoiceRow } from '../PersonChoiceRow';
 import { PlacementQuestions } from './PlacementQuestions';
+import { QualifierField } from './QualifierField';
 
 const KIND_OPTIONS = PLACEMENT_KINDS.map(value => ({
   value,
@@ -36,48 +33,58 @@ export function PlacementFields({
   onChange,
   error,
 }: PlacementFieldsProps): ReactNode {
-  const { placement, linkedPerson } = state;
-  const anchor = family.graph.nodesById.get(placement.anchorId);
+  const { anchorId, placement, linkedPerson } = state;
+  const anchor = family.graph.nodesById.get(anchorId);
   if (!anchor) return null;
   // No answer to a later question could make room for this relative.
   const isAnchorFull =
     error !== null && !linkedPerson && error.rule !== 'noSharedParent';
+  const noun = placement?.kind ?? 'relative';
 
-  function resetPlacement(anchorId: string, kind: PlacementKind): void {
-    const node = family.graph.nodesById.get(anchorId);
-    if (node)
-      onChange({ ...state, placement: createDefaultPlacement(node, kind) });
+  function resetPlacement(id: string, kind: PlacementKind | undefined): void {
+    const node = family.graph.nodesById.get(id);
+    const next = node && kind ? createDefaultPlacement(node, kind) : null;
+    onChange({ ...state, anchorId: id, placement: next });
   }
 
   return (
     <>
+      {family.people.length > 1 && (
+        <LinkedPersonFields family={family} state={state} onChange={onChange} />
+      )}
       <ListGroup title="Place in the tree">
         <View className="p-3">
-          <SegmentedControl
+          <SegmentedControl<PlacementKind | undefined>
             label="Place in the tree"
             options={KIND_OPTIONS}
-            value={placement.kind}
-            onChange={kind => resetPlacement(placement.anchorId, kind)}
+            value={placement?.kind}
+            onChange={kind => resetPlacement(anchorId, kind)}
           />
         </View>
         <PersonChoiceRow
           family={family}
-          title={`${upperFirst(placement.kind)} of ${anchor.person.name}`}
-          sheetTitle={`Whose ${placement.kind}?`}
+          title={`${upperFirst(noun)} of ${anchor.person.name}`}
+          sheetTitle={`Whose ${noun}?`}
           person={anchor.person}
           excludedId={linkedPerson?.id}
-          onSelect={({ id }) => resetPlacement(id, placement.kind)}
+          onSelect={({ id }) => resetPlacement(id, placement?.kind)}
         />
         {error && (
           <View className="px-4 pb-3">
             <FieldError message={error.userMessage} />
           </View>
         )}
+        {placement && !isAnchorFull && (
+          <QualifierField
+            kind={placement.kind}
+            value={placement.qualifier ?? null}
+            onChange={qualifier =>
+              onChange({ ...state, placement: { ...placement, qualifier } })
+            }
+          />
+        )}
       </ListGroup>
-      {family.people.length > 1 && !isAnchorFull && (
-        <LinkedPersonFields family={family} state={state} onChange={onChange} />
-      )}
-      {!isAnchorFull && (
+      {placement && !isAnchorFull && (
         <PlacementQuestions
           family={family}
           anchor={anchor}
@@ -95,15 +102,15 @@ function LinkedPersonFields({
   state,
   onChange,
 }: Omit<PlacementFieldsProps, 'error'>): ReactNode {
-  const { placement, linkedPerson } = state;
+  const { anchorId, placement, linkedPerson } = state;
   return (
-    <ListGroup title={linkedPerson ? `The ${placement.kind}` : undefined}>
+    <ListGroup>
       <PersonChoiceRow
         family={family}
         title={linkedPerson?.name ?? 'Choose someone already in the tree'}
-        sheetTitle={`Who is the ${placement.kind}?`}
+        sheetTitle={`Who is the ${placement?.kind ?? 'relative'}?`}
         person={linkedPerson}
-        excludedId={placement.anchorId}
+        excludedId={anchorId}
         onSelect={person => onChange({ ...state, linkedPerson: person })}
       />
       {linkedPerson && (
@@ -115,54 +122,5 @@ function LinkedPersonFields({
         />
       )}
     </ListGroup>
-  );
-}
-
-interface PersonChoiceRowProps {
-  family: FamilyDetails;
-  title: string;
-  sheetTitle: string;
-  person: Person | null;
-  excludedId: string | undefined;
-  onSelect: (person: Person) => void;
-}
-
-function PersonChoiceRow(props: PersonChoiceRowProps): ReactNode {
-  const { family, title, sheetTitle, person, excludedId, onSelect } = props;
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <ListRow
-        title={title}
-        icon={person ? undefined : Link}
-        tone={person ? 'default' : 'action'}
-        leading={
-          person && (
-            <PersonAvatar
-              person={person}
-              portrait={family.portraits[person.id]}
-              size={30}
-            />
-          )
-        }
-        onPress={() => setIsOpen(true)}
-      />
-      <Sheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={sheetTitle}
-      >
-        <PersonPicker
-          family={family}
-          role="radio"
-          selectedIds={person ? [person.id] : []}
-          excludedId={excludedId}
-          onSelect={selected => {
-            setIsOpen(false);
-            onSelect(selected);
-          }}
-        />
-      </Sheet>
-    </>
   );
 }

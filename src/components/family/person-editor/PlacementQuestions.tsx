@@ -2,6 +2,7 @@ import { xor } from 'es-toolkit';
 import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
 import Heart from 'lucide-react-native/icons/heart';
 import Info from 'lucide-react-native/icons/info';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import {
   listPartnersAndCoParents,
@@ -16,7 +17,7 @@ import {
 } from '@/domain/family/placement';
 import {
   findOnlyKnownParent,
-  listSiblingsMissingParent,
+  listPossibleChildren,
 } from '@/domain/family/placement-choices';
 import type { FamilyDetails } from '@/hooks/family/use-family';
 import { Callout } from '../../ui/Callout';
@@ -24,6 +25,7 @@ import { ChoiceRow } from '../../ui/ChoiceRow';
 import { ListGroup } from '../../ui/ListGroup';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { PersonAvatar } from '../PersonAvatar';
+import { QualifierField } from './QualifierField';
 
 interface QuestionProps<Kind = Placement['kind']> {
   family: FamilyDetails;
@@ -47,19 +49,14 @@ export function PlacementQuestions({
     case 'child':
       return <OtherParentQuestion {...props} placement={placement} />;
     case 'partner':
-      return null;
+      return <ChildrenQuestion {...props} placement={placement} />;
   }
 }
 
-function ParentQuestions({
-  family,
-  anchor,
-  placement,
-  onChange,
-}: QuestionProps<'parent'>): ReactNode {
+function ParentQuestions(props: QuestionProps<'parent'>): ReactNode {
+  const { anchor, placement, onChange } = props;
   const otherParent = findOnlyKnownParent(anchor)?.person;
-  const siblings = listSiblingsMissingParent(anchor);
-  const { partnerId, siblingIds = [] } = placement;
+  const { partnerId, partnerQualifier = null } = placement;
   return (
     <>
       {findPlaceholderParent(anchor) && (
@@ -81,22 +78,52 @@ function ParentQuestions({
               })
             }
           />
+          {partnerId !== undefined && (
+            <QualifierField
+              kind="partner"
+              value={partnerQualifier}
+              onChange={value =>
+                onChange({ ...placement, partnerQualifier: value })
+              }
+            />
+          )}
         </ListGroup>
       )}
-      {siblings.length > 0 && (
-        <ListGroup title="Also the parent of">
-          <PersonChoices
-            family={family}
-            role="checkbox"
-            nodes={siblings}
-            selectedIds={siblingIds}
-            onPress={id =>
-              onChange({ ...placement, siblingIds: xor(siblingIds, [id]) })
-            }
-          />
-        </ListGroup>
-      )}
+      <ChildrenQuestion {...props} />
     </>
+  );
+}
+
+/** Nobody is ticked at first: the tree cannot tell a full sibling from a half-sibling. */
+function ChildrenQuestion({
+  family,
+  anchor,
+  relative,
+  placement,
+  onChange,
+}: QuestionProps<'parent' | 'partner'>): ReactNode {
+  const children = listPossibleChildren(anchor, placement.kind, relative);
+  const { childIds } = placement;
+  if (children.length === 0) return null;
+  return (
+    <ListGroup title="Also the parent of">
+      <PersonChoices
+        family={family}
+        role="checkbox"
+        nodes={children}
+        selectedIds={childIds ?? []}
+        onPress={id =>
+          onChange({ ...placement, childIds: xor(childIds ?? [], [id]) })
+        }
+      />
+      <ChoiceRow
+        role="checkbox"
+        icon={UserRoundX}
+        title={children.length === 1 ? 'No, not their parent' : 'None of these'}
+        isSelected={childIds?.length === 0}
+        onPress={() => onChange({ ...placement, childIds: [] })}
+      />
+    </ListGroup>
   );
 }
 
@@ -161,8 +188,8 @@ function OtherParentQuestion({
       <ChoiceRow
         icon={CircleHelp}
         title="Someone else, or not known"
-        isSelected={otherParentId === undefined}
-        onPress={() => onChange({ ...placement, otherParentId: undefined })}
+        isSelected={otherParentId === null}
+        onPress={() => onChange({ ...placement, otherParentId: null })}
       />
     </ListGroup>
   );

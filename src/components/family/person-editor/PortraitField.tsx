@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import type { PersonForm } from '@/domain/family/person-form';
-import { usePickPortrait } from '@/hooks/family/use-person-editor';
+import { usePickPortrait } from '@/hooks/family/use-pick-portrait';
 import { useThemeColors } from '@/hooks/use-theme';
 import { PhotoImage } from '../../photos/PhotoImage';
 import { Icon } from '../../ui/Icon';

@@ -1,24 +1,29 @@
-import { upperFirst } from 'es-toolkit';
+import { useNavigation } from '@react-navigation/native';
+import BookUser from 'lucide-react-native/icons/book-user';
+import Merge from 'lucide-react-native/icons/merge';
 import Trash from 'lucide-react-native/icons/trash';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
-import { formatBloodKinship } from '@/domain/family/kinship-terms';
-import { createParentLink, createPartnerLink } from '@/domain/family/placement';
-import type { FamilyNode, RelationLink } from '@/domain/family/graph';
+import type { FamilyNode } from '@/domain/family/graph';
+import { getShortName } from '@/domain/family/person-text';
 import type { Person } from '@/domain/person';
 import type { FamilyDetails } from '@/hooks/family/use-family';
 import {
   useDeletePerson,
-  useUnlinkRelative,
+  useSetIsOwnLife,
   useUnmarkAsSelf,
 } from '@/hooks/family/use-person-actions';
 import { Button } from '../../ui/Button';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
-import { PersonAvatar } from '../PersonAvatar';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { LinkedRelatives } from './LinkedRelatives';
 
 interface SavedPersonActionsProps {
   family: FamilyDetails;
   node: FamilyNode;
+  /** A merge would leave the form's changes behind. */
+  canMerge: boolean;
   onDeleted: () => void;
 }
 
@@ -26,55 +31,34 @@ interface SavedPersonActionsProps {
 export function SavedPersonActions({
   family,
   node,
+  canMerge,
   onDeleted,
 }: SavedPersonActionsProps): ReactNode {
-  const unlinkRelative = useUnlinkRelative(node.person);
-  const deletePerson = useDeletePerson(node.person, onDeleted);
-  const unmarkAsSelf = useUnmarkAsSelf(node.person);
-  const links = listLinks(node);
+  const navigation = useNavigation();
+  const { person } = node;
+  const deletePerson = useDeletePerson(person, onDeleted);
   return (
     <>
-      {links.length > 0 && (
-        <ListGroup
-          title="Linked to"
-          footer="Brothers and sisters are linked through their parents."
-        >
-          {links.map(({ relative, term, link }) => (
-            <ListRow
-              key={`${term} ${relative.id}`}
-              title={relative.name}
-              subtitle={upperFirst(term)}
-              leading={
-                <PersonAvatar
-                  person={relative}
-                  portrait={family.portraits[relative.id]}
-                  size={40}
-                />
-              }
-              trailing={
-                <Button
-                  label="Unlink"
-                  accessibilityLabel={`Unlink ${relative.name}`}
-                  variant="text"
-                  size="compact"
-                  className="-mr-3 px-3"
-                  onPress={() => unlinkRelative({ relative, link })}
-                />
-              }
-            />
-          ))}
+      <LinkedRelatives family={family} node={node} />
+      {person.isSelf && (
+        <SelfActions person={person} isOwnLife={family.subjectName === null} />
+      )}
+      {canMerge && !person.isPlaceholder && family.people.length > 1 && (
+        <ListGroup>
+          <ListRow
+            icon={Merge}
+            title="Merge with someone"
+            subtitle="If they’re in the tree twice"
+            onPress={() =>
+              navigation.navigate('MergePeople', { personId: person.id })
+            }
+          />
         </ListGroup>
       )}
-      {node.person.isSelf && (
-        <Button
-          label="This isn’t me"
-          variant="text"
-          size="compact"
-          onPress={unmarkAsSelf}
-        />
-      )}
       <Button
-        label="Delete this person"
+        label={
+          person.isPlaceholder ? 'Remove from the tree' : 'Delete this person'
+        }
         icon={Trash}
         variant="destructiveText"
         size="compact"
@@ -84,31 +68,31 @@ export function SavedPersonActions({
   );
 }
 
-function listLinks(
-  node: FamilyNode,
-): { relative: Person; term: string; link: RelationLink }[] {
-  const { id } = node.person;
-  return [
-    ...node.parents.map(({ person }) => ({
-      relative: person,
-      term: formatBloodKinship(
-        { upCount: 1, downCount: 0, isHalf: false },
-        person.gender,
-      ),
-      link: createParentLink(person.id, id),
-    })),
-    ...node.partners.map(({ person }) => ({
-      relative: person,
-      term: 'partner',
-      link: createPartnerLink(id, person.id),
-    })),
-    ...node.children.map(({ person }) => ({
-      relative: person,
-      term: formatBloodKinship(
-        { upCount: 0, downCount: 1, isHalf: false },
-        person.gender,
-      ),
-      link: createParentLink(id, person.id),
-    })),
-  ];
+function SelfActions({
+  person,
+  isOwnLife,
+}: {
+  person: Person;
+  isOwnLife: boolean;
+}): ReactNode {
+  const unmarkAsSelf = useUnmarkAsSelf(person, isOwnLife);
+  const setIsOwnLife = useSetIsOwnLife(person.storyId);
+  const name = getShortName(person);
+  return (
+    <ListGroup title="Whose story">
+      <SwitchRow
+        icon={BookUser}
+        title="This is someone else’s story"
+        subtitle={`Says “${name}” in place of “you”`}
+        isOn={!isOwnLife}
+        onChange={isOn => setIsOwnLife(!isOn)}
+      />
+      <ListRow
+        icon={UserRoundX}
+        title={isOwnLife ? 'This isn’t me' : `This isn’t ${name}’s story`}
+        tone="action"
+        onPress={unmarkAsSelf}
+      />
+    </ListGroup>
+  );
 }

@@ -1,7 +1,7 @@
 import { uniqBy, upperFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { listImmediateTerms } from '@/domain/family/kinship';
+import { listImmediateTerms } from '@/domain/family/close-kinship';
 import { getShortName } from '@/domain/family/person-text';
 import type { Person } from '@/domain/person';
 import type { FamilyDetails } from '@/hooks/family/use-family';
@@ -12,6 +12,8 @@ import { SidewaysScrollView } from './SidewaysScrollView';
 interface CloseFamilyProps {
   family: FamilyDetails;
   person: Person;
+  /** Where `onSelect` leads. */
+  destination: 'tree' | 'page';
   onSelect: (personId: string) => void;
 }
 
@@ -19,6 +21,7 @@ interface CloseFamilyProps {
 export function CloseFamily({
   family,
   person: subject,
+  destination,
   onSelect,
 }: CloseFamilyProps): ReactNode {
   const relatives = uniqBy(
@@ -29,7 +32,7 @@ export function CloseFamily({
   return (
     <View className="gap-2.5">
       <Text role="heading" variant="label">
-        {subject.isSelf || subject.isPlaceholder
+        {subject.isSelf || subject.isPlaceholder || destination === 'page'
           ? 'Close family'
           : `${getShortName(subject)}’s close family`}
       </Text>
@@ -38,7 +41,11 @@ export function CloseFamily({
           <Pressable
             key={person.id}
             role="button"
-            aria-label={`Show ${person.name}, ${term}, in the tree`}
+            aria-label={
+              destination === 'tree'
+                ? `Show ${person.name}, ${term}, in the tree`
+                : `About ${person.name}, ${term}`
+            }
             onPress={() => onSelect(person.id)}
             className="flex-row items-center gap-2 rounded-full border border-border bg-card py-1 pl-1.5 pr-4 active:bg-secondary"
           >

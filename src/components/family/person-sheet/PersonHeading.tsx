@@ -1,8 +1,7 @@
-import { compact } from 'es-toolkit';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { formatLifespan } from '@/domain/family/person-text';
+import { describeRelative } from '@/domain/family/people-list';
 import type { Person } from '@/domain/person';
 import { joinDetails } from '@/domain/text';
 import type { FamilyDetails } from '@/hooks/family/use-family';
@@ -28,12 +27,7 @@ export function PersonHeading({
   person,
   onEdit,
 }: PersonHeadingProps): ReactNode {
-  const kinship = family.kinships.get(person.id);
-  const isSelf = person.id === family.graph.self?.person.id;
-  const detailParts = compact([
-    isSelf ? 'You' : kinship && `Your ${kinship}`,
-    formatLifespan(person),
-  ]);
+  const detailParts = describeRelative(family, person);
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
   const details = isNarrow ? detailParts.join('\n') : joinDetails(detailParts);

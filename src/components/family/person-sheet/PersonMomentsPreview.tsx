@@ -1,10 +1,13 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { formatMomentDate } from '@/domain/dates';
+import { formatAge } from '@/domain/family/ages';
 import { getShortName } from '@/domain/family/person-text';
 import type { MomentDetails } from '@/domain/moment';
 import type { Person } from '@/domain/person';
 import { formatCount } from '@/domain/text';
+import type { FamilyDetails } from '@/hooks/family/use-family';
 import { usePersonMoments } from '@/hooks/family/use-person-moments';
 import { MomentThumbnail } from '../../photos/MomentThumbnail';
 import { Button } from '../../ui/Button';
@@ -13,20 +16,22 @@ import { Text } from '../../ui/Text';
 import { SidewaysScrollView } from './SidewaysScrollView';
 
 interface PersonMomentsPreviewProps {
+  family: FamilyDetails;
   person: Person;
-  isSelf: boolean;
   onOpenMoment: (momentId: string) => void;
   onSeeAll: () => void;
 }
 
 export function PersonMomentsPreview({
+  family,
   person,
-  isSelf,
   onOpenMoment,
   onSeeAll,
 }: PersonMomentsPreviewProps): ReactNode {
   const result = usePersonMoments(person);
-  const name = isSelf ? 'you' : getShortName(person);
+  const isSelf = person.id === family.graph.self?.person.id;
+  const ownName = isSelf ? family.subjectName : getShortName(person);
+  const name = ownName ?? 'you';
   if (!result) return <Skeleton className="h-10" />;
   if (result.momentCount === 0) {
     return isSelf ? null : (
@@ -55,6 +60,11 @@ export function PersonMomentsPreview({
           <MomentTile
             key={moment.id}
             moment={moment}
+            ageText={formatAge(
+              person,
+              { ...moment, date: moment.startDate },
+              ownName,
+            )}
             onPress={() => onOpenMoment(moment.id)}
           />
         ))}
@@ -65,9 +75,11 @@ export function PersonMomentsPreview({
 
 function MomentTile({
   moment,
+  ageText,
   onPress,
 }: {
   moment: MomentDetails;
+  ageText: string | null;
   onPress: () => void;
 }): ReactNode {
   const date = formatMomentDate({
@@ -78,7 +90,7 @@ function MomentTile({
   return (
     <Pressable
       role="button"
-      aria-label={`${moment.title}, ${date}`}
+      aria-label={compact([moment.title, date, ageText]).join(', ')}
       onPress={() => onPress()}
       className="w-32 active:opacity-70"
     >
@@ -96,7 +108,7 @@ function MomentTile({
         maxFontSizeMultiplier={1.4}
         className="text-[13px] leading-[18px]"
       >
-        {date}
+        {ageText ?? date}
       </Text>
     </Pressable>
   );

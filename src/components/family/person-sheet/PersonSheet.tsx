@@ -1,9 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import BookUser from 'lucide-react-native/icons/book-user';
 import Info from 'lucide-react-native/icons/info';
 import Network from 'lucide-react-native/icons/network';
 import Unlink from 'lucide-react-native/icons/unlink';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import type { ReactNode } from 'react';
+import { getShortName } from '@/domain/family/person-text';
+import { formatPossessive } from '@/domain/family/subject';
 import type { Person } from '@/domain/person';
 import type { FamilyDetails } from '@/hooks/family/use-family';
 import type { FamilyView } from '@/hooks/family/use-family-view';
@@ -24,7 +27,7 @@ interface PersonSheetProps {
   view: FamilyView;
 }
 
-/** It closes while a moment is open over the tab, and returns with it. */
+/** It closes while a moment or the portrait page is open over the tab, and returns with it. */
 export function PersonSheet({
   family,
   person,
@@ -34,7 +37,10 @@ export function PersonSheet({
   const isScreenFocused = useIsFocused();
   const isShortWindow = useIsShortWindow();
   const markAsSelf = useMarkAsSelf(person);
-  const { self } = family.graph;
+  const {
+    graph: { self },
+    subjectName,
+  } = family;
   const isUnconnected =
     self !== null &&
     self.person.id !== person.id &&
@@ -55,13 +61,22 @@ export function PersonSheet({
       onClose={view.closeSheet}
     >
       <PersonHeading family={family} person={person} onEdit={editPerson} />
+      {!person.isPlaceholder && (
+        <Button
+          label={`More about ${person.isSelf ? (subjectName ?? 'you') : getShortName(person)}`}
+          icon={BookUser}
+          variant="secondary"
+          size="compact"
+          onPress={() => navigation.navigate('Person', { personId: person.id })}
+        />
+      )}
       {isUnconnected && (
         <Callout
           icon={Unlink}
-          message="Not linked to you yet. If they’re family, say how you’re related."
+          message={`Not linked to ${subjectName ?? 'you'} yet. If they’re family, say how they’re related.`}
         >
           <Button
-            label="Link to your tree"
+            label={`Link to ${formatPossessive(subjectName)} tree`}
             variant="text"
             size="compact"
             onPress={() =>
@@ -88,8 +103,8 @@ export function PersonSheet({
         </Callout>
       ) : (
         <PersonMomentsPreview
+          family={family}
           person={person}
-          isSelf={person.id === self?.person.id}
           onOpenMoment={momentId =>
             navigation.navigate('MomentDetail', { momentId })
           }
@@ -106,15 +121,24 @@ export function PersonSheet({
       <CloseFamily
         family={family}
         person={person}
+        destination="tree"
         onSelect={view.focusPerson}
       />
       {!self && !person.isPlaceholder && (
-        <Button
-          label="This is me"
-          icon={UserRoundCheck}
-          variant="secondary"
-          onPress={markAsSelf}
-        />
+        <>
+          <Button
+            label="This is me"
+            icon={UserRoundCheck}
+            variant="secondary"
+            onPress={() => markAsSelf(true)}
+          />
+          <Button
+            label={`This is ${getShortName(person)}’s story`}
+            variant="text"
+            size="compact"
+            onPress={() => markAsSelf(false)}
+          />
+        </>
       )}
       {view.isList && (
         <Button

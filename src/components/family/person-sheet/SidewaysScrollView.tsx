@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 // Unlike React Native's own, this ScrollView scrolls sideways inside a sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler';
 
-/** A row in a Sheet that runs out to the sheet's edges. */
+/** A row in a Sheet or a ScreenBody that runs out to its edges. */
 export function SidewaysScrollView({
   children,
 }: {

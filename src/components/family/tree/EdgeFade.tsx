@@ -17,10 +17,9 @@ const FADES = {
     className: 'absolute inset-x-0 top-0 h-8',
     direction: { x1: 0, y1: 0, x2: 0, y2: 1 },
   },
-  // Opaque from the middle of the tab bar down, so that no name shows below it.
   bottom: {
-    className: 'absolute inset-x-0 bottom-0 h-32',
-    direction: { x1: 0, y1: 0.55, x2: 0, y2: 0 },
+    className: 'absolute inset-x-0 bottom-0 h-8',
+    direction: { x1: 0, y1: 1, x2: 0, y2: 0 },
   },
 };
 

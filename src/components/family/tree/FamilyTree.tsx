@@ -4,7 +4,12 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getVisibleBox, type Size } from '@/domain/family/tree-camera';
-import { listNodesInBox, toLayoutBox } from '@/domain/family/tree-scene';
+import {
+  hasDistantRelatives,
+  listNodesInBox,
+  toLayoutBox,
+  type TreeScope,
+} from '@/domain/family/tree-scene';
 import type { Person } from '@/domain/person';
 import type { FamilyDetails } from '@/hooks/family/use-family';
 import {
@@ -13,26 +18,31 @@ import {
   useCameraStyle,
   useOverflowEdges,
 } from '@/hooks/family/use-tree-camera';
-import { useSceneCamera, useTreeScene } from '@/hooks/family/use-tree-scene';
+import {
+  useOpeningScope,
+  useSceneCamera,
+  useTreeScene,
+} from '@/hooks/family/use-tree-scene';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
 import { EdgeArrows } from './EdgeArrows';
 import { EdgeFade } from './EdgeFade';
-import { FocusDetailsButton } from './FocusDetailsButton';
 import { TreeConnectors } from './TreeConnectors';
-import { TreeControls } from './TreeControls';
 import { TreeNodeView } from './TreeNodeView';
+import { TOOLBAR_HEIGHT, TreeToolbar } from './TreeToolbar';
 
 interface FamilyTreeProps {
   family: FamilyDetails;
   focus: Person;
+  chosenScope: TreeScope | null;
+  onChangeScope: (scope: TreeScope) => void;
   onFocusPerson: (personId: string) => void;
   onOpenPerson: (personId: string) => void;
 }
 
-/** Fills the rest of the screen. The tree runs on under the tab bar, but is framed above it. */
+/** Fills the rest of the screen. */
 export function FamilyTree(props: FamilyTreeProps): ReactNode {
   const [size, setSize] = useState<Size>();
-  const clearance = useBottomClearance();
+  const clearance = useBottomClearance() + TOOLBAR_HEIGHT;
   const insets = useSafeAreaInsets();
   // On a tablet, the tree is wider than the Screen's column of text.
   const width = useWindowDimensions().width - insets.left - insets.right;
@@ -59,12 +69,19 @@ export function FamilyTree(props: FamilyTreeProps): ReactNode {
 function TreeCanvas({
   family,
   focus,
+  chosenScope,
+  onChangeScope,
   onFocusPerson,
   onOpenPerson,
   viewport,
 }: FamilyTreeProps & { viewport: Size }): ReactNode {
   const focusId = focus.id;
-  const scene = useTreeScene(family.graph, focusId);
+  const openingScope = useOpeningScope(family.graph, focusId, viewport);
+  const scene = useTreeScene(
+    family.graph,
+    focusId,
+    chosenScope ?? openingScope,
+  );
   const camera = useSceneCamera(scene, viewport);
   const cameraStyle = useCameraStyle(camera.values, viewport);
   const { gesture, isPanning } = useCameraGesture(
@@ -93,48 +110,49 @@ function TreeCanvas({
 
   return (
     <>
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} className="flex-1">
-          <Animated.View style={[viewport, cameraStyle]}>
-            <TreeConnectors
-              key={scene.focusId}
-              scene={scene}
-              box={mountedBox}
-              resolution={camera.mountedCamera.scale}
-            />
-            {listNodesInBox(scene.layout, mountedBox).map(node => (
-              <TreeNodeView
-                key={node.person.id}
-                node={node}
-                left={scene.bounds.left + node.x}
-                top={scene.bounds.top + node.y}
-                portrait={family.portraits[node.person.id]}
-                kinship={family.kinships.get(node.person.id)}
-                isSelf={node.person.id === selfId}
-                isFocus={node.person.id === scene.focusId}
-                onPress={handlePress}
+      <View className="overflow-hidden" style={viewport}>
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} className="flex-1">
+            <Animated.View style={[viewport, cameraStyle]}>
+              <TreeConnectors
+                key={`${scene.scope} ${scene.focusId}`}
+                scene={scene}
+                box={mountedBox}
+                resolution={camera.mountedCamera.scale}
               />
-            ))}
-          </Animated.View>
-        </View>
-      </GestureDetector>
-      {edges.map(edge => (
-        <EdgeFade key={edge} edge={edge} />
-      ))}
-      <View pointerEvents="box-none" className="absolute" style={viewport}>
+              {listNodesInBox(scene.layout, mountedBox).map(node => (
+                <TreeNodeView
+                  key={node.person.id}
+                  node={node}
+                  left={scene.bounds.left + node.x}
+                  top={scene.bounds.top + node.y}
+                  portrait={family.portraits[node.person.id]}
+                  kinship={family.kinships.get(node.person.id)}
+                  isUser={
+                    node.person.id === selfId && family.subjectName === null
+                  }
+                  isFocus={node.person.id === scene.focusId}
+                  onPress={handlePress}
+                />
+              ))}
+            </Animated.View>
+          </View>
+        </GestureDetector>
+        {edges.map(edge => (
+          <EdgeFade key={edge} edge={edge} />
+        ))}
         <EdgeArrows edges={edges} onPress={camera.stepToward} />
-        <FocusDetailsButton
-          person={focus}
-          portrait={family.portraits[focusId]}
-          onPress={() => onOpenPerson(focusId)}
-        />
-        <TreeControls
-          camera={camera}
-          hasOverflow={edges.length > 0}
-          homeLabel={selfId === undefined ? 'Centre the tree' : 'Back to you'}
-          onHome={showSelf}
-        />
       </View>
+      <TreeToolbar
+        family={family}
+        focus={focus}
+        camera={camera}
+        hasOverflow={edges.length > 0}
+        scope={hasDistantRelatives(scene) ? scene.scope : null}
+        onChangeScope={onChangeScope}
+        onOpenFocus={() => onOpenPerson(focusId)}
+        onHome={showSelf}
+      />
     </>
   );
 }

@@ -1,8 +1,8 @@
 import { partition } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
-import { getConnectorPath } from '@/domain/family/connector-path';
+import Svg, { G, Path } from 'react-native-svg';
+import { getConnectorPaths } from '@/domain/family/connector-path';
 import { intersectBoxes, type Box } from '@/domain/family/tree-camera';
 import type { TreeConnector } from '@/domain/family/tree-layout';
 import {
@@ -14,6 +14,7 @@ import { TREE_TIMING } from '@/hooks/family/use-tree-camera';
 import { useThemeColors } from '@/hooks/use-theme';
 
 const CORNER_RADIUS = 12;
+const DASH_PATTERN = [3, 6];
 
 interface TreeConnectorsProps {
   scene: TreeScene;
@@ -88,17 +89,16 @@ function ConnectorPath({
   connectors: TreeConnector[];
   color: string;
 }): ReactNode {
-  if (connectors.length === 0) return null;
-  const path = connectors
-    .map(connector => getConnectorPath(connector, CORNER_RADIUS))
-    .join('');
+  const { solidPath, dashedPath } = getConnectorPaths(
+    connectors,
+    CORNER_RADIUS,
+  );
   return (
-    <Path
-      d={path}
-      fill="none"
-      stroke={color}
-      strokeWidth={2}
-      strokeLinecap="round"
-    />
+    <G fill="none" stroke={color} strokeWidth={2} strokeLinecap="round">
+      {solidPath !== '' && <Path d={solidPath} />}
+      {dashedPath !== '' && (
+        <Path d={dashedPath} strokeDasharray={DASH_PATTERN} />
+      )}
+    </G>
   );
 }

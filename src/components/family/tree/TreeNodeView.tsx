@@ -28,13 +28,13 @@ interface TreeNodeViewProps {
   top: number;
   portrait: DevicePhoto | undefined;
   kinship: string | undefined;
-  isSelf: boolean;
+  isUser: boolean;
   isFocus: boolean;
   onPress: (personId: string, isLongPress: boolean) => void;
 }
 
 export function TreeNodeView(props: TreeNodeViewProps): ReactNode {
-  const { node, left, top, kinship, isSelf, isFocus, onPress } = props;
+  const { node, left, top, kinship, isUser, isFocus, onPress } = props;
   const { person, hiddenRelativeCount } = node;
   const opacity = useFadeIn(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -45,10 +45,10 @@ export function TreeNodeView(props: TreeNodeViewProps): ReactNode {
   }));
   const [name = '', caption] = person.isPlaceholder
     ? person.name.split(' ')
-    : [getShortName(person), isSelf ? 'You' : formatCaption(person, kinship)];
+    : [getShortName(person), isUser ? 'You' : formatCaption(person, kinship)];
   const spokenParts = [
     person.name,
-    isSelf ? 'you' : kinship,
+    isUser ? 'you' : kinship,
     hiddenRelativeCount > 0 &&
       formatCount(hiddenRelativeCount, 'more relative'),
   ];
@@ -86,7 +86,7 @@ export function TreeNodeView(props: TreeNodeViewProps): ReactNode {
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1}
-          className="text-[12px] leading-[16px]"
+          className="-mx-1 text-[12px] leading-[16px]"
         >
           {caption}
         </Text>
@@ -99,7 +99,7 @@ export function TreeNodeView(props: TreeNodeViewProps): ReactNode {
 /** The lifespan or, without one, a kinship that is short enough for the node. */
 function formatCaption(person: Person, kinship = ''): string {
   return (
-    formatLifespan(person) ??
+    formatLifespan(person, 'c.') ??
     (kinship.length <= MAX_CAPTION_LENGTH ? upperFirst(kinship) : '')
   );
 }
@@ -139,7 +139,7 @@ function CountBadge({ count }: { count: number }): ReactNode {
     <View className="absolute right-1 top-[42px] min-w-[26px] rounded-full border-2 border-background bg-accent px-1">
       <Text
         maxFontSizeMultiplier={1}
-        className="text-center font-sans-semibold text-[11px] leading-[18px] text-accent-foreground"
+        className="text-center font-sans-semibold text-[12px] leading-[18px] text-accent-foreground"
       >
         +{count}
       </Text>

@@ -1,13 +1,16 @@
+import { getQualifier, type RelationQualifier } from '../graph';
 import type { Geometry, Point } from './geometry';
 import { getHubAndSpoke, getStemX, isSideBySide } from './unions';
 import type { Union, Vertex } from './vertices';
 
-/** The lines of one couple or single parent. `getConnectorPath` draws them. */
+/** The lines of one couple or single parent. `getConnectorPaths` draws them. */
 export interface TreeConnector {
   parentIds: string[];
   childIds: string[];
   /** Right-angled polylines: the couple's, if there is one, then one for each child. */
   lines: Point[][];
+  /** One for each of `lines`. A child's is `adoptive` when either parent adopted them. */
+  qualifiers: RelationQualifier[];
 }
 
 export function routeConnector(
@@ -23,13 +26,22 @@ export function routeConnector(
   const lines = children.map(child =>
     routeDescent(stem, union, child, geometry),
   );
-  if (second) lines.unshift(routeCouple(first, second, stem, geometry));
+  const qualifiers = children.map(
+    ({ node }) =>
+      getQualifier(first.node, node) ??
+      (second && getQualifier(second.node, node)),
+  );
+  if (second) {
+    lines.unshift(routeCouple(first, second, stem, geometry));
+    qualifiers.unshift(getQualifier(first.node, second.node));
+  }
   return {
     parentIds: second
       ? [getPersonId(first), getPersonId(second)]
       : [getPersonId(first)],
     childIds: children.map(getPersonId),
     lines,
+    qualifiers,
   };
 }
 

@@ -22,6 +22,7 @@ export const person = v1.person.extend({
 });
 
 export const relation = v1.relation.extend({
+  kind: z.enum(['parent', 'partner', 'standIn']),
   qualifier: z.enum(['adoptive', 'married', 'former']).nullable(),
 });
 

@@ -1,13 +1,18 @@
-import { groupBy, keyBy, sortBy } from 'es-toolkit';
+import { compact, groupBy, keyBy, sortBy } from 'es-toolkit';
 import { buildManifestGraph, type Manifest } from '@/domain/backup/manifest';
+import { describeLinks } from '@/domain/family/close-kinship';
 import { computeGenerations } from '@/domain/family/generations';
 import {
   compareByBirth,
   listFamilyNodes,
   type FamilyNode,
 } from '@/domain/family/graph';
-import { formatLifespan, getInitial } from '@/domain/family/person-text';
-import { joinDetails, joinWithAnd } from '@/domain/text';
+import {
+  formatLifeEvents,
+  formatOtherNames,
+  getInitial,
+} from '@/domain/family/person-text';
+import { joinDetails } from '@/domain/text';
 import { getPhotoFileName } from '@/domain/photo';
 import { html, type Markup } from './markup';
 
@@ -46,7 +51,12 @@ export function renderFamily(
 }
 
 function renderPerson(node: FamilyNode, portraitFileName?: string): Markup {
-  const { person, parents, partners } = node;
+  const { person } = node;
+  const details = [
+    joinDetails([formatOtherNames(person), person.listLabel]),
+    formatLifeEvents(person),
+    ...describeLinks(node),
+  ];
   return html`<li>
     ${
       portraitFileName
@@ -55,16 +65,10 @@ function renderPerson(node: FamilyNode, portraitFileName?: string): Markup {
     }
     <div>
       <h3 dir="auto">${person.name}</h3>
-      <p>${joinDetails([formatLifespan(person), person.listLabel])}</p>
-      ${renderRelatives('Child of', parents)}
-      ${renderRelatives('Partner of', partners)}
+      ${compact(details).map(text => html`<p>${text}</p>`)}
+      ${person.note ? html`<p class="note" dir="auto">${person.note}</p>` : null}
     </div>
   </li>`;
-}
-
-function renderRelatives(label: string, nodes: FamilyNode[]): Markup | null {
-  const names = nodes.filter(isKnown).map(({ person }) => person.name);
-  return names.length > 0 ? html`<p>${label} ${joinWithAnd(names)}</p>` : null;
 }
 
 function isKnown({ person }: FamilyNode): boolean {

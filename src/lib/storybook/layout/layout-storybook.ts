@@ -20,6 +20,11 @@ import {
   type MeasureText,
   type Page,
 } from './page';
+import {
+  layoutPeoplePages,
+  listDescribedPeople,
+  PEOPLE_HEADING,
+} from './people-pages';
 import { layoutLine, truncateText } from './text';
 
 const MARGINS = { side: 62, top: 62, bottom: 74 };
@@ -42,7 +47,8 @@ export function* layoutStorybook(
     firstPageNumber + chapterPages.length,
     context,
   );
-  const bodyPages = [...chapterPages, ...treePages];
+  const peoplePages = yield* layoutPeoplePages(content.family, context);
+  const bodyPages = [...chapterPages, ...treePages, ...peoplePages];
   const contentsPages = yield* layoutContents(
     contentsGroups,
     indexHeadings(bodyPages, firstPageNumber),
@@ -83,6 +89,7 @@ function listHeadings({ chapters, family }: BookContent): Heading[] {
       ...chapter.moments.map(toMomentHeading),
     ]),
     ...(family.nodes.length > 0 ? [TREE_HEADING] : []),
+    ...(listDescribedPeople(family).length > 0 ? [PEOPLE_HEADING] : []),
   ];
 }
 

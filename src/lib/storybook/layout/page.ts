@@ -44,6 +44,8 @@ export type PageElement =
       y: number;
       scale: number;
       path: string;
+      /** The length of each dash and gap. Without it, the line is solid. */
+      dashLength?: number;
     })
   | (Rect & { kind: 'gradient'; centerColor: string; edgeColor: string })
   | (Rect & { kind: 'link'; pageNumber: number });

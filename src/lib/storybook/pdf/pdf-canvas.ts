@@ -119,10 +119,9 @@ export class PdfCanvas {
         this.paintPath(element);
         return;
       case 'path':
-        document
-          .save()
-          .transform(element.scale, 0, 0, element.scale, x, y)
-          .path(element.path);
+        document.save().transform(element.scale, 0, 0, element.scale, x, y);
+        if (element.dashLength) document.dash(element.dashLength);
+        document.path(element.path);
         this.paintPath(element);
         document.restore();
         return;

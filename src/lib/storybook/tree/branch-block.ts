@@ -1,4 +1,4 @@
-import { getConnectorPath } from '@/domain/family/connector-path';
+import { getConnectorPaths } from '@/domain/family/connector-path';
 import { PRINT_COLORS, TEXT_STYLES } from '@/theme/storybook-theme';
 import {
   stackBlocks,
@@ -15,6 +15,7 @@ import type { Branch } from './split-branches';
 export const CAPTION_HEIGHT = 24;
 const MIN_CAPTION_WIDTH = 190;
 const CORNER_RADIUS = 4;
+const DASH_LENGTH = 1.6;
 
 /** A branch with the room that it and its caption take. */
 export type SizedBranch = Branch & Size & { caption: string | null };
@@ -37,15 +38,24 @@ export function layoutBranch(
   { palette, measureText }: LayoutContext,
 ): Block {
   const left = (width - layout.width) / 2;
-  const connectors = layout.connectors.map((connector): PageElement => ({
-    kind: 'path',
-    path: getConnectorPath(connector, CORNER_RADIUS),
-    x: left,
-    y: 0,
-    scale: 1,
-    stroke: PRINT_COLORS.connector,
-    strokeWidth: 0.6,
-  }));
+  const { solidPath, dashedPath } = getConnectorPaths(
+    layout.connectors,
+    CORNER_RADIUS,
+  );
+  const connectors = [
+    { path: solidPath },
+    { path: dashedPath, dashLength: DASH_LENGTH },
+  ]
+    .filter(({ path }) => path !== '')
+    .map((line): PageElement => ({
+      kind: 'path',
+      ...line,
+      x: left,
+      y: 0,
+      scale: 1,
+      stroke: PRINT_COLORS.connector,
+      strokeWidth: 0.6,
+    }));
   const nodes = layout.nodes.flatMap(({ person, x, y }) =>
     transformElements(personNodes.layoutNode(person, getReference(person.id)), {
       x: left + x,

@@ -1,8 +1,9 @@
 import { chunk, groupBy, uniq } from 'es-toolkit';
-import type {
-  FamilyGraph,
-  FamilyNode,
-  RelationLink,
+import {
+  getQualifier,
+  type FamilyGraph,
+  type FamilyNode,
+  type RelationLink,
 } from '@/domain/family/graph';
 import { createParentLink, createPartnerLink } from '@/domain/family/placement';
 
@@ -22,11 +23,21 @@ export function listMembers({ parents, children }: Household): FamilyNode[] {
 export function listLinks({ parents, children }: Household): RelationLink[] {
   return parents.flatMap(parent => [
     ...children.map(child =>
-      createParentLink(parent.person.id, child.person.id),
+      createParentLink(
+        parent.person.id,
+        child.person.id,
+        getQualifier(parent, child),
+      ),
     ),
     ...parents
       .filter(other => parent.partners.includes(other))
-      .map(other => createPartnerLink(parent.person.id, other.person.id)),
+      .map(other =>
+        createPartnerLink(
+          parent.person.id,
+          other.person.id,
+          getQualifier(parent, other),
+        ),
+      ),
   ]);
 }
 

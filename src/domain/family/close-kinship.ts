@@ -1,0 +1,117 @@
+import { groupBy, upperFirst } from 'es-toolkit';
+import { joinWithAnd } from '../text';
+import { isPartialDateBefore } from './life-dates';
+import {
+  getQualifier,
+  haveSameParents,
+  listSiblings,
+  type FamilyNode,
+} from './graph';
+import { formatPartnerTerm, formatTerm } from './kinship-terms';
+
+export type NodeTerm = [node: FamilyNode, term: string];
+
+/** Lists the parents, partners, siblings and children of `node`, with what each is to it. */
+export function listImmediateTerms(node: FamilyNode | undefined): NodeTerm[] {
+  if (!node) return [];
+  return [
+    ...listParentTerms(node),
+    ...listPartnerTerms(node),
+    ...listTerms(listSiblings(node), 'sibling', sibling =>
+      haveSameParents(node, sibling) ? '' : 'half-',
+    ),
+    ...listChildTerms(node),
+  ];
+}
+
+export function listParentTerms(node: FamilyNode): NodeTerm[] {
+  return listTerms(node.parents, 'parent', parent =>
+    getQualifier(parent, node) === 'adoptive' ? 'adoptive ' : '',
+  );
+}
+
+export function listChildTerms(node: FamilyNode): NodeTerm[] {
+  return listTerms(node.children, 'child', child =>
+    getQualifier(node, child) === 'adoptive' ? 'adopted ' : '',
+  );
+}
+
+export function listPartnerTerms(node: FamilyNode): NodeTerm[] {
+  return node.partners.map(partner => [
+    partner,
+    formatPartnerTerm(getQualifier(node, partner), partner.person.gender),
+  ]);
+}
+
+/** Lists step-relatives and in-laws. Blood relatives can be among them, and take priority. */
+export function listMarriageTerms(node: FamilyNode): NodeTerm[] {
+  const spouses = listSpouses(node);
+  const stepParents = listStepParents(node);
+  const stepChildren = spouses
+    .flatMap(spouse => spouse.children)
+    .filter(child => listStepParents(child).includes(node));
+  return [
+    ...listTerms(stepParents, 'stepParent'),
+    ...listTerms(stepChildren, 'child', () => 'step'),
+    ...listTerms(
+      stepParents.flatMap(({ children }) => children),
+      'sibling',
+      () => 'step',
+    ),
+    ...listTerms(
+      spouses.flatMap(({ parents }) => parents),
+      'parentInLaw',
+    ),
+    ...listTerms(spouses.flatMap(listSiblings), 'siblingInLaw'),
+    ...listTerms(listSiblings(node).flatMap(listSpouses), 'siblingInLaw'),
+    ...listTerms(node.children.flatMap(listSpouses), 'childInLaw'),
+  ];
+}
+
+/** Lists sentences such as "Adopted son of James and Priya" and "Former wife of Frank". */
+export function describeLinks(node: FamilyNode): string[] {
+  const { gender } = node.person;
+  const isKnown = ({ person }: FamilyNode): boolean => !person.isPlaceholder;
+  const groups = [
+    groupBy(node.parents.filter(isKnown), parent =>
+      formatTerm('child', gender, getQualifier(node, parent) ? 'adopted ' : ''),
+    ),
+    groupBy(node.partners.filter(isKnown), partner =>
+      formatPartnerTerm(getQualifier(node, partner), gender),
+    ),
+  ];
+  return groups
+    .flatMap(group => Object.entries(group))
+    .map(
+      ([term, nodes]) =>
+        `${upperFirst(term)} of ${joinWithAnd(nodes.map(({ person }) => person.name))}`,
+    );
+}
+
+function listSpouses(node: FamilyNode): FamilyNode[] {
+  return node.partners.filter(
+    partner => getQualifier(node, partner) === 'married',
+  );
+}
+
+/** A parent's spouse who died before `node` was born is no step-parent. */
+function listStepParents(node: FamilyNode): FamilyNode[] {
+  return node.parents
+    .flatMap(listSpouses)
+    .filter(
+      spouse =>
+        !node.parents.includes(spouse) &&
+        !isPartialDateBefore(spouse.person.death, node.person.birth),
+    );
+}
+
+function listTerms(
+  nodes: FamilyNode[],
+  term: Parameters<typeof formatTerm>[0],
+  getPrefix?: (node: FamilyNode) => string,
+): NodeTerm[] {
+  return nodes.map(node => [
+    node,
+    formatTerm(term, node.person.gender, getPrefix?.(node)),
+  ]);
+}
