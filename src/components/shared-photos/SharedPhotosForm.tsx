@@ -8,7 +8,6 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { momentSchema } from '@/domain/moment';
 import { getShareTitle } from '@/domain/share-queue';
-import { useIsPremium } from '@/hooks/premium/use-is-premium';
 import { useSaveShare } from '@/hooks/shared-photos/use-received-photos';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
 import { useConfirmLeave } from '@/hooks/use-confirm-leave';
@@ -35,9 +34,7 @@ export function SharedPhotosForm({
 }): ReactNode {
   const navigation = useNavigation();
   const story = useActiveStory();
-  const isPremium = useIsPremium();
   const { moments } = received;
-  const hasSeveralMoments = moments.length > 1;
   const notes = describeShareNotes(received);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(shareFormSchema),
@@ -68,18 +65,12 @@ export function SharedPhotosForm({
           name="title"
           label="Title"
           placeholder={
-            hasSeveralMoments ? 'Each moment’s date' : 'The photo’s date'
+            moments.length > 1 ? 'Each photo’s date' : 'The photo’s date'
           }
           selectTextOnFocus
           returnKeyType="done"
         />
-        <ListGroup
-          footer={
-            hasSeveralMoments && !isPremium
-              ? 'A free story keeps one photo for each moment.'
-              : undefined
-          }
-        >
+        <ListGroup>
           <CategoryPickerRow
             categoryId={category.field.value}
             onChange={category.field.onChange}

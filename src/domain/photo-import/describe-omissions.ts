@@ -33,14 +33,14 @@ export function describeOmissions(
     .join('\n');
 }
 
-/** Returns a sentence for each count above zero. */
-export function describeDuplicates({
-  storedCount,
-  repeatedCount,
-}: DuplicateCounts): string[] {
+/** Returns a sentence for each count above zero. `noun` names a stored photo. */
+export function describeDuplicates(
+  { storedCount, repeatedCount }: DuplicateCounts,
+  noun = 'photo',
+): string[] {
   return [
     storedCount > 0 &&
-      `${formatCount(storedCount, 'photo is', 'photos are')} already in your story.`,
+      `${formatCount(storedCount, `${noun} is`, `${noun}s are`)} already in your story.`,
     repeatedCount > 0 &&
       `${formatCount(repeatedCount, 'extra copy of a photo is', 'extra copies of photos are')} left out.`,
   ].filter(sentence => sentence !== false);
