@@ -12,7 +12,7 @@ export function RepairScreen(): ReactNode {
       <ScreenBody>
         <EmptyState
           title="Putting things in order"
-          message="This takes a moment. Nothing is being deleted."
+          message="This takes a moment. Please keep Heartwood open while it works."
         >
           <ActivityIndicator
             aria-label="Working"

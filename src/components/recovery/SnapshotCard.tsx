@@ -53,6 +53,9 @@ function describeContents(snapshot: SnapshotSummary): string {
       formatCount(momentCount, 'moment'),
       personCount > 0 && formatCount(personCount, 'person', 'people'),
       photoCount > 0 && formatCount(photoCount, 'photo'),
-    ].filter(part => part !== false),
+    ]
+      .filter(part => part !== false)
+      // Keeps each number on the line of its noun.
+      .map(part => part.replace(' ', '\u00A0')),
   );
 }

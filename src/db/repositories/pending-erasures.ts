@@ -1,7 +1,7 @@
-import { inArray, lte, max, notInArray, sql } from 'drizzle-orm';
+import { lte, max, notInArray, sql } from 'drizzle-orm';
 import type { Connection, Transaction } from '../database';
-import { drafts, pendingErasures } from '../schema/device';
-import { moments, tombstones } from '../schema/records';
+import { pendingErasures } from '../schema/device';
+import { moments } from '../schema/records';
 import { embeddings } from '../schema/search';
 
 /** Returns null when every purge has been erased. */
@@ -23,13 +23,11 @@ export async function removePendingErasures(
     .where(lte(pendingErasures.id, lastErasureId));
 }
 
-/** Deletes what the device's own tables still hold of purged records. Index the keyword queue first. */
+/** Deletes what the search indexes still hold of purged records. Index the keyword queue first. */
 export async function deletePurgedRemnants(
   transaction: Transaction,
 ): Promise<void> {
-  const purgedIds = transaction.select({ id: tombstones.id }).from(tombstones);
   const momentIds = transaction.select({ id: moments.id }).from(moments);
-  await transaction.delete(drafts).where(inArray(drafts.momentId, purgedIds));
   await transaction
     .delete(embeddings)
     .where(notInArray(embeddings.momentId, momentIds));

@@ -101,5 +101,6 @@ function confirmLeavingSnapshot(): Promise<boolean> {
       'It may hold things that are nowhere else. Once another story is open, it won’t be offered again.',
     confirmLabel: 'Go on without it',
     cancelLabel: 'Go back',
+    isDestructive: true,
   });
 }

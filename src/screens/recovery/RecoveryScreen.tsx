@@ -18,7 +18,7 @@ export function RecoveryScreen(): ReactNode {
           <StepIntro
             icon={LifeBuoy}
             title={'Let’s bring your story\u00A0back'}
-            message="The file that holds it couldn’t be read. It’s nothing you did, and no photo has been deleted."
+            message="Its file couldn’t be read. It’s nothing you did, and no photo has been deleted."
           />
         </View>
         {sources?.snapshot && (

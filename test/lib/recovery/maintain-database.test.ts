@@ -1,10 +1,10 @@
-import { createEmptyMomentForm } from '@/domain/moment-form';
 import { purgeNow } from '@/lib/deletion/purge';
 import { saveDraft } from '@/lib/moments/drafts';
 import { deleteMoment } from '@/lib/moments/edit-moment';
 import { SNAPSHOT_DIRECTORY } from '@/lib/recovery/database-files';
 import {
   erasePurgedContent,
+  startDatabaseMaintenance,
   takeDailySnapshot,
 } from '@/lib/recovery/maintain-database';
 import { replaceDamagedDatabase } from '@/lib/recovery/replace-database';
@@ -12,7 +12,9 @@ import { listSnapshots } from '@/lib/recovery/snapshots';
 import { updateKeywordIndex } from '@/lib/search/keyword-search';
 import { InMemoryCloudStore } from '../../../dev/cloud/in-memory-cloud-store';
 import { syncOnce } from '../../../dev/cloud/sync-once';
+import { addCleanup } from '../../support/cleanups';
 import { createTestServices } from '../../support/create-test-services';
+import { startEdit } from '../../support/editing';
 import {
   addMoment,
   createTestStory,
@@ -127,11 +129,11 @@ describe('erasePurgedContent', () => {
 
   it('leaves the text in no draft', async () => {
     const story = await createStoryWithSecret();
+    await saveDraft(
+      story,
+      await startEdit(story, story.momentId, { title: MARKER }),
+    );
     await deleteForGood(story);
-    await saveDraft(story, {
-      ...createEmptyMomentForm(story.momentId, story.storyId),
-      text: MARKER,
-    });
 
     await erasePurgedContent(story);
 
@@ -176,4 +178,19 @@ describe('erasePurgedContent', () => {
       ...listPhotoFileNames(story),
     ]).toEqual([]);
   });
+});
+
+it('startDatabaseMaintenance erases a purge by itself', async () => {
+  const story = await createStoryWithSecret();
+  addCleanup(startDatabaseMaintenance(story));
+  const erasure = new Promise<void>(resolve =>
+    story.database.subscribe(tableNames => {
+      if (tableNames.has('pending_erasures')) resolve();
+    }),
+  );
+
+  await deleteForGood(story);
+  await erasure;
+
+  expect(findFilesWithText(story, MARKER_SUFFIX)).toEqual([]);
 });

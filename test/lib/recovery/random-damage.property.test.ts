@@ -3,7 +3,6 @@ import { rmSync, statSync, truncateSync } from 'node:fs';
 import { range } from 'es-toolkit';
 import { DamagedDatabaseError } from '@/db/errors';
 import { readSetting } from '@/db/repositories/settings';
-import { createEmptyMomentForm } from '@/domain/moment-form';
 import { saveDraft } from '@/lib/moments/drafts';
 import { takeDailySnapshot } from '@/lib/recovery/maintain-database';
 import { RECOVERY_STEP } from '@/lib/recovery/recovery-step';
@@ -11,6 +10,7 @@ import { replaceDamagedDatabase } from '@/lib/recovery/replace-database';
 import { runMaintenance } from '@/lib/run-maintenance';
 import { updateKeywordIndex } from '@/lib/search/keyword-search';
 import { Random } from '../../simulation/random';
+import { startEdit } from '../../support/editing';
 import {
   addMoment,
   createTestStory,
@@ -58,11 +58,11 @@ async function addRandomMoments(story, random: Random, momentCount: number) {
 async function createUsedPhone(random: Random) {
   const story = await createTestStory({ isPremium: true });
   await addRandomMoments(story, random, 8 + random.getInteger(16));
-  await saveDraft(story, {
-    ...createEmptyMomentForm(randomUUID(), story.storyId),
+  const draft = {
     text: '物語'.repeat(1000),
     photos: [await importTestPhoto(story)],
-  });
+  };
+  await saveDraft(story, await startEdit(story, randomUUID(), draft));
   // The snapshot lists this photo as an import that has only begun.
   const latePhoto = await importTestPhoto(story);
   await updateKeywordIndex(story);
