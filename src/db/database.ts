@@ -3,7 +3,8 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { Clock } from '@/services/device';
 import type { SqlDriver, SqlValue } from '@/services/sql-driver';
 import { connectDriver, type MigratedDriver } from './connect';
-import { DamagedDatabaseError, translateSqlError } from './errors';
+import { assertIntegrity } from './database-file';
+import { DamagedDatabaseError, isJsonError, translateSqlError } from './errors';
 import { runInTransaction } from './transaction';
 
 /** What a repository function reads through. */
@@ -65,7 +66,13 @@ function createDatabase(
 
   async function runExclusive<T>(callback: () => Promise<T>): Promise<T> {
     try {
-      return await mutex.runExclusive(callback);
+      return await mutex.runExclusive(() =>
+        callback().catch(async (error: unknown) => {
+          // SQLite returns a zeroed overflow page as a value, which then fails to parse.
+          if (isJsonError(error)) await assertIntegrity(connection);
+          throw error;
+        }),
+      );
     } catch (sqlError) {
       const error = translateSqlError(sqlError);
       if (error instanceof DamagedDatabaseError) onDamage?.();
@@ -74,7 +81,7 @@ function createDatabase(
   }
 
   return {
-    read: callback => runExclusive(() => callback(connection)),
+    read: callback => runExclusive(async () => callback(connection)),
     write: callback =>
       runExclusive(async () => {
         await commitMigrations();

@@ -25,7 +25,7 @@ export class DatabaseFullError extends UserFacingError {
 
 /** Returns the error that callers of the database see in place of a driver's or Drizzle's. */
 export function translateSqlError(error: unknown): unknown {
-  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  const cause = getDriverError(error);
   if (getErrorCode(cause) === 'ENOSPC') return new DatabaseFullError();
   if (getErrorCode(cause) === CORRUPT_DATABASE_CODE) {
     return new DamagedDatabaseError(String(cause));
@@ -34,4 +34,16 @@ export function translateSqlError(error: unknown): unknown {
   return error instanceof DrizzleQueryError
     ? new Error(`query ${error.query} failed: ${String(cause)}`)
     : error;
+}
+
+/** Whether JSON.parse or one of SQLite's JSON functions refused a value. */
+export function isJsonError(error: unknown): boolean {
+  return (
+    error instanceof SyntaxError ||
+    String(getDriverError(error)).includes('malformed JSON')
+  );
+}
+
+function getDriverError(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
 }

@@ -1,4 +1,6 @@
 import { inspect } from 'node:util';
+import { sql } from 'drizzle-orm';
+import { DamagedDatabaseError } from '@/db/errors';
 import { createStory } from '@/lib/stories/create-story';
 import { listStories } from '@/db/repositories/stories';
 import { settings } from '@/db/schema/device';
@@ -39,4 +41,16 @@ it('leaves the bound values out of a failed query’s error', async () => {
 
   expect(error).toContain('UNIQUE constraint failed');
   expect(error).not.toContain(row.json);
+});
+
+it('reports a stored value that is not JSON as damage', async () => {
+  const services = await createTestServices();
+  await createStory(services, 'A story');
+  await services.database.write(transaction =>
+    transaction.run(sql`update stories set answered_prompt_ids = '["cut'`),
+  );
+
+  await expect(services.database.read(listStories)).rejects.toThrow(
+    DamagedDatabaseError,
+  );
 });
