@@ -16,6 +16,16 @@ describe('people in moments', () => {
     await pressButton('Who was there');
   }
 
+  async function addMrsPatel() {
+    const story = await createTestStory();
+    await addMoment(story);
+    await renderApp(story);
+    await openWhoWasThere();
+    await typeText('Search by name', 'Mrs Patel');
+    await pressButton('Add “Mrs Patel”');
+    return story;
+  }
+
   it('saves the people ticked under "Who was there"', async () => {
     const { story, edith } = await createSmallFamily();
     const moment = await addMoment(story);
@@ -32,24 +42,14 @@ describe('people in moments', () => {
   });
 
   it('adds and ticks someone new from "Who was there"', async () => {
-    const story = await createTestStory();
-    await addMoment(story);
-    await renderApp(story);
-    await openWhoWasThere();
-    await typeText('Search by name', 'Mrs Patel');
-    await pressButton('Add “Mrs Patel”');
+    await addMrsPatel();
     expect(
       await screen.findByRole('checkbox', { name: 'Mrs Patel', checked: true }),
     ).toBeOnTheScreen();
   });
 
   it('leaves no new person behind when the changes are discarded', async () => {
-    const story = await createTestStory();
-    await addMoment(story);
-    await renderApp(story);
-    await openWhoWasThere();
-    await typeText('Search by name', 'Mrs Patel');
-    await pressButton('Add “Mrs Patel”');
+    const story = await addMrsPatel();
     await pressButton('Done');
     await pressButton('Cancel');
     await pressButton('Discard changes');

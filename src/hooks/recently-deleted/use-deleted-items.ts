@@ -12,7 +12,6 @@ import {
   restoreItem,
   type RestoreAdjustment,
 } from '@/lib/deletion/restore-item';
-import { restorePhoto } from '@/lib/deletion/restore-photo';
 import { confirmAction } from '@/stores/confirmation-store';
 import { showNotice } from '@/stores/notices';
 import { ActiveStoryContext } from '../stories/use-active-story';
@@ -28,12 +27,11 @@ const RESTORED_LOCATIONS: Record<DeletedItemKind, string> = {
 };
 
 const ADJUSTMENT_SENTENCES: Record<RestoreAdjustment, string> = {
+  portraitReplaced: 'The one that it replaces now waits here.',
   selfCleared: 'The person now marked as you stays so.',
   placeholderReplaced: 'They take the place of “Unknown parent”.',
   relationRemoved: 'A link that no longer fits the tree was left out.',
 };
-
-const PORTRAIT_SENTENCE = 'The one that it replaces now waits here.';
 
 const PURGE_SENTENCES: Record<DeletedItemKind, string> = {
   story: 'The story will be erased, with its moments, photos and family tree.',
@@ -74,26 +72,12 @@ export function useDeletedItemCount(): number {
 
 export function useRestoreItem(): (item: DeletedItem) => void {
   const services = useServices();
-
-  /** Returns a sentence for each other change that the restore made. */
-  async function restoreAndExplain({
-    kind,
-    id,
-    photo,
-  }: DeletedItem): Promise<string[]> {
-    if (kind === 'photo') {
-      const result = photo && (await restorePhoto(services, photo));
-      return result?.isPortraitReplaced ? [PORTRAIT_SENTENCE] : [];
-    }
-    const adjustments = await restoreItem(services, { kind, id });
-    return adjustments.map(adjustment => ADJUSTMENT_SENTENCES[adjustment]);
-  }
-
   return useMutation({
     mutationFn: async (item: DeletedItem) => {
+      const adjustments = await restoreItem(services, item);
       const sentences = [
         `${upperFirst(formatItemName(item))} is back ${RESTORED_LOCATIONS[item.kind]}.`,
-        ...(await restoreAndExplain(item)),
+        ...adjustments.map(adjustment => ADJUSTMENT_SENTENCES[adjustment]),
       ];
       showNotice(sentences.join(' '));
     },

@@ -5,10 +5,11 @@ import type { DeletedItem } from '@/domain/deleted-item';
 import type { AppServices } from '../app-services';
 import {
   reconcilePerson,
-  type RestoreAdjustment,
+  type RestoreAdjustment as PersonAdjustment,
 } from '../family/reconcile-person';
+import { restorePhoto } from './restore-photo';
 
-export type { RestoreAdjustment };
+export type RestoreAdjustment = PersonAdjustment | 'portraitReplaced';
 
 /** Free limits do not apply: a blocked restore would lose the item at its purge. */
 export function restoreItem(
@@ -16,7 +17,9 @@ export function restoreItem(
   { kind, id }: Pick<DeletedItem, 'kind' | 'id'>,
 ): Promise<RestoreAdjustment[]> {
   return database.write(async transaction => {
-    await pinActiveStory(transaction);
+    const storyId = await pinActiveStory(transaction);
+    if (kind === 'photo' && storyId !== null)
+      return restorePhoto(transaction, { id, storyId });
     const person = await findDeletedPerson(transaction, id);
     await restoreRecords(transaction, kind, [id]);
     return person ? reconcilePerson(transaction, person) : [];

@@ -5,7 +5,7 @@ import {
   listDeletedItems,
 } from '@/db/repositories/recently-deleted';
 import { purgeNow } from '@/lib/deletion/purge';
-import { restorePhoto } from '@/lib/deletion/restore-photo';
+import { restoreItem } from '@/lib/deletion/restore-item';
 import { savePerson } from '@/lib/family/save-person';
 import { deleteMoment } from '@/lib/moments/edit-moment';
 import { saveMoment } from '@/lib/moments/save-moment';
@@ -81,7 +81,7 @@ describe('a photo that was removed from a moment', () => {
       [0, 2],
     );
 
-    await restorePhoto(story, item.photo);
+    await restoreItem(story, item);
 
     expect((await readMoment(story, momentId)).photos).toMatchObject(photos);
   });
@@ -93,7 +93,7 @@ describe('a photo that was removed from a moment', () => {
       false,
     );
 
-    await restorePhoto(story, item.photo);
+    await restoreItem(story, item);
 
     expect((await readMoment(story, momentId)).photos).toMatchObject(photos);
   });
@@ -101,7 +101,7 @@ describe('a photo that was removed from a moment', () => {
   it('does not return to a moment that has four', async () => {
     const { story, item } = await changePhotos([0], [1, 2, 3, 4]);
 
-    await expect(restorePhoto(story, item.photo)).rejects.toMatchObject({
+    await expect(restoreItem(story, item)).rejects.toMatchObject({
       userMessage: expect.stringContaining('Remove one from “Our wedding”'),
     });
   });
@@ -129,7 +129,7 @@ describe('restoring a replaced portrait', () => {
     });
     await savePerson(story, { ...person, portrait: second });
     const [item] = await readItems(story);
-    await restorePhoto(story, item.photo);
+    await restoreItem(story, item);
     return { story, person, first, second };
   }
 
