@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import { AccessibilityInfo } from 'react-native';
 import {
   hideMessage,
@@ -32,7 +33,8 @@ let deferredNotice: MessageOptions | null = null;
 export function showNotice(message: string, action?: NoticeAction): void {
   presentNotice({
     message,
-    action,
+    // Both taps of a double tap can arrive before the notice hides.
+    action: action && { ...action, onPress: once(action.onPress) },
     duration: action ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
 }
