@@ -30,7 +30,7 @@ export interface Database {
 
 const WRITTEN_TABLE_PATTERN = /^(?:insert into|update|delete from) "(\w+)"/;
 
-export interface DatabaseCallbacks {
+interface DatabaseCallbacks {
   /** Called before the schema is created. If it rejects, the file stays empty. */
   onEmptyFile?: () => Promise<void>;
   /** Called when a read or a write rejects with DamagedDatabaseError. */

@@ -9,7 +9,7 @@ import type { Services } from '@/services/services';
 import { showNotice } from '@/stores/notices';
 
 /** Unmounts the app, closes its database, runs `replaceFile`, and opens the app again. */
-export type ReplaceDatabase = (
+type ReplaceDatabase = (
   database: Database,
   replaceFile: () => Promise<void>,
 ) => void;

@@ -26,7 +26,7 @@ export interface RecoverySources {
   foundPhotoCount: number;
 }
 
-export type OtherChoice = 'cloud' | 'backup' | 'photos' | 'newStory';
+type OtherChoice = 'cloud' | 'backup' | 'photos' | 'newStory';
 
 /** Returns null until every source is read. */
 export function useRecoverySources(): RecoverySources | null {
