@@ -1,6 +1,7 @@
 import type { CloudStore, UploadQueue } from '@/services/cloud';
 
 export class InMemoryCloudStore implements CloudStore {
+  hasListingLag = true;
   readonly objects = new Map<string, Uint8Array>();
 
   listKeys(prefix: string): Promise<string[]> {

@@ -69,11 +69,17 @@ captureScreen(
 );
 
 captureScreen(
+  'cloud-replaced-wording',
+  { scenario: 'earlier-versions' },
+  page => pressButton(page, /^The summer fair/),
+);
+
+captureScreen(
   'cloud-earlier-versions',
   { scenario: 'earlier-versions' },
   async page => {
     await pressButton(page, /^The summer fair/);
-    await pressButton(page, /^Earlier versions/);
+    await pressButton(page, 'See the other wording');
   },
 );
 

@@ -3,7 +3,7 @@ import { getTableColumns, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Connection } from './database';
 import { DamagedDatabaseError } from './errors';
-import { RECORD_TABLES } from './records';
+import { RECORD_TABLES } from './record-tables';
 import { drafts, settings } from './schema/device';
 
 /** Reads every page, and rejects with DamagedDatabaseError when one is damaged. */

@@ -1,74 +1,68 @@
-import {
-  and,
-  isNotNull,
-  lte,
-  or,
-  sql,
-  type SQL,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { lte, sql } from 'drizzle-orm';
 import type { RecordKind } from '@/domain/record';
-import { createResidualTombstone, type SyncRecord } from '@/domain/sync-record';
+import { purgeDependent, purgeRecord } from '@/domain/sync/purge-record';
+import { groupByOwnerId, toTombstone } from '@/domain/sync/sync-record';
 import { isOneOf } from './conditions';
 import type { Connection, Transaction } from './database';
-import { RECORD_TABLES } from './records';
-import { updateAllAppliedBatches } from './repositories/applied-batches';
-import { listStoredRecords } from './repositories/sync-records';
-import { replaceTombstones } from './repositories/tombstones';
+import { RECORD_TABLES } from './record-tables';
+import { UNSYNCED } from './repositories/batch-keys';
+import { markPurgedContent } from './repositories/applied-batches';
+import { listDependentRows, listRecordRows } from './repositories/record-rows';
 import {
-  categories,
-  moments,
-  people,
-  photos,
-  relations,
-  tombstones,
-} from './schema/records';
+  listDependentTombstones,
+  writeTombstones,
+} from './repositories/tombstones';
+import { tombstones } from './schema/records';
 
-/** For each kind, the columns that `getOwnerIds` reads. */
-const OWNER_COLUMNS: [RecordKind, SQLWrapper[]][] = [
-  ['category', [categories.storyId]],
-  ['moment', [moments.storyId]],
-  ['person', [people.storyId]],
-  [
-    'relation',
-    [relations.storyId, relations.fromPersonId, relations.toPersonId],
-  ],
-  ['photo', [photos.storyId, photos.ownerId]],
-];
-
-/**
- * Replaces deleted records with tombstones, and drops what belongs to them.
- * Returns the ids of the photos whose files are no longer needed.
- */
+/** Replaces those of `ids` that are deleted, and what belongs to them, with tombstones. */
 export async function purgeRecords(
   transaction: Transaction,
   kind: RecordKind,
   ids: string[],
-): Promise<string[]> {
-  const table = RECORD_TABLES[kind];
-  const versions = await transaction
-    .delete(table)
-    .where(and(isOneOf(table.id, ids), isNotNull(table.deletedAt)))
-    .returning({
-      id: table.id,
-      updatedAt: table.updatedAt,
-      revisionId: table.revisionId,
-      deletedAt: table.deletedAt,
-      deletionCount: table.deletionCount,
-    });
-  if (versions.length === 0) return [];
+): Promise<void> {
+  const records = (await listRecordRows(transaction, kind, ids))
+    .map(({ record }) => record)
+    .filter(({ version }) => version.deletedAt !== null);
+  if (records.length === 0) return;
 
-  await replaceTombstones(
+  const purgedIds = records.map(({ id }) => id);
+  const dependents = (
+    await listDependentRows(transaction, column => isOneOf(column, purgedIds))
+  ).map(({ record }) => record);
+  const dependentsByOwnerId = groupByOwnerId([
+    ...dependents,
+    ...(await listDependentTombstones(transaction, purgedIds)),
+  ]);
+  const newTombstones = [
+    ...records.map(record =>
+      purgeRecord(record, dependentsByOwnerId.get(record.id) ?? []),
+    ),
+    ...dependents.map(purgeDependent),
+  ];
+  await writeTombstones(
     transaction,
-    versions.map(version => ({ ...version, kind, batchKey: null })),
+    newTombstones.map(record => ({ record, ...UNSYNCED })),
   );
   // Any batch may hold an earlier state of these records.
-  await updateAllAppliedBatches(transaction, { holdsPurgedContent: true });
-  if (kind === 'photo') return versions.map(({ id }) => id);
-  const droppedRecords = await dropDependentRecords(transaction);
-  return droppedRecords
-    .filter(record => record.kind === 'photo')
-    .map(({ id }) => id);
+  await markPurgedContent(transaction, [null]);
+}
+
+/** Replaces every record whose owner has a tombstone with a tombstone of its own. */
+export async function dropDependentRecords(
+  transaction: Transaction,
+): Promise<void> {
+  const rows = await listDependentRows(
+    transaction,
+    column => sql`${column} in (select ${tombstones.id} from ${tombstones})`,
+  );
+  await writeTombstones(
+    transaction,
+    rows.map(({ record }) => ({ record: toTombstone(record), ...UNSYNCED })),
+  );
+  await markPurgedContent(
+    transaction,
+    rows.map(({ batchKey }) => batchKey),
+  );
 }
 
 /** Lists the records whose deletion this device first saw at or before `time`. */
@@ -83,43 +77,4 @@ export async function listIdsDeletedBefore(
     .from(table)
     .where(lte(table.deletionSeenAt, time));
   return rows.map(({ id }) => id);
-}
-
-/** Drops every record that belongs to a purged one, and returns those records. */
-export async function dropDependentRecords(
-  transaction: Transaction,
-): Promise<SyncRecord[]> {
-  const recordGroups: SyncRecord[][] = [];
-  for (const [kind, ownerColumns] of OWNER_COLUMNS) {
-    const table = RECORD_TABLES[kind];
-    const rows = await transaction
-      .select({ id: table.id })
-      .from(table)
-      .where(or(...ownerColumns.map(isPurged)));
-    const ids = rows.map(({ id }) => id);
-    if (ids.length === 0) continue;
-    recordGroups.push(await dropRecords(transaction, kind, ids));
-  }
-  return recordGroups.flat();
-}
-
-async function dropRecords(
-  transaction: Transaction,
-  kind: RecordKind,
-  ids: string[],
-): Promise<SyncRecord[]> {
-  const table = RECORD_TABLES[kind];
-  const records = await listStoredRecords(transaction, kind, ids);
-  await transaction.delete(table).where(isOneOf(table.id, ids));
-  await replaceTombstones(
-    transaction,
-    records
-      .flatMap(record => createResidualTombstone(record) ?? [])
-      .map(({ id, version }) => ({ ...version, id, kind, batchKey: null })),
-  );
-  return records;
-}
-
-function isPurged(idColumn: SQLWrapper): SQL {
-  return sql`${idColumn} in (select ${tombstones.id} from ${tombstones})`;
 }

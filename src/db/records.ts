@@ -1,44 +1,26 @@
 // The one write path for records. It maintains the columns that sync compares.
-import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
-import { v4 as createUuid } from 'uuid';
-import type { Category } from '@/domain/category';
-import type { Moment } from '@/domain/moment';
-import type { Person, Relation } from '@/domain/person';
-import type { Photo, PhotoStatus } from '@/domain/photo';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { chunk, keyBy } from 'es-toolkit';
+import type { PhotoStatus } from '@/domain/photo';
 import type { RecordKind } from '@/domain/record';
-import type { Story } from '@/domain/story';
+import type { RecordContents } from '@/domain/record-kinds';
+import {
+  createRecord,
+  editRecord,
+  editRecordImplicitly,
+  type RecordEdit,
+} from '@/domain/sync/edit-record';
+import type { ContentRecord } from '@/domain/sync/sync-record';
 import { isOneOf } from './conditions';
 import type { Transaction } from './database';
+import { RECORD_TABLES, type RecordTable } from './record-tables';
+import { UNSYNCED } from './repositories/batch-keys';
+import { listRecordRows } from './repositories/record-rows';
 import { removeTombstones } from './repositories/tombstones';
-import {
-  categories,
-  moments,
-  people,
-  photos,
-  relations,
-  stories,
-} from './schema/records';
 
-export const RECORD_TABLES = {
-  story: stories,
-  category: categories,
-  moment: moments,
-  person: people,
-  relation: relations,
-  photo: photos,
-};
-
-export type RecordTable = (typeof RECORD_TABLES)[RecordKind];
-
-interface RecordContent {
-  story: Story;
-  category: Category;
-  moment: Moment;
-  person: Person;
-  relation: Relation;
-  photo: Photo & { status?: PhotoStatus };
-}
+type Changes<Kind extends RecordKind> = Partial<
+  Omit<RecordContents[Kind], 'id'>
+>;
 
 /** Keeps one statement under SQLite's limit of 32,766 parameters. */
 const ROWS_PER_INSERT = 500;
@@ -46,49 +28,54 @@ const ROWS_PER_INSERT = 500;
 export async function insertRecords<Kind extends RecordKind>(
   transaction: Transaction,
   kind: Kind,
-  contents: RecordContent[Kind][],
+  contents: (RecordContents[Kind] & { status?: PhotoStatus })[],
 ): Promise<void> {
   const table: RecordTable = RECORD_TABLES[kind];
-  const version = {
-    updatedAt: transaction.clock.getTime(),
-    revisionId: createUuid(),
-    deletedAt: null,
-    deletionCount: 0,
-    deletionSeenAt: null,
-    batchKey: null,
-  };
-  for (const group of chunk<RecordContent[RecordKind]>(
+  const time = transaction.clock.getTime();
+  // Saving from an open editor can bring back a record that sync has just purged.
+  const ids = contents.map(({ id }) => id);
+  const tombstonesById = keyBy(
+    await removeTombstones(transaction, ids),
+    ({ id }) => id,
+  );
+  for (const group of chunk<RecordContents[RecordKind]>(
     contents,
     ROWS_PER_INSERT,
   )) {
-    await transaction
-      .insert(table)
-      .values(group.map(content => ({ ...content, ...version })));
-  }
-  // Saving from an open editor can bring back a record that sync has just purged.
-  const ids = contents.map(({ id }) => id);
-  for (const tombstone of await removeTombstones(transaction, ids)) {
-    await transaction
-      .update(table)
-      .set({
-        deletionCount: tombstone.deletionCount + 1,
-        updatedAt: Math.max(version.updatedAt, tombstone.updatedAt + 1),
-      })
-      .where(eq(table.id, tombstone.id));
+    const rows = group.map(content => ({
+      ...createRecord(kind, content, time, tombstonesById[content.id]),
+      ...UNSYNCED,
+      deletionSeenAt: null,
+    }));
+    await transaction.insert(table).values(rows);
   }
 }
 
-export async function updateRecords<Kind extends RecordKind>(
+/**
+ * Each value that differs from the stored one beats other devices' earlier
+ * edits of that field, so `changes` must hold only what the user changed.
+ */
+export function updateRecords<Kind extends RecordKind>(
   transaction: Transaction,
   kind: Kind,
   ids: string[],
-  changes: Partial<Omit<RecordContent[Kind], 'id'>>,
+  changes: Changes<Kind>,
 ): Promise<void> {
-  const table: RecordTable = RECORD_TABLES[kind];
-  await transaction
-    .update(table)
-    .set({ ...changes, ...createNextVersion(transaction, table) })
-    .where(isOneOf(table.id, ids));
+  return writeEdits(transaction, kind, ids, record =>
+    editRecord(record, changes, transaction.clock.getTime()),
+  );
+}
+
+/** For a change that only follows from another. It loses to any other device's edit of the field. */
+export function updateRecordsImplicitly<Kind extends RecordKind>(
+  transaction: Transaction,
+  kind: Kind,
+  ids: string[],
+  changes: Changes<Kind>,
+): Promise<void> {
+  return writeEdits(transaction, kind, ids, record =>
+    editRecordImplicitly(record, changes),
+  );
 }
 
 /** Marks records as deleted. Their content stays until it is purged. */
@@ -108,6 +95,23 @@ export function restoreRecords(
   return setDeletedAt(transaction, kind, ids, null);
 }
 
+async function writeEdits(
+  transaction: Transaction,
+  kind: RecordKind,
+  ids: string[],
+  createEdit: (record: ContentRecord) => RecordEdit | null,
+): Promise<void> {
+  const table = RECORD_TABLES[kind];
+  for (const { record } of await listRecordRows(transaction, kind, ids)) {
+    const edit = createEdit(record);
+    if (!edit) continue;
+    await transaction
+      .update(table)
+      .set({ ...edit.values, history: edit.history, ...UNSYNCED })
+      .where(eq(table.id, record.id));
+  }
+}
+
 async function setDeletedAt(
   transaction: Transaction,
   kind: RecordKind,
@@ -121,22 +125,10 @@ async function setDeletedAt(
   await transaction
     .update(table)
     .set({
-      ...createNextVersion(transaction, table),
       deletedAt,
       deletionSeenAt: deletedAt,
       deletionCount: sql`${table.deletionCount} + 1`,
+      ...UNSYNCED,
     })
     .where(and(isOneOf(table.id, ids), isChanging));
-}
-
-/** An edit is later than the version that it edits, whatever the clock says. */
-function createNextVersion(
-  transaction: Transaction,
-  table: RecordTable,
-): { updatedAt: SQL; revisionId: string; batchKey: null } {
-  return {
-    updatedAt: sql`max(${transaction.clock.getTime()}, ${table.updatedAt} + 1)`,
-    revisionId: createUuid(),
-    batchKey: null,
-  };
 }

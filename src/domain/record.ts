@@ -5,7 +5,7 @@ export const idSchema = z.uuid();
 /** Milliseconds since 1970. */
 export const timestampSchema = z.number().int();
 
-/** The unit of sync. A moment's record includes its place and tagged people. */
+/** The units of sync, owners before what belongs to them. */
 export const RECORD_KINDS = [
   'story',
   'category',
@@ -13,17 +13,9 @@ export const RECORD_KINDS = [
   'person',
   'relation',
   'photo',
+  'replacedWording',
 ] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
-
-export const recordVersionSchema = z.object({
-  updatedAt: timestampSchema,
-  revisionId: z.string(),
-  deletedAt: timestampSchema.nullable(),
-  /** Incremented by each deletion and each restore. */
-  deletionCount: z.number().int().nonnegative(),
-});
-export type RecordVersion = z.infer<typeof recordVersionSchema>;
 
 /** How long a deleted record stays in Recently deleted. */
 export const RETENTION_DAYS = 30;

@@ -73,6 +73,7 @@ export async function readShareableStory(
       ...moments.flatMap(moment => moment.photos),
       ...portraits.map(redactPhoto),
     ],
+    replacedWordings: [],
   };
 }
 

@@ -20,7 +20,7 @@ export type StackParams = {
   Cloud: undefined;
   ConnectServer: undefined;
   JoinServer: { serverUrl: string } | undefined;
-  EarlierVersions: { momentId: string };
+  EarlierVersions: { ownerId: string };
   Welcome: undefined;
   SignIn: { storyName: string; provider: SignInProvider };
   Stories: undefined;

@@ -6,7 +6,8 @@ export interface UploadQueue {
 
 /** Immutable objects by key. An expected failure rejects with a CloudError. */
 export interface CloudStore {
-  /** The result may lag behind recent writes and deletions. */
+  /** Whether `listKeys` may lag behind recent writes and deletions. */
+  readonly hasListingLag: boolean;
   listKeys(prefix: string): Promise<string[]>;
   /** Returns null when no object has that key. */
   readObject(key: string): Promise<Uint8Array | null>;

@@ -1,28 +1,15 @@
-import { unzipSync } from 'fflate';
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
 import { listMoments } from '@/db/repositories/moments';
 import { findActiveStory } from '@/db/repositories/stories';
 import { isPrivate } from '@/domain/moment';
 import { readFamily } from '@/lib/family/read-family';
 import { readDraftForms } from '@/lib/moments/drafts';
 import { getPhotoPath } from '@/lib/photos/photo-files';
-import {
-  createTemporaryDirectory,
-  createTestServices,
-} from '../support/create-test-services';
+import { createTestServices } from '../support/create-test-services';
+import { extractReleasedPhone } from '../support/released-phone';
 
 /** Opens the database and the photo files of a phone, as release 1.0 left them. */
 async function openReleasedPhone() {
-  const directory = createTemporaryDirectory();
-  const files = unzipSync(
-    readFileSync(path.join(__dirname, '../fixtures/phone-v1.zip')),
-  );
-  for (const [name, bytes] of Object.entries(files)) {
-    mkdirSync(path.dirname(path.join(directory, name)), { recursive: true });
-    writeFileSync(path.join(directory, name), bytes);
-  }
-  const services = await createTestServices(directory);
+  const services = await createTestServices(extractReleasedPhone());
   const { id: storyId } = await services.database.read(findActiveStory);
   const moments = await services.database.read(connection =>
     listMoments(connection, { storyId }),

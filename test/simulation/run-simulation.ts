@@ -4,8 +4,10 @@ import { deleteDiscardedPhotoFiles } from '@/lib/photos/discarded-photo-files';
 import { createStory } from '@/lib/stories/create-story';
 import { beginCompaction } from '@/lib/sync/compaction';
 import { LISTING_LAG_MS } from '@/lib/sync/sync-session';
-import { compareVersions } from '@/domain/sync-record';
+import { mergeRecords } from '@/domain/sync/merge-records';
+import { isSameState } from '@/domain/sync/sync-record';
 import { readAllRecords, readCloudRecords } from '../support/sync';
+import { damageFile, damageRow } from './damage';
 import { History } from './history';
 import type { Random } from './random';
 import { SimulatedDevice } from './simulated-device';
@@ -26,7 +28,7 @@ export async function runSimulation(random: Random) {
   const hasSettled = await simulation.recover();
 
   const { cloud, devices } = simulation;
-  const newDevice = await SimulatedDevice.create(cloud);
+  const newDevice = await SimulatedDevice.create(cloud, simulation.history);
   await newDevice.startPass();
   for (const device of devices) await deleteDiscardedPhotoFiles(device);
   return { ...simulation, newDevice, hasSettled };
@@ -58,13 +60,15 @@ class Simulation {
       [() => (cloud.time += LISTING_LAG_MS), 8],
       [() => (cloud.time += 16 * DAY_MS), 3],
       [() => this.emptyCloud(), 1],
+      [() => damageRow(this.devices, random), 4],
+      [() => damageFile(this.devices, random), 4],
     ];
     this.events = expandWeights(weightedEvents);
   }
 
   async start() {
     while (this.devices.length < 3) {
-      this.devices.push(await SimulatedDevice.create(this.cloud));
+      this.devices.push(await SimulatedDevice.create(this.cloud, this.history));
     }
     await createStory(this.devices[0], 'My story');
     this.watchBatchDeletions();
@@ -93,8 +97,9 @@ class Simulation {
     for (let round = 0; round < MAX_RECOVERY_ROUND_COUNT; round++) {
       const { mutationCount } = cloud;
       cloud.time += LISTING_LAG_MS;
-      for (const device of devices) await device.startPass();
-      if (cloud.mutationCount === mutationCount) return true;
+      for (const device of devices)
+        await device.startPass({ shouldVerify: round === 1 });
+      if (round > 1 && cloud.mutationCount === mutationCount) return true;
     }
     return false;
   }
@@ -103,7 +108,7 @@ class Simulation {
     const before = await readAllRecords(device);
     const action = this.random.pickItem(expandWeights(USER_ACTIONS));
     await action(device, this.random);
-    this.history.recordAction(before, await readAllRecords(device));
+    this.history.recordAction(device, before, await readAllRecords(device));
   }
 
   private setWrongClock(device: SimulatedDevice) {
@@ -129,25 +134,15 @@ class Simulation {
       if (this.wasEmptied || deletedRecords.length === 0) return;
       const remainingRecords = await readCloudRecords(store);
       for (const record of deletedRecords) {
-        const isKept = remainingRecords.some(
-          other =>
-            other.id === record.id && compareVersions(other, record) >= 0,
-        );
-        if (!isKept && !this.history.wasPurged(record)) {
+        const states = remainingRecords.filter(({ id }) => id === record.id);
+        const merged = states.length > 0 ? states.reduce(mergeRecords) : null;
+        const isKept =
+          merged && isSameState(mergeRecords(merged, record), merged);
+        if (!isKept && record.content && !this.history.wasPurged(record)) {
           this.regressedIds.push(record.id);
         }
       }
     };
-    for (const device of this.devices) this.watchPurges(device);
-  }
-
-  private watchPurges(device: SimulatedDevice) {
-    device.database.subscribe(tableNames => {
-      if (!tableNames.has('tombstones')) return;
-      void readAllRecords(device).then(records =>
-        this.history.recordPurges(records),
-      );
-    });
   }
 }
 

@@ -1,9 +1,15 @@
-import { openDatabase, type Database } from '@/db/database';
+import { createHash } from 'node:crypto';
+import { openDatabase, type Connection, type Database } from '@/db/database';
+import { listIdsDeletedBefore } from '@/db/purge';
+import { filterPurgedIds } from '@/db/repositories/tombstones';
+import { RECORD_KINDS, RETENTION_MS } from '@/domain/record';
 import { CloudError } from '@/lib/sync/cloud-error';
 import { runSyncPass } from '@/lib/sync/run-sync-pass';
 import { SyncSession } from '@/lib/sync/sync-session';
 import { setPremium } from '../../dev/demo/set-premium';
 import { openNodeSqlDriver } from '../../dev/node/sql-driver';
+import { selectAllRecords } from '../support/sync';
+import type { History } from './history';
 import type { UnreliableCloud } from './unreliable-cloud';
 
 class CrashError extends Error {}
@@ -21,10 +27,13 @@ export class SimulatedDevice {
   writesUntilCrash = Infinity;
   private session!: SyncSession;
 
-  private constructor(private readonly cloud: UnreliableCloud) {}
+  private constructor(
+    private readonly cloud: UnreliableCloud,
+    readonly history: History,
+  ) {}
 
-  static async create(cloud: UnreliableCloud) {
-    const device = new SimulatedDevice(cloud);
+  static async create(cloud: UnreliableCloud, history: History) {
+    const device = new SimulatedDevice(cloud, history);
     device.database = await openDatabase({
       clock: device.clock,
       openSqlDriver: async () => openNodeSqlDriver(':memory:'),
@@ -34,8 +43,8 @@ export class SimulatedDevice {
     return device;
   }
 
-  startPass() {
-    this.runningPass ??= this.runPass().finally(() => {
+  startPass({ shouldVerify = false } = {}) {
+    this.runningPass ??= this.runPass(shouldVerify).finally(() => {
       this.runningPass = null;
     });
     return this.runningPass;
@@ -46,7 +55,7 @@ export class SimulatedDevice {
     this.session = new SyncSession(this.cloud.connect(this), this.clock);
   }
 
-  private async runPass() {
+  private async runPass(shouldVerify: boolean) {
     try {
       await runSyncPass({
         clock: this.clock,
@@ -55,6 +64,7 @@ export class SimulatedDevice {
         session: this.session,
         onProgress: () => {},
         shouldYield: () => false,
+        shouldVerify,
       });
     } catch (error) {
       if (!(error instanceof CrashError || error instanceof CloudError)) {
@@ -66,15 +76,32 @@ export class SimulatedDevice {
 
   private readonly writeUnlessCrashed: Database['write'] = callback =>
     this.database.write(async transaction => {
+      const expiredIds = await this.listExpiredIds(transaction);
+      const before =
+        expiredIds.length > 0 ? await selectAllRecords(transaction) : [];
       const result = await callback(transaction);
       if (--this.writesUntilCrash < 0) throw new CrashError();
+      // Sync purges records too, 30 days after their deletion.
+      this.history.recordPurge(before, [
+        ...(await filterPurgedIds(transaction, expiredIds)),
+      ]);
       return result;
     });
+
+  private async listExpiredIds(connection: Connection) {
+    const cutoffTime = this.clock.getTime() - RETENTION_MS;
+    const ids: string[] = [];
+    for (const kind of RECORD_KINDS) {
+      ids.push(...(await listIdsDeletedBefore(connection, kind, cutoffTime)));
+    }
+    return ids;
+  }
 }
 
 function createMemoryFileSystem(files: Map<string, Uint8Array>) {
   const getInfo = (path: string) => ({
     name: path.slice(path.lastIndexOf('/') + 1),
+    size: files.get(path).length,
     modifiedAt: 0,
   });
   return {
@@ -92,6 +119,8 @@ function createMemoryFileSystem(files: Map<string, Uint8Array>) {
       files.set(targetPath, files.get(sourcePath));
       files.delete(sourcePath);
     },
+    computeSha256: async (path: string) =>
+      createHash('sha256').update(files.get(path)).digest('hex'),
     deletePath: async (path: string) => void files.delete(path),
   };
 }

@@ -22,6 +22,7 @@ export class UnreliableCloud {
     const queuedKeys = new Set<string>();
     const call = <T>(effect: () => Promise<T>) => this.enqueue(device, effect);
     return {
+      hasListingLag: true,
       listKeys: prefix => call(async () => this.listWithLag(prefix)),
       readObject: key => call(() => this.store.readObject(key)),
       writeObject: (key, bytes) =>

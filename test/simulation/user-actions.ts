@@ -1,12 +1,20 @@
+import { xor } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
-import { deleteRecords, insertRecords, restoreRecords } from '@/db/records';
+import {
+  deleteRecords,
+  insertRecords,
+  restoreRecords,
+  updateRecords,
+} from '@/db/records';
 import { findMoment } from '@/db/repositories/moments';
 import { listStories } from '@/db/repositories/stories';
 import { createPerson } from '@/domain/family/person-input';
 import { isPrivate } from '@/domain/moment';
 import { importedPhotoSchema } from '@/domain/photo';
+import { deleteCategory } from '@/lib/categories/manage-categories';
 import { purgeNow } from '@/lib/deletion/purge';
 import { saveMoment } from '@/lib/moments/save-moment';
+import { computePhotoChecksums } from '@/lib/photos/photo-checksums';
 import { getPhotoPath } from '@/lib/photos/photo-files';
 import { createStory } from '@/lib/stories/create-story';
 import { buildMomentInput } from '../support/factories';
@@ -20,7 +28,9 @@ type UserAction = (device: SimulatedDevice, random: Random) => Promise<unknown>;
 export const USER_ACTIONS: [UserAction, number][] = [
   [device => createStory(device, 'Another story'), 1],
   [addMoment, 10],
-  [editMoment, 24],
+  [editMoment, 34],
+  [editPerson, 6],
+  [removeCategory, 2],
   [addRelative, 6],
   [deleteRecord, 11],
   [restoreRecord, 6],
@@ -40,35 +50,60 @@ async function addMoment(device: SimulatedDevice, random: Random) {
       id: createUuid(),
       title: createUuid(),
       isPrivate: random.isChosen(20),
-      photos: random.isChosen(50) ? [createPhoto(device)] : [],
+      photos: random.isChosen(50) ? [await createPhoto(device)] : [],
     }),
   );
 }
 
+/** Changes one or two fields, as a person in the editor would. */
 async function editMoment(device: SimulatedDevice, random: Random) {
-  const record = random.pickItem(
-    (await readAllRecords(device)).filter(
-      ({ kind, version }) => kind === 'moment' && version.deletedAt === null,
-    ),
-  );
+  const record = await pickRecord(device, random, 'moment');
   if (!record) return;
   const moment = await device.database.read(connection =>
     findMoment(connection, record.id),
   );
-  const photos = moment.photos
-    .filter(() => !random.isChosen(15))
-    .slice(0, 3)
-    .map(photo => importedPhotoSchema.parse(photo));
-  if (random.isChosen(20)) photos.push(createPhoto(device));
-  await saveMoment(
-    device,
-    buildMomentInput(moment.storyId, {
-      id: moment.id,
-      title: createUuid(),
-      isPrivate: isPrivate(moment) !== random.isChosen(20),
-      photos,
+  const photos = moment.photos.map(photo => importedPhotoSchema.parse(photo));
+  const person = await pickRecord(device, random, 'person');
+  const category = await pickRecord(device, random, 'category');
+  const changes = [
+    () => ({ title: createUuid() }),
+    () => ({ text: createUuid() }),
+    () => ({ startDate: `${1950 + random.getInteger(70)}-01-01` }),
+    () => ({
+      place: { label: createUuid(), lat: null, lng: null, source: 'typed' },
+    }),
+    () => ({ categoryId: category?.id ?? null }),
+    () => ({ personIds: xor(moment.personIds, person ? [person.id] : []) }),
+    () => ({ isPrivate: !isPrivate(moment) }),
+    async () => ({
+      photos: random.isChosen(50)
+        ? photos.slice(1)
+        : [...photos.slice(0, 3), await createPhoto(device)],
+    }),
+  ];
+  await saveMoment(device, {
+    ...moment,
+    isPrivate: isPrivate(moment),
+    photos,
+    ...(await random.takeItem(changes)()),
+    ...(random.isChosen(50) && (await random.takeItem(changes)())),
+  });
+}
+
+async function editPerson(device: SimulatedDevice, random: Random) {
+  const record = await pickRecord(device, random, 'person');
+  if (!record) return;
+  const field = random.pickItem(['name', 'note', 'listLabel']);
+  await device.database.write(transaction =>
+    updateRecords(transaction, 'person', [record.id], {
+      [field]: createUuid(),
     }),
   );
+}
+
+async function removeCategory(device: SimulatedDevice, random: Random) {
+  const record = await pickRecord(device, random, 'category');
+  if (record) await deleteCategory(device, record.content);
 }
 
 /** Adds a person, as the partner of another where the story has one. */
@@ -84,7 +119,7 @@ async function addRelative(device: SimulatedDevice, random: Random) {
   const id = createUuid();
   await device.database.write(async transaction => {
     await insertRecords(transaction, 'person', [
-      createPerson({ id, storyId, name: id, createdAt: 0 }),
+      createPerson({ id, storyId, name: createUuid(), createdAt: 0 }),
     ]);
     if (!anchor) return;
     await insertRecords(transaction, 'relation', [
@@ -94,6 +129,7 @@ async function addRelative(device: SimulatedDevice, random: Random) {
         fromPersonId: anchor.id,
         toPersonId: id,
         kind: 'partner',
+        qualifier: null,
       },
     ]);
   });
@@ -102,12 +138,8 @@ async function addRelative(device: SimulatedDevice, random: Random) {
 async function deleteRecord(device: SimulatedDevice, random: Random) {
   const kind = random.isChosen(60)
     ? 'moment'
-    : random.pickItem(['story', 'category', 'person']);
-  const record = random.pickItem(
-    (await readAllRecords(device)).filter(
-      candidate => candidate.kind === kind && !candidate.version.deletedAt,
-    ),
-  );
+    : random.pickItem(['story', 'person']);
+  const record = await pickRecord(device, random, kind);
   if (!record) return;
   await device.database.write(transaction =>
     deleteRecords(transaction, record.kind, [record.id]),
@@ -124,7 +156,9 @@ async function restoreRecord(device: SimulatedDevice, random: Random) {
 
 async function purgeRecord(device: SimulatedDevice, random: Random) {
   const record = random.pickItem(await listRecentlyDeleted(device));
-  if (record) await purgeNow(device, record.kind, [record.id]);
+  if (!record) return;
+  device.history.recordPurge(await readAllRecords(device), [record.id]);
+  await purgeNow(device, record.kind, [record.id]);
 }
 
 async function listRecentlyDeleted(device: SimulatedDevice) {
@@ -133,7 +167,21 @@ async function listRecentlyDeleted(device: SimulatedDevice) {
   );
 }
 
-function createPhoto({ files, fileSystem }: SimulatedDevice) {
+/** Picks a record that is not deleted. */
+async function pickRecord(
+  device: SimulatedDevice,
+  random: Random,
+  kind: string,
+) {
+  return random.pickItem(
+    (await readAllRecords(device)).filter(
+      record =>
+        record.kind === kind && record.content && !record.version.deletedAt,
+    ),
+  );
+}
+
+async function createPhoto({ files, fileSystem }: SimulatedDevice) {
   const id = createUuid();
   for (const size of ['thumbnail', 'full'] as const) {
     files.set(getPhotoPath(fileSystem, id, size), buildPhotoBytes(id));
@@ -144,6 +192,7 @@ function createPhoto({ files, fileSystem }: SimulatedDevice) {
     height: 3,
     blurhash: '00TI:j',
     sha256: id,
+    checksums: await computePhotoChecksums(fileSystem, id),
     takenAt: null,
     exifLat: null,
     exifLng: null,

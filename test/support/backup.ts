@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import { RECORD_TABLES } from '@/db/records';
+import { RECORD_TABLES } from '@/db/record-tables';
 import { findActiveStory } from '@/db/repositories/stories';
 import { settings } from '@/db/schema/device';
 import type { Manifest } from '@/domain/backup/manifest';

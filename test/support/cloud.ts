@@ -2,6 +2,7 @@ import { createRecoveryPhrase } from '@/domain/recovery-phrase';
 import { createICloudStore } from '@/lib/cloud/icloud-store';
 import { registerServerAccount } from '@/lib/cloud/server-account';
 import { createServerStore } from '@/lib/cloud/server-store';
+import { saveMoment } from '@/lib/moments/save-moment';
 import { InMemoryCloudStore } from '../../dev/cloud/in-memory-cloud-store';
 import { syncOnce } from '../../dev/cloud/sync-once';
 import {
@@ -29,6 +30,17 @@ export async function createSyncedPhones() {
   }
   await syncPhones(first, second);
   return { cloud, first, second, moment, photo, syncPhones };
+}
+
+/** Both phones retitle the moment while apart, and then sync. */
+export async function retitleOnBothPhones() {
+  const phones = await createSyncedPhones();
+  const { first, second, moment, syncPhones } = phones;
+  await saveMoment(first, { ...moment, title: 'Earlier wording' });
+  second.clock.advanceDays(1);
+  await saveMoment(second, { ...moment, title: 'Later wording' });
+  await syncPhones(second, first, second);
+  return phones;
 }
 
 /** Makes `phone` an iPhone. Pass another phone's `files` to share its account. */

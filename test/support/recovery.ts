@@ -1,7 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { RECORD_TABLES } from '@/db/records';
+import { RECORD_TABLES } from '@/db/record-tables';
 import { drafts } from '@/db/schema/device';
 import { findRestorableSnapshot } from '@/lib/recovery/find-snapshot';
 import { openAppDatabase } from '@/lib/recovery/open-app-database';

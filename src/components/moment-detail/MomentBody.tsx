@@ -7,6 +7,7 @@ import { useDeleteMoment } from '@/hooks/moments/use-delete-moment';
 import { PersonChips } from '../family/PersonChips';
 import { PlaceCard } from '../map/PlaceCard';
 import { EarlierVersionsRow } from '../sync/EarlierVersionsRow';
+import { ReplacedWordingCallout } from '../sync/ReplacedWordingCallout';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
@@ -21,6 +22,7 @@ export function MomentBody({ moment }: { moment: MomentDetails }): ReactNode {
   return (
     <View className="w-full max-w-content grow gap-4 self-center px-5">
       <MomentHeading moment={moment} />
+      <ReplacedWordingCallout ownerId={moment.id} />
       <UnsavedChangesCallout momentId={moment.id} />
       {moment.text.trim() === '' ? (
         <ListGroup>
@@ -40,7 +42,7 @@ export function MomentBody({ moment }: { moment: MomentDetails }): ReactNode {
       )}
       <PersonChips personIds={moment.personIds} />
       <PlaceCard moment={moment} />
-      <EarlierVersionsRow momentId={moment.id} />
+      <EarlierVersionsRow ownerId={moment.id} />
       <View className="mt-auto gap-3 pt-2">
         <AdjacentMoments moment={moment} />
         <DeleteMomentButton onPress={deleteMoment} />

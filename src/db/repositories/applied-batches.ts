@@ -1,3 +1,4 @@
+import { and, eq } from 'drizzle-orm';
 import { isOneOf } from '../conditions';
 import type { Connection, Transaction } from '../database';
 import { appliedBatches } from '../schema/sync';
@@ -10,20 +11,46 @@ export function listAppliedBatches(
   return connection.select().from(appliedBatches);
 }
 
+/** Leaves a batch that is already applied as it is. */
 export async function insertAppliedBatch(
   transaction: Transaction,
-  batch: Pick<AppliedBatch, 'key' | 'holdsPurgedContent'>,
+  key: string,
 ): Promise<void> {
   await transaction
     .insert(appliedBatches)
-    .values({ ...batch, appliedAt: transaction.clock.getTime() });
+    .values({ key, appliedAt: transaction.clock.getTime() })
+    .onConflictDoNothing();
 }
 
-export async function updateAllAppliedBatches(
+export async function isBatchObsolete(
+  connection: Connection,
+  key: string,
+): Promise<boolean> {
+  const condition = and(
+    eq(appliedBatches.key, key),
+    eq(appliedBatches.isObsolete, true),
+  );
+  return (await connection.$count(appliedBatches, condition)) > 0;
+}
+
+/** Marks the batches that held records which are now purged. A null key stands for any batch. */
+export async function markPurgedContent(
   transaction: Transaction,
-  changes: { holdsPurgedContent: true } | { isObsolete: true },
+  batchKeys: (string | null)[],
 ): Promise<void> {
-  await transaction.update(appliedBatches).set(changes);
+  if (batchKeys.length === 0) return;
+  const keys = batchKeys.filter(key => key !== null);
+  const isEveryKeyKnown = keys.length === batchKeys.length;
+  await transaction
+    .update(appliedBatches)
+    .set({ holdsPurgedContent: true })
+    .where(isEveryKeyKnown ? isOneOf(appliedBatches.key, keys) : undefined);
+}
+
+export async function markAppliedBatchesObsolete(
+  transaction: Transaction,
+): Promise<void> {
+  await transaction.update(appliedBatches).set({ isObsolete: true });
 }
 
 export async function deleteAppliedBatches(

@@ -1,19 +1,12 @@
 // A record's batchKey names a cloud batch that holds exactly its current state.
-import {
-  and,
-  eq,
-  gt,
-  isNotNull,
-  isNull,
-  not,
-  or,
-  type Column,
-} from 'drizzle-orm';
-import type { SyncRecord } from '@/domain/sync-record';
+import { and, isNotNull, isNull, not, sql } from 'drizzle-orm';
+import { RECORD_KINDS, type RecordKind } from '@/domain/record';
+import { computeRecordChecksum } from '@/domain/sync/record-checksum';
+import type { SyncRecord } from '@/domain/sync/sync-record';
 import { isOneOf } from '../conditions';
 import type { Connection, Transaction } from '../database';
-import { RECORD_TABLES, type RecordTable } from '../records';
-import { moments, people, photos, tombstones } from '../schema/records';
+import { RECORD_TABLES, type RecordTable } from '../record-tables';
+import { tombstones } from '../schema/records';
 
 type SyncedTable = RecordTable | typeof tombstones;
 
@@ -22,12 +15,13 @@ export const SYNCED_TABLES: SyncedTable[] = [
   tombstones,
 ];
 
-/** The tables whose edits outlast a purge, with the columns that name a row or its owners. */
-const EDITED_TABLES: [RecordTable, Column[]][] = [
-  [moments, [moments.id, moments.storyId]],
-  [people, [people.id, people.storyId]],
-  [photos, [photos.ownerId, photos.storyId]],
-];
+/** The device's columns of a state that no batch has held. */
+export const UNSYNCED = { batchKey: null, rowChecksum: null };
+
+export interface RecordKey {
+  kind: RecordKind;
+  id: string;
+}
 
 export async function countRecords(connection: Connection): Promise<number> {
   let recordCount = 0;
@@ -47,27 +41,27 @@ export async function countUnsyncedRecords(
   return recordCount;
 }
 
-/**
- * Whether the record `id`, or a moment, person or photo that belongs to it, is in
- * no batch or was edited after `time`. iCloud accepts a batch while the device is offline.
- */
-export async function hasUnsyncedOrLaterEdits(
+/** Lists the records that no batch holds: tombstones, then owners before what belongs to them. */
+export async function listUnsyncedKeys(
   connection: Connection,
-  id: string,
-  time: number,
-): Promise<boolean> {
-  for (const [table, idColumns] of EDITED_TABLES) {
-    const condition = and(
-      or(...idColumns.map(column => eq(column, id))),
-      or(isNull(table.batchKey), gt(table.updatedAt, time)),
-      isNull(table.deletedAt),
-    );
-    if ((await connection.$count(table, condition)) > 0) return true;
+): Promise<RecordKey[]> {
+  const keyGroups: RecordKey[][] = [
+    await connection
+      .select({ kind: tombstones.kind, id: tombstones.id })
+      .from(tombstones)
+      .where(isNull(tombstones.batchKey)),
+  ];
+  for (const kind of RECORD_KINDS) {
+    const table = RECORD_TABLES[kind];
+    const rows = await connection
+      .select({ id: table.id })
+      .from(table)
+      .where(isNull(table.batchKey));
+    keyGroups.push(rows.map(({ id }) => ({ kind, id })));
   }
-  return false;
+  return keyGroups.flat();
 }
 
-/** Skips a record that was edited or purged after it was read. */
 export async function setBatchKey(
   transaction: Transaction,
   records: SyncRecord[],
@@ -76,14 +70,14 @@ export async function setBatchKey(
   for (const table of SYNCED_TABLES) {
     const group = records.filter(record => getTable(record) === table);
     if (group.length === 0) continue;
-    const ids = group.map(({ id }) => id);
-    const revisionIds = group.map(({ version }) => version.revisionId);
+    const checksumsById = Object.fromEntries(
+      group.map(record => [record.id, computeRecordChecksum(record)]),
+    );
     await transaction
       .update(table)
-      .set({ batchKey })
-      .where(
-        and(isOneOf(table.id, ids), isOneOf(table.revisionId, revisionIds)),
-      );
+      .set({ batchKey, rowChecksum: sql`entry.value` })
+      .from(sql`json_each(${JSON.stringify(checksumsById)}) as entry`)
+      .where(sql`${table.id} = entry.key`);
   }
 }
 

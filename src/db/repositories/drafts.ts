@@ -1,11 +1,12 @@
 import { and, desc, eq, getTableColumns, isNull } from 'drizzle-orm';
+import type { EditHistory } from '@/domain/sync/record-version';
 import type { Connection, Transaction } from '../database';
 import { drafts } from '../schema/device';
 import { moments } from '../schema/records';
 
 type DraftRow = typeof drafts.$inferSelect;
 
-export type StoredDraft = DraftRow & { momentUpdatedAt: number | null };
+export type StoredDraft = DraftRow & { momentHistory: EditHistory | null };
 
 /** The tables that `listDrafts` reads. */
 export const DRAFT_TABLES = [drafts, moments];
@@ -16,7 +17,7 @@ export function listDrafts(
   storyId: string,
 ): Promise<StoredDraft[]> {
   return connection
-    .select({ ...getTableColumns(drafts), momentUpdatedAt: moments.updatedAt })
+    .select({ ...getTableColumns(drafts), momentHistory: moments.history })
     .from(drafts)
     .leftJoin(moments, eq(moments.id, drafts.momentId))
     .where(and(eq(drafts.storyId, storyId), isNull(moments.deletedAt)))

@@ -7,7 +7,7 @@ import { appliedBatches } from '../schema/sync';
 
 export type TransferablePhoto = Pick<
   DevicePhoto,
-  'id' | 'storyId' | 'ownerId' | 'status'
+  'id' | 'storyId' | 'ownerId' | 'checksums' | 'status'
 > & {
   /** When this device applied the batch that holds the photo's record. */
   receivedAt: number | null;
@@ -22,6 +22,7 @@ export function listTransferablePhotos(
       id: photos.id,
       storyId: photos.storyId,
       ownerId: photos.ownerId,
+      checksums: photos.checksums,
       status: photos.status,
       receivedAt: appliedBatches.appliedAt,
     })

@@ -1,152 +1,102 @@
 // Reads and writes records with the versions that they have, unlike db/records.ts.
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
-import { chunk, omit, pick } from 'es-toolkit';
+import { sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import { chunk, mapValues, omit } from 'es-toolkit';
 import { RECORD_KINDS, type RecordKind } from '@/domain/record';
-import type { SyncContent, SyncRecord } from '@/domain/sync-record';
-import { isOneOf } from '../conditions';
+import { KIND_DESCRIPTIONS } from '@/domain/record-kinds';
+import { parseRecord } from '@/domain/sync/parse-record';
+import {
+  computeRecordChecksum,
+  matchesChecksum,
+} from '@/domain/sync/record-checksum';
+import type { SyncRecord } from '@/domain/sync/sync-record';
 import type { Connection, Transaction } from '../database';
-import { RECORD_TABLES, type RecordTable } from '../records';
-import { tombstones } from '../schema/records';
-import { removeTombstones, replaceTombstones } from './tombstones';
+import { getColumns, RECORD_TABLES, type RecordTable } from '../record-tables';
+import type { RecordKey } from './batch-keys';
+import { listRecordRows, type RecordRow } from './record-rows';
+import {
+  listTombstones,
+  removeTombstones,
+  writeTombstones,
+} from './tombstones';
 
 /** A record with the columns that belong to this device. */
-export type StoredRecord = SyncRecord & {
+export interface StoredRecord {
+  record: SyncRecord;
   batchKey: string | null;
   deletionSeenAt: number | null;
-};
+}
 
 /** Small enough that building one statement does not drop frames on a phone. */
 const ROWS_PER_STATEMENT = 100;
 
+/** Leaves out each row that is invalid or fails its checksum, so that damage stays on this device. */
 export async function listStoredRecords(
   connection: Connection,
-  kind: RecordKind,
-  ids: string[],
+  keys: RecordKey[],
 ): Promise<StoredRecord[]> {
-  const condition = isOneOf(RECORD_TABLES[kind].id, ids);
-  return [
-    ...(await selectRecords(connection, kind, condition, ids.length)),
-    ...(await selectTombstones(
-      connection,
-      and(eq(tombstones.kind, kind), isOneOf(tombstones.id, ids)),
-      ids.length,
-    )),
+  const ids = keys.map(({ id }) => id);
+  const tombstones = await listTombstones(connection, ids);
+  const rowGroups: (Omit<RecordRow, 'record'> & { record: unknown })[][] = [
+    tombstones.map(stored => ({ ...stored, deletionSeenAt: null })),
   ];
-}
-
-/** Lists up to `limit` records that no batch holds, owners before what belongs to them. */
-export async function listUnsyncedRecords(
-  connection: Connection,
-  limit: number,
-): Promise<StoredRecord[]> {
-  const records = await selectTombstones(
-    connection,
-    isNull(tombstones.batchKey),
-    limit,
-  );
   for (const kind of RECORD_KINDS) {
-    const condition = isNull(RECORD_TABLES[kind].batchKey);
-    const remainingCount = limit - records.length;
-    records.push(
-      ...(await selectRecords(connection, kind, condition, remainingCount)),
-    );
+    const kindIds = keys.filter(key => key.kind === kind).map(({ id }) => id);
+    if (kindIds.length === 0) continue;
+    rowGroups.push(await listRecordRows(connection, kind, kindIds));
   }
-  return records;
-}
-
-/** Writes records of one kind. `previousById` holds those that this device already has. */
-export async function writeStoredRecords(
-  transaction: Transaction,
-  kind: RecordKind,
-  records: StoredRecord[],
-  previousById: ReadonlyMap<string, StoredRecord>,
-): Promise<void> {
-  const table: RecordTable = RECORD_TABLES[kind];
-  const newRows = [];
-  const newTombstones = [];
-  for (const { id, version, content, batchKey, deletionSeenAt } of records) {
-    const hasRow = Boolean(previousById.get(id)?.content);
-    if (!content) {
-      if (hasRow) await transaction.delete(table).where(eq(table.id, id));
-      newTombstones.push({ ...version, id, kind, batchKey });
-      continue;
-    }
-    const row = { ...content, ...version, batchKey, deletionSeenAt };
-    if (hasRow)
-      await transaction.update(table).set(row).where(eq(table.id, id));
-    else newRows.push(kind === 'photo' ? markDownloading(row) : row);
-  }
-
-  await replaceTombstones(transaction, newTombstones);
-  await removeTombstones(
-    transaction,
-    newRows.map(({ id }) => id),
-  );
-  for (const group of chunk(newRows, ROWS_PER_STATEMENT)) {
-    await transaction.insert(table).values(group);
-  }
-}
-
-function markDownloading<Row>(row: Row): Row & { status: 'downloading' } {
-  return { ...row, status: 'downloading' };
-}
-
-async function selectRecords(
-  connection: Connection,
-  kind: RecordKind,
-  condition: SQL,
-  limit: number,
-): Promise<StoredRecord[]> {
-  const rows: RecordTable['$inferSelect'][] = await selectRows(
-    connection,
-    kind,
-    condition,
-    limit,
-  );
-  return rows.map(row => {
-    const {
-      updatedAt,
-      revisionId,
-      deletedAt,
-      deletionCount,
-      batchKey,
-      deletionSeenAt,
-      ...fields
-    } = row;
-    const content: SyncContent =
-      'status' in fields ? omit(fields, ['status']) : fields;
-    const version = { updatedAt, revisionId, deletedAt, deletionCount };
-    return { kind, id: row.id, version, content, batchKey, deletionSeenAt };
+  return rowGroups.flat().flatMap(row => {
+    const record = parseRecord(row.record);
+    return record && matchesChecksum(record, row.rowChecksum)
+      ? { ...row, record }
+      : [];
   });
 }
 
-function selectRows(
-  connection: Connection,
+/** Inserts or replaces records of one kind. */
+export async function writeStoredRecords(
+  transaction: Transaction,
   kind: RecordKind,
-  condition: SQL,
-  limit: number,
-): Promise<RecordTable['$inferSelect'][]> {
-  return connection
-    .select()
-    .from(RECORD_TABLES[kind])
-    .where(condition)
-    .limit(limit);
+  stored: StoredRecord[],
+): Promise<void> {
+  const table: RecordTable = RECORD_TABLES[kind];
+  const status = KIND_DESCRIPTIONS[kind].hasFiles ? 'downloading' : undefined;
+  const rows = [];
+  const tombstones = [];
+  for (const { record, batchKey, deletionSeenAt } of stored) {
+    const rowChecksum = batchKey && computeRecordChecksum(record);
+    if (record.content) {
+      const { content, version } = record;
+      rows.push({
+        ...content,
+        ...version,
+        batchKey,
+        rowChecksum,
+        deletionSeenAt,
+        status,
+      });
+    } else {
+      tombstones.push({ record, batchKey, rowChecksum });
+    }
+  }
+
+  await writeTombstones(transaction, tombstones);
+  await removeTombstones(
+    transaction,
+    rows.map(({ id }) => id),
+  );
+  for (const group of chunk(rows, ROWS_PER_STATEMENT)) {
+    await transaction
+      .insert(table)
+      .values(group)
+      .onConflictDoUpdate({ target: table.id, set: getReplacedColumns(kind) });
+  }
 }
 
-async function selectTombstones(
-  connection: Connection,
-  condition: SQL | undefined,
-  limit: number,
-): Promise<StoredRecord[]> {
-  const rows = await connection
-    .select()
-    .from(tombstones)
-    .where(condition)
-    .limit(limit);
-  return rows.map(row => ({
-    ...pick(row, ['kind', 'id', 'batchKey']),
-    version: omit(row, ['kind', 'id', 'batchKey']),
-    content: null,
-    deletionSeenAt: null,
-  }));
+/** An existing row keeps its `status`, because the device keeps its files. */
+function getReplacedColumns(kind: RecordKind): Record<string, SQL> {
+  return mapValues(
+    omit(getColumns(kind), ['id', 'status']),
+    (_, name) => sql`excluded.${sql.identifier(toSnakeCase(name))}`,
+  );
 }

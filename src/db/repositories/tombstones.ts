@@ -1,10 +1,18 @@
+import { sql, type SQL } from 'drizzle-orm';
 import { chunk, uniq } from 'es-toolkit';
+import type { Tombstone } from '@/domain/sync/sync-record';
 import { isOneOf } from '../conditions';
 import type { Connection, Transaction } from '../database';
+import { selectDecodableRows } from '../decodable-rows';
+import { RECORD_TABLES } from '../record-tables';
 import { tombstones } from '../schema/records';
 import { clearAppliedBatches } from './applied-batches';
 
-type Tombstone = typeof tombstones.$inferSelect;
+export interface StoredTombstone {
+  record: Tombstone;
+  batchKey: string | null;
+  rowChecksum: string | null;
+}
 
 const TOMBSTONES_PER_INSERT = 1000;
 
@@ -25,14 +33,46 @@ export async function filterPurgedIds(
   return new Set(rows.map(({ id }) => id));
 }
 
-export async function replaceTombstones(
+export function listTombstones(
+  connection: Connection,
+  ids: string[],
+): Promise<StoredTombstone[]> {
+  return selectTombstones(connection, isOneOf(tombstones.id, ids));
+}
+
+/** Lists the tombstones of the records that belonged to any of `ownerIds`. */
+export async function listDependentTombstones(
+  connection: Connection,
+  ownerIds: string[],
+): Promise<Tombstone[]> {
+  const isOwned = isOneOf(sql`owner.value`, ownerIds);
+  const stored = await selectTombstones(
+    connection,
+    sql`exists (select 1 from json_each(${tombstones.ownerIds}) as owner where ${isOwned})`,
+  );
+  return stored.map(({ record }) => record);
+}
+
+/** Writes tombstones in place of their records' rows. */
+export async function writeTombstones(
   transaction: Transaction,
-  rows: Tombstone[],
+  stored: StoredTombstone[],
 ): Promise<void> {
-  for (const group of chunk(rows, TOMBSTONES_PER_INSERT)) {
-    const ids = group.map(({ id }) => id);
+  for (const kind of uniq(stored.map(({ record }) => record.kind))) {
+    const table = RECORD_TABLES[kind];
+    const ids = stored.map(({ record }) => record.id);
+    await transaction.delete(table).where(isOneOf(table.id, ids));
+  }
+  for (const group of chunk(stored, TOMBSTONES_PER_INSERT)) {
+    const rows = group.map(({ record, batchKey, rowChecksum }) => ({
+      ...record,
+      ...record.version,
+      batchKey,
+      rowChecksum,
+    }));
+    const ids = rows.map(({ id }) => id);
     await transaction.delete(tombstones).where(isOneOf(tombstones.id, ids));
-    await transaction.insert(tombstones).values(group);
+    await transaction.insert(tombstones).values(rows);
   }
 }
 
@@ -44,11 +84,28 @@ export async function removeTombstones(
   transaction: Transaction,
   ids: string[],
 ): Promise<Tombstone[]> {
-  const condition = isOneOf(tombstones.id, ids);
-  const rows = await transaction.select().from(tombstones).where(condition);
-  if (rows.length > 0) {
-    await transaction.delete(tombstones).where(condition);
-    await clearAppliedBatches(transaction);
-  }
-  return rows;
+  if ((await filterPurgedIds(transaction, ids)).size === 0) return [];
+  const stored = await listTombstones(transaction, ids);
+  await transaction.delete(tombstones).where(isOneOf(tombstones.id, ids));
+  await clearAppliedBatches(transaction);
+  return stored.map(({ record }) => record);
+}
+
+async function selectTombstones(
+  connection: Connection,
+  condition: SQL,
+): Promise<StoredTombstone[]> {
+  const rows = await selectDecodableRows(
+    connection,
+    tombstones,
+    condition,
+    where => connection.select().from(tombstones).where(where),
+  );
+  return rows.map(
+    ({ kind, id, flag, ownerIds, batchKey, rowChecksum, ...version }) => ({
+      record: { kind, id, version, content: null, flag, ownerIds },
+      batchKey,
+      rowChecksum,
+    }),
+  );
 }

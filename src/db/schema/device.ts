@@ -1,6 +1,6 @@
 // These tables belong to the device and do not sync.
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { moments, stories } from './records';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { stories } from './records';
 
 export const settings = sqliteTable('settings', {
   key: text().primaryKey(),
@@ -18,22 +18,6 @@ export const drafts = sqliteTable('drafts', {
   photoIds: text({ mode: 'json' }).$type<string[]>().notNull(),
   updatedAt: integer().notNull(),
 });
-
-/** Wording of a moment that sync replaced. */
-export const earlierVersions = sqliteTable(
-  'earlier_versions',
-  {
-    id: text().primaryKey(),
-    momentId: text()
-      .notNull()
-      .references(() => moments.id, { onDelete: 'cascade' }),
-    title: text().notNull(),
-    text: text().notNull(),
-    writtenAt: integer().notNull(),
-    replacedAt: integer().notNull(),
-  },
-  table => [index('earlier_versions_moment').on(table.momentId)],
-);
 
 /**
  * The photos whose files may be deleted. An import adds its row before it writes a file.

@@ -149,8 +149,24 @@ export const photos = sqliteTable(
   ],
 );
 
+export const replacedWordings = sqliteTable(
+  'replaced_wordings',
+  {
+    ...recordColumns,
+    storyId: text().notNull(),
+    ownerId: text().notNull(),
+    field: text().notNull(),
+    text: text().notNull(),
+    writtenAt: integer().notNull(),
+    isSeen: integer({ mode: 'boolean' }).notNull(),
+  },
+  table => [index('replaced_wordings_owner').on(table.ownerId)],
+);
+
 /** What remains of a purged record, so that an old copy cannot revive it. */
 export const tombstones = sqliteTable('tombstones', {
   ...versionColumns,
   kind: text().$type<RecordKind>().notNull(),
+  flag: text({ mode: 'json' }).$type<EnableWinsFlag>().notNull(),
+  ownerIds: text({ mode: 'json' }).$type<string[]>().notNull(),
 });

@@ -4,6 +4,7 @@ import { isFlagSet } from '../enable-wins-flag';
 import { isPrivate, type Moment } from '../moment';
 import type { Person, Relation } from '../person';
 import type { Photo } from '../photo';
+import type { ReplacedWording } from '../replaced-wording';
 import type { Story } from '../story';
 import {
   BACKUP_FORMAT,
@@ -21,6 +22,7 @@ export interface StoryRecords {
   people: Person[];
   relations: Relation[];
   photos: Photo[];
+  replacedWordings: ReplacedWording[];
 }
 
 export function buildManifest(
@@ -55,6 +57,7 @@ export function buildManifest(
       photos: photosByOwner[person.id] ?? [],
     })),
     relations,
+    replacedWordings: records.replacedWordings,
   } satisfies Manifest);
   // A person in Recently deleted keeps their tags and relations.
   return dropUnknownPeople(manifest);

@@ -53,6 +53,10 @@ export function buildRecords(
       fromPersonId: mapId(relation.fromPersonId),
       toPersonId: mapId(relation.toPersonId),
     })),
+    replacedWordings: manifest.replacedWordings.map(wording => ({
+      ...rekeyRecord(wording),
+      ownerId: mapId(wording.ownerId),
+    })),
     photos: [...manifest.moments, ...manifest.people].flatMap(owner =>
       owner.photos.map((photo, order) => ({
         ...rekeyRecord(photo),

@@ -16,7 +16,9 @@ export function repairManifest(manifest: Manifest): {
   manifest: Manifest;
   repairs: Repairs;
 } {
-  const repaired = dropUnknownPeople(dropUnknownCategories(manifest));
+  const repaired = dropUnownedWordings(
+    dropUnknownPeople(dropUnknownCategories(manifest)),
+  );
   return {
     manifest: repaired,
     repairs: {
@@ -38,6 +40,17 @@ export function dropUnknownPeople(manifest: Manifest): Manifest {
     relations: manifest.relations.filter(
       ({ fromPersonId, toPersonId }) =>
         personIds.has(fromPersonId) && personIds.has(toPersonId),
+    ),
+  };
+}
+
+function dropUnownedWordings(manifest: Manifest): Manifest {
+  const owners = [...manifest.moments, ...manifest.people];
+  const ownerIds = new Set(owners.map(({ id }) => id));
+  return {
+    ...manifest,
+    replacedWordings: manifest.replacedWordings.filter(({ ownerId }) =>
+      ownerIds.has(ownerId),
     ),
   };
 }

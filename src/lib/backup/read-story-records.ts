@@ -2,6 +2,7 @@ import type { Connection } from '@/db/database';
 import { listCategories } from '@/db/repositories/categories';
 import { listMoments } from '@/db/repositories/moments';
 import { listPhotos } from '@/db/repositories/photos';
+import { listReplacedWordings } from '@/db/repositories/replaced-wordings';
 import type { StoryRecords } from '@/domain/backup/build-manifest';
 import type { DevicePhoto } from '@/domain/photo';
 import type { Story } from '@/domain/story';
@@ -25,5 +26,9 @@ export async function readStoryRecords(
     people,
     relations,
     photos: [...moments.flatMap(moment => moment.photos), ...portraits],
+    replacedWordings: await listReplacedWordings(
+      connection,
+      [...moments, ...people].map(({ id }) => id),
+    ),
   };
 }

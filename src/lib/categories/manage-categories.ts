@@ -2,7 +2,12 @@ import { minBy } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import type { z } from 'zod';
 import type { Transaction } from '@/db/database';
-import { deleteRecords, insertRecords, updateRecords } from '@/db/records';
+import {
+  deleteRecords,
+  insertRecords,
+  updateRecords,
+  updateRecordsImplicitly,
+} from '@/db/records';
 import {
   listCategories,
   listCategoryMomentIds,
@@ -66,7 +71,6 @@ export function updateCategory(
   });
 }
 
-/** Writes only the categories that moved, so that sync overwrites no other edit. */
 export function reorderCategories(
   { database }: CategoryServices,
   storyId: string,
@@ -94,7 +98,9 @@ export function deleteCategory(
     );
     if (wasUnsearchable) await excludeUncategorized(transaction, storyId);
     const momentIds = await listCategoryMomentIds(transaction, storyId, id);
-    await updateRecords(transaction, 'moment', momentIds, { categoryId: null });
+    await updateRecordsImplicitly(transaction, 'moment', momentIds, {
+      categoryId: null,
+    });
     await deleteRecords(transaction, 'category', [id]);
     return { wasUnsearchable };
   });

@@ -55,6 +55,7 @@ export function createEncryptedStore(
     writeObject: async (key, bytes) =>
       store.writeObject(key, await encryptObject(encryptionKey, key, bytes)),
     deleteObject: key => store.deleteObject(key),
+    hasListingLag: store.hasListingLag,
     getUploadQueue: () => store.getUploadQueue(),
   };
 }

@@ -53,6 +53,7 @@ export function createICloudStore(
       }),
     deleteObject: key =>
       callDrive(REQUEST_TIMEOUT_MS, () => drive.deleteFile(toFileName(key))),
+    hasListingLag: true,
     getUploadQueue: async () => {
       const files = await listFiles();
       return {

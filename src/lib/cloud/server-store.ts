@@ -27,6 +27,7 @@ export async function createServerStore(
     writeObject: (key, bytes) => writeObject(client, key, bytes),
     deleteObject: key => deleteObject(client, key),
     // The server acknowledges a write only after committing it.
+    hasListingLag: false,
     getUploadQueue: () => Promise.resolve({ keys: [], isStorageFull: false }),
   };
   return createEncryptedStore(store, encryptionKey);

@@ -1,24 +1,24 @@
 import { listIdsDeletedBefore, purgeRecords } from '@/db/purge';
 import { RECORD_KINDS, RETENTION_MS, type RecordKind } from '@/domain/record';
 import type { AppServices } from '../app-services';
-import { deletePhotoFiles } from '../photos/photo-files';
+import { deleteDiscardedPhotoFiles } from '../photos/discarded-photo-files';
 
-type PurgeServices = Pick<AppServices, 'database' | 'fileSystem'>;
+type PurgeServices = Pick<AppServices, 'clock' | 'database' | 'fileSystem'>;
 
 /** Removes deleted records for good, with their photo files. */
 export async function purgeNow(
-  { database, fileSystem }: PurgeServices,
+  services: PurgeServices,
   kind: RecordKind,
   ids: string[],
 ): Promise<void> {
-  const photoIds = await database.write(transaction =>
+  await services.database.write(transaction =>
     purgeRecords(transaction, kind, ids),
   );
-  await deletePhotoFiles(fileSystem, photoIds);
+  await deleteDiscardedPhotoFiles(services);
 }
 
 export async function purgeExpiredRecords(
-  services: PurgeServices & Pick<AppServices, 'clock'>,
+  services: PurgeServices,
 ): Promise<void> {
   const cutoffTime = services.clock.getTime() - RETENTION_MS;
   for (const kind of RECORD_KINDS) {

@@ -19,6 +19,7 @@ import {
   type MomentForm,
   type MomentPreset,
 } from '@/domain/moment-form';
+import { EMPTY_HISTORY, getLatestEditTime } from '@/domain/sync/record-version';
 import type { AppServices } from '../app-services';
 
 type DraftServices = Pick<AppServices, 'database'>;
@@ -67,7 +68,8 @@ export async function readEditorState(
 function resumeEdit(storedForm: MomentForm, draft: StoredDraft): MomentEdit {
   const { prompt, changes } = parseDraft(draft.form, {
     storedForm,
-    isNewerThanDraft: (draft.momentUpdatedAt ?? 0) > draft.updatedAt,
+    isNewerThanDraft:
+      getLatestEditTime(draft.momentHistory ?? EMPTY_HISTORY) > draft.updatedAt,
   });
   return applyMomentChanges({ ...storedForm, prompt }, changes);
 }

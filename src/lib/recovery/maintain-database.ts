@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { millisecondsInDay } from 'date-fns/constants';
 import { eraseFreePages } from '@/db/database-file';
-import { RECORD_TABLES } from '@/db/records';
+import { RECORD_TABLES } from '@/db/record-tables';
 import {
   deletePurgedRemnants,
   findLastErasureId,

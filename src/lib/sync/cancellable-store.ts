@@ -21,6 +21,7 @@ export function createCancellableStore(
     readObject: key => callStore(() => store.readObject(key)),
     writeObject: (key, bytes) => callStore(() => store.writeObject(key, bytes)),
     deleteObject: key => callStore(() => store.deleteObject(key)),
+    hasListingLag: store.hasListingLag,
     getUploadQueue: () => callStore(() => store.getUploadQueue()),
   };
 }

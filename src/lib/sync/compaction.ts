@@ -2,7 +2,7 @@ import type { Connection, Transaction } from '@/db/database';
 import {
   deleteAppliedBatches,
   listAppliedBatches,
-  updateAllAppliedBatches,
+  markAppliedBatchesObsolete,
 } from '@/db/repositories/applied-batches';
 import {
   clearBatchKeysExcept,
@@ -33,7 +33,7 @@ export async function isCompactionDue(
 
 /** Queues every record, so that the next push replaces the batches applied so far. */
 export async function beginCompaction(transaction: Transaction): Promise<void> {
-  await updateAllAppliedBatches(transaction, { isObsolete: true });
+  await markAppliedBatchesObsolete(transaction);
   await clearBatchKeysExcept(transaction, []);
 }
 

@@ -1,131 +1,113 @@
+import { isEqual } from 'es-toolkit';
 import type { Transaction } from '@/db/database';
 import { dropDependentRecords } from '@/db/purge';
 import {
-  clearAppliedBatches,
   insertAppliedBatch,
+  isBatchObsolete,
+  markPurgedContent,
 } from '@/db/repositories/applied-batches';
 import { setBatchKey } from '@/db/repositories/batch-keys';
-import { insertEarlierVersion } from '@/db/repositories/earlier-versions';
 import {
   listStoredRecords,
   writeStoredRecords,
   type StoredRecord,
 } from '@/db/repositories/sync-records';
-import { filterPurgedIds } from '@/db/repositories/tombstones';
 import { RECORD_KINDS, type RecordKind } from '@/domain/record';
-import {
-  createResidualTombstone,
-  getOwnerIds,
-  isSameState,
-  mergeRecords,
-  type SyncRecord,
-} from '@/domain/sync-record';
-import { retainEditedRecords } from './retain-edited-records';
+import { findReplacedWordings } from '@/domain/sync/find-replaced-wordings';
+import { isSameState, type SyncRecord } from '@/domain/sync/sync-record';
+import { computeMerges, type Merge } from './compute-merges';
 
-/** Merges a batch into this device's records, and marks it as applied. */
+/** Merges a batch into this device's records, and marks it as applied. Repeating it is harmless. */
 export async function mergeBatch(
   transaction: Transaction,
   key: string,
   records: SyncRecord[],
 ): Promise<void> {
-  await retainEditedRecords(transaction, records);
+  // Compaction is about to delete an obsolete batch, so no record may rely on it.
+  const batchKey = (await isBatchObsolete(transaction, key)) ? null : key;
+  const merges: Merge[] = [];
   // RECORD_KINDS lists owners first, so a restore in this batch is seen in time.
   for (const kind of RECORD_KINDS) {
     const group = records.filter(record => record.kind === kind);
-    if (group.length > 0) await mergeKind(transaction, key, kind, group);
+    if (group.length === 0) continue;
+    const kindMerges = await computeMerges(transaction, group);
+    await writeMerges(transaction, kind, kindMerges, batchKey);
+    merges.push(...kindMerges);
   }
+  await insertReplacedWordings(transaction, merges);
 
-  const purgedIds = await filterPurgedIds(
-    transaction,
-    records.flatMap(({ id, content }) =>
-      content ? [id, ...getOwnerIds(content)] : [],
+  await insertAppliedBatch(transaction, key);
+  const purges = merges.filter(({ result }) => !result.content);
+  await markPurgedContent(transaction, [
+    ...(purges.some(({ remote }) => remote.content) ? [key] : []),
+    ...purges.flatMap(({ local }) =>
+      local?.record.content ? [local.batchKey] : [],
     ),
-  );
-  await insertAppliedBatch(transaction, {
-    key,
-    holdsPurgedContent: purgedIds.size > 0,
-  });
-
-  // A dropped record may have beaten a tombstone in an applied batch, this one
-  // included. Other devices hold that tombstone, so the pull has to reread it.
-  const droppedRecords = await dropDependentRecords(transaction);
-  if (droppedRecords.length > 0) await clearAppliedBatches(transaction);
+  ]);
+  await dropDependentRecords(transaction);
 }
 
-async function mergeKind(
+async function writeMerges(
   transaction: Transaction,
-  key: string,
   kind: RecordKind,
-  remoteRecords: SyncRecord[],
+  merges: Merge[],
+  batchKey: string | null,
 ): Promise<void> {
-  const purgedIds = await filterPurgedIds(
-    transaction,
-    remoteRecords.flatMap(({ content }) =>
-      content ? getOwnerIds(content) : [],
-    ),
-  );
-  const ids = remoteRecords.map(({ id }) => id);
-  const localRecords = await listStoredRecords(transaction, kind, ids);
-  const localById = new Map(localRecords.map(local => [local.id, local]));
   const changedRecords: StoredRecord[] = [];
   const identicalRecords: SyncRecord[] = [];
-
-  for (const remote of remoteRecords) {
-    const local = localById.get(remote.id);
-    const incoming = hasPurgedOwner(remote, purgedIds)
-      ? createResidualTombstone(remote)
-      : remote;
-    if (!incoming) continue;
-    const merged = local ? mergeRecords(local, incoming) : incoming;
-    if (!local || !isSameState(merged, local)) {
-      if (local) await keepReplacedWording(transaction, local, merged);
+  for (const { remote, local, result } of merges) {
+    const isInBatch = isSameState(result, remote);
+    if (!local || !isSameState(result, local.record)) {
       changedRecords.push({
-        ...merged,
-        batchKey: isSameState(merged, remote) ? key : null,
-        deletionSeenAt: getDeletionSeenAt(transaction, local, merged),
+        record: isInBatch ? remote : result,
+        batchKey: isInBatch ? batchKey : null,
+        deletionSeenAt: getDeletionSeenAt(transaction, local, result),
       });
-    } else if (local.batchKey !== null && isSameState(local, remote)) {
+    } else if (
+      isInBatch &&
+      local.batchKey !== null &&
+      local.batchKey !== batchKey
+    ) {
       // A queued record stays queued. Otherwise two devices that compact at
       // once could each rely on the batch that the other deletes.
-      identicalRecords.push(local);
+      identicalRecords.push(local.record);
     }
   }
-
-  await writeStoredRecords(transaction, kind, changedRecords, localById);
-  await setBatchKey(transaction, identicalRecords, key);
+  await writeStoredRecords(transaction, kind, changedRecords);
+  if (batchKey) await setBatchKey(transaction, identicalRecords, batchKey);
 }
 
-function hasPurgedOwner(
-  { content }: SyncRecord,
-  purgedIds: ReadonlySet<string>,
-): boolean {
-  return content !== null && getOwnerIds(content).some(id => purgedIds.has(id));
-}
-
+/** The retention period starts again when a deleted record gains an edit. */
 function getDeletionSeenAt(
   { clock }: Transaction,
   local: StoredRecord | undefined,
   { version }: SyncRecord,
 ): number | null {
   if (version.deletedAt === null) return null;
-  const isSameDeletion = local?.version.deletionCount === version.deletionCount;
-  return (isSameDeletion ? local.deletionSeenAt : null) ?? clock.getTime();
+  const localVersion = local?.record.version;
+  const isUnchanged =
+    localVersion?.deletionCount === version.deletionCount &&
+    isEqual(localVersion.history.editIds, version.history.editIds);
+  return (isUnchanged ? local?.deletionSeenAt : null) ?? clock.getTime();
 }
 
-async function keepReplacedWording(
+async function insertReplacedWordings(
   transaction: Transaction,
-  { content: replaced, version }: SyncRecord,
-  { content: current }: SyncRecord,
+  merges: Merge[],
 ): Promise<void> {
-  const isMoment =
-    replaced && 'title' in replaced && current && 'title' in current;
-  if (!isMoment) return;
-  if (replaced.title === current.title && replaced.text === current.text)
-    return;
-  await insertEarlierVersion(transaction, {
-    momentId: replaced.id,
-    title: replaced.title,
-    text: replaced.text,
-    writtenAt: version.updatedAt,
-  });
+  const wordings = merges.flatMap(({ remote, local, result }) =>
+    local?.record.content && remote.content && result.content
+      ? findReplacedWordings(local.record, remote)
+      : [],
+  );
+  if (wordings.length === 0) return;
+  const stored = await listStoredRecords(transaction, wordings);
+  const storedIds = new Set(stored.map(({ record }) => record.id));
+  await writeStoredRecords(
+    transaction,
+    'replacedWording',
+    wordings
+      .filter(({ id }) => !storedIds.has(id))
+      .map(record => ({ record, batchKey: null, deletionSeenAt: null })),
+  );
 }

@@ -22,3 +22,8 @@ export function isPurgedPhotoKey(
 ): boolean {
   return key.split('/').some(segment => purgedIds.has(segment));
 }
+
+/** An object under this key asks a device with an intact file to replace the object `photoKey`. */
+export function getRepairRequestKey(photoKey: string): string {
+  return `${photoKey}-damaged`;
+}

@@ -4,7 +4,7 @@ import {
   type PhotoSize,
   type PhotoStatus,
 } from '@/domain/photo';
-import { getPhotoKey } from './object-keys';
+import { getPhotoKey, getRepairRequestKey } from './object-keys';
 
 /** Thumbnails go first, so that the timeline fills in early. */
 const TRANSFER_ORDER: PhotoSize[] = ['thumbnail', 'full'];
@@ -12,48 +12,60 @@ const TRANSFER_ORDER: PhotoSize[] = ['thumbnail', 'full'];
 /** How long another device may take to upload a photo before it shows as missing. */
 const UPLOAD_GRACE_PERIOD_MS = 7 * 24 * 60 * 60 * 1000;
 
+/** One file of a photo. */
 export interface PhotoTransfer {
   photo: TransferablePhoto;
   size: PhotoSize;
   key: string;
+  fileName: string;
 }
 
-/** Which photo files exist on each side. */
+/** Which photo files exist on each side. Those known to be damaged are left out. */
 export interface PhotoInventory {
   cloudKeys: Set<string>;
-  /** Relative to the documents directory. */
-  localPaths: Set<string>;
+  localFileNames: Set<string>;
 }
 
-export function planPhotoTransfers(
+export function listPhotoTransfers(
   photos: TransferablePhoto[],
-  { cloudKeys, localPaths }: PhotoInventory,
-): { downloads: PhotoTransfer[]; uploads: PhotoTransfer[] } {
-  const downloads: PhotoTransfer[] = [];
-  const uploads: PhotoTransfer[] = [];
-  for (const size of TRANSFER_ORDER) {
-    for (const photo of photos) {
-      const key = getPhotoKey(photo, size);
-      const isLocal = localPaths.has(getPhotoFileName(photo.id, size));
-      if (isLocal === cloudKeys.has(key)) continue;
-      (isLocal ? uploads : downloads).push({ photo, size, key });
-    }
-  }
-  return { downloads, uploads };
+): PhotoTransfer[] {
+  return TRANSFER_ORDER.flatMap(size =>
+    photos.map(photo => ({
+      photo,
+      size,
+      key: getPhotoKey(photo, size),
+      fileName: getPhotoFileName(photo.id, size),
+    })),
+  );
+}
+
+export function needsDownload(
+  { key, fileName }: PhotoTransfer,
+  { cloudKeys, localFileNames }: PhotoInventory,
+): boolean {
+  return !localFileNames.has(fileName) && cloudKeys.has(key);
+}
+
+export function needsUpload(
+  { key, fileName }: PhotoTransfer,
+  { cloudKeys, localFileNames }: PhotoInventory,
+): boolean {
+  return (
+    localFileNames.has(fileName) &&
+    (!cloudKeys.has(key) || cloudKeys.has(getRepairRequestKey(key)))
+  );
 }
 
 export function computePhotoStatus(
   photo: TransferablePhoto,
-  { cloudKeys, localPaths }: PhotoInventory,
+  { cloudKeys, localFileNames }: PhotoInventory,
   time: number,
 ): PhotoStatus {
-  const absentSizes = TRANSFER_ORDER.filter(
-    size => !localPaths.has(getPhotoFileName(photo.id, size)),
+  const absentFiles = listPhotoTransfers([photo]).filter(
+    ({ fileName }) => !localFileNames.has(fileName),
   );
-  if (absentSizes.length === 0) return 'local';
-  if (absentSizes.some(size => cloudKeys.has(getPhotoKey(photo, size)))) {
-    return 'downloading';
-  }
+  if (absentFiles.length === 0) return 'local';
+  if (absentFiles.some(({ key }) => cloudKeys.has(key))) return 'downloading';
   const isUploadExpected =
     photo.status === 'downloading' &&
     time - (photo.receivedAt ?? time) < UPLOAD_GRACE_PERIOD_MS;

@@ -4,14 +4,9 @@ import {
   listAppliedBatches,
 } from '@/db/repositories/applied-batches';
 import { clearBatchKeysExcept } from '@/db/repositories/batch-keys';
-import type { SyncRecord } from '@/domain/sync-record';
 import { decodeBatch } from './batch-format';
 import { mergeBatch } from './merge-batch';
 import { BATCH_PREFIX } from './object-keys';
-import {
-  hasConflictingDeletion,
-  retainEditedRecords,
-} from './retain-edited-records';
 import { runConcurrently } from './run-concurrently';
 import type { SyncContext } from './sync-session';
 
@@ -21,7 +16,7 @@ export async function pullBatches(context: SyncContext): Promise<void> {
   const skippedKeys: string[] = [];
   let listedKeys = [...(await session.listKeys(BATCH_PREFIX))];
 
-  // Reviving or dropping a record clears the applied batches, so one round may not be enough.
+  // A record that returns from its tombstone clears the applied batches, so one round may not be enough.
   let newKeys = difference(listedKeys, await listAppliedKeys(context));
   while (newKeys.length > 0) {
     const unavailableKeys = await applyBatches(context, newKeys);
@@ -34,56 +29,51 @@ export async function pullBatches(context: SyncContext): Promise<void> {
     newKeys = difference(listedKeys, await listAppliedKeys(context));
   }
 
-  await forgetUnlistedBatches(context, listedKeys);
+  await requeueUnlistedRecords(context, listedKeys);
 }
 
-/** Returns the keys of the batches that were gone or unreadable. */
-async function applyBatches(
+/** Merges the batches of `keys`, and returns the keys of those that were gone or unreadable. */
+export async function applyBatches(
   { database, session, onProgress }: SyncContext,
   keys: string[],
 ): Promise<string[]> {
   const unavailableKeys: string[] = [];
-  const deferredBatches = new Map<string, SyncRecord[]>();
   let completedCount = 0;
   session.setPhotosVerified(false);
   onProgress({ step: 'pull', completedCount, totalCount: keys.length });
 
   await runConcurrently(keys, async key => {
-    const records = await session.readObject(key, decodeBatch);
-    if (records) {
-      await database.write(async transaction => {
-        if (!(await hasConflictingDeletion(transaction, records))) {
-          return mergeBatch(transaction, key, records);
-        }
-        // Another batch may hold that record's tombstone, and a record that is
-        // already deleted is not retained. So every tombstone goes first.
-        await retainEditedRecords(transaction, records);
-        deferredBatches.set(key, records);
-      });
+    const batch = await session.readObject(key, decodeBatch);
+    if (batch) {
+      if (batch.invalidRecordCount > 0) session.partlyReadKeys.add(key);
+      await database.write(transaction =>
+        mergeBatch(transaction, key, batch.records),
+      );
     } else {
       unavailableKeys.push(key);
     }
     completedCount++;
     onProgress({ step: 'pull', completedCount, totalCount: keys.length });
   });
-  for (const [key, records] of deferredBatches) {
-    await database.write(transaction => mergeBatch(transaction, key, records));
-  }
   return unavailableKeys;
 }
 
-async function forgetUnlistedBatches(
+async function requeueUnlistedRecords(
   context: SyncContext,
   listedKeys: string[],
 ): Promise<void> {
   const unlistedKeys = difference(await listAppliedKeys(context), listedKeys);
+  // A cloud that lost a batch, as a server restored from a dump does, may have lost photos too.
+  if (unlistedKeys.length > 0) context.session.setPhotosVerified(false);
   await context.database.write(async transaction => {
     await deleteAppliedBatches(transaction, unlistedKeys);
     await clearBatchKeysExcept(transaction, listedKeys);
   });
 }
 
-async function listAppliedKeys({ database }: SyncContext): Promise<string[]> {
+export async function listAppliedKeys({
+  database,
+}: SyncContext): Promise<string[]> {
   const batches = await database.read(listAppliedBatches);
   return batches.map(({ key }) => key);
 }

@@ -1,38 +1,103 @@
+import { difference, keyBy } from 'es-toolkit';
 import { insertAppliedBatch } from '@/db/repositories/applied-batches';
 import {
-  countUnsyncedRecords,
+  listUnsyncedKeys,
   setBatchKey,
+  type RecordKey,
 } from '@/db/repositories/batch-keys';
-import { listUnsyncedRecords } from '@/db/repositories/sync-records';
-import { encodeBatch, MAX_RECORDS_PER_BATCH } from './batch-format';
+import { listStoredRecords } from '@/db/repositories/sync-records';
+import { KIND_DESCRIPTIONS } from '@/domain/record-kinds';
+import { isSameState, type SyncRecord } from '@/domain/sync/sync-record';
+import {
+  encodeBatch,
+  fitsInBatch,
+  MAX_RECORDS_PER_BATCH,
+  takeFittingRecords,
+} from './batch-format';
 import { createBatchKey } from './object-keys';
 import type { SyncContext } from './sync-session';
+import { verifyBatches } from './verify-batches';
 
-/** Uploads batches until every record is in one. */
-export async function pushRecords(context: SyncContext): Promise<void> {
+/** Uploads batches until every valid record is in one. Returns the number of invalid rows left. */
+export async function pushRecords(context: SyncContext): Promise<number> {
+  const { invalidRowIds } = context.session;
+  const invalidIds = await pushValidRecords(context);
+  if (invalidIds.every(id => invalidRowIds.has(id))) return invalidIds.length;
+
+  // The cloud may hold good copies, in batches that compaction is about to delete.
+  await verifyBatches(context);
+  for (const id of invalidIds) invalidRowIds.add(id);
+  return pushRecords(context);
+}
+
+/** Returns the ids of the queued rows that are not valid records. */
+async function pushValidRecords(context: SyncContext): Promise<string[]> {
   const { database, onProgress } = context;
+  const invalidIds = new Set<string>();
   let completedCount = 0;
-  let queuedCount = await database.read(countUnsyncedRecords);
-  while (queuedCount > 0) {
-    const totalCount = completedCount + queuedCount;
+  for (;;) {
+    const queuedKeys = (await database.read(listUnsyncedKeys)).filter(
+      ({ id }) => !invalidIds.has(id),
+    );
+    if (queuedKeys.length === 0) return [...invalidIds];
+    const totalCount = completedCount + queuedKeys.length;
     onProgress({ step: 'push', completedCount, totalCount });
-    completedCount += await pushBatch(context);
-    queuedCount = await database.read(countUnsyncedRecords);
+
+    const keys = queuedKeys.slice(0, MAX_RECORDS_PER_BATCH);
+    const batch = await prepareBatch(context, keys);
+    for (const id of batch.invalidIds) invalidIds.add(id);
+    if (batch.records.length > 0) await uploadBatch(context, batch);
+    completedCount += batch.records.length;
   }
 }
 
-/** Returns the number of records uploaded. */
-async function pushBatch({ database, session }: SyncContext): Promise<number> {
-  const key = createBatchKey();
-  const records = await database.write(async transaction => {
+interface PreparedBatch {
+  key: string;
+  records: SyncRecord[];
+  invalidIds: string[];
+}
+
+function prepareBatch(
+  { database }: SyncContext,
+  keys: RecordKey[],
+): Promise<PreparedBatch> {
+  return database.write(async transaction => {
+    const validRecords = (await listStoredRecords(transaction, keys))
+      .map(({ record }) => record)
+      .filter(fitsInBatch);
+    const key = createBatchKey();
     // Inserted before the upload, so that a purge during the upload marks this batch too.
-    await insertAppliedBatch(transaction, { key, holdsPurgedContent: false });
-    return listUnsyncedRecords(transaction, MAX_RECORDS_PER_BATCH);
+    if (validRecords.length > 0) await insertAppliedBatch(transaction, key);
+    return {
+      key,
+      records: takeFittingRecords(validRecords),
+      invalidIds: difference(keys.map(getId), validRecords.map(getId)),
+    };
   });
-  if (records.some(({ kind, content }) => kind === 'photo' || !content)) {
+}
+
+async function uploadBatch(
+  { database, session }: SyncContext,
+  { key, records }: PreparedBatch,
+): Promise<void> {
+  if (records.some(({ kind }) => KIND_DESCRIPTIONS[kind].hasFiles)) {
     session.setPhotosVerified(false);
   }
   await session.writeObject(key, encodeBatch(records));
-  await database.write(transaction => setBatchKey(transaction, records, key));
-  return records.length;
+  await database.write(async transaction => {
+    // A record that was edited or purged during the upload stays queued.
+    const storedById = keyBy(
+      await listStoredRecords(transaction, records),
+      ({ record }) => record.id,
+    );
+    const unchangedRecords = records.filter(record => {
+      const stored = storedById[record.id];
+      return stored !== undefined && isSameState(stored.record, record);
+    });
+    await setBatchKey(transaction, unchangedRecords, key);
+  });
+}
+
+function getId({ id }: RecordKey): string {
+  return id;
 }

@@ -10,25 +10,26 @@ import { pullBatches } from './pull-batches';
 import { pushRecords } from './push-records';
 import type { SyncContext } from './sync-session';
 import { deletePurgedPhotos, transferPhotos } from './transfer-photos';
-import { hasUnreadableAppliedBatch } from './verify-batches';
+import { verifyBatches } from './verify-batches';
 
 export interface SyncResult {
   /** Objects that the store has accepted, but not yet sent to the cloud. */
   queuedObjectCount: number;
+  /** Damaged objects in the cloud, and damaged rows of which it has no good copy. */
   unreadableObjectCount: number;
 }
 
 /** Brings this device and the cloud up to date. It is safe to interrupt at any point. */
 export async function runSyncPass(context: SyncContext): Promise<SyncResult> {
   const { database, session } = context;
-  const isRepairDue =
-    context.shouldVerifyBatches && (await hasUnreadableAppliedBatch(context));
   await pullBatches(context);
   await purgeExpiredRecords(context);
+  const isRepairDue =
+    context.shouldVerify && (await verifyBatches(context)).hasDamagedBatch;
   if (isRepairDue || (await database.read(isCompactionDue))) {
     await database.write(beginCompaction);
   }
-  await pushRecordsOrFreeSpace(context);
+  const invalidRowCount = await pushRecordsOrFreeSpace(context);
   await deleteObsoleteBatches(context);
   await transferPhotos(context);
 
@@ -41,14 +42,17 @@ export async function runSyncPass(context: SyncContext): Promise<SyncResult> {
   }
   return {
     queuedObjectCount: keys.length,
-    unreadableObjectCount: session.unreadableKeys.size,
+    unreadableObjectCount:
+      session.unreadableKeys.size +
+      session.partlyReadKeys.size +
+      invalidRowCount,
   };
 }
 
 /** Without this, a cloud too full for a batch would never lose its purged photos. */
-async function pushRecordsOrFreeSpace(context: SyncContext): Promise<void> {
+async function pushRecordsOrFreeSpace(context: SyncContext): Promise<number> {
   try {
-    await pushRecords(context);
+    return await pushRecords(context);
   } catch (error) {
     if (hasReason(error, 'storageFull')) {
       const photoKeys = await context.session.listKeys(PHOTO_PREFIX);

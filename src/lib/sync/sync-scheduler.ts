@@ -134,7 +134,7 @@ export class SyncScheduler {
     const { clock, database } = this.services;
     const session = this.session ?? (await this.openSession(signal));
     if (!session) return { state: 'off' };
-    const shouldVerifyBatches = this.isVerificationRequested;
+    const shouldVerify = this.isVerificationRequested;
     this.isVerificationRequested = false;
 
     const { queuedObjectCount, unreadableObjectCount } = await runSyncPass({
@@ -148,7 +148,7 @@ export class SyncScheduler {
         this.notifyListeners();
       },
       shouldYield: () => this.hasQueuedPass(),
-      shouldVerifyBatches,
+      shouldVerify,
     });
     if (queuedObjectCount > 0) return { state: 'waiting', queuedObjectCount };
     await database.write(transaction =>

@@ -3,6 +3,7 @@ import type { CloudStore } from '@/services/cloud';
 import type { Clock } from '@/services/device';
 import type { AppServices } from '../app-services';
 import { hasReason } from './cloud-error';
+import { PHOTO_PREFIX } from './object-keys';
 
 /** How long a listing may lag behind a write. */
 export const LISTING_LAG_MS = 10 * 60 * 1000;
@@ -24,17 +25,24 @@ export type SyncContext = Pick<
   onPhotoDownloaded?: (photoId: string, size: PhotoSize) => void;
   /** When it returns true, photo transfers stop so that a new pass can start. */
   shouldYield: () => boolean;
-  /** Makes the pass reread the applied batches, and replace them if one is damaged. */
-  shouldVerifyBatches?: boolean;
+  /** Makes the pass check every batch and photo file, and repair what is damaged. */
+  shouldVerify?: boolean;
 };
 
 /** One cloud, with what is remembered between passes. Losing it only repeats work. */
 export class SyncSession {
   readonly store: CloudStore;
   readonly unreadableKeys = new Set<string>();
+  /** Batches that held an invalid record. */
+  readonly partlyReadKeys = new Set<string>();
+  /** Rows that were invalid when they were due for upload. */
+  readonly invalidRowIds = new Set<string>();
+  /** Photo files on this device that failed their checksum. */
+  readonly damagedFileNames = new Set<string>();
   private readonly clock: Clock;
   private readonly writeTimesByKey = new Map<string, number>();
   private photosVerifiedAt: number | null = null;
+  private latestPhotoKey: string | null = null;
 
   constructor(store: CloudStore, clock: Clock) {
     this.store = store;
@@ -48,11 +56,12 @@ export class SyncSession {
       if (!this.isRecent(writeTime)) this.writeTimesByKey.delete(key);
       else if (key.startsWith(prefix)) keys.add(key);
     }
-    for (const key of this.unreadableKeys) {
-      if (key.startsWith(prefix) && !keys.delete(key)) {
-        this.unreadableKeys.delete(key);
+    for (const damagedKeys of [this.unreadableKeys, this.partlyReadKeys]) {
+      for (const key of damagedKeys) {
+        if (key.startsWith(prefix) && !keys.has(key)) damagedKeys.delete(key);
       }
     }
+    for (const key of this.unreadableKeys) keys.delete(key);
     return keys;
   }
 
@@ -73,19 +82,30 @@ export class SyncSession {
 
   async writeObject(key: string, bytes: Uint8Array): Promise<void> {
     await this.store.writeObject(key, bytes);
-    this.writeTimesByKey.set(key, this.clock.getTime());
+    if (this.store.hasListingLag) {
+      this.writeTimesByKey.set(key, this.clock.getTime());
+    } else if (key.startsWith(PHOTO_PREFIX)) {
+      this.latestPhotoKey = key;
+    }
   }
 
   async deleteObject(key: string): Promise<void> {
     this.writeTimesByKey.delete(key);
+    this.partlyReadKeys.delete(key);
     await this.store.deleteObject(key);
   }
 
   /** Listing every photo is costly, so a pass that changed none of them skips it. */
-  arePhotosVerified(): boolean {
-    return (
-      this.photosVerifiedAt !== null && this.isRecent(this.photosVerifiedAt)
-    );
+  async arePhotosVerified(): Promise<boolean> {
+    const { photosVerifiedAt, latestPhotoKey } = this;
+    if (photosVerifiedAt === null || !this.isRecent(photosVerifiedAt)) {
+      return false;
+    }
+    // A server that is restored from a dump loses its latest objects first.
+    if (latestPhotoKey === null) return true;
+    if ((await this.listKeys(latestPhotoKey)).size > 0) return true;
+    this.latestPhotoKey = null;
+    return false;
   }
 
   setPhotosVerified(isVerified: boolean): void {

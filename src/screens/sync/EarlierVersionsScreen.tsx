@@ -5,25 +5,35 @@ import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { Text } from '@/components/ui/Text';
-import type { EarlierVersion } from '@/db/repositories/earlier-versions';
+import type { ReplacedWording } from '@/domain/replaced-wording';
+import { joinDetails } from '@/domain/text';
 import { formatTimestamp } from '@/domain/time-text';
 import {
-  useEarlierVersions,
-  useRestoreEarlierVersion,
-} from '@/hooks/sync/use-earlier-versions';
+  useMarkWordingsSeen,
+  useReplacedWordings,
+  useRestoreWording,
+} from '@/hooks/sync/use-replaced-wordings';
 import { useServices } from '@/hooks/use-services';
 import type { StackScreenProps } from '@/navigation/routes';
 import { showNotice } from '@/stores/notices';
+
+const FIELD_LABELS: Record<string, string> = {
+  title: 'Title',
+  text: 'Story',
+  name: 'Name',
+  note: 'Note',
+};
 
 export function EarlierVersionsScreen({
   navigation,
   route,
 }: StackScreenProps<'EarlierVersions'>): ReactNode {
-  const versions = useEarlierVersions(route.params.momentId);
-  const restoration = useRestoreEarlierVersion();
+  const wordings = useReplacedWordings(route.params.ownerId);
+  useMarkWordingsSeen(wordings);
+  const restoration = useRestoreWording();
 
-  function restoreVersion(version: EarlierVersion): void {
-    restoration.mutate(version, {
+  function restoreWording(wording: ReplacedWording): void {
+    restoration.mutate(wording, {
       onSuccess: () => {
         showNotice('Wording restored. The other version is kept too.');
         navigation.goBack();
@@ -36,16 +46,16 @@ export function EarlierVersionsScreen({
       <StackHeader title="Earlier versions" />
       <ScreenBody>
         <Text className="px-1 text-muted-foreground">
-          When another phone changes this moment’s words, the ones they replace
-          are kept here.
+          When two phones change the same words, the later change is shown and
+          the other is kept here.
         </Text>
-        {!versions && <Skeleton className="h-48" />}
-        {versions?.map(version => (
-          <VersionCard
-            key={version.id}
-            version={version}
+        {!wordings && <Skeleton className="h-48" />}
+        {wordings?.map(wording => (
+          <WordingCard
+            key={wording.id}
+            wording={wording}
             isDisabled={restoration.isPending}
-            onRestore={() => restoreVersion(version)}
+            onRestore={() => restoreWording(wording)}
           />
         ))}
       </ScreenBody>
@@ -53,31 +63,30 @@ export function EarlierVersionsScreen({
   );
 }
 
-interface VersionCardProps {
-  version: EarlierVersion;
+interface WordingCardProps {
+  wording: ReplacedWording;
   isDisabled: boolean;
   onRestore: () => void;
 }
 
-function VersionCard({
-  version,
+function WordingCard({
+  wording,
   isDisabled,
   onRestore,
-}: VersionCardProps): ReactNode {
+}: WordingCardProps): ReactNode {
   const { clock } = useServices();
+  const isHeading = ['title', 'name'].includes(wording.field);
   return (
     <Card className="gap-2 p-4">
       <Text variant="label" className="text-primary">
-        Written {formatTimestamp(version.writtenAt, clock.getTime())}
+        {joinDetails([
+          FIELD_LABELS[wording.field],
+          formatTimestamp(wording.writtenAt, clock.getTime()),
+        ])}
       </Text>
-      <Text variant="cardTitle" selectable>
-        {version.title}
+      <Text variant={isHeading ? 'cardTitle' : 'story'} selectable>
+        {wording.text}
       </Text>
-      {version.text !== '' && (
-        <Text variant="story" selectable>
-          {version.text}
-        </Text>
-      )}
       <Button
         label="Use this wording"
         variant="secondary"

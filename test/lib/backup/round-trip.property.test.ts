@@ -185,7 +185,7 @@ async function readStoryWithoutIds(services: TestServices) {
   );
   const ids: string[] = [];
   return cloneDeepWith({ ...records, photoFiles }, (value, key) => {
-    if (key === 'updatedAt' || key === 'revisionId') return null;
+    if (key === 'history') return null;
     if (key === 'activeIds') return value.length;
     if (typeof value !== 'string' || !UUID_PATTERN.test(value)) return;
     if (!ids.includes(value)) ids.push(value);

@@ -113,16 +113,17 @@ describe('saveMoment', () => {
     ]);
   });
 
-  it('gives an edit a later updatedAt when the clock has gone back', async () => {
+  it('gives an edit a later revision when the clock has gone back', async () => {
     const story = await createTestStory();
     const input = await addMoment(story);
-    const { updatedAt } = await readMoment(story, input.id);
+    const { history } = await readMoment(story, input.id);
     story.clock.advanceDays(-1);
 
     await saveMoment(story, { ...input, title: 'Edited' });
 
-    expect((await readMoment(story, input.id)).updatedAt).toBeGreaterThan(
-      updatedAt,
+    const edited = await readMoment(story, input.id);
+    expect(edited.history.fieldRevisions.title.time).toBeGreaterThan(
+      history.base.time,
     );
   });
 });

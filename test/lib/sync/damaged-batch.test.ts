@@ -4,7 +4,7 @@ import { createSyncedPhones } from '../../support/cloud';
 import { createTestServices } from '../../support/create-test-services';
 import { readAllRecords } from '../../support/sync';
 
-const VERIFICATION = { shouldVerifyBatches: true };
+const VERIFICATION = { shouldVerify: true };
 
 async function damageBatches() {
   const phones = await createSyncedPhones();

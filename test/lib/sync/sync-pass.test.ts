@@ -1,6 +1,8 @@
 import { gzipSync } from 'node:zlib';
-import { range } from 'es-toolkit';
+import { difference, range } from 'es-toolkit';
 import { deleteRecords } from '@/db/records';
+import { UNSET_FLAG } from '@/domain/enable-wins-flag';
+import { EMPTY_HISTORY } from '@/domain/sync/record-version';
 import { purgeNow } from '@/lib/deletion/purge';
 import { saveMoment } from '@/lib/moments/save-moment';
 import { getPhotoPath } from '@/lib/photos/photo-files';
@@ -19,6 +21,7 @@ import { createTestServices } from '../../support/create-test-services';
 import {
   addMoment,
   createTestStory,
+  importTestPhoto,
   readMoment,
 } from '../../support/factories';
 import { readAllRecords } from '../../support/sync';
@@ -67,6 +70,37 @@ it('does not upload again what a lagging listing omits', async () => {
   expect(cloud.objects.size).toBe(1);
 });
 
+describe('a server that is restored from a dump', () => {
+  /** The dump lacks the new objects whose keys start with `lostPrefix`. */
+  async function syncAfterRestore(lostPrefix: string) {
+    const { cloud, first } = await createSyncedPhones();
+    cloud.hasListingLag = false;
+    const session = new SyncSession(cloud, first.clock);
+    const dumpedKeys = [...cloud.objects.keys()];
+    await addMoment(first, { photos: [await importTestPhoto(first)] });
+    await syncOnce(first, cloud, { session });
+    const expectedCount = cloud.objects.size;
+    for (const key of difference(
+      await cloud.listKeys(lostPrefix),
+      dumpedKeys,
+    )) {
+      cloud.objects.delete(key);
+    }
+
+    await syncOnce(first, cloud, { session });
+    return { cloud, expectedCount };
+  }
+
+  it.each([
+    ['records and photos', ''],
+    ['photos', 'photos/'],
+  ])('gets its lost %s back in the next pass', async (_, lostPrefix) => {
+    const { cloud, expectedCount } = await syncAfterRestore(lostPrefix);
+
+    expect(cloud.objects.size).toBe(expectedCount);
+  });
+});
+
 it('deletes purged photos from a cloud that is too full for a batch', async () => {
   const { cloud, first, moment } = await createSyncedPhones();
   cloud.writeObject = () =>
@@ -82,18 +116,14 @@ it('deletes purged photos from a cloud that is too full for a batch', async () =
 });
 
 describe('an untrusted batch', () => {
-  const version = {
-    updatedAt: 1,
-    revisionId: 'a',
-    deletedAt: 1,
-    deletionCount: 1,
-  };
   const tombstone = {
     kind: 'photo',
     id: '7d444840-9dc0-41d1-b245-5ffdce74fad2',
-    version,
+    version: { deletedAt: 1, deletionCount: 1, history: EMPTY_HISTORY },
     content: null,
-  } as const;
+    flag: UNSET_FLAG,
+    ownerIds: [],
+  };
 
   it.each([
     ['is empty', new Uint8Array()],
@@ -103,10 +133,6 @@ describe('an untrusted batch', () => {
     ['has no formatVersion', encodeJson({ records: [] })],
     ['has a path for an id', encodeBatch([{ ...tombstone, id: '../../db' }])],
     ['repeats an id', encodeBatch([tombstone, tombstone])],
-    [
-      'has one invalid record after a valid one',
-      encodeJson({ formatVersion: 1, records: [tombstone, { kind: 'pet' }] }),
-    ],
   ])('is reported and changes nothing when it %s', async (_, bytes) => {
     const cloud = new InMemoryCloudStore();
     await cloud.writeObject('batches/untrusted', bytes);
@@ -116,6 +142,19 @@ describe('an untrusted batch', () => {
 
     expect(result.unreadableObjectCount).toBe(1);
     expect(await readAllRecords(phone)).toEqual([]);
+  });
+
+  it('loses no valid record to an invalid one', async () => {
+    const cloud = new InMemoryCloudStore();
+    await cloud.writeObject(
+      'batches/mixed',
+      encodeBatch([{ kind: 'pet' }, tombstone]),
+    );
+    const phone = await createTestServices();
+
+    await syncOnce(phone, cloud);
+
+    expect(await readAllRecords(phone)).toEqual([tombstone]);
   });
 
   it('pauses sync before any upload when its format is newer', async () => {

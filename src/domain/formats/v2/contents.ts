@@ -30,6 +30,16 @@ export const photo = v1.photo.extend({
   checksums: z.object({ full: checksum, thumbnail: checksum }).nullable(),
 });
 
+export const replacedWording = z.object({
+  id: v1.id,
+  storyId: v1.id,
+  ownerId: v1.id,
+  field: z.string(),
+  text: z.string(),
+  writtenAt: v1.timestamp,
+  isSeen: z.boolean(),
+});
+
 /** What a format 1 record gains. The database migration gives its rows the same values. */
 export const ADDED_FIELDS = {
   story: { isOwnLife: true },

@@ -6,6 +6,7 @@ import {
   person,
   photo,
   relation,
+  replacedWording,
   story,
 } from './contents';
 
@@ -25,6 +26,7 @@ export const manifest = v1.manifest.extend({
   ),
   people: z.array(person.omit({ storyId: true }).extend({ photos })),
   relations: z.array(relation.omit({ storyId: true })),
+  replacedWordings: z.array(replacedWording.omit({ storyId: true })),
 });
 
 type PreviousManifest = z.infer<typeof v1.manifest>;
@@ -50,6 +52,7 @@ export function upgradeManifest(
       ...item,
       ...ADDED_FIELDS.relation,
     })),
+    replacedWordings: [],
   };
 }
 

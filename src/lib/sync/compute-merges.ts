@@ -1,0 +1,71 @@
+import { keyBy } from 'es-toolkit';
+import { isOneOf } from '@/db/conditions';
+import type { Connection } from '@/db/database';
+import { listDependentRows } from '@/db/repositories/record-rows';
+import {
+  listStoredRecords,
+  type StoredRecord,
+} from '@/db/repositories/sync-records';
+import { filterPurgedIds } from '@/db/repositories/tombstones';
+import { mergeRecords } from '@/domain/sync/merge-records';
+import { adoptUnseenEdits } from '@/domain/sync/purge-record';
+import {
+  groupByOwnerId,
+  listOwnerIds,
+  toTombstone,
+  type SyncRecord,
+} from '@/domain/sync/sync-record';
+
+/** One record of a batch, this device's state of it, and the state that the device will have. */
+export interface Merge {
+  remote: SyncRecord;
+  local: StoredRecord | undefined;
+  result: SyncRecord;
+}
+
+/** `remoteRecords` are of one kind. A damaged row counts as absent, so the batch repairs it. */
+export async function computeMerges(
+  connection: Connection,
+  remoteRecords: SyncRecord[],
+): Promise<Merge[]> {
+  const purgedOwnerIds = await filterPurgedIds(
+    connection,
+    remoteRecords.flatMap(listOwnerIds),
+  );
+  const storedById = keyBy(
+    await listStoredRecords(connection, remoteRecords),
+    ({ record }) => record.id,
+  );
+  const merges = remoteRecords.map(remote => {
+    const local = storedById[remote.id];
+    const incoming = listOwnerIds(remote).some(id => purgedOwnerIds.has(id))
+      ? toTombstone(remote)
+      : remote;
+    const result = local ? mergeRecords(local.record, incoming) : incoming;
+    return { remote, local, result };
+  });
+  return retainEditedOwners(connection, merges);
+}
+
+/** Keeps a purged record when something that belongs to it has an edit that the purge had not seen. */
+async function retainEditedOwners(
+  connection: Connection,
+  merges: Merge[],
+): Promise<Merge[]> {
+  const purgedIds = merges
+    .filter(({ local, result }) => local?.record.content && !result.content)
+    .map(({ result }) => result.id);
+  if (purgedIds.length === 0) return merges;
+  const rows = await listDependentRows(connection, column =>
+    isOneOf(column, purgedIds),
+  );
+  const dependentsByOwnerId = groupByOwnerId(rows.map(({ record }) => record));
+
+  return merges.map(merge => {
+    const { local, result } = merge;
+    if (!local?.record.content || result.content) return merge;
+    const dependents = dependentsByOwnerId.get(result.id) ?? [];
+    const owner = adoptUnseenEdits(local.record, dependents, result);
+    return { ...merge, result: mergeRecords(owner, result) };
+  });
+}

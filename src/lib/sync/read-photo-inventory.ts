@@ -1,0 +1,54 @@
+import { getPhotoDirectory } from '../photos/photo-files';
+import { verifyLocalFile } from './copy-photo-file';
+import { getRepairRequestKey, PHOTO_PREFIX } from './object-keys';
+import type { PhotoInventory, PhotoTransfer } from './plan-photo-transfers';
+import type { SyncContext } from './sync-session';
+
+export async function readPhotoInventory(
+  context: SyncContext,
+  files: PhotoTransfer[],
+): Promise<PhotoInventory> {
+  const inventory = {
+    cloudKeys: await listCloudKeys(context),
+    localFileNames: await listLocalFileNames(context, files),
+  };
+  if (!context.shouldVerify) return inventory;
+  for (const file of files) {
+    if (inventory.localFileNames.has(file.fileName)) {
+      await verifyLocalFile(context, file, inventory);
+    }
+  }
+  return inventory;
+}
+
+/** An unreadable object counts again once its repair request is gone. */
+async function listCloudKeys({ session }: SyncContext): Promise<Set<string>> {
+  const keys = await session.listKeys(PHOTO_PREFIX);
+  for (const key of session.unreadableKeys) {
+    if (key.startsWith(PHOTO_PREFIX) && !keys.has(getRepairRequestKey(key))) {
+      session.unreadableKeys.delete(key);
+      keys.add(key);
+    }
+  }
+  return keys;
+}
+
+/** Hashing every file in each pass would be slow, so this compares sizes only. */
+async function listLocalFileNames(
+  { fileSystem, session }: SyncContext,
+  files: PhotoTransfer[],
+): Promise<Set<string>> {
+  const directory = getPhotoDirectory(fileSystem);
+  await fileSystem.createDirectory(directory);
+  const entries = await fileSystem.listDirectory(directory);
+  const byteCounts = new Map(entries.map(({ name, size }) => [name, size]));
+  const localFiles = files.filter(({ photo, size, fileName }) => {
+    const byteCount = byteCounts.get(fileName);
+    return (
+      byteCount !== undefined &&
+      byteCount === (photo.checksums?.[size].byteCount ?? byteCount) &&
+      !session.damagedFileNames.has(fileName)
+    );
+  });
+  return new Set(localFiles.map(({ fileName }) => fileName));
+}

@@ -1,0 +1,86 @@
+import { v4 as createUuid } from 'uuid';
+import type { Transaction } from '@/db/database';
+import { deleteRecords, insertRecords, updateRecords } from '@/db/records';
+import { listRecordRows } from '@/db/repositories/record-rows';
+import { RECORD_KINDS, type RecordKind } from '@/domain/record';
+import { listFields, type Fields } from '@/domain/record-kinds';
+import type { ReplacedWording } from '@/domain/replaced-wording';
+import { getRevision } from '@/domain/sync/record-version';
+import type { ContentRecord } from '@/domain/sync/sync-record';
+import type { AppServices } from '../app-services';
+
+type WordingServices = Pick<AppServices, 'database'>;
+
+/**
+ * Call it before saving `changes`, which an editor made to the values `base`.
+ * It keeps each stored text that sync brought meanwhile and the save replaces.
+ */
+export async function keepReplacedWordings(
+  transaction: Transaction,
+  kind: RecordKind,
+  { id, base, changes }: { id: string; base: Fields; changes: Fields },
+): Promise<void> {
+  const [row] = await listRecordRows(transaction, kind, [id]);
+  if (!row) return;
+  for (const field of listFields(kind, 'wording')) {
+    const storedText = row.record.content[field];
+    const isReplaced =
+      changes[field] !== undefined &&
+      ![base[field], changes[field]].includes(storedText);
+    if (isReplaced) {
+      await insertWording(transaction, row.record, { field, isSeen: false });
+    }
+  }
+}
+
+/** Swaps the owner's text with `wording`, so that neither is lost. */
+export function restoreWording(
+  { database }: WordingServices,
+  { id, ownerId, field, text }: ReplacedWording,
+): Promise<void> {
+  return database.write(async transaction => {
+    const owner = await findOwner(transaction, ownerId);
+    await insertWording(transaction, owner, { field, isSeen: true });
+    await updateRecords(transaction, owner.kind, [ownerId], { [field]: text });
+    await deleteRecords(transaction, 'replacedWording', [id]);
+  });
+}
+
+export function markWordingsSeen(
+  { database }: WordingServices,
+  ids: string[],
+): Promise<void> {
+  return database.write(transaction =>
+    updateRecords(transaction, 'replacedWording', ids, { isSeen: true }),
+  );
+}
+
+async function insertWording(
+  transaction: Transaction,
+  { id, content, version }: ContentRecord,
+  { field, isSeen }: Pick<ReplacedWording, 'field' | 'isSeen'>,
+): Promise<void> {
+  if (content[field] === '') return;
+  await insertRecords(transaction, 'replacedWording', [
+    {
+      id: createUuid(),
+      storyId: String(content.storyId),
+      ownerId: id,
+      field,
+      text: String(content[field]),
+      writtenAt: getRevision(version.history, field).time,
+      isSeen,
+    },
+  ]);
+}
+
+async function findOwner(
+  transaction: Transaction,
+  ownerId: string,
+): Promise<ContentRecord> {
+  for (const kind of RECORD_KINDS) {
+    const [row] = await listRecordRows(transaction, kind, [ownerId]);
+    if (row) return row.record;
+  }
+  throw new Error(`ownerId ${ownerId} has no record`);
+}
