@@ -59,7 +59,7 @@ export function BackupResult({ file }: { file: BackupFile }): ReactNode {
           name={file.story.name}
           subtitle={joinDetails([
             formatByteCount(file.byteCount),
-            file.areChecksumsVerified ? 'Checked' : 'Partly checked',
+            getCheckLabel(file),
           ])}
           counts={file.counts}
         />
@@ -90,6 +90,14 @@ export function BackupResult({ file }: { file: BackupFile }): ReactNode {
       </ScreenFooter>
     </>
   );
+}
+
+function getCheckLabel(file: BackupFile): string {
+  const { damagedPhotoCount, downloadingPhotoCount, missingPhotoCount } = file;
+  if (damagedPhotoCount + downloadingPhotoCount + missingPhotoCount > 0) {
+    return 'Some photos left out';
+  }
+  return file.areChecksumsVerified ? 'Checked' : 'Partly checked';
 }
 
 function BackupNotes({ file }: { file: BackupFile }): ReactNode {
