@@ -32,6 +32,7 @@ export async function createDatabase(name: string): Promise<string> {
   return url.href;
 }
 
+/** Stop its clients first. FORCE would fail on an autovacuum worker, which this login may not signal. */
 export async function dropDatabase(name: string): Promise<void> {
-  await queryDatabase(DATABASE_URL, `DROP DATABASE ${name} WITH (FORCE)`);
+  await queryDatabase(DATABASE_URL, `DROP DATABASE ${name}`);
 }

@@ -13,15 +13,22 @@ interface ServerOptions {
   /** Further variables of server/src/config/environment.ts. */
   environment?: Record<string, string>;
   stdio?: StdioOptions;
+  /** The directory that holds `dist`. */
+  directory?: string;
 }
 
-/** Starts the built server, and resolves once it is healthy to the function that stops it. */
+interface ServerProcess {
+  pid: number | undefined;
+  stop(): Promise<void>;
+}
+
+/** Starts the built server, and resolves once it is healthy. */
 export async function startServerProcess(
   options: ServerOptions,
-): Promise<() => Promise<void>> {
+): Promise<ServerProcess> {
   const { databaseUrl, port, environment, stdio = 'inherit' } = options;
   const child = spawn(process.execPath, ['dist/main.js'], {
-    cwd: SERVER_DIRECTORY,
+    cwd: options.directory ?? SERVER_DIRECTORY,
     stdio,
     env: {
       DATABASE_URL: databaseUrl,
@@ -42,8 +49,11 @@ export async function startServerProcess(
     delay: 100,
     signal: exitController.signal,
   });
-  return async () => {
-    child.kill('SIGTERM');
-    await exit;
+  return {
+    pid: child.pid,
+    stop: async () => {
+      child.kill('SIGTERM');
+      await exit;
+    },
   };
 }

@@ -9,6 +9,7 @@ export interface TemporaryServer {
   url: string;
   setupCode: string;
   databaseUrl: string;
+  getPid(): number | undefined;
   /** Stops the process and keeps the database. */
   stop(): Promise<void>;
   /** Starts it again, at the same address. */
@@ -29,24 +30,27 @@ export async function findFreePort(requestedPort = 0): Promise<number> {
 /** Starts the real server on a new database. Run `npm run build:server` first. */
 export async function startTemporaryServer(
   environment?: Record<string, string>,
+  directory?: string,
 ): Promise<TemporaryServer> {
   const databaseName = `heartwood_test_${randomBytes(6).toString('hex')}`;
   const options = {
     databaseUrl: await createDatabase(databaseName),
     port: await findFreePort(),
     environment,
+    directory,
   };
-  let stopProcess = await startServerProcess(options);
+  let serverProcess = await startServerProcess(options);
   return {
     url: `http://127.0.0.1:${options.port}`,
     setupCode: DEV_SETUP_CODE,
     databaseUrl: options.databaseUrl,
-    stop: () => stopProcess(),
+    getPid: () => serverProcess.pid,
+    stop: () => serverProcess.stop(),
     start: async () => {
-      stopProcess = await startServerProcess(options);
+      serverProcess = await startServerProcess(options);
     },
     dispose: async () => {
-      await stopProcess();
+      await serverProcess.stop();
       await dropDatabase(databaseName);
     },
   };

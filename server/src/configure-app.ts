@@ -4,7 +4,7 @@ import { Logger } from 'nestjs-pino';
 import { forbidCaching } from './common/forbid-caching.middleware';
 import { Environment } from './config/environment';
 
-/** Routes parse their own bodies: see common/body.interceptors.ts. */
+/** Routes read their own bodies, after authentication. */
 export const APP_OPTIONS: NestApplicationOptions = {
   bodyParser: false,
   bufferLogs: true,
@@ -16,6 +16,8 @@ export function configureApp(app: NestExpressApplication): void {
   app.disable('x-powered-by');
   app.use(forbidCaching);
   app.set('trust proxy', environment.TRUSTED_PROXY_COUNT);
+  // Closes a connection that stalls in either direction.
+  app.getHttpServer().setTimeout(environment.IDLE_TIMEOUT_MS);
   if (environment.CORS_ORIGIN)
     app.enableCors({ origin: environment.CORS_ORIGIN });
 }

@@ -53,6 +53,42 @@ describe('POST /v1/accounts', () => {
     expect(response.status).toBe(429);
   });
 
+  it('throttles a client that forges an address before the proxy’s own entry', async () => {
+    const app = await startTestServer({
+      REGISTRATIONS_PER_MINUTE: 1,
+      TRUSTED_PROXY_COUNT: 1,
+    });
+    await registerAccount(app, createAccessToken(), 'wrong').set(
+      'x-forwarded-for',
+      '192.0.2.1, 203.0.113.7',
+    );
+
+    const response = await registerAccount(app, createAccessToken()).set(
+      'x-forwarded-for',
+      '192.0.2.2, 203.0.113.7',
+    );
+
+    expect(response.status).toBe(429);
+  });
+
+  it('serves a client whose address a throttled client forged', async () => {
+    const app = await startTestServer({
+      REGISTRATIONS_PER_MINUTE: 1,
+      TRUSTED_PROXY_COUNT: 1,
+    });
+    await registerAccount(app, createAccessToken(), 'wrong').set(
+      'x-forwarded-for',
+      '192.0.2.1, 203.0.113.7',
+    );
+
+    const response = await registerAccount(app, createAccessToken()).set(
+      'x-forwarded-for',
+      '192.0.2.1',
+    );
+
+    expect(response.status).toBe(204);
+  });
+
   it('does not store the access token', async () => {
     const app = await startTestServer();
     const { accessToken } = await createRegisteredClient(app);

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { request as sendHttpRequest } from 'node:http';
-import { MAX_OBJECT_BYTES } from '../src/common/body.interceptors';
+import { CHUNK_BYTES } from '../src/objects/chunks.service';
+import { MAX_OBJECT_BYTES } from '../src/objects/object-body';
 import {
   createAccessToken,
   createRegisteredClient,
@@ -28,16 +29,19 @@ async function sendHeadersOnly(app, accessToken, contentLength) {
 }
 
 describe('PUT /v1/objects/{key}', () => {
-  it('stores the bytes unchanged', async () => {
-    const client = await createRegisteredClient(await startTestServer());
-    const content = randomBytes(100_000);
+  it.each([1, CHUNK_BYTES, CHUNK_BYTES + 1, MAX_OBJECT_BYTES])(
+    'stores %d bytes unchanged',
+    async size => {
+      const client = await createRegisteredClient(await startTestServer());
+      const content = randomBytes(size);
 
-    await client.writeObject('photos/a/b/full', content).expect(204);
+      await client.writeObject('photos/a/b/full', content).expect(204);
 
-    expect(
-      content.equals((await client.readObject('photos/a/b/full')).body),
-    ).toBe(true);
-  });
+      expect(
+        content.equals((await client.readObject('photos/a/b/full')).body),
+      ).toBe(true);
+    },
+  );
 
   it('keeps the first content of a key', async () => {
     const client = await createRegisteredClient(await startTestServer());
@@ -73,6 +77,15 @@ describe('PUT /v1/objects/{key}', () => {
     expect(
       (await client.writeObject('batches/a', Buffer.alloc(0))).status,
     ).toBe(400);
+  });
+
+  it('refuses a compressed body', async () => {
+    const client = await createRegisteredClient(await startTestServer());
+
+    expect(
+      (await client.writeObject('batches/a').set('content-encoding', 'gzip'))
+        .status,
+    ).toBe(415);
   });
 
   it('refuses an oversized object before reading its body', async () => {

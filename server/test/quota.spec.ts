@@ -52,6 +52,16 @@ describe('the quota', () => {
     },
   );
 
+  it('accepts a repeated write when it is full', async () => {
+    const client = await createRegisteredClient(
+      await startTestServer({ ACCOUNT_QUOTA_BYTES }),
+    );
+    const content = Buffer.alloc(ACCOUNT_QUOTA_BYTES);
+    await client.writeObject('batches/a', content).expect(204);
+
+    expect((await client.writeObject('batches/a', content)).status).toBe(204);
+  });
+
   it('is freed once when an object is deleted twice', async () => {
     const client = await createRegisteredClient(await startTestServer());
     await client.writeObject('photos/a', Buffer.alloc(100));

@@ -32,7 +32,7 @@ async function runAdminQuery(sql: string) {
 export async function createTestDatabase() {
   const name = `heartwood_test_${randomBytes(6).toString('hex')}`;
   await runAdminQuery(`CREATE DATABASE ${name}`);
-  addCleanup(() => runAdminQuery(`DROP DATABASE ${name} WITH (FORCE)`));
+  addCleanup(() => runAdminQuery(`DROP DATABASE ${name}`));
   const url = new URL(process.env.DATABASE_URL);
   url.pathname = name;
   return url.href;

@@ -18,7 +18,7 @@ import {
   ApiUnauthorizedResponse,
 } from '@nestjs/swagger';
 import { ThrottlerGuard } from '@nestjs/throttler';
-import { JsonBodyInterceptor } from '../common/body.interceptors';
+import { JsonBodyInterceptor } from '../common/json-body.interceptor';
 import { AccountDto, CreateAccountDto } from './account.dto';
 import { Account } from './account.entity';
 import { AccountsService } from './accounts.service';

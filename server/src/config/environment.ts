@@ -62,6 +62,11 @@ export class Environment {
   @Min(0)
   TRUSTED_PROXY_COUNT = 0;
 
+  @Type(() => Number)
+  @IsInt()
+  @Min(1)
+  IDLE_TIMEOUT_MS = 60_000;
+
   @IsOptional()
   @IsString()
   CORS_ORIGIN?: string;

@@ -1,5 +1,5 @@
+import { pipeline } from 'node:stream/promises';
 import {
-  Body,
   Controller,
   Delete,
   Get,
@@ -8,8 +8,8 @@ import {
   Param,
   Put,
   Query,
-  StreamableFile,
-  UseInterceptors,
+  Req,
+  Res,
 } from '@nestjs/common';
 import {
   ApiBody,
@@ -21,15 +21,13 @@ import {
   ApiPayloadTooLargeResponse,
   ApiResponse,
 } from '@nestjs/swagger';
+import type { Request, Response } from 'express';
 import { Account } from '../accounts/account.entity';
 import {
   Authenticated,
   CurrentAccount,
 } from '../accounts/authentication.decorators';
-import {
-  BinaryBodyInterceptor,
-  MAX_OBJECT_BYTES,
-} from '../common/body.interceptors';
+import { MAX_OBJECT_BYTES, openObjectBody } from './object-body';
 import { ListObjectsDto, ObjectKeyDto, ObjectPageDto } from './object.dto';
 import { ObjectsService } from './objects.service';
 
@@ -61,15 +59,21 @@ export class ObjectsController {
   async readObject(
     @CurrentAccount() account: Account,
     @Param() { key }: ObjectKeyDto,
-  ): Promise<StreamableFile> {
-    return new StreamableFile(
-      await this.objectsService.readObject(account.id, key),
+    @Res() response: Response,
+  ): Promise<void> {
+    const { size, chunks } = await this.objectsService.readObject(
+      account.id,
+      key,
     );
+    response.type(BINARY_TYPE).setHeader('Content-Length', size);
+    await pipeline(chunks, response).catch((error: unknown) => {
+      // A client that disconnects is not a server error.
+      if (!isPrematureClose(error)) throw error;
+    });
   }
 
   @Put(':key')
   @HttpCode(HttpStatus.NO_CONTENT)
-  @UseInterceptors(BinaryBodyInterceptor)
   @ApiOperation({ summary: 'Store an object, unless its key exists' })
   @ApiConsumes(BINARY_TYPE)
   @ApiBody({ schema: BINARY_SCHEMA })
@@ -84,9 +88,13 @@ export class ObjectsController {
   writeObject(
     @CurrentAccount() account: Account,
     @Param() { key }: ObjectKeyDto,
-    @Body() content: Buffer | undefined,
+    @Req() request: Request,
   ): Promise<void> {
-    return this.objectsService.writeObject(account.id, key, content);
+    return this.objectsService.writeObject(
+      account,
+      key,
+      openObjectBody(request),
+    );
   }
 
   @Delete(':key')
@@ -99,4 +107,12 @@ export class ObjectsController {
   ): Promise<void> {
     return this.objectsService.deleteObject(account.id, key);
   }
+}
+
+function isPrematureClose(error: unknown): boolean {
+  return (
+    error instanceof Error &&
+    'code' in error &&
+    error.code === 'ERR_STREAM_PREMATURE_CLOSE'
+  );
 }

@@ -1,5 +1,4 @@
 import {
-  BadRequestException,
   HttpException,
   HttpStatus,
   Injectable,
@@ -7,11 +6,14 @@ import {
   UnauthorizedException,
 } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { Repository, type EntityManager } from 'typeorm';
+import { Repository } from 'typeorm';
 import { Account } from '../accounts/account.entity';
 import { Environment } from '../config/environment';
+import { ChunksService } from './chunks.service';
+import type { ObjectBody } from './object-body';
 import type { ListObjectsDto, ObjectPageDto } from './object.dto';
 import { StoredObject } from './stored-object.entity';
+import { UploadsService } from './uploads.service';
 
 /** The rest of the quota is kept for batches, which carry the deletions that free space. */
 const PHOTO_SHARE_OF_QUOTA = 0.95;
@@ -22,6 +24,8 @@ export class ObjectsService {
   constructor(
     @InjectRepository(StoredObject)
     private readonly objects: Repository<StoredObject>,
+    private readonly chunksService: ChunksService,
+    private readonly uploadsService: UploadsService,
     private readonly environment: Environment,
   ) {}
 
@@ -47,46 +51,51 @@ export class ObjectsService {
     };
   }
 
-  async readObject(accountId: string, key: string): Promise<Buffer> {
-    const object = await this.objects.findOneBy({ accountId, key });
-    if (!object) throw new NotFoundException(`No object has key ${key}`);
-    return object.content;
-  }
-
-  /** Objects are immutable: the first write of a key wins and is counted once. */
-  async writeObject(
+  async readObject(
     accountId: string,
     key: string,
-    content: Buffer | undefined,
+  ): Promise<{ size: number; chunks: AsyncIterable<Buffer> }> {
+    const object = await this.objects.findOneBy({ accountId, key });
+    if (!object) throw new NotFoundException(`No object has key ${key}`);
+    return { size: object.size, chunks: this.chunksService.readChunks(object) };
+  }
+
+  /** Objects are immutable: the first complete write of a key wins and is counted once. */
+  async writeObject(
+    { id: accountId, usedBytes }: Account,
+    key: string,
+    { declaredSize, buffers }: ObjectBody,
   ): Promise<void> {
-    if (!content?.length) throw new BadRequestException('The body is empty');
-    await this.withLockedAccount(accountId, async (manager, account) => {
-      if (await manager.existsBy(StoredObject, { accountId, key })) return;
-      const usedBytes = account.usedBytes + content.length;
-      if (usedBytes > this.getByteLimit(key)) {
-        throw new HttpException(
-          `Size ${content.length} exceeds the remaining quota`,
-          HttpStatus.INSUFFICIENT_STORAGE,
-        );
-      }
-      await manager.insert(StoredObject, {
+    const byteLimit = this.getByteLimit(key);
+    const isStored =
+      usedBytes + declaredSize <= byteLimit &&
+      (await this.uploadsService.storeObject({
         accountId,
         key,
-        size: content.length,
-        content,
-      });
-      await manager.update(Account, accountId, { usedBytes });
-    });
+        byteLimit,
+        buffers,
+      }));
+    if (isStored || (await this.objects.existsBy({ accountId, key }))) return;
+    if (!(await this.objects.manager.existsBy(Account, { id: accountId }))) {
+      throw new UnauthorizedException('The account was deleted');
+    }
+    throw new HttpException(
+      `The object would take the account past ${byteLimit} bytes`,
+      HttpStatus.INSUFFICIENT_STORAGE,
+    );
   }
 
   async deleteObject(accountId: string, key: string): Promise<void> {
-    await this.withLockedAccount(accountId, async (manager, account) => {
-      const object = await manager.findOne(StoredObject, {
-        select: { key: true, size: true },
-        where: { accountId, key },
+    await this.objects.manager.transaction(async manager => {
+      // Every write locks the account before its objects, which rules out a deadlock.
+      const account = await manager.findOne(Account, {
+        where: { id: accountId },
+        lock: { mode: 'for_no_key_update' },
       });
+      if (!account) throw new UnauthorizedException('The account was deleted');
+      const object = await manager.findOneBy(StoredObject, { accountId, key });
       if (!object) return;
-      await manager.delete(StoredObject, { accountId, key });
+      await manager.delete(StoredObject, object.id);
       await manager.update(Account, accountId, {
         usedBytes: account.usedBytes - object.size,
       });
@@ -95,21 +104,6 @@ export class ObjectsService {
 
   private getByteLimit(key: string): number {
     const share = key.startsWith(BATCH_KEY_PREFIX) ? 1 : PHOTO_SHARE_OF_QUOTA;
-    return this.environment.ACCOUNT_QUOTA_BYTES * share;
-  }
-
-  /** The row lock serialises an account's writes across instances, so its quota holds. */
-  private withLockedAccount(
-    accountId: string,
-    callback: (manager: EntityManager, account: Account) => Promise<void>,
-  ): Promise<void> {
-    return this.objects.manager.transaction(async manager => {
-      const account = await manager.findOne(Account, {
-        where: { id: accountId },
-        lock: { mode: 'pessimistic_write' },
-      });
-      if (!account) throw new UnauthorizedException('The account was deleted');
-      await callback(manager, account);
-    });
+    return Math.floor(this.environment.ACCOUNT_QUOTA_BYTES * share);
   }
 }

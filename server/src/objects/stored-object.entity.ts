@@ -1,27 +1,38 @@
-import { Column, Entity, JoinColumn, ManyToOne, PrimaryColumn } from 'typeorm';
+import {
+  Column,
+  CreateDateColumn,
+  Entity,
+  JoinColumn,
+  ManyToOne,
+  PrimaryGeneratedColumn,
+  Unique,
+} from 'typeorm';
 import { Account } from '../accounts/account.entity';
 
 @Entity('objects')
+@Unique('objects_account_id_key_key', ['accountId', 'key'])
 export class StoredObject {
-  @PrimaryColumn('uuid', {
-    name: 'account_id',
+  @PrimaryGeneratedColumn('identity', {
+    type: 'bigint',
     primaryKeyConstraintName: 'objects_pkey',
   })
+  id: number;
+
+  @Column('uuid', { name: 'account_id' })
   accountId: string;
 
-  /** Sorted by byte, so that the primary key serves prefix listings. */
-  @PrimaryColumn('text', {
-    collation: 'C',
-    primaryKeyConstraintName: 'objects_pkey',
-  })
-  key: string;
+  /**
+   * Null until the upload is complete, so no request can see a partial object.
+   * Sorted by byte, so that the unique index serves prefix listings.
+   */
+  @Column({ type: 'text', collation: 'C', nullable: true })
+  key: string | null;
 
-  @Column('integer')
+  @Column('integer', { default: 0 })
   size: number;
 
-  /** Ciphertext, which only the account's phones can read. */
-  @Column('bytea')
-  content: Buffer;
+  @CreateDateColumn({ name: 'created_at', type: 'timestamptz' })
+  createdAt: Date;
 
   @ManyToOne(() => Account, { onDelete: 'CASCADE' })
   @JoinColumn({

@@ -22,7 +22,8 @@ it('reports a tampered batch and changes nothing', async () => {
   const { store } = await createServerAccount(getServer());
   await syncOnce(await createTestStory(), store);
   await runSql(
-    'UPDATE objects SET content = set_byte(content, 40, get_byte(content, 40) # 1) WHERE key = ANY($1)',
+    `UPDATE object_chunks SET content = set_byte(content, 40, get_byte(content, 40) # 1)
+     FROM objects WHERE id = object_id AND key = ANY($1)`,
     [await store.listKeys('')],
   );
   const newPhone = await createTestServices();
@@ -64,7 +65,9 @@ it('encrypts equal content differently each time', async () => {
   const readCiphertext = async () => {
     await store.deleteObject('batches/same');
     await store.writeObject('batches/same', Uint8Array.of(1));
-    return runSql("SELECT content FROM objects WHERE key = 'batches/same'");
+    return runSql(
+      "SELECT content FROM object_chunks JOIN objects ON id = object_id WHERE key = 'batches/same'",
+    );
   };
 
   expect(await readCiphertext()).not.toEqual(await readCiphertext());
@@ -82,8 +85,8 @@ it('lists more keys than fit in one page', async () => {
   const { store } = await createServerAccount(getServer());
   await store.writeObject('photos/first', Uint8Array.of(1));
   await runSql(
-    `INSERT INTO objects (account_id, key, size, content)
-     SELECT account_id, 'photos/' || number, size, content
+    `INSERT INTO objects (account_id, key)
+     SELECT account_id, 'photos/' || number
      FROM objects, generate_series(1, 5500) AS number WHERE key = 'photos/first'`,
   );
 

@@ -4,15 +4,14 @@ import { promisify } from 'node:util';
 import {
   HttpException,
   Injectable,
-  PayloadTooLargeException,
   type CallHandler,
   type ExecutionContext,
   type NestInterceptor,
 } from '@nestjs/common';
-import { json, raw, type Request, type Response } from 'express';
+import { json, type Request, type Response } from 'express';
 import type { Observable } from 'rxjs';
+import { assertBodySize, getContentLength } from './body-size';
 
-export const MAX_OBJECT_BYTES = 32 * 1024 * 1024;
 const MAX_JSON_BYTES = 1024;
 
 /** Nest logs any other error, and the message of a JSON error quotes the body. */
@@ -33,10 +32,8 @@ function isParserError(
   );
 }
 
-abstract class BodyInterceptor implements NestInterceptor {
-  protected abstract readonly limit: number;
-  protected abstract readonly createParser: typeof raw;
-
+@Injectable()
+export class JsonBodyInterceptor implements NestInterceptor {
   async intercept(
     context: ExecutionContext,
     next: CallHandler,
@@ -44,14 +41,9 @@ abstract class BodyInterceptor implements NestInterceptor {
     const request = context.switchToHttp().getRequest<Request>();
     const response = context.switchToHttp().getResponse<Response>();
     // The parser enforces the limit too, but answers only after it has drained the body.
-    const contentLength = Number(request.get('content-length'));
-    if (contentLength > this.limit) {
-      throw new PayloadTooLargeException(
-        `Content-Length ${contentLength} exceeds ${this.limit}`,
-      );
-    }
-    const parseBody = this.createParser({
-      limit: this.limit,
+    assertBodySize(getContentLength(request), MAX_JSON_BYTES);
+    const parseBody = json({
+      limit: MAX_JSON_BYTES,
       inflate: false,
       type: () => true,
     });
@@ -60,16 +52,4 @@ abstract class BodyInterceptor implements NestInterceptor {
     });
     return next.handle();
   }
-}
-
-@Injectable()
-export class JsonBodyInterceptor extends BodyInterceptor {
-  protected readonly limit = MAX_JSON_BYTES;
-  protected readonly createParser = json;
-}
-
-@Injectable()
-export class BinaryBodyInterceptor extends BodyInterceptor {
-  protected readonly limit = MAX_OBJECT_BYTES;
-  protected readonly createParser = raw;
 }
