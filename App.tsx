@@ -9,6 +9,7 @@ import { AppLockGate } from '@/components/app-lock/AppLockGate';
 import { BackgroundTasks } from '@/components/app/BackgroundTasks';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { ServicesProvider } from '@/components/app/ServicesProvider';
+import { OpenStoryGate } from '@/components/stories/OpenStoryGate';
 import { SyncProvider } from '@/components/sync/SyncProvider';
 import { NoticeHost } from '@/components/ui/NoticeHost';
 import { createQueryClient } from '@/hooks/query-client';
@@ -37,7 +38,9 @@ export function App({ services }: { services: Services }): ReactNode {
               >
                 <SyncProvider>
                   <AppLockGate>
-                    <RootNavigator />
+                    <OpenStoryGate>
+                      <RootNavigator />
+                    </OpenStoryGate>
                   </AppLockGate>
                 </SyncProvider>
                 <BackgroundTasks />

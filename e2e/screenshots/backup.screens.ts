@@ -86,6 +86,20 @@ captureScreen(
   },
 );
 
+captureScreen(
+  'restore-replace-everywhere',
+  { scenario: 'icloud' },
+  async page => {
+    const backup = await downloadBackup(page);
+    await pressButton(page, 'Done');
+    await chooseBackup(page, backup);
+    await page
+      .getByRole('radio', { name: 'Replace the current story' })
+      .click();
+    await page.getByText('This replaces it on every phone').waitFor();
+  },
+);
+
 captureScreen('restore-unreadable', {}, async page => {
   await openTab(page, 'Settings');
   await chooseBackup(page, Buffer.from('PK, cut short'));

@@ -3,7 +3,7 @@ import {
   startTemporaryServer,
   type TemporaryServer,
 } from '../../dev/server/temporary-server';
-import { pressButton, test } from '../support/app';
+import { openApp, pressButton, test } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 import {
   connectServer,
@@ -83,6 +83,12 @@ captureScreen(
   },
 );
 
+captureScreen(
+  'cloud-story-replaced',
+  { scenario: 'story-replaced', isMain: true },
+  page => waitForHeading(page, 'This story was replaced'),
+);
+
 test.describe('with a server', () => {
   let server: TemporaryServer;
   test.beforeAll(async () => {
@@ -106,6 +112,34 @@ test.describe('with a server', () => {
 
   captureScreen('cloud-server-connected', EMPTY_STORY, page =>
     connectServer(page, server),
+  );
+
+  captureScreen('cloud-server-set-up-again', EMPTY_STORY, async page => {
+    await connectServer(page, server);
+    await page.getByRole('radio', { name: 'A family server' }).click();
+    await pressButton(page, /^Set it up with a setup code/);
+    await waitForHeading(page, 'Leave your other phones?');
+  });
+
+  captureScreen(
+    'cloud-server-joined',
+    { ...EMPTY_STORY, isMain: true },
+    async page => {
+      const otherPhone = await (
+        await page.context().browser()!.newContext()
+      ).newPage();
+      await openApp(otherPhone, 'earlier-versions');
+      const words = await connectServer(otherPhone, server);
+      await otherPhone.context().close();
+      await openCloudSettings(page);
+      await page.getByRole('radio', { name: 'A family server' }).click();
+      await pressButton(page, /^Join with my 12 words/);
+      await page.getByLabel('Server address').fill(server.url);
+      await page.getByLabel('Your 12 words').fill(words.join(' '));
+      await pressButton(page, 'Join');
+      await pressButton(page, 'Share and join');
+      await waitForHeading(page, 'A story has arrived');
+    },
   );
 
   captureScreen('cloud-server-show-words', EMPTY_STORY, async page => {

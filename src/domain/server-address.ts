@@ -4,8 +4,6 @@ import { z } from 'zod';
 const ADDRESS_PATTERN =
   /^(?:(https?):\/\/)?([a-z\d][a-z\d.-]*|\[[\da-f:]+\])(:\d{1,5})?((?:\/[\w.~-]+)*)\/*$/i;
 const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d+){3}|\[::1\])$/;
-const PRIVATE_HOST_PATTERN =
-  /\.local$|^(10\.\d+|192\.168|172\.(1[6-9]|2\d|3[01]))\.\d+\.\d+$/;
 const INVALID_ADDRESS_MESSAGE =
   'That doesn’t look like an address. It should be something like story.example.org.';
 
@@ -26,8 +24,9 @@ export const serverAddressSchema = z
     const isLoopback = LOOPBACK_HOST_PATTERN.test(host);
     const scheme =
       typedScheme?.toLowerCase() ?? (isLoopback ? 'http' : 'https');
-    // Plain HTTP would expose the access token, which can delete the account.
-    if (scheme === 'http' && !isLoopback && !PRIVATE_HOST_PATTERN.test(host)) {
+    // Plain HTTP would expose the access token, which can delete the account, and an
+    // Android release build refuses it. Only a development server is on a loopback address.
+    if (scheme === 'http' && !isLoopback) {
       context.addIssue({
         code: 'custom',
         message: 'This address isn’t secure. Use one that starts with https://',

@@ -7,6 +7,7 @@ import {
   backUpToFiles,
   createSmallStory,
 } from '../support/backup';
+import { addICloud } from '../support/cloud';
 import { addMoment, type TestStory } from '../support/factories';
 import {
   doublePressButton,
@@ -148,6 +149,16 @@ it('restores once on a double tap', async () => {
 
   await screen.findByText('“My story” is restored.');
   expect(await story.database.read(listStories)).toHaveLength(2);
+});
+
+it('says that replacing reaches every phone when there is a cloud', async () => {
+  await openOwnBackup(addICloud(await createSmallStory()));
+
+  await press('radio', 'Replace the current story');
+
+  expect(
+    await screen.findByText('This replaces it on every phone'),
+  ).toBeOnTheScreen();
 });
 
 it('replaces the current story when asked to', async () => {

@@ -4,7 +4,11 @@ import { connectServer } from '@/lib/cloud/cloud-config';
 import { syncOnce } from '../../dev/cloud/sync-once';
 import { createServerAccount, setUpServer } from '../support/cloud';
 import { createTestServices } from '../support/create-test-services';
-import { addMoment, createTestStory } from '../support/factories';
+import {
+  addMoment,
+  createTestStory,
+  type TestStory,
+} from '../support/factories';
 import {
   openTab,
   press,
@@ -111,9 +115,7 @@ describe('joining from a new phone', () => {
   });
 });
 
-it('does not join when the user declines to share the phone’s stories', async () => {
-  const { phrase } = await createServerAccount(getServer());
-  const phone = await createTestStory();
+async function joinFromSettings(phone: TestStory, phrase: string) {
   await renderApp(phone);
   await openCloudSettings();
   await press('radio', 'A family server');
@@ -121,6 +123,25 @@ it('does not join when the user declines to share the phone’s stories', async 
   await typeText('Server address', getServer().url);
   await typeText('Your 12 words', phrase);
   await pressButton('Join');
+}
+
+it('offers to open the story that arrives on a phone with its own', async () => {
+  const { phrase, store } = await createServerAccount(getServer());
+  const oldPhone = await createTestStory();
+  await addMoment(oldPhone, { title: 'Our wedding' });
+  await syncOnce(oldPhone, store);
+  await joinFromSettings(await createTestStory(), phrase);
+  await pressButton('Share and join');
+
+  await pressButton('Open it');
+
+  expect(await screen.findByText('Our wedding')).toBeOnTheScreen();
+});
+
+it('does not join when the user declines to share the phone’s stories', async () => {
+  const { phrase } = await createServerAccount(getServer());
+  const phone = await createTestStory();
+  await joinFromSettings(phone, phrase);
   await screen.findByText(/Private moments too/);
 
   fireEvent.press(screen.getAllByRole('button', { name: 'Cancel' }).at(-1));
@@ -169,6 +190,25 @@ describe('with a connected server', () => {
     expect(await act(() => store.listKeys('batches/'))).toHaveLength(1);
   });
 
+  it('asks before a new set-up leaves the other phones', async () => {
+    await openConnectedSettings();
+
+    await press('radio', 'A family server');
+    await pressButton(/^Set it up with a setup code/);
+
+    expect(await findHeading('Leave your other phones?')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Setup code')).toBeNull();
+  });
+
+  it('says that joining with other words forgets the current ones', async () => {
+    const { phrase } = await createServerAccount(getServer());
+    const { phone } = await createConnectedPhone();
+
+    await joinFromSettings(phone, phrase);
+
+    expect(await screen.findByText(/forget the 12 words/)).toBeOnTheScreen();
+  });
+
   it('deletes the account after asking', async () => {
     const { store } = await openConnectedSettings();
 
@@ -191,6 +231,7 @@ describe('with a connected server', () => {
     await typeText('Your 12 words', account.phrase);
     await pressButton('Join');
     await pressButton('Share and join');
+    await pressButton('Done');
 
     expect(await findHeading('Up to date')).toBeOnTheScreen();
   });

@@ -116,6 +116,10 @@ export const scenarios: Scenarios = {
     description: 'Another phone reworded a moment',
     seed: 'earlier-versions',
   },
+  'story-replaced': {
+    description: 'Another phone replaced the open story with a backup',
+    seed: 'story-replaced',
+  },
   'no-second-copy': {
     description: 'A week-old story with no cloud or backup',
     seed: 'demo',

@@ -19,6 +19,7 @@ import { ChoiceRow } from '../ui/ChoiceRow';
 import { ListGroup } from '../ui/ListGroup';
 import { ScreenBody, ScreenFooter } from '../ui/Screen';
 import { StepIntro } from '../ui/StepIntro';
+import { ReplacementWarning } from './ReplacementWarning';
 import { StorySummaryCard } from './StorySummaryCard';
 
 interface RestoreReviewProps {
@@ -68,6 +69,7 @@ export function RestoreReview({
         )}
       </ScreenBody>
       <ScreenFooter>
+        {replacedStoryId && <ReplacementWarning />}
         <Button
           label={replacedStoryId ? 'Replace and restore' : 'Restore story'}
           variant={replacedStoryId ? 'destructive' : 'primary'}

@@ -16,12 +16,14 @@ import { Sheet } from '../ui/Sheet';
 interface CloudChoicesProps {
   config: CloudConfig;
   onChooseICloud: () => void;
+  onSetUpServer: () => void;
   onChooseNone: () => void;
 }
 
 export function CloudChoices({
   config,
   onChooseICloud,
+  onSetUpServer,
   onChooseNone,
 }: CloudChoicesProps): ReactNode {
   const { iCloudDrive } = useServices();
@@ -66,20 +68,25 @@ export function CloudChoices({
       <ServerMenu
         isOpen={isServerMenuOpen}
         onClose={() => setIsServerMenuOpen(false)}
+        onSetUp={onSetUpServer}
       />
     </>
   );
 }
 
-function ServerMenu(props: {
+function ServerMenu({
+  onSetUp,
+  ...props
+}: {
   isOpen: boolean;
   onClose: () => void;
+  onSetUp: () => void;
 }): ReactNode {
   const navigation = useNavigation();
 
-  function openScreen(name: 'ConnectServer' | 'JoinServer'): void {
+  function closeAndRun(action: () => void): void {
     props.onClose();
-    navigation.navigate(name);
+    action();
   }
 
   return (
@@ -89,13 +96,13 @@ function ServerMenu(props: {
           title="Set it up with a setup code"
           subtitle="If this is your first phone to use it"
           icon={Plus}
-          onPress={() => openScreen('ConnectServer')}
+          onPress={() => closeAndRun(onSetUp)}
         />
         <ListRow
           title="Join with my 12 words"
           subtitle="If you’ve set it up before"
           icon={KeyRound}
-          onPress={() => openScreen('JoinServer')}
+          onPress={() => closeAndRun(() => navigation.navigate('JoinServer'))}
         />
       </ListGroup>
     </Sheet>

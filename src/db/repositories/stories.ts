@@ -1,4 +1,4 @@
-import { isNull } from 'drizzle-orm';
+import { eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Story } from '@/domain/story';
 import type { Connection, Transaction } from '../database';
@@ -6,6 +6,7 @@ import { stories } from '../schema/records';
 import { countMoments } from './moments';
 import { readSetting, writeSetting, type Setting } from './settings';
 
+export type StoredStory = Story & { deletedAt: number | null };
 export type StorySummary = Story & { momentCount: number };
 
 const ACTIVE_STORY_ID: Setting<string | null> = {
@@ -14,7 +15,7 @@ const ACTIVE_STORY_ID: Setting<string | null> = {
   defaultValue: null,
 };
 
-export function listStories(connection: Connection): Promise<Story[]> {
+export function listStories(connection: Connection): Promise<StoredStory[]> {
   return connection
     .select()
     .from(stories)
@@ -43,11 +44,30 @@ export async function listStorySummaries(
   );
 }
 
+export function readActiveStoryId(
+  connection: Connection,
+): Promise<string | null> {
+  return readSetting(connection, ACTIVE_STORY_ID);
+}
+
+/** Returns the chosen story even when it is deleted. */
+export async function findChosenStory(
+  connection: Connection,
+): Promise<StoredStory | null> {
+  const activeId = await readActiveStoryId(connection);
+  if (activeId === null) return null;
+  const [story] = await connection
+    .select()
+    .from(stories)
+    .where(eq(stories.id, activeId));
+  return story ?? null;
+}
+
 /** Falls back to the oldest story when none was chosen or the chosen one is deleted. */
 export async function findActiveStory(
   connection: Connection,
-): Promise<Story | null> {
-  const activeId = await readSetting(connection, ACTIVE_STORY_ID);
+): Promise<StoredStory | null> {
+  const activeId = await readActiveStoryId(connection);
   const allStories = await listStories(connection);
   return allStories.find(({ id }) => id === activeId) ?? allStories[0] ?? null;
 }

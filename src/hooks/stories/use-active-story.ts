@@ -1,19 +1,20 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
-import { findActiveStory } from '@/db/repositories/stories';
+import type { StoredStory } from '@/db/repositories/stories';
 import { settings } from '@/db/schema/device';
 import { stories } from '@/db/schema/records';
 import type { Story } from '@/domain/story';
+import { findOpenStory } from '@/lib/stories/open-story';
 import { useDatabaseQuery } from '../use-database-query';
 
 export const ActiveStoryContext = createContext<Story | null>(null);
 
 /** The data is null while the device holds no story. */
-export function useActiveStoryQuery(): UseQueryResult<Story | null> {
+export function useActiveStoryQuery(): UseQueryResult<StoredStory | null> {
   return useDatabaseQuery({
     key: ['activeStory'],
     tables: [stories, settings],
-    read: findActiveStory,
+    read: findOpenStory,
   });
 }
 

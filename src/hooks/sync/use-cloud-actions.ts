@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { countDownloadingPhotos } from '@/db/repositories/photo-transfers';
 import { formatCount } from '@/domain/text';
 import {
@@ -19,17 +20,21 @@ const KEEP_WORDS_MESSAGE =
 /** Each action asks before it changes anything. */
 interface CloudActions {
   chooseICloud: () => void;
+  setUpServer: () => void;
   disconnect: () => void;
   deleteData: (serverUrl: string) => void;
   isDeletingData: boolean;
 }
 
 export function useCloudActions(config: CloudConfig): CloudActions {
+  const navigation = useNavigation();
   const runAfterConfirmation = useRunAfterConfirmation();
   const iCloudChoice = useCloudChange(switchToICloud);
   const disconnection = useCloudChange(disconnectCloud);
   const deletion = useCloudChange(deleteServerData);
   const wordsMessage = config.kind === 'server' ? ` ${KEEP_WORDS_MESSAGE}` : '';
+
+  const openServerSetup = (): void => navigation.navigate('ConnectServer');
 
   return {
     chooseICloud: () =>
@@ -38,6 +43,15 @@ export function useCloudActions(config: CloudConfig): CloudActions {
         message: `Every story on this phone, Private moments too, will be copied to the iCloud account it is signed in to.${wordsMessage}`,
         confirmLabel: 'Use iCloud',
       }),
+    setUpServer: () =>
+      config.kind === 'server'
+        ? runAfterConfirmation(openServerSetup, {
+            title: 'Leave your other phones?',
+            message: `This phone is already set up. Setting up again gives it 12 new words, and it stops keeping in step with every phone that uses the old ones.${wordsMessage}`,
+            confirmLabel: 'Set up again',
+            isDestructive: true,
+          })
+        : openServerSetup(),
     disconnect: () =>
       runAfterConfirmation(disconnection.mutate, {
         title: 'Keep your story on this phone only?',

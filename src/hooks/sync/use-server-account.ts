@@ -1,8 +1,10 @@
 import { useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { countRecords } from '@/db/repositories/batch-keys';
+import { listStories } from '@/db/repositories/stories';
 import type { AppServices } from '@/lib/app-services';
 import {
   connectServer,
+  hasOtherPhrase,
   LAST_SYNC_AT,
   readServerAccount,
 } from '@/lib/cloud/cloud-config';
@@ -18,9 +20,12 @@ import { useServices } from '../use-services';
 import { useSetting } from '../use-setting';
 import { useSyncScheduler } from './use-sync';
 
-/** Its data is false when the user declines. The form shows `error` itself. */
+/**
+ * Its data is the ids of the stories from before joining, or null when the user
+ * declines. The form shows `error` itself.
+ */
 export function useJoinServer(): UseMutationResult<
-  boolean,
+  string[] | null,
   Error,
   ServerAccount
 > {
@@ -29,9 +34,10 @@ export function useJoinServer(): UseMutationResult<
   return useMutation({
     mutationFn: async account => {
       await verifyServerAccount(account);
-      if (!(await confirmUpload(services))) return false;
+      if (!(await confirmUpload(services, account))) return null;
+      const stories = await services.database.read(listStories);
       await scheduler.changeCloud(() => connectServer(services, account));
-      return true;
+      return stories.map(({ id }) => id);
     },
     onError: () => undefined,
     gcTime: 0,
@@ -70,12 +76,17 @@ export function useRevealPhrase(
 }
 
 /** The phrase may be a relative's, whose phones would then receive this device's stories. */
-async function confirmUpload({ database }: AppServices): Promise<boolean> {
-  if ((await database.read(countRecords)) === 0) return true;
+async function confirmUpload(
+  services: AppServices,
+  { phrase }: ServerAccount,
+): Promise<boolean> {
+  if ((await services.database.read(countRecords)) === 0) return true;
+  const warning = (await hasOtherPhrase(services, phrase))
+    ? '\n\nThis phone will forget the 12 words it has now, and stop keeping in step with the phones that use them.'
+    : '';
   return confirmAction({
     title: 'Share the stories on this phone?',
-    message:
-      'Every story here, Private moments too, will be copied to every phone that uses these 12 words. That can’t be undone.',
+    message: `Every story here, Private moments too, will be copied to every phone that uses these 12 words. That can’t be undone.${warning}`,
     confirmLabel: 'Share and join',
   });
 }

@@ -44,6 +44,15 @@ export function useCloudConfig(): CloudConfig | undefined {
   }).data;
 }
 
+/** False also while iCloud is only the default, and the phone was never signed in. */
+export function useHasCloud(): boolean {
+  const config = useCloudConfig();
+  return (
+    config?.kind === 'server' ||
+    (config?.kind === 'icloud' && config.accountId !== null)
+  );
+}
+
 /** A mutation that runs `change` between two sync passes. */
 export function useCloudChange<Input = void>(
   change: (services: AppServices, input: Input) => Promise<void>,

@@ -104,6 +104,15 @@ export async function readServerAccount(
   return { serverUrl, phrase };
 }
 
+/** Whether the phone holds a phrase other than `phrase`, which connecting would overwrite. */
+export async function hasOtherPhrase(
+  { secureStorage }: Pick<AppServices, 'secureStorage'>,
+  phrase: string,
+): Promise<boolean> {
+  const storedPhrase = await secureStorage.readSecret(PHRASE_SECRET_NAME);
+  return storedPhrase !== null && storedPhrase !== phrase;
+}
+
 async function writeCloudConfig(
   transaction: Transaction,
   config: CloudConfig,

@@ -1,4 +1,4 @@
-import { getUserMessage, STORAGE_FULL_MESSAGE } from '@/domain/errors';
+import { getErrorCode, STORAGE_FULL_MESSAGE } from '@/domain/errors';
 import { formatCount } from '@/domain/text';
 import { formatTimestamp } from '@/domain/time-text';
 import type { SyncProgress } from './sync-session';
@@ -153,7 +153,7 @@ function describeFullStorage({ isICloud }: SummaryContext): Wording {
 }
 
 function describeFailure(error: unknown): Wording {
-  const isPhoneFull = getUserMessage(error) === STORAGE_FULL_MESSAGE;
+  const isPhoneFull = getErrorCode(error) === 'ENOSPC';
   return {
     title: 'Syncing has paused',
     message: isPhoneFull

@@ -21,22 +21,21 @@ import { getDistinctName } from '@/domain/distinct-name';
 import { formatCount } from '@/domain/text';
 import { formatTimestamp } from '@/domain/time-text';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
-import { useDeleteStory, useStorySummaries } from '@/hooks/stories/use-stories';
-import { useMutation } from '@/hooks/use-mutation';
+import {
+  useDeleteStory,
+  useStorySummaries,
+  useSwitchStory,
+} from '@/hooks/stories/use-stories';
 import { useServices } from '@/hooks/use-services';
-import { switchStory } from '@/lib/stories/manage-stories';
 import type { StackScreenProps } from '@/navigation/routes';
 
 export function StoriesScreen({
   navigation,
 }: StackScreenProps<'Stories'>): ReactNode {
-  const services = useServices();
   const stories = useStorySummaries();
   const [isAdding, setIsAdding] = useState(false);
   const { id: activeStoryId } = useActiveStory();
-  const { mutate: switchToStory } = useMutation({
-    mutationFn: (storyId: string) => switchStory(services, storyId),
-  });
+  const switchToStory = useSwitchStory();
 
   function openStory(storyId: string): void {
     if (storyId !== activeStoryId) switchToStory(storyId);

@@ -26,7 +26,7 @@ export function CloudScreen(): ReactNode {
 }
 
 function CloudSettings({ config }: { config: CloudConfig }): ReactNode {
-  const { chooseICloud, disconnect, deleteData, isDeletingData } =
+  const { chooseICloud, setUpServer, disconnect, deleteData, isDeletingData } =
     useCloudActions(config);
   return (
     <>
@@ -34,6 +34,7 @@ function CloudSettings({ config }: { config: CloudConfig }): ReactNode {
       <CloudChoices
         config={config}
         onChooseICloud={chooseICloud}
+        onSetUpServer={setUpServer}
         onChooseNone={disconnect}
       />
       {config.kind === 'server' && (

@@ -3,6 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { JoinResult } from '@/components/sync/JoinResult';
 import { ServerAddressField } from '@/components/sync/ServerAddressField';
 import { VerbatimField } from '@/components/sync/VerbatimField';
 import { Button } from '@/components/ui/Button';
@@ -37,16 +38,22 @@ export function JoinServerScreen({
     resolver: zodResolver(formSchema),
     defaultValues: { serverUrl: route.params?.serverUrl ?? '', phrase: '' },
   });
-  const { mutate: joinServer, isPending, error } = useJoinServer();
+  const {
+    mutate: joinServer,
+    data: previousStoryIds,
+    isPending,
+    error,
+  } = useJoinServer();
   const allowLeave = useConfirmLeave(
-    formState.isDirty,
+    formState.isDirty && !previousStoryIds,
     undefined,
     LEAVE_QUESTION,
   );
   const submitForm = handleSubmit(account =>
     joinServer(account, {
-      onSuccess: hasJoined => {
-        if (!hasJoined) return;
+      onSuccess: storyIds => {
+        // Onboarding opens the first story to arrive by itself.
+        if (storyIds?.length !== 0) return;
         allowLeave();
         navigation.goBack();
       },
@@ -56,29 +63,36 @@ export function JoinServerScreen({
   return (
     <Screen>
       <StackHeader title="Join a family server" dismissKind="close" />
-      <ScreenBody>
-        <StepIntro
-          icon={KeyRound}
-          title="Bring your story here"
-          message="Use the 12 words you wrote down. Phones with the same words share every story."
+      {previousStoryIds?.length ? (
+        <JoinResult
+          previousStoryIds={previousStoryIds}
+          onClose={() => navigation.goBack()}
         />
-        <ServerAddressField control={control} name="serverUrl" />
-        <VerbatimField
-          control={control}
-          name="phrase"
-          label="Your 12 words"
-          placeholder="In order, with spaces between"
-          multiline
-          textAlignVertical="top"
-          className="min-h-[124px] leading-[25px]"
-        />
-        {error && <FieldError message={getUserMessage(error)} />}
-        <Button
-          label="Join"
-          isBusy={isPending}
-          onPress={() => void submitForm()}
-        />
-      </ScreenBody>
+      ) : (
+        <ScreenBody>
+          <StepIntro
+            icon={KeyRound}
+            title="Bring your story here"
+            message="Use the 12 words you wrote down. Phones with the same words share every story."
+          />
+          <ServerAddressField control={control} name="serverUrl" />
+          <VerbatimField
+            control={control}
+            name="phrase"
+            label="Your 12 words"
+            placeholder="In order, with spaces between"
+            multiline
+            textAlignVertical="top"
+            className="min-h-[124px] leading-[25px]"
+          />
+          {error && <FieldError message={getUserMessage(error)} />}
+          <Button
+            label="Join"
+            isBusy={isPending}
+            onPress={() => void submitForm()}
+          />
+        </ScreenBody>
+      )}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { DatabaseFullError } from '@/db/errors';
 import { summarizeCloudCheck } from '@/lib/sync/cloud-check-summary';
 import { summarizeSync } from '@/lib/sync/sync-summary';
 
@@ -26,4 +27,13 @@ it('shows some progress at the start of a large upload', () => {
   );
 
   expect(progress).toBeGreaterThan(0.05);
+});
+
+it.each([
+  ['the database', new DatabaseFullError()],
+  ['a file', Object.assign(new Error('write failed'), { code: 'ENOSPC' })],
+])('says that the phone is full when %s cannot be written', (_name, error) => {
+  const { message } = summarizeSync({ state: 'failed', error }, CONTEXT);
+
+  expect(message).toContain('out of space');
 });

@@ -1,0 +1,33 @@
+import { stories } from '@/db/schema/records';
+import type { Story } from '@/domain/story';
+import {
+  closeDeletedStory,
+  findReplacement,
+  keepDeletedStory,
+} from '@/lib/stories/open-story';
+import { useDatabaseQuery } from '../use-database-query';
+import { useMutation } from '../use-mutation';
+import { useServices } from '../use-services';
+
+interface DeletedStory {
+  /** Undefined until it is read. */
+  replacement: Story | null | undefined;
+  keepStory: () => void;
+  closeStory: () => void;
+}
+
+export function useDeletedStory(story: Story): DeletedStory {
+  const services = useServices();
+  const { data: replacement } = useDatabaseQuery({
+    key: ['replacementStory', story.id],
+    tables: [stories],
+    read: connection => findReplacement(connection, story),
+  });
+  const { mutate: keepStory } = useMutation({
+    mutationFn: () => keepDeletedStory(services, story),
+  });
+  const { mutate: closeStory } = useMutation({
+    mutationFn: () => closeDeletedStory(services, story),
+  });
+  return { replacement, keepStory, closeStory };
+}

@@ -1,0 +1,67 @@
+import { act, screen } from '@testing-library/react-native';
+import { purgeNow } from '@/lib/deletion/purge';
+import { deleteStory } from '@/lib/stories/manage-stories';
+import { backUpStory, restoreBytes } from '../support/backup';
+import { createSyncedPhones } from '../support/cloud';
+import { pressButton, renderApp, typeText } from '../support/render-app';
+
+/** The second phone received its story by sync, and has an editor open. */
+async function openEditorOnSecondPhone() {
+  const { first, second, moment, syncPhones } = await createSyncedPhones();
+  await renderApp(second);
+  await pressButton('Add a moment');
+  await typeText('Title', 'First bicycle');
+  const changeOnFirstPhone = (change: () => Promise<unknown>) =>
+    act(async () => {
+      await change();
+      await syncPhones(first, second);
+    });
+  const replaceStory = () =>
+    changeOnFirstPhone(async () =>
+      restoreBytes(first, (await backUpStory(first)).bytes, first.storyId),
+    );
+  return { first, moment, changeOnFirstPhone, replaceStory };
+}
+
+it('returns to what was typed when a replaced story is kept', async () => {
+  const { replaceStory } = await openEditorOnSecondPhone();
+  await replaceStory();
+  await screen.findByRole('heading', { name: 'This story was replaced' });
+
+  await pressButton('Keep this story');
+
+  expect(await screen.findByDisplayValue('First bicycle')).toBeOnTheScreen();
+});
+
+it('opens the restored story when asked to', async () => {
+  const { moment, replaceStory } = await openEditorOnSecondPhone();
+  await replaceStory();
+
+  await pressButton('Open the restored story');
+
+  expect(await screen.findByText(moment.title)).toBeOnTheScreen();
+});
+
+it('returns to the first screen when the only story is left deleted', async () => {
+  const { first, changeOnFirstPhone } = await openEditorOnSecondPhone();
+  await changeOnFirstPhone(() => deleteStory(first, first.storyId));
+
+  await pressButton('Leave it deleted');
+
+  expect(
+    await screen.findByRole('button', { name: 'Get started' }),
+  ).toBeOnTheScreen();
+});
+
+it('says that the open story was deleted for good', async () => {
+  const { first, changeOnFirstPhone } = await openEditorOnSecondPhone();
+
+  await changeOnFirstPhone(async () => {
+    await deleteStory(first, first.storyId);
+    await purgeNow(first, 'story', [first.storyId]);
+  });
+
+  expect(
+    await screen.findByText(/deleted for good on another phone/),
+  ).toBeOnTheScreen();
+});
