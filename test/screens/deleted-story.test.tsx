@@ -1,20 +1,27 @@
 import { act, screen } from '@testing-library/react-native';
 import { purgeNow } from '@/lib/deletion/purge';
 import { deleteStory } from '@/lib/stories/manage-stories';
+import { syncOnce } from '../../dev/cloud/sync-once';
 import { backUpStory, restoreBytes } from '../support/backup';
-import { createSyncedPhones } from '../support/cloud';
+import { addICloud } from '../support/cloud';
+import { createTestServices } from '../support/create-test-services';
+import { addMoment, createTestStory } from '../support/factories';
 import { pressButton, renderApp, typeText } from '../support/render-app';
 
 /** The second phone received its story by sync, and has an editor open. */
 async function openEditorOnSecondPhone() {
-  const { first, second, moment, syncPhones } = await createSyncedPhones();
+  const first = addICloud(await createTestStory());
+  const moment = await addMoment(first, { title: 'Our wedding' });
+  await syncOnce(first, first.store);
+  const second = addICloud(await createTestServices(), first.iCloudDrive.files);
   await renderApp(second);
   await pressButton('Add a moment');
   await typeText('Title', 'First bicycle');
   const changeOnFirstPhone = (change: () => Promise<unknown>) =>
     act(async () => {
       await change();
-      await syncPhones(first, second);
+      await syncOnce(first, first.store);
+      second.connectivity.reconnect();
     });
   const replaceStory = () =>
     changeOnFirstPhone(async () =>
@@ -42,15 +49,13 @@ it('opens the restored story when asked to', async () => {
   expect(await screen.findByText(moment.title)).toBeOnTheScreen();
 });
 
-it('returns to the first screen when the only story is left deleted', async () => {
+it('returns to Welcome when the only story is left deleted', async () => {
   const { first, changeOnFirstPhone } = await openEditorOnSecondPhone();
   await changeOnFirstPhone(() => deleteStory(first, first.storyId));
 
   await pressButton('Leave it deleted');
 
-  expect(
-    await screen.findByRole('button', { name: 'Get started' }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText(/worth telling/)).toBeOnTheScreen();
 });
 
 it('says that the open story was deleted for good', async () => {

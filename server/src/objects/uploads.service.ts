@@ -71,9 +71,11 @@ export class UploadsService implements OnApplicationBootstrap, OnModuleDestroy {
     return false;
   }
 
+  /** Like the chunks, the row need not reach the disk before commitUpload. */
   private async createUpload(accountId: string): Promise<number> {
     const [{ id }] = await this.dataSource.query<[{ id: number }]>(
-      'INSERT INTO objects (account_id) VALUES ($1) RETURNING id',
+      `INSERT INTO objects (account_id)
+       SELECT $1 FROM set_config('synchronous_commit', 'off', true) RETURNING id`,
       [accountId],
     );
     return id;
@@ -81,7 +83,7 @@ export class UploadsService implements OnApplicationBootstrap, OnModuleDestroy {
 
   /**
    * One statement, so the key and the usage change together, across instances.
-   * If a database crash lost a chunk, `size` is null and the statement fails.
+   * If a database crash lost a chunk, the sum is null and the statement fails.
    */
   private async commitUpload(
     objectId: number,
@@ -90,15 +92,14 @@ export class UploadsService implements OnApplicationBootstrap, OnModuleDestroy {
   ): Promise<boolean> {
     const [, rowCount] = await this.dataSource.query<[unknown[], number]>(
       `WITH account AS (
-         UPDATE accounts SET used_bytes = used_bytes + $1::integer
-         WHERE id = $2 AND used_bytes + $1 <= $3
+         UPDATE accounts SET used_bytes = used_bytes + (
+           SELECT sum(length(content)) FROM object_chunks WHERE object_id = $5
+           HAVING sum(length(content)) = $1::integer
+         )
+         WHERE id = $2 AND used_bytes + $1::integer <= $3
          RETURNING id
        )
-       UPDATE objects SET key = $4, size = (
-         SELECT sum(length(content)) FROM object_chunks WHERE object_id = $5
-         HAVING sum(length(content)) = $1
-       )
-       FROM account WHERE objects.id = $5`,
+       UPDATE objects SET key = $4, size = $1 FROM account WHERE objects.id = $5`,
       [size, accountId, byteLimit, key, objectId],
     );
     return rowCount > 0;
