@@ -4,7 +4,7 @@ import type { Connection } from '../database';
 import { moments, people, photos } from '../schema/records';
 
 /** Exactly one of `momentTitle` and `personName` is set. */
-export type DeletedPhoto = DevicePhoto & {
+type DeletedPhoto = DevicePhoto & {
   deletionSeenAt: number | null;
   momentTitle: string | null;
   personName: string | null;

@@ -21,6 +21,7 @@ import { writePerson } from '../family/save-person';
 import { setOwnerPhotos } from '../photos/set-owner-photos';
 import { readIsPremium } from '../premium/entitlement';
 import { markPromptAnswered } from '../prompts/prompts';
+import { keepReplacedWordings } from '../sync/replaced-wordings';
 import { writeMoment } from './save-moment';
 
 /**
@@ -67,6 +68,11 @@ async function writeChanges(
 
   const fields = getChangedFields(stored, input, changes);
   if (!isEmptyObject(fields)) {
+    await keepReplacedWordings(transaction, 'moment', {
+      id: input.id,
+      base: { title: changes.title?.base, text: changes.text?.base },
+      changes: fields,
+    });
     await updateRecords(transaction, 'moment', [input.id], fields);
   }
   if (changes.photos) {

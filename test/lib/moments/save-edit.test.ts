@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { listPeople } from '@/db/repositories/people';
+import { listReplacedWordings } from '@/db/repositories/replaced-wordings';
 import { toDateInput } from '@/domain/date-input';
 import { isPrivate } from '@/domain/moment';
 import { purgeNow } from '@/lib/deletion/purge';
@@ -53,6 +54,29 @@ describe.each([
 
     expect(moment).toMatchObject({ ...typed, ...synced });
   });
+
+  it.each([
+    ['title', { title: 'Synced' }, [{ field: 'title', text: 'Synced' }]],
+    ['text', { text: 'Synced' }, [{ field: 'text', text: 'Synced' }]],
+    ['text', { title: 'Synced' }, []],
+  ])(
+    'leaves an earlier version only if the save replaces it: %s over %j',
+    async (field, synced, expectedWordings) => {
+      const story = await createTestStory();
+
+      const { id } = await saveStaleEdit(story, {
+        initial: { text: 'Original' },
+        typed: { [field]: 'Edited' },
+        synced,
+      });
+
+      expect(
+        await story.database.read(connection =>
+          listReplacedWordings(connection, [id]),
+        ),
+      ).toMatchObject(expectedWordings);
+    },
+  );
 
   it('is replaced whole when the user changed the dates too', async () => {
     const moment = await saveStaleEdit(await createTestStory(), {

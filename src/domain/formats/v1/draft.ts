@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { flag, id, moment, photo as storedPhoto } from './contents';
 
-export const dateInput = z.object({
+const dateInput = z.object({
   day: z.string(),
   month: z.number().nullable(),
   year: z.string(),
