@@ -106,7 +106,7 @@ function describeSuccess(
   }
   return {
     title: 'Partly up to date',
-    message: `Heartwood couldn’t read ${formatCount(unreadableObjectCount, 'item')} in your cloud. Nothing on this phone was harmed. To mend it, tap Check now on a phone that has your whole story, and add again any photo that is still missing here.`,
+    message: `Heartwood couldn’t read ${formatCount(unreadableObjectCount, 'item')}. Everything else is safe. Tap Check now on each of your phones, and a good copy from any of them will mend it.`,
   };
 }
 
