@@ -1,12 +1,19 @@
 import type { PartialDate } from '@/domain/dates';
+import type { GedcomFile } from '@/domain/gedcom/gedcom-file';
 import { readGedcomFile } from '@/lib/gedcom/read-gedcom-file';
 import type { NodeDevice } from '../node/node-device';
+import { TASK_OPTIONS } from './run-command';
 
 export async function inspectGedcom(
   device: NodeDevice,
   path: string,
 ): Promise<unknown> {
-  const { people, relations, warnings } = await readGedcomFile(device, path);
+  const questions: string[] = [];
+  const { people, relations, warnings } = await readWithDefaults(
+    device,
+    path,
+    question => questions.push(question),
+  );
   const getDate = (value: PartialDate | null): string | null =>
     value?.date ?? null;
   return {
@@ -16,7 +23,29 @@ export async function inspectGedcom(
       birthDate: getDate(birth),
       deathDate: getDate(death),
     })),
-    relations,
-    warnings: warnings.map(({ userMessage }) => userMessage),
+    relations: relations.map(({ qualifier, ...link }) =>
+      qualifier ? { ...link, qualifier } : link,
+    ),
+    warnings: [...questions, ...warnings.map(({ userMessage }) => userMessage)],
   };
+}
+
+/** Answers the character set question with its first option, and reports it to `onQuestion`. */
+export function readWithDefaults(
+  device: NodeDevice,
+  path: string,
+  onQuestion: (text: string) => void,
+): Promise<GedcomFile> {
+  return readGedcomFile(device, path, {
+    ...TASK_OPTIONS,
+    chooseEncoding: async ({ reason, options }) => {
+      const spellings = options
+        .slice(0, 3)
+        .map(({ label, samples }) => `${samples.join(', ')} in ${label}`);
+      onQuestion(
+        `${reason} The app asks for the character set; the first is used here: ${spellings.join('; ')}.`,
+      );
+      return options[0]?.encoding ?? 'utf-8';
+    },
+  });
 }

@@ -1,7 +1,8 @@
-// Usage: npm run -s inspect -- KIND FILE
+// Usage: npm run -s inspect -- KIND FILE, or: family FILE...
 // Prints as JSON what the app reads from FILE, or exits 1 with the user's message.
 import { withTemporaryDevice, type NodeDevice } from '../node/node-device';
 import { inspectBackup } from './inspect-backup';
+import { inspectFamily } from './inspect-family';
 import { inspectGedcom } from './inspect-gedcom';
 import { inspectPhoto } from './inspect-photo';
 import { copyToDevice, runCommand } from './run-command';
@@ -14,15 +15,18 @@ const INSPECTORS: Record<string, Inspector> = {
   photo: inspectPhoto,
 };
 
-runCommand(async (kind = '', hostPath = '') => {
+runCommand(async (kind = '', ...hostPaths) => {
   const inspector = INSPECTORS[kind];
-  if (!inspector || !hostPath) {
+  const [hostPath] = hostPaths;
+  if (!hostPath || !(inspector ?? kind === 'family')) {
     throw new Error(
-      `usage: inspect <${Object.keys(INSPECTORS).join('|')}> FILE`,
+      `usage: inspect <${Object.keys(INSPECTORS).join('|')}> FILE, or inspect family FILE...`,
     );
   }
   const result = await withTemporaryDevice(async device =>
-    inspector(device, await copyToDevice(device, hostPath)),
+    inspector
+      ? inspector(device, await copyToDevice(device, hostPath))
+      : inspectFamily(device, hostPaths),
   );
   console.log(JSON.stringify(result));
 });

@@ -1,16 +1,25 @@
 import { screen } from '@testing-library/react-native';
+import iconv from 'iconv-lite';
 import { createTestStory } from '../support/factories';
-import { buildChildren, buildGedcom, SMALL_FAMILY } from '../support/gedcom';
-import { openTab, pressButton, renderApp } from '../support/render-app';
+import { addTestPerson, addTestSelf } from '../support/family-factories';
+import {
+  ADOPTED_SELF,
+  buildChildren,
+  buildGedcom,
+  SMALL_FAMILY,
+} from '../support/gedcom';
+import { openTab, press, pressButton, renderApp } from '../support/render-app';
 
-async function chooseFile(text) {
+async function chooseFile(contents, seedStory = undefined) {
   const story = await createTestStory();
+  await seedStory?.(story);
   story.filePicker.nextFile = {
     fileName: 'tree.ged',
-    bytes: Buffer.from(text),
+    bytes: Buffer.from(contents),
   };
   await renderApp(story);
   await openTab('Family');
+  if (seedStory) await pressButton('More');
   await pressButton('Import a tree');
   await pressButton('Choose a file');
   return story;
@@ -38,6 +47,67 @@ it('names the people who are left out before anything is written', async () => {
   await pressButton('Not linked to you, 1');
 
   expect(await screen.findByText('A Stranger')).toBeOnTheScreen();
+});
+
+it('leaves out a person who is unticked', async () => {
+  await chooseFile(buildGedcom(...SMALL_FAMILY));
+  await pressButton(/^Zoë Hale/);
+  await pressButton('Will be added, 3');
+
+  await press('checkbox', 'Edith Cole');
+  await pressButton('Back');
+
+  expect(await screen.findByText('2 people to add')).toBeOnTheScreen();
+});
+
+it('asks about a father who was typed under his nickname', async () => {
+  await chooseFile(buildGedcom(...SMALL_FAMILY), async story => {
+    const self = await addTestSelf(story, { name: 'Zoë Hale' });
+    await addTestPerson(story, 'Art Hale', {
+      kind: 'parent',
+      anchorId: self.id,
+    });
+  });
+  await pressButton(/^Zoë Hale/);
+
+  await pressButton('Yes, the same person');
+
+  expect(await screen.findByText('1 person to add')).toBeOnTheScreen();
+});
+
+it('lets an adopted storyteller choose the birth parents', async () => {
+  await chooseFile(buildGedcom(...ADOPTED_SELF));
+  await pressButton('Nora Vale');
+
+  await press('radio', 'Carl Reed and Dora Reed');
+  await pressButton('Continue');
+
+  expect(await screen.findByText('3 people to add')).toBeOnTheScreen();
+});
+
+it('reads the file in the character set that the user chooses', async () => {
+  const text = buildGedcom('0 @I1@ INDI|1 NAME Neža /Kovačič/').replace(
+    'UTF-8',
+    'ANSI',
+  );
+  await chooseFile(iconv.encode(text, 'windows-1250'));
+
+  await pressButton('Neža Kovačič, Central European');
+
+  expect(
+    await screen.findByRole('button', { name: 'Neža Kovačič' }),
+  ).toBeOnTheScreen();
+});
+
+it('undoes an import from its notice', async () => {
+  await importSmallFamily();
+  await screen.findByText('3 people · 2 generations');
+
+  await pressButton('Undo');
+
+  expect(
+    await screen.findByRole('button', { name: 'Import a tree' }),
+  ).toBeOnTheScreen();
 });
 
 it('offers everyone once Premium is unlocked', async () => {

@@ -29,3 +29,12 @@ export function buildChildren(childCount: number) {
   );
   return ['0 @I1@ INDI|1 NAME Parent|1 FAMS @F1@', ...children];
 }
+
+/** Person 1 has birth parents and adoptive parents, who have a daughter. */
+export const ADOPTED_SELF = [
+  '0 @I1@ INDI|1 NAME Nora /Vale/|1 SEX F|1 FAMC @F1@|2 PEDI adopted|1 FAMC @F2@|2 PEDI birth',
+  '0 @I2@ INDI|1 NAME Owen /Vale/|1 SEX M|0 @I3@ INDI|1 NAME Iris /Vale/|1 SEX F',
+  '0 @I4@ INDI|1 NAME Tess /Vale/|1 SEX F|0 @F1@ FAM|1 HUSB @I2@|1 WIFE @I3@|1 CHIL @I4@',
+  '0 @I5@ INDI|1 NAME Carl /Reed/|1 SEX M|0 @I6@ INDI|1 NAME Dora /Reed/|1 SEX F',
+  '0 @F2@ FAM|1 HUSB @I5@|1 WIFE @I6@',
+];

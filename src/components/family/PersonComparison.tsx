@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { FamilyNode } from '@/domain/family/graph';
 import { describeRelatives } from '@/domain/family/matching/describe-relatives';
-import { formatLifespan } from '@/domain/family/person-text';
+import {
+  formatLifeEvents,
+  formatOtherNames,
+} from '@/domain/family/person-text';
 import type { DevicePhoto } from '@/domain/photo';
 import { joinDetails } from '@/domain/text';
 import { Card } from '../ui/Card';
@@ -27,7 +30,8 @@ export function PersonComparisonCard({
 }: PersonComparisonCardProps): ReactNode {
   const { person } = node;
   const lines = [
-    joinDetails([kinship, formatLifespan(person)]),
+    joinDetails([kinship, formatOtherNames(person)]),
+    formatLifeEvents(person),
     ...describeRelatives(node),
   ].filter(Boolean);
   return (

@@ -5,6 +5,7 @@ import { getUserMessage } from '@/domain/errors';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ScreenBody, ScreenFooter } from '../ui/Screen';
+import { LastImportCallout } from './LastImportCallout';
 
 interface ImportIntroductionProps {
   error: Error | null;
@@ -33,6 +34,7 @@ export function ImportIntroduction({
             message="Export it as a GEDCOM file from Ancestry, MyHeritage, FamilySearch or any family history program, and choose it here. You’ll see who will be added first."
           />
         )}
+        {!error && <LastImportCallout />}
       </ScreenBody>
       <ScreenFooter>
         <Button

@@ -1,14 +1,16 @@
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
-import { useState, type ReactNode } from 'react';
+import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { SubjectName } from '@/domain/family/subject';
 import {
+  countOmittedFacts,
   listImportWarnings,
   listPeopleWithOutcome,
-} from '@/domain/gedcom/import-summary';
-import type { ImportOutcome, ImportRequest } from '@/domain/gedcom/plan-import';
+} from '@/domain/gedcom/plan/import-summary';
+import type { ImportPlan } from '@/domain/gedcom/plan/plan-import';
 import { formatCount, formatNumber } from '@/domain/text';
-import { useImportGedcom } from '@/hooks/gedcom/use-gedcom';
-import type { ImportPreview } from '@/lib/gedcom/import-gedcom';
+import type { ImportPreview } from '@/hooks/gedcom/use-import-preview';
 import { requestPremium } from '@/stores/premium-store';
 import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
@@ -16,75 +18,104 @@ import { ListRow } from '../ui/ListRow';
 import { ScreenBody, ScreenFooter } from '../ui/Screen';
 import { SwitchRow } from '../ui/SwitchRow';
 import { Text } from '../ui/Text';
-import { OUTCOME_TEXTS } from './outcome-texts';
+import { getListTexts, type ImportListName } from './list-texts';
 import { WarningsRow } from './WarningsRow';
 
-const OUTCOMES: ImportOutcome[] = [
+const LIST_NAMES: ImportListName[] = [
   'added',
+  'links',
   'alreadyInTree',
+  'leftOut',
   'overLimit',
   'beyondGenerations',
   'unconnected',
 ];
 
 interface ImportReviewProps {
-  request: ImportRequest;
   preview: ImportPreview;
-  onShowPeople: (outcome: ImportOutcome) => void;
+  subjectName: SubjectName;
+  includesMoments: boolean;
+  isImporting: boolean;
+  onChangeIncludesMoments: (includesMoments: boolean) => void;
+  onShowList: (name: ImportListName) => void;
+  /** Undefined when there was no question. */
+  onAskAgain: (() => void) | undefined;
+  onImport: () => void;
 }
 
 export function ImportReview({
-  request,
   preview,
-  onShowPeople,
+  subjectName,
+  includesMoments,
+  isImporting,
+  onChangeIncludesMoments,
+  onShowList,
+  onAskAgain,
+  onImport,
 }: ImportReviewProps): ReactNode {
-  const { file, selfId } = request;
   const { plan } = preview;
-  const [includesMoments, setIncludesMoments] = useState(false);
-  const { mutate: importFile, isPending } = useImportGedcom(request);
-  const countPeople = (outcome: ImportOutcome): number =>
-    listPeopleWithOutcome(file, plan, outcome).length;
-  const addedText = formatCount(countPeople('added'), 'person', 'people');
-  const hasPeople = countPeople('added') > 0;
+  const texts = getListTexts(subjectName);
+  const addedCount = listPeopleWithOutcome(plan, 'added').length;
+  const addedText = formatCount(addedCount, 'person', 'people');
+  const omittedFactCount = countOmittedFacts(plan);
 
   return (
     <>
       <ScreenBody>
         <View className="gap-1">
           <Text role="heading" variant="heading">
-            {hasPeople ? `${addedText} to add` : 'Nobody new to add'}
+            {addedCount > 0 ? `${addedText} to add` : 'Nobody new to add'}
           </Text>
           <Text className="text-muted-foreground">
-            In this tree, you are{' '}
-            {file.people.find(({ id }) => id === selfId)?.name}.
+            {describeSelf(plan, subjectName)}
           </Text>
         </View>
-        <ListGroup>
-          {OUTCOMES.filter(outcome => countPeople(outcome) > 0).map(outcome => (
+        <ListGroup
+          footer={
+            omittedFactCount > 0
+              ? `Heartwood has no place for ${formatCount(omittedFactCount, 'other detail')} in the file, such as an occupation, a source or a photo.`
+              : undefined
+          }
+        >
+          {LIST_NAMES.map(name => {
+            const value = formatListSize(plan, name);
+            return (
+              value !== null && (
+                <ListRow
+                  key={name}
+                  icon={texts[name].icon}
+                  title={texts[name].title}
+                  value={value}
+                  onPress={() => onShowList(name)}
+                />
+              )
+            );
+          })}
+          <WarningsRow messages={listImportWarnings(plan)} />
+          {onAskAgain && (
             <ListRow
-              key={outcome}
-              icon={OUTCOME_TEXTS[outcome].icon}
-              title={OUTCOME_TEXTS[outcome].title}
-              value={formatNumber(countPeople(outcome))}
-              onPress={() => onShowPeople(outcome)}
+              icon={CircleHelp}
+              title="Answer the questions again"
+              onPress={onAskAgain}
             />
-          ))}
-          <WarningsRow messages={listImportWarnings(file, plan)} />
+          )}
         </ListGroup>
         <MomentsOption
           preview={preview}
           isOn={includesMoments}
-          onChange={setIncludesMoments}
+          onChange={onChangeIncludesMoments}
         />
       </ScreenBody>
       <ScreenFooter>
         <Button
-          label={hasPeople ? `Add ${addedText}` : 'Add the new links'}
-          isBusy={isPending}
-          isDisabled={!hasPeople && plan.relations.length === 0}
-          onPress={() => importFile({ includesMoments })}
+          label={addedCount > 0 ? `Add ${addedText}` : 'Update the tree'}
+          isBusy={isImporting}
+          isDisabled={
+            addedCount + plan.links.length + plan.gainedDetails.size === 0
+          }
+          onPress={onImport}
         />
-        {countPeople('overLimit') > 0 && (
+        {formatListSize(plan, 'overLimit') !== null && (
           <Button
             label="Add them all with Premium"
             variant="text"
@@ -97,22 +128,47 @@ export function ImportReview({
   );
 }
 
+/** Returns null for an empty list. */
+function formatListSize(plan: ImportPlan, name: ImportListName): string | null {
+  const { links, untickedLinks } = plan;
+  if (name === 'links' && untickedLinks.length > 0)
+    return `${formatNumber(links.length)} of ${formatNumber(links.length + untickedLinks.length)}`;
+  const count = (name === 'links' ? links : listPeopleWithOutcome(plan, name))
+    .length;
+  return count > 0 ? formatNumber(count) : null;
+}
+
+/** An import never changes whose story it is. */
+function describeSelf(
+  { matching }: ImportPlan,
+  subjectName: SubjectName,
+): string {
+  const pickedNode = matching.fileFamily.graph.self;
+  const pickedName = pickedNode?.person.name;
+  const { self } = matching.storyGraph;
+  if (self && pickedNode && matching.matches.get(pickedNode) !== self)
+    return `Your tree stays drawn around ${self.person.name}. ${pickedName} is someone else.`;
+  return subjectName === null
+    ? `In this file, you are ${pickedName}.`
+    : `The tree is drawn around ${pickedName}.`;
+}
+
 function MomentsOption({
-  preview: { moments, overLimitMomentCount },
+  preview: { momentCount, overLimitMomentCount },
   ...switchProps
 }: {
   preview: ImportPreview;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }): ReactNode {
-  if (moments.length + overLimitMomentCount === 0) return null;
+  if (momentCount + overLimitMomentCount === 0) return null;
   const limitText =
     overLimitMomentCount > 0
       ? ` Another ${formatNumber(overLimitMomentCount)} would need Premium.`
       : '';
   return (
     <ListGroup
-      footer={`Puts ${formatCount(moments.length, 'moment')} on your timeline.${limitText}`}
+      footer={`Puts ${formatCount(momentCount, 'moment')} on your timeline.${limitText}`}
     >
       <SwitchRow
         icon={CalendarHeart}

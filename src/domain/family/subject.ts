@@ -7,7 +7,7 @@ export type SubjectName = string | null;
 
 export function getSubjectName(
   { isOwnLife }: Pick<Story, 'isOwnLife'>,
-  self: Person | null | undefined,
+  self: Pick<Person, 'name' | 'shortName' | 'isPlaceholder'> | null | undefined,
 ): SubjectName {
   return isOwnLife || !self ? null : getShortName(self);
 }

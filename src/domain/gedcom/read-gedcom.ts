@@ -1,132 +1,185 @@
 import { memoize } from 'es-toolkit';
 import { UserFacingError } from '../errors';
+import { joinWithAnd, truncateToLength } from '../text';
 import {
-  EXTENSION_TAGS,
+  completePerson,
+  describeUnreadDate,
+  type FileContext,
+} from './complete-person';
+import {
+  OWN_SOURCE,
   type GedcomFile,
   type GedcomMarriage,
   type GedcomPerson,
   type GedcomWarning,
 } from './gedcom-file';
-import { parseGedcomDate } from './parse-date';
+import { findDateOrder, parseGedcomDate } from './parse-date';
 import {
-  findChild,
+  createRecordParser,
   getChildText,
-  parseRecords,
   type GedcomNode,
 } from './parse-lines';
-import { findEvent, readPerson } from './read-person';
-import { getLinkKey, readRelations, type GedcomFamily } from './read-relations';
+import { isConfidential } from './read-event';
+import { FamilyCollector } from './read-families';
+import { readPerson, type PersonRecord } from './read-person';
+import { listParents, readRelations } from './read-relations';
+import { assertWithinSize } from './size-limits';
 
 class NotGedcomError extends UserFacingError {
   constructor() {
     super(
       'the file does not start with "0 HEAD"',
-      'This isn’t a GEDCOM file. In your family history program, choose to export as GEDCOM; the file’s name ends in .ged. If it came as a .zip, unpack it first.',
+      'This isn’t a GEDCOM file. In your family history program, choose to export as GEDCOM; the file’s name ends in .ged, .gdz or .zip.',
     );
   }
 }
 
-/** The tags in which Ancestry and Family Tree Maker state a child's tie to each parent. */
-const PEDIGREE_TAGS = { HUSB: '_FREL', WIFE: '_MREL' };
+const MAX_QUOTED_ID_LENGTH = 24;
 
-/** Reads GEDCOM 5.5.1 or 7.0. What cannot be read is left empty and reported. */
-export function readGedcom(text: string): GedcomFile {
-  if (!/^\s*0\s+HEAD\b/.test(text)) throw new NotGedcomError();
-  const peopleById = new Map<string, GedcomPerson>();
-  const familiesById = new Map<string, GedcomFamily>();
-  const marriages: GedcomMarriage[] = [];
-  const warnings: GedcomWarning[] = [];
-  const parseDate = memoize(parseGedcomDate);
-  const getFamily = memoize(createFamily, { cache: familiesById });
+/** Reads GEDCOM 5.5.1 or 7.0 a block at a time. What cannot be read is left empty and reported. */
+export class GedcomReader {
+  private readonly parser = createRecordParser(record =>
+    this.addRecord(record),
+  );
+  private readonly families = new FamilyCollector();
+  private readonly peopleById = new Map<string, GedcomPerson>();
+  private readonly notesById = new Map<string, string>();
+  private readonly warnings: GedcomWarning[] = [];
+  private personRecords: PersonRecord[] = [];
+  private personCount = 0;
+  private source = '';
+  private hasHeader = false;
+  private hasTrailer = false;
 
-  parseRecords(text, record => {
-    if (record.tag === 'INDI' && peopleById.has(record.id)) {
-      warnings.push({
-        personId: null,
-        userMessage: `Two people have the same number, ${record.id}, so only the first is read.`,
-      });
-    } else if (record.tag === 'INDI') {
-      peopleById.set(record.id, readPerson(record, parseDate, warnings));
-      addPersonToFamilies(record, getFamily);
-    } else if (record.tag === 'FAM') {
-      const partnerIds = addFamilyRecord(record, getFamily(record.id));
-      const event = findEvent(record, 'MARR');
-      const date = event && parseDate(getChildText(event, 'DATE'));
-      if (date)
-        marriages.push({
-          partnerIds,
-          date,
-          place: getChildText(event, 'PLAC') || null,
-        });
+  /** `lines` holds only whole lines. */
+  write(lines: string): void {
+    if (!this.hasHeader && lines.trim() !== '') {
+      if (!/^\s*0\s+HEAD\b/.test(lines)) throw new NotGedcomError();
+      this.hasHeader = true;
     }
-  });
+    this.parser.write(lines);
+  }
 
-  if (!/0\s+TRLR/.test(text.slice(-1000))) {
-    warnings.push({
-      personId: null,
-      userMessage:
+  end(): GedcomFile {
+    if (!this.hasHeader) throw new NotGedcomError();
+    this.parser.end();
+    if (!this.hasTrailer)
+      this.addWarning(
         'The file ends early, so some people or links may be missing.',
+      );
+
+    const { peopleById, notesById, warnings, source } = this;
+    const context = {
+      source,
+      notesById,
+      warnings,
+      parseDate: this.createDateParser(),
+    };
+    let noteLength = 0;
+    for (const record of this.personRecords) {
+      completePerson(record, context);
+      noteLength += record.person.note.length;
+      assertWithinSize('noteLength', noteLength);
+    }
+    // Frees the records before the relations are built.
+    this.personRecords = [];
+    return {
+      isOwnExport: source === OWN_SOURCE,
+      people: [...peopleById.values()],
+      marriages: this.listMarriages(context),
+      ...readRelations(
+        this.families.familiesById.values(),
+        peopleById,
+        warnings,
+      ),
+      warnings,
+    };
+  }
+
+  private addRecord(record: GedcomNode): void {
+    const { id, tag } = record;
+    if (tag === 'HEAD') this.source = getChildText(record, 'SOUR');
+    else if (tag === 'TRLR') this.hasTrailer = true;
+    else if (tag === 'INDI') this.addPerson(record);
+    else if (tag === 'FAM') this.families.addFamilyRecord(record);
+    else if ((tag === 'NOTE' || tag === 'SNOTE') && !isConfidential(record)) {
+      this.notesById.set(id, record.value);
+      assertWithinSize('sharedNoteCount', this.notesById.size);
+    }
+  }
+
+  private addPerson(record: GedcomNode): void {
+    assertWithinSize('personCount', ++this.personCount);
+    const personRecord = readPerson(record, this.source === OWN_SOURCE);
+    const { person } = personRecord;
+    const earlierPerson = this.peopleById.get(record.id);
+    if (earlierPerson) {
+      this.addWarning(
+        `${person.name} is left out, having the same number as ${earlierPerson.name}, ${truncateToLength(record.id, MAX_QUOTED_ID_LENGTH)}.`,
+      );
+      return;
+    }
+    this.peopleById.set(record.id, person);
+    this.personRecords.push(personRecord);
+    this.families.addPersonRecord(record);
+  }
+
+  /** A date such as 7/4/1950 follows the file's unambiguous dates, and the first one is reported. */
+  private createDateParser(): FileContext['parseDate'] {
+    const order = findDateOrder(this.listDateTexts());
+    let isReported = false;
+    return memoize((text: string) => {
+      const certainDate = parseGedcomDate(text);
+      if (certainDate || !order) return certainDate;
+      const date = parseGedcomDate(text, order);
+      if (date && !isReported) {
+        isReported = true;
+        this.addWarning(
+          `Dates such as “${text}” are read with the ${order === 'dayFirst' ? 'day' : 'month'} first, like the file’s other dates.`,
+        );
+      }
+      return date;
     });
   }
-  const links = readRelations(familiesById.values(), peopleById, warnings);
-  return { people: [...peopleById.values()], ...links, marriages, warnings };
-}
 
-const createFamily: (id: string) => GedcomFamily = () => ({
-  partnerIds: [],
-  arePartners: true,
-  pedigreesByChild: new Map(),
-  pedigreesByLink: null,
-});
+  private *listDateTexts(): Generator<string> {
+    for (const record of this.personRecords)
+      yield* [
+        record.birthText,
+        record.baptismText,
+        record.deathText,
+        record.burialText,
+      ];
+    for (const { marriage } of this.families.familiesById.values())
+      if (marriage) yield marriage.dateText;
+  }
 
-function addPersonToFamilies(
-  record: GedcomNode,
-  getFamily: (id: string) => GedcomFamily,
-): void {
-  for (const line of record.children) {
-    const familyId = line.value.trim();
-    if (familyId === '@VOID@') continue;
-    if (line.tag === 'FAMS') getFamily(familyId).partnerIds.push(record.id);
-    if (line.tag === 'FAMC')
-      setPedigree(getFamily(familyId), record.id, getChildText(line, 'PEDI'));
-    if (line.tag === 'ADOP' && findChild(line, 'FAMC')) {
-      setPedigree(getFamily(getChildText(line, 'FAMC')), record.id, 'adopted');
-    }
+  private listMarriages({ parseDate }: FileContext): GedcomMarriage[] {
+    return [...this.families.familiesById.values()].flatMap(family => {
+      if (!family.marriage) return [];
+      const { dateText, ...details } = family.marriage;
+      const partners = listParents(family, this.peopleById);
+      const date = parseDate(dateText);
+      if (date)
+        return { ...details, date, partnerIds: partners.map(({ id }) => id) };
+      if (partners[0]) {
+        this.warnings.push({
+          personId: partners[0].id,
+          userMessage: `${joinWithAnd(partners.map(({ name }) => name))}: ${describeUnreadDate(dateText, 'marriage')}`,
+        });
+      }
+      return [];
+    });
+  }
+
+  private addWarning(userMessage: string): void {
+    this.warnings.push({ personId: null, userMessage });
   }
 }
 
-/** Returns the ids of the partners that the record names. */
-function addFamilyRecord(record: GedcomNode, family: GedcomFamily): string[] {
-  const partnerIds = record.children
-    .filter(({ tag }) => tag in PEDIGREE_TAGS)
-    .map(({ value }) => value.trim());
-  family.partnerIds.unshift(...partnerIds);
-  family.arePartners = !findChild(record, EXTENSION_TAGS.notPartners);
-
-  for (const line of record.children.filter(({ tag }) => tag === 'CHIL')) {
-    const childId = line.value.trim();
-    setPedigree(family, childId, '');
-    if (line.children.length === 0) continue;
-    for (const [parentTag, pedigreeTag] of Object.entries(PEDIGREE_TAGS)) {
-      const pedigree = getChildText(line, pedigreeTag);
-      if (!pedigree) continue;
-      family.pedigreesByLink ??= new Map();
-      family.pedigreesByLink.set(
-        getLinkKey(getChildText(record, parentTag), childId),
-        pedigree,
-      );
-    }
-  }
-  return partnerIds;
-}
-
-function setPedigree(
-  family: GedcomFamily,
-  childId: string,
-  pedigree: string,
-): void {
-  family.pedigreesByChild.set(
-    childId,
-    family.pedigreesByChild.get(childId) || pedigree,
-  );
+/** Reads a file that is already in memory. */
+export function readGedcom(text: string): GedcomFile {
+  const reader = new GedcomReader();
+  reader.write(text);
+  return reader.end();
 }

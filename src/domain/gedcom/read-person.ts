@@ -1,99 +1,99 @@
-import { isDeathBeforeBirth } from '../family/person-input';
-import type { PartialDate } from '../dates';
-import {
-  MAX_LIST_LABEL_LENGTH,
-  MAX_PERSON_NAME_LENGTH,
-  type Gender,
-} from '../person';
-import {
-  EXTENSION_TAGS,
-  type GedcomPerson,
-  type GedcomWarning,
-} from './gedcom-file';
+import { MAX_LIST_LABEL_LENGTH, type Gender } from '../person';
+import { MAX_PLACE_LABEL_LENGTH } from '../place';
+import { joinWithAnd, truncateToLength } from '../text';
+import { EXTENSION_TAGS, type GedcomPerson } from './gedcom-file';
 import { findChild, getChildText, type GedcomNode } from './parse-lines';
+import { findEvent, isConfidential, readPlace } from './read-event';
+import { readNames } from './read-name';
 
-type DateParser = (text: string) => PartialDate | null;
+/** A person whose dates and note are still as the file writes them: see `completePerson`. */
+export interface PersonRecord {
+  person: GedcomPerson;
+  birthText: string;
+  baptismText: string;
+  deathText: string;
+  burialText: string;
+  /** Each is a text, or a pointer to a shared note. */
+  noteValues: string[];
+}
 
-const GENDERS: Record<string, Gender | undefined> = { F: 'female', M: 'male' };
+/** `W` is German, and `V` Dutch. */
+const GENDERS: Record<string, Gender | undefined> = {
+  F: 'female',
+  W: 'female',
+  V: 'female',
+  M: 'male',
+};
+
+const NOTE_TAGS = ['NOTE', 'SNOTE'];
+/** Tags that are read, or that are a program's own bookkeeping. */
+const ACCOUNTED_TAG_PATTERN =
+  /^(?:NAME|NICK|SEX|BIRT|DEAT|FAM[CS]|ADOP|S?NOTE|RESN|CHAN|CREA|RIN|R(?:E)?FN|AFN|UID|EXID|SUBM|_.*)$/;
 
 export function readPerson(
   record: GedcomNode,
-  parseDate: DateParser,
-  warnings: GedcomWarning[],
-): GedcomPerson {
-  const name = readName(record);
-  const addWarning = (problem: string): void => {
-    warnings.push({ personId: record.id, userMessage: `${name}: ${problem}` });
-  };
-  const readDate = (
-    event: GedcomNode | undefined,
-    eventName: string,
-  ): PartialDate | null => {
-    const text = getChildText(event, 'DATE');
-    const date = text ? parseDate(text) : null;
-    if (text && !date)
-      addWarning(
-        `the date of ${eventName}, “${text}”, can’t be read, so it is left empty.`,
-      );
-    return date;
-  };
+  isOwnExport: boolean,
+): PersonRecord {
+  const { name, shortName, birthName, otherNames } = readNames(record);
+  const birth = findEvent(record, ['BIRT']);
+  const death = findEvent(record, ['DEAT']);
+  const burial = findEvent(record, ['BURI', 'CREM']);
+  const deathText = getChildText(death, 'DATE');
+  const place = readPlace(birth);
+  const getText = (
+    node: GedcomNode | undefined,
+    tag: string,
+    maxLength: number,
+  ): string | null =>
+    truncateToLength(getChildText(node, tag), maxLength) || null;
 
-  const birthEvent = findEvent(record, 'BIRT');
-  const birth = readDate(birthEvent, 'birth');
-  const death = readDate(findEvent(record, 'DEAT'), 'death');
-  const isDeathInvalid = isDeathBeforeBirth({ birth, death });
-  if (isDeathInvalid)
-    addWarning(
-      'the date of death is before the date of birth, so it is left empty.',
-    );
-  if (name.includes('\uFFFD')) {
-    addWarning(
-      'some letters are not in the character set that the file names. Exporting it again as UTF-8 should mend them.',
-    );
-  }
-
-  return {
+  const person: GedcomPerson = {
     id: record.id,
+    uid: getChildText(record, '_UID') || getChildText(record, 'UID') || null,
     name,
+    shortName,
+    // Other programs repeat an unchanged name as the married one.
+    birthName: birthName === name && !isOwnExport ? null : birthName,
     gender:
       GENDERS[getChildText(record, 'SEX').charAt(0).toUpperCase()] ?? null,
-    birth,
-    death: isDeathInvalid ? null : death,
-    birthPlace: getChildText(birthEvent, 'PLAC') || null,
-    listLabel:
-      getChildText(record, EXTENSION_TAGS.listLabel).slice(
-        0,
-        MAX_LIST_LABEL_LENGTH,
-      ) || null,
+    birth: null,
+    birthPlace: isOwnExport
+      ? getText(birth, 'PLAC', MAX_PLACE_LABEL_LENGTH)
+      : (place?.label ?? null),
+    birthCoordinates: place?.coordinates ?? null,
+    death: null,
+    isDeceased: deathText
+      ? death?.value.trim() === 'Y'
+      : Boolean(death ?? burial),
+    note: '',
+    listLabel: getText(record, EXTENSION_TAGS.listLabel, MAX_LIST_LABEL_LENGTH),
     isPlaceholder: findChild(record, EXTENSION_TAGS.placeholder) !== undefined,
+    isConfidential: isConfidential(record),
+    isBirthConfidential: isConfidential(birth),
+    omittedFactCount: record.children.filter(
+      line => !ACCOUNTED_TAG_PATTERN.test(line.tag) || isConfidentialNote(line),
+    ).length,
+  };
+  return {
+    person,
+    birthText: getChildText(birth, 'DATE'),
+    baptismText: getChildText(findEvent(record, ['CHR', 'BAPM']), 'DATE'),
+    deathText,
+    burialText: getChildText(burial, 'DATE'),
+    noteValues: listNoteValues(record, otherNames),
   };
 }
 
-/** A record may list an event several times; the first with a date is the preferred one. */
-export function findEvent(
-  record: GedcomNode,
-  tag: string,
-): GedcomNode | undefined {
-  return record.children.find(
-    child => child.tag === tag && findChild(child, 'DATE'),
-  );
+function listNoteValues(record: GedcomNode, otherNames: string[]): string[] {
+  const values = record.children
+    .filter(line => NOTE_TAGS.includes(line.tag) && !isConfidentialNote(line))
+    .map(({ value }) => value);
+  return otherNames.length > 0
+    ? [...values, `Also known as ${joinWithAnd(otherNames)}.`]
+    : values;
 }
 
-/** The first NAME is the preferred one. Slashes mark its surname. */
-function readName(record: GedcomNode): string {
-  const node = findChild(record, 'NAME');
-  const name =
-    getChildText(node, EXTENSION_TAGS.exactName) ||
-    removeSurnameMarks(getChildText(record, 'NAME')) ||
-    removeSurnameMarks(
-      `${getChildText(node, 'GIVN')} ${getChildText(node, 'SURN')}`,
-    );
-  return name.slice(0, MAX_PERSON_NAME_LENGTH) || 'Unknown';
-}
-
-export function removeSurnameMarks(name: string): string {
-  return name
-    .replace(/[/\s]+/g, ' ')
-    .trim()
-    .replace(' ,', ',');
+/** A person's note cannot be Private, so a confidential one is left out. */
+function isConfidentialNote(line: GedcomNode): boolean {
+  return NOTE_TAGS.includes(line.tag) && isConfidential(line);
 }

@@ -1,120 +1,114 @@
-import { uniq } from 'es-toolkit';
 import type { RelationLink } from '../family/graph';
 import { MAX_PARENT_COUNT } from '../family/validate-relation';
 import { joinWithAnd } from '../text';
-import type { GedcomFile, GedcomPerson, GedcomWarning } from './gedcom-file';
-
-/** A FAM record, completed by the FAMC and FAMS lines of the people who point to it. */
-export interface GedcomFamily {
-  partnerIds: string[];
-  arePartners: boolean;
-  /** For each child: the pedigree that the file states, such as "adopted", or an empty string. */
-  pedigreesByChild: Map<string, string>;
-  /** Pedigrees that hold for one parent only, by `getLinkKey` of the parent and the child. Null in most families. */
-  pedigreesByLink: Map<string, string> | null;
-}
-
-interface ParentCandidate {
-  id: string;
-  pedigree: string;
-}
-
-export function getLinkKey(parentId: string, childId: string): string {
-  return `${parentId} ${childId}`;
-}
+import type {
+  GedcomFile,
+  GedcomPerson,
+  GedcomWarning,
+  ParentSet,
+} from './gedcom-file';
+import type { GedcomFamily } from './read-families';
+import { listParentSets, type ParentFamily } from './read-parent-sets';
+import { assertWithinSize } from './size-limits';
 
 /** Ignores pointers to people whom the file does not hold. */
 export function readRelations(
   families: Iterable<GedcomFamily>,
   peopleById: Map<string, GedcomPerson>,
   warnings: GedcomWarning[],
-): Pick<GedcomFile, 'relations' | 'parentlessSiblings'> {
+): Pick<GedcomFile, 'relations' | 'parentSetsByChild' | 'parentlessSiblings'> {
   const partnerLinks = new Map<string, RelationLink>();
-  const candidatesByChild = new Map<string, ParentCandidate[]>();
-  const siblingGroups: string[][] = [];
+  const familiesByChild = new Map<GedcomPerson, ParentFamily[]>();
+  const siblingGroups: GedcomPerson[][] = [];
+  const countLinks = createLinkCounter();
 
   for (const family of families) {
-    const parentIds = uniq(family.partnerIds).filter(id => peopleById.has(id));
-    const [fromPersonId, toPersonId] = parentIds;
-    if (fromPersonId && toPersonId && family.arePartners) {
-      partnerLinks.set([fromPersonId, toPersonId].sort().join(), {
-        kind: 'partner',
-        fromPersonId,
-        toPersonId,
-      });
+    const parents = listParents(family, peopleById, warnings);
+    const link = toPartnerLink(family, parents);
+    if (link)
+      partnerLinks.set(
+        [link.fromPersonId, link.toPersonId].sort().join(),
+        link,
+      );
+    const children = family.childIds.flatMap(id => peopleById.get(id) ?? []);
+    parents.forEach(parent => countLinks(parent, children.length + 1));
+    if (parents.length === 0) {
+      siblingGroups.push(children);
+      continue;
     }
-    const childIds = [...family.pedigreesByChild.keys()].filter(id =>
-      peopleById.has(id),
-    );
-    if (parentIds.length === 0) siblingGroups.push(childIds);
-    for (const childId of childIds) {
-      const candidates = listCandidates(family, parentIds, childId);
-      const earlierCandidates = candidatesByChild.get(childId);
-      if (earlierCandidates) earlierCandidates.push(...candidates);
-      else candidatesByChild.set(childId, candidates);
+    const parentFamily = { family, parents };
+    for (const child of children) {
+      countLinks(child, 1);
+      familiesByChild.set(child, [
+        ...(familiesByChild.get(child) ?? []),
+        parentFamily,
+      ]);
     }
   }
 
   const relations = [...partnerLinks.values()];
-  for (const [toPersonId, candidates] of candidatesByChild) {
-    for (const fromPersonId of chooseParents(
-      toPersonId,
-      candidates,
-      peopleById,
-      warnings,
-    )) {
-      relations.push({ kind: 'parent', fromPersonId, toPersonId });
+  const parentSetsByChild = new Map<string, ParentSet[]>();
+  for (const [child, childFamilies] of familiesByChild) {
+    const sets = listParentSets(child.id, childFamilies);
+    relations.push(...(sets[0]?.links ?? []));
+    if (sets.length > 1) parentSetsByChild.set(child.id, sets);
+    else if (sets[0]?.pedigree === 'foster') {
+      warnings.push({
+        personId: child.id,
+        userMessage: `${child.name}: the file names a foster parent or guardian, whom the tree shows as an adoptive parent.`,
+      });
     }
   }
   const parentlessSiblings = siblingGroups
-    .map(ids => ids.filter(id => !candidatesByChild.get(id)?.length))
+    .map(children =>
+      children.filter(child => !familiesByChild.has(child)).map(({ id }) => id),
+    )
     .filter(ids => ids.length > 1);
-  return { relations, parentlessSiblings };
+  return { relations, parentSetsByChild, parentlessSiblings };
 }
 
-/** A step-parent is left out: the tree shows one as a parent's partner. */
-function listCandidates(
-  family: GedcomFamily,
-  parentIds: string[],
-  childId: string,
-): ParentCandidate[] {
-  return parentIds
-    .map(id => ({
-      id,
-      pedigree: (
-        family.pedigreesByLink?.get(getLinkKey(id, childId)) ??
-        family.pedigreesByChild.get(childId) ??
-        ''
-      ).toLowerCase(),
-    }))
-    .filter(({ id, pedigree }) => id !== childId && pedigree !== 'step');
-}
-
-/** Keeps at most two: birth parents, then those of unstated pedigree, then the others. */
-function chooseParents(
-  childId: string,
-  candidates: ParentCandidate[],
+/** HUSB and WIFE come before anyone who only points to the family. */
+export function listParents(
+  { husbandId, wifeId, partnerIds }: GedcomFamily,
   peopleById: Map<string, GedcomPerson>,
-  warnings: GedcomWarning[],
-): string[] {
-  const ids = uniq(
-    candidates
-      .sort((first, second) => getRank(first) - getRank(second))
-      .map(({ id }) => id),
+  warnings: GedcomWarning[] = [],
+): GedcomPerson[] {
+  const people = [...new Set([husbandId, wifeId, ...partnerIds])].flatMap(
+    id => peopleById.get(id ?? '') ?? [],
   );
-  if (ids.length <= MAX_PARENT_COUNT) return ids;
-
-  const keptIds = ids.slice(0, MAX_PARENT_COUNT);
-  const formatNames = (personIds: string[]): string =>
-    joinWithAnd(personIds.map(id => peopleById.get(id)?.name ?? id));
-  warnings.push({
-    personId: childId,
-    userMessage: `${formatNames([childId])}: the tree holds two parents, so it keeps ${formatNames(keptIds)}, and not ${formatNames(ids.slice(MAX_PARENT_COUNT))}.`,
-  });
-  return keptIds;
+  const parents = people.slice(0, MAX_PARENT_COUNT);
+  for (const { id, name } of people.slice(MAX_PARENT_COUNT)) {
+    warnings.push({
+      personId: id,
+      userMessage: `${name}: the file makes a third partner of them beside ${joinWithAnd(parents.map(parent => parent.name))}, so that link is left out.`,
+    });
+  }
+  return parents;
 }
 
-function getRank({ pedigree }: ParentCandidate): number {
-  if (['birth', 'natural', 'biological'].includes(pedigree)) return 0;
-  return pedigree === '' ? 1 : 2;
+function toPartnerLink(
+  { arePartners, qualifier, pedigreesByChild }: GedcomFamily,
+  [first, second]: GedcomPerson[],
+): RelationLink | null {
+  if (!first || !second || !arePartners) return null;
+  // Naming a step-parent says that the couple married.
+  const hasStepchild = [...(pedigreesByChild?.values() ?? [])].some(
+    ({ father, mother }) => father === 'step' || mother === 'step',
+  );
+  return {
+    kind: 'partner',
+    fromPersonId: first.id,
+    toPersonId: second.id,
+    qualifier: qualifier ?? (hasStepchild ? 'married' : null),
+  };
+}
+
+/** A graph keeps each person's relatives sorted, which takes time quadratic in their number. */
+function createLinkCounter(): (person: GedcomPerson, count: number) => void {
+  const linkCounts = new Map<GedcomPerson, number>();
+  return (person, count) => {
+    const linkCount = (linkCounts.get(person) ?? 0) + count;
+    assertWithinSize('personLinkCount', linkCount);
+    linkCounts.set(person, linkCount);
+  };
 }

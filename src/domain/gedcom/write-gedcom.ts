@@ -1,9 +1,11 @@
 import { chunk } from 'es-toolkit';
-import type { PartialDate } from '../dates';
-import type { FamilyGraph, FamilyNode } from '../family/graph';
-import { EXTENSION_TAGS } from './gedcom-file';
-import { formatGedcomDate } from './parse-date';
-import { removeSurnameMarks } from './read-person';
+import {
+  getQualifier,
+  type FamilyGraph,
+  type FamilyNode,
+} from '../family/graph';
+import { EXTENSION_TAGS, OWN_SOURCE } from './gedcom-file';
+import { escapeText, formatPerson } from './write-person';
 
 interface FamilyRecord {
   id: string;
@@ -13,7 +15,7 @@ interface FamilyRecord {
 
 const HEADER_LINES = [
   '0 HEAD',
-  '1 SOUR HEARTWOOD',
+  `1 SOUR ${OWN_SOURCE}`,
   '2 NAME Heartwood',
   '1 SUBM @U1@',
   '1 GEDC',
@@ -28,14 +30,25 @@ export function writeGedcom(graph: FamilyGraph): string {
   const pointerLines = graph.nodes.map((): string[] => []);
   for (const { id, parents, children } of families) {
     parents.forEach(({ index }) => pointerLines[index]?.push(`1 FAMS ${id}`));
-    children.forEach(({ index }) => pointerLines[index]?.push(`1 FAMC ${id}`));
+    for (const child of children) {
+      const isAdopted = parents.every(parent => isAdoptive(parent, child));
+      pointerLines[child.index]?.push(
+        `1 FAMC ${id}`,
+        ...(isAdopted ? ['2 PEDI adopted'] : []),
+      );
+    }
   }
+  // Programs open a file on its first person.
+  const nodes = new Set(
+    graph.self ? [graph.self, ...graph.nodes] : graph.nodes,
+  );
   return [
     ...HEADER_LINES,
     '0 @U1@ SUBM',
     `1 NAME ${escapeText(graph.self?.person.name ?? 'Heartwood')}`,
-    ...graph.nodes.flatMap(node => [
-      ...formatPerson(node),
+    ...[...nodes].flatMap(node => [
+      `0 ${getPersonId(node)} INDI`,
+      ...formatPerson(node.person),
       ...(pointerLines[node.index] ?? []),
     ]),
     ...families.flatMap(formatFamily),
@@ -70,26 +83,6 @@ function listFamilies(graph: FamilyGraph): FamilyRecord[] {
   return [...families.values()];
 }
 
-function formatPerson(node: FamilyNode): string[] {
-  const { name, gender, birth, death, listLabel, isPlaceholder } = node.person;
-  const plainName = removeSurnameMarks(name);
-  return [
-    `0 ${getPersonId(node)} INDI`,
-    `1 NAME ${escapeText(plainName.replace(/ (\S+)$/, ' /$1/'))}`,
-    plainName !== name && `2 ${EXTENSION_TAGS.exactName} ${escapeText(name)}`,
-    gender !== null && `1 SEX ${gender === 'female' ? 'F' : 'M'}`,
-    ...formatEvent('BIRT', birth),
-    ...formatEvent('DEAT', death),
-    listLabel !== null &&
-      `1 ${EXTENSION_TAGS.listLabel} ${escapeText(listLabel)}`,
-    isPlaceholder && `1 ${EXTENSION_TAGS.placeholder} Y`,
-  ].filter(line => line !== false);
-}
-
-function formatEvent(tag: string, date: PartialDate | null): string[] {
-  return date ? [`1 ${tag}`, `2 DATE ${formatGedcomDate(date)}`] : [];
-}
-
 /** GEDCOM has one HUSB and one WIFE, which a same-sex couple also uses. */
 function formatFamily({ id, parents, children }: FamilyRecord): string[] {
   const [first, second] = parents;
@@ -100,19 +93,31 @@ function formatFamily({ id, parents, children }: FamilyRecord): string[] {
     `0 ${id} FAM`,
     husband && `1 HUSB ${getPersonId(husband)}`,
     wife && `1 WIFE ${getPersonId(wife)}`,
-    ...children.map(child => `1 CHIL ${getPersonId(child)}`),
-    husband &&
-      wife &&
-      !husband.partners.includes(wife) &&
-      `1 ${EXTENSION_TAGS.notPartners} Y`,
+    // PEDI cannot say that only one of two parents adopted.
+    ...children.flatMap(child => [
+      `1 CHIL ${getPersonId(child)}`,
+      husband && isAdoptive(husband, child) && '2 _FREL Adopted',
+      wife && isAdoptive(wife, child) && '2 _MREL Adopted',
+    ]),
+    husband && wife && formatPartnership(husband, wife),
   ].filter(line => typeof line === 'string');
+}
+
+function formatPartnership(
+  first: FamilyNode,
+  second: FamilyNode,
+): string | null {
+  if (!first.partners.includes(second))
+    return `1 ${EXTENSION_TAGS.notPartners} Y`;
+  const qualifier = getQualifier(first, second);
+  if (qualifier === 'former') return '1 DIV Y';
+  return qualifier === 'married' ? '1 MARR Y' : null;
+}
+
+function isAdoptive(parent: FamilyNode, child: FamilyNode): boolean {
+  return getQualifier(parent, child) === 'adoptive';
 }
 
 function getPersonId({ index }: FamilyNode): string {
   return `@I${index + 1}@`;
-}
-
-/** A line break would let the user's text start a line of its own. */
-function escapeText(text: string): string {
-  return text.replaceAll('@', '@@').replace(/[\r\n]+/g, ' ');
 }

@@ -1,58 +1,55 @@
 import { useNavigation } from '@react-navigation/native';
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useId } from 'react';
 import { settings } from '@/db/schema/device';
-import type { GedcomFile } from '@/domain/gedcom/gedcom-file';
-import type { ImportRequest } from '@/domain/gedcom/plan-import';
+import { people } from '@/db/schema/records';
+import type { ImportRequest } from '@/domain/gedcom/plan/import-request';
 import { exportGedcom } from '@/lib/gedcom/export-gedcom';
+import { importGedcom } from '@/lib/gedcom/import-gedcom';
 import {
-  importGedcom,
-  previewImport,
-  type ImportPreview,
-} from '@/lib/gedcom/import-gedcom';
-import { pickGedcomFile } from '@/lib/gedcom/read-gedcom-file';
+  findLastImport,
+  undoLastImport,
+  type LastImport,
+} from '@/lib/gedcom/undo-import';
 import { showNotice } from '@/stores/notices';
 import { useActiveStory } from '../stories/use-active-story';
 import { useDatabaseQuery } from '../use-database-query';
 import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 
-/** The screen shows `error` itself. */
-export function usePickGedcomFile(): UseMutationResult<
-  GedcomFile | null,
-  Error,
-  void
-> {
+export function useImportGedcom(
+  request: ImportRequest,
+): UseMutationResult<void, Error, void> {
   const services = useServices();
+  const navigation = useNavigation();
+  const { mutate: undoImport } = useUndoImport(request.storyId);
   return useMutation({
-    mutationFn: () => pickGedcomFile(services),
-    onError: () => undefined,
+    mutationFn: () => importGedcom(services, request),
+    onSuccess: () => {
+      if (navigation.isFocused()) navigation.goBack();
+      showNotice('The family is in the tree', {
+        label: 'Undo',
+        onPress: () => undoImport(),
+      });
+    },
   });
 }
 
-/** Runs again when Premium is unlocked. */
-export function useImportPreview(
-  request: ImportRequest,
-): ImportPreview | undefined {
-  const visitId = useId();
+export function useLastImport(): LastImport | null | undefined {
+  const { id: storyId } = useActiveStory();
   return useDatabaseQuery({
-    key: ['gedcomPreview', visitId, request.selfId],
-    tables: [settings],
-    read: connection => previewImport(connection, request),
+    key: ['lastGedcomImport', storyId],
+    tables: [settings, people],
+    read: connection => findLastImport(connection, storyId),
   }).data;
 }
 
-export function useImportGedcom(
-  request: ImportRequest,
-): UseMutationResult<void, Error, { includesMoments: boolean }> {
+export function useUndoImport(
+  storyId: string,
+): UseMutationResult<void, Error, void> {
   const services = useServices();
-  const navigation = useNavigation();
   return useMutation({
-    mutationFn: options => importGedcom(services, request, options),
-    onSuccess: () => {
-      if (navigation.isFocused()) navigation.goBack();
-      showNotice('Your family is in the tree');
-    },
+    mutationFn: () => undoLastImport(services, storyId),
+    onSuccess: () => showNotice('The import is undone'),
   });
 }
 

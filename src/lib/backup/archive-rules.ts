@@ -3,12 +3,10 @@ import { UnreadableBackupError } from '@/domain/backup/backup-error';
 import { MANIFEST_FILE_NAME } from '@/domain/backup/manifest';
 import { formatNumber } from '@/domain/text';
 import type { ArchiveEntry } from '@/services/archiver';
+import { isUnsafeEntryPath } from '../files/zip-files';
 
 const MAX_ENTRY_COUNT = 500_000;
 const MAX_MANIFEST_MEGABYTES = 200;
-
-/** An absolute path, a drive letter, or a `..` segment. */
-const UNSAFE_PATH_PATTERN = /^[/\\]|^[a-z]:|(^|[/\\])\.\.([/\\]|$)/i;
 
 /** Refuses an archive that must not be extracted, and returns its manifest's entry. */
 export function validateEntries(entries: ArchiveEntry[]): ArchiveEntry {
@@ -18,9 +16,7 @@ export function validateEntries(entries: ArchiveEntry[]): ArchiveEntry {
       `It holds more than ${formatNumber(MAX_ENTRY_COUNT)} files, which is more than Heartwood can restore.`,
     );
   }
-  const unsafeEntry = entries.find(({ path }) =>
-    UNSAFE_PATH_PATTERN.test(path),
-  );
+  const unsafeEntry = entries.find(({ path }) => isUnsafeEntryPath(path));
   if (unsafeEntry) {
     throw new UnreadableBackupError(
       `entry path ${unsafeEntry.path} leaves the output directory`,

@@ -8,6 +8,7 @@ import { CORRUPT_ARCHIVE_CODE, type ArchiveEntry } from '@/services/archiver';
 import type { AppServices } from '../app-services';
 import type { TaskOptions } from '../cancellation';
 import { createWorkDirectory } from '../files/export-files';
+import { hasZipSignature } from '../files/zip-files';
 import { assertManifestSize, validateEntries } from './archive-rules';
 import {
   extractPhotos,
@@ -100,8 +101,7 @@ async function listArchive(
   { archiver, fileSystem }: ReadServices,
   archivePath: string,
 ): Promise<ArchiveEntry[]> {
-  const signature = await fileSystem.readRange(archivePath, 0, 2);
-  if (String.fromCharCode(...signature) !== 'PK') {
+  if (!(await hasZipSignature(fileSystem, archivePath))) {
     throw new UnreadableBackupError(
       `archivePath ${archivePath} has no zip signature`,
       'It isn’t a zip file. A Heartwood backup has a name that ends in “.zip”.',

@@ -1,119 +1,162 @@
-import { partition } from 'es-toolkit';
+import { difference, pickBy } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import type { Connection, Transaction } from '@/db/database';
 import { insertRecords, updateRecords } from '@/db/records';
-import { UNSET_FLAG } from '@/domain/enable-wins-flag';
-import {
-  listEventMoments,
-  type EventMoment,
-} from '@/domain/gedcom/event-moments';
-import {
-  planImport,
-  type ImportPlan,
-  type ImportRequest,
-} from '@/domain/gedcom/plan-import';
+import { listDeletedFamily } from '@/db/repositories/deleted-family';
+import { listPeopleByIds } from '@/db/repositories/people';
+import { readSetting, writeSetting } from '@/db/repositories/settings';
+import { UNSET_FLAG, updateFlag } from '@/domain/enable-wins-flag';
+import { listEventMoments } from '@/domain/gedcom/plan/event-moments';
+import { getLinkKey, hashText } from '@/domain/gedcom/plan/import-keys';
+import type {
+  ImportRequest,
+  ImportTarget,
+} from '@/domain/gedcom/plan/import-request';
+import { matchPeople } from '@/domain/gedcom/plan/match-people';
+import { planImport, type ImportPlan } from '@/domain/gedcom/plan/plan-import';
+import type { Moment } from '@/domain/moment';
+import type { Person, Relation } from '@/domain/person';
 import type { AppServices } from '../app-services';
-import { readFamily, type StoredFamily } from '../family/read-family';
+import { readFamily } from '../family/read-family';
 import { readRemainingCapacity } from '../premium/entitlement';
+import {
+  getImportHistorySetting,
+  hashMoment,
+  hashPerson,
+  type ImportReceipt,
+} from './import-history';
 
-export interface ImportPreview {
-  plan: ImportPlan;
-  family: StoredFamily;
-  /** The births and marriages that the story has room for. */
-  moments: EventMoment[];
-  overLimitMomentCount: number;
+interface NewRecords {
+  people: Person[];
+  relations: Relation[];
+  moments: Moment[];
 }
 
-/** Works out what an import would do, within the free limits, and writes nothing. */
-export async function previewImport(
+export async function readImportTarget(
   connection: Connection,
-  request: ImportRequest,
-): Promise<ImportPreview> {
-  const { storyId } = request;
-  const family = await readFamily(connection, storyId);
-  const plan = planImport(
-    request,
-    family,
-    await readRemainingCapacity(connection, storyId, 'people'),
-  );
-  const events = listEventMoments(request, plan);
-  const moments = events.slice(
-    0,
-    await readRemainingCapacity(connection, storyId, 'moments'),
+  storyId: string,
+): Promise<ImportTarget> {
+  const history = await readSetting(
+    connection,
+    getImportHistorySetting(storyId),
   );
   return {
-    plan,
-    family,
-    moments,
-    overLimitMomentCount: events.length - moments.length,
+    family: await readFamily(connection, storyId),
+    deleted: await listDeletedFamily(connection, storyId),
+    importedHashes: new Set(history.importedHashes),
+    personCapacity: await readRemainingCapacity(connection, storyId, 'people'),
+    momentCapacity: await readRemainingCapacity(connection, storyId, 'moments'),
   };
 }
 
-/** Imports all of the preview or nothing. */
+/** Imports all of the plan or nothing, and keeps what `undoLastImport` needs. */
 export function importGedcom(
   { database }: Pick<AppServices, 'database'>,
-  request: ImportRequest,
-  options: { includesMoments: boolean },
+  { file, storyId, identities, inclusions, includesMoments }: ImportRequest,
 ): Promise<void> {
   return database.write(async transaction => {
-    const { storyId } = request;
-    const preview = await previewImport(transaction, request);
-    await writePeople(transaction, request, preview);
-    await insertRecords(
-      transaction,
-      'relation',
-      preview.plan.relations.map(link => ({
-        qualifier: null,
-        ...link,
-        id: createUuid(),
-        storyId,
-      })),
+    const target = await readImportTarget(transaction, storyId);
+    const plan = planImport(
+      matchPeople(file, identities, target),
+      inclusions,
+      target,
     );
-    if (options.includesMoments)
-      await writeMoments(transaction, storyId, preview.moments);
+    const importedAt = transaction.clock.getTime();
+    const momentCount = includesMoments ? target.momentCapacity : 0;
+    const records = createRecords(plan, storyId, importedAt, momentCount);
+    await insertRecords(transaction, 'person', records.people);
+    await insertRecords(transaction, 'relation', records.relations);
+    await insertRecords(transaction, 'moment', records.moments);
+    const changes = await writeGainedDetails(transaction, plan);
+
+    const earlierHashes = [...target.importedHashes];
+    const importedHashes = difference(
+      listImportedHashes(records),
+      earlierHashes,
+    );
+    await writeSetting(transaction, getImportHistorySetting(storyId), {
+      importedHashes: [...earlierHashes, ...importedHashes],
+      lastReceipt: {
+        importedAt,
+        people: Object.fromEntries(
+          records.people.map(person => [person.id, hashPerson(person)]),
+        ),
+        moments: Object.fromEntries(
+          records.moments.map(moment => [moment.id, hashMoment(moment)]),
+        ),
+        relationIds: records.relations.map(({ id }) => id),
+        changes,
+        importedHashes,
+      },
+    });
   });
 }
 
-async function writePeople(
-  transaction: Transaction,
-  request: ImportRequest,
-  { plan, family }: ImportPreview,
-): Promise<void> {
-  const existingIds = new Set(family.people.map(({ id }) => id));
-  const time = transaction.clock.getTime();
-  const [filledPlaceholders, newPeople] = partition(
-    plan.people.map(person => ({ ...person, createdAt: time })),
-    ({ id }) => existingIds.has(id),
-  );
-  await insertRecords(transaction, 'person', newPeople);
-  for (const person of filledPlaceholders) {
-    await updateRecords(transaction, 'person', [person.id], person);
-  }
-
-  const selfId = plan.storyIds.get(request.selfId);
-  if (selfId && !family.people.some(({ isSelf }) => isSelf)) {
-    await updateRecords(transaction, 'person', [selfId], { isSelf: true });
-  }
-}
-
-function writeMoments(
-  transaction: Transaction,
+function createRecords(
+  plan: ImportPlan,
   storyId: string,
-  events: EventMoment[],
-): Promise<void> {
-  const createdAt = transaction.clock.getTime();
-  return insertRecords(
-    transaction,
-    'moment',
-    events.map(event => ({
+  createdAt: number,
+  maxMomentCount: number,
+): NewRecords {
+  // People of one `createdAt` are read by id, and their order decides ties between generations.
+  const sortedIds = plan.people.map(() => createUuid()).sort();
+  const newIds = new Map(
+    plan.people.map(({ id }, index) => [id, sortedIds[index]]),
+  );
+  const toStoryId = (id: string): string => newIds.get(id) ?? id;
+  const events =
+    maxMomentCount > 0 ? listEventMoments(plan).slice(0, maxMomentCount) : [];
+  return {
+    people: plan.people.map(person => ({
+      ...person,
+      id: toStoryId(person.id),
+      storyId,
+      createdAt,
+    })),
+    relations: plan.links.map(link => ({
+      ...link,
+      id: createUuid(),
+      storyId,
+      fromPersonId: toStoryId(link.fromPersonId),
+      toPersonId: toStoryId(link.toPersonId),
+      qualifier: link.qualifier ?? null,
+    })),
+    moments: events.map(({ isPrivate, personIds, ...event }) => ({
       ...event,
       id: createUuid(),
       storyId,
       text: '',
       endDate: null,
       categoryId: null,
-      privateFlag: UNSET_FLAG,
+      personIds: personIds.map(toStoryId),
+      privateFlag: updateFlag(UNSET_FLAG, isPrivate),
       createdAt,
     })),
-  );
+  };
+}
+
+async function writeGainedDetails(
+  transaction: Transaction,
+  { gainedDetails }: ImportPlan,
+): Promise<ImportReceipt['changes']> {
+  const changes = [];
+  for (const person of await listPeopleByIds(transaction, [
+    ...gainedDetails.keys(),
+  ])) {
+    const details = gainedDetails.get(person.id) ?? {};
+    await updateRecords(transaction, 'person', [person.id], details);
+    changes.push({
+      personId: person.id,
+      contentHash: hashPerson({ ...person, ...details }),
+      previous: pickBy(person, (_value, key) => key in details),
+    });
+  }
+  return changes;
+}
+
+function listImportedHashes({ people, relations }: NewRecords): number[] {
+  return [
+    ...people.flatMap(({ importId }) => importId ?? []),
+    ...relations.map(getLinkKey),
+  ].map(hashText);
 }

@@ -1,28 +1,26 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { FilePeopleList } from '@/components/gedcom/FilePeopleList';
+import { CharacterSetStep } from '@/components/gedcom/CharacterSetStep';
 import { ImportIntroduction } from '@/components/gedcom/ImportIntroduction';
-import { ImportReview } from '@/components/gedcom/ImportReview';
-import { OUTCOME_TEXTS } from '@/components/gedcom/outcome-texts';
-import { Button } from '@/components/ui/Button';
-import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { ParentsStep } from '@/components/gedcom/ParentsStep';
+import { ReviewSteps } from '@/components/gedcom/ReviewSteps';
+import { SelfStep } from '@/components/gedcom/SelfStep';
+import { ProgressState } from '@/components/ui/ProgressState';
+import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { getSubjectName } from '@/domain/family/subject';
 import type { GedcomFile } from '@/domain/gedcom/gedcom-file';
-import { listPeopleWithOutcome } from '@/domain/gedcom/import-summary';
-import type { ImportOutcome, ImportRequest } from '@/domain/gedcom/plan-import';
-import { formatCount } from '@/domain/text';
-import { useImportPreview, usePickGedcomFile } from '@/hooks/gedcom/use-gedcom';
+import {
+  createIdentityChoices,
+  type IdentityChoices,
+} from '@/domain/gedcom/plan/import-request';
+import { useSelf } from '@/hooks/family/use-people';
+import { useGedcomFile } from '@/hooks/gedcom/use-gedcom-file';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
+import { CancelledError } from '@/lib/cancellation';
 
 export function GedcomImportScreen(): ReactNode {
-  const {
-    data: file,
-    error,
-    isPending,
-    mutate: pickFile,
-  } = usePickGedcomFile();
+  const reading = useGedcomFile();
+  const file = reading.task.data;
   return (
     <Screen>
       {file ? (
@@ -30,93 +28,83 @@ export function GedcomImportScreen(): ReactNode {
       ) : (
         <>
           <StackHeader title="Import a tree" dismissKind="close" />
-          <ImportIntroduction
-            error={error}
-            isReading={isPending}
-            onChooseFile={pickFile}
-          />
+          <FileSteps {...reading} />
         </>
       )}
     </Screen>
   );
 }
 
-function ImportSteps({ file }: { file: GedcomFile }): ReactNode {
-  const { id: storyId } = useActiveStory();
-  const [selfId, setSelfId] = useState<string>();
-  if (selfId !== undefined) {
+function FileSteps({
+  task,
+  question,
+}: ReturnType<typeof useGedcomFile>): ReactNode {
+  if (question)
     return (
-      <ReviewStep
-        request={{ file, selfId, storyId }}
-        onChangeSelf={() => setSelfId(undefined)}
+      <CharacterSetStep
+        question={question}
+        onChoose={question.chooseEncoding}
       />
     );
+  if (task.isPending && task.progress > 0) {
+    return (
+      <ScreenBody>
+        <ProgressState
+          title="Reading the file"
+          message="Nothing is added until you have checked it."
+          progress={task.progress}
+          onCancel={task.cancel}
+        />
+      </ScreenBody>
+    );
   }
-  const people = file.people.filter(({ isPlaceholder }) => !isPlaceholder);
   return (
-    <>
-      <StackHeader title="Which one is you?" dismissKind="close" />
-      <FilePeopleList
-        message={`This file holds ${formatCount(people.length, 'person', 'people')}. Your tree is drawn around the one you choose.`}
-        people={people}
-        onSelect={({ id }) => setSelfId(id)}
-      />
-    </>
+    <ImportIntroduction
+      error={task.error instanceof CancelledError ? null : task.error}
+      isReading={task.isPending}
+      onChooseFile={() => task.mutate()}
+    />
   );
 }
 
-function ReviewStep({
-  request,
-  onChangeSelf,
-}: {
-  request: ImportRequest;
-  onChangeSelf: () => void;
-}): ReactNode {
-  const preview = useImportPreview(request);
-  const [shownOutcome, setShownOutcome] = useState<ImportOutcome>();
-  usePreventRemove(shownOutcome !== undefined, () =>
-    setShownOutcome(undefined),
-  );
+function ImportSteps({ file }: { file: GedcomFile }): ReactNode {
+  const story = useActiveStory();
+  const self = useSelf();
+  const [identities, setIdentities] = useState<IdentityChoices | null>(null);
+  if (!identities)
+    return (
+      <SelfStep
+        file={file}
+        onSelect={id => setIdentities(createIdentityChoices(id))}
+      />
+    );
 
+  const { selfId, parentSetIndex } = identities;
+  const subjectName = getSubjectName(
+    story,
+    self ?? file.people.find(({ id }) => id === selfId),
+  );
+  const parentSets = file.parentSetsByChild.get(selfId);
+  if (parentSets && parentSetIndex === null) {
+    return (
+      <ParentsStep
+        file={file}
+        parentSets={parentSets}
+        subjectName={subjectName}
+        onChoose={index =>
+          setIdentities({ ...identities, parentSetIndex: index })
+        }
+        onBack={() => setIdentities(null)}
+      />
+    );
+  }
   return (
-    <>
-      {preview && shownOutcome && (
-        <>
-          <StackHeader title={OUTCOME_TEXTS[shownOutcome].title} />
-          <FilePeopleList
-            message={OUTCOME_TEXTS[shownOutcome].message}
-            people={listPeopleWithOutcome(
-              request.file,
-              preview.plan,
-              shownOutcome,
-            )}
-          />
-        </>
-      )}
-      {/* Hidden and not unmounted, so that it keeps its choices. */}
-      <View
-        className="flex-1"
-        style={{ display: shownOutcome ? 'none' : 'flex' }}
-      >
-        <StackHeader title="Import a tree" dismissKind="close">
-          <Button
-            label="Not me"
-            variant="text"
-            size="compact"
-            className="px-1"
-            onPress={onChangeSelf}
-          />
-        </StackHeader>
-        {preview ? (
-          <ImportReview
-            request={request}
-            preview={preview}
-            onShowPeople={setShownOutcome}
-          />
-        ) : (
-          <Skeleton className="mx-5 h-64" />
-        )}
-      </View>
-    </>
+    <ReviewSteps
+      file={file}
+      identities={identities}
+      subjectName={subjectName}
+      onChangeAnswers={answers => setIdentities({ ...identities, answers })}
+      onChangeSelf={() => setIdentities(null)}
+    />
   );
 }

@@ -1,5 +1,5 @@
 import { formatPartialDate } from '@/domain/dates';
-import { parseGedcomDate } from '@/domain/gedcom/parse-date';
+import { findDateOrder, parseGedcomDate } from '@/domain/gedcom/parse-date';
 
 describe('parseGedcomDate', () => {
   it.each([
@@ -25,6 +25,25 @@ describe('parseGedcomDate', () => {
     ['@#DHEBREW@ 5708', 'About 1948'],
     ['@#DFRENCH R@ 18 BRUM 8', '9 November 1799'],
     ['FRENCH_R 1 VEND 1', '22 September 1792'],
+    ['14. März 1911', '14 March 1911'],
+    ['3 OKT 1933', '3 October 1933'],
+    ['1er août 1914', '1 August 1914'],
+    ['14 de marzo de 1911', '14 March 1911'],
+    ['2 mrt 1911', '2 March 1911'],
+    ['5 października 1920', '5 October 1920'],
+    ['1911. március 14.', '14 March 1911'],
+    ['9 мая 1945', '9 May 1945'],
+    ['14 III 1911', '14 March 1911'],
+    ['um 1890', 'About 1890'],
+    ['1890?', 'About 1890'],
+    ['14MAR1911', '14 March 1911'],
+    ['23/09/1950', '23 September 1950'],
+    ['9-23-1950', '23 September 1950'],
+    ['23.9.1950', '23 September 1950'],
+    ['4/4/1950', '4 April 1950'],
+    ['1950/9/3', '3 September 1950'],
+    ['09/1950', 'September 1950'],
+    ['00.00.1950', '1950'],
   ])('reads %s as %s', (text, expected) => {
     expect(formatPartialDate(parseGedcomDate(text))).toBe(expected);
   });
@@ -37,11 +56,26 @@ describe('parseGedcomDate', () => {
     'JAN 10',
     '29 FEB 1900',
     '12 FOO 1950',
+    '12 JUI 1950',
+    '23/13/1950',
+    '13/1950',
+    '23/09/50',
     '1731/35',
     '44 BC',
     '@#DROMAN@ 1900',
     '@#DFRENCH R@ 31 BRUM 8',
   ])('does not guess %s', text => {
     expect(parseGedcomDate(text)).toBeNull();
+  });
+});
+
+describe('findDateOrder', () => {
+  it.each([
+    [['7/4/1950', '23/09/1950'], 'dayFirst'],
+    [['7/4/1950', 'abt 9/23/1950'], 'monthFirst'],
+    [['23/09/1950', '9/23/1950'], null],
+    [['7/4/1950', '23 SEP 1950', '1950-09-23'], null],
+  ])('reads %j as %s', (values, expectedOrder) => {
+    expect(findDateOrder(values)).toBe(expectedOrder);
   });
 });

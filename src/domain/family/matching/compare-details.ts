@@ -1,5 +1,5 @@
 import { getYear, type PartialDate } from '../../dates';
-import { isDeathBeforeBirth } from '../person-input';
+import { isPartialDateBefore } from '../life-dates';
 import { areGivenNameVariants, areSpellingVariants } from './name-variants';
 import type { ParsedNames } from './parse-names';
 
@@ -21,8 +21,8 @@ export function compareDates(
       : EXACT_TOLERANCE_YEARS;
   if (Math.abs(getYear(first.date) - getYear(second.date)) > tolerance)
     return 'conflict';
-  return isDeathBeforeBirth({ birth: first, death: second }) ||
-    isDeathBeforeBirth({ birth: second, death: first })
+  return isPartialDateBefore(first, second) ||
+    isPartialDateBefore(second, first)
     ? 'similar'
     : 'equal';
 }

@@ -22,7 +22,7 @@ export interface MatchNode {
 /** Says whether a relative of the first person is known to be a relative of the second. */
 export type IdentityTest = (first: MatchNode, second: MatchNode) => boolean;
 
-export const RELATIVE_ROLES = ['parents', 'partners', 'children'] as const;
+const RELATIVE_ROLES = ['parents', 'partners', 'children'] as const;
 
 const MIN_PARENT_AGE = 12;
 

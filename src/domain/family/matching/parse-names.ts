@@ -1,10 +1,7 @@
 import type { Gender, Person } from '../../person';
 import { joinTerms } from '../../search/tokens';
 
-export type NameFields = Pick<Person, 'name'> & {
-  shortName?: string | null;
-  birthName?: string | null;
-};
+export type NameFields = Pick<Person, 'name' | 'shortName' | 'birthName'>;
 
 /** The terms of all of a person's names, in lower case and without accents. */
 export interface ParsedNames {

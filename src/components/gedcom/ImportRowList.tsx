@@ -1,36 +1,28 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatLifespan } from '@/domain/family/person-text';
-import type { GedcomPerson } from '@/domain/gedcom/gedcom-file';
 import { filterEntries, toSearchText } from '@/domain/search/text-filter';
-import { joinDetails } from '@/domain/text';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
-import { PersonAvatar } from '../family/PersonAvatar';
 import { CardSegment } from '../ui/CardSegment';
-import { ListRow } from '../ui/ListRow';
 import { SearchField } from '../ui/SearchField';
 import { Text } from '../ui/Text';
+import type { ImportRow } from './import-rows';
 
-interface FilePeopleListProps {
+interface ImportRowListProps {
   message: string;
-  people: GedcomPerson[];
-  onSelect?: (person: GedcomPerson) => void;
+  rows: ImportRow[];
+  renderRow: (row: ImportRow) => ReactNode;
 }
 
-/** A searchable list of people from a file, who may be tens of thousands. */
-export function FilePeopleList({
+/** A searchable list of the people or links of a file, who may be tens of thousands. */
+export function ImportRowList({
   message,
-  people,
-  onSelect,
-}: FilePeopleListProps): ReactNode {
+  rows,
+  renderRow,
+}: ImportRowListProps): ReactNode {
   const [query, setQuery] = useState('');
   const paddingBottom = useBottomClearance();
-  const entries = people.map(person => ({
-    person,
-    searchText: toSearchText(person.name),
-  }));
-  const matches = filterEntries(entries, useDeferredValue(query));
+  const matches = useMatchingRows(rows, useDeferredValue(query));
 
   return (
     <View className="flex-1">
@@ -46,33 +38,44 @@ export function FilePeopleList({
       </View>
       <FlashList
         data={matches}
-        keyExtractor={({ person }) => person.id}
+        extraData={renderRow}
+        keyExtractor={({ key }) => key}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom }}
         ListEmptyComponent={
           <Text variant="secondary" className="p-5 text-center">
-            Nobody here has that name. Try a maiden name, or just a first name.
+            Nobody here has that name. Try just a first name.
           </Text>
         }
-        renderItem={({ item: { person }, index }) => (
+        renderItem={({ item, index }) => (
           <CardSegment
             isFirst={index === 0}
             isLast={index === matches.length - 1}
           >
-            <ListRow
-              title={person.name}
-              subtitle={
-                joinDetails([formatLifespan(person), person.birthPlace]) ||
-                undefined
-              }
-              leading={<PersonAvatar person={person} size={40} />}
-              onPress={onSelect && (() => onSelect(person))}
-            />
+            {renderRow(item)}
           </CardSegment>
         )}
       />
     </View>
   );
+}
+
+/** The rows are tokenized once, and only when the user starts to search. */
+function useMatchingRows(rows: ImportRow[], query: string): ImportRow[] {
+  const isSearching = query !== '';
+  const entries = useMemo(
+    () =>
+      isSearching
+        ? rows.map(row => ({
+            ...row,
+            searchText: toSearchText(
+              `${row.person.name} ${row.keywords ?? ''}`,
+            ),
+          }))
+        : null,
+    [rows, isSearching],
+  );
+  return entries ? filterEntries(entries, query) : rows;
 }

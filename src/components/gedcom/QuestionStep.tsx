@@ -1,0 +1,125 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { upperFirst } from 'es-toolkit';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { getShortName } from '@/domain/family/person-text';
+import { formatPossessive, type SubjectName } from '@/domain/family/subject';
+import {
+  formatGainedDetails,
+  listGainedDetails,
+} from '@/domain/gedcom/plan/gained-details';
+import type { MatchAnswer } from '@/domain/gedcom/plan/import-request';
+import type { NodePair } from '@/domain/gedcom/plan/person-matcher';
+import { formatNumber, joinWithAnd } from '@/domain/text';
+import { useFamily } from '@/hooks/family/use-family';
+import { PersonComparisonCard } from '../family/PersonComparison';
+import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { ScreenBody, ScreenFooter } from '../ui/Screen';
+import { StackHeader } from '../ui/StackHeader';
+import { Text } from '../ui/Text';
+
+/** With fewer open questions, answering them is as quick as skipping them. */
+const MIN_SKIPPED_COUNT = 5;
+
+const PRONOUNS = {
+  female: { object: 'her', keeps: 'she keeps her', gains: 'gains' },
+  male: { object: 'him', keeps: 'he keeps his', gains: 'gains' },
+  unknown: { object: 'them', keeps: 'they keep their', gains: 'gain' },
+};
+
+interface QuestionStepProps {
+  question: NodePair;
+  answeredCount: number;
+  openCount: number;
+  subjectName: SubjectName;
+  onAnswer: (answer: MatchAnswer) => void;
+  onSkipRest: () => void;
+  onBack: () => void;
+}
+
+export function QuestionStep({
+  question,
+  answeredCount,
+  openCount,
+  subjectName,
+  onAnswer,
+  onSkipRest,
+  onBack,
+}: QuestionStepProps): ReactNode {
+  const { fileNode, storyNode } = question;
+  const { id: storyPersonId, isSelf } = storyNode.person;
+  const family = useFamily();
+  const kinship = family?.kinships.get(storyPersonId);
+  const selfText = isSelf && subjectName === null ? 'You' : undefined;
+  const answerQuestion = (isSame: boolean): void =>
+    onAnswer({ filePersonId: fileNode.person.id, storyPersonId, isSame });
+  usePreventRemove(true, onBack);
+
+  return (
+    <>
+      <StackHeader
+        title={`Question ${formatNumber(answeredCount + 1)} of ${formatNumber(answeredCount + openCount)}`}
+      />
+      <ScreenBody key={answeredCount}>
+        <Text
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={1.4}
+          className="text-center"
+        >
+          Is this the same person?
+        </Text>
+        <View className="gap-3">
+          <PersonComparisonCard
+            label="In your tree"
+            node={storyNode}
+            kinship={
+              kinship
+                ? upperFirst(`${formatPossessive(subjectName)} ${kinship}`)
+                : selfText
+            }
+            portrait={family?.portraits[storyPersonId]}
+          />
+          <PersonComparisonCard label="In the file" node={fileNode} />
+          <Callout icon={Info} message={describeOutcome(question)} />
+        </View>
+        {openCount >= MIN_SKIPPED_COUNT && (
+          <Button
+            label={`Say no to all ${formatNumber(openCount)} that are left`}
+            variant="text"
+            size="compact"
+            onPress={onSkipRest}
+          />
+        )}
+      </ScreenBody>
+      <ScreenFooter>
+        <Button
+          label="Yes, the same person"
+          onPress={() => answerQuestion(true)}
+        />
+        <Button
+          label={`No, add ${PRONOUNS[fileNode.person.gender ?? 'unknown'].object} separately`}
+          variant="secondary"
+          onPress={() => answerQuestion(false)}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
+
+function describeOutcome({ fileNode, storyNode }: NodePair): string {
+  if (storyNode.person.isPlaceholder) {
+    const names = storyNode.children.map(({ person }) => getShortName(person));
+    return `If so, ${getShortName(fileNode.person)} becomes the parent of ${joinWithAnd(names)}.`;
+  }
+  const { keeps, gains } =
+    PRONOUNS[storyNode.person.gender ?? fileNode.person.gender ?? 'unknown'];
+  const details = formatGainedDetails(
+    listGainedDetails(storyNode.person, fileNode.person),
+  );
+  return details
+    ? `If so, ${keeps} name here, and ${gains} ${details} from the file.`
+    : `If so, ${keeps} name and details here.`;
+}

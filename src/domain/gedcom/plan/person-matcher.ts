@@ -1,0 +1,123 @@
+import { groupBy, partition } from 'es-toolkit';
+import { listCloseRelatives, type FamilyNode } from '../../family/graph';
+import {
+  comparePeople,
+  listSharedRoles,
+  type IdentityTest,
+  type MatchNode,
+  type PersonMatch,
+} from '../../family/matching/compare-people';
+import type { MatchAnswer } from './import-request';
+
+export interface NodePair {
+  fileNode: FamilyNode;
+  storyNode: FamilyNode;
+}
+
+/** Pairs the people of a file with those of a story, one to one. */
+export class PersonMatcher {
+  /** From a file's node to the story's. */
+  readonly matches = new Map<MatchNode, FamilyNode>();
+  private readonly matchedStoryNodes = new Set<FamilyNode>();
+  private readonly refusals: Set<string>;
+
+  constructor(answers: MatchAnswer[]) {
+    this.refusals = new Set(
+      answers
+        .filter(({ isSame }) => !isSame)
+        .map(answer => `${answer.filePersonId} ${answer.storyPersonId}`),
+    );
+  }
+
+  readonly isIdentical: IdentityTest = (fileNode, storyNode) =>
+    this.matches.get(fileNode) === storyNode;
+
+  /** True while neither is matched, and the user has not said that they differ. */
+  isOpen({ fileNode, storyNode }: NodePair): boolean {
+    return (
+      !this.matches.has(fileNode) &&
+      !this.matchedStoryNodes.has(storyNode) &&
+      !this.refusals.has(`${fileNode.person.id} ${storyNode.person.id}`)
+    );
+  }
+
+  addMatch(pair: NodePair): void {
+    if (!this.isOpen(pair)) return;
+    this.matches.set(pair.fileNode, pair.storyNode);
+    this.matchedStoryNodes.add(pair.storyNode);
+  }
+
+  /** Matches those of `pairs` that are certain, then their relatives in turn. */
+  matchCertain(pairs: NodePair[]): void {
+    let candidates = pairs;
+    while (candidates.length > 0) {
+      const certainPairs = selectUnrivaled(
+        candidates.filter(pair => this.judgePair(pair) === 'same'),
+      );
+      certainPairs.forEach(pair => this.addMatch(pair));
+      const relatives = certainPairs.flatMap(({ fileNode }) =>
+        listCloseRelatives(fileNode),
+      );
+      candidates = [...new Set(relatives)].flatMap(fileNode =>
+        this.listPairs(fileNode),
+      );
+    }
+  }
+
+  /** Pairs `fileNode` with the story's people in the same place among its matched relatives, then with `others`. */
+  listPairs(fileNode: FamilyNode, others: FamilyNode[] = []): NodePair[] {
+    if (this.matches.has(fileNode)) return [];
+    const storyNodes = new Set([
+      ...fileNode.children.flatMap(
+        child => this.matches.get(child)?.parents ?? [],
+      ),
+      ...fileNode.partners.flatMap(
+        partner => this.matches.get(partner)?.partners ?? [],
+      ),
+      ...fileNode.parents.flatMap(
+        parent => this.matches.get(parent)?.children ?? [],
+      ),
+      ...others,
+    ]);
+    return [...storyNodes]
+      .map(storyNode => ({ fileNode, storyNode }))
+      .filter(pair => this.isOpen(pair));
+  }
+
+  /** An earlier import's person is recognized beside a known relative, even after being edited. */
+  judgePair({ fileNode, storyNode }: NodePair): PersonMatch {
+    const isReimported =
+      haveSameImportId(fileNode, storyNode) &&
+      listSharedRoles(fileNode, storyNode, this.isIdentical).length > 0;
+    return isReimported
+      ? 'same'
+      : comparePeople(fileNode, storyNode, this.isIdentical);
+  }
+}
+
+export function haveSameImportId(
+  first: FamilyNode,
+  second: FamilyNode,
+): boolean {
+  return (
+    first.person.importId !== null &&
+    first.person.importId === second.person.importId
+  );
+}
+
+/** Keeps the pairs in which each person has only the one candidate. An equal import id outranks a rival. */
+function selectUnrivaled(pairs: NodePair[]): NodePair[] {
+  const byFileNode = groupBy(pairs, ({ fileNode }) => fileNode.index);
+  const byStoryNode = groupBy(pairs, ({ storyNode }) => storyNode.index);
+  const [reimportedPairs, otherPairs] = partition(pairs, pair =>
+    haveSameImportId(pair.fileNode, pair.storyNode),
+  );
+  return [
+    ...reimportedPairs,
+    ...otherPairs.filter(
+      ({ fileNode, storyNode }) =>
+        byFileNode[fileNode.index]?.length === 1 &&
+        byStoryNode[storyNode.index]?.length === 1,
+    ),
+  ];
+}

@@ -1,0 +1,77 @@
+import { buildFamilyGraph } from '@/domain/family/graph';
+import { computeKinships } from '@/domain/family/kinship';
+import { DEFAULT_INCLUSIONS } from '@/domain/gedcom/plan/import-request';
+import { matchPeople } from '@/domain/gedcom/plan/match-people';
+import { planImport } from '@/domain/gedcom/plan/plan-import';
+import { readGedcom } from '@/domain/gedcom/read-gedcom';
+import { importGedcom, readImportTarget } from '@/lib/gedcom/import-gedcom';
+import type { TestStory } from './factories';
+import { readTestFamily } from './family-factories';
+import { buildGedcom } from './gedcom';
+
+/** `source` is a file's text, or the records of `buildGedcom`. */
+function buildRequest({ storyId }: TestStory, source, choices) {
+  const {
+    selfId = '@I1@',
+    parentSetIndex = null,
+    answers = [],
+    includesMoments = false,
+    ...inclusions
+  } = choices;
+  return {
+    file: readGedcom(Array.isArray(source) ? buildGedcom(...source) : source),
+    storyId,
+    identities: { selfId, parentSetIndex, answers },
+    inclusions: { ...DEFAULT_INCLUSIONS, ...inclusions },
+    includesMoments,
+  };
+}
+
+export async function planTestImport(story: TestStory, source, choices = {}) {
+  const { file, identities, inclusions } = buildRequest(story, source, choices);
+  const target = await story.database.read(connection =>
+    readImportTarget(connection, story.storyId),
+  );
+  return planImport(matchPeople(file, identities, target), inclusions, target);
+}
+
+/** Returns the story's family afterwards. */
+export async function importTestFile(story: TestStory, source, choices = {}) {
+  await importGedcom(story, buildRequest(story, source, choices));
+  return readTestFamily(story);
+}
+
+/** Answers each open question of the import alike, and returns the answers. */
+export async function answerQuestions(
+  story: TestStory,
+  source,
+  isSame: boolean,
+  choices = {},
+) {
+  const answers = [];
+  for (;;) {
+    const [question] = (
+      await planTestImport(story, source, { ...choices, answers })
+    ).questions;
+    if (!question) return answers;
+    answers.push({
+      filePersonId: question.fileNode.person.id,
+      storyPersonId: question.storyNode.person.id,
+      isSame,
+    });
+  }
+}
+
+export function listNames({ people }) {
+  return people.map(({ name }) => name).sort();
+}
+
+/** Maps each relative's name to what they are to self. */
+export function mapKinships({ people, relations }) {
+  const kinships = computeKinships(buildFamilyGraph(people, relations));
+  return Object.fromEntries(
+    people
+      .filter(({ id }) => kinships.has(id))
+      .map(({ id, name }) => [name, kinships.get(id)]),
+  );
+}
