@@ -64,8 +64,8 @@ it('keeps both texts of a released earlier version', async () => {
     select '${TOMBSTONE_ID}', id, 'The big day', 'The sun shone.', 1, 2 from moments where ${IS_WEDDING}`);
 
   expect(await readWordingTexts(phone)).toEqual([
-    'The sun shone.',
     'The big day',
+    'The sun shone.',
   ]);
 });
 

@@ -21,16 +21,16 @@ export function purgeDependent(record: ContentRecord): Tombstone {
 }
 
 /**
- * Adds to `owner` the edits of its dependents that `tombstone` has not seen, so
+ * Adds to `owner` those of `dependentEditIds` that `tombstone` has not seen, so
  * that the owner beats the tombstone if there are any.
  */
 export function adoptUnseenEdits<State extends ContentRecord>(
   owner: State,
-  dependents: ContentRecord[],
+  dependentEditIds: string[],
   tombstone: Tombstone,
 ): State {
   const unseenIds = difference(
-    dependents.flatMap(({ version }) => version.history.editIds),
+    dependentEditIds,
     tombstone.version.history.purgedEditIds,
   );
   const { history } = owner.version;

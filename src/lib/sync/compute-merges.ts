@@ -1,6 +1,7 @@
 import { keyBy } from 'es-toolkit';
 import { isOneOf } from '@/db/conditions';
 import type { Connection } from '@/db/database';
+import { listAllDrafts } from '@/db/repositories/drafts';
 import { listDependentRows } from '@/db/repositories/record-rows';
 import {
   listStoredRecords,
@@ -56,16 +57,39 @@ async function retainEditedOwners(
     .filter(({ local, result }) => local?.record.content && !result.content)
     .map(({ result }) => result.id);
   if (purgedIds.length === 0) return merges;
-  const rows = await listDependentRows(connection, column =>
-    isOneOf(column, purgedIds),
-  );
-  const dependentsByOwnerId = groupByOwnerId(rows.map(({ record }) => record));
+  const editIdsByOwnerId = await listDependentEditIds(connection, purgedIds);
 
   return merges.map(merge => {
     const { local, result } = merge;
     if (!local?.record.content || result.content) return merge;
-    const dependents = dependentsByOwnerId.get(result.id) ?? [];
-    const owner = adoptUnseenEdits(local.record, dependents, result);
+    const editIds = editIdsByOwnerId.get(result.id) ?? [];
+    const owner = adoptUnseenEdits(local.record, editIds, result);
     return { ...merge, result: mergeRecords(owner, result) };
   });
+}
+
+/** A draft counts as an edit that no other device has seen. */
+async function listDependentEditIds(
+  connection: Connection,
+  ownerIds: string[],
+): Promise<Map<string, string[]>> {
+  const rows = await listDependentRows(connection, column =>
+    isOneOf(column, ownerIds),
+  );
+  const dependentsByOwnerId = groupByOwnerId(rows.map(({ record }) => record));
+  const drafts = await listAllDrafts(connection);
+  return new Map(
+    ownerIds.map(ownerId => {
+      const dependents = dependentsByOwnerId.get(ownerId) ?? [];
+      const editIds = dependents.flatMap(
+        ({ version }) => version.history.editIds,
+      );
+      const draftIds = drafts
+        .filter(({ momentId, storyId }) =>
+          [momentId, storyId].includes(ownerId),
+        )
+        .map(({ updatedAt }) => `draft-${updatedAt}`);
+      return [ownerId, [...editIds, ...draftIds]];
+    }),
+  );
 }

@@ -3,12 +3,14 @@ import { findPerson } from '@/db/repositories/people';
 import { isPrivate } from '@/domain/moment';
 import { purgeNow } from '@/lib/deletion/purge';
 import { restoreItem } from '@/lib/deletion/restore-item';
+import { saveDraft } from '@/lib/moments/drafts';
 import { deleteMoment } from '@/lib/moments/edit-moment';
 import { saveMoment } from '@/lib/moments/save-moment';
 import { CloudError } from '@/lib/sync/cloud-error';
 import { setPremium } from '../../../dev/demo/set-premium';
 import { createSyncedPhones } from '../../support/cloud';
 import { createTestServices } from '../../support/create-test-services';
+import { startEdit } from '../../support/editing';
 import {
   importTestPhoto,
   readMoment,
@@ -114,6 +116,24 @@ describe('a purge by a phone that has not pulled', () => {
     ]);
   });
 });
+
+it.each(['moment', 'story'])(
+  'keeps a draft whose %s the other phone purged',
+  async kind => {
+    const { first, second, moment, syncPhones } = await createSyncedPhones();
+    const id = kind === 'moment' ? moment.id : first.storyId;
+    await saveDraft(
+      second,
+      await startEdit(second, moment.id, { text: 'Unsaved' }),
+    );
+    await deleteAndPurge(first, kind, id);
+    await syncPhones(first, second);
+
+    await restoreItem(second, { kind, id });
+
+    expect((await startEdit(second, moment.id)).form.text).toBe('Unsaved');
+  },
+);
 
 it('purges a moment that both phones deleted', async () => {
   const { first, second, moment, syncPhones } = await createSyncedPhones();
