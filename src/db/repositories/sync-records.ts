@@ -10,11 +10,13 @@ import {
   matchesChecksum,
 } from '@/domain/sync/record-checksum';
 import type { SyncRecord } from '@/domain/sync/sync-record';
+import { isOneOf } from '../conditions';
 import type { Connection, Transaction } from '../database';
 import { getColumns, RECORD_TABLES, type RecordTable } from '../record-tables';
 import type { RecordKey } from './batch-keys';
 import { listRecordRows, type RecordRow } from './record-rows';
 import {
+  filterPurgedIds,
   listTombstones,
   removeTombstones,
   writeTombstones,
@@ -51,6 +53,19 @@ export async function listStoredRecords(
       ? { ...row, record }
       : [];
   });
+}
+
+/** Whether any of `ids` has a row or a tombstone, damaged or not. */
+export async function hasAnyRow(
+  connection: Connection,
+  kind: RecordKind,
+  ids: string[],
+): Promise<boolean> {
+  const table = RECORD_TABLES[kind];
+  return (
+    (await connection.$count(table, isOneOf(table.id, ids))) > 0 ||
+    (await filterPurgedIds(connection, ids)).size > 0
+  );
 }
 
 /** Inserts or replaces records of one kind. */

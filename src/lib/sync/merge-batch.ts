@@ -2,12 +2,14 @@ import { isEqual } from 'es-toolkit';
 import type { Transaction } from '@/db/database';
 import { dropDependentRecords } from '@/db/purge';
 import {
+  clearAppliedBatches,
   insertAppliedBatch,
   isBatchObsolete,
   markPurgedContent,
 } from '@/db/repositories/applied-batches';
 import { setBatchKey } from '@/db/repositories/batch-keys';
 import {
+  hasAnyRow,
   listStoredRecords,
   writeStoredRecords,
   type StoredRecord,
@@ -31,6 +33,7 @@ export async function mergeBatch(
     const group = records.filter(record => record.kind === kind);
     if (group.length === 0) continue;
     const kindMerges = await computeMerges(transaction, group);
+    await rereadBatchesIfDamaged(transaction, kind, kindMerges);
     await writeMerges(transaction, kind, kindMerges, batchKey);
     merges.push(...kindMerges);
   }
@@ -45,6 +48,20 @@ export async function mergeBatch(
     ),
   ]);
   await dropDependentRecords(transaction);
+}
+
+/** This batch replaces a damaged row, but another may hold a later state of it. */
+async function rereadBatchesIfDamaged(
+  transaction: Transaction,
+  kind: RecordKind,
+  merges: Merge[],
+): Promise<void> {
+  const unreadIds = merges
+    .filter(({ local }) => !local)
+    .map(({ remote }) => remote.id);
+  if (await hasAnyRow(transaction, kind, unreadIds)) {
+    await clearAppliedBatches(transaction);
+  }
 }
 
 async function writeMerges(

@@ -16,7 +16,7 @@ export async function pullBatches(context: SyncContext): Promise<void> {
   const skippedKeys: string[] = [];
   let listedKeys = [...(await session.listKeys(BATCH_PREFIX))];
 
-  // A record that returns from its tombstone clears the applied batches, so one round may not be enough.
+  // Reviving or repairing a record clears the applied batches, so one round may not be enough.
   let newKeys = difference(listedKeys, await listAppliedKeys(context));
   while (newKeys.length > 0) {
     const unavailableKeys = await applyBatches(context, newKeys);

@@ -1,5 +1,7 @@
 import { sql } from 'drizzle-orm';
+import { saveMoment } from '@/lib/moments/save-moment';
 import { beginCompaction } from '@/lib/sync/compaction';
+import { BATCH_PREFIX, createBatchKey } from '@/lib/sync/object-keys';
 import { InMemoryCloudStore } from '../../../dev/cloud/in-memory-cloud-store';
 import { syncOnce } from '../../../dev/cloud/sync-once';
 import { createSyncedPhones } from '../../support/cloud';
@@ -60,4 +62,21 @@ describe.each([
       await readMoments({ ...newPhone, storyId: first.storyId }),
     ).toMatchObject([{ title: 'Undamaged' }]);
   });
+});
+
+it('repairs a row to its latest state when an older one arrives', async () => {
+  const { cloud, first, moment, syncPhones } = await createSyncedPhones();
+  const [olderKey] = await cloud.listKeys(BATCH_PREFIX);
+  await saveMoment(first, { ...moment, title: 'Latest' });
+  await syncPhones(first);
+  await first.database.write(transaction =>
+    transaction.run(sql`update moments set precision = 'dax'`),
+  );
+  await cloud.writeObject(createBatchKey(), cloud.objects.get(olderKey));
+
+  await syncPhones(first);
+
+  expect(await readMoments(first)).toMatchObject([
+    { title: 'Latest', precision: 'day' },
+  ]);
 });
