@@ -1,5 +1,4 @@
-import { groupBy, upperFirst } from 'es-toolkit';
-import { joinWithAnd } from '../text';
+import { groupBy } from 'es-toolkit';
 import { isPartialDateBefore } from './life-dates';
 import {
   getQualifier,
@@ -68,24 +67,16 @@ export function listMarriageTerms(node: FamilyNode): NodeTerm[] {
   ];
 }
 
-/** Lists sentences such as "Adopted son of James and Priya" and "Former wife of Frank". */
-export function describeLinks(node: FamilyNode): string[] {
+/** Groups the named parents and partners of `node` by what it is to them: "adopted son", "former wife". */
+export function listRoles(node: FamilyNode): [role: string, relatives: FamilyNode[]][] {
   const { gender } = node.person;
   const isKnown = ({ person }: FamilyNode): boolean => !person.isPlaceholder;
-  const groups = [
+  return [
     groupBy(node.parents.filter(isKnown), parent =>
       formatTerm('child', gender, getQualifier(node, parent) ? 'adopted ' : ''),
     ),
-    groupBy(node.partners.filter(isKnown), partner =>
-      formatPartnerTerm(getQualifier(node, partner), gender),
-    ),
-  ];
-  return groups
-    .flatMap(group => Object.entries(group))
-    .map(
-      ([term, nodes]) =>
-        `${upperFirst(term)} of ${joinWithAnd(nodes.map(({ person }) => person.name))}`,
-    );
+    groupBy(node.partners.filter(isKnown), partner => formatPartnerTerm(getQualifier(node, partner), gender)),
+  ].flatMap(group => Object.entries(group));
 }
 
 function listSpouses(node: FamilyNode): FamilyNode[] {

@@ -1,29 +1,20 @@
 import { upperFirst } from 'es-toolkit';
 import { formatCount, joinWithAnd } from '../../text';
+import { listRoles } from '../close-kinship';
 import type { FamilyNode } from '../graph';
-import { formatBloodKinship } from '../kinship-terms';
+import { formatTerm } from '../kinship-terms';
 import { getShortName } from '../person-text';
 
 const MAX_NAME_COUNT = 3;
 
-/** Lists what tells a person from a namesake: "Daughter of Walter and Nora", "Partner of Tom". */
-export function describeRelatives({
-  person,
-  parents,
-  partners,
-  children,
-}: FamilyNode): string[] {
-  const formatRole = (upCount: number, downCount: number): string =>
-    formatBloodKinship({ upCount, downCount, isHalf: false }, person.gender);
-  const roles: [string, FamilyNode[]][] = [
-    [formatRole(0, 1), parents],
-    ['partner', partners],
-    [formatRole(1, 0), children],
-  ];
+/** Lists what tells a person from a namesake: "Daughter of Walter and Nora", "Wife of Tom". */
+export function describeRelatives(node: FamilyNode): string[] {
+  const roles = listRoles(node);
+  roles.push([formatTerm('parent', node.person.gender), node.children]);
   return roles.flatMap(([role, nodes]) => {
     const names = nodes
-      .filter(node => !node.person.isPlaceholder)
-      .map(node => getShortName(node.person));
+      .filter(({ person }) => !person.isPlaceholder)
+      .map(({ person }) => getShortName(person));
     if (names.length === 0) return [];
     const hiddenNames = names.splice(MAX_NAME_COUNT);
     if (hiddenNames.length > 0)

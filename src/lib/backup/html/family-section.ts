@@ -1,6 +1,6 @@
-import { compact, groupBy, keyBy, sortBy } from 'es-toolkit';
+import { compact, groupBy, keyBy, sortBy, upperFirst } from 'es-toolkit';
 import { buildManifestGraph, type Manifest } from '@/domain/backup/manifest';
-import { describeLinks } from '@/domain/family/close-kinship';
+import { listRoles } from '@/domain/family/close-kinship';
 import { computeGenerations } from '@/domain/family/generations';
 import {
   compareByBirth,
@@ -12,7 +12,7 @@ import {
   formatOtherNames,
   getInitial,
 } from '@/domain/family/person-text';
-import { joinDetails } from '@/domain/text';
+import { joinDetails, joinWithAnd } from '@/domain/text';
 import { getPhotoFileName } from '@/domain/photo';
 import { html, type Markup } from './markup';
 
@@ -55,7 +55,7 @@ function renderPerson(node: FamilyNode, portraitFileName?: string): Markup {
   const details = [
     joinDetails([formatOtherNames(person), person.listLabel]),
     formatLifeEvents(person),
-    ...describeLinks(node),
+    ...listRoles(node).map(([role, relatives]) => `${upperFirst(role)} of ${joinWithAnd(relatives.map(relative => relative.person.name))}`),
   ];
   return html`<li>
     ${
