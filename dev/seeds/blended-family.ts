@@ -77,14 +77,16 @@ export async function seedDevice(device: NodeDevice): Promise<void> {
       createdAt,
     });
   });
-  const relations = links.map(({ kind, fromPersonId, toPersonId }) => ({
-    id: createUuid(),
-    storyId,
-    kind,
-    qualifier: null,
-    fromPersonId: getId(fromPersonId),
-    toPersonId: getId(toPersonId),
-  }));
+  const relations = links.map(
+    ({ kind, qualifier = null, fromPersonId, toPersonId }) => ({
+      id: createUuid(),
+      storyId,
+      kind,
+      qualifier,
+      fromPersonId: getId(fromPersonId),
+      toPersonId: getId(toPersonId),
+    }),
+  );
 
   await device.database.write(async transaction => {
     await insertRecords(transaction, 'person', people);

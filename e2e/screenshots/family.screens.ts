@@ -141,10 +141,14 @@ captureScreen('family-nobody-found', blended, async page => {
   await page.getByLabel('Search your family').fill('Zebedee');
 });
 
-captureScreen('family-large-whole', { scenario: 'large-family' }, async page => {
-  await openTree(page);
-  await pressButton(page, 'Whole tree');
-});
+captureScreen(
+  'family-large-whole',
+  { scenario: 'large-family' },
+  async page => {
+    await openTree(page);
+    await pressButton(page, 'Whole tree');
+  },
+);
 
 captureScreen('family-close', {}, async page => {
   await openTree(page);
@@ -167,11 +171,15 @@ captureScreen('family-someone-else', emptyStory, async page => {
   await openTab(page, 'Family');
   await pressButton(page, 'This is someone else’s story');
   await page.getByLabel('Name', { exact: true }).fill('Edith Hale');
-  await pressButton(page, 'More details');
+  await pressButton(page, /^More details/);
   await page.getByLabel('Born year').fill('1929');
-  await page.getByRole('switch', { name: 'The date of birth is a guess' }).click();
+  await page
+    .getByRole('switch', { name: 'The date of birth is a guess' })
+    .click();
   await page.getByRole('switch', { name: 'They have died' }).click();
   await page.getByLabel('Died year').fill('2000');
-  await page.getByRole('switch', { name: 'The date of death is a guess' }).click();
+  await page
+    .getByRole('switch', { name: 'The date of death is a guess' })
+    .click();
   await pressButton(page, 'Save');
 });

@@ -23,9 +23,13 @@ async function renameAsDuplicate(page: Page) {
   await pressButton(page, 'Save');
 }
 
-captureScreen('people-portrait', { isMain: true }, page => openPersonPage(page, 'Edith'));
+captureScreen('people-portrait', { isMain: true }, page =>
+  openPersonPage(page, 'Edith'),
+);
 
-captureScreen('people-portrait-sparse', { scenario: 'blended-family' }, page => openPersonPage(page, 'Olive'));
+captureScreen('people-portrait-sparse', { scenario: 'blended-family' }, page =>
+  openPersonPage(page, 'Olive'),
+);
 
 captureScreen('people-mentions', {}, async page => {
   await openPersonPage(page, 'Edith');
@@ -34,12 +38,20 @@ captureScreen('people-mentions', {}, async page => {
 
 captureScreen('people-duplicate-warning', {}, saveSecondPeter);
 
-captureScreen('people-merge-suggestion', { scenario: 'blended-family' }, renameAsDuplicate);
+captureScreen(
+  'people-merge-suggestion',
+  { scenario: 'blended-family' },
+  renameAsDuplicate,
+);
 
-captureScreen('people-merge', { scenario: 'blended-family', isMain: true }, async page => {
-  await renameAsDuplicate(page);
-  await pressButton(page, 'Compare');
-});
+captureScreen(
+  'people-merge',
+  { scenario: 'blended-family', isMain: true },
+  async page => {
+    await renameAsDuplicate(page);
+    await pressButton(page, 'Compare');
+  },
+);
 
 captureScreen('people-merge-refused', {}, async page => {
   await openPersonSheet(page, 'Edith');

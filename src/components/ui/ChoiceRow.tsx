@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
+import { CheckMark } from './CheckMark';
 import { Icon } from './Icon';
 import { ListRowContent, type ListRowContentProps } from './ListRow';
 
@@ -27,7 +28,13 @@ export function ChoiceRow({
     >
       <ListRowContent
         {...content}
-        trailing={isSelected && <Icon icon={Check} color="primary" />}
+        trailing={
+          role === 'checkbox' ? (
+            <CheckMark isChecked={isSelected} />
+          ) : (
+            isSelected && <Icon icon={Check} color="primary" />
+          )
+        }
       />
     </Pressable>
   );

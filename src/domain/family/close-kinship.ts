@@ -68,14 +68,18 @@ export function listMarriageTerms(node: FamilyNode): NodeTerm[] {
 }
 
 /** Groups the named parents and partners of `node` by what it is to them: "adopted son", "former wife". */
-export function listRoles(node: FamilyNode): [role: string, relatives: FamilyNode[]][] {
+export function listRoles(
+  node: FamilyNode,
+): [role: string, relatives: FamilyNode[]][] {
   const { gender } = node.person;
   const isKnown = ({ person }: FamilyNode): boolean => !person.isPlaceholder;
   return [
     groupBy(node.parents.filter(isKnown), parent =>
       formatTerm('child', gender, getQualifier(node, parent) ? 'adopted ' : ''),
     ),
-    groupBy(node.partners.filter(isKnown), partner => formatPartnerTerm(getQualifier(node, partner), gender)),
+    groupBy(node.partners.filter(isKnown), partner =>
+      formatPartnerTerm(getQualifier(node, partner), gender),
+    ),
   ].flatMap(group => Object.entries(group));
 }
 

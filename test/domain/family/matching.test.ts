@@ -92,6 +92,14 @@ it('findMatches lists a certain match before an uncertain one', () => {
   ]);
 });
 
+it('listDuplicatePairs leaves namesakes in different branches alone', () => {
+  const { graph } = buildFamily(['Dad > A', 'A > B', 'B > Grandson'], {
+    Dad: { name: 'John Hale' },
+    Grandson: { name: 'John Hale' },
+  });
+  expect(listDuplicatePairs(graph)).toEqual([]);
+});
+
 it('listDuplicatePairs finds the mother whom two phones each added', () => {
   const { graph } = buildFamily(['Mum + Dad > Me', 'Edith > Me'], {
     Edith: { gender: 'female' },

@@ -66,7 +66,7 @@ export function DetailFields({
           <ListRow
             icon={NotebookPen}
             title="More details"
-            subtitle="Dates, gender, other names and a note"
+            subtitle="Dates, other names, a note"
             trailing={
               <Icon icon={ChevronDown} size={18} color="mutedForeground" />
             }

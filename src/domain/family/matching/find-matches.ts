@@ -25,21 +25,35 @@ export function findMatches<Node extends MatchNode>(
   return matches;
 }
 
-/** Lists each pair of a tree that may be one person, the earlier node first. */
-export function listDuplicatePairs(
-  graph: FamilyGraph,
-): [FamilyNode, FamilyNode][] {
-  const listNamesakes = createNameIndex(graph.nodes);
-  return graph.nodes.flatMap(node => {
-    const candidates = new Set([
-      ...listNamesakes(node),
-      ...node.children.flatMap(child => child.parents),
-    ]);
-    return findMatches(
-      node,
-      [...candidates].filter(({ index }) => index > node.index),
-    ).map((found): [FamilyNode, FamilyNode] => [node, found.node]);
+/**
+ * Lists the pairs that may be one person entered twice: those with a close relative
+ * in common, and those of whom one is unlinked or both are self. Namesakes in
+ * different branches are usual in a family, and are left alone.
+ */
+export function listDuplicatePairs({
+  nodes,
+}: FamilyGraph): [FamilyNode, FamilyNode][] {
+  const listNamesakes = createNameIndex(nodes);
+  const selves = nodes.filter(({ person }) => person.isSelf);
+  return nodes.flatMap(node => {
+    const relatives = [...node.parents, ...node.partners, ...node.children];
+    const candidates =
+      relatives.length === 0 || (node.person.isSelf && selves.length > 1)
+        ? listNamesakes(node)
+        : listPeers(node).filter(({ index }) => index > node.index);
+    return findMatches(node, new Set(candidates)).map(
+      (found): [FamilyNode, FamilyNode] => [node, found.node],
+    );
   });
+}
+
+/** Lists everyone with the same role as `node` to one of its relatives. */
+function listPeers({ parents, partners, children }: FamilyNode): FamilyNode[] {
+  return [
+    ...parents.flatMap(parent => parent.children),
+    ...partners.flatMap(partner => partner.partners),
+    ...children.flatMap(child => child.parents),
+  ];
 }
 
 /** Returns a lookup of the nodes with a similar first name, which avoids comparing every pair. */

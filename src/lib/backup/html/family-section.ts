@@ -55,7 +55,10 @@ function renderPerson(node: FamilyNode, portraitFileName?: string): Markup {
   const details = [
     joinDetails([formatOtherNames(person), person.listLabel]),
     formatLifeEvents(person),
-    ...listRoles(node).map(([role, relatives]) => `${upperFirst(role)} of ${joinWithAnd(relatives.map(relative => relative.person.name))}`),
+    ...listRoles(node).map(
+      ([role, relatives]) =>
+        `${upperFirst(role)} of ${joinWithAnd(relatives.map(relative => relative.person.name))}`,
+    ),
   ];
   return html`<li>
     ${
