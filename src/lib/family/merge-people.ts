@@ -2,6 +2,7 @@ import { difference } from 'es-toolkit';
 import type { Transaction } from '@/db/database';
 import { deleteRecords, restoreRecords, updateRecords } from '@/db/records';
 import { listPhotos } from '@/db/repositories/photos';
+import { listReplacedWordings } from '@/db/repositories/replaced-wordings';
 import { listTaggedMomentIds } from '@/db/repositories/tags';
 import {
   mergeDetails,
@@ -27,6 +28,7 @@ export interface MergeResult {
   replacedFields: Partial<Person>;
   addedRelationIds: string[];
   taggedMomentIds: string[];
+  movedWordingIds: string[];
   /** The photos that changed owner, by their previous one. */
   movedPhotoIds: { kept: string[]; duplicate: string[] };
 }
@@ -65,6 +67,11 @@ export function mergePeople(
       createStandInLink(kept.id, duplicate.id),
     ]);
     const movedPhotoIds = await movePortrait(transaction, plan, choices);
+    const wordings = await listReplacedWordings(transaction, [duplicate.id]);
+    const movedWordingIds = wordings.map(({ id }) => id);
+    await updateRecords(transaction, 'replacedWording', movedWordingIds, {
+      ownerId: kept.id,
+    });
     await deleteRecords(transaction, 'person', [duplicate.id]);
     return {
       person,
@@ -72,6 +79,7 @@ export function mergePeople(
       replacedFields: pickChangedFields(person, kept),
       addedRelationIds,
       taggedMomentIds,
+      movedWordingIds,
       movedPhotoIds,
     };
   });
@@ -92,6 +100,12 @@ export function undoMerge(
     );
     await writeTags(transaction, person.id, result.taggedMomentIds, false);
     await deleteRecords(transaction, 'relation', result.addedRelationIds);
+    await updateRecords(
+      transaction,
+      'replacedWording',
+      result.movedWordingIds,
+      { ownerId: duplicateId },
+    );
     await setPhotoOwner(transaction, movedPhotoIds.kept, person.id);
     await setPhotoOwner(transaction, movedPhotoIds.duplicate, duplicateId);
   });

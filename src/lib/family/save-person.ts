@@ -15,6 +15,7 @@ import { validateSelf } from '@/domain/family/validate-relation';
 import type { AppServices } from '../app-services';
 import { setOwnerPhotos } from '../photos/set-owner-photos';
 import { assertCanAdd } from '../premium/entitlement';
+import { keepReplacedWordings } from '../sync/replaced-wordings';
 import { writeStandIn } from './links';
 import { readFamily } from './read-family';
 
@@ -97,6 +98,11 @@ export async function writePerson(
     const { portrait, ...changes } = initialInput
       ? pickChangedFields(initialInput, parsed)
       : parsed;
+    await keepReplacedWordings(transaction, 'person', {
+      id: parsed.id,
+      base: initialInput ?? existing,
+      changes,
+    });
     await updateRecords(transaction, 'person', [parsed.id], changes);
     if (portrait !== undefined)
       await setOwnerPhotos(transaction, parsed, portrait ? [portrait] : []);

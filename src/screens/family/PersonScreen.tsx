@@ -9,6 +9,8 @@ import { PersonNotFound } from '@/components/family/PersonNotFound';
 import { LifeDates } from '@/components/family/portrait/LifeDates';
 import { MentionsRow } from '@/components/family/portrait/MentionsRow';
 import { PortraitHeading } from '@/components/family/portrait/PortraitHeading';
+import { EarlierVersionsRow } from '@/components/sync/EarlierVersionsRow';
+import { ReplacedWordingCallout } from '@/components/sync/ReplacedWordingCallout';
 import { Button } from '@/components/ui/Button';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -51,6 +53,7 @@ function Portrait({
       </StackHeader>
       <ScreenBody>
         <PortraitHeading family={family} person={person} />
+        <ReplacedWordingCallout ownerId={person.id} />
         {person.note.trim() ? (
           <Text variant="story" selectable>
             {person.note}
@@ -84,6 +87,7 @@ function Portrait({
           }
         />
         <MentionsRow person={person} />
+        <EarlierVersionsRow ownerId={person.id} />
       </ScreenBody>
       <ScreenFooter>
         <Button

@@ -1,3 +1,4 @@
+import { listReplacedWordings } from '@/db/repositories/replaced-wordings';
 import { createParentLink } from '@/domain/family/placement';
 import { createPersonInput } from '@/domain/family/person-input';
 import { deletePerson } from '@/lib/family/delete-person';
@@ -150,6 +151,20 @@ describe('a save from an editor that was open during a sync', () => {
     await savePerson(first, { ...peter, listLabel: 'Big brother' }, peter);
 
     expect(await readPortraitIds(first, peter.id)).toEqual([portrait.id]);
+  });
+
+  it('keeps a note that the sync brought and the save replaces', async () => {
+    const { first, second, peter, syncBoth } = await createSyncedSiblings();
+    await savePerson(second, { ...peter, note: 'Emigrated.' }, peter);
+    await syncBoth();
+
+    await savePerson(first, { ...peter, note: 'Hates gulls.' }, peter);
+
+    expect(
+      await first.database.read(connection =>
+        listReplacedWordings(connection, [peter.id]),
+      ),
+    ).toMatchObject([{ text: 'Emigrated.' }]);
   });
 
   it('keeps the name that the sync brought', async () => {
