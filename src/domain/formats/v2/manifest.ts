@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createListSchema } from '../list';
 import * as v1 from '../v1/manifest';
 import {
   ADDED_FIELDS,
@@ -10,7 +11,7 @@ import {
   story,
 } from './contents';
 
-const photos = z.array(
+const photos = createListSchema(
   photo.omit({ storyId: true, ownerId: true, order: true }),
 );
 
@@ -19,14 +20,14 @@ export const manifest = v1.manifest.extend({
   story: story
     .omit({ uncategorizedUnsearchableFlag: true })
     .extend({ isUncategorizedSearchable: z.boolean() }),
-  moments: z.array(
+  moments: createListSchema(
     moment
       .omit({ storyId: true, privateFlag: true })
       .extend({ isPrivate: z.boolean(), photos }),
   ),
-  people: z.array(person.omit({ storyId: true }).extend({ photos })),
-  relations: z.array(relation.omit({ storyId: true })),
-  replacedWordings: z.array(replacedWording.omit({ storyId: true })),
+  people: createListSchema(person.omit({ storyId: true }).extend({ photos })),
+  relations: createListSchema(relation.omit({ storyId: true })),
+  replacedWordings: createListSchema(replacedWording.omit({ storyId: true })),
 });
 
 type PreviousManifest = z.infer<typeof v1.manifest>;
