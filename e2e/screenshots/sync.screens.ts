@@ -125,9 +125,9 @@ test.describe('with a server', () => {
     'cloud-server-joined',
     { ...EMPTY_STORY, isMain: true },
     async page => {
-      const otherPhone = await (
-        await page.context().browser()!.newContext()
-      ).newPage();
+      const browser = page.context().browser();
+      if (!browser) throw new Error('page has no browser');
+      const otherPhone = await (await browser.newContext()).newPage();
       await openApp(otherPhone, 'earlier-versions');
       const words = await connectServer(otherPhone, server);
       await otherPhone.context().close();

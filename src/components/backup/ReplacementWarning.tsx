@@ -1,15 +1,16 @@
-import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import type { ReactNode } from 'react';
 import { useHasCloud } from '@/hooks/sync/use-sync';
-import { Callout } from '../ui/Callout';
+import { Text } from '../ui/Text';
 
 export function ReplacementWarning(): ReactNode {
   if (!useHasCloud()) return null;
   return (
-    <Callout
-      icon={TabletSmartphone}
-      title="This replaces it on every phone"
-      message="Each phone that shares your cloud gets the backup in its place."
-    />
+    <Text
+      aria-live="polite"
+      maxFontSizeMultiplier={1.4}
+      className="text-center"
+    >
+      This replaces it on every phone that shares your cloud.
+    </Text>
   );
 }
