@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppLockGate } from '@/components/app-lock/AppLockGate';
 import { BackgroundTasks } from '@/components/app/BackgroundTasks';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
+import { FirstScreenGate } from '@/components/app/FirstScreenGate';
 import { ServicesProvider } from '@/components/app/ServicesProvider';
 import { OpenStoryGate } from '@/components/stories/OpenStoryGate';
 import { SyncProvider } from '@/components/sync/SyncProvider';
@@ -36,14 +37,16 @@ export function App({ services }: { services: Services }): ReactNode {
                   void services.launchScreen.hide().catch(showError)
                 }
               >
-                <SyncProvider>
-                  <AppLockGate>
-                    <OpenStoryGate>
-                      <RootNavigator />
-                    </OpenStoryGate>
-                  </AppLockGate>
-                </SyncProvider>
-                <BackgroundTasks />
+                <FirstScreenGate>
+                  <SyncProvider>
+                    <AppLockGate>
+                      <OpenStoryGate>
+                        <RootNavigator />
+                      </OpenStoryGate>
+                    </AppLockGate>
+                  </SyncProvider>
+                  <BackgroundTasks />
+                </FirstScreenGate>
               </ErrorBoundary>
             </ServicesProvider>
           </QueryClientProvider>

@@ -4,17 +4,23 @@ import {
   type Setting,
 } from '@/db/repositories/settings';
 import { settings } from '@/db/schema/device';
-import { useDatabaseQuery } from './use-database-query';
+import { useDatabaseQuery, type DatabaseQuery } from './use-database-query';
 import { useMutation } from './use-mutation';
 import { useServices } from './use-services';
 
 /** Returns undefined until the value is read. */
 export function useSetting<Value>(setting: Setting<Value>): Value | undefined {
-  return useDatabaseQuery({
+  return useDatabaseQuery(createSettingQuery(setting)).data;
+}
+
+export function createSettingQuery<Value>(
+  setting: Setting<Value>,
+): DatabaseQuery<Value> {
+  return {
     key: ['setting', setting.key],
     tables: [settings],
     read: connection => readSetting(connection, setting),
-  }).data;
+  };
 }
 
 export function useSetSetting<Value>(

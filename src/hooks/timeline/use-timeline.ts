@@ -24,11 +24,17 @@ const PAGE_SIZE = 30;
 const PREFETCH_DISTANCE = PAGE_SIZE / 2;
 
 export function useDecades(filter: MomentFilter): DecadeSummary[] | undefined {
-  return useDatabaseQuery({
+  return useDatabaseQuery(createDecadesQuery(filter)).data;
+}
+
+export function createDecadesQuery(
+  filter: MomentFilter,
+): DatabaseQuery<DecadeSummary[]> {
+  return {
     key: ['decades', filter],
     tables: [moments],
     read: connection => listDecades(connection, filter),
-  }).data;
+  };
 }
 
 /** Reads the moment at a position. Neighboring rows share one query for their page. */
@@ -75,7 +81,7 @@ function getPageIndex(momentIndex: number): number {
   return Math.max(0, Math.floor(momentIndex / PAGE_SIZE));
 }
 
-function createPageQuery(
+export function createPageQuery(
   filter: MomentFilter,
   pageIndex: number,
 ): DatabaseQuery<MomentDetails[]> {
