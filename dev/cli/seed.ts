@@ -1,6 +1,5 @@
 // Usage: tsx dev/cli/seed.ts SEED_NAME DIRECTORY
-import { getEmbeddingIndex } from '@/lib/search/embedding-index';
-import { updateKeywordIndex } from '@/lib/search/keyword-search';
+import { updateSearchIndexes } from '../demo/update-search-indexes';
 import { openNodeDevice, type NodeDevice } from '../node/node-device';
 
 /** What each file in dev/seeds/ exports. */
@@ -12,11 +11,7 @@ async function runSeed(seedName = '', directory = ''): Promise<void> {
   const seed = (await import(`../seeds/${seedName}.ts`)) as SeedModule;
   const device = await openNodeDevice(directory);
   await seed.seedDevice(device);
-  // A phone that holds this story would have indexed it long ago.
-  await updateKeywordIndex(device);
-  await getEmbeddingIndex(device).updateEmbeddings(
-    new AbortController().signal,
-  );
+  await updateSearchIndexes(device);
   await device.database.close();
 }
 

@@ -5,6 +5,7 @@ import { PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
 import { z } from 'zod';
 import type { FakePhone } from './fake-phone';
+import { assertLaunchBudget } from './launch-budget';
 import { RunningApp } from './running-app';
 
 const STORY_NAME = 'Margaret’s story';
@@ -25,6 +26,8 @@ export async function runJourney(
   await saveMomentWithPhoto(firstProcess);
 
   const app = new RunningApp(phone, bundle);
+  await app.waitForTimeline();
+  assertLaunchBudget(app);
   await verifyTimeline(app);
   await visitTabs(app);
   await shareStorybook(app);
@@ -58,9 +61,8 @@ async function saveMomentWithPhoto(app: RunningApp): Promise<void> {
 }
 
 async function verifyTimeline(app: RunningApp): Promise<void> {
-  const { bootSplash, storage } = app.phone;
+  const { storage } = app.phone;
   await app.waitForLabel(MOMENT_CARD_PATTERN);
-  await app.waitUntil('the launch screen to hide', () => !bootSplash.isVisible);
   await app.waitUntil('an image whose file exists', () =>
     app.listNodes({ includesHidden: true }).some(({ props }) => {
       const uri = imagePropsSchema.safeParse(props).data?.source[0].uri;

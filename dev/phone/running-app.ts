@@ -58,6 +58,10 @@ export class RunningApp {
     });
   }
 
+  get viewMountCount(): number {
+    return this.fabric.mountCount;
+  }
+
   terminate(): void {
     this.bridge.close();
   }
@@ -83,6 +87,21 @@ export class RunningApp {
   ): Promise<ShadowNode> {
     return this.waitUntil(`a view labelled ${String(label)}`, () =>
       this.listNodes().findLast(node => hasLabel(node, label) && isMatch(node)),
+    );
+  }
+
+  waitForTestId(testId: string): Promise<ShadowNode> {
+    return this.waitUntil(`a view with testID ${testId}`, () =>
+      this.listNodes().find(node => node.props.testID === testId),
+    );
+  }
+
+  /** Resolves when the launch screen has given way to the timeline's cards. */
+  async waitForTimeline(): Promise<void> {
+    await this.waitForTestId('moment-card');
+    await this.waitUntil(
+      'the launch screen to hide',
+      () => !this.phone.bootSplash.isVisible,
     );
   }
 
@@ -121,7 +140,9 @@ export class RunningApp {
     const deadline = performance.now() + TIMEOUT_MS;
     for (;;) {
       if (this.phone.problems.length > 0) {
-        throw new Error(`stopped while waiting for ${description}`);
+        throw new Error(`stopped while waiting for ${description}`, {
+          cause: this.phone.problems,
+        });
       }
       const result = getResult();
       if (result) return result;

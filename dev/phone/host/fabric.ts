@@ -13,6 +13,9 @@ type EventHandler = (target: unknown, type: string, payload: unknown) => void;
 export class FakeFabric {
   readonly root = createNode(ROOT_TAG, 'RootView', { flex: 1 }, null);
 
+  /** The number of times that a commit has added or changed a view. */
+  mountCount = 0;
+
   private readonly families = new Map<number, Family>();
   private readonly commitListeners = new Set<() => void>();
   private eventHandler: EventHandler | null = null;
@@ -107,6 +110,7 @@ export class FakeFabric {
     const { family } = node;
     const previousNode = family.mountedNode;
     if (previousNode === node) return;
+    this.mountCount++;
     family.mountedNode = node;
     family.parent = parent;
     this.families.set(family.tag, family);
