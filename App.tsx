@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppLockGate } from '@/components/app-lock/AppLockGate';
+import { AfterFirstFrame } from '@/components/app/AfterFirstFrame';
 import { BackgroundTasks } from '@/components/app/BackgroundTasks';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { FirstScreenGate } from '@/components/app/FirstScreenGate';
@@ -45,7 +46,9 @@ export function App({ services }: { services: Services }): ReactNode {
                       </OpenStoryGate>
                     </AppLockGate>
                   </SyncProvider>
-                  <BackgroundTasks />
+                  <AfterFirstFrame>
+                    <BackgroundTasks />
+                  </AfterFirstFrame>
                 </FirstScreenGate>
               </ErrorBoundary>
             </ServicesProvider>

@@ -1,4 +1,5 @@
 import { useQuery, type QueryClient } from '@tanstack/react-query';
+import { createContext, useContext } from 'react';
 import type { Database } from '@/db/database';
 import { IS_APP_LOCK_ENABLED } from '@/lib/app-lock/app-lock-setting';
 import { RECOVERY_STEP } from '@/lib/recovery/recovery-step';
@@ -8,6 +9,12 @@ import { createDecadesQuery, createPageQuery } from './timeline/use-timeline';
 import { toQueryOptions, type DatabaseQuery } from './use-database-query';
 import { useServices } from './use-services';
 import { createSettingQuery } from './use-setting';
+
+export const IsAfterFirstFrameContext = createContext(true);
+
+export function useIsAfterFirstFrame(): boolean {
+  return useContext(IsAfterFirstFrameContext);
+}
 
 /** Also false after a failure, which the screen that needs the failed query reports. */
 export function useIsFirstScreenLoading(): boolean {

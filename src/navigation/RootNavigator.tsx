@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { AfterFirstFrame } from '@/components/app/AfterFirstFrame';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { PremiumSheet } from '@/components/premium/PremiumSheet';
 import { RecoveryHandler } from '@/components/recovery/RecoveryHandler';
@@ -76,10 +77,12 @@ export function RootNavigator(): ReactNode {
               onboardingScreens
             )}
           </Stack.Navigator>
-          <PremiumSheet />
-          <ConfirmationSheet />
           {story && <DeepLinkHandler />}
-          {story && <SharedPhotosHandler />}
+          <AfterFirstFrame>
+            <PremiumSheet />
+            <ConfirmationSheet />
+            {story && <SharedPhotosHandler />}
+          </AfterFirstFrame>
           {story && isRecovering(recoveryStep) && (
             <RecoveryHandler step={recoveryStep} />
           )}

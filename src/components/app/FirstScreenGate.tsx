@@ -1,5 +1,8 @@
-import type { ReactNode } from 'react';
-import { useIsFirstScreenLoading } from '@/hooks/use-first-screen';
+import { useDeferredValue, type ReactNode } from 'react';
+import {
+  IsAfterFirstFrameContext,
+  useIsFirstScreenLoading,
+} from '@/hooks/use-first-screen';
 
 /**
  * Mounts `children` once the first screen's data is cached. The timeline then renders
@@ -10,5 +13,12 @@ export function FirstScreenGate({
 }: {
   children: ReactNode;
 }): ReactNode {
-  return useIsFirstScreenLoading() ? null : children;
+  const isLoaded = !useIsFirstScreenLoading();
+  // React renders the deferred value after it has shown the frame that `isLoaded` causes.
+  const isAfterFirstFrame = useDeferredValue(isLoaded);
+  return (
+    <IsAfterFirstFrameContext value={isAfterFirstFrame}>
+      {isLoaded && children}
+    </IsAfterFirstFrameContext>
+  );
 }

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { SyncSchedulerContext } from '@/hooks/sync/use-sync';
+import { useIsAfterFirstFrame } from '@/hooks/use-first-screen';
 import { useServices } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-setting';
 import { RECOVERY_STEP } from '@/lib/recovery/recovery-step';
@@ -11,7 +12,11 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const [scheduler] = useState(() => new SyncScheduler(services));
   const recoveryStep = useSetting(RECOVERY_STEP);
-  const isPaused = recoveryStep === undefined || recoveryStep === 'choosing';
+  const isAfterFirstFrame = useIsAfterFirstFrame();
+  const isPaused =
+    !isAfterFirstFrame ||
+    recoveryStep === undefined ||
+    recoveryStep === 'choosing';
 
   useEffect(
     () => (isPaused ? undefined : scheduler.start()),

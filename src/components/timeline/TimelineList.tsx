@@ -18,6 +18,7 @@ import { useRevealMoment } from '@/hooks/timeline/use-reveal-moment';
 import { useDecades, usePrefetchMoments } from '@/hooks/timeline/use-timeline';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
 import { showError } from '@/stores/notices';
+import { AfterFirstFrame } from '../app/AfterFirstFrame';
 import { ScreenBody } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
 import { DecadeHeader } from './DecadeHeader';
@@ -28,6 +29,8 @@ const DECADE_HEADER_HEIGHT = 48;
 /** Without a limit, every jump leaves more cards mounted off screen. */
 const MAX_RECYCLED_ROW_COUNT = 8;
 const MIN_DECADES_FOR_RAIL = 3;
+/** A decade's header comes before it. */
+const FIRST_MOMENT_ROW_INDEX = 1;
 
 interface TimelineListProps {
   filter: MomentFilter;
@@ -62,7 +65,7 @@ function DecadeList({
   decades: DecadeSummary[];
 }): ReactNode {
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
-  const [topRowIndex, setTopRowIndex] = useState(0);
+  const [topRowIndex, setTopRowIndex] = useState(FIRST_MOMENT_ROW_INDEX);
   const [isScrolled, setIsScrolled] = useState(false);
   const paddingBottom = useBottomClearance();
   const prefetchMoments = usePrefetchMoments(filter);
@@ -144,13 +147,15 @@ function DecadeList({
         showsVerticalScrollIndicator={!hasRail}
       />
       {hasRail && (
-        <DecadeRail
-          decades={decades.map(({ decade }) => decade)}
-          currentDecade={rows[topRowIndex]?.decade ?? 0}
-          onSelect={decade =>
-            void scrollToMoment(row => row.decade === decade).catch(showError)
-          }
-        />
+        <AfterFirstFrame>
+          <DecadeRail
+            decades={decades.map(({ decade }) => decade)}
+            currentDecade={rows[topRowIndex]?.decade ?? 0}
+            onSelect={decade =>
+              void scrollToMoment(row => row.decade === decade).catch(showError)
+            }
+          />
+        </AfterFirstFrame>
       )}
     </View>
   );

@@ -1,6 +1,7 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { AfterFirstFrame } from '@/components/app/AfterFirstFrame';
 import { PresentButton } from '@/components/present/PresentButton';
 import { CategoryChips } from '@/components/timeline/CategoryChips';
 import { DraftCallout } from '@/components/timeline/DraftCallout';
@@ -44,7 +45,13 @@ export function TimelineScreen(): ReactNode {
       )}
       {!hasMoments && <DraftCallout />}
       <TimelineList
-        header={category ? undefined : <TimelineSuggestions />}
+        header={
+          category ? undefined : (
+            <AfterFirstFrame>
+              <TimelineSuggestions />
+            </AfterFirstFrame>
+          )
+        }
         filter={{ storyId: story.id, categoryId: category?.id }}
         emptyState={
           category ? (
