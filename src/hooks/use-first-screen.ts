@@ -16,13 +16,13 @@ export function useIsAfterFirstFrame(): boolean {
   return useContext(IsAfterFirstFrameContext);
 }
 
-/** Also false after a failure, which the screen that needs the failed query reports. */
 export function useIsFirstScreenLoading(): boolean {
   const { database } = useServices();
   return useQuery({
     queryKey: ['firstScreen'],
-    queryFn: ({ client }) => prefetchFirstScreen(database, client),
-    throwOnError: false,
+    // A failed query keeps its error, which the screen that needs it shows.
+    queryFn: ({ client }) =>
+      prefetchFirstScreen(database, client).catch(() => null),
   }).isPending;
 }
 
