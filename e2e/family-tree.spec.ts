@@ -103,6 +103,7 @@ test.describe('a family of 2,000', () => {
     page,
   }) => {
     await openTree(page);
+    await pressButton(page, 'Whole tree');
     await pressButton(page, 'Zoom out');
     await pollCenter(
       page.getByTestId('tree-node').first(),
@@ -114,6 +115,13 @@ test.describe('a family of 2,000', () => {
       .getByTestId('tree-connectors')
       .getAttribute('width');
     expect(Number(svgWidth)).toBeLessThan(1000);
+  });
+
+  test('opens with one of self’s children in view', async ({ page }) => {
+    await openTree(page);
+    await expect(
+      page.getByRole('button', { name: /^Edwin.*, son\b/ }).first(),
+    ).toBeInViewport();
   });
 
   test('finds a distant relative in the list and shows them in the tree', async ({

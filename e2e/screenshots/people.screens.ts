@@ -21,6 +21,7 @@ async function renameAsDuplicate(page: Page) {
   await pressButton(page, 'Edit Olive Hale');
   await page.getByLabel('Name', { exact: true }).fill('Edie Hale');
   await pressButton(page, 'Save');
+  await pressButton(page, 'Show as a tree');
 }
 
 captureScreen('people-portrait', { isMain: true }, page =>

@@ -8,6 +8,15 @@ import { Callout } from '../ui/Callout';
 import { EmptyState } from '../ui/EmptyState';
 import { ScreenBody } from '../ui/Screen';
 
+const SELF_CHOICES = [
+  { label: 'Add yourself', variant: 'primary', isOwnLife: true },
+  {
+    label: 'This is someone else’s story',
+    variant: 'secondary',
+    isOwnLife: false,
+  },
+] as const;
+
 export function EmptyFamily(): ReactNode {
   const navigation = useNavigation();
   return (
@@ -17,25 +26,7 @@ export function EmptyFamily(): ReactNode {
         title="Your tree starts with you"
         message="Then add your parents, partners and children, up to seven generations."
       >
-        <Button
-          label="Add yourself"
-          onPress={() =>
-            navigation.navigate('PersonEditor', {
-              mode: 'self',
-              isOwnLife: true,
-            })
-          }
-        />
-        <Button
-          label="This is someone else’s story"
-          variant="secondary"
-          onPress={() =>
-            navigation.navigate('PersonEditor', {
-              mode: 'self',
-              isOwnLife: false,
-            })
-          }
-        />
+        <AddSelfButtons />
         <Button
           label="Import a tree"
           variant="text"
@@ -48,36 +39,33 @@ export function EmptyFamily(): ReactNode {
 
 /** For a story that has people, none of whom is the storyteller. */
 export function MissingSelfCallout(): ReactNode {
-  const navigation = useNavigation();
   return (
     <View className="px-5 pb-2">
       <Callout
         icon={UserRound}
         message="Whose story is this? If they’re here, open their details and say so."
       >
-        <Button
-          label="Add yourself"
-          variant="text"
-          size="compact"
-          onPress={() =>
-            navigation.navigate('PersonEditor', {
-              mode: 'self',
-              isOwnLife: true,
-            })
-          }
-        />
-        <Button
-          label="This is someone else’s story"
-          variant="text"
-          size="compact"
-          onPress={() =>
-            navigation.navigate('PersonEditor', {
-              mode: 'self',
-              isOwnLife: false,
-            })
-          }
-        />
+        <AddSelfButtons isCompact />
       </Callout>
     </View>
   );
+}
+
+function AddSelfButtons({
+  isCompact = false,
+}: {
+  isCompact?: boolean;
+}): ReactNode {
+  const navigation = useNavigation();
+  return SELF_CHOICES.map(({ label, variant, isOwnLife }) => (
+    <Button
+      key={label}
+      label={label}
+      variant={isCompact ? 'text' : variant}
+      size={isCompact ? 'compact' : 'regular'}
+      onPress={() =>
+        navigation.navigate('PersonEditor', { mode: 'self', isOwnLife })
+      }
+    />
+  ));
 }

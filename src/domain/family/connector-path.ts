@@ -3,7 +3,7 @@ import type { Point } from './layout/geometry';
 import type { TreeConnector } from './layout/route-connectors';
 
 /** SVG path data, for react-native-svg or pdfkit's `path`. */
-export interface ConnectorPaths {
+interface ConnectorPaths {
   solidPath: string;
   /** Adoptions and former partnerships. */
   dashedPath: string;

@@ -26,7 +26,7 @@ export function isPartialDateBefore(
   return first.date.slice(0, length) < second.date.slice(0, length);
 }
 
-export interface BirthOrderConflict {
+interface BirthOrderConflict {
   parent: Person;
   child: Person;
 }

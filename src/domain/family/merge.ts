@@ -35,10 +35,15 @@ export type MergeField = (typeof MERGE_FIELDS)[number];
 /** By field, the id of the person whose value to keep where the two conflict. */
 export type MergeChoices = Partial<Record<MergeField | 'portrait', string>>;
 
-/** Keeps every conflicting value of `personId`. */
-export function createDefaultChoices(personId: string): MergeChoices {
+/** Keeps every conflicting value of the person with more relatives, who is likely the fuller record. */
+export function createDefaultChoices(
+  first: FamilyNode,
+  second: FamilyNode,
+): MergeChoices {
+  const { person } =
+    listNodeLinks(second).length > listNodeLinks(first).length ? second : first;
   return Object.fromEntries(
-    [...MERGE_FIELDS, 'portrait'].map(field => [field, personId]),
+    [...MERGE_FIELDS, 'portrait'].map(field => [field, person.id]),
   );
 }
 

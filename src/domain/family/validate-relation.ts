@@ -17,8 +17,6 @@ export function formatGenerationLimit(subjectName: SubjectName = null): string {
   return `The tree holds seven generations, from ${possessive} great-grandparents to ${possessive} great-grandchildren.`;
 }
 
-export const GENERATION_LIMIT_MESSAGE = formatGenerationLimit();
-
 export interface Family {
   people: Person[];
   relations: RelationLink[];

@@ -21,7 +21,7 @@ import { writeTags } from './tags';
 type Services = Pick<AppServices, 'database'>;
 
 /** What a merge wrote, for `undoMerge`. */
-export interface MergeResult {
+interface MergeResult {
   /** The remaining person, with the merged details. */
   person: Person;
   duplicateId: string;

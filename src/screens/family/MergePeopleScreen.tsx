@@ -82,7 +82,7 @@ function MergeReview({
 }: MergeReviewProps): ReactNode {
   const navigation = useNavigation();
   const [{ person: first }, { person: second }] = nodes;
-  const [choices, setChoices] = useState(() => createDefaultChoices(first.id));
+  const [choices, setChoices] = useState(() => createDefaultChoices(...nodes));
   const error = findMergeError(family, [first.id, second.id]);
   const { merge, isMerging } = useMergePeople([first.id, second.id], personId =>
     navigation.dispatch(

@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { formatKinship } from '@/domain/family/people-list';
 import { formatOtherNames } from '@/domain/family/person-text';
 import type { Person } from '@/domain/person';
 import { joinDetails } from '@/domain/text';
 import type { FamilyDetails } from '@/hooks/family/use-family';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
-import { fitFontSize } from '@/theme/fit-font-size';
 import { Text } from '../../ui/Text';
+import { FittedName } from '../FittedName';
 import { PersonAvatar } from '../PersonAvatar';
 
-const NAME_FONT_SIZE = 30;
-const MAX_NAME_FONT_SCALE = 1.4;
 const SCREEN_PADDING = 20;
 
 export function PortraitHeading({
@@ -21,13 +19,7 @@ export function PortraitHeading({
   family: FamilyDetails;
   person: Person;
 }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
   const avatarSize = useIsShortWindow() ? 96 : 128;
-  const fontSize = fitFontSize(
-    person.name,
-    NAME_FONT_SIZE * Math.min(fontScale, MAX_NAME_FONT_SCALE),
-    width - 2 * SCREEN_PADDING,
-  );
   const details = joinDetails([
     formatOtherNames(person),
     formatKinship(family, person),
@@ -39,15 +31,12 @@ export function PortraitHeading({
         portrait={family.portraits[person.id]}
         size={avatarSize}
       />
-      <Text
-        role="heading"
-        variant="screenTitle"
-        allowFontScaling={false}
-        className="mt-2 max-w-full text-center"
-        style={{ fontSize, lineHeight: fontSize * 1.25 }}
-      >
-        {person.name}
-      </Text>
+      <FittedName
+        name={person.name}
+        maxFontSize={30}
+        reservedWidth={2 * SCREEN_PADDING}
+        className="mt-2 text-center"
+      />
       {details !== '' && (
         <Text className="text-center text-muted-foreground">{details}</Text>
       )}
