@@ -114,6 +114,12 @@ function MoreDetails({ isUser }: PersonFieldsProps): ReactNode {
         textAlignVertical="top"
         className="min-h-28 leading-[25px]"
       />
+      <Text
+        variant="secondary"
+        className="-mt-3 px-4 text-[13px] leading-[18px]"
+      >
+        A relative’s note goes into the storybook and family copies.
+      </Text>
     </>
   );
 }
