@@ -14,3 +14,8 @@ export const SLIDE_UP: NativeStackNavigationOptions = {
 };
 
 export const FADE: NativeStackNavigationOptions = { animation: 'fade' };
+
+/** From iOS 26, a swipe anywhere on a screen goes back, which would take over a pan. */
+export const EDGE_BACK_GESTURE: NativeStackNavigationOptions = {
+  fullScreenGestureEnabled: false,
+};

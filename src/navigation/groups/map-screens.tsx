@@ -1,22 +1,19 @@
 import { LifeMapScreen } from '@/screens/map/LifeMapScreen';
 import { MomentMapScreen } from '@/screens/map/MomentMapScreen';
 import { PlaceMomentsScreen } from '@/screens/map/PlaceMomentsScreen';
-import { Stack } from '../stack';
-
-/** From iOS 26, a swipe anywhere on a screen goes back, which would take over a pan. */
-const MAP_OPTIONS = { fullScreenGestureEnabled: false };
+import { EDGE_BACK_GESTURE, Stack } from '../stack';
 
 export const mapScreens = (
   <>
     <Stack.Screen
       name="MomentMap"
       getComponent={() => MomentMapScreen}
-      options={MAP_OPTIONS}
+      options={EDGE_BACK_GESTURE}
     />
     <Stack.Screen
       name="LifeMap"
       getComponent={() => LifeMapScreen}
-      options={MAP_OPTIONS}
+      options={EDGE_BACK_GESTURE}
     />
     <Stack.Screen name="PlaceMoments" getComponent={() => PlaceMomentsScreen} />
   </>

@@ -4,7 +4,7 @@ import { PhotoViewerScreen } from '@/screens/moments/PhotoViewerScreen';
 import { PhotoImportScreen } from '@/screens/photo-import/PhotoImportScreen';
 import { PromptsScreen } from '@/screens/prompts/PromptsScreen';
 import { SharedPhotosScreen } from '@/screens/shared-photos/SharedPhotosScreen';
-import { FADE, SLIDE_UP, Stack } from '../stack';
+import { EDGE_BACK_GESTURE, FADE, SLIDE_UP, Stack } from '../stack';
 
 export const momentScreens = (
   <>
@@ -17,7 +17,7 @@ export const momentScreens = (
     <Stack.Screen
       name="PhotoViewer"
       getComponent={() => PhotoViewerScreen}
-      options={{ ...FADE, statusBarStyle: 'light' }}
+      options={{ ...FADE, ...EDGE_BACK_GESTURE, statusBarStyle: 'light' }}
     />
     <Stack.Screen
       name="PhotoImport"
