@@ -15,16 +15,25 @@ export function inferRefunds(billing: Billing, flagStore: FlagStore): Billing {
       await flagStore.setItem(HAS_SEEN_PURCHASE_KEY, 'true');
     }
     if (result.status !== 'notPurchased' || !hasSeenPurchase) return result;
-    // Offline, the list comes from a cache that may have been cleared.
-    const isReachable = (await billing.getPrice()) !== null;
-    return { status: isReachable ? 'refunded' : 'unreachable' };
+    return { status: (await isStoreReachable()) ? 'refunded' : 'unreachable' };
+  }
+
+  /** Offline, Play lists purchases from a cache that may be empty, and reports no error. */
+  async function isStoreReachable(): Promise<boolean> {
+    return (await billing.getPrice()) !== null;
+  }
+
+  async function restorePurchase(): Promise<BillingResult> {
+    const result = await sendRequest(() => billing.restorePurchase());
+    if (result.status !== 'notPurchased') return result;
+    return (await isStoreReachable()) ? result : { status: 'unreachable' };
   }
 
   return {
     getPrice: () => billing.getPrice(),
     getEntitlement: () => sendRequest(() => billing.getEntitlement()),
     purchasePremium: () => sendRequest(() => billing.purchasePremium()),
-    restorePurchase: () => sendRequest(() => billing.restorePurchase()),
+    restorePurchase,
     subscribe: listener => billing.subscribe(listener),
   };
 }
