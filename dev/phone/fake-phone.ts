@@ -1,17 +1,20 @@
 import { Bridge, type RuntimeGlobal } from './bridge';
 import { createAsyncStorageModule } from './modules/async-storage';
+import { FakeBackgroundTask } from './modules/background-task';
 import { FakeBilling } from './modules/billing';
 import { createBlobUtilModule } from './modules/blob-util';
 import { createBlurhashModule } from './modules/blurhash';
 import { FakeBootSplash } from './modules/boot-splash';
 import { FakeDeviceLock } from './modules/device-lock';
 import { FakeDocumentPicker } from './modules/document-picker';
+import { createFilesModule } from './modules/files';
 import { FakeICloudDrive } from './modules/icloud-drive';
 import { createImageProcessorModule } from './modules/image-processor';
 import { FakeKeychain } from './modules/keychain';
 import { FakeNetInfo } from './modules/net-info';
 import { createNitroModule } from './modules/nitro';
 import { createOpSqliteModule } from './modules/op-sqlite';
+import { FakePermissions } from './modules/permissions';
 import { FakePhotoPicker } from './modules/photo-picker';
 import { FakePlaceSearch } from './modules/place-search';
 import { quickBase64Module } from './modules/quick-base64';
@@ -30,6 +33,7 @@ export type NativeModules = Record<string, object | null>;
 
 /** The native side of a phone: its disk, and a fake of each service's native module. */
 export class FakePhone implements PhoneContext {
+  readonly backgroundTask = new FakeBackgroundTask();
   readonly billing = new FakeBilling(this);
   readonly bootSplash = new FakeBootSplash();
   readonly deviceLock = new FakeDeviceLock(this);
@@ -37,6 +41,7 @@ export class FakePhone implements PhoneContext {
   readonly iCloudDrive = new FakeICloudDrive(this);
   readonly keychain = new FakeKeychain();
   readonly netInfo = new FakeNetInfo(this);
+  readonly permissions = new FakePermissions();
   readonly photoPicker = new FakePhotoPicker(this);
   readonly placeSearch = new FakePlaceSearch();
   readonly screenWake = new FakeScreenWake();
@@ -97,8 +102,10 @@ export class FakePhone implements PhoneContext {
     const isIos = this.platform === 'ios';
     return {
       BlurhashModule: createBlurhashModule(this),
+      HeartwoodBackgroundTask: this.backgroundTask.module,
       HeartwoodBilling: this.billing.module,
       HeartwoodDeviceLock: this.deviceLock.module,
+      HeartwoodFiles: createFilesModule(this),
       HeartwoodICloudDrive: isIos ? this.iCloudDrive.module : null,
       HeartwoodImageProcessor: createImageProcessorModule(this),
       HeartwoodPhotoPicker: this.photoPicker.module,
@@ -111,6 +118,7 @@ export class FakePhone implements PhoneContext {
       HeartwoodZipWriter: isIos ? null : createZipWriterModule(this),
       NitroModules: createNitroModule(this),
       OPSQLite: createOpSqliteModule(this),
+      PermissionsAndroid: isIos ? null : this.permissions.module,
       QuickBase64: quickBase64Module,
       ReactNativeBlobUtil: createBlobUtilModule(this),
       RNAsyncStorage: createAsyncStorageModule(),

@@ -8,6 +8,8 @@ import { NativeError } from './native-method';
 
 export const MAIN_BUNDLE_DIRECTORY = '/Heartwood.app';
 export const APP_GROUP_DIRECTORY = '/app-group';
+/** One call holds its bytes several times over on Android's Java heap, which is about 200 MB. */
+export const MAX_TRANSFER_BYTE_COUNT = 16 * 1024 * 1024;
 
 const CONTENT_URI_PREFIX = 'content://app.provider/';
 const EXTERNAL_DIRECTORY = '/external';
@@ -25,6 +27,8 @@ export interface ExternalFile {
 export class PhoneStorage {
   /** At 0, every write fails as its native method fails on a full disk. */
   freeByteCount = 50e9;
+  /** What iOS frees on demand, beyond `freeByteCount`. */
+  purgeableByteCount = 0;
 
   constructor(readonly rootDirectory: string) {
     for (const directory of [

@@ -46,6 +46,8 @@ export function createPreviewServices(deviceId: string): Services {
     archiver: createRemoteArchiver(deviceId),
     assetReader,
     authenticator: previewAuthenticator,
+    // A browser keeps a hidden tab running.
+    backgroundTask: { runTask: operation => operation() },
     billing: previewBilling,
     BlurhashView: CanvasBlurhashView,
     clock: { getTime: () => Date.now() },

@@ -15,7 +15,7 @@ import {
   type Archiver,
   type PackRequest,
 } from '@/services/archiver';
-import { rethrowStorageError } from './storage-errors';
+import { fileSystem } from './file-system';
 
 // iOS reports an archive that it cannot open as FILE_NOT_FOUND.
 const CORRUPT_ARCHIVE_CODES: unknown[] = [
@@ -25,6 +25,7 @@ const CORRUPT_ARCHIVE_CODES: unknown[] = [
   ErrorCodes.UNZIP,
 ];
 const WRITE_FAILURE_PATTERN = /failed to write|No space left on device/;
+const PROBE_BYTE_COUNT = 1024 * 1024;
 
 /** A task on a native thread, which reports its progress and can be stopped. */
 interface NativeOperation {
@@ -36,7 +37,7 @@ interface NativeOperation {
 export const archiver: Archiver = {
   createArchive: (request, options) =>
     runOperation(createPackOperation(request), options).catch(
-      rethrowStorageError,
+      (error: unknown) => rethrowWriteError(error, request.archivePath),
     ),
   listEntries: archivePath => listContents(archivePath).catch(rethrowReadError),
   extractArchive({ archivePath, outputDirectory, entryPath }, options) {
@@ -94,6 +95,17 @@ async function runOperation(
     options?.signal.removeEventListener('abort', cancelOperation);
     subscription.remove();
   }
+}
+
+/** iOS gives no cause for a failed zip. On a full disk, one more write to the partial archive does. */
+async function rethrowWriteError(
+  error: unknown,
+  archivePath: string,
+): Promise<never> {
+  if (getErrorCode(error) === ErrorCodes.ZIP) {
+    await fileSystem.appendBytes(archivePath, new Uint8Array(PROBE_BYTE_COUNT));
+  }
+  throw error;
 }
 
 function rethrowReadError(error: unknown): never {

@@ -30,9 +30,7 @@ export const filePicker: FilePicker = {
     const fileName = name ?? 'File';
     // Audio players choose a decoder by the extension.
     const extension = /\.\w+$/.exec(fileName)?.[0] ?? '';
-    const path = await createWorkFile(`picked${extension}`, outputPath =>
-      importPickedFile(uri, outputPath),
-    );
+    const path = await importPickedFile(uri, `picked${extension}`);
     return { path, fileName };
   },
 };
@@ -71,10 +69,24 @@ async function catchCancellation<T>(dialog: Promise<T>): Promise<T | null> {
  * iOS returns a copy that the app owns, and Android a content URI. The picker's
  * keepLocalCopy rejects an empty file, and leaves a partial copy after a failure.
  */
-function importPickedFile(uri: string, outputPath: string): Promise<unknown> {
-  return Platform.OS === 'ios'
-    ? fileSystem.moveFile(toFilePath(uri), outputPath)
-    : BlobUtil.fs.cp(uri, outputPath).catch(rethrowStorageError);
+async function importPickedFile(
+  uri: string,
+  fileName: string,
+): Promise<string> {
+  if (Platform.OS !== 'ios') {
+    return createWorkFile(fileName, outputPath =>
+      BlobUtil.fs.cp(uri, outputPath).catch(rethrowStorageError),
+    );
+  }
+  const pickedPath = toFilePath(uri);
+  try {
+    return await createWorkFile(fileName, outputPath =>
+      fileSystem.moveFile(pickedPath, outputPath),
+    );
+  } catch (error) {
+    await fileSystem.deletePath(pickedPath);
+    throw error;
+  }
 }
 
 /** Resolves with whether the user chose a recipient. */

@@ -1,14 +1,18 @@
+import { clamp } from 'es-toolkit';
+import NativeFiles from 'heartwood-native/src/NativeFiles';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
-import { assertFileSize } from '@/lib/files/assert-file-size';
 import type { AssetReader, FileInfo, FileSystem } from '@/services/file-system';
 import { toFileUri } from './file-uris';
 import { rethrowStorageError } from './storage-errors';
 
 const { fs } = BlobUtil;
+
+/** A native call holds its bytes several times over, and Android's Java heap is small. */
+const SLICE_BYTE_COUNT = 4 * 1024 * 1024;
 
 // lstat returns numbers as strings, although its types say otherwise.
 const fileInfoSchema = z
@@ -32,20 +36,14 @@ export const fileSystem: FileSystem = {
   getFileInfo: async path =>
     (await fs.exists(path)) ? fileInfoSchema.parse(await fs.stat(path)) : null,
   listDirectory,
-  createDirectory,
-  readBytes,
+  createDirectory: path =>
+    NativeFiles.createDirectory(path).catch(rethrowStorageError),
+  readBytes: path => readRange(path, 0, Infinity),
   readRange,
-  writeBytes: async (path, bytes) => {
-    await fs
-      .writeFile(path, fromByteArray(bytes), 'base64')
-      .catch(rethrowStorageError);
-  },
-  appendBytes: async (path, bytes) => {
-    await fs
-      .appendFile(path, fromByteArray(bytes), 'base64')
-      .catch(rethrowStorageError);
-  },
-  appendFile,
+  writeBytes: (path, bytes) => writeSlices(path, bytes, 'writeFile'),
+  appendBytes: (path, bytes) => writeSlices(path, bytes, 'appendFile'),
+  appendFile: (path, sourcePath, sourceOffset) =>
+    NativeFiles.appendFile(path, sourcePath, sourceOffset),
   copyFile: async (sourcePath, targetPath) => {
     await clearTarget(sourcePath, targetPath);
     await fs.cp(sourcePath, targetPath).catch(rethrowStorageError);
@@ -56,20 +54,18 @@ export const fileSystem: FileSystem = {
   },
   deletePath,
   computeSha256: path => fs.hash(path, 'sha256'),
-  getFreeByteCount: async () => {
-    const space = await fs.df();
-    return Number(space.free ?? space.internal_free);
-  },
+  getFreeByteCount: () => NativeFiles.getFreeByteCount(),
 };
 
 export const assetReader: AssetReader = {
-  readAsset: name =>
-    readBytes(
-      // On iOS, fs.asset looks only at the top level of the bundle.
+  async readAsset(name) {
+    // On iOS, fs.asset looks only at the top level of the bundle.
+    const path =
       Platform.OS === 'ios'
         ? `${fs.dirs.MainBundleDir}/assets/${name}`
-        : fs.asset(name),
-    ),
+        : fs.asset(name);
+    return toByteArray(z.string().parse(await fs.readFile(path, 'base64')));
+  },
 };
 
 /** Returns an unused path in the cache directory. The caller deletes the file. */
@@ -86,61 +82,50 @@ async function listDirectory(path: string): Promise<FileInfo[]> {
   return entries.filter(entry => entry !== null);
 }
 
-async function createDirectory(path: string): Promise<void> {
-  try {
-    await fs.mkdir(path);
-  } catch (error) {
-    // mkdir rejects an existing directory.
-    if (!(await fs.isDir(path))) rethrowStorageError(error);
-  }
-}
-
-async function readBytes(path: string): Promise<Uint8Array> {
-  return toByteArray(z.string().parse(await fs.readFile(path, 'base64')));
-}
-
 async function readRange(
   path: string,
   offset: number,
   length: number,
 ): Promise<Uint8Array> {
-  const { size } = await fs.stat(path);
-  const end = Math.min(size, offset + length);
-  if (end <= offset) return new Uint8Array();
-  if (offset === 0 && end === size) return readBytes(path);
-  return withSlice(path, offset, end, readBytes);
-}
-
-/** The library reads a range only by copying it to another file. */
-async function withSlice<Result>(
-  path: string,
-  start: number,
-  end: number,
-  callback: (slicePath: string) => Promise<Result>,
-): Promise<Result> {
-  const slicePath = createTemporaryPath();
-  try {
-    await fs.slice(path, slicePath, start, end).catch(rethrowStorageError);
-    const { size } = await fs.stat(slicePath);
-    assertFileSize(slicePath, size, end - start);
-    return await callback(slicePath);
-  } finally {
-    await deletePath(slicePath);
-  }
-}
-
-async function appendFile(
-  path: string,
-  sourcePath: string,
-  sourceOffset: number,
-): Promise<void> {
-  if (sourceOffset > 0) {
-    const { size } = await fs.stat(sourcePath);
-    return withSlice(sourcePath, sourceOffset, size, slicePath =>
-      appendFile(path, slicePath, 0),
+  await assertPathExists(path);
+  const { size } = fileInfoSchema.parse(await fs.stat(path));
+  const bytes = new Uint8Array(clamp(size - offset, 0, length));
+  let byteCount = 0;
+  while (byteCount < bytes.length) {
+    const sliceLength = Math.min(SLICE_BYTE_COUNT, bytes.length - byteCount);
+    const slice = toByteArray(
+      await NativeFiles.readRange(path, offset + byteCount, sliceLength),
     );
+    // The file has become shorter since `size` was read.
+    if (slice.length === 0) return bytes.subarray(0, byteCount);
+    bytes.set(slice, byteCount);
+    byteCount += slice.length;
   }
-  await fs.appendFile(path, sourcePath, 'uri').catch(rethrowStorageError);
+  return bytes;
+}
+
+/** The first slice is written even when it is empty, which creates the file. */
+async function writeSlices(
+  path: string,
+  bytes: Uint8Array,
+  firstMethod: 'writeFile' | 'appendFile',
+): Promise<void> {
+  let start = 0;
+  do {
+    const method = start === 0 ? firstMethod : 'appendFile';
+    const base64 = fromByteArray(
+      bytes.subarray(start, start + SLICE_BYTE_COUNT),
+    );
+    await fs[method](path, base64, 'base64').catch(rethrowStorageError);
+    start += SLICE_BYTE_COUNT;
+  } while (start < bytes.length);
+}
+
+async function assertPathExists(path: string): Promise<void> {
+  if (await fs.exists(path)) return;
+  throw Object.assign(new Error(`path ${path} does not exist`), {
+    code: 'ENOENT',
+  });
 }
 
 /** On iOS, cp and mv reject an existing target. */
@@ -148,11 +133,7 @@ async function clearTarget(
   sourcePath: string,
   targetPath: string,
 ): Promise<void> {
-  if (!(await fs.exists(sourcePath))) {
-    throw Object.assign(new Error(`sourcePath ${sourcePath} does not exist`), {
-      code: 'ENOENT',
-    });
-  }
+  await assertPathExists(sourcePath);
   await deletePath(targetPath);
 }
 

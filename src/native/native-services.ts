@@ -3,6 +3,7 @@ import BootSplash from 'react-native-bootsplash';
 import { createWordVectorEmbedder } from '@/lib/search/word-vector-embedder';
 import type { Services } from '@/services/services';
 import { authenticator } from './authenticator';
+import { backgroundTask } from './background-task';
 import { createBilling } from './billing';
 import { archiver } from './archiver';
 import { BlurhashView } from './BlurhashView';
@@ -15,7 +16,7 @@ import { imageProcessor } from './image-processor';
 import { createLinkSource } from './link-source';
 import { musicPlayer } from './music-player';
 import { PdfView } from './PdfView';
-import { photoPicker } from './photo-picker';
+import { createPhotoPicker } from './photo-picker';
 import { placeSearch } from './place-search';
 import { screenWake } from './screen-wake';
 import { shareInbox } from './share-inbox';
@@ -23,11 +24,13 @@ import { databaseDirectory, openSqlDriver } from './sql-driver';
 import { systemIndex } from './system-index';
 
 export function createNativeServices(): Services {
+  const flagStore = createAsyncStorage('flags');
   return {
     archiver,
     assetReader,
     authenticator,
-    billing: createBilling(createAsyncStorage('flags')),
+    backgroundTask,
+    billing: createBilling(flagStore),
     BlurhashView,
     clock: { getTime: () => Date.now() },
     connectivity,
@@ -45,7 +48,7 @@ export function createNativeServices(): Services {
     musicPlayer,
     openSqlDriver,
     PdfView,
-    photoPicker,
+    photoPicker: createPhotoPicker(flagStore),
     placeSearch,
     secureStorage,
     screenWake,

@@ -5,7 +5,7 @@ export interface FileInfo {
   isDirectory: boolean;
 }
 
-/** Paths are absolute, without a `file://` prefix. */
+/** Paths are absolute, without a `file://` prefix. A write to a full disk rejects with `ENOSPC`. */
 export interface FileSystem {
   readonly documentsDirectory: string;
   /** The system may empty it while the app is not running. */
@@ -24,10 +24,7 @@ export interface FileSystem {
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   /** Creates the file when it is missing. */
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
-  /**
-   * Appends `sourcePath`, from `sourceOffset` on, to an existing file. The bytes do not enter
-   * JavaScript. iOS may not report a failed write, so the caller checks the final size.
-   */
+  /** Appends `sourcePath`, from `sourceOffset` on, to an existing file, outside JavaScript. */
   appendFile(
     path: string,
     sourcePath: string,
@@ -41,6 +38,7 @@ export interface FileSystem {
   deletePath(path: string): Promise<void>;
   /** Returns lower-case hexadecimal. */
   computeSha256(path: string): Promise<string>;
+  /** Includes the space that the system frees on demand. */
   getFreeByteCount(): Promise<number>;
 }
 

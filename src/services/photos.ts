@@ -7,7 +7,7 @@ export interface PickedPhoto {
 }
 
 export interface PhotoPicker {
-  /** Asks, the first time, for the access that reading a photo's location needs. */
+  /** Asks, the first time only, for the access that a photo's location needs on Android. */
   requestAccess(): Promise<'granted' | 'denied'>;
   openSystemSettings(): Promise<void>;
   /** Works without access. Returns no photos when the user cancels. */

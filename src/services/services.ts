@@ -1,5 +1,6 @@
 import type { Archiver } from './archiver';
 import type { Authenticator } from './authenticator';
+import type { BackgroundTask } from './background-task';
 import type { Billing } from './billing';
 import type { Connectivity, ICloudDrive, SecureStorage } from './cloud';
 import type { Clock, LaunchScreen } from './device';
@@ -22,6 +23,7 @@ export interface Services {
   archiver: Archiver;
   assetReader: AssetReader;
   authenticator: Authenticator;
+  backgroundTask: BackgroundTask;
   billing: Billing;
   BlurhashView: BlurhashView;
   clock: Clock;

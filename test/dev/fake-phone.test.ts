@@ -18,13 +18,13 @@ describe.each(PLATFORMS)('an adapter on a fake %s phone', platform => {
 
   it('is reported for a wrong argument', async () => {
     const phone = connectFakePhone(platform);
-    const { photoPicker } = require('@/native/photo-picker');
+    const { placeSearch } = require('@/native/place-search');
 
-    await Promise.allSettled([(async () => photoPicker.pickPhotos(0))()]);
+    await Promise.allSettled([(async () => placeSearch.suggestPlaces(''))()]);
 
     expect(phone.problems.splice(0)).toEqual([
       expect.stringContaining(
-        'invalid call to HeartwoodPhotoPicker.pickPhotos',
+        'invalid call to HeartwoodPlaceSearch.suggestPlaces',
       ),
     ]);
   });

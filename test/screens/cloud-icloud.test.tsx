@@ -8,6 +8,7 @@ import { createBatchKey } from '@/lib/sync/object-keys';
 import { isReminderDue } from '@/lib/sync/safekeeping-reminder';
 import { findActiveStory } from '@/db/repositories/stories';
 import { syncOnce } from '../../dev/cloud/sync-once';
+import { simulateAppState } from '../support/app-state';
 import { addCleanup } from '../support/cleanups';
 import { addICloud, createSyncedPhones } from '../support/cloud';
 import { createTestServices } from '../support/create-test-services';
@@ -66,6 +67,29 @@ describe('the first screen', () => {
 
     expect(await screen.findByText('Start new story')).toBeOnTheScreen();
   });
+});
+
+it('finishes the running pass in a background task when the user leaves', async () => {
+  const setAppState = simulateAppState();
+  const phone = addICloud(await createTestStory());
+  const { iCloudDrive, backgroundTask } = phone;
+  const uploadMutex = new Mutex();
+  const releaseUpload = await uploadMutex.acquire();
+  const addFile = iCloudDrive.addFile.bind(iCloudDrive);
+  const addFileSpy = jest
+    .spyOn(iCloudDrive, 'addFile')
+    .mockImplementation((...args) =>
+      uploadMutex.runExclusive(() => addFile(...args)),
+    );
+  await renderApp(phone);
+  await waitFor(() => expect(addFileSpy).toHaveBeenCalled());
+
+  await setAppState('background');
+  expect(backgroundTask.runningCount).toBe(1);
+  releaseUpload();
+
+  await waitFor(() => expect(backgroundTask.runningCount).toBe(0));
+  expect(iCloudDrive.files.size).toBe(1);
 });
 
 describe('the status', () => {

@@ -5,6 +5,7 @@ import { openDatabase } from '@/db/database';
 import { createNodeServices } from '../../dev/node/node-services';
 import { StandInShareInbox } from '../../dev/stand-in-share-inbox';
 import { FakeAuthenticator } from '../fakes/fake-authenticator';
+import { FakeBackgroundTask } from '../fakes/fake-background-task';
 import { FakeBilling } from '../fakes/fake-billing';
 import { FakeClock } from '../fakes/fake-clock';
 import {
@@ -36,6 +37,7 @@ export async function createTestServices(
   const services = {
     ...nodeServices,
     authenticator: new FakeAuthenticator(),
+    backgroundTask: new FakeBackgroundTask(),
     billing: new FakeBilling(),
     BlurhashView: () => null,
     clock: new FakeClock(),

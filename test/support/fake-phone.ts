@@ -2,6 +2,7 @@ import { EventEmitter } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { FakePhone } from '../../dev/phone/fake-phone';
 import type { Platform } from '../../dev/phone/phone-context';
 import { addCleanup } from './cleanups';
@@ -38,6 +39,18 @@ export function restartApp(phone: FakePhone) {
   jest.doMock('react-native', () => reactNative);
 }
 
+export function loadFlagStore() {
+  const {
+    createAsyncStorage,
+  } = require('@react-native-async-storage/async-storage');
+  return createAsyncStorage('flags');
+}
+
+/** Resolves once the bridge has delivered the pending events, and the answers to the calls that they cause. */
+export async function flushBridge() {
+  for (let turn = 0; turn < 5; turn++) await setImmediate();
+}
+
 /** The part of React Native that the adapters and their libraries import. */
 function createReactNative(phone: FakePhone, deviceEvents: EventEmitter) {
   const nativeModules = phone.createModuleProxy();
@@ -59,6 +72,11 @@ function createReactNative(phone: FakePhone, deviceEvents: EventEmitter) {
       addListener = addListener;
     },
     DeviceEventEmitter: { addListener },
+    AppRegistry: { registerHeadlessTask: jest.fn() },
+    PermissionsAndroid: {
+      check: name => getModule('PermissionsAndroid').checkPermission(name),
+      request: name => getModule('PermissionsAndroid').requestPermission(name),
+    },
     AppState: {
       currentState: 'active',
       addEventListener: (_type: 'change', listener: (state) => void) =>

@@ -88,31 +88,6 @@ export class BlobUtilFiles {
     return bytes.length;
   }
 
-  /** iOS checks neither of its streams, so a missing source or a full disk resolves. */
-  writeFromFile(path: string, sourcePath: string, isAppend: boolean): number {
-    const isSkipped =
-      this.isIos && (this.storage.isFull || !this.storage.getStats(sourcePath));
-    const bytes = isSkipped ? new Uint8Array() : this.readFile(sourcePath);
-    return this.writeBytes(path, bytes, isAppend);
-  }
-
-  /** iOS does not check its output stream, so a full disk leaves an empty slice. */
-  sliceFile(
-    sourcePath: string,
-    targetPath: string,
-    start: number,
-    end: number,
-  ): string {
-    const descriptor = fs.openSync(this.getExistingFilePath(sourcePath), 'r');
-    const isSkipped = this.isIos && this.storage.isFull;
-    const buffer = Buffer.alloc(isSkipped ? 0 : end - start);
-    const byteCount = fs.readSync(descriptor, buffer, { position: start });
-    fs.closeSync(descriptor);
-    this.assertParentDirectory(targetPath);
-    this.writeBytes(targetPath, buffer.subarray(0, byteCount), false);
-    return targetPath;
-  }
-
   copyFile(sourcePath: string, targetPath: string): void {
     const bytes = this.readFile(sourcePath);
     this.assertUsableTarget(targetPath);

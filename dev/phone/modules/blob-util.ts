@@ -9,13 +9,16 @@ import {
   pathSchema,
 } from '../native-method';
 import type { PhoneContext } from '../phone-context';
-import { APP_GROUP_DIRECTORY, MAIN_BUNDLE_DIRECTORY } from '../phone-storage';
+import {
+  APP_GROUP_DIRECTORY,
+  MAIN_BUNDLE_DIRECTORY,
+  MAX_TRANSFER_BYTE_COUNT,
+} from '../phone-storage';
 import { BlobUtilFiles } from './blob-util-files';
 
 const APP_GROUP = 'group.app.heartwood';
 
 const sourceSchema = z.string().regex(/^(\/|content:\/\/|bundle-assets:\/\/)/);
-const offsetSchema = z.int().nonnegative();
 const callbackSchema = createCallbackSchema<unknown[]>();
 
 /** The methods of NativeBlobUtils.js, a Flow specification, that the adapters call. */
@@ -62,6 +65,7 @@ export function createBlobUtilModule(phone: PhoneContext): object {
       (source, target, callback) =>
         reportOutcome(callback, () => files.movePath(source, target)),
     ),
+    // Only the benchmark's baseline bundle calls df and mkdir.
     df: defineMethod([callbackSchema], callback =>
       reportOutcome(callback, () =>
         platform === 'ios'
@@ -77,20 +81,13 @@ export function createBlobUtilModule(phone: PhoneContext): object {
     writeFile: defineAsyncMethod(
       [
         pathSchema,
-        z.enum(['base64', 'utf8', 'uri']),
-        z.string(),
+        z.enum(['base64', 'utf8']),
+        z.string().max(MAX_TRANSFER_BYTE_COUNT),
         z.literal(false),
         z.boolean(),
       ],
       (path, encoding, data, _isTransformed, isAppend) =>
-        encoding === 'uri'
-          ? files.writeFromFile(path, data, isAppend)
-          : files.writeBytes(path, Buffer.from(data, encoding), isAppend),
-    ),
-    slice: defineAsyncMethod(
-      [sourceSchema, pathSchema, offsetSchema, offsetSchema],
-      (source, target, start, end) =>
-        files.sliceFile(source, target, start, end),
+        files.writeBytes(path, Buffer.from(data, encoding), isAppend),
     ),
     hash: defineAsyncMethod(
       [sourceSchema, z.enum(['md5', 'sha1', 'sha256', 'sha512'])],

@@ -24,7 +24,7 @@ export class FakeKeychain {
         if (this.error) throw this.error;
         if (!username || !password) {
           throw new NativeError(
-            'E_EMPTY_PARAMETERS',
+            'E_INVALID_PARAMETERS',
             'you passed empty or null username/password',
           );
         }

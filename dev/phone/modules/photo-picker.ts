@@ -9,16 +9,10 @@ import type { ExternalFile } from '../phone-storage';
 export class FakePhotoPicker {
   /** What the user picks. With no photos, they cancel. */
   selection: ExternalFile[] = [];
-  isAccessGranted = true;
-  accessRequestCount = 0;
 
   constructor(private readonly phone: PhoneContext) {}
 
   readonly module: Spec = {
-    requestAccess: defineAsyncMethod([], () => {
-      this.accessRequestCount++;
-      return this.isAccessGranted;
-    }),
     // For a maxCount of 0, PHPicker sets no limit and Android returns no photo.
     pickPhotos: defineAsyncMethod([z.int().positive()], maxCount =>
       this.selection.slice(0, maxCount).map(({ fileName, bytes }) => ({

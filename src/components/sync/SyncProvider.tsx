@@ -7,7 +7,7 @@ import { useSetting } from '@/hooks/use-setting';
 import { RECOVERY_STEP } from '@/lib/recovery/recovery-step';
 import { SyncScheduler } from '@/lib/sync/sync-scheduler';
 
-/** Keeps sync running for as long as the app is open. */
+/** Keeps sync running while the app is open, and finishes the running pass when the user leaves. */
 export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const [scheduler] = useState(() => new SyncScheduler(services));
@@ -24,10 +24,16 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
   );
   useEffect(() => {
     const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') scheduler.requestSync();
+      if (appState === 'active') {
+        scheduler.requestSync();
+      } else if (scheduler.hasPendingWork()) {
+        services.backgroundTask
+          .runTask(() => scheduler.finishPendingWork())
+          .catch(console.error);
+      }
     });
     return () => subscription.remove();
-  }, [scheduler]);
+  }, [scheduler, services]);
 
   return (
     <SyncSchedulerContext value={scheduler}>{children}</SyncSchedulerContext>

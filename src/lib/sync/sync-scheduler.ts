@@ -35,6 +35,7 @@ export class SyncScheduler {
   private sessionController = new AbortController();
   private isStarted = false;
   private isPassQueued = false;
+  private hasUncheckedChange = false;
   private isVerificationRequested = false;
   /** Passes since the last request. Each one doubles the delay before the next. */
   private repeatCount = 0;
@@ -65,6 +66,7 @@ export class SyncScheduler {
     }, CHANGE_DEBOUNCE_MS);
     const unsubscribeFromDatabase = database.subscribe(tableNames => {
       if (SYNCED_TABLES.some(table => tableNames.has(getTableName(table)))) {
+        this.hasUncheckedChange = true;
         checkForChanges();
       }
     });
@@ -95,6 +97,18 @@ export class SyncScheduler {
     this.restartSession();
   }
 
+  /** Whether a pass is running, or a recent change is about to start one. */
+  hasPendingWork(): boolean {
+    if (!this.isStarted || this.status.state === 'off') return false;
+    return this.hasUncheckedChange || this.mutex.isLocked();
+  }
+
+  /** Syncs a recent change without the debounce, and resolves when no pass is running or queued. */
+  async finishPendingWork(): Promise<void> {
+    if (this.hasUncheckedChange) await this.syncIfChanged();
+    await this.mutex.waitForUnlock();
+  }
+
   /** Runs `change` while no pass is running, then syncs with the cloud that it chose. */
   async changeCloud(change: () => Promise<void>): Promise<void> {
     this.endSession();
@@ -109,6 +123,7 @@ export class SyncScheduler {
   private async syncIfChanged(): Promise<void> {
     if (this.status.state === 'off') return;
     const recordCount = await this.services.database.read(countUnsyncedRecords);
+    this.hasUncheckedChange = false;
     if (recordCount > 0) this.requestSync();
   }
 

@@ -1,3 +1,4 @@
+import { createICloudStore } from '@/lib/cloud/icloud-store';
 import type { CloudStore } from '@/services/cloud';
 import { InMemoryCloudStore } from '../../../dev/cloud/in-memory-cloud-store';
 import {
@@ -6,14 +7,27 @@ import {
   setUpServer,
 } from '../../support/cloud';
 import { createTestServices } from '../../support/create-test-services';
+import { connectFakePhone } from '../../support/fake-phone';
 
 const ALL_BYTE_VALUES = Uint8Array.from({ length: 256 }, (_, index) => index);
 
 const getServer = setUpServer();
 
+async function createNativeICloudStore() {
+  connectFakePhone('ios');
+  const { iCloudDrive } = require('@/native/cloud');
+  const { fileSystem } = require('@/native/file-system');
+  return createICloudStore(
+    iCloudDrive,
+    fileSystem,
+    await iCloudDrive.getAccountId(),
+  );
+}
+
 describe.each<[string, () => Promise<CloudStore>]>([
   ['in-memory', async () => new InMemoryCloudStore()],
   ['iCloud', async () => addICloud(await createTestServices()).store],
+  ['native iCloud', createNativeICloudStore],
   ['server', async () => (await createServerAccount(getServer())).store],
 ])('the %s store', (_name, createStore) => {
   let store: CloudStore;

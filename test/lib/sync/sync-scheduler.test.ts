@@ -47,6 +47,29 @@ it('uploads a burst of changes as one batch, a second later', async () => {
   expect(drive.files.size).toBe(2);
 });
 
+it('finishes pending work without waiting for the debounce', async () => {
+  const { phone, drive, scheduler, start, waitForState } =
+    await createScheduler();
+  start();
+  await waitForState('upToDate');
+  await addMoment(phone);
+
+  await scheduler.finishPendingWork();
+
+  expect(drive.files.size).toBe(2);
+});
+
+it('has no pending work once its pass has finished', async () => {
+  const { scheduler, start } = await createScheduler();
+  start();
+
+  await scheduler.finishPendingWork();
+  await jest.advanceTimersByTimeAsync(1000);
+  await scheduler.finishPendingWork();
+
+  expect(scheduler.hasPendingWork()).toBe(false);
+});
+
 it('starts no pass because of its own writes', async () => {
   const { drive, start, waitForState } = await createScheduler();
   start();

@@ -95,7 +95,6 @@ export class PdfAssembler {
       ),
     );
     await file.flushChunks();
-    await file.verifySize();
     return file.byteCount;
   }
 

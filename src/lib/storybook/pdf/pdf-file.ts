@@ -1,6 +1,5 @@
 import type { FileSystem } from '@/services/file-system';
 import { concatBytes } from '../../bytes';
-import { assertFileSize } from '../../files/assert-file-size';
 
 /** A file that is written from front to back. Small chunks wait in memory until a flush. */
 export class PdfFile {
@@ -46,10 +45,5 @@ export class PdfFile {
   ): Promise<void> {
     this.byteCount += byteCount;
     await this.fileSystem.appendFile(this.path, sourcePath, offset);
-  }
-
-  async verifySize(): Promise<void> {
-    const file = await this.fileSystem.getFileInfo(this.path);
-    assertFileSize(this.path, file?.size ?? 0, this.byteCount);
   }
 }
