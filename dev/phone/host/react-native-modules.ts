@@ -89,6 +89,7 @@ const ABSENT_MODULES = {
   AccessibilityInfo: null,
   AccessibilityManager: null,
   BlobModule: null,
+  DialogManagerAndroid: null,
   FrameRateLogger: null,
   KeyboardObserver: null,
   ModalManager: null,
