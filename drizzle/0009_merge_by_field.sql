@@ -18,10 +18,12 @@ CREATE INDEX `replaced_wordings_owner` ON `replaced_wordings` (`owner_id`);
 --> statement-breakpoint
 ALTER TABLE `stories` ADD `history` text DEFAULT '' NOT NULL;
 --> statement-breakpoint
--- A row's one version becomes the revision of every field. No other device has seen a row that no batch holds.
+-- A row's one version becomes the revision of every format 1 field. No other device has seen a row that no batch holds.
 UPDATE `stories` SET `history` = json_object(
 	'base', json_object('time', `updated_at`, 'id', `revision_id`),
-	'fieldRevisions', json_object(),
+	'fieldRevisions', json_object(
+		'isOwnLife', json_object('time', 0, 'id', '')
+	),
 	'editIds', json(iif(`batch_key` IS NULL AND `deleted_at` IS NULL, json_array(`revision_id`), '[]')),
 	'purgedEditIds', json_array(),
 	'purgedDeletionCount', 0
@@ -63,7 +65,13 @@ ALTER TABLE `people` ADD `history` text DEFAULT '' NOT NULL;
 --> statement-breakpoint
 UPDATE `people` SET `history` = json_object(
 	'base', json_object('time', `updated_at`, 'id', `revision_id`),
-	'fieldRevisions', json_object(),
+	'fieldRevisions', json_object(
+		'shortName', json_object('time', 0, 'id', ''),
+		'birthName', json_object('time', 0, 'id', ''),
+		'birthPlace', json_object('time', 0, 'id', ''),
+		'isDeceased', json_object('time', 0, 'id', ''),
+		'note', json_object('time', 0, 'id', '')
+	),
 	'editIds', json(iif(`batch_key` IS NULL AND `deleted_at` IS NULL, json_array(`revision_id`), '[]')),
 	'purgedEditIds', json_array(),
 	'purgedDeletionCount', 0
@@ -77,7 +85,9 @@ ALTER TABLE `relations` ADD `history` text DEFAULT '' NOT NULL;
 --> statement-breakpoint
 UPDATE `relations` SET `history` = json_object(
 	'base', json_object('time', `updated_at`, 'id', `revision_id`),
-	'fieldRevisions', json_object(),
+	'fieldRevisions', json_object(
+		'qualifier', json_object('time', 0, 'id', '')
+	),
 	'editIds', json(iif(`batch_key` IS NULL AND `deleted_at` IS NULL, json_array(`revision_id`), '[]')),
 	'purgedEditIds', json_array(),
 	'purgedDeletionCount', 0
@@ -91,7 +101,9 @@ ALTER TABLE `photos` ADD `history` text DEFAULT '' NOT NULL;
 --> statement-breakpoint
 UPDATE `photos` SET `history` = json_object(
 	'base', json_object('time', `updated_at`, 'id', `revision_id`),
-	'fieldRevisions', json_object(),
+	'fieldRevisions', json_object(
+		'checksums', json_object('time', 0, 'id', '')
+	),
 	'editIds', json(iif(`batch_key` IS NULL AND `deleted_at` IS NULL, json_array(`revision_id`), '[]')),
 	'purgedEditIds', json_array(),
 	'purgedDeletionCount', 0

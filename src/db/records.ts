@@ -12,10 +12,11 @@ import {
 } from '@/domain/sync/edit-record';
 import type { ContentRecord } from '@/domain/sync/sync-record';
 import { isOneOf } from './conditions';
+import { failsChecksum, preferCloudCopy } from './damaged-rows';
 import type { Transaction } from './database';
 import { RECORD_TABLES, type RecordTable } from './record-tables';
 import { UNSYNCED } from './repositories/batch-keys';
-import { listRecordRows } from './repositories/record-rows';
+import { listRecordRows, selectRecordRows } from './repositories/record-rows';
 import { removeTombstones } from './repositories/tombstones';
 
 type Changes<Kind extends RecordKind> = Partial<
@@ -102,13 +103,17 @@ async function writeEdits(
   createEdit: (record: ContentRecord) => RecordEdit | null,
 ): Promise<void> {
   const table = RECORD_TABLES[kind];
-  for (const { record } of await listRecordRows(transaction, kind, ids)) {
+  for (const row of await listRecordRows(transaction, kind, ids)) {
+    const { record } = row;
     const edit = createEdit(record);
     if (!edit) continue;
     await transaction
       .update(table)
       .set({ ...edit.values, history: edit.history, ...UNSYNCED })
       .where(eq(table.id, record.id));
+    if (failsChecksum(row)) {
+      await preferCloudCopy(transaction, record, edit.history);
+    }
   }
 }
 
@@ -120,8 +125,14 @@ async function setDeletedAt(
 ): Promise<void> {
   if (ids.length === 0) return;
   const table = RECORD_TABLES[kind];
-  const isChanging =
-    deletedAt === null ? isNotNull(table.deletedAt) : isNull(table.deletedAt);
+  const isChanging = and(
+    isOneOf(table.id, ids),
+    deletedAt === null ? isNotNull(table.deletedAt) : isNull(table.deletedAt),
+  );
+  const rows = await selectRecordRows(transaction, kind, isChanging);
+  for (const { record } of rows.filter(failsChecksum)) {
+    await preferCloudCopy(transaction, record);
+  }
   await transaction
     .update(table)
     .set({
@@ -130,5 +141,5 @@ async function setDeletedAt(
       deletionCount: sql`${table.deletionCount} + 1`,
       ...UNSYNCED,
     })
-    .where(and(isOneOf(table.id, ids), isChanging));
+    .where(isChanging);
 }

@@ -1,6 +1,7 @@
 import { gzipSync } from 'node:zlib';
 import { deleteRecords, updateRecords } from '@/db/records';
 import { listReplacedWordings } from '@/db/repositories/replaced-wordings';
+import { upgradeRecord } from '@/domain/sync/parse-record';
 import { purgeNow } from '@/lib/deletion/purge';
 import { restoreItem } from '@/lib/deletion/restore-item';
 import { decodeBatch } from '@/lib/sync/batch-format';
@@ -41,6 +42,11 @@ async function readWordingTexts({ database, momentId }) {
     listReplacedWordings(connection, [momentId]),
   );
   return wordings.map(({ text }) => text).sort();
+}
+
+async function readSelf(phone) {
+  const records = await readAllRecords(phone);
+  return records.find(({ content }) => content?.isSelf).content;
 }
 
 it('leaves the released database as it was when a migration fails', async () => {
@@ -142,4 +148,38 @@ describe('an edit that was unsent at the upgrade', () => {
 
     expect((await readMoment(phone, phone.momentId)).text).toBe('Unsent');
   });
+});
+
+it('does not let a format 1 edit undo a field that format 1 lacks', async () => {
+  const phone = await upgradePhone(`
+    update people set name = 'Peggy', updated_at = 4000000000000, revision_id = 'unsent', batch_key = null
+    where is_self`);
+  const otherPhone = await upgradePhone();
+  const { id } = await readSelf(otherPhone);
+  await otherPhone.database.write(transaction =>
+    updateRecords(transaction, 'person', [id], { birthPlace: 'Leeds' }),
+  );
+
+  const cloud = new InMemoryCloudStore();
+  for (const device of [otherPhone, phone]) await syncOnce(device, cloud);
+
+  expect(await readSelf(phone)).toMatchObject({
+    name: 'Peggy',
+    birthPlace: 'Leeds',
+  });
+});
+
+it('upgrades each row as it does in a batch', async () => {
+  const phone = await upgradePhone();
+  const records = await readAllRecords(phone);
+
+  const upgradedRecords = records.map(({ version, ...record }) => {
+    const { time: updatedAt, id: revisionId } = version.history.base;
+    return upgradeRecord(
+      { ...record, version: { ...version, updatedAt, revisionId } },
+      1,
+    );
+  });
+
+  expect(upgradedRecords).toEqual(records);
 });

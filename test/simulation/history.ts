@@ -1,5 +1,6 @@
 import { isEqual, keyBy, pick, union } from 'es-toolkit';
 import type { SyncRecord } from '@/domain/sync/sync-record';
+import { DAMAGED_TITLE } from './damage';
 
 const DATE_FIELDS = ['startDate', 'endDate', 'precision', 'isApproximate'];
 const TEXT_FIELDS = ['title', 'text', 'name', 'note'];
@@ -49,8 +50,8 @@ export class History {
     field: string;
     value: unknown;
   }[] = [];
-  /** Texts that a user replaced, and texts and ids that a device held when it purged them. */
-  readonly discardedValues = new Set<string>();
+  /** The damaged text, texts that a user replaced, and texts and ids that a device held when it purged them. */
+  readonly discardedValues = new Set([DAMAGED_TITLE]);
   readonly restoredIds = new Set<string>();
   private readonly purgedIds = new Set<string>();
 

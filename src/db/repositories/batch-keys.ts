@@ -1,5 +1,5 @@
 // A record's batchKey names a cloud batch that holds exactly its current state.
-import { and, isNotNull, isNull, not, sql } from 'drizzle-orm';
+import { and, isNotNull, isNull, not, sql, type SQL } from 'drizzle-orm';
 import { RECORD_KINDS, type RecordKind } from '@/domain/record';
 import { computeRecordChecksum } from '@/domain/sync/record-checksum';
 import type { SyncRecord } from '@/domain/sync/sync-record';
@@ -41,22 +41,28 @@ export async function countUnsyncedRecords(
   return recordCount;
 }
 
-/** Lists the records that no batch holds: tombstones, then owners before what belongs to them. */
-export async function listUnsyncedKeys(
+/** Lists the records that no batch holds. */
+export function listUnsyncedKeys(connection: Connection): Promise<RecordKey[]> {
+  return listRecordKeys(connection, table => isNull(table.batchKey));
+}
+
+/** Lists tombstones, then owners before their dependents. */
+export async function listRecordKeys(
   connection: Connection,
+  createCondition: (table: SyncedTable) => SQL | undefined,
 ): Promise<RecordKey[]> {
   const keyGroups: RecordKey[][] = [
     await connection
       .select({ kind: tombstones.kind, id: tombstones.id })
       .from(tombstones)
-      .where(isNull(tombstones.batchKey)),
+      .where(createCondition(tombstones)),
   ];
   for (const kind of RECORD_KINDS) {
     const table = RECORD_TABLES[kind];
     const rows = await connection
       .select({ id: table.id })
       .from(table)
-      .where(isNull(table.batchKey));
+      .where(createCondition(table));
     keyGroups.push(rows.map(({ id }) => ({ kind, id })));
   }
   return keyGroups.flat();

@@ -98,3 +98,20 @@ export function listRelations(
     .where(and(eq(relations.storyId, storyId), isNull(relations.deletedAt)))
     .orderBy(relations.id);
 }
+
+/** Lists the stories in which someone stands in for any of `personIds`. */
+export async function listStandInStoryIds(
+  connection: Connection,
+  personIds: string[],
+): Promise<string[]> {
+  const rows = await connection
+    .selectDistinct({ storyId: relations.storyId })
+    .from(relations)
+    .where(
+      and(
+        eq(relations.kind, 'standIn'),
+        isOneOf(relations.toPersonId, personIds),
+      ),
+    );
+  return rows.map(({ storyId }) => storyId);
+}

@@ -1,7 +1,12 @@
 import { eq } from 'drizzle-orm';
-import type { DevicePhoto, PhotoStatus } from '@/domain/photo';
+import {
+  importedPhotoSchema,
+  type DevicePhoto,
+  type PhotoStatus,
+} from '@/domain/photo';
 import { isOneOf } from '../conditions';
 import type { Connection, Transaction } from '../database';
+import { selectDecodableRows } from '../decodable-rows';
 import { photos } from '../schema/records';
 import { appliedBatches } from '../schema/sync';
 
@@ -13,21 +18,28 @@ export type TransferablePhoto = Pick<
   receivedAt: number | null;
 };
 
-/** Includes deleted photos, which any device can restore until they are purged. */
-export function listTransferablePhotos(
+/** Includes deleted photos, which any device can restore, but none with invalid `checksums`. */
+export async function listTransferablePhotos(
   connection: Connection,
 ): Promise<TransferablePhoto[]> {
-  return connection
-    .select({
-      id: photos.id,
-      storyId: photos.storyId,
-      ownerId: photos.ownerId,
-      checksums: photos.checksums,
-      status: photos.status,
-      receivedAt: appliedBatches.appliedAt,
-    })
-    .from(photos)
-    .leftJoin(appliedBatches, eq(appliedBatches.key, photos.batchKey));
+  const rows = await selectDecodableRows(connection, photos, undefined, where =>
+    connection
+      .select({
+        id: photos.id,
+        storyId: photos.storyId,
+        ownerId: photos.ownerId,
+        checksums: photos.checksums,
+        status: photos.status,
+        receivedAt: appliedBatches.appliedAt,
+      })
+      .from(photos)
+      .leftJoin(appliedBatches, eq(appliedBatches.key, photos.batchKey))
+      .where(where),
+  );
+  return rows.filter(
+    ({ checksums }) =>
+      importedPhotoSchema.shape.checksums.safeParse(checksums).success,
+  );
 }
 
 export function countDownloadingPhotos(

@@ -42,10 +42,10 @@ export async function listDependentRows(
   return rowGroups.flat();
 }
 
-async function selectRecordRows(
+export async function selectRecordRows(
   connection: Connection,
   kind: RecordKind,
-  condition: SQL,
+  condition: SQL | undefined,
 ): Promise<RecordRow[]> {
   const table = RECORD_TABLES[kind];
   const rows = await selectDecodableRows<RecordTable['$inferSelect']>(

@@ -4,10 +4,9 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import { chunk, mapValues, omit } from 'es-toolkit';
 import { RECORD_KINDS, type RecordKind } from '@/domain/record';
 import { KIND_DESCRIPTIONS } from '@/domain/record-kinds';
-import { parseRecord } from '@/domain/sync/parse-record';
 import {
   computeRecordChecksum,
-  matchesChecksum,
+  parseIntactRecord,
 } from '@/domain/sync/record-checksum';
 import type { SyncRecord } from '@/domain/sync/sync-record';
 import { isOneOf } from '../conditions';
@@ -48,10 +47,8 @@ export async function listStoredRecords(
     rowGroups.push(await listRecordRows(connection, kind, kindIds));
   }
   return rowGroups.flat().flatMap(row => {
-    const record = parseRecord(row.record);
-    return record && matchesChecksum(record, row.rowChecksum)
-      ? { ...row, record }
-      : [];
+    const record = parseIntactRecord(row.record, row.rowChecksum);
+    return record ? { ...row, record } : [];
   });
 }
 

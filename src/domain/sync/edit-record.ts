@@ -77,6 +77,21 @@ export function editRecordImplicitly(
   return { values, history: { ...history, fieldRevisions } };
 }
 
+/** Gives each field whose revision is the same in both histories one that any other beats. */
+export function keepNewRevisions(
+  oldHistory: EditHistory,
+  newHistory: EditHistory,
+): EditHistory {
+  const newRevisions = Object.entries(newHistory.fieldRevisions).filter(
+    ([key, revision]) => !isEqual(revision, oldHistory.fieldRevisions[key]),
+  );
+  return {
+    ...newHistory,
+    base: { ...newHistory.base, time: 0 },
+    fieldRevisions: Object.fromEntries(newRevisions),
+  };
+}
+
 function diffContent(
   { kind, content }: ContentRecord,
   changes: Fields,

@@ -1,19 +1,21 @@
 import { str as computeCrc32 } from 'crc-32';
-import { BATCH_FORMAT_VERSION } from './parse-record';
+import { BATCH_FORMAT_VERSION, parseRecord } from './parse-record';
 import type { SyncRecord } from './sync-record';
 
 /** A new format changes every record's JSON, so a checksum names the format that it covers. */
-const PREFIX = `${BATCH_FORMAT_VERSION}:`;
+export const CHECKSUM_PREFIX = `${BATCH_FORMAT_VERSION}:`;
 
 /** `record` must come from `parseRecord`, which fixes the order of its keys. */
 export function computeRecordChecksum(record: SyncRecord): string {
-  return `${PREFIX}${computeCrc32(JSON.stringify(record))}`;
+  return `${CHECKSUM_PREFIX}${computeCrc32(JSON.stringify(record))}`;
 }
 
-export function matchesChecksum(
-  record: SyncRecord,
+/** Like `parseRecord`, and returns null too when `value` fails a `checksum` of this format. */
+export function parseIntactRecord(
+  value: unknown,
   checksum: string | null,
-): boolean {
-  if (!checksum?.startsWith(PREFIX)) return true;
-  return checksum === computeRecordChecksum(record);
+): SyncRecord | null {
+  const record = parseRecord(value);
+  if (!record || !checksum?.startsWith(CHECKSUM_PREFIX)) return record;
+  return checksum === computeRecordChecksum(record) ? record : null;
 }

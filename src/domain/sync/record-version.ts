@@ -122,7 +122,7 @@ function mergeHistories(first: EditHistory, second: EditHistory): EditHistory {
       getRevision(first, key),
       getRevision(second, key),
     );
-    if (compareRevisions(revision, base) > 0) fieldRevisions[key] = revision;
+    if (compareRevisions(revision, base) !== 0) fieldRevisions[key] = revision;
   }
   return {
     base,

@@ -1,6 +1,7 @@
 import { listIdsDeletedBefore, purgeRecords } from '@/db/purge';
 import { RECORD_KINDS, RETENTION_MS, type RecordKind } from '@/domain/record';
 import type { AppServices } from '../app-services';
+import { storeCarriedLinks } from '../family/store-carried-links';
 import { deleteDiscardedPhotoFiles } from '../photos/discarded-photo-files';
 
 type PurgeServices = Pick<AppServices, 'clock' | 'database' | 'fileSystem'>;
@@ -11,9 +12,10 @@ export async function purgeNow(
   kind: RecordKind,
   ids: string[],
 ): Promise<void> {
-  await services.database.write(transaction =>
-    purgeRecords(transaction, kind, ids),
-  );
+  await services.database.write(async transaction => {
+    if (kind === 'person') await storeCarriedLinks(transaction, ids);
+    await purgeRecords(transaction, kind, ids);
+  });
   await deleteDiscardedPhotoFiles(services);
 }
 

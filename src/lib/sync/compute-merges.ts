@@ -1,4 +1,4 @@
-import { keyBy } from 'es-toolkit';
+import { isEqual, isSubset, keyBy } from 'es-toolkit';
 import { isOneOf } from '@/db/conditions';
 import type { Connection } from '@/db/database';
 import { listAllDrafts } from '@/db/repositories/drafts';
@@ -8,12 +8,14 @@ import {
   type StoredRecord,
 } from '@/db/repositories/sync-records';
 import { filterPurgedIds } from '@/db/repositories/tombstones';
+import type { RecordKind } from '@/domain/record';
 import { mergeRecords } from '@/domain/sync/merge-records';
 import { adoptUnseenEdits } from '@/domain/sync/purge-record';
 import {
   groupByOwnerId,
   listOwnerIds,
   toTombstone,
+  type ContentRecord,
   type SyncRecord,
 } from '@/domain/sync/sync-record';
 
@@ -24,11 +26,13 @@ export interface Merge {
   result: SyncRecord;
 }
 
-/** `remoteRecords` are of one kind. A damaged row counts as absent, so the batch repairs it. */
+/** Merges the records of `kind` in `batch`. A damaged row counts as absent, so the batch repairs it. */
 export async function computeMerges(
   connection: Connection,
-  remoteRecords: SyncRecord[],
+  batch: SyncRecord[],
+  kind: RecordKind,
 ): Promise<Merge[]> {
+  const remoteRecords = batch.filter(record => record.kind === kind);
   const purgedOwnerIds = await filterPurgedIds(
     connection,
     remoteRecords.flatMap(listOwnerIds),
@@ -45,19 +49,24 @@ export async function computeMerges(
     const result = local ? mergeRecords(local.record, incoming) : incoming;
     return { remote, local, result };
   });
-  return retainEditedOwners(connection, merges);
+  return retainEditedOwners(connection, merges, batch);
 }
 
 /** Keeps a purged record when something that belongs to it has an edit that the purge had not seen. */
 async function retainEditedOwners(
   connection: Connection,
   merges: Merge[],
+  batch: SyncRecord[],
 ): Promise<Merge[]> {
   const purgedIds = merges
     .filter(({ local, result }) => local?.record.content && !result.content)
     .map(({ result }) => result.id);
   if (purgedIds.length === 0) return merges;
-  const editIdsByOwnerId = await listDependentEditIds(connection, purgedIds);
+  const editIdsByOwnerId = await listDependentEditIds(
+    connection,
+    purgedIds,
+    batch,
+  );
 
   return merges.map(merge => {
     const { local, result } = merge;
@@ -72,11 +81,17 @@ async function retainEditedOwners(
 async function listDependentEditIds(
   connection: Connection,
   ownerIds: string[],
+  batch: SyncRecord[],
 ): Promise<Map<string, string[]>> {
   const rows = await listDependentRows(connection, column =>
     isOneOf(column, ownerIds),
   );
-  const dependentsByOwnerId = groupByOwnerId(rows.map(({ record }) => record));
+  const batchById = keyBy(batch, ({ id }) => id);
+  const dependentsByOwnerId = groupByOwnerId(
+    rows
+      .map(({ record }) => record)
+      .filter(record => !hasChangedOwner(record, batchById[record.id])),
+  );
   const drafts = await listAllDrafts(connection);
   return new Map(
     ownerIds.map(ownerId => {
@@ -91,5 +106,17 @@ async function listDependentEditIds(
         .map(({ updatedAt }) => `draft-${updatedAt}`);
       return [ownerId, [...editIds, ...draftIds]];
     }),
+  );
+}
+
+/** Whether `remote` includes every edit of `local` under another owner, as after a merge of two people. */
+function hasChangedOwner(
+  local: ContentRecord,
+  remote: SyncRecord | undefined,
+): boolean {
+  if (!remote?.content) return false;
+  return (
+    !isEqual(listOwnerIds(local), listOwnerIds(remote)) &&
+    isSubset(remote.version.history.editIds, local.version.history.editIds)
   );
 }

@@ -1,4 +1,6 @@
 // Each direction checks the file against its checksum, so damage never spreads.
+import { hasDamagedRow } from '@/db/damaged-rows';
+import { clearAppliedBatches } from '@/db/repositories/applied-batches';
 import { isPhotoFileIntact } from '../photos/photo-checksums';
 import { getPhotoPath } from '../photos/photo-files';
 import { CloudError } from './cloud-error';
@@ -50,10 +52,7 @@ export async function downloadPhotoFile(
   );
   if (!temporaryPath) {
     inventory.cloudKeys.delete(key);
-    // Only a device with an intact file may delete the object, which could be the last copy.
-    if (session.unreadableKeys.has(key)) {
-      await session.writeObject(getRepairRequestKey(key), REPAIR_REQUEST_BYTES);
-    }
+    if (session.unreadableKeys.has(key)) await requestRepair(context, transfer);
     return;
   }
   // Moved into place whole, so that a crash leaves no truncated photo.
@@ -77,6 +76,23 @@ async function writeVerifiedCopy(
   if (await isPhotoFileIntact(fileSystem, path, checksum)) return path;
   await fileSystem.deletePath(path);
   throw new CloudError('unreadable', `object ${key} fails its checksum`);
+}
+
+/** Only a device with an intact file may delete the object, which could be the last copy. */
+async function requestRepair(
+  { database, session }: SyncContext,
+  { photo, key }: PhotoTransfer,
+): Promise<void> {
+  // An intact object fails the checksum of a damaged row, which the next pull repairs.
+  if (
+    await database.read(connection =>
+      hasDamagedRow(connection, 'photo', photo.id),
+    )
+  ) {
+    await database.write(clearAppliedBatches);
+  } else {
+    await session.writeObject(getRepairRequestKey(key), REPAIR_REQUEST_BYTES);
+  }
 }
 
 async function deleteRepairRequest(

@@ -30,9 +30,8 @@ export async function mergeBatch(
   const merges: Merge[] = [];
   // RECORD_KINDS lists owners first, so a restore in this batch is seen in time.
   for (const kind of RECORD_KINDS) {
-    const group = records.filter(record => record.kind === kind);
-    if (group.length === 0) continue;
-    const kindMerges = await computeMerges(transaction, group);
+    if (!records.some(record => record.kind === kind)) continue;
+    const kindMerges = await computeMerges(transaction, records, kind);
     await rereadBatchesIfDamaged(transaction, kind, kindMerges);
     await writeMerges(transaction, kind, kindMerges, batchKey);
     merges.push(...kindMerges);

@@ -16,6 +16,11 @@ export function getPhotoKey(
   return `${PHOTO_PREFIX}${photo.storyId}/${photo.ownerId}/${photo.id}/${size}`;
 }
 
+export function parsePhotoKey(key: string): Pick<Photo, 'id' | 'ownerId'> {
+  const [, , ownerId = '', id = ''] = key.split('/');
+  return { id, ownerId };
+}
+
 export function isPurgedPhotoKey(
   key: string,
   purgedIds: ReadonlySet<string>,

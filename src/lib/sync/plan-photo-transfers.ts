@@ -1,10 +1,11 @@
+import { keyBy } from 'es-toolkit';
 import type { TransferablePhoto } from '@/db/repositories/photo-transfers';
 import {
   getPhotoFileName,
   type PhotoSize,
   type PhotoStatus,
 } from '@/domain/photo';
-import { getPhotoKey, getRepairRequestKey } from './object-keys';
+import { getPhotoKey, getRepairRequestKey, parsePhotoKey } from './object-keys';
 
 /** Thumbnails go first, so that the timeline fills in early. */
 const TRANSFER_ORDER: PhotoSize[] = ['thumbnail', 'full'];
@@ -24,6 +25,18 @@ export interface PhotoTransfer {
 export interface PhotoInventory {
   cloudKeys: Set<string>;
   localFileNames: Set<string>;
+}
+
+/** Gives each photo the `ownerId` in its cloud keys, so that a change of owner moves no object. */
+export function applyCloudOwners(
+  photos: TransferablePhoto[],
+  cloudKeys: ReadonlySet<string>,
+): TransferablePhoto[] {
+  const cloudPhotosById = keyBy(
+    [...cloudKeys].map(parsePhotoKey),
+    ({ id }) => id,
+  );
+  return photos.map(photo => ({ ...photo, ...cloudPhotosById[photo.id] }));
 }
 
 export function listPhotoTransfers(

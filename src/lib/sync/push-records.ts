@@ -20,14 +20,13 @@ import { verifyBatches } from './verify-batches';
 
 /** Uploads batches until every valid record is in one. Returns the number of invalid rows left. */
 export async function pushRecords(context: SyncContext): Promise<number> {
-  const { invalidRowIds } = context.session;
+  const { session } = context;
   const invalidIds = await pushValidRecords(context);
-  if (invalidIds.every(id => invalidRowIds.has(id))) return invalidIds.length;
-
+  const hasNewDamage = difference(invalidIds, session.invalidRowIds).length > 0;
   // The cloud may hold good copies, in batches that compaction is about to delete.
-  await verifyBatches(context);
-  for (const id of invalidIds) invalidRowIds.add(id);
-  return pushRecords(context);
+  if (hasNewDamage) await verifyBatches(context);
+  session.invalidRowIds = invalidIds;
+  return hasNewDamage ? pushRecords(context) : invalidIds.length;
 }
 
 /** Returns the ids of the queued rows that are not valid records. */

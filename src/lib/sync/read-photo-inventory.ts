@@ -7,9 +7,10 @@ import type { SyncContext } from './sync-session';
 export async function readPhotoInventory(
   context: SyncContext,
   files: PhotoTransfer[],
+  cloudKeys: Set<string>,
 ): Promise<PhotoInventory> {
   const inventory = {
-    cloudKeys: await listCloudKeys(context),
+    cloudKeys,
     localFileNames: await listLocalFileNames(context, files),
   };
   if (!context.shouldVerify) return inventory;
@@ -22,7 +23,9 @@ export async function readPhotoInventory(
 }
 
 /** An unreadable object counts again once its repair request is gone. */
-async function listCloudKeys({ session }: SyncContext): Promise<Set<string>> {
+export async function listCloudKeys({
+  session,
+}: SyncContext): Promise<Set<string>> {
   const keys = await session.listKeys(PHOTO_PREFIX);
   for (const key of session.unreadableKeys) {
     if (key.startsWith(PHOTO_PREFIX) && !keys.has(getRepairRequestKey(key))) {

@@ -1,4 +1,6 @@
+import { addMissingChecksums } from '@/db/repositories/row-checksums';
 import { purgeExpiredRecords } from '../deletion/purge';
+import { resolveFamilyConflicts } from '../family/resolve-conflicts';
 import { CloudError, hasReason } from './cloud-error';
 import {
   beginCompaction,
@@ -22,7 +24,9 @@ export interface SyncResult {
 /** Brings this device and the cloud up to date. It is safe to interrupt at any point. */
 export async function runSyncPass(context: SyncContext): Promise<SyncResult> {
   const { database, session } = context;
+  await database.write(addMissingChecksums);
   await pullBatches(context);
+  await database.write(resolveFamilyConflicts);
   await purgeExpiredRecords(context);
   const isRepairDue =
     context.shouldVerify && (await verifyBatches(context)).hasDamagedBatch;

@@ -35,8 +35,8 @@ export class SyncSession {
   readonly unreadableKeys = new Set<string>();
   /** Batches that held an invalid record. */
   readonly partlyReadKeys = new Set<string>();
-  /** Rows that were invalid when they were due for upload. */
-  readonly invalidRowIds = new Set<string>();
+  /** Rows that were invalid at the latest push, and for which every batch has been reread. */
+  invalidRowIds: string[] = [];
   /** Photo files on this device that failed their checksum. */
   readonly damagedFileNames = new Set<string>();
   private readonly clock: Clock;

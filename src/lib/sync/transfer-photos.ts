@@ -5,11 +5,13 @@ import {
   setPhotoStatus,
   type TransferablePhoto,
 } from '@/db/repositories/photo-transfers';
+import { filterStoredPhotoIds } from '@/db/repositories/photos';
 import { listPurgedIds } from '@/db/repositories/tombstones';
 import type { PhotoStatus } from '@/domain/photo';
 import { downloadPhotoFile, uploadPhotoFile } from './copy-photo-file';
-import { isPurgedPhotoKey } from './object-keys';
+import { isPurgedPhotoKey, parsePhotoKey } from './object-keys';
 import {
+  applyCloudOwners,
   computePhotoStatus,
   listPhotoTransfers,
   needsDownload,
@@ -17,7 +19,7 @@ import {
   type PhotoInventory,
   type PhotoTransfer,
 } from './plan-photo-transfers';
-import { readPhotoInventory } from './read-photo-inventory';
+import { listCloudKeys, readPhotoInventory } from './read-photo-inventory';
 import { runConcurrently } from './run-concurrently';
 import type { SyncContext } from './sync-session';
 
@@ -29,10 +31,12 @@ const PHOTO_STATUSES: PhotoStatus[] = ['local', 'downloading', 'missing'];
 export async function transferPhotos(context: SyncContext): Promise<void> {
   const { database, session } = context;
   if (!context.shouldVerify && (await session.arePhotosVerified())) return;
-  const photos = await database.read(listTransferablePhotos);
+  const storedPhotos = await database.read(listTransferablePhotos);
+  const cloudKeys = await listCloudKeys(context);
+  const photos = applyCloudOwners(storedPhotos, cloudKeys);
   const files = listPhotoTransfers(photos);
-  const inventory = await readPhotoInventory(context, files);
-  await deletePurgedPhotos(context, inventory.cloudKeys);
+  const inventory = await readPhotoInventory(context, files, cloudKeys);
+  await deletePurgedPhotos(context, cloudKeys);
   await saveStatuses(context, photos, inventory);
 
   // Downloads go first, so that a full cloud does not hold them up.
@@ -51,7 +55,15 @@ export async function deletePurgedPhotos(
 ): Promise<void> {
   const purgedIds = new Set(await database.read(listPurgedIds));
   const keys = [...cloudKeys].filter(key => isPurgedPhotoKey(key, purgedIds));
-  await runConcurrently(keys, key => session.deleteObject(key));
+  const getPhotoId = (key: string): string => parsePhotoKey(key).id;
+  // A photo that has changed owner outlives the owner in its key.
+  const storedIds = await database.read(connection =>
+    filterStoredPhotoIds(connection, keys.map(getPhotoId)),
+  );
+  await runConcurrently(
+    keys.filter(key => !storedIds.includes(getPhotoId(key))),
+    key => session.deleteObject(key),
+  );
 }
 
 async function runTransfers(
@@ -60,6 +72,7 @@ async function runTransfers(
   transfers: PhotoTransfer[],
   inventory: PhotoInventory,
 ): Promise<void> {
+  const copyFile = step === 'photoUpload' ? uploadPhotoFile : downloadPhotoFile;
   let completedCount = 0;
   for (const group of chunk(transfers, TRANSFERS_PER_GROUP)) {
     if (context.shouldYield()) return;
@@ -69,9 +82,7 @@ async function runTransfers(
         completedCount,
         totalCount: transfers.length,
       });
-      if (step === 'photoUpload')
-        await uploadPhotoFile(context, transfer, inventory);
-      else await downloadPhotoFile(context, transfer, inventory);
+      await copyFile(context, transfer, inventory);
       completedCount++;
     });
     const photos = group.map(({ photo }) => photo);

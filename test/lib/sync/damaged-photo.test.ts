@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { updateRecords } from '@/db/records';
 import { getPhotoPath } from '@/lib/photos/photo-files';
 import { SyncSession } from '@/lib/sync/sync-session';
@@ -5,6 +6,11 @@ import { InMemoryCloudStore } from '../../../dev/cloud/in-memory-cloud-store';
 import { syncOnce } from '../../../dev/cloud/sync-once';
 import { createSyncedPhones } from '../../support/cloud';
 import { createTestServices } from '../../support/create-test-services';
+import {
+  addMoment,
+  importTestPhoto,
+  readMoment,
+} from '../../support/factories';
 
 const truncateBytes = (bytes: Uint8Array) => bytes.subarray(0, -50);
 const flipBit = (bytes: Uint8Array) =>
@@ -88,3 +94,39 @@ describe.each([
     expect(cloud.objects.has(key)).toBe(true);
   });
 });
+
+async function damageChecksums(expression: string) {
+  const phones = await createSyncedPhones();
+  await phones.first.database.write(transaction =>
+    transaction.run(sql.raw(`update photos set checksums = ${expression}`)),
+  );
+  return phones;
+}
+
+it('repairs the row of a photo whose recorded size is wrong', async () => {
+  const { first, moment, photo, syncPhones } = await damageChecksums(
+    `json_set(checksums, '$.full.byteCount', 1)`,
+  );
+
+  await syncPhones(first, first);
+
+  expect((await readMoment(first, moment.id)).photos).toMatchObject([
+    { checksums: photo.checksums, status: 'local' },
+  ]);
+});
+
+it.each([`'{"full'`, `'{}'`])(
+  'uploads other photos while one row has the checksums %s',
+  async expression => {
+    const { first, second, syncPhones } = await damageChecksums(expression);
+    const { id } = await addMoment(first, {
+      photos: [await importTestPhoto(first)],
+    });
+
+    await syncPhones(first, second);
+
+    expect((await readMoment(second, id)).photos).toMatchObject([
+      { status: 'local' },
+    ]);
+  },
+);

@@ -1,25 +1,37 @@
 import { sql } from 'drizzle-orm';
+import { deleteRecords, updateRecords } from '@/db/records';
 import { saveMoment } from '@/lib/moments/save-moment';
 import { beginCompaction } from '@/lib/sync/compaction';
 import { BATCH_PREFIX, createBatchKey } from '@/lib/sync/object-keys';
+import { SyncSession } from '@/lib/sync/sync-session';
 import { InMemoryCloudStore } from '../../../dev/cloud/in-memory-cloud-store';
 import { syncOnce } from '../../../dev/cloud/sync-once';
 import { createSyncedPhones } from '../../support/cloud';
 import { createTestServices } from '../../support/create-test-services';
-import { addMoment, readMoments } from '../../support/factories';
+import {
+  addMoment,
+  readMoments,
+  type TestStory,
+} from '../../support/factories';
 import { readAllRecords } from '../../support/sync';
+
+const WRONG_TITLE = `title = 'A day at the seaSide'`;
+
+function damageMoments({ database }: TestStory, assignment: string) {
+  return database.write(transaction =>
+    transaction.run(sql.raw(`update moments set ${assignment}`)),
+  );
+}
 
 describe.each([
   ['an invalid value', `precision = 'dax'`],
   ['malformed JSON', `place = '{"label'`],
-  ['a valid but wrong value', `title = 'A day at the seaSide'`],
+  ['a valid but wrong value', WRONG_TITLE],
   ['a wrong version', `deletion_count = 64`],
 ])('a row with %s', (_, assignment) => {
   async function damageMoment() {
     const phones = await createSyncedPhones();
-    await phones.first.database.write(transaction =>
-      transaction.run(sql.raw(`update moments set ${assignment}`)),
-    );
+    await damageMoments(phones.first, assignment);
     return { ...phones, newPhone: await createTestServices() };
   }
 
@@ -69,9 +81,7 @@ it('repairs a row to its latest state when an older one arrives', async () => {
   const [olderKey] = await cloud.listKeys(BATCH_PREFIX);
   await saveMoment(first, { ...moment, title: 'Latest' });
   await syncPhones(first);
-  await first.database.write(transaction =>
-    transaction.run(sql`update moments set precision = 'dax'`),
-  );
+  await damageMoments(first, `precision = 'dax'`);
   await cloud.writeObject(createBatchKey(), cloud.objects.get(olderKey));
 
   await syncPhones(first);
@@ -79,4 +89,60 @@ it('repairs a row to its latest state when an older one arrives', async () => {
   expect(await readMoments(first)).toMatchObject([
     { title: 'Latest', precision: 'day' },
   ]);
+});
+
+it('uploads an edit of a damaged row without the damage', async () => {
+  const { first, second, moment, syncPhones } = await createSyncedPhones();
+  await damageMoments(first, WRONG_TITLE);
+  await first.database.write(transaction =>
+    updateRecords(transaction, 'moment', [moment.id], { text: 'Edited' }),
+  );
+
+  await syncPhones(first, second);
+
+  expect(await readMoments(second)).toMatchObject([
+    { title: moment.title, text: 'Edited' },
+  ]);
+});
+
+it('uploads the deletion of a damaged row without the damage', async () => {
+  const { first, second, moment, syncPhones } = await createSyncedPhones();
+  await damageMoments(first, WRONG_TITLE);
+  await first.database.write(transaction =>
+    deleteRecords(transaction, 'moment', [moment.id]),
+  );
+
+  await syncPhones(first, second);
+
+  const records = await readAllRecords(second);
+  expect(records.find(({ id }) => id === moment.id)).toMatchObject({
+    version: { deletedAt: expect.any(Number) },
+    content: { title: moment.title },
+  });
+});
+
+it('repairs a row that is damaged twice in one session', async () => {
+  const { cloud, first, moment } = await createSyncedPhones();
+  const session = new SyncSession(cloud, first.clock);
+
+  for (let round = 0; round < 2; round++) {
+    await damageMoments(first, WRONG_TITLE);
+    await first.database.write(beginCompaction);
+    await syncOnce(first, cloud, { session });
+    await syncOnce(first, cloud, { session });
+  }
+
+  expect(await readMoments(first)).toMatchObject([{ title: moment.title }]);
+});
+
+it('repairs a row that was synced before rows had checksums', async () => {
+  const { first, moment, syncPhones } = await createSyncedPhones();
+  await damageMoments(first, 'row_checksum = null');
+  await syncPhones(first);
+  await damageMoments(first, WRONG_TITLE);
+  await first.database.write(beginCompaction);
+
+  await syncPhones(first);
+
+  expect(await readMoments(first)).toMatchObject([{ title: moment.title }]);
 });

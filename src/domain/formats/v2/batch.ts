@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import type * as v1Batch from '../v1/batch';
 import * as v1 from '../v1/contents';
@@ -46,6 +47,8 @@ export const record = z.union([
   tombstone,
 ]);
 
+const EARLIEST_REVISION = { time: 0, id: '' };
+
 /** Returns input for `record`. The database migration gives a row the same version. */
 export function upgradeRecord(
   previous: z.infer<typeof v1Batch.record>,
@@ -56,20 +59,19 @@ export function upgradeRecord(
     deletionCount < 0
       ? { deletedAt: null, deletionCount: 0 }
       : { deletedAt, deletionCount };
+  const addedFields: Record<string, unknown> = content
+    ? contents.ADDED_FIELDS[kind]
+    : {};
   const history = {
-    base: content ? { time: updatedAt, id: revisionId } : { time: 0, id: '' },
-    fieldRevisions: {},
+    base: content ? { time: updatedAt, id: revisionId } : EARLIEST_REVISION,
+    // A format 1 edit cannot have changed these, so any other edit beats it.
+    fieldRevisions: mapValues(addedFields, () => EARLIEST_REVISION),
     editIds: [],
     purgedEditIds: [],
     purgedDeletionCount: content ? 0 : deletion.deletionCount,
   };
   const upgraded = { kind, id, version: { ...deletion, history } };
-  if (content) {
-    return {
-      ...upgraded,
-      content: { ...content, ...contents.ADDED_FIELDS[kind] },
-    };
-  }
+  if (content) return { ...upgraded, content: { ...content, ...addedFields } };
   // Format 1 discarded the flag, so a record that returns has it set.
   const flag = { activeIds: [revisionId], clearedIds: [] };
   return { ...upgraded, content, flag, ownerIds: [] };

@@ -1,0 +1,41 @@
+import { eq } from 'drizzle-orm';
+import type { RecordKind } from '@/domain/record';
+import { keepNewRevisions } from '@/domain/sync/edit-record';
+import { parseIntactRecord } from '@/domain/sync/record-checksum';
+import type { EditHistory } from '@/domain/sync/record-version';
+import type { ContentRecord } from '@/domain/sync/sync-record';
+import type { Connection, Transaction } from './database';
+import { RECORD_TABLES } from './record-tables';
+import { clearAppliedBatches } from './repositories/applied-batches';
+import { listRecordRows, type RecordRow } from './repositories/record-rows';
+
+/** Whether the row has changed, other than by an edit, since a batch held it. */
+export function failsChecksum({ record, rowChecksum }: RecordRow): boolean {
+  return rowChecksum !== null && !parseIntactRecord(record, rowChecksum);
+}
+
+export async function hasDamagedRow(
+  connection: Connection,
+  kind: RecordKind,
+  id: string,
+): Promise<boolean> {
+  return (await listRecordRows(connection, kind, [id])).some(failsChecksum);
+}
+
+/**
+ * An edit empties the checksum of the damaged `record`, which would make the damage
+ * uploadable. This lets the cloud's copy beat all but the revisions that `newHistory` adds.
+ */
+export async function preferCloudCopy(
+  transaction: Transaction,
+  { kind, id, version }: ContentRecord,
+  newHistory: EditHistory = version.history,
+): Promise<void> {
+  const table = RECORD_TABLES[kind];
+  const history = keepNewRevisions(version.history, newHistory);
+  await transaction
+    .update(table)
+    .set({ history, deletionCount: 0 })
+    .where(eq(table.id, id));
+  await clearAppliedBatches(transaction);
+}
