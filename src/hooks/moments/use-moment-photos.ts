@@ -49,7 +49,11 @@ export function useMomentPhotos(): MomentPhotos {
   }
 
   function removePhoto(index: number): void {
-    splicePhotos(index, 1, []);
+    // By id: on a double tap, the next photo has moved to `index`.
+    const keptPhotos = getValues('photos').filter(
+      ({ id }) => id !== photos[index]?.id,
+    );
+    setValue('photos', keptPhotos, { shouldDirty: true });
     autofillFields([]).catch(showError);
   }
 

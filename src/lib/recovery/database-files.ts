@@ -9,6 +9,7 @@ export const SNAPSHOT_DIRECTORY = 'heartwood-snapshots';
 /** Holds damaged databases and, apart from them, the snapshots that they had. */
 export const SET_ASIDE_DIRECTORY = 'heartwood-set-aside';
 export const SET_ASIDE_SNAPSHOT_DIRECTORY = `${SET_ASIDE_DIRECTORY}/snapshots`;
+export const PRIVACY_FILE_NAME = 'heartwood-privacy.json';
 /** A snapshot or a replacement while it is written. */
 export const PARTIAL_FILE_NAME = 'heartwood-partial.db';
 /** A complete database that is about to take the place of the current one. */

@@ -7,7 +7,9 @@ import {
   findLastErasureId,
   removePendingErasures,
 } from '@/db/repositories/pending-erasures';
+import { RESTRICTION_TABLES } from '@/db/repositories/restrictions';
 import { listStories } from '@/db/repositories/stories';
+import { settings } from '@/db/schema/device';
 import { tombstones } from '@/db/schema/records';
 import { deleteDiscardedPhotoFiles } from '../photos/discarded-photo-files';
 import { updateKeywordIndex } from '../search/keyword-search';
@@ -19,6 +21,7 @@ import {
   SET_ASIDE_DIRECTORY,
   SNAPSHOT_DIRECTORY,
 } from './database-files';
+import { updatePrivacyFile } from './privacy-file';
 import {
   checkDatabase,
   hasSpaceForSnapshot,
@@ -27,15 +30,16 @@ import {
   type SnapshotServices,
 } from './snapshots';
 
-/** Lets the screen settle, and gathers the purges of one action. */
+const PRIVACY_FILE_DELAY_MS = 1000;
+/** Batches the purges of one action, and lets its transition finish. */
 const ERASURE_DELAY_MS = 2000;
-/** Keeps reading the whole file out of the way of the first screen. */
+/** Keeps the read of the whole file from delaying launch. */
 const SNAPSHOT_DELAY_MS = 15_000;
 
-/** Both tasks write PARTIAL_FILE_NAME. */
+/** The erasure and the snapshot both write PARTIAL_FILE_NAME. */
 const mutex = new Mutex();
 
-/** Erases after each purge, local or synced, and keeps a daily snapshot. Returns the function that stops it. */
+/** Erases after each purge, and keeps the snapshot and the privacy file current. Returns the function that stops it. */
 export function startDatabaseMaintenance(
   services: SnapshotServices,
 ): () => void {
@@ -49,7 +53,13 @@ export function startDatabaseMaintenance(
     delayMs: SNAPSHOT_DELAY_MS,
     runTask: () => mutex.runExclusive(() => takeDailySnapshot(services)),
   });
+  const stopPrivacyUpdates = watchTables(services.database, {
+    tables: [...RESTRICTION_TABLES, settings],
+    delayMs: PRIVACY_FILE_DELAY_MS,
+    runTask: () => updatePrivacyFile(services),
+  });
   return () => {
+    stopPrivacyUpdates();
     stopErasures();
     stopSnapshots();
   };

@@ -21,6 +21,7 @@ import {
   SNAPSHOT_DIRECTORY,
   type FileServices,
 } from './database-files';
+import { applyPrivacyFile } from './privacy-file';
 import { RECOVERY_STEP } from './recovery-step';
 import { listSnapshots, type Snapshot } from './snapshots';
 
@@ -56,6 +57,7 @@ export async function restoreSnapshot(
       // An import that the snapshot lists as begun may have been saved since.
       await transaction.delete(fileDeletions);
       await transaction.delete(pendingErasures);
+      await applyPrivacyFile(services, transaction);
       await writeSetting(transaction, RECOVERY_STEP, 'snapshotRestored');
     },
   });
@@ -86,8 +88,10 @@ async function writeEmptyDatabase(services: RecoveryServices): Promise<void> {
         await applyMigrations(driver, 0);
         if (sourceName) await copySettings(driver, sourceName);
       },
-      updateRows: transaction =>
-        writeSetting(transaction, RECOVERY_STEP, 'choosing'),
+      updateRows: async transaction => {
+        await applyPrivacyFile(services, transaction);
+        await writeSetting(transaction, RECOVERY_STEP, 'choosing');
+      },
     });
 
   const snapshots = await setSnapshotsAside(services);
