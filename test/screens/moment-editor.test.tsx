@@ -8,7 +8,13 @@ import {
   importTestPhoto,
   readMoments,
 } from '../support/factories';
-import { press, pressButton, renderApp, typeText } from '../support/render-app';
+import {
+  doublePressButton,
+  press,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../support/render-app';
 
 async function openNewMoment(story) {
   const app = await renderApp(story);
@@ -279,6 +285,20 @@ describe('photos', () => {
     await pressButton('Open Settings');
 
     expect(story.photoPicker.settingsOpenCount).toBe(1);
+  });
+
+  it('removes one photo on a double tap of Remove', async () => {
+    const story = await createTestStory({ isPremium: true });
+    const photos = [await importTestPhoto(story), await importTestPhoto(story)];
+    await addMoment(story, { title: 'Two photos', photos });
+    await renderApp(story);
+    await pressButton(/^Two photos/);
+    await pressButton('Edit');
+    await pressButton('Photo 1');
+
+    await doublePressButton('Remove');
+
+    expect(screen.getByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
   });
 
   it.each([

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
@@ -22,23 +22,39 @@ interface MenuSheetProps {
 export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactNode {
   return (
     <Sheet {...sheetProps}>
-      <ListGroup>
-        {items
-          .filter(item => item !== false)
-          .map(({ title, icon, onPress, isDestructive }) => (
-            <ListRow
-              key={title}
-              title={title}
-              icon={icon}
-              tone={isDestructive ? 'destructive' : 'default'}
-              trailing={null}
-              onPress={() => {
-                sheetProps.onClose();
-                onPress();
-              }}
-            />
-          ))}
-      </ListGroup>
+      <MenuRows items={items} onClose={sheetProps.onClose} />
     </Sheet>
+  );
+}
+
+/** Mounts on each opening, and runs one item: both taps of a double tap can precede the close. */
+function MenuRows({
+  items,
+  onClose,
+}: Pick<MenuSheetProps, 'items' | 'onClose'>): ReactNode {
+  const isChosenRef = useRef(false);
+
+  function chooseItem({ onPress }: MenuItem): void {
+    if (isChosenRef.current) return;
+    isChosenRef.current = true;
+    onClose();
+    onPress();
+  }
+
+  return (
+    <ListGroup>
+      {items
+        .filter(item => item !== false)
+        .map(item => (
+          <ListRow
+            key={item.title}
+            title={item.title}
+            icon={item.icon}
+            tone={item.isDestructive ? 'destructive' : 'default'}
+            trailing={null}
+            onPress={() => chooseItem(item)}
+          />
+        ))}
+    </ListGroup>
   );
 }
