@@ -5,6 +5,7 @@ import {
   getLocalDate,
   getYear,
   type CalendarDate,
+  type MomentDates,
   type PartialDate,
 } from './dates';
 import { formatNumber } from './text';
@@ -25,6 +26,17 @@ export function describeImplausibleDate(
   if (getYear(date) >= MIN_PLAUSIBLE_YEAR) return null;
   const centuryCount = Math.floor((getYear(today) - getYear(date)) / 100);
   return `${subject} was about ${formatNumber(centuryCount * 100)} years ago.`;
+}
+
+/** Checks the start of a range, and then its end. */
+export function describeImplausibleDates(
+  { startDate, endDate, precision }: Omit<MomentDates, 'isApproximate'>,
+  today: CalendarDate,
+): string | null {
+  return (
+    describeImplausibleDate({ date: startDate, precision }, today) ??
+    (endDate && describeImplausibleDate({ date: endDate, precision }, today))
+  );
 }
 
 /** Allows one day past `currentTime`, for a camera in a time zone further east. */

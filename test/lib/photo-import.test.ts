@@ -141,6 +141,7 @@ it('saveProposals keeps the whole moments that it saved before a cancel', async 
       storyId: story.storyId,
       proposals,
       photoLimit: 1,
+      isPrivate: false,
       onSaved: () => controller.abort(),
     },
     { signal: controller.signal, onProgress: () => {} },

@@ -105,3 +105,16 @@ it('explains the free limit before anything is saved', async () => {
     await screen.findByText(/1 of these won’t be saved/),
   ).toBeOnTheScreen();
 });
+
+it('asks before it saves a year in the future', async () => {
+  await startFromPhotos([{}]);
+  await pressButton(/^Edit When was this/);
+  await typeText('When year', '2962');
+  await pressButton('Done');
+
+  await pressButton('Save 1 moment');
+
+  expect(
+    await screen.findByText('The year 2962 is in the future.'),
+  ).toBeOnTheScreen();
+});

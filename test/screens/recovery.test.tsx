@@ -1,15 +1,21 @@
 import { screen } from '@testing-library/react-native';
+import { isPrivate } from '@/domain/moment';
 import { takeDailySnapshot } from '@/lib/recovery/maintain-database';
 import { syncOnce } from '../../dev/cloud/sync-once';
-import { backUpStory } from '../support/backup';
+import { backUpStory, readActiveRecords } from '../support/backup';
 import { addICloud } from '../support/cloud';
 import {
   addMoment,
   createTestStory,
   importTestPhoto,
 } from '../support/factories';
-import { damageTable, emptyDatabaseFile } from '../support/recovery';
-import { openTab, pressButton, renderApp } from '../support/render-app';
+import { damageTable, emptyDatabaseFile, relaunch } from '../support/recovery';
+import {
+  openTab,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../support/render-app';
 
 async function createWeddingStory() {
   const story = await createTestStory();
@@ -93,4 +99,25 @@ it('offers the surviving photos as an import', async () => {
   await pressButton('Add to my story');
 
   expect(await screen.findByText('When was this?')).toBeOnTheScreen();
+});
+
+it('saves a surviving photo as a Private moment', async () => {
+  const story = await createWeddingStory();
+  await addMoment(story, {
+    photos: [await importTestPhoto(story, { width: 61 })],
+  });
+  await emptyDatabaseFile(story);
+  await renderApp(story);
+  await pressButton(/^From the photos on this phone/);
+  await pressButton('Add to my story');
+  await pressButton('Add the missing years');
+  await typeText('When year', '1962');
+  await pressButton('Next photo');
+  await pressButton('Done');
+
+  await pressButton('Save 1 moment');
+
+  await screen.findByText('1 moment added');
+  const { moments } = await readActiveRecords(await relaunch(story));
+  expect(moments.map(isPrivate)).toEqual([true]);
 });

@@ -18,12 +18,15 @@ import { ReviewNotes } from './ReviewNotes';
 
 export function ProposalReview({
   scan,
-  isAccessDenied,
+  isAccessDenied = false,
+  isPrivate = false,
 }: {
   scan: ScanResult;
-  isAccessDenied: boolean;
+  isAccessDenied?: boolean;
+  /** Whether the moments are saved as Private. */
+  isPrivate?: boolean;
 }): ReactNode {
-  const review = usePhotoReview(scan.proposals);
+  const review = usePhotoReview(scan.proposals, isPrivate);
   const { proposals, photoLimit, overLimitIds, saving } = review;
   const selection = useSheetSelection<string>();
 

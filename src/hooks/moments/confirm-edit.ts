@@ -1,33 +1,22 @@
-import { describeImplausibleDate } from '@/domain/date-plausibility';
-import { parseDateInput } from '@/domain/date-input';
+import { describeImplausibleDates } from '@/domain/date-plausibility';
 import type { CalendarDate } from '@/domain/dates';
 import { getMomentChanges, type MomentEdit } from '@/domain/moment-changes';
-import type { MomentForm } from '@/domain/moment-form';
+import { validMomentFormSchema, type MomentForm } from '@/domain/moment-form';
 import { getPlaceLabel, getRepinnedPlace } from '@/domain/place';
 import { confirmDate } from '@/stores/confirm-date';
 import { confirmAction } from '@/stores/confirmation-store';
 
-/** Asks about the doubtful parts of `edit`. Returns what to save, or null to go on editing. */
+/** Asks about the doubtful parts of a valid `edit`. Returns what to save, or null to go on editing. */
 export async function confirmEdit(
   edit: MomentEdit,
   today: CalendarDate,
 ): Promise<MomentEdit | null> {
-  if (!(await confirmDate(describeChangedDates(edit, today)))) return null;
+  if (getMomentChanges(edit).dates) {
+    const input = validMomentFormSchema.parse(edit.form);
+    const reason = describeImplausibleDates(input, today);
+    if (!(await confirmDate(reason))) return null;
+  }
   return { ...edit, form: await confirmPin(edit.form) };
-}
-
-function describeChangedDates(
-  edit: MomentEdit,
-  today: CalendarDate,
-): string | null {
-  const { dates } = getMomentChanges(edit);
-  if (!dates) return null;
-  const { startDate, endDate, precision } = dates;
-  const reasons = [startDate, endDate].map(input => {
-    const date = input && parseDateInput(input, precision).date;
-    return date && describeImplausibleDate({ date, precision }, today);
-  });
-  return reasons.find(Boolean) ?? null;
 }
 
 /** Dismissing the question keeps the pin. */

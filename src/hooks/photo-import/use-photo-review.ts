@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { settings } from '@/db/schema/device';
 import { moments } from '@/db/schema/records';
+import { describeImplausibleDates } from '@/domain/date-plausibility';
 import { getLimit } from '@/domain/limits';
 import {
   isReady,
@@ -14,14 +15,17 @@ import { formatCount } from '@/domain/text';
 import { CancelledError } from '@/lib/cancellation';
 import { saveProposals } from '@/lib/photo-import/save-proposals';
 import { readRemainingCapacity } from '@/lib/premium/entitlement';
+import { confirmDate } from '@/stores/confirm-date';
 import { showError, showNotice } from '@/stores/notices';
 import { setMomentToReveal } from '@/stores/timeline-store';
 import { useIsPremium } from '../premium/use-is-premium';
 import { useActiveStory } from '../stories/use-active-story';
 import { useConfirmLeave } from '../use-confirm-leave';
 import { useDatabaseQuery } from '../use-database-query';
+import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 import { useTask, type Task } from '../use-task';
+import { useToday } from '../use-today';
 
 export interface PhotoReview {
   /** Those not saved yet. */
@@ -37,9 +41,13 @@ export interface PhotoReview {
   saving: Pick<Task<unknown, unknown>, 'isPending' | 'progress' | 'cancel'>;
 }
 
-export function usePhotoReview(initialProposals: Proposal[]): PhotoReview {
+export function usePhotoReview(
+  initialProposals: Proposal[],
+  isPrivate: boolean,
+): PhotoReview {
   const services = useServices();
   const navigation = useNavigation();
+  const today = useToday();
   const { id: storyId } = useActiveStory();
   const [proposals, setProposals] = useState(initialProposals);
   const photoLimit = getLimit('photos', useIsPremium());
@@ -58,7 +66,7 @@ export function usePhotoReview(initialProposals: Proposal[]): PhotoReview {
       setProposals(current => current.filter(proposal => proposal.id !== id));
     const { unreadableCount } = await saveProposals(
       services,
-      { storyId, proposals: batch, photoLimit, onSaved },
+      { storyId, proposals: batch, photoLimit, isPrivate, onSaved },
       options,
     );
     const problem =
@@ -68,7 +76,17 @@ export function usePhotoReview(initialProposals: Proposal[]): PhotoReview {
     showNotice(`${formatCount(batch.length, 'moment')} added${problem}`);
   });
 
-  function saveMoments(): void {
+  const { mutate: saveMoments } = useMutation({
+    mutationFn: async () => {
+      for (const { dates } of savableProposals) {
+        if (!(await confirmDate(describeImplausibleDates(dates, today))))
+          return;
+      }
+      startSaving();
+    },
+  });
+
+  function startSaving(): void {
     const isEverything = savableProposals.length === keptCount;
     saving.mutate(savableProposals, {
       onSuccess: () => {
@@ -97,7 +115,7 @@ export function usePhotoReview(initialProposals: Proposal[]): PhotoReview {
     mergeProposal: id =>
       setProposals(current => mergeWithPrevious(current, id)),
     undoMerge: id => setProposals(current => splitProposal(current, id)),
-    saveMoments,
+    saveMoments: () => saveMoments(),
     saving,
   };
 }

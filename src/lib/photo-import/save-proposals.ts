@@ -15,6 +15,7 @@ interface SaveRequest {
   storyId: string;
   proposals: ReadyProposal[];
   photoLimit: number;
+  isPrivate: boolean;
   /** Called after each moment is committed, so the caller knows how far a cancelled run got. */
   onSaved: (proposalId: string) => void;
 }
@@ -25,7 +26,7 @@ export async function saveProposals(
     AppServices,
     'clock' | 'database' | 'fileSystem' | 'imageProcessor' | 'photoPicker'
   >,
-  { storyId, proposals, photoLimit, onSaved }: SaveRequest,
+  { storyId, proposals, photoLimit, isPrivate, onSaved }: SaveRequest,
   { signal, onProgress }: TaskOptions,
 ): Promise<{ unreadableCount: number }> {
   let unreadableCount = 0;
@@ -49,6 +50,7 @@ export async function saveProposals(
         ...dates,
         place,
         photos,
+        isPrivate,
       }),
     );
     onSaved(id);

@@ -18,7 +18,7 @@ import {
 } from '@/hooks/recovery/use-found-photos';
 import { ServicesContext } from '@/hooks/use-services';
 
-/** Photo import, with the photos that outlived their database in place of the library. */
+/** Photo import, with the photos that have a file but no row in place of the library. */
 export function FoundPhotosScreen(): ReactNode {
   const importServices = useFoundPhotoServices();
 
@@ -47,7 +47,8 @@ function ImportSteps(): ReactNode {
     );
   }
   if (scan.data?.proposals.length) {
-    return <ProposalReview scan={scan.data} isAccessDenied={false} />;
+    // Which of the photos were in Private or deleted moments is not known.
+    return <ProposalReview scan={scan.data} isPrivate />;
   }
   return (
     <ScreenBody>
@@ -77,7 +78,7 @@ function Introduction({ onStart }: { onStart: () => void }): ReactNode {
         <StepIntro
           icon={Images}
           title={`${formatCount(photoIds.length, 'photo is', 'photos are')} safe`}
-          message="Give a photo its date, and it becomes a moment again. You can do a few now and find the rest in Settings."
+          message="Give a photo its date, and it becomes a moment again, Private until you say otherwise. Any you leave for later wait in Settings."
         />
         <FoundPhotoGrid photoIds={photoIds} />
       </ScreenBody>
