@@ -119,6 +119,23 @@ captureScreen(
 );
 
 captureScreen(
+  'shared-photos-queued',
+  { scenario: 'shared-photos-queued' },
+  page => page.getByText('These become 3 moments').waitFor(),
+);
+
+captureScreen(
+  'shared-photos-queued-callout',
+  { scenario: 'shared-photos-queued' },
+  async page => {
+    await page.getByText('These become 3 moments').waitFor();
+    await page.getByRole('button', { name: 'Close' }).click();
+    await openTab(page, 'Settings');
+    await page.getByRole('button', { name: 'Look over them' }).waitFor();
+  },
+);
+
+captureScreen(
   'shared-photo-duplicate',
   { scenario: 'shared-photo-duplicate' },
   page => page.getByText('Nothing new here').waitFor(),

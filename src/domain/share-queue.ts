@@ -24,6 +24,12 @@ export const shareEntrySchema = z.object({
 });
 export type ShareEntry = z.infer<typeof shareEntrySchema>;
 
+/** Written by the app beside an entry. Once confirmed, its details replace the entry's. */
+export const shareReviewSchema = shareEntrySchema
+  .pick({ categoryId: true, title: true })
+  .extend({ status: z.enum(['pending', 'confirmed']) });
+export type ShareReview = z.infer<typeof shareReviewSchema>;
+
 /** What the Share Extension knows of the open story. */
 export interface ShareDestination {
   storyId: string;

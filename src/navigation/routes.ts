@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PlacementKind } from '@/domain/family/placement';
 import type { MomentSelection } from '@/domain/present/scope';
 import type { MomentPreset } from '@/domain/moment-form';
+import type { ShareSource } from '@/lib/shared-photos/receive-photos';
 import type { SignInProvider } from '@/services/authenticator';
 
 export type TabParams = {
@@ -29,8 +30,7 @@ export type StackParams = {
   About: undefined;
   Backup: undefined;
   Restore: undefined;
-  /** The ids come from `ShareInbox.takeSharedPhotoIds`. */
-  SharedPhotos: { photoIds: string[] };
+  SharedPhotos: ShareSource;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Storybook: undefined;
   MomentDetail: { momentId: string };

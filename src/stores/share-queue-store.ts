@@ -1,6 +1,7 @@
 import { create } from 'zustand';
+import type { ShareImportResult } from '@/lib/shared-photos/import-share-queue';
 
-/** How many shared photos the free limit held back at the last import. */
-export const useShareQueueStore = create<{ waitingPhotoCount: number }>(() => ({
-  waitingPhotoCount: 0,
-}));
+/** What the last import left in the queue. */
+export const useShareQueueStore = create<
+  Pick<ShareImportResult, 'sharesToReview' | 'waitingPhotoCount'>
+>(() => ({ sharesToReview: [], waitingPhotoCount: 0 }));

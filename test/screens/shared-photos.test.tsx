@@ -1,5 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { setAppLockEnabled } from '@/lib/app-lock/app-lock-setting';
+import { listQueuedShares } from '@/lib/shared-photos/share-queue';
+import { queueExtensionShare } from '../../dev/demo/queue-extension-share';
 import { simulateAppState } from '../support/app-state';
 import {
   addMoment,
@@ -127,6 +129,54 @@ it('says that a photo without a date goes under today', async () => {
   await renderApp(story);
 
   expect(await screen.findByText(/^A photo without a date/)).toBeOnTheScreen();
+});
+
+describe('a share of two moments from the Share Extension', () => {
+  async function openReview() {
+    const story = await createTestStory();
+    const paths = [];
+    for (const takenAt of ['1958:07:21 14:30:00', '2004:05:12 10:00:00']) {
+      paths.push(await writeCacheFile(story, await buildJpeg({ takenAt })));
+    }
+    const details = { storyId: story.storyId, title: 'Whitby' };
+    await queueExtensionShare(story, details, paths);
+    await renderApp(story);
+    await screen.findByText('These become 2 moments');
+    return story;
+  }
+
+  it('is saved with the title of the review', async () => {
+    const story = await openReview();
+    await typeText('Title', 'The pier');
+
+    await pressButton('Save');
+
+    await screen.findByText(/^Added 2 moments/);
+    expect(await readMoments(story)).toMatchObject([
+      { title: 'The pier' },
+      { title: 'The pier' },
+    ]);
+  });
+
+  it('waits in Settings once its review is closed', async () => {
+    await openReview();
+
+    await pressButton('Close');
+    await openTab('Settings');
+    await pressButton('Look over them');
+
+    expect(await screen.findByDisplayValue('Whitby')).toBeOnTheScreen();
+  });
+
+  it('can be discarded', async () => {
+    const story = await openReview();
+
+    await pressButton('Don’t add these photos');
+
+    await waitFor(async () =>
+      expect(await listQueuedShares(story)).toEqual([]),
+    );
+  });
 });
 
 describe('a full free story', () => {

@@ -27,6 +27,10 @@ export const scenarios: Scenarios = {
     'The story has one of two shared photos',
     ['kite.jpg', STORED_PHOTO_NAME],
   ),
+  'shared-photos-queued': {
+    description: 'The iOS Share Extension has queued three photos',
+    seed: 'shared-photos-queued',
+  },
   'shared-photo-duplicate': createShareScenario(
     'The story has the shared photo',
     [STORED_PHOTO_NAME],

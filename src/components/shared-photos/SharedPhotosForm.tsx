@@ -13,6 +13,7 @@ import { useActiveStory } from '@/hooks/stories/use-active-story';
 import { useConfirmLeave } from '@/hooks/use-confirm-leave';
 import { describeShareNotes } from '@/lib/shared-photos/describe-share-notes';
 import type { ReceivedPhotos } from '@/lib/shared-photos/receive-photos';
+import type { QueuedShare } from '@/lib/shared-photos/share-queue';
 import { CategoryPickerRow } from '../categories/CategoryPickerRow';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
@@ -20,6 +21,7 @@ import { FormTextField } from '../ui/FormTextField';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { ScreenBody, ScreenFooter } from '../ui/Screen';
+import { DiscardShareButton } from './DiscardShareButton';
 import { PlannedMoments } from './PlannedMoments';
 
 const shareFormSchema = z.object({
@@ -29,8 +31,10 @@ const shareFormSchema = z.object({
 
 export function SharedPhotosForm({
   received,
+  queuedShare,
 }: {
   received: ReceivedPhotos;
+  queuedShare: QueuedShare | undefined;
 }): ReactNode {
   const navigation = useNavigation();
   const story = useActiveStory();
@@ -38,12 +42,15 @@ export function SharedPhotosForm({
   const notes = describeShareNotes(received);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(shareFormSchema),
-    defaultValues: { title: getInitialTitle(received), categoryId: null },
+    defaultValues: {
+      title: queuedShare?.title ?? getInitialTitle(received),
+      categoryId: queuedShare?.categoryId ?? null,
+    },
   });
   const category = useController({ control, name: 'categoryId' });
   const title = useWatch({ control, name: 'title' });
   const allowLeave = useConfirmLeave(formState.isDirty);
-  const saving = useSaveShare(received);
+  const saving = useSaveShare(received, queuedShare);
 
   function closeScreen(): void {
     allowLeave();
@@ -77,6 +84,9 @@ export function SharedPhotosForm({
           />
           <ListRow icon={BookOpen} title="Story" value={story.name} />
         </ListGroup>
+        {queuedShare && (
+          <DiscardShareButton share={queuedShare} onDiscarded={closeScreen} />
+        )}
       </ScreenBody>
       <ScreenFooter>
         <Button

@@ -1,16 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 import { useIsPremium } from '@/hooks/premium/use-is-premium';
 import { runShareImport } from '@/hooks/shared-photos/run-share-import';
 import { useServices } from '@/hooks/use-services';
+import { toShareSource } from '@/lib/shared-photos/receive-photos';
 import { showError } from '@/stores/notices';
+import { useShareQueueStore } from '@/stores/share-queue-store';
 
-/** Takes in what was shared while the app was away. Render it while a story is open. */
+/** Imports what was shared while the app was in the background. Render it while a story is open. */
 export function SharedPhotosHandler(): null {
   const services = useServices();
   const navigation = useNavigation();
   const isPremium = useIsPremium();
+  // A review that the user closed stays in Settings, and opens again at the next launch.
+  const openedShareIdsRef = useRef(new Set<string>());
 
   useEffect(() => {
     async function checkInbox(): Promise<void> {
@@ -18,6 +22,11 @@ export function SharedPhotosHandler(): null {
       if (photoIds.length > 0)
         navigation.navigate('SharedPhotos', { photoIds });
       await runShareImport(services);
+      for (const share of useShareQueueStore.getState().sharesToReview) {
+        if (openedShareIdsRef.current.has(share.id)) continue;
+        openedShareIdsRef.current.add(share.id);
+        navigation.navigate('SharedPhotos', toShareSource(share));
+      }
     }
 
     checkInbox().catch(showError);

@@ -14,14 +14,14 @@ import { setMomentToReveal } from '@/stores/timeline-store';
 /** Imports the share queue and says what happened. An unlock runs it again. */
 export async function runShareImport(services: AppServices): Promise<void> {
   const result = await importShareQueue(services);
-  const { addedMoments, waitingPhotoCount } = result;
+  const { addedMoments, sharesToReview, waitingPhotoCount } = result;
   const message = describeResult(result);
   if (message) showNotice(message);
   if (addedMoments[0]) setMomentToReveal(addedMoments[0].id);
 
   // The same waiting photos offer Premium once for each launch.
   const previousCount = useShareQueueStore.getState().waitingPhotoCount;
-  useShareQueueStore.setState({ waitingPhotoCount });
+  useShareQueueStore.setState({ sharesToReview, waitingPhotoCount });
   if (waitingPhotoCount > previousCount) await requestPremium('moments');
 }
 

@@ -3,13 +3,19 @@ import { useEffect } from 'react';
 import {
   receivePhotos,
   type ReceivedPhotos,
+  type ShareSource,
 } from '@/lib/shared-photos/receive-photos';
-import { enqueueShare } from '@/lib/shared-photos/share-queue';
+import {
+  deleteQueuedShare,
+  enqueueShare,
+  writeReview,
+  type QueuedShare,
+} from '@/lib/shared-photos/share-queue';
 import { showError } from '@/stores/notices';
 import { useActiveStory } from '../stories/use-active-story';
 import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
-import { useTask } from '../use-task';
+import { useTask, type Task } from '../use-task';
 import { useTemporaryPath } from '../use-temporary-path';
 import { runShareImport } from './run-share-import';
 
@@ -19,38 +25,55 @@ interface ShareDetails {
   categoryId: string | null;
 }
 
-/** Starts at once. The files live until the screen closes. */
+/** Starts at once. The files are deleted when the screen closes. */
 export function useReceivedPhotos(
-  photoIds: string[],
-): ReturnType<typeof useTask<string[], ReceivedPhotos>> {
+  source: ShareSource,
+): Task<ShareSource, ReceivedPhotos> {
   const services = useServices();
   const { id: storyId } = useActiveStory();
-  const task = useTask((ids: string[], options) =>
-    receivePhotos(services, { storyId, photoIds: ids }, options),
+  const task = useTask((input: ShareSource, options) =>
+    receivePhotos(services, { ...input, storyId }, options),
   );
   const { mutate } = task;
-  useEffect(() => mutate(photoIds), [mutate, photoIds]);
+  useEffect(() => mutate(source), [mutate, source]);
   useTemporaryPath(task.data?.directory);
   return task;
 }
 
-/** Succeeds once the share is safely queued. The import then runs in the background. */
-export function useSaveShare({
-  moments,
-}: ReceivedPhotos): UseMutationResult<void, Error, ShareDetails> {
+/** Succeeds once the share is queued and confirmed. The import then runs in the background. */
+export function useSaveShare(
+  { moments }: ReceivedPhotos,
+  queuedShare: QueuedShare | undefined,
+): UseMutationResult<void, Error, ShareDetails> {
   const services = useServices();
-  const story = useActiveStory();
+  const { id: storyId } = useActiveStory();
   return useMutation({
-    mutationFn: ({ title, categoryId }: ShareDetails) =>
-      enqueueShare(
-        services,
-        {
-          storyId: story.id,
-          categoryId: categoryId ?? undefined,
-          title: title || undefined,
-        },
-        moments.flatMap(({ files }) => files.map(({ path }) => path)),
-      ),
+    mutationFn: (form: ShareDetails) => {
+      const details = {
+        categoryId: form.categoryId ?? undefined,
+        title: form.title || undefined,
+      };
+      if (queuedShare) {
+        return writeReview(services.fileSystem, queuedShare.directory, {
+          ...details,
+          status: 'confirmed',
+        });
+      }
+      const paths = moments.flatMap(({ files }) =>
+        files.map(({ path }) => path),
+      );
+      return enqueueShare(services, { ...details, storyId }, paths);
+    },
+    onSuccess: () => void runShareImport(services).catch(showError),
+  });
+}
+
+export function useDiscardShare(
+  share: QueuedShare,
+): UseMutationResult<void, Error, void> {
+  const services = useServices();
+  return useMutation({
+    mutationFn: () => deleteQueuedShare(services.fileSystem, share),
     onSuccess: () => void runShareImport(services).catch(showError),
   });
 }

@@ -14,10 +14,18 @@ import { writeMoment } from '../moments/save-moment';
 import { importPhoto } from '../photos/import-photo';
 import { readRemainingCapacity } from '../premium/entitlement';
 import { markFilesDone, pruneImportProgress } from './import-progress';
-import { planShare, type PlannedMoment, type PlanServices } from './plan-share';
+import {
+  needsReview,
+  planShare,
+  type PlannedMoment,
+  type PlanServices,
+  type SharePlan,
+} from './plan-share';
 import {
   deleteQueuedShare,
+  getQueuedPhotoPath,
   listQueuedShares,
+  writeReview,
   type QueuedShare,
   type QueueServices,
 } from './share-queue';
@@ -34,6 +42,8 @@ interface QueuedFile {
 
 export interface ShareImportResult extends DuplicateCounts {
   addedMoments: { id: string; storyName: string }[];
+  /** They stay in the queue until the user confirms or discards them. */
+  sharesToReview: QueuedShare[];
   /** Held back by the free limit. They stay in the queue. */
   waitingPhotoCount: number;
   /** Files that are not pictures, or are too large. */
@@ -57,6 +67,7 @@ export function importShareQueue(
   return importMutex.runExclusive(async () => {
     const result = {
       addedMoments: [],
+      sharesToReview: [],
       waitingPhotoCount: 0,
       skippedFileCount: 0,
       storedCount: 0,
@@ -85,6 +96,7 @@ async function importShare(
   doneIndexes: number[] | undefined,
 ): Promise<void> {
   const { services, share, story, result } = shareImport;
+  if (share.reviewStatus === 'pending') return holdForReview(shareImport);
   const hasCapacity = async (): Promise<boolean> =>
     (await services.database.read(connection =>
       readRemainingCapacity(connection, story.id, 'moments'),
@@ -95,7 +107,19 @@ async function importShare(
     result.waitingPhotoCount += indexes.length;
     return;
   }
-  const moments = await planMoments(shareImport, indexes);
+  const plan = await planShare(services, {
+    storyId: story.id,
+    sharedAt: share.sharedAt,
+    files: indexes.map(index => ({
+      index,
+      path: getQueuedPhotoPath(share, index),
+    })),
+  });
+  if (share.reviewStatus === null && !doneIndexes && needsReview(plan)) {
+    return holdForReview(shareImport);
+  }
+  await recordOmissions(shareImport, indexes, plan);
+  const { moments } = plan;
   for (const [index, moment] of moments.entries()) {
     if (!(await hasCapacity())) {
       result.waitingPhotoCount += listIndexes(moments.slice(index)).length;
@@ -106,19 +130,28 @@ async function importShare(
   await deleteQueuedShare(services.fileSystem, share);
 }
 
+/** A share for a story that is not open waits until that story is opened. */
+async function holdForReview({
+  services,
+  share,
+  story,
+  result,
+}: ShareImport): Promise<void> {
+  if (share.reviewStatus === null) {
+    await writeReview(services.fileSystem, share.directory, {
+      status: 'pending',
+    });
+  }
+  const activeStory = await services.database.read(findActiveStory);
+  if (activeStory?.id === story.id) result.sharesToReview.push(share);
+}
+
 /** Marks the files that no moment takes as done, so that they are reported once. */
-async function planMoments(
-  { services, share, story, result }: ShareImport,
+async function recordOmissions(
+  { services, share, result }: ShareImport,
   indexes: number[],
-): Promise<PlannedMoment<QueuedFile>[]> {
-  const plan = await planShare(services, {
-    storyId: story.id,
-    sharedAt: share.sharedAt,
-    files: indexes.map(index => ({
-      index,
-      path: `${share.directory}/${index}`,
-    })),
-  });
+  plan: SharePlan<QueuedFile>,
+): Promise<void> {
   const omittedIndexes = difference(indexes, listIndexes(plan.moments));
   await services.database.write(transaction =>
     markFilesDone(transaction, share.id, omittedIndexes),
@@ -126,7 +159,6 @@ async function planMoments(
   result.skippedFileCount += plan.unusableCount;
   result.storedCount += plan.storedCount;
   result.repeatedCount += plan.repeatedCount;
-  return plan.moments;
 }
 
 async function importMoment(

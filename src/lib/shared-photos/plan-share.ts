@@ -66,6 +66,16 @@ export async function planShare<File extends { path: string }>(
   return { ...counts, moments };
 }
 
+/** Whether the moments differ from the one that the Share Extension's form suggests. */
+export function needsReview({
+  moments,
+  storedCount,
+  repeatedCount,
+}: SharePlan<unknown>): boolean {
+  const hasDuplicates = storedCount + repeatedCount > 0;
+  return moments.length > 1 || (moments.length === 1 && hasDuplicates);
+}
+
 async function selectNewFiles<File extends { path: string }>(
   services: PlanServices,
   { storyId, files }: PlanRequest<File>,

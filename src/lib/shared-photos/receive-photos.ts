@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { getErrorCode, UserFacingError } from '@/domain/errors';
 import { PHOTO_SIZES } from '@/domain/photo';
 import { PHOTO_DOWNLOADING_MESSAGE } from '@/domain/share-queue';
@@ -8,10 +9,17 @@ import { createWorkDirectory } from '../files/export-files';
 import { NotAnImageError } from '../photos/photo-errors';
 import { readPhotoMetadata } from '../photos/read-photo-metadata';
 import { planShare, type PlanServices, type SharePlan } from './plan-share';
+import { getQueuedPhotoPath, type QueuedShare } from './share-queue';
 import { isUnusableFileError } from './unusable-file';
 
 type ReceiveServices = PlanServices &
   Pick<AppServices, 'imageProcessor' | 'shareInbox'>;
+
+export interface ShareSource {
+  /** From `ShareInbox.takeSharedPhotoIds`, or the paths of the files of `queuedShare`. */
+  photoIds: string[];
+  queuedShare?: QueuedShare;
+}
 
 export interface ReceivedFile {
   path: string;
@@ -29,23 +37,33 @@ export class PhotoDownloadingError extends UserFacingError {
   }
 }
 
+export function toShareSource(queuedShare: QueuedShare): ShareSource {
+  const photoIds = range(queuedShare.photoCount).map(index =>
+    getQueuedPhotoPath(queuedShare, index),
+  );
+  return { photoIds, queuedShare };
+}
+
 /** Copies shared photos into the cache, and plans the moments that the share screen shows. */
 export async function receivePhotos(
   services: ReceiveServices,
-  { storyId, photoIds }: { storyId: string; photoIds: string[] },
+  { storyId, photoIds, queuedShare }: ShareSource & { storyId: string },
   { signal, onProgress }: TaskOptions,
 ): Promise<ReceivedPhotos> {
-  const { clock, fileSystem } = services;
+  const { clock, fileSystem, shareInbox } = services;
   const directory = await createWorkDirectory(fileSystem);
   const files: ReceivedFile[] = [];
   const fileErrors: unknown[] = [];
   try {
     for (const [index, photoId] of photoIds.entries()) {
       try {
-        files.push(
-          await receivePhoto(services, photoId, `${directory}/${index}`),
-        );
+        const path = `${directory}/${index}`;
+        if (queuedShare) await fileSystem.copyFile(photoId, path);
+        else await shareInbox.copySharedPhoto(photoId, path);
+        files.push(await createThumbnail(services, path));
       } catch (error) {
+        if (getErrorCode(error) === PHOTO_NOT_LOCAL_CODE)
+          throw new PhotoDownloadingError(photoId);
         if (!isUnusableFileError(error)) throw error;
         fileErrors.push(error);
       }
@@ -53,7 +71,7 @@ export async function receivePhotos(
       onProgress((index + 1) / photoIds.length);
     }
     if (files.length === 0) throw fileErrors[0];
-    const sharedAt = clock.getTime();
+    const sharedAt = queuedShare?.sharedAt ?? clock.getTime();
     const plan = await planShare(services, { storyId, sharedAt, files });
     return { ...plan, unusableCount: fileErrors.length, directory };
   } catch (error) {
@@ -62,14 +80,12 @@ export async function receivePhotos(
   }
 }
 
-async function receivePhoto(
+async function createThumbnail(
   services: ReceiveServices,
-  photoId: string,
   path: string,
 ): Promise<ReceivedFile> {
   const thumbnailPath = `${path}.jpg`;
   try {
-    await services.shareInbox.copySharedPhoto(photoId, path);
     // Refuses an oversized file before it is decoded.
     await readPhotoMetadata(services, path);
     await services.imageProcessor.resizeImage({
@@ -80,8 +96,6 @@ async function receivePhoto(
     });
     return { path, thumbnailPath };
   } catch (error) {
-    const code = getErrorCode(error);
-    if (code === PHOTO_NOT_LOCAL_CODE) throw new PhotoDownloadingError(photoId);
-    throw code === 'EDECODE' ? new NotAnImageError(path) : error;
+    throw getErrorCode(error) === 'EDECODE' ? new NotAnImageError(path) : error;
   }
 }

@@ -1,12 +1,19 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { sortBy } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
-import { shareEntrySchema, type ShareEntry } from '@/domain/share-queue';
+import {
+  shareEntrySchema,
+  shareReviewSchema,
+  type ShareEntry,
+  type ShareReview,
+} from '@/domain/share-queue';
 import type { FileSystem } from '@/services/file-system';
 import type { AppServices } from '../app-services';
+import { readJson } from '../files/read-json';
 import { writeJson } from '../files/write-json';
 
 const ENTRY_FILE_NAME = 'entry.json';
+const REVIEW_FILE_NAME = 'review.json';
 
 /** An entry's file is written last, so a newer directory without one may still get it. */
 const ABANDONED_AGE_MS = millisecondsInDay;
@@ -16,9 +23,14 @@ export type QueueServices = Pick<
   'clock' | 'fileSystem' | 'shareInbox'
 >;
 
-export type QueuedShare = ShareEntry & { id: string; directory: string };
+export type QueuedShare = ShareEntry & {
+  id: string;
+  directory: string;
+  /** Null for a share that comes straight from the Share Extension. */
+  reviewStatus: ShareReview['status'] | null;
+};
 
-/** Does on Android what the Share Extension does on iOS. */
+/** Queues a share that the user has confirmed on the share screen. */
 export async function enqueueShare(
   { clock, fileSystem, shareInbox }: QueueServices,
   details: Pick<ShareEntry, 'storyId' | 'categoryId' | 'title'>,
@@ -34,13 +46,26 @@ export async function enqueueShare(
   try {
     await fileSystem.createDirectory(directory);
     for (const [index, path] of photoPaths.entries()) {
-      await fileSystem.copyFile(path, `${directory}/${index}`);
+      await fileSystem.copyFile(path, getQueuedPhotoPath({ directory }, index));
     }
+    await writeReview(fileSystem, directory, {
+      ...details,
+      status: 'confirmed',
+    });
     await writeJson(fileSystem, `${directory}/${ENTRY_FILE_NAME}`, entry);
   } catch (error) {
     await fileSystem.deletePath(directory);
     throw error;
   }
+}
+
+export function writeReview(
+  fileSystem: FileSystem,
+  directory: string,
+  { status, title, categoryId }: ShareReview,
+): Promise<void> {
+  const review = { status, title, categoryId };
+  return writeJson(fileSystem, `${directory}/${REVIEW_FILE_NAME}`, review);
 }
 
 /** Lists the complete entries, oldest first, and deletes the abandoned ones. */
@@ -56,13 +81,37 @@ export async function listQueuedShares({
     const directory = `${queueDirectory}/${name}`;
     const path = `${directory}/${ENTRY_FILE_NAME}`;
     if (await fileSystem.getFileInfo(path)) {
-      const entry = parseEntry(await fileSystem.readBytes(path));
-      if (entry) shares.push({ ...entry, id: name, directory });
+      // An entry that cannot be read stays on disk, and does not block the others.
+      const entry = await readJson(fileSystem, path, shareEntrySchema);
+      if (!entry) continue;
+      const review = await readJson(
+        fileSystem,
+        `${directory}/${REVIEW_FILE_NAME}`,
+        shareReviewSchema,
+      );
+      const { title, categoryId } =
+        review?.status === 'confirmed' ? review : entry;
+      const reviewStatus = review?.status ?? null;
+      shares.push({
+        ...entry,
+        title,
+        categoryId,
+        id: name,
+        directory,
+        reviewStatus,
+      });
     } else if (clock.getTime() - modifiedAt > ABANDONED_AGE_MS) {
       await fileSystem.deletePath(directory);
     }
   }
   return sortBy(shares, ['sharedAt']);
+}
+
+export function getQueuedPhotoPath(
+  { directory }: Pick<QueuedShare, 'directory'>,
+  index: number,
+): string {
+  return `${directory}/${index}`;
 }
 
 export async function deleteQueuedShare(
@@ -72,14 +121,4 @@ export async function deleteQueuedShare(
   // Deleting one file is atomic, and deleting a directory is not.
   await fileSystem.deletePath(`${directory}/${ENTRY_FILE_NAME}`);
   await fileSystem.deletePath(directory);
-}
-
-/** An entry that cannot be read stays on disk, and does not block the others. */
-function parseEntry(bytes: Uint8Array): ShareEntry | null {
-  try {
-    return shareEntrySchema.parse(JSON.parse(new TextDecoder().decode(bytes)));
-  } catch (error) {
-    console.error(error);
-    return null;
-  }
 }

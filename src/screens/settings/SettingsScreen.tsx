@@ -12,6 +12,7 @@ import { PremiumRow } from '@/components/premium/PremiumRow';
 import { RecentlyDeletedRow } from '@/components/recently-deleted/RecentlyDeletedRow';
 import { FoundPhotosCallout } from '@/components/recovery/FoundPhotosCallout';
 import { SystemSearchRow } from '@/components/search/SystemSearchRow';
+import { SharesToReviewCallout } from '@/components/shared-photos/SharesToReviewCallout';
 import { WaitingPhotosCallout } from '@/components/shared-photos/WaitingPhotosCallout';
 import { StoryCard } from '@/components/stories/StoryCard';
 import { StorybookRow } from '@/components/storybook/StorybookRow';
@@ -40,6 +41,7 @@ export function SettingsScreen(): ReactNode {
             onPress={() => navigation.navigate('Stories')}
           />
           <FreeTierBanner />
+          <SharesToReviewCallout />
           <WaitingPhotosCallout />
           <FoundPhotosCallout />
         </View>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactNode } from 'react';
+import { DiscardShareButton } from '@/components/shared-photos/DiscardShareButton';
 import { SharedPhotosForm } from '@/components/shared-photos/SharedPhotosForm';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,28 +15,50 @@ import { useReceivedPhotos } from '@/hooks/shared-photos/use-received-photos';
 import { describeShareNotes } from '@/lib/shared-photos/describe-share-notes';
 import {
   PhotoDownloadingError,
-  type ReceivedPhotos,
+  type ShareSource,
 } from '@/lib/shared-photos/receive-photos';
 import type { StackScreenProps } from '@/navigation/routes';
 
-/** Android's counterpart of the iOS Share Extension. */
+/** Shows the moments of a share before they are saved: each share on Android, and a queued one on iOS. */
 export function SharedPhotosScreen({
   route,
 }: StackScreenProps<'SharedPhotos'>): ReactNode {
   return (
     <Screen>
-      <StackHeader title="Add photos" dismissKind="cancel" />
-      <Content photoIds={route.params.photoIds} />
+      <StackHeader
+        title="Add photos"
+        dismissKind={route.params.queuedShare ? 'close' : 'cancel'}
+      />
+      <Content source={route.params} />
     </Screen>
   );
 }
 
-function Content({ photoIds }: { photoIds: string[] }): ReactNode {
-  const { data, error, mutate, progress } = useReceivedPhotos(photoIds);
-  const receiveAgain = (): void => mutate(photoIds);
+function Content({ source }: { source: ShareSource }): ReactNode {
+  const navigation = useNavigation();
+  const { queuedShare } = source;
+  const { data, error, mutate, progress } = useReceivedPhotos(source);
+  const receiveAgain = (): void => mutate(source);
+  const goBack = (): void => navigation.goBack();
+  const discardButton = queuedShare && (
+    <DiscardShareButton share={queuedShare} onDiscarded={goBack} />
+  );
 
-  if (data?.moments.length === 0) return <NothingNew received={data} />;
-  if (data) return <SharedPhotosForm received={data} />;
+  if (data?.moments.length === 0) {
+    return (
+      <ScreenBody>
+        <EmptyState
+          icon={CircleCheck}
+          title="Nothing new here"
+          message={describeShareNotes(data)}
+        >
+          {discardButton ?? <Button label="Done" onPress={goBack} />}
+        </EmptyState>
+      </ScreenBody>
+    );
+  }
+  if (data)
+    return <SharedPhotosForm received={data} queuedShare={queuedShare} />;
   if (error instanceof PhotoDownloadingError) {
     return (
       <ScreenBody>
@@ -57,6 +80,7 @@ function Content({ photoIds }: { photoIds: string[] }): ReactNode {
           error={error}
           onRetry={receiveAgain}
         />
+        {discardButton}
       </ScreenBody>
     );
   }
@@ -64,21 +88,6 @@ function Content({ photoIds }: { photoIds: string[] }): ReactNode {
     <ScreenBody>
       <Skeleton className="aspect-[3/2] max-h-[340px] w-full" />
       <ProgressBar label="Opening your photos" progress={progress} />
-    </ScreenBody>
-  );
-}
-
-function NothingNew({ received }: { received: ReceivedPhotos }): ReactNode {
-  const navigation = useNavigation();
-  return (
-    <ScreenBody>
-      <EmptyState
-        icon={CircleCheck}
-        title="Nothing new here"
-        message={describeShareNotes(received)}
-      >
-        <Button label="Done" onPress={() => navigation.goBack()} />
-      </EmptyState>
     </ScreenBody>
   );
 }

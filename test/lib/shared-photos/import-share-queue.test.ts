@@ -11,6 +11,7 @@ import {
 } from '@/lib/shared-photos/share-queue';
 import { createStory } from '@/lib/stories/create-story';
 import { deleteStory } from '@/lib/stories/manage-stories';
+import { queueExtensionShare } from '../../../dev/demo/queue-extension-share';
 import { setPremium } from '../../../dev/demo/set-premium';
 import { injectFailure, readActiveRecords } from '../../support/backup';
 import {
@@ -225,6 +226,49 @@ describe('duplicates', () => {
     await importShareQueue(story);
 
     expect(await listQueuedShares(story)).toEqual([]);
+  });
+});
+
+describe('a share from the Share Extension', () => {
+  async function queueFiles(story: TestStory, files: Uint8Array[]) {
+    const paths = await Promise.all(
+      files.map(bytes => writeCacheFile(story, bytes)),
+    );
+    await queueExtensionShare(story, { storyId: story.storyId }, paths);
+  }
+
+  it.each([
+    ['becomes several moments', false, () => buildJpegs(2)],
+    ['holds a duplicate', true, () => Promise.all([buildJpeg(), buildJpeg()])],
+  ])('waits for a review when it %s', async (_, isPremium, buildFiles) => {
+    const story = await createTestStory({ isPremium });
+    await queueFiles(story, await buildFiles());
+    await importShareQueue(story);
+
+    const result = await importShareQueue(story);
+
+    expect(result.sharesToReview).toHaveLength(1);
+    expect(await readMoments(story)).toEqual([]);
+  });
+
+  it('is imported at once when its photos become one moment', async () => {
+    const story = await createTestStory({ isPremium: true });
+    await queueFiles(story, await buildJpegs(2));
+
+    await importShareQueue(story);
+
+    expect(await readMoments(story)).toMatchObject([{ photos: [{}, {}] }]);
+  });
+
+  it('is not offered for review while another story is open', async () => {
+    const story = await createTestStory();
+    await queueFiles(story, await buildJpegs(2));
+    await createStory(story, 'Opened later');
+
+    const result = await importShareQueue(story);
+
+    expect(result.sharesToReview).toEqual([]);
+    expect(await listQueuedShares(story)).toHaveLength(1);
   });
 });
 
