@@ -4,6 +4,7 @@ import { KIND_DESCRIPTIONS } from '@/domain/record-kinds';
 import {
   categories,
   moments,
+  narrations,
   people,
   photos,
   relations,
@@ -18,6 +19,7 @@ export const RECORD_TABLES = {
   person: people,
   relation: relations,
   photo: photos,
+  narration: narrations,
   replacedWording: replacedWordings,
 } satisfies Record<RecordKind, unknown>;
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getAttachmentFileName } from './attachment';
 import type { CalendarDate } from './dates';
 import { latitudeSchema, longitudeSchema } from './place';
 import { idSchema } from './record';
@@ -9,7 +10,7 @@ export type PhotoSize = keyof typeof PHOTO_SIZES;
 
 export const MAX_PHOTO_MEGABYTES = 100;
 
-const checksumSchema = z.object({
+export const checksumSchema = z.object({
   byteCount: z.number().int().nonnegative(),
   sha256: z.string(),
 });
@@ -55,9 +56,8 @@ export type PhotoStatus = 'local' | 'downloading' | 'missing';
 
 export type DevicePhoto = Photo & { status: PhotoStatus };
 
-/** The file's name on a device and in a backup. A UUID cannot hold a path. */
 export function getPhotoFileName(photoId: string, size: PhotoSize): string {
-  return `${photoId}.${size}.jpg`;
+  return getAttachmentFileName(photoId, size);
 }
 
 export function getPhotoDate(

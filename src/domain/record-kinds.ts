@@ -5,6 +5,7 @@ import {
   type EnableWinsFlag,
 } from './enable-wins-flag';
 import type { Moment } from './moment';
+import type { Narration } from './narration';
 import type { Person, Relation } from './person';
 import type { Photo } from './photo';
 import type { RecordKind } from './record';
@@ -18,6 +19,7 @@ export interface RecordContents {
   person: Person;
   relation: Relation;
   photo: Photo;
+  narration: Narration;
   replacedWording: ReplacedWording;
 }
 
@@ -139,10 +141,23 @@ export const KIND_DESCRIPTIONS: {
       excludeFromPresent: 'value',
     },
   },
-  replacedWording: {
+  narration: {
     ownerFields: ['storyId', 'ownerId'],
+    hasFiles: true,
+    mergeRules: {
+      storyId: 'value',
+      ownerId: 'value',
+      narratorName: 'value',
+      text: 'wording',
+      recording: 'value',
+      createdAt: 'value',
+    },
+  },
+  replacedWording: {
+    ownerFields: ['storyId', 'ownerId', 'momentId'],
     hasFiles: false,
     mergeRules: {
+      momentId: 'value',
       storyId: 'value',
       ownerId: 'value',
       field: 'value',
@@ -164,9 +179,9 @@ export function listFields(kind: RecordKind, rule: MergeRule): string[] {
 }
 
 export function getOwnerIds(kind: RecordKind, content: Fields): string[] {
-  return KIND_DESCRIPTIONS[kind].ownerFields.map(field =>
-    String(content[field]),
-  );
+  return KIND_DESCRIPTIONS[kind].ownerFields
+    .map(field => content[field])
+    .filter(id => typeof id === 'string');
 }
 
 export function getContentFlag(

@@ -13,6 +13,7 @@ export const RECORD_KINDS = [
   'person',
   'relation',
   'photo',
+  'narration',
   'replacedWording',
 ] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];

@@ -1,9 +1,13 @@
+import type { ContentRecord } from './sync/sync-record';
+
 /** A text that lost to another device's edit of the same field. */
 export type ReplacedWording = {
   id: string;
   storyId: string;
-  /** The id of a moment or a person. */
+  /** The id of a moment, a person or a narration. */
   ownerId: string;
+  /** For a narration's text, the narration's moment. */
+  momentId: string | null;
   /** The owner's field that held `text`. */
   field: string;
   text: string;
@@ -11,3 +15,15 @@ export type ReplacedWording = {
   /** Until it is true, the owner's screen announces the replacement. */
   isSeen: boolean;
 };
+
+/** The references of a wording that was replaced in the record `owner`. */
+export function getWordingOwners(
+  owner: ContentRecord,
+): Pick<ReplacedWording, 'storyId' | 'ownerId' | 'momentId'> {
+  const { storyId, ownerId } = owner.content;
+  return {
+    storyId: String(storyId),
+    ownerId: owner.id,
+    momentId: owner.kind === 'narration' ? String(ownerId) : null,
+  };
+}

@@ -11,6 +11,7 @@ import {
   findMoment,
   listMoments,
 } from '@/db/repositories/moments';
+import { listNarrations } from '@/db/repositories/narrations';
 import { listPhotos } from '@/db/repositories/photos';
 import type { StoryRecords } from '@/domain/backup/build-manifest';
 import { buildFamilyGraph } from '@/domain/family/graph';
@@ -73,6 +74,10 @@ export async function readShareableStory(
       ...moments.flatMap(moment => moment.photos),
       ...portraits.map(redactPhoto),
     ],
+    narrations: await listNarrations(
+      connection,
+      moments.map(({ id }) => id),
+    ),
     replacedWordings: [],
   };
 }

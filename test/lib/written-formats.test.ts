@@ -9,11 +9,13 @@ import { backUpToFiles } from '../support/backup';
 import { retitleOnBothPhones } from '../support/cloud';
 import { addMoment } from '../support/factories';
 import { addTestPerson, addTestSelf } from '../support/family-factories';
+import { addNarration } from '../support/narrations';
 
 const listKeys = (value: object) => Object.keys(value).join(' ');
 
 async function createPhoneWithEveryKind() {
-  const { cloud, first, syncPhones } = await retitleOnBothPhones();
+  const { cloud, first, moment, syncPhones } = await retitleOnBothPhones();
+  await addNarration(first, moment.id);
   await addTestPerson(first, 'Tom', {
     kind: 'partner',
     anchorId: (await addTestSelf(first)).id,
@@ -62,7 +64,8 @@ it('writes batches in the shape of format 2', async () => {
     relation: 'id storyId fromPersonId toPersonId kind qualifier',
     photo:
       'id width height blurhash sha256 takenAt exifLat exifLng storyId ownerId order excludeFromPresent checksums',
-    replacedWording: 'id storyId ownerId field text writtenAt isSeen',
+    narration: 'id storyId ownerId narratorName text recording createdAt',
+    replacedWording: 'id storyId ownerId momentId field text writtenAt isSeen',
   });
 });
 
@@ -82,11 +85,12 @@ it('writes backups in the shape of format 2', async () => {
     person: listKeys(manifest.people[0]),
     relation: listKeys(manifest.relations[0]),
     photo: listKeys(manifest.moments[0].photos[0]),
+    narration: listKeys(manifest.narrations[0]),
     replacedWording: listKeys(manifest.replacedWordings[0]),
   }).toEqual({
     version: 2,
     manifest:
-      'format version exportedAt isFamilyCopy story categories moments people relations replacedWordings',
+      'format version exportedAt isFamilyCopy story categories moments people relations narrations replacedWordings',
     story:
       'id name createdAt answeredPromptIds isOwnLife isUncategorizedSearchable',
     category: 'id name color order isSearchable',
@@ -97,6 +101,7 @@ it('writes backups in the shape of format 2', async () => {
     relation: 'id fromPersonId toPersonId kind qualifier',
     photo:
       'id width height blurhash sha256 takenAt exifLat exifLng excludeFromPresent checksums',
-    replacedWording: 'id ownerId field text writtenAt isSeen',
+    narration: 'id ownerId narratorName text recording createdAt',
+    replacedWording: 'id ownerId momentId field text writtenAt isSeen',
   });
 });

@@ -34,6 +34,7 @@ function listOwnIds({ id, content }: SyncRecord) {
     id,
     content?.storyId,
     content?.ownerId,
+    content?.momentId,
     content?.fromPersonId,
     content?.toPersonId,
   ];

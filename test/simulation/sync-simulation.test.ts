@@ -1,19 +1,19 @@
 // SIMULATION_SEED_COUNT=1000 runs more seeds, and -t "seed 17 " repeats one.
 import { difference, groupBy, isEqual, keyBy, range, uniq } from 'es-toolkit';
-import { listTransferablePhotos } from '@/db/repositories/photo-transfers';
+import { listAttachments } from '@/db/repositories/attachments';
 import { isPrivate } from '@/domain/moment';
 import type { SyncRecord } from '@/domain/sync/sync-record';
-import { getPhotoPath } from '@/lib/photos/photo-files';
-import { getPhotoKey, PHOTO_PREFIX } from '@/lib/sync/object-keys';
+import { getAttachmentPath } from '@/lib/photos/photo-files';
+import { getAttachmentKey, ATTACHMENT_PREFIX } from '@/lib/sync/object-keys';
 import { readAllRecords, readCloudRecords } from '../support/sync';
 import { DAMAGED_TITLE } from './damage';
 import { listTexts, readFields } from './history';
 import { Random } from './random';
 import { runSimulation, type SimulationResult } from './run-simulation';
-import { buildPhotoBytes } from './user-actions';
+import { buildFileBytes } from './user-actions';
 
 const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 8);
-const SIZES = ['thumbnail', 'full'] as const;
+const VARIANTS = { photo: ['thumbnail', 'full'], narration: ['audio'] };
 
 let mockRandom: Random;
 
@@ -156,33 +156,35 @@ describe.each(range(1, SEED_COUNT + 1))('with seed %i', seed => {
     expect(exposedMoments).toEqual([]);
   });
 
-  it('every device has intact files of every photo', async () => {
-    const photos = unpurgedWrites.filter(({ kind }) => kind === 'photo');
+  it('every device has intact files of every photo and recording', async () => {
+    const attachments = unpurgedWrites.filter(({ kind }) => kind in VARIANTS);
 
     for (const device of [...result.devices, result.newDevice]) {
-      const rows = await device.database.read(listTransferablePhotos);
-      for (const { id } of photos) {
+      const rows = await device.database.read(listAttachments);
+      for (const { kind, id } of attachments) {
         expect(rows.find(row => row.id === id)?.status).toBe('local');
         expect(
-          SIZES.map(size =>
-            device.files.get(getPhotoPath(device.fileSystem, id, size)),
+          VARIANTS[kind].map(variant =>
+            device.files.get(getAttachmentPath(device.fileSystem, id, variant)),
           ),
-        ).toEqual(SIZES.map(() => buildPhotoBytes(id)));
+        ).toEqual(VARIANTS[kind].map(() => buildFileBytes(id)));
       }
     }
   });
 
-  it('no photo is orphaned in the cloud', async () => {
+  it('no file is orphaned in the cloud', async () => {
     const expectedKeys = records
-      .filter(({ kind, content }) => kind === 'photo' && content)
-      .flatMap(({ content }) => SIZES.map(size => getPhotoKey(content, size)));
+      .filter(({ kind, content }) => kind in VARIANTS && content)
+      .flatMap(({ kind, content }) =>
+        VARIANTS[kind].map(variant => getAttachmentKey(content, variant)),
+      );
 
-    const keys = await result.cloud.store.listKeys(PHOTO_PREFIX);
+    const keys = await result.cloud.store.listKeys(ATTACHMENT_PREFIX);
 
     expect(difference(keys, expectedKeys)).toEqual([]);
   });
 
-  it('no photo file is orphaned on a device', () => {
+  it('no file is orphaned on a device', () => {
     const orphanedPaths = result.devices
       .flatMap(device => [...device.files.keys()])
       .filter(path => !recordsById[/([\w-]+)\./.exec(path)[1]]?.content);

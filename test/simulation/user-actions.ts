@@ -14,6 +14,8 @@ import { importedPhotoSchema } from '@/domain/photo';
 import { deleteCategory } from '@/lib/categories/manage-categories';
 import { purgeNow } from '@/lib/deletion/purge';
 import { saveMoment } from '@/lib/moments/save-moment';
+import { storeRecording } from '@/lib/narrations/recording-files';
+import { insertNarration } from '@/lib/narrations/save-narration';
 import { computePhotoChecksums } from '@/lib/photos/photo-checksums';
 import { getPhotoPath } from '@/lib/photos/photo-files';
 import { createStory } from '@/lib/stories/create-story';
@@ -30,6 +32,8 @@ export const USER_ACTIONS: [UserAction, number][] = [
   [addMoment, 10],
   [editMoment, 34],
   [editPerson, 6],
+  [addNarration, 5],
+  [editNarration, 6],
   [removeCategory, 2],
   [addRelative, 6],
   [deleteRecord, 11],
@@ -37,8 +41,8 @@ export const USER_ACTIONS: [UserAction, number][] = [
   [purgeRecord, 6],
 ];
 
-export function buildPhotoBytes(photoId: string) {
-  return Uint8Array.from([0xff, 0xd8, ...Buffer.from(photoId)]);
+export function buildFileBytes(id: string) {
+  return Uint8Array.from([0xff, 0xd8, ...Buffer.from(id)]);
 }
 
 async function addMoment(device: SimulatedDevice, random: Random) {
@@ -101,6 +105,37 @@ async function editPerson(device: SimulatedDevice, random: Random) {
   );
 }
 
+async function addNarration(device: SimulatedDevice, random: Random) {
+  const moment = await pickRecord(device, random, 'moment');
+  if (!moment) return;
+  const id = createUuid();
+  device.files.set('/cache/recording', buildFileBytes(id));
+  const checksum = await storeRecording(device, {
+    id,
+    sourcePath: '/cache/recording',
+  });
+  await device.database.write(transaction =>
+    insertNarration(transaction, {
+      id,
+      storyId: moment.content.storyId,
+      ownerId: moment.id,
+      narratorName: null,
+      text: createUuid(),
+      recording: { durationMs: 1000, waveform: [1], checksum },
+    }),
+  );
+}
+
+async function editNarration(device: SimulatedDevice, random: Random) {
+  const record = await pickRecord(device, random, 'narration');
+  if (!record) return;
+  await device.database.write(transaction =>
+    updateRecords(transaction, 'narration', [record.id], {
+      text: createUuid(),
+    }),
+  );
+}
+
 async function removeCategory(device: SimulatedDevice, random: Random) {
   const record = await pickRecord(device, random, 'category');
   if (record) await deleteCategory(device, record.content);
@@ -138,7 +173,7 @@ async function addRelative(device: SimulatedDevice, random: Random) {
 async function deleteRecord(device: SimulatedDevice, random: Random) {
   const kind = random.isChosen(60)
     ? 'moment'
-    : random.pickItem(['story', 'person']);
+    : random.pickItem(['story', 'person', 'narration']);
   const record = await pickRecord(device, random, kind);
   if (!record) return;
   await device.database.write(transaction =>
@@ -184,7 +219,7 @@ async function pickRecord(
 async function createPhoto({ files, fileSystem }: SimulatedDevice) {
   const id = createUuid();
   for (const size of ['thumbnail', 'full'] as const) {
-    files.set(getPhotoPath(fileSystem, id, size), buildPhotoBytes(id));
+    files.set(getPhotoPath(fileSystem, id, size), buildFileBytes(id));
   }
   return {
     id,

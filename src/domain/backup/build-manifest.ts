@@ -2,6 +2,7 @@ import { groupBy } from 'es-toolkit';
 import type { Category } from '../category';
 import { isFlagSet } from '../enable-wins-flag';
 import { isPrivate, type Moment } from '../moment';
+import type { Narration } from '../narration';
 import type { Person, Relation } from '../person';
 import type { Photo } from '../photo';
 import type { ReplacedWording } from '../replaced-wording';
@@ -22,6 +23,7 @@ export interface StoryRecords {
   people: Person[];
   relations: Relation[];
   photos: Photo[];
+  narrations: Narration[];
   replacedWordings: ReplacedWording[];
 }
 
@@ -57,6 +59,7 @@ export function buildManifest(
       photos: photosByOwner[person.id] ?? [],
     })),
     relations,
+    narrations: records.narrations,
     replacedWordings: records.replacedWordings,
   } satisfies Manifest);
   // A person in Recently deleted keeps their tags and relations.

@@ -53,9 +53,14 @@ export function buildRecords(
       fromPersonId: mapId(relation.fromPersonId),
       toPersonId: mapId(relation.toPersonId),
     })),
+    narrations: manifest.narrations.map(narration => ({
+      ...rekeyRecord(narration),
+      ownerId: mapId(narration.ownerId),
+    })),
     replacedWordings: manifest.replacedWordings.map(wording => ({
       ...rekeyRecord(wording),
       ownerId: mapId(wording.ownerId),
+      momentId: wording.momentId && mapId(wording.momentId),
     })),
     photos: [...manifest.moments, ...manifest.people].flatMap(owner =>
       owner.photos.map((photo, order) => ({

@@ -35,6 +35,7 @@ export function listManifestIds(manifest: Manifest): string[] {
     ...people,
     ...relations,
     ...photos,
+    ...manifest.narrations,
     ...manifest.replacedWordings,
   ].map(({ id }) => id);
 }

@@ -16,7 +16,7 @@ export function repairManifest(manifest: Manifest): {
   manifest: Manifest;
   repairs: Repairs;
 } {
-  const repaired = dropUnownedWordings(
+  const repaired = dropUnownedRecords(
     dropUnknownPeople(dropUnknownCategories(manifest)),
   );
   return {
@@ -44,13 +44,19 @@ export function dropUnknownPeople(manifest: Manifest): Manifest {
   };
 }
 
-function dropUnownedWordings(manifest: Manifest): Manifest {
-  const owners = [...manifest.moments, ...manifest.people];
+function dropUnownedRecords(manifest: Manifest): Manifest {
+  const momentIds = new Set(manifest.moments.map(({ id }) => id));
+  const narrations = manifest.narrations.filter(({ ownerId }) =>
+    momentIds.has(ownerId),
+  );
+  const owners = [...manifest.moments, ...manifest.people, ...narrations];
   const ownerIds = new Set(owners.map(({ id }) => id));
   return {
     ...manifest,
-    replacedWordings: manifest.replacedWordings.filter(({ ownerId }) =>
-      ownerIds.has(ownerId),
+    narrations,
+    replacedWordings: manifest.replacedWordings.filter(
+      ({ ownerId, momentId }) =>
+        ownerIds.has(ownerId) && (momentId === null || momentIds.has(momentId)),
     ),
   };
 }

@@ -9,6 +9,7 @@ import {
 } from '../record-kinds';
 import { parseMembers } from './merge-records';
 import {
+  createImplicitRevision,
   createRevision,
   createVersion,
   EMPTY_HISTORY,
@@ -61,7 +62,7 @@ export function editRecord(
   return { values, history: { ...history, fieldRevisions, editIds } };
 }
 
-/** Like `editRecord`, but each new revision sorts directly after the old one, so any other device's edit beats it. */
+/** Like `editRecord`, for a change that no user made. */
 export function editRecordImplicitly(
   record: ContentRecord,
   changes: Fields,
@@ -71,8 +72,7 @@ export function editRecordImplicitly(
   const { history } = record.version;
   const fieldRevisions = { ...history.fieldRevisions };
   for (const key of revisionKeys) {
-    const { time, id } = getRevision(history, key);
-    fieldRevisions[key] = { time, id: `${id}+` };
+    fieldRevisions[key] = createImplicitRevision(getRevision(history, key));
   }
   return { values, history: { ...history, fieldRevisions } };
 }

@@ -1,9 +1,11 @@
 import { v5 as createNamedUuid } from 'uuid';
 import { listFields } from '../record-kinds';
+import { getWordingOwners } from '../replaced-wording';
 import {
   compareRevisions,
   createVersion,
   getRevision,
+  isImplicitRevision,
   type EditHistory,
   type Revision,
 } from './record-version';
@@ -24,6 +26,7 @@ export function findReplacedWordings(
     const revision = getRevision(loser.version.history, field);
     const isReplaced =
       text !== '' &&
+      !isImplicitRevision(revision) &&
       text !== winner.content[field] &&
       !hasSeen(winner.version.history, loser.version.history, revision);
     return isReplaced ? [createWordingRecord(loser, field, revision)] : [];
@@ -57,8 +60,7 @@ function createWordingRecord(
     version: createVersion(revision),
     content: {
       id,
-      storyId: String(owner.content.storyId),
-      ownerId: owner.id,
+      ...getWordingOwners(owner),
       field,
       text: String(owner.content[field]),
       writtenAt: revision.time,

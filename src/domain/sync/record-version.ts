@@ -53,6 +53,15 @@ export function createRevision(history: EditHistory, time: number): Revision {
   };
 }
 
+/** Sorts directly after `previous`, so that any other device's edit beats it. */
+export function createImplicitRevision(previous: Revision): Revision {
+  return { time: previous.time, id: `${previous.id}+` };
+}
+
+export function isImplicitRevision({ id }: Revision): boolean {
+  return id.endsWith('+');
+}
+
 export function createVersion(base: Revision): RecordVersion {
   const history = { ...EMPTY_HISTORY, base, editIds: [base.id] };
   return { deletedAt: null, deletionCount: 0, history };

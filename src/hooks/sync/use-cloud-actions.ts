@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { countDownloadingPhotos } from '@/db/repositories/photo-transfers';
+import { countDownloadingAttachments } from '@/db/repositories/attachments';
 import { formatCount } from '@/domain/text';
 import {
   deleteServerData,
@@ -83,11 +83,11 @@ function useRunAfterConfirmation(): (
 ) => void {
   const { database } = useServices();
   async function askQuestion(question: Question): Promise<boolean> {
-    const photoCount = await database.read(countDownloadingPhotos);
-    const warning = `\n\nThis phone is still waiting for ${formatCount(photoCount, 'photo')}, which it will have to do without.`;
+    const fileCount = await database.read(countDownloadingAttachments);
+    const warning = `\n\nThis phone is still waiting for ${formatCount(fileCount, 'photo or recording', 'photos or recordings')}, which it will have to do without.`;
     return confirmAction({
       ...question,
-      message: question.message + (photoCount > 0 ? warning : ''),
+      message: question.message + (fileCount > 0 ? warning : ''),
     });
   }
   return (action, question) => {

@@ -1,6 +1,7 @@
 import type { Connection } from '@/db/database';
 import { listCategories } from '@/db/repositories/categories';
 import { listMoments } from '@/db/repositories/moments';
+import { listNarrations } from '@/db/repositories/narrations';
 import { listPhotos } from '@/db/repositories/photos';
 import { listReplacedWordings } from '@/db/repositories/replaced-wordings';
 import type { StoryRecords } from '@/domain/backup/build-manifest';
@@ -19,6 +20,10 @@ export async function readStoryRecords(
     connection,
     people.map(({ id }) => id),
   );
+  const narrations = await listNarrations(
+    connection,
+    moments.map(({ id }) => id),
+  );
   return {
     story,
     categories: await listCategories(connection, story.id),
@@ -26,9 +31,10 @@ export async function readStoryRecords(
     people,
     relations,
     photos: [...moments.flatMap(moment => moment.photos), ...portraits],
+    narrations,
     replacedWordings: await listReplacedWordings(
       connection,
-      [...moments, ...people].map(({ id }) => id),
+      [...moments, ...people, ...narrations].map(({ id }) => id),
     ),
   };
 }

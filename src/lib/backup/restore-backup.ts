@@ -71,6 +71,7 @@ async function insertStory(
   await insertRecords(transaction, 'person', records.people);
   await insertRecords(transaction, 'relation', records.relations);
   await insertRecords(transaction, 'moment', records.moments);
+  await insertRecords(transaction, 'narration', records.narrations);
   await insertRecords(transaction, 'replacedWording', records.replacedWordings);
   await insertRecords(
     transaction,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Connection, Transaction } from '@/db/database';
-import { markDownloadingPhotosMissing } from '@/db/repositories/photo-transfers';
+import { markDownloadingAttachmentsMissing } from '@/db/repositories/attachments';
 import {
   readSetting,
   writeSetting,
@@ -80,7 +80,7 @@ export async function disconnectCloud({
 }: CloudServices): Promise<void> {
   await database.write(async transaction => {
     await writeCloudConfig(transaction, { kind: 'none' });
-    await markDownloadingPhotosMissing(transaction);
+    await markDownloadingAttachmentsMissing(transaction);
   });
   await secureStorage.deleteSecret(PHRASE_SECRET_NAME);
 }

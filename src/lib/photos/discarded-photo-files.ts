@@ -8,7 +8,7 @@ import {
   listFileDeletions,
   removeFileDeletions,
 } from '@/db/repositories/file-deletions';
-import { filterStoredPhotoIds } from '@/db/repositories/photos';
+import { filterStoredAttachmentIds } from '@/db/repositories/attachments';
 import { filterPurgedIds } from '@/db/repositories/tombstones';
 import type { FileInfo, FileSystem } from '@/services/file-system';
 import type { AppServices } from '../app-services';
@@ -76,7 +76,7 @@ export async function filterUnreferencedPhotoIds(
   photoIds: string[],
 ): Promise<Set<string>> {
   const referencedIds = [
-    ...(await filterStoredPhotoIds(connection, uniq(photoIds))),
+    ...(await filterStoredAttachmentIds(connection, uniq(photoIds))),
     ...(await listDraftPhotoIds(connection)),
   ];
   return new Set(difference(photoIds, referencedIds));

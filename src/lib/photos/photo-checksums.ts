@@ -36,7 +36,7 @@ export async function isPhotoFileIntact(
   );
 }
 
-async function computeChecksum(
+export async function computeChecksum(
   fileSystem: FileSystem,
   path: string,
 ): Promise<Checksum> {

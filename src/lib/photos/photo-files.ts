@@ -1,9 +1,18 @@
-import { getPhotoFileName, type PhotoSize } from '@/domain/photo';
+import { getAttachmentFileName, type FileVariant } from '@/domain/attachment';
+import type { PhotoSize } from '@/domain/photo';
 import type { FileSystem } from '@/services/file-system';
 
-/** No path is stored, because the documents directory moves when iOS updates the app. */
+/** Holds recordings too. No path is stored, because the documents directory moves when iOS updates the app. */
 export function getPhotoDirectory(fileSystem: FileSystem): string {
   return `${fileSystem.documentsDirectory}/photos`;
+}
+
+export function getAttachmentPath(
+  fileSystem: FileSystem,
+  id: string,
+  variant: FileVariant,
+): string {
+  return `${getPhotoDirectory(fileSystem)}/${getAttachmentFileName(id, variant)}`;
 }
 
 export function getPhotoPath(
@@ -11,7 +20,7 @@ export function getPhotoPath(
   photoId: string,
   size: PhotoSize,
 ): string {
-  return `${getPhotoDirectory(fileSystem)}/${getPhotoFileName(photoId, size)}`;
+  return getAttachmentPath(fileSystem, photoId, size);
 }
 
 export function getPhotoUri(

@@ -1,27 +1,31 @@
 import { v4 as createUuid } from 'uuid';
-import type { Photo, PhotoSize } from '@/domain/photo';
+import type { Attachment } from '@/db/repositories/attachments';
+import type { FileVariant } from '@/domain/attachment';
 
 export const BATCH_PREFIX = 'batches/';
-export const PHOTO_PREFIX = 'photos/';
+/** Named by format 1, which had no recordings. */
+export const ATTACHMENT_PREFIX = 'photos/';
 
 export function createBatchKey(): string {
   return `${BATCH_PREFIX}${createUuid()}`;
 }
 
 /** The key names every owner, so that the purge of any of them identifies the object. */
-export function getPhotoKey(
-  photo: Pick<Photo, 'id' | 'storyId' | 'ownerId'>,
-  size: PhotoSize,
+export function getAttachmentKey(
+  attachment: Pick<Attachment, 'id' | 'storyId' | 'ownerId'>,
+  variant: FileVariant,
 ): string {
-  return `${PHOTO_PREFIX}${photo.storyId}/${photo.ownerId}/${photo.id}/${size}`;
+  return `${ATTACHMENT_PREFIX}${attachment.storyId}/${attachment.ownerId}/${attachment.id}/${variant}`;
 }
 
-export function parsePhotoKey(key: string): Pick<Photo, 'id' | 'ownerId'> {
+export function parseAttachmentKey(
+  key: string,
+): Pick<Attachment, 'id' | 'ownerId'> {
   const [, , ownerId = '', id = ''] = key.split('/');
   return { id, ownerId };
 }
 
-export function isPurgedPhotoKey(
+export function isPurgedAttachmentKey(
   key: string,
   purgedIds: ReadonlySet<string>,
 ): boolean {
@@ -29,6 +33,6 @@ export function isPurgedPhotoKey(
 }
 
 /** An object under this key asks a device with an intact file to replace the object `photoKey`. */
-export function getRepairRequestKey(photoKey: string): string {
-  return `${photoKey}-damaged`;
+export function getRepairRequestKey(attachmentKey: string): string {
+  return `${attachmentKey}-damaged`;
 }

@@ -39,7 +39,7 @@ export async function applyBatches(
 ): Promise<string[]> {
   const unavailableKeys: string[] = [];
   let completedCount = 0;
-  session.setPhotosVerified(false);
+  session.setAttachmentsVerified(false);
   onProgress({ step: 'pull', completedCount, totalCount: keys.length });
 
   await runConcurrently(keys, async key => {
@@ -64,7 +64,7 @@ async function requeueUnlistedRecords(
 ): Promise<void> {
   const unlistedKeys = difference(await listAppliedKeys(context), listedKeys);
   // A cloud that lost a batch, as a server restored from a dump does, may have lost photos too.
-  if (unlistedKeys.length > 0) context.session.setPhotosVerified(false);
+  if (unlistedKeys.length > 0) context.session.setAttachmentsVerified(false);
   await context.database.write(async transaction => {
     await deleteAppliedBatches(transaction, unlistedKeys);
     await clearBatchKeysExcept(transaction, listedKeys);

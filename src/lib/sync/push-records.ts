@@ -80,7 +80,7 @@ async function uploadBatch(
   { key, records }: PreparedBatch,
 ): Promise<void> {
   if (records.some(({ kind }) => KIND_DESCRIPTIONS[kind].hasFiles)) {
-    session.setPhotosVerified(false);
+    session.setAttachmentsVerified(false);
   }
   await session.writeObject(key, encodeBatch(records));
   await database.write(async transaction => {

@@ -4,7 +4,10 @@ import { deleteRecords, insertRecords, updateRecords } from '@/db/records';
 import { listRecordRows } from '@/db/repositories/record-rows';
 import { RECORD_KINDS, type RecordKind } from '@/domain/record';
 import { listFields, type Fields } from '@/domain/record-kinds';
-import type { ReplacedWording } from '@/domain/replaced-wording';
+import {
+  getWordingOwners,
+  type ReplacedWording,
+} from '@/domain/replaced-wording';
 import { getRevision } from '@/domain/sync/record-version';
 import type { ContentRecord } from '@/domain/sync/sync-record';
 import type { AppServices } from '../app-services';
@@ -57,15 +60,15 @@ export function markWordingsSeen(
 
 async function insertWording(
   transaction: Transaction,
-  { id, content, version }: ContentRecord,
+  owner: ContentRecord,
   { field, isSeen }: Pick<ReplacedWording, 'field' | 'isSeen'>,
 ): Promise<void> {
+  const { content, version } = owner;
   if (content[field] === '') return;
   await insertRecords(transaction, 'replacedWording', [
     {
       id: createUuid(),
-      storyId: String(content.storyId),
-      ownerId: id,
+      ...getWordingOwners(owner),
       field,
       text: String(content[field]),
       writtenAt: getRevision(version.history, field).time,

@@ -7,11 +7,14 @@ import {
   deleteObsoleteBatches,
   isCompactionDue,
 } from './compaction';
-import { PHOTO_PREFIX } from './object-keys';
+import { ATTACHMENT_PREFIX } from './object-keys';
 import { pullBatches } from './pull-batches';
 import { pushRecords } from './push-records';
 import type { SyncContext } from './sync-session';
-import { deletePurgedPhotos, transferPhotos } from './transfer-photos';
+import {
+  deletePurgedAttachments,
+  transferAttachments,
+} from './transfer-attachments';
 import { verifyBatches } from './verify-batches';
 
 export interface SyncResult {
@@ -35,7 +38,7 @@ export async function runSyncPass(context: SyncContext): Promise<SyncResult> {
   }
   const invalidRowCount = await pushRecordsOrFreeSpace(context);
   await deleteObsoleteBatches(context);
-  await transferPhotos(context);
+  await transferAttachments(context);
 
   const { keys, isStorageFull } = await session.store.getUploadQueue();
   if (isStorageFull) {
@@ -59,8 +62,8 @@ async function pushRecordsOrFreeSpace(context: SyncContext): Promise<number> {
     return await pushRecords(context);
   } catch (error) {
     if (hasReason(error, 'storageFull')) {
-      const photoKeys = await context.session.listKeys(PHOTO_PREFIX);
-      await deletePurgedPhotos(context, photoKeys);
+      const photoKeys = await context.session.listKeys(ATTACHMENT_PREFIX);
+      await deletePurgedAttachments(context, photoKeys);
     }
     throw error;
   }

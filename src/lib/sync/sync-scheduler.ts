@@ -29,7 +29,7 @@ export class SyncScheduler {
   private readonly services: SchedulerServices;
   private readonly mutex = new Mutex();
   private readonly listeners = new Set<() => void>();
-  private readonly downloadedPhotoPaths = new Set<string>();
+  private readonly downloadedFileNames = new Set<string>();
   private status: SyncStatus = { state: 'checking' };
   private session: SyncSession | null = null;
   private sessionController = new AbortController();
@@ -49,7 +49,7 @@ export class SyncScheduler {
 
   /** Whether a pass has downloaded this file since launch. */
   isPhotoDownloaded(photoId: string, size: PhotoSize): boolean {
-    return this.downloadedPhotoPaths.has(getPhotoFileName(photoId, size));
+    return this.downloadedFileNames.has(getPhotoFileName(photoId, size));
   }
 
   /** Calls `listener` after each status and each downloaded photo file. Returns the function that unsubscribes. */
@@ -158,8 +158,8 @@ export class SyncScheduler {
       onProgress: progress => {
         if (!signal.aborted) this.setStatus({ state: 'syncing', progress });
       },
-      onPhotoDownloaded: (photoId, size) => {
-        this.downloadedPhotoPaths.add(getPhotoFileName(photoId, size));
+      onFileDownloaded: fileName => {
+        this.downloadedFileNames.add(fileName);
         this.notifyListeners();
       },
       shouldYield: () => this.hasQueuedPass(),

@@ -1,9 +1,8 @@
-import type { PhotoSize } from '@/domain/photo';
 import type { CloudStore } from '@/services/cloud';
 import type { Clock } from '@/services/device';
 import type { AppServices } from '../app-services';
 import { hasReason } from './cloud-error';
-import { PHOTO_PREFIX } from './object-keys';
+import { ATTACHMENT_PREFIX } from './object-keys';
 
 /** How long a listing may lag behind a write. */
 export const LISTING_LAG_MS = 10 * 60 * 1000;
@@ -22,7 +21,7 @@ export type SyncContext = Pick<
   session: SyncSession;
   onProgress: (progress: SyncProgress) => void;
   /** Called for each file, once it can be read at its final path. */
-  onPhotoDownloaded?: (photoId: string, size: PhotoSize) => void;
+  onFileDownloaded?: (fileName: string) => void;
   /** When it returns true, photo transfers stop so that a new pass can start. */
   shouldYield: () => boolean;
   /** Makes the pass check every batch and photo file, and repair what is damaged. */
@@ -41,8 +40,8 @@ export class SyncSession {
   readonly damagedFileNames = new Set<string>();
   private readonly clock: Clock;
   private readonly writeTimesByKey = new Map<string, number>();
-  private photosVerifiedAt: number | null = null;
-  private latestPhotoKey: string | null = null;
+  private attachmentsVerifiedAt: number | null = null;
+  private latestAttachmentKey: string | null = null;
 
   constructor(store: CloudStore, clock: Clock) {
     this.store = store;
@@ -84,8 +83,8 @@ export class SyncSession {
     await this.store.writeObject(key, bytes);
     if (this.store.hasListingLag) {
       this.writeTimesByKey.set(key, this.clock.getTime());
-    } else if (key.startsWith(PHOTO_PREFIX)) {
-      this.latestPhotoKey = key;
+    } else if (key.startsWith(ATTACHMENT_PREFIX)) {
+      this.latestAttachmentKey = key;
     }
   }
 
@@ -96,20 +95,23 @@ export class SyncSession {
   }
 
   /** Listing every photo is costly, so a pass that changed none of them skips it. */
-  async arePhotosVerified(): Promise<boolean> {
-    const { photosVerifiedAt, latestPhotoKey } = this;
-    if (photosVerifiedAt === null || !this.isRecent(photosVerifiedAt)) {
+  async areAttachmentsVerified(): Promise<boolean> {
+    const { attachmentsVerifiedAt, latestAttachmentKey } = this;
+    if (
+      attachmentsVerifiedAt === null ||
+      !this.isRecent(attachmentsVerifiedAt)
+    ) {
       return false;
     }
     // A server that is restored from a dump loses its latest objects first.
-    if (latestPhotoKey === null) return true;
-    if ((await this.listKeys(latestPhotoKey)).size > 0) return true;
-    this.latestPhotoKey = null;
+    if (latestAttachmentKey === null) return true;
+    if ((await this.listKeys(latestAttachmentKey)).size > 0) return true;
+    this.latestAttachmentKey = null;
     return false;
   }
 
-  setPhotosVerified(isVerified: boolean): void {
-    this.photosVerifiedAt = isVerified ? this.clock.getTime() : null;
+  setAttachmentsVerified(isVerified: boolean): void {
+    this.attachmentsVerifiedAt = isVerified ? this.clock.getTime() : null;
   }
 
   private isRecent(time: number): boolean {

@@ -11,7 +11,7 @@ import { deleteMoment } from '@/lib/moments/edit-moment';
 import { saveMoment } from '@/lib/moments/save-moment';
 import { createStory } from '@/lib/stories/create-story';
 import { deleteStory } from '@/lib/stories/manage-stories';
-import { PHOTO_PREFIX } from '@/lib/sync/object-keys';
+import { ATTACHMENT_PREFIX } from '@/lib/sync/object-keys';
 import { createSyncedPhones } from '../../support/cloud';
 import {
   addMoment,
@@ -115,7 +115,9 @@ describe('a photo that was removed from a moment', () => {
     await syncPhones(first);
 
     expect(
-      [...cloud.objects.keys()].filter(key => key.startsWith(PHOTO_PREFIX)),
+      [...cloud.objects.keys()].filter(key =>
+        key.startsWith(ATTACHMENT_PREFIX),
+      ),
     ).toEqual([]);
   });
 });

@@ -4,7 +4,7 @@ import { purgeNow } from '@/lib/deletion/purge';
 import { restoreItem } from '@/lib/deletion/restore-item';
 import { saveMoment } from '@/lib/moments/save-moment';
 import { CloudError } from '@/lib/sync/cloud-error';
-import { PHOTO_PREFIX } from '@/lib/sync/object-keys';
+import { ATTACHMENT_PREFIX } from '@/lib/sync/object-keys';
 import { InMemoryCloudStore } from '../../../dev/cloud/in-memory-cloud-store';
 import { syncOnce } from '../../../dev/cloud/sync-once';
 import { createSyncedPhones } from '../../support/cloud';
@@ -60,7 +60,7 @@ it('leaves the same tombstones on a phone that missed the last edit', async () =
 async function syncRecordsOnly(phone: TestStory, cloud: InMemoryCloudStore) {
   const listKeys = cloud.listKeys.bind(cloud);
   cloud.listKeys = prefix =>
-    prefix === PHOTO_PREFIX
+    prefix === ATTACHMENT_PREFIX
       ? Promise.reject(new CloudError('unreachable', 'the connection is lost'))
       : listKeys(prefix);
   await Promise.allSettled([syncOnce(phone, cloud)]);

@@ -1,5 +1,6 @@
 // A stored format holds no form limit, so raising one cannot make another phone reject a record.
 import { z } from 'zod';
+import { createListSchema } from '../list';
 import * as v1 from '../v1/contents';
 
 const checksum = z.object({
@@ -30,10 +31,27 @@ export const photo = v1.photo.extend({
   checksums: z.object({ full: checksum, thumbnail: checksum }).nullable(),
 });
 
+export const narration = z.object({
+  id: v1.id,
+  storyId: v1.id,
+  ownerId: v1.id,
+  narratorName: z.string().nullable(),
+  text: z.string(),
+  recording: z
+    .object({
+      durationMs: z.number().nonnegative(),
+      waveform: createListSchema(z.number()),
+      checksum,
+    })
+    .nullable(),
+  createdAt: v1.timestamp,
+});
+
 export const replacedWording = z.object({
   id: v1.id,
   storyId: v1.id,
   ownerId: v1.id,
+  momentId: v1.id.nullable(),
   field: z.string(),
   text: z.string(),
   writtenAt: v1.timestamp,

@@ -4,6 +4,7 @@ import * as v1 from '../v1/manifest';
 import {
   ADDED_FIELDS,
   moment,
+  narration,
   person,
   photo,
   relation,
@@ -27,6 +28,7 @@ export const manifest = v1.manifest.extend({
   ),
   people: createListSchema(person.omit({ storyId: true }).extend({ photos })),
   relations: createListSchema(relation.omit({ storyId: true })),
+  narrations: createListSchema(narration.omit({ storyId: true })),
   replacedWordings: createListSchema(replacedWording.omit({ storyId: true })),
 });
 
@@ -53,6 +55,7 @@ export function upgradeManifest(
       ...item,
       ...ADDED_FIELDS.relation,
     })),
+    narrations: [],
     replacedWordings: [],
   };
 }

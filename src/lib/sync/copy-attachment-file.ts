@@ -2,10 +2,10 @@
 import { hasDamagedRow } from '@/db/damaged-rows';
 import { clearAppliedBatches } from '@/db/repositories/applied-batches';
 import { isPhotoFileIntact } from '../photos/photo-checksums';
-import { getPhotoPath } from '../photos/photo-files';
+import { getAttachmentPath } from '../photos/photo-files';
 import { CloudError } from './cloud-error';
 import { getRepairRequestKey } from './object-keys';
-import type { PhotoInventory, PhotoTransfer } from './plan-photo-transfers';
+import type { FileInventory, FileTransfer } from './plan-file-transfers';
 import type { SyncContext } from './sync-session';
 
 const REPAIR_REQUEST_BYTES = Uint8Array.of(1);
@@ -13,26 +13,25 @@ const REPAIR_REQUEST_BYTES = Uint8Array.of(1);
 /** Removes a damaged or absent file from `inventory`. The file stays until a good copy replaces it. */
 export async function verifyLocalFile(
   { fileSystem, session }: SyncContext,
-  { photo, size, fileName }: PhotoTransfer,
-  inventory: PhotoInventory,
+  { attachment, variant, checksum, fileName }: FileTransfer,
+  inventory: FileInventory,
 ): Promise<boolean> {
-  const path = getPhotoPath(fileSystem, photo.id, size);
-  const checksum = photo.checksums?.[size];
+  const path = getAttachmentPath(fileSystem, attachment.id, variant);
   if (await isPhotoFileIntact(fileSystem, path, checksum)) return true;
   session.damagedFileNames.add(fileName);
   inventory.localFileNames.delete(fileName);
   return false;
 }
 
-export async function uploadPhotoFile(
+export async function uploadFile(
   context: SyncContext,
-  transfer: PhotoTransfer,
-  inventory: PhotoInventory,
+  transfer: FileTransfer,
+  inventory: FileInventory,
 ): Promise<void> {
   const { fileSystem, session } = context;
-  const { photo, size, key } = transfer;
+  const { attachment, variant, key } = transfer;
   if (!(await verifyLocalFile(context, transfer, inventory))) return;
-  const path = getPhotoPath(fileSystem, photo.id, size);
+  const path = getAttachmentPath(fileSystem, attachment.id, variant);
   const bytes = await fileSystem.readBytes(path);
   // The first write of a key wins, so a damaged object has to go first.
   if (inventory.cloudKeys.has(key)) await session.deleteObject(key);
@@ -40,13 +39,13 @@ export async function uploadPhotoFile(
   await deleteRepairRequest(context, key, inventory);
 }
 
-export async function downloadPhotoFile(
+export async function downloadFile(
   context: SyncContext,
-  transfer: PhotoTransfer,
-  inventory: PhotoInventory,
+  transfer: FileTransfer,
+  inventory: FileInventory,
 ): Promise<void> {
-  const { fileSystem, session, onPhotoDownloaded } = context;
-  const { photo, size, key, fileName } = transfer;
+  const { fileSystem, session, onFileDownloaded } = context;
+  const { attachment, variant, key, fileName } = transfer;
   const temporaryPath = await session.readObject(key, bytes =>
     writeVerifiedCopy(context, transfer, bytes),
   );
@@ -55,24 +54,23 @@ export async function downloadPhotoFile(
     if (session.unreadableKeys.has(key)) await requestRepair(context, transfer);
     return;
   }
-  // Moved into place whole, so that a crash leaves no truncated photo.
-  const path = getPhotoPath(fileSystem, photo.id, size);
+  // Moved into place whole, so that a crash leaves no truncated file.
+  const path = getAttachmentPath(fileSystem, attachment.id, variant);
   await fileSystem.moveFile(temporaryPath, path);
   session.damagedFileNames.delete(fileName);
   inventory.localFileNames.add(fileName);
-  onPhotoDownloaded?.(photo.id, size);
+  onFileDownloaded?.(fileName);
   await deleteRepairRequest(context, key, inventory);
 }
 
 /** Returns the path of the copy. */
 async function writeVerifiedCopy(
   { fileSystem }: SyncContext,
-  { photo, size, key, fileName }: PhotoTransfer,
+  { checksum, key, fileName }: FileTransfer,
   bytes: Uint8Array,
 ): Promise<string> {
   const path = `${fileSystem.cacheDirectory}/${fileName}.download`;
   await fileSystem.writeBytes(path, bytes);
-  const checksum = photo.checksums?.[size];
   if (await isPhotoFileIntact(fileSystem, path, checksum)) return path;
   await fileSystem.deletePath(path);
   throw new CloudError('unreadable', `object ${key} fails its checksum`);
@@ -81,12 +79,12 @@ async function writeVerifiedCopy(
 /** Only a device with an intact file may delete the object, which could be the last copy. */
 async function requestRepair(
   { database, session }: SyncContext,
-  { photo, key }: PhotoTransfer,
+  { attachment, key }: FileTransfer,
 ): Promise<void> {
   // An intact object fails the checksum of a damaged row, which the next pull repairs.
   if (
     await database.read(connection =>
-      hasDamagedRow(connection, 'photo', photo.id),
+      hasDamagedRow(connection, attachment.kind, attachment.id),
     )
   ) {
     await database.write(clearAppliedBatches);
@@ -97,9 +95,9 @@ async function requestRepair(
 
 async function deleteRepairRequest(
   { session }: SyncContext,
-  photoKey: string,
-  { cloudKeys }: PhotoInventory,
+  attachmentKey: string,
+  { cloudKeys }: FileInventory,
 ): Promise<void> {
-  const requestKey = getRepairRequestKey(photoKey);
+  const requestKey = getRepairRequestKey(attachmentKey);
   if (cloudKeys.delete(requestKey)) await session.deleteObject(requestKey);
 }

@@ -1,14 +1,14 @@
 import { getPhotoDirectory } from '../photos/photo-files';
-import { verifyLocalFile } from './copy-photo-file';
-import { getRepairRequestKey, PHOTO_PREFIX } from './object-keys';
-import type { PhotoInventory, PhotoTransfer } from './plan-photo-transfers';
+import { verifyLocalFile } from './copy-attachment-file';
+import { getRepairRequestKey, ATTACHMENT_PREFIX } from './object-keys';
+import type { FileInventory, FileTransfer } from './plan-file-transfers';
 import type { SyncContext } from './sync-session';
 
-export async function readPhotoInventory(
+export async function readFileInventory(
   context: SyncContext,
-  files: PhotoTransfer[],
+  files: FileTransfer[],
   cloudKeys: Set<string>,
-): Promise<PhotoInventory> {
+): Promise<FileInventory> {
   const inventory = {
     cloudKeys,
     localFileNames: await listLocalFileNames(context, files),
@@ -26,9 +26,12 @@ export async function readPhotoInventory(
 export async function listCloudKeys({
   session,
 }: SyncContext): Promise<Set<string>> {
-  const keys = await session.listKeys(PHOTO_PREFIX);
+  const keys = await session.listKeys(ATTACHMENT_PREFIX);
   for (const key of session.unreadableKeys) {
-    if (key.startsWith(PHOTO_PREFIX) && !keys.has(getRepairRequestKey(key))) {
+    if (
+      key.startsWith(ATTACHMENT_PREFIX) &&
+      !keys.has(getRepairRequestKey(key))
+    ) {
       session.unreadableKeys.delete(key);
       keys.add(key);
     }
@@ -39,17 +42,17 @@ export async function listCloudKeys({
 /** Hashing every file in each pass would be slow, so this compares sizes only. */
 async function listLocalFileNames(
   { fileSystem, session }: SyncContext,
-  files: PhotoTransfer[],
+  files: FileTransfer[],
 ): Promise<Set<string>> {
   const directory = getPhotoDirectory(fileSystem);
   await fileSystem.createDirectory(directory);
   const entries = await fileSystem.listDirectory(directory);
   const byteCounts = new Map(entries.map(({ name, size }) => [name, size]));
-  const localFiles = files.filter(({ photo, size, fileName }) => {
+  const localFiles = files.filter(({ checksum, fileName }) => {
     const byteCount = byteCounts.get(fileName);
     return (
       byteCount !== undefined &&
-      byteCount === (photo.checksums?.[size].byteCount ?? byteCount) &&
+      byteCount === (checksum?.byteCount ?? byteCount) &&
       !session.damagedFileNames.has(fileName)
     );
   });

@@ -1,0 +1,159 @@
+// An attachment is a record with files: a photo, or a narration with a recording.
+import { eq } from 'drizzle-orm';
+import type { FileVariant } from '@/domain/attachment';
+import {
+  checksumSchema,
+  importedPhotoSchema,
+  type Checksum,
+  type PhotoStatus,
+} from '@/domain/photo';
+import { isOneOf } from '../conditions';
+import type { Connection, Transaction } from '../database';
+import { selectDecodableRows } from '../decodable-rows';
+import { narrations, photos } from '../schema/records';
+import { appliedBatches } from '../schema/sync';
+
+const ATTACHMENT_TABLES = [photos, narrations];
+
+export interface Attachment {
+  kind: 'photo' | 'narration';
+  id: string;
+  storyId: string;
+  ownerId: string;
+  status: PhotoStatus;
+  /** A format 1 photo has no checksums. */
+  files: { variant: FileVariant; checksum: Checksum | undefined }[];
+  /** When this device applied the batch that holds the record. */
+  receivedAt: number | null;
+}
+
+/** Includes deleted records, which any device can restore, but none with an invalid checksum. */
+export async function listAttachments(
+  connection: Connection,
+): Promise<Attachment[]> {
+  return [
+    ...(await listPhotoAttachments(connection)),
+    ...(await listRecordingAttachments(connection)),
+  ];
+}
+
+/** Returns those of `ids` that have a row, deleted or not. */
+export async function filterStoredAttachmentIds(
+  connection: Connection,
+  ids: string[],
+): Promise<string[]> {
+  const rowGroups = await Promise.all(
+    ATTACHMENT_TABLES.map(table =>
+      connection
+        .select({ id: table.id })
+        .from(table)
+        .where(isOneOf(table.id, ids)),
+    ),
+  );
+  return rowGroups.flat().map(({ id }) => id);
+}
+
+export async function countDownloadingAttachments(
+  connection: Connection,
+): Promise<number> {
+  let downloadingCount = 0;
+  for (const table of ATTACHMENT_TABLES) {
+    downloadingCount += await connection.$count(
+      table,
+      eq(table.status, 'downloading'),
+    );
+  }
+  return downloadingCount;
+}
+
+/** `status` belongs to the device, so setting it is not an edit. */
+export async function setAttachmentStatus(
+  transaction: Transaction,
+  ids: string[],
+  status: PhotoStatus,
+): Promise<void> {
+  if (ids.length === 0) return;
+  for (const table of ATTACHMENT_TABLES) {
+    await transaction
+      .update(table)
+      .set({ status })
+      .where(isOneOf(table.id, ids));
+  }
+}
+
+export async function markDownloadingAttachmentsMissing(
+  transaction: Transaction,
+): Promise<void> {
+  for (const table of ATTACHMENT_TABLES) {
+    await transaction
+      .update(table)
+      .set({ status: 'missing' })
+      .where(eq(table.status, 'downloading'));
+  }
+}
+
+async function listPhotoAttachments(
+  connection: Connection,
+): Promise<Attachment[]> {
+  const rows = await selectDecodableRows(connection, photos, undefined, where =>
+    connection
+      .select({ ...getSharedColumns(photos), checksums: photos.checksums })
+      .from(photos)
+      .leftJoin(appliedBatches, eq(appliedBatches.key, photos.batchKey))
+      .where(where),
+  );
+  return rows
+    .filter(
+      row =>
+        importedPhotoSchema.shape.checksums.safeParse(row.checksums).success,
+    )
+    .map(({ checksums, ...row }) => ({
+      ...row,
+      kind: 'photo',
+      files: [
+        { variant: 'thumbnail', checksum: checksums?.thumbnail },
+        { variant: 'full', checksum: checksums?.full },
+      ],
+    }));
+}
+
+/** A narration without a recording has no files, so it is `local` as soon as it is listed. */
+async function listRecordingAttachments(
+  connection: Connection,
+): Promise<Attachment[]> {
+  const rows = await selectDecodableRows(
+    connection,
+    narrations,
+    undefined,
+    where =>
+      connection
+        .select({
+          ...getSharedColumns(narrations),
+          recording: narrations.recording,
+        })
+        .from(narrations)
+        .leftJoin(appliedBatches, eq(appliedBatches.key, narrations.batchKey))
+        .where(where),
+  );
+  return rows
+    .filter(
+      ({ recording }) =>
+        !recording || checksumSchema.safeParse(recording.checksum).success,
+    )
+    .map(({ recording, ...row }) => ({
+      ...row,
+      kind: 'narration',
+      files: recording
+        ? [{ variant: 'audio', checksum: recording.checksum }]
+        : [],
+    }));
+}
+
+function getSharedColumns<Table extends typeof photos | typeof narrations>(
+  table: Table,
+): Pick<Table, 'id' | 'storyId' | 'ownerId' | 'status'> & {
+  receivedAt: typeof appliedBatches.appliedAt;
+} {
+  const { id, storyId, ownerId, status } = table;
+  return { id, storyId, ownerId, status, receivedAt: appliedBatches.appliedAt };
+}

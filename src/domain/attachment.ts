@@ -1,0 +1,12 @@
+import type { PhotoSize } from './photo';
+
+/** Which of a record's files: one of a photo's two, or a narration's recording. */
+export type FileVariant = PhotoSize | 'audio';
+
+/** The file's name on a device and in a backup. A UUID cannot hold a path. */
+export function getAttachmentFileName(
+  id: string,
+  variant: FileVariant,
+): string {
+  return `${id}.${variant}.${variant === 'audio' ? 'm4a' : 'jpg'}`;
+}

@@ -1,0 +1,27 @@
+import type { Checksum, PhotoStatus } from './photo';
+
+export const MAX_NARRATION_LENGTH = 30_000;
+
+export type Recording = {
+  durationMs: number;
+  /** The loudness of equal spans of the recording, each from 0 to 1. */
+  waveform: number[];
+  /** Of the M4A file, which never changes. */
+  checksum: Checksum;
+};
+
+/** A recording with its transcript, a story too long for a moment's text, or another person's memory. */
+export type Narration = {
+  id: string;
+  storyId: string;
+  /** The id of a moment. */
+  ownerId: string;
+  /** Null for the storyteller. */
+  narratorName: string | null;
+  text: string;
+  recording: Recording | null;
+  createdAt: number;
+};
+
+/** `status` says whether this device has the recording's file. */
+export type DeviceNarration = Narration & { status: PhotoStatus };
