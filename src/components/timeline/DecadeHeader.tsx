@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatDecade } from '@/domain/dates';
+import { AfterFirstFrame } from '../app/AfterFirstFrame';
 import { DecadeAges } from '../family/DecadeAges';
 import { Text } from '../ui/Text';
 
@@ -30,7 +31,9 @@ export function DecadeHeader({
       >
         {formatDecade(decade)}
       </Text>
-      <DecadeAges decade={decade} personId={personId} />
+      <AfterFirstFrame>
+        <DecadeAges decade={decade} personId={personId} />
+      </AfterFirstFrame>
     </View>
   );
 }
