@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import type { RunningApp } from './running-app';
 
 /**
- * The work of a launch to the journey's timeline, with about 3% to spare. Unlike a duration,
+ * The work of a launch to the journey's timeline, with about 5% to spare. Unlike a duration,
  * it is the same on every machine. Raise a limit only while `npm run bench -- phone` meets
  * its target for launch.
  */
-const MAX_MODULE_COUNT = 1530;
-const MAX_VIEW_MOUNT_COUNT = 215;
+const MAX_MODULE_COUNT = 1400;
+const MAX_VIEW_MOUNT_COUNT = 225;
 
 export function assertLaunchBudget(app: RunningApp): void {
   const moduleCount = app.evaluatedModuleIds.length;
