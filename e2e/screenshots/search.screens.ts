@@ -23,6 +23,20 @@ captureScreen('search-related', {}, page =>
   searchFor(page, 'when did we get married', 'Related in meaning'),
 );
 
+captureScreen('search-date', {}, async page => {
+  await openTab(page, 'Search');
+  await page.getByRole('searchbox').fill('in my twenties');
+  await page.getByTestId('moment-result').first().waitFor();
+});
+
+captureScreen('search-age-without-birth', { scenario: 'empty-story' }, page =>
+  searchFor(page, 'when I was 20', 'Nothing found'),
+);
+
+captureScreen('search-spelling', {}, page =>
+  searchFor(page, 'whitbey', 'Did you mean “whitby”?'),
+);
+
 captureScreen('search-people', {}, page => searchFor(page, 'tom', 'People'));
 
 captureScreen('search-no-results', {}, page =>

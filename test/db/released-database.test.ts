@@ -4,6 +4,7 @@ import { isPrivate } from '@/domain/moment';
 import { readFamily } from '@/lib/family/read-family';
 import { readDraftForms } from '@/lib/moments/drafts';
 import { getPhotoPath } from '@/lib/photos/photo-files';
+import { searchKeywords } from '@/lib/search/keyword-search';
 import { createTestServices } from '../support/create-test-services';
 import { extractReleasedPhone } from '../support/released-phone';
 
@@ -35,6 +36,16 @@ describe('a database of release 1.0', () => {
         precision: 'year',
       },
     ]);
+  });
+
+  it('queues every moment for the search indexes', async () => {
+    const directory = extractReleasedPhone(
+      'delete from index_queue; delete from keyword_documents',
+    );
+    const services = await createTestServices(directory);
+    const { id: storyId } = await services.database.read(findActiveStory);
+
+    expect(await searchKeywords(services, storyId, 'wedding')).toHaveLength(1);
   });
 
   it('keeps its Private flags', async () => {

@@ -116,6 +116,27 @@ it('searches for a suggestion', async () => {
   await expectResults(['Picnic']);
 });
 
+it('widens the search when the date’s chip is removed', async () => {
+  const story = await createTestStory();
+  await addMoment(story, { title: 'Picnic', startDate: '1987-06-14' });
+  await searchFor(story, 'picnic in the seventies');
+  await screen.findByText('Nothing found');
+
+  await pressButton('Remove the date: 1970s');
+
+  await expectResults(['Picnic']);
+});
+
+it('searches for the suggested spelling', async () => {
+  const story = await createTestStory();
+  await addMoment(story, { title: 'Whitby' });
+  await searchFor(story, 'whitbey');
+
+  await pressButton('Did you mean “whitby”?');
+
+  await expectResults(['Whitby']);
+});
+
 it('says when nothing is found', async () => {
   const story = await createTestStory();
   await addMoment(story);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 import { highlightMatches } from '@/domain/search/highlights';
-import type { Phrase } from '@/domain/search/query';
+import type { Phrase } from '@/domain/search/phrases';
 
 interface HighlightsProps {
   text: string;

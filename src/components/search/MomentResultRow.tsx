@@ -6,7 +6,7 @@ import { formatMomentDate } from '@/domain/dates';
 import { isPrivate } from '@/domain/moment';
 import { getPlaceLabel } from '@/domain/place';
 import { createSnippet, matchesAnyPhrase } from '@/domain/search/highlights';
-import type { Phrase } from '@/domain/search/query';
+import type { Phrase } from '@/domain/search/phrases';
 import { joinDetails } from '@/domain/text';
 import type { MomentResult } from '@/lib/search/search-results';
 import { MomentThumbnail } from '../photos/MomentThumbnail';
@@ -70,11 +70,14 @@ export function MomentResultRow({
 
 /** The date and the place, and whatever else explains why the moment matched. */
 function formatDetails(moment: MomentResult, phrases: Phrase[]): string {
-  const { place, category, personNames } = moment;
+  const { place, category, people } = moment;
   const isMatch = (text = ''): boolean => matchesAnyPhrase(text, phrases);
   return joinDetails([
     formatMomentDate(moment),
     getPlaceLabel(place),
-    ...[category?.name, ...personNames].filter(name => isMatch(name)),
+    isMatch(category?.name) ? category?.name : null,
+    ...people
+      .filter(({ allNames }) => isMatch(allNames))
+      .map(({ name }) => name),
   ]);
 }

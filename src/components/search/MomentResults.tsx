@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { parseQuery } from '@/domain/search/query';
+import type { Phrase } from '@/domain/search/phrases';
 import { useResultPage } from '@/hooks/search/use-result-page';
 import { useMomentResults } from '@/hooks/search/use-search';
 import { RESULT_PAGE_SIZE } from '@/lib/search/search-results';
@@ -13,8 +13,8 @@ interface MomentResultsProps {
   icon?: LucideIcon;
   query: string;
   momentIds: string[];
-  /** False for related moments, in which a word of the query is incidental. */
-  highlightsQuery: boolean;
+  /** The words to highlight. */
+  phrases: Phrase[];
 }
 
 export function MomentResults({
@@ -22,13 +22,12 @@ export function MomentResults({
   icon,
   query,
   momentIds,
-  highlightsQuery,
+  phrases,
 }: MomentResultsProps): ReactNode {
   const page = useResultPage(query, momentIds, RESULT_PAGE_SIZE);
   const moments = useMomentResults(page.shownResults);
   if (!moments) return <Skeleton className="h-28" />;
 
-  const phrases = highlightsQuery ? parseQuery(query) : [];
   return (
     <ResultSection title={title} icon={icon} onShowMore={page.showMore}>
       {moments.map(moment => (

@@ -1,6 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
+import { getDateFilter, listAllPhrases } from '@/domain/search/query';
 import { formatCount } from '@/domain/text';
 import {
   useKeywordSearch,
@@ -11,44 +12,80 @@ import {
 import { listRelatedIds } from '@/lib/search/meaning-search';
 import { EmptyState } from '../ui/EmptyState';
 import { Skeleton } from '../ui/Skeleton';
+import { DateFilter } from './DateFilter';
 import { MeaningUnavailableCallout } from './MeaningUnavailableCallout';
 import { MomentResults } from './MomentResults';
 import { PersonResults } from './PersonResults';
+import { SpellingSuggestion } from './SpellingSuggestion';
 
-export function SearchResults({ query }: { query: string }): ReactNode {
-  const keywords = useKeywordSearch(query);
-  if (!keywords) return <Skeleton className="h-48" />;
-  return <ResultSections keywords={keywords} />;
+interface SearchResultsProps {
+  input: string;
+  onChangeInput: (input: string) => void;
 }
 
-function ResultSections({ keywords }: { keywords: KeywordResult }): ReactNode {
-  const { query, momentIds } = keywords;
-  const people = usePersonSearch(query);
-  const meaning = useMeaningSearch(query);
+export function SearchResults({
+  input,
+  onChangeInput,
+}: SearchResultsProps): ReactNode {
+  const keywords = useKeywordSearch(input);
+  if (!keywords) return <Skeleton className="h-48" />;
+  const { query } = keywords;
+  const period = getDateFilter(query);
+  return (
+    <>
+      {period && (
+        <DateFilter
+          period={period}
+          onRemove={() => onChangeInput(query.text)}
+        />
+      )}
+      <ResultSections keywords={keywords} onChangeInput={onChangeInput} />
+    </>
+  );
+}
+
+function ResultSections({
+  keywords,
+  onChangeInput,
+}: {
+  keywords: KeywordResult;
+  onChangeInput: (input: string) => void;
+}): ReactNode {
+  const { input, query, momentIds } = keywords;
+  const people = usePersonSearch(input);
+  const meaning = useMeaningSearch(input);
   const relatedIds = listRelatedIds(meaning, momentIds);
   if (!people) return <Skeleton className="h-48" />;
 
   const hasPeople = people.entries.length > 0;
-  const isEmpty = !hasPeople && momentIds.length + relatedIds.length === 0;
+  const hasMatches = hasPeople || momentIds.length > 0;
+  const isEmpty = !hasMatches && relatedIds.length === 0;
   return (
     <>
       {meaning?.isAvailable === false && <MeaningUnavailableCallout />}
-      {hasPeople && <PersonResults query={query} people={people} />}
+      {!hasMatches && meaning && (
+        <SpellingSuggestion
+          keywords={keywords}
+          hasRelatedMoments={relatedIds.length > 0}
+          onSelect={onChangeInput}
+        />
+      )}
+      {hasPeople && <PersonResults query={input} people={people} />}
       {momentIds.length > 0 && (
         <MomentResults
           title={formatCount(momentIds.length, 'match', 'matches')}
-          query={query}
+          query={input}
           momentIds={momentIds}
-          highlightsQuery
+          phrases={listAllPhrases(query)}
         />
       )}
       {relatedIds.length > 0 && (
         <MomentResults
           title="Related in meaning"
           icon={Sparkles}
-          query={query}
+          query={input}
           momentIds={relatedIds}
-          highlightsQuery={false}
+          phrases={[]}
         />
       )}
       {isEmpty &&
@@ -56,7 +93,11 @@ function ResultSections({ keywords }: { keywords: KeywordResult }): ReactNode {
           <EmptyState
             icon={SearchX}
             title="Nothing found"
-            message="Check the spelling, or try fewer words. A name, a place or a year works too."
+            message={
+              getDateFilter(query)
+                ? 'Nothing from that time comes close. Try another date, or remove it.'
+                : 'Nothing in this story comes close. Try other words, a name, a place or a year.'
+            }
           />
         ) : (
           <Skeleton className="h-48" />

@@ -5,23 +5,28 @@ import { Text } from './Text';
 
 interface ChipProps {
   label: string;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
   onPress: () => void;
   /** Leave it out for a chip that is a link and not a choice. */
   isSelected?: boolean;
   leading?: ReactNode;
+  trailing?: ReactNode;
 }
 
 /** The pill is 36 high inside a touch target of 44. */
 export function Chip({
   label,
+  accessibilityLabel = label,
   onPress,
   isSelected,
   leading,
+  trailing,
 }: ChipProps): ReactNode {
   return (
     <Pressable
       role={isSelected === undefined ? 'button' : 'radio'}
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-checked={isSelected}
       onPress={() => onPress()}
       className="max-w-full py-1 active:opacity-60"
@@ -42,6 +47,7 @@ export function Chip({
         >
           {label}
         </Text>
+        {trailing}
       </View>
     </Pressable>
   );

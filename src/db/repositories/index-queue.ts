@@ -4,7 +4,7 @@ import { isOneOf } from '../conditions';
 import type { Connection, Transaction } from '../database';
 import { categories, moments, people, stories } from '../schema/records';
 import { indexQueue, type IndexName } from '../schema/search';
-import { readPersonNames } from './search';
+import { readTaggedPeople, type TaggedPerson } from './search';
 
 /** The tables whose triggers fill the queue. */
 export const INDEXED_TABLES = [moments, categories, people, stories];
@@ -15,7 +15,7 @@ const BATCH_SIZE = 25;
 export type IndexedMoment = Moment & {
   deletedAt: number | null;
   categoryName: string | null;
-  personNames: string[];
+  people: TaggedPerson[];
 };
 
 export interface QueueBatch {
@@ -97,10 +97,10 @@ async function listIndexedMoments(
       and(eq(categories.id, moments.categoryId), isNull(categories.deletedAt)),
     )
     .where(and(isOneOf(moments.id, momentIds), isNull(moments.deletedAt)));
-  const personNames = await readPersonNames(connection, momentIds);
+  const taggedPeople = await readTaggedPeople(connection, momentIds);
   return rows.map(({ moment, categoryName }) => ({
     ...moment,
     categoryName,
-    personNames: personNames[moment.id] ?? [],
+    people: taggedPeople[moment.id] ?? [],
   }));
 }

@@ -1,16 +1,12 @@
 // keyword_index holds terms that tokenizeText has already split and normalized.
 // Its own tokenizer only separates them at spaces.
 import { sql } from 'drizzle-orm';
-import { isDateQuery, listDateTerms } from '@/domain/search/date-terms';
-import type { Phrase } from '@/domain/search/query';
-import { joinTerms } from '@/domain/search/tokens';
+import type { Phrase } from '@/domain/search/phrases';
+import { joinSearchTerms } from '@/domain/search/search-tokens';
 import { isOneOf } from '../conditions';
 import type { Connection, Transaction } from '../database';
 import { keywordDocuments } from '../schema/search';
 import type { IndexedMoment, QueueBatch } from './index-queue';
-
-/** Marks a date term, so that a prefix such as "19" or "ma" does not match it. */
-const DATE_MARKER = '@';
 
 export async function replaceKeywordDocuments(
   transaction: Transaction,
@@ -33,10 +29,7 @@ export async function replaceKeywordDocuments(
     order by document.id`);
 }
 
-/**
- * Lists the ids of the moments that match every phrase: the best match first,
- * or the earliest first when the query is only a date.
- */
+/** Lists the ids of the moments that match every phrase, the best match first. */
 export async function findKeywordMatches(
   connection: Connection,
   storyId: string,
@@ -45,27 +38,37 @@ export async function findKeywordMatches(
   if (phrases.length === 0) return [];
   const expression = phrases.map(formatMatchExpression).join(' AND ');
   // The bm25 arguments weigh the columns title, details and text.
-  const order = isDateQuery(phrases)
-    ? sql`(select start_date from moments where moments.id = document.moment_id)`
-    : sql`bm25(keyword_index, 8, 3, 1)`;
   const rows = await connection.values<[string]>(sql`
     select document.moment_id
     from keyword_index
     join ${keywordDocuments} document on document.id = keyword_index.rowid
     where keyword_index match ${expression} and document.story_id = ${storyId}
-    order by ${order}`);
+    order by bm25(keyword_index, 8, 3, 1)`);
   return rows.map(([momentId]) => momentId);
 }
 
+/** Lists the terms of every story, the most frequent first. */
+export async function listIndexedTerms(
+  connection: Connection,
+  { minLength, maxLength }: { minLength: number; maxLength: number },
+): Promise<string[]> {
+  const rows = await connection.values<[string]>(sql`
+    select term from keyword_terms
+    where length(term) between ${minLength} and ${maxLength}
+    order by doc desc`);
+  return rows.map(([term]) => term);
+}
+
 function createDocument(moment: IndexedMoment): Record<string, string> {
-  const { place, categoryName, personNames } = moment;
-  const details = [place?.label, categoryName, ...personNames].join(' ');
-  const dateTerms = listDateTerms(moment).map(term => DATE_MARKER + term);
+  const { place, categoryName, people } = moment;
+  const personNames = people.map(person => person.allNames);
   return {
     momentId: moment.id,
-    title: joinTerms(moment.title),
-    details: [joinTerms(details), ...dateTerms].join(' '),
-    text: joinTerms(moment.text),
+    title: joinSearchTerms(moment.title),
+    details: joinSearchTerms(
+      [place?.label, categoryName, ...personNames].join(' '),
+    ),
+    text: joinSearchTerms(moment.text),
   };
 }
 
@@ -73,5 +76,5 @@ function createDocument(moment: IndexedMoment): Record<string, string> {
 function formatMatchExpression(phrase: Phrase): string {
   // A term never holds a quotation mark, so it cannot end the string.
   const text = phrase.join(' ');
-  return `("${text}" OR "${text}"* OR "${DATE_MARKER}${text}")`;
+  return `("${text}" OR "${text}"*)`;
 }

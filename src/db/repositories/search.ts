@@ -1,28 +1,54 @@
 import { and, count, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
-import { groupBy, mapValues } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import type { Place } from '@/domain/place';
 import { isOneOf } from '../conditions';
 import type { Connection } from '../database';
 import { momentPeople, moments, people } from '../schema/records';
 import { matchMoments } from './moments';
 
-/** Returns the names of the people tagged in each of `momentIds`, by moment id. */
-export async function readPersonNames(
+export interface TaggedPerson {
+  name: string;
+  /** Their name, short name, birth name and label. */
+  allNames: string;
+}
+
+const ALL_NAMES = sql<string>`concat_ws(' ', ${people.name}, ${people.shortName}, ${people.birthName}, ${people.listLabel})`;
+
+/** Returns the people tagged in each of `momentIds`, by moment id. */
+export async function readTaggedPeople(
   connection: Connection,
   momentIds: string[],
-): Promise<Partial<Record<string, string[]>>> {
+): Promise<Partial<Record<string, TaggedPerson[]>>> {
   const tags = await connection
-    .select({ momentId: momentPeople.momentId, name: people.name })
+    .select({
+      momentId: momentPeople.momentId,
+      name: people.name,
+      allNames: ALL_NAMES,
+    })
     .from(momentPeople)
     .innerJoin(people, eq(people.id, momentPeople.personId))
     .where(
       and(isOneOf(momentPeople.momentId, momentIds), isNull(people.deletedAt)),
     )
     .orderBy(people.name);
-  return mapValues(
-    groupBy(tags, tag => tag.momentId),
-    group => group.map(tag => tag.name),
-  );
+  return groupBy(tags, tag => tag.momentId);
+}
+
+export async function listAllPersonNames(
+  connection: Connection,
+  storyId: string,
+): Promise<string[]> {
+  const rows = await connection
+    .select({ allNames: ALL_NAMES })
+    .from(people)
+    .where(
+      and(
+        eq(people.storyId, storyId),
+        eq(people.isPlaceholder, false),
+        isNull(people.deletedAt),
+      ),
+    );
+  return rows.map(row => row.allNames);
 }
 
 export async function listFrequentPlaces(

@@ -1,5 +1,6 @@
-import { sortBy } from 'es-toolkit';
-import type { Phrase } from './query';
+import { sortBy, uniqBy } from 'es-toolkit';
+import type { Phrase } from './phrases';
+import { listSearchTokens } from './search-tokens';
 import { tokenizeText, type Token } from './tokens';
 
 interface TextSegment {
@@ -20,7 +21,7 @@ export function highlightMatches(
 ): TextSegment[] {
   const segments: TextSegment[] = [];
   let offset = 0;
-  for (const { start, end } of findMatches(tokenizeText(text), phrases)) {
+  for (const { start, end } of findMatches(text, phrases)) {
     segments.push(
       { text: text.slice(offset, start), isMatch: false },
       { text: text.slice(Math.max(start, offset), end), isMatch: true },
@@ -39,7 +40,7 @@ export function createSnippet(
 ): string {
   const line = text.replace(/\s+/g, ' ').trim();
   const tokens = tokenizeText(line);
-  const matchStart = findMatches(tokens, phrases)[0]?.start ?? 0;
+  const matchStart = findMatches(line, phrases)[0]?.start ?? 0;
   // The "t" of "didn’t" is a token, but no place to cut.
   const wordTokens = tokens.filter(
     ({ start }) =>
@@ -58,22 +59,25 @@ export function createSnippet(
 }
 
 export function matchesAnyPhrase(text: string, phrases: Phrase[]): boolean {
-  return findMatches(tokenizeText(text), phrases).length > 0;
+  return findMatches(text, phrases).length > 0;
 }
 
 function findTokenStart(tokens: Token[], offset: number): number | undefined {
   return tokens.find(token => token.start >= offset)?.start;
 }
 
-function findMatches(tokens: Token[], phrases: Phrase[]): Range[] {
-  const matches = phrases.flatMap(phrase =>
-    tokens.flatMap(({ start }, firstIndex) => {
+function findMatches(text: string, phrases: Phrase[]): Range[] {
+  const tokens = listSearchTokens(text);
+  const matches = phrases.flatMap(phrase => {
+    const ranges = tokens.flatMap(({ start }, firstIndex) => {
       const lastToken = tokens[firstIndex + phrase.length - 1];
       const isMatch = phrase.every((term, index) =>
         tokens[firstIndex + index]?.term.startsWith(term),
       );
       return isMatch && lastToken ? [{ start, end: lastToken.end }] : [];
-    }),
-  );
+    });
+    // A variant such as "toms" counts only where its first part does not match.
+    return uniqBy(ranges, ({ start }) => start);
+  });
   return sortBy(matches, ['start']);
 }

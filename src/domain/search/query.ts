@@ -1,35 +1,79 @@
-import { uniqBy } from 'es-toolkit';
+import { takeRightWhile } from 'es-toolkit';
 import { truncateToLength } from '../text';
-import { isUnspacedToken, tokenizeText, type Token } from './tokens';
+import type { Subject } from './dates/age-periods';
+import { findPeriod } from './dates/find-period';
+import type { Period } from './dates/period';
+import {
+  parseKeywords,
+  parsePhrases,
+  removeStopWords,
+  type Phrase,
+} from './phrases';
+import { tokenizeText } from './tokens';
 
 export const MAX_QUERY_LENGTH = 200;
 
-/**
- * Terms that must occur in a row, the last as a prefix. A phrase has several
- * terms only in a script without spaces, where each character is a term.
- */
-export type Phrase = string[];
+/** They belong to the date that follows them. */
+const DATE_PREFIXES = 'about around at circa during from in of on the'.split(
+  ' ',
+);
 
-/** A result must match every phrase. No character of `query` is an operator. */
-export function parseQuery(query: string): Phrase[] {
-  const text = truncateToLength(query, MAX_QUERY_LENGTH)
-    .replace(/(\d0)['’]s\b/gi, '$1s')
-    .replace(/(\S)['’]s\b/gi, '$1');
-  const phrases: Phrase[] = [];
-  tokenizeText(text).forEach((token, index, tokens) => {
-    if (isContinuation(tokens[index - 1], token)) {
-      phrases.at(-1)?.push(token.term);
-    } else {
-      phrases.push([token.term]);
-    }
-  });
-  return uniqBy(phrases, phrase => phrase.join(' '));
+export interface QueryDate extends Period {
+  /** The date as typed. A moment that holds these words matches whatever its own date. */
+  phrase: Phrase;
+  /** True for the month in "June Smith" or "protest march", which may be a mere word. */
+  isAmbiguous: boolean;
 }
 
-function isContinuation(previous: Token | undefined, token: Token): boolean {
-  return (
-    previous?.end === token.start &&
-    isUnspacedToken(previous) &&
-    isUnspacedToken(token)
+export interface SearchQuery {
+  /** The typed text without its date, unless that is ambiguous. */
+  text: string;
+  /** A match must hold every one. */
+  phrases: Phrase[];
+  date: QueryDate | null;
+}
+
+/** Splits what the user typed into words and a date. */
+export function parseQuery(input: string, subject: Subject): SearchQuery {
+  const text = truncateToLength(input, MAX_QUERY_LENGTH);
+  const tokens = tokenizeText(text);
+  const match = findPeriod(tokens, subject);
+  if (!match) return { text, phrases: parseKeywords(text), date: null };
+
+  const { period, startIndex, endIndex } = match;
+  const dateTokens = tokens.slice(startIndex, endIndex);
+  const prefixTokens = takeRightWhile(tokens.slice(0, startIndex), ({ term }) =>
+    DATE_PREFIXES.includes(term),
   );
+  const otherText = [
+    text.slice(0, (prefixTokens[0] ?? dateTokens[0])?.start).trim(),
+    text.slice(dateTokens.at(-1)?.end).trim(),
+  ]
+    .join(' ')
+    .trim();
+  const phrases = removeStopWords(parsePhrases(otherText));
+  const isAmbiguous =
+    period.isAnnual === true &&
+    dateTokens.length === 1 &&
+    phrases.length > 0 &&
+    !prefixTokens.some(({ term }) => term === 'in' || term === 'during');
+  return {
+    text: isAmbiguous ? text : otherText,
+    phrases,
+    date: {
+      ...period,
+      phrase: dateTokens.map(({ term }) => term),
+      isAmbiguous,
+    },
+  };
+}
+
+/** Returns the date that every result is held to, and that the user is shown. */
+export function getDateFilter({ date }: SearchQuery): QueryDate | null {
+  return date && !date.isAmbiguous ? date : null;
+}
+
+/** Lists the query's words and its date as typed. */
+export function listAllPhrases({ phrases, date }: SearchQuery): Phrase[] {
+  return date ? [...phrases, date.phrase] : phrases;
 }

@@ -9,40 +9,58 @@ import {
   listPersonEntries,
   type PersonEntry,
 } from '@/domain/family/people-list';
-import { parseQuery } from '@/domain/search/query';
+import { parsePhrases } from '@/domain/search/phrases';
+import type { SearchQuery } from '@/domain/search/query';
 import { filterEntries } from '@/domain/search/text-filter';
 import type { Portraits } from '@/lib/family/read-portraits';
 import { searchKeywords } from '@/lib/search/keyword-search';
 import { searchMeaning, type MeaningResult } from '@/lib/search/meaning-search';
+import { readQuery } from '@/lib/search/read-query';
 import {
   readMomentResults,
   type MomentResult,
 } from '@/lib/search/search-results';
+import { suggestSpelling } from '@/lib/search/suggest-spelling';
 import { useFamily } from '../family/use-family';
 import { useActiveStory } from '../stories/use-active-story';
 import { useDatabaseQuery } from '../use-database-query';
 import { useServices } from '../use-services';
 
 export interface KeywordResult {
-  /** The query that `momentIds` answer, which typing may have left behind. */
-  query: string;
+  /** The text that `momentIds` answer, which typing may have left behind. */
+  input: string;
+  query: SearchQuery;
   momentIds: string[];
 }
 
-export function useKeywordSearch(query: string): KeywordResult | undefined {
+export function useKeywordSearch(input: string): KeywordResult | undefined {
   const services = useServices();
-  return useSearchQuery('keywordSearch', query, async storyId => ({
-    query,
-    momentIds: await searchKeywords(services, storyId, query),
+  return useSearchQuery(['keywordSearch', input], async storyId => ({
+    input,
+    query: await readQuery(services, storyId, input),
+    momentIds: await searchKeywords(services, storyId, input),
   }));
 }
 
 /** Runs apart from the keyword search, so that matches never wait for it. */
-export function useMeaningSearch(query: string): MeaningResult | undefined {
+export function useMeaningSearch(input: string): MeaningResult | undefined {
   const services = useServices();
-  return useSearchQuery('meaningSearch', query, (storyId, signal) =>
-    searchMeaning(services, storyId, query, signal),
+  return useSearchQuery(['meaningSearch', input], (storyId, signal) =>
+    searchMeaning(services, storyId, input, signal),
   );
+}
+
+export function useSpellingSuggestion(
+  { input, query }: KeywordResult,
+  keepsKnownWords: boolean,
+): string | null {
+  const services = useServices();
+  const request = { input, phrases: query.phrases, keepsKnownWords };
+  const result = useSearchQuery(['spelling', request], async storyId => ({
+    input,
+    suggestion: await suggestSpelling(services, storyId, request),
+  }));
+  return result?.input === input ? result.suggestion : null;
 }
 
 /** True until the model fails to load. Asking loads it before the first keystroke. */
@@ -70,7 +88,7 @@ export function usePersonSearch(query: string): PersonResult | undefined {
     [graph, kinships, subjectName],
   );
   if (!entries || !portraits) return undefined;
-  const hasWords = parseQuery(query).length > 0;
+  const hasWords = parsePhrases(query).length > 0;
   return { entries: hasWords ? filterEntries(entries, query) : [], portraits };
 }
 
@@ -87,13 +105,12 @@ export function useMomentResults(
 
 /** Returns the last finished search, or undefined before the first. */
 function useSearchQuery<Result extends object>(
-  name: string,
-  query: string,
+  key: unknown[],
   runSearch: (storyId: string, signal: AbortSignal) => Promise<Result>,
 ): Result | undefined {
   const { id: storyId } = useActiveStory();
   return useQuery({
-    queryKey: [name, storyId, query],
+    queryKey: [...key, storyId],
     queryFn: ({ signal }) => runSearch(storyId, signal),
     meta: { tableNames: INDEXED_TABLES.map(getTableName) },
     // A save on another screen searches again only when the user comes back.

@@ -6,7 +6,7 @@ import { isNameInText, listMentionNames } from '@/domain/family/mentions';
 import type { Moment } from '@/domain/moment';
 import type { Person } from '@/domain/person';
 import { createSnippet } from '@/domain/search/highlights';
-import { parseQuery } from '@/domain/search/query';
+import { parsePhrases } from '@/domain/search/phrases';
 import type { AppServices } from '../app-services';
 
 const SNIPPET_LENGTH = 60;
@@ -30,7 +30,11 @@ export async function readMentions(
       return [
         {
           moment,
-          snippet: createSnippet(moment.text, parseQuery(name), SNIPPET_LENGTH),
+          snippet: createSnippet(
+            moment.text,
+            parsePhrases(name),
+            SNIPPET_LENGTH,
+          ),
         },
       ];
     return names.some(other => isNameInText(moment.title, other))

@@ -1,7 +1,11 @@
 import { difference } from 'es-toolkit';
+import { listMomentIdsInPeriod } from '@/db/repositories/moment-periods';
+import { getDateFilter, type SearchQuery } from '@/domain/search/query';
+import type { MomentEmbedding } from '@/domain/search/similarity';
 import type { AppServices } from '../app-services';
 import { getEmbeddingIndex } from './embedding-index';
 import { rankEmbeddings } from './rank-embeddings';
+import { readQuery } from './read-query';
 
 export interface MeaningResult {
   /** False when the model cannot be loaded. */
@@ -10,23 +14,42 @@ export interface MeaningResult {
   momentIds: string[];
 }
 
+type MeaningServices = Pick<AppServices, 'database' | 'embedder'>;
+
 export async function searchMeaning(
-  services: Pick<AppServices, 'database' | 'embedder'>,
+  services: MeaningServices,
   storyId: string,
-  query: string,
+  input: string,
   signal: AbortSignal,
 ): Promise<MeaningResult> {
+  const query = await readQuery(services, storyId, input);
   const [embedding] = await Promise.allSettled([
-    services.embedder.embedText(query),
+    services.embedder.embedText(query.text),
   ]);
   if (embedding.status === 'rejected') {
     return { isAvailable: false, momentIds: [] };
   }
   if (!embedding.value) return { isAvailable: true, momentIds: [] };
 
-  const embeddings = await getEmbeddingIndex(services).readEmbeddings(storyId);
+  const embeddings = await readCandidates(services, storyId, query);
   const momentIds = await rankEmbeddings(embeddings, embedding.value, signal);
   return { isAvailable: true, momentIds };
+}
+
+async function readCandidates(
+  services: MeaningServices,
+  storyId: string,
+  query: SearchQuery,
+): Promise<MomentEmbedding[]> {
+  const embeddings = await getEmbeddingIndex(services).readEmbeddings(storyId);
+  const period = getDateFilter(query);
+  if (!period) return embeddings;
+  const periodIds = new Set(
+    await services.database.read(connection =>
+      listMomentIdsInPeriod(connection, storyId, period),
+    ),
+  );
+  return embeddings.filter(({ momentId }) => periodIds.has(momentId));
 }
 
 /** Keyword matches are shown first, and not repeated as related. */

@@ -122,11 +122,11 @@ async function sendBatch(
 }
 
 function createItem(moment: IndexedMoment): SystemIndexItem {
-  const { id, title, text, place, categoryName, personNames } = moment;
+  const { id, title, text, place, categoryName, people } = moment;
   const keywords = [
     place?.label,
     categoryName,
-    ...personNames,
+    ...people.map(person => person.name),
     ...listLifeEventKeywords(title),
   ];
   return {

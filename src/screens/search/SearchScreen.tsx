@@ -33,7 +33,7 @@ export function SearchScreen(): ReactNode {
         {query === '' ? (
           <SearchSuggestions onSelect={setText} />
         ) : (
-          <SearchResults query={query} />
+          <SearchResults input={query} onChangeInput={setText} />
         )}
       </ResultScrollView>
     </Screen>

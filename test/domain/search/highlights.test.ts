@@ -1,8 +1,8 @@
 import { createSnippet, highlightMatches } from '@/domain/search/highlights';
-import { parseQuery } from '@/domain/search/query';
+import { parsePhrases } from '@/domain/search/phrases';
 
 function markMatches(text: string, query: string) {
-  return highlightMatches(text, parseQuery(query))
+  return highlightMatches(text, parsePhrases(query))
     .map(segment => (segment.isMatch ? `[${segment.text}]` : segment.text))
     .join('');
 }
@@ -16,6 +16,7 @@ describe('highlightMatches', () => {
     ['Tom’s scones', 'Tom’s', '[Tom]’s scones'],
     ['我们在北京结婚了', '北京', '我们在[北京]结婚了'],
     ['東京都', '東京都 京', '[東京都]'],
+    ['Mrs O’Brien came', 'obrien', 'Mrs [O’Brien] came'],
     ['Cake 🎂 time', '🎂', 'Cake [🎂] time'],
   ])('marks %s for the query %s', (text, query, expected) => {
     expect(markMatches(text, query)).toBe(expected);
@@ -26,7 +27,7 @@ describe('createSnippet', () => {
   it('starts at a word shortly before a late match', () => {
     const text = 'In all our years together we had never seen the sea before.';
 
-    expect(createSnippet(text, parseQuery('sea'))).toBe(
+    expect(createSnippet(text, parsePhrases('sea'))).toBe(
       '…had never seen the sea before.',
     );
   });
@@ -34,13 +35,13 @@ describe('createSnippet', () => {
   it('does not start inside a word with an apostrophe', () => {
     const text = 'For years people didn’t speak of it then. Tom did.';
 
-    expect(createSnippet(text, parseQuery('tom'))).toBe(
+    expect(createSnippet(text, parsePhrases('tom'))).toBe(
       '…speak of it then. Tom did.',
     );
   });
 
   it('keeps the start of the text when nothing matches', () => {
-    expect(createSnippet('“Hello,”\n\nshe said.', parseQuery('sea'))).toBe(
+    expect(createSnippet('“Hello,”\n\nshe said.', parsePhrases('sea'))).toBe(
       '“Hello,” she said.',
     );
   });

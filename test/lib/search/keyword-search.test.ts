@@ -32,6 +32,21 @@ describe('matching', () => {
     ['an accent that the text lacks', { title: 'Zoe' }, 'Zoë'],
     ['words in any order', { title: 'Tea', text: 'With scones' }, 'scones tea'],
     ['a possessive', { title: 'Tom at sixty' }, 'Tom’s'],
+    ['a name without its apostrophe', { title: 'Mrs O’Brien' }, 'obrien'],
+    ['the part after an apostrophe', { title: 'Mrs O’Brien' }, 'brien'],
+    ['an apostrophe that the text lacks', { title: 'Mrs OBrien' }, "o'brien"],
+    ['a possessive without its apostrophe', { title: 'St Mary’s' }, 'st marys'],
+    ['a letter that looks like an apostrophe', { title: 'Hawaiʻi' }, "hawai'i"],
+    ['an Arabic word without its vowels', { title: 'مُحَمَّد' }, 'محمد'],
+    ['a plain alef', { title: 'أحمد وإبراهيم ٱلله' }, 'احمد الله'],
+    ['a Hebrew word without its points', { title: 'שָׁלוֹם' }, 'שלום'],
+    ['a Korean given name', { text: '김민수와 만났다' }, '민수'],
+    [
+      'words among stop words',
+      { title: 'Wedding day' },
+      'the day of my wedding',
+    ],
+    ['stop words alone', { title: 'The Who' }, 'the who'],
     ['an operator as a word', { title: 'Fish and chips' }, 'fish AND chips'],
     ['quoted words', { title: 'Fish and chips' }, '"chips fish'],
     ['a hyphen', { title: 'Mother-in-law' }, '-mother-in-law*'],
@@ -198,6 +213,20 @@ describe('after a write', () => {
 
     expect(await searchIds('edith')).toEqual([id]);
   });
+
+  it.each(['shortName', 'birthName', 'listLabel'])(
+    'finds the moments of a person by their new %s',
+    async field => {
+      const person = await addTestPerson(story, 'Edith');
+      const { id } = await addIndexedMoment({ personIds: [person.id] });
+
+      await story.database.write(transaction =>
+        updateRecords(transaction, 'person', [person.id], { [field]: 'Mum' }),
+      );
+
+      expect(await searchIds('mum')).toEqual([id]);
+    },
+  );
 
   describe.each(['category', 'person'] as const)('to a %s', kind => {
     async function addTaggedMoment() {

@@ -1,0 +1,86 @@
+import type { Subject } from '@/domain/search/dates/age-periods';
+import { getDateFilter, parseQuery } from '@/domain/search/query';
+
+const SUBJECT: Subject = {
+  nameTerms: ['edith'],
+  birth: { date: '1956-03-12', precision: 'day', isApproximate: false },
+};
+
+function formatIntervals(input: string, subject = SUBJECT) {
+  return parseQuery(input, subject)
+    .date?.intervals.map(({ first, last }) => `${first}/${last}`)
+    .join(' ');
+}
+
+it.each([
+  ['16 June 1979', '1979-06-16/1979-06-16'],
+  ['on the 16th of June 1979', '1979-06-16/1979-06-16'],
+  ['June 16, 1979', '1979-06-16/1979-06-16'],
+  ['16/6/1979', '1979-06-16/1979-06-16'],
+  ['1979-06-16', '1979-06-16/1979-06-16'],
+  ['31 February 1980', '1980-02-01/1980-02-29'],
+  ['sept 1995', '1995-09-01/1995-09-30'],
+  ['in 1976', '1976-01-01/1976-12-31'],
+  ['summer of ’69', '1969-06-01/1969-08-31'],
+  ['winter 1962', '1961-12-01/1962-02-28 1962-12-01/1963-02-28'],
+  ['the 1960s', '1960-01-01/1969-12-31'],
+  ['the seventies', '1970-01-01/1979-12-31'],
+  ['nineteen sixties', '1960-01-01/1969-12-31'],
+  ['late 80’s', '1986-01-01/1989-12-31'],
+  ['the twenties', '1920-01-01/1929-12-31 2020-01-01/2029-12-31'],
+  ['18 – 30 June 1979', '1979-06-18/1979-06-30'],
+  ['between 1970 and 1975', '1970-01-01/1975-12-31'],
+  ['1939-45', '1939-01-01/1945-12-31'],
+  ['before 1970', '0001-01-01/1969-12-31'],
+  ['after the sixties', '1970-01-01/9999-12-31'],
+  ['since May 2004', '2004-05-01/9999-12-31'],
+  ['when I was 20', '1976-03-12/1977-03-11'],
+  ['when Edith was twenty-one', '1977-03-12/1978-03-11'],
+  ['before I was 5', '0001-01-01/1961-03-11'],
+  ['in my twenties', '1976-03-12/1986-03-11'],
+  ['my teens', '1969-03-12/1976-03-11'],
+])('parseQuery reads "%s" as %s', (input, expectedIntervals) => {
+  expect(formatIntervals(input)).toBe(expectedIntervals);
+});
+
+it.each([
+  ['sept 1995', 'September 1995'],
+  ['16 june', '16 June, any year'],
+  ['before the late seventies', 'Before late 1970s'],
+  ['aged 20', 'Age 20 (1976 – 1977)'],
+])('parseQuery labels "%s" as "%s"', (input, expectedLabel) => {
+  expect(parseQuery(input, SUBJECT).date?.label).toBe(expectedLabel);
+});
+
+it.each([
+  'jan',
+  'summer holiday',
+  '19',
+  'when Tom was 20',
+  'June Smith',
+  'protest march',
+])('parseQuery does not filter "%s" by date', input => {
+  expect(getDateFilter(parseQuery(input, SUBJECT))).toBeNull();
+});
+
+it('parseQuery removes a date with its preposition from the text', () => {
+  expect(parseQuery('Tom in the 1960s at sea', SUBJECT).text).toBe(
+    'Tom at sea',
+  );
+});
+
+it('parseQuery widens an age to a birth that is known only by its year', () => {
+  const birth = {
+    date: '1956-01-01',
+    precision: 'year',
+    isApproximate: false,
+  } as const;
+
+  expect(formatIntervals('aged 20', { ...SUBJECT, birth })).toBe(
+    '1976-01-01/1977-12-30',
+  );
+});
+
+it('parseQuery gives an age no interval without a birth', () => {
+  expect(formatIntervals('aged 20', { ...SUBJECT, birth: null })).toBe('');
+});
