@@ -2,6 +2,7 @@ import NetInfo, {
   type NetInfoStateType,
 } from '@react-native-community/netinfo';
 import NativeICloudDrive from 'heartwood-native/src/NativeICloudDrive';
+import { Platform } from 'react-native';
 import {
   ACCESSIBLE,
   getGenericPassword,
@@ -40,6 +41,8 @@ export const secureStorage: SecureStorage = {
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const connectivity: Connectivity = {
+  // Info.plist sets NSAllowsLocalNetworking. An Android release build refuses all cleartext.
+  allowsLocalHttp: Platform.OS === 'ios',
   subscribeToReconnect: listener => {
     let previousType: NetInfoStateType | undefined;
     return NetInfo.addEventListener(({ type, isConnected }) => {

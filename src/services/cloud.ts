@@ -47,6 +47,8 @@ export interface SecureStorage {
 }
 
 export interface Connectivity {
+  /** Whether the platform permits plain HTTP to a private or `.local` address. */
+  readonly allowsLocalHttp: boolean;
   /** Calls `listener` when a network becomes available. Returns the function that unsubscribes. */
   subscribeToReconnect(listener: () => void): () => void;
 }

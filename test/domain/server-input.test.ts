@@ -1,10 +1,13 @@
 import { formatByteCount } from '@/domain/byte-count';
 import { recoveryPhraseSchema } from '@/domain/recovery-phrase';
-import { serverAddressSchema } from '@/domain/server-address';
+import { createServerAddressSchema } from '@/domain/server-address';
 
 const PHRASE =
   'legal winner thank year wave sausage worth useful legal winner thank yellow';
 const WORDS = PHRASE.split(' ');
+const serverAddressSchema = createServerAddressSchema({
+  allowsLocalHttp: true,
+});
 
 it.each([
   ['story.example.org', 'https://story.example.org'],
@@ -12,6 +15,8 @@ it.each([
   ['story. example. org', 'https://story.example.org'],
   ['example.org:8443/Heartwood/', 'https://example.org:8443/Heartwood'],
   ['localhost:3000', 'http://localhost:3000'],
+  ['http://192.168.1.20:3000', 'http://192.168.1.20:3000'],
+  ['http://nas.local', 'http://nas.local'],
 ])('serverAddressSchema reads "%s" as %s', (text, expectedUrl) => {
   expect(serverAddressSchema.parse(text)).toBe(expectedUrl);
 });
@@ -21,14 +26,24 @@ it.each([
   ['ftp://example.org', /doesn’t look like an address/],
   ['margaret@example.org', /doesn’t look like an address/],
   ['http://example.org', /isn’t secure/],
-  ['http://192.168.1.20:3000', /isn’t secure/],
-  ['http://nas.local', /isn’t secure/],
+  ['http://192.168.1.20.example.org', /isn’t secure/],
   ['http://127.0.0.1.example.org', /isn’t secure/],
 ])('serverAddressSchema refuses "%s"', (text, expectedMessage) => {
   const { error } = serverAddressSchema.safeParse(text);
 
   expect(error?.issues[0]?.message).toMatch(expectedMessage);
 });
+
+it.each(['http://192.168.1.20:3000', 'http://nas.local'])(
+  'serverAddressSchema refuses "%s" on a platform without local HTTP',
+  text => {
+    const schema = createServerAddressSchema({ allowsLocalHttp: false });
+
+    const { error } = schema.safeParse(text);
+
+    expect(error?.issues[0]?.message).toMatch(/isn’t secure/);
+  },
+);
 
 it.each([
   ['capitals', PHRASE.toUpperCase()],

@@ -17,6 +17,7 @@ export class FakeSecureStorage implements SecureStorage {
 }
 
 export class FakeConnectivity implements Connectivity {
+  allowsLocalHttp = false;
   private readonly listeners = new Set<() => void>();
 
   subscribeToReconnect(listener: () => void) {

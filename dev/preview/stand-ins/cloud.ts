@@ -16,6 +16,7 @@ export function createBrowserSecureStorage(deviceId: string): SecureStorage {
 }
 
 export const browserConnectivity: Connectivity = {
+  allowsLocalHttp: true,
   subscribeToReconnect: listener => {
     addEventListener('online', listener);
     return () => removeEventListener('online', listener);

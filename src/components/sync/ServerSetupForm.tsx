@@ -5,8 +5,12 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { getUserMessage } from '@/domain/errors';
 import { createRecoveryPhrase } from '@/domain/recovery-phrase';
-import { serverAddressSchema, setupCodeSchema } from '@/domain/server-address';
+import {
+  createServerAddressSchema,
+  setupCodeSchema,
+} from '@/domain/server-address';
 import { useMutation } from '@/hooks/use-mutation';
+import { useServices } from '@/hooks/use-services';
 import {
   registerServerAccount,
   type ServerAccount,
@@ -17,16 +21,15 @@ import { StepIntro } from '../ui/StepIntro';
 import { ServerAddressField } from './ServerAddressField';
 import { VerbatimField } from './VerbatimField';
 
-const formSchema = z.object({
-  serverUrl: serverAddressSchema,
-  setupCode: setupCodeSchema,
-});
-
 export function ServerSetupForm({
   onRegistered,
 }: {
   onRegistered: (account: ServerAccount) => void;
 }): ReactNode {
+  const formSchema = z.object({
+    serverUrl: createServerAddressSchema(useServices().connectivity),
+    setupCode: setupCodeSchema,
+  });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { serverUrl: '', setupCode: '' },

@@ -13,15 +13,11 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { StepIntro } from '@/components/ui/StepIntro';
 import { getUserMessage } from '@/domain/errors';
 import { recoveryPhraseSchema } from '@/domain/recovery-phrase';
-import { serverAddressSchema } from '@/domain/server-address';
+import { createServerAddressSchema } from '@/domain/server-address';
 import { useJoinServer } from '@/hooks/sync/use-server-account';
 import { useConfirmLeave } from '@/hooks/use-confirm-leave';
+import { useServices } from '@/hooks/use-services';
 import type { StackScreenProps } from '@/navigation/routes';
-
-const formSchema = z.object({
-  serverUrl: serverAddressSchema,
-  phrase: recoveryPhraseSchema,
-});
 
 const LEAVE_QUESTION = {
   title: 'Leave without joining?',
@@ -34,6 +30,10 @@ export function JoinServerScreen({
   navigation,
   route,
 }: StackScreenProps<'JoinServer'>): ReactNode {
+  const formSchema = z.object({
+    serverUrl: createServerAddressSchema(useServices().connectivity),
+    phrase: recoveryPhraseSchema,
+  });
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { serverUrl: route.params?.serverUrl ?? '', phrase: '' },
