@@ -1,22 +1,22 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { purgeNow } from '@/lib/deletion/purge';
+import { deleteMoment } from '@/lib/moments/edit-moment';
 import { deleteStory } from '@/lib/stories/manage-stories';
 import { syncOnce } from '../../dev/cloud/sync-once';
 import { backUpStory, restoreBytes } from '../support/backup';
 import { addICloud } from '../support/cloud';
 import { createTestServices } from '../support/create-test-services';
-import { addMoment, createTestStory } from '../support/factories';
+import { addMoment, createTestStory, readMoment } from '../support/factories';
 import { pressButton, renderApp, typeText } from '../support/render-app';
 
-/** The second phone received its story by sync, and has an editor open. */
-async function openEditorOnSecondPhone() {
+/** The second phone received its story by sync. */
+async function openStoryOnSecondPhone() {
   const first = addICloud(await createTestStory());
   const moment = await addMoment(first, { title: 'Our wedding' });
   await syncOnce(first, first.store);
   const second = addICloud(await createTestServices(), first.iCloudDrive.files);
   await renderApp(second);
-  await pressButton('Add a moment');
-  await typeText('Title', 'First bicycle');
+  await screen.findByText(moment.title);
   const changeOnFirstPhone = (change: () => Promise<unknown>) =>
     act(async () => {
       await change();
@@ -27,7 +27,26 @@ async function openEditorOnSecondPhone() {
     changeOnFirstPhone(async () =>
       restoreBytes(first, (await backUpStory(first)).bytes, first.storyId),
     );
-  return { first, moment, changeOnFirstPhone, replaceStory };
+  const purgeStory = () =>
+    changeOnFirstPhone(async () => {
+      await deleteStory(first, first.storyId);
+      await purgeNow(first, 'story', [first.storyId]);
+    });
+  return {
+    first,
+    second,
+    moment,
+    changeOnFirstPhone,
+    replaceStory,
+    purgeStory,
+  };
+}
+
+async function openEditorOnSecondPhone() {
+  const phones = await openStoryOnSecondPhone();
+  await pressButton('Add a moment');
+  await typeText('Title', 'First bicycle');
+  return phones;
 }
 
 it('returns to what was typed when a replaced story is kept', async () => {
@@ -59,14 +78,41 @@ it('returns to Welcome when the only story is left deleted', async () => {
 });
 
 it('says that the open story was deleted for good', async () => {
-  const { first, changeOnFirstPhone } = await openEditorOnSecondPhone();
+  const { purgeStory } = await openStoryOnSecondPhone();
 
-  await changeOnFirstPhone(async () => {
-    await deleteStory(first, first.storyId);
-    await purgeNow(first, 'story', [first.storyId]);
-  });
+  await purgeStory();
 
   expect(
     await screen.findByText(/deleted for good on another phone/),
+  ).toBeOnTheScreen();
+});
+
+it('returns to what was typed when a purged story is kept', async () => {
+  const { purgeStory } = await openEditorOnSecondPhone();
+  await purgeStory();
+
+  await pressButton('Keep this story');
+
+  expect(await screen.findByDisplayValue('First bicycle')).toBeOnTheScreen();
+});
+
+it('saves what was typed into a moment that the other phone purged', async () => {
+  const { first, second, moment, changeOnFirstPhone } =
+    await openStoryOnSecondPhone();
+  await pressButton(/^Our wedding/);
+  await pressButton(/^Edit/);
+  await typeText('Title', 'Our wedding in Leeds');
+  await changeOnFirstPhone(async () => {
+    await deleteMoment(first, moment.id);
+    await purgeNow(first, 'moment', [moment.id]);
+  });
+  await waitFor(async () =>
+    expect(await readMoment(second, moment.id)).toBeNull(),
+  );
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByRole('heading', { name: 'Our wedding in Leeds' }),
   ).toBeOnTheScreen();
 });

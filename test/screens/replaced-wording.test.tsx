@@ -22,6 +22,14 @@ it('stops announcing a replaced wording once it has been seen', async () => {
   expect(screen.queryByText(ANNOUNCEMENT)).toBeNull();
 });
 
+it('shows the current wording beside the replaced one', async () => {
+  await openOtherWording();
+
+  await screen.findByText('Earlier wording');
+
+  expect(screen.getByText('Later wording')).toBeOnTheScreen();
+});
+
 it('restores a replaced wording', async () => {
   await openOtherWording();
 

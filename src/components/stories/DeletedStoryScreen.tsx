@@ -1,4 +1,4 @@
-import Replace from 'lucide-react-native/icons/replace';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
@@ -22,7 +22,7 @@ export function DeletedStoryScreen({ story }: { story: Story }): ReactNode {
         <ScreenBody>
           {replacement !== undefined && (
             <EmptyState
-              icon={isReplaced ? Replace : Trash}
+              icon={isReplaced ? ArchiveRestore : Trash}
               title={`This story was ${isReplaced ? 'replaced' : 'deleted'}`}
               message={`“${story.name}” was ${cause} on another phone, and is now in Recently deleted. Keep it, and it comes back on every phone, with anything you were typing here.`}
             >

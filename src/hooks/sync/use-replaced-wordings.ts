@@ -1,9 +1,14 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { listReplacedWordings } from '@/db/repositories/replaced-wordings';
-import { replacedWordings } from '@/db/schema/records';
+import { moments, people, replacedWordings } from '@/db/schema/records';
 import type { ReplacedWording } from '@/domain/replaced-wording';
-import { markWordingsSeen, restoreWording } from '@/lib/sync/replaced-wordings';
+import {
+  markWordingsSeen,
+  readFieldWordings,
+  restoreWording,
+  type FieldWordings,
+} from '@/lib/sync/replaced-wordings';
 import { useDatabaseQuery } from '../use-database-query';
 import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
@@ -15,6 +20,14 @@ export function useReplacedWordings(
     key: ['replacedWordings', ownerId],
     tables: [replacedWordings],
     read: connection => listReplacedWordings(connection, [ownerId]),
+  }).data;
+}
+
+export function useFieldWordings(ownerId: string): FieldWordings[] | undefined {
+  return useDatabaseQuery({
+    key: ['fieldWordings', ownerId],
+    tables: [replacedWordings, moments, people],
+    read: connection => readFieldWordings(connection, ownerId),
   }).data;
 }
 

@@ -1,7 +1,8 @@
 import { v4 as createUuid } from 'uuid';
-import type { Transaction } from '@/db/database';
+import type { Connection, Transaction } from '@/db/database';
 import { deleteRecords, insertRecords, updateRecords } from '@/db/records';
 import { listRecordRows } from '@/db/repositories/record-rows';
+import { listReplacedWordings } from '@/db/repositories/replaced-wordings';
 import { RECORD_KINDS, type RecordKind } from '@/domain/record';
 import { listFields, type Fields } from '@/domain/record-kinds';
 import type { ReplacedWording } from '@/domain/replaced-wording';
@@ -10,6 +11,29 @@ import type { ContentRecord } from '@/domain/sync/sync-record';
 import type { AppServices } from '../app-services';
 
 type WordingServices = Pick<AppServices, 'database'>;
+
+export interface FieldWordings {
+  field: string;
+  currentText: string;
+  wordings: ReplacedWording[];
+}
+
+/** Lists the owner's fields that have a replaced wording, in the order of its kind's description. */
+export async function readFieldWordings(
+  connection: Connection,
+  ownerId: string,
+): Promise<FieldWordings[]> {
+  const owner = await findOwner(connection, ownerId);
+  if (!owner) return [];
+  const wordings = await listReplacedWordings(connection, [ownerId]);
+  return listFields(owner.kind, 'wording')
+    .map(field => ({
+      field,
+      currentText: String(owner.content[field]),
+      wordings: wordings.filter(wording => wording.field === field),
+    }))
+    .filter(group => group.wordings.length > 0);
+}
 
 /**
  * Call it before saving `changes`, which an editor made to the values `base`.
@@ -40,6 +64,7 @@ export function restoreWording(
 ): Promise<void> {
   return database.write(async transaction => {
     const owner = await findOwner(transaction, ownerId);
+    if (!owner) throw new Error(`ownerId ${ownerId} has no record`);
     await insertWording(transaction, owner, { field, isSeen: true });
     await updateRecords(transaction, owner.kind, [ownerId], { [field]: text });
     await deleteRecords(transaction, 'replacedWording', [id]);
@@ -75,12 +100,12 @@ async function insertWording(
 }
 
 async function findOwner(
-  transaction: Transaction,
+  connection: Connection,
   ownerId: string,
-): Promise<ContentRecord> {
+): Promise<ContentRecord | null> {
   for (const kind of RECORD_KINDS) {
-    const [row] = await listRecordRows(transaction, kind, [ownerId]);
+    const [row] = await listRecordRows(connection, kind, [ownerId]);
     if (row) return row.record;
   }
-  throw new Error(`ownerId ${ownerId} has no record`);
+  return null;
 }

@@ -1,35 +1,26 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { WordingComparison } from '@/components/sync/WordingComparison';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { Text } from '@/components/ui/Text';
 import type { ReplacedWording } from '@/domain/replaced-wording';
-import { joinDetails } from '@/domain/text';
-import { formatTimestamp } from '@/domain/time-text';
 import {
+  useFieldWordings,
   useMarkWordingsSeen,
   useReplacedWordings,
   useRestoreWording,
 } from '@/hooks/sync/use-replaced-wordings';
-import { useServices } from '@/hooks/use-services';
 import type { StackScreenProps } from '@/navigation/routes';
 import { showNotice } from '@/stores/notices';
-
-const FIELD_LABELS: Record<string, string> = {
-  title: 'Title',
-  text: 'Story',
-  name: 'Name',
-  note: 'Note',
-};
 
 export function EarlierVersionsScreen({
   navigation,
   route,
 }: StackScreenProps<'EarlierVersions'>): ReactNode {
-  const wordings = useReplacedWordings(route.params.ownerId);
-  useMarkWordingsSeen(wordings);
+  const { ownerId } = route.params;
+  const fields = useFieldWordings(ownerId);
+  useMarkWordingsSeen(useReplacedWordings(ownerId));
   const restoration = useRestoreWording();
 
   function restoreWording(wording: ReplacedWording): void {
@@ -49,52 +40,16 @@ export function EarlierVersionsScreen({
           When two phones change the same words, the later change is shown and
           the other is kept here.
         </Text>
-        {!wordings && <Skeleton className="h-48" />}
-        {wordings?.map(wording => (
-          <WordingCard
-            key={wording.id}
-            wording={wording}
+        {!fields && <Skeleton className="h-48" />}
+        {fields?.map(fieldWordings => (
+          <WordingComparison
+            key={fieldWordings.field}
+            {...fieldWordings}
             isDisabled={restoration.isPending}
-            onRestore={() => restoreWording(wording)}
+            onRestore={restoreWording}
           />
         ))}
       </ScreenBody>
     </Screen>
-  );
-}
-
-interface WordingCardProps {
-  wording: ReplacedWording;
-  isDisabled: boolean;
-  onRestore: () => void;
-}
-
-function WordingCard({
-  wording,
-  isDisabled,
-  onRestore,
-}: WordingCardProps): ReactNode {
-  const { clock } = useServices();
-  const isHeading = ['title', 'name'].includes(wording.field);
-  return (
-    <Card className="gap-2 p-4">
-      <Text variant="label" className="text-primary">
-        {joinDetails([
-          FIELD_LABELS[wording.field],
-          formatTimestamp(wording.writtenAt, clock.getTime()),
-        ])}
-      </Text>
-      <Text variant={isHeading ? 'cardTitle' : 'story'} selectable>
-        {wording.text}
-      </Text>
-      <Button
-        label="Use this wording"
-        variant="secondary"
-        size="compact"
-        className="mt-2"
-        isDisabled={isDisabled}
-        onPress={onRestore}
-      />
-    </Card>
   );
 }
