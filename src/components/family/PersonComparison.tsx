@@ -8,6 +8,7 @@ import {
 } from '@/domain/family/person-text';
 import type { DevicePhoto } from '@/domain/photo';
 import { joinDetails } from '@/domain/text';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { PersonAvatar } from './PersonAvatar';
@@ -29,18 +30,24 @@ export function PersonComparisonCard({
   portrait,
 }: PersonComparisonCardProps): ReactNode {
   const { person } = node;
+  // A short window then has space for both cards.
+  const isCompact = useIsShortWindow();
   const lines = [
     joinDetails([kinship, formatOtherNames(person)]),
-    formatLifeEvents(person),
-    ...describeRelatives(node),
+    formatLifeEvents(person.death ? { ...person, birthPlace: null } : person),
+    ...describeRelatives(node).slice(0, isCompact ? 1 : undefined),
   ].filter(Boolean);
   return (
-    <Card className="gap-3 p-4">
+    <Card className={isCompact ? 'gap-1 p-3' : 'gap-3 p-4'}>
       <Text role="heading" variant="label">
         {label}
       </Text>
-      <View className="flex-row items-center gap-3">
-        <PersonAvatar person={person} portrait={portrait} size={56} />
+      <View className="flex-row items-start gap-3">
+        <PersonAvatar
+          person={person}
+          portrait={portrait}
+          size={isCompact ? 40 : 56}
+        />
         <View className="flex-1">
           <Text variant="cardTitle">{person.name}</Text>
           {lines.map(line => (

@@ -73,7 +73,7 @@ export function ImportReview({
         <ListGroup
           footer={
             omittedFactCount > 0
-              ? `Heartwood has no place for ${formatCount(omittedFactCount, 'other detail')} in the file, such as an occupation, a source or a photo.`
+              ? `The import leaves out ${formatCount(omittedFactCount, 'other detail')}, such as an occupation, a source or a photo.`
               : undefined
           }
         >

@@ -13,9 +13,11 @@ import type { MatchAnswer } from '@/domain/gedcom/plan/import-request';
 import type { NodePair } from '@/domain/gedcom/plan/person-matcher';
 import { formatNumber, joinWithAnd } from '@/domain/text';
 import { useFamily } from '@/hooks/family/use-family';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { PersonComparisonCard } from '../family/PersonComparison';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
+import { mergeClassNames } from '../ui/class-names';
 import { ScreenBody, ScreenFooter } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
 import { Text } from '../ui/Text';
@@ -51,6 +53,7 @@ export function QuestionStep({
   const { fileNode, storyNode } = question;
   const { id: storyPersonId, isSelf } = storyNode.person;
   const family = useFamily();
+  const isShortWindow = useIsShortWindow();
   const kinship = family?.kinships.get(storyPersonId);
   const selfText = isSelf && subjectName === null ? 'You' : undefined;
   const answerQuestion = (isSame: boolean): void =>
@@ -67,7 +70,10 @@ export function QuestionStep({
           role="heading"
           variant="heading"
           maxFontSizeMultiplier={1.4}
-          className="text-center"
+          className={mergeClassNames(
+            'text-center',
+            isShortWindow && '-my-2 text-[22px] leading-[28px]',
+          )}
         >
           Is this the same person?
         </Text>

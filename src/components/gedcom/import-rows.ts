@@ -111,5 +111,8 @@ function describeLink(
           qualifier === 'adoptive' ? 'adoptive ' : '',
         )
       : formatPartnerTerm(qualifier, gender);
-  return `${upperFirst(term)} of ${other.name}`;
+  return joinDetails([
+    `${upperFirst(term)} of ${other.name}`,
+    formatLifespan(other),
+  ]);
 }

@@ -25,7 +25,7 @@ export function getListTexts(
       icon: UserRoundPlus,
       title: 'Will be added',
       message:
-        'Untick anyone who should stay out. Relatives who are linked only through them stay out too.',
+        'Untick anyone to leave them out, with those linked only through them.',
     },
     links: {
       icon: Link,
