@@ -32,7 +32,7 @@ export async function inspectGedcom(
 
 /** Answers the character set question with its first option, and reports it to `onQuestion`. */
 export function readWithDefaults(
-  device: NodeDevice,
+  device: Pick<NodeDevice, 'archiver' | 'fileSystem'>,
   path: string,
   onQuestion: (text: string) => void,
 ): Promise<GedcomFile> {

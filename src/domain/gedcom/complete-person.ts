@@ -52,7 +52,7 @@ export function completePerson(
   }
   if (record.deathText && !person.death) person.isDeceased = true;
 
-  const note = joinNotes(record.noteValues, context);
+  const note = record.noteValues ? joinNotes(record.noteValues, context) : '';
   person.note = truncateToLength(note, MAX_NOTE_LENGTH);
   if (person.note !== note) {
     addWarning(

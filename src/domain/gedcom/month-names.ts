@@ -43,7 +43,7 @@ const MIN_ABBREVIATION_LENGTH = 3;
 
 /** Returns upper case without accents. */
 export function normalizeDateText(text: string): string {
-  return deburr(text).toUpperCase();
+  return (/^[ -~]*$/.test(text) ? text : deburr(text)).toUpperCase();
 }
 
 const MONTHS_BY_NAME = new Map<string, number>([

@@ -77,9 +77,10 @@ export function getChildText(
   node: GedcomNode | undefined,
   tag: string,
 ): string {
-  return unescapeText(findChild(node, tag)?.value.trim() ?? '');
+  const child = findChild(node, tag);
+  return child ? unescapeText(child.value.trim()) : '';
 }
 
 export function unescapeText(value: string): string {
-  return value.replaceAll('@@', '@');
+  return value.includes('@@') ? value.replaceAll('@@', '@') : value;
 }

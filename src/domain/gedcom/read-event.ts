@@ -14,19 +14,20 @@ export function findEvent(
   record: GedcomNode,
   tags: string[],
 ): GedcomNode | undefined {
-  const events = record.children.filter(
-    ({ tag, value }) => tags.includes(tag) && value.trim() !== 'N',
-  );
-  return events.find(event => getChildText(event, 'DATE')) ?? events[0];
+  let firstEvent;
+  for (const line of record.children) {
+    if (!tags.includes(line.tag) || line.value.trim() === 'N') continue;
+    if (getChildText(line, 'DATE')) return line;
+    firstEvent ??= line;
+  }
+  return firstEvent;
 }
 
 export function readPlace(event: GedcomNode | undefined): GedcomPlace | null {
   // GEDCOM keeps a comma for each part of a place that it does not know.
   const label = getChildText(event, 'PLAC')
-    .split(',')
-    .map(part => part.trim())
-    .filter(Boolean)
-    .join(', ');
+    .replace(/ ?,[, ]*/g, ', ')
+    .replace(/^, |, $/g, '');
   if (!label) return null;
   return {
     label: truncateToLength(label, MAX_PLACE_LABEL_LENGTH),

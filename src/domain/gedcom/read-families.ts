@@ -83,7 +83,8 @@ export class FamilyCollector {
   }
 
   private addPartner(family: GedcomFamily | null, personId: string): void {
-    if (family) this.addPointer(family.partnerIds, personId);
+    if (family)
+      family.partnerIds = this.appendPointer(family.partnerIds, personId);
   }
 
   private addChild(
@@ -92,7 +93,7 @@ export class FamilyCollector {
     pedigrees: Pedigrees,
   ): void {
     if (!family) return;
-    this.addPointer(family.childIds, childId);
+    family.childIds = this.appendPointer(family.childIds, childId);
     if (!pedigrees.father && !pedigrees.mother) return;
     family.pedigreesByChild ??= new Map();
     family.pedigreesByChild.set(
@@ -101,9 +102,11 @@ export class FamilyCollector {
     );
   }
 
-  private addPointer(ids: string[], id: string): void {
+  /** `concat` allocates no spare capacity, which `push` would for each of many short arrays. */
+  private appendPointer(ids: string[], id: string): string[] {
     assertWithinSize('pointerCount', ++this.pointerCount);
-    if (!ids.includes(id)) assertWithinSize('personLinkCount', ids.push(id));
+    assertWithinSize('personLinkCount', ids.length);
+    return ids.includes(id) ? ids : ids.concat(id);
   }
 }
 

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 import { UserFacingError } from '../errors';
 import { joinWithAnd, truncateToLength } from '../text';
 import {
@@ -45,6 +45,8 @@ export class GedcomReader {
   private readonly peopleById = new Map<string, GedcomPerson>();
   private readonly notesById = new Map<string, string>();
   private readonly warnings: GedcomWarning[] = [];
+  /** Many people share a place, and so can share its string. */
+  private readonly internPlace = memoize((label: string) => label);
   private personRecords: PersonRecord[] = [];
   private personCount = 0;
   private source = '';
@@ -80,13 +82,15 @@ export class GedcomReader {
       completePerson(record, context);
       noteLength += record.person.note.length;
       assertWithinSize('noteLength', noteLength);
+      assertWithinSize('warningCount', warnings.length);
     }
+    const marriages = this.listMarriages(context);
     // Frees the records before the relations are built.
     this.personRecords = [];
     return {
       isOwnExport: source === OWN_SOURCE,
       people: [...peopleById.values()],
-      marriages: this.listMarriages(context),
+      marriages,
       ...readRelations(
         this.families.familiesById.values(),
         peopleById,
@@ -119,6 +123,7 @@ export class GedcomReader {
       );
       return;
     }
+    person.birthPlace &&= this.internPlace(person.birthPlace);
     this.peopleById.set(record.id, person);
     this.personRecords.push(personRecord);
     this.families.addPersonRecord(record);
@@ -126,12 +131,13 @@ export class GedcomReader {
 
   /** A date such as 7/4/1950 follows the file's unambiguous dates, and the first one is reported. */
   private createDateParser(): FileContext['parseDate'] {
-    const order = findDateOrder(this.listDateTexts());
+    const getOrder = once(() => findDateOrder(this.listDateTexts()));
     let isReported = false;
     return memoize((text: string) => {
       const certainDate = parseGedcomDate(text);
-      if (certainDate || !order) return certainDate;
-      const date = parseGedcomDate(text, order);
+      if (certainDate) return certainDate;
+      const order = getOrder();
+      const date = order && parseGedcomDate(text, order);
       if (date && !isReported) {
         isReported = true;
         this.addWarning(

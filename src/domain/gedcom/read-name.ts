@@ -1,8 +1,13 @@
 import { uniq } from 'es-toolkit';
-import { isNameSuffix } from '../family/matching/parse-names';
 import { MAX_PERSON_NAME_LENGTH, type Person } from '../person';
 import { truncateToLength } from '../text';
 import { EXTENSION_TAGS } from './gedcom-file';
+import {
+  cleanPart,
+  joinNameParts,
+  parseName,
+  type NameParts,
+} from './name-parts';
 import {
   findChild,
   getChildText,
@@ -10,31 +15,32 @@ import {
   type GedcomNode,
 } from './parse-lines';
 
-export interface NameParts {
-  /** The words before the surname. */
-  leading: string;
-  surname: string;
-  /** A suffix, or the given names of a name that starts with its surname. */
-  trailing: string;
-  shortName: string | null;
-}
-
 export type PersonNames = Pick<Person, 'name' | 'shortName' | 'birthName'> & {
   otherNames: string[];
 };
 
 type TypedName = NameParts & { type: string };
 
-/** What programs and researchers write for a name, or a part of one, that they do not know. */
-const UNKNOWN_MARKER_PATTERN =
-  /(^| )[[(<]?(?:[?_*.\-–—]+|unknown|unk\.?|unbekannt|inconnue?|onbekend|ukjent|okänd|no name|nomen nescio|[FLM]NU|NN|@?N\. ?N\.?|@P\.N\.)[\])>]?(?= |$)/gi;
-const NICKNAME_PATTERN = /["“]([^"”]+)["”]/;
+export function readNames(record: GedcomNode): PersonNames {
+  const lines = record.children.filter(({ tag }) => tag === 'NAME');
+  const nickname = getChildText(record, 'NICK');
+  const [line] = lines;
+  if (line && lines.length === 1 && line.children.length === 0) {
+    const parts = parseName(unescapeText(line.value));
+    const shortName = parts.shortName ?? nickname;
+    return {
+      name: truncateName(joinNameParts(parts)),
+      shortName: shortName ? truncateName(shortName) : null,
+      birthName: null,
+      otherNames: [],
+    };
+  }
+  return chooseNames(lines.flatMap(readNameLine), nickname);
+}
 
 /** The name is the married one where the file has it, and otherwise the first. */
-export function readNames(record: GedcomNode): PersonNames {
-  const names = record.children
-    .filter(({ tag }) => tag === 'NAME')
-    .flatMap(readNameLine)
+function chooseNames(typedNames: TypedName[], nickname: string): PersonNames {
+  const names = typedNames
     .filter(parts => joinNameParts(parts) !== '')
     .map((parts, _index, [first]) =>
       // A married name is often only a surname.
@@ -59,7 +65,7 @@ export function readNames(record: GedcomNode): PersonNames {
   const birthName = birth ? joinNameParts(birth) : null;
   const shortName =
     [current, ...names].find(parts => parts?.shortName)?.shortName ??
-    (getChildText(record, 'NICK') || nicknames.map(joinNameParts)[0]);
+    (nickname || nicknames.map(joinNameParts)[0]);
   return {
     name: truncateName(name),
     shortName: shortName ? truncateName(shortName) : null,
@@ -68,37 +74,6 @@ export function readNames(record: GedcomNode): PersonNames {
       text => text !== name && text !== birthName && text !== shortName,
     ),
   };
-}
-
-/** Slashes mark the surname, as in `William "Bill" /Hale/ Jr.`. */
-export function parseName(value: string): NameParts {
-  const nickname = NICKNAME_PATTERN.exec(value)?.[1]?.trim();
-  const [leading = '', surname = '', ...rest] = value
-    .replace(NICKNAME_PATTERN, ' ')
-    .split('/')
-    .map(cleanPart);
-  const trailing = cleanPart(rest.join(' '));
-  const isSurnameFirst =
-    value.trimStart().startsWith('/') &&
-    surname !== '' &&
-    /^[^,]/.test(trailing) &&
-    !isNameSuffix(trailing);
-  return {
-    leading,
-    surname,
-    trailing,
-    shortName: nickname || (isSurnameFirst ? trailing : null),
-  };
-}
-
-export function joinNameParts({
-  leading,
-  surname,
-  trailing,
-}: NameParts): string {
-  const separator = trailing.startsWith(',') ? '' : ' ';
-  const start = [leading, surname].filter(Boolean).join(' ');
-  return start && trailing ? start + separator + trailing : start || trailing;
 }
 
 /** Returns the name of a NAME line, then the married name of its `_MARNM`. */
@@ -149,10 +124,6 @@ function addNamePieces(parts: NameParts, node: GedcomNode): NameParts {
     trailing: cleanPart(`${parts.trailing} ${getMissingPiece('NSFX')}`),
     shortName: parts.shortName ?? firstName ?? null,
   };
-}
-
-function cleanPart(text: string): string {
-  return text.replace(/\s+/g, ' ').replace(UNKNOWN_MARKER_PATTERN, '').trim();
 }
 
 function truncateName(name: string): string {

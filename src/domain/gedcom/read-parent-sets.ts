@@ -1,4 +1,5 @@
 import { unionBy } from 'es-toolkit';
+import { createParentLink } from '../family/placement';
 import { MAX_PARENT_COUNT } from '../family/validate-relation';
 import type { GedcomPerson, ParentSet } from './gedcom-file';
 import type { GedcomFamily } from './read-families';
@@ -31,10 +32,20 @@ export function listParentSets(
   childId: string,
   families: ParentFamily[],
 ): ParentSet[] {
+  const [first] = families;
+  if (first && families.length === 1 && !first.family.pedigreesByChild) {
+    const parents = first.parents.filter(({ id }) => id !== childId);
+    return [
+      {
+        pedigree: 'birth',
+        links: parents.map(({ id }) => createParentLink(id, childId)),
+      },
+    ];
+  }
   const groups = families
     .map(family => listStatedParents(childId, family))
     .filter(parents => parents.length > 0)
-    .sort((first, second) => getRank(first) - getRank(second));
+    .sort((one, other) => getRank(one) - getRank(other));
   // A mother stays the birth mother in the family where her husband adopts.
   const birthIds = groups
     .flat()
@@ -44,12 +55,15 @@ export function listParentSets(
     pedigree: toSetPedigree(
       parents.filter(parent => !birthIds.includes(getId(parent))),
     ),
-    links: parents.map(parent => ({
-      kind: 'parent',
-      fromPersonId: getId(parent),
-      toPersonId: childId,
-      qualifier: birthIds.includes(getId(parent)) ? null : 'adoptive',
-    })),
+    links: parents
+      .map(getId)
+      .map(id =>
+        createParentLink(
+          id,
+          childId,
+          birthIds.includes(id) ? null : 'adoptive',
+        ),
+      ),
   }));
 }
 

@@ -13,8 +13,8 @@ export interface PersonRecord {
   baptismText: string;
   deathText: string;
   burialText: string;
-  /** Each is a text, or a pointer to a shared note. */
-  noteValues: string[];
+  /** Each is a text, or a pointer to a shared note. Null without any. */
+  noteValues: string[] | null;
 }
 
 /** `W` is German, and `V` Dutch. */
@@ -84,13 +84,16 @@ export function readPerson(
   };
 }
 
-function listNoteValues(record: GedcomNode, otherNames: string[]): string[] {
+function listNoteValues(
+  record: GedcomNode,
+  otherNames: string[],
+): string[] | null {
   const values = record.children
     .filter(line => NOTE_TAGS.includes(line.tag) && !isConfidentialNote(line))
     .map(({ value }) => value);
-  return otherNames.length > 0
-    ? [...values, `Also known as ${joinWithAnd(otherNames)}.`]
-    : values;
+  if (otherNames.length > 0)
+    values.push(`Also known as ${joinWithAnd(otherNames)}.`);
+  return values.length > 0 ? values : null;
 }
 
 /** A person's note cannot be Private, so a confidential one is left out. */

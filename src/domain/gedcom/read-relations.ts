@@ -1,3 +1,4 @@
+import { compact, uniq } from 'es-toolkit';
 import type { RelationLink } from '../family/graph';
 import { MAX_PARENT_COUNT } from '../family/validate-relation';
 import { joinWithAnd } from '../text';
@@ -30,19 +31,19 @@ export function readRelations(
         [link.fromPersonId, link.toPersonId].sort().join(),
         link,
       );
-    const children = family.childIds.flatMap(id => peopleById.get(id) ?? []);
+    const children = compact(family.childIds.map(id => peopleById.get(id)));
     parents.forEach(parent => countLinks(parent, children.length + 1));
     if (parents.length === 0) {
       siblingGroups.push(children);
       continue;
     }
-    const parentFamily = { family, parents };
+    // Children of one family share its array.
+    const ownFamilies = [{ family, parents }];
     for (const child of children) {
-      countLinks(child, 1);
-      familiesByChild.set(child, [
-        ...(familiesByChild.get(child) ?? []),
-        parentFamily,
-      ]);
+      const childFamilies =
+        familiesByChild.get(child)?.concat(ownFamilies) ?? ownFamilies;
+      assertWithinSize('personLinkCount', childFamilies.length);
+      familiesByChild.set(child, childFamilies);
     }
   }
 
@@ -73,8 +74,10 @@ export function listParents(
   peopleById: Map<string, GedcomPerson>,
   warnings: GedcomWarning[] = [],
 ): GedcomPerson[] {
-  const people = [...new Set([husbandId, wifeId, ...partnerIds])].flatMap(
-    id => peopleById.get(id ?? '') ?? [],
+  const people = uniq(
+    compact(
+      [husbandId, wifeId, ...partnerIds].map(id => peopleById.get(id ?? '')),
+    ),
   );
   const parents = people.slice(0, MAX_PARENT_COUNT);
   for (const { id, name } of people.slice(MAX_PARENT_COUNT)) {

@@ -12,6 +12,7 @@ const LIMITS = {
   noteLength: { max: 50_000_000, noun: 'characters of notes' },
   pointerCount: { max: 2_000_000, noun: 'links' },
   personLinkCount: { max: 1000, noun: 'links for one person' },
+  warningCount: { max: 200_000, noun: 'problems' },
   recordLineCount: { max: 100_000, noun: 'lines in one entry' },
 };
 

@@ -6,7 +6,7 @@ import type { Person } from '../person';
 import { truncateToLength } from '../text';
 import { EXTENSION_TAGS } from './gedcom-file';
 import { formatGedcomDate } from './parse-date';
-import { joinNameParts, parseName } from './read-name';
+import { joinNameParts, parseName } from './name-parts';
 
 /** Keeps a line under the 255 characters of GEDCOM 5.5.1, even when every character is a doubled "@". */
 const MAX_PIECE_LENGTH = 120;

@@ -1,6 +1,6 @@
 import { partition, uniqBy } from 'es-toolkit';
 import iconv from 'iconv-lite';
-import { joinNameParts, parseName } from '@/domain/gedcom/read-name';
+import { joinNameParts, parseName } from '@/domain/gedcom/name-parts';
 import { decodeGedcom, type Declaration } from './decode-gedcom';
 
 export interface CharacterSetOption {

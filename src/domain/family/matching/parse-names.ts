@@ -1,5 +1,5 @@
+import { deburr } from 'es-toolkit';
 import type { Gender, Person } from '../../person';
-import { joinTerms } from '../../search/tokens';
 
 export type NameFields = Pick<Person, 'name' | 'shortName' | 'birthName'>;
 
@@ -84,10 +84,12 @@ function parseNames({ name, shortName, birthName }: NameFields): ParsedNames {
   };
 }
 
+/** Search's tokenizer would split a Thai or Chinese name into single characters. */
 function listTerms(text: string | null | undefined): string[] {
+  if (!text) return [];
   // Without its apostrophe, "O’Brien" is one term.
-  const terms = joinTerms(text?.replace(/['’]/g, '') ?? '');
-  return terms ? terms.split(' ') : [];
+  const plainText = deburr(text).toLowerCase().replace(/['’]/g, '');
+  return plainText.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }
 
 function isNameTerm(term: string, index: number): boolean {
