@@ -96,8 +96,13 @@ function joinNotes(
 
 function decodeNote(text: string, source: string): string {
   if (source === OWN_SOURCE) return text;
+  const trimmedText = text
+    .split('\n')
+    .map(line => line.trimEnd())
+    .join('\n')
+    .trim();
   // Ancestry escapes its notes as HTML.
   return source.startsWith('Ancestry')
-    ? unescapeHtml(text.replaceAll('&apos;', "'")).trim()
-    : text.trim();
+    ? unescapeHtml(trimmedText.replaceAll('&apos;', "'"))
+    : trimmedText;
 }

@@ -17,6 +17,7 @@ import { findDateOrder, parseGedcomDate } from './parse-date';
 import {
   createRecordParser,
   getChildText,
+  NOTE_TAGS,
   type GedcomNode,
 } from './parse-lines';
 import { isConfidential } from './read-event';
@@ -106,7 +107,7 @@ export class GedcomReader {
     else if (tag === 'TRLR') this.hasTrailer = true;
     else if (tag === 'INDI') this.addPerson(record);
     else if (tag === 'FAM') this.families.addFamilyRecord(record);
-    else if ((tag === 'NOTE' || tag === 'SNOTE') && !isConfidential(record)) {
+    else if (NOTE_TAGS.includes(tag) && !isConfidential(record)) {
       this.notesById.set(id, record.value);
       assertWithinSize('sharedNoteCount', this.notesById.size);
     }

@@ -2,7 +2,12 @@ import { MAX_LIST_LABEL_LENGTH, type Gender } from '../person';
 import { MAX_PLACE_LABEL_LENGTH } from '../place';
 import { joinWithAnd, truncateToLength } from '../text';
 import { EXTENSION_TAGS, type GedcomPerson } from './gedcom-file';
-import { findChild, getChildText, type GedcomNode } from './parse-lines';
+import {
+  findChild,
+  getChildText,
+  NOTE_TAGS,
+  type GedcomNode,
+} from './parse-lines';
 import { findEvent, isConfidential, readPlace } from './read-event';
 import { readNames } from './read-name';
 
@@ -25,7 +30,6 @@ const GENDERS: Record<string, Gender | undefined> = {
   M: 'male',
 };
 
-const NOTE_TAGS = ['NOTE', 'SNOTE'];
 /** Tags that are read, or that are a program's own bookkeeping. */
 const ACCOUNTED_TAG_PATTERN =
   /^(?:NAME|NICK|SEX|BIRT|DEAT|FAM[CS]|ADOP|S?NOTE|RESN|CHAN|CREA|RIN|R(?:E)?FN|AFN|UID|EXID|SUBM|_.*)$/;

@@ -139,6 +139,12 @@ describe('life events', () => {
     expect(note).toBe('She kept bees.\n\nA nurse\nin Leeds.');
   });
 
+  it('keeps the lines of a note with raw line breaks', () => {
+    expect(
+      readPerson('1 NOTE She had  |2 bees\0|and a dog.|1 SEX F').note,
+    ).toBe('She had\n2 bees\nand a dog.');
+  });
+
   it('counts the facts that it leaves out', () => {
     expect(
       readPerson('1 NAME Ann|1 OCCU Nurse|1 OBJE @M1@|1 CHAN').omittedFactCount,
