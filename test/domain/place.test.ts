@@ -1,4 +1,5 @@
-import { createTypedPlace, getCoordinates } from '@/domain/place';
+import { getCoordinates } from '@/domain/place';
+import { createTypedPlace } from '@/domain/typed-place';
 import { PINNED_PLACE } from '../support/editing';
 
 it.each([

@@ -2,7 +2,8 @@ import { describeImplausibleDates } from '@/domain/date-plausibility';
 import type { CalendarDate } from '@/domain/dates';
 import { getMomentChanges, type MomentEdit } from '@/domain/moment-changes';
 import { validMomentFormSchema, type MomentForm } from '@/domain/moment-form';
-import { getPlaceLabel, getRepinnedPlace } from '@/domain/place';
+import { getPlaceLabel } from '@/domain/place';
+import { getRepinnedPlace } from '@/domain/typed-place';
 import { confirmDate } from '@/stores/confirm-date';
 import { confirmAction } from '@/stores/confirmation-store';
 

@@ -1,12 +1,8 @@
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import type { MomentForm } from '@/domain/moment-form';
 import { isPlaceOfPhoto } from '@/domain/photo-autofill';
-import {
-  createTypedPlace,
-  getCoordinates,
-  getRepinnedPlace,
-  type Place,
-} from '@/domain/place';
+import { getCoordinates, type Place } from '@/domain/place';
+import { createTypedPlace, getRepinnedPlace } from '@/domain/typed-place';
 
 interface PlaceFieldState {
   place: Place | null;
