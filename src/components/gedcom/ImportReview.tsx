@@ -36,6 +36,7 @@ interface ImportReviewProps {
   subjectName: SubjectName;
   includesMoments: boolean;
   isImporting: boolean;
+  isDisabled: boolean;
   onChangeIncludesMoments: (includesMoments: boolean) => void;
   onShowList: (name: ImportListName) => void;
   /** Undefined when there was no question. */
@@ -48,6 +49,7 @@ export function ImportReview({
   subjectName,
   includesMoments,
   isImporting,
+  isDisabled,
   onChangeIncludesMoments,
   onShowList,
   onAskAgain,
@@ -57,6 +59,8 @@ export function ImportReview({
   const texts = getListTexts(subjectName);
   const addedCount = listPeopleWithOutcome(plan, 'added').length;
   const addedText = formatCount(addedCount, 'person', 'people');
+  const hasChanges =
+    addedCount + plan.links.length + plan.gainedDetails.size > 0;
   const omittedFactCount = countOmittedFacts(plan);
 
   return (
@@ -110,9 +114,7 @@ export function ImportReview({
         <Button
           label={addedCount > 0 ? `Add ${addedText}` : 'Update the tree'}
           isBusy={isImporting}
-          isDisabled={
-            addedCount + plan.links.length + plan.gainedDetails.size === 0
-          }
+          isDisabled={isDisabled || !hasChanges}
           onPress={onImport}
         />
         {formatListSize(plan, 'overLimit') !== null && (

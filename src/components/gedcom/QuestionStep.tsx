@@ -35,6 +35,7 @@ interface QuestionStepProps {
   question: NodePair;
   answeredCount: number;
   openCount: number;
+  isDisabled: boolean;
   subjectName: SubjectName;
   onAnswer: (answer: MatchAnswer) => void;
   onSkipRest: () => void;
@@ -45,6 +46,7 @@ export function QuestionStep({
   question,
   answeredCount,
   openCount,
+  isDisabled,
   subjectName,
   onAnswer,
   onSkipRest,
@@ -103,11 +105,13 @@ export function QuestionStep({
       <ScreenFooter>
         <Button
           label="Yes, the same person"
+          isDisabled={isDisabled}
           onPress={() => answerQuestion(true)}
         />
         <Button
           label={`No, add ${PRONOUNS[fileNode.person.gender ?? 'unknown'].object} separately`}
           variant="secondary"
+          isDisabled={isDisabled}
           onPress={() => answerQuestion(false)}
         />
       </ScreenFooter>

@@ -8,6 +8,7 @@ import {
 } from '@/domain/gedcom/plan/import-request';
 import { useImportGedcom } from '@/hooks/gedcom/use-gedcom';
 import { useImportPreview } from '@/hooks/gedcom/use-import-preview';
+import { useIsSettled } from '@/hooks/gedcom/use-is-settled';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
 import { Button } from '../ui/Button';
 import { Skeleton } from '../ui/Skeleton';
@@ -43,6 +44,7 @@ export function ReviewSteps({
   const { mutate: importFile, isPending, isSuccess } = useImportGedcom(request);
   const preview = useImportPreview(request, isPending || isSuccess);
   const { answers } = identities;
+  const isSettled = useIsSettled(answers.length);
   const questions = skipsQuestions ? [] : (preview?.plan.questions ?? []);
 
   if (questions[0]) {
@@ -51,6 +53,7 @@ export function ReviewSteps({
         question={questions[0]}
         answeredCount={answers.length}
         openCount={questions.length}
+        isDisabled={!isSettled}
         subjectName={subjectName}
         onAnswer={answer => onChangeAnswers([...answers, answer])}
         onSkipRest={() => setSkipsQuestions(true)}
@@ -107,6 +110,7 @@ export function ReviewSteps({
           subjectName={subjectName}
           includesMoments={includesMoments}
           isImporting={isPending}
+          isDisabled={!isSettled}
           onChangeIncludesMoments={setIncludesMoments}
           onShowList={setShownList}
           onAskAgain={
