@@ -38,14 +38,14 @@ export function readWithDefaults(
 ): Promise<GedcomFile> {
   return readGedcomFile(device, path, {
     ...TASK_OPTIONS,
-    chooseEncoding: async ({ reason, options }) => {
+    chooseEncoding: ({ reason, options }) => {
       const spellings = options
         .slice(0, 3)
         .map(({ label, samples }) => `${samples.join(', ')} in ${label}`);
       onQuestion(
         `${reason} The app asks for the character set; the first is used here: ${spellings.join('; ')}.`,
       );
-      return options[0]?.encoding ?? 'utf-8';
+      return Promise.resolve(options[0]?.encoding ?? 'utf-8');
     },
   });
 }

@@ -30,7 +30,7 @@ export function useGedcomFile(): {
     }).finally(() => setQuestion(null));
   }
 
-  const task = useTask<void, GedcomFile | null>((_input, options) =>
+  const task: Task<void, GedcomFile | null> = useTask((_input, options) =>
     pickGedcomFile(services, {
       ...options,
       chooseEncoding: asked => askQuestion(asked, options.signal),

@@ -177,6 +177,32 @@ describe('an import into a typed tree', () => {
     ]);
   });
 
+  it('does not join self to a namesake when the file has a certain match', async () => {
+    const story = await createTestStory();
+    await addTestSelf(story, {
+      name: 'Zoë Hale',
+      birth: buildDate('1956-03-03'),
+    });
+
+    const family = await importTestFile(
+      story,
+      [...SMALL_FAMILY, '0 @X@ INDI|1 NAME Zoë /Holt/'],
+      { selfId: '@X@' },
+    );
+
+    expect(listNames(family)).toEqual([...SMALL_FAMILY_NAMES, 'Zoë Holt']);
+  });
+
+  it('asks about a self named "Me" when someone else is picked the second time', async () => {
+    const story = await createTestStory();
+    await addTestSelf(story, { name: 'Me' });
+    await importTestFile(story, SMALL_FAMILY);
+
+    expect(
+      await listQuestions(story, SMALL_FAMILY, { selfId: '@I2@' }),
+    ).toEqual(['Me = Zoë Hale']);
+  });
+
   it('keeps two partners with one first name apart', async () => {
     const story = await createTypedStory('partner', 'John Wright');
 

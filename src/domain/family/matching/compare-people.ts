@@ -36,7 +36,7 @@ const haveSameId: IdentityTest = (first, second) =>
 export function comparePeople(
   first: MatchNode,
   second: MatchNode,
-  isIdentical: IdentityTest = haveSameId,
+  isIdentical = haveSameId,
 ): PersonMatch {
   if (isContradicted(first, second)) return 'different';
   const { givenName, surname } = compareNames(first, second);

@@ -74,7 +74,11 @@ export function matchPeople(
   );
   const selfPair = fileGraph.self &&
     storyGraph.self && { fileNode: fileGraph.self, storyNode: storyGraph.self };
-  if (selfPair && canBeSamePerson(selfPair.fileNode, selfPair.storyNode))
+  if (
+    selfPair &&
+    matcher.isOpen(selfPair) &&
+    isCrediblePick(selfPair, fileGraph)
+  )
     matcher.addMatch(selfPair);
 
   const fileNodes =
@@ -109,6 +113,19 @@ export function matchPeople(
     removedIds: findRemovedIds(fileGraph, matcher.matches, target),
     fileGenerations,
   };
+}
+
+/** Picking oneself counts as a "yes", unless the story's self is contradicted, or is certainly someone else. */
+function isCrediblePick(
+  { fileNode, storyNode }: NodePair,
+  fileGraph: FamilyGraph,
+): boolean {
+  const isCertain = (node: FamilyNode): boolean =>
+    comparePeople(node, storyNode) === 'same';
+  return (
+    canBeSamePerson(fileNode, storyNode) &&
+    (isCertain(fileNode) || !fileGraph.nodes.some(isCertain))
+  );
 }
 
 function listConfirmedPairs(

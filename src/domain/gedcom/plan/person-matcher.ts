@@ -1,6 +1,7 @@
 import { groupBy, partition } from 'es-toolkit';
 import { listCloseRelatives, type FamilyNode } from '../../family/graph';
 import {
+  canBeSamePerson,
   comparePeople,
   listSharedRoles,
   type IdentityTest,
@@ -84,14 +85,19 @@ export class PersonMatcher {
       .filter(pair => this.isOpen(pair));
   }
 
-  /** An earlier import's person is recognized beside a known relative, even after being edited. */
   judgePair({ fileNode, storyNode }: NodePair): PersonMatch {
-    const isReimported =
-      haveSameImportId(fileNode, storyNode) &&
+    const match = comparePeople(fileNode, storyNode, this.isIdentical);
+    const sharesRelative = (): boolean =>
       listSharedRoles(fileNode, storyNode, this.isIdentical).length > 0;
-    return isReimported
-      ? 'same'
-      : comparePeople(fileNode, storyNode, this.isIdentical);
+    // An earlier import's person is recognized beside a known relative, even after being edited.
+    if (haveSameImportId(fileNode, storyNode) && sharesRelative())
+      return 'same';
+    // A self who is named "Me" gives no name to compare.
+    const mayBeSelf =
+      storyNode.person.isSelf &&
+      canBeSamePerson(fileNode, storyNode) &&
+      sharesRelative();
+    return match === 'different' && mayBeSelf ? 'uncertain' : match;
   }
 }
 
