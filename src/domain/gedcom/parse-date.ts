@@ -8,7 +8,7 @@ import {
 import { findMonthNumber, normalizeDateText } from './month-names';
 
 /** How to read a date such as 7/4/1950. */
-export type DateOrder = 'dayFirst' | 'monthFirst';
+type DateOrder = 'dayFirst' | 'monthFirst';
 
 const MAX_DATE_LENGTH = 200;
 

@@ -9,7 +9,7 @@ export interface GedcomNode {
   children: GedcomNode[];
 }
 
-export interface RecordParser {
+interface RecordParser {
   /** `lines` holds only whole lines. */
   write(lines: string): void;
   end(): void;

@@ -15,7 +15,7 @@ import {
   type GedcomNode,
 } from './parse-lines';
 
-export type PersonNames = Pick<Person, 'name' | 'shortName' | 'birthName'> & {
+type PersonNames = Pick<Person, 'name' | 'shortName' | 'birthName'> & {
   otherNames: string[];
 };
 

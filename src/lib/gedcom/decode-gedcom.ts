@@ -14,7 +14,7 @@ export interface Declaration {
   hasSignature: boolean;
 }
 
-export interface LineDecoder {
+interface LineDecoder {
   /** Returns the lines that `bytes` completes. */
   write(bytes: Uint8Array): string;
   end(): string;

@@ -23,7 +23,7 @@ import { unpackGedcom } from './unpack-gedcom';
 
 type ReadServices = Pick<AppServices, 'archiver' | 'fileSystem'>;
 
-export interface ReadGedcomOptions extends TaskOptions {
+interface ReadGedcomOptions extends TaskOptions {
   /** Resolves to the `encoding` of one of the question's options. */
   chooseEncoding: (question: CharacterSetQuestion) => Promise<string>;
 }

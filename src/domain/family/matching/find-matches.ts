@@ -3,7 +3,7 @@ import { comparePeople, type MatchNode } from './compare-people';
 import { listNameRoots } from './name-variants';
 import { getParsedNames } from './parse-names';
 
-export interface FoundMatch<Node> {
+interface FoundMatch<Node> {
   node: Node;
   match: 'same' | 'uncertain';
 }

@@ -5,7 +5,7 @@ import type { GedcomFile, GedcomPlace } from '../gedcom-file';
 import { getPlanId, type ImportPlan } from './plan-import';
 
 /** `personIds` holds the ids of the plan. */
-export type EventMoment = Pick<
+type EventMoment = Pick<
   Moment,
   'title' | 'startDate' | 'precision' | 'isApproximate' | 'place' | 'personIds'
 > & { isPrivate: boolean };

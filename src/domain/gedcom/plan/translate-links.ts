@@ -2,7 +2,7 @@ import type { FamilyNode, RelationLink } from '../../family/graph';
 import { createStandInLink } from '../../family/stand-ins';
 import type { ImportMatching } from './match-people';
 
-export interface Translation {
+interface Translation {
   /** The file's people who are not in the story. */
   newNodes: FamilyNode[];
   /** The file's links, with the story's id for each person who is already in it. */
