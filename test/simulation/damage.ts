@@ -1,6 +1,7 @@
 // Only the first device is damaged, and only where the second holds a good copy.
 import { sql } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
+import type { InMemoryCloudStore } from '../../dev/cloud/in-memory-cloud-store';
 import { readAllRecords } from '../support/sync';
 import type { Random } from './random';
 import type { SimulatedDevice } from './simulated-device';
@@ -36,17 +37,36 @@ export async function damageRow(
   );
 }
 
-export function damageFile(
-  [device, otherDevice]: SimulatedDevice[],
-  random: Random,
-) {
-  const path = random.pickItem(
-    [...device.files.keys()].filter(key => otherDevice.files.has(key)),
-  );
+export function damageFile(devices: SimulatedDevice[], random: Random) {
+  const path = random.pickItem(listDamageablePaths(devices));
   if (!path) return;
-  const bytes = device.files.get(path);
-  device.files.set(
-    path,
-    random.isChosen(50) ? bytes.subarray(1) : bytes.map(byte => byte + 1),
-  );
+  const [{ files }] = devices;
+  const bytes = files.get(path);
+  files.set(path, random.isChosen(50) ? bytes.subarray(1) : changeBytes(bytes));
+}
+
+/** Removes their objects too, so that the device's next pass would upload the damage. */
+export function damageAllFiles(
+  devices: SimulatedDevice[],
+  { objects }: InMemoryCloudStore,
+) {
+  const [{ files }] = devices;
+  for (const path of listDamageablePaths(devices)) {
+    files.set(path, changeBytes(files.get(path)));
+    for (const key of objects.keys()) {
+      if (key.includes(getPhotoId(path))) objects.delete(key);
+    }
+  }
+}
+
+export function getPhotoId(path: string) {
+  return /([\w-]+)\./.exec(path)[1];
+}
+
+function listDamageablePaths([device, otherDevice]: SimulatedDevice[]) {
+  return [...device.files.keys()].filter(path => otherDevice.files.has(path));
+}
+
+function changeBytes(bytes: Uint8Array) {
+  return bytes.map(byte => byte + 1);
 }

@@ -7,7 +7,7 @@ import { LISTING_LAG_MS } from '@/lib/sync/sync-session';
 import { mergeRecords } from '@/domain/sync/merge-records';
 import { isSameState } from '@/domain/sync/sync-record';
 import { readAllRecords, readCloudRecords } from '../support/sync';
-import { damageFile, damageRow } from './damage';
+import { damageAllFiles, damageFile, damageRow } from './damage';
 import { History } from './history';
 import type { Random } from './random';
 import { SimulatedDevice } from './simulated-device';
@@ -93,6 +93,8 @@ class Simulation {
     for (const call of cloud.pendingCalls.splice(0)) await call();
     await Promise.all(devices.map(device => device.runningPass));
     for (const effect of cloud.delayedEffects.splice(0)) await effect();
+    // Few photos outlive a run, so random damage seldom reaches the checks.
+    if (this.random.isChosen(50)) damageAllFiles(devices, cloud.store);
 
     for (let round = 0; round < MAX_RECOVERY_ROUND_COUNT; round++) {
       const { mutationCount } = cloud;

@@ -6,7 +6,7 @@ import type { SyncRecord } from '@/domain/sync/sync-record';
 import { getPhotoPath } from '@/lib/photos/photo-files';
 import { getPhotoKey, PHOTO_PREFIX } from '@/lib/sync/object-keys';
 import { readAllRecords, readCloudRecords } from '../support/sync';
-import { DAMAGED_TITLE } from './damage';
+import { DAMAGED_TITLE, getPhotoId } from './damage';
 import { listTexts, readFields } from './history';
 import { Random } from './random';
 import { runSimulation, type SimulationResult } from './run-simulation';
@@ -118,6 +118,16 @@ describe.each(range(1, SEED_COUNT + 1))('with seed %i', seed => {
     expect(damagedRecords).toEqual([]);
   });
 
+  it('a damaged file reaches no other device', () => {
+    const damagedFiles = [...result.devices.slice(1), result.newDevice]
+      .flatMap(({ files }) => [...files])
+      .filter(
+        ([path, bytes]) => !isEqual(bytes, buildPhotoBytes(getPhotoId(path))),
+      );
+
+    expect(damagedFiles).toEqual([]);
+  });
+
   it('compaction never removes the latest state of a record from the cloud', () => {
     expect(result.regressedIds).toEqual([]);
   });
@@ -185,7 +195,7 @@ describe.each(range(1, SEED_COUNT + 1))('with seed %i', seed => {
   it('no photo file is orphaned on a device', () => {
     const orphanedPaths = result.devices
       .flatMap(device => [...device.files.keys()])
-      .filter(path => !recordsById[/([\w-]+)\./.exec(path)[1]]?.content);
+      .filter(path => !recordsById[getPhotoId(path)]?.content);
 
     expect(orphanedPaths).toEqual([]);
   });
