@@ -14,6 +14,7 @@ const DATE_FIELDS = [
   'endDate',
   'precision',
   'isApproximate',
+  'isSeasonal',
   'isDateFromPhoto',
 ] as const;
 const PLACE_FIELDS = ['place', 'pinnedPlace', 'isPlaceFromPhoto'] as const;

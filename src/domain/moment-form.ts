@@ -24,6 +24,7 @@ const momentFormSchema = momentSchema
     storyId: true,
     precision: true,
     isApproximate: true,
+    isSeasonal: true,
     place: true,
     categoryId: true,
     personIds: true,
@@ -60,6 +61,7 @@ export const validMomentFormSchema = momentFormSchema.transform(
       ...form,
       startDate: start.date,
       endDate: end?.date ?? null,
+      isSeasonal: form.isSeasonal && form.precision === 'month',
     });
 
     // The first issue of a field is the one shown, so the specific messages come first.
@@ -103,6 +105,7 @@ export function createEmptyMomentForm(
     endDate: null,
     precision: 'year',
     isApproximate: false,
+    isSeasonal: false,
     place: null,
     categoryId: categoryId ?? null,
     personIds: prompt?.personId ? [prompt.personId] : [],

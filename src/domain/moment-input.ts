@@ -28,6 +28,7 @@ export function createMomentInput(
     text: '',
     endDate: null,
     isApproximate: false,
+    isSeasonal: false,
     place: null,
     categoryId: null,
     personIds: [],

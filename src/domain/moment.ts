@@ -30,6 +30,8 @@ export const momentSchema = z.object({
   endDate: calendarDateSchema.nullable(),
   precision: datePrecisionSchema,
   isApproximate: z.boolean(),
+  /** Whether each month of the dates stands for its season. */
+  isSeasonal: z.boolean(),
   place: placeSchema.nullable(),
   categoryId: idSchema.nullable(),
   personIds: z.array(idSchema),

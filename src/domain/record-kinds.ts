@@ -84,6 +84,7 @@ export const KIND_DESCRIPTIONS: {
       endDate: DATES,
       precision: DATES,
       isApproximate: DATES,
+      isSeasonal: DATES,
       place: 'value',
       categoryId: 'value',
       personIds: 'set',

@@ -58,7 +58,7 @@ it('writes batches in the shape of format 2', async () => {
       'id name createdAt uncategorizedUnsearchableFlag answeredPromptIds isOwnLife',
     category: 'id storyId name color order unsearchableFlag',
     moment:
-      'id storyId title text startDate endDate precision isApproximate place categoryId personIds privateFlag createdAt',
+      'id storyId title text startDate endDate precision isApproximate place categoryId personIds privateFlag createdAt isSeasonal',
     person:
       'id storyId name gender birth death listLabel isSelf isPlaceholder importId createdAt shortName birthName birthPlace isDeceased note',
     relation: 'id storyId fromPersonId toPersonId kind qualifier',
@@ -95,7 +95,7 @@ it('writes backups in the shape of format 2', async () => {
       'id name createdAt answeredPromptIds isOwnLife isUncategorizedSearchable',
     category: 'id name color order isSearchable',
     moment:
-      'id title text startDate endDate precision isApproximate place categoryId personIds createdAt isPrivate photos',
+      'id title text startDate endDate precision isApproximate place categoryId personIds createdAt isSeasonal isPrivate photos',
     person:
       'id name gender birth death listLabel isSelf isPlaceholder importId createdAt shortName birthName birthPlace isDeceased note photos',
     relation: 'id fromPersonId toPersonId kind qualifier',

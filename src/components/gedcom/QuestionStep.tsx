@@ -13,9 +13,11 @@ import type { MatchAnswer } from '@/domain/gedcom/plan/import-request';
 import type { NodePair } from '@/domain/gedcom/plan/person-matcher';
 import { formatNumber, joinWithAnd } from '@/domain/text';
 import { useFamily } from '@/hooks/family/use-family';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { PersonComparisonCard } from '../family/PersonComparison';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
+import { mergeClassNames } from '../ui/class-names';
 import { ScreenBody, ScreenFooter } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
 import { Text } from '../ui/Text';
@@ -33,6 +35,7 @@ interface QuestionStepProps {
   question: NodePair;
   answeredCount: number;
   openCount: number;
+  isDisabled: boolean;
   subjectName: SubjectName;
   onAnswer: (answer: MatchAnswer) => void;
   onSkipRest: () => void;
@@ -43,6 +46,7 @@ export function QuestionStep({
   question,
   answeredCount,
   openCount,
+  isDisabled,
   subjectName,
   onAnswer,
   onSkipRest,
@@ -51,6 +55,7 @@ export function QuestionStep({
   const { fileNode, storyNode } = question;
   const { id: storyPersonId, isSelf } = storyNode.person;
   const family = useFamily();
+  const isShortWindow = useIsShortWindow();
   const kinship = family?.kinships.get(storyPersonId);
   const selfText = isSelf && subjectName === null ? 'You' : undefined;
   const answerQuestion = (isSame: boolean): void =>
@@ -67,7 +72,10 @@ export function QuestionStep({
           role="heading"
           variant="heading"
           maxFontSizeMultiplier={1.4}
-          className="text-center"
+          className={mergeClassNames(
+            'text-center',
+            isShortWindow && '-my-2 text-[22px] leading-[28px]',
+          )}
         >
           Is this the same person?
         </Text>
@@ -97,11 +105,13 @@ export function QuestionStep({
       <ScreenFooter>
         <Button
           label="Yes, the same person"
+          isDisabled={isDisabled}
           onPress={() => answerQuestion(true)}
         />
         <Button
           label={`No, add ${PRONOUNS[fileNode.person.gender ?? 'unknown'].object} separately`}
           variant="secondary"
+          isDisabled={isDisabled}
           onPress={() => answerQuestion(false)}
         />
       </ScreenFooter>

@@ -56,6 +56,7 @@ export const moments = sqliteTable(
     endDate: text(),
     precision: text().$type<DatePrecision>().notNull(),
     isApproximate: integer({ mode: 'boolean' }).notNull(),
+    isSeasonal: integer({ mode: 'boolean' }).notNull().default(false),
     place: text({ mode: 'json' }).$type<Place>(),
     categoryId: text(),
     personIds: text({ mode: 'json' }).$type<string[]>().notNull(),

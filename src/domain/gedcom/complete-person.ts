@@ -52,7 +52,7 @@ export function completePerson(
   }
   if (record.deathText && !person.death) person.isDeceased = true;
 
-  const note = joinNotes(record.noteValues, context);
+  const note = record.noteValues ? joinNotes(record.noteValues, context) : '';
   person.note = truncateToLength(note, MAX_NOTE_LENGTH);
   if (person.note !== note) {
     addWarning(
@@ -96,8 +96,13 @@ function joinNotes(
 
 function decodeNote(text: string, source: string): string {
   if (source === OWN_SOURCE) return text;
+  const trimmedText = text
+    .split('\n')
+    .map(line => line.trimEnd())
+    .join('\n')
+    .trim();
   // Ancestry escapes its notes as HTML.
   return source.startsWith('Ancestry')
-    ? unescapeHtml(text.replaceAll('&apos;', "'")).trim()
-    : text.trim();
+    ? unescapeHtml(trimmedText.replaceAll('&apos;', "'"))
+    : trimmedText;
 }

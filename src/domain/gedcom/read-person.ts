@@ -2,7 +2,12 @@ import { MAX_LIST_LABEL_LENGTH, type Gender } from '../person';
 import { MAX_PLACE_LABEL_LENGTH } from '../place';
 import { joinWithAnd, truncateToLength } from '../text';
 import { EXTENSION_TAGS, type GedcomPerson } from './gedcom-file';
-import { findChild, getChildText, type GedcomNode } from './parse-lines';
+import {
+  findChild,
+  getChildText,
+  NOTE_TAGS,
+  type GedcomNode,
+} from './parse-lines';
 import { findEvent, isConfidential, readPlace } from './read-event';
 import { readNames } from './read-name';
 
@@ -13,8 +18,8 @@ export interface PersonRecord {
   baptismText: string;
   deathText: string;
   burialText: string;
-  /** Each is a text, or a pointer to a shared note. */
-  noteValues: string[];
+  /** Each is a text, or a pointer to a shared note. Null without any. */
+  noteValues: string[] | null;
 }
 
 /** `W` is German, and `V` Dutch. */
@@ -25,7 +30,6 @@ const GENDERS: Record<string, Gender | undefined> = {
   M: 'male',
 };
 
-const NOTE_TAGS = ['NOTE', 'SNOTE'];
 /** Tags that are read, or that are a program's own bookkeeping. */
 const ACCOUNTED_TAG_PATTERN =
   /^(?:NAME|NICK|SEX|BIRT|DEAT|FAM[CS]|ADOP|S?NOTE|RESN|CHAN|CREA|RIN|R(?:E)?FN|AFN|UID|EXID|SUBM|_.*)$/;
@@ -84,13 +88,16 @@ export function readPerson(
   };
 }
 
-function listNoteValues(record: GedcomNode, otherNames: string[]): string[] {
+function listNoteValues(
+  record: GedcomNode,
+  otherNames: string[],
+): string[] | null {
   const values = record.children
     .filter(line => NOTE_TAGS.includes(line.tag) && !isConfidentialNote(line))
     .map(({ value }) => value);
-  return otherNames.length > 0
-    ? [...values, `Also known as ${joinWithAnd(otherNames)}.`]
-    : values;
+  if (otherNames.length > 0)
+    values.push(`Also known as ${joinWithAnd(otherNames)}.`);
+  return values.length > 0 ? values : null;
 }
 
 /** A person's note cannot be Private, so a confidential one is left out. */

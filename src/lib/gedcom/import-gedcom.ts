@@ -127,6 +127,7 @@ function createRecords(
       storyId,
       text: '',
       endDate: null,
+      isSeasonal: false,
       categoryId: null,
       personIds: personIds.map(toStoryId),
       privateFlag: updateFlag(UNSET_FLAG, isPrivate),

@@ -90,7 +90,13 @@ function getChangedFields(
     ...(title && { title: input.title }),
     ...(text && { text: input.text }),
     ...(dates &&
-      pick(input, ['startDate', 'endDate', 'precision', 'isApproximate'])),
+      pick(input, [
+        'startDate',
+        'endDate',
+        'precision',
+        'isApproximate',
+        'isSeasonal',
+      ])),
     ...(place && { place: input.place }),
     ...(categoryId !== undefined && { categoryId }),
     ...(privateFlag && {

@@ -12,7 +12,7 @@ export const story = v1.story.extend({ isOwnLife: z.boolean() });
 
 export const category = v1.category;
 
-export const moment = v1.moment;
+export const moment = v1.moment.extend({ isSeasonal: z.boolean() });
 
 export const person = v1.person.extend({
   shortName: z.string().nullable(),
@@ -62,7 +62,7 @@ export const replacedWording = z.object({
 export const ADDED_FIELDS = {
   story: { isOwnLife: true },
   category: {},
-  moment: {},
+  moment: { isSeasonal: false },
   person: {
     shortName: null,
     birthName: null,

@@ -21,7 +21,7 @@ export const draft = z.object({
           precision: true,
           isApproximate: true,
         })
-        .extend({ isDateFromPhoto: z.boolean() }),
+        .extend({ isSeasonal: z.boolean(), isDateFromPhoto: z.boolean() }),
       place: z.object({
         place: v1.place,
         pinnedPlace: v1.place,

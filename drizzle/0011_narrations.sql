@@ -16,6 +16,7 @@ CREATE TABLE `narrations` (
 );
 --> statement-breakpoint
 CREATE INDEX `narrations_owner` ON `narrations` (`owner_id`);--> statement-breakpoint
+ALTER TABLE `moments` ADD `is_seasonal` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `replaced_wordings` ADD `moment_id` text;
 --> statement-breakpoint
 CREATE TRIGGER file_deletions_narration_insert AFTER INSERT ON narrations BEGIN
