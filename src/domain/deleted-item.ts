@@ -5,7 +5,8 @@ import { RETENTION_DAYS, RETENTION_MS } from './record';
 import { formatCount, joinDetails } from './text';
 import { formatTimestamp } from './time-text';
 
-export type DeletedItemKind = 'story' | 'moment' | 'person' | 'photo';
+export type DeletedItemKind =
+  'story' | 'moment' | 'person' | 'photo' | 'narration';
 
 /** An entry of Recently deleted. */
 export interface DeletedItem {

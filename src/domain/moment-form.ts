@@ -7,8 +7,14 @@ import {
   toDateInput,
 } from './date-input';
 import { UNSET_FLAG } from './enable-wins-flag';
-import { isPrivate, momentSchema, type MomentDetails } from './moment';
+import {
+  isLongText,
+  isPrivate,
+  momentSchema,
+  type MomentDetails,
+} from './moment';
 import { momentInputSchema, type MomentInput } from './moment-input';
+import { narrationFormSchema } from './narration-form';
 import { importedPhotoSchema } from './photo';
 import { placeSchema } from './place';
 import type { Prompt } from './prompts/prompts';
@@ -58,20 +64,23 @@ export const validMomentFormSchema = momentFormSchema.transform(
         : null;
     const result = momentInputSchema.safeParse({
       ...form,
+      text: isLongText(form.text) ? '' : form.text,
       startDate: start.date,
       endDate: end?.date ?? null,
     });
+    const textError = narrationFormSchema.shape.text.safeParse(form.text).error;
 
     // The first issue of a field is the one shown, so the specific messages come first.
     const issues = [
       { path: ['startDate'], message: start.userMessage },
       { path: ['endDate'], message: end?.userMessage },
+      { path: ['text'], message: textError?.issues[0]?.message },
       ...(result.error?.issues ?? []),
     ];
     for (const { path, message } of issues) {
       if (message) context.addIssue({ code: 'custom', path, message });
     }
-    return result.success ? result.data : z.NEVER;
+    return result.success && !textError ? result.data : z.NEVER;
   },
 );
 

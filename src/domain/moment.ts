@@ -22,8 +22,7 @@ export const momentSchema = z.object({
     MAX_TEXT_LENGTH,
     // A function keeps the locale data of formatNumber from loading at import.
     {
-      error: () =>
-        `Keep this to ${formatNumber(MAX_TEXT_LENGTH)} characters. The rest could be a moment of its own.`,
+      error: () => `Keep this to ${formatNumber(MAX_TEXT_LENGTH)} characters.`,
     },
   ),
   startDate: calendarDateSchema,
@@ -46,4 +45,9 @@ export type MomentDetails = Moment & {
 
 export function isPrivate(moment: Pick<Moment, 'privateFlag'>): boolean {
   return isFlagSet(moment.privateFlag);
+}
+
+/** Saving keeps such a text whole as a narration, and leaves the moment's own text empty. */
+export function isLongText(text: string): boolean {
+  return text.length > MAX_TEXT_LENGTH;
 }

@@ -16,6 +16,7 @@ import { listPhotos } from '@/db/repositories/photos';
 import type { StoryRecords } from '@/domain/backup/build-manifest';
 import { buildFamilyGraph } from '@/domain/family/graph';
 import type { MomentDetails } from '@/domain/moment';
+import type { Narration } from '@/domain/narration';
 import type { DevicePhoto } from '@/domain/photo';
 import { getScopeName, type MomentSelection } from '@/domain/present/scope';
 import type { SelectionSummary } from '@/domain/present/slideshow';
@@ -74,10 +75,7 @@ export async function readShareableStory(
       ...moments.flatMap(moment => moment.photos),
       ...portraits.map(redactPhoto),
     ],
-    narrations: await listNarrations(
-      connection,
-      moments.map(({ id }) => id),
-    ),
+    narrations: await listShareableNarrations(connection, moments),
     replacedWordings: [],
   };
 }
@@ -105,6 +103,17 @@ export async function listShareableMoments(
     await yieldToEventLoop();
   }
   return moments;
+}
+
+/** A narration is as shareable as its moment. Copy its recording with `stripM4aMetadata`. */
+export function listShareableNarrations(
+  connection: Connection,
+  shareableMoments: MomentDetails[],
+): Promise<Narration[]> {
+  return listNarrations(
+    connection,
+    shareableMoments.map(({ id }) => id),
+  );
 }
 
 /** Returns null for a moment that is unknown, deleted or withheld. */

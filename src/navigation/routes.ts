@@ -36,6 +36,8 @@ export type StackParams = {
   MomentDetail: { momentId: string };
   /** Edits the moment or the draft with `momentId`, or starts a new one under that id. */
   MomentEditor: { momentId: string; preset?: MomentPreset };
+  /** Edits the narration or the draft with `narrationId`, or starts a new one under that id. */
+  NarrationEditor: { momentId: string; narrationId: string };
   PhotoImport: undefined;
   Prompts: undefined;
   PersonEditor:

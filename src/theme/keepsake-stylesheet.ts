@@ -42,8 +42,12 @@ h2::before, h2::after { content: ''; flex: 1; border-top: 1px solid ${cover.acce
 article + article { margin-top: 4rem; }
 article h3 { margin: 0.3rem 0; font-size: 1.65rem; }
 .details { color: ${colors.mutedForeground}; font-size: 1rem; font-style: italic; }
-.text, .text + .details, .photos + .details { margin-top: 0.9rem; }
+.text, .text + .details, .narration + .details, .photos + .details { margin-top: 0.9rem; }
 .text { white-space: pre-line; }
+.narration { margin-top: 1.5rem; }
+.narration .label { color: ${colors.primary}; }
+.narration .label + .text { margin-top: 0.3rem; }
+audio { display: block; width: 100%; margin-top: 0.5rem; }
 .photos { --max-height: 32rem; display: flex; flex-wrap: wrap; justify-content: center; gap: 0.75rem; margin: 1.25rem 0; }
 .photos a { flex: calc(var(--ratio) * 100) 1 calc(var(--ratio) * 11rem); max-width: calc(var(--ratio) * var(--max-height)); }
 /* Four photos make two rows of two. */
@@ -68,7 +72,7 @@ footer { padding: 5rem 1.25rem 3rem; color: ${colors.mutedForeground}; font-size
 @media print {
   html { font-size: 10pt; }
   body, header { background: none; }
-  nav, .hint { display: none; }
+  nav, .hint, audio { display: none; }
   header { height: 99vh; padding: 0; color: ${printedCover.accentColor}; }
   h1 { color: ${printedCover.titleColor}; }
   main { max-width: none; padding: 0; }

@@ -18,7 +18,7 @@ describe('validMomentFormSchema', () => {
   it.each([
     ['title', '   '],
     ['title', 'a'.repeat(121)],
-    ['text', 'a'.repeat(2001)],
+    ['text', 'a'.repeat(30_001)],
     ['endDate', { ...EMPTY_DATE_INPUT, year: '1979' }],
   ])('reports an invalid %s on that field (case %#)', (field, value) => {
     expect(parseForm({ [field]: value }).error.issues).toMatchObject([

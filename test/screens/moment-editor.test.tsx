@@ -90,20 +90,20 @@ describe('saving', () => {
   it('says that the text is too long before Save', async () => {
     await openNewMoment(await createTestStory());
 
-    await typeText('What happened', 'a'.repeat(2001));
+    await typeText('What happened', 'a'.repeat(30_001));
 
-    expect(await screen.findByText(/^Keep this to 2,000/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Keep this to 30,000/)).toBeOnTheScreen();
   });
 
   it('says why Save did nothing, wherever the form is scrolled to', async () => {
     await openNewMoment(await createTestStory());
-    await typeText('What happened', 'a'.repeat(2100));
+    await typeText('What happened', 'a'.repeat(30_100));
     await typeText('When year', '1962');
 
     await pressButton('Save');
 
     expect(
-      await screen.findByText(/^Not saved yet. Keep this to 2,000/),
+      await screen.findByText(/^Not saved yet. Keep this to 30,000/),
     ).toBeOnTheScreen();
   });
 

@@ -7,6 +7,7 @@ import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-poi
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Lock from 'lucide-react-native/icons/lock';
+import MicOff from 'lucide-react-native/icons/mic-off';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -97,6 +98,7 @@ function getCheckLabel(file: BackupFile): string {
   if (damagedPhotoCount + downloadingPhotoCount + missingPhotoCount > 0) {
     return 'Some photos left out';
   }
+  if (file.omittedRecordingCount > 0) return 'Some recordings left out';
   return file.areChecksumsVerified ? 'Checked' : 'Partly checked';
 }
 
@@ -128,6 +130,13 @@ function BackupNotes({ file }: { file: BackupFile }): ReactNode {
           icon={FileExclamationPoint}
           title={`${formatCount(damagedPhotoCount, 'photo is', 'photos are')} damaged`}
           message="Only undamaged photos are in the file, so keep any older backups too."
+        />
+      )}
+      {file.omittedRecordingCount > 0 && (
+        <Callout
+          icon={MicOff}
+          title={`${formatCount(file.omittedRecordingCount, 'recording isn’t', 'recordings aren’t')} in the file`}
+          message="Only undamaged recordings on this phone are in the file. The written words are all there. Keep any older backups too."
         />
       )}
       {!file.areChecksumsVerified && (

@@ -2,6 +2,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import BookPlus from 'lucide-react-native/icons/book-plus';
 import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import MicOff from 'lucide-react-native/icons/mic-off';
 import Network from 'lucide-react-native/icons/network';
 import Replace from 'lucide-react-native/icons/replace';
 import Unlink from 'lucide-react-native/icons/unlink';
@@ -103,6 +104,13 @@ function RestoreNotes({ backup }: { backup: Backup }): ReactNode {
           icon={ImageOff}
           title={`${formatCount(missingPhotoCount, 'photo isn’t', 'photos aren’t')} in the file`}
           message="Everything else will be restored, and each absent photo marked as missing."
+        />
+      )}
+      {backup.unusableRecordingCount > 0 && (
+        <Callout
+          icon={MicOff}
+          title={`${formatCount(backup.unusableRecordingCount, 'recording is', 'recordings are')} damaged or absent`}
+          message="Everything else can be restored, written words too. If you have another copy of this backup, try that one first."
         />
       )}
       {repairs.droppedReferenceCount > 0 && (

@@ -4,8 +4,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { MomentDetails } from '@/domain/moment';
 import { useDeleteMoment } from '@/hooks/moments/use-delete-moment';
+import { useNarrations } from '@/hooks/narrations/use-narrations';
 import { PersonChips } from '../family/PersonChips';
 import { PlaceCard } from '../map/PlaceCard';
+import { MomentNarrations } from '../narrations/MomentNarrations';
 import { EarlierVersionsRow } from '../sync/EarlierVersionsRow';
 import { ReplacedWordingCallout } from '../sync/ReplacedWordingCallout';
 import { ListGroup } from '../ui/ListGroup';
@@ -19,12 +21,14 @@ import { UnsavedChangesCallout } from './UnsavedChangesCallout';
 export function MomentBody({ moment }: { moment: MomentDetails }): ReactNode {
   const navigation = useNavigation();
   const deleteMoment = useDeleteMoment(moment, () => navigation.goBack());
+  const narrations = useNarrations(moment.id);
+  const hasText = moment.text.trim() !== '';
   return (
     <View className="w-full max-w-content grow gap-4 self-center px-5">
       <MomentHeading moment={moment} />
       <ReplacedWordingCallout ownerId={moment.id} />
       <UnsavedChangesCallout momentId={moment.id} />
-      {moment.text.trim() === '' ? (
+      {!hasText && narrations?.length === 0 && (
         <ListGroup>
           <ListRow
             icon={PenLine}
@@ -35,10 +39,14 @@ export function MomentBody({ moment }: { moment: MomentDetails }): ReactNode {
             }
           />
         </ListGroup>
-      ) : (
+      )}
+      {hasText && (
         <Text variant="story" selectable>
           {moment.text}
         </Text>
+      )}
+      {narrations && (
+        <MomentNarrations moment={moment} narrations={narrations} />
       )}
       <PersonChips personIds={moment.personIds} />
       <PlaceCard moment={moment} />

@@ -1,10 +1,13 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { MAX_TEXT_LENGTH, momentSchema } from '@/domain/moment';
+import { isLongText, MAX_TEXT_LENGTH } from '@/domain/moment';
 import type { MomentForm } from '@/domain/moment-form';
-import { formatNumber } from '@/domain/text';
-import { mergeClassNames } from '../ui/class-names';
+import { MAX_NARRATION_LENGTH } from '@/domain/narration';
+import { narrationFormSchema } from '@/domain/narration-form';
+import { Callout } from '../ui/Callout';
+import { CharacterCount } from '../ui/CharacterCount';
 import { FieldError } from '../ui/FieldError';
 import { Text } from '../ui/Text';
 import { TextInput } from '../ui/TextInput';
@@ -62,7 +65,7 @@ function StoryTextField({ placeholder }: { placeholder: string }): ReactNode {
     field: { ref, value, onChange },
   } = useController<MomentForm, 'text'>({ name: 'text' });
   // Checked on every change: at Save it is too late to learn that the text is too long.
-  const { error } = momentSchema.shape.text.safeParse(value);
+  const { error } = narrationFormSchema.shape.text.safeParse(value);
   return (
     <>
       <TextInput
@@ -78,12 +81,17 @@ function StoryTextField({ placeholder }: { placeholder: string }): ReactNode {
         className="min-h-[64px]"
       />
       <FieldError message={error?.issues[0]?.message} />
-      <Text
-        variant="secondary"
-        className={mergeClassNames('text-right', error && 'text-destructive')}
-      >
-        {formatNumber(value.length)} / {formatNumber(MAX_TEXT_LENGTH)}
-      </Text>
+      <CharacterCount
+        count={value.length}
+        maxCount={isLongText(value) ? MAX_NARRATION_LENGTH : MAX_TEXT_LENGTH}
+      />
+      {isLongText(value) && !error && (
+        <Callout
+          icon={BookOpen}
+          title="That’s a long story. Keep going"
+          message="Save keeps every word, on a card of its own on this moment’s page."
+        />
+      )}
     </>
   );
 }

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import History from 'lucide-react-native/icons/history';
 import ImageIcon from 'lucide-react-native/icons/image';
+import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -28,6 +29,7 @@ const KINDS: Record<DeletedItemKind, { label: string; icon: LucideIcon }> = {
   moment: { label: 'Moment', icon: History },
   person: { label: 'Person', icon: UserRound },
   photo: { label: 'Photo', icon: ImageIcon },
+  narration: { label: 'Memory', icon: MessageSquareQuote },
 };
 
 export function DeletedItemCard({ item }: { item: DeletedItem }): ReactNode {

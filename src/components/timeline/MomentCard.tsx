@@ -1,13 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Mic from 'lucide-react-native/icons/mic';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import type { TimelineMoment } from '@/db/repositories/timeline';
 import { formatMomentDate } from '@/domain/dates';
-import { isPrivate, type MomentDetails } from '@/domain/moment';
+import { isPrivate } from '@/domain/moment';
 import { getPlaceLabel } from '@/domain/place';
 import { joinDetails } from '@/domain/text';
+import { formatDuration } from '@/domain/time-text';
 import { useHasDraft } from '@/hooks/moments/use-drafts';
 import { useCategoryColor } from '@/hooks/use-theme';
 import { AvatarStack } from '../family/AvatarStack';
@@ -18,7 +22,7 @@ import { PhotoMosaic } from './PhotoMosaic';
 
 const DRAFT_LABEL = 'Unsaved changes';
 
-export function MomentCard({ moment }: { moment: MomentDetails }): ReactNode {
+export function MomentCard({ moment }: { moment: TimelineMoment }): ReactNode {
   const navigation = useNavigation();
   const color = useCategoryColor(moment.category?.color);
   const dateAndCategory = joinDetails([
@@ -27,11 +31,16 @@ export function MomentCard({ moment }: { moment: MomentDetails }): ReactNode {
   ]);
   const placeName = getPlaceLabel(moment.place);
   const hasDraft = useHasDraft(moment.id);
+  const voiceLabel =
+    moment.recordingDurationMs === null
+      ? null
+      : `Told aloud · ${formatDuration(moment.recordingDurationMs)}`;
   const spokenParts = [
     moment.title,
     dateAndCategory,
     placeName,
     isPrivate(moment) && 'Private',
+    voiceLabel,
     hasDraft && DRAFT_LABEL,
   ];
 
@@ -59,13 +68,13 @@ export function MomentCard({ moment }: { moment: MomentDetails }): ReactNode {
           <Text variant="cardTitle" numberOfLines={3}>
             {moment.title}
           </Text>
-          {moment.photos.length === 0 && moment.text !== '' && (
+          {moment.photos.length === 0 && moment.excerpt !== '' && (
             <Text
               variant="story"
               numberOfLines={3}
               className="text-[15px] leading-[23px] text-muted-foreground"
             >
-              {moment.text}
+              {moment.excerpt}
             </Text>
           )}
           {(placeName !== null || moment.personIds.length > 0) && (
@@ -74,7 +83,8 @@ export function MomentCard({ moment }: { moment: MomentDetails }): ReactNode {
               <AvatarStack personIds={moment.personIds} />
             </View>
           )}
-          {hasDraft && <DraftLabel />}
+          {voiceLabel !== null && <StatusLabel icon={Mic} label={voiceLabel} />}
+          {hasDraft && <StatusLabel icon={PenLine} label={DRAFT_LABEL} />}
         </View>
       </Card>
     </Pressable>
@@ -92,15 +102,21 @@ function PlaceLabel({ name }: { name: string }): ReactNode {
   );
 }
 
-function DraftLabel(): ReactNode {
+function StatusLabel({
+  icon,
+  label,
+}: {
+  icon: LucideIcon;
+  label: string;
+}): ReactNode {
   return (
     <View className="flex-row items-center gap-1">
-      <Icon icon={PenLine} size={14} color="primary" />
+      <Icon icon={icon} size={14} color="primary" />
       <Text
         variant="secondary"
         className="shrink font-sans-medium text-primary"
       >
-        {DRAFT_LABEL}
+        {label}
       </Text>
     </View>
   );

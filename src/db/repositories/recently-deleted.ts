@@ -1,14 +1,26 @@
-import { and, count, eq, isNotNull, type SQL } from 'drizzle-orm';
-import { groupBy, orderBy, sum } from 'es-toolkit';
+import { and, count, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import { groupBy, orderBy, sum, upperFirst } from 'es-toolkit';
 import type { DeletedItem } from '@/domain/deleted-item';
 import { getDistinctName } from '@/domain/distinct-name';
 import type { Connection } from '../database';
-import { moments, people, photos, stories } from '../schema/records';
+import {
+  moments,
+  narrations,
+  people,
+  photos,
+  stories,
+} from '../schema/records';
 import { listDeletedPhotos } from './deleted-photos';
 import { countMoments } from './moments';
 import { listPhotos } from './photos';
 
-export const DELETED_ITEM_TABLES = [stories, moments, people, photos];
+export const DELETED_ITEM_TABLES = [
+  stories,
+  moments,
+  people,
+  photos,
+  narrations,
+];
 
 interface OwnerSource {
   kind: 'moment' | 'person';
@@ -17,7 +29,7 @@ interface OwnerSource {
   condition: SQL | undefined;
 }
 
-/** Lists every deleted story, and the deleted moments, people and photos of `storyId`, the latest first. */
+/** Lists every deleted story, and the deleted moments, people, photos and narrations of `storyId`, the latest first. */
 export async function listDeletedItems(
   connection: Connection,
   storyId: string | null,
@@ -27,6 +39,7 @@ export async function listDeletedItems(
     itemGroups.push(
       await listOwnerItems(connection, storyId),
       await listPhotoItems(connection, storyId),
+      await listNarrationItems(connection, storyId),
     );
   }
   return orderBy(itemGroups.flat(), ['deletionSeenAt'], ['desc']);
@@ -44,8 +57,12 @@ export async function countDeletedItems(
     ),
   );
   const photoCount = (await listDeletedPhotos(connection, storyId)).length;
+  const narrationCount = (await listNarrationItems(connection, storyId)).length;
   return (
-    storyCount + photoCount + sum(rowGroups.flat().map(row => row.itemCount))
+    storyCount +
+    photoCount +
+    narrationCount +
+    sum(rowGroups.flat().map(row => row.itemCount))
   );
 }
 
@@ -112,6 +129,40 @@ async function listPhotoItems(
     photo,
     deletionSeenAt,
   }));
+}
+
+/** Leaves out those of a deleted moment, which have nowhere to return to. */
+async function listNarrationItems(
+  connection: Connection,
+  storyId: string,
+): Promise<DeletedItem[]> {
+  const rows = await connection
+    .select({
+      id: narrations.id,
+      narratorName: narrations.narratorName,
+      recording: narrations.recording,
+      deletionSeenAt: narrations.deletionSeenAt,
+      momentTitle: moments.title,
+    })
+    .from(narrations)
+    .innerJoin(
+      moments,
+      and(eq(moments.id, narrations.ownerId), isNull(moments.deletedAt)),
+    )
+    .where(
+      and(eq(narrations.storyId, storyId), isNotNull(narrations.deletedAt)),
+    );
+  return rows.map(({ narratorName, recording, momentTitle, ...row }) => {
+    const noun = recording ? 'recording' : 'memory';
+    const subject =
+      narratorName === null ? upperFirst(noun) : `${narratorName}’s ${noun}`;
+    return {
+      ...row,
+      kind: 'narration',
+      title: `${subject} of “${momentTitle}”`,
+      photo: null,
+    };
+  });
 }
 
 function getOwnerSources(storyId: string): OwnerSource[] {

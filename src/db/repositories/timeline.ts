@@ -1,10 +1,17 @@
-import { and, count, desc, max, min, sql } from 'drizzle-orm';
+import { and, count, desc, isNull, max, min, sql } from 'drizzle-orm';
+import { groupBy, sumBy } from 'es-toolkit';
 import { getYear } from '@/domain/dates';
-import type { Moment } from '@/domain/moment';
+import type { Moment, MomentDetails } from '@/domain/moment';
 import type { DecadeSummary } from '@/domain/timeline';
+import { isOneOf } from '../conditions';
 import type { Connection } from '../database';
-import { moments } from '../schema/records';
-import { matchMoments, TIMELINE_ORDER, type MomentFilter } from './moments';
+import { moments, narrations } from '../schema/records';
+import {
+  listMoments,
+  matchMoments,
+  TIMELINE_ORDER,
+  type MomentFilter,
+} from './moments';
 
 /** Reads the timeline index, and a moment's row only when it is a range. */
 export async function listDecades(
@@ -37,6 +44,48 @@ export async function listDecades(
     lastYear: Math.max(summary.lastYear, endYears.get(prefix) ?? 0),
     decade: Number(prefix) * 10,
   }));
+}
+
+/** More than a card shows. */
+const EXCERPT_LENGTH = 300;
+
+export type TimelineMoment = MomentDetails & {
+  /** The total duration of the moment's recordings. Null when it has none. */
+  recordingDurationMs: number | null;
+  /** The moment's text, or else the start of its first narration that has words. */
+  excerpt: string;
+};
+
+export async function listTimelineMoments(
+  connection: Connection,
+  filter: MomentFilter,
+  page: { offset: number; limit: number },
+): Promise<TimelineMoment[]> {
+  const pageMoments = await listMoments(connection, filter, page);
+  const momentIds = pageMoments.map(({ id }) => id);
+  const rows = await connection
+    .select({
+      ownerId: narrations.ownerId,
+      durationMs: sql<number | null>`${narrations.recording} ->> 'durationMs'`,
+      excerpt: sql<string>`substr(${narrations.text}, 1, ${EXCERPT_LENGTH})`,
+    })
+    .from(narrations)
+    .where(
+      and(isOneOf(narrations.ownerId, momentIds), isNull(narrations.deletedAt)),
+    )
+    .orderBy(narrations.createdAt, narrations.id);
+  const rowsByOwner = groupBy(rows, row => row.ownerId);
+  return pageMoments.map(moment => {
+    const ownRows = rowsByOwner[moment.id] ?? [];
+    const firstText = ownRows.find(row => row.excerpt !== '')?.excerpt;
+    return {
+      ...moment,
+      recordingDurationMs: ownRows.some(row => row.durationMs !== null)
+        ? sumBy(ownRows, row => row.durationMs ?? 0)
+        : null,
+      excerpt: moment.text || (firstText ?? ''),
+    };
+  });
 }
 
 /** Counts the moments of `filter` that come before `moment` on the timeline. */

@@ -32,3 +32,12 @@ export const fileDeletions = sqliteTable('file_deletions', {
 export const pendingErasures = sqliteTable('pending_erasures', {
   id: integer().primaryKey({ autoIncrement: true }),
 });
+
+/** Triggers delete the drafts of a purged narration or moment. */
+export const narrationDrafts = sqliteTable('narration_drafts', {
+  /** The id that the narration has, or will have once saved. */
+  narrationId: text().primaryKey(),
+  momentId: text().notNull(),
+  form: text({ mode: 'json' }).notNull(),
+  updatedAt: integer().notNull(),
+});

@@ -11,6 +11,7 @@ export const manifestSchema = v2.manifest;
 export type Manifest = z.infer<typeof manifestSchema>;
 export type BackupMoment = Manifest['moments'][number];
 export type BackupPhoto = BackupMoment['photos'][number];
+export type BackupNarration = Manifest['narrations'][number];
 
 export interface BackupCounts {
   momentCount: number;

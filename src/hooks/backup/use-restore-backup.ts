@@ -1,4 +1,4 @@
-import { formatCount } from '@/domain/text';
+import { formatCount, joinWithAnd } from '@/domain/text';
 import type { AppServices } from '@/lib/app-services';
 import { readBackup, type Backup } from '@/lib/backup/read-backup';
 import {
@@ -47,15 +47,17 @@ async function restoreAndNotify(
   request: RestoreRequest,
   options: TaskOptions,
 ): Promise<undefined> {
-  const { story, missingPhotoCount } = await restoreBackup(
-    services,
-    request,
-    options,
-  );
+  const { story, missingPhotoCount, missingRecordingCount } =
+    await restoreBackup(services, request, options);
+  const missingCounts = [
+    missingPhotoCount > 0 && formatCount(missingPhotoCount, 'photo'),
+    missingRecordingCount > 0 &&
+      formatCount(missingRecordingCount, 'recording'),
+  ].filter(text => text !== false);
   showNotice(
-    missingPhotoCount === 0
+    missingCounts.length === 0
       ? `“${story.name}” is restored.`
-      : `“${story.name}” is restored, with ${formatCount(missingPhotoCount, 'photo')} missing.`,
+      : `“${story.name}” is restored, with ${joinWithAnd(missingCounts)} missing.`,
   );
   return undefined;
 }

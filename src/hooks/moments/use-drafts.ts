@@ -1,7 +1,6 @@
-import { cloneDeep, isEqual, throttle } from 'es-toolkit';
-import { useEffect, useRef } from 'react';
+import { isEqual } from 'es-toolkit';
+import { useCallback } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { AppState } from 'react-native';
 import { DRAFT_TABLES, listDrafts } from '@/db/repositories/drafts';
 import type { MomentForm } from '@/domain/moment-form';
 import {
@@ -10,12 +9,10 @@ import {
   saveDraft,
   type EditorState,
 } from '@/lib/moments/drafts';
-import { showError } from '@/stores/notices';
 import { useActiveStory } from '../stories/use-active-story';
+import { useAutosave } from '../use-autosave';
 import { useDatabaseQuery } from '../use-database-query';
 import { useServices } from '../use-services';
-
-const AUTOSAVE_INTERVAL_MS = 500;
 
 export function useLatestDraft(): MomentForm | undefined {
   const { id: storyId } = useActiveStory();
@@ -38,47 +35,21 @@ export function useHasDraft(momentId: string): boolean {
   return momentIds.includes(momentId);
 }
 
-/**
- * Keeps a draft for as long as the form has changes. Returns a function that stores
- * the last change and stops this. A change that arrives later, such as the keyboard's
- * last autocorrection, then cannot bring back a discarded draft.
- */
+/** Keeps a draft for as long as the form has changes. Returns the function that stops this. */
 export function useDraftAutosave(
-  { subscribe }: Pick<UseFormReturn<MomentForm>, 'subscribe'>,
+  editorForm: Pick<UseFormReturn<MomentForm>, 'subscribe'>,
   state: EditorState,
 ): () => void {
   const services = useServices();
-  const stopRef = useRef<() => void>(null);
-
-  useEffect(() => {
-    const storeDraft = throttle((form: MomentForm) => {
+  const storeDraft = useCallback(
+    (form: MomentForm) => {
       // A preset alone is not worth a draft.
       const isUntouched = !state.hasDraft && isEqual(form, state.form);
-      const write = isUntouched
+      return isUntouched
         ? discardDraft(services, form.id)
         : saveDraft(services, { savedForm: state.savedForm, form });
-      write.catch(showError);
-    }, AUTOSAVE_INTERVAL_MS);
-    const unsubscribe = subscribe({
-      formState: { values: true },
-      callback: ({ values }) => {
-        storeDraft(cloneDeep(values));
-        // Android fires no timer in the background, where a photo's import can finish.
-        if (AppState.currentState === 'background') storeDraft.flush();
-      },
-    });
-    const appStateSubscription = AppState.addEventListener(
-      'change',
-      storeDraft.flush,
-    );
-    function stopAutosave(): void {
-      unsubscribe();
-      appStateSubscription.remove();
-      storeDraft.flush();
-    }
-    stopRef.current = stopAutosave;
-    return stopAutosave;
-  }, [services, state, subscribe]);
-
-  return () => stopRef.current?.();
+    },
+    [services, state],
+  );
+  return useAutosave(editorForm, storeDraft);
 }

@@ -24,6 +24,7 @@ const RESTORED_LOCATIONS: Record<DeletedItemKind, string> = {
   moment: 'on your timeline',
   person: 'in your family',
   photo: 'where it was',
+  narration: 'on its moment’s page',
 };
 
 const ADJUSTMENT_SENTENCES: Record<RestoreAdjustment, string> = {
@@ -35,15 +36,17 @@ const ADJUSTMENT_SENTENCES: Record<RestoreAdjustment, string> = {
 
 const PURGE_SENTENCES: Record<DeletedItemKind, string> = {
   story: 'The story will be erased, with its moments, photos and family tree.',
-  moment: 'The moment will be erased, with its photos.',
+  moment: 'The moment will be erased, with its photos and recordings.',
   person: 'They will be erased from your family tree, with their photo.',
   photo:
     'It will be erased from this phone, and from your cloud if you have one.',
+  narration: 'Its words will be erased, and its recording if it has one.',
 };
 
-/** A photo's title quotes its moment's, so it cannot be quoted again. */
+/** The title of a photo or a narration quotes its moment's, so it cannot be quoted again. */
 function formatItemName({ kind, title }: DeletedItem): string {
-  return kind === 'photo' ? 'the photo' : `“${title}”`;
+  if (kind === 'photo') return 'the photo';
+  return kind === 'narration' ? 'the memory' : `“${title}”`;
 }
 
 /** Null on Welcome, from where a deleted story can still be restored. */
@@ -109,7 +112,7 @@ export function usePurgeAllItems(): (items: DeletedItem[]) => void {
       const isConfirmed = await confirmAction({
         title: `Delete all ${formatNumber(items.length)} for good?`,
         message:
-          'Everything in this list will be erased, with its photos. This can’t be undone.',
+          'Everything in this list will be erased, with its photos and recordings. This can’t be undone.',
         confirmLabel: 'Delete for good',
         isDestructive: true,
       });

@@ -1,17 +1,18 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { uniq } from 'es-toolkit';
 import {
-  listMoments,
   MOMENT_DETAILS_TABLES,
   type MomentFilter,
 } from '@/db/repositories/moments';
 import {
   findAdjacentMoments,
   listDecades,
+  listTimelineMoments,
   type AdjacentMoments,
+  type TimelineMoment,
 } from '@/db/repositories/timeline';
-import { moments } from '@/db/schema/records';
-import type { Moment, MomentDetails } from '@/domain/moment';
+import { moments, narrations } from '@/db/schema/records';
+import type { Moment } from '@/domain/moment';
 import type { DecadeSummary } from '@/domain/timeline';
 import {
   toQueryOptions,
@@ -41,7 +42,7 @@ export function createDecadesQuery(
 export function useTimelineMoment(
   filter: MomentFilter,
   momentIndex: number,
-): MomentDetails | undefined {
+): TimelineMoment | undefined {
   const { data: page } = useDatabaseQuery(
     createPageQuery(filter, getPageIndex(momentIndex)),
   );
@@ -84,12 +85,12 @@ function getPageIndex(momentIndex: number): number {
 export function createPageQuery(
   filter: MomentFilter,
   pageIndex: number,
-): DatabaseQuery<MomentDetails[]> {
+): DatabaseQuery<TimelineMoment[]> {
   return {
     key: ['timelinePage', filter, pageIndex],
-    tables: MOMENT_DETAILS_TABLES,
+    tables: [...MOMENT_DETAILS_TABLES, narrations],
     read: connection =>
-      listMoments(connection, filter, {
+      listTimelineMoments(connection, filter, {
         offset: pageIndex * PAGE_SIZE,
         limit: PAGE_SIZE,
       }),

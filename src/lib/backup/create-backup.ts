@@ -10,6 +10,7 @@ import {
   collectPhotoFiles,
   type OmittedPhotoCounts,
 } from './collect-photo-files';
+import { collectRecordingFiles } from './collect-recording-files';
 import { readStoryRecords } from './read-story-records';
 import { createStepOptions } from './step-options';
 import { stripPhotoMetadata } from './strip-photo-metadata';
@@ -30,6 +31,7 @@ export interface BackupFile
   byteCount: number;
   createdAt: number;
   counts: BackupCounts;
+  omittedRecordingCount: number;
 }
 
 export async function createBackup(
@@ -62,15 +64,21 @@ export async function createBackup(
     const { photos, files } = request.isFamilyCopy
       ? await stripPhotoMetadata(fileSystem, stored, directory, options.signal)
       : stored;
+    const recordings = await collectRecordingFiles(
+      fileSystem,
+      records.narrations,
+      request.isFamilyCopy ? directory : null,
+      options.signal,
+    );
     const manifest = buildManifest(
-      { ...records, photos },
+      { ...records, photos, narrations: recordings.narrations },
       { ...request, time },
     );
     const verification = await writeArchive(
       services,
       {
         manifest,
-        photoFiles: files,
+        attachmentFiles: [...files, ...recordings.files],
         workDirectory: directory,
         archivePath: path,
       },
@@ -81,6 +89,7 @@ export async function createBackup(
       ...request,
       ...verification,
       ...omittedCounts,
+      omittedRecordingCount: recordings.omittedRecordingCount,
       directory,
       path,
       byteCount: (await fileSystem.getFileInfo(path))?.size ?? 0,

@@ -11,28 +11,30 @@ import { createWorkDirectory } from '../files/export-files';
 import { hasZipSignature } from '../files/zip-files';
 import { assertManifestSize, validateEntries } from './archive-rules';
 import {
-  extractPhotos,
+  extractAttachments,
   getEntryPath,
   type BackupArchive,
   type ExtractedPhoto,
   type PhotoServices,
-} from './extract-photos';
+} from './extract-attachments';
 import { assertFreeSpace } from './free-space';
 
 type ReadServices = Pick<AppServices, 'archiver' | 'fileSystem'>;
 
-/** Photos that a restore will mark as missing. */
-interface UnusablePhotoCounts {
+/** What a restore will mark as missing. */
+interface UnusableCounts {
   missingPhotoCount: number;
   damagedPhotoCount: number;
+  /** Absent or damaged. */
+  unusableRecordingCount: number;
 }
 
 /** A validated archive, of which nothing has been imported yet. */
-export interface Backup extends BackupArchive, UnusablePhotoCounts {
+export interface Backup extends BackupArchive, UnusableCounts {
   repairs: Repairs;
 }
 
-/** Checks the manifest and every photo. Throws UnreadableBackupError, and leaves nothing behind either way. */
+/** Checks the manifest and every photo and recording. Throws UnreadableBackupError, and leaves nothing behind either way. */
 export async function readBackup(
   services: PhotoServices,
   archivePath: string,
@@ -56,17 +58,21 @@ export async function readBackup(
   };
   return {
     ...archive,
-    ...(await countUnusablePhotos(services, archive, options)),
+    ...(await countUnusableFiles(services, archive, options)),
     repairs,
   };
 }
 
-async function countUnusablePhotos(
+async function countUnusableFiles(
   services: PhotoServices,
   archive: BackupArchive,
   options: TaskOptions,
-): Promise<UnusablePhotoCounts> {
-  const counts = { missingPhotoCount: 0, damagedPhotoCount: 0 };
+): Promise<UnusableCounts> {
+  const counts = {
+    missingPhotoCount: 0,
+    damagedPhotoCount: 0,
+    unusableRecordingCount: 0,
+  };
   function countPhoto({ photo, paths }: ExtractedPhoto): void {
     if (paths.full !== null) return;
     const hasEntry = archive.entryPaths.has(
@@ -74,7 +80,15 @@ async function countUnusablePhotos(
     );
     counts[hasEntry ? 'damagedPhotoCount' : 'missingPhotoCount'] += 1;
   }
-  await extractPhotos(services, archive, countPhoto, options);
+  function countRecording(_narrationId: string, path: string | null): void {
+    if (path === null) counts.unusableRecordingCount += 1;
+  }
+  await extractAttachments(
+    services,
+    archive,
+    { onPhoto: countPhoto, onRecording: countRecording },
+    options,
+  );
   return counts;
 }
 

@@ -3,15 +3,18 @@ import { deleteRecords, insertRecords } from '@/db/records';
 import { setActiveStory } from '@/db/repositories/stories';
 import type { StoryRecords } from '@/domain/backup/build-manifest';
 import { buildRecords, createIdMapper } from '@/domain/backup/build-records';
-import type { PhotoChecksums } from '@/domain/photo';
 import type { Story } from '@/domain/story';
 import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
+import { getRecordingPath } from '../narrations/recording-files';
 import { recordPhotoImport } from '../photos/discarded-photo-files';
 import { deletePhotoFiles } from '../photos/photo-files';
-import type { PhotoServices } from './extract-photos';
+import type { PhotoServices } from './extract-attachments';
 import type { Backup } from './read-backup';
-import { restorePhotoFiles } from './restore-photos';
+import {
+  restoreAttachmentFiles,
+  type RestoredFiles,
+} from './restore-attachments';
 
 export interface RestoreRequest {
   backup: Backup;
@@ -22,6 +25,7 @@ export interface RestoreRequest {
 interface RestoreResult {
   story: Story;
   missingPhotoCount: number;
+  missingRecordingCount: number;
 }
 
 /** Imports a backup under new ids, all or nothing, and opens its story. */
@@ -33,9 +37,12 @@ export async function restoreBackup(
   const mapId = createIdMapper(backup.manifest);
   const records = buildRecords(backup.manifest, mapId);
   const photoIds = records.photos.map(({ id }) => id);
-  await recordPhotoImport(services, photoIds);
+  const narrationIds = records.narrations
+    .filter(({ recording }) => recording)
+    .map(({ id }) => id);
+  await recordPhotoImport(services, [...photoIds, ...narrationIds]);
   try {
-    const checksumsById = await restorePhotoFiles(
+    const files = await restoreAttachmentFiles(
       services,
       backup,
       mapId,
@@ -43,7 +50,7 @@ export async function restoreBackup(
     );
     // The commit is the last step: nothing after it can fail.
     await services.database.write(async transaction => {
-      await insertStory(transaction, records, checksumsById);
+      await insertStory(transaction, records, files);
       if (replacedStoryId !== null) {
         await deleteRecords(transaction, 'story', [replacedStoryId]);
       }
@@ -52,10 +59,16 @@ export async function restoreBackup(
     });
     return {
       story: records.story,
-      missingPhotoCount: records.photos.length - checksumsById.size,
+      missingPhotoCount: records.photos.length - files.checksumsById.size,
+      missingRecordingCount: narrationIds.length - files.recordingIds.size,
     };
   } catch (error) {
     await deletePhotoFiles(services.fileSystem, photoIds);
+    for (const id of narrationIds) {
+      await services.fileSystem.deletePath(
+        getRecordingPath(services.fileSystem, id),
+      );
+    }
     throwIfCancelled(options.signal);
     throw error;
   }
@@ -64,14 +77,24 @@ export async function restoreBackup(
 async function insertStory(
   transaction: Transaction,
   records: StoryRecords,
-  checksumsById: Map<string, PhotoChecksums>,
+  { checksumsById, recordingIds }: RestoredFiles,
 ): Promise<void> {
   await insertRecords(transaction, 'story', [records.story]);
   await insertRecords(transaction, 'category', records.categories);
   await insertRecords(transaction, 'person', records.people);
   await insertRecords(transaction, 'relation', records.relations);
   await insertRecords(transaction, 'moment', records.moments);
-  await insertRecords(transaction, 'narration', records.narrations);
+  await insertRecords(
+    transaction,
+    'narration',
+    records.narrations.map(narration => ({
+      ...narration,
+      status:
+        !narration.recording || recordingIds.has(narration.id)
+          ? 'local'
+          : 'missing',
+    })),
+  );
   await insertRecords(transaction, 'replacedWording', records.replacedWordings);
   await insertRecords(
     transaction,

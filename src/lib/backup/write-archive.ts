@@ -18,19 +18,22 @@ export interface SourceFile {
 
 interface ArchiveRequest {
   manifest: Manifest;
-  photoFiles: SourceFile[];
+  attachmentFiles: SourceFile[];
   workDirectory: string;
   archivePath: string;
 }
 
-/** Packs and verifies the archive. Photos are read in place, by the archiver alone. */
+/** Packs and verifies the archive. Photos and recordings are read in place, by the archiver alone. */
 export async function writeArchive(
   services: WriteServices,
   request: ArchiveRequest,
   options: TaskOptions,
 ): Promise<Verification> {
-  const { archivePath, manifest, photoFiles } = request;
-  const files = [...(await writeTextFiles(services, request)), ...photoFiles];
+  const { archivePath, manifest, attachmentFiles } = request;
+  const files = [
+    ...(await writeTextFiles(services, request)),
+    ...attachmentFiles,
+  ];
   await assertFreeSpace(
     services.fileSystem,
     sumBy(files, file => file.size),
@@ -57,11 +60,11 @@ export async function writeArchive(
 
 async function writeTextFiles(
   { fileSystem }: WriteServices,
-  { manifest, photoFiles, workDirectory }: ArchiveRequest,
+  { manifest, attachmentFiles, workDirectory }: ArchiveRequest,
 ): Promise<SourceFile[]> {
-  const photoFileNames = new Set(photoFiles.map(file => file.name));
+  const fileNames = new Set(attachmentFiles.map(file => file.name));
   const texts = {
-    'index.html': renderStoryPage(manifest, photoFileNames),
+    'index.html': renderStoryPage(manifest, fileNames),
     [MANIFEST_FILE_NAME]: JSON.stringify(manifest, null, 2),
   };
   const files = [];

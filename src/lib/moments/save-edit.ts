@@ -6,7 +6,7 @@ import { findMoment } from '@/db/repositories/moments';
 import { mergeFlags } from '@/domain/enable-wins-flag';
 import { createPersonInput } from '@/domain/family/person-input';
 import { assertWithinLimit } from '@/domain/limits';
-import type { Moment } from '@/domain/moment';
+import { isLongText, type Moment } from '@/domain/moment';
 import {
   applyPeopleChange,
   applyPhotosChange,
@@ -18,6 +18,7 @@ import { validMomentFormSchema } from '@/domain/moment-form';
 import type { MomentInput } from '@/domain/moment-input';
 import type { AppServices } from '../app-services';
 import { writePerson } from '../family/save-person';
+import { keepLongText } from '../narrations/edit-narration';
 import { setOwnerPhotos } from '../photos/set-owner-photos';
 import { readIsPremium } from '../premium/entitlement';
 import { markPromptAnswered } from '../prompts/prompts';
@@ -34,7 +35,11 @@ export function saveEdit(
 ): Promise<void> {
   const { id, storyId, prompt } = edit.form;
   return database.write(async transaction => {
-    const changes = getMomentChanges(edit);
+    const input = validMomentFormSchema.parse(edit.form);
+    const changes = getMomentChanges({
+      ...edit,
+      form: { ...edit.form, text: input.text },
+    });
     assertWithinLimit('photos', await readIsPremium(transaction), {
       currentCount: edit.savedForm.photos.length,
       newCount: edit.form.photos.length,
@@ -42,11 +47,8 @@ export function saveEdit(
     for (const person of changes.people?.newPeople ?? []) {
       await writePerson(transaction, createPersonInput({ ...person, storyId }));
     }
-    await writeChanges(
-      transaction,
-      validMomentFormSchema.parse(edit.form),
-      changes,
-    );
+    await writeChanges(transaction, input, changes);
+    if (isLongText(edit.form.text)) await keepLongText(transaction, edit.form);
     await deleteDraft(transaction, id);
     if (prompt) await markPromptAnswered(transaction, storyId, prompt.id);
   });

@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, mapValues } from 'es-toolkit';
 import {
   formatDecade,
   formatMomentDate,
@@ -9,6 +9,9 @@ import {
 import { formatDecadeAges } from '@/domain/family/ages';
 import { buildFamilyGraph, type FamilyGraph } from '@/domain/family/graph';
 import type { MomentDetails } from '@/domain/moment';
+import type { Narration } from '@/domain/narration';
+import { formatByline } from '@/domain/narrator';
+import type { Person } from '@/domain/person';
 import { getPhotoFileName, type DevicePhoto } from '@/domain/photo';
 import { getPlaceLabel } from '@/domain/place';
 import type { SharingOptions } from '@/domain/shareable-story';
@@ -19,9 +22,19 @@ import type { FileSystem } from '@/services/file-system';
 import type { AppServices } from '../app-services';
 import type { TaskOptions } from '../cancellation';
 import { getPhotoDirectory, getPhotoPath } from '../photos/photo-files';
-import { listShareableMoments, readShareableFamily } from '../shareable-story';
+import {
+  listShareableMoments,
+  listShareableNarrations,
+  readShareableFamily,
+} from '../shareable-story';
 import type { BookPhoto } from './layout/page';
 import { runInSlices, type Steps } from './time-slicing';
+
+interface BookNarration {
+  /** Printed above `text`. */
+  byline: string | null;
+  text: string;
+}
 
 export interface BookMoment {
   id: string;
@@ -31,6 +44,7 @@ export interface BookMoment {
   label: string;
   title: string;
   text: string;
+  narrations: BookNarration[];
   photos: BookPhoto[];
   /** Photos whose files are lost or still downloading. */
   missingPhotoCount: number;
@@ -57,24 +71,31 @@ export async function readBookContent(
   options: SharingOptions,
   task: TaskOptions,
 ): Promise<BookContent> {
-  const { shareableMoments, people, relations } = await services.database.read(
-    async connection => ({
-      shareableMoments: await listShareableMoments(
+  const { shareableMoments, narrations, people, relations } =
+    await services.database.read(async connection => {
+      const listedMoments = await listShareableMoments(
         connection,
         story.id,
         options,
         task,
-      ),
-      ...(await readShareableFamily(connection, story.id)),
-    }),
-  );
-  const findPhoto = await createPhotoFinder(services.fileSystem);
-  const moments = await runInSlices(
-    toBookMoments(shareableMoments, findPhoto),
-    task.signal,
-  );
+      );
+      return {
+        shareableMoments: listedMoments,
+        narrations: await listShareableNarrations(connection, listedMoments),
+        ...(await readShareableFamily(connection, story.id)),
+      };
+    });
   const family = buildFamilyGraph(people, relations);
   const self = family.self?.person;
+  const findPhoto = await createPhotoFinder(services.fileSystem);
+  const moments = await runInSlices(
+    toBookMoments(
+      shareableMoments,
+      groupNarrations(narrations, self),
+      findPhoto,
+    ),
+    task.signal,
+  );
   const currentYear = getYear(getLocalDate(services.clock.getTime()));
   const chapters = Object.entries(groupBy(moments, ({ decade }) => decade)).map(
     ([decade, decadeMoments]) => ({
@@ -108,19 +129,43 @@ async function createPhotoFinder(fileSystem: FileSystem): Promise<FindPhoto> {
       : null;
 }
 
+type NarrationsByMomentId = Record<string, BookNarration[]>;
+
+/** A recording without words has nothing to print. */
+function groupNarrations(
+  narrations: Narration[],
+  self: Person | undefined,
+): NarrationsByMomentId {
+  const printable = narrations.filter(({ text }) => text.trim() !== '');
+  return mapValues(
+    groupBy(printable, ({ ownerId }) => ownerId),
+    group =>
+      group.map(narration => ({
+        byline: formatByline(narration, group, self)?.toUpperCase() ?? null,
+        text: narration.text,
+      })),
+  );
+}
+
 function* toBookMoments(
   moments: MomentDetails[],
+  narrationsByMomentId: NarrationsByMomentId,
   findPhoto: FindPhoto,
 ): Steps<BookMoment[]> {
   const bookMoments = [];
   for (const moment of moments) {
-    bookMoments.push(toBookMoment(moment, findPhoto));
+    const narrations = narrationsByMomentId[moment.id] ?? [];
+    bookMoments.push(toBookMoment(moment, narrations, findPhoto));
     yield;
   }
   return bookMoments;
 }
 
-function toBookMoment(moment: MomentDetails, findPhoto: FindPhoto): BookMoment {
+function toBookMoment(
+  moment: MomentDetails,
+  narrations: BookNarration[],
+  findPhoto: FindPhoto,
+): BookMoment {
   const photos = moment.photos.flatMap(photo => findPhoto(photo) ?? []);
   const label = joinDetails([
     formatMomentDate(moment),
@@ -133,6 +178,7 @@ function toBookMoment(moment: MomentDetails, findPhoto: FindPhoto): BookMoment {
     label: label.toUpperCase(),
     title: moment.title,
     text: moment.text,
+    narrations,
     photos,
     missingPhotoCount: moment.photos.length - photos.length,
   };

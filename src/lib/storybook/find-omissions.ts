@@ -24,8 +24,21 @@ export function* listTextSources(content: BookContent): Steps<TextSource[]> {
   const candidates = [
     { kind: 'story', id: 'story', name: title, texts: [title] } as const,
     ...listBookMoments(content).map(
-      ({ id, title: name, label, text }) =>
-        ({ kind: 'moment', id, name, texts: [label, name, text] }) as const,
+      ({ id, title: name, label, text, narrations }) =>
+        ({
+          kind: 'moment',
+          id,
+          name,
+          texts: [
+            label,
+            name,
+            text,
+            ...narrations.flatMap(narration => [
+              narration.byline,
+              narration.text,
+            ]),
+          ],
+        }) as const,
     ),
     ...content.family.nodes.map(
       ({ person: { id, name, shortName, birthName, birthPlace, note } }) =>

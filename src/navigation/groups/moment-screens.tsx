@@ -1,6 +1,7 @@
 import { MomentDetailScreen } from '@/screens/moments/MomentDetailScreen';
 import { MomentEditorScreen } from '@/screens/moments/MomentEditorScreen';
 import { PhotoViewerScreen } from '@/screens/moments/PhotoViewerScreen';
+import { NarrationEditorScreen } from '@/screens/narrations/NarrationEditorScreen';
 import { PhotoImportScreen } from '@/screens/photo-import/PhotoImportScreen';
 import { PromptsScreen } from '@/screens/prompts/PromptsScreen';
 import { SharedPhotosScreen } from '@/screens/shared-photos/SharedPhotosScreen';
@@ -12,6 +13,11 @@ export const momentScreens = (
     <Stack.Screen
       name="MomentEditor"
       getComponent={() => MomentEditorScreen}
+      options={SLIDE_UP}
+    />
+    <Stack.Screen
+      name="NarrationEditor"
+      getComponent={() => NarrationEditorScreen}
       options={SLIDE_UP}
     />
     <Stack.Screen

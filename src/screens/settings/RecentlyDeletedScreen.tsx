@@ -16,7 +16,7 @@ import {
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
 import type { StackScreenProps } from '@/navigation/routes';
 
-const EXPLANATION = `Deleted moments, photos, people and stories wait here for ${RETENTION_DAYS} days before they are erased.`;
+const EXPLANATION = `Deleted moments, photos, recordings, people and stories wait here for ${RETENTION_DAYS} days before they are erased.`;
 
 export function RecentlyDeletedScreen({
   navigation,

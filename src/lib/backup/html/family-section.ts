@@ -19,7 +19,7 @@ import { html, type Markup } from './markup';
 /** Lists the family a generation at a time, oldest first. Returns null when there is nobody to list. */
 export function renderFamily(
   manifest: Manifest,
-  photoFileNames: Set<string>,
+  fileNames: Set<string>,
 ): Markup | null {
   const graph = buildManifestGraph(manifest);
   const nodes = listFamilyNodes(graph).filter(isKnown).sort(compareByBirth);
@@ -37,7 +37,7 @@ export function renderFamily(
   const findPortrait = ({ person }: FamilyNode): string | undefined =>
     peopleById[person.id]?.photos
       .map(({ id }) => getPhotoFileName(id, 'thumbnail'))
-      .find(fileName => photoFileNames.has(fileName));
+      .find(fileName => fileNames.has(fileName));
 
   return html`<section id="family">
     <h2>The family</h2>

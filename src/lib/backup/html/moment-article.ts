@@ -1,20 +1,28 @@
-import { keyBy } from 'es-toolkit';
+import { groupBy, keyBy } from 'es-toolkit';
+import { getAttachmentFileName } from '@/domain/attachment';
 import {
   type BackupMoment,
+  type BackupNarration,
   type BackupPhoto,
   type Manifest,
 } from '@/domain/backup/manifest';
 import { formatMomentDate } from '@/domain/dates';
+import { formatByline } from '@/domain/narrator';
 import { joinDetails, joinWithAnd } from '@/domain/text';
 import { getPhotoFileName } from '@/domain/photo';
 import { html, type Markup } from './markup';
 
 export function createMomentRenderer(
   manifest: Manifest,
-  photoFileNames: Set<string>,
+  fileNames: Set<string>,
 ): (moment: BackupMoment) => Markup {
   const categoriesById = keyBy(manifest.categories, ({ id }) => id);
   const peopleById = keyBy(manifest.people, ({ id }) => id);
+  const self = manifest.people.find(person => person.isSelf);
+  const narrationsByOwner = groupBy(
+    manifest.narrations,
+    ({ ownerId }) => ownerId,
+  );
 
   return moment => {
     const category = categoriesById[moment.categoryId ?? ''];
@@ -24,9 +32,9 @@ export function createMomentRenderer(
     ]);
     const names = moment.personIds.flatMap(id => peopleById[id]?.name ?? []);
     const photos = moment.photos.filter(({ id }) =>
-      photoFileNames.has(getPhotoFileName(id, 'full')),
+      fileNames.has(getPhotoFileName(id, 'full')),
     );
-    const paragraphs = moment.text.split(/\n\s*\n/).filter(Boolean);
+    const narrations = narrationsByOwner[moment.id] ?? [];
     return html`<article>
       <p class="label" style="color: ${category?.color ?? 'inherit'}">
         ${label}
@@ -41,13 +49,34 @@ export function createMomentRenderer(
           ${photos.map(photo => renderPhoto(photo, moment.title))}
         </div>`
       }
-      ${paragraphs.map(text => html`<p class="text" dir="auto">${text}</p>`)}
+      ${renderParagraphs(moment.text)}
+      ${narrations.map(narration => renderNarration(narration, formatByline(narration, narrations, self), fileNames))}
       ${
         names.length > 0 &&
         html`<p class="details">With ${joinWithAnd(names)}</p>`
       }
     </article>`;
   };
+}
+
+function renderParagraphs(text: string): Markup[] {
+  return text
+    .split(/\n\s*\n/)
+    .filter(Boolean)
+    .map(paragraph => html`<p class="text" dir="auto">${paragraph}</p>`);
+}
+
+function renderNarration(
+  { id, text }: BackupNarration,
+  byline: string | null,
+  fileNames: Set<string>,
+): Markup {
+  const fileName = getAttachmentFileName(id, 'audio');
+  return html`<div class="narration">
+    ${byline !== null && html`<p class="label" dir="auto">${byline}</p>`}
+    ${fileNames.has(fileName) && html`<audio controls preload="none" src="${fileName}"></audio>`}
+    ${renderParagraphs(text)}
+  </div>`;
 }
 
 /** A photo's share of its row is its aspect ratio, so a row has one height and crops nothing. */

@@ -11,9 +11,9 @@ import { createMomentRenderer } from './moment-article';
 /** Renders index.html, which needs no script and no network. */
 export function renderStoryPage(
   manifest: Manifest,
-  photoFileNames: Set<string>,
+  fileNames: Set<string>,
 ): string {
-  const renderMoment = createMomentRenderer(manifest, photoFileNames);
+  const renderMoment = createMomentRenderer(manifest, fileNames);
   // Integer keys are listed in ascending order.
   const decades = Object.entries(
     groupBy(manifest.moments, moment => getDecade(moment.startDate)),
@@ -21,7 +21,7 @@ export function renderStoryPage(
     label: formatDecade(Number(decade)),
     moments,
   }));
-  const familySection = renderFamily(manifest, photoFileNames);
+  const familySection = renderFamily(manifest, fileNames);
 
   return html`<!doctype html>
     <html lang="en-GB">

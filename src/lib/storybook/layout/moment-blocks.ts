@@ -19,6 +19,7 @@ import { layoutPhotoBlock, layoutPhotoGrid, splitPhotos } from './photo-grid';
 import { layoutParagraph, type TextFormat } from './text';
 
 const PHOTO_TEXT_GAP = 22;
+const NARRATION_GAP = 16;
 /** The share of a page's height that photos take, whatever the text's length. */
 const PHOTO_SHARE = { min: 0.45, max: 0.82 };
 /** The share of the free height that photos take above a text that runs on to the next page. */
@@ -191,8 +192,20 @@ function layoutText(
     ),
     createSpacer(7),
   ]);
-  return {
-    head,
-    lineGroups: layoutLineGroups(moment.text, format, measureText),
-  };
+  const sections = [{ byline: null, text: moment.text }, ...moment.narrations];
+  const lineGroups = sections
+    .filter(({ text }) => text.trim() !== '')
+    .flatMap(({ byline, text }, index) => {
+      const groups = layoutLineGroups(text, format, measureText);
+      // A byline stays on the page of the first lines below it.
+      const opening = stackBlocks([
+        createSpacer(index === 0 ? 0 : NARRATION_GAP),
+        ...(byline === null
+          ? []
+          : [layoutParagraph(byline, labelFormat, measureText)]),
+        ...groups.slice(0, 1),
+      ]);
+      return [opening, ...groups.slice(1)];
+    });
+  return { head, lineGroups };
 }

@@ -1,10 +1,11 @@
+import { getAttachmentFileName, type FileVariant } from '@/domain/attachment';
 import {
   listManifestPhotos,
   type BackupPhoto,
   type Manifest,
 } from '@/domain/backup/manifest';
 import { getErrorCode } from '@/domain/errors';
-import { getPhotoFileName, type PhotoSize } from '@/domain/photo';
+import type { Checksum, PhotoSize } from '@/domain/photo';
 import { CORRUPT_ARCHIVE_CODE } from '@/services/archiver';
 import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
@@ -34,6 +35,15 @@ export interface ExtractedPhoto {
   hasNewThumbnail: boolean;
 }
 
+interface AttachmentHandlers {
+  onPhoto: (extracted: ExtractedPhoto) => Promise<void> | void;
+  /** `path` is temporary, and null for a file that is absent or damaged. */
+  onRecording: (
+    narrationId: string,
+    path: string | null,
+  ) => Promise<void> | void;
+}
+
 interface Extraction {
   archive: BackupArchive;
   outputDirectory: string;
@@ -41,11 +51,11 @@ interface Extraction {
   isComplete: boolean;
 }
 
-/** Extracts and checks each photo for `onPhoto`, then deletes the files that it left in place. */
-export async function extractPhotos(
+/** Extracts and checks each photo and recording for its handler, then deletes the files that are left in place. */
+export async function extractAttachments(
   services: PhotoServices,
   archive: BackupArchive,
-  onPhoto: (extracted: ExtractedPhoto) => Promise<void> | void,
+  { onPhoto, onRecording }: AttachmentHandlers,
   options: TaskOptions,
 ): Promise<void> {
   const { archiver, fileSystem } = services;
@@ -66,6 +76,18 @@ export async function extractPhotos(
       await onPhoto(await extractPhoto(services, extraction, photo));
       onProgress((index + 1) / photos.length);
     }
+    for (const { id, recording } of archive.manifest.narrations) {
+      if (!recording) continue;
+      throwIfCancelled(options.signal);
+      await onRecording(
+        id,
+        await extractFile(services, extraction, {
+          id,
+          variant: 'audio',
+          checksum: recording.checksum,
+        }),
+      );
+    }
   } catch (error) {
     throwIfCancelled(options.signal);
     throw error;
@@ -79,8 +101,14 @@ async function extractPhoto(
   extraction: Extraction,
   photo: BackupPhoto,
 ): Promise<ExtractedPhoto> {
-  const full = await extractFile(services, extraction, photo, 'full');
-  const thumbnail = await extractFile(services, extraction, photo, 'thumbnail');
+  const extractSize = (variant: PhotoSize): Promise<string | null> =>
+    extractFile(services, extraction, {
+      id: photo.id,
+      variant,
+      checksum: photo.checksums?.[variant],
+    });
+  const full = await extractSize('full');
+  const thumbnail = await extractSize('thumbnail');
   if (full === null || thumbnail !== null) {
     return { photo, paths: { full, thumbnail }, hasNewThumbnail: false };
   }
@@ -102,12 +130,15 @@ async function extractPhoto(
 async function extractFile(
   { archiver, fileSystem }: PhotoServices,
   extraction: Extraction,
-  photo: BackupPhoto,
-  size: PhotoSize,
+  {
+    id,
+    variant,
+    checksum,
+  }: { id: string; variant: FileVariant; checksum: Checksum | undefined },
 ): Promise<string | null> {
   const { archive, outputDirectory, isComplete } = extraction;
   const { archivePath, entryPaths } = archive;
-  const entryPath = getEntryPath(archive, photo.id, size);
+  const entryPath = getEntryPath(archive, id, variant);
   if (!entryPaths.has(entryPath)) return null;
   // Extracting one entry at a time is slow, but loses only the damaged ones.
   const isExtracted =
@@ -115,27 +146,26 @@ async function extractFile(
     (await isIntact(
       archiver.extractArchive({ archivePath, outputDirectory, entryPath }),
     ));
-  const path = getExtractedPath(extraction, photo.id, size);
-  return isExtracted &&
-    (await isPhotoFileIntact(fileSystem, path, photo.checksums?.[size]))
+  const path = getExtractedPath(extraction, id, variant);
+  return isExtracted && (await isPhotoFileIntact(fileSystem, path, checksum))
     ? path
     : null;
 }
 
 export function getEntryPath(
   { entryPrefix }: BackupArchive,
-  photoId: string,
-  size: PhotoSize,
+  id: string,
+  variant: FileVariant,
 ): string {
-  return entryPrefix + getPhotoFileName(photoId, size);
+  return entryPrefix + getAttachmentFileName(id, variant);
 }
 
 function getExtractedPath(
   { archive, outputDirectory }: Extraction,
-  photoId: string,
-  size: PhotoSize,
+  id: string,
+  variant: FileVariant,
 ): string {
-  return `${outputDirectory}/${getEntryPath(archive, photoId, size)}`;
+  return `${outputDirectory}/${getEntryPath(archive, id, variant)}`;
 }
 
 async function isIntact(extraction: Promise<void>): Promise<boolean> {

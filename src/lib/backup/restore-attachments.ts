@@ -1,25 +1,34 @@
 import type { IdMapper } from '@/domain/backup/build-records';
 import type { PhotoChecksums } from '@/domain/photo';
 import type { TaskOptions } from '../cancellation';
+import { getRecordingPath } from '../narrations/recording-files';
 import { computePhotoChecksums } from '../photos/photo-checksums';
 import { getPhotoDirectory, getPhotoPath } from '../photos/photo-files';
 import {
-  extractPhotos,
+  extractAttachments,
   type BackupArchive,
   type ExtractedPhoto,
   type PhotoServices,
-} from './extract-photos';
+} from './extract-attachments';
 import { createStepOptions } from './step-options';
 
-/** Stores the intact files under their new ids. Returns the checksums of each photo that has both. */
-export async function restorePhotoFiles(
+export interface RestoredFiles {
+  /** Of each photo that has both of its files. */
+  checksumsById: Map<string, PhotoChecksums>;
+  /** The narrations that have their recording. */
+  recordingIds: Set<string>;
+}
+
+/** Stores the intact files under their new ids. */
+export async function restoreAttachmentFiles(
   services: PhotoServices,
   archive: BackupArchive,
   mapId: IdMapper,
   options: TaskOptions,
-): Promise<Map<string, PhotoChecksums>> {
+): Promise<RestoredFiles> {
   const { fileSystem } = services;
   const checksumsById = new Map<string, PhotoChecksums>();
+  const recordingIds = new Set<string>();
 
   async function storePhoto({
     photo,
@@ -44,12 +53,22 @@ export async function restorePhotoFiles(
     );
   }
 
+  async function storeRecordingFile(
+    backupId: string,
+    path: string | null,
+  ): Promise<void> {
+    if (path === null) return;
+    const narrationId = mapId(backupId);
+    await fileSystem.moveFile(path, getRecordingPath(fileSystem, narrationId));
+    recordingIds.add(narrationId);
+  }
+
   await fileSystem.createDirectory(getPhotoDirectory(fileSystem));
-  await extractPhotos(
+  await extractAttachments(
     services,
     archive,
-    storePhoto,
+    { onPhoto: storePhoto, onRecording: storeRecordingFile },
     createStepOptions(options, 0, 0.95),
   );
-  return checksumsById;
+  return { checksumsById, recordingIds };
 }
