@@ -208,6 +208,22 @@ captureScreen(
   },
 );
 
+captureScreen('editor-age', {}, async page => {
+  await writeMoment(page);
+  await page.getByRole('radio', { name: 'My age' }).click();
+  await page.getByLabel('Age', { exact: true }).fill('6');
+});
+
+captureScreen(
+  'editor-age-without-birth',
+  { scenario: 'empty-story' },
+  async page => {
+    await pressButton(page, 'Add a moment');
+    await page.getByRole('radio', { name: 'My age' }).click();
+    await pressButton(page, 'Save');
+  },
+);
+
 captureScreen('editor-category', { scenario: 'empty-story' }, async page => {
   await pressButton(page, 'Add a moment');
   await pressButton(page, /^Category/);

@@ -37,6 +37,12 @@ export function toDateInput(
   };
 }
 
+/** Returns the year of that birthday, or an empty input until both values are whole numbers. */
+export function getDateInputAtAge(birthYear: string, age: string): DateInput {
+  if (!/^\d{4}$/.test(birthYear) || !/^\d+$/.test(age)) return EMPTY_DATE_INPUT;
+  return { ...EMPTY_DATE_INPUT, year: String(Number(birthYear) + Number(age)) };
+}
+
 /** Ignores the parts of `input` that are below `precision`. */
 export function parseDateInput(
   input: DateInput,

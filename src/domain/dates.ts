@@ -1,5 +1,6 @@
 import { dropRightWhile } from 'es-toolkit';
 import { z } from 'zod';
+import { getSeasonName } from './seasons';
 
 /** `YYYY-MM-DD`. It is never converted to a Date, so no time zone can shift it. */
 export type CalendarDate = string;
@@ -29,6 +30,7 @@ export interface MomentDates {
   endDate: CalendarDate | null;
   precision: DatePrecision;
   isApproximate: boolean;
+  isSeasonal?: boolean;
 }
 
 export const MONTH_NAMES = [
@@ -98,33 +100,55 @@ export function formatDate(
 }
 
 export function formatPartialDate(value: PartialDate): string {
-  const text = formatDate(value.date, value.precision);
-  return value.isApproximate ? `About ${text}` : text;
+  return markAsGuess(formatDate(value.date, value.precision), value);
 }
 
 /** Formats a single date, or a range such as "1980 – 1984" or "18 – 30 June 1979". */
 export function formatMomentDate(dates: MomentDates): string {
-  const { startDate, endDate, precision, isApproximate } = dates;
+  const { startDate, endDate } = dates;
+  const start = formatRangeEnd(startDate, dates);
   if (endDate === null || endDate === startDate)
-    return formatPartialDate({ date: startDate, precision, isApproximate });
+    return markAsGuess(start, dates);
 
-  const end = formatDate(endDate, precision);
+  const end = formatRangeEnd(endDate, dates);
   const endWords = end.split(' ');
   const distinctStartWords = dropRightWhile(
-    formatDate(startDate, precision).split(' '),
+    start.split(' '),
     (word, index) => index > 0 && word === endWords[index],
   );
-  const range = `${distinctStartWords.join(' ')} – ${end}`;
-  return isApproximate ? `About ${range}` : range;
+  return markAsGuess(`${distinctStartWords.join(' ')} – ${end}`, dates);
 }
 
-/** Formats the start as "May 2004", or "2004" at year precision. */
+/** Formats the start as "May 2004" or "Summer 1962", or "2004" at year precision. */
 export function formatCaptionDate(dates: MomentDates): string {
-  return formatPartialDate({
-    date: dates.startDate,
-    precision: dates.precision === 'year' ? 'year' : 'month',
-    isApproximate: dates.isApproximate,
-  });
+  const precision = dates.precision === 'year' ? 'year' : 'month';
+  return formatMomentDate({ ...dates, endDate: null, precision });
+}
+
+/** A season is no more exact than a guess at its middle month. */
+export function getStartPartialDate(dates: MomentDates): PartialDate {
+  const { startDate, precision, isApproximate, isSeasonal = false } = dates;
+  return {
+    date: startDate,
+    precision,
+    isApproximate: isApproximate || isSeasonal,
+  };
+}
+
+function formatRangeEnd(
+  date: CalendarDate,
+  { precision, isSeasonal }: MomentDates,
+): string {
+  if (!isSeasonal || precision !== 'month') return formatDate(date, precision);
+  const { year, month } = getDateParts(date);
+  return `${getSeasonName(month)} ${year}`;
+}
+
+function markAsGuess(
+  text: string,
+  { isApproximate }: { isApproximate: boolean },
+): string {
+  return isApproximate ? `About ${text}` : text;
 }
 
 function joinDateParts({ year, month, day }: DateParts): string {

@@ -75,3 +75,22 @@ describe('parseDateInput', () => {
     );
   });
 });
+
+describe('a seasonal date', () => {
+  it.each([
+    ['1962-07-01', null, 'Summer 1962'],
+    ['1962-01-01', null, 'Winter 1962'],
+    ['1962-04-01', '1962-10-01', 'Spring – Autumn 1962'],
+    ['1962-07-01', '1963-04-01', 'Summer 1962 – Spring 1963'],
+  ])('from %s to %s is shown as "%s"', (startDate, endDate, expectedText) => {
+    const dates = {
+      startDate,
+      endDate,
+      precision: 'month',
+      isApproximate: false,
+      isSeasonal: true,
+    };
+
+    expect(formatMomentDate(dates)).toBe(expectedText);
+  });
+});

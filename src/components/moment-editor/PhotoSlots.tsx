@@ -13,8 +13,10 @@ import {
 import { useSheetSelection } from '@/hooks/use-sheet-selection';
 import { PhotoAccessCallout } from '../photos/PhotoAccessCallout';
 import { PhotoImage } from '../photos/PhotoImage';
+import { mergeClassNames } from '../ui/class-names';
 import { MenuSheet } from '../ui/MenuSheet';
 import { EmptyPhotoSlot } from './EmptyPhotoSlot';
+import { LargePhotos } from './LargePhotos';
 
 export function PhotoSlots(): ReactNode {
   const {
@@ -32,7 +34,13 @@ export function PhotoSlots(): ReactNode {
 
   return (
     <View className="gap-3">
-      <View className="flex-row gap-2">
+      {photos.length > 0 && <LargePhotos photos={photos} />}
+      <View
+        className={mergeClassNames(
+          'flex-row gap-2',
+          photos.length > 0 && 'max-w-[280px]',
+        )}
+      >
         {photos.map((photo, photoIndex) => (
           <Pressable
             key={photo.id}

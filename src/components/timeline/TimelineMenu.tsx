@@ -3,7 +3,8 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Images from 'lucide-react-native/icons/images';
 import MapIcon from 'lucide-react-native/icons/map';
-import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
+import Mic from 'lucide-react-native/icons/mic';
+import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { MoreMenu } from '../ui/MoreMenu';
 
@@ -17,16 +18,29 @@ export function TimelineMenu({
   return (
     <MoreMenu
       title="Your story"
+      tiles={{
+        title: 'Add to your story',
+        items: [
+          {
+            title: 'Questions',
+            description: 'Answer aloud or in writing',
+            icon: Mic,
+            onPress: () => navigation.navigate('Prompts'),
+          },
+          {
+            title: 'Add from your photos',
+            description: 'Grouped into moments',
+            icon: Images,
+            onPress: () => navigation.navigate('PhotoImport'),
+          },
+        ],
+      }}
+      itemsTitle={hasMoments ? 'Make something' : undefined}
       items={[
-        {
-          title: 'Add from your photos',
-          icon: Images,
-          onPress: () => navigation.navigate('PhotoImport'),
-        },
-        {
-          title: 'Questions',
-          icon: MessageCircleQuestionMark,
-          onPress: () => navigation.navigate('Prompts'),
+        hasMoments && {
+          title: 'Slideshow',
+          icon: Play,
+          onPress: () => navigation.navigate('PresentSetup'),
         },
         hasMoments && {
           title: 'Make a storybook',

@@ -4,13 +4,13 @@ import type { RefCallBack } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
 import type { DateInput } from '@/domain/date-input';
 import { MONTH_NAMES, type DatePrecision } from '@/domain/dates';
-import { mergeClassNames } from './class-names';
+import { getSeasonName } from '@/domain/seasons';
 import { FieldError } from './FieldError';
 import { IconTile } from './IconTile';
 import { ListRowLayout } from './ListRow';
-import { MonthSheet } from './MonthSheet';
+import { MonthSheet, type MonthChoices } from './MonthSheet';
+import { NumberInput } from './NumberInput';
 import { Text } from './Text';
-import { TextInput, type TextInputProps } from './TextInput';
 
 const YEAR_LENGTH = 4;
 
@@ -26,6 +26,15 @@ interface DateFieldProps {
   inputRef?: RefCallBack;
   /** Focuses the first typed part when the row appears. */
   autoFocus?: boolean;
+  /** Without it, only months are offered. */
+  seasons?: SeasonOptions;
+}
+
+interface SeasonOptions {
+  choices: MonthChoices;
+  /** Whether `value.month` stands for its season. */
+  isSeasonal: boolean;
+  onChange?: (isSeasonal: boolean) => void;
 }
 
 /** A ListGroup row for a date. The year is typed, never scrolled to. */
@@ -38,6 +47,7 @@ export function DateField({
   errorMessage,
   inputRef,
   autoFocus = false,
+  seasons,
 }: DateFieldProps): ReactNode {
   const isDayNext = precision === 'day' && value.year.length === YEAR_LENGTH;
   return (
@@ -62,6 +72,7 @@ export function DateField({
               <MonthButton
                 label={`${label} month`}
                 month={value.month}
+                seasons={precision === 'month' ? seasons : undefined}
                 onChange={month => onChange({ ...value, month })}
               />
             )}
@@ -87,55 +98,46 @@ export function DateField({
   );
 }
 
-function NumberInput({ className, ...props }: TextInputProps): ReactNode {
-  return (
-    <TextInput
-      inputMode="numeric"
-      // Gives iOS's number pad, which has no return key, a Done button.
-      enterKeyHint="done"
-      maxFontSizeMultiplier={1.3}
-      selectTextOnFocus
-      className={mergeClassNames(
-        'min-h-11 rounded-xl border border-control bg-background text-center focus:border-primary',
-        props.value && 'font-sans-semibold',
-        className,
-      )}
-      {...props}
-    />
-  );
-}
-
 function MonthButton({
   label,
   month,
+  seasons,
   onChange,
 }: {
   label: string;
   month: number | null;
+  seasons: SeasonOptions | undefined;
   onChange: (month: number) => void;
 }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const monthName = month === null ? undefined : MONTH_NAMES[month - 1];
+  const seasonName =
+    month !== null && seasons?.isSeasonal ? getSeasonName(month) : undefined;
+  const name = seasonName ?? monthName;
   return (
     <>
       <Pressable
         role="button"
-        aria-label={monthName ? `${label}, ${monthName}` : label}
+        aria-label={name ? `${label}, ${name}` : label}
         onPress={() => setIsSheetOpen(true)}
         className="min-h-11 justify-center rounded-xl border border-control bg-background px-3 active:opacity-60"
       >
         <Text
           maxFontSizeMultiplier={1.3}
-          className={monthName ? 'font-sans-semibold' : 'text-muted-foreground'}
+          className={name ? 'font-sans-semibold' : 'text-muted-foreground'}
         >
-          {monthName?.slice(0, 3) ?? 'Month'}
+          {seasonName ?? monthName?.slice(0, 3) ?? 'Month'}
         </Text>
       </Pressable>
       <MonthSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        month={month}
-        onSelect={onChange}
+        choices={seasons?.choices ?? 'months'}
+        selectedName={name}
+        onSelect={(selectedMonth, isSeasonal) => {
+          seasons?.onChange?.(isSeasonal);
+          onChange(selectedMonth);
+        }}
       />
     </>
   );

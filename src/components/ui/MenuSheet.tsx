@@ -1,8 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
+import { MenuTile } from './MenuTile';
 import { Sheet } from './Sheet';
+import { Text } from './Text';
 
 export interface MenuItem {
   title: string;
@@ -11,27 +14,39 @@ export interface MenuItem {
   isDestructive?: boolean;
 }
 
-interface MenuSheetProps {
-  isOpen: boolean;
-  onClose: () => void;
-  title?: string;
+export interface MenuContent {
+  /** Shown above the items, larger and with a description. */
+  tiles?: { title: string; items: (MenuItem & { description: string })[] };
+  itemsTitle?: string;
   /** A `false` entry is left out, so items can be written with `&&`. */
   items: (MenuItem | false)[];
 }
 
-export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactNode {
+interface MenuSheetProps extends MenuContent {
+  isOpen: boolean;
+  onClose: () => void;
+  title?: string;
+}
+
+export function MenuSheet({
+  isOpen,
+  title,
+  ...props
+}: MenuSheetProps): ReactNode {
   return (
-    <Sheet {...sheetProps}>
-      <MenuRows items={items} onClose={sheetProps.onClose} />
+    <Sheet isOpen={isOpen} title={title} onClose={props.onClose}>
+      <MenuItems {...props} />
     </Sheet>
   );
 }
 
 /** Mounts on each opening, and runs one item: both taps of a double tap can precede the close. */
-function MenuRows({
+function MenuItems({
+  tiles,
+  itemsTitle,
   items,
   onClose,
-}: Pick<MenuSheetProps, 'items' | 'onClose'>): ReactNode {
+}: MenuContent & { onClose: () => void }): ReactNode {
   const isChosenRef = useRef(false);
 
   function chooseItem({ onPress }: MenuItem): void {
@@ -42,19 +57,37 @@ function MenuRows({
   }
 
   return (
-    <ListGroup>
-      {items
-        .filter(item => item !== false)
-        .map(item => (
-          <ListRow
-            key={item.title}
-            title={item.title}
-            icon={item.icon}
-            tone={item.isDestructive ? 'destructive' : 'default'}
-            trailing={null}
-            onPress={() => chooseItem(item)}
-          />
-        ))}
-    </ListGroup>
+    <>
+      {tiles && (
+        <View className="gap-2">
+          <Text role="heading" variant="label" className="px-4">
+            {tiles.title}
+          </Text>
+          <View className="flex-row flex-wrap gap-2">
+            {tiles.items.map(item => (
+              <MenuTile
+                key={item.title}
+                {...item}
+                onPress={() => chooseItem(item)}
+              />
+            ))}
+          </View>
+        </View>
+      )}
+      <ListGroup title={itemsTitle}>
+        {items
+          .filter(item => item !== false)
+          .map(item => (
+            <ListRow
+              key={item.title}
+              title={item.title}
+              icon={item.icon}
+              tone={item.isDestructive ? 'destructive' : 'default'}
+              trailing={null}
+              onPress={() => chooseItem(item)}
+            />
+          ))}
+      </ListGroup>
+    </>
   );
 }

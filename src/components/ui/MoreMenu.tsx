@@ -1,18 +1,21 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState, type ComponentProps, type ReactNode } from 'react';
-import { IconButton } from './IconButton';
-import { MenuSheet } from './MenuSheet';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { useState, type ReactNode } from 'react';
+import { Button } from './Button';
+import { MenuSheet, type MenuContent } from './MenuSheet';
 
 /** The "More" button of a tab's header, with the menu that it opens. */
 export function MoreMenu(
-  menuProps: Pick<ComponentProps<typeof MenuSheet>, 'title' | 'items'>,
+  menuProps: MenuContent & { title: string },
 ): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
+      <Button
+        icon={LayoutGrid}
         label="More"
+        variant="secondary"
+        size="compact"
+        className="gap-1.5 border border-border bg-card px-3"
         onPress={() => setIsOpen(true)}
       />
       <MenuSheet

@@ -10,23 +10,32 @@ const PRECISION_OPTIONS = [
   { value: 'year', label: 'Year' },
 ] as const;
 
-interface PrecisionRowProps {
+interface PrecisionRowProps<Extra> {
   label?: string;
-  value: DatePrecision;
-  onChange: (precision: DatePrecision) => void;
+  /** A further way to give the date, offered last. */
+  extraOption?: { value: Extra; label: string };
+  value: DatePrecision | NoInfer<Extra>;
+  onChange: (value: DatePrecision | NoInfer<Extra>) => void;
 }
 
 /** A ListGroup row that sets the precision of the DateFields below it. */
-export function PrecisionRow({
+export function PrecisionRow<Extra = never>({
   label = 'How exactly do you know the date?',
+  extraOption,
   ...props
-}: PrecisionRowProps): ReactNode {
+}: PrecisionRowProps<Extra>): ReactNode {
   return (
     <View className="gap-2 p-3">
       <Text aria-hidden variant="secondary" className="px-1">
         {label}
       </Text>
-      <SegmentedControl label={label} options={PRECISION_OPTIONS} {...props} />
+      <SegmentedControl<DatePrecision | Extra>
+        label={label}
+        options={
+          extraOption ? [...PRECISION_OPTIONS, extraOption] : PRECISION_OPTIONS
+        }
+        {...props}
+      />
     </View>
   );
 }

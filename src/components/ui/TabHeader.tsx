@@ -6,7 +6,7 @@ import { Text } from './Text';
 const TITLE_SIZES = { min: 20, max: 30 };
 
 /** The width of the padding and of two buttons. */
-const RESERVED_WIDTH = 140;
+const RESERVED_WIDTH = 184;
 const CHARACTER_WIDTH_EMS = 0.52;
 /** A shorter title is sized as one of this length, so that the tabs' titles match. */
 const TYPICAL_TITLE_LENGTH = 16;

@@ -4,10 +4,13 @@ import type { Connection } from '../database';
 import { moments } from '../schema/records';
 import { matchMoments } from './moments';
 
+/** A season is stored as its middle month, so it reaches one month further each way. */
+const FIRST_DATE = sql`iif(${moments.isSeasonal}, date(${moments.startDate}, '-1 month'), ${moments.startDate})`;
+
 /** The last day that a moment covers. Each precision is also a unit of SQLite's `date`. */
 const LAST_DATE = sql`date(
   coalesce(${moments.endDate}, ${moments.startDate}),
-  'start of ' || ${moments.precision}, '+1 ' || ${moments.precision}, '-1 day')`;
+  'start of ' || ${moments.precision}, (1 + ${moments.isSeasonal}) || ' ' || ${moments.precision}, '-1 day')`;
 
 /**
  * Lists the moments that overlap `period`, in date order. Those that lie
@@ -37,17 +40,17 @@ function matchOverlap({
   first,
   last,
 }: Record<keyof DateInterval, string | SQL>): SQL {
-  return sql`(${moments.startDate} <= ${last} and ${LAST_DATE} >= ${first})`;
+  return sql`(${FIRST_DATE} <= ${last} and ${LAST_DATE} >= ${first})`;
 }
 
 function matchContainment({ first, last }: DateInterval): SQL {
-  return sql`(${moments.startDate} >= ${first} and ${LAST_DATE} <= ${last})`;
+  return sql`(${FIRST_DATE} >= ${first} and ${LAST_DATE} <= ${last})`;
 }
 
 /** A range that holds the interval in any year holds it in its first or second. */
 function matchAnnualOverlap({ first, last }: DateInterval): SQL | undefined {
   const overlaps = [0, 1].map(yearOffset => {
-    const year = sql`printf('%04d', substr(${moments.startDate}, 1, 4) + ${yearOffset})`;
+    const year = sql`printf('%04d', substr(${FIRST_DATE}, 1, 4) + ${yearOffset})`;
     return matchOverlap({
       first: sql`${year} || substr(${first}, 5)`,
       last: sql`${year} || substr(${last}, 5)`,

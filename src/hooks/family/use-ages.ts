@@ -1,5 +1,10 @@
 import { lowerFirst } from 'es-toolkit';
-import { getLocalDate, getYear, type MomentDates } from '@/domain/dates';
+import {
+  getLocalDate,
+  getStartPartialDate,
+  getYear,
+  type MomentDates,
+} from '@/domain/dates';
 import { formatAge, formatDecadeAges } from '@/domain/family/ages';
 import { getShortName } from '@/domain/family/person-text';
 import { useServices } from '../use-services';
@@ -9,9 +14,7 @@ import { usePeople, useSelf, useSubjectName } from './use-people';
 export function useAgeText(dates: MomentDates): string | null {
   const self = useSelf();
   const subjectName = useSubjectName();
-  return (
-    self && formatAge(self, { ...dates, date: dates.startDate }, subjectName)
-  );
+  return self && formatAge(self, getStartPartialDate(dates), subjectName);
 }
 
 /** Returns self's "Age 14 to 23" or, with `personId`, "Edith, age 41 to 50". Null without a birth date. */

@@ -109,6 +109,7 @@ const storyPlan = record({
       endDate: fc.option(fc.constant('2101-01-01')),
       precision,
       isApproximate: fc.boolean(),
+      isSeasonal: fc.boolean(),
       place: fc.option(
         record({
           label: name,

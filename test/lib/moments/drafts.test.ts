@@ -89,6 +89,7 @@ describe('format 2', () => {
             endDate: null,
             precision: 'day',
             isApproximate: false,
+            isSeasonal: false,
             isDateFromPhoto: false,
           },
           place: {

@@ -47,9 +47,11 @@ it('finds every moment by its own date as displayed', async () => {
       }),
       precision: fc.constantFrom<DatePrecision>('day', 'month', 'year'),
       isApproximate: fc.boolean(),
+      isSeasonal: fc.boolean(),
     })
     .map(({ start, dayCount, ...fields }) => ({
       ...fields,
+      isSeasonal: fields.isSeasonal && fields.precision === 'month',
       startDate: truncateDate(+start, fields.precision),
       endDate:
         dayCount === null

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { formatMomentDate } from '@/domain/dates';
+import { getStartPartialDate, formatMomentDate } from '@/domain/dates';
 import { formatAge } from '@/domain/family/ages';
 import { getShortName } from '@/domain/family/person-text';
 import type { MomentDetails } from '@/domain/moment';
@@ -60,11 +60,7 @@ export function PersonMomentsPreview({
           <MomentTile
             key={moment.id}
             moment={moment}
-            ageText={formatAge(
-              person,
-              { ...moment, date: moment.startDate },
-              ownName,
-            )}
+            ageText={formatAge(person, getStartPartialDate(moment), ownName)}
             onPress={() => onOpenMoment(moment.id)}
           />
         ))}
