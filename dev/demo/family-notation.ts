@@ -1,5 +1,5 @@
 import type { RelationLink, RelationQualifier } from '@/domain/family/graph';
-import { createParentLink, createPartnerLink } from '@/domain/family/placement';
+import { createParentLink, createPartnerLink } from '@/domain/family/links';
 
 const COUPLE_QUALIFIERS: Partial<Record<string, RelationQualifier>> = {
   '=': 'married',

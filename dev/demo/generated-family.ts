@@ -4,7 +4,7 @@ import type { PartialDate } from '@/domain/dates';
 import { MAX_GENERATION_OFFSET } from '@/domain/family/generations';
 import type { RelationLink } from '@/domain/family/graph';
 import { createPerson } from '@/domain/family/person-input';
-import { createParentLink, createPartnerLink } from '@/domain/family/placement';
+import { createParentLink, createPartnerLink } from '@/domain/family/links';
 import type { Gender, Person } from '@/domain/person';
 import type { AppServices } from '@/lib/app-services';
 import type { StoredFamily } from '@/lib/family/read-family';

@@ -4,7 +4,7 @@ import {
   listCloseRelatives,
   type FamilyGraph,
 } from './graph';
-import { listNodeLinks } from './placement';
+import { listNodeLinks } from './links';
 import {
   computeTreeLayout,
   type TreeLayout,

@@ -8,7 +8,7 @@ import {
   type FamilyNode,
   type RelationLink,
 } from './graph';
-import { listNodeLinks, redirectLink } from './placement';
+import { listNodeLinks, redirectLink } from './links';
 import {
   catchRuleError,
   createUnknownPersonError,

@@ -5,9 +5,9 @@ import {
   type FamilyNode,
 } from './graph';
 import { createPerson, PLACEHOLDER_NAME } from './person-input';
+import { findPlaceholderParent } from './add-links';
 import {
   applyPlacement,
-  findPlaceholderParent,
   type Placement,
   type PlacementKind,
 } from './placement';

@@ -1,21 +1,19 @@
 import type { Person } from '../person';
+import { addLink, addMissingLinks } from './add-links';
 import { computeGenerations, isGenerationAllowed } from './generations';
 import {
   buildFamilyGraph,
-  getQualifier,
-  isSameLink,
   listSiblings,
   type FamilyNode,
   type RelationLink,
   type RelationQualifier,
 } from './graph';
+import { createParentLink, createPartnerLink } from './links';
 import { getShortName } from './person-text';
-import { createStandInLink } from './stand-ins';
 import {
   createUnknownPersonError,
   FamilyRuleError,
   formatGenerationLimit,
-  validateRelation,
   type Family,
 } from './validate-relation';
 
@@ -95,92 +93,6 @@ export function applyPlacement(
   }
 }
 
-/** Gives `personId` the links of a placeholder, and records that they stand in for it. */
-export function replacePlaceholder(
-  family: Family,
-  placeholderId: string,
-  personId: string,
-): Family {
-  const { nodesById } = buildFamilyGraph(family.people, family.relations);
-  const placeholder = nodesById.get(placeholderId);
-  return addMissingLinks(
-    {
-      ...family,
-      people: family.people.filter(({ id }) => id !== placeholderId),
-      relations: [
-        ...family.relations,
-        createStandInLink(personId, placeholderId),
-      ],
-    },
-    (placeholder ? listNodeLinks(placeholder) : []).map(link =>
-      redirectLink(link, placeholderId, personId),
-    ),
-  );
-}
-
-export function createParentLink(
-  parentId: string,
-  childId: string,
-  qualifier: RelationQualifier = null,
-): RelationLink {
-  return {
-    kind: 'parent',
-    fromPersonId: parentId,
-    toPersonId: childId,
-    qualifier,
-  };
-}
-
-export function createPartnerLink(
-  firstId: string,
-  secondId: string,
-  qualifier: RelationQualifier = null,
-): RelationLink {
-  return {
-    kind: 'partner',
-    fromPersonId: firstId,
-    toPersonId: secondId,
-    qualifier,
-  };
-}
-
-/** Lists the links to the parents, partners and children of `node`, in that order. */
-export function listNodeLinks(node: FamilyNode): RelationLink[] {
-  const { id } = node.person;
-  return [
-    ...node.parents.map(parent =>
-      createParentLink(parent.person.id, id, getQualifier(node, parent)),
-    ),
-    ...node.partners.map(partner =>
-      createPartnerLink(id, partner.person.id, getQualifier(node, partner)),
-    ),
-    ...node.children.map(child =>
-      createParentLink(id, child.person.id, getQualifier(node, child)),
-    ),
-  ];
-}
-
-/** Returns `link` with `personId` in the position of `replacedId`. */
-export function redirectLink(
-  link: RelationLink,
-  replacedId: string,
-  personId: string,
-): RelationLink {
-  const redirectId = (id: string): string =>
-    id === replacedId ? personId : id;
-  return {
-    ...link,
-    fromPersonId: redirectId(link.fromPersonId),
-    toPersonId: redirectId(link.toPersonId),
-  };
-}
-
-export function findPlaceholderParent(
-  node: FamilyNode | undefined,
-): FamilyNode | undefined {
-  return node?.parents.find(parent => parent.person.isPlaceholder);
-}
-
 /** The anchor's parents or, when it has none, those of a sibling who is already in the tree. */
 export function listShareableParents(
   anchor: FamilyNode,
@@ -240,43 +152,4 @@ function addSibling(
       createParentLink(id, personId, qualifier),
     ]),
   );
-}
-
-function addMissingLinks(family: Family, links: RelationLink[]): Family {
-  return links.reduce(
-    (current, link) =>
-      current.relations.some(relation => isSameLink(relation, link))
-        ? current
-        : addLink(current, link),
-    family,
-  );
-}
-
-/** A parent fills in the child's placeholder parent, unless they are its partner. */
-function addLink(family: Family, link: RelationLink): Family {
-  const { nodesById } = buildFamilyGraph(family.people, family.relations);
-  const child = nodesById.get(link.toPersonId);
-  const placeholder = findPlaceholderParent(child);
-  const isLinkedPerson = ({ person }: FamilyNode): boolean =>
-    person.id === link.fromPersonId;
-  const isNewParent =
-    link.kind === 'parent' && !child?.parents.some(isLinkedPerson);
-  if (
-    isNewParent &&
-    placeholder &&
-    !placeholder.partners.some(isLinkedPerson)
-  ) {
-    const replaced = replacePlaceholder(
-      family,
-      placeholder.person.id,
-      link.fromPersonId,
-    );
-    const relations = replaced.relations.map(relation =>
-      isSameLink(relation, link) ? link : relation,
-    );
-    return { ...replaced, relations };
-  }
-  const error = validateRelation(family, link);
-  if (error) throw error;
-  return { ...family, relations: [...family.relations, link] };
 }

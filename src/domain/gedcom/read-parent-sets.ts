@@ -1,5 +1,5 @@
 import { unionBy } from 'es-toolkit';
-import { createParentLink } from '../family/placement';
+import { createParentLink } from '../family/links';
 import { MAX_PARENT_COUNT } from '../family/validate-relation';
 import type { GedcomPerson, ParentSet } from './gedcom-file';
 import type { GedcomFamily } from './read-families';

@@ -4,7 +4,7 @@ import type { Transaction } from '@/db/database';
 import { deleteRecords, insertRecords, updateRecords } from '@/db/records';
 import { listRelations } from '@/db/repositories/people';
 import { isSameLink, type RelationLink } from '@/domain/family/graph';
-import { replacePlaceholder } from '@/domain/family/placement';
+import { replacePlaceholder } from '@/domain/family/add-links';
 import { createRedirector, resolveStandIns } from '@/domain/family/stand-ins';
 import { readFamilyWithSubject, readUnresolvedFamily } from './read-family';
 

@@ -3,7 +3,7 @@ import type { Transaction } from '@/db/database';
 import { deleteRecords, updateRecords } from '@/db/records';
 import { listRelations } from '@/db/repositories/people';
 import { buildFamilyGraph } from '@/domain/family/graph';
-import { findPlaceholderParent } from '@/domain/family/placement';
+import { findPlaceholderParent } from '@/domain/family/add-links';
 import { createStandInLink } from '@/domain/family/stand-ins';
 import {
   validateRelation,

@@ -2,7 +2,7 @@ import { pick, range, sortBy, uniq } from 'es-toolkit';
 import fc from 'fast-check';
 import { buildFamilyGraph } from '@/domain/family/graph';
 import { findMergeError } from '@/domain/family/merge';
-import { listNodeLinks } from '@/domain/family/placement';
+import { listNodeLinks } from '@/domain/family/links';
 import { findPlacementError } from '@/domain/family/placement-choices';
 import { mergePeople, undoMerge } from '@/lib/family/merge-people';
 import { linkRelative } from '@/lib/family/relatives';

@@ -1,10 +1,7 @@
 import { range } from 'es-toolkit';
 import { listDeletedItems } from '@/db/repositories/recently-deleted';
-import {
-  createParentLink,
-  createPartnerLink,
-  type Placement,
-} from '@/domain/family/placement';
+import { createParentLink, createPartnerLink } from '@/domain/family/links';
+import { type Placement } from '@/domain/family/placement';
 import { LimitReachedError } from '@/domain/limits';
 import { restoreItem } from '@/lib/deletion/restore-item';
 import { deletePerson } from '@/lib/family/delete-person';

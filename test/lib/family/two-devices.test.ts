@@ -1,5 +1,5 @@
 import { listReplacedWordings } from '@/db/repositories/replaced-wordings';
-import { createParentLink } from '@/domain/family/placement';
+import { createParentLink } from '@/domain/family/links';
 import { createPersonInput } from '@/domain/family/person-input';
 import { deletePerson } from '@/lib/family/delete-person';
 import { mergePeople } from '@/lib/family/merge-people';

@@ -3,7 +3,7 @@ import { chunk, range } from 'es-toolkit';
 import { insertRecords } from '@/db/records';
 import { buildFamilyGraph, type RelationLink } from '@/domain/family/graph';
 import { createPerson } from '@/domain/family/person-input';
-import { createParentLink } from '@/domain/family/placement';
+import { createParentLink } from '@/domain/family/links';
 import { runInSlices } from '@/lib/storybook/time-slicing';
 import { splitBranches } from '@/lib/storybook/tree/split-branches';
 import { buildGeneratedFamily } from '../../../dev/demo/generated-family';

@@ -8,7 +8,7 @@ import {
 } from '@/domain/family/close-kinship';
 import type { FamilyNode, RelationLink } from '@/domain/family/graph';
 import { getShortName } from '@/domain/family/person-text';
-import { listNodeLinks } from '@/domain/family/placement';
+import { listNodeLinks } from '@/domain/family/links';
 import type { Person } from '@/domain/person';
 import type { FamilyDetails } from '@/hooks/family/use-family';
 import {

@@ -10,8 +10,8 @@ import {
 } from '@/domain/family/graph';
 import { PLACEHOLDER_NAME } from '@/domain/family/person-input';
 import { getShortName } from '@/domain/family/person-text';
+import { findPlaceholderParent } from '@/domain/family/add-links';
 import {
-  findPlaceholderParent,
   listShareableParents,
   type Placement,
 } from '@/domain/family/placement';

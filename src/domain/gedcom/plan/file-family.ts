@@ -5,7 +5,7 @@ import {
   type RelationLink,
 } from '../../family/graph';
 import { createPerson, PLACEHOLDER_NAME } from '../../family/person-input';
-import { createParentLink } from '../../family/placement';
+import { createParentLink } from '../../family/links';
 import { MAX_NOTE_LENGTH, type Person } from '../../person';
 import { joinWithAnd, truncateToLength } from '../../text';
 import type {

@@ -5,7 +5,7 @@ import {
   type FamilyNode,
   type RelationLink,
 } from '@/domain/family/graph';
-import { createParentLink, createPartnerLink } from '@/domain/family/placement';
+import { createParentLink, createPartnerLink } from '@/domain/family/links';
 
 /** Parents with their children, a couple without any, or self before anyone is linked. */
 export interface Household {
