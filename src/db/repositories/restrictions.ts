@@ -1,5 +1,5 @@
-// What the user has hidden from other people or from the system index.
-import { eq } from 'drizzle-orm';
+// What the user has deleted, or hidden from other people or from the system index.
+import { eq, isNotNull } from 'drizzle-orm';
 import { z } from 'zod';
 import {
   enableWinsFlagSchema,
@@ -9,13 +9,14 @@ import {
 } from '@/domain/enable-wins-flag';
 import { getContentFlag, replaceContentFlag } from '@/domain/record-kinds';
 import type { Connection, Transaction } from '../database';
-import { updateRecords } from '../records';
+import { deleteRecords, updateRecords } from '../records';
 import {
   categories,
   IS_PRIVATE_MOMENT,
   moments,
   photos,
   stories,
+  tombstones,
 } from '../schema/records';
 import { listRecordRows } from './record-rows';
 
@@ -28,6 +29,8 @@ export const restrictionsSchema = z.object({
     z.record(z.string(), enableWinsFlagSchema),
   ),
   excludedPhotoIds: z.array(z.string()),
+  /** Includes the purged ones. */
+  deletedMomentIds: z.array(z.string()),
 });
 type Restrictions = z.infer<typeof restrictionsSchema>;
 
@@ -50,6 +53,16 @@ export async function readRestrictions(
     .select({ id: photos.id })
     .from(photos)
     .where(eq(photos.excludeFromPresent, true));
+  const deletedRows = await connection
+    .select({ id: moments.id })
+    .from(moments)
+    .where(isNotNull(moments.deletedAt))
+    .union(
+      connection
+        .select({ id: tombstones.id })
+        .from(tombstones)
+        .where(eq(tombstones.kind, 'moment')),
+    );
   return {
     flags: {
       story: indexSetFlags(storyRows),
@@ -57,13 +70,14 @@ export async function readRestrictions(
       moment: indexSetFlags(momentRows),
     },
     excludedPhotoIds: photoRows.map(({ id }) => id),
+    deletedMomentIds: deletedRows.map(({ id }) => id),
   };
 }
 
 /** Skips the ids that have no row. */
 export async function applyRestrictions(
   transaction: Transaction,
-  { flags, excludedPhotoIds }: Restrictions,
+  { flags, excludedPhotoIds, deletedMomentIds }: Restrictions,
 ): Promise<void> {
   for (const kind of FLAGGED_KINDS) {
     for (const [id, flag] of Object.entries(flags[kind])) {
@@ -77,6 +91,7 @@ export async function applyRestrictions(
   await updateRecords(transaction, 'photo', excludedPhotoIds, {
     excludeFromPresent: true,
   });
+  await deleteRecords(transaction, 'moment', deletedMomentIds);
 }
 
 function indexSetFlags(

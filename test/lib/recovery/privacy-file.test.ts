@@ -6,7 +6,8 @@ import {
   IS_APP_LOCK_ENABLED,
   setAppLockEnabled,
 } from '@/lib/app-lock/app-lock-setting';
-import { setPhotoExcluded } from '@/lib/moments/edit-moment';
+import { purgeNow } from '@/lib/deletion/purge';
+import { deleteMoment, setPhotoExcluded } from '@/lib/moments/edit-moment';
 import { saveMoment } from '@/lib/moments/save-moment';
 import {
   startDatabaseMaintenance,
@@ -21,6 +22,7 @@ import {
   createTestStory,
   importTestPhoto,
   readMoment,
+  readMoments,
 } from '../../support/factories';
 import {
   emptyDatabaseFile,
@@ -68,6 +70,21 @@ describe('a change after the snapshot', () => {
     const phone = await recoverFromSnapshot(story);
 
     expect(isPrivate(await readMoment(phone, moment.id))).toBe(true);
+  });
+
+  it('keeps a deleted moment off the timeline', async () => {
+    const { story, moment } = await createStoryWithSnapshot();
+    await deleteMoment(story, moment.id);
+
+    expect(await readMoments(await recoverFromSnapshot(story))).toEqual([]);
+  });
+
+  it('keeps a purged moment off the timeline when its erasure did not run', async () => {
+    const { story, moment } = await createStoryWithSnapshot();
+    await deleteMoment(story, moment.id);
+    await purgeNow(story, 'moment', [moment.id]);
+
+    expect(await readMoments(await recoverFromSnapshot(story))).toEqual([]);
   });
 
   it('keeps a photo out of slideshows', async () => {
