@@ -298,7 +298,8 @@ describe('photos', () => {
 
     await doublePressButton('Remove');
 
-    expect(screen.getByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
+    await saveAndWait();
+    expect(await readMoments(story)).toMatchObject([{ photos: [photos[1]] }]);
   });
 
   it.each([

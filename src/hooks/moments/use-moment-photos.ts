@@ -49,11 +49,7 @@ export function useMomentPhotos(): MomentPhotos {
   }
 
   function removePhoto(index: number): void {
-    // By id: on a double tap, the next photo has moved to `index`.
-    const keptPhotos = getValues('photos').filter(
-      ({ id }) => id !== photos[index]?.id,
-    );
-    setValue('photos', keptPhotos, { shouldDirty: true });
+    splicePhotos(index, 1, []);
     autofillFields([]).catch(showError);
   }
 
