@@ -21,6 +21,7 @@ import { FakePlaceSearch } from '../fakes/fake-place-search';
 import { FakeMusicPlayer, FakeScreenWake } from '../fakes/fake-slideshow';
 import { FakeSystemIndex } from '../fakes/fake-system-index';
 import { addCleanup } from './cleanups';
+import { trackFileCalls } from './track-file-calls';
 
 export function createTemporaryDirectory() {
   const directory = mkdtempSync(path.join(tmpdir(), 'heartwood-test-'));
@@ -33,7 +34,7 @@ export async function createTestServices(
   rootDirectory = createTemporaryDirectory(),
 ) {
   const nodeServices = createNodeServices(rootDirectory);
-  const { fileSystem } = nodeServices;
+  const { fileSystem, waitUntilIdle } = trackFileCalls(nodeServices.fileSystem);
   const services = {
     ...nodeServices,
     authenticator: new FakeAuthenticator(),
@@ -44,6 +45,7 @@ export async function createTestServices(
     connectivity: new FakeConnectivity(),
     deviceLock: new FakeDeviceLock(),
     ExportableSvg: createFakeExportableSvg(fileSystem),
+    fileSystem,
     fileExporter: new FakeFileExporter(fileSystem),
     filePicker: new FakeFilePicker(fileSystem),
     iCloudDrive: null,
@@ -60,6 +62,7 @@ export async function createTestServices(
   };
   const database = await openDatabase(services);
   addCleanup(() => database.close());
+  addCleanup(waitUntilIdle);
   return { ...services, database, rootDirectory };
 }
 
