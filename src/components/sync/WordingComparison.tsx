@@ -35,7 +35,7 @@ export function WordingComparison({
       {wordings.map(wording => (
         <View key={wording.id} className="gap-1 border-t border-border p-4">
           <Text variant="secondary">
-            {formatTimestamp(wording.writtenAt, clock.getTime())}
+            Written {formatTimestamp(wording.writtenAt, clock.getTime())}
           </Text>
           <Text variant={variant} selectable>
             {wording.text}
