@@ -37,6 +37,10 @@ captureScreen('search-spelling', {}, page =>
   searchFor(page, 'whitbey', 'Did you mean “whitby”?'),
 );
 
+captureScreen('search-nothing-close', {}, page =>
+  searchFor(page, 'tax return', 'Nothing comes close'),
+);
+
 captureScreen('search-people', {}, page => searchFor(page, 'tom', 'People'));
 
 captureScreen('search-no-results', {}, page =>

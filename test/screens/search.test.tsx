@@ -56,16 +56,39 @@ it('highlights the matched word in the snippet', async () => {
   expect(await screen.findByTestId('highlight')).toHaveTextContent('Café');
 });
 
-it('shows ten related moments, and the rest on request', async () => {
+it('shows five related moments, and the rest on request', async () => {
   const story = await createTestStory();
-  await addMoments(story, 12);
+  await addMoments(story, 7);
   const embedder = new FakeEmbedder({ memory: 0, Moment: 10 });
   await searchFor({ ...story, embedder }, 'memory');
-  await expectResultCount(10);
+  await expectResultCount(5);
 
   await pressButton('Show more: Related in meaning');
 
-  await expectResultCount(12);
+  await expectResultCount(7);
+});
+
+it('shows the best passage of a related moment', async () => {
+  const story = await createTestStory();
+  const passage = 'The waves came up the beach and took our sandcastle.';
+  await addMoment(story, {
+    title: 'Saturday',
+    text: `The tractor would not start, so we spent the morning on its engine. ${passage}`,
+  });
+
+  await searchFor(story, 'seaside');
+
+  expect(await screen.findByText(`…${passage}`)).toBeOnTheScreen();
+});
+
+it('says when no related moment is close', async () => {
+  const story = await createTestStory();
+  await addMoment(story, { title: 'Picnic' });
+  const embedder = new FakeEmbedder({ memory: 0, Picnic: 58 });
+
+  await searchFor({ ...story, embedder }, 'memory');
+
+  expect(await screen.findByText('Nothing comes close')).toBeOnTheScreen();
 });
 
 it('shows the edited title after returning from a result', async () => {

@@ -6,6 +6,7 @@ import { formatMomentDate } from '@/domain/dates';
 import { isPrivate } from '@/domain/moment';
 import { getPlaceLabel } from '@/domain/place';
 import { createSnippet, matchesAnyPhrase } from '@/domain/search/highlights';
+import { sliceFromPassage } from '@/domain/search/passages';
 import type { Phrase } from '@/domain/search/phrases';
 import { joinDetails } from '@/domain/text';
 import type { MomentResult } from '@/lib/search/search-results';
@@ -17,15 +18,20 @@ import { Highlights } from './Highlights';
 interface MomentResultRowProps {
   moment: MomentResult;
   phrases: Phrase[];
+  passageIndex?: number;
 }
 
 export function MomentResultRow({
   moment,
   phrases,
+  passageIndex = 0,
 }: MomentResultRowProps): ReactNode {
   const navigation = useNavigation();
   const details = formatDetails(moment, phrases);
-  const snippet = createSnippet(moment.text, phrases);
+  const snippet = createSnippet(
+    sliceFromPassage(moment.text, passageIndex),
+    phrases,
+  );
   const spokenParts = [moment.title, details, isPrivate(moment) && 'Private'];
   return (
     <Pressable

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import type { Phrase } from '@/domain/search/phrases';
 import { useResultPage } from '@/hooks/search/use-result-page';
 import { useMomentResults } from '@/hooks/search/use-search';
-import { RESULT_PAGE_SIZE } from '@/lib/search/search-results';
 import { Skeleton } from '../ui/Skeleton';
 import { MomentResultRow } from './MomentResultRow';
 import { ResultSection } from './ResultSection';
@@ -12,7 +11,9 @@ interface MomentResultsProps {
   title: string;
   icon?: LucideIcon;
   query: string;
-  momentIds: string[];
+  /** A snippet starts at `passageIndex`, or else near the first of `phrases`. */
+  results: { momentId: string; passageIndex?: number }[];
+  pageSize: number;
   /** The words to highlight. */
   phrases: Phrase[];
 }
@@ -21,17 +22,28 @@ export function MomentResults({
   title,
   icon,
   query,
-  momentIds,
+  results,
+  pageSize,
   phrases,
 }: MomentResultsProps): ReactNode {
-  const page = useResultPage(query, momentIds, RESULT_PAGE_SIZE);
-  const moments = useMomentResults(page.shownResults);
+  const { shownResults, showMore } = useResultPage(query, results, pageSize);
+  const moments = useMomentResults(
+    shownResults.map(({ momentId }) => momentId),
+  );
   if (!moments) return <Skeleton className="h-28" />;
 
   return (
-    <ResultSection title={title} icon={icon} onShowMore={page.showMore}>
+    <ResultSection title={title} icon={icon} onShowMore={showMore}>
       {moments.map(moment => (
-        <MomentResultRow key={moment.id} moment={moment} phrases={phrases} />
+        <MomentResultRow
+          key={moment.id}
+          moment={moment}
+          phrases={phrases}
+          passageIndex={
+            shownResults.find(({ momentId }) => momentId === moment.id)
+              ?.passageIndex
+          }
+        />
       ))}
     </ResultSection>
   );

@@ -1,5 +1,4 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { getDateFilter, listAllPhrases } from '@/domain/search/query';
 import { formatCount } from '@/domain/text';
@@ -9,13 +8,15 @@ import {
   usePersonSearch,
   type KeywordResult,
 } from '@/hooks/search/use-search';
-import { listRelatedIds } from '@/lib/search/meaning-search';
+import { listUnmatchedRelated } from '@/lib/search/meaning-search';
+import { MATCH_PAGE_SIZE } from '@/lib/search/search-results';
 import { EmptyState } from '../ui/EmptyState';
 import { Skeleton } from '../ui/Skeleton';
 import { DateFilter } from './DateFilter';
 import { MeaningUnavailableCallout } from './MeaningUnavailableCallout';
 import { MomentResults } from './MomentResults';
 import { PersonResults } from './PersonResults';
+import { RelatedResults } from './RelatedResults';
 import { SpellingSuggestion } from './SpellingSuggestion';
 
 interface SearchResultsProps {
@@ -54,19 +55,19 @@ function ResultSections({
   const { input, query, momentIds } = keywords;
   const people = usePersonSearch(input);
   const meaning = useMeaningSearch(input);
-  const relatedIds = listRelatedIds(meaning, momentIds);
+  const related = listUnmatchedRelated(meaning, momentIds);
   if (!people) return <Skeleton className="h-48" />;
 
   const hasPeople = people.entries.length > 0;
   const hasMatches = hasPeople || momentIds.length > 0;
-  const isEmpty = !hasMatches && relatedIds.length === 0;
+  const isEmpty = !hasMatches && related.length === 0;
   return (
     <>
       {meaning?.isAvailable === false && <MeaningUnavailableCallout />}
       {!hasMatches && meaning && (
         <SpellingSuggestion
           keywords={keywords}
-          hasRelatedMoments={relatedIds.length > 0}
+          hasRelatedMoments={related.length > 0}
           onSelect={onChangeInput}
         />
       )}
@@ -75,19 +76,12 @@ function ResultSections({
         <MomentResults
           title={formatCount(momentIds.length, 'match', 'matches')}
           query={input}
-          momentIds={momentIds}
+          results={momentIds.map(momentId => ({ momentId }))}
+          pageSize={MATCH_PAGE_SIZE}
           phrases={listAllPhrases(query)}
         />
       )}
-      {relatedIds.length > 0 && (
-        <MomentResults
-          title="Related in meaning"
-          icon={Sparkles}
-          query={input}
-          momentIds={relatedIds}
-          phrases={[]}
-        />
-      )}
+      <RelatedResults query={input} related={related} hasMatches={hasMatches} />
       {isEmpty &&
         (meaning ? (
           <EmptyState

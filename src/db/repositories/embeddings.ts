@@ -1,4 +1,5 @@
 import { and, eq, gt, inArray, isNotNull, ne, sql } from 'drizzle-orm';
+import { range } from 'es-toolkit';
 import type { MomentEmbedding } from '@/domain/search/similarity';
 import { isOneOf } from '../conditions';
 import type { Connection, Transaction } from '../database';
@@ -10,7 +11,8 @@ export interface EmbeddingRow {
   momentId: string;
   storyId: string;
   modelVersion: string;
-  vector: Float32Array | null;
+  /** Empty when the model knows no word of the moment. */
+  vectors: Int8Array[];
 }
 
 /** Deletes the embeddings of `momentIds`, and stores `rows`. */
@@ -24,9 +26,9 @@ export async function replaceEmbeddings(
     .where(isOneOf(embeddings.momentId, momentIds));
   if (rows.length === 0) return;
   await transaction.insert(embeddings).values(
-    rows.map(({ vector, ...row }) => ({
+    rows.map(({ vectors, ...row }) => ({
       ...row,
-      vector: vector && new Uint8Array(vector.slice().buffer),
+      vector: encodeVectors(vectors),
     })),
   );
 }
@@ -56,7 +58,7 @@ export function listEmbeddings(
   return connection
     .select({
       momentId: embeddings.momentId,
-      vector: sql`${embeddings.vector}`.mapWith(decodeVector),
+      vectors: sql`${embeddings.vector}`.mapWith(decodeVectors),
     })
     .from(embeddings)
     .where(
@@ -71,7 +73,22 @@ export function listEmbeddings(
     .limit(page.limit);
 }
 
-/** Copies a Uint8Array, whose offset in its buffer may not be a multiple of 4. */
-function decodeVector(blob: Uint8Array | ArrayBuffer): Float32Array {
-  return new Float32Array(new Uint8Array(blob).buffer);
+/** Layout: one byte with the dimension count, then each vector's components. */
+function encodeVectors(vectors: Int8Array[]): Uint8Array | null {
+  const dimensionCount = vectors[0]?.length;
+  if (dimensionCount === undefined) return null;
+  const bytes = new Uint8Array(1 + vectors.length * dimensionCount);
+  bytes[0] = dimensionCount;
+  vectors.forEach((vector, index) =>
+    bytes.set(vector, 1 + index * dimensionCount),
+  );
+  return bytes;
+}
+
+function decodeVectors(blob: Uint8Array | ArrayBuffer): Int8Array[] {
+  const bytes = new Uint8Array(blob);
+  const [dimensionCount = 0] = bytes;
+  return range(1, bytes.length, dimensionCount).map(
+    offset => new Int8Array(bytes.buffer, offset, dimensionCount),
+  );
 }

@@ -39,7 +39,7 @@ export const embeddings = sqliteTable(
     momentId: text().primaryKey(),
     storyId: text().notNull(),
     modelVersion: text().notNull(),
-    /** Float32 values, or null when the model knows no word of the moment. */
+    /** The vectors of the moment and its passages, or null when the model knows no word of the moment. */
     vector: bytes(),
   },
   table => [

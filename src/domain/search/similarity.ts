@@ -1,36 +1,77 @@
-import { chunk } from 'es-toolkit';
+import { chunk, maxBy } from 'es-toolkit';
 
 /** The cosine similarity from which a moment is related to a query. */
 export const MIN_SIMILARITY = 0.5;
+/** Below this, the best moment was more often wrong than right on the calibration sets. */
+export const MIN_CLOSE_SIMILARITY = 0.58;
+/** How far a moment may score below the best one, and still be shown. */
+const MAX_SIMILARITY_GAP = 0.18;
 
-const EMPTY_VECTOR = new Float32Array(0);
+const QUANTIZATION_SCALE = 127;
+const EMPTY_VECTOR = new Int8Array(0);
 
 export interface MomentEmbedding {
   momentId: string;
-  /** Has unit length, so a dot product is a cosine. */
-  vector: Float32Array;
+  /** From `quantizeVector`: the whole moment's, then each passage's if it has several. */
+  vectors: Int8Array[];
 }
 
 export interface RelatedMoment {
   momentId: string;
+  /** That of the whole moment or of its best passage, whichever is higher. */
   similarity: number;
+  passageIndex: number;
+}
+
+/** Stores a vector of unit length in a quarter of the memory. */
+export function quantizeVector(vector: Float32Array): Int8Array {
+  return Int8Array.from(vector, value =>
+    Math.round(value * QUANTIZATION_SCALE),
+  );
 }
 
 export function scanEmbeddings(
   embeddings: MomentEmbedding[],
   queryVector: Float32Array,
 ): RelatedMoment[] {
-  const related: RelatedMoment[] = [];
   // Hermes reads a plain array faster than a typed one.
-  const queryValues = Array.from(queryVector);
-  for (const group of chunk(embeddings, 4)) {
-    const similarities = computeFourDotProducts(queryValues, group);
-    group.forEach(({ momentId }, index) => {
-      const similarity = similarities[index] ?? 0;
-      if (similarity >= MIN_SIMILARITY) related.push({ momentId, similarity });
+  const queryValues = Array.from(
+    queryVector,
+    value => value / QUANTIZATION_SCALE,
+  );
+  const similarities = chunk(
+    embeddings.flatMap(({ vectors }) => vectors),
+    4,
+  ).flatMap(group => computeFourDotProducts(queryValues, group));
+
+  const related: RelatedMoment[] = [];
+  let offset = 0;
+  for (const { momentId, vectors } of embeddings) {
+    const scores = similarities.slice(offset, offset + vectors.length);
+    offset += vectors.length;
+    const similarity = Math.max(...scores);
+    if (similarity < MIN_SIMILARITY) continue;
+    related.push({
+      momentId,
+      similarity,
+      passageIndex: findMaxIndex(scores.slice(1)),
     });
   }
   return related;
+}
+
+/** Keeps the moments that score near the best one, the closest first. */
+export function selectNearBest(related: RelatedMoment[]): RelatedMoment[] {
+  const best = maxBy(related, ({ similarity }) => similarity);
+  const minSimilarity = (best?.similarity ?? 0) - MAX_SIMILARITY_GAP;
+  return related
+    .filter(({ similarity }) => similarity >= minSimilarity)
+    .sort((first, second) => second.similarity - first.similarity);
+}
+
+/** Returns 0 when `values` is empty. */
+function findMaxIndex(values: number[]): number {
+  return Math.max(0, values.indexOf(Math.max(...values)));
 }
 
 /**
@@ -39,12 +80,12 @@ export function scanEmbeddings(
  */
 function computeFourDotProducts(
   queryValues: number[],
-  group: MomentEmbedding[],
+  group: Int8Array[],
 ): number[] {
-  const first = group[0]?.vector ?? EMPTY_VECTOR;
-  const second = group[1]?.vector ?? EMPTY_VECTOR;
-  const third = group[2]?.vector ?? EMPTY_VECTOR;
-  const fourth = group[3]?.vector ?? EMPTY_VECTOR;
+  const first = group[0] ?? EMPTY_VECTOR;
+  const second = group[1] ?? EMPTY_VECTOR;
+  const third = group[2] ?? EMPTY_VECTOR;
+  const fourth = group[3] ?? EMPTY_VECTOR;
   let firstSum = 0;
   let secondSum = 0;
   let thirdSum = 0;

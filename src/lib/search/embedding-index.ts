@@ -6,14 +6,11 @@ import {
   replaceEmbeddings,
   type EmbeddingRow,
 } from '@/db/repositories/embeddings';
-import {
-  dequeueBatch,
-  readQueueBatch,
-  type IndexedMoment,
-} from '@/db/repositories/index-queue';
+import { dequeueBatch, readQueueBatch } from '@/db/repositories/index-queue';
 import type { MomentEmbedding } from '@/domain/search/similarity';
 import type { Embedder } from '@/services/search';
 import type { AppServices } from '../app-services';
+import { embedMoment } from './embed-moment';
 import { runBatches } from './run-batches';
 
 const LOAD_PAGE_SIZE = 500;
@@ -63,9 +60,15 @@ class EmbeddingIndex {
     );
     if (!batch) return false;
 
-    const rows = await Promise.all(
-      batch.moments.map(moment => embedMoment(embedder, moment)),
-    );
+    const rows: EmbeddingRow[] = [];
+    for (const moment of batch.moments) {
+      rows.push({
+        momentId: moment.id,
+        storyId: moment.storyId,
+        modelVersion: embedder.modelVersion,
+        vectors: await embedMoment(embedder, moment),
+      });
+    }
     await database.write(async transaction => {
       await replaceEmbeddings(transaction, batch.momentIds, rows);
       await dequeueBatch(transaction, batch);
@@ -76,9 +79,9 @@ class EmbeddingIndex {
 
   private updateCache(momentIds: string[], rows: EmbeddingRow[]): void {
     for (const momentId of momentIds) this.cache?.embeddings.delete(momentId);
-    for (const { momentId, storyId, vector } of rows) {
-      if (vector && storyId === this.cache?.storyId) {
-        this.cache.embeddings.set(momentId, { momentId, vector });
+    for (const { momentId, storyId, vectors } of rows) {
+      if (vectors.length > 0 && storyId === this.cache?.storyId) {
+        this.cache.embeddings.set(momentId, { momentId, vectors });
       }
     }
   }
@@ -113,16 +116,4 @@ export function getEmbeddingIndex(services: EmbeddingServices): EmbeddingIndex {
   const index = indexes.get(services.database) ?? new EmbeddingIndex(services);
   indexes.set(services.database, index);
   return index;
-}
-
-async function embedMoment(
-  embedder: Embedder,
-  moment: IndexedMoment,
-): Promise<EmbeddingRow> {
-  return {
-    momentId: moment.id,
-    storyId: moment.storyId,
-    modelVersion: embedder.modelVersion,
-    vector: await embedder.embedText(`${moment.title}\n${moment.text}`),
-  };
 }

@@ -1,7 +1,9 @@
-import { difference } from 'es-toolkit';
 import { listMomentIdsInPeriod } from '@/db/repositories/moment-periods';
 import { getDateFilter, type SearchQuery } from '@/domain/search/query';
-import type { MomentEmbedding } from '@/domain/search/similarity';
+import type {
+  MomentEmbedding,
+  RelatedMoment,
+} from '@/domain/search/similarity';
 import type { AppServices } from '../app-services';
 import { getEmbeddingIndex } from './embedding-index';
 import { rankEmbeddings } from './rank-embeddings';
@@ -11,7 +13,7 @@ export interface MeaningResult {
   /** False when the model cannot be loaded. */
   isAvailable: boolean;
   /** The closest first. */
-  momentIds: string[];
+  related: RelatedMoment[];
 }
 
 type MeaningServices = Pick<AppServices, 'database' | 'embedder'>;
@@ -27,13 +29,13 @@ export async function searchMeaning(
     services.embedder.embedText(query.text),
   ]);
   if (embedding.status === 'rejected') {
-    return { isAvailable: false, momentIds: [] };
+    return { isAvailable: false, related: [] };
   }
-  if (!embedding.value) return { isAvailable: true, momentIds: [] };
+  if (!embedding.value) return { isAvailable: true, related: [] };
 
   const embeddings = await readCandidates(services, storyId, query);
-  const momentIds = await rankEmbeddings(embeddings, embedding.value, signal);
-  return { isAvailable: true, momentIds };
+  const related = await rankEmbeddings(embeddings, embedding.value, signal);
+  return { isAvailable: true, related };
 }
 
 async function readCandidates(
@@ -53,9 +55,12 @@ async function readCandidates(
 }
 
 /** Keyword matches are shown first, and not repeated as related. */
-export function listRelatedIds(
+export function listUnmatchedRelated(
   meaning: MeaningResult | undefined,
   matchIds: string[],
-): string[] {
-  return difference(meaning?.momentIds ?? [], matchIds);
+): RelatedMoment[] {
+  const matchIdSet = new Set(matchIds);
+  return (meaning?.related ?? []).filter(
+    ({ momentId }) => !matchIdSet.has(momentId),
+  );
 }

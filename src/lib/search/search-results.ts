@@ -5,7 +5,8 @@ import { readTaggedPeople, type TaggedPerson } from '@/db/repositories/search';
 import type { MomentDetails } from '@/domain/moment';
 
 /** How many moments a section shows at first, and how many "Show more" adds. */
-export const RESULT_PAGE_SIZE = 10;
+export const MATCH_PAGE_SIZE = 10;
+export const RELATED_PAGE_SIZE = 5;
 
 export type MomentResult = MomentDetails & { people: TaggedPerson[] };
 

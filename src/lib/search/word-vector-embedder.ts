@@ -2,8 +2,8 @@ import type { AssetReader } from '@/services/file-system';
 import type { Embedder } from '@/services/search';
 import { loadWordVectorModel, type WordVectorModel } from './word-vector-model';
 
-/** Change it with the asset or the model's code, so that stored embeddings are redone. */
-const MODEL_VERSION = 'glove-wordnet-4';
+/** Change it with the asset, the model's code or the passages, so that stored embeddings are redone. */
+const MODEL_VERSION = 'glove-wordnet-5';
 
 /** Loads the model on first use, and again after a failure. */
 export function createWordVectorEmbedder(assetReader: AssetReader): Embedder {

@@ -119,12 +119,17 @@ it('holds related moments to the date', async () => {
   await addDatedMoment('Late beach', '1975');
   const embedder = new FakeEmbedder({ seaside: 0, beach: 10 });
 
-  const { momentIds } = await searchMeaning(
+  const { related } = await searchMeaning(
     { ...story, embedder },
     story.storyId,
     'seaside before 1970',
     new AbortController().signal,
   );
 
-  expect(await readTitles(story, momentIds)).toEqual(['Early beach']);
+  expect(
+    await readTitles(
+      story,
+      related.map(({ momentId }) => momentId),
+    ),
+  ).toEqual(['Early beach']);
 });

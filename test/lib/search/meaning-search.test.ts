@@ -16,7 +16,14 @@ import {
 import { readTitles } from '../../support/search';
 
 // The cosine of 60 degrees is the threshold of 0.5.
-const DEGREES = { query: 0, close: 10, unrelated: 61, related: 59, Moment: 20 };
+const DEGREES = {
+  query: 0,
+  close: 10,
+  unrelated: 61,
+  related: 59,
+  nearer: 55,
+  Moment: 20,
+};
 
 async function createStoryWithFakeEmbedder() {
   const story = await createTestStory({ isPremium: true });
@@ -35,17 +42,51 @@ function runSearch(story: TestStory, query: string, signal?: AbortSignal) {
 }
 
 async function searchTitles(story: TestStory, query = 'query') {
-  return readTitles(story, (await runSearch(story, query)).momentIds);
+  const { related } = await runSearch(story, query);
+  return readTitles(
+    story,
+    related.map(({ momentId }) => momentId),
+  );
 }
 
 describe('searchMeaning', () => {
   it('lists the moments with a cosine of at least 0.5, the closest first', async () => {
     const story = await createStoryWithFakeEmbedder();
-    for (const title of ['related', 'unrelated', 'close', 'unknown']) {
+    for (const title of ['related', 'unrelated', 'nearer', 'unknown']) {
       await addMoment(story, { title });
     }
 
-    expect(await searchTitles(story)).toEqual(['close', 'related']);
+    expect(await searchTitles(story)).toEqual(['nearer', 'related']);
+  });
+
+  it('leaves out a moment that scores far below the best', async () => {
+    const story = await createStoryWithFakeEmbedder();
+    await addMoment(story, { title: 'related' });
+    await addMoment(story, { title: 'close' });
+
+    expect(await searchTitles(story)).toEqual(['close']);
+  });
+
+  it('scores a moment by its best passage after a relaunch', async () => {
+    const story = await createTestStory();
+    const degrees = { query: 0, tractor: -90, beach: -10 };
+    const text = ['tractor', 'unknown', 'beach']
+      .map(word => `${word} `.repeat(12).trim())
+      .join('. ');
+    const { id } = await addMoment(story, { title: 'Saturday', text });
+    await getEmbeddingIndex({
+      ...story,
+      embedder: new FakeEmbedder(degrees),
+    }).updateEmbeddings();
+
+    const { related } = await runSearch(
+      await relaunchApp(story, new FakeEmbedder(degrees)),
+      'query',
+    );
+
+    expect(related).toEqual([
+      { momentId: id, similarity: expect.closeTo(0.985, 2), passageIndex: 2 },
+    ]);
   });
 
   it('follows an edit made after an earlier search', async () => {
@@ -67,7 +108,7 @@ describe('searchMeaning', () => {
       deleteRecords(transaction, 'moment', [id]),
     );
 
-    expect((await runSearch(story, 'query')).momentIds).toEqual([]);
+    expect((await runSearch(story, 'query')).related).toEqual([]);
   });
 
   it('leaves out the moments of another story', async () => {
@@ -85,9 +126,9 @@ describe('searchMeaning', () => {
     await getEmbeddingIndex(story).updateEmbeddings();
     const relaunched = await relaunchApp(story, new FakeEmbedder(DEGREES));
 
-    const { momentIds } = await runSearch(relaunched, 'query');
+    const { related } = await runSearch(relaunched, 'query');
 
-    expect(momentIds).toHaveLength(520);
+    expect(related).toHaveLength(520);
     expect(relaunched.embedder.embeddedTexts).toEqual(['query']);
   });
 

@@ -1,16 +1,17 @@
-import calibrationQueries from '../../../bench/search/calibration-queries.json';
-import heldOutQueries from '../../../bench/search/held-out-queries.json';
+import {
+  MAX_FALSE_POSITIVES,
+  QUERY_SETS,
+} from '../../../bench/search/query-sets';
 import { scoreQuerySet } from '../../../bench/search/score-query-set';
 
-it.each([
-  ['calibration', calibrationQueries, 0.65],
-  ['held-out', heldOutQueries, 0.5],
-])(
-  'search meets its targets on the %s queries',
-  async (_, querySet, minRecall) => {
+it.each(QUERY_SETS)(
+  'search meets its targets on the $name queries',
+  async ({ querySet, minRecall }) => {
     const score = await scoreQuerySet(querySet);
 
     expect(score.recallAt5).toBeGreaterThanOrEqual(minRecall);
-    expect(score.falsePositivesPerQuery).toBeLessThanOrEqual(6);
+    expect(score.falsePositivesPerQuery).toBeLessThanOrEqual(
+      MAX_FALSE_POSITIVES,
+    );
   },
 );
