@@ -6,13 +6,14 @@ import type {
 } from '@/domain/search/similarity';
 import type { AppServices } from '../app-services';
 import { getEmbeddingIndex } from './embedding-index';
+import { searchKeywords } from './keyword-search';
 import { rankEmbeddings } from './rank-embeddings';
 import { readQuery } from './read-query';
 
 export interface MeaningResult {
   /** False when the model cannot be loaded. */
   isAvailable: boolean;
-  /** The closest first. */
+  /** The closest first, without the keyword matches. */
   related: RelatedMoment[];
 }
 
@@ -33,12 +34,16 @@ export async function searchMeaning(
   }
   if (!embedding.value) return { isAvailable: true, related: [] };
 
-  const embeddings = await readCandidates(services, storyId, query);
+  // A keyword match would score so high that no other moment came near it.
+  const matchIds = new Set(await searchKeywords(services, storyId, input));
+  const embeddings = (
+    await readEmbeddingsInPeriod(services, storyId, query)
+  ).filter(({ momentId }) => !matchIds.has(momentId));
   const related = await rankEmbeddings(embeddings, embedding.value, signal);
   return { isAvailable: true, related };
 }
 
-async function readCandidates(
+async function readEmbeddingsInPeriod(
   services: MeaningServices,
   storyId: string,
   query: SearchQuery,
@@ -54,7 +59,7 @@ async function readCandidates(
   return embeddings.filter(({ momentId }) => periodIds.has(momentId));
 }
 
-/** Keyword matches are shown first, and not repeated as related. */
+/** `meaning` may answer an earlier query than `matchIds`, and so repeat one of them. */
 export function listUnmatchedRelated(
   meaning: MeaningResult | undefined,
   matchIds: string[],
