@@ -118,6 +118,7 @@ function BackupNotes({ file }: { file: BackupFile }): ReactNode {
       )}
       {missingPhotoCount > 0 && (
         <Callout
+          isWarning
           icon={ImageOff}
           title={`${formatCount(missingPhotoCount, 'photo is', 'photos are')} missing`}
           message="Only photos on this phone are in the file, so keep any older backups too."
@@ -125,6 +126,7 @@ function BackupNotes({ file }: { file: BackupFile }): ReactNode {
       )}
       {damagedPhotoCount > 0 && (
         <Callout
+          isWarning
           icon={FileExclamationPoint}
           title={`${formatCount(damagedPhotoCount, 'photo is', 'photos are')} damaged`}
           message="Only undamaged photos are in the file, so keep any older backups too."

@@ -93,6 +93,7 @@ function RestoreNotes({ backup }: { backup: Backup }): ReactNode {
       )}
       {damagedPhotoCount > 0 && (
         <Callout
+          isWarning
           icon={FileExclamationPoint}
           title={`${formatCount(damagedPhotoCount, 'photo is', 'photos are')} damaged`}
           message="Everything else can be restored. If you have another copy of this backup, try that one first."
@@ -100,6 +101,7 @@ function RestoreNotes({ backup }: { backup: Backup }): ReactNode {
       )}
       {missingPhotoCount > 0 && (
         <Callout
+          isWarning
           icon={ImageOff}
           title={`${formatCount(missingPhotoCount, 'photo isn’t', 'photos aren’t')} in the file`}
           message="Everything else will be restored, and each absent photo marked as missing."

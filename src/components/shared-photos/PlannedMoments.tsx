@@ -30,7 +30,7 @@ export function PlannedMoments({
   }
   return (
     <View className="gap-2">
-      <Text role="heading" variant="label">
+      <Text role="heading" variant="label" className="px-4">
         {`These become ${formatCount(moments.length, 'moment')}`}
       </Text>
       <FlatList

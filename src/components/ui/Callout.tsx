@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { mergeClassNames } from './class-names';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -8,6 +9,8 @@ interface CalloutProps {
   icon: LucideIcon;
   title?: string;
   message: string;
+  /** For a loss, which the usual green would make look harmless. */
+  isWarning?: boolean;
   /** Compact text buttons, shown below the message. */
   children?: ReactNode;
 }
@@ -17,11 +20,20 @@ export function Callout({
   icon,
   title,
   message,
+  isWarning = false,
   children,
 }: CalloutProps): ReactNode {
   return (
-    <View className="flex-row gap-3 rounded-card bg-accent p-4">
-      <Icon icon={icon} color="accentForeground" />
+    <View
+      className={mergeClassNames(
+        'flex-row gap-3 rounded-card p-4',
+        isWarning ? 'border border-destructive bg-card' : 'bg-accent',
+      )}
+    >
+      <Icon
+        icon={icon}
+        color={isWarning ? 'destructive' : 'accentForeground'}
+      />
       <View className="flex-1 gap-0.5">
         {title !== undefined && (
           <Text className="font-sans-semibold text-[15px] leading-[21px]">
