@@ -89,8 +89,8 @@ function ResultSections({
             title="Nothing found"
             message={
               getDateFilter(query)
-                ? 'Nothing from that time comes close. Try another date, or remove it.'
-                : 'Nothing in this story comes close. Try other words, a name, a place or a year.'
+                ? 'Try another date, or tap the date above to search without it.'
+                : 'Try fewer words, or other ones. A name, a place or a year works too.'
             }
           />
         ) : (

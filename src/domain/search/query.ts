@@ -18,7 +18,7 @@ const DATE_PREFIXES = 'about around at circa during from in of on the'.split(
   ' ',
 );
 
-export interface QueryDate extends Period {
+interface QueryDate extends Period {
   /** The date as typed. A moment that holds these words matches whatever its own date. */
   phrase: Phrase;
   /** True for the month in "June Smith" or "protest march", which may be a mere word. */

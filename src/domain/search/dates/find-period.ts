@@ -29,7 +29,7 @@ const OPEN_INTERVALS = new Map<
   ['since', ({ first }) => ({ first, last: MAX_DATE })],
 ]);
 
-export interface PeriodMatch {
+interface PeriodMatch {
   period: Period;
   /** Indexes into the tokens, `endIndex` exclusive. */
   startIndex: number;
