@@ -1,17 +1,20 @@
-import { difference } from 'es-toolkit';
 import { listMomentIdsInPeriod } from '@/db/repositories/moment-periods';
 import { getDateFilter, type SearchQuery } from '@/domain/search/query';
-import type { MomentEmbedding } from '@/domain/search/similarity';
+import type {
+  MomentEmbedding,
+  RelatedMoment,
+} from '@/domain/search/similarity';
 import type { AppServices } from '../app-services';
 import { getEmbeddingIndex } from './embedding-index';
+import { searchKeywords } from './keyword-search';
 import { rankEmbeddings } from './rank-embeddings';
 import { readQuery } from './read-query';
 
 export interface MeaningResult {
   /** False when the model cannot be loaded. */
   isAvailable: boolean;
-  /** The closest first. */
-  momentIds: string[];
+  /** The closest first, without the keyword matches. */
+  related: RelatedMoment[];
 }
 
 type MeaningServices = Pick<AppServices, 'database' | 'embedder'>;
@@ -27,16 +30,20 @@ export async function searchMeaning(
     services.embedder.embedText(query.text),
   ]);
   if (embedding.status === 'rejected') {
-    return { isAvailable: false, momentIds: [] };
+    return { isAvailable: false, related: [] };
   }
-  if (!embedding.value) return { isAvailable: true, momentIds: [] };
+  if (!embedding.value) return { isAvailable: true, related: [] };
 
-  const embeddings = await readCandidates(services, storyId, query);
-  const momentIds = await rankEmbeddings(embeddings, embedding.value, signal);
-  return { isAvailable: true, momentIds };
+  // A keyword match would score so high that no other moment came near it.
+  const matchIds = new Set(await searchKeywords(services, storyId, input));
+  const embeddings = (
+    await readEmbeddingsInPeriod(services, storyId, query)
+  ).filter(({ momentId }) => !matchIds.has(momentId));
+  const related = await rankEmbeddings(embeddings, embedding.value, signal);
+  return { isAvailable: true, related };
 }
 
-async function readCandidates(
+async function readEmbeddingsInPeriod(
   services: MeaningServices,
   storyId: string,
   query: SearchQuery,
@@ -52,10 +59,13 @@ async function readCandidates(
   return embeddings.filter(({ momentId }) => periodIds.has(momentId));
 }
 
-/** Keyword matches are shown first, and not repeated as related. */
-export function listRelatedIds(
+/** `meaning` may answer an earlier query than `matchIds`, and so repeat one of them. */
+export function listUnmatchedRelated(
   meaning: MeaningResult | undefined,
   matchIds: string[],
-): string[] {
-  return difference(meaning?.momentIds ?? [], matchIds);
+): RelatedMoment[] {
+  const matchIdSet = new Set(matchIds);
+  return (meaning?.related ?? []).filter(
+    ({ momentId }) => !matchIdSet.has(momentId),
+  );
 }
