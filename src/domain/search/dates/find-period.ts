@@ -2,7 +2,7 @@ import { upperFirst } from 'es-toolkit';
 import type { Token } from '../tokens';
 import { parseAge, type Subject } from './age-periods';
 import { parseDateRange, parseSingleDate } from './calendar-periods';
-import { parseDecade, parseSeason } from './named-periods';
+import { parseDecade, parseSeason, parseSeasonRange } from './named-periods';
 import { addDuration, type DateInterval, type Period } from './period';
 
 /** Fits "between 16th of June 1979 and 2nd of July 1980". */
@@ -62,6 +62,7 @@ function parsePeriod(text: string, subject: Subject): Period | null {
     parseSingleDate(text) ??
     parseDateRange(text) ??
     parseSeason(text) ??
+    parseSeasonRange(text) ??
     parseDecade(text) ??
     parseAge(text, subject)
   );

@@ -37,6 +37,21 @@ export function parseSeason(text: string): Period | null {
   };
 }
 
+/** Parses "spring to autumn 1962" or "summer 1962 spring 1963": a dash is not a term. */
+export function parseSeasonRange(text: string): Period | null {
+  const [, startSeason, startYear, endSeason, endYear] =
+    /^([a-z]+) (?:(\d{4}) )?(?:to )?([a-z]+) (\d{4})$/.exec(text) ?? [];
+  const start = parseSeason(`${startSeason} ${startYear ?? endYear}`);
+  const end = parseSeason(`${endSeason} ${endYear}`);
+  const first = start?.intervals[0]?.first;
+  const last = end?.intervals.at(-1)?.last;
+  if (!start || !end || !first || !last || first > last) return null;
+  return {
+    label: `${start.label} – ${end.label}`,
+    intervals: [{ first, last }],
+  };
+}
+
 /** Parses "1960s", "60s", "sixties", "nineteen sixties" or "late 60s". */
 export function parseDecade(text: string): Period | null {
   const [, part = '', digits] =
