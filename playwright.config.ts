@@ -1,6 +1,14 @@
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './dev/chromium';
 import { PREVIEW_PORT } from './dev/preview/port';
+import { PROJECT_DIRECTORY } from './dev/project-directory';
+
+/** The microphone plays this file on repeat, and needs no permission. */
+const FAKE_MICROPHONE_ARGS = [
+  '--use-fake-device-for-media-stream',
+  '--use-fake-ui-for-media-stream',
+  `--use-file-for-fake-audio-capture=${PROJECT_DIRECTORY}/e2e/support/speech.wav`,
+];
 
 export default defineConfig({
   testDir: 'e2e',
@@ -14,7 +22,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     actionTimeout: 60_000,
-    launchOptions: getChromiumLaunchOptions(),
+    launchOptions: getChromiumLaunchOptions(FAKE_MICROPHONE_ARGS),
   },
   projects: [
     { name: 'journeys', testMatch: '*.spec.ts' },

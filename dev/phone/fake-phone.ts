@@ -1,5 +1,6 @@
 import { Bridge, type RuntimeGlobal } from './bridge';
 import { createAsyncStorageModule } from './modules/async-storage';
+import { createAudioProcessorModule } from './modules/audio-processor';
 import { FakeBackgroundTask } from './modules/background-task';
 import { FakeBilling } from './modules/billing';
 import { createBlobUtilModule } from './modules/blob-util';
@@ -22,7 +23,9 @@ import { FakeScreenWake } from './modules/screen-wake';
 import { FakeShareIntent } from './modules/share-intent';
 import { FakeShareSheet } from './modules/share-sheet';
 import { FakeSignIn } from './modules/sign-in';
+import { FakeSpeechTranscriber } from './modules/speech-transcriber';
 import { FakeSystemIndex } from './modules/system-index';
+import { FakeVoiceRecorder } from './modules/voice-recorder';
 import { createZipArchiveModule } from './modules/zip-archive';
 import { createZipWriterModule } from './modules/zip-writer';
 import type { PhoneContext, Platform } from './phone-context';
@@ -48,7 +51,9 @@ export class FakePhone implements PhoneContext {
   readonly shareIntent = new FakeShareIntent();
   readonly shareSheet = new FakeShareSheet(this);
   readonly signIn = new FakeSignIn();
+  readonly speechTranscriber = new FakeSpeechTranscriber(this);
   readonly systemIndex = new FakeSystemIndex();
+  readonly voiceRecorder = new FakeVoiceRecorder(this);
 
   /** Each invalid call, uncaught exception and console error so far. */
   readonly problems: string[] = [];
@@ -102,6 +107,7 @@ export class FakePhone implements PhoneContext {
     const isIos = this.platform === 'ios';
     return {
       BlurhashModule: createBlurhashModule(this),
+      HeartwoodAudioProcessor: createAudioProcessorModule(this),
       HeartwoodBackgroundTask: this.backgroundTask.module,
       HeartwoodBilling: this.billing.module,
       HeartwoodDeviceLock: this.deviceLock.module,
@@ -114,7 +120,9 @@ export class FakePhone implements PhoneContext {
       HeartwoodShareIntent: isIos ? null : this.shareIntent.module,
       HeartwoodShareSheet: isIos ? null : this.shareSheet.module,
       HeartwoodSignIn: this.signIn.module,
+      HeartwoodSpeechTranscriber: this.speechTranscriber.module,
       HeartwoodSystemIndex: this.systemIndex.module,
+      HeartwoodVoiceRecorder: this.voiceRecorder.module,
       HeartwoodZipWriter: isIos ? null : createZipWriterModule(this),
       NitroModules: createNitroModule(this),
       OPSQLite: createOpSqliteModule(this),

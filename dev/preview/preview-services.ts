@@ -11,6 +11,11 @@ import {
   previewDeviceLock,
 } from './stand-ins/account';
 import { createRemoteArchiver } from './stand-ins/archiver';
+import {
+  createBrowserAudioPlayer,
+  createBrowserAudioProcessor,
+  scriptedTranscriber,
+} from './stand-ins/audio';
 import { CanvasBlurhashView } from './stand-ins/CanvasBlurhashView';
 import { CanvasExportableSvg } from './stand-ins/CanvasExportableSvg';
 import { CanvasPdfView } from './stand-ins/CanvasPdfView';
@@ -34,6 +39,7 @@ import {
   createBrowserSystemIndex,
 } from './stand-ins/system-search';
 import { createTownPlaceSearch } from './stand-ins/place-search';
+import { createBrowserVoiceRecorder } from './stand-ins/voice-recorder';
 
 export function createPreviewServices(deviceId: string): Services {
   const assetReader = createRemoteService<AssetReader>(
@@ -45,6 +51,8 @@ export function createPreviewServices(deviceId: string): Services {
   return {
     archiver: createRemoteArchiver(deviceId),
     assetReader,
+    audioPlayer: createBrowserAudioPlayer(fileSystem),
+    audioProcessor: createBrowserAudioProcessor(fileSystem),
     authenticator: previewAuthenticator,
     // A browser keeps a hidden tab running.
     backgroundTask: { runTask: operation => operation() },
@@ -81,6 +89,8 @@ export function createPreviewServices(deviceId: string): Services {
     placeSearch: createTownPlaceSearch(assetReader),
     screenWake: createBrowserScreenWake(),
     shareInbox: new StandInShareInbox(fileSystem),
+    speechTranscriber: scriptedTranscriber,
     systemIndex: createBrowserSystemIndex(),
+    voiceRecorder: createBrowserVoiceRecorder(fileSystem),
   };
 }

@@ -3,6 +3,7 @@ import { readCloudConfig } from './cloud/cloud-config';
 import { purgeExpiredRecords } from './deletion/purge';
 import { deleteStaleWorkDirectories } from './files/export-files';
 import { deleteDiscardedPhotoFiles } from './photos/discarded-photo-files';
+import { deleteObsoleteSessions } from './recording/sessions';
 
 export async function runMaintenance(
   services: Pick<
@@ -21,4 +22,5 @@ export async function runMaintenance(
   // With a cloud, sync purges after each pull, which may first bring a restore.
   if (!hasCloud) await purgeExpiredRecords(services);
   await deleteDiscardedPhotoFiles(services);
+  await deleteObsoleteSessions(services);
 }

@@ -22,12 +22,20 @@ import { screenWake } from './screen-wake';
 import { shareInbox } from './share-inbox';
 import { databaseDirectory, openSqlDriver } from './sql-driver';
 import { systemIndex } from './system-index';
+import {
+  audioPlayer,
+  audioProcessor,
+  speechTranscriber,
+  voiceRecorder,
+} from './voice';
 
 export function createNativeServices(): Services {
   const flagStore = createAsyncStorage('flags');
   return {
     archiver,
     assetReader,
+    audioPlayer,
+    audioProcessor,
     authenticator,
     backgroundTask,
     billing: createBilling(flagStore),
@@ -53,6 +61,8 @@ export function createNativeServices(): Services {
     secureStorage,
     screenWake,
     shareInbox,
+    speechTranscriber,
     systemIndex,
+    voiceRecorder,
   };
 }

@@ -38,6 +38,8 @@ export type StackParams = {
   MomentEditor: { momentId: string; preset?: MomentPreset };
   /** Edits the narration or the draft with `narrationId`, or starts a new one under that id. */
   NarrationEditor: { momentId: string; narrationId: string };
+  /** With `isRecovery`, Finish leads on to the moment instead of back. */
+  Recording: { momentId: string; isRecovery?: boolean };
   PhotoImport: undefined;
   Prompts: undefined;
   PersonEditor:

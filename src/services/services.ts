@@ -17,11 +17,19 @@ import type { ScreenWake } from './screen-wake';
 import type { Embedder, SystemIndex } from './search';
 import type { ShareInbox } from './share-inbox';
 import type { OpenSqlDriver } from './sql-driver';
+import type {
+  AudioPlayer,
+  AudioProcessor,
+  SpeechTranscriber,
+  VoiceRecorder,
+} from './voice';
 
 /** Everything that touches the platform. Each entry point passes its own to App. */
 export interface Services {
   archiver: Archiver;
   assetReader: AssetReader;
+  audioPlayer: AudioPlayer;
+  audioProcessor: AudioProcessor;
   authenticator: Authenticator;
   backgroundTask: BackgroundTask;
   billing: Billing;
@@ -49,5 +57,7 @@ export interface Services {
   secureStorage: SecureStorage;
   screenWake: ScreenWake;
   shareInbox: ShareInbox;
+  speechTranscriber: SpeechTranscriber;
   systemIndex: SystemIndex;
+  voiceRecorder: VoiceRecorder;
 }

@@ -20,6 +20,12 @@ import { FakePhotoPicker } from '../fakes/fake-photo-picker';
 import { FakePlaceSearch } from '../fakes/fake-place-search';
 import { FakeMusicPlayer, FakeScreenWake } from '../fakes/fake-slideshow';
 import { FakeSystemIndex } from '../fakes/fake-system-index';
+import {
+  createFakeAudioProcessor,
+  FakeAudioPlayer,
+  FakeSpeechTranscriber,
+  FakeVoiceRecorder,
+} from '../fakes/fake-voice';
 import { addCleanup } from './cleanups';
 
 export function createTemporaryDirectory() {
@@ -34,8 +40,11 @@ export async function createTestServices(
 ) {
   const nodeServices = createNodeServices(rootDirectory);
   const { fileSystem } = nodeServices;
+  const voiceRecorder = new FakeVoiceRecorder(fileSystem);
   const services = {
     ...nodeServices,
+    audioPlayer: new FakeAudioPlayer(),
+    audioProcessor: createFakeAudioProcessor(rootDirectory, voiceRecorder),
     authenticator: new FakeAuthenticator(),
     backgroundTask: new FakeBackgroundTask(),
     billing: new FakeBilling(),
@@ -56,7 +65,9 @@ export async function createTestServices(
     placeSearch: new FakePlaceSearch(),
     screenWake: new FakeScreenWake(),
     shareInbox: new StandInShareInbox(fileSystem),
+    speechTranscriber: new FakeSpeechTranscriber(),
     systemIndex: new FakeSystemIndex(),
+    voiceRecorder,
   };
   const database = await openDatabase(services);
   addCleanup(() => database.close());

@@ -2,7 +2,10 @@ import { z } from 'zod';
 import { defineAsyncMethod } from '../native-method';
 
 /** The runtime permissions that the manifests declare. Android denies any other without asking. */
-const permissionSchema = z.enum(['android.permission.ACCESS_MEDIA_LOCATION']);
+const permissionSchema = z.enum([
+  'android.permission.ACCESS_MEDIA_LOCATION',
+  'android.permission.RECORD_AUDIO',
+]);
 
 /** Follows React Native's PermissionsModule.kt. */
 export class FakePermissions {

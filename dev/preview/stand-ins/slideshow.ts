@@ -1,13 +1,13 @@
 import type { FileSystem } from '@/services/file-system';
 import type { MusicPlayer } from '@/services/music-player';
 import type { ScreenWake } from '@/services/screen-wake';
+import { loadAudioElement, releaseAudioElement } from './audio';
 
 /** Each track is an audio element in the document, where a journey can observe it. */
 export function createBrowserMusicPlayer(fileSystem: FileSystem): MusicPlayer {
   return {
     async playLooping(path) {
-      const bytes = new Uint8Array(await fileSystem.readBytes(path));
-      const audio = new Audio(URL.createObjectURL(new Blob([bytes])));
+      const audio = await loadAudioElement(fileSystem, path);
       audio.loop = true;
       await audio.play();
       document.body.append(audio);
@@ -21,12 +21,7 @@ export function createBrowserMusicPlayer(fileSystem: FileSystem): MusicPlayer {
           audio.volume = volume;
           return Promise.resolve();
         },
-        stop() {
-          audio.pause();
-          audio.remove();
-          URL.revokeObjectURL(audio.src);
-          return Promise.resolve();
-        },
+        stop: () => releaseAudioElement(audio),
       };
     },
   };

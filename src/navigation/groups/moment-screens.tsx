@@ -4,6 +4,7 @@ import { PhotoViewerScreen } from '@/screens/moments/PhotoViewerScreen';
 import { NarrationEditorScreen } from '@/screens/narrations/NarrationEditorScreen';
 import { PhotoImportScreen } from '@/screens/photo-import/PhotoImportScreen';
 import { PromptsScreen } from '@/screens/prompts/PromptsScreen';
+import { RecordingScreen } from '@/screens/recording/RecordingScreen';
 import { SharedPhotosScreen } from '@/screens/shared-photos/SharedPhotosScreen';
 import { EDGE_BACK_GESTURE, FADE, SLIDE_UP, Stack } from '../stack';
 
@@ -13,6 +14,12 @@ export const momentScreens = (
     <Stack.Screen
       name="MomentEditor"
       getComponent={() => MomentEditorScreen}
+      options={SLIDE_UP}
+    />
+    <Stack.Screen
+      name="Recording"
+      getComponent={() => RecordingScreen}
+      getId={({ params }) => params.momentId}
       options={SLIDE_UP}
     />
     <Stack.Screen

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { AfterFirstFrame } from '@/components/app/AfterFirstFrame';
 import { PresentButton } from '@/components/present/PresentButton';
+import { RecordingCallout } from '@/components/recording/RecordingCallout';
 import { CategoryChips } from '@/components/timeline/CategoryChips';
 import { DraftCallout } from '@/components/timeline/DraftCallout';
 import { EmptyTimeline } from '@/components/timeline/EmptyTimeline';
@@ -43,6 +44,7 @@ export function TimelineScreen(): ReactNode {
           onSelect={selectCategory}
         />
       )}
+      {!hasMoments && <RecordingCallout />}
       {!hasMoments && <DraftCallout />}
       <TimelineList
         header={

@@ -1,0 +1,113 @@
+import type { FileSystem } from '@/services/file-system';
+import type {
+  AudioPlayer,
+  AudioProcessor,
+  PlaybackOptions,
+  SpeechLanguages,
+  SpeechRange,
+  SpeechTranscriber,
+  VoiceRecorder,
+} from '@/services/voice';
+import { buildAdtsFrames } from '../../dev/adts-frames';
+import { resolveDevicePath } from '../../dev/node/file-system';
+
+export class FakeVoiceRecorder implements VoiceRecorder {
+  access: 'granted' | 'denied' = 'granted';
+  /** Each segment has this length from its start. */
+  segmentDurationMs = 3000;
+  level = 0.5;
+  /** Clearing it is an interruption. */
+  isRecording = false;
+  isMicrophoneBusy = false;
+  settingsOpenCount = 0;
+
+  constructor(private readonly fileSystem: FileSystem) {}
+
+  async requestAccess() {
+    return this.access;
+  }
+
+  async openSystemSettings() {
+    this.settingsOpenCount++;
+  }
+
+  async startSegment(path: string) {
+    if (this.isMicrophoneBusy) {
+      throw Object.assign(new Error('the microphone is busy'), {
+        code: 'EBUSY',
+      });
+    }
+    await this.fileSystem.writeBytes(
+      path,
+      buildAdtsFrames(this.segmentDurationMs),
+    );
+    this.isRecording = true;
+  }
+
+  async getStatus() {
+    const { isRecording, level, segmentDurationMs } = this;
+    return { isRecording, level, durationMs: segmentDurationMs };
+  }
+
+  async stopSegment() {
+    this.isRecording = false;
+  }
+}
+
+/** Loads the muxer on first use, because most tests never record. */
+export function createFakeAudioProcessor(
+  rootDirectory: string,
+  recorder: FakeVoiceRecorder,
+): AudioProcessor {
+  const loadProcessor = (): AudioProcessor =>
+    require('../../dev/node/audio-processor').createNodeAudioProcessor(
+      (path: string) => resolveDevicePath(rootDirectory, path),
+      () => recorder.level,
+    );
+  return {
+    joinSegments: (...args) => loadProcessor().joinSegments(...args),
+    getDurationMs: path => loadProcessor().getDurationMs(path),
+    measureLevels: (...args) => loadProcessor().measureLevels(...args),
+  };
+}
+
+export class FakeAudioPlayer implements AudioPlayer {
+  /** The playbacks that have not been stopped. `startMs` follows each seek. */
+  readonly playbacks = new Set<PlaybackOptions & { path: string }>();
+
+  async playFile(path: string, options: PlaybackOptions) {
+    const playback = { path, ...options };
+    this.playbacks.add(playback);
+    return {
+      seekTo: async (positionMs: number) =>
+        void (playback.startMs = positionMs),
+      setSpeed: async (speed: number) => void (playback.speed = speed),
+      stop: async () => void this.playbacks.delete(playback),
+    };
+  }
+}
+
+export class FakeSpeechTranscriber implements SpeechTranscriber {
+  access: 'granted' | 'denied' = 'granted';
+  languages: SpeechLanguages = {
+    installed: ['en-GB'],
+    downloadable: ['fr-FR'],
+  };
+  readonly requestedDownloads: string[] = [];
+
+  async listLanguages() {
+    return this.languages;
+  }
+
+  async requestAccess() {
+    return this.access;
+  }
+
+  async downloadLanguage(language: string) {
+    this.requestedDownloads.push(language);
+  }
+
+  async transcribeRange({ startMs, language }: SpeechRange) {
+    return `${language} from ${Math.floor(startMs / 1000)} s.`;
+  }
+}
