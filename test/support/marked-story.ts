@@ -10,6 +10,8 @@ import {
   type TestStory,
 } from './factories';
 import { addTestPerson, addTestSelf } from './family-factories';
+import { buildTaggedM4a } from './m4a';
+import { addNarration } from './narrations';
 
 /** Every text of a shareable moment contains this word. */
 export const PUBLIC_WORD = 'visible';
@@ -40,7 +42,7 @@ export type MarkedStory = TestStory & {
   secrets: string[];
 };
 
-/** Gives each Private or deleted moment its own words, friend, category and photos. */
+/** Gives each Private or deleted moment its own words, friend, category, photos and recording. */
 export async function createMarkedStory(plans: MomentPlan[]) {
   const story: MarkedStory = {
     ...(await createTestStory({ isPremium: true })),
@@ -152,8 +154,32 @@ async function addMarkedMoment(
     photos,
   });
   story.momentIds.push(id);
+  await addMarkedNarration(story, id, isSecret);
+  await deleteRecord(
+    story,
+    'narration',
+    await addMarkedNarration(story, id, true),
+  );
   if (isSecret) story.secrets.push(id);
   if (isSecret && state !== 'private') await deleteRecord(story, 'moment', id);
+}
+
+/** The file's tags are secret in every recording. */
+async function addMarkedNarration(
+  story: MarkedStory,
+  momentId: string,
+  isSecret: boolean,
+) {
+  const { id } = await addNarration(story, momentId, {
+    narratorName: createMarker(story, isSecret),
+    text: createMarker(story, isSecret),
+    audioBytes: buildTaggedM4a({
+      samples: createMarker(story, isSecret),
+      tag: createMarker(story, true),
+    }),
+  });
+  if (isSecret) story.secrets.push(id);
+  return id;
 }
 
 function deleteRecord({ database }: TestStory, kind: RecordKind, id: string) {

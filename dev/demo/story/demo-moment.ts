@@ -1,5 +1,8 @@
+import type { Narration } from '@/domain/narration';
 import type { Place } from '@/domain/place';
 import type { PersonKey } from './family';
+
+export type DemoNarration = Pick<Narration, 'narratorName' | 'text'>;
 
 export interface DemoMoment {
   title: string;
@@ -16,4 +19,5 @@ export interface DemoMoment {
   excludedIllustration?: string;
   isPrivate?: boolean;
   text?: string;
+  narrations?: DemoNarration[];
 }

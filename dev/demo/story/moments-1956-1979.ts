@@ -1,4 +1,5 @@
 import type { DemoMoment } from './demo-moment';
+import { SNOWED_IN_NARRATIONS } from './narrations';
 import { createTypedPlace, PLACES } from './places';
 
 export const MOMENTS_1956_TO_1979: DemoMoment[] = [
@@ -48,6 +49,7 @@ export const MOMENTS_1956_TO_1979: DemoMoment[] = [
     personKeys: ['peter', 'dot'],
     illustrations: ['snow'],
     text: 'We went to Auntie Dot’s for the weekend and couldn’t get home for five weeks. The drifts were level with the hedges. No school, one sledge, and tinned peaches for breakfast when the bread ran out.',
+    narrations: SNOWED_IN_NARRATIONS,
   },
   {
     title: 'Learning to swim',

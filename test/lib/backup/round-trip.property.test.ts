@@ -1,9 +1,10 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { cloneDeepWith, uniq } from 'es-toolkit';
 import fc from 'fast-check';
 import { insertRecords } from '@/db/records';
 import { setActiveStory } from '@/db/repositories/stories';
 import { UNSET_FLAG, updateFlag } from '@/domain/enable-wins-flag';
+import { getRecordingPath } from '@/lib/narrations/recording-files';
 import { getPhotoDirectory, getPhotoPath } from '@/lib/photos/photo-files';
 import {
   backUpStory,
@@ -55,6 +56,23 @@ const photos = fc.array(
     ),
   }),
   { maxLength: 5 },
+);
+
+const narrations = fc.array(
+  record({
+    narratorName: fc.option(name),
+    text: fc.string({ unit: 'binary', maxLength: 60 }),
+    createdAt,
+    audio: fc.option(
+      record({
+        durationMs: fc.nat(),
+        waveform: fc.array(fc.nat(100).map(level => level / 100)),
+        bytes: fc.uint8Array({ minLength: 1 }),
+        isMissing: fc.boolean(),
+      }),
+    ),
+  }),
+  { maxLength: 3 },
 );
 
 const storyPlan = record({
@@ -123,6 +141,7 @@ const storyPlan = record({
       categoryIndex: fc.nat(10),
       personIndexes: fc.array(fc.nat()),
       photos,
+      narrations,
     }),
   ),
 });
@@ -155,8 +174,27 @@ async function insertStory(services: TestServices, plan: StoryPlan) {
       status: photo.bytes ? ('local' as const) : ('missing' as const),
     })),
   );
+  const allNarrations = moments.flatMap(moment =>
+    addIds(moment.narrations).map(({ audio, ...narration }) => ({
+      ...narration,
+      ownerId: moment.id,
+      recording: audio && {
+        durationMs: audio.durationMs,
+        waveform: audio.waveform,
+        checksum: {
+          byteCount: audio.bytes.length,
+          sha256: createHash('sha256').update(audio.bytes).digest('hex'),
+        },
+      },
+      bytes: audio?.isMissing ? undefined : audio?.bytes,
+      status: audio?.isMissing ? ('missing' as const) : ('local' as const),
+    })),
+  );
 
   await fileSystem.createDirectory(getPhotoDirectory(fileSystem));
+  for (const { id, bytes } of allNarrations.filter(item => item.bytes)) {
+    await fileSystem.writeBytes(getRecordingPath(fileSystem, id), bytes);
+  }
   for (const { id, bytes } of allPhotos.filter(photo => photo.bytes)) {
     for (const size of ['full', 'thumbnail'] as const) {
       await fileSystem.writeBytes(getPhotoPath(fileSystem, id, size), bytes);
@@ -169,6 +207,7 @@ async function insertStory(services: TestServices, plan: StoryPlan) {
     await insertRecords(transaction, 'relation', relations);
     await insertRecords(transaction, 'moment', moments);
     await insertRecords(transaction, 'photo', allPhotos);
+    await insertRecords(transaction, 'narration', allNarrations);
     await setActiveStory(transaction, storyId);
   });
 }
@@ -184,14 +223,24 @@ async function readStoryWithoutIds(services: TestServices) {
         fileSystem.computeSha256(getPhotoPath(fileSystem, id, 'full')),
       ),
   );
+  const recordingFiles = await Promise.all(
+    records.narrations
+      .filter(({ recording, status }) => recording && status === 'local')
+      .map(({ id }) =>
+        fileSystem.computeSha256(getRecordingPath(fileSystem, id)),
+      ),
+  );
   const ids: string[] = [];
-  return cloneDeepWith({ ...records, photoFiles }, (value, key) => {
-    if (key === 'history') return null;
-    if (key === 'activeIds') return value.length;
-    if (typeof value !== 'string' || !UUID_PATTERN.test(value)) return;
-    if (!ids.includes(value)) ids.push(value);
-    return ids.indexOf(value);
-  });
+  return cloneDeepWith(
+    { ...records, photoFiles, recordingFiles },
+    (value, key) => {
+      if (key === 'history') return null;
+      if (key === 'activeIds') return value.length;
+      if (typeof value !== 'string' || !UUID_PATTERN.test(value)) return;
+      if (!ids.includes(value)) ids.push(value);
+      return ids.indexOf(value);
+    },
+  );
 }
 
 it('restores any story unchanged but for its ids', async () => {

@@ -1,0 +1,41 @@
+import type { Page } from '@playwright/test';
+import { openTab, pressButton } from '../support/app';
+import { captureScreen } from '../support/capture-screen';
+
+async function openSnowedIn(page: Page) {
+  await openTab(page, 'Search');
+  await page.getByRole('searchbox').fill('snowing');
+  await pressButton(page, /^The winter it never stopped snowing/);
+  await page.getByText('Told by Peter').waitFor();
+}
+
+captureScreen(
+  'told-by',
+  { isMain: true, getScrollTarget: page => page.getByText('Told by Peter') },
+  openSnowedIn,
+);
+
+captureScreen('told-by-editor', {}, async page => {
+  await openSnowedIn(page);
+  await pressButton(page, 'More: Told by Margaret');
+  await pressButton(page, 'Correct the words');
+  await page.getByLabel('The words', { exact: true }).waitFor();
+});
+
+captureScreen('told-by-narrator', {}, async page => {
+  await openSnowedIn(page);
+  await pressButton(page, 'More: Told by Peter');
+  await pressButton(page, 'Change who told it');
+  await page.getByText('Who told it?').waitFor();
+});
+
+captureScreen(
+  'told-by-long-text',
+  { getScrollTarget: page => page.getByText('That’s a long story') },
+  async page => {
+    await pressButton(page, 'Add a moment');
+    await page
+      .getByLabel('What happened')
+      .fill('Dad went first, with a rope round his middle. '.repeat(50));
+  },
+);
