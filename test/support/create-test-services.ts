@@ -20,6 +20,12 @@ import { FakePhotoPicker } from '../fakes/fake-photo-picker';
 import { FakePlaceSearch } from '../fakes/fake-place-search';
 import { FakeMusicPlayer, FakeScreenWake } from '../fakes/fake-slideshow';
 import { FakeSystemIndex } from '../fakes/fake-system-index';
+import {
+  createFakeAudioProcessor,
+  FakeAudioPlayer,
+  FakeSpeechTranscriber,
+  FakeVoiceRecorder,
+} from '../fakes/fake-voice';
 import { addCleanup } from './cleanups';
 import { trackFileCalls } from './track-file-calls';
 
@@ -35,8 +41,11 @@ export async function createTestServices(
 ) {
   const nodeServices = createNodeServices(rootDirectory);
   const { fileSystem, waitUntilIdle } = trackFileCalls(nodeServices.fileSystem);
+  const voiceRecorder = new FakeVoiceRecorder(fileSystem);
   const services = {
     ...nodeServices,
+    audioPlayer: new FakeAudioPlayer(),
+    audioProcessor: createFakeAudioProcessor(rootDirectory, voiceRecorder),
     authenticator: new FakeAuthenticator(),
     backgroundTask: new FakeBackgroundTask(),
     billing: new FakeBilling(),
@@ -58,7 +67,9 @@ export async function createTestServices(
     placeSearch: new FakePlaceSearch(),
     screenWake: new FakeScreenWake(),
     shareInbox: new StandInShareInbox(fileSystem),
+    speechTranscriber: new FakeSpeechTranscriber(),
     systemIndex: new FakeSystemIndex(),
+    voiceRecorder,
   };
   const database = await openDatabase(services);
   addCleanup(() => database.close());
