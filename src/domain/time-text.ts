@@ -10,10 +10,3 @@ export function formatTimestamp(
     date === getLocalDate(currentTime) ? 'today' : formatDate(date, 'day');
   return `${day} at ${new Date(timestamp).toTimeString().slice(0, 5)}`;
 }
-
-/** Formats the length of a recording: "1:06", or "72:05" past an hour. */
-export function formatDuration(durationMs: number): string {
-  const secondCount = Math.floor(durationMs / 1000);
-  const seconds = String(secondCount % 60).padStart(2, '0');
-  return `${Math.floor(secondCount / 60)}:${seconds}`;
-}

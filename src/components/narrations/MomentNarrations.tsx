@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import FileMusic from 'lucide-react-native/icons/file-music';
 import Mic from 'lucide-react-native/icons/mic';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
@@ -7,11 +8,14 @@ import { v4 as createUuid } from 'uuid';
 import type { Moment } from '@/domain/moment';
 import type { DeviceNarration } from '@/domain/narration';
 import { useLatestNarrationDraftId } from '@/hooks/narrations/use-narrations';
+import { useImportRecording } from '@/hooks/recording/use-import-recording';
+import { useSheetSelection } from '@/hooks/use-sheet-selection';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { NarrationCard } from './NarrationCard';
+import { NarratorSheet } from './NarratorSheet';
 
 interface MomentNarrationsProps {
   moment: Moment;
@@ -26,6 +30,9 @@ export function MomentNarrations({
   const { id: momentId, personIds } = moment;
   const navigation = useNavigation();
   const draftId = useLatestNarrationDraftId(momentId);
+  const narratorSheet = useSheetSelection<string>();
+  const importing = useImportRecording(momentId, narratorSheet.open);
+  const imported = narrations.find(({ id }) => id === narratorSheet.item);
 
   function openEditor(narrationId: string): void {
     navigation.navigate('NarrationEditor', { momentId, narrationId });
@@ -66,7 +73,15 @@ export function MomentNarrations({
           leading={<Icon icon={PenLine} size={16} />}
           onPress={() => openEditor(createUuid())}
         />
+        <Chip
+          label={importing.isPending ? 'Adding…' : 'Add a voice memo'}
+          leading={<Icon icon={FileMusic} size={16} />}
+          onPress={() => importing.mutate()}
+        />
       </View>
+      {imported && (
+        <NarratorSheet narration={imported} {...narratorSheet.sheetProps} />
+      )}
     </View>
   );
 }

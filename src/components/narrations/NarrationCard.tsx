@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import type { DeviceNarration } from '@/domain/narration';
 import { useNarrator } from '@/hooks/narrations/use-narrator';
 import { PersonAvatar } from '../family/PersonAvatar';
+import { RecordingPlayer } from '../recording/RecordingPlayer';
+import { TranscriptStatus } from '../recording/TranscriptStatus';
 import { ReplacedWordingCallout } from '../sync/ReplacedWordingCallout';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -33,6 +35,8 @@ export function NarrationCard({
         </Text>
         <NarrationMenu narration={narration} byline={byline} />
       </View>
+      <RecordingPlayer narration={narration} />
+      <TranscriptStatus narration={narration} />
       <ReplacedWordingCallout ownerId={narration.id} />
       {narration.text !== '' && <NarrationText text={narration.text} />}
     </Card>

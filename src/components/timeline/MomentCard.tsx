@@ -10,8 +10,8 @@ import type { TimelineMoment } from '@/db/repositories/timeline';
 import { formatMomentDate } from '@/domain/dates';
 import { isPrivate } from '@/domain/moment';
 import { getPlaceLabel } from '@/domain/place';
+import { formatAudioDuration } from '@/domain/recording/duration';
 import { joinDetails } from '@/domain/text';
-import { formatDuration } from '@/domain/time-text';
 import { useHasDraft } from '@/hooks/moments/use-drafts';
 import { useCategoryColor } from '@/hooks/use-theme';
 import { AvatarStack } from '../family/AvatarStack';
@@ -34,7 +34,7 @@ export function MomentCard({ moment }: { moment: TimelineMoment }): ReactNode {
   const voiceLabel =
     moment.recordingDurationMs === null
       ? null
-      : `Told aloud · ${formatDuration(moment.recordingDurationMs)}`;
+      : `Told aloud · ${formatAudioDuration(moment.recordingDurationMs)}`;
   const spokenParts = [
     moment.title,
     dateAndCategory,

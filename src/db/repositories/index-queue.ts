@@ -2,16 +2,33 @@ import { and, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Moment } from '@/domain/moment';
 import { isOneOf } from '../conditions';
 import type { Connection, Transaction } from '../database';
-import { categories, moments, people, stories } from '../schema/records';
+import {
+  categories,
+  moments,
+  narrations,
+  people,
+  stories,
+} from '../schema/records';
 import { indexQueue, type IndexName } from '../schema/search';
-import { readTaggedPeople, type TaggedPerson } from './search';
+import {
+  appendNarrationTexts,
+  readTaggedPeople,
+  type TaggedPerson,
+} from './search';
 
 /** The tables whose triggers fill the queue. */
-export const INDEXED_TABLES = [moments, categories, people, stories];
+export const INDEXED_TABLES = [
+  moments,
+  categories,
+  people,
+  stories,
+  narrations,
+];
 
 /** Small enough that a batch delays neither a save nor a keystroke. */
 const BATCH_SIZE = 25;
 
+/** Its `text` includes its narrations. */
 export type IndexedMoment = Moment & {
   deletedAt: number | null;
   categoryName: string | null;
@@ -98,9 +115,12 @@ async function listIndexedMoments(
     )
     .where(and(isOneOf(moments.id, momentIds), isNull(moments.deletedAt)));
   const taggedPeople = await readTaggedPeople(connection, momentIds);
-  return rows.map(({ moment, categoryName }) => ({
-    ...moment,
-    categoryName,
-    people: taggedPeople[moment.id] ?? [],
-  }));
+  return appendNarrationTexts(
+    connection,
+    rows.map(({ moment, categoryName }) => ({
+      ...moment,
+      categoryName,
+      people: taggedPeople[moment.id] ?? [],
+    })),
+  );
 }

@@ -1,10 +1,11 @@
 import { and, count, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { compact, groupBy } from 'es-toolkit';
 import type { Place } from '@/domain/place';
 import { isOneOf } from '../conditions';
 import type { Connection } from '../database';
 import { momentPeople, moments, people } from '../schema/records';
 import { matchMoments } from './moments';
+import { listNarrations } from './narrations';
 
 export interface TaggedPerson {
   name: string;
@@ -32,6 +33,23 @@ export async function readTaggedPeople(
     )
     .orderBy(people.name);
   return groupBy(tags, tag => tag.momentId);
+}
+
+/** Returns `rows` with the text that search reads: the moment's own, then each of its narrations. */
+export async function appendNarrationTexts<
+  Row extends { id: string; text: string },
+>(connection: Connection, rows: Row[]): Promise<Row[]> {
+  const narrations = await listNarrations(
+    connection,
+    rows.map(({ id }) => id),
+  );
+  const narrationsByOwner = groupBy(narrations, ({ ownerId }) => ownerId);
+  return rows.map(row => {
+    const texts = (narrationsByOwner[row.id] ?? []).map(
+      ({ narratorName, text }) => compact([narratorName, text]).join(': '),
+    );
+    return { ...row, text: compact([row.text, ...texts]).join('\n') };
+  });
 }
 
 export async function listAllPersonNames(

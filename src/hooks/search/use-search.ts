@@ -4,7 +4,7 @@ import { getTableName } from 'drizzle-orm';
 import { useMemo } from 'react';
 import { INDEXED_TABLES } from '@/db/repositories/index-queue';
 import { MOMENT_DETAILS_TABLES } from '@/db/repositories/moments';
-import { people } from '@/db/schema/records';
+import { narrations, people } from '@/db/schema/records';
 import {
   listPersonEntries,
   type PersonEntry,
@@ -97,7 +97,7 @@ export function useMomentResults(
 ): MomentResult[] | undefined {
   return useDatabaseQuery({
     key: ['momentResults', momentIds],
-    tables: [...MOMENT_DETAILS_TABLES, people],
+    tables: [...MOMENT_DETAILS_TABLES, narrations, people],
     read: connection => readMomentResults(connection, momentIds),
     keepsPreviousData: true,
   }).data;

@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import type { Transaction } from '@/db/database';
 import { formatByteCount } from '@/domain/byte-count';
 import { getErrorCode, UserFacingError } from '@/domain/errors';
 import { MAX_RECORDING_MS } from '@/domain/recording/duration';
@@ -22,6 +23,7 @@ export async function importRecording(
   services: SaveServices,
   owner: { storyId: string; momentId: string },
   file: PickedFile,
+  writeAlso?: (transaction: Transaction) => Promise<void>,
 ): Promise<string> {
   try {
     await assertM4aFile(services, file);
@@ -30,6 +32,7 @@ export async function importRecording(
       services,
       { ...owner, id },
       await measureFile(services, file),
+      writeAlso,
     );
     return id;
   } catch (error) {

@@ -1,14 +1,15 @@
-// A found photo has a file but no row, because its row was in a database that was lost.
+// A found photo or recording has a file but no row, because its row was in a database that was lost.
 import { sortBy } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
+import { filterStoredAttachmentIds } from '@/db/repositories/attachments';
 import {
   insertFileDeletions,
   listFileDeletions,
 } from '@/db/repositories/file-deletions';
 import { listPhotoHashes } from '@/db/repositories/photo-hashes';
-import { filterStoredPhotoIds } from '@/db/repositories/photos';
 import { listStories } from '@/db/repositories/stories';
 import { filterPurgedIds } from '@/db/repositories/tombstones';
+import type { FileVariant } from '@/domain/attachment';
 import type { PhotoPicker } from '@/services/photos';
 import type { AppServices } from '../app-services';
 import {
@@ -17,15 +18,30 @@ import {
   listPhotoFiles,
   type PhotoFile,
 } from '../photos/discarded-photo-files';
-import { getPhotoPath } from '../photos/photo-files';
+import { getAttachmentPath, getPhotoPath } from '../photos/photo-files';
 
 type FoundPhotoServices = Pick<AppServices, 'database' | 'fileSystem'>;
 
+const ORIGINAL_VARIANTS: FileVariant[] = ['full', 'audio'];
+
 /** Lists the full-size files, in the order in which they were added. */
-export async function listFoundPhotos(
+export function listFoundPhotos(
   services: FoundPhotoServices,
 ): Promise<PhotoFile[]> {
-  const files = await listFullSizeFiles(services);
+  return listFoundFiles(services, ['full']);
+}
+
+export function listFoundRecordings(
+  services: FoundPhotoServices,
+): Promise<PhotoFile[]> {
+  return listFoundFiles(services, ['audio']);
+}
+
+async function listFoundFiles(
+  services: FoundPhotoServices,
+  variants: FileVariant[],
+): Promise<PhotoFile[]> {
+  const files = await listFiles(services, variants);
   const fileIds = files.map(({ photoId }) => photoId);
   return services.database.read(async connection => {
     const unreferencedIds = await filterUnreferencedPhotoIds(
@@ -68,12 +84,12 @@ export function createFoundPhotoPicker(
 
 /**
  * Completes an import or a restore, which stored the photos under new ids, by discarding
- * each found photo whose hash proves that a story has it. "Delete for good" would miss it.
+ * each found file whose hash proves that a story has it. "Delete for good" would miss it.
  */
 export async function discardImportedOriginals(
   services: FoundPhotoServices & Pick<AppServices, 'clock'>,
 ): Promise<void> {
-  const foundFiles = await listFoundPhotos(services);
+  const foundFiles = await listFoundFiles(services, ORIGINAL_VARIANTS);
   if (foundFiles.length === 0) return;
   const storedHashes = await listStoredHashes(services, foundFiles);
   const importedIds: string[] = [];
@@ -93,8 +109,8 @@ async function listStoredHashes(
   foundFiles: PhotoFile[],
 ): Promise<Set<string>> {
   const foundSizes = new Set(foundFiles.map(({ size }) => size));
-  const files = (await listFullSizeFiles(services)).filter(({ size }) =>
-    foundSizes.has(size),
+  const files = (await listFiles(services, ORIGINAL_VARIANTS)).filter(
+    ({ size }) => foundSizes.has(size),
   );
   const hashes = new Set<string>();
   const storedIds = await services.database.read(async connection => {
@@ -103,7 +119,7 @@ async function listStoredHashes(
         hashes.add(hash);
     }
     return new Set(
-      await filterStoredPhotoIds(
+      await filterStoredAttachmentIds(
         connection,
         files.map(({ photoId }) => photoId),
       ),
@@ -116,10 +132,13 @@ async function listStoredHashes(
   return hashes;
 }
 
-async function listFullSizeFiles({
-  fileSystem,
-}: FoundPhotoServices): Promise<PhotoFile[]> {
-  return (await listPhotoFiles(fileSystem)).filter(
-    ({ photoId, path }) => path === getPhotoPath(fileSystem, photoId, 'full'),
+async function listFiles(
+  { fileSystem }: FoundPhotoServices,
+  variants: FileVariant[],
+): Promise<PhotoFile[]> {
+  return (await listPhotoFiles(fileSystem)).filter(({ photoId, path }) =>
+    variants.some(
+      variant => path === getAttachmentPath(fileSystem, photoId, variant),
+    ),
   );
 }

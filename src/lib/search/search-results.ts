@@ -1,13 +1,18 @@
 import { keyBy } from 'es-toolkit';
 import type { Connection } from '@/db/database';
 import { listMomentsByIds } from '@/db/repositories/moments';
-import { readTaggedPeople, type TaggedPerson } from '@/db/repositories/search';
+import {
+  appendNarrationTexts,
+  readTaggedPeople,
+  type TaggedPerson,
+} from '@/db/repositories/search';
 import type { MomentDetails } from '@/domain/moment';
 
 /** How many moments a section shows at first, and how many "Show more" adds. */
 export const MATCH_PAGE_SIZE = 10;
 export const RELATED_PAGE_SIZE = 5;
 
+/** Its `text` includes its narrations, as in the indexes. */
 export type MomentResult = MomentDetails & { people: TaggedPerson[] };
 
 /** Reads what the rows of `momentIds` show, in the same order. */
@@ -15,7 +20,10 @@ export async function readMomentResults(
   connection: Connection,
   momentIds: string[],
 ): Promise<MomentResult[]> {
-  const moments = await listMomentsByIds(connection, momentIds);
+  const moments = await appendNarrationTexts(
+    connection,
+    await listMomentsByIds(connection, momentIds),
+  );
   const taggedPeople = await readTaggedPeople(connection, momentIds);
   const momentsById = keyBy(moments, moment => moment.id);
   return momentIds

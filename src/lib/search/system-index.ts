@@ -18,9 +18,11 @@ import {
 } from '@/db/repositories/settings';
 import { findActiveStory } from '@/db/repositories/stories';
 import { formatMomentDate } from '@/domain/dates';
+import { MAX_TEXT_LENGTH } from '@/domain/moment';
 import { listLifeEventKeywords } from '@/domain/search/life-event-keywords';
 import { formatMomentUrl } from '@/domain/search/moment-link';
 import { isSystemIndexable } from '@/domain/search/system-index-policy';
+import { truncateToLength } from '@/domain/text';
 import type { SystemIndexItem } from '@/services/search';
 import type { AppServices } from '../app-services';
 import { runBatches } from './run-batches';
@@ -133,7 +135,7 @@ function createItem(moment: IndexedMoment): SystemIndexItem {
     id,
     title,
     dateText: formatMomentDate(moment),
-    text,
+    text: truncateToLength(text, MAX_TEXT_LENGTH),
     keywords: uniq(compact(keywords)),
     url: formatMomentUrl(id),
   };

@@ -3,6 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { DeleteMomentButton } from '@/components/moment-detail/DeleteMomentButton';
 import { DateFields } from '@/components/moment-editor/DateFields';
 import { DetailFields } from '@/components/moment-editor/DetailFields';
+import { EditorNarrations } from '@/components/moment-editor/EditorNarrations';
 import { PhotoSlots } from '@/components/moment-editor/PhotoSlots';
 import { SUGGESTIONS_CLEARANCE } from '@/components/moment-editor/PlaceField';
 import { WritingFields } from '@/components/moment-editor/WritingFields';
@@ -57,6 +58,7 @@ function MomentEditor({ state }: { state: EditorState }): ReactNode {
       >
         <PhotoSlots />
         <WritingFields />
+        <EditorNarrations />
         <DateFields />
         <DetailFields onPlaceFocusChange={setIsPlaceFocused} />
         {!isNew && <DeleteMomentButton onPress={deleteMoment} />}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { NarratorField } from '@/components/narrations/NarratorField';
+import { RecordingPlayer } from '@/components/recording/RecordingPlayer';
 import { Button } from '@/components/ui/Button';
 import { CharacterCount } from '@/components/ui/CharacterCount';
 import { FieldError } from '@/components/ui/FieldError';
@@ -70,6 +71,11 @@ function NarrationEditor({
           onPress={saveNarration}
         />
       </StackHeader>
+      {narration?.recording && (
+        <View className="border-b border-border px-5 pb-3">
+          <RecordingPlayer narration={narration} />
+        </View>
+      )}
       <ScreenBody>
         <NarratorField control={form.control} momentId={momentId} />
         <WordsField control={form.control} />

@@ -11,6 +11,7 @@ import { FreeTierBanner } from '@/components/premium/FreeTierBanner';
 import { PremiumRow } from '@/components/premium/PremiumRow';
 import { RecentlyDeletedRow } from '@/components/recently-deleted/RecentlyDeletedRow';
 import { FoundPhotosCallout } from '@/components/recovery/FoundPhotosCallout';
+import { FoundRecordingsCallout } from '@/components/recovery/FoundRecordingsCallout';
 import { SystemSearchRow } from '@/components/search/SystemSearchRow';
 import { SharesToReviewCallout } from '@/components/shared-photos/SharesToReviewCallout';
 import { WaitingPhotosCallout } from '@/components/shared-photos/WaitingPhotosCallout';
@@ -44,6 +45,7 @@ export function SettingsScreen(): ReactNode {
           <SharesToReviewCallout />
           <WaitingPhotosCallout />
           <FoundPhotosCallout />
+          <FoundRecordingsCallout />
         </View>
         <ListGroup title="Keeping it safe">
           <CloudRow />
