@@ -1,5 +1,5 @@
 import { gzipSync } from 'node:zlib';
-import { expect, test, type Browser, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import { queryDatabase } from '../dev/server/postgres';
 import {
   startTemporaryServer,
@@ -7,7 +7,11 @@ import {
 } from '../dev/server/temporary-server';
 import { chooseFiles, openApp, openTab, pressButton } from './support/app';
 import { buildPhotoFile } from './support/photos';
-import { connectServer, openCloudSettings } from './support/sync';
+import {
+  connectServer,
+  joinFromNewPhone,
+  openCloudSettings,
+} from './support/sync';
 
 const TITLE = 'Paddling at Robin Hood’s Bay';
 
@@ -31,19 +35,6 @@ async function addMomentWithPhoto(page: Page) {
   await pressButton(page, 'Save');
   await page.getByRole('button', { name: 'Edit', exact: true }).waitFor();
   await pressButton(page, 'Back');
-}
-
-async function joinFromNewPhone(browser: Browser, words: string[]) {
-  const page = await (await browser.newContext()).newPage();
-  await openApp(page, 'fresh-install');
-  await pressButton(page, 'Join a family server');
-  await page.getByLabel('Server address').fill(server.url);
-  await page
-    .getByLabel('Your 12 words')
-    .fill(words.map((word, index) => `${index + 1}. ${word}`).join('\n'));
-  await pressButton(page, 'Join');
-  await page.getByRole('heading', { name: 'My story' }).waitFor();
-  return page;
 }
 
 /** Every value of every table, as bytes. */
@@ -72,7 +63,7 @@ test('a moment and its photo reach a second phone across a server restart', asyn
   test.slow();
   await openApp(page, 'empty-story');
   const words = await connectServer(page, server);
-  const secondPhone = await joinFromNewPhone(browser, words);
+  const secondPhone = await joinFromNewPhone(browser, server, words);
 
   await server.stop();
   await addMomentWithPhoto(page);

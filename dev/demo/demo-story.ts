@@ -8,6 +8,7 @@ import { saveMoment } from '@/lib/moments/save-moment';
 import { createStory } from '@/lib/stories/create-story';
 import type { NodeDevice } from '../node/node-device';
 import { seedDemoFamily, type PersonIds } from './demo-family';
+import { seedDemoRecording } from './demo-recording';
 import { importIllustration } from './import-illustration';
 import { parsePartialDate } from './parse-partial-date';
 import { setPremium } from './set-premium';
@@ -44,6 +45,7 @@ export async function seedDemoStory(
       seedMoment(device, moment, { storyId, categories, personIds }),
     ),
   );
+  await seedDemoRecording(device, storyId);
   await setPremium(device, isPremium);
 }
 

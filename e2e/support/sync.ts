@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test';
+import type { Browser, Page } from '@playwright/test';
 import type { TemporaryServer } from '../../dev/server/temporary-server';
-import { openTab, pressButton } from './app';
+import { openApp, openTab, pressButton } from './app';
 
 export async function openCloudSettings(page: Page) {
   await openTab(page, 'Settings');
@@ -41,4 +41,21 @@ export async function connectServer(page: Page, server: TemporaryServer) {
   await pressButton(page, 'Connect');
   await page.getByRole('heading', { name: 'Up to date' }).waitFor();
   return words;
+}
+
+export async function joinFromNewPhone(
+  browser: Browser,
+  server: TemporaryServer,
+  words: string[],
+) {
+  const page = await (await browser.newContext()).newPage();
+  await openApp(page, 'fresh-install');
+  await pressButton(page, 'Join a family server');
+  await page.getByLabel('Server address').fill(server.url);
+  await page
+    .getByLabel('Your 12 words')
+    .fill(words.map((word, index) => `${index + 1}. ${word}`).join('\n'));
+  await pressButton(page, 'Join');
+  await page.getByRole('heading', { name: 'My story' }).waitFor();
+  return page;
 }

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import {
-  formatAudioDuration,
-  RECORDING_WARNING_MS,
-} from '@/domain/recording/duration';
+import { RECORDING_WARNING_MS } from '@/domain/recording/duration';
+import { formatDuration } from '@/domain/time-text';
 import { toMeterValue } from '@/domain/recording/levels';
 import type { Recorder } from '@/hooks/recording/use-recorder';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
@@ -41,7 +39,7 @@ export function RecorderMeter({ recorder }: { recorder: Recorder }): ReactNode {
         className="text-center font-serif-semibold text-[52px] leading-[62px]"
         style={{ fontVariant: ['tabular-nums'] }}
       >
-        {formatAudioDuration(elapsedMs)}
+        {formatDuration(elapsedMs)}
       </Text>
       <Waveform
         values={levels.map(toMeterValue)}

@@ -5,7 +5,7 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { DeviceNarration } from '@/domain/narration';
-import { formatAudioDuration } from '@/domain/recording/duration';
+import { formatDuration } from '@/domain/time-text';
 import { useRecordingPlayback } from '@/hooks/recording/use-recording-playback';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -36,9 +36,7 @@ export function RecordingPlayer({
           ? 'The recording is on its way to this phone.'
           : 'The recording isn’t on this phone.'}
       </Text>
-      <Text variant="secondary">
-        {formatAudioDuration(recording.durationMs)}
-      </Text>
+      <Text variant="secondary">{formatDuration(recording.durationMs)}</Text>
     </View>
   );
 }
@@ -84,7 +82,7 @@ function PlayerControls({
           maxFontSizeMultiplier={1.4}
           style={{ fontVariant: ['tabular-nums'] }}
         >
-          {formatAudioDuration(positionMs || durationMs)}
+          {formatDuration(positionMs || durationMs)}
         </Text>
         <View className="rounded-full bg-secondary px-2">
           <Text

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
-import { formatAudioDuration } from '@/domain/recording/duration';
+import { formatDuration } from '@/domain/time-text';
 import { resampleLevels } from '@/domain/recording/levels';
 import { Waveform } from './Waveform';
 
@@ -35,7 +35,7 @@ export function SeekBar({
       aria-valuemin={0}
       aria-valuemax={Math.round(durationMs / 1000)}
       aria-valuenow={Math.floor(positionMs / 1000)}
-      aria-valuetext={`${formatAudioDuration(positionMs)} of ${formatAudioDuration(durationMs)}`}
+      aria-valuetext={`${formatDuration(positionMs)} of ${formatDuration(durationMs)}`}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) => {
         const direction = nativeEvent.actionName === 'increment' ? 1 : -1;

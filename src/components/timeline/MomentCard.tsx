@@ -10,7 +10,7 @@ import type { TimelineMoment } from '@/db/repositories/timeline';
 import { formatMomentDate } from '@/domain/dates';
 import { isPrivate } from '@/domain/moment';
 import { getPlaceLabel } from '@/domain/place';
-import { formatAudioDuration } from '@/domain/recording/duration';
+import { formatDuration } from '@/domain/time-text';
 import { joinDetails } from '@/domain/text';
 import { useHasDraft } from '@/hooks/moments/use-drafts';
 import { useCategoryColor } from '@/hooks/use-theme';
@@ -34,7 +34,7 @@ export function MomentCard({ moment }: { moment: TimelineMoment }): ReactNode {
   const voiceLabel =
     moment.recordingDurationMs === null
       ? null
-      : `Told aloud · ${formatAudioDuration(moment.recordingDurationMs)}`;
+      : `Told aloud · ${formatDuration(moment.recordingDurationMs)}`;
   const spokenParts = [
     moment.title,
     dateAndCategory,

@@ -7,7 +7,7 @@ import { LEVEL_WINDOW_MS } from '@/domain/recording/levels';
 import type { PickedFile } from '@/services/file-exchange';
 import {
   saveRecording,
-  type MeasuredFile,
+  measureRecording,
   type SaveServices,
 } from './save-recording';
 
@@ -27,11 +27,12 @@ export async function importRecording(
 ): Promise<string> {
   try {
     await assertM4aFile(services, file);
+    await assertDuration(services, file);
     const id = createUuid();
     await saveRecording(
       services,
       { ...owner, id },
-      await measureFile(services, file),
+      await measureRecording(services, file.path),
       writeAlso,
     );
     return id;
@@ -59,10 +60,10 @@ async function assertM4aFile(
   }
 }
 
-async function measureFile(
+async function assertDuration(
   { audioProcessor }: SaveServices,
   file: PickedFile,
-): Promise<MeasuredFile> {
+): Promise<void> {
   const { path, fileName } = file;
   const durationMs = await audioProcessor.getDurationMs(path);
   if (durationMs < LEVEL_WINDOW_MS) throw createFormatError(file);
@@ -72,8 +73,6 @@ async function measureFile(
       `“${fileName}” is longer than ${MAX_RECORDING_MS / 60_000} minutes. Cut it into shorter parts, and add each one.`,
     );
   }
-  const levels = await audioProcessor.measureLevels(path, LEVEL_WINDOW_MS);
-  return { path, durationMs, levels };
 }
 
 function createFormatError({ path, fileName }: PickedFile): UserFacingError {

@@ -17,7 +17,7 @@ export type SaveServices = Pick<
   'audioProcessor' | 'database' | 'fileSystem'
 >;
 
-export interface MeasuredFile {
+interface MeasuredFile {
   path: string;
   durationMs: number;
   levels: number[];
@@ -40,14 +40,10 @@ export async function saveSession(
       segments.map(segment => segment.path),
       path,
     );
-    const durationMs = await audioProcessor.getDurationMs(path);
-    const levels = await audioProcessor.measureLevels(path, LEVEL_WINDOW_MS);
-    if (!allowsSilence && isSilent(levels)) return 'silent';
-    await saveRecording(
-      services,
-      session,
-      { path, durationMs, levels },
-      transaction => closeSession(transaction, session.id),
+    const file = await measureRecording(services, path);
+    if (!allowsSilence && isSilent(file.levels)) return 'silent';
+    await saveRecording(services, session, file, transaction =>
+      closeSession(transaction, session.id),
     );
   } finally {
     await fileSystem.deletePath(directory);
@@ -55,6 +51,15 @@ export async function saveSession(
   // The narration is saved. `deleteObsoleteSessions` repeats a failed clean-up.
   await deleteSession(services, session.id).catch(console.error);
   return 'saved';
+}
+
+export async function measureRecording(
+  { audioProcessor }: Pick<AppServices, 'audioProcessor'>,
+  path: string,
+): Promise<MeasuredFile> {
+  const durationMs = await audioProcessor.getDurationMs(path);
+  const levels = await audioProcessor.measureLevels(path, LEVEL_WINDOW_MS);
+  return { path, durationMs, levels };
 }
 
 /** Moves `file` into place, then inserts its narration and queues its transcription. */

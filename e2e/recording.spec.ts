@@ -1,0 +1,88 @@
+import { expect, type Browser, type Page } from '@playwright/test';
+import {
+  startTemporaryServer,
+  type TemporaryServer,
+} from '../dev/server/temporary-server';
+import {
+  chooseFiles,
+  openApp,
+  openTab,
+  pressButton,
+  test,
+} from './support/app';
+import { chooseBackup, downloadBackup } from './support/backup';
+import { buildPhotoFile } from './support/photos';
+import {
+  playRecording,
+  readElapsedSeconds,
+  recordUntil,
+} from './support/recording';
+import { connectServer, joinFromNewPhone } from './support/sync';
+
+const TITLE = 'All of us in the yard';
+
+let server: TemporaryServer;
+
+test.beforeEach(async () => {
+  server = await startTemporaryServer();
+});
+test.afterEach(() => server.dispose());
+
+async function addMoment(page: Page) {
+  await pressButton(page, 'Add a moment');
+  await page.getByLabel('Title', { exact: true }).fill(TITLE);
+  await chooseFiles(page, 'Add photo 1', [
+    await buildPhotoFile({ takenAt: '1975:08:02 12:00:00' }),
+  ]);
+  await page.getByRole('button', { name: 'Photo 1', exact: true }).waitFor();
+  await pressButton(page, 'Save');
+}
+
+function openMoment(page: Page) {
+  return page.getByTestId('moment-card').filter({ hasText: TITLE }).click();
+}
+
+async function restoreOnNewPhone(browser: Browser, backup: Uint8Array) {
+  const page = await (await browser.newContext()).newPage();
+  await openApp(page, 'fresh-install');
+  await pressButton(page, 'Get started');
+  await chooseBackup(page, backup);
+  await pressButton(page, 'Restore story');
+  return page;
+}
+
+test('a recording survives a restart, syncs, and is restored with its duration', async ({
+  page,
+  browser,
+}) => {
+  test.slow();
+  await openApp(page, 'empty-story');
+  await addMoment(page);
+  await pressButton(page, /^Tell (more|it aloud)$/);
+  await recordUntil(page, 4);
+
+  await openApp(page, 'empty-story');
+  await pressButton(page, 'Go back to it');
+  const recoveredSeconds = await readElapsedSeconds(page);
+  expect(recoveredSeconds).toBeGreaterThanOrEqual(3);
+  await recordUntil(page, recoveredSeconds + 2);
+  await pressButton(page, 'Finish');
+  const durationSeconds = await playRecording(page);
+  expect(durationSeconds).toBeGreaterThanOrEqual(recoveredSeconds + 2);
+  await expect(page.getByText(/^This text is scripted/).last()).toBeVisible();
+
+  await pressButton(page, 'Back');
+  const words = await connectServer(page, server);
+  const joinedPage = await joinFromNewPhone(browser, server, words);
+  await openMoment(joinedPage);
+  expect(await playRecording(joinedPage)).toBe(durationSeconds);
+
+  await pressButton(joinedPage, 'Back');
+  const restoredPage = await restoreOnNewPhone(
+    browser,
+    await downloadBackup(joinedPage),
+  );
+  await openTab(restoredPage, 'Timeline');
+  await openMoment(restoredPage);
+  expect(await playRecording(restoredPage)).toBe(durationSeconds);
+});
