@@ -16,15 +16,19 @@ export function LargePhotos({
 }): ReactNode {
   const [width, setWidth] = useState(0);
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
-  const heightRatio = Math.max(
-    ...photos.map(photo => photo.height / photo.width),
+  const [first] = photos;
+  if (!first) return null;
+  const height = clamp(
+    (width * first.height) / first.width,
+    MIN_HEIGHT,
+    maxHeight,
   );
-  const height = clamp(width * heightRatio, MIN_HEIGHT, maxHeight);
   return (
     <ScrollView
       horizontal
       pagingEnabled
       tabIndex={0}
+      role="group"
       aria-label="The photos, shown large"
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       className="grow-0 rounded-card bg-secondary"

@@ -34,7 +34,7 @@ export function PhotoSlots(): ReactNode {
 
   return (
     <View className="gap-3">
-      {photos.length > 0 && <LargePhotos photos={photos} />}
+      <LargePhotos photos={photos} />
       <View
         className={mergeClassNames(
           'flex-row gap-2',
