@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import BootSplash from 'react-native-bootsplash';
 import { createWordVectorEmbedder } from '@/lib/search/word-vector-embedder';
 import type { Services } from '@/services/services';
+import { audioPlayer } from './audio-player';
 import { authenticator } from './authenticator';
 import { backgroundTask } from './background-task';
 import { createBilling } from './billing';
@@ -22,12 +23,7 @@ import { screenWake } from './screen-wake';
 import { shareInbox } from './share-inbox';
 import { databaseDirectory, openSqlDriver } from './sql-driver';
 import { systemIndex } from './system-index';
-import {
-  audioPlayer,
-  audioProcessor,
-  speechTranscriber,
-  voiceRecorder,
-} from './voice';
+import { audioProcessor, speechTranscriber, voiceRecorder } from './voice';
 
 export function createNativeServices(): Services {
   const flagStore = createAsyncStorage('flags');

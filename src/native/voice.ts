@@ -2,9 +2,7 @@ import NativeAudioProcessor from 'heartwood-native/src/NativeAudioProcessor';
 import NativeSpeechTranscriber from 'heartwood-native/src/NativeSpeechTranscriber';
 import NativeVoiceRecorder from 'heartwood-native/src/NativeVoiceRecorder';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
-import { createSound } from 'react-native-nitro-sound';
 import type {
-  AudioPlayer,
   AudioProcessor,
   SpeechTranscriber,
   VoiceRecorder,
@@ -12,7 +10,6 @@ import type {
 import { rethrowStorageError } from './storage-errors';
 
 const RECORD_AUDIO = 'android.permission.RECORD_AUDIO';
-const POSITION_INTERVAL_SECONDS = 0.2;
 
 export const voiceRecorder: VoiceRecorder = {
   requestAccess: () => requestAccess(NativeVoiceRecorder),
@@ -49,37 +46,6 @@ export const speechTranscriber: SpeechTranscriber = {
       .map(utterance => utterance.trim())
       .filter(Boolean)
       .join(' ');
-  },
-};
-
-export const audioPlayer: AudioPlayer = {
-  async playFile(path, { startMs, speed, onPosition, onEnd }) {
-    const sound = createSound();
-    async function stop(): Promise<void> {
-      sound.removePlayBackListener();
-      sound.removePlaybackEndListener();
-      await sound.stopPlayer();
-    }
-    async function seekTo(positionMs: number): Promise<void> {
-      await sound.seekToPlayer(positionMs);
-    }
-    async function setSpeed(value: number): Promise<void> {
-      await sound.setPlaybackSpeed(value);
-    }
-
-    sound.setSubscriptionDuration(POSITION_INTERVAL_SECONDS);
-    sound.addPlayBackListener(event => onPosition(event.currentPosition));
-    sound.addPlaybackEndListener(onEnd);
-    try {
-      // On Android neither the position nor the speed can be set before the start.
-      await sound.startPlayer(path);
-      await seekTo(startMs);
-      await setSpeed(speed);
-    } catch (error) {
-      await stop();
-      throw error;
-    }
-    return { seekTo, setSpeed, stop };
   },
 };
 

@@ -77,7 +77,7 @@ export class RecordingController {
       try {
         await this.startSegment();
       } catch (error) {
-        if (this.store.getState().elapsedMs === 0) await this.reset();
+        if ((await this.measureSession()) === 0) await this.reset();
         const code = getErrorCode(error);
         if (code !== 'EBUSY' && code !== 'ENOSPC') throw error;
         this.showStopped(code === 'EBUSY' ? 'microphoneBusy' : 'storageFull');

@@ -1,6 +1,7 @@
 import Cloud from 'lucide-react-native/icons/cloud';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Mic from 'lucide-react-native/icons/mic';
 import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -21,13 +22,19 @@ const OUTGOING_DATA = [
     icon: Cloud,
     title: 'Your own cloud',
     subtitle:
-      'While sync is on, your stories and photos, Private ones too, go to your iCloud or your family’s own server.',
+      'While sync is on, your stories, photos and recordings, Private ones too, go to your iCloud or your family’s own server.',
   },
   {
     icon: MapPin,
     title: 'Place names',
     subtitle:
       'What you type in a place field goes to Apple or Google for suggestions.',
+  },
+  {
+    icon: Mic,
+    title: 'Spoken languages',
+    subtitle:
+      'To write out a recording, your phone may download a language from Apple or Google. Your voice is never sent to them.',
   },
   {
     icon: Sparkles,
@@ -97,7 +104,7 @@ export function AboutScreen(): ReactNode {
         />
         <ListGroup
           title="What leaves your phone"
-          footer="Your phone’s own backup may include Heartwood too. Search and maps work entirely on your phone."
+          footer="Your phone’s own backup may include Heartwood too. Search, maps and writing out your recordings work entirely on your phone."
         >
           {OUTGOING_DATA.map(row => (
             <ListRow key={row.title} {...row} />
