@@ -65,17 +65,17 @@ export function MomentNarrations({
       <View className="flex-row flex-wrap gap-x-2">
         <Chip
           label={narrations.length === 0 ? 'Tell it aloud' : 'Tell more'}
-          leading={<Icon icon={Mic} size={16} />}
+          leading={<Icon icon={Mic} size={16} color="primary" />}
           onPress={() => navigation.navigate('Recording', { momentId })}
         />
         <Chip
           label={isEmpty ? 'Write a long story' : 'Write more'}
-          leading={<Icon icon={PenLine} size={16} />}
+          leading={<Icon icon={PenLine} size={16} color="primary" />}
           onPress={() => openEditor(createUuid())}
         />
         <Chip
           label={importing.isPending ? 'Adding…' : 'Add a voice memo'}
-          leading={<Icon icon={FileMusic} size={16} />}
+          leading={<Icon icon={FileMusic} size={16} color="primary" />}
           onPress={() => importing.mutate()}
         />
       </View>
