@@ -10,3 +10,9 @@ export function formatTimestamp(
     date === getLocalDate(currentTime) ? 'today' : formatDate(date, 'day');
   return `${day} at ${new Date(timestamp).toTimeString().slice(0, 5)}`;
 }
+
+/** Formats "1:06". */
+export function formatDuration(durationMs: number): string {
+  const seconds = Math.floor(durationMs / 1000);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
