@@ -2,6 +2,7 @@ import { strFromU8 } from 'fflate';
 import { deleteRecords, updateRecords } from '@/db/records';
 import { listCategories } from '@/db/repositories/categories';
 import { readSetting } from '@/db/repositories/settings';
+import { setAttachmentStatus } from '@/db/repositories/attachments';
 import { exportBackup } from '@/lib/backup/export-backup';
 import { getLastBackupSetting } from '@/lib/backup/last-backup';
 import { CancelledError } from '@/lib/cancellation';
@@ -112,7 +113,7 @@ describe('absent photos', () => {
     const story = await createSmallStory();
     await deletePhotoFiles(story.fileSystem, [story.photoId]);
     await story.database.write(transaction =>
-      updateRecords(transaction, 'photo', [story.photoId], { status }),
+      setAttachmentStatus(transaction, [story.photoId], status),
     );
 
     expect(await backUpStory(story)).toMatchObject(expected);
