@@ -50,6 +50,8 @@ function createScreensProject(platform) {
     transformIgnorePatterns,
     moduleNameMapper: {
       ...shared.moduleNameMapper,
+      // React Native's export conditions would select its ES module build.
+      '^mediabunny$': require.resolve('mediabunny'),
       '\\.css$': '<rootDir>/test/setup/empty-module.js',
     },
     setupFiles: [

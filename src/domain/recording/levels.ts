@@ -35,9 +35,9 @@ export function createWaveform(levels: number[]): number[] {
   return values.map(value => round(value / maxValue, 2));
 }
 
-/** Maps an amplitude onto a decibel scale from silence to full scale, as a meter does. */
+/** Maps an amplitude onto a decibel scale from silence to full scale. Squaring spreads the range of speech. */
 export function toMeterValue(level: number): number {
-  return clamp(1 - Math.log(level) / Math.log(SILENCE_LEVEL), 0, 1);
+  return clamp(1 - Math.log(level) / Math.log(SILENCE_LEVEL), 0, 1) ** 2;
 }
 
 /** Returns the end of the chunk that starts at `startMs`: the middle of its quietest late pause. */

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { findRecordingToTranscribe } from '@/db/repositories/recording-sessions';
 import { readSetting, writeSetting } from '@/db/repositories/settings';
 import { getErrorCode } from '@/domain/errors';
@@ -21,6 +22,9 @@ type TranscriptionServices = Pick<
   'audioProcessor' | 'database' | 'fileSystem' | 'speechTranscriber'
 >;
 
+/** A run that was aborted can still be waiting for its last chunk when the next one starts. */
+const recognizerMutex = new Mutex();
+
 /** Returns the language to transcribe in, or null when the phone has no model for it. */
 export function resolveLanguage(
   chosenLanguage: string | null,
@@ -32,7 +36,14 @@ export function resolveLanguage(
 }
 
 /** Works through the queued jobs. After `signal` aborts, the next call resumes at the last chunk. */
-export async function runTranscriptions(
+export function runTranscriptions(
+  services: TranscriptionServices,
+  signal: AbortSignal,
+): Promise<void> {
+  return recognizerMutex.runExclusive(() => runJobs(services, signal));
+}
+
+async function runJobs(
   services: TranscriptionServices,
   signal: AbortSignal,
 ): Promise<void> {
