@@ -14,6 +14,7 @@ import { createImageProcessorModule } from './modules/image-processor';
 import { FakeKeychain } from './modules/keychain';
 import { FakeNetInfo } from './modules/net-info';
 import { createNitroModule } from './modules/nitro';
+import { FakeNotifications } from './modules/notifications';
 import { createOpSqliteModule } from './modules/op-sqlite';
 import { FakePermissions } from './modules/permissions';
 import { FakePhotoPicker } from './modules/photo-picker';
@@ -44,6 +45,7 @@ export class FakePhone implements PhoneContext {
   readonly iCloudDrive = new FakeICloudDrive(this);
   readonly keychain = new FakeKeychain();
   readonly netInfo = new FakeNetInfo(this);
+  readonly notifications = new FakeNotifications(this);
   readonly permissions = new FakePermissions();
   readonly photoPicker = new FakePhotoPicker(this);
   readonly placeSearch = new FakePlaceSearch();
@@ -125,6 +127,7 @@ export class FakePhone implements PhoneContext {
       HeartwoodVoiceRecorder: this.voiceRecorder.module,
       HeartwoodZipWriter: isIos ? null : createZipWriterModule(this),
       NitroModules: createNitroModule(this),
+      NotifeeApiModule: this.notifications.module,
       OPSQLite: createOpSqliteModule(this),
       PermissionsAndroid: isIos ? null : this.permissions.module,
       QuickBase64: quickBase64Module,

@@ -8,6 +8,7 @@ export type { Spec as BootSplashSpec } from '../../node_modules/react-native-boo
 export type { Spec as GestureHandlerSpec } from '../../node_modules/react-native-gesture-handler/lib/typescript/specs/NativeRNGestureHandlerModule';
 export type { Spec as KeyboardControllerSpec } from '../../node_modules/react-native-keyboard-controller/lib/typescript/specs/NativeKeyboardController';
 export type { Spec as KeychainSpec } from '../../node_modules/react-native-keychain/lib/typescript/NativeKeychainManager';
+export type { Spec as NotifyKitSpec } from '../../node_modules/react-native-notify-kit/dist/specs/NativeNotifeeModule';
 export type { Spec as QuickBase64Spec } from '../../node_modules/react-native-quick-base64/lib/typescript/src/NativeQuickBase64';
 export type { Spec as ShareSpec } from '../../node_modules/react-native-share/lib/typescript/codegenSpec/NativeRNShare';
 export type { Spec as ZipArchiveSpec } from '../../node_modules/react-native-zip-archive/specs/NativeZipArchive';

@@ -33,6 +33,7 @@ import {
   createBrowserMusicPlayer,
   createBrowserScreenWake,
 } from './stand-ins/slideshow';
+import { createBrowserNotifier } from './stand-ins/notifier';
 import { createRemoteSqlDriver } from './stand-ins/sql-driver';
 import {
   createBrowserLinkSource,
@@ -81,6 +82,7 @@ export function createPreviewServices(deviceId: string): Services {
     },
     linkSource: createBrowserLinkSource(),
     musicPlayer: createBrowserMusicPlayer(fileSystem),
+    notifier: createBrowserNotifier(),
     openSqlDriver: fileName =>
       Promise.resolve(createRemoteSqlDriver(deviceId, fileName)),
     PdfView: CanvasPdfView,

@@ -59,14 +59,10 @@ captureScreen('photo-import-nothing-new', OPTIONS, async page => {
   await page.getByText('Nothing new here').waitFor();
 });
 
-captureScreen('questions', {}, async page => {
-  await pressButton(page, 'More');
-  await pressButton(page, 'Questions');
+captureScreen('editor-question', OPTIONS, async page => {
+  await pressButton(page, 'Where were you born?');
+  await pressButton(page, 'Write instead');
 });
-
-captureScreen('editor-question', OPTIONS, page =>
-  pressButton(page, 'Where were you born?'),
-);
 
 captureScreen('timeline-on-this-day', { scenario: 'anniversary' }, page =>
   page.getByTestId('moment-card').first().waitFor(),

@@ -96,13 +96,15 @@ const INITIAL_EDIT_STATE = {
 /** What a new moment starts with. */
 export interface MomentPreset {
   prompt?: Prompt;
+  /** An approximate year. */
+  year?: number | null;
   categoryId?: string;
 }
 
 export function createEmptyMomentForm(
   id: string,
   storyId: string,
-  { prompt, categoryId }: MomentPreset = {},
+  { prompt, year = null, categoryId }: MomentPreset = {},
 ): MomentForm {
   return {
     id,
@@ -110,10 +112,10 @@ export function createEmptyMomentForm(
     prompt,
     title: prompt?.momentTitle ?? '',
     text: '',
-    startDate: EMPTY_DATE_INPUT,
+    startDate: { ...EMPTY_DATE_INPUT, year: String(year ?? '') },
     endDate: null,
     precision: 'year',
-    isApproximate: false,
+    isApproximate: year !== null,
     isSeasonal: false,
     place: null,
     categoryId: categoryId ?? null,

@@ -60,6 +60,7 @@ export const KIND_DESCRIPTIONS: {
       createdAt: 'value',
       uncategorizedUnsearchableFlag: 'flag',
       answeredPromptIds: 'set',
+      ownQuestions: 'set',
     },
   },
   category: {

@@ -19,9 +19,9 @@ export function isShareable(
   return includesPrivate || !isPrivate(moment);
 }
 
-/** An answered prompt would reveal the subject of a Private moment. */
+/** An answered prompt or an own question would reveal the subject of a Private moment. */
 export function redactStory(story: Story): Story {
-  return { ...story, answeredPromptIds: [] };
+  return { ...story, answeredPromptIds: [], ownQuestions: [] };
 }
 
 export function redactMoment(moment: MomentDetails): MomentDetails {

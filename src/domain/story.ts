@@ -20,5 +20,7 @@ export const storySchema = z.object({
   /** Set when uncategorized moments must stay out of the system index. */
   uncategorizedUnsearchableFlag: enableWinsFlagSchema,
   answeredPromptIds: z.array(z.string()),
+  /** The text of each question that the user added, oldest first. */
+  ownQuestions: z.array(z.string()),
 });
 export type Story = z.infer<typeof storySchema>;

@@ -16,6 +16,7 @@ import { assetReader, fileSystem } from './file-system';
 import { imageProcessor } from './image-processor';
 import { createLinkSource } from './link-source';
 import { musicPlayer } from './music-player';
+import { createNotifier } from './notifier';
 import { PdfView } from './PdfView';
 import { createPhotoPicker } from './photo-picker';
 import { placeSearch } from './place-search';
@@ -50,6 +51,7 @@ export function createNativeServices(): Services {
     launchScreen: { hide: () => BootSplash.hide({ fade: true }) },
     linkSource: createLinkSource(),
     musicPlayer,
+    notifier: createNotifier(),
     openSqlDriver,
     PdfView,
     photoPicker: createPhotoPicker(flagStore),

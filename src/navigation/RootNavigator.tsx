@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { AfterFirstFrame } from '@/components/app/AfterFirstFrame';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { PremiumSheet } from '@/components/premium/PremiumSheet';
+import { WeeklyQuestionHandler } from '@/components/prompts/WeeklyQuestionHandler';
 import { RecoveryHandler } from '@/components/recovery/RecoveryHandler';
 import { SharedPhotosHandler } from '@/components/shared-photos/SharedPhotosHandler';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
@@ -82,6 +83,7 @@ export function RootNavigator(): ReactNode {
             <PremiumSheet />
             <ConfirmationSheet />
             {story && <SharedPhotosHandler />}
+            {story && <WeeklyQuestionHandler />}
           </AfterFirstFrame>
           {story && isRecovering(recoveryStep) && (
             <RecoveryHandler step={recoveryStep} />

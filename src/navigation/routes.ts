@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PlacementKind } from '@/domain/family/placement';
 import type { MomentSelection } from '@/domain/present/scope';
 import type { MomentPreset } from '@/domain/moment-form';
+import type { Prompt } from '@/domain/prompts/prompts';
 import type { ShareSource } from '@/lib/shared-photos/receive-photos';
 import type { SignInProvider } from '@/services/authenticator';
 
@@ -41,7 +42,9 @@ export type StackParams = {
   /** With `isRecovery`, Finish leads on to the moment instead of back. */
   Recording: { momentId: string; isRecovery?: boolean };
   PhotoImport: undefined;
-  Prompts: undefined;
+  /** Without `prompt`, asks the first open question. Null when none is left. */
+  Interview: { prompt?: Prompt | null } | undefined;
+  Prompts: { currentPromptId?: string };
   PersonEditor:
     | { mode: 'self'; isOwnLife: boolean }
     | { mode: 'unconnected' }

@@ -10,6 +10,7 @@ import type { FileExporter, FilePicker } from './file-exchange';
 import type { AssetReader, FileSystem } from './file-system';
 import type { LinkSource } from './link-source';
 import type { MusicPlayer } from './music-player';
+import type { Notifier } from './notifier';
 import type { PdfView } from './pdf-view';
 import type { BlurhashView, ImageProcessor, PhotoPicker } from './photos';
 import type { PlaceSearch } from './place-search';
@@ -50,6 +51,7 @@ export interface Services {
   launchScreen: LaunchScreen;
   linkSource: LinkSource;
   musicPlayer: MusicPlayer;
+  notifier: Notifier;
   openSqlDriver: OpenSqlDriver;
   PdfView: PdfView;
   photoPicker: PhotoPicker;

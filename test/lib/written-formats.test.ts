@@ -55,7 +55,7 @@ it('writes batches in the shape of format 2', async () => {
     version: 'deletedAt deletionCount history',
     history: 'base fieldRevisions editIds purgedEditIds purgedDeletionCount',
     story:
-      'id name createdAt uncategorizedUnsearchableFlag answeredPromptIds isOwnLife',
+      'id name createdAt uncategorizedUnsearchableFlag answeredPromptIds isOwnLife ownQuestions',
     category: 'id storyId name color order unsearchableFlag',
     moment:
       'id storyId title text startDate endDate precision isApproximate place categoryId personIds privateFlag createdAt isSeasonal',
@@ -92,7 +92,7 @@ it('writes backups in the shape of format 2', async () => {
     manifest:
       'format version exportedAt isFamilyCopy story categories moments people relations narrations replacedWordings',
     story:
-      'id name createdAt answeredPromptIds isOwnLife isUncategorizedSearchable',
+      'id name createdAt answeredPromptIds isOwnLife ownQuestions isUncategorizedSearchable',
     category: 'id name color order isSearchable',
     moment:
       'id title text startDate endDate precision isApproximate place categoryId personIds createdAt isSeasonal isPrivate photos',

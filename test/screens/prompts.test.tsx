@@ -6,6 +6,7 @@ it('starts a moment from a question on the empty timeline', async () => {
   await renderApp(await createTestStory());
 
   await pressButton('Where were you born?');
+  await pressButton('Write instead');
 
   expect(
     await screen.findByDisplayValue('The day I was born'),
@@ -15,13 +16,14 @@ it('starts a moment from a question on the empty timeline', async () => {
 it('does not list a question again once it is answered', async () => {
   await renderApp(await createTestStory());
   await pressButton('Where were you born?');
+  await pressButton('Write instead');
   await typeText('When year', '1956');
   await pressButton('Save');
   await pressButton('Back');
 
-  await pressButton('More');
-  await pressButton('Questions');
-  await screen.findByText('You’ve answered 1 of 12.');
+  await pressButton('Next question');
+  await pressButton('All questions');
+  await screen.findByText('1 of 12 answered.');
 
   expect(screen.queryByText('Where were you born?')).toBeNull();
 });

@@ -1,16 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, {
-  Circle,
-  Defs,
-  LinearGradient,
-  Rect,
-  Stop,
-} from 'react-native-svg';
+import { Circle } from 'react-native-svg';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useThemeColors } from '@/hooks/use-theme';
+import { AccentBackdrop } from '../ui/AccentBackdrop';
 import { mergeClassNames } from '../ui/class-names';
 import { IconButton } from '../ui/IconButton';
 import { Logo } from '../ui/Logo';
@@ -101,31 +96,21 @@ function Wordmark(): ReactNode {
 }
 
 function RingsBackdrop(): ReactNode {
-  const { accent, primary } = useThemeColors();
-  const gradientId = useId();
+  const { primary } = useThemeColors();
   return (
-    <View aria-hidden className="absolute inset-0">
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={accent} />
-            <Stop offset="0.65" stopColor={accent} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-        {RING_RADII.map(radius => (
-          <Circle
-            key={radius}
-            cx="50%"
-            cy="25%"
-            r={radius}
-            fill="none"
-            stroke={primary}
-            strokeOpacity={0.09}
-            strokeWidth={2}
-          />
-        ))}
-      </Svg>
-    </View>
+    <AccentBackdrop>
+      {RING_RADII.map(radius => (
+        <Circle
+          key={radius}
+          cx="50%"
+          cy="25%"
+          r={radius}
+          fill="none"
+          stroke={primary}
+          strokeOpacity={0.09}
+          strokeWidth={2}
+        />
+      ))}
+    </AccentBackdrop>
   );
 }

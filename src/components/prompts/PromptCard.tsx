@@ -1,15 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { Prompt } from '@/domain/prompts/prompts';
 import { useSubjectName } from '@/hooks/family/use-people';
-import { useStartMoment } from '@/hooks/moments/use-start-moment';
 import { useDismissPrompt } from '@/hooks/prompts/use-prompts';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
 export function PromptCard({ prompt }: { prompt: Prompt }): ReactNode {
-  const startMoment = useStartMoment();
+  const navigation = useNavigation();
   const dismissPrompt = useDismissPrompt();
   const subjectName = useSubjectName();
 
@@ -18,7 +18,7 @@ export function PromptCard({ prompt }: { prompt: Prompt }): ReactNode {
       <Pressable
         role="button"
         aria-label={`Answer: ${prompt.question}`}
-        onPress={() => startMoment({ prompt })}
+        onPress={() => navigation.navigate('Interview', { prompt })}
         className="flex-1 gap-0.5 py-3 pl-4 active:opacity-60"
       >
         <Text

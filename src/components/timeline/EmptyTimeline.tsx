@@ -8,7 +8,6 @@ import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-
 import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { ALL_PROMPTS } from '@/domain/prompts/prompts';
-import { useStartMoment } from '@/hooks/moments/use-start-moment';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -27,7 +26,6 @@ const OPENING_ICONS: Record<string, LucideIcon | undefined> = {
 export function EmptyTimeline(): ReactNode {
   const navigation = useNavigation();
   const { answeredPromptIds } = useActiveStory();
-  const startMoment = useStartMoment();
   const prompts = sortBy(ALL_PROMPTS, [
     ({ id }) => (id in OPENING_ICONS ? 0 : 1),
   ])
@@ -45,7 +43,7 @@ export function EmptyTimeline(): ReactNode {
             key={prompt.id}
             icon={OPENING_ICONS[prompt.id] ?? MessageCircleQuestionMark}
             title={prompt.question}
-            onPress={() => startMoment({ prompt })}
+            onPress={() => navigation.navigate('Interview', { prompt })}
           />
         ))}
       </ListGroup>

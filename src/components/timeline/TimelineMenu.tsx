@@ -25,7 +25,7 @@ export function TimelineMenu({
             title: 'Questions',
             description: 'Answer aloud or in writing',
             icon: Mic,
-            onPress: () => navigation.navigate('Prompts'),
+            onPress: () => navigation.navigate('Interview'),
           },
           {
             title: 'Add from your photos',

@@ -7,14 +7,21 @@ import {
   useBottomInset,
 } from '@/hooks/use-bottom-clearance';
 
+interface ScreenProps {
+  /** Fills the window behind `children`. */
+  backdrop?: ReactNode;
+  children: ReactNode;
+}
+
 /** The root of a route: the background, the top safe area and a readable width. */
-export function Screen({ children }: { children: ReactNode }): ReactNode {
+export function Screen({ backdrop, children }: ScreenProps): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View
       className="flex-1 bg-background"
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
     >
+      {backdrop}
       <View className="w-full max-w-content flex-1 self-center">
         {children}
       </View>

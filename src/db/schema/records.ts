@@ -27,6 +27,7 @@ export const stories = sqliteTable('stories', {
     .$type<EnableWinsFlag>()
     .notNull(),
   answeredPromptIds: text({ mode: 'json' }).$type<string[]>().notNull(),
+  ownQuestions: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
 });
 
 export const categories = sqliteTable(

@@ -12,9 +12,11 @@ export interface Prompt {
   momentTitle: string;
   /** The relative whom the prompt is about. */
   personId?: string;
+  /** Overrides the middle of the stage in the proposed date. Negative before the birth. */
+  typicalAge?: number;
 }
 
-interface LifeStage {
+export interface LifeStage {
   title: string;
   fromAge: number;
   toAge: number;
@@ -24,6 +26,39 @@ interface LifeStage {
 export const LIFE_STAGES: LifeStage[] = lifeStages;
 
 export const ALL_PROMPTS = LIFE_STAGES.flatMap(stage => stage.prompts);
+
+export function findLifeStage(promptId: string): LifeStage | undefined {
+  return LIFE_STAGES.find(({ prompts }) =>
+    prompts.some(({ id }) => id === promptId),
+  );
+}
+
+export function listReachedStages(age: number): LifeStage[] {
+  return LIFE_STAGES.filter(({ fromAge }) => fromAge <= age);
+}
+
+interface PromptUsage {
+  answeredIds: string[];
+  skippedIds: string[];
+}
+
+/** Finds the first unanswered prompt after `currentId`, wrapping around. Skipped prompts come last. */
+export function findNextPrompt(
+  prompts: Prompt[],
+  { answeredIds, skippedIds }: PromptUsage,
+  currentId?: string,
+): Prompt | null {
+  const startIndex = prompts.findIndex(({ id }) => id === currentId) + 1;
+  const candidates = [
+    ...prompts.slice(startIndex),
+    ...prompts.slice(0, startIndex),
+  ].filter(({ id }) => id !== currentId && !answeredIds.includes(id));
+  return (
+    candidates.find(({ id }) => !skippedIds.includes(id)) ??
+    candidates[0] ??
+    null
+  );
+}
 
 function createRelativePrompt(person: Person): Prompt {
   const name = getShortName(person);
@@ -48,9 +83,7 @@ interface SuggestionContext {
 /** Alternates between a relative who is in no moment and the stage of life with the fewest. */
 export function suggestPrompt(context: SuggestionContext): Prompt | null {
   const { birthYear, currentYear, usedIds, untaggedRelative } = context;
-  const reachedStages = LIFE_STAGES.filter(
-    ({ fromAge }) => birthYear + fromAge <= currentYear,
-  );
+  const reachedStages = listReachedStages(currentYear - birthYear);
   const stagePrompt = sortBy(reachedStages, [
     stage => getMomentsPerDecade(stage, context),
   ])

@@ -17,7 +17,7 @@ export function useSuggestedPrompt(): Prompt | null {
   const today = useToday();
   const decades = useDecades({ storyId: story.id }) ?? [];
   const { data: prompt } = useDatabaseQuery({
-    key: ['suggestedPrompt', story.id, story.answeredPromptIds, decades, today],
+    key: ['suggestedPrompt', story, decades, today],
     tables: [moments, people, settings],
     keepsPreviousData: true,
     read: connection => readSuggestedPrompt(connection, story, decades, today),

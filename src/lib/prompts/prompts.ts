@@ -11,7 +11,13 @@ import {
 import { findStory } from '@/db/repositories/stories';
 import { findUntaggedRelative } from '@/db/repositories/suggestions';
 import { getLocalDate, getYear, type CalendarDate } from '@/domain/dates';
-import { suggestPrompt, type Prompt } from '@/domain/prompts/prompts';
+import { toOwnPrompt } from '@/domain/prompts/own-questions';
+import {
+  findNextPrompt,
+  listReachedStages,
+  suggestPrompt,
+  type Prompt,
+} from '@/domain/prompts/prompts';
 import type { Story } from '@/domain/story';
 import type { DecadeSummary } from '@/domain/timeline';
 import type { AppServices } from '../app-services';
@@ -47,18 +53,67 @@ export async function readSuggestedPrompt(
   );
   if (dismissedDate === today) return null;
   const usedIds = union(story.answeredPromptIds, skippedIds);
-  const birth = (await findSelf(connection, story.id))?.birth;
+  const ownPrompt = story.ownQuestions
+    .map(toOwnPrompt)
+    .find(({ id }) => !usedIds.includes(id));
+  if (ownPrompt) return ownPrompt;
   const currentYear = getYear(today);
   return suggestPrompt({
     decades,
-    birthYear: birth ? getYear(birth.date) : currentYear - ASSUMED_AGE,
+    birthYear: await readBirthYear(connection, story.id, currentYear),
     currentYear,
     usedIds,
     untaggedRelative: await findUntaggedRelative(connection, story.id, usedIds),
   });
 }
 
+/** Reads the interview's prompt after `currentId`: the user's own questions, then each stage reached. */
+export async function readNextPrompt(
+  connection: Connection,
+  story: Story,
+  today: CalendarDate,
+  currentId?: string,
+): Promise<Prompt | null> {
+  const { skippedIds } = await readSetting(
+    connection,
+    getHistorySetting(story.id),
+  );
+  const currentYear = getYear(today);
+  const birthYear = await readBirthYear(connection, story.id, currentYear);
+  const prompts = [
+    ...story.ownQuestions.map(toOwnPrompt),
+    ...listReachedStages(currentYear - birthYear).flatMap(
+      stage => stage.prompts,
+    ),
+  ];
+  const usage = { answeredIds: story.answeredPromptIds, skippedIds };
+  return findNextPrompt(prompts, usage, currentId);
+}
+
+async function readBirthYear(
+  connection: Connection,
+  storyId: string,
+  currentYear: number,
+): Promise<number> {
+  const birth = (await findSelf(connection, storyId))?.birth;
+  return birth ? getYear(birth.date) : currentYear - ASSUMED_AGE;
+}
+
 /** The prompt is not suggested again, though it stays in the list of questions. */
+export async function markPromptSkipped(
+  transaction: Transaction,
+  storyId: string,
+  promptId: string,
+): Promise<void> {
+  const setting = getHistorySetting(storyId);
+  const history = await readSetting(transaction, setting);
+  await writeSetting(transaction, setting, {
+    ...history,
+    skippedIds: union(history.skippedIds, [promptId]),
+  });
+}
+
+/** Skips the prompt, and suggests no other today. */
 export function dismissPrompt(
   { database }: Pick<AppServices, 'database'>,
   storyId: string,
@@ -66,9 +121,9 @@ export function dismissPrompt(
 ): Promise<void> {
   const setting = getHistorySetting(storyId);
   return database.write(async transaction => {
-    const { skippedIds } = await readSetting(transaction, setting);
+    await markPromptSkipped(transaction, storyId, promptId);
     await writeSetting(transaction, setting, {
-      skippedIds: union(skippedIds, [promptId]),
+      ...(await readSetting(transaction, setting)),
       dismissedDate: getLocalDate(transaction.clock.getTime()),
     });
   });

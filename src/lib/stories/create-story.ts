@@ -28,6 +28,7 @@ export function createStory(
       createdAt: transaction.clock.getTime(),
       uncategorizedUnsearchableFlag: UNSET_FLAG,
       answeredPromptIds: [],
+      ownQuestions: [],
     };
     await insertRecords(transaction, 'story', [story]);
     await insertRecords(

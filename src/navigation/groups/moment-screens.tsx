@@ -3,6 +3,7 @@ import { MomentEditorScreen } from '@/screens/moments/MomentEditorScreen';
 import { PhotoViewerScreen } from '@/screens/moments/PhotoViewerScreen';
 import { NarrationEditorScreen } from '@/screens/narrations/NarrationEditorScreen';
 import { PhotoImportScreen } from '@/screens/photo-import/PhotoImportScreen';
+import { InterviewScreen } from '@/screens/prompts/InterviewScreen';
 import { PromptsScreen } from '@/screens/prompts/PromptsScreen';
 import { RecordingScreen } from '@/screens/recording/RecordingScreen';
 import { SharedPhotosScreen } from '@/screens/shared-photos/SharedPhotosScreen';
@@ -41,6 +42,11 @@ export const momentScreens = (
       name="SharedPhotos"
       getComponent={() => SharedPhotosScreen}
       getId={({ params }) => params.photoIds.join()}
+      options={SLIDE_UP}
+    />
+    <Stack.Screen
+      name="Interview"
+      getComponent={() => InterviewScreen}
       options={SLIDE_UP}
     />
     <Stack.Screen name="Prompts" getComponent={() => PromptsScreen} />

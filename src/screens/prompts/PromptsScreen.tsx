@@ -1,61 +1,56 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
-import { Callout } from '@/components/ui/Callout';
+import { View } from 'react-native';
+import { OwnQuestionList } from '@/components/prompts/OwnQuestionList';
+import { StagePromptList } from '@/components/prompts/StagePromptList';
 import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { LIFE_STAGES } from '@/domain/prompts/prompts';
-import { useStartMoment } from '@/hooks/moments/use-start-moment';
-import { useActiveStory } from '@/hooks/stories/use-active-story';
+import {
+  findLifeStage,
+  LIFE_STAGES,
+  type Prompt,
+} from '@/domain/prompts/prompts';
+import type { StackScreenProps } from '@/navigation/routes';
 
-export function PromptsScreen(): ReactNode {
-  const { answeredPromptIds } = useActiveStory();
-  const startMoment = useStartMoment();
-  const [stageIndex, setStageIndex] = useState(0);
-  const stagePrompts = LIFE_STAGES[stageIndex]?.prompts ?? [];
-  const prompts = stagePrompts.filter(
-    ({ id }) => !answeredPromptIds.includes(id),
+export function PromptsScreen({
+  navigation,
+  route,
+}: StackScreenProps<'Prompts'>): ReactNode {
+  const { currentPromptId } = route.params;
+  // Undefined selects the user's own questions.
+  const [stage, setStage] = useState(
+    currentPromptId === undefined ? undefined : findLifeStage(currentPromptId),
   );
-  const answeredCount = stagePrompts.length - prompts.length;
+  const askPrompt = (prompt: Prompt): void =>
+    navigation.popTo('Interview', { prompt });
 
   return (
     <Screen>
-      <StackHeader title="Questions" />
-      <ChipRow label="Stage of life">
-        {LIFE_STAGES.map(({ title }, index) => (
+      <StackHeader title="All questions" />
+      <ScreenBody>
+        <View
+          role="radiogroup"
+          aria-label="Stage of life"
+          className="flex-row flex-wrap gap-x-2"
+        >
           <Chip
-            key={title}
-            label={title}
-            isSelected={index === stageIndex}
-            onPress={() => setStageIndex(index)}
+            label="Your own"
+            isSelected={!stage}
+            onPress={() => setStage(undefined)}
           />
-        ))}
-      </ChipRow>
-      <ScreenBody key={stageIndex}>
-        {prompts.length === 0 ? (
-          <Callout
-            icon={CircleCheck}
-            message="You’ve answered all of these. Try another stage of life."
-          />
+          {LIFE_STAGES.map(option => (
+            <Chip
+              key={option.title}
+              label={option.title}
+              isSelected={option === stage}
+              onPress={() => setStage(option)}
+            />
+          ))}
+        </View>
+        {stage ? (
+          <StagePromptList stage={stage} onSelect={askPrompt} />
         ) : (
-          <ListGroup
-            footer={
-              answeredCount > 0
-                ? `You’ve answered ${answeredCount} of ${stagePrompts.length}.`
-                : undefined
-            }
-          >
-            {prompts.map(prompt => (
-              <ListRow
-                key={prompt.id}
-                title={prompt.question}
-                onPress={() => startMoment({ prompt })}
-              />
-            ))}
-          </ListGroup>
+          <OwnQuestionList onSelect={askPrompt} />
         )}
       </ScreenBody>
     </Screen>

@@ -9,6 +9,7 @@ import { BackupRows } from '@/components/backup/BackupRows';
 import { CategoriesRow } from '@/components/categories/CategoriesRow';
 import { FreeTierBanner } from '@/components/premium/FreeTierBanner';
 import { PremiumRow } from '@/components/premium/PremiumRow';
+import { WeeklyQuestionRows } from '@/components/prompts/WeeklyQuestionRows';
 import { RecentlyDeletedRow } from '@/components/recently-deleted/RecentlyDeletedRow';
 import { FoundPhotosCallout } from '@/components/recovery/FoundPhotosCallout';
 import { FoundRecordingsCallout } from '@/components/recovery/FoundRecordingsCallout';
@@ -59,6 +60,7 @@ export function SettingsScreen(): ReactNode {
         <ListGroup title="Your story">
           <CategoriesRow />
           <StorybookRow />
+          <WeeklyQuestionRows />
         </ListGroup>
         <ListGroup title="Heartwood">
           <PremiumRow />

@@ -82,6 +82,7 @@ describe('a family copy', () => {
       });
       await updateRecords(transaction, 'story', [story.storyId], {
         answeredPromptIds: ['secret-prompt'],
+        ownQuestions: ['secret-question'],
       });
     });
     const moment = await addMoment(story, {

@@ -82,6 +82,7 @@ const storyPlan = record({
     createdAt,
     uncategorizedUnsearchableFlag: flag,
     answeredPromptIds: fc.array(fc.string()),
+    ownQuestions: fc.uniqueArray(fc.string()),
   }),
   categories: fc.array(
     record({

@@ -8,7 +8,10 @@ const checksum = z.object({
   sha256: z.string(),
 });
 
-export const story = v1.story.extend({ isOwnLife: z.boolean() });
+export const story = v1.story.extend({
+  isOwnLife: z.boolean(),
+  ownQuestions: createListSchema(z.string()),
+});
 
 export const category = v1.category;
 
@@ -60,7 +63,7 @@ export const replacedWording = z.object({
 
 /** What a format 1 record gains. The database migration gives its rows the same values. */
 export const ADDED_FIELDS = {
-  story: { isOwnLife: true },
+  story: { isOwnLife: true, ownQuestions: [] },
   category: {},
   moment: { isSeasonal: false },
   person: {
