@@ -91,7 +91,7 @@ it('offers no Save for a photo that the story has', async () => {
 
   await renderApp(story);
 
-  await screen.findByText('1 photo is already in your story.');
+  await screen.findByText('1 photo is already in this story.');
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });
 

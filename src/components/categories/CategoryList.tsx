@@ -72,8 +72,8 @@ export function CategoryList({
         )}
         ListFooterComponent={
           <Text variant="secondary" className="px-9 py-3">
-            Categories are the chapters of your life. Tap one to change it, or
-            drag its handle to move it.
+            Categories are the chapters of a life. Tap one to change it, or drag
+            its handle to move it.
           </Text>
         }
         onReorder={({ from, to }) => moveCategory(from, to)}

@@ -92,7 +92,7 @@ function listDetails(
   if (isSkipped)
     return [
       isOccasionInStory
-        ? 'Skipped: your story has another photo of this occasion'
+        ? 'Skipped: this story has another photo of this occasion'
         : 'Skipped',
     ];
   if (!dates) return ['Tap to give it a year'];

@@ -34,8 +34,8 @@ export function ProposalReview({
     return (
       <ScreenBody>
         <ProgressState
-          title="Adding your moments"
-          message="If you cancel, those already added stay in your story."
+          title="Adding the moments"
+          message="If you cancel, those already added stay in the story."
           progress={saving.progress}
           onCancel={saving.cancel}
         />

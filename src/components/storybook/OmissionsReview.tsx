@@ -39,8 +39,7 @@ export function OmissionsReview({
             A few things can’t be printed
           </Text>
           <Text className="text-muted-foreground">
-            The book would leave them out. Your story itself stays just as it
-            is.
+            The book would leave them out. The story itself stays just as it is.
           </Text>
         </View>
         {missingPhotoCount > 0 && (

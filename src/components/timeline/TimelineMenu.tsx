@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { upperFirst } from 'es-toolkit';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Images from 'lucide-react-native/icons/images';
 import MapIcon from 'lucide-react-native/icons/map';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import type { ReactNode } from 'react';
+import { formatLifeMapTitle, formatPossessive } from '@/domain/family/subject';
+import { useSubjectName } from '@/hooks/family/use-people';
 import { MoreMenu } from '../ui/MoreMenu';
 
 export function TimelineMenu({
@@ -13,10 +16,11 @@ export function TimelineMenu({
   hasMoments: boolean;
 }): ReactNode {
   const navigation = useNavigation();
+  const subjectName = useSubjectName();
 
   return (
     <MoreMenu
-      title="Your story"
+      title={upperFirst(`${formatPossessive(subjectName)} story`)}
       items={[
         {
           title: 'Add from your photos',
@@ -34,7 +38,7 @@ export function TimelineMenu({
           onPress: () => navigation.navigate('Storybook'),
         },
         hasMoments && {
-          title: 'Map of my life',
+          title: formatLifeMapTitle(subjectName),
           icon: MapIcon,
           onPress: () => navigation.navigate('LifeMap'),
         },

@@ -16,3 +16,7 @@ export function getSubjectName(
 export function formatPossessive(subjectName: SubjectName): string {
   return subjectName === null ? 'your' : `${subjectName}’s`;
 }
+
+export function formatLifeMapTitle(subjectName: SubjectName): string {
+  return `Map of ${subjectName === null ? 'my' : formatPossessive(subjectName)} life`;
+}

@@ -40,7 +40,7 @@ export function describeDuplicates(
 ): string[] {
   return [
     storedCount > 0 &&
-      `${formatCount(storedCount, `${noun} is`, `${noun}s are`)} already in your story.`,
+      `${formatCount(storedCount, `${noun} is`, `${noun}s are`)} already in this story.`,
     repeatedCount > 0 &&
       `${formatCount(repeatedCount, 'extra copy of a photo is', 'extra copies of photos are')} left out.`,
   ].filter(sentence => sentence !== false);

@@ -61,8 +61,8 @@ export function useDeleteCategory(): (category: Category) => void {
       const isConfirmed = await confirmAction({
         title: `Delete “${category.name}”?`,
         message: isFlagSet(category.unsearchableFlag)
-          ? 'Its moments stay in your story, uncategorised. To keep them out of your phone’s search, all uncategorised moments will be left out of it.'
-          : 'Its moments stay in your story, uncategorised.',
+          ? 'Its moments stay in the story, uncategorised. To keep them out of your phone’s search, all uncategorised moments will be left out of it.'
+          : 'Its moments stay in the story, uncategorised.',
         confirmLabel: 'Delete category',
         isDestructive: true,
       });

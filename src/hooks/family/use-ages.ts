@@ -14,15 +14,18 @@ export function useAgeText(dates: MomentDates): string | null {
   );
 }
 
-/** Returns self's "Age 14 to 23" or, with `personId`, "Edith, age 41 to 50". Null without a birth date. */
+/** Returns "Age 14 to 23" for the user, and "Edith, age 41 to 50" for anyone else. Null without a birth date. */
 export function useDecadeAgesText(
   decade: number,
   personId?: string,
 ): string | null {
   const self = useSelf();
+  const subjectName = useSubjectName();
   const [entry] = usePeople(personId ? [personId] : []) ?? [];
   const currentYear = getYear(getLocalDate(useServices().clock.getTime()));
-  if (!personId) return self && formatDecadeAges(self, decade, currentYear);
-  const ages = entry && formatDecadeAges(entry.person, decade, currentYear);
-  return ages ? `${getShortName(entry.person)}, ${lowerFirst(ages)}` : null;
+  const person = personId ? entry?.person : self;
+  const ages = person && formatDecadeAges(person, decade, currentYear);
+  if (!ages) return null;
+  const name = personId ? getShortName(person) : subjectName;
+  return name === null ? ages : `${name}, ${lowerFirst(ages)}`;
 }

@@ -1,6 +1,10 @@
 import { findSelf, listPeopleByIds } from '@/db/repositories/people';
 import { people, photos } from '@/db/schema/records';
-import { getSubjectName, type SubjectName } from '@/domain/family/subject';
+import {
+  formatPossessive,
+  getSubjectName,
+  type SubjectName,
+} from '@/domain/family/subject';
 import type { Person } from '@/domain/person';
 import type { DevicePhoto } from '@/domain/photo';
 import { readPortraits } from '@/lib/family/read-portraits';
@@ -41,4 +45,9 @@ export function useSelf(): Person | null {
 
 export function useSubjectName(): SubjectName {
   return getSubjectName(useActiveStory(), useSelf());
+}
+
+/** Returns "your" or "Edith’s". */
+export function useSubjectPossessive(): string {
+  return formatPossessive(useSubjectName());
 }

@@ -21,14 +21,14 @@ import { useServices } from '../use-services';
 
 const RESTORED_LOCATIONS: Record<DeletedItemKind, string> = {
   story: 'among your stories',
-  moment: 'on your timeline',
-  person: 'in your family',
+  moment: 'on the timeline',
+  person: 'in the family',
   photo: 'where it was',
 };
 
 const ADJUSTMENT_SENTENCES: Record<RestoreAdjustment, string> = {
   portraitReplaced: 'The one that it replaces now waits here.',
-  selfCleared: 'The person now marked as you stays so.',
+  selfCleared: 'The tree stays drawn around the person chosen since.',
   placeholderReplaced: 'They take the place of “Unknown parent”.',
   relationRemoved: 'A link that no longer fits the tree was left out.',
 };
@@ -36,7 +36,7 @@ const ADJUSTMENT_SENTENCES: Record<RestoreAdjustment, string> = {
 const PURGE_SENTENCES: Record<DeletedItemKind, string> = {
   story: 'The story will be erased, with its moments, photos and family tree.',
   moment: 'The moment will be erased, with its photos.',
-  person: 'They will be erased from your family tree, with their photo.',
+  person: 'They will be erased from the family tree, with their photo.',
   photo:
     'It will be erased from this phone, and from your cloud if you have one.',
 };

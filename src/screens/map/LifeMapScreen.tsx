@@ -9,9 +9,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenBody } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { formatLifeMapTitle } from '@/domain/family/subject';
 import { fitCamera, TOWN_ZOOM } from '@/domain/map/camera';
 import type { LocatedMoment } from '@/domain/map/clusters';
 import { formatCount } from '@/domain/text';
+import { useSubjectName } from '@/hooks/family/use-people';
 import { useLocatedMoments } from '@/hooks/places/use-located-moments';
 import type { StackScreenProps } from '@/navigation/routes';
 
@@ -19,8 +21,9 @@ export function LifeMapScreen({
   navigation,
 }: StackScreenProps<'LifeMap'>): ReactNode {
   const moments = useLocatedMoments();
+  const title = formatLifeMapTitle(useSubjectName());
   return (
-    <MapScreenLayout header={<StackHeader title="Map of my life" />}>
+    <MapScreenLayout header={<StackHeader title={title} />}>
       {!moments && <Skeleton className="flex-1 rounded-none" />}
       {moments?.length === 0 && <NoPlaces onBack={() => navigation.goBack()} />}
       {moments && moments.length > 0 && <LifeMap moments={moments} />}

@@ -12,10 +12,12 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { MAX_QUERY_LENGTH } from '@/domain/search/query';
+import { useSubjectPossessive } from '@/hooks/family/use-people';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
 
 export function SearchScreen(): ReactNode {
   const [text, setText] = useState('');
+  const possessive = useSubjectPossessive();
   // Deferring lets a keystroke draw before the results do.
   const query = useDeferredValue(text.trim());
   return (
@@ -23,7 +25,7 @@ export function SearchScreen(): ReactNode {
       <TabHeader title="Search" />
       <View className="px-5 pb-3 pt-1">
         <SearchField
-          label="Search your story"
+          label={`Search ${possessive} story`}
           value={text}
           maxLength={MAX_QUERY_LENGTH}
           onChangeText={setText}

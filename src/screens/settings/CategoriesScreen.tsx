@@ -42,7 +42,7 @@ function CategoriesContent(): ReactNode {
       <EmptyState
         icon={Bookmark}
         title="No categories yet"
-        message="Categories are the chapters of your life, such as Family, Work or Travel."
+        message="Categories are the chapters of a life, such as Family, Work or Travel."
       />
     </ScreenBody>
   );

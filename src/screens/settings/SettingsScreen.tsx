@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { upperFirst } from 'es-toolkit';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
@@ -22,11 +23,13 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { useSubjectPossessive } from '@/hooks/family/use-people';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
 
 export function SettingsScreen(): ReactNode {
   const navigation = useNavigation();
   const story = useActiveStory();
+  const possessive = useSubjectPossessive();
   return (
     <Screen>
       <TabHeader title="Settings" />
@@ -54,7 +57,7 @@ export function SettingsScreen(): ReactNode {
           <AppLockRow />
           <SystemSearchRow />
         </ListGroup>
-        <ListGroup title="Your story">
+        <ListGroup title={upperFirst(`${possessive} story`)}>
           <CategoriesRow />
           <StorybookRow />
         </ListGroup>

@@ -23,6 +23,6 @@ it('explains an occasion that the photo limit splits', () => {
 
 it('tells a stored photo from the new one that is shown', () => {
   expect(describeShareNotes(buildPlan(['2004-05-12T10:00:00'], 1))).toBe(
-    '1 other photo is already in your story.',
+    '1 other photo is already in this story.',
   );
 });
