@@ -6,6 +6,8 @@ interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** A recommended third answer, which cancels and then runs `onPress`. */
+  alternative?: { label: string; onPress: () => void };
 }
 
 interface ConfirmationState {

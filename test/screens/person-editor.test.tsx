@@ -107,6 +107,21 @@ describe('the person editor', () => {
     ).toBeOnTheScreen();
   });
 
+  it('links the person who is already there, in place of a duplicate', async () => {
+    const { story } = await createSmallFamily();
+    await addTestPerson(story, 'Peter Hale');
+    await renderApp(story);
+    await openPersonSheet('Edith');
+    await pressButton('Add a child');
+    await saveNewPerson('Pete Hale');
+
+    await pressButton('Yes, the same person');
+    await screen.findByText('Link a relative');
+    await pressButton('Save');
+
+    expect(await findButton(/^Peter Hale, sibling/i)).toBeOnTheScreen();
+  });
+
   it('keeps a name that arrived while the editor was open', async () => {
     const { story, edith } = await createSmallFamily();
     await renderApp(story);

@@ -12,6 +12,8 @@ import { Text } from './Text';
 export function ConfirmationSheet(): ReactNode {
   const { request, isOpen } = useConfirmationStore();
   if (!request) return null;
+  const { alternative } = request;
+  const safeVariant = alternative ? 'secondary' : 'primary';
   return (
     <Sheet
       key={request.id}
@@ -24,14 +26,23 @@ export function ConfirmationSheet(): ReactNode {
         {request.message}
       </Text>
       <View className="gap-2 pt-2">
+        {alternative && (
+          <Button
+            label={alternative.label}
+            onPress={() => {
+              answerConfirmation(false);
+              alternative.onPress();
+            }}
+          />
+        )}
         <Button
           label={request.confirmLabel}
-          variant={request.isDestructive ? 'destructive' : 'primary'}
+          variant={request.isDestructive ? 'destructive' : safeVariant}
           onPress={() => answerConfirmation(true)}
         />
         <Button
           label={request.cancelLabel ?? 'Cancel'}
-          variant="secondary"
+          variant={alternative ? 'text' : 'secondary'}
           onPress={() => answerConfirmation(false)}
         />
       </View>

@@ -17,6 +17,7 @@ import type { FamilyDetails } from './use-family';
 export function useConfirmSave(
   family: FamilyDetails,
   placement: Placement | null | undefined,
+  onLinkInstead: (duplicate: Person) => void,
 ): (person: Person) => Promise<boolean> {
   const services = useServices();
   const today = useToday();
@@ -33,14 +34,18 @@ export function useConfirmSave(
     const [duplicate] = isNew ? listPossibleDuplicates(next, person.id) : [];
     if (!duplicate) return true;
     const details = describeRelative(family, duplicate).join(', ');
-    const advice = placement
-      ? ' If so, go back and tap “Choose someone already in the tree”.'
-      : '';
+    const canLink = placement && placement.anchorId !== duplicate.id;
     const isDistinct = await confirmAction({
       title: `${duplicate.name} is already here`,
-      message: `${details && `${details}. `}Is this the same person?${advice}`,
+      message: `${details && `${details}. `}Is this the same person?`,
       confirmLabel: 'No, add another person',
       cancelLabel: 'Go back',
+      alternative: canLink
+        ? {
+            label: 'Yes, the same person',
+            onPress: () => onLinkInstead(duplicate),
+          }
+        : undefined,
     });
     if (isDistinct) await markAsDistinct(services, [person.id, duplicate.id]);
     return isDistinct;

@@ -80,7 +80,9 @@ export function usePersonEditor(
   );
   const isPickingPortrait =
     useIsMutating({ mutationKey: PICK_MUTATION_KEY }) > 0;
-  const confirmSave = useConfirmSave(family, placement);
+  const confirmSave = useConfirmSave(family, placement, duplicate =>
+    setPlacementState(state => state && { ...state, linkedPerson: duplicate }),
+  );
 
   function closeEditor(): void {
     // After a double tap, the first save has already left this screen.
