@@ -118,7 +118,7 @@ function getFitScale(bounds: Box, viewport: Size): number {
   );
 }
 
-/** Moves `camera` just enough to waste no room beyond the tree's edges. */
+/** Moves `camera` just enough to leave no empty space beyond the tree's edges. */
 function frameBounds(camera: Camera, bounds: Box, viewport: Size): Camera {
   const frameAxis = (
     value: number,

@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import type { Edge } from '@/domain/family/tree-camera';
 import { mergeClassNames } from '../../ui/class-names';
 import { Icon } from '../../ui/Icon';
@@ -45,13 +45,11 @@ export function EdgeArrows({ edges, onPress }: EdgeArrowsProps): ReactNode {
       aria-label={ARROWS[edge].label}
       onPress={() => onPress(edge)}
       className={mergeClassNames(
-        'absolute h-11 w-11 items-center justify-center p-0.5 opacity-80 active:opacity-100',
+        'absolute h-11 w-11 items-center justify-center opacity-80 active:opacity-100',
         ARROWS[edge].className,
       )}
     >
-      <View className="rounded-full bg-background p-0.5">
-        <Icon icon={ARROWS[edge].icon} size={24} color="mutedForeground" />
-      </View>
+      <Icon icon={ARROWS[edge].icon} size={20} color="mutedForeground" />
     </Pressable>
   ));
 }
