@@ -15,12 +15,20 @@ export async function resolveFamilyConflicts(
 ): Promise<void> {
   const portraitIds = await listSurplusPortraitIds(transaction);
   await deleteRecords(transaction, 'photo', portraitIds);
+  await carryTags(transaction);
+}
 
+/** Repeats, because the person who gains a tag may have been merged in turn. */
+async function carryTags(transaction: Transaction): Promise<void> {
+  let hasCarried = false;
   for (const { momentId, personId } of await listUncarriedTags(transaction)) {
     for (const { personIds } of await listMomentTags(transaction, [momentId])) {
+      if (personIds.includes(personId)) continue;
       await updateRecordsImplicitly(transaction, 'moment', [momentId], {
         personIds: [...personIds, personId],
       });
+      hasCarried = true;
     }
   }
+  if (hasCarried) await carryTags(transaction);
 }

@@ -56,6 +56,21 @@ describe('a tag that the other phone gives the duplicate', () => {
     expect((await readMoment(first, moment.id)).personIds).toContain(kept.id);
   });
 
+  it('goes to the last of a chain of merges in one pass', async () => {
+    const phones = await createPhonesWithDuplicate();
+    const { first, second, moment, kept, duplicate, syncPhones } = phones;
+    first.clock.advanceDays(1);
+    const third = await addTestPerson(first, 'Noreen');
+    await syncPhones(first, second);
+    await mergePeople(first, first.storyId, [duplicate.id, third.id], {});
+    await phones.mergeDuplicate();
+    await tagPerson(second, third.id, [moment.id]);
+
+    await syncPhones(second, first);
+
+    expect((await readMoment(first, moment.id)).personIds).toContain(kept.id);
+  });
+
   it('can be removed', async () => {
     const { first, second, moment, kept, syncPhones } = await tagDuplicate();
 
