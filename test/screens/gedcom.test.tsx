@@ -49,7 +49,7 @@ it('names the people who are left out before anything is written', async () => {
   expect(await screen.findByText('A Stranger')).toBeOnTheScreen();
 });
 
-it('leaves out a person who is unticked', async () => {
+it('leaves out a person who is excluded', async () => {
   await chooseFile(buildGedcom(...SMALL_FAMILY));
   await pressButton(/^Zoë Hale/);
   await pressButton('Will be added, 3');

@@ -132,9 +132,9 @@ export function ImportReview({
 
 /** Returns null for an empty list. */
 function formatListSize(plan: ImportPlan, name: ImportListName): string | null {
-  const { links, untickedLinks } = plan;
-  if (name === 'links' && untickedLinks.length > 0)
-    return `${formatNumber(links.length)} of ${formatNumber(links.length + untickedLinks.length)}`;
+  const { links, excludedLinks } = plan;
+  if (name === 'links' && excludedLinks.length > 0)
+    return `${formatNumber(links.length)} of ${formatNumber(links.length + excludedLinks.length)}`;
   const count = (name === 'links' ? links : listPeopleWithOutcome(plan, name))
     .length;
   return count > 0 ? formatNumber(count) : null;
@@ -149,7 +149,7 @@ function describeSelf(
   const pickedName = pickedNode?.person.name;
   const { self } = matching.storyGraph;
   if (self && pickedNode && matching.matches.get(pickedNode) !== self)
-    return `Your tree stays drawn around ${self.person.name}. ${pickedName} is someone else.`;
+    return `The tree stays drawn around ${self.person.name}. ${pickedName} is someone else.`;
   return subjectName === null
     ? `In this file, you are ${pickedName}.`
     : `The tree is drawn around ${pickedName}.`;
@@ -170,7 +170,7 @@ function MomentsOption({
       : '';
   return (
     <ListGroup
-      footer={`Puts ${formatCount(momentCount, 'moment')} on your timeline.${limitText}`}
+      footer={`Puts ${formatCount(momentCount, 'moment')} on the timeline.${limitText}`}
     >
       <SwitchRow
         icon={CalendarHeart}

@@ -81,7 +81,7 @@ export function QuestionStep({
         </Text>
         <View className="gap-3">
           <PersonComparisonCard
-            label="In your tree"
+            label={`In ${formatPossessive(subjectName)} tree`}
             node={storyNode}
             kinship={
               kinship

@@ -17,7 +17,7 @@ import { listLinkRows, listPersonRows } from './import-rows';
 import { ImportReview } from './ImportReview';
 import { getListTexts, type ImportListName } from './list-texts';
 import { QuestionStep } from './QuestionStep';
-import { TickListStep } from './TickListStep';
+import { InclusionStep } from './InclusionStep';
 
 interface ReviewStepsProps {
   file: GedcomFile;
@@ -69,7 +69,7 @@ export function ReviewSteps({
     const field = shownList === 'links' ? 'links' : 'people';
     const { title, message } = getListTexts(subjectName)[shownList];
     return (
-      <TickListStep
+      <InclusionStep
         title={title}
         message={message}
         rows={
@@ -77,11 +77,11 @@ export function ReviewSteps({
             ? listLinkRows(preview.plan)
             : listPersonRows(preview.plan, shownList)
         }
-        onBack={ticks => {
-          if (ticks.size > 0)
+        onBack={changes => {
+          if (changes.size > 0)
             setInclusions({
               ...inclusions,
-              [field]: new Map([...inclusions[field], ...ticks]),
+              [field]: new Map([...inclusions[field], ...changes]),
             });
           setShownList(null);
         }}

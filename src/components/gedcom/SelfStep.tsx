@@ -25,7 +25,7 @@ export function SelfStep({ file, onSelect }: SelfStepProps): ReactNode {
         dismissKind="close"
       />
       <ImportRowList
-        message={`This file holds ${formatCount(rows.length, 'person', 'people')}. Your tree is drawn around the one you choose.`}
+        message={`This file holds ${formatCount(rows.length, 'person', 'people')}. The tree is drawn around the one you choose.`}
         rows={rows}
         renderRow={({ key, person, subtitle }) => (
           <ListRow

@@ -24,7 +24,7 @@ export interface ImportRow {
   /** Other names that a search finds the row by. */
   keywords?: string;
   /** Undefined where there is no choice. */
-  isTicked?: boolean;
+  isIncluded?: boolean;
 }
 
 const REASON_TEXTS: Record<OmissionReason, string> = {
@@ -32,7 +32,7 @@ const REASON_TEXTS: Record<OmissionReason, string> = {
   removed: 'Deleted earlier',
 };
 
-const TICKS: Record<ImportOutcome, boolean | undefined> = {
+const INCLUSION_BY_OUTCOME: Record<ImportOutcome, boolean | undefined> = {
   added: true,
   overLimit: true,
   leftOut: false,
@@ -65,18 +65,21 @@ export function listPersonRows(
     const storyName = node && matches.get(node)?.person.name;
     const remark =
       storyName && storyName !== person.name
-        ? `${storyName} in your tree`
+        ? `${storyName} in the tree`
         : reason && REASON_TEXTS[reason];
     return {
       ...toPersonRow(person, remark),
-      isTicked: person.id === identities.selfId ? undefined : TICKS[outcome],
+      isIncluded:
+        person.id === identities.selfId
+          ? undefined
+          : INCLUSION_BY_OUTCOME[outcome],
     };
   });
 }
 
-/** The unticked links come first. */
+/** The excluded links come first. */
 export function listLinkRows(plan: ImportPlan): ImportRow[] {
-  const toRows = (links: RelationLink[], isTicked: boolean): ImportRow[] =>
+  const toRows = (links: RelationLink[], isIncluded: boolean): ImportRow[] =>
     links.flatMap(link => {
       const [person, other] = getLinkedPeople(plan, link);
       if (!person || !other) return [];
@@ -86,10 +89,10 @@ export function listLinkRows(plan: ImportPlan): ImportRow[] {
         person,
         subtitle,
         keywords: other.name,
-        isTicked,
+        isIncluded,
       };
     });
-  return [...toRows(plan.untickedLinks, false), ...toRows(plan.links, true)];
+  return [...toRows(plan.excludedLinks, false), ...toRows(plan.links, true)];
 }
 
 function describeLink(

@@ -6,7 +6,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
-import type { SubjectName } from '@/domain/family/subject';
+import { formatPossessive, type SubjectName } from '@/domain/family/subject';
 import { formatGenerationLimit } from '@/domain/family/validate-relation';
 import type { ImportOutcome } from '@/domain/gedcom/plan/plan-import';
 import { FREE_LIMITS } from '@/domain/limits';
@@ -35,7 +35,7 @@ export function getListTexts(
     },
     alreadyInTree: {
       icon: UserRoundCheck,
-      title: 'Already in your tree',
+      title: `Already in ${formatPossessive(subjectName)} tree`,
       message: 'What you have written about them stays as it is.',
     },
     leftOut: {

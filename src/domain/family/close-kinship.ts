@@ -1,5 +1,4 @@
 import { groupBy } from 'es-toolkit';
-import { isPartialDateBefore } from './life-dates';
 import {
   getQualifier,
   haveSameParents,
@@ -42,31 +41,6 @@ export function listPartnerTerms(node: FamilyNode): NodeTerm[] {
   ]);
 }
 
-/** Lists step-relatives and in-laws. Blood relatives can be among them, and take priority. */
-export function listMarriageTerms(node: FamilyNode): NodeTerm[] {
-  const spouses = listSpouses(node);
-  const stepParents = listStepParents(node);
-  const stepChildren = spouses
-    .flatMap(spouse => spouse.children)
-    .filter(child => listStepParents(child).includes(node));
-  return [
-    ...listTerms(stepParents, 'stepParent'),
-    ...listTerms(stepChildren, 'child', () => 'step'),
-    ...listTerms(
-      stepParents.flatMap(({ children }) => children),
-      'sibling',
-      () => 'step',
-    ),
-    ...listTerms(
-      spouses.flatMap(({ parents }) => parents),
-      'parentInLaw',
-    ),
-    ...listTerms(spouses.flatMap(listSiblings), 'siblingInLaw'),
-    ...listTerms(listSiblings(node).flatMap(listSpouses), 'siblingInLaw'),
-    ...listTerms(node.children.flatMap(listSpouses), 'childInLaw'),
-  ];
-}
-
 /** Groups the named parents and partners of `node` by what it is to them: "adopted son", "former wife". */
 export function listRoles(
   node: FamilyNode,
@@ -83,24 +57,7 @@ export function listRoles(
   ].flatMap(group => Object.entries(group));
 }
 
-function listSpouses(node: FamilyNode): FamilyNode[] {
-  return node.partners.filter(
-    partner => getQualifier(node, partner) === 'married',
-  );
-}
-
-/** A parent's spouse who died before `node` was born is no step-parent. */
-function listStepParents(node: FamilyNode): FamilyNode[] {
-  return node.parents
-    .flatMap(listSpouses)
-    .filter(
-      spouse =>
-        !node.parents.includes(spouse) &&
-        !isPartialDateBefore(spouse.person.death, node.person.birth),
-    );
-}
-
-function listTerms(
+export function listTerms(
   nodes: FamilyNode[],
   term: Parameters<typeof formatTerm>[0],
   getPrefix?: (node: FamilyNode) => string,

@@ -8,7 +8,7 @@ export interface FamilyNode {
   /** In birth order. */
   children: FamilyNode[];
   partners: FamilyNode[];
-  /** By relative. Null until a link has a qualifier, which spares a large tree the maps. */
+  /** By relative. Null until a link has a qualifier, which saves a Map for each node of a large tree. */
   qualifiers: Map<FamilyNode, RelationQualifier> | null;
 }
 

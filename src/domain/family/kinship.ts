@@ -1,12 +1,12 @@
 import {
   listImmediateTerms,
-  listMarriageTerms,
   listPartnerTerms,
   type NodeTerm,
 } from './close-kinship';
 import { computeGenerations } from './generations';
 import { haveSameParents, type FamilyGraph, type FamilyNode } from './graph';
 import { formatBloodKinship, type BloodKinship } from './kinship-terms';
+import { listMarriageTerms } from './marriage-kinship';
 
 /**
  * Maps the id of everyone connected to self to what they are to self, in lower

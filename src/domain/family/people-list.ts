@@ -4,6 +4,7 @@ import { toSearchText } from '../search/text-filter';
 import { joinDetails } from '../text';
 import { computeGenerations } from './generations';
 import type { FamilyGraph } from './graph';
+import { listMarriageTerms } from './marriage-kinship';
 import { formatLifespan } from './person-text';
 import { formatPossessive, type SubjectName } from './subject';
 
@@ -47,11 +48,19 @@ export function listPersonEntries({
     ...[...kinships.keys()].map(id => graph.nodesById.get(id)),
     ...graph.nodes,
   ]);
+  // A couple who are not marked as married may be, as in every tree of format 1.
+  const possibleKinships = new Map(
+    graph.self ? listMarriageTerms(graph.self, ['married', null]) : [],
+  );
   return [...nodes].flatMap(node => {
     if (!node || node.person.isPlaceholder) return [];
     const { person } = node;
     const kinship =
       node === graph.self ? getSelfTerm(subjectName) : kinships.get(person.id);
+    const searchTerms = compact([
+      kinship,
+      kinship?.includes('partner') && possibleKinships.get(node),
+    ]);
     return {
       person,
       label: person.listLabel || (kinship ? upperFirst(kinship) : null),
@@ -63,8 +72,8 @@ export function listPersonEntries({
           person.listLabel,
           person.birthPlace,
           person.note,
-          kinship,
-          kinship && respellKinship(kinship),
+          ...searchTerms,
+          ...searchTerms.map(respellKinship),
         ].join(' '),
       ),
     };

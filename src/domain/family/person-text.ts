@@ -1,4 +1,4 @@
-import { compact, upperFirst } from 'es-toolkit';
+import { compact, takeWhile, upperFirst } from 'es-toolkit';
 import { formatDate, getYear, type PartialDate } from '../dates';
 import type { Gender, Person } from '../person';
 import { formatCount, joinDetails } from '../text';
@@ -37,7 +37,7 @@ export function formatLifespan(
   return death ? `d. ${formatYear(death)}` : null;
 }
 
-/** Formats "Known as Dot · Born Dorothy Storr". Empty when the name says it all. */
+/** Formats "Known as Dot · Born Dorothy Storr". Empty when neither differs from `name`. */
 export function formatOtherNames({
   name,
   shortName,
@@ -81,7 +81,7 @@ export function formatDateInSentence({
 }
 
 const TITLE_PATTERN =
-  /^(?:mrs?|ms|miss|dr|rev|sir|dame|lady|lord|aunt(?:ie|y)?|uncle|gran(?:ny|dma|dpa|dad)?|great-\S+)\.?$/i;
+  /^(?:mrs?|ms|miss|dr|prof|rev|capt|lt|sgt|sir|dame|lady|lord|aunt(?:ie|y)?|uncle|gran(?:ny|dma|dpa|dad)?|great-\S+)\.?$/i;
 
 /** Returns the person's own short name, or else the first name with its title: "Edith", "Aunt Vi". */
 export function getShortName({
@@ -92,7 +92,11 @@ export function getShortName({
   if (shortName) return shortName;
   if (isPlaceholder) return name;
   const words = name.split(/\s+/);
-  return words.slice(0, TITLE_PATTERN.test(words[0] ?? '') ? 2 : 1).join(' ');
+  const titles = takeWhile(words, word => TITLE_PATTERN.test(word));
+  return words
+    .slice(0, titles.length + 1)
+    .join(' ')
+    .replace(/,$/, '');
 }
 
 export function getInitial({

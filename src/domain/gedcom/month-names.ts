@@ -20,6 +20,10 @@ const MONTH_LINES = [
   'janeiro fevereiro março abril maio junho julho agosto setembro outubro novembro dezembro',
   // Italian
   'gennaio febbraio marzo aprile maggio giugno luglio agosto settembre ottobre novembre dicembre',
+  // Ukrainian
+  'січня лютого березня квітня травня червня липня серпня вересня жовтня листопада грудня',
+  // Greek
+  'Ιανουαρίου Φεβρουαρίου Μαρτίου Απριλίου Μαΐου Ιουνίου Ιουλίου Αυγούστου Σεπτεμβρίου Οκτωβρίου Νοεμβρίου Δεκεμβρίου',
   // Romanian
   'ianuarie februarie martie aprilie mai iunie iulie august septembrie octombrie noiembrie decembrie',
   // Polish
@@ -43,7 +47,8 @@ const MIN_ABBREVIATION_LENGTH = 3;
 
 /** Returns upper case without accents. */
 export function normalizeDateText(text: string): string {
-  return (/^[ -~]*$/.test(text) ? text : deburr(text)).toUpperCase();
+  const upperText = text.toUpperCase();
+  return /^[ -~]*$/.test(text) ? upperText : deburr(upperText.normalize('NFD'));
 }
 
 const MONTHS_BY_NAME = new Map<string, number>([

@@ -12,11 +12,13 @@ export interface NameParts {
 /** What programs and researchers write for a name, or a part of one, that they do not know. */
 const UNKNOWN_MARKER_PATTERN =
   /(^| )[[(<]?(?:[?_*.\-–—]+|unknown|unk\.?|unbekannt|inconnue?|onbekend|ukjent|okänd|no name|nomen nescio|[FLM]NU|NN|@?N\. ?N\.?|@P\.N\.)[\])>]?(?= |$)/gi;
-const NICKNAME_PATTERN = /["“]([^"”]+)["”]/;
+/** In double quotes, or in single ones that are no apostrophes. */
+const NICKNAME_PATTERN = /["“]([^"”]+)["”]| ['‘](\p{L}+)['’](?= )/u;
 
 /** Slashes mark the surname, as in `William "Bill" /Hale/ Jr.`. */
 export function parseName(value: string): NameParts {
-  const nickname = NICKNAME_PATTERN.exec(value)?.[1]?.trim();
+  const match = NICKNAME_PATTERN.exec(value);
+  const nickname = (match?.[1] ?? match?.[2])?.trim();
   const [leading = '', surname = '', ...rest] = value
     .replace(NICKNAME_PATTERN, ' ')
     .split('/')

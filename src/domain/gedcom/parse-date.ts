@@ -23,10 +23,11 @@ const RANGE_PATTERN =
 const CALENDAR_PATTERN =
   /^(?:@#D([A-Z _]+)@ ?|(GREGORIAN|JULIAN|HEBREW|FRENCH_R) )/;
 const DAY_FIRST_PATTERN =
-  /^(?:(?:(\d\d?)(?:ST|ND|RD|TH|ER)?[ /-]?)?([A-ZА-Я]+)[ /-]?)?(\d{1,4})(?:\/(\d{1,4}))?$/;
+  /^(?:(?:(\d\d?)(?:ST|ND|RD|TH|ER)?[ /-]?)?([A-ZА-ЯІΑ-Ω]+)[ /-]?)?(\d{1,4})(?:\/(\d{1,4}))?$/;
 const MONTH_FIRST_PATTERN = /^([A-Z]+) (\d\d?)(?:ST|ND|RD|TH)? (\d{3,4})$/;
 const YEAR_FIRST_PATTERN = /^(\d{4})[ -]([A-Z]{3,})(?:[ -](\d\d?))?$/;
 const ISO_PATTERN = /^(\d{4})[ /-](\d\d?)[ /-](\d\d?)$/;
+const COMPACT_ISO_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
 const NUMERIC_PATTERN = /^(?:(\d\d?)[ /-])?(\d\d?)[ /-](\d{4})$/;
 
 /** Returns null for text that names no date, or that could name two, as 7/4/1950 does without an `order`. */
@@ -37,6 +38,8 @@ export function parseGedcomDate(
   if (value.length > MAX_DATE_LENGTH) return null;
   const text = normalizeDateText(value)
     .replace(/\(.*\)|\b(?:DEL?|OF)\b/g, ' ')
+    // An unknown day or month, as in ??.09.1950.
+    .replace(/(?:\?\?|__)(?=[./-])/g, '00')
     .replace(/[.,\s]+/g, ' ')
     .trim();
   const range = RANGE_PATTERN.exec(text);
@@ -137,7 +140,7 @@ function parseSingleDate(
 
 /** Rewrites the other forms as "12 JUN 1950". An ambiguous one is returned as it is. */
 function toDayFirst(text: string, order: DateOrder | null): string {
-  const iso = ISO_PATTERN.exec(text);
+  const iso = ISO_PATTERN.exec(text) ?? COMPACT_ISO_PATTERN.exec(text);
   if (iso) return joinNumbers(Number(iso[3]), Number(iso[2]), iso[1]);
 
   const numeric = NUMERIC_PATTERN.exec(text);

@@ -2,6 +2,7 @@ import type { Relation } from '../person';
 import { EXTENSION_TAGS, type GedcomPlace } from './gedcom-file';
 import { findChild, getChildText, type GedcomNode } from './parse-lines';
 import { findEvent, isConfidential, readPlace } from './read-event';
+import { readCoupleQualifier } from './read-marriages';
 import { readAdoption, readPedigrees, type Pedigrees } from './read-pedigree';
 import { assertWithinSize } from './size-limits';
 
@@ -21,9 +22,6 @@ export interface GedcomFamily {
     isConfidential: boolean;
   } | null;
 }
-
-const STATUS_TAGS = ['_STAT', '_MSTAT', '_STATUS'];
-const UNMARRIED_PATTERN = /unmarried|(?:never|not) married|partner|cohabit/i;
 
 export class FamilyCollector {
   readonly familiesById = new Map<string, GedcomFamily>();
@@ -62,7 +60,7 @@ export class FamilyCollector {
     family.wifeId = getChildText(record, 'WIFE') || null;
     family.arePartners = !findChild(record, EXTENSION_TAGS.notPartners);
     const event = findEvent(record, ['MARR']);
-    family.qualifier = readQualifier(record, event);
+    family.qualifier = readCoupleQualifier(record);
     const dateText = getChildText(event, 'DATE');
     if (!dateText) return;
     family.marriage = {
@@ -130,25 +128,4 @@ function mergePedigrees(earlier: Pedigrees, later: Pedigrees): Pedigrees {
       ? (earlier[role] ?? 'birth')
       : (later[role] ?? earlier[role]);
   return { father: choose('father'), mother: choose('mother') };
-}
-
-function readQualifier(
-  record: GedcomNode,
-  marriage: GedcomNode | undefined,
-): Relation['qualifier'] {
-  const status = record.children
-    .filter(({ tag }) => STATUS_TAGS.includes(tag))
-    .map(({ value }) => value)
-    .join();
-  if (
-    findEvent(record, ['DIV', 'ANUL', '_SEPR']) ||
-    /divorc|annul|separat/i.test(status)
-  )
-    return 'former';
-  if (
-    findChild(record, '_NMR') ||
-    UNMARRIED_PATTERN.test(`${status} ${getChildText(marriage, 'TYPE')}`)
-  )
-    return null;
-  return marriage || /married/i.test(status) ? 'married' : null;
 }

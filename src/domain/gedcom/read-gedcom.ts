@@ -22,6 +22,7 @@ import {
 } from './parse-lines';
 import { isConfidential } from './read-event';
 import { FamilyCollector } from './read-families';
+import { markEndedMarriages } from './read-marriages';
 import { readPerson, type PersonRecord } from './read-person';
 import { listParents, readRelations } from './read-relations';
 import { assertWithinSize } from './size-limits';
@@ -88,15 +89,17 @@ export class GedcomReader {
     const marriages = this.listMarriages(context);
     // Frees the records before the relations are built.
     this.personRecords = [];
+    const links = readRelations(
+      this.families.familiesById.values(),
+      peopleById,
+      warnings,
+    );
     return {
       isOwnExport: source === OWN_SOURCE,
       people: [...peopleById.values()],
       marriages,
-      ...readRelations(
-        this.families.familiesById.values(),
-        peopleById,
-        warnings,
-      ),
+      ...links,
+      relations: markEndedMarriages(links.relations, marriages, peopleById),
       warnings,
     };
   }

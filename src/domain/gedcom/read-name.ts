@@ -94,10 +94,14 @@ function readNameLine(node: GedcomNode): TypedName[] {
   const name = { ...parts, shortName: nickname ?? parts.shortName, type };
   const marriedName = getChildText(node, '_MARNM');
   if (!marriedName) return [name];
-  const married = parseName(
-    marriedName.includes('/') ? marriedName : `/${marriedName}/`,
-  );
-  return [name, { ...married, type: 'married' }];
+  return [name, { ...parseMarriedName(marriedName, parts), type: 'married' }];
+}
+
+/** Without slashes, `text` is a surname, or a whole name that repeats the first given name. */
+function parseMarriedName(text: string, { leading }: NameParts): NameParts {
+  if (text.includes('/')) return parseName(text);
+  const isWholeName = text.startsWith(`${leading.split(' ')[0]} `);
+  return parseName(isWholeName ? text.replace(/\S+$/, '/$&/') : `/${text}/`);
 }
 
 /** Completes `parts` from the lines below NAME, which some programs use instead of its value. */

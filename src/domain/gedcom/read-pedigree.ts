@@ -11,7 +11,7 @@ export interface Pedigrees {
 
 const PEDIGREE_PATTERNS: [Pedigree, RegExp][] = [
   ['none', /disprove/i],
-  ['step', /step|stief/i],
+  ['step', /step|stief|beau-|belle-/i],
   ['adoptive', /adop/i],
   ['foster', /foster|guardian|pflege/i],
   ['birth', /birth|natural|biolog/i],

@@ -10,6 +10,7 @@ import type {
 } from './gedcom-file';
 import type { GedcomFamily } from './read-families';
 import { listParentSets, type ParentFamily } from './read-parent-sets';
+import type { Pedigrees } from './read-pedigree';
 import { assertWithinSize } from './size-limits';
 
 /** Ignores pointers to people whom the file does not hold. */
@@ -53,7 +54,12 @@ export function readRelations(
     const sets = listParentSets(child.id, childFamilies);
     relations.push(...(sets[0]?.links ?? []));
     if (sets.length > 1) parentSetsByChild.set(child.id, sets);
-    else if (sets[0]?.pedigree === 'foster') {
+    else if (sets.length === 0 && hasStepPedigree(child, childFamilies)) {
+      warnings.push({
+        personId: child.id,
+        userMessage: `${child.name}: the file names only step-parents, so no parent is linked.`,
+      });
+    } else if (sets[0]?.pedigree === 'foster') {
       warnings.push({
         personId: child.id,
         userMessage: `${child.name}: the file names a foster parent or guardian, whom the tree shows as an adoptive parent.`,
@@ -89,6 +95,19 @@ export function listParents(
   return parents;
 }
 
+function hasStepPedigree(
+  child: GedcomPerson,
+  families: ParentFamily[],
+): boolean {
+  return families.some(({ family }) =>
+    namesStepParent(family.pedigreesByChild?.get(child.id) ?? {}),
+  );
+}
+
+function namesStepParent({ father, mother }: Pedigrees): boolean {
+  return father === 'step' || mother === 'step';
+}
+
 function toPartnerLink(
   { arePartners, qualifier, pedigreesByChild }: GedcomFamily,
   [first, second]: GedcomPerson[],
@@ -96,7 +115,7 @@ function toPartnerLink(
   if (!first || !second || !arePartners) return null;
   // Naming a step-parent says that the couple married.
   const hasStepchild = [...(pedigreesByChild?.values() ?? [])].some(
-    ({ father, mother }) => father === 'step' || mother === 'step',
+    namesStepParent,
   );
   return {
     kind: 'partner',

@@ -111,6 +111,20 @@ describe('computeKinships', () => {
     expect(computeKinships(graph).get('Jack')).toBe('parent’s spouse');
   });
 
+  it('does not call a married parent’s other spouse, who died on an unknown date, a step-parent', () => {
+    const { graph } = buildFamily(['Mum = Dad > Me', 'Mum = Jack'], {
+      Jack: { isDeceased: true },
+    });
+    expect(computeKinships(graph).get('Jack')).toBe('parent’s spouse');
+  });
+
+  it('names an aunt’s husband an uncle', () => {
+    const { graph } = buildFamily([...LINES, 'Aunt = Ron'], {
+      Ron: { gender: 'male' },
+    });
+    expect(computeKinships(graph).get('Ron')).toBe('uncle by marriage');
+  });
+
   it('names a cousin who is also the partner "partner"', () => {
     const { graph } = buildFamily([...LINES, 'Me + Cousin']);
     expect(computeKinships(graph).get('Cousin')).toBe('partner');

@@ -74,6 +74,30 @@ describe('the people list', () => {
     ).toEqual(expectedIds);
   });
 
+  it.each([
+    ['husband', ['Tom']],
+    ['stepfather', ['Ron']],
+    ['in-law', ['Hilda']],
+    ['stepsibling', []],
+  ])(
+    'finds "%s" where no couple is marked as married',
+    (query, expectedIds) => {
+      const male = { gender: 'male' } as const;
+      const unmarked = buildFamily(
+        ['Me + Tom', 'Mum > Me', 'Mum + Ron > Half', 'Hilda > Tom'],
+        { Tom: male, Ron: male },
+      ).graph;
+      const unmarkedEntries = listPersonEntries({
+        graph: unmarked,
+        kinships: computeKinships(unmarked),
+        subjectName: null,
+      });
+      expect(
+        filterEntries(unmarkedEntries, query).map(({ person }) => person.id),
+      ).toEqual(expectedIds);
+    },
+  );
+
   it('names the subject in the headings of someone else’s story', () => {
     const rows = buildPeopleListRows({ graph, subjectName: 'Edith' }, entries);
     expect(rows.flatMap(row => row.title ?? [])).toEqual([
@@ -114,6 +138,9 @@ describe('person text', () => {
   it.each([
     ['Edith Mary Hale', 'Edith'],
     ['Aunt Vi Hale', 'Aunt Vi'],
+    ['Prof. Dr. Hans Meier', 'Prof. Dr. Hans'],
+    ['Capt. John Hale', 'Capt. John'],
+    ['Smith, John', 'Smith'],
   ])('getShortName shortens %s to %s', (name, expected) => {
     expect(getShortName({ name, isPlaceholder: false })).toBe(expected);
   });

@@ -44,6 +44,10 @@ describe('parseGedcomDate', () => {
     ['1950/9/3', '3 September 1950'],
     ['09/1950', 'September 1950'],
     ['00.00.1950', '1950'],
+    ['??.09.1950', 'September 1950'],
+    ['19500923', '23 September 1950'],
+    ['3 січня 1950', '3 January 1950'],
+    ['3 Μαΐου 1950', '3 May 1950'],
   ])('reads %s as %s', (text, expected) => {
     expect(formatPartialDate(parseGedcomDate(text))).toBe(expected);
   });

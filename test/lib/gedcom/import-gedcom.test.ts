@@ -58,7 +58,7 @@ describe('who is added', () => {
     ]);
   });
 
-  it('leaves out an unticked person, and those linked only through them', async () => {
+  it('leaves out an excluded person, and those linked only through them', async () => {
     const family = await importIntoNewStory(buildAncestors(4), {
       people: new Map([['@I3@', false]]),
     });
@@ -66,7 +66,7 @@ describe('who is added', () => {
     expect(listNames(family)).toEqual(['Person1', 'Person2']);
   });
 
-  it('adds an unlinked person who is ticked', async () => {
+  it('adds an unlinked person who is included', async () => {
     const family = await importIntoNewStory([...SMALL_FAMILY, STRANGER], {
       people: new Map([['@X@', true]]),
     });
@@ -86,7 +86,7 @@ describe('who is added', () => {
 describe('links', () => {
   const CYCLE = [...buildAncestors(2), '0 @F9@ FAM|1 HUSB @I1@|1 CHIL @I2@'];
 
-  it('leaves out an unticked link', async () => {
+  it('leaves out an excluded link', async () => {
     const key = getLinkKey({
       kind: 'partner',
       fromPersonId: '@I2@',

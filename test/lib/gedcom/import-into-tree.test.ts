@@ -2,7 +2,7 @@ import { listDeletedFamily } from '@/db/repositories/deleted-family';
 import { updateRecords } from '@/db/records';
 import { purgeExpiredRecords } from '@/lib/deletion/purge';
 import { deletePerson } from '@/lib/family/delete-person';
-import { unlinkRelatives } from '@/lib/family/relatives';
+import { qualifyLink, unlinkRelatives } from '@/lib/family/relatives';
 import { undoLastImport } from '@/lib/gedcom/undo-import';
 import { addMoment, createTestStory } from '../../support/factories';
 import {
@@ -17,6 +17,7 @@ import {
   answerQuestions,
   importTestFile,
   listNames,
+  mapKinships,
   planTestImport,
 } from '../../support/gedcom-import';
 
@@ -115,6 +116,14 @@ describe('a second import', () => {
     expect(listNames(family)).toContain('Mary Louise Hale');
   });
 
+  it('does not bring back a marriage that the user unmarked', async () => {
+    const { story, family } = await createImportedStory();
+    const link = family.relations.find(({ kind }) => kind === 'partner');
+    await qualifyLink(story, story.storyId, { ...link, qualifier: null });
+
+    expect((await planTestImport(story, SMALL_FAMILY)).links).toEqual([]);
+  });
+
   describe.each([
     ['yesterday', 1],
     ['two months ago', 60],
@@ -132,7 +141,7 @@ describe('a second import', () => {
       expect(listNames(await reimportLater(story))).not.toContain('Edith Cole');
     });
 
-    it('brings back the person when ticked', async () => {
+    it('brings back the person when included', async () => {
       const { story, findId } = await createImportedStory();
       await deletePerson(story, findId('Edith Cole'));
 
@@ -166,6 +175,43 @@ describe('an import into a typed tree', () => {
       'Edith Cole',
       'Me',
     ]);
+  });
+
+  it('asks before joining a self who has another name and another father', async () => {
+    const story = await createTypedStory('parent', 'Olaf Berg', {
+      gender: 'male',
+    });
+    const records = SMALL_FAMILY.map(record =>
+      record.replace('/Hale/', '/Ash/'),
+    );
+
+    expect(await listQuestions(story, records)).toContain('Zoë Hale = Zoë Ash');
+  });
+
+  it('does not join self to a picked namesake by itself', async () => {
+    const story = await createTestStory();
+    await addTestSelf(story, { name: 'Zoë Hale' });
+    const records = [
+      ...SMALL_FAMILY,
+      '0 @G@ INDI|1 NAME Zoë /Hale/|0 @F2@ FAM|1 WIFE @G@|1 CHIL @I2@',
+    ];
+
+    const { matching } = await planTestImport(story, records, {
+      selfId: '@G@',
+    });
+
+    expect(matching.matches.size).toBe(0);
+  });
+
+  it('marks a stored couple as married', async () => {
+    const story = await createTypedStory('partner', 'Tom Ash');
+
+    const family = await importTestFile(story, [
+      '0 @I1@ INDI|1 NAME Zoë /Hale/|0 @I2@ INDI|1 NAME Tom /Ash/',
+      '0 @F1@ FAM|1 HUSB @I2@|1 WIFE @I1@|1 MARR',
+    ]);
+
+    expect(mapKinships(family)).toEqual({ 'Tom Ash': 'spouse' });
   });
 
   it('asks before joining a self who is contradicted', async () => {

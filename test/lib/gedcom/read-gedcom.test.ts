@@ -68,6 +68,8 @@ describe('names', () => {
     ['/Kovács/ Anna', 'Anna'],
     ['Margaret /Marsh/|2 NICK Peggy', 'Peggy'],
     ['William "Bill" /Hale/', 'Bill'],
+    ["William 'Bill' /Hale/", 'Bill'],
+    ["Sean O'Neil /D'Arcy/", null],
     ['John /Smith/|1 NAME Jack //', 'Jack'],
     ['Capt. John /Hale/|2 NPFX Capt.', 'John'],
     ['/Hale/ Jr.', null],
@@ -77,6 +79,7 @@ describe('names', () => {
 
   it.each([
     'Margaret /Marsh/|2 _MARNM Vale',
+    'Margaret /Marsh/|2 _MARNM Margaret Vale',
     'Margaret /Marsh/|1 NAME /Vale/|2 TYPE married',
     'Margaret /Marsh/|1 NAME Margaret /Vale/|2 TYPE married',
     'Margaret /Vale/|1 NAME Margaret /Marsh/|2 TYPE maiden',
@@ -195,10 +198,40 @@ describe('links', () => {
     ['1 MARR', 'married partner'],
     ['1 MARR|1 DIV N', 'married partner'],
     ['1 MARR|1 DIV|2 DATE 1988', 'former partner'],
+    ['1 MARR|1 DIV|2 DATE 1982|1 MARR|2 DATE 1990', 'married partner'],
+    ['1 MARR|1 EVEN|2 TYPE Separation', 'former partner'],
     ['1 _STAT Divorced', 'former partner'],
     ['1 MARR|2 TYPE Partners', 'partner'],
   ])('reads a couple with %s as a %s', (family, expectedLink) => {
     expect(readLinks({ family })[0]).toBe(expectedLink);
+  });
+
+  it.each([
+    ['1 SEX F', 'former'],
+    ['1 DEAT|2 DATE 1990', 'former'],
+    ['1 DEAT|2 DATE 1950', 'married'],
+    ['1 DEAT Y', 'married'],
+  ])('reads the marriage to a first wife with %s as %s', (lines, qualifier) => {
+    const { relations } = readGedcom(
+      buildGedcom(
+        `0 @H@ INDI|0 @W1@ INDI|${lines}|0 @W2@ INDI`,
+        '0 @F1@ FAM|1 HUSB @H@|1 WIFE @W1@|1 MARR|2 DATE 1946',
+        '0 @F2@ FAM|1 HUSB @H@|1 WIFE @W2@|1 MARR|2 DATE 1954',
+      ),
+    );
+
+    expect(relations).toMatchObject([{ qualifier }, { qualifier: 'married' }]);
+  });
+
+  it('reports a child who has only step-parents', () => {
+    const { warnings } = readGedcom(
+      buildGedcom(
+        ...SMALL_FAMILY,
+        '0 @S@ INDI|1 NAME Sam|1 FAMC @F1@|2 PEDI step',
+      ),
+    );
+
+    expect(warnings[0].userMessage).toMatch(/^Sam.*step-parents/);
   });
 });
 

@@ -36,7 +36,7 @@ export function PlacementFields({
   const { anchorId, placement, linkedPerson } = state;
   const anchor = family.graph.nodesById.get(anchorId);
   if (!anchor) return null;
-  // No answer to a later question could make room for this relative.
+  // No answer to a later question could make this relative valid.
   const isAnchorFull =
     error !== null && !linkedPerson && error.rule !== 'noSharedParent';
   const noun = placement?.kind ?? 'relative';

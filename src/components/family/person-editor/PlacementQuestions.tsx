@@ -94,7 +94,7 @@ function ParentQuestions(props: QuestionProps<'parent'>): ReactNode {
   );
 }
 
-/** Nobody is ticked at first: the tree cannot tell a full sibling from a half-sibling. */
+/** Nobody is selected at first: the tree cannot tell a full sibling from a half-sibling. */
 function ChildrenQuestion({
   family,
   anchor,

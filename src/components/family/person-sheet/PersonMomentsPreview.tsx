@@ -35,7 +35,7 @@ export function PersonMomentsPreview({
   if (!result) return <Skeleton className="h-10" />;
   if (result.momentCount === 0) {
     return isSelf ? null : (
-      <Text variant="secondary">
+      <Text variant="secondary" className="text-center">
         No moments with {name} yet. Choose them under “Who was there” when you
         write one.
       </Text>

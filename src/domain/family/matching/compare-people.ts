@@ -144,10 +144,10 @@ function diedTooEarly({ person }: MatchNode, other: MatchNode): boolean {
 }
 
 /** True when one has a father, or a mother, who cannot be any parent of the other. */
-function haveOtherParents(
+export function haveOtherParents(
   first: MatchNode,
   second: MatchNode,
-  isIdentical: IdentityTest,
+  isIdentical: IdentityTest = haveSameId,
 ): boolean {
   const listNamedParents = ({ parents }: MatchNode): MatchNode[] =>
     parents.filter(({ person }) => !person.isPlaceholder);

@@ -4,7 +4,7 @@ import { getLinkKey, hashText } from './import-keys';
 import type { ImportTarget, InclusionChoices } from './import-request';
 import type { ImportMatching } from './match-people';
 
-/** Why someone starts unticked. */
+/** Why someone starts excluded. */
 export type OmissionReason = 'confidential' | 'removed';
 
 export function findOmissionReasons({
@@ -21,14 +21,14 @@ export function findOmissionReasons({
 }
 
 /**
- * Lists who is added even without a link: those whom the user ticked, the relatives who
+ * Lists who is added even without a link: those whom the user included, the relatives who
  * are "added separately" after a question, and the friends in our own export.
  */
 export function listUnlinkedIds(
   { file, identities, questions, fileGenerations }: ImportMatching,
   inclusions: InclusionChoices,
 ): Set<string> {
-  const tickedIds = [...inclusions.people.keys()].filter(id =>
+  const includedIds = [...inclusions.people.keys()].filter(id =>
     inclusions.people.get(id),
   );
   const askedIds = [
@@ -38,10 +38,10 @@ export function listUnlinkedIds(
   const friendIds = (file.isOwnExport ? file.people : [])
     .map(({ id }) => id)
     .filter(id => !fileGenerations.has(id));
-  return new Set([...tickedIds, ...askedIds, ...friendIds]);
+  return new Set([...includedIds, ...askedIds, ...friendIds]);
 }
 
-/** Returns a test for a link that the story once had, and has no longer. */
+/** Returns a test for a link, or a link's qualifier, that the story once had, and has no longer. */
 export function createRemovalTest({
   family,
   deleted,
@@ -49,12 +49,14 @@ export function createRemovalTest({
 }: ImportTarget): (link: RelationLink) => boolean {
   if (deleted.relations.length + importedHashes.size === 0) return () => false;
   const presentKeys = new Set(family.relations.map(getLinkKey));
+  const qualifiedKeys = new Set(
+    family.relations.filter(({ qualifier }) => qualifier).map(getLinkKey),
+  );
   const deletedKeys = new Set(deleted.relations.map(getLinkKey));
   return link => {
     const key = getLinkKey(link);
-    return (
-      !presentKeys.has(key) &&
-      (deletedKeys.has(key) || importedHashes.has(hashText(key)))
-    );
+    const wasImported = importedHashes.has(hashText(key));
+    if (!presentKeys.has(key)) return wasImported || deletedKeys.has(key);
+    return wasImported && Boolean(link.qualifier) && !qualifiedKeys.has(key);
   };
 }

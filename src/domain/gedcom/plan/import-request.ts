@@ -18,7 +18,7 @@ export interface IdentityChoices {
   answers: MatchAnswer[];
 }
 
-/** What the user ticked or unticked. Everything else takes its default. */
+/** What the user included or excluded. Everything else takes its default. */
 export interface InclusionChoices {
   /** By the person's id in the file. */
   people: ReadonlyMap<string, boolean>;

@@ -7,7 +7,6 @@ import {
   type FamilyNode,
 } from '../../family/graph';
 import {
-  canBeSamePerson,
   comparePeople,
   type MatchNode,
 } from '../../family/matching/compare-people';
@@ -22,13 +21,14 @@ import type {
   MatchAnswer,
 } from './import-request';
 import { matchPlaceholders } from './match-placeholders';
+import { isCrediblePick } from './match-self';
 import {
   haveSameImportId,
   PersonMatcher,
   type NodePair,
 } from './person-matcher';
 
-/** Who is who between a file and a story. Ticking and unticking does not change it. */
+/** Who is who between a file and a story. The inclusion choices do not change it. */
 export interface ImportMatching {
   file: GedcomFile;
   fileFamily: FileFamily;
@@ -113,19 +113,6 @@ export function matchPeople(
     removedIds: findRemovedIds(fileGraph, matcher.matches, target),
     fileGenerations,
   };
-}
-
-/** Picking oneself counts as a "yes", unless the story's self is contradicted, or is certainly someone else. */
-function isCrediblePick(
-  { fileNode, storyNode }: NodePair,
-  fileGraph: FamilyGraph,
-): boolean {
-  const isCertain = (node: FamilyNode): boolean =>
-    comparePeople(node, storyNode) === 'same';
-  return (
-    canBeSamePerson(fileNode, storyNode) &&
-    (isCertain(fileNode) || !fileGraph.nodes.some(isCertain))
-  );
 }
 
 function listConfirmedPairs(

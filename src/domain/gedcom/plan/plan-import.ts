@@ -40,8 +40,8 @@ export interface ImportPlan {
   /** Everyone in the resulting tree whom the file concerns, nearest to self first. */
   nearestIds: string[];
   links: RelationLink[];
-  /** Links that the user unticked, or once removed from the story. */
-  untickedLinks: RelationLink[];
+  /** Links that the user excluded, or once removed from the story. */
+  excludedLinks: RelationLink[];
   /** By the person's id in the story. Only a "yes", or being picked as self, changes anyone. */
   gainedDetails: Map<string, GainedDetails>;
   /** The open questions about people who would be added. */
@@ -57,24 +57,24 @@ export function planImport(
   target: ImportTarget,
 ): ImportPlan {
   const omissionReasons = findOmissionReasons(matching);
-  const isTicked = (id: string): boolean =>
+  const isIncluded = (id: string): boolean =>
     id === matching.identities.selfId ||
     (inclusions.people.get(id) ?? !omissionReasons.has(id));
   const translation = translateLinks(matching);
   const wasRemoved = createRemovalTest(target);
-  const [tickedLinks, untickedLinks] = partition(
+  const [includedLinks, excludedLinks] = partition(
     translation.links,
     link => inclusions.links.get(getLinkKey(link)) ?? !wasRemoved(link),
   );
   const [standInLinks, links] = partition(
-    tickedLinks,
+    includedLinks,
     ({ kind }) => kind === 'standIn',
   );
   const request: SelectionRequest = {
     family: target.family,
     candidates: translation.newNodes
       .map(({ person }) => person)
-      .filter(({ id }) => isTicked(id)),
+      .filter(({ id }) => isIncluded(id)),
     links,
     standInLinks,
     rootIds: listRootIds(matching),
@@ -82,7 +82,7 @@ export function planImport(
     capacity: target.personCapacity,
   };
   const selection = selectPeople(request);
-  const outcomes = listOutcomes(matching, request, selection, isTicked);
+  const outcomes = listOutcomes(matching, request, selection, isIncluded);
   const { gainedDetails, selfRefusal } = planChanges(matching);
   const hasSelf = matching.storyGraph.self !== null;
 
@@ -100,7 +100,7 @@ export function planImport(
       ),
       ...selection.links,
     ],
-    untickedLinks,
+    excludedLinks,
     gainedDetails,
     questions: matching.questions.filter(({ fileNode }) =>
       ['added', 'overLimit'].includes(outcomes.get(fileNode.person.id) ?? ''),
@@ -131,7 +131,7 @@ function listOutcomes(
   { fileFamily, matches }: ImportMatching,
   request: SelectionRequest,
   selection: Selection,
-  isTicked: (id: string) => boolean,
+  isIncluded: (id: string) => boolean,
 ): Map<string, ImportOutcome> {
   const outcomes = new Map<string, ImportOutcome>(
     selection.people.map(({ id }) => [id, 'added']),
@@ -141,7 +141,7 @@ function listOutcomes(
     const { id } = node.person;
     if (outcomes.has(id)) continue;
     if (matches.has(node)) outcomes.set(id, 'alreadyInTree');
-    else if (!isTicked(id)) outcomes.set(id, 'leftOut');
+    else if (!isIncluded(id)) outcomes.set(id, 'leftOut');
     else if (selection.overLimitIds.has(id)) outcomes.set(id, 'overLimit');
     else outcomes.set(id, isLinked(id) ? 'beyondGenerations' : 'unconnected');
   }

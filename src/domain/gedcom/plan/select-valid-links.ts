@@ -14,8 +14,8 @@ export interface RefusedLink {
 }
 
 /**
- * Keeps the links that are new to `graph` and break none of its rules, and connects
- * them in it. A link to someone outside `graph` is ignored.
+ * Keeps the links that are new to `graph`, or add a qualifier to one of its own, and break
+ * none of its rules, and connects them in it. A link to someone outside `graph` is ignored.
  */
 export function selectValidLinks(
   graph: FamilyGraph,
@@ -35,7 +35,10 @@ export function selectValidLinks(
     const to = graph.nodesById.get(link.toPersonId);
     if (!from || !to) continue;
     const error = validateLink(link.kind, from, to);
-    if (error?.rule === 'duplicate') continue;
+    if (error?.rule === 'duplicate') {
+      if (link.qualifier && !getQualifier(from, to)) links.push(link);
+      continue;
+    }
     const rival =
       link.kind === 'parent' &&
       findRival(link, from, to, fileLinksByChild[link.toPersonId]);

@@ -9,41 +9,41 @@ import { StackHeader } from '../ui/StackHeader';
 import type { ImportRow } from './import-rows';
 import { ImportRowList } from './ImportRowList';
 
-type Ticks = ReadonlyMap<string, boolean>;
+type InclusionChanges = ReadonlyMap<string, boolean>;
 
-interface TickListStepProps {
+interface InclusionStepProps {
   title: string;
   message: string;
   rows: ImportRow[];
-  /** Receives the changed ticks, by row key, so that the list stays still while the user ticks. */
-  onBack: (ticks: Ticks) => void;
+  /** Receives the changes by row key. They apply on leaving, so that no row moves meanwhile. */
+  onBack: (changes: InclusionChanges) => void;
 }
 
-export function TickListStep({
+export function InclusionStep({
   title,
   message,
   rows,
   onBack,
-}: TickListStepProps): ReactNode {
-  const [ticks, setTicks] = useState<Ticks>(new Map());
-  usePreventRemove(true, () => onBack(ticks));
-  const isTicked = (row: ImportRow): boolean | undefined =>
-    ticks.get(row.key) ?? row.isTicked;
-  const choosableRows = rows.filter(row => row.isTicked !== undefined);
-  const areAllTicked = choosableRows.every(isTicked);
+}: InclusionStepProps): ReactNode {
+  const [changes, setChanges] = useState<InclusionChanges>(new Map());
+  usePreventRemove(true, () => onBack(changes));
+  const isIncluded = (row: ImportRow): boolean | undefined =>
+    changes.get(row.key) ?? row.isIncluded;
+  const choosableRows = rows.filter(row => row.isIncluded !== undefined);
+  const areAllIncluded = choosableRows.every(isIncluded);
 
   return (
     <>
       <StackHeader title={title}>
         {choosableRows.length > 1 && (
           <Button
-            label={areAllTicked ? 'Untick all' : 'Tick all'}
+            label={areAllIncluded ? 'Untick all' : 'Tick all'}
             variant="text"
             size="compact"
             className="px-1"
             onPress={() =>
-              setTicks(
-                new Map(choosableRows.map(({ key }) => [key, !areAllTicked])),
+              setChanges(
+                new Map(choosableRows.map(({ key }) => [key, !areAllIncluded])),
               )
             }
           />
@@ -53,11 +53,11 @@ export function TickListStep({
         message={message}
         rows={rows}
         renderRow={row => (
-          <TickRow
+          <InclusionRow
             row={row}
-            isTicked={isTicked(row)}
+            isIncluded={isIncluded(row)}
             onChange={isOn =>
-              setTicks(previous => new Map(previous).set(row.key, isOn))
+              setChanges(previous => new Map(previous).set(row.key, isOn))
             }
           />
         )}
@@ -66,30 +66,32 @@ export function TickListStep({
   );
 }
 
-function TickRow({
+function InclusionRow({
   row: { person, subtitle },
-  isTicked,
+  isIncluded,
   onChange,
 }: {
   row: ImportRow;
-  isTicked: boolean | undefined;
-  onChange: (isTicked: boolean) => void;
+  isIncluded: boolean | undefined;
+  onChange: (isIncluded: boolean) => void;
 }): ReactNode {
   const content = (
     <ListRowContent
       title={person.name}
       subtitle={subtitle}
       leading={<PersonAvatar person={person} size={40} />}
-      trailing={isTicked !== undefined && <CheckMark isChecked={isTicked} />}
+      trailing={
+        isIncluded !== undefined && <CheckMark isChecked={isIncluded} />
+      }
     />
   );
-  if (isTicked === undefined) return content;
+  if (isIncluded === undefined) return content;
   return (
     <Pressable
       role="checkbox"
       aria-label={[person.name, subtitle].filter(Boolean).join(', ')}
-      aria-checked={isTicked}
-      onPress={() => onChange(!isTicked)}
+      aria-checked={isIncluded}
+      onPress={() => onChange(!isIncluded)}
       className="active:bg-secondary"
     >
       {content}
