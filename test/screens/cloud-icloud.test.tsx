@@ -10,7 +10,7 @@ import { findActiveStory } from '@/db/repositories/stories';
 import { syncOnce } from '../../dev/cloud/sync-once';
 import { simulateAppState } from '../support/app-state';
 import { addCleanup } from '../support/cleanups';
-import { addICloud, createSyncedPhones } from '../support/cloud';
+import { addICloud } from '../support/cloud';
 import { createTestServices } from '../support/create-test-services';
 import {
   addMoment,

@@ -8,7 +8,7 @@ import { RECORD_TABLES } from '../record-tables';
 import { tombstones } from '../schema/records';
 import { clearAppliedBatches } from './applied-batches';
 
-export interface StoredTombstone {
+interface StoredTombstone {
   record: Tombstone;
   batchKey: string | null;
   rowChecksum: string | null;

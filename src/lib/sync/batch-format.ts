@@ -24,7 +24,7 @@ const bodySchema = z.object({
   records: z.array(z.unknown()).max(MAX_RECORDS_PER_BATCH),
 });
 
-export interface DecodedBatch {
+interface DecodedBatch {
   records: SyncRecord[];
   /** An invalid record is left out, and costs no other. */
   invalidRecordCount: number;

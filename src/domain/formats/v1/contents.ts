@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createListSchema } from '../list';
 
 export const id = z.uuid();
-export const name = z.string().trim().min(1);
+const name = z.string().trim().min(1);
 export const timestamp = z.number().int();
 export const flag = z.object({
   activeIds: createListSchema(z.string()),
