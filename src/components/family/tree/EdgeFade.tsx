@@ -5,23 +5,23 @@ import type { Edge } from '@/domain/family/tree-camera';
 import { useThemeColors } from '@/hooks/use-theme';
 
 /** The edge arrow is drawn on the opaque part, so no name shows behind it. */
-const OPAQUE_FRACTION = 0.5;
+const OPAQUE_FRACTION = 0.55;
 
 const FADES = {
   left: {
-    className: 'absolute inset-y-0 left-0 w-8',
+    className: 'absolute inset-y-0 left-0 w-6',
     direction: { x1: 0, y1: 0, x2: 1, y2: 0 },
   },
   right: {
-    className: 'absolute inset-y-0 right-0 w-8',
+    className: 'absolute inset-y-0 right-0 w-6',
     direction: { x1: 1, y1: 0, x2: 0, y2: 0 },
   },
   top: {
-    className: 'absolute inset-x-0 top-0 h-9',
+    className: 'absolute inset-x-0 top-0 h-8',
     direction: { x1: 0, y1: 0, x2: 0, y2: 1 },
   },
   bottom: {
-    className: 'absolute inset-x-0 bottom-0 h-9',
+    className: 'absolute inset-x-0 bottom-0 h-8',
     direction: { x1: 0, y1: 1, x2: 0, y2: 0 },
   },
 };
