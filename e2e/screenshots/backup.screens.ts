@@ -115,7 +115,7 @@ captureScreen(
 captureScreen(
   'shared-photos-partly-new',
   { scenario: 'shared-photos-partly-new' },
-  page => page.getByText(/already in your story/).waitFor(),
+  page => page.getByText(/already in this story/).waitFor(),
 );
 
 captureScreen(
