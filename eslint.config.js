@@ -171,9 +171,4 @@ module.exports = defineConfig(
       ],
     },
   },
-  {
-    // An adapter reads its native modules as it loads, so it loads after the fake phone connects.
-    files: ['test/native/**', 'test/*/fake-phone*'],
-    rules: { '@typescript-eslint/no-require-imports': 'off' },
-  },
 );

@@ -7,7 +7,7 @@ import { connectFakePhone } from '../support/fake-phone';
 describe.each(PLATFORMS)('an adapter on a fake %s phone', platform => {
   it('reads back the bytes that it wrote', async () => {
     connectFakePhone(platform);
-    const { fileSystem } = require('@/native/file-system');
+    const { fileSystem } = jest.requireActual('@/native/file-system');
 
     await fileSystem.writeBytes('/cache/a', Uint8Array.of(1, 2, 3));
 
@@ -18,7 +18,7 @@ describe.each(PLATFORMS)('an adapter on a fake %s phone', platform => {
 
   it('is reported for a wrong argument', async () => {
     const phone = connectFakePhone(platform);
-    const { placeSearch } = require('@/native/place-search');
+    const { placeSearch } = jest.requireActual('@/native/place-search');
 
     await Promise.allSettled([(async () => placeSearch.suggestPlaces(''))()]);
 

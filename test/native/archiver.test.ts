@@ -9,11 +9,11 @@ const request = { sourcePaths: ['/cache/a.jpg', '/cache/b.jpg'], archivePath };
 
 async function loadAdapter(platform: Platform) {
   const { storage } = connectFakePhone(platform);
-  const { fileSystem } = require('@/native/file-system');
+  const { fileSystem } = jest.requireActual('@/native/file-system');
   for (const path of request.sourcePaths) {
     await fileSystem.writeBytes(path, BYTES);
   }
-  return { storage, fileSystem, ...require('@/native/archiver') };
+  return { storage, fileSystem, ...jest.requireActual('@/native/archiver') };
 }
 
 describe.each(PLATFORMS)('the archiver on %s', platform => {

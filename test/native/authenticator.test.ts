@@ -3,7 +3,7 @@ import { connectFakePhone } from '../support/fake-phone';
 function loadAdapter() {
   return {
     phone: connectFakePhone('ios'),
-    ...require('@/native/authenticator'),
+    ...jest.requireActual('@/native/authenticator'),
   };
 }
 

@@ -3,7 +3,7 @@ import { connectFakePhone, flushBridge } from '../support/fake-phone';
 
 function loadAdapter(platform: Platform) {
   const phone = connectFakePhone(platform);
-  const { backgroundTask } = require('@/native/background-task');
+  const { backgroundTask } = jest.requireActual('@/native/background-task');
 
   /** Returns the function that finishes the operation. */
   function startOperation() {
@@ -55,7 +55,8 @@ describe.each(PLATFORMS)('the background task on %s', platform => {
 it('keeps the headless task of Android pending until the operation has finished', async () => {
   const finishOperation = loadAdapter('android').startOperation();
   const [[, getTask]] =
-    require('react-native').AppRegistry.registerHeadlessTask.mock.calls;
+    jest.requireMock('react-native').AppRegistry.registerHeadlessTask.mock
+      .calls;
   const onFinished = jest.fn();
   getTask()().then(onFinished);
 

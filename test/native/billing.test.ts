@@ -10,7 +10,7 @@ import {
 const PURCHASE = { status: 'purchased', purchasedAt: 1_700_000_000_000 };
 
 function loadBilling(): Billing {
-  return require('@/native/billing').createBilling(loadFlagStore());
+  return jest.requireActual('@/native/billing').createBilling(loadFlagStore());
 }
 
 function loadAdapter(platform: Platform) {

@@ -9,7 +9,10 @@ import {
 const BYTES = Uint8Array.of(1, 2, 3);
 
 function loadAdapter(platform: Platform) {
-  return { phone: connectFakePhone(platform), ...require('@/native/cloud') };
+  return {
+    phone: connectFakePhone(platform),
+    ...jest.requireActual('@/native/cloud'),
+  };
 }
 
 describe.each(PLATFORMS)('the keychain on %s', platform => {
@@ -18,8 +21,9 @@ describe.each(PLATFORMS)('the keychain on %s', platform => {
     await secureStorage.writeSecret('phrase', 'oak elm');
     restartApp(phone);
 
-    const secret =
-      await require('@/native/cloud').secureStorage.readSecret('phrase');
+    const secret = await jest
+      .requireActual('@/native/cloud')
+      .secureStorage.readSecret('phrase');
 
     expect(secret).toBe('oak elm');
   });
@@ -95,8 +99,10 @@ describe.each(PLATFORMS)('connectivity on %s', platform => {
 describe('iCloud', () => {
   async function createStore() {
     const { phone, iCloudDrive } = loadAdapter('ios');
-    const { fileSystem } = require('@/native/file-system');
-    const { createICloudStore } = require('@/lib/cloud/icloud-store');
+    const { fileSystem } = jest.requireActual('@/native/file-system');
+    const { createICloudStore } = jest.requireActual(
+      '@/lib/cloud/icloud-store',
+    );
     const accountId = await iCloudDrive.getAccountId();
     const store = createICloudStore(iCloudDrive, fileSystem, accountId);
     await store.writeObject('batches/a', BYTES);

@@ -4,7 +4,7 @@ import { connectFakePhone } from '../support/fake-phone';
 function loadAdapter(platform: Platform) {
   return {
     phone: connectFakePhone(platform),
-    ...require('@/native/device-lock'),
+    ...jest.requireActual('@/native/device-lock'),
   };
 }
 

@@ -9,7 +9,7 @@ const receivedFile = { fileName: FILE_NAME, bytes: Buffer.from(BYTES) };
 
 async function loadAdapter(platform: Platform) {
   const phone = connectFakePhone(platform);
-  const { fileSystem } = require('@/native/file-system');
+  const { fileSystem } = jest.requireActual('@/native/file-system');
   await fileSystem.writeBytes(file.path, BYTES);
   const listCachedCopies = () =>
     readdirSync(phone.storage.getHostPath('/cache'), {
@@ -19,7 +19,7 @@ async function loadAdapter(platform: Platform) {
     phone,
     fileSystem,
     listCachedCopies,
-    ...require('@/native/file-exchange'),
+    ...jest.requireActual('@/native/file-exchange'),
   };
 }
 

@@ -12,7 +12,9 @@ const BYTES = Uint8Array.of(0, 1, 2, 253, 254, 255);
 
 function loadAdapter(platform: Platform) {
   const { storage } = connectFakePhone(platform);
-  const { fileSystem, assetReader } = require('@/native/file-system');
+  const { fileSystem, assetReader } = jest.requireActual(
+    '@/native/file-system',
+  );
   return { storage, assetReader, fileSystem: fileSystem as FileSystem };
 }
 

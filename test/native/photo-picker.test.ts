@@ -12,13 +12,19 @@ const PHOTOS = [
 ];
 
 function loadPicker(): PhotoPicker {
-  return require('@/native/photo-picker').createPhotoPicker(loadFlagStore());
+  return jest
+    .requireActual('@/native/photo-picker')
+    .createPhotoPicker(loadFlagStore());
 }
 
 function loadAdapter(platform: Platform) {
   const phone = connectFakePhone(platform);
   phone.photoPicker.selection = PHOTOS;
-  return { phone, picker: loadPicker(), ...require('@/native/file-system') };
+  return {
+    phone,
+    picker: loadPicker(),
+    ...jest.requireActual('@/native/file-system'),
+  };
 }
 
 describe.each(PLATFORMS)('the photo picker on %s', platform => {
@@ -68,7 +74,7 @@ describe('requestAccess', () => {
 
   it('asks for nothing on Android 9', async () => {
     const { phone, picker } = loadAdapter('android');
-    require('react-native').Platform.Version = 28;
+    jest.requireMock('react-native').Platform.Version = 28;
 
     expect(await picker.requestAccess()).toBe('granted');
     expect(phone.permissions.dialogCount).toBe(0);

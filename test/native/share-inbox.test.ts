@@ -10,8 +10,8 @@ const DESTINATION_PATH = '/app-group/share-queue/destination.json';
 function loadAdapter(platform: Platform) {
   return {
     phone: connectFakePhone(platform),
-    ...require('@/native/file-system'),
-    ...require('@/native/share-inbox'),
+    ...jest.requireActual('@/native/file-system'),
+    ...jest.requireActual('@/native/share-inbox'),
   };
 }
 

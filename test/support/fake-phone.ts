@@ -8,8 +8,8 @@ import type { Platform } from '../../dev/phone/phone-context';
 import { addCleanup } from './cleanups';
 
 /**
- * Connects a new fake phone to this test, after which `require` loads an adapter of
- * src/native with the libraries' real JavaScript. An invalid native call fails the test.
+ * Connects a new fake phone to this test, after which `jest.requireActual` loads an
+ * adapter of src/native with the libraries' real JavaScript. An invalid native call fails the test.
  */
 export function connectFakePhone(platform: Platform) {
   const rootDirectory = mkdtempSync(path.join(tmpdir(), 'heartwood-phone-'));
@@ -40,9 +40,9 @@ export function restartApp(phone: FakePhone) {
 }
 
 export function loadFlagStore() {
-  const {
-    createAsyncStorage,
-  } = require('@react-native-async-storage/async-storage');
+  const { createAsyncStorage } = jest.requireActual(
+    '@react-native-async-storage/async-storage',
+  );
   return createAsyncStorage('flags');
 }
 

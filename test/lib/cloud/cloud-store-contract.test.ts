@@ -15,8 +15,8 @@ const getServer = setUpServer();
 
 async function createNativeICloudStore() {
   connectFakePhone('ios');
-  const { iCloudDrive } = require('@/native/cloud');
-  const { fileSystem } = require('@/native/file-system');
+  const { iCloudDrive } = jest.requireActual('@/native/cloud');
+  const { fileSystem } = jest.requireActual('@/native/file-system');
   return createICloudStore(
     iCloudDrive,
     fileSystem,
