@@ -30,7 +30,11 @@ captureScreen('search-date', {}, async page => {
 });
 
 captureScreen('search-age-without-birth', { scenario: 'empty-story' }, page =>
-  searchFor(page, 'when I was 20', 'Nothing found'),
+  searchFor(
+    page,
+    'when I was 20',
+    'To search by age, add your date of birth in the Family tab.',
+  ),
 );
 
 captureScreen('search-spelling', {}, page =>

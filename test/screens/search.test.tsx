@@ -150,6 +150,16 @@ it('widens the search when the date’s chip is removed', async () => {
   await expectResults(['Picnic']);
 });
 
+it('asks only for the date of birth when an age cannot be counted', async () => {
+  await searchFor(await createTestStory(), 'picnic in 1976');
+  await screen.findByText('Nothing found');
+
+  await typeText('Search your story', 'when I was 20');
+
+  await screen.findByText(/^To search by age/);
+  expect(screen.queryByText('Nothing found')).toBeNull();
+});
+
 it('searches for the suggested spelling', async () => {
   const story = await createTestStory();
   await addMoment(story, { title: 'Whitby' });

@@ -60,7 +60,10 @@ function ResultSections({
 
   const hasPeople = people.entries.length > 0;
   const hasMatches = hasPeople || momentIds.length > 0;
-  const isEmpty = !hasMatches && related.length === 0;
+  const period = getDateFilter(query);
+  // DateFilter already says what an age without a birth date needs.
+  const isEmpty =
+    !hasMatches && related.length === 0 && period?.intervals.length !== 0;
   return (
     <>
       {meaning?.isAvailable === false && <MeaningUnavailableCallout />}
@@ -88,7 +91,7 @@ function ResultSections({
             icon={SearchX}
             title="Nothing found"
             message={
-              getDateFilter(query)
+              period
                 ? 'Try another date, or tap the date above to search without it.'
                 : 'Try fewer words, or other ones. A name, a place or a year works too.'
             }

@@ -1,6 +1,7 @@
 import { takeRightWhile } from 'es-toolkit';
 import { truncateToLength } from '../text';
 import type { Subject } from './dates/age-periods';
+import { expandFigures } from './dates/expand-figures';
 import { findPeriod } from './dates/find-period';
 import type { Period } from './dates/period';
 import {
@@ -14,9 +15,13 @@ import { tokenizeText } from './tokens';
 export const MAX_QUERY_LENGTH = 200;
 
 /** They belong to the date that follows them. */
-const DATE_PREFIXES = 'about around at circa during from in of on the'.split(
-  ' ',
-);
+const DATE_PREFIXES =
+  `about around at c circa during early from in late mid of on the
+  monday tuesday wednesday thursday friday saturday sunday`.split(/\s+/);
+
+/** The opening of "show me photos of Mum" or "what happened in 1976", which no moment need hold. */
+const REQUEST_PATTERN =
+  /^(?:(?:show me|tell me|find me|what happened|everything|anything|all about) +|(?:moments|memories|stories|photos|pictures) +(?=(?:of|with|from|about|in) ))+(?=\S)/i;
 
 interface QueryDate extends Period {
   /** The date as typed. A moment that holds these words matches whatever its own date. */
@@ -26,7 +31,7 @@ interface QueryDate extends Period {
 }
 
 export interface SearchQuery {
-  /** The typed text without its date, unless that is ambiguous. */
+  /** The typed text without its opening request, and without its date unless that is ambiguous. */
   text: string;
   /** A match must hold every one. */
   phrases: Phrase[];
@@ -35,9 +40,12 @@ export interface SearchQuery {
 
 /** Splits what the user typed into words and a date. */
 export function parseQuery(input: string, subject: Subject): SearchQuery {
-  const text = truncateToLength(input, MAX_QUERY_LENGTH);
+  const text = truncateToLength(input, MAX_QUERY_LENGTH).replace(
+    REQUEST_PATTERN,
+    '',
+  );
   const tokens = tokenizeText(text);
-  const match = findPeriod(tokens, subject);
+  const match = findPeriod(tokenizeText(expandFigures(text)), subject);
   if (!match) return { text, phrases: parseKeywords(text), date: null };
 
   const { period, startIndex, endIndex } = match;
@@ -46,7 +54,9 @@ export function parseQuery(input: string, subject: Subject): SearchQuery {
     DATE_PREFIXES.includes(term),
   );
   const otherText = [
-    text.slice(0, (prefixTokens[0] ?? dateTokens[0])?.start).trim(),
+    text
+      .slice(0, (prefixTokens[0] ?? dateTokens[0])?.start)
+      .replace(/[\s'‘’]+$/, ''),
     text.slice(dateTokens.at(-1)?.end).trim(),
   ]
     .join(' ')

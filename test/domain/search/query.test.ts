@@ -1,5 +1,8 @@
+import fc from 'fast-check';
 import type { Subject } from '@/domain/search/dates/age-periods';
+import { expandFigures } from '@/domain/search/dates/expand-figures';
 import { getDateFilter, parseQuery } from '@/domain/search/query';
+import { tokenizeText } from '@/domain/search/tokens';
 
 const SUBJECT: Subject = {
   nameTerms: ['edith'],
@@ -18,6 +21,15 @@ it.each([
   ['June 16, 1979', '1979-06-16/1979-06-16'],
   ['16/6/1979', '1979-06-16/1979-06-16'],
   ['1979-06-16', '1979-06-16/1979-06-16'],
+  ['16/06/79', '1979-06-16/1979-06-16'],
+  ['16.6.04', '2004-06-16/2004-06-16'],
+  ['6/16/1979', '1979-06-16/1979-06-16'],
+  ['16 June 79', '1979-06-16/1979-06-16'],
+  ['June ’79', '1979-06-01/1979-06-30'],
+  ['06/1979', '1979-06-01/1979-06-30'],
+  ['1979-06', '1979-06-01/1979-06-30'],
+  ['2008-09', '2008-01-01/2009-12-31'],
+  ['’79', '1979-01-01/1979-12-31'],
   ['31 February 1980', '1980-02-01/1980-02-29'],
   ['sept 1995', '1995-09-01/1995-09-30'],
   ['in 1976', '1976-01-01/1976-12-31'],
@@ -34,6 +46,20 @@ it.each([
   ['before 1970', '0001-01-01/1969-12-31'],
   ['after the sixties', '1970-01-01/9999-12-31'],
   ['since May 2004', '2004-05-01/9999-12-31'],
+  ['prior to 1970', '0001-01-01/1969-12-31'],
+  ['up to 1970', '0001-01-01/1970-12-31'],
+  ['from 1970 onwards', '1970-01-01/9999-12-31'],
+  ['after 1970 but before 1980', '1971-01-01/1979-12-31'],
+  ['the 1960s to the 1980s', '1960-01-01/1989-12-31'],
+  ['1960s-1980s', '1960-01-01/1989-12-31'],
+  ['between the 60s and the 80s', '1960-01-01/1989-12-31'],
+  ['60s and 80s', '1960-01-01/1969-12-31 1980-01-01/1989-12-31'],
+  ['when she was 20', '1976-03-12/1977-03-11'],
+  ['my early twenties', '1976-03-12/1980-03-11'],
+  ['in her twenties', '1976-03-12/1986-03-11'],
+  ['Edith’s twenties', '1976-03-12/1986-03-11'],
+  ['when I was a child', '1956-03-12/1969-03-11'],
+  ['as a teenager', '1969-03-12/1976-03-11'],
   ['when I was 20', '1976-03-12/1977-03-11'],
   ['when Edith was twenty-one', '1977-03-12/1978-03-11'],
   ['before I was 5', '0001-01-01/1961-03-11'],
@@ -46,6 +72,8 @@ it.each([
 it.each([
   ['sept 1995', 'September 1995'],
   ['16 june', '16 June, any year'],
+  ['16/6', '16 June, any year'],
+  ['after 1970 before 1980', 'After 1970, before 1980'],
   ['before the late seventies', 'Before late 1970s'],
   ['aged 20', 'Age 20 (1976 – 1977)'],
 ])('parseQuery labels "%s" as "%s"', (input, expectedLabel) => {
@@ -57,10 +85,39 @@ it.each([
   'summer holiday',
   '19',
   'when Tom was 20',
+  'marathon 42',
   'June Smith',
   'protest march',
 ])('parseQuery does not filter "%s" by date', input => {
   expect(getDateFilter(parseQuery(input, SUBJECT))).toBeNull();
+});
+
+it.each([
+  ['what happened in 1976', []],
+  ['Saturday 16 June 1979', []],
+  ['late 1979', []],
+  ['show me photos of Mum', [['mum']]],
+  ['tell me about Whitby', [['whitby']]],
+  ['flower show', [['flower'], ['show']]],
+  ['photos', [['photos']]],
+])('parseQuery requires of "%s" the words %j', (input, expectedPhrases) => {
+  expect(parseQuery(input, SUBJECT).phrases).toEqual(expectedPhrases);
+});
+
+it('expandFigures keeps the number of tokens', () => {
+  const parts = fc.constantFrom(
+    ...'6 16 79 1979 june é ½'.split(' '),
+    ...' /.-’',
+  );
+
+  fc.assert(
+    fc.property(fc.string({ unit: parts, maxLength: 12 }), text => {
+      expect(tokenizeText(expandFigures(text))).toHaveLength(
+        tokenizeText(text).length,
+      );
+    }),
+    { seed: 19, numRuns: 2000 },
+  );
 });
 
 it('parseQuery removes a date with its preposition from the text', () => {

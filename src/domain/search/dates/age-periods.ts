@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { getYear, type PartialDate } from '../../dates';
+import { DECADE_PARTS, WHOLE_DECADE } from './named-periods';
 import { replaceNumberWords } from './number-words';
 import { addDuration, createInterval, type Period } from './period';
 
@@ -16,11 +17,17 @@ interface AgeRange {
 }
 
 const AGE_PATTERN =
-  /^(?:(?:when )?(\S+) (?:was|turned)|aged|(?:at )?(?:the )?age(?: of)?) (?:about )?(\d\d?)(?: years? old)?$/;
-const AGE_DECADE_PATTERN = /^(my|\S+(?= s))(?: s)? (?:([2-9]0) ?s|teens)$/;
+  /^(?:(?:when )?(\S+) (?:was|turned)|aged|(?:at )?(?:the )?age(?: of)?) (?:about )?(1?\d?\d)(?: years? old)?$/;
+const AGE_DECADE_PATTERN =
+  /^(my|his|her|\S+(?= s ))(?: s)? (?:(early|mid|late) )?([2-9]0) ?s$/;
+const LIFE_STAGE_PATTERN =
+  /^(?:(?:when )?(\S+) was a|as a) (child|kid|teenager)$/;
+const TEENS_PATTERN = /^(my|his|her|\S+(?= s ))(?: s)? teens$/;
+const SUBJECT_PRONOUNS = ['i', 'my', 'he', 'his', 'she', 'her'];
+const CHILDHOOD: AgeRange = { minAge: 0, maxAge: 12 };
 const TEENS: AgeRange = { minAge: 13, maxAge: 19 };
 
-/** Parses "when i was 20", "when edith was twenty", "aged 20" or "my twenties". */
+/** Parses "when i was 20", "when edith was twenty", "aged 20", "my twenties" or "as a child". */
 export function parseAge(text: string, subject: Subject): Period | null {
   const ages = parseAgeRange(replaceNumberWords(text), subject);
   if (!ages) return null;
@@ -39,12 +46,26 @@ export function parseAge(text: string, subject: Subject): Period | null {
 }
 
 function parseAgeRange(text: string, subject: Subject): AgeRange | null {
-  const ageMatch = AGE_PATTERN.exec(text);
-  const match = ageMatch ?? AGE_DECADE_PATTERN.exec(text);
-  if (!match) return null;
-  const [, name = 'i', digits] = match;
-  if (!['i', 'my', ...subject.nameTerms].includes(name)) return null;
-  if (digits === undefined) return TEENS;
-  const minAge = Number(digits);
-  return { minAge, maxAge: ageMatch ? minAge : minAge + 9 };
+  /** Returns the groups after the first, which must name the subject or nobody. */
+  function matchGroups(pattern: RegExp): (string | undefined)[] | null {
+    const match = pattern.exec(text);
+    if (!match) return null;
+    const [, name = 'i', ...groups] = match;
+    const names = [...SUBJECT_PRONOUNS, ...subject.nameTerms];
+    return names.includes(name) ? groups : null;
+  }
+
+  const [age] = matchGroups(AGE_PATTERN) ?? [];
+  if (age) return { minAge: Number(age), maxAge: Number(age) };
+
+  const [part = '', decade] = matchGroups(AGE_DECADE_PATTERN) ?? [];
+  if (decade) {
+    const { offset, years } = DECADE_PARTS.get(part) ?? WHOLE_DECADE;
+    const minAge = Number(decade) + offset;
+    return { minAge, maxAge: minAge + years - 1 };
+  }
+
+  const [lifeStage] = matchGroups(LIFE_STAGE_PATTERN) ?? [];
+  if (lifeStage) return lifeStage === 'teenager' ? TEENS : CHILDHOOD;
+  return matchGroups(TEENS_PATTERN) ? TEENS : null;
 }

@@ -115,9 +115,14 @@ function parseTerm(term: string): { kind: string; value: number } {
   const value = parseInt(term, 10);
   if (/^[1-9]\d{3}$/.test(term)) return { kind: 'y', value };
   if (/^\d\d?(st|nd|rd|th)?$/.test(term)) return { kind: 'n', value };
+  const month = parseMonthName(term);
+  return month ? { kind: 'm', value: month } : { kind: '?', value };
+}
+
+/** Returns the month, from 1 to 12, whose name starts with `term`. */
+export function parseMonthName(term: string): number | null {
   const month = MONTH_TERMS.findIndex(name => name.startsWith(term)) + 1;
-  const isMonth = month > 0 && term.length >= MIN_MONTH_PREFIX_LENGTH;
-  return { kind: isMonth ? 'm' : '?', value: month };
+  return month > 0 && term.length >= MIN_MONTH_PREFIX_LENGTH ? month : null;
 }
 
 function resolveParts({

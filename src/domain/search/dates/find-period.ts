@@ -1,4 +1,4 @@
-import { upperFirst } from 'es-toolkit';
+import { lowerFirst, upperFirst } from 'es-toolkit';
 import type { Token } from '../tokens';
 import { parseAge, type Subject } from './age-periods';
 import { parseDateRange, parseSingleDate } from './calendar-periods';
@@ -9,6 +9,8 @@ import { addDuration, type DateInterval, type Period } from './period';
 const MAX_PERIOD_TOKEN_COUNT = 10;
 const MIN_DATE = '0001-01-01';
 const MAX_DATE = '9999-12-31';
+
+const PAIR_PATTERN = /^(.+?) ((?:and |but )?before|and|or|to) (?:the )?(.+)$/;
 
 const OPEN_INTERVALS = new Map<
   string,
@@ -48,7 +50,9 @@ export function findPeriod(
       const startIndex = endIndex - length;
       const text = terms.slice(startIndex, endIndex).join(' ');
       const period =
-        parseOpenPeriod(text, subject) ?? parsePeriod(text, subject);
+        parseOpenPeriod(text, subject) ??
+        parsePeriod(text, subject) ??
+        parsePeriodPair(text, subject);
       if (!period) continue;
       if (!period.isAnnual) return { period, startIndex, endIndex };
       annualMatch ??= { period, startIndex, endIndex };
@@ -67,9 +71,47 @@ function parsePeriod(text: string, subject: Subject): Period | null {
   );
 }
 
-/** Parses "before 1970", "since the 80s" or "after i turned 50". */
+/** Parses "60s and 70s", "1960s to the 1980s" or "after 1970 and before 1980". */
+function parsePeriodPair(text: string, subject: Subject): Period | null {
+  const plainText = text
+    .replace(/^between (?:the )?(.+) and /, '$1 to ')
+    .replace(/^(\d+s) (\d+s)$/, '$1 to $2');
+  const [, firstText = '', conjunction, secondText = ''] =
+    PAIR_PATTERN.exec(plainText) ?? [];
+  const isBounded = conjunction?.endsWith('before');
+  const first = isBounded
+    ? parseOpenPeriod(firstText, subject)
+    : parsePeriod(firstText, subject);
+  const second = isBounded
+    ? parseOpenPeriod(`before ${secondText}`, subject)
+    : parsePeriod(secondText, subject);
+  if (!first || !second || first.isAnnual || second.isAnnual) return null;
+  if (conjunction === 'and' || conjunction === 'or') {
+    return {
+      label: `${first.label} ${conjunction} ${second.label}`,
+      intervals: [...first.intervals, ...second.intervals],
+    };
+  }
+  const start = first.intervals[0]?.first;
+  const end = second.intervals[0]?.last;
+  if (!start || !end || start > end) return null;
+  return {
+    label: isBounded
+      ? `${first.label}, ${lowerFirst(second.label)}`
+      : `${first.label} – ${second.label}`,
+    intervals: [{ first: start, last: end }],
+  };
+}
+
+/** Parses "before 1970", "since the 80s", "1970 onwards" or "after i turned 50". */
 function parseOpenPeriod(text: string, subject: Subject): Period | null {
-  const [, word = '', rest = ''] = /^(\w+) (?:the )?(.+)$/.exec(text) ?? [];
+  const plainText = text
+    .replace(/^(pre|prior to|earlier than) /, 'before ')
+    .replace(/^(up to|up until|till) /, 'until ')
+    .replace(/^later than /, 'after ')
+    .replace(/^(.+) onwards?$/, 'since $1');
+  const [, word = '', rest = ''] =
+    /^(\w+) (?:the )?(.+)$/.exec(plainText) ?? [];
   const openInterval = OPEN_INTERVALS.get(word);
   const period = openInterval && parsePeriod(rest, subject);
   if (!period || period.isAnnual) return null;

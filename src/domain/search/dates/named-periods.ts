@@ -12,12 +12,12 @@ const SEASON_STARTS = new Map([
   ['winter', [-1, 11]],
 ]);
 
-const DECADE_PARTS = new Map([
+export const DECADE_PARTS = new Map([
   ['early', { offset: 0, years: 4 }],
   ['mid', { offset: 3, years: 4 }],
   ['late', { offset: 6, years: 4 }],
 ]);
-const WHOLE_DECADE = { offset: 0, years: 10 };
+export const WHOLE_DECADE = { offset: 0, years: 10 };
 
 /** Up to this, two digits may also name a year of the 2000s. */
 const MAX_RECENT_SHORT_YEAR = 29;
@@ -56,7 +56,7 @@ export function parseDecade(text: string): Period | null {
   };
 }
 
-function expandYear(digits: string): number[] {
+export function expandYear(digits: string): number[] {
   const year = Number(digits);
   if (digits.length === 4) return [year];
   return year <= MAX_RECENT_SHORT_YEAR
