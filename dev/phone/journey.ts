@@ -1,15 +1,18 @@
 import assert from 'node:assert/strict';
 import type vm from 'node:vm';
+import Sqlite from 'better-sqlite3';
 import { unzipSync } from 'fflate';
 import { PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
 import { z } from 'zod';
+import { DATABASE_FILE_NAME } from '@/services/sql-driver';
 import type { FakePhone } from './fake-phone';
 import { assertLaunchBudget } from './launch-budget';
 import { RunningApp } from './running-app';
 
 const STORY_NAME = 'Margaret’s story';
 const MOMENT_TITLE = 'On the pier';
+const DRAFT_TITLE = 'The last tram';
 const MOMENT_CARD_PATTERN = new RegExp(`^${MOMENT_TITLE}`);
 
 const imagePropsSchema = z.object({
@@ -32,6 +35,8 @@ export async function runJourney(
   await visitTabs(app);
   await shareStorybook(app);
   await saveBackup(app);
+
+  await leaveWhileWriting(new RunningApp(phone, bundle));
 }
 
 async function completeOnboarding(app: RunningApp): Promise<void> {
@@ -108,4 +113,24 @@ async function saveBackup(app: RunningApp): Promise<void> {
     'the backup holds no photo',
   );
   await app.waitForLabel('Your backup is done');
+}
+
+/** The second text falls within the autosave interval, whose timer Android holds in the background. */
+async function leaveWhileWriting(app: RunningApp): Promise<void> {
+  await app.press('Add a moment');
+  await app.typeText('Title', 'The');
+  await app.typeText('Title', DRAFT_TITLE);
+  app.setAppState('background');
+  await app.waitUntil('the draft to be stored', () =>
+    readDraftsAsJson(app.phone).includes(DRAFT_TITLE),
+  );
+}
+
+function readDraftsAsJson({ storage }: FakePhone): string {
+  const database = new Sqlite(storage.getHostPath(`/${DATABASE_FILE_NAME}`), {
+    readonly: true,
+  });
+  const rows = database.prepare('select * from drafts').all();
+  database.close();
+  return JSON.stringify(rows);
 }
