@@ -60,10 +60,12 @@ export function createFakeAudioProcessor(
   recorder: FakeVoiceRecorder,
 ): AudioProcessor {
   const loadProcessor = (): AudioProcessor =>
-    require('../../dev/node/audio-processor').createNodeAudioProcessor(
-      (path: string) => resolveDevicePath(rootDirectory, path),
-      () => recorder.level,
-    );
+    jest
+      .requireActual('../../dev/node/audio-processor')
+      .createNodeAudioProcessor(
+        (path: string) => resolveDevicePath(rootDirectory, path),
+        () => recorder.level,
+      );
   return {
     joinSegments: (...args) => loadProcessor().joinSegments(...args),
     getDurationMs: path => loadProcessor().getDurationMs(path),

@@ -4,7 +4,7 @@ const WEEKLY_REPEAT_FREQUENCY = 2;
 
 function connectNotifier(platform) {
   const phone = connectFakePhone(platform);
-  const notifier = require('@/native/notifier').createNotifier();
+  const notifier = jest.requireActual('@/native/notifier').createNotifier();
   return { notifications: phone.notifications, notifier };
 }
 

@@ -14,7 +14,8 @@ const RANGE = {
 describe.each(PLATFORMS)('on %s', platform => {
   function loadAdapters() {
     const phone = connectFakePhone(platform);
-    const adapters: typeof import('@/native/voice') = require('@/native/voice');
+    const adapters: typeof import('@/native/voice') =
+      jest.requireActual('@/native/voice');
     return { phone, ...adapters };
   }
 

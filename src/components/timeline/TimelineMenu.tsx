@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { upperFirst } from 'es-toolkit';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Images from 'lucide-react-native/icons/images';
@@ -6,6 +7,8 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Mic from 'lucide-react-native/icons/mic';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
+import { formatLifeMapTitle, formatPossessive } from '@/domain/family/subject';
+import { useSubjectName } from '@/hooks/family/use-people';
 import { MoreMenu } from '../ui/MoreMenu';
 
 export function TimelineMenu({
@@ -14,12 +17,13 @@ export function TimelineMenu({
   hasMoments: boolean;
 }): ReactNode {
   const navigation = useNavigation();
+  const subjectName = useSubjectName();
 
   return (
     <MoreMenu
-      title="Your story"
+      title={upperFirst(`${formatPossessive(subjectName)} story`)}
       tiles={{
-        title: 'Add to your story',
+        title: `Add to ${formatPossessive(subjectName)} story`,
         items: [
           {
             title: 'Questions',
@@ -48,7 +52,7 @@ export function TimelineMenu({
           onPress: () => navigation.navigate('Storybook'),
         },
         hasMoments && {
-          title: 'Map of my life',
+          title: formatLifeMapTitle(subjectName),
           icon: MapIcon,
           onPress: () => navigation.navigate('LifeMap'),
         },
