@@ -3,15 +3,9 @@ import {
   startTemporaryServer,
   type TemporaryServer,
 } from '../dev/server/temporary-server';
-import {
-  chooseFiles,
-  openApp,
-  openTab,
-  pressButton,
-  test,
-} from './support/app';
+import { openApp, openTab, pressButton, test } from './support/app';
 import { chooseBackup, downloadBackup } from './support/backup';
-import { buildPhotoFile } from './support/photos';
+import { saveMomentWithPhoto } from './support/photos';
 import {
   playRecording,
   readElapsedSeconds,
@@ -27,16 +21,6 @@ test.beforeEach(async () => {
   server = await startTemporaryServer();
 });
 test.afterEach(() => server.dispose());
-
-async function addMoment(page: Page) {
-  await pressButton(page, 'Add a moment');
-  await page.getByLabel('Title', { exact: true }).fill(TITLE);
-  await chooseFiles(page, 'Add photo 1', [
-    await buildPhotoFile({ takenAt: '1975:08:02 12:00:00' }),
-  ]);
-  await page.getByRole('button', { name: 'Photo 1', exact: true }).waitFor();
-  await pressButton(page, 'Save');
-}
 
 function openMoment(page: Page) {
   return page.getByTestId('moment-card').filter({ hasText: TITLE }).click();
@@ -57,7 +41,7 @@ test('a recording survives a restart, syncs, and is restored with its duration',
 }) => {
   test.slow();
   await openApp(page, 'empty-story');
-  await addMoment(page);
+  await saveMomentWithPhoto(page, TITLE);
   await pressButton(page, /^Tell (more|it aloud)$/);
   await recordUntil(page, 4);
 

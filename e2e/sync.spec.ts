@@ -5,8 +5,8 @@ import {
   startTemporaryServer,
   type TemporaryServer,
 } from '../dev/server/temporary-server';
-import { chooseFiles, openApp, openTab, pressButton } from './support/app';
-import { buildPhotoFile } from './support/photos';
+import { openApp, openTab, pressButton } from './support/app';
+import { saveMomentWithPhoto } from './support/photos';
 import {
   connectServer,
   joinFromNewPhone,
@@ -26,13 +26,7 @@ test.afterEach(() => server.dispose());
 async function addMomentWithPhoto(page: Page) {
   await pressButton(page, 'Back');
   await openTab(page, 'Timeline');
-  await pressButton(page, 'Add a moment');
-  await page.getByLabel('Title', { exact: true }).fill(TITLE);
-  await chooseFiles(page, 'Add photo 1', [
-    await buildPhotoFile({ takenAt: '1975:08:02 12:00:00' }),
-  ]);
-  await page.getByRole('button', { name: 'Photo 1', exact: true }).waitFor();
-  await pressButton(page, 'Save');
+  await saveMomentWithPhoto(page, TITLE);
   await page.getByRole('button', { name: 'Edit', exact: true }).waitFor();
   await pressButton(page, 'Back');
 }

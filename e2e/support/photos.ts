@@ -1,5 +1,7 @@
 import { readdir } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
 import sharp from 'sharp';
+import { chooseFiles, pressButton } from './app';
 
 export const NOT_A_PHOTO_FILE = {
   name: 'notes.jpg',
@@ -47,4 +49,15 @@ export async function listIllustrationFiles() {
         .toBuffer(),
     })),
   );
+}
+
+/** Starts on the timeline, and ends on the moment's page. */
+export async function saveMomentWithPhoto(page: Page, title: string) {
+  await pressButton(page, 'Add a moment');
+  await page.getByLabel('Title', { exact: true }).fill(title);
+  await chooseFiles(page, 'Add photo 1', [
+    await buildPhotoFile({ takenAt: '1975:08:02 12:00:00' }),
+  ]);
+  await page.getByRole('button', { name: 'Photo 1', exact: true }).waitFor();
+  await pressButton(page, 'Save');
 }

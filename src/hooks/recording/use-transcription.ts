@@ -4,7 +4,7 @@ import { formatLanguage } from '@/domain/recording/languages';
 import { resolveLanguage } from '@/lib/recording/transcribe';
 import {
   deleteJob,
-  queueTranscription,
+  requestTranscription,
   setSpokenLanguage,
   SPOKEN_LANGUAGE,
   TRANSCRIPTION_JOBS,
@@ -58,7 +58,7 @@ export function useTranscription(narrationId: string): Transcription {
   const queue = useMutation({
     mutationFn: () =>
       database.write(transaction =>
-        queueTranscription(transaction, narrationId),
+        requestTranscription(transaction, narrationId),
       ),
   });
   const dismiss = useMutation({

@@ -61,6 +61,15 @@ export async function queueTranscription(
   });
 }
 
+/** A job that the user asks for always reports why it cannot run. */
+export async function requestTranscription(
+  transaction: Transaction,
+  narrationId: string,
+): Promise<void> {
+  await writeSetting(transaction, HAS_REPORTED_UNAVAILABLE, false);
+  await queueTranscription(transaction, narrationId);
+}
+
 export async function writeJob(
   transaction: Transaction,
   job: TranscriptionJob,

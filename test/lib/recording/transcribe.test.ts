@@ -2,6 +2,7 @@ import { deleteRecords, updateRecords } from '@/db/records';
 import { readSetting } from '@/db/repositories/settings';
 import { runTranscriptions } from '@/lib/recording/transcribe';
 import {
+  requestTranscription,
   setSpokenLanguage,
   TRANSCRIPTION_JOBS,
 } from '@/lib/recording/transcription-jobs';
@@ -105,6 +106,19 @@ it('reports a phone without a recogniser once', async () => {
   story.speechTranscriber.languages = { installed: [], downloadable: [] };
   await recordNarration(story);
   await recordNarration(story);
+
+  await transcribe();
+
+  expect(await readStatuses()).toEqual(['unavailable']);
+});
+
+it('reports a denied permission again when the user asks for the words', async () => {
+  story.speechTranscriber.access = 'denied';
+  const id = await recordNarration(story);
+  await transcribe();
+  await story.database.write(transaction =>
+    requestTranscription(transaction, id),
+  );
 
   await transcribe();
 
