@@ -116,7 +116,8 @@ it.each([
 
 it('leaves no draft of a deleted recording', async () => {
   await renderApp(await createStoryWithBirthYear());
-  await pressButtons([FIRST_QUESTION, 'Start recording', 'Pause']);
+  await pressButtons([FIRST_QUESTION, 'Start recording']);
+  await screen.findByRole('button', { name: 'Pause' });
 
   await pressButtons(['Close', 'Delete recording']);
   await screen.findByText('Add your first moment');

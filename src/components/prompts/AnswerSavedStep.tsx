@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { formatPossessive } from '@/domain/family/subject';
 import type { Moment } from '@/domain/moment';
 import type { Prompt } from '@/domain/prompts/prompts';
-import { useSubjectName } from '@/hooks/family/use-people';
+import { useSubjectPossessive } from '@/hooks/family/use-people';
 import { useAdvanceInterview } from '@/hooks/prompts/use-interview';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -22,7 +21,7 @@ export function AnswerSavedStep({
   moment,
 }: AnswerSavedStepProps): ReactNode {
   const navigation = useNavigation();
-  const possessive = formatPossessive(useSubjectName());
+  const possessive = useSubjectPossessive();
   const advanceInterview = useAdvanceInterview(prompt);
   return (
     <>

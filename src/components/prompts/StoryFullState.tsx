@@ -1,15 +1,14 @@
 import { upperFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { formatPossessive } from '@/domain/family/subject';
 import { FREE_LIMITS } from '@/domain/limits';
-import { useSubjectName } from '@/hooks/family/use-people';
+import { useSubjectPossessive } from '@/hooks/family/use-people';
 import { requestPremium } from '@/stores/premium-store';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ScreenBody } from '../ui/Screen';
 
 export function StoryFullState(): ReactNode {
-  const possessive = upperFirst(formatPossessive(useSubjectName()));
+  const possessive = upperFirst(useSubjectPossessive());
   return (
     <ScreenBody>
       <EmptyState

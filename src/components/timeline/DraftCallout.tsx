@@ -3,6 +3,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLatestDraft } from '@/hooks/moments/use-drafts';
+import { useWaitingRecording } from '@/hooks/recording/use-waiting-recording';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 
@@ -10,7 +11,9 @@ import { Callout } from '../ui/Callout';
 export function DraftCallout(): ReactNode {
   const navigation = useNavigation();
   const draft = useLatestDraft();
-  if (!draft) return null;
+  // An unfinished answer has a draft too, and its recording is offered first.
+  const waitingRecording = useWaitingRecording();
+  if (!draft || waitingRecording) return null;
 
   const title = draft.title.trim();
   return (
