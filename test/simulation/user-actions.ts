@@ -202,16 +202,21 @@ async function listRecentlyDeleted(device: SimulatedDevice) {
   );
 }
 
-/** Picks a record that is not deleted. */
+/** Picks a record that is not deleted. No screen shows one whose story has not arrived. */
 async function pickRecord(
   device: SimulatedDevice,
   random: Random,
   kind: string,
 ) {
+  const records = (await readAllRecords(device)).filter(
+    ({ content }) => content,
+  );
   return random.pickItem(
-    (await readAllRecords(device)).filter(
-      record =>
-        record.kind === kind && record.content && !record.version.deletedAt,
+    records.filter(
+      ({ id, kind: recordKind, content, version }) =>
+        recordKind === kind &&
+        !version.deletedAt &&
+        records.some(other => other.id === (content.storyId ?? id)),
     ),
   );
 }

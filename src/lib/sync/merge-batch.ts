@@ -18,6 +18,7 @@ import { RECORD_KINDS, type RecordKind } from '@/domain/record';
 import { findReplacedWordings } from '@/domain/sync/find-replaced-wordings';
 import { isSameState, type SyncRecord } from '@/domain/sync/sync-record';
 import { computeMerges, type Merge } from './compute-merges';
+import { protectDamagedOwners } from './protect-damaged-owners';
 
 /** Merges a batch into this device's records, and marks it as applied. Repeating it is harmless. */
 export async function mergeBatch(
@@ -31,7 +32,11 @@ export async function mergeBatch(
   // RECORD_KINDS lists owners first, so a restore in this batch is seen in time.
   for (const kind of RECORD_KINDS) {
     if (!records.some(record => record.kind === kind)) continue;
-    const kindMerges = await computeMerges(transaction, records, kind);
+    const kindMerges = await protectDamagedOwners(
+      transaction,
+      kind,
+      await computeMerges(transaction, records, kind),
+    );
     await rereadBatchesIfDamaged(transaction, kind, kindMerges);
     await writeMerges(transaction, kind, kindMerges, batchKey);
     merges.push(...kindMerges);

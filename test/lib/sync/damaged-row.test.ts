@@ -1,5 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { deleteRecords, updateRecords } from '@/db/records';
+import { purgeNow } from '@/lib/deletion/purge';
+import { deleteMoment } from '@/lib/moments/edit-moment';
 import { saveMoment } from '@/lib/moments/save-moment';
 import { beginCompaction } from '@/lib/sync/compaction';
 import { BATCH_PREFIX, createBatchKey } from '@/lib/sync/object-keys';
@@ -10,6 +12,7 @@ import { createSyncedPhones } from '../../support/cloud';
 import { createTestServices } from '../../support/create-test-services';
 import {
   addMoment,
+  importTestPhoto,
   readMoments,
   type TestStory,
 } from '../../support/factories';
@@ -145,4 +148,21 @@ it('repairs a row that was synced before rows had checksums', async () => {
   await syncPhones(first);
 
   expect(await readMoments(first)).toMatchObject([{ title: moment.title }]);
+});
+
+it('keeps the unsent photo of a damaged moment that another phone purged', async () => {
+  const { first, second, moment, syncPhones } = await createSyncedPhones();
+  const photo = await importTestPhoto(first);
+  await saveMoment(first, { ...moment, photos: [photo] });
+  await first.database.write(transaction =>
+    transaction.run(sql`update moments set precision = 'dax'`),
+  );
+  await deleteMoment(second, moment.id);
+  await purgeNow(second, 'moment', [moment.id]);
+
+  await syncPhones(second, first);
+
+  expect(await readAllRecords(first)).toContainEqual(
+    expect.objectContaining({ id: photo.id, content: expect.anything() }),
+  );
 });
