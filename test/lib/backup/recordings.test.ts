@@ -9,7 +9,7 @@ import {
 } from '../../support/backup';
 import { createTestServices } from '../../support/create-test-services';
 import { addMoment, createTestStory } from '../../support/factories';
-import { buildTaggedM4a } from '../../support/m4a';
+import { buildChapteredM4a, buildTaggedM4a } from '../../support/m4a';
 import { addNarration } from '../../support/narrations';
 
 async function createRecordedStory(audioBytes = buildTaggedM4a()) {
@@ -72,6 +72,28 @@ describe('a family copy', () => {
     expect(copy.indexOf(samples)).toBe(
       Buffer.from(audioBytes).indexOf(samples),
     );
+  });
+
+  it('overwrites a text track’s chunks and keeps the audio between them', async () => {
+    const { story, fileName } = await createRecordedStory(
+      buildChapteredM4a('Whitby'),
+    );
+
+    const files = await backUpToFiles(story, { isFamilyCopy: true });
+
+    const copy = strFromU8(files[fileName], true);
+    expect(copy).not.toMatch(/Whitby|text/);
+    expect(copy).toContain(`first${'\0'.repeat(6)}second`);
+  });
+
+  it('leaves out a fragmented recording that has a text track', async () => {
+    const { story, fileName } = await createRecordedStory(
+      buildChapteredM4a('Whitby', { isFragmented: true }),
+    );
+
+    const files = await backUpToFiles(story, { isFamilyCopy: true });
+
+    expect(Object.keys(files)).not.toContain(fileName);
   });
 
   it('restores with its recording', async () => {
