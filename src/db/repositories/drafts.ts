@@ -24,10 +24,6 @@ export function listDrafts(
     .orderBy(desc(drafts.updatedAt));
 }
 
-export function listAllDrafts(connection: Connection): Promise<DraftRow[]> {
-  return connection.select().from(drafts);
-}
-
 export async function listDraftPhotoIds(
   connection: Connection,
 ): Promise<string[]> {

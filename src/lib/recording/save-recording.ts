@@ -1,4 +1,5 @@
 import type { Transaction } from '@/db/database';
+import { restoreRecords } from '@/db/records';
 import type { RecordingSession } from '@/db/repositories/recording-sessions';
 import {
   createWaveform,
@@ -74,6 +75,8 @@ export async function saveRecording(
     sourcePath: file.path,
   });
   await services.database.write(async transaction => {
+    // Another device may have deleted the moment while it was being recorded.
+    await restoreRecords(transaction, 'moment', [momentId]);
     await insertNarration(transaction, {
       id,
       storyId,

@@ -1,13 +1,13 @@
 import { isEqual, isSubset, keyBy } from 'es-toolkit';
 import { isOneOf } from '@/db/conditions';
 import type { Connection } from '@/db/database';
-import { listAllDrafts } from '@/db/repositories/drafts';
 import { listDependentRows } from '@/db/repositories/record-rows';
 import {
   listStoredRecords,
   type StoredRecord,
 } from '@/db/repositories/sync-records';
 import { filterPurgedIds } from '@/db/repositories/tombstones';
+import { listUnsavedEdits } from '@/db/repositories/unsaved-edits';
 import type { RecordKind } from '@/domain/record';
 import { mergeRecords } from '@/domain/sync/merge-records';
 import { adoptUnseenEdits } from '@/domain/sync/purge-record';
@@ -77,7 +77,7 @@ async function retainEditedOwners(
   });
 }
 
-/** A draft counts as an edit that no other device has seen. */
+/** A draft or an unfinished recording counts as an edit that no other device has seen. */
 async function listDependentEditIds(
   connection: Connection,
   ownerIds: string[],
@@ -92,19 +92,17 @@ async function listDependentEditIds(
       .map(({ record }) => record)
       .filter(record => !hasChangedOwner(record, batchById[record.id])),
   );
-  const drafts = await listAllDrafts(connection);
+  const unsavedEdits = await listUnsavedEdits(connection);
   return new Map(
     ownerIds.map(ownerId => {
       const dependents = dependentsByOwnerId.get(ownerId) ?? [];
       const editIds = dependents.flatMap(
         ({ version }) => version.history.editIds,
       );
-      const draftIds = drafts
-        .filter(({ momentId, storyId }) =>
-          [momentId, storyId].includes(ownerId),
-        )
-        .map(({ updatedAt }) => `draft-${updatedAt}`);
-      return [ownerId, [...editIds, ...draftIds]];
+      const unsavedEditIds = unsavedEdits
+        .filter(({ ownerIds: ids }) => ids.includes(ownerId))
+        .map(({ editId }) => editId);
+      return [ownerId, [...editIds, ...unsavedEditIds]];
     }),
   );
 }

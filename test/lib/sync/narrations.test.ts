@@ -1,10 +1,18 @@
-import { updateRecords } from '@/db/records';
+import { deleteRecords, updateRecords } from '@/db/records';
 import { purgeNow } from '@/lib/deletion/purge';
+import { restoreItem } from '@/lib/deletion/restore-item';
 import { deleteMoment } from '@/lib/moments/edit-moment';
+import {
+  readNarrationEditorState,
+  saveNarrationDraft,
+} from '@/lib/narrations/narration-drafts';
 import { getRecordingPath } from '@/lib/narrations/recording-files';
 import { writeTranscript } from '@/lib/narrations/save-narration';
+import { deleteObsoleteSessions } from '@/lib/recording/sessions';
 import { createSyncedPhones } from '../../support/cloud';
+import { readMoment } from '../../support/factories';
 import { addNarration, readNarrations } from '../../support/narrations';
+import { openRecorder } from '../../support/recording';
 import { readAllRecords } from '../../support/sync';
 
 const AUDIO_BYTES = Uint8Array.of(1, 2, 3);
@@ -94,4 +102,59 @@ describe('purging a moment', () => {
       await fileSystem.getFileInfo(getRecordingPath(fileSystem, id)),
     ).toBeNull();
   });
+});
+
+it.each(['narration', 'moment', 'story'] as const)(
+  'keeps a narration’s draft whose %s the other phone purged',
+  async kind => {
+    const {
+      first,
+      second,
+      moment,
+      id: narrationId,
+      syncPhones,
+    } = await syncRecording();
+    const key = { momentId: moment.id, narrationId };
+    const readEditor = () =>
+      second.database.read(connection =>
+        readNarrationEditorState(connection, key),
+      );
+    const { savedForm } = await readEditor();
+    await saveNarrationDraft(second, key, {
+      savedForm,
+      form: { ...savedForm, text: 'Unsaved' },
+    });
+    const id = {
+      narration: narrationId,
+      moment: moment.id,
+      story: first.storyId,
+    }[kind];
+    await first.database.write(transaction =>
+      deleteRecords(transaction, kind, [id]),
+    );
+    await purgeNow(first, kind, [id]);
+    await syncPhones(first, second);
+
+    await restoreItem(second, { kind, id });
+
+    expect((await readEditor()).form.text).toBe('Unsaved');
+  },
+);
+
+it('brings back a moment that the other phone purged during its recording', async () => {
+  const { first, second, moment, syncPhones } = await createSyncedPhones();
+  const recorder = await openRecorder({ ...second, momentId: moment.id });
+  await recorder.start();
+  await deleteMoment(first, moment.id);
+  await purgeNow(first, 'moment', [moment.id]);
+  await syncPhones(first, second);
+  await deleteObsoleteSessions(second);
+
+  await recorder.finish();
+
+  await syncPhones(second, first);
+  expect(await readMoment(first, moment.id)).toMatchObject({
+    title: moment.title,
+  });
+  expect(await readNarrations(first, moment.id)).toHaveLength(1);
 });
