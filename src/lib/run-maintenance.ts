@@ -3,7 +3,7 @@ import { readCloudConfig } from './cloud/cloud-config';
 import { purgeExpiredRecords } from './deletion/purge';
 import { deleteStaleWorkDirectories } from './files/export-files';
 import { deleteDiscardedPhotoFiles } from './photos/discarded-photo-files';
-import { deleteObsoleteSessions } from './recording/sessions';
+import { deleteObsoleteRecordingData } from './recording/obsolete-data';
 
 export async function runMaintenance(
   services: Pick<
@@ -22,5 +22,5 @@ export async function runMaintenance(
   // With a cloud, sync purges after each pull, which may first bring a restore.
   if (!hasCloud) await purgeExpiredRecords(services);
   await deleteDiscardedPhotoFiles(services);
-  await deleteObsoleteSessions(services);
+  await deleteObsoleteRecordingData(services);
 }

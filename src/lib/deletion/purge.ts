@@ -3,10 +3,11 @@ import { RECORD_KINDS, RETENTION_MS, type RecordKind } from '@/domain/record';
 import type { AppServices } from '../app-services';
 import { storeCarriedLinks } from '../family/store-carried-links';
 import { deleteDiscardedPhotoFiles } from '../photos/discarded-photo-files';
+import { deleteObsoleteRecordingData } from '../recording/obsolete-data';
 
 type PurgeServices = Pick<AppServices, 'clock' | 'database' | 'fileSystem'>;
 
-/** Removes deleted records for good, with their photo files. */
+/** Removes deleted records for good, with their photos and recordings. */
 export async function purgeNow(
   services: PurgeServices,
   kind: RecordKind,
@@ -17,6 +18,7 @@ export async function purgeNow(
     await purgeRecords(transaction, kind, ids);
   });
   await deleteDiscardedPhotoFiles(services);
+  await deleteObsoleteRecordingData(services);
 }
 
 export async function purgeExpiredRecords(

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { readSetting } from '@/db/repositories/settings';
 import { MAX_RECORDING_MS } from '@/domain/recording/duration';
 import { purgeNow } from '@/lib/deletion/purge';
 import { deleteMoment } from '@/lib/moments/edit-moment';
 import { deleteObsoleteSessions } from '@/lib/recording/sessions';
+import { TRANSCRIPTION_JOBS } from '@/lib/recording/transcription-jobs';
 import { buildAdtsFrames } from '../../../dev/adts-frames';
 import {
   createStoryWithMoment,
@@ -188,18 +190,35 @@ it('offers a narration whose moment was never saved', async () => {
   expect(await readWaitingRecording(story)).toEqual({ momentId, narrationId });
 });
 
-it.each([
-  ['keeps', 'deleted', 1],
-  ['deletes', 'purged', 0],
-])(
-  'maintenance %s the session of a %s moment',
-  async (_, state, expectedCount) => {
+it('keeps the segments of a moment in Recently deleted', async () => {
+  await (await startRecording()).pause();
+  await deleteMoment(story, story.momentId);
+
+  await deleteObsoleteSessions(story);
+
+  expect(await listSessionDirectories()).toHaveLength(1);
+});
+
+describe('purging a moment', () => {
+  it('deletes the segments of its unfinished recording', async () => {
     await (await startRecording()).pause();
     await deleteMoment(story, story.momentId);
-    if (state === 'purged') await purgeNow(story, 'moment', [story.momentId]);
 
-    await deleteObsoleteSessions(story);
+    await purgeNow(story, 'moment', [story.momentId]);
 
-    expect(await listSessionDirectories()).toHaveLength(expectedCount);
-  },
-);
+    expect(await listSessionDirectories()).toEqual([]);
+  });
+
+  it('deletes the job that holds its partial transcript', async () => {
+    await recordNarration(story);
+    await deleteMoment(story, story.momentId);
+
+    await purgeNow(story, 'moment', [story.momentId]);
+
+    expect(
+      await story.database.read(connection =>
+        readSetting(connection, TRANSCRIPTION_JOBS),
+      ),
+    ).toEqual([]);
+  });
+});
