@@ -40,6 +40,19 @@ captureScreen(
   },
 );
 
+captureScreen(
+  'backup-damaged-recordings',
+  {
+    scenario: 'backup-damaged-photos',
+    getScrollTarget: page => page.getByText('1 recording isn’t in the file'),
+  },
+  async page => {
+    await openBackup(page);
+    await pressButton(page, 'Make backup');
+    await page.getByText('1 recording isn’t in the file').waitFor();
+  },
+);
+
 captureScreen('backup-done', {}, downloadBackup);
 
 captureScreen(

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
-import { openTab, pressButton } from '../support/app';
+import { openApp, openTab, pressButton } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
+
+const AUTOSAVE_DELAY_MS = 2000;
 
 async function openSnowedIn(page: Page) {
   await openTab(page, 'Search');
@@ -37,5 +39,21 @@ captureScreen(
     await page
       .getByLabel('What happened')
       .fill('Dad went first, with a rope round his middle. '.repeat(50));
+  },
+);
+
+captureScreen(
+  'told-by-draft',
+  { getScrollTarget: page => page.getByText('You have unsaved words') },
+  async page => {
+    await openSnowedIn(page);
+    await pressButton(page, 'Write more');
+    await page
+      .getByLabel('The words', { exact: true })
+      .fill('The milk came by sledge.');
+    await page.waitForTimeout(AUTOSAVE_DELAY_MS);
+    await openApp(page);
+    await openSnowedIn(page);
+    await page.getByText('You have unsaved words').waitFor();
   },
 );

@@ -64,3 +64,23 @@ captureScreen(
     await page.getByRole('button', { name: 'Got it' }).waitFor();
   },
 );
+
+captureScreen(
+  'recording-on-timeline',
+  { getScrollTarget: page => page.getByText(/^Told aloud/).first() },
+  page =>
+    page
+      .getByText(/^Told aloud/)
+      .first()
+      .waitFor(),
+);
+
+captureScreen('recording-without-moment', {}, async page => {
+  await pressButton(page, 'Add a moment');
+  await pressButton(page, 'Tell it aloud');
+  await recordUntil(page, 2);
+  await pressButton(page, 'Finish');
+  await page.getByTestId('narration-card').waitFor();
+  await pressButton(page, 'Cancel');
+  await page.getByText('A recording is waiting for its moment').waitFor();
+});

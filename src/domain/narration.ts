@@ -1,6 +1,10 @@
+import type { Moment } from './moment';
 import type { Checksum, PhotoStatus } from './photo';
+import { truncateToLength } from './text';
 
 export const MAX_NARRATION_LENGTH = 30_000;
+/** More than a timeline card or a share card shows. */
+export const EXCERPT_LENGTH = 500;
 
 export type Recording = {
   durationMs: number;
@@ -25,3 +29,12 @@ export type Narration = {
 
 /** `status` says whether this device has the recording's file. */
 export type DeviceNarration = Narration & { status: PhotoStatus };
+
+/** Returns the moment's text, or else the start of its first narration that has words. */
+export function getExcerpt(
+  moment: Pick<Moment, 'text'>,
+  narrations: Pick<Narration, 'text'>[],
+): string {
+  const narrationText = narrations.find(({ text }) => text !== '')?.text ?? '';
+  return moment.text || truncateToLength(narrationText, EXCERPT_LENGTH);
+}

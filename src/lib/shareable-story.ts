@@ -16,7 +16,7 @@ import { listPhotos } from '@/db/repositories/photos';
 import type { StoryRecords } from '@/domain/backup/build-manifest';
 import { buildFamilyGraph } from '@/domain/family/graph';
 import type { MomentDetails } from '@/domain/moment';
-import type { Narration } from '@/domain/narration';
+import { getExcerpt, type Narration } from '@/domain/narration';
 import type { DevicePhoto } from '@/domain/photo';
 import { getScopeName, type MomentSelection } from '@/domain/present/scope';
 import type { SelectionSummary } from '@/domain/present/slideshow';
@@ -116,14 +116,16 @@ export function listShareableNarrations(
   );
 }
 
-/** Returns null for a moment that is unknown, deleted or withheld. */
+/** Returns null for a moment that is unknown, deleted or withheld. An empty `text` is taken from its narrations. */
 export async function findShareableMoment(
   connection: Connection,
   momentId: string,
   options: SharingOptions,
 ): Promise<MomentDetails | null> {
   const moment = await findMoment(connection, momentId);
-  return moment && isShareable(moment, options) ? redactMoment(moment) : null;
+  if (!moment || !isShareable(moment, options)) return null;
+  const narrations = await listShareableNarrations(connection, [moment]);
+  return { ...redactMoment(moment), text: getExcerpt(moment, narrations) };
 }
 
 /** Returns the moment at `momentIndex` of the selection, without reading the others. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { deleteRecords } from '@/db/records';
 import { useMutation } from '@/hooks/use-mutation';
 import { useServices } from '@/hooks/use-services';
+import { deleteNarration } from '@/lib/narrations/edit-narration';
 import { confirmAction } from '@/stores/confirmation-store';
 import { Button } from '../ui/Button';
 
@@ -11,19 +11,17 @@ export function DeleteNarrationButton({
 }: {
   narrationId: string;
 }): ReactNode {
-  const { database } = useServices();
+  const services = useServices();
   const { mutate } = useMutation({
     mutationFn: async () => {
       const isConfirmed = await confirmAction({
-        title: 'Delete this story?',
-        message: 'It isn’t part of any moment yet.',
-        confirmLabel: 'Delete story',
+        title: 'Delete this recording?',
+        message:
+          'It isn’t part of any moment yet. You can bring it back from Recently deleted.',
+        confirmLabel: 'Delete recording',
         isDestructive: true,
       });
-      if (!isConfirmed) return;
-      await database.write(transaction =>
-        deleteRecords(transaction, 'narration', [narrationId]),
-      );
+      if (isConfirmed) await deleteNarration(services, narrationId);
     },
   });
   return (

@@ -34,7 +34,7 @@ export function RecordingCallout(): ReactNode {
       ) : (
         <Callout
           icon={Mic}
-          title="A story is waiting for its moment"
+          title="A recording is waiting for its moment"
           message="Give it a title and a date, and it will join your timeline."
         >
           <Button

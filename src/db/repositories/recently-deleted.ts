@@ -145,12 +145,13 @@ async function listNarrationItems(
       momentTitle: moments.title,
     })
     .from(narrations)
-    .innerJoin(
-      moments,
-      and(eq(moments.id, narrations.ownerId), isNull(moments.deletedAt)),
-    )
+    .leftJoin(moments, eq(moments.id, narrations.ownerId))
     .where(
-      and(eq(narrations.storyId, storyId), isNotNull(narrations.deletedAt)),
+      and(
+        eq(narrations.storyId, storyId),
+        isNotNull(narrations.deletedAt),
+        isNull(moments.deletedAt),
+      ),
     );
   return rows.map(({ narratorName, recording, momentTitle, ...row }) => {
     const noun = recording ? 'recording' : 'memory';
@@ -159,7 +160,10 @@ async function listNarrationItems(
     return {
       ...row,
       kind: 'narration',
-      title: `${subject} of “${momentTitle}”`,
+      title:
+        momentTitle === null
+          ? `${subject} of an unsaved moment`
+          : `${subject} of “${momentTitle}”`,
       photo: null,
     };
   });

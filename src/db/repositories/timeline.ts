@@ -2,6 +2,7 @@ import { and, count, desc, isNull, max, min, sql } from 'drizzle-orm';
 import { groupBy, sumBy } from 'es-toolkit';
 import { getYear } from '@/domain/dates';
 import type { Moment, MomentDetails } from '@/domain/moment';
+import { EXCERPT_LENGTH, getExcerpt } from '@/domain/narration';
 import type { DecadeSummary } from '@/domain/timeline';
 import { isOneOf } from '../conditions';
 import type { Connection } from '../database';
@@ -46,13 +47,9 @@ export async function listDecades(
   }));
 }
 
-/** More than a card shows. */
-const EXCERPT_LENGTH = 300;
-
 export type TimelineMoment = MomentDetails & {
   /** The total duration of the moment's recordings. Null when it has none. */
   recordingDurationMs: number | null;
-  /** The moment's text, or else the start of its first narration that has words. */
   excerpt: string;
 };
 
@@ -67,7 +64,7 @@ export async function listTimelineMoments(
     .select({
       ownerId: narrations.ownerId,
       durationMs: sql<number | null>`${narrations.recording} ->> 'durationMs'`,
-      excerpt: sql<string>`substr(${narrations.text}, 1, ${EXCERPT_LENGTH})`,
+      text: sql<string>`substr(${narrations.text}, 1, ${EXCERPT_LENGTH})`,
     })
     .from(narrations)
     .where(
@@ -77,13 +74,12 @@ export async function listTimelineMoments(
   const rowsByOwner = groupBy(rows, row => row.ownerId);
   return pageMoments.map(moment => {
     const ownRows = rowsByOwner[moment.id] ?? [];
-    const firstText = ownRows.find(row => row.excerpt !== '')?.excerpt;
     return {
       ...moment,
       recordingDurationMs: ownRows.some(row => row.durationMs !== null)
         ? sumBy(ownRows, row => row.durationMs ?? 0)
         : null,
-      excerpt: moment.text || (firstText ?? ''),
+      excerpt: getExcerpt(moment, ownRows),
     };
   });
 }

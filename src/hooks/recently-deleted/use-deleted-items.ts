@@ -24,7 +24,7 @@ const RESTORED_LOCATIONS: Record<DeletedItemKind, string> = {
   moment: 'on the timeline',
   person: 'in the family',
   photo: 'where it was',
-  narration: 'on its moment’s page',
+  narration: 'where it was',
 };
 
 const ADJUSTMENT_SENTENCES: Record<RestoreAdjustment, string> = {

@@ -1,4 +1,5 @@
 import { MOMENT_DETAILS_TABLES } from '@/db/repositories/moments';
+import { narrations } from '@/db/schema/records';
 import type { MomentDetails } from '@/domain/moment';
 import type { SharingOptions } from '@/domain/shareable-story';
 import { findShareableMoment } from '@/lib/shareable-story';
@@ -11,7 +12,7 @@ export function useShareableMoment(
 ): MomentDetails | null | undefined {
   return useDatabaseQuery({
     key: ['shareableMoment', momentId, options],
-    tables: MOMENT_DETAILS_TABLES,
+    tables: [...MOMENT_DETAILS_TABLES, narrations],
     read: connection => findShareableMoment(connection, momentId, options),
   }).data;
 }

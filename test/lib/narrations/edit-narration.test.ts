@@ -18,6 +18,7 @@ import {
   saveNarrationDraft,
 } from '@/lib/narrations/narration-drafts';
 import { writeTranscript } from '@/lib/narrations/save-narration';
+import { findShareableMoment } from '@/lib/shareable-story';
 import { startEdit } from '../../support/editing';
 import {
   addMoment,
@@ -157,6 +158,21 @@ describe('a deleted narration', () => {
     ]);
   });
 
+  it('is listed in Recently deleted when its moment was never saved', async () => {
+    const story = await createTestStory();
+    const { id } = await addNarration(story, randomUUID(), {
+      audioBytes: Uint8Array.of(1),
+    });
+
+    await deleteNarration(story, id);
+
+    expect(
+      await story.database.read(connection =>
+        listDeletedItems(connection, story.storyId),
+      ),
+    ).toMatchObject([{ id, title: 'Recording of an unsaved moment' }]);
+  });
+
   it('returns to its moment when restored', async () => {
     const { story, momentId, narrationId } = await createNarratedMoment();
     await deleteNarration(story, narrationId);
@@ -182,4 +198,16 @@ it('gives a timeline card the duration and first words of its narrations', async
   expect(page).toMatchObject([
     { recordingDurationMs: 66_000, excerpt: 'They were my boots.' },
   ]);
+});
+
+it('gives a share card the first words of a long text', async () => {
+  const story = await createTestStory();
+  const { id } = await addMoment(story);
+  await saveEdit(story, await startEdit(story, id, { text: LONG_TEXT }));
+
+  const moment = await story.database.read(connection =>
+    findShareableMoment(connection, id, { includesPrivate: false }),
+  );
+
+  expect(moment?.text).toMatch(/^We were snowed in/);
 });
