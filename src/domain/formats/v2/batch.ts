@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues, omit } from 'es-toolkit';
 import { z } from 'zod';
 import type * as v1Batch from '../v1/batch';
 import * as v1 from '../v1/contents';
@@ -69,7 +69,11 @@ export function upgradeRecord(
   const history = {
     base: content ? { time: updatedAt, id: revisionId } : EARLIEST_REVISION,
     // A format 1 edit cannot have changed these, so any other edit beats it.
-    fieldRevisions: mapValues(addedFields, () => EARLIEST_REVISION),
+    // `isSeasonal` shares the revision of the dates.
+    fieldRevisions: mapValues(
+      omit(addedFields, ['isSeasonal']),
+      () => EARLIEST_REVISION,
+    ),
     editIds: [],
     purgedEditIds: [],
     purgedDeletionCount: content ? 0 : deletion.deletionCount,
