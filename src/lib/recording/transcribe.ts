@@ -10,6 +10,7 @@ import { getRecordingPath } from '../narrations/recording-files';
 import { writeTranscript } from '../narrations/save-narration';
 import {
   deleteJob,
+  HAS_RECOGNIZER_REFUSED,
   HAS_REPORTED_UNAVAILABLE,
   SPOKEN_LANGUAGE,
   TRANSCRIPTION_JOBS,
@@ -63,10 +64,16 @@ async function runJobs(
       } catch (error) {
         // The system stops a recogniser when the app leaves the foreground.
         if (signal.aborted) return;
+        const isRefused = getErrorCode(error) === 'ENOTSUP';
+        if (isRefused) {
+          await database.write(transaction =>
+            writeSetting(transaction, HAS_RECOGNIZER_REFUSED, true),
+          );
+        }
         await stopJob(
           services,
           job.narrationId,
-          getErrorCode(error) === 'ENOTSUP' ? 'unavailable' : 'failed',
+          isRefused ? 'unavailable' : 'failed',
         );
       }
     }
@@ -80,6 +87,10 @@ async function runJob(
   signal: AbortSignal,
 ): Promise<void> {
   const { database, speechTranscriber } = services;
+  const hasRefused = await database.read(connection =>
+    readSetting(connection, HAS_RECOGNIZER_REFUSED),
+  );
+  if (hasRefused) return stopJob(services, job.narrationId, 'unavailable');
   const languages = await speechTranscriber.listLanguages();
   const language = resolveLanguage(
     await readChosenLanguage(services),

@@ -44,6 +44,13 @@ export const HAS_REPORTED_UNAVAILABLE: Setting<boolean> = {
   defaultValue: false,
 };
 
+/** Set when the recogniser refuses a file. On Android, each further attempt could open the microphone. */
+export const HAS_RECOGNIZER_REFUSED: Setting<boolean> = {
+  key: 'hasRecognizerRefused',
+  schema: z.boolean(),
+  defaultValue: false,
+};
+
 /** A job that already exists keeps its progress. */
 export async function queueTranscription(
   transaction: Transaction,
@@ -61,12 +68,13 @@ export async function queueTranscription(
   });
 }
 
-/** A job that the user asks for always reports why it cannot run. */
+/** A job that the user asks for is always tried, and reports why it cannot run. */
 export async function requestTranscription(
   transaction: Transaction,
   narrationId: string,
 ): Promise<void> {
   await writeSetting(transaction, HAS_REPORTED_UNAVAILABLE, false);
+  await writeSetting(transaction, HAS_RECOGNIZER_REFUSED, false);
   await queueTranscription(transaction, narrationId);
 }
 
@@ -99,6 +107,7 @@ export async function setSpokenLanguage(
   language: string,
 ): Promise<void> {
   await writeSetting(transaction, SPOKEN_LANGUAGE, language);
+  await writeSetting(transaction, HAS_RECOGNIZER_REFUSED, false);
   for (const { narrationId } of await readSetting(
     transaction,
     TRANSCRIPTION_JOBS,

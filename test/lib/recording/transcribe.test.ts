@@ -159,3 +159,36 @@ it.each([
 
   expect(await readStatuses()).toEqual([expectedStatus]);
 });
+
+describe('a recogniser that refused a file', () => {
+  async function refuseFirstRecording() {
+    const transcribeRange = jest
+      .spyOn(story.speechTranscriber, 'transcribeRange')
+      .mockRejectedValueOnce(
+        Object.assign(new Error('the pipe was not read'), { code: 'ENOTSUP' }),
+      );
+    const id = await recordNarration(story);
+    await transcribe();
+    return { id, transcribeRange };
+  }
+
+  it('is not started for the next recording', async () => {
+    const { transcribeRange } = await refuseFirstRecording();
+    await recordNarration(story);
+
+    await transcribe();
+
+    expect(transcribeRange).toHaveBeenCalledTimes(1);
+  });
+
+  it('is started again when the user asks for the words', async () => {
+    const { id } = await refuseFirstRecording();
+    await story.database.write(transaction =>
+      requestTranscription(transaction, id),
+    );
+
+    await transcribe();
+
+    expect(await readTexts()).toEqual(['en-GB from 0 s.']);
+  });
+});
