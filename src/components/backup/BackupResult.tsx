@@ -136,6 +136,7 @@ function BackupNotes({ file }: { file: BackupFile }): ReactNode {
       )}
       {file.omittedRecordingCount > 0 && (
         <Callout
+          isWarning
           icon={MicOff}
           title={`${formatCount(file.omittedRecordingCount, 'recording isn’t', 'recordings aren’t')} in the file`}
           message="Only undamaged recordings on this phone are in the file. The written words are all there. Keep any older backups too."

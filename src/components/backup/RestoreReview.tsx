@@ -110,6 +110,7 @@ function RestoreNotes({ backup }: { backup: Backup }): ReactNode {
       )}
       {backup.unusableRecordingCount > 0 && (
         <Callout
+          isWarning
           icon={MicOff}
           title={`${formatCount(backup.unusableRecordingCount, 'recording is', 'recordings are')} damaged or absent`}
           message="Everything else can be restored, written words too. If you have another copy of this backup, try that one first."

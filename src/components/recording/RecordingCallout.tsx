@@ -38,7 +38,7 @@ export function RecordingCallout(): ReactNode {
           message="Give it a title and a date, and it will join your timeline."
         >
           <Button
-            label="Finish the moment"
+            label="Finish it"
             variant="text"
             size="compact"
             onPress={() => navigation.navigate('MomentEditor', { momentId })}

@@ -16,7 +16,7 @@ export function FoundRecordingsCallout(): ReactNode {
     <Callout
       icon={Mic}
       title={`${formatCount(recordingCount, 'recording is', 'recordings are')} in no story`}
-      message="When your story couldn’t be read, every recording was kept. Each can come back as a Private moment, for you to name and date."
+      message="When your story couldn’t be read, every recording was kept. Each comes back as a Private moment, to name and date."
     >
       <Button
         label="Add to my story"

@@ -12,7 +12,7 @@ export function getRecordingPath(
   return getAttachmentPath(fileSystem, narrationId, 'audio');
 }
 
-/** Moves an M4A file into place. It is deleted after a day, unless the narration `id` is inserted. */
+/** Moves an M4A file to `getRecordingPath`. It is deleted after a day, unless the narration `id` is inserted. */
 export async function storeRecording(
   services: Pick<AppServices, 'database' | 'fileSystem'>,
   { id, sourcePath }: { id: string; sourcePath: string },

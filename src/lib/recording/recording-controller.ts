@@ -50,7 +50,7 @@ export class RecordingController {
     private readonly options: RecorderOptions,
   ) {}
 
-  /** Takes up the moment's unfinished recording, if it has one. */
+  /** Loads the moment's unfinished recording, if it has one. */
   load(): Promise<void> {
     return this.runInPhase(['loading'], async () => {
       const { storyId, momentId } = this.options;

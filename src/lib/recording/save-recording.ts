@@ -63,7 +63,7 @@ export async function measureRecording(
   return { path, durationMs, levels };
 }
 
-/** Moves `file` into place, then inserts its narration and queues its transcription. */
+/** Stores `file`, then inserts its narration and queues its transcription. */
 export async function saveRecording(
   services: SaveServices,
   { id, storyId, momentId }: Omit<RecordingSession, 'isClosed'>,
