@@ -122,7 +122,7 @@ describe.each(range(1, SEED_COUNT + 1))('with seed %i', seed => {
     const damagedFiles = [...result.devices.slice(1), result.newDevice]
       .flatMap(({ files }) => [...files])
       .filter(
-        ([path, bytes]) => !isEqual(bytes, buildPhotoBytes(getPhotoId(path))),
+        ([path, bytes]) => !isEqual(bytes, buildFileBytes(getPhotoId(path))),
       );
 
     expect(damagedFiles).toEqual([]);
