@@ -26,7 +26,7 @@ export interface NarrationEdit {
   form: NarrationForm;
 }
 
-export interface NarrationChanges {
+interface NarrationChanges {
   narratorName?: string;
   text?: { base: string; value: string };
 }

@@ -56,7 +56,10 @@ export async function listenForTaps(onTap: () => void): Promise<void> {
     if (type === EventType.PRESS) onTap();
   }
   // A tap arrives before the app is active, so it is usually a background event.
-  notifee.onBackgroundEvent(event => Promise.resolve(handleEvent(event)));
+  notifee.onBackgroundEvent(event => {
+    handleEvent(event);
+    return Promise.resolve();
+  });
   notifee.onForegroundEvent(handleEvent);
   // iOS queues the launching tap as an event instead.
   if (Platform.OS === 'android' && (await notifee.getInitialNotification()))

@@ -18,13 +18,18 @@ export function createBrowserNotifier(): Notifier {
   return {
     hasAccess: () => Promise.resolve(true),
     requestAccess: () => Promise.resolve(),
-    openSystemSettings: () =>
-      Promise.resolve(window.alert('On a phone, this opens Settings.')),
-    scheduleWeekly: ({ title, body, firstTime }) =>
-      Promise.resolve(
-        startTimer(`${title}\n\n${body}`, firstTime - Date.now()),
-      ),
-    cancelWeekly: () => Promise.resolve(clearTimeout(timer)),
+    openSystemSettings: () => {
+      window.alert('On a phone, this opens Settings.');
+      return Promise.resolve();
+    },
+    scheduleWeekly: ({ title, body, firstTime }) => {
+      startTimer(`${title}\n\n${body}`, firstTime - Date.now());
+      return Promise.resolve();
+    },
+    cancelWeekly: () => {
+      clearTimeout(timer);
+      return Promise.resolve();
+    },
     subscribe: newListener => {
       listener = newListener;
       return () => {

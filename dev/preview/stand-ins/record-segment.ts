@@ -4,6 +4,7 @@ import {
   MediaStreamAudioTrackSource,
   NullTarget,
   Output,
+  Quality,
 } from 'mediabunny';
 import type { RecorderStatus } from '@/services/voice';
 import { getPeakLevel } from './audio';
@@ -58,7 +59,7 @@ export async function recordSegment(
 
   const source = new MediaStreamAudioTrackSource(track, {
     codec: 'aac',
-    bitrate: BITRATE,
+    quality: new Quality({ bitrate: BITRATE }),
   });
   source.errorPromise.catch(stopOnError);
   const output = new Output({

@@ -16,7 +16,10 @@ import { Text } from '../ui/Text';
 /** Sets the moment's year from an age. It asks for the year of birth when the tree has none. */
 export function AgeFields(): ReactNode {
   const { setValue } = useFormContext<MomentForm>();
-  const { field, fieldState } = useController<MomentForm, 'startDate'>({
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController<MomentForm, 'startDate'>({
     name: 'startDate',
     rules: { deps: 'endDate' },
   });
@@ -29,7 +32,7 @@ export function AgeFields(): ReactNode {
     const birthYear = birth ? String(getYear(birth.date)) : values.birthYear;
     setValue('isDateFromPhoto', false);
     setValue('isApproximate', true);
-    field.onChange(getDateInputAtAge(birthYear, values.age));
+    onChange(getDateInputAtAge(birthYear, values.age));
   }
 
   return (
@@ -50,12 +53,12 @@ export function AgeFields(): ReactNode {
       <ListRowLayout leading={<IconTile icon={Calendar} />}>
         <Text className="flex-1">
           {subject} was
-          {field.value.year !== '' && (
-            <Text variant="secondary"> · about {field.value.year}</Text>
+          {value.year !== '' && (
+            <Text variant="secondary"> · about {value.year}</Text>
           )}
         </Text>
         <NumberInput
-          ref={field.ref}
+          ref={ref}
           label="Age"
           placeholder="Age"
           maxLength={3}

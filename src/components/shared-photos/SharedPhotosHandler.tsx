@@ -6,7 +6,7 @@ import { runShareImport } from '@/hooks/shared-photos/run-share-import';
 import { useServices } from '@/hooks/use-services';
 import { toShareSource } from '@/lib/shared-photos/receive-photos';
 import { showError } from '@/stores/notices';
-import { useShareQueueStore } from '@/stores/share-queue-store';
+import { useShareQueueStore } from '@/hooks/shared-photos/use-share-queue-store';
 
 /** Imports what was shared while the app was in the background. Render it while a story is open. */
 export function SharedPhotosHandler(): null {

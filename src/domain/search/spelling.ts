@@ -45,5 +45,5 @@ function countEdits(first: string, second: string): number {
 }
 
 function sortLetters(term: string): string {
-  return [...term].sort().join('');
+  return Array.from(term).sort().join('');
 }

@@ -26,9 +26,10 @@ export function useOwnQuestionForm(): OwnQuestionForm {
     mutationFn: () =>
       handleSubmit(async ({ question }) => {
         if (ownQuestions.includes(question)) {
-          return setError('question', {
+          setError('question', {
             message: 'That question is already here.',
           });
+          return;
         }
         await addOwnQuestion(services, storyId, question);
         reset();

@@ -8,7 +8,7 @@ import {
 } from '@/lib/shared-photos/import-share-queue';
 import { showNotice } from '@/stores/notices';
 import { requestPremium } from '@/stores/premium-store';
-import { useShareQueueStore } from '@/stores/share-queue-store';
+import { useShareQueueStore } from './use-share-queue-store';
 import { setMomentToReveal } from '@/stores/timeline-store';
 
 /** Imports the share queue and says what happened. An unlock runs it again. */

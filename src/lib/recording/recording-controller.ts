@@ -71,9 +71,13 @@ export class RecordingController {
   start(): Promise<void> {
     return this.runInPhase(['ready', 'paused', 'denied'], async () => {
       if ((await this.services.voiceRecorder.requestAccess()) === 'denied') {
-        return this.store.setState({ phase: 'denied' });
+        this.store.setState({ phase: 'denied' });
+        return;
       }
-      if (!(await this.hasFreeSpace())) return this.showStopped('storageFull');
+      if (!(await this.hasFreeSpace())) {
+        this.showStopped('storageFull');
+        return;
+      }
       try {
         await this.startSegment();
       } catch (error) {
@@ -173,8 +177,8 @@ export class RecordingController {
       const outcome = await saveSession(this.services, session, {
         allowsSilence,
       });
-      if (outcome === 'empty') return await this.reset();
-      this.store.setState({ phase: outcome, narrationId: session.id });
+      if (outcome === 'empty') await this.reset();
+      else this.store.setState({ phase: outcome, narrationId: session.id });
     } catch (error) {
       const isStorageFull = getErrorCode(error) === 'ENOSPC';
       this.store.setState({

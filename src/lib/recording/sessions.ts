@@ -14,7 +14,7 @@ import { measureAdtsDuration } from './adts';
 
 type SessionServices = Pick<AppServices, 'database' | 'fileSystem'>;
 
-export interface Segment {
+interface Segment {
   path: string;
   durationMs: number;
 }

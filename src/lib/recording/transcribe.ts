@@ -49,8 +49,9 @@ async function runJobs(
   signal: AbortSignal,
 ): Promise<void> {
   const { database } = services;
+  const isStopped = (): boolean => signal.aborted;
   for (const job of await readJobs(services)) {
-    if (signal.aborted) return;
+    if (isStopped()) return;
     const recording = await database.read(connection =>
       findRecordingToTranscribe(connection, job.narrationId),
     );
@@ -63,7 +64,7 @@ async function runJobs(
         await runJob(services, job, recording.durationMs, signal);
       } catch (error) {
         // The system stops a recogniser when the app leaves the foreground.
-        if (signal.aborted) return;
+        if (isStopped()) return;
         const isRefused = getErrorCode(error) === 'ENOTSUP';
         if (isRefused) {
           await database.write(transaction =>

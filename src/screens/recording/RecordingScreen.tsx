@@ -19,10 +19,13 @@ export function RecordingScreen({
   const recorder = useRecorder({
     momentId,
     onSaved: () => {
-      if (!isRecovery) return navigation.goBack();
-      navigation.replace(state?.isNew ? 'MomentEditor' : 'MomentDetail', {
-        momentId,
-      });
+      if (isRecovery) {
+        navigation.replace(state?.isNew ? 'MomentEditor' : 'MomentDetail', {
+          momentId,
+        });
+      } else {
+        navigation.goBack();
+      }
     },
   });
   const photo = state?.form.photos[0];

@@ -147,7 +147,7 @@ function diedTooEarly({ person }: MatchNode, other: MatchNode): boolean {
 export function haveOtherParents(
   first: MatchNode,
   second: MatchNode,
-  isIdentical: IdentityTest = haveSameId,
+  isIdentical = haveSameId,
 ): boolean {
   const listNamedParents = ({ parents }: MatchNode): MatchNode[] =>
     parents.filter(({ person }) => !person.isPlaceholder);
