@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { readSetting, writeSetting } from '@/db/repositories/settings';
 import { IS_APP_LOCK_ENABLED } from '@/lib/app-lock/app-lock-setting';
 import type { OwnerVerification } from '@/services/device-lock';
-import { showNotice } from '@/stores/notices';
+import { resumeNotices, showNotice } from '@/stores/notices';
 import { simulateAppState } from '../support/app-state';
 import { createTestStory } from '../support/factories';
 import {
@@ -20,6 +20,8 @@ const TIMELINE_TEXT = 'Add your first moment';
 let setAppState: ReturnType<typeof simulateAppState>;
 beforeEach(() => {
   setAppState = simulateAppState();
+  // A test that ends locked leaves its notice deferred.
+  resumeNotices();
 });
 
 async function launchLockedApp(verification: OwnerVerification) {
@@ -219,6 +221,16 @@ describe('a notice that arrives while the app is locked', () => {
     announce.mockClear();
 
     await lockAndNotify();
+
+    expect(announce).not.toHaveBeenCalled();
+  });
+
+  it('is not announced when the lock screen unmounts', async () => {
+    await lockAndNotify();
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    announce.mockClear();
+
+    screen.unmount();
 
     expect(announce).not.toHaveBeenCalled();
   });

@@ -22,10 +22,10 @@ function LockableContent({
 }): ReactNode {
   const { status, isVerifying, hasError, unlockApp } = useAppLock(isEnabled);
   const isLocked = status !== 'unlocked';
+  // Only an unlock resumes them: a database repair unmounts this gate while it is locked.
   useLayoutEffect(() => {
-    if (!isLocked) return;
-    suspendNotices();
-    return resumeNotices;
+    if (isLocked) suspendNotices();
+    else resumeNotices();
   }, [isLocked]);
 
   return (

@@ -26,13 +26,20 @@ export function useAppLock(isEnabled: boolean): AppLock {
   );
   /** Becoming active at or after this time prompts. Null while the app has not been left. */
   const promptTimeRef = useRef<number | null>(null);
+  /** `isVerifying` follows on a timer, which can be after the prompt has changed the app state. */
+  const isPromptOpenRef = useRef(false);
 
   const {
     mutate: unlockApp,
     isPending: isVerifying,
     isError: hasError,
   } = useMutation({
-    mutationFn: () => deviceLock.verifyOwner('Open your story'),
+    mutationFn: () => {
+      isPromptOpenRef.current = true;
+      return deviceLock.verifyOwner('Open your story').finally(() => {
+        isPromptOpenRef.current = false;
+      });
+    },
     onSuccess: async verification => {
       if (verification === 'notVerified') return;
       setStatus('unlocked');
@@ -53,7 +60,7 @@ export function useAppLock(isEnabled: boolean): AppLock {
 
   const handleAppState = useEffectEvent((appState: AppStateStatus) => {
     // The prompt itself changes the app state; reacting to that would prompt in a loop.
-    if (!isEnabled || isVerifying) return;
+    if (!isEnabled || isPromptOpenRef.current) return;
     if (appState === 'background') {
       const isExempt = deviceLock.isSystemDialogOpen();
       promptTimeRef.current = isExempt
