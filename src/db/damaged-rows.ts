@@ -14,6 +14,14 @@ export function failsChecksum({ record, rowChecksum }: RecordRow): boolean {
   return rowChecksum !== null && !parseIntactRecord(record, rowChecksum);
 }
 
+/** A tombstone has no checksum to fail, so it must not inherit a damaged row's deletion count. */
+export function getPurgeableRecord(row: RecordRow): ContentRecord {
+  const { record } = row;
+  if (!failsChecksum(row)) return record;
+  const deletionCount = record.version.deletedAt === null ? 0 : 1;
+  return { ...record, version: { ...record.version, deletionCount } };
+}
+
 export async function hasDamagedRow(
   connection: Connection,
   kind: RecordKind,

@@ -3,6 +3,7 @@ import type { RecordKind } from '@/domain/record';
 import { purgeDependent, purgeRecord } from '@/domain/sync/purge-record';
 import { groupByOwnerId, toTombstone } from '@/domain/sync/sync-record';
 import { isOneOf } from './conditions';
+import { getPurgeableRecord } from './damaged-rows';
 import type { Connection, Transaction } from './database';
 import { RECORD_TABLES } from './record-tables';
 import { UNSYNCED } from './repositories/batch-keys';
@@ -21,14 +22,14 @@ export async function purgeRecords(
   ids: string[],
 ): Promise<void> {
   const records = (await listRecordRows(transaction, kind, ids))
-    .map(({ record }) => record)
+    .map(getPurgeableRecord)
     .filter(({ version }) => version.deletedAt !== null);
   if (records.length === 0) return;
 
   const purgedIds = records.map(({ id }) => id);
   const dependents = (
     await listDependentRows(transaction, column => isOneOf(column, purgedIds))
-  ).map(({ record }) => record);
+  ).map(getPurgeableRecord);
   const dependentsByOwnerId = groupByOwnerId([
     ...dependents,
     ...(await listDependentTombstones(transaction, purgedIds)),
@@ -57,7 +58,10 @@ export async function dropDependentRecords(
   );
   await writeTombstones(
     transaction,
-    rows.map(({ record }) => ({ record: toTombstone(record), ...UNSYNCED })),
+    rows.map(row => ({
+      record: toTombstone(getPurgeableRecord(row)),
+      ...UNSYNCED,
+    })),
   );
   await markPurgedContent(
     transaction,

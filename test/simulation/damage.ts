@@ -1,6 +1,7 @@
 // Only the first device is damaged, and only where the second holds a good copy.
 import { sql } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
+import { countRecords } from '@/db/repositories/batch-keys';
 import type { InMemoryCloudStore } from '../../dev/cloud/in-memory-cloud-store';
 import { readAllRecords } from '../support/sync';
 import type { Random } from './random';
@@ -35,6 +36,12 @@ export async function damageRow(
       sql`update moments set ${sql.raw(random.pickItem(ROW_DAMAGE))} where id = ${record.id} and row_checksum is not null`,
     ),
   );
+}
+
+/** A row stays damaged when a purge has removed every good copy. */
+export async function hasDamagedRow(device: SimulatedDevice) {
+  const rowCount = await device.database.read(countRecords);
+  return (await readAllRecords(device)).length < rowCount;
 }
 
 export function damageFile(devices: SimulatedDevice[], random: Random) {

@@ -7,7 +7,7 @@ import { LISTING_LAG_MS } from '@/lib/sync/sync-session';
 import { mergeRecords } from '@/domain/sync/merge-records';
 import { isSameState } from '@/domain/sync/sync-record';
 import { readAllRecords, readCloudRecords } from '../support/sync';
-import { damageAllFiles, damageFile, damageRow } from './damage';
+import { damageAllFiles, damageFile, damageRow, hasDamagedRow } from './damage';
 import { History } from './history';
 import type { Random } from './random';
 import { SimulatedDevice } from './simulated-device';
@@ -31,7 +31,12 @@ export async function runSimulation(random: Random) {
   const newDevice = await SimulatedDevice.create(cloud, simulation.history);
   await newDevice.startPass();
   for (const device of devices) await deleteDiscardedPhotoFiles(device);
-  return { ...simulation, newDevice, hasSettled };
+  return {
+    ...simulation,
+    newDevice,
+    hasSettled,
+    hasDamagedRow: await hasDamagedRow(devices[0]),
+  };
 }
 
 export type SimulationResult = Awaited<ReturnType<typeof runSimulation>>;

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { difference, isEqual } from 'es-toolkit';
 import type { Transaction } from '@/db/database';
 import { dropDependentRecords } from '@/db/purge';
 import {
@@ -20,12 +20,15 @@ import { isSameState, type SyncRecord } from '@/domain/sync/sync-record';
 import { computeMerges, type Merge } from './compute-merges';
 import { protectDamagedOwners } from './protect-damaged-owners';
 
-/** Merges a batch into this device's records, and marks it as applied. Repeating it is harmless. */
+/**
+ * Merges a batch into this device's records, and marks it as applied. Repeating it is harmless.
+ * Returns the ids whose tombstones `protectDamagedOwners` left out.
+ */
 export async function mergeBatch(
   transaction: Transaction,
   key: string,
   records: SyncRecord[],
-): Promise<void> {
+): Promise<string[]> {
   // Compaction is about to delete an obsolete batch, so no record may rely on it.
   const batchKey = (await isBatchObsolete(transaction, key)) ? null : key;
   const merges: Merge[] = [];
@@ -52,6 +55,10 @@ export async function mergeBatch(
     ),
   ]);
   await dropDependentRecords(transaction);
+  return difference(
+    records.map(({ id }) => id),
+    merges.map(({ remote }) => remote.id),
+  );
 }
 
 /** This batch replaces a damaged row, but another may hold a later state of it. */

@@ -46,9 +46,11 @@ export async function applyBatches(
     const batch = await session.readObject(key, decodeBatch);
     if (batch) {
       if (batch.invalidRecordCount > 0) session.partlyReadKeys.add(key);
-      await database.write(transaction =>
+      const protectedIds = await database.write(transaction =>
         mergeBatch(transaction, key, batch.records),
       );
+      for (const { id } of batch.records) session.protectedOwnerIds.delete(id);
+      for (const id of protectedIds) session.protectedOwnerIds.add(id);
     } else {
       unavailableKeys.push(key);
     }

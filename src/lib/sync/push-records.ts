@@ -7,7 +7,11 @@ import {
 } from '@/db/repositories/batch-keys';
 import { listStoredRecords } from '@/db/repositories/sync-records';
 import { KIND_DESCRIPTIONS } from '@/domain/record-kinds';
-import { isSameState, type SyncRecord } from '@/domain/sync/sync-record';
+import {
+  isSameState,
+  listOwnerIds,
+  type SyncRecord,
+} from '@/domain/sync/sync-record';
 import {
   encodeBatch,
   fitsInBatch,
@@ -57,13 +61,14 @@ interface PreparedBatch {
 }
 
 function prepareBatch(
-  { database }: SyncContext,
+  { database, session }: SyncContext,
   keys: RecordKey[],
 ): Promise<PreparedBatch> {
   return database.write(async transaction => {
     const validRecords = (await listStoredRecords(transaction, keys))
       .map(({ record }) => record)
-      .filter(fitsInBatch);
+      .filter(fitsInBatch)
+      .filter(record => !session.hasProtectedOwner(listOwnerIds(record)));
     const key = createBatchKey();
     // Inserted before the upload, so that a purge during the upload marks this batch too.
     if (validRecords.length > 0) await insertAppliedBatch(transaction, key);

@@ -38,6 +38,8 @@ export class SyncSession {
   invalidRowIds: string[] = [];
   /** Photo files on this device that failed their checksum. */
   readonly damagedFileNames = new Set<string>();
+  /** Damaged rows that another device has purged. It would delete what belongs to them after each upload. */
+  readonly protectedOwnerIds = new Set<string>();
   private readonly clock: Clock;
   private readonly writeTimesByKey = new Map<string, number>();
   private attachmentsVerifiedAt: number | null = null;
@@ -92,6 +94,10 @@ export class SyncSession {
     this.writeTimesByKey.delete(key);
     this.partlyReadKeys.delete(key);
     await this.store.deleteObject(key);
+  }
+
+  hasProtectedOwner(ownerIds: string[]): boolean {
+    return ownerIds.some(id => this.protectedOwnerIds.has(id));
   }
 
   /** Listing every photo is costly, so a pass that changed none of them skips it. */

@@ -42,7 +42,14 @@ export async function transferAttachments(context: SyncContext): Promise<void> {
   // Downloads go first, so that a full cloud does not hold them up.
   const downloads = files.filter(file => needsDownload(file, inventory));
   await runTransfers(context, 'photoDownload', downloads, inventory);
-  const uploads = files.filter(file => needsUpload(file, inventory));
+  const uploads = files.filter(
+    file =>
+      needsUpload(file, inventory) &&
+      !session.hasProtectedOwner([
+        file.attachment.storyId,
+        file.attachment.ownerId,
+      ]),
+  );
   await runTransfers(context, 'photoUpload', uploads, inventory);
 
   const downloadingCount = await database.read(countDownloadingAttachments);

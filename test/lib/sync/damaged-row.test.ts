@@ -3,6 +3,7 @@ import { deleteRecords, updateRecords } from '@/db/records';
 import { purgeNow } from '@/lib/deletion/purge';
 import { deleteMoment } from '@/lib/moments/edit-moment';
 import { saveMoment } from '@/lib/moments/save-moment';
+import { deleteStory } from '@/lib/stories/manage-stories';
 import { beginCompaction } from '@/lib/sync/compaction';
 import { BATCH_PREFIX, createBatchKey } from '@/lib/sync/object-keys';
 import { SyncSession } from '@/lib/sync/sync-session';
@@ -150,19 +151,55 @@ it('repairs a row that was synced before rows had checksums', async () => {
   expect(await readMoments(first)).toMatchObject([{ title: moment.title }]);
 });
 
-it('keeps the unsent photo of a damaged moment that another phone purged', async () => {
+describe('a damaged moment with an unsent photo, which another phone purged', () => {
+  async function syncPurge() {
+    const phones = await createSyncedPhones();
+    const { cloud, first, second, moment, syncPhones } = phones;
+    const photo = await importTestPhoto(first);
+    await saveMoment(first, { ...moment, photos: [photo] });
+    await first.database.write(transaction =>
+      transaction.run(sql`update moments set precision = 'dax'`),
+    );
+    await deleteMoment(second, moment.id);
+    await purgeNow(second, 'moment', [moment.id]);
+    await syncPhones(second);
+    const result = await syncOnce(first, cloud);
+    return { ...phones, photo, result };
+  }
+
+  it('keeps the photo', async () => {
+    const { first, photo } = await syncPurge();
+
+    expect(await readAllRecords(first)).toContainEqual(
+      expect.objectContaining({ id: photo.id, content: expect.anything() }),
+    );
+  });
+
+  it('does not upload what the other phone would delete again', async () => {
+    const { cloud, photo } = await syncPurge();
+
+    expect((await cloud.listKeys('photos/')).join()).not.toContain(photo.id);
+  });
+
+  it('is reported', async () => {
+    const { result } = await syncPurge();
+
+    expect(result.unreadableObjectCount).toBeGreaterThan(0);
+  });
+});
+
+it('does not spread a damaged deletion count through the purge of its story', async () => {
   const { first, second, moment, syncPhones } = await createSyncedPhones();
-  const photo = await importTestPhoto(first);
-  await saveMoment(first, { ...moment, photos: [photo] });
   await first.database.write(transaction =>
-    transaction.run(sql`update moments set precision = 'dax'`),
+    transaction.run(sql`update moments set deletion_count = 64`),
   );
-  await deleteMoment(second, moment.id);
-  await purgeNow(second, 'moment', [moment.id]);
+  await deleteStory(first, first.storyId);
+  await purgeNow(first, 'story', [first.storyId]);
 
-  await syncPhones(second, first);
+  await syncPhones(first, second);
 
-  expect(await readAllRecords(first)).toContainEqual(
-    expect.objectContaining({ id: photo.id, content: expect.anything() }),
+  const records = await readAllRecords(second);
+  expect(records.find(({ id }) => id === moment.id).version.deletionCount).toBe(
+    0,
   );
 });
