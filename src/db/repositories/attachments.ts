@@ -12,6 +12,7 @@ import type { Connection, Transaction } from '../database';
 import { selectDecodableRows } from '../decodable-rows';
 import { narrations, photos } from '../schema/records';
 import { appliedBatches } from '../schema/sync';
+import { filterStoredIds } from './record-rows';
 
 const ATTACHMENT_TABLES = [photos, narrations];
 
@@ -42,15 +43,10 @@ export async function filterStoredAttachmentIds(
   connection: Connection,
   ids: string[],
 ): Promise<string[]> {
-  const rowGroups = await Promise.all(
-    ATTACHMENT_TABLES.map(table =>
-      connection
-        .select({ id: table.id })
-        .from(table)
-        .where(isOneOf(table.id, ids)),
-    ),
-  );
-  return rowGroups.flat().map(({ id }) => id);
+  return [
+    ...(await filterStoredIds(connection, 'photo', ids)),
+    ...(await filterStoredIds(connection, 'narration', ids)),
+  ];
 }
 
 export async function countDownloadingAttachments(

@@ -15,15 +15,3 @@ export function listPhotos(
     .where(and(isOneOf(photos.ownerId, ownerIds), isNull(photos.deletedAt)))
     .orderBy(photos.order, photos.id);
 }
-
-/** Returns those of `photoIds` that have a row, deleted or not. */
-export async function filterStoredPhotoIds(
-  connection: Connection,
-  photoIds: string[],
-): Promise<string[]> {
-  const rows = await connection
-    .select({ id: photos.id })
-    .from(photos)
-    .where(isOneOf(photos.id, photoIds));
-  return rows.map(({ id }) => id);
-}

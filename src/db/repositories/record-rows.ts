@@ -28,6 +28,20 @@ export function listRecordRows(
   return selectRecordRows(connection, kind, condition);
 }
 
+/** Returns those of `ids` that have a row, even a deleted or damaged one. */
+export async function filterStoredIds(
+  connection: Connection,
+  kind: RecordKind,
+  ids: string[],
+): Promise<string[]> {
+  const table = RECORD_TABLES[kind];
+  const rows = await connection
+    .select({ id: table.id })
+    .from(table)
+    .where(isOneOf(table.id, ids));
+  return rows.map(({ id }) => id);
+}
+
 /** Lists the records of every kind that have an owner for which `matchOwner` holds. */
 export async function listDependentRows(
   connection: Connection,

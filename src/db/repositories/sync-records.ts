@@ -9,11 +9,10 @@ import {
   parseIntactRecord,
 } from '@/domain/sync/record-checksum';
 import type { SyncRecord } from '@/domain/sync/sync-record';
-import { isOneOf } from '../conditions';
 import type { Connection, Transaction } from '../database';
 import { getColumns, RECORD_TABLES, type RecordTable } from '../record-tables';
 import type { RecordKey } from './batch-keys';
-import { listRecordRows, type RecordRow } from './record-rows';
+import { filterStoredIds, listRecordRows, type RecordRow } from './record-rows';
 import {
   filterPurgedIds,
   listTombstones,
@@ -58,9 +57,8 @@ export async function hasAnyRow(
   kind: RecordKind,
   ids: string[],
 ): Promise<boolean> {
-  const table = RECORD_TABLES[kind];
   return (
-    (await connection.$count(table, isOneOf(table.id, ids))) > 0 ||
+    (await filterStoredIds(connection, kind, ids)).length > 0 ||
     (await filterPurgedIds(connection, ids)).size > 0
   );
 }

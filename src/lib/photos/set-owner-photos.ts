@@ -6,7 +6,8 @@ import {
   restoreRecords,
   updateRecords,
 } from '@/db/records';
-import { filterStoredPhotoIds, listPhotos } from '@/db/repositories/photos';
+import { listPhotos } from '@/db/repositories/photos';
+import { filterStoredIds } from '@/db/repositories/record-rows';
 import type { ImportedPhoto } from '@/domain/photo';
 
 /** Makes `photos`, in their order, the photos of a moment or a person. */
@@ -18,7 +19,7 @@ export async function setOwnerPhotos(
   const currentPhotos = await listPhotos(transaction, [owner.id]);
   const currentIds = currentPhotos.map(({ id }) => id);
   const newIds = photos.map(({ id }) => id);
-  const storedIds = await filterStoredPhotoIds(transaction, newIds);
+  const storedIds = await filterStoredIds(transaction, 'photo', newIds);
 
   await deleteRecords(transaction, 'photo', difference(currentIds, newIds));
   await restoreRecords(transaction, 'photo', difference(storedIds, currentIds));

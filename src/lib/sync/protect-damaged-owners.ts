@@ -1,8 +1,10 @@
 import { isSubset } from 'es-toolkit';
 import { isOneOf } from '@/db/conditions';
 import type { Connection } from '@/db/database';
-import { RECORD_TABLES } from '@/db/record-tables';
-import { listDependentRows } from '@/db/repositories/record-rows';
+import {
+  filterStoredIds,
+  listDependentRows,
+} from '@/db/repositories/record-rows';
 import type { RecordKind } from '@/domain/record';
 import { groupByOwnerId } from '@/domain/sync/sync-record';
 import type { Merge } from './compute-merges';
@@ -16,16 +18,11 @@ export async function protectDamagedOwners(
   kind: RecordKind,
   merges: Merge[],
 ): Promise<Merge[]> {
-  const table = RECORD_TABLES[kind];
   const unreadIds = merges
     .filter(({ local, result }) => !local && !result.content)
     .map(({ result }) => result.id);
   if (unreadIds.length === 0) return merges;
-  const damagedRows = await connection
-    .select({ id: table.id })
-    .from(table)
-    .where(isOneOf(table.id, unreadIds));
-  const damagedIds = damagedRows.map(({ id }) => id);
+  const damagedIds = await filterStoredIds(connection, kind, unreadIds);
   const rows = await listDependentRows(connection, column =>
     isOneOf(column, damagedIds),
   );

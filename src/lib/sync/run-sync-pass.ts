@@ -62,8 +62,8 @@ async function pushRecordsOrFreeSpace(context: SyncContext): Promise<number> {
     return await pushRecords(context);
   } catch (error) {
     if (hasReason(error, 'storageFull')) {
-      const photoKeys = await context.session.listKeys(ATTACHMENT_PREFIX);
-      await deletePurgedAttachments(context, photoKeys);
+      const attachmentKeys = await context.session.listKeys(ATTACHMENT_PREFIX);
+      await deletePurgedAttachments(context, attachmentKeys);
     }
     throw error;
   }
