@@ -2,11 +2,8 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { encode } from 'blurhash';
 import decodeHeic from 'heic-decode';
 import sharp, { type Sharp } from 'sharp';
-import type {
-  ImageProcessor,
-  ImageSize,
-  ResizeRequest,
-} from '@/services/photos';
+import type { Size } from '@/domain/geometry';
+import type { ImageProcessor, ResizeRequest } from '@/services/photos';
 import { resolveDevicePath } from './file-system';
 
 export function createNodeImageProcessor(
@@ -41,7 +38,7 @@ export function createNodeImageProcessor(
 async function encodeJpeg(
   source: Buffer,
   { maxEdge, quality }: ResizeRequest,
-): Promise<ImageSize & { bytes: Buffer }> {
+): Promise<Size & { bytes: Buffer }> {
   try {
     const { data, info } = await (
       await decodeImage(source)

@@ -1,5 +1,5 @@
 import type { ComponentType, ReactNode, Ref } from 'react';
-import type { ImageSize } from './photos';
+import type { Size } from '@/domain/geometry';
 
 export interface SvgExporter {
   /** Writes the current drawing as a PNG of `imageSize` pixels. */
@@ -9,7 +9,7 @@ export interface SvgExporter {
 export interface ExportableSvgProps {
   ref: Ref<SvgExporter>;
   /** The view box, and the size of the exported image in pixels. */
-  imageSize: ImageSize;
+  imageSize: Size;
   /** The width on screen, in points. */
   displayWidth: number;
   /** react-native-svg elements. */

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Size } from '@/domain/geometry';
 
 /** A handle to a photo in the library. Nothing is copied until it is loaded. */
 export interface PickedPhoto {
@@ -25,17 +26,12 @@ export interface ResizeRequest {
   quality: number;
 }
 
-export interface ImageSize {
-  width: number;
-  height: number;
-}
-
 export interface ImageProcessor {
   /**
    * Writes an upright JPEG without metadata. Rejects with code `EDECODE` when
    * the source is not an image, and `ENOSPC` when the disk is full.
    */
-  resizeImage(request: ResizeRequest): Promise<ImageSize>;
+  resizeImage(request: ResizeRequest): Promise<Size>;
   encodeBlurhash(path: string): Promise<string>;
 }
 

@@ -2,7 +2,7 @@ import { useImperativeHandle, useRef, type ReactNode } from 'react';
 import { useServices } from '@/hooks/use-services';
 import type { ExportableSvgProps } from '@/services/exportable-svg';
 import type { AssetReader } from '@/services/file-system';
-import type { ImageSize } from '@/services/photos';
+import type { Size } from '@/domain/geometry';
 import { FONT_FAMILIES } from '@/theme/fonts';
 
 export function CanvasExportableSvg({
@@ -57,7 +57,7 @@ async function serializeStandalone(
 
 async function renderPng(
   svgText: string,
-  { width, height }: ImageSize,
+  { width, height }: Size,
 ): Promise<Uint8Array> {
   const image = new Image();
   image.src = await toDataUrl(new Blob([svgText], { type: 'image/svg+xml' }));

@@ -4,7 +4,8 @@ import Animated, {
   type DerivedValue,
 } from 'react-native-reanimated';
 import { getNearestCopy, toViewportPoint } from '@/domain/map/camera';
-import type { Size, WorldPoint } from '@/domain/map/projection';
+import type { Size } from '@/domain/geometry';
+import type { WorldPoint } from '@/domain/map/projection';
 import type { MapCamera } from '@/hooks/places/use-map-camera';
 
 interface MapMarkerProps {

@@ -6,7 +6,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Rect } from 'react-native-svg';
 import { toViewportPoint, type Camera } from '@/domain/map/camera';
-import { TILE_SIZE, type Size } from '@/domain/map/projection';
+import type { Size } from '@/domain/geometry';
+import { TILE_SIZE } from '@/domain/map/projection';
 import { getTileCorner, type Tile } from '@/domain/map/tiles';
 import { useMapColors } from '@/hooks/places/use-map-colors';
 import { MapLabels } from './MapLabels';

@@ -1,5 +1,5 @@
 import { round } from 'es-toolkit';
-import type { Point } from './layout/geometry';
+import type { Point } from '@/domain/geometry';
 import type { TreeConnector } from './layout/route-connectors';
 
 /** SVG path data, for react-native-svg or pdfkit's `path`. */

@@ -1,10 +1,5 @@
 import { minBy } from 'es-toolkit';
-import type { Point } from './layout/geometry';
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Point, Size } from '../geometry';
 
 export interface Box {
   left: number;

@@ -7,7 +7,7 @@ import { routeConnector, type TreeConnector } from './layout/route-connectors';
 import { buildUnions } from './layout/unions';
 import { selectVertices, type VertexSet } from './layout/vertices';
 
-export type { Point, TreeLayoutOptions } from './layout/geometry';
+export type { TreeLayoutOptions } from './layout/geometry';
 export type { TreeConnector } from './layout/route-connectors';
 
 export interface TreeNode {

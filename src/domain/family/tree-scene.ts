@@ -1,17 +1,17 @@
 import { uniq } from 'es-toolkit';
 import { computeCloseFamilyLayout } from './close-family';
 import { listCloseRelatives, type FamilyGraph } from './graph';
+import type { Size } from '@/domain/geometry';
 import {
   getOpeningCamera,
   getVisibleBox,
   intersectBoxes,
   type Box,
-  type Size,
   type TreeOutline,
 } from './tree-camera';
+import type { Point } from '@/domain/geometry';
 import {
   computeTreeLayout,
-  type Point,
   type TreeConnector,
   type TreeLayout,
   type TreeLayoutOptions,

@@ -1,13 +1,12 @@
 // The worklets run on the UI thread. Each is declared before the ones that call it.
 import { maxBy, minBy } from 'es-toolkit';
+import type { Point, Size } from '@/domain/geometry';
 import {
   getWorldSize,
   MAX_ZOOM,
   MIN_ZOOM,
   TILE_SIZE,
   wrapOffset,
-  type Point,
-  type Size,
   type WorldPoint,
 } from './projection';
 

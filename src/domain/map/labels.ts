@@ -1,5 +1,5 @@
 import type { Coordinates } from '../place';
-import type { Point, Rectangle } from './projection';
+import type { Point, Rect } from '@/domain/geometry';
 
 export const LABEL_KINDS = ['country', 'city', 'town'] as const;
 export type LabelKind = (typeof LABEL_KINDS)[number];
@@ -48,7 +48,7 @@ export function getTownKind(population: number): LabelKind {
 }
 
 /** A country's name is centered on its anchor. A town's stands beside its dot there. */
-export function getLabelRectangle(label: PlacedLabel): Rectangle {
+export function getLabelRectangle(label: PlacedLabel): Rect {
   const textWidth =
     label.name.length * LABEL_METRICS[label.kind].characterWidth;
   const row = { y: label.y - LABEL_HEIGHT / 2, height: LABEL_HEIGHT };
@@ -62,7 +62,7 @@ export function getLabelRectangle(label: PlacedLabel): Rectangle {
   return { ...row, x, width };
 }
 
-export function padRectangle(rectangle: Rectangle, padding: Point): Rectangle {
+export function padRectangle(rectangle: Rect, padding: Point): Rect {
   return {
     x: rectangle.x - padding.x,
     y: rectangle.y - padding.y,

@@ -1,3 +1,4 @@
+import type { Point, Rect, Size } from '../geometry';
 import type { Coordinates } from '../place';
 
 /** The edge of a tile in points. At zoom z the world is 2^z tiles wide. */
@@ -7,18 +8,6 @@ export const MAX_ZOOM = 11;
 
 /** Web Mercator reaches infinity at the poles, so the world's square ends here. */
 const MAX_LATITUDE = 85.0511;
-
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
-
-export type Rectangle = Point & Size;
 
 /** A Web Mercator position: 0 to 1 eastwards from 180° W, and 0 to 1 southwards. */
 export type WorldPoint = Point;
@@ -60,7 +49,7 @@ export function toCoordinates(point: WorldPoint): Coordinates {
   };
 }
 
-export function isOverlapping(first: Rectangle, second: Rectangle): boolean {
+export function isOverlapping(first: Rect, second: Rect): boolean {
   return (
     first.x < second.x + second.width &&
     second.x < first.x + first.width &&

@@ -7,12 +7,8 @@ import {
   padRectangle,
   type PlacedLabel,
 } from './labels';
-import {
-  isOverlapping,
-  toWorldPoint,
-  type Rectangle,
-  type Size,
-} from './projection';
+import type { Rect, Size } from '@/domain/geometry';
+import { isOverlapping, toWorldPoint } from './projection';
 
 const MAX_LABEL_COUNT = 4;
 const LABEL_PADDING = { x: 20, y: 18 };
@@ -26,7 +22,7 @@ export function layOutStillLabels(
   towns: Town[],
   camera: Camera,
   viewport: Size,
-  obstacle: Rectangle,
+  obstacle: Rect,
 ): PlacedLabel[] {
   const labels: PlacedLabel[] = [];
   const occupied = [obstacle];

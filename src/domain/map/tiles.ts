@@ -2,12 +2,8 @@ import { range } from 'es-toolkit';
 import { fromViewportPoint, type Camera } from './camera';
 import type { TileAddress, TileShapes } from './data-format';
 import type { PlacedLabel } from './labels';
-import {
-  wrapColumn,
-  type Point,
-  type Size,
-  type WorldPoint,
-} from './projection';
+import type { Point, Size } from '@/domain/geometry';
+import { wrapColumn, type WorldPoint } from './projection';
 
 /** The columns are unbounded, as the world repeats. */
 export interface TileRange {

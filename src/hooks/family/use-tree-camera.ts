@@ -16,6 +16,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { Size } from '@/domain/geometry';
 import {
   getVisibleBox,
   listOverflowEdges,
@@ -24,7 +25,6 @@ import {
   type Box,
   type Camera,
   type Edge,
-  type Size,
 } from '@/domain/family/tree-camera';
 
 /** How far beyond the viewport, in screen points, the tree is mounted. */

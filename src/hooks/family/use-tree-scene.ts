@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { FamilyGraph } from '@/domain/family/graph';
+import type { Size } from '@/domain/geometry';
 import {
   getOpeningCamera,
   getOverviewCamera,
   isScaleReadable,
   type Camera,
   type Edge,
-  type Size,
 } from '@/domain/family/tree-camera';
 import {
   chooseOpeningScope,

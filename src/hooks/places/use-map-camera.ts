@@ -16,7 +16,7 @@ import {
   zoomCamera,
   type Camera,
 } from '@/domain/map/camera';
-import type { Point, Size } from '@/domain/map/projection';
+import type { Point, Size } from '@/domain/geometry';
 import { getTileRange, type TileRange } from '@/domain/map/tiles';
 
 /** Tiles this many points outside the viewport are drawn before a pan reaches them. */

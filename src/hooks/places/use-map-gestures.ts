@@ -10,7 +10,8 @@ import {
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { fromViewportPoint, panCamera, zoomCamera } from '@/domain/map/camera';
-import type { Point, WorldPoint } from '@/domain/map/projection';
+import type { Point } from '@/domain/geometry';
+import type { WorldPoint } from '@/domain/map/projection';
 import type { MapCamera } from './use-map-camera';
 
 /** A fling glides as far as its velocity covers in this time. */

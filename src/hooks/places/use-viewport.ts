@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import type { Size } from '@/domain/map/projection';
+import type { Size } from '@/domain/geometry';
 
 /** Returns a view's size once it is laid out, and the `onLayout` handler that measures it. */
 export function useViewport(): [

@@ -12,7 +12,7 @@ import {
 } from './collect-photo-files';
 import { collectRecordingFiles } from './collect-recording-files';
 import { readStoryRecords } from './read-story-records';
-import { createStepOptions } from './step-options';
+import { splitTask } from '../progress';
 import { stripPhotoMetadata } from './strip-photo-metadata';
 import type { Verification } from './verify-archive';
 import { writeArchive } from './write-archive';
@@ -41,20 +41,21 @@ export async function createBackup(
 ): Promise<BackupFile> {
   const { clock, database, fileSystem } = services;
   const time = clock.getTime();
+  const phases = splitTask(options, { read: 1, check: 4, write: 15 });
   const records = await database.read(connection =>
     request.isFamilyCopy
       ? readShareableStory(
           connection,
           request.story,
           { includesPrivate: false },
-          createStepOptions(options, 0, 0.05),
+          phases.read,
         )
       : readStoryRecords(connection, request.story),
   );
   const { files: storedFiles, omittedCounts } = await collectPhotoFiles(
     fileSystem,
     records.photos,
-    createStepOptions(options, 0.05, 0.25),
+    phases.check,
   );
   const directory = await createWorkDirectory(fileSystem);
   const path = `${directory}/${getArchiveName(request, time)}`;
@@ -82,7 +83,7 @@ export async function createBackup(
         workDirectory: directory,
         archivePath: path,
       },
-      createStepOptions(options, 0.25, 1),
+      phases.write,
     );
     throwIfCancelled(options.signal);
     return {

@@ -12,7 +12,7 @@ import { throwIfCancelled, type TaskOptions } from '../cancellation';
 import { createWorkDirectory } from '../files/export-files';
 import { writeThumbnail } from '../photos/import-photo';
 import { isPhotoFileIntact } from '../photos/photo-checksums';
-import { createStepOptions } from './step-options';
+import { splitTask } from '../progress';
 
 export type PhotoServices = Pick<
   AppServices,
@@ -60,21 +60,21 @@ export async function extractAttachments(
 ): Promise<void> {
   const { archiver, fileSystem } = services;
   const photos = listManifestPhotos(archive.manifest);
+  const phases = splitTask(options, { extract: 3, check: 2 });
   const outputDirectory = await createWorkDirectory(fileSystem);
   try {
     throwIfCancelled(options.signal);
     const isComplete = await isIntact(
       archiver.extractArchive(
         { archivePath: archive.archivePath, outputDirectory },
-        createStepOptions(options, 0, 0.6),
+        phases.extract,
       ),
     );
     const extraction = { archive, outputDirectory, isComplete };
-    const { onProgress } = createStepOptions(options, 0.6, 1);
     for (const [index, photo] of photos.entries()) {
       throwIfCancelled(options.signal);
       await onPhoto(await extractPhoto(services, extraction, photo));
-      onProgress((index + 1) / photos.length);
+      phases.check.onProgress((index + 1) / photos.length);
     }
     for (const { id, recording } of archive.manifest.narrations) {
       if (!recording) continue;

@@ -10,7 +10,6 @@ import {
   type ExtractedPhoto,
   type PhotoServices,
 } from './extract-attachments';
-import { createStepOptions } from './step-options';
 
 export interface RestoredFiles {
   /** Of each photo that has both of its files. */
@@ -68,7 +67,7 @@ export async function restoreAttachmentFiles(
     services,
     archive,
     { onPhoto: storePhoto, onRecording: storeRecordingFile },
-    createStepOptions(options, 0, 0.95),
+    options,
   );
   return { checksumsById, recordingIds };
 }

@@ -5,7 +5,7 @@ import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
 import { assertFreeSpace } from './free-space';
 import { renderStoryPage } from './html/story-page';
-import { createStepOptions } from './step-options';
+import { splitTask } from '../progress';
 import { verifyArchive, type Verification } from './verify-archive';
 
 type WriteServices = Pick<AppServices, 'archiver' | 'fileSystem'>;
@@ -30,6 +30,7 @@ export async function writeArchive(
   options: TaskOptions,
 ): Promise<Verification> {
   const { archivePath, manifest, attachmentFiles } = request;
+  const phases = splitTask(options, { pack: 5, verify: 4 });
   const files = [
     ...(await writeTextFiles(services, request)),
     ...attachmentFiles,
@@ -44,12 +45,12 @@ export async function writeArchive(
       archivePath,
       sourcePaths: files.map(({ directory, name }) => `${directory}/${name}`),
     },
-    createStepOptions(options, 0.05, 0.55),
+    phases.pack,
   );
   return verifyArchive(
     services,
     { archivePath, files, manifest },
-    createStepOptions(options, 0.55, 0.95),
+    phases.verify,
   ).catch((error: unknown) => {
     throw new UserFacingError(
       `archivePath ${archivePath} failed verification: ${String(error)}`,

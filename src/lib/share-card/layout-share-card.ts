@@ -10,6 +10,7 @@ import {
   layoutFrame,
   layoutLogo,
 } from '../storybook/layout/ornaments';
+import type { Rect, Size } from '@/domain/geometry';
 import {
   createSpacer,
   moveDown,
@@ -17,8 +18,6 @@ import {
   type Block,
   type MeasureText,
   type PageElement,
-  type Rect,
-  type Size,
 } from '../storybook/layout/page';
 import { layoutShrunkText, layoutTruncatedText } from './fit-text';
 

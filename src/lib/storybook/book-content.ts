@@ -28,7 +28,8 @@ import {
   readShareableFamily,
 } from '../shareable-story';
 import type { BookPhoto } from './layout/page';
-import { runInSlices, type Steps } from './time-slicing';
+import type { Steps } from '@/domain/steps';
+import { runInSlices } from '@/lib/time-slicing';
 
 interface BookNarration {
   /** Printed above `text`. */

@@ -2,7 +2,7 @@ import { memoize, sumBy, uniq } from 'es-toolkit';
 import { listBookMoments, type BookContent } from './book-content';
 import { isPlainText, splitClusters } from './fonts/characters';
 import type { FontSet } from './fonts/font-set';
-import type { Steps } from './time-slicing';
+import type { Steps } from '@/domain/steps';
 
 /** A moment, a person or the story's name, with the clusters that may need a fallback font. */
 export interface TextSource {

@@ -2,6 +2,8 @@ import type { Story } from '@/domain/story';
 import type { StorybookOptions } from '@/domain/storybook';
 import type { AppServices } from '../app-services';
 import type { TaskOptions } from '../cancellation';
+import { splitTask } from '../progress';
+import { runInSlices } from '../time-slicing';
 import { readBookContent } from './book-content';
 import {
   findOmissions,
@@ -10,11 +12,7 @@ import {
   type Omissions,
 } from './find-omissions';
 import { FontSet } from './fonts/font-set';
-import { createProgressReporter } from './progress';
-import { runInSlices } from './time-slicing';
 import { writeStorybook, type StorybookFile } from './write-storybook';
-
-const STAGE_WEIGHTS = { reading: 1, writing: 9 };
 
 export interface StorybookRequest {
   story: Pick<Story, 'id' | 'name'>;
@@ -34,14 +32,11 @@ export async function makeStorybook(
     'assetReader' | 'clock' | 'database' | 'fileSystem' | 'imageProcessor'
   >,
   { story, options, acceptsOmissions }: StorybookRequest,
-  { signal, onProgress }: TaskOptions,
+  task: TaskOptions,
 ): Promise<StorybookResult> {
-  const reportProgress = createProgressReporter(STAGE_WEIGHTS, onProgress);
-  const content = await readBookContent(services, story, options, {
-    signal,
-    onProgress: progress => reportProgress('reading', progress),
-  });
-  reportProgress('reading', 1);
+  const { signal } = task;
+  const phases = splitTask(task, { read: 1, write: 9 });
+  const content = await readBookContent(services, story, options, phases.read);
   const sources = await runInSlices(listTextSources(content), signal);
   const fontSet = new FontSet(services.assetReader);
   await fontSet.loadFonts(await runInSlices(listClusters(sources), signal));
@@ -55,7 +50,7 @@ export async function makeStorybook(
   const file = await writeStorybook(
     services,
     { content, fontSet, preferences: options },
-    { signal, onProgress: progress => reportProgress('writing', progress) },
+    phases.write,
   );
   return { kind: 'file', file };
 }

@@ -12,8 +12,9 @@ import type { LoadJpeg } from './pdf/jpeg';
 import { PdfAssembler } from './pdf/pdf-assembler';
 import { PdfCanvas } from './pdf/pdf-canvas';
 import { forEachPrefetched } from './prefetch';
-import { createProgressReporter } from './progress';
-import { runInSlices, runSlice, type Steps } from './time-slicing';
+import { splitTask } from '../progress';
+import type { Steps } from '@/domain/steps';
+import { runInSlices, runSlice } from '@/lib/time-slicing';
 
 /** At email quality, each of these photos is being decoded. */
 const PHOTO_PREFETCH_COUNT = 3;
@@ -60,10 +61,7 @@ class BookWriter {
   private readonly layoutStepCount: number;
   private readonly assembler: PdfAssembler;
   private readonly canvas: PdfCanvas;
-  private readonly reportProgress: (
-    stage: 'text' | 'photos',
-    stageProgress: number,
-  ) => void;
+  private readonly phases: Record<'text' | 'photos', TaskOptions>;
   /** From 0 to 1: the layout is the first half, and the drawing the second. */
   private textProgress = 0;
 
@@ -88,10 +86,10 @@ class BookWriter {
       isCompressed: preferences.quality === 'email',
       onData: bytes => this.assembler.queueBytes(bytes),
     });
-    this.reportProgress = createProgressReporter(
-      { text: 2 * this.layoutStepCount, photos: this.photos.length },
-      task.onProgress,
-    );
+    this.phases = splitTask(task, {
+      text: 2 * this.layoutStepCount,
+      photos: this.photos.length,
+    });
   }
 
   async writePdf(): Promise<StorybookFile> {
@@ -152,7 +150,7 @@ class BookWriter {
         } else {
           damagedCount++;
         }
-        this.reportProgress('photos', ++finishedCount / photos.length);
+        this.phases.photos.onProgress(++finishedCount / photos.length);
         throwIfCancelled(this.task.signal);
       },
     );
@@ -187,6 +185,6 @@ class BookWriter {
 
   private reportTextProgress(progress: number): void {
     this.textProgress = progress;
-    this.reportProgress('text', progress);
+    this.phases.text.onProgress(progress);
   }
 }

@@ -1,7 +1,7 @@
 import type { FamilyGraph } from '@/domain/family/graph';
+import type { Point } from '@/domain/geometry';
 import {
   computeTreeLayout,
-  type Point,
   type TreeLayout,
 } from '@/domain/family/tree-layout';
 

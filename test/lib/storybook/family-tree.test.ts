@@ -4,7 +4,7 @@ import { insertRecords } from '@/db/records';
 import { buildFamilyGraph, type RelationLink } from '@/domain/family/graph';
 import { createPerson } from '@/domain/family/person-input';
 import { createParentLink } from '@/domain/family/links';
-import { runInSlices } from '@/lib/storybook/time-slicing';
+import { runInSlices } from '@/lib/time-slicing';
 import { splitBranches } from '@/lib/storybook/tree/split-branches';
 import { buildGeneratedFamily } from '../../../dev/demo/generated-family';
 import { createTestStory } from '../../support/factories';

@@ -3,7 +3,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { getVisibleBox, type Size } from '@/domain/family/tree-camera';
+import type { Size } from '@/domain/geometry';
+import { getVisibleBox } from '@/domain/family/tree-camera';
 import {
   hasDistantRelatives,
   listNodesInBox,

@@ -1,10 +1,6 @@
+import type { Point } from '../../geometry';
 import { assignLanes } from './assign-lanes';
 import type { Union, Vertex } from './vertices';
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 export interface TreeLayoutOptions {
   nodeWidth: number;

@@ -1,5 +1,6 @@
 import { getQualifier, type RelationQualifier } from '../graph';
-import type { Geometry, Point } from './geometry';
+import type { Point } from '@/domain/geometry';
+import type { Geometry } from './geometry';
 import { getHubAndSpoke, getStemX, isSideBySide } from './unions';
 import type { Union, Vertex } from './vertices';
 

@@ -2,6 +2,7 @@ import type { BookCoverText } from '@/domain/storybook';
 import type { CoverTheme } from '@/theme/cover-styles';
 import { TEXT_STYLES, type TextStyle } from '@/theme/storybook-theme';
 import { layoutDivider, layoutFrame, layoutLogo } from './ornaments';
+import type { Size } from '@/domain/geometry';
 import {
   createSpacer,
   moveDown,
@@ -11,7 +12,6 @@ import {
   type LayoutContext,
   type Page,
   type PageElement,
-  type Size,
 } from './page';
 import { layoutParagraph, wrapText } from './text';
 

@@ -6,7 +6,7 @@ import {
   TEXT_STYLES,
 } from '@/theme/storybook-theme';
 import type { BookContent } from '../book-content';
-import type { Steps } from '../time-slicing';
+import type { Steps } from '@/domain/steps';
 import { layoutTreePages, TREE_HEADING } from '../tree/tree-pages';
 import { layoutChapterOpener, toChapterHeading } from './chapter-opener';
 import { layoutContentsPage, paginateContents } from './contents-pages';

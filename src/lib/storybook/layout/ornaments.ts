@@ -1,5 +1,6 @@
 import { LOGO_RINGS, LOGO_SIZE } from '@/theme/logo';
-import type { Block, PageElement, Size } from './page';
+import type { Size } from '@/domain/geometry';
+import type { Block, PageElement } from './page';
 
 /** The tree-ring mark. `strokeScale` thins its lines when it is drawn large. */
 export function layoutLogo(

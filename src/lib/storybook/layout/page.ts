@@ -1,17 +1,8 @@
+import type { Rect, Size } from '@/domain/geometry';
 import type { StorybookOptions } from '@/domain/storybook';
 import type { PrintPalette, TextStyle } from '@/theme/storybook-theme';
 
 // Lengths are in points, from the top left corner of the page.
-
-export interface Size {
-  width: number;
-  height: number;
-}
-
-export interface Rect extends Size {
-  x: number;
-  y: number;
-}
 
 export interface Paint {
   fill?: string;

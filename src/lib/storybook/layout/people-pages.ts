@@ -9,7 +9,7 @@ import {
   TEXT_STYLES,
   type TextStyle,
 } from '@/theme/storybook-theme';
-import type { Steps } from '../time-slicing';
+import type { Steps } from '@/domain/steps';
 import { layoutLineGroups } from './line-groups';
 import {
   createSpacer,

@@ -1,11 +1,10 @@
 import { maxBy, range, sumBy } from 'es-toolkit';
+import type { Rect, Size } from '@/domain/geometry';
 import {
   transformElements,
   type Block,
   type BookPhoto,
   type PhotoElement,
-  type Rect,
-  type Size,
 } from './page';
 
 const GAP = 7;

@@ -12,7 +12,7 @@ import {
   type PhotoElement,
   type TextElement,
 } from '../layout/page';
-import type { Steps } from '../time-slicing';
+import type { Steps } from '@/domain/steps';
 import { PdfFont } from './pdf-font';
 
 /** One light gray pixel, in ASCIIHexDecode's encoding. */

@@ -1,12 +1,12 @@
 import { getConnectorPaths } from '@/domain/family/connector-path';
 import { PRINT_COLORS, TEXT_STYLES } from '@/theme/storybook-theme';
+import type { Size } from '@/domain/geometry';
 import {
   stackBlocks,
   transformElements,
   type Block,
   type LayoutContext,
   type PageElement,
-  type Size,
 } from '../layout/page';
 import { layoutLine, truncateText } from '../layout/text';
 import type { PersonNodes } from './person-nodes';

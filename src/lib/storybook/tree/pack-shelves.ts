@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import type { Size } from '../layout/page';
+import type { Size } from '@/domain/geometry';
 
 const GAP = { x: 34, y: 24 };
 

@@ -11,7 +11,7 @@ import {
   type LayoutContext,
 } from '../layout/page';
 import { layoutLine, layoutParagraph, type TextFormat } from '../layout/text';
-import type { Steps } from '../time-slicing';
+import type { Steps } from '@/domain/steps';
 
 const MEDALLION_SIZE = 24;
 const LABEL_GAP = 2;

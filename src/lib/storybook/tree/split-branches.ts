@@ -10,7 +10,7 @@ import {
   type TreeLayoutOptions,
 } from '@/domain/family/tree-layout';
 import type { Person } from '@/domain/person';
-import type { Steps } from '../time-slicing';
+import type { Steps } from '@/domain/steps';
 import {
   indexHouseholds,
   listLinks,

@@ -1,5 +1,6 @@
 import type { FamilyGraph } from '@/domain/family/graph';
 import { PRINT_COLORS, TEXT_STYLES } from '@/theme/storybook-theme';
+import type { Rect, Size } from '@/domain/geometry';
 import {
   moveDown,
   transformElements,
@@ -7,11 +8,9 @@ import {
   type LayoutContext,
   type Page,
   type PageElement,
-  type Rect,
-  type Size,
 } from '../layout/page';
 import { layoutLine } from '../layout/text';
-import type { Steps } from '../time-slicing';
+import type { Steps } from '@/domain/steps';
 import {
   addCaption,
   CAPTION_HEIGHT,

@@ -1,10 +1,8 @@
-import { throwIfCancelled, yieldToEventLoop } from '../cancellation';
+import type { Steps } from '@/domain/steps';
+import { throwIfCancelled, yieldToEventLoop } from './cancellation';
 
 /** Shorter than a frame at 60 Hz. */
 const SLICE_DURATION_MS = 12;
-
-/** A long computation that yields after each small step. */
-export type Steps<Result = void> = Generator<void, Result>;
 
 /** Runs at least one of `steps`, and more until the slice has passed or `shouldStop` returns true. */
 export function runSlice<Result>(
