@@ -30,12 +30,12 @@ export interface BookCoverText {
 
 export function getCoverText(
   storyName: string,
-  firstYear: number | null,
+  subtitle: string | null,
 ): BookCoverText {
   return {
     eyebrow: 'A life in moments',
     title: storyName,
-    footnote: firstYear === null ? undefined : `Since ${firstYear}`,
+    footnote: subtitle ?? undefined,
   };
 }
 

@@ -12,6 +12,7 @@ import {
   listMoments,
 } from '@/db/repositories/moments';
 import { listNarrations } from '@/db/repositories/narrations';
+import { findSelf } from '@/db/repositories/people';
 import { listPhotos } from '@/db/repositories/photos';
 import type { StoryRecords } from '@/domain/backup/build-manifest';
 import { buildFamilyGraph } from '@/domain/family/graph';
@@ -31,6 +32,7 @@ import {
   type SharingOptions,
 } from '@/domain/shareable-story';
 import type { Story } from '@/domain/story';
+import { getDefaultSubtitle } from '@/domain/story-subtitle';
 import {
   throwIfCancelled,
   yieldToEventLoop,
@@ -147,7 +149,12 @@ export async function summarizeShareableMoments(
     summary.momentCount > 0
       ? await listCategories(connection, selection.storyId)
       : [];
-  return { ...summary, scopeName: getScopeName(selection.scope, categories) };
+  const self = await findSelf(connection, selection.storyId);
+  return {
+    ...summary,
+    subtitle: getDefaultSubtitle(self),
+    scopeName: getScopeName(selection.scope, categories),
+  };
 }
 
 /** Holds no friend. */

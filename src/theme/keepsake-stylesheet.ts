@@ -27,7 +27,7 @@ header {
 }
 .frame svg { width: 6rem; }
 h1 { color: ${cover.titleColor}; font-size: clamp(2.25rem, 7vw, 4.25rem); }
-.years { font-size: 1.5rem; font-style: italic; }
+.subtitle { font-size: 1.5rem; font-style: italic; }
 
 nav {
   position: sticky; top: 0; display: flex; justify-content: safe center; overflow-x: auto;

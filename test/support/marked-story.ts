@@ -18,7 +18,7 @@ export const PUBLIC_WORD = 'visible';
 /** Red dominates in a secret photo and in no other, whatever an output crops or scales. */
 const PHOTO_COLORS = { secret: '#FF0000', public: '#00FF00' };
 const DATES = { secret: '1873-04-09', public: '1987-06-14' };
-const SECRET_DATE_TEXTS = [DATES.secret, 'April 1873', 'Since 1873', '1870s'];
+const SECRET_DATE_TEXTS = [DATES.secret, 'April 1873', '1870s'];
 
 const momentPlan = fc.record({
   state: fc.constantFrom(

@@ -50,7 +50,7 @@ export function StorybookOptionsForm({
   changeOptions,
   onSubmit,
 }: StorybookOptionsFormProps): ReactNode {
-  const { momentCount, privateMomentCount, personCount, firstYear } = summary;
+  const { momentCount, privateMomentCount, personCount, subtitle } = summary;
   const isEmpty = momentCount + personCount === 0;
   if (isEmpty && privateMomentCount === 0) return <NothingToPrint />;
 
@@ -66,7 +66,7 @@ export function StorybookOptionsForm({
         <CoverPicker
           value={options.coverStyle}
           onChange={coverStyle => changeOptions({ coverStyle })}
-          previewText={getCoverText(storyName, firstYear)}
+          previewText={getCoverText(storyName, subtitle)}
           reservedHeight={480}
         />
         <ListGroup>

@@ -1,5 +1,4 @@
 import { and, between, count, eq, not, sql, type SQL } from 'drizzle-orm';
-import { getYear } from '@/domain/dates';
 import type { Moment, MomentDetails } from '@/domain/moment';
 import {
   getUpperDateBound,
@@ -14,7 +13,7 @@ import { findMoment, matchMoments, TIMELINE_ORDER } from './moments';
 export async function summarizeSelection(
   connection: Connection,
   selection: MomentSelection,
-): Promise<Omit<SelectionSummary, 'scopeName'>> {
+): Promise<Omit<SelectionSummary, 'scopeName' | 'subtitle'>> {
   async function countInScope(condition?: SQL): Promise<number> {
     const [row] = await connection
       .select({ momentCount: count() })
@@ -24,12 +23,10 @@ export async function summarizeSelection(
   }
   const scopeCount = await countInScope();
   const privateMomentCount = await countInScope(matchWithheld(selection));
-  const firstRow = await findSelectedRow(connection, selection, 0);
   return {
     momentCount:
       scopeCount - (selection.includesPrivate ? 0 : privateMomentCount),
     privateMomentCount,
-    firstYear: firstRow ? getYear(firstRow.startDate) : null,
   };
 }
 
@@ -61,9 +58,9 @@ async function findSelectedRow(
   connection: Connection,
   selection: MomentSelection,
   momentIndex: number,
-): Promise<{ id: string; startDate: string } | undefined> {
+): Promise<{ id: string } | undefined> {
   const [row] = await connection
-    .select({ id: moments.id, startDate: moments.startDate })
+    .select({ id: moments.id })
     .from(moments)
     .where(
       and(

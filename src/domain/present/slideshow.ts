@@ -23,8 +23,8 @@ export interface SelectionSummary {
   momentCount: number;
   /** The Private moments in the scope, whether or not they are included. */
   privateMomentCount: number;
-  /** Null when `momentCount` is 0. */
-  firstYear: number | null;
+  /** The story's subtitle, for the cover. */
+  subtitle: string | null;
   /** Undefined for a scope without a name, and for a category with no included moment. */
   scopeName: string | undefined;
 }
@@ -49,9 +49,9 @@ export function buildSlide(moment: MomentDetails): Slide {
 export function getOpeningCardText(
   storyName: string,
   scopeName: string | undefined,
-  firstYear: number | null,
+  subtitle: string | null,
 ): BookCoverText {
-  const text = getCoverText(storyName, firstYear);
+  const text = getCoverText(storyName, subtitle);
   return scopeName === undefined ? text : { ...text, footnote: scopeName };
 }
 

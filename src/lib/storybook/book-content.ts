@@ -16,6 +16,7 @@ import { getPhotoFileName, type DevicePhoto } from '@/domain/photo';
 import { getPlaceLabel } from '@/domain/place';
 import type { SharingOptions } from '@/domain/shareable-story';
 import type { Story } from '@/domain/story';
+import { getDefaultSubtitle } from '@/domain/story-subtitle';
 import { getCoverText, type BookCoverText } from '@/domain/storybook';
 import { joinDetails } from '@/domain/text';
 import type { FileSystem } from '@/services/file-system';
@@ -108,7 +109,7 @@ export async function readBookContent(
     }),
   );
   return {
-    cover: getCoverText(story.name, moments[0]?.year ?? null),
+    cover: getCoverText(story.name, getDefaultSubtitle(self)),
     chapters,
     family,
   };

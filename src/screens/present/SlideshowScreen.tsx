@@ -38,7 +38,7 @@ export function SlideshowScreen({
           openingText={getOpeningCardText(
             storyName,
             summary.scopeName,
-            summary.firstYear,
+            summary.subtitle,
           )}
           closingText={getClosingCardText(storyName)}
         />

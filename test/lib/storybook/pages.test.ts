@@ -26,7 +26,7 @@ it('prints the cover, contents, each decade with its moments, and the closing pa
 
   expect(pages.map(({ text }) => text)).toEqual(
     [
-      'Margaret’s story Since 1987',
+      'Margaret’s story',
       'Contents',
       '1980s One moment',
       'Whitby It rained all day.',

@@ -62,7 +62,7 @@ export function SetupForm({
           previewText={getOpeningCardText(
             story.name,
             scopeName,
-            summary.firstYear,
+            summary.subtitle,
           )}
         />
         <ListGroup>

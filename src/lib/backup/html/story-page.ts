@@ -1,7 +1,8 @@
-import { groupBy, uniq } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import { formatBackupCounts, formatDay } from '@/domain/backup/backup-text';
 import { countManifest, type Manifest } from '@/domain/backup/manifest';
-import { formatDecade, getDecade, getYear } from '@/domain/dates';
+import { formatDecade, getDecade } from '@/domain/dates';
+import { getDefaultSubtitle } from '@/domain/story-subtitle';
 import { KEEPSAKE_STYLESHEET } from '@/theme/keepsake-stylesheet';
 import { LOGO_RINGS, LOGO_SIZE } from '@/theme/logo';
 import { renderFamily } from './family-section';
@@ -61,8 +62,8 @@ export function renderStoryPage(
 }
 
 function renderCover(manifest: Manifest): Markup {
-  const years = [manifest.moments[0], manifest.moments.at(-1)].flatMap(
-    moment => (moment ? getYear(moment.startDate) : []),
+  const subtitle = getDefaultSubtitle(
+    manifest.people.find(({ isSelf }) => isSelf),
   );
   const rings = LOGO_RINGS.map(
     ({ path, isFilled, strokeWidth }) =>
@@ -79,7 +80,7 @@ function renderCover(manifest: Manifest): Markup {
         ${rings}
       </svg>
       <h1 dir="auto">${manifest.story.name}</h1>
-      <p class="years">${uniq(years).join(' – ')}</p>
+      <p class="subtitle" dir="auto">${subtitle ?? ''}</p>
       <p class="label">${formatBackupCounts(countManifest(manifest))}</p>
     </div>
   </header>`;

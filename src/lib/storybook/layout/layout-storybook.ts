@@ -7,7 +7,6 @@ import {
 } from '@/theme/storybook-theme';
 import type { BookContent } from '../book-content';
 import type { Steps } from '@/domain/steps';
-import { layoutTreePages, TREE_HEADING } from '../tree/tree-pages';
 import { layoutChapterOpener, toChapterHeading } from './chapter-opener';
 import { layoutContentsPage, paginateContents } from './contents-pages';
 import { layoutCoverPage } from './cover-pages';
@@ -21,10 +20,11 @@ import {
   type Page,
 } from './page';
 import {
-  layoutPeoplePages,
-  listDescribedPeople,
-  PEOPLE_HEADING,
-} from './people-pages';
+  layoutFamilySection,
+  listFamilyHeadings,
+  type FamilySection,
+} from './family-section';
+import { getContentSize } from './page-geometry';
 import { layoutLine, truncateText } from './text';
 
 const MARGINS = { side: 62, top: 62, bottom: 74 };
@@ -42,13 +42,15 @@ export function* layoutStorybook(
   const firstPageNumber = 2 + contentsGroups.length;
 
   const chapterPages = yield* layoutChapters(content, context);
-  const treePages = yield* layoutTreePages(
-    content.family,
-    firstPageNumber + chapterPages.length,
+  const familyPages = yield* layoutFamilySection(
+    toFamilySection(content),
+    {
+      firstPageNumber: firstPageNumber + chapterPages.length,
+      pageNumbersByPersonId: new Map(),
+    },
     context,
   );
-  const peoplePages = yield* layoutPeoplePages(content.family, context);
-  const bodyPages = [...chapterPages, ...treePages, ...peoplePages];
+  const bodyPages = [...chapterPages, ...familyPages];
   const contentsPages = yield* layoutContents(
     contentsGroups,
     indexHeadings(bodyPages, firstPageNumber),
@@ -69,7 +71,19 @@ function createContext(
   measureText: MeasureText,
 ): LayoutContext {
   const pageSize = PAPER_SIZES[paperSize];
+  const geometry = {
+    trimSize: pageSize,
+    bleed: { top: 0, bottom: 0, inside: 0, outside: 0 },
+    margins: {
+      top: MARGINS.top,
+      bottom: MARGINS.bottom,
+      inside: MARGINS.side,
+      outside: MARGINS.side,
+    },
+  };
   return {
+    geometry,
+    contentSize: getContentSize(geometry),
     pageSize,
     body: {
       x: MARGINS.side,
@@ -82,14 +96,22 @@ function createContext(
   };
 }
 
-function listHeadings({ chapters, family }: BookContent): Heading[] {
+function toFamilySection({ family }: BookContent): FamilySection {
+  return {
+    graph: family,
+    portraitsByPersonId: new Map(),
+    includesTree: true,
+    taggedPeople: [],
+  };
+}
+
+function listHeadings(content: BookContent): Heading[] {
   return [
-    ...chapters.flatMap(chapter => [
+    ...content.chapters.flatMap(chapter => [
       toChapterHeading(chapter),
       ...chapter.moments.map(toMomentHeading),
     ]),
-    ...(family.nodes.length > 0 ? [TREE_HEADING] : []),
-    ...(listDescribedPeople(family).length > 0 ? [PEOPLE_HEADING] : []),
+    ...listFamilyHeadings(toFamilySection(content)),
   ];
 }
 

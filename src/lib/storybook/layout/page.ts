@@ -1,8 +1,9 @@
 import type { Rect, Size } from '@/domain/geometry';
 import type { StorybookOptions } from '@/domain/storybook';
 import type { PrintPalette, TextStyle } from '@/theme/storybook-theme';
+import { getSafeArea, type Insets, type PageGeometry } from './page-geometry';
 
-// Lengths are in points, from the top left corner of the page.
+// Lengths are in points, from the top left corner of the trimmed page.
 
 export interface Paint {
   fill?: string;
@@ -23,7 +24,15 @@ export type TextElement = Rect & {
   color: string;
 };
 
-export type PhotoElement = Rect & { kind: 'photo'; photo: BookPhoto };
+/** Its rectangle is the visible part of the photo. One photo can be in several elements. */
+export type PhotoElement = Rect & {
+  kind: 'photo';
+  photo: BookPhoto;
+  /** The visible part, in fractions of the photo. Without it, the photo is whole. */
+  crop?: Rect;
+  /** An SVG path that clips the photo, from the top left corner of the rectangle. */
+  clipPath?: string;
+};
 
 export type PageElement =
   | TextElement
@@ -49,7 +58,10 @@ export interface Heading {
 }
 
 export interface Page {
+  /** The trim size. */
   size: Size;
+  /** Set for a print shop: the media box is `size` plus `bleed`. */
+  bleed?: Insets;
   elements: PageElement[];
   /** The headings that begin on this page. */
   headings: Heading[];
@@ -65,6 +77,9 @@ export interface Block {
 export type MeasureText = (text: string, style: TextStyle) => number;
 
 export interface LayoutContext {
+  geometry: PageGeometry;
+  /** The size of each page's safe area. */
+  contentSize: Size;
   pageSize: Size;
   /** The page inside its margins. */
   body: Rect;
@@ -83,6 +98,25 @@ const BASELINE_OFFSET = 0.35;
 /** Returns the distance from the top of a line box down to its baseline. */
 export function getBaseline({ lineHeight, size }: TextStyle): number {
   return lineHeight / 2 + size * BASELINE_OFFSET;
+}
+
+/** Makes a page of `elements` whose origin is the top left corner of the safe area. */
+export function createPage(
+  { elements, headings }: Pick<Page, 'elements' | 'headings'>,
+  pageNumber: number,
+  { geometry }: LayoutContext,
+): Page {
+  const { x, y } = getSafeArea(geometry, pageNumber);
+  return {
+    size: geometry.trimSize,
+    elements: elements.map(element => ({
+      ...element,
+      x: element.x + x,
+      y: element.y + y,
+    })),
+    headings,
+    hasFooter: true,
+  };
 }
 
 export function moveDown(block: Block, distance: number): PageElement[] {

@@ -1,0 +1,39 @@
+import type { Rect, Size } from '@/domain/geometry';
+import type { BookPhoto, PhotoElement } from './page';
+
+export const POINTS_PER_INCH = 72;
+/** No photo is enlarged below this resolution. */
+export const MIN_PHOTO_PPI = 150;
+/** The share of the excess height that is cut from the top, where heads usually are. */
+const TOP_CROP_SHARE = 0.25;
+
+/** Fills `frame` with `photo`, and crops the excess. */
+export function cropPhoto(photo: BookPhoto, frame: Rect): PhotoElement {
+  const scale = Math.max(
+    frame.width / photo.width,
+    frame.height / photo.height,
+  );
+  const width = frame.width / (photo.width * scale);
+  const height = frame.height / (photo.height * scale);
+  const x = (1 - width) / 2;
+  const y = (1 - height) * TOP_CROP_SHARE;
+  return { ...frame, kind: 'photo', photo, crop: { x, y, width, height } };
+}
+
+/** Returns the size in points at which `photo` has `MIN_PHOTO_PPI`. */
+export function getMaxPhotoSize(photo: Size): Size {
+  const scale = POINTS_PER_INCH / MIN_PHOTO_PPI;
+  return { width: photo.width * scale, height: photo.height * scale };
+}
+
+/** Returns where the whole photo lies, including the parts that `crop` hides. */
+export function getUncroppedRect({ crop, ...frame }: PhotoElement): Rect {
+  const width = frame.width / (crop?.width ?? 1);
+  const height = frame.height / (crop?.height ?? 1);
+  return {
+    x: frame.x - width * (crop?.x ?? 0),
+    y: frame.y - height * (crop?.y ?? 0),
+    width,
+    height,
+  };
+}
