@@ -119,10 +119,14 @@ export function formatMomentDate(dates: MomentDates): string {
   return markAsGuess(`${distinctStartWords.join(' ')} – ${end}`, dates);
 }
 
-/** Formats the start as "May 2004" or "Summer 1962", or "2004" at year precision. */
+/** Formats "May 2004", "Summer 1962" or, at year precision, "2004". Only a range that spans years shows its end. */
 export function formatCaptionDate(dates: MomentDates): string {
   const precision = dates.precision === 'year' ? 'year' : 'month';
-  return formatMomentDate({ ...dates, endDate: null, precision });
+  const spansYears =
+    dates.endDate !== null &&
+    getYear(dates.endDate) !== getYear(dates.startDate);
+  const endDate = spansYears ? dates.endDate : null;
+  return formatMomentDate({ ...dates, endDate, precision });
 }
 
 /** A season is no more exact than a guess at its middle month. */

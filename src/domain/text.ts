@@ -15,6 +15,11 @@ export function truncateToLength(text: string, maxLength: number): string {
   return result;
 }
 
+/** Removes control characters too, as XML cannot hold them. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+}
+
 /** Formats 2000 as "2,000". */
 export function formatNumber(value: number): string {
   return value.toLocaleString('en-GB');

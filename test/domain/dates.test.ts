@@ -31,6 +31,13 @@ it.each([
 });
 
 it.each([
+  ['2004-08-01', 'May 2004'],
+  ['2007-08-01', 'May 2004 – August 2007'],
+])('formatCaptionDate formats a range until %s as %s', (endDate, expected) => {
+  expect(formatCaptionDate({ ...DATES, endDate })).toBe(expected);
+});
+
+it.each([
   ['1989-12-31', 1980],
   ['1990-01-01', 1990],
 ])('getDecade puts %s in %d', (date, expected) => {

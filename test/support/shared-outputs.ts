@@ -1,10 +1,11 @@
 import { range } from 'es-toolkit';
 import { strFromU8 } from 'fflate';
 import { listCategories } from '@/db/repositories/categories';
+import { planSlideshow } from '@/domain/present/plan/slideshow-plan';
 import { WHOLE_STORY } from '@/domain/present/scope';
 import { exportGedcom } from '@/lib/gedcom/export-gedcom';
 import { getPhotoPath } from '@/lib/photos/photo-files';
-import { readSlide } from '@/lib/present/read-slide';
+import { readSlideContent } from '@/lib/present/read-slide-content';
 import { loadCardLayout } from '@/lib/share-card/load-card-layout';
 import {
   findShareableMoment,
@@ -13,6 +14,7 @@ import {
 import { backUpToFiles } from './backup';
 import type { MarkedStory } from './marked-story';
 import { listEmbeddedJpegs, readPdf } from './read-pdf';
+import { buildSlideshow } from './slideshow-plan';
 import { makeBookFile } from './storybook';
 
 /** Everything that a recipient could read or see. */
@@ -65,18 +67,22 @@ async function readSlideshows(story: MarkedStory) {
       [WHOLE_STORY, ...scopes].map(async scope => {
         const selection = { storyId, scope, includesPrivate: false };
         const summary = await summarizeShareableMoments(connection, selection);
-        const slides = await Promise.all(
+        const slots = await Promise.all(
           range(story.momentIds.length).map(index =>
-            readSlide({ connection, fileSystem }, selection, index),
+            readSlideContent({ connection, fileSystem }, selection, index),
           ),
         );
-        return { summary, slides };
+        const contents = slots.filter(content => content !== null);
+        const plan = planSlideshow(
+          buildSlideshow(contents, { showsWords: true }),
+        );
+        return { summary, contents, plan };
       }),
     );
   });
   const photos = shows
-    .flatMap(show => show.slides)
-    .flatMap(slide => slide?.photos ?? []);
+    .flatMap(show => show.contents)
+    .flatMap(content => content.photos);
   return {
     text: JSON.stringify(shows),
     images: await readPhotos(story, photos),

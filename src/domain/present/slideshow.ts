@@ -12,10 +12,15 @@ export const MAX_SECONDS_PER_SLIDE = 10;
 
 export const slideshowPreferencesSchema = z.object({
   coverStyle: z.enum(COVER_STYLES),
+  /** The time for a slide with one photo, and for each further photo. */
   secondsPerSlide: z
     .number()
     .min(MIN_SECONDS_PER_SLIDE)
     .max(MAX_SECONDS_PER_SLIDE),
+  /** Beside photos, which then stay for the reading time. A moment without a photo always shows its words. */
+  showsWords: z.boolean().default(false),
+  showsCaptions: z.boolean().default(true),
+  playsVoice: z.boolean().default(true),
 });
 export type SlideshowPreferences = z.infer<typeof slideshowPreferencesSchema>;
 

@@ -8,7 +8,10 @@ import {
 export const SLIDESHOW_PREFERENCES: Setting<SlideshowPreferences> = {
   key: 'slideshowPreferences',
   schema: slideshowPreferencesSchema,
-  defaultValue: { coverStyle: 'forestBrass', secondsPerSlide: 4 },
+  defaultValue: slideshowPreferencesSchema.parse({
+    coverStyle: 'forestBrass',
+    secondsPerSlide: 4,
+  }),
 };
 
 /** Each story has its own, as a scope names that story's categories and dates. */

@@ -2,7 +2,7 @@ import { formatMomentDate } from '@/domain/dates';
 import type { Moment } from '@/domain/moment';
 import { getPlaceLabel } from '@/domain/place';
 import { SHARE_CARD_SIZE, type ShareCardDesign } from '@/domain/share-card';
-import { joinDetails } from '@/domain/text';
+import { collapseWhitespace, joinDetails } from '@/domain/text';
 import { COVER_THEMES, type CoverTheme } from '@/theme/cover-styles';
 import { CARD_TEXT_STYLES } from '@/theme/share-card-theme';
 import {
@@ -179,9 +179,4 @@ interface Column {
 
 function createColumn(width: number): Column {
   return { x: CENTER_X - width / 2, width, align: 'center' };
-}
-
-/** Control characters go too, as XML cannot hold them. */
-function collapseWhitespace(text: string): string {
-  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
