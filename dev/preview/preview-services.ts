@@ -33,6 +33,7 @@ import {
   createBrowserMusicPlayer,
   createBrowserScreenWake,
 } from './stand-ins/slideshow';
+import { browserMessageSharer } from './stand-ins/message-sharer';
 import { createBrowserNotifier } from './stand-ins/notifier';
 import { createRemoteSqlDriver } from './stand-ins/sql-driver';
 import {
@@ -81,6 +82,7 @@ export function createPreviewServices(deviceId: string): Services {
       },
     },
     linkSource: createBrowserLinkSource(),
+    messageSharer: browserMessageSharer,
     musicPlayer: createBrowserMusicPlayer(fileSystem),
     notifier: createBrowserNotifier(),
     openSqlDriver: fileName =>

@@ -22,6 +22,15 @@ import { rethrowStorageError } from './storage-errors';
 
 const FILE_TYPES = { audio: types.audio, any: types.allFiles };
 
+/**
+ * iOS copies an opened file into an inbox, and it is then moved. On Android, a file URI
+ * or one of this app's own providers could name the app's private files.
+ */
+const OPENED_FILE_PATTERNS = {
+  ios: /^file:\/\/.*Inbox\/[^/]+$/,
+  android: /^content:\/\/(?!(?:[^/]*@)?app\.heartwood\.)/,
+};
+
 export const filePicker: FilePicker = {
   async pickFile(kind) {
     const files = await catchCancellation(pick({ type: FILE_TYPES[kind] }));
@@ -32,6 +41,14 @@ export const filePicker: FilePicker = {
     const extension = /\.\w+$/.exec(fileName)?.[0] ?? '';
     const path = await importPickedFile(uri, `picked${extension}`);
     return { path, fileName };
+  },
+  async importOpenedFile(url) {
+    if (
+      !OPENED_FILE_PATTERNS[Platform.OS === 'ios' ? 'ios' : 'android'].test(url)
+    ) {
+      throw new Error(`url ${url} is not a file from another app`);
+    }
+    return importPickedFile(url, 'opened.zip');
   },
 };
 

@@ -15,6 +15,7 @@ import { fileExporter, filePicker } from './file-exchange';
 import { assetReader, fileSystem } from './file-system';
 import { imageProcessor } from './image-processor';
 import { createLinkSource } from './link-source';
+import { messageSharer } from './message-sharer';
 import { musicPlayer } from './music-player';
 import { createNotifier } from './notifier';
 import { PdfView } from './PdfView';
@@ -50,6 +51,7 @@ export function createNativeServices(): Services {
     imageProcessor,
     launchScreen: { hide: () => BootSplash.hide({ fade: true }) },
     linkSource: createLinkSource(),
+    messageSharer,
     musicPlayer,
     notifier: createNotifier(),
     openSqlDriver,

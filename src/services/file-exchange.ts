@@ -7,6 +7,11 @@ export interface PickedFile {
 export interface FilePicker {
   /** Returns null when the user cancels. */
   pickFile(kind: 'audio' | 'any'): Promise<PickedFile | null>;
+  /**
+   * Takes the file with which the system opened the app, by its URL from `LinkSource`.
+   * Returns the path of a copy in the cache directory, which the caller deletes.
+   */
+  importOpenedFile(url: string): Promise<string>;
 }
 
 export interface ExportedFile {

@@ -9,6 +9,7 @@ import type { ExportableSvg } from './exportable-svg';
 import type { FileExporter, FilePicker } from './file-exchange';
 import type { AssetReader, FileSystem } from './file-system';
 import type { LinkSource } from './link-source';
+import type { MessageSharer } from './message-sharer';
 import type { MusicPlayer } from './music-player';
 import type { Notifier } from './notifier';
 import type { PdfView } from './pdf-view';
@@ -50,6 +51,7 @@ export interface Services {
   imageProcessor: ImageProcessor;
   launchScreen: LaunchScreen;
   linkSource: LinkSource;
+  messageSharer: MessageSharer;
   musicPlayer: MusicPlayer;
   notifier: Notifier;
   openSqlDriver: OpenSqlDriver;

@@ -75,6 +75,28 @@ describe.each(PLATFORMS)('on %s', platform => {
     });
   });
 
+  describe('importOpenedFile', () => {
+    it('returns a copy of the file', async () => {
+      const { phone, filePicker, fileSystem } = await loadAdapter(platform);
+      const url = phone.documentPicker.openFile(receivedFile);
+
+      const path = await filePicker.importOpenedFile(url);
+
+      expect(await fileSystem.readBytes(path)).toEqual(BYTES);
+    });
+
+    it.each([
+      `file://${encodeURI(file.path)}`,
+      'content://app.heartwood.sharedfiles/work/story.zip',
+    ])('refuses the app’s own file %s', async url => {
+      const { filePicker } = await loadAdapter(platform);
+
+      await expect(filePicker.importOpenedFile(url)).rejects.toThrow(
+        'not a file from another app',
+      );
+    });
+  });
+
   describe('saveFile', () => {
     it('saves the file under its name', async () => {
       const { phone, fileExporter } = await loadAdapter(platform);
@@ -149,4 +171,16 @@ it('keeps no partial copy of a picked file when the disk fills on Android', asyn
     code: 'ENOSPC',
   });
   expect(listCachedCopies()).toEqual([]);
+});
+
+it('leaves no opened file in the inbox on iOS', async () => {
+  const { phone, filePicker } = await loadAdapter('ios');
+
+  await filePicker.importOpenedFile(
+    phone.documentPicker.openFile(receivedFile),
+  );
+
+  expect(readdirSync(phone.storage.getHostPath('/documents/Inbox'))).toEqual(
+    [],
+  );
 });

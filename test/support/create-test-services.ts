@@ -16,6 +16,7 @@ import { FakeDeviceLock } from '../fakes/fake-device-lock';
 import { createFakeExportableSvg } from '../fakes/fake-exportable-svg';
 import { FakeFileExporter, FakeFilePicker } from '../fakes/fake-file-exchange';
 import { FakeLinkSource } from '../fakes/fake-link-source';
+import { FakeMessageSharer } from '../fakes/fake-message-sharer';
 import { FakeNotifier } from '../fakes/fake-notifier';
 import { FakePhotoPicker } from '../fakes/fake-photo-picker';
 import { FakePlaceSearch } from '../fakes/fake-place-search';
@@ -61,6 +62,7 @@ export async function createTestServices(
     iCloudDrive: null,
     launchScreen: { hide: async () => {} },
     linkSource: new FakeLinkSource(),
+    messageSharer: new FakeMessageSharer(),
     musicPlayer: new FakeMusicPlayer(),
     notifier: new FakeNotifier(),
     PdfView: () => null,

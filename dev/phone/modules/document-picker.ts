@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 import { DEVICE_DIRECTORIES } from '../../device-directories';
@@ -57,6 +57,17 @@ export class FakeDocumentPicker {
       ],
     ),
   };
+
+  /** Returns the URL with which the system opens the app for a file in another app. */
+  openFile({ fileName, bytes }: ExternalFile): string {
+    const { platform, storage } = this.phone;
+    if (platform === 'android') return storage.addContent(bytes);
+    const inboxUrl = `file://${DEVICE_DIRECTORIES.documentsDirectory}/Inbox`;
+    const url = `${inboxUrl}/${encodeURIComponent(fileName)}`;
+    mkdirSync(storage.getHostPath(inboxUrl), { recursive: true });
+    writeFileSync(storage.getHostPath(url), bytes);
+    return url;
+  }
 
   /** iOS copies the file into the app's sandbox. Android returns its content URI. */
   private pickFile(): PickResponse {

@@ -14,12 +14,17 @@ import type { PhoneContext } from '../phone-context';
 import type { ExternalFile } from '../phone-storage';
 
 const mimeTypeSchema = z.string().regex(/^\w+\/[\w.+-]+$/);
+const shareOptionsSchema = z.union([
+  z.object({ urls: z.tuple([fileUriSchema]) }),
+  z.object({ message: z.string().min(1) }),
+]);
 
 /** The system's share sheet: ShareSheetModule.kt on Android, and react-native-share on iOS. */
 export class FakeShareSheet {
   isCancelled = false;
   /** What the chosen recipients received. */
   readonly sharedFiles: ExternalFile[] = [];
+  readonly sharedMessages: string[] = [];
 
   constructor(private readonly phone: PhoneContext) {}
 
@@ -38,10 +43,21 @@ export class FakeShareSheet {
   readonly libraryModule: Pick<ShareSpec, 'getConstants' | 'open'> = {
     getConstants: defineMethod([], () => ({})),
     open: defineAsyncMethod(
-      [z.unknown().pipe(z.object({ urls: z.tuple([fileUriSchema]) }))],
-      ({ urls: [url] }) => ({ success: this.shareFile(url), message: '' }),
+      [z.unknown().pipe(shareOptionsSchema)],
+      options => ({
+        success:
+          'urls' in options
+            ? this.shareFile(options.urls[0])
+            : this.shareMessage(options.message),
+        message: '',
+      }),
     ),
   };
+
+  private shareMessage(message: string): boolean {
+    if (!this.isCancelled) this.sharedMessages.push(message);
+    return !this.isCancelled;
+  }
 
   private shareFile(location: string): boolean {
     const { storage } = this.phone;

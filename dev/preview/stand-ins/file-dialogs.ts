@@ -42,6 +42,11 @@ export function createBrowserFilePicker(fileSystem: FileSystem): FilePicker {
         ? { path: await copyToCache(fileSystem, file), fileName: file.name }
         : null;
     },
+    // `#content://NAME` stands for the file that the page's origin serves as `/NAME`.
+    async importOpenedFile(url) {
+      const response = await fetch(url.replace('content://', '/'));
+      return copyToCache(fileSystem, await response.blob());
+    },
   };
 }
 
@@ -78,7 +83,7 @@ function chooseFiles(accept: string, multiple: boolean): Promise<File[]> {
 
 async function copyToCache(
   fileSystem: FileSystem,
-  file: File,
+  file: Blob,
 ): Promise<string> {
   const path = `${fileSystem.cacheDirectory}/${crypto.randomUUID()}`;
   await fileSystem.writeBytes(path, new Uint8Array(await file.arrayBuffer()));
