@@ -6,6 +6,7 @@ import { FakeBilling } from './modules/billing';
 import { createBlobUtilModule } from './modules/blob-util';
 import { createBlurhashModule } from './modules/blurhash';
 import { FakeBootSplash } from './modules/boot-splash';
+import { FakeCamera } from './modules/camera';
 import { FakeDeviceLock } from './modules/device-lock';
 import { FakeDocumentPicker } from './modules/document-picker';
 import { createFilesModule } from './modules/files';
@@ -40,6 +41,7 @@ export class FakePhone implements PhoneContext {
   readonly backgroundTask = new FakeBackgroundTask();
   readonly billing = new FakeBilling(this);
   readonly bootSplash = new FakeBootSplash();
+  readonly camera = new FakeCamera(this);
   readonly deviceLock = new FakeDeviceLock(this);
   readonly documentPicker = new FakeDocumentPicker(this);
   readonly iCloudDrive = new FakeICloudDrive(this);
@@ -126,6 +128,7 @@ export class FakePhone implements PhoneContext {
       HeartwoodSystemIndex: this.systemIndex.module,
       HeartwoodVoiceRecorder: this.voiceRecorder.module,
       HeartwoodZipWriter: isIos ? null : createZipWriterModule(this),
+      ImagePicker: this.camera.module,
       NitroModules: createNitroModule(this),
       NotifeeApiModule: this.notifications.module,
       OPSQLite: createOpSqliteModule(this),

@@ -24,6 +24,7 @@ import {
   createBrowserSecureStorage,
 } from './stand-ins/cloud';
 import {
+  createBrowserCamera,
   createBrowserFileExporter,
   createBrowserFilePicker,
   createBrowserPhotoPicker,
@@ -60,6 +61,7 @@ export function createPreviewServices(deviceId: string): Services {
     backgroundTask: { runTask: operation => operation() },
     billing: previewBilling,
     BlurhashView: CanvasBlurhashView,
+    camera: createBrowserCamera(fileSystem),
     clock: { getTime: () => Date.now() },
     connectivity: browserConnectivity,
     databaseDirectory: DATABASE_DIRECTORY,
@@ -73,7 +75,7 @@ export function createPreviewServices(deviceId: string): Services {
     imageProcessor: createRemoteService<ImageProcessor>(
       deviceId,
       'imageProcessor',
-      ['resizeImage', 'encodeBlurhash'],
+      ['resizeImage', 'transformImage', 'readPixels', 'encodeBlurhash'],
     ),
     launchScreen: {
       hide: () => {

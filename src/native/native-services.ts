@@ -8,6 +8,7 @@ import { backgroundTask } from './background-task';
 import { createBilling } from './billing';
 import { archiver } from './archiver';
 import { BlurhashView } from './BlurhashView';
+import { camera } from './camera';
 import { connectivity, iCloudDrive, secureStorage } from './cloud';
 import { ExportableSvg } from './ExportableSvg';
 import { deviceLock } from './device-lock';
@@ -38,6 +39,7 @@ export function createNativeServices(): Services {
     backgroundTask,
     billing: createBilling(flagStore),
     BlurhashView,
+    camera,
     clock: { getTime: () => Date.now() },
     connectivity,
     databaseDirectory,

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { Size } from '@/domain/geometry';
+import type { ColorMatrix, PixelBuffer, Quad } from '@/domain/pixels';
 
 /** A handle to a photo in the library. Nothing is copied until it is loaded. */
 export interface PickedPhoto {
@@ -17,11 +18,33 @@ export interface PhotoPicker {
   copyPhotoToCache(photo: PickedPhoto): Promise<string>;
 }
 
+/** The caller deletes the file at `path`. */
+export type CaptureResult =
+  | { status: 'captured'; path: string }
+  | { status: 'cancelled' | 'denied' | 'unavailable' };
+
+export interface Camera {
+  /** Takes one full-size picture, and adds nothing to the photo library. */
+  capturePhoto(): Promise<CaptureResult>;
+}
+
 export interface ResizeRequest {
   sourcePath: string;
   outputPath: string;
   /** The longest edge in pixels. A smaller image is not enlarged. */
   maxEdge: number;
+  /** JPEG quality from 0 to 1. */
+  quality: number;
+}
+
+export interface TransformRequest {
+  sourcePath: string;
+  outputPath: string;
+  /** Its first corner becomes the output's top left, so the order of the corners turns the image. */
+  quad: Quad;
+  /** In whole pixels. */
+  outputSize: Size;
+  colorMatrix: ColorMatrix | null;
   /** JPEG quality from 0 to 1. */
   quality: number;
 }
@@ -32,6 +55,13 @@ export interface ImageProcessor {
    * the source is not an image, and `ENOSPC` when the disk is full.
    */
   resizeImage(request: ResizeRequest): Promise<Size>;
+  /** Writes `quad` of the upright source as a JPEG without metadata. Rejects like `resizeImage`. */
+  transformImage(request: TransformRequest): Promise<void>;
+  /** Returns opaque sRGB pixels, not enlarged, and the source's upright size. Rejects like `resizeImage`. */
+  readPixels(
+    path: string,
+    maxEdge: number,
+  ): Promise<PixelBuffer & { sourceSize: Size }>;
   encodeBlurhash(path: string): Promise<string>;
 }
 

@@ -13,7 +13,12 @@ import type { MessageSharer } from './message-sharer';
 import type { MusicPlayer } from './music-player';
 import type { Notifier } from './notifier';
 import type { PdfView } from './pdf-view';
-import type { BlurhashView, ImageProcessor, PhotoPicker } from './photos';
+import type {
+  BlurhashView,
+  Camera,
+  ImageProcessor,
+  PhotoPicker,
+} from './photos';
 import type { PlaceSearch } from './place-search';
 import type { ScreenWake } from './screen-wake';
 import type { Embedder, SystemIndex } from './search';
@@ -36,6 +41,7 @@ export interface Services {
   backgroundTask: BackgroundTask;
   billing: Billing;
   BlurhashView: BlurhashView;
+  camera: Camera;
   clock: Clock;
   connectivity: Connectivity;
   /** The path, for `fileSystem`, of the directory in which `openSqlDriver` opens files. */

@@ -7,6 +7,7 @@ import { StandInShareInbox } from '../../dev/stand-in-share-inbox';
 import { FakeAuthenticator } from '../fakes/fake-authenticator';
 import { FakeBackgroundTask } from '../fakes/fake-background-task';
 import { FakeBilling } from '../fakes/fake-billing';
+import { FakeCamera } from '../fakes/fake-camera';
 import { FakeClock } from '../fakes/fake-clock';
 import {
   FakeConnectivity,
@@ -52,6 +53,7 @@ export async function createTestServices(
     backgroundTask: new FakeBackgroundTask(),
     billing: new FakeBilling(),
     BlurhashView: () => null,
+    camera: new FakeCamera(fileSystem),
     clock: new FakeClock(),
     connectivity: new FakeConnectivity(),
     deviceLock: new FakeDeviceLock(),

@@ -9,6 +9,8 @@ import type { ExternalFile } from '../phone-storage';
 export class FakePhotoPicker {
   /** What the user picks. With no photos, they cancel. */
   selection: ExternalFile[] = [];
+  /** What the user answers on iOS. Android asks nothing. */
+  isCameraAllowed = true;
 
   constructor(private readonly phone: PhoneContext) {}
 
@@ -23,6 +25,10 @@ export class FakePhotoPicker {
     copyPhoto: defineAsyncMethod(
       [z.string(), pathSchema],
       (photoId, outputPath) => this.copyPhoto(photoId, outputPath),
+    ),
+    requestCameraAccess: defineAsyncMethod(
+      [],
+      () => this.phone.platform === 'android' || this.isCameraAllowed,
     ),
   };
 

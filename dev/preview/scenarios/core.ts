@@ -26,6 +26,13 @@ export const scenarios: Scenarios = {
       },
     }),
   },
+  'camera-denied': {
+    description: 'Camera access is denied',
+    seed: 'empty-story',
+    overrideServices: () => ({
+      camera: { capturePhoto: () => Promise.resolve({ status: 'denied' }) },
+    }),
+  },
   'photos-missing': {
     description: 'The photo files are gone',
     seed: 'demo',

@@ -5,7 +5,7 @@ import type {
   FilePicker,
 } from '@/services/file-exchange';
 import type { FileSystem } from '@/services/file-system';
-import type { PhotoPicker } from '@/services/photos';
+import type { Camera, PhotoPicker } from '@/services/photos';
 
 export function createBrowserPhotoPicker(fileSystem: FileSystem): PhotoPicker {
   const filesById = new Map<string, File>();
@@ -27,6 +27,18 @@ export function createBrowserPhotoPicker(fileSystem: FileSystem): PhotoPicker {
       const file = filesById.get(id);
       if (!file) throw new Error(`photo id ${id} was not picked`);
       return copyToCache(fileSystem, file);
+    },
+  };
+}
+
+/** A chosen file stands in for the picture. */
+export function createBrowserCamera(fileSystem: FileSystem): Camera {
+  return {
+    async capturePhoto() {
+      const [file] = await chooseFiles('image/*', false);
+      return file
+        ? { status: 'captured', path: await copyToCache(fileSystem, file) }
+        : { status: 'cancelled' };
     },
   };
 }
