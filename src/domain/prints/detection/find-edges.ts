@@ -1,0 +1,112 @@
+import type { Size } from '@/domain/geometry';
+import type { PixelBuffer } from '@/domain/pixels';
+import type { Steps } from '@/domain/steps';
+
+/** One value for each pixel, row by row. Edges are one pixel wide. */
+export interface EdgeMap extends Size {
+  /** The step across the edge in 8-bit levels, or 0 where there is no edge. */
+  contrasts: Uint8Array;
+  /** The direction of the edge's normal, in whole degrees from 0 to 179. */
+  orientations: Uint8Array;
+}
+
+interface Gradients {
+  x: Int16Array;
+  y: Int16Array;
+  squaredMagnitudes: Int32Array;
+}
+
+/** The Sobel operator's response to a step of one level. */
+const SOBEL_GAIN = 4;
+const MIN_CONTRAST = 5;
+const MIN_SQUARED_MAGNITUDE = (MIN_CONTRAST * SOBEL_GAIN) ** 2;
+
+/** Applies the Sobel operator to each colour channel, keeps the strongest response and thins it. */
+export function* findEdges(pixels: PixelBuffer): Steps<EdgeMap> {
+  const { width, height } = pixels;
+  const pixelCount = width * height;
+  const gradients: Gradients = {
+    x: new Int16Array(pixelCount),
+    y: new Int16Array(pixelCount),
+    squaredMagnitudes: new Int32Array(pixelCount),
+  };
+  for (let row = 1; row < height - 1; row++) {
+    for (let channel = 0; channel < 3; channel++) {
+      keepStrongerGradients(pixels, row, channel, gradients);
+    }
+    yield;
+  }
+  const edges: EdgeMap = {
+    width,
+    height,
+    contrasts: new Uint8Array(pixelCount),
+    orientations: new Uint8Array(pixelCount),
+  };
+  for (let row = 1; row < height - 1; row++) {
+    keepLocalMaxima(gradients, row, edges);
+    yield;
+  }
+  return edges;
+}
+
+/** The kernel is separable, so each column's sum and difference serve three pixels. */
+function keepStrongerGradients(
+  { data, width }: PixelBuffer,
+  row: number,
+  channel: number,
+  { x, y, squaredMagnitudes }: Gradients,
+): void {
+  const stride = width * 4;
+  const rowStart = row * width;
+  let leftSum = 0;
+  let centerSum = 0;
+  let leftDifference = 0;
+  let centerDifference = 0;
+  let offset = rowStart * 4 + channel;
+  for (let column = 0; column < width; column++, offset += 4) {
+    const above = data[offset - stride] ?? 0;
+    const below = data[offset + stride] ?? 0;
+    const rightSum = above + 2 * (data[offset] ?? 0) + below;
+    const rightDifference = below - above;
+    const gradientX = rightSum - leftSum;
+    const gradientY = leftDifference + 2 * centerDifference + rightDifference;
+    const squaredMagnitude = gradientX * gradientX + gradientY * gradientY;
+    if (squaredMagnitude >= MIN_SQUARED_MAGNITUDE && column >= 2) {
+      const index = rowStart + column - 1;
+      if (squaredMagnitude > (squaredMagnitudes[index] ?? 0)) {
+        squaredMagnitudes[index] = squaredMagnitude;
+        x[index] = gradientX;
+        y[index] = gradientY;
+      }
+    }
+    leftSum = centerSum;
+    centerSum = rightSum;
+    leftDifference = centerDifference;
+    centerDifference = rightDifference;
+  }
+}
+
+/** Non-maximum suppression along the axis that is nearer to the gradient. */
+function keepLocalMaxima(
+  { x, y, squaredMagnitudes }: Gradients,
+  row: number,
+  { width, contrasts, orientations }: EdgeMap,
+): void {
+  const rowEnd = (row + 1) * width;
+  for (let index = row * width; index < rowEnd; index++) {
+    const squaredMagnitude = squaredMagnitudes[index] ?? 0;
+    if (squaredMagnitude === 0) continue;
+    const gradientX = x[index] ?? 0;
+    const gradientY = y[index] ?? 0;
+    const step = gradientX * gradientX > gradientY * gradientY ? 1 : width;
+    if (
+      squaredMagnitude > (squaredMagnitudes[index - step] ?? 0) &&
+      squaredMagnitude >= (squaredMagnitudes[index + step] ?? 0)
+    ) {
+      const contrast = Math.sqrt(squaredMagnitude) / SOBEL_GAIN;
+      const degrees = (Math.atan2(gradientY, gradientX) * 180) / Math.PI;
+      contrasts[index] = contrast > 255 ? 255 : contrast;
+      orientations[index] = (degrees + 180.5) % 180;
+    }
+  }
+}
