@@ -5,6 +5,7 @@ import { inspectBackup } from './inspect-backup';
 import { inspectFamily } from './inspect-family';
 import { inspectGedcom } from './inspect-gedcom';
 import { inspectPhoto } from './inspect-photo';
+import { inspectPrints } from './inspect-prints';
 import { copyToDevice, runCommand } from './run-command';
 
 type Inspector = (device: NodeDevice, path: string) => Promise<unknown>;
@@ -13,6 +14,7 @@ const INSPECTORS: Record<string, Inspector> = {
   backup: inspectBackup,
   gedcom: inspectGedcom,
   photo: inspectPhoto,
+  prints: inspectPrints,
 };
 
 runCommand(async (kind = '', ...hostPaths) => {
