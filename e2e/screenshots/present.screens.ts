@@ -9,7 +9,7 @@ async function enterYears(page: Page, startYear: string, endYear: string) {
   await page.getByRole('radio', { name: 'Between two dates' }).click();
   await page.getByLabel('From year').fill(startYear);
   await page.getByLabel('To year').fill(endYear);
-  await pressButton(page, 'Show these dates');
+  await pressButton(page, 'Use these dates');
 }
 
 captureScreen('present-setup', { isMain: true }, async page => {

@@ -1,26 +1,29 @@
 // The only source of records for anything that is made for other people.
+import { chunk } from 'es-toolkit';
 import type { Connection } from '@/db/database';
 import { listCategories } from '@/db/repositories/categories';
 import {
   findSelectedMoment,
   listMomentTags,
+  listSelectedIds,
   summarizeSelection,
 } from '@/db/repositories/moment-selection';
-import {
-  countMoments,
-  findMoment,
-  listMoments,
-} from '@/db/repositories/moments';
+import { findMoment, listMomentsByIds } from '@/db/repositories/moments';
 import { listNarrations } from '@/db/repositories/narrations';
-import { findSelf } from '@/db/repositories/people';
+import { findSelf, listPeopleByIds } from '@/db/repositories/people';
 import { listPhotos } from '@/db/repositories/photos';
 import type { StoryRecords } from '@/domain/backup/build-manifest';
 import { buildFamilyGraph } from '@/domain/family/graph';
 import type { MomentDetails } from '@/domain/moment';
+import { getScopeName } from '@/domain/moment-selection/scope';
+import {
+  isWholeStory,
+  type MomentSelection,
+  type SelectionSummary,
+} from '@/domain/moment-selection/selection';
 import { getExcerpt, type Narration } from '@/domain/narration';
+import type { Person } from '@/domain/person';
 import type { DevicePhoto } from '@/domain/photo';
-import { getScopeName, type MomentSelection } from '@/domain/present/scope';
-import type { SelectionSummary } from '@/domain/present/slideshow';
 import {
   collectTaggedIds,
   isShareable,
@@ -43,23 +46,24 @@ import { readFamily, type StoredFamily } from './family/read-family';
 /** Few enough that reading one batch does not stall the UI. */
 const BATCH_SIZE = 100;
 
-/** Holds the family, and only the friends and categories of the shareable moments. */
+/**
+ * Holds the storyteller, and the people and categories of the selected moments.
+ * The whole story also holds the rest of the family.
+ */
 export async function readShareableStory(
   connection: Connection,
   story: Story,
-  options: SharingOptions,
+  selection: MomentSelection,
   task: TaskOptions,
 ): Promise<StoryRecords & { photos: DevicePhoto[] }> {
-  const moments = await listShareableMoments(
-    connection,
-    story.id,
-    options,
-    task,
-  );
+  const moments = await listShareableMoments(connection, selection, task);
   const taggedIds = collectTaggedIds(moments);
-  const { people, relations } = await readPeople(connection, story.id, id =>
-    taggedIds.has(id),
-  );
+  const { people, relations } = isWholeStory(selection)
+    ? await readPeople(connection, story.id, id => taggedIds.has(id))
+    : keepPeople(
+        await readFamily(connection, story.id),
+        ({ id, isSelf }) => isSelf || taggedIds.has(id),
+      );
   const portraits = await listPhotos(
     connection,
     people.map(({ id }) => id),
@@ -82,26 +86,19 @@ export async function readShareableStory(
   };
 }
 
-/** Lists in timeline order. The caller's one read keeps sync from shifting the batches. */
+/** Lists in timeline order. */
 export async function listShareableMoments(
   connection: Connection,
-  storyId: string,
-  options: SharingOptions,
+  selection: MomentSelection,
   { signal, onProgress }: TaskOptions,
 ): Promise<MomentDetails[]> {
-  const momentCount = await countMoments(connection, { storyId });
+  const momentIds = await listSelectedIds(connection, selection);
   const moments = [];
-  for (let offset = 0; offset < momentCount; offset += BATCH_SIZE) {
+  for (const batchIds of chunk(momentIds, BATCH_SIZE)) {
     throwIfCancelled(signal);
-    const batch = await listMoments(
-      connection,
-      { storyId },
-      { offset, limit: BATCH_SIZE },
-    );
-    moments.push(
-      ...batch.filter(moment => isShareable(moment, options)).map(redactMoment),
-    );
-    onProgress((offset + batch.length) / momentCount);
+    const batch = await listMomentsByIds(connection, batchIds);
+    moments.push(...batch.map(redactMoment));
+    onProgress(moments.length / momentIds.length);
     await yieldToEventLoop();
   }
   return moments;
@@ -145,15 +142,18 @@ export async function summarizeShareableMoments(
   selection: MomentSelection,
 ): Promise<SelectionSummary> {
   const summary = await summarizeSelection(connection, selection);
-  const categories =
-    summary.momentCount > 0
-      ? await listCategories(connection, selection.storyId)
-      : [];
-  const self = await findSelf(connection, selection.storyId);
+  const { storyId, scope } = selection;
+  const scopeName = getScopeName(scope, {
+    categories: await listCategories(connection, storyId),
+    people:
+      scope.kind === 'person'
+        ? await listPeopleByIds(connection, [scope.personId])
+        : [],
+  });
   return {
     ...summary,
-    subtitle: getDefaultSubtitle(self),
-    scopeName: getScopeName(selection.scope, categories),
+    subtitle: getDefaultSubtitle(await findSelf(connection, storyId)),
+    scopeName: summary.momentCount > 0 ? scopeName : undefined,
   };
 }
 
@@ -198,6 +198,22 @@ async function readPeople(
     // A person in Recently deleted keeps their relations.
     relations: relations.filter(({ fromPersonId, toPersonId }) =>
       [fromPersonId, toPersonId].every(id => graph.nodesById.has(id)),
+    ),
+  };
+}
+
+/** Keeps the people for whom `predicate` holds, and the relations between them. */
+function keepPeople(
+  family: StoredFamily,
+  predicate: (person: Person) => boolean,
+): StoredFamily {
+  const people = family.people.filter(predicate);
+  const personIds = new Set(people.map(({ id }) => id));
+  return {
+    people,
+    relations: family.relations.filter(
+      ({ fromPersonId, toPersonId }) =>
+        personIds.has(fromPersonId) && personIds.has(toPersonId),
     ),
   };
 }

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PlacementKind } from '@/domain/family/placement';
-import type { MomentSelection } from '@/domain/present/scope';
+import type { MomentSelection } from '@/domain/moment-selection/selection';
 import type { MomentPreset } from '@/domain/moment-form';
 import type { Prompt } from '@/domain/prompts/prompts';
 import type { ShareSource } from '@/lib/shared-photos/receive-photos';
@@ -63,6 +63,8 @@ export type StackParams = {
   PersonMoments: { personId: string };
   PhotoViewer: { momentId: string; photoIndex: number };
   SystemSearch: undefined;
+  /** Open it with `useOpenChecklist`. */
+  MomentChecklist: undefined;
   PresentSetup: undefined;
   Slideshow: MomentSelection;
   ShareCard: { momentId: string; includesPrivate: boolean };

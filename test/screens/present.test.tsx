@@ -48,7 +48,15 @@ async function enterYears(startYear: string, endYear: string) {
   await press('radio', 'Between two dates');
   await typeText('From year', startYear);
   await typeText('To year', endYear);
-  await pressButton('Show these dates');
+  await pressButton('Use these dates');
+}
+
+async function includePrivateMoments() {
+  await pressButton(/^Show,/);
+  await press('switch', 'Include Private moments');
+  await pressButton('Include them this time');
+  await screen.findByText('This time only');
+  await press('radio', 'The whole story');
 }
 
 describe('setup', () => {
@@ -95,6 +103,21 @@ describe('setup', () => {
     expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
   });
 
+  it('presents the moments that were selected one by one', async () => {
+    await openSetup();
+    await pressButton(/^Show,/);
+    await press('radio', 'Choose moments one by one');
+    await pressButton('Select none');
+    await press('checkbox', 'Lisbon');
+    await screen.findByText('1 moment chosen');
+    await pressButton('Done');
+    await startPaused();
+
+    await pressButton('Next');
+
+    expect(await waitForSlide('Lisbon')).toBeOnTheScreen();
+  });
+
   it('refuses a range that ends before it starts', async () => {
     await openSetup();
 
@@ -105,9 +128,9 @@ describe('setup', () => {
 });
 
 describe('Private moments', () => {
-  it('are shown when ticked', async () => {
+  it('are shown when included', async () => {
     await openSetup();
-    await press('switch', 'Private moments');
+    await includePrivateMoments();
     await startPaused();
 
     await advanceTo('School');
@@ -116,14 +139,14 @@ describe('Private moments', () => {
     expect(await waitForSlide('A secret')).toBeOnTheScreen();
   });
 
-  it('are unticked again after the run', async () => {
+  it('are excluded again after the run', async () => {
     await openSetup();
-    await press('switch', 'Private moments');
+    await includePrivateMoments();
     await startPaused();
 
     await pressButton('Close slideshow');
 
-    expect(await screen.findByLabelText('Private moments')).not.toBeChecked();
+    expect(await screen.findByText(/^2 moments/)).toBeOnTheScreen();
   });
 
   it('ask before Present from here, which then leaves out the others', async () => {

@@ -1,8 +1,9 @@
 import { range } from 'es-toolkit';
 import { strFromU8 } from 'fflate';
 import { listCategories } from '@/db/repositories/categories';
+import { WHOLE_STORY } from '@/domain/moment-selection/scope';
+import { createSelection } from '@/domain/moment-selection/selection';
 import { planSlideshow } from '@/domain/present/plan/slideshow-plan';
-import { WHOLE_STORY } from '@/domain/present/scope';
 import { exportGedcom } from '@/lib/gedcom/export-gedcom';
 import { getPhotoPath } from '@/lib/photos/photo-files';
 import { readSlideContent } from '@/lib/present/read-slide-content';
@@ -65,7 +66,7 @@ async function readSlideshows(story: MarkedStory) {
     );
     return Promise.all(
       [WHOLE_STORY, ...scopes].map(async scope => {
-        const selection = { storyId, scope, includesPrivate: false };
+        const selection = createSelection(storyId, { scope });
         const summary = await summarizeShareableMoments(connection, selection);
         const slots = await Promise.all(
           range(story.momentIds.length).map(index =>

@@ -4,6 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { isPrivate, type Moment } from '@/domain/moment';
+import { createSelection } from '@/domain/moment-selection/selection';
 import { confirmAction } from '@/stores/confirmation-store';
 import { Button } from '../ui/Button';
 import { ScreenFooter } from '../ui/Screen';
@@ -42,11 +43,12 @@ export function SharingFooter({ moment }: { moment: Moment }): ReactNode {
       confirmLabel: 'Present it anyway',
     });
     if (!isConfirmed) return;
-    navigation.navigate('Slideshow', {
-      storyId: moment.storyId,
-      scope: { kind: 'fromMoment', momentId: moment.id },
-      includesPrivate: false,
-    });
+    navigation.navigate(
+      'Slideshow',
+      createSelection(moment.storyId, {
+        scope: { kind: 'fromMoment', momentId: moment.id },
+      }),
+    );
   }
 
   return (

@@ -1,12 +1,25 @@
-import { and, between, count, eq, not, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  between,
+  count,
+  eq,
+  isNull,
+  not,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { Moment, MomentDetails } from '@/domain/moment';
 import {
   getUpperDateBound,
-  type MomentSelection,
-} from '@/domain/present/scope';
-import type { SelectionSummary } from '@/domain/present/slideshow';
+  type RunScope,
+} from '@/domain/moment-selection/scope';
+import type {
+  MomentSelection,
+  SelectionSummary,
+} from '@/domain/moment-selection/selection';
+import { isOneOf } from '../conditions';
 import type { Connection } from '../database';
-import { IS_PRIVATE_MOMENT, moments } from '../schema/records';
+import { IS_PRIVATE_MOMENT, moments, photos } from '../schema/records';
 import { findMoment, matchMoments, TIMELINE_ORDER } from './moments';
 
 /** Counts in the timeline index and the index of Private moments, without reading rows. */
@@ -40,6 +53,19 @@ export async function findSelectedMoment(
   return row ? findMoment(connection, row.id) : null;
 }
 
+/** Lists in timeline order. */
+export async function listSelectedIds(
+  connection: Connection,
+  selection: MomentSelection,
+): Promise<string[]> {
+  const rows = await connection
+    .select({ id: moments.id })
+    .from(moments)
+    .where(matchSelection(selection))
+    .orderBy(...TIMELINE_ORDER);
+  return rows.map(({ id }) => id);
+}
+
 /** Lists who is tagged in each moment of a story, deleted moments included. */
 export function listMomentTags(
   connection: Connection,
@@ -62,16 +88,18 @@ async function findSelectedRow(
   const [row] = await connection
     .select({ id: moments.id })
     .from(moments)
-    .where(
-      and(
-        matchScope(selection),
-        selection.includesPrivate ? undefined : not(matchWithheld(selection)),
-      ),
-    )
+    .where(matchSelection(selection))
     .orderBy(...TIMELINE_ORDER)
     .limit(1)
     .offset(momentIndex);
   return row;
+}
+
+function matchSelection(selection: MomentSelection): SQL | undefined {
+  return and(
+    matchScope(selection),
+    selection.includesPrivate ? undefined : not(matchWithheld(selection)),
+  );
 }
 
 /** Matches the moments that are shown only when `includesPrivate` is set. */
@@ -81,14 +109,34 @@ function matchWithheld({ scope }: MomentSelection): SQL {
     : sql`(${IS_PRIVATE_MOMENT})`;
 }
 
-function matchScope({ storyId, scope }: MomentSelection): SQL | undefined {
-  return and(matchMoments({ storyId }), getScopeCondition(scope));
+function matchScope(selection: MomentSelection): SQL | undefined {
+  const { storyId, scope, requiresPhoto } = selection;
+  const personId = scope.kind === 'person' ? scope.personId : undefined;
+  return and(
+    matchMoments({ storyId, personId }),
+    getScopeCondition(scope),
+    requiresPhoto ? matchHasPhoto(selection) : undefined,
+  );
 }
 
-function getScopeCondition(scope: MomentSelection['scope']): SQL | undefined {
+function matchHasPhoto({ isForPresent }: MomentSelection): SQL {
+  const photoCondition = and(
+    eq(photos.ownerId, moments.id),
+    isNull(photos.deletedAt),
+    isForPresent ? eq(photos.excludeFromPresent, false) : undefined,
+  );
+  return sql`exists (select 1 from ${photos} where ${photoCondition})`;
+}
+
+function getScopeCondition(scope: RunScope): SQL | undefined {
   switch (scope.kind) {
     case 'all':
+    case 'person':
       return undefined;
+    case 'moments':
+      return isOneOf(moments.id, scope.momentIds);
+    case 'allExcept':
+      return not(isOneOf(moments.id, scope.momentIds));
     case 'category':
       return eq(moments.categoryId, scope.categoryId);
     case 'decade': {

@@ -24,16 +24,6 @@ export const slideshowPreferencesSchema = z.object({
 });
 export type SlideshowPreferences = z.infer<typeof slideshowPreferencesSchema>;
 
-export interface SelectionSummary {
-  momentCount: number;
-  /** The Private moments in the scope, whether or not they are included. */
-  privateMomentCount: number;
-  /** The story's subtitle, for the cover. */
-  subtitle: string | null;
-  /** Undefined for a scope without a name, and for a category with no included moment. */
-  scopeName: string | undefined;
-}
-
 export interface Slide {
   dateText: string;
   title: string;

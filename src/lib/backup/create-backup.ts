@@ -1,6 +1,7 @@
 import { buildManifest } from '@/domain/backup/build-manifest';
 import { countManifest, type BackupCounts } from '@/domain/backup/manifest';
 import { getLocalDate } from '@/domain/dates';
+import { createSelection } from '@/domain/moment-selection/selection';
 import type { Story } from '@/domain/story';
 import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
@@ -47,7 +48,7 @@ export async function createBackup(
       ? readShareableStory(
           connection,
           request.story,
-          { includesPrivate: false },
+          createSelection(request.story.id),
           phases.read,
         )
       : readStoryRecords(connection, request.story),

@@ -3,7 +3,7 @@ import type { Connection } from '@/db/database';
 import { getExcerpt } from '@/domain/narration';
 import { getPlaceLabel } from '@/domain/place';
 import type { SlideContent } from '@/domain/present/plan/slide-content';
-import type { MomentSelection } from '@/domain/present/scope';
+import type { MomentSelection } from '@/domain/moment-selection/selection';
 import type { FileSystem } from '@/services/file-system';
 import { filterAvailablePhotos } from '../photos/filter-available-photos';
 import { getAttachmentPath } from '../photos/photo-files';

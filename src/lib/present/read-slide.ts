@@ -1,5 +1,5 @@
 import type { Connection } from '@/db/database';
-import type { MomentSelection } from '@/domain/present/scope';
+import type { MomentSelection } from '@/domain/moment-selection/selection';
 import { buildSlide, type Slide } from '@/domain/present/slideshow';
 import type { FileSystem } from '@/services/file-system';
 import { filterAvailablePhotos } from '../photos/filter-available-photos';

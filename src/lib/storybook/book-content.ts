@@ -14,6 +14,7 @@ import { formatByline } from '@/domain/narrator';
 import type { Person } from '@/domain/person';
 import { getPhotoFileName, type DevicePhoto } from '@/domain/photo';
 import { getPlaceLabel } from '@/domain/place';
+import { createSelection } from '@/domain/moment-selection/selection';
 import type { SharingOptions } from '@/domain/shareable-story';
 import type { Story } from '@/domain/story';
 import { getDefaultSubtitle } from '@/domain/story-subtitle';
@@ -77,8 +78,7 @@ export async function readBookContent(
     await services.database.read(async connection => {
       const listedMoments = await listShareableMoments(
         connection,
-        story.id,
-        options,
+        createSelection(story.id, { includesPrivate: options.includesPrivate }),
         task,
       );
       return {

@@ -1,6 +1,8 @@
 import type { Connection } from '@/db/database';
-import { WHOLE_STORY } from '@/domain/present/scope';
-import type { SelectionSummary } from '@/domain/present/slideshow';
+import {
+  createSelection,
+  type SelectionSummary,
+} from '@/domain/moment-selection/selection';
 import type { SharingOptions } from '@/domain/shareable-story';
 import {
   readShareableFamily,
@@ -17,7 +19,7 @@ export async function readStorybookSummary(
   storyId: string,
   { includesPrivate }: SharingOptions,
 ): Promise<StorybookSummary> {
-  const selection = { storyId, scope: WHOLE_STORY, includesPrivate };
+  const selection = createSelection(storyId, { includesPrivate });
   const { people } = await readShareableFamily(connection, storyId);
   return {
     ...(await summarizeShareableMoments(connection, selection)),

@@ -1,3 +1,4 @@
+import { MomentChecklistScreen } from '@/screens/moment-selection/MomentChecklistScreen';
 import { PresentSetupScreen } from '@/screens/present/PresentSetupScreen';
 import { SlideshowScreen } from '@/screens/present/SlideshowScreen';
 import { ShareCardScreen } from '@/screens/share-card/ShareCardScreen';
@@ -5,6 +6,11 @@ import { FADE, SLIDE_UP, Stack } from '../stack';
 
 export const presentScreens = (
   <>
+    <Stack.Screen
+      name="MomentChecklist"
+      getComponent={() => MomentChecklistScreen}
+      options={SLIDE_UP}
+    />
     <Stack.Screen
       name="PresentSetup"
       getComponent={() => PresentSetupScreen}

@@ -6,7 +6,7 @@ import { FullScreenCard } from '@/components/present/playback/FullScreenCard';
 import { MomentSlide } from '@/components/present/playback/MomentSlide';
 import { PlaybackControls } from '@/components/present/playback/PlaybackControls';
 import { SlideStack } from '@/components/present/playback/SlideStack';
-import type { MomentSelection } from '@/domain/present/scope';
+import type { MomentSelection } from '@/domain/moment-selection/selection';
 import {
   getClosingCardText,
   getOpeningCardText,
@@ -15,7 +15,7 @@ import {
 import type { BookCoverText } from '@/domain/storybook';
 import { useSoundtrack } from '@/hooks/present/use-music';
 import { usePlayback } from '@/hooks/present/use-playback';
-import { useSelectionSummary } from '@/hooks/present/use-selection';
+import { useSelectionSummary } from '@/hooks/moment-selection/use-selection';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
 import { useSetting } from '@/hooks/use-setting';
 import { SLIDESHOW_PREFERENCES } from '@/lib/present/slideshow-settings';

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
-import { WHOLE_STORY, type MomentSelection } from '@/domain/present/scope';
+import { WHOLE_STORY, type RunScope } from '@/domain/moment-selection/scope';
+import { createSelection } from '@/domain/moment-selection/selection';
 import { deletePhotoFiles } from '@/lib/photos/photo-files';
 import { readSlide } from '@/lib/present/read-slide';
 import { summarizeShareableMoments } from '@/lib/shareable-story';
@@ -12,9 +13,9 @@ import {
 
 function readSlideshow(
   { database, fileSystem, storyId }: TestStory,
-  scope: MomentSelection['scope'] = WHOLE_STORY,
+  scope: RunScope = WHOLE_STORY,
 ) {
-  const selection = { storyId, scope, includesPrivate: false };
+  const selection = createSelection(storyId, { scope });
   return database.read(async connection => {
     const summary = await summarizeShareableMoments(connection, selection);
     const slides = await Promise.all(

@@ -11,7 +11,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import type { CoverStyle } from '@/domain/cover-style';
-import type { MomentSelection } from '@/domain/present/scope';
+import type { MomentSelection } from '@/domain/moment-selection/selection';
 import type { Playback } from '@/hooks/present/use-playback';
 import { useStage } from '@/hooks/present/use-stage';
 import { FADE_DURATION_MS } from '@/theme/effects';

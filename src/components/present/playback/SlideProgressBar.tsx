@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { CoverStyle } from '@/domain/cover-style';
-import type { MomentSelection } from '@/domain/present/scope';
+import type { MomentSelection } from '@/domain/moment-selection/selection';
 import type { Playback } from '@/hooks/present/use-playback';
-import { useSlide } from '@/hooks/present/use-selection';
+import { useSlide } from '@/hooks/present/use-slide';
 import { COVER_THEMES } from '@/theme/cover-styles';
 import { PHOTO_CAPTION_COLORS } from '@/theme/slideshow-theme';
 

@@ -1,54 +1,51 @@
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
-import { useState, type ReactNode } from 'react';
-import type { Scope } from '@/domain/present/scope';
+import type { ReactNode } from 'react';
+import { describeEmptySelection } from '@/domain/moment-selection/descriptions';
+import type {
+  MomentSelection,
+  SelectionSummary,
+} from '@/domain/moment-selection/selection';
 import {
   formatRunningTime,
   getOpeningCardText,
-  type SelectionSummary,
   type SlideshowPreferences,
 } from '@/domain/present/slideshow';
 import { formatCount, joinDetails } from '@/domain/text';
-import { useSelectionSummary } from '@/hooks/present/use-selection';
+import { useSelectionSummary } from '@/hooks/moment-selection/use-selection';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
 import { CoverPicker } from '../../covers/CoverPicker';
+import { MomentSelectionRow } from '../../moment-selection/MomentSelectionRow';
 import { Button } from '../../ui/Button';
 import { ListGroup } from '../../ui/ListGroup';
 import { ScreenBody, ScreenFooter } from '../../ui/Screen';
 import { Skeleton } from '../../ui/Skeleton';
-import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { MusicRow } from './MusicRow';
 import { PaceRow } from './PaceRow';
-import { ScopeRow } from './ScopeRow';
 
 interface SetupFormProps {
-  scope: Scope;
-  scopeName: string | undefined;
+  selection: MomentSelection;
   preferences: SlideshowPreferences;
-  onScopeChange: (scope: Scope) => void;
+  onSelectionChange: (selection: MomentSelection) => void;
   onPreferencesChange: (preferences: SlideshowPreferences) => void;
 }
 
 export function SetupForm({
-  scope,
-  scopeName,
+  selection,
   preferences,
-  onScopeChange,
+  onSelectionChange,
   onPreferencesChange,
 }: SetupFormProps): ReactNode {
   const navigation = useNavigation();
   const story = useActiveStory();
-  const [includesPrivate, setIncludesPrivate] = useState(false);
-  const selection = { storyId: story.id, scope, includesPrivate };
   const summary = useSelectionSummary(selection);
   if (!summary) return <SetupSkeleton />;
 
   function startSlideshow(): void {
     navigation.navigate('Slideshow', selection);
-    // The tick is for one run, and this screen is shown again after it.
-    setIncludesPrivate(false);
+    // includesPrivate holds for one run, and this screen is shown again after it.
+    onSelectionChange({ ...selection, includesPrivate: false });
   }
 
   return (
@@ -61,25 +58,22 @@ export function SetupForm({
           }
           previewText={getOpeningCardText(
             story.name,
-            scopeName,
+            summary.scopeName,
             summary.subtitle,
           )}
         />
         <ListGroup>
-          <ScopeRow scope={scope} name={scopeName} onChange={onScopeChange} />
+          <MomentSelectionRow
+            title="Show"
+            selection={selection}
+            onChange={onSelectionChange}
+          />
           <MusicRow />
           <PaceRow
             secondsPerSlide={preferences.secondsPerSlide}
             onChange={secondsPerSlide =>
               onPreferencesChange({ ...preferences, secondsPerSlide })
             }
-          />
-          <SwitchRow
-            icon={Lock}
-            title="Private moments"
-            subtitle={includesPrivate ? 'Included this time only' : undefined}
-            isOn={includesPrivate}
-            onChange={setIncludesPrivate}
           />
         </ListGroup>
       </ScreenBody>
@@ -114,16 +108,13 @@ export function SetupSkeleton(): ReactNode {
 }
 
 function describeSelection(
-  { momentCount, privateMomentCount }: SelectionSummary,
+  summary: SelectionSummary,
   secondsPerSlide: number,
 ): string {
-  if (momentCount > 0) {
-    return joinDetails([
-      formatCount(momentCount, 'moment'),
-      formatRunningTime(momentCount, secondsPerSlide),
-    ]);
-  }
-  return privateMomentCount > 0
-    ? 'Every moment here is Private. Include them, or show something else.'
-    : 'There are no moments here yet. Choose something else to show.';
+  const { momentCount } = summary;
+  if (momentCount === 0) return describeEmptySelection(summary);
+  return joinDetails([
+    formatCount(momentCount, 'moment'),
+    formatRunningTime(momentCount, secondsPerSlide),
+  ]);
 }

@@ -8,6 +8,7 @@ import {
   formatMomentDate,
   type CalendarDate,
 } from '../dates';
+import type { Person } from '../person';
 import { idSchema } from '../record';
 
 const dateRangeScopeSchema = z.object({
@@ -18,24 +19,28 @@ const dateRangeScopeSchema = z.object({
 });
 export type DateRangeScope = z.infer<typeof dateRangeScopeSchema>;
 
+/** `allExcept` keeps "all but three of 10,000" at three ids. */
+const idScopeSchema = z.object({
+  kind: z.enum(['moments', 'allExcept']),
+  momentIds: z.array(idSchema),
+});
+export type IdScope = z.infer<typeof idScopeSchema>;
+
 export const scopeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('all') }),
   z.object({ kind: z.literal('category'), categoryId: idSchema }),
+  z.object({ kind: z.literal('person'), personId: idSchema }),
   z.object({ kind: z.literal('decade'), decade: z.number().int() }),
   dateRangeScopeSchema,
+  idScopeSchema,
 ]);
-/** The part of a story that the user chooses in the setup screen. */
+/** The part of a story that the user chooses in the picker. */
 export type Scope = z.infer<typeof scopeSchema>;
 
-export const WHOLE_STORY: Scope = { kind: 'all' };
+/** `fromMoment` includes its own moment even when Private: the caller asks first. */
+export type RunScope = Scope | { kind: 'fromMoment'; momentId: string };
 
-/** The moments of one run of a slideshow. */
-export interface MomentSelection {
-  storyId: string;
-  /** `fromMoment` includes its own moment even when Private: the caller asks first. */
-  scope: Scope | { kind: 'fromMoment'; momentId: string };
-  includesPrivate: boolean;
-}
+export const WHOLE_STORY: Scope = { kind: 'all' };
 
 /** Returns an inclusive bound for comparing with stored dates. It need not be a real day. */
 export function getUpperDateBound(scope: DateRangeScope): string {
@@ -46,19 +51,25 @@ export function getUpperDateBound(scope: DateRangeScope): string {
     : `${endDate.slice(0, 4)}-12-31`;
 }
 
-/** Returns undefined for a scope without a name of its own, and for an unknown category. */
+/** Returns undefined for a scope without a name of its own, and for an unknown category or person. */
 export function getScopeName(
-  scope: MomentSelection['scope'],
-  categories: Category[],
+  scope: RunScope,
+  { categories, people }: { categories: Category[]; people: Person[] },
 ): string | undefined {
   switch (scope.kind) {
     case 'category':
       return categories.find(({ id }) => id === scope.categoryId)?.name;
+    case 'person': {
+      const person = people.find(({ id }) => id === scope.personId);
+      return person && `With ${person.name}`;
+    }
     case 'decade':
       return `The ${formatDecade(scope.decade)}`;
     case 'dateRange':
       return formatMomentDate({ ...scope, isApproximate: false });
     case 'all':
+    case 'moments':
+    case 'allExcept':
     case 'fromMoment':
       return undefined;
   }

@@ -6,11 +6,11 @@ import { EMPTY_DATE_INPUT, toDateInput } from '@/domain/date-input';
 import {
   dateRangeFormSchema,
   type DateRangeScope,
-} from '@/domain/present/scope';
-import { Button } from '../../ui/Button';
-import { DateField } from '../../ui/DateField';
-import { ListGroup } from '../../ui/ListGroup';
-import { PrecisionRow } from '../../ui/PrecisionRow';
+} from '@/domain/moment-selection/scope';
+import { Button } from '../ui/Button';
+import { DateField } from '../ui/DateField';
+import { ListGroup } from '../ui/ListGroup';
+import { PrecisionRow } from '../ui/PrecisionRow';
 
 const DATE_FIELDS = [
   { name: 'start', label: 'From' },
@@ -70,7 +70,7 @@ export function DateRangeForm({
         ))}
       </ListGroup>
       <Button
-        label="Show these dates"
+        label="Use these dates"
         onPress={() => void handleSubmit(values => onSubmit(values))()}
       />
     </>

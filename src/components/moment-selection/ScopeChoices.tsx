@@ -1,83 +1,40 @@
 import { isEqual } from 'es-toolkit';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import Layers from 'lucide-react-native/icons/layers';
-import { useState, type ReactNode } from 'react';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import User from 'lucide-react-native/icons/user';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatDecade } from '@/domain/dates';
-import { WHOLE_STORY, type Scope } from '@/domain/present/scope';
+import {
+  WHOLE_STORY,
+  type RunScope,
+  type Scope,
+} from '@/domain/moment-selection/scope';
 import { useCategories } from '@/hooks/categories/use-categories';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
 import { useDecades } from '@/hooks/timeline/use-timeline';
-import { CategoryDot } from '../../ui/CategoryDot';
-import { Chip } from '../../ui/Chip';
-import { ChoiceRow } from '../../ui/ChoiceRow';
-import { ListGroup } from '../../ui/ListGroup';
-import { ListRow } from '../../ui/ListRow';
-import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
-import { DateRangeForm } from './DateRangeForm';
+import { CategoryDot } from '../ui/CategoryDot';
+import { Chip } from '../ui/Chip';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { ListGroup } from '../ui/ListGroup';
+import { Text } from '../ui/Text';
 
-const WHOLE_STORY_NAME = 'The whole story';
-const DATE_RANGE_NAME = 'Between two dates';
-
-interface ScopeRowProps {
-  scope: Scope;
-  name: string | undefined;
-  onChange: (scope: Scope) => void;
+interface ScopeChoicesProps {
+  scope: RunScope;
+  onSelect: (scope: Scope) => void;
+  onEnterDates: () => void;
+  onChoosePerson: () => void;
+  onChooseMoments: () => void;
 }
 
-export function ScopeRow({ scope, name, onChange }: ScopeRowProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-  const [isEnteringDates, setIsEnteringDates] = useState(false);
-
-  function selectScope(selectedScope: Scope): void {
-    onChange(selectedScope);
-    setIsOpen(false);
-  }
-
-  return (
-    <>
-      <ListRow
-        icon={Layers}
-        title="Show"
-        value={name ?? WHOLE_STORY_NAME}
-        onPress={() => {
-          setIsEnteringDates(false);
-          setIsOpen(true);
-        }}
-      />
-      <Sheet
-        title={isEnteringDates ? DATE_RANGE_NAME : 'What to show'}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-      >
-        {isEnteringDates ? (
-          <DateRangeForm
-            range={scope.kind === 'dateRange' ? scope : undefined}
-            onSubmit={selectScope}
-          />
-        ) : (
-          <ScopeChoices
-            scope={scope}
-            onSelect={selectScope}
-            onEnterDates={() => setIsEnteringDates(true)}
-          />
-        )}
-      </Sheet>
-    </>
-  );
-}
-
-function ScopeChoices({
+export function ScopeChoices({
   scope,
   onSelect,
   onEnterDates,
-}: {
-  scope: Scope;
-  onSelect: (scope: Scope) => void;
-  onEnterDates: () => void;
-}): ReactNode {
+  onChoosePerson,
+  onChooseMoments,
+}: ScopeChoicesProps): ReactNode {
   const { id: storyId } = useActiveStory();
   const categories = useCategories() ?? [];
   const decades = useDecades({ storyId }) ?? [];
@@ -93,14 +50,26 @@ function ScopeChoices({
       <ListGroup>
         <ChoiceRow
           icon={BookOpen}
-          title={WHOLE_STORY_NAME}
+          title="The whole story"
           {...getChoiceProps(WHOLE_STORY)}
         />
         <ChoiceRow
           icon={CalendarRange}
-          title={DATE_RANGE_NAME}
+          title="Between two dates"
           isSelected={scope.kind === 'dateRange'}
           onPress={onEnterDates}
+        />
+        <ChoiceRow
+          icon={User}
+          title="With one person"
+          isSelected={scope.kind === 'person'}
+          onPress={onChoosePerson}
+        />
+        <ChoiceRow
+          icon={ListChecks}
+          title="Choose moments one by one"
+          isSelected={'momentIds' in scope}
+          onPress={onChooseMoments}
         />
       </ListGroup>
       <ChipGroup title="A category">

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatMomentDate } from '@/domain/dates';
+import { isPrivate, type Moment } from '@/domain/moment';
+import { joinDetails } from '@/domain/text';
+import { useTimelineMoment } from '@/hooks/timeline/use-timeline';
+import { MomentThumbnail } from '../photos/MomentThumbnail';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { Skeleton } from '../ui/Skeleton';
+
+interface ChecklistRowProps {
+  storyId: string;
+  momentIndex: number;
+  isSelected: (moment: Moment) => boolean;
+  onToggle: (moment: Moment) => void;
+}
+
+export function ChecklistRow({
+  storyId,
+  momentIndex,
+  isSelected,
+  onToggle,
+}: ChecklistRowProps): ReactNode {
+  const moment = useTimelineMoment({ storyId }, momentIndex);
+  if (!moment) return <Skeleton className="mx-4 my-2 h-[52px]" />;
+  const dateText = formatMomentDate(moment);
+  return (
+    <ChoiceRow
+      role="checkbox"
+      title={moment.title}
+      subtitle={
+        isPrivate(moment) ? joinDetails([dateText, 'Private']) : dateText
+      }
+      leading={
+        <View className="py-2">
+          <MomentThumbnail
+            moment={moment}
+            className="h-[52px] w-[52px] rounded-[10px]"
+          />
+        </View>
+      }
+      isSelected={isSelected(moment)}
+      onPress={() => onToggle(moment)}
+    />
+  );
+}
