@@ -1,5 +1,6 @@
 // Usage: npm run -s inspect -- KIND FILE, or: family FILE...
 // Prints as JSON what the app reads from FILE, or exits 1 with the user's message.
+import { basename } from 'node:path';
 import { withTemporaryDevice, type NodeDevice } from '../node/node-device';
 import { inspectBackup } from './inspect-backup';
 import { inspectFamily } from './inspect-family';
@@ -8,7 +9,11 @@ import { inspectPhoto } from './inspect-photo';
 import { inspectPrints } from './inspect-prints';
 import { copyToDevice, runCommand } from './run-command';
 
-type Inspector = (device: NodeDevice, path: string) => Promise<unknown>;
+type Inspector = (
+  device: NodeDevice,
+  path: string,
+  fileName: string,
+) => Promise<unknown>;
 
 const INSPECTORS: Record<string, Inspector> = {
   backup: inspectBackup,
@@ -27,7 +32,11 @@ runCommand(async (kind = '', ...hostPaths) => {
   }
   const result = await withTemporaryDevice(async device =>
     inspector
-      ? inspector(device, await copyToDevice(device, hostPath))
+      ? inspector(
+          device,
+          await copyToDevice(device, hostPath),
+          basename(hostPath),
+        )
       : inspectFamily(device, hostPaths),
   );
   console.log(JSON.stringify(result));

@@ -41,12 +41,12 @@ export function describeImplausibleDates(
 
 /** Allows one day past `currentTime`, for a camera in a time zone further east. */
 export function isCameraDatePlausible(
-  date: CalendarDate,
+  { date, precision }: Pick<PartialDate, 'date' | 'precision'>,
   currentTime: number,
 ): boolean {
   return (
     getYear(date) >= MIN_PLAUSIBLE_YEAR &&
     date <= getLocalDate(currentTime + millisecondsInDay) &&
-    !UNIX_EPOCH_DATES.includes(date)
+    !(precision === 'day' && UNIX_EPOCH_DATES.includes(date))
   );
 }

@@ -1,28 +1,48 @@
 import { EMPTY_DATE_INPUT, isDateInputEmpty, toDateInput } from './date-input';
+import type { DatePrecision, PartialDate } from './dates';
 import type { MomentForm } from './moment-form';
-import { getPhotoDate, type PhotoMetadata } from './photo';
+import type { PhotoMetadata } from './photo';
+import { getTakenDate } from './photo-dates/photo-date';
 import type { Place } from './place';
 
 type PhotoDateFields = Pick<
   MomentForm,
-  'startDate' | 'precision' | 'isDateFromPhoto'
+  'startDate' | 'precision' | 'isApproximate' | 'isDateFromPhoto'
 >;
 
+const COARSEST_FIRST: DatePrecision[] = ['year', 'month', 'day'];
+
 /** Returns the date that the form's photos give it, or null when its date stays. */
-export function getDateFromPhotos(form: MomentForm): PhotoDateFields | null {
+export function getDateFromPhotos(
+  form: MomentForm,
+  inexactDatesById: Partial<Record<string, PartialDate>> = {},
+): PhotoDateFields | null {
   const { isDateFromPhoto } = form;
   if (!isDateFromPhoto && !isDateInputEmpty(form.startDate)) return null;
-  const date = form.photos.map(getPhotoDate).find(Boolean);
-  if (date) {
+  const taken = form.photos
+    .map(({ id, takenAt }) =>
+      getTakenDate({ takenAt, inexactDate: inexactDatesById[id] }),
+    )
+    .find(Boolean);
+  if (taken) {
+    // A coarser precision that the user chose for the last photo's day still applies.
+    const isChosen = isDateFromPhoto && form.startDate.day !== '';
+    const precisions = [taken.precision, isChosen && form.precision];
     return {
-      startDate: toDateInput(date, 'day'),
-      // A precision that the user chose for the last photo's date still applies.
-      precision: isDateFromPhoto ? form.precision : 'day',
+      startDate: toDateInput(taken.date, taken.precision),
+      precision:
+        COARSEST_FIRST.find(value => precisions.includes(value)) ?? 'day',
+      isApproximate: taken.isApproximate,
       isDateFromPhoto: true,
     };
   }
   return isDateFromPhoto
-    ? { startDate: EMPTY_DATE_INPUT, precision: 'year', isDateFromPhoto: false }
+    ? {
+        startDate: EMPTY_DATE_INPUT,
+        precision: 'year',
+        isApproximate: false,
+        isDateFromPhoto: false,
+      }
     : null;
 }
 

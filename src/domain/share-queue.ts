@@ -1,6 +1,6 @@
 // The files that the app and the iOS Share Extension exchange. ShareQueue.swift mirrors them.
 import { z } from 'zod';
-import { formatDate, type CalendarDate } from './dates';
+import { formatMomentDate, type MomentDates } from './dates';
 import { MAX_TITLE_LENGTH } from './moment';
 import { truncateToLength } from './text';
 
@@ -37,13 +37,13 @@ export interface ShareDestination {
   categories: { id: string; name: string }[];
 }
 
-/** The title of a shared moment: `title` within today's limit, or else `startDate`. */
+/** The title of a shared moment: `title` within today's limit, or else the start of `dates`. */
 export function getShareTitle(
   title: string | undefined,
-  startDate: CalendarDate,
+  dates: MomentDates,
 ): string {
   return (
     truncateToLength(title?.trim() ?? '', MAX_TITLE_LENGTH) ||
-    formatDate(startDate, 'day')
+    formatMomentDate({ ...dates, endDate: null })
   );
 }

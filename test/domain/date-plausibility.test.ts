@@ -28,5 +28,7 @@ it.each([
 ])('isCameraDatePlausible of %s is %s', (date, expected) => {
   const currentTime = new Date(2027, 0, 10, 12).getTime();
 
-  expect(isCameraDatePlausible(date, currentTime)).toBe(expected);
+  expect(isCameraDatePlausible({ date, precision: 'day' }, currentTime)).toBe(
+    expected,
+  );
 });

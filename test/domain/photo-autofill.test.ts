@@ -16,3 +16,22 @@ it('getDateFromPhotos gives a replacement photo’s date at the chosen precision
     precision: 'year',
   });
 });
+
+it.each([
+  ['year', false, { day: '', month: null, year: '1974' }],
+  ['day', true, { day: '1', month: 1, year: '1974' }],
+])(
+  'getDateFromPhotos gives an inexact date of %s precision as it is',
+  (precision, isApproximate, startDate) => {
+    const form = {
+      ...createEmptyMomentForm('moment', 'story'),
+      photos: [{ id: 'photo', takenAt: null }],
+    };
+
+    const date = getDateFromPhotos(form, {
+      photo: { date: '1974-01-01', precision, isApproximate },
+    });
+
+    expect(date).toMatchObject({ startDate, precision, isApproximate });
+  },
+);

@@ -3,6 +3,7 @@ import {
   createProposal,
   getChosenPhotos,
   mergeWithPrevious,
+  splitProposal,
   togglePhoto,
 } from '@/domain/photo-import/proposal';
 
@@ -15,6 +16,14 @@ function buildPhoto(dayAndHour, location = NOWHERE) {
     id: String(dayAndHour),
     takenAt: dayAndHour && `2004-05-${dayAndHour}:00:00`,
     ...location,
+  };
+}
+
+function buildInexactPhoto(date, precision) {
+  const isApproximate = precision === 'day';
+  return {
+    ...buildPhoto(null),
+    inexactDate: { date, precision, isApproximate },
   };
 }
 
@@ -45,6 +54,24 @@ describe('groupPhotos', () => {
       'two visits a week apart',
       [buildPhoto('12T09', LISBON), buildPhoto('19T09', LISBON)],
       [1, 1],
+    ],
+    [
+      'two photos guessed to be of one day',
+      [
+        buildInexactPhoto('2019-07-14', 'day'),
+        buildInexactPhoto('2019-07-14', 'day'),
+      ],
+      [2],
+    ],
+    [
+      'two photos of one year, before a later afternoon',
+      [
+        buildPhoto('12T17'),
+        buildPhoto('12T14'),
+        buildInexactPhoto('1974-01-01', 'year'),
+        buildInexactPhoto('1974-01-01', 'year'),
+      ],
+      [1, 1, 2],
     ],
     ['two undated photos', [buildPhoto(null), buildPhoto(null)], [1, 1]],
   ])('groups %s', (_name, photos, expectedSizes) => {
@@ -85,6 +112,40 @@ describe('a proposal', () => {
     const [merged] = mergeWithPrevious(proposals, 'b');
 
     expect(getChosenPhotos(merged, 1)).toEqual([photos[3]]);
+  });
+
+  it('has the precision of its photo’s date', () => {
+    const photo = buildInexactPhoto('1974-08-01', 'month');
+
+    expect(createProposal('a', [photo], null).dates).toEqual({
+      startDate: '1974-08-01',
+      endDate: null,
+      precision: 'month',
+      isApproximate: false,
+    });
+  });
+
+  it('splits into parts with their own photos’ dates', () => {
+    const proposal = createProposal(
+      'a',
+      [...photos, buildPhoto('13T09')],
+      null,
+    );
+
+    expect(splitProposal(proposal, 4, 'b')).toMatchObject([
+      { id: 'a', photos, dates: { startDate: '2004-05-12', endDate: null } },
+      { id: 'b', dates: { startDate: '2004-05-13', endDate: null } },
+    ]);
+  });
+
+  it('keeps a date that the user gave in both parts of a split', () => {
+    const dates = { startDate: '1962-01-01', endDate: null, precision: 'year' };
+    const proposal = { ...createProposal('a', photos, null), dates };
+
+    expect(splitProposal(proposal, 1, 'b')).toMatchObject([
+      { dates },
+      { dates },
+    ]);
   });
 
   it('spans both dates after a merge', () => {

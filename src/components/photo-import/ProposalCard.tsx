@@ -99,6 +99,7 @@ function listDetails(
   const photoCountText = formatCount(photos.length, 'photo');
   return [
     formatMomentDate(dates),
+    ...(dates.isApproximate ? ['A guess, from the file’s name'] : []),
     chosenCount < photos.length
       ? `${chosenCount} of ${photoCountText}`
       : photoCountText,

@@ -1,6 +1,8 @@
 import Calendar from 'lucide-react-native/icons/calendar';
+import EqualApproximately from 'lucide-react-native/icons/equal-approximately';
 import Merge from 'lucide-react-native/icons/merge';
 import Split from 'lucide-react-native/icons/split';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
@@ -20,6 +22,7 @@ import { Button } from '../ui/Button';
 import { DateField } from '../ui/DateField';
 import { ListGroup } from '../ui/ListGroup';
 import { PrecisionRow } from '../ui/PrecisionRow';
+import { SwitchRow } from '../ui/SwitchRow';
 import { TextField } from '../ui/TextField';
 import { PhotoChooser } from './PhotoChooser';
 
@@ -32,6 +35,7 @@ interface ProposalFormProps {
   /** Absent for the first proposal. */
   onMerge?: () => void;
   onUndoMerge: () => void;
+  onSplit: () => void;
   onDone: () => void;
 }
 
@@ -42,9 +46,11 @@ export function ProposalForm({
   onChange,
   onMerge,
   onUndoMerge,
+  onSplit,
   onDone,
 }: ProposalFormProps): ReactNode {
-  const [initialDates] = useState(proposal.dates);
+  const { dates } = proposal;
+  const [initialDates] = useState(dates);
   // The sheet's portal renders a step late, which would move the caret of a field fed from outside it.
   const [customTitle, setCustomTitle] = useState(proposal.customTitle);
   const [precision, setPrecision] = useState(initialDates?.precision ?? 'year');
@@ -100,6 +106,16 @@ export function ProposalForm({
           errorMessage={isErrorShown ? userMessage : undefined}
           onChange={input => changeDate(input, precision)}
         />
+        {dates && initialDates?.isApproximate && (
+          <SwitchRow
+            icon={EqualApproximately}
+            title="It’s a guess"
+            isOn={dates.isApproximate}
+            onChange={isApproximate =>
+              onChange({ ...proposal, dates: { ...dates, isApproximate } })
+            }
+          />
+        )}
       </ListGroup>
       <View className="gap-1">
         <Button
@@ -109,10 +125,19 @@ export function ProposalForm({
         {proposal.mergedFrom && (
           <Button
             label="Undo the merge"
-            icon={Split}
+            icon={Undo2}
             variant="text"
             size="compact"
             onPress={onUndoMerge}
+          />
+        )}
+        {proposal.photos.length > 1 && (
+          <Button
+            label="Split into two moments"
+            icon={Split}
+            variant="text"
+            size="compact"
+            onPress={onSplit}
           />
         )}
         {onMerge && (

@@ -59,7 +59,7 @@ function MomentPreview({
   moment: PlannedMoment<ReceivedFile>;
   title: string;
 }): ReactNode {
-  const shownTitle = getShareTitle(title, dates.startDate);
+  const shownTitle = getShareTitle(title, dates);
   const details = [formatMomentDate(dates), place?.label].filter(
     detail => detail && detail !== shownTitle,
   );

@@ -102,7 +102,7 @@ export function SharedPhotosForm({
 /** The date that the moments have in common, or an empty string when they differ. */
 function getInitialTitle({ moments }: ReceivedPhotos): string {
   const [title = '', ...otherTitles] = uniq(
-    moments.map(({ dates }) => getShareTitle('', dates.startDate)),
+    moments.map(({ dates }) => getShareTitle('', dates)),
   );
   return otherTitles.length === 0 ? title : '';
 }

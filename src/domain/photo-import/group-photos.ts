@@ -1,6 +1,11 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { sortBy } from 'es-toolkit';
 import { getDistanceKm } from '../map/geography';
-import type { PhotoMetadata } from '../photo';
+import {
+  DEFAULT_TIME,
+  getTakenDate,
+  type FileMetadata,
+} from '../photo-dates/photo-date';
 import type { Coordinates } from '../place';
 
 const MAX_GAP_MS = 8 * millisecondsInHour;
@@ -8,6 +13,7 @@ const MAX_GAP_MS = 8 * millisecondsInHour;
 const MAX_GAP_IN_PLACE_MS = 48 * millisecondsInHour;
 const MAX_DURATION_MS = 15 * millisecondsInDay;
 const MAX_DISTANCE_KM = 50;
+const UNDATED_SORT_KEY = '9999';
 
 interface Group<Photo> {
   photos: Photo[];
@@ -16,15 +22,18 @@ interface Group<Photo> {
   location: Coordinates | null;
 }
 
-/** Groups photos by date and place, oldest first. Each undated photo follows as a group of its own. */
-export function groupPhotos<Photo extends PhotoMetadata>(
+/**
+ * Groups photos by date and place, oldest first and undated last. A photo whose
+ * day is unknown is a group of its own.
+ */
+export function groupPhotos<Photo extends FileMetadata>(
   photos: Photo[],
 ): Photo[][] {
   const datedPhotos = photos
-    // Read as UTC, wall-clock times are as far apart in every time zone.
-    .flatMap(photo =>
-      photo.takenAt ? [{ photo, time: Date.parse(`${photo.takenAt}Z`) }] : [],
-    )
+    .flatMap(photo => {
+      const time = getTime(photo);
+      return time === null ? [] : [{ photo, time }];
+    })
     .sort((first, second) => first.time - second.time);
 
   const groups: Group<Photo>[] = [];
@@ -45,10 +54,21 @@ export function groupPhotos<Photo extends PhotoMetadata>(
       });
     }
   }
-  return [
-    ...groups.map(group => group.photos),
-    ...photos.filter(photo => !photo.takenAt).map(photo => [photo]),
-  ];
+  return sortBy(
+    [
+      ...groups.map(group => group.photos),
+      ...photos.filter(photo => getTime(photo) === null).map(photo => [photo]),
+    ],
+    [([first]) => (first && getTakenDate(first)?.date) ?? UNDATED_SORT_KEY],
+  );
+}
+
+/** Read as UTC, wall-clock times are as far apart in every time zone. */
+function getTime({ takenAt, inexactDate }: FileMetadata): number | null {
+  if (takenAt) return Date.parse(`${takenAt}Z`);
+  return inexactDate?.precision === 'day'
+    ? Date.parse(`${inexactDate.date}T${DEFAULT_TIME}Z`)
+    : null;
 }
 
 function belongsToGroup(

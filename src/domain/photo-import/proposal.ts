@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { isEqual, range } from 'es-toolkit';
 import {
   formatCaptionDate,
   formatMomentDate,
@@ -6,11 +6,11 @@ import {
   type DatePrecision,
   type MomentDates,
 } from '../dates';
-import { getPhotoDate, type PhotoMetadata } from '../photo';
+import { getTakenDate, type FileMetadata } from '../photo-dates/photo-date';
 import { getPlaceLabel, type Place } from '../place';
 
 /** A photo of the library that has been looked at and not yet imported. */
-export type CandidatePhoto = PhotoMetadata & {
+export type CandidatePhoto = FileMetadata & {
   /** The picker's id and name for the photo. */
   id: string;
   fileName: string;
@@ -57,14 +57,13 @@ export function createProposal(
   };
 }
 
-/** `photos` are in the order in which they were taken. Returns null when none has a date. */
-export function getDateSpan(photos: PhotoMetadata[]): MomentDates | null {
-  const [startDate, ...laterDates] = photos.flatMap(
-    photo => getPhotoDate(photo) ?? [],
-  );
-  if (!startDate) return null;
-  const endDate = laterDates.filter(date => date !== startDate).at(-1) ?? null;
-  return { startDate, endDate, precision: 'day', isApproximate: false };
+/** An inexact date counts only when no photo has an exact one. Returns null when none has a date. */
+export function getDateSpan(photos: FileMetadata[]): MomentDates | null {
+  const exactPhotos = photos.filter(({ takenAt }) => takenAt);
+  return (exactPhotos.length > 0 ? exactPhotos : photos)
+    .flatMap(photo => getTakenDate(photo) ?? [])
+    .map(({ date, ...rest }) => ({ ...rest, startDate: date, endDate: null }))
+    .reduce<MomentDates | null>(mergeDates, null);
 }
 
 export function isReady(proposal: Proposal): proposal is ReadyProposal {
@@ -80,7 +79,7 @@ export function findNextUndated(
   proposals: Proposal[],
   current: Proposal,
 ): Proposal | undefined {
-  if (current.photos.some(({ takenAt }) => takenAt)) return undefined;
+  if (current.photos.some(getTakenDate)) return undefined;
   return proposals.slice(proposals.indexOf(current) + 1).find(needsDate);
 }
 
@@ -168,10 +167,43 @@ export function mergeWithPrevious(
 }
 
 /** Undoes the last merge of the proposal with `id`. */
-export function splitProposal(proposals: Proposal[], id: string): Proposal[] {
+export function undoMerge(proposals: Proposal[], id: string): Proposal[] {
   return proposals.flatMap(proposal =>
     proposal.id === id ? (proposal.mergedFrom ?? proposal) : proposal,
   );
+}
+
+/**
+ * Splits `proposal` before its photo at `index`. Each part takes the dates of its
+ * own photos, unless they have none or the user has changed the proposal's.
+ */
+export function splitProposal(
+  proposal: Proposal,
+  index: number,
+  secondId: string,
+): [Proposal, Proposal] {
+  const areDatesEdited = !isEqual(proposal.dates, getDateSpan(proposal.photos));
+  const createPart = (photos: CandidatePhoto[]): Proposal => {
+    const chosenPhotoIds = (proposal.chosenPhotoIds ?? []).filter(id =>
+      photos.some(photo => photo.id === id),
+    );
+    const ownDates = areDatesEdited ? null : getDateSpan(photos);
+    return {
+      ...proposal,
+      photos,
+      dates: ownDates ?? proposal.dates,
+      chosenPhotoIds: chosenPhotoIds.length > 0 ? chosenPhotoIds : null,
+      mergedFrom: undefined,
+    };
+  };
+  return [
+    createPart(proposal.photos.slice(0, index)),
+    {
+      ...createPart(proposal.photos.slice(index)),
+      id: secondId,
+      customTitle: '',
+    },
+  ];
 }
 
 function mergeDates(

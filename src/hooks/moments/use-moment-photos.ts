@@ -4,7 +4,10 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { getLimit } from '@/domain/limits';
 import type { MomentForm } from '@/domain/moment-form';
 import type { ImportedPhoto } from '@/domain/photo';
-import { importPickedPhoto } from '@/lib/photos/import-photo';
+import {
+  importDatedPhoto,
+  type DatedPhoto,
+} from '@/lib/photo-import/import-dated-photo';
 import { showError } from '@/stores/notices';
 import { requestPremium } from '@/stores/premium-store';
 import { useIsPremium } from '../premium/use-is-premium';
@@ -54,13 +57,13 @@ export function useMomentPhotos(): MomentPhotos {
   }
 
   /** One unreadable file is reported, and does not stop the others. */
-  async function pickAndImport(maxCount: number): Promise<ImportedPhoto[]> {
+  async function pickAndImport(maxCount: number): Promise<DatedPhoto[]> {
     setIsAccessDenied(
       (await services.photoPicker.requestAccess()) === 'denied',
     );
-    const imported: ImportedPhoto[] = [];
+    const imported: DatedPhoto[] = [];
     for (const picked of await services.photoPicker.pickPhotos(maxCount)) {
-      await importPickedPhoto(services, picked).then(
+      await importDatedPhoto(services, picked).then(
         photo => imported.push(photo),
         showError,
       );
@@ -79,7 +82,11 @@ export function useMomentPhotos(): MomentPhotos {
     }) => {
       const imported = await pickAndImport(maxCount);
       if (imported.length === 0) return;
-      splicePhotos(index, 1, imported);
+      splicePhotos(
+        index,
+        1,
+        imported.map(({ photo }) => photo),
+      );
       await autofillFields(imported);
     },
   });

@@ -1,8 +1,11 @@
+import { useRef } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { isDateInputEmpty } from '@/domain/date-input';
+import type { PartialDate } from '@/domain/dates';
 import type { MomentForm } from '@/domain/moment-form';
 import type { ImportedPhoto } from '@/domain/photo';
 import { getDateFromPhotos } from '@/domain/photo-autofill';
+import type { DatedPhoto } from '@/lib/photo-import/import-dated-photo';
 import { findPhotoPlace } from '@/lib/places/find-photo-place';
 import { useServices } from '../use-services';
 
@@ -10,13 +13,15 @@ import { useServices } from '../use-services';
  * Returns a function to call after photos are added or removed. It fills an
  * empty date and place from them, and clears what a removed photo filled.
  */
-export function usePhotoAutofill(): (added: ImportedPhoto[]) => Promise<void> {
+export function usePhotoAutofill(): (added: DatedPhoto[]) => Promise<void> {
   const services = useServices();
   const { getValues, setValue } = useFormContext<MomentForm>();
+  const inexactDatesRef = useRef<Partial<Record<string, PartialDate>>>({});
 
   function updateDate(): void {
-    const date = getDateFromPhotos(getValues());
+    const date = getDateFromPhotos(getValues(), inexactDatesRef.current);
     if (!date) return;
+    setValue('isApproximate', date.isApproximate);
     setValue('isDateFromPhoto', date.isDateFromPhoto);
     setValue('precision', date.precision);
     setValue('startDate', date.startDate, {
@@ -35,7 +40,10 @@ export function usePhotoAutofill(): (added: ImportedPhoto[]) => Promise<void> {
   }
 
   return added => {
+    for (const { photo, inexactDate } of added) {
+      inexactDatesRef.current[photo.id] = inexactDate;
+    }
     updateDate();
-    return updatePlace(added);
+    return updatePlace(added.map(({ photo }) => photo));
   };
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { v4 as createUuid } from 'uuid';
 import { settings } from '@/db/schema/device';
 import { moments } from '@/db/schema/records';
 import { describeImplausibleDates } from '@/domain/date-plausibility';
@@ -8,12 +9,14 @@ import {
   isReady,
   mergeWithPrevious,
   splitProposal,
+  undoMerge,
   type Proposal,
   type ReadyProposal,
 } from '@/domain/photo-import/proposal';
 import { formatCount } from '@/domain/text';
 import { CancelledError } from '@/lib/cancellation';
 import { saveProposals } from '@/lib/photo-import/save-proposals';
+import { findPhotoPlace } from '@/lib/places/find-photo-place';
 import { readRemainingCapacity } from '@/lib/premium/entitlement';
 import { confirmDate } from '@/stores/confirm-date';
 import { showError, showNotice } from '@/stores/notices';
@@ -37,6 +40,8 @@ export interface PhotoReview {
   updateProposal: (proposal: Proposal) => void;
   mergeProposal: (id: string) => void;
   undoMerge: (id: string) => void;
+  /** Starts a new proposal with the photo at `index`. */
+  splitAt: (proposal: Proposal, index: number) => void;
   saveMoments: () => void;
   saving: Pick<Task<unknown, unknown>, 'isPending' | 'progress' | 'cancel'>;
 }
@@ -86,6 +91,21 @@ export function usePhotoReview(
     },
   });
 
+  const { mutate: splitAt } = useMutation({
+    mutationFn: async (input: { proposal: Proposal; index: number }) => {
+      const { proposal, index } = input;
+      const parts = await Promise.all(
+        splitProposal(proposal, index, createUuid()).map(async part => ({
+          ...part,
+          place: (await findPhotoPlace(services, part.photos)) ?? part.place,
+        })),
+      );
+      setProposals(current =>
+        current.flatMap(other => (other.id === proposal.id ? parts : other)),
+      );
+    },
+  });
+
   function startSaving(): void {
     const isEverything = savableProposals.length === keptCount;
     saving.mutate(savableProposals, {
@@ -114,7 +134,8 @@ export function usePhotoReview(
       ),
     mergeProposal: id =>
       setProposals(current => mergeWithPrevious(current, id)),
-    undoMerge: id => setProposals(current => splitProposal(current, id)),
+    undoMerge: id => setProposals(current => undoMerge(current, id)),
+    splitAt: (proposal, index) => splitAt({ proposal, index }),
     saveMoments: () => saveMoments(),
     saving,
   };

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import { getErrorCode } from '@/domain/errors';
-import type { PhotoMetadata } from '@/domain/photo';
+import type { FileMetadata } from '@/domain/photo-dates/photo-date';
 import type { Omissions } from '@/domain/photo-import/describe-omissions';
 import { groupPhotos } from '@/domain/photo-import/group-photos';
 import {
@@ -13,7 +13,7 @@ import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
 import { createWorkDirectory } from '../files/export-files';
 import { PhotoTooLargeError } from '../photos/photo-errors';
-import { readPhotoMetadata } from '../photos/read-photo-metadata';
+import { readFileMetadata } from '../photos/read-photo-metadata';
 import { findPhotoPlace } from '../places/find-photo-place';
 import { createDuplicateCheck, type DuplicateCheck } from './duplicate-check';
 
@@ -25,7 +25,7 @@ type ScanServices = Pick<
 > & { photoPicker: Pick<PhotoPicker, 'copyPhotoToCache'> };
 
 /** A photo that is in the story already has only its metadata. */
-type ScannedPhoto = CandidatePhoto | PhotoMetadata;
+type ScannedPhoto = CandidatePhoto | FileMetadata;
 
 export interface ScanResult extends Omissions {
   proposals: Proposal[];
@@ -98,7 +98,11 @@ async function scanPhoto(
   const { fileSystem, imageProcessor, photoPicker } = services;
   const sourcePath = await photoPicker.copyPhotoToCache(picked);
   try {
-    const metadata = await readPhotoMetadata(services, sourcePath);
+    const metadata = await readFileMetadata(
+      services,
+      sourcePath,
+      picked.fileName,
+    );
     const status = await checkDuplicate(sourcePath);
     if (status === 'stored') return metadata;
     if (status === 'repeated') return status;

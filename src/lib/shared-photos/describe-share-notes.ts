@@ -1,3 +1,4 @@
+import { getTakenDate } from '@/domain/photo-dates/photo-date';
 import { describeDuplicates } from '@/domain/photo-import/describe-omissions';
 import { groupPhotos } from '@/domain/photo-import/group-photos';
 import { formatCount } from '@/domain/text';
@@ -14,7 +15,7 @@ export function describeShareNotes(plan: SharePlan<unknown>): string {
       `A moment holds ${formatCount(photoLimit, 'photo')}, so one occasion becomes several moments.`,
     unusableCount > 0 &&
       `${formatCount(unusableCount, 'file')} couldn’t be opened as a picture, and will be left out.`,
-    photos.some(({ takenAt }) => !takenAt) &&
+    !photos.every(getTakenDate) &&
       'A photo without a date goes under today’s. You can change that afterwards, by editing its moment.',
   ]
     .filter(Boolean)

@@ -199,7 +199,7 @@ async function addMoment(
   const input = createMomentInput({
     id: createUuid(),
     storyId,
-    title: getShareTitle(share.title, dates.startDate),
+    title: getShareTitle(share.title, dates),
     ...dates,
     place,
     photos,

@@ -1,14 +1,14 @@
 import { chunk } from 'es-toolkit';
 import { getLocalDate, type MomentDates } from '@/domain/dates';
 import { getLimit } from '@/domain/limits';
-import type { PhotoMetadata } from '@/domain/photo';
+import type { FileMetadata } from '@/domain/photo-dates/photo-date';
 import type { DuplicateCounts } from '@/domain/photo-import/describe-omissions';
 import { groupPhotos } from '@/domain/photo-import/group-photos';
 import { getDateSpan } from '@/domain/photo-import/proposal';
 import type { Place } from '@/domain/place';
 import type { AppServices } from '../app-services';
 import { createDuplicateCheck } from '../photo-import/duplicate-check';
-import { readPhotoMetadata } from '../photos/read-photo-metadata';
+import { readFileMetadata } from '../photos/read-photo-metadata';
 import { findPhotoPlace } from '../places/find-photo-place';
 import { readIsPremium } from '../premium/entitlement';
 import { isUnusableFileError } from './unusable-file';
@@ -19,7 +19,7 @@ export type PlanServices = Pick<
 >;
 
 export interface PlannedMoment<File> {
-  files: (File & PhotoMetadata)[];
+  files: (File & FileMetadata)[];
   dates: MomentDates;
   place: Place | null;
 }
@@ -80,14 +80,14 @@ async function selectNewFiles<File extends { path: string }>(
   services: PlanServices,
   { storyId, files }: PlanRequest<File>,
 ): Promise<
-  Omit<SharePlan<File>, 'moments'> & { newFiles: (File & PhotoMetadata)[] }
+  Omit<SharePlan<File>, 'moments'> & { newFiles: (File & FileMetadata)[] }
 > {
   const checkDuplicate = await createDuplicateCheck(services, storyId);
   const counts = { storedCount: 0, repeatedCount: 0, unusableCount: 0 };
   const newFiles = [];
   for (const file of files) {
     try {
-      const metadata = await readPhotoMetadata(services, file.path);
+      const metadata = await readFileMetadata(services, file.path);
       const status = await checkDuplicate(file.path);
       if (status === 'stored') counts.storedCount++;
       else if (status === 'repeated') counts.repeatedCount++;
