@@ -1,6 +1,8 @@
 // The part of pdfkit's browser build that the storybook uses. @types/pdfkit
 // describes the Node build, and would declare Node's globals for the whole app.
 declare module 'pdfkit' {
+  import type { Font } from 'fontkit';
+
   interface DocumentOptions {
     autoFirstPage: boolean;
     compress: boolean;
@@ -27,6 +29,12 @@ declare module 'pdfkit' {
     end(stream?: string | Uint8Array): void;
   }
 
+  interface TextOptions {
+    lineBreak: false;
+    baseline: 'alphabetic';
+    characterSpacing: number;
+  }
+
   interface Gradient {
     stop(position: number, color: string): this;
   }
@@ -38,7 +46,7 @@ declare module 'pdfkit' {
     on(event: 'end', listener: () => void): this;
     end(): void;
 
-    page: Record<'fonts' | 'xobjects', Record<string, Reference>>;
+    page: { dictionary: Reference; xobjects: Record<string, Reference> };
     ref(dictionary: Dictionary): Reference;
     addContent(operators: string): this;
 
@@ -46,7 +54,16 @@ declare module 'pdfkit' {
     addNamedDestination(name: string, fit: 'Fit'): void;
     goTo(x: number, y: number, w: number, h: number, name: string): this;
 
+    font(font: Font): this;
+    fontSize(size: number): this;
+    text(text: string, x: number, y: number, options: TextOptions): this;
+    markContent(tag: 'Span', options: { actual: string }): this;
+    endMarkedContent(): this;
+
     save(): this;
+    translate(x: number, y: number): this;
+    rotate(degrees: number, options: { origin: [number, number] }): this;
+    clip(): this;
     restore(): this;
     transform(
       a: number,

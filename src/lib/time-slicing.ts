@@ -4,15 +4,12 @@ import { throwIfCancelled, yieldToEventLoop } from './cancellation';
 /** Shorter than a frame at 60 Hz. */
 const SLICE_DURATION_MS = 12;
 
-/** Runs at least one of `steps`, and more until the slice has passed or `shouldStop` returns true. */
-export function runSlice<Result>(
-  steps: Steps<Result>,
-  shouldStop?: () => boolean,
-): IteratorResult<void, Result> {
+/** Runs at least one of `steps`, and more until the slice has passed. */
+function runSlice<Result>(steps: Steps<Result>): IteratorResult<void, Result> {
   const endTime = Date.now() + SLICE_DURATION_MS;
   for (;;) {
     const step = steps.next();
-    if (step.done || shouldStop?.() || Date.now() >= endTime) return step;
+    if (step.done || Date.now() >= endTime) return step;
   }
 }
 

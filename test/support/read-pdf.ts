@@ -2,8 +2,7 @@ import { execFile } from 'node:child_process';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { create as parseFont, type Font } from 'fontkit';
-import { PDFDict, PDFDocument, PDFName, PDFRawStream } from 'pdf-lib';
+import { PDFDocument, PDFName, PDFRawStream } from 'pdf-lib';
 import { createTemporaryDirectory } from './create-test-services';
 
 export interface PdfText {
@@ -65,24 +64,4 @@ export async function listEmbeddedJpegs(bytes: Uint8Array) {
       ({ dict }) => dict.get(PDFName.of('Filter')) === PDFName.of('DCTDecode'),
     )
     .map(({ contents }) => Buffer.from(contents));
-}
-
-/** Returns the SVG path of each glyph that an uncompressed PDF of one page and one font shows. */
-export async function listGlyphOutlines(bytes: Uint8Array) {
-  const { context } = await PDFDocument.load(bytes);
-  const readStream = (key: string) => {
-    const [reference] = context
-      .enumerateIndirectObjects()
-      .flatMap(([, object]) =>
-        object instanceof PDFDict ? (object.get(PDFName.of(key)) ?? []) : [],
-      );
-    return Buffer.from((context.lookup(reference) as PDFRawStream).contents);
-  };
-  const font = parseFont(readStream('FontFile2')) as Font;
-  const glyphIds = readStream('CIDToGIDMap');
-  const hexStrings = readStream('Contents').toString().match(/<\w+>/g) ?? [];
-  const codes = hexStrings.join('').match(/\w{4}/g) ?? [];
-  return codes.map(code =>
-    font.getGlyph(glyphIds.readUInt16BE(2 * parseInt(code, 16))).path.toSVG(),
-  );
 }

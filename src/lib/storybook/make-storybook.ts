@@ -12,6 +12,7 @@ import {
   type Omissions,
 } from './find-omissions';
 import { FontSet } from './fonts/font-set';
+import { layoutStorybook } from './layout/layout-storybook';
 import { writeStorybook, type StorybookFile } from './write-storybook';
 
 export interface StorybookRequest {
@@ -47,9 +48,17 @@ export async function makeStorybook(
   );
   if (omissions && !acceptsOmissions) return { kind: 'omissions', omissions };
 
+  const pages = await runInSlices(
+    layoutStorybook(content, options, (text, style) =>
+      fontSet.measureText(text, style),
+    ),
+    signal,
+  );
+  const { title } = content.cover;
+  const isEmail = options.quality === 'email';
   const file = await writeStorybook(
     services,
-    { content, fontSet, preferences: options },
+    { pages, title, fileName: title, fontSet, isEmail },
     phases.write,
   );
   return { kind: 'file', file };

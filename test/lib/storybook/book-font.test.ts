@@ -14,9 +14,13 @@ function loadBookFont(name: string) {
 }
 
 function describeWord(font: BookFont, word: string) {
-  return font
-    .shapeWord(word)
-    .map(({ glyph, ...position }) => ({ glyphId: glyph.id, ...position }));
+  const { glyphs, positions } = font.shapeWord(word);
+  return positions.map(({ xAdvance, xOffset, yOffset }, index) => ({
+    glyphId: glyphs[index].id,
+    xAdvance,
+    xOffset,
+    yOffset,
+  }));
 }
 
 describe.each(PRINT_FONTS)('%s with its kerning table', name => {

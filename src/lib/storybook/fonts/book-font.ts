@@ -1,16 +1,16 @@
 import { escapeRegExp, memoize, sumBy } from 'es-toolkit';
 import type { Font, Glyph } from 'fontkit';
+import type { TextStyle } from '@/theme/storybook-theme';
 import { listCodePoints, splitWords } from './characters';
 import { getKerning, type KerningTable } from './kerning-table';
 
 const MARK_PATTERN = /\p{M}/u;
 
-/** Lengths are in font units. */
-export interface ShapedGlyph {
-  glyph: Glyph;
-  xAdvance: number;
-  xOffset: number;
-  yOffset: number;
+/** The part of fontkit's GlyphRun that pdfkit reads. Lengths are in font units. */
+interface ShapedWord {
+  glyphs: Glyph[];
+  positions: Record<'xAdvance' | 'xOffset' | 'yOffset', number>[];
+  readonly advanceWidth: number;
 }
 
 /**
@@ -18,12 +18,14 @@ export interface ShapedGlyph {
  * has thousands, so a word that needs only kerning and ligatures is shaped from `kerningTable`.
  */
 export class BookFont {
+  /** The fontkit font for pdfkit, whose `layout` is `shapeWord`. */
+  readonly shapingFont: Font;
   /** Cached, because fontkit's getter looks up a table on each read. */
-  readonly unitsPerEm: number;
+  private readonly unitsPerEm: number;
   private readonly glyphTextPattern: RegExp;
   private readonly getGlyph = memoize((text: string) => this.findGlyph(text));
-  private readonly getWordAdvance = memoize((word: string) =>
-    sumBy(this.shapeWord(word), ({ xAdvance }) => xAdvance),
+  private readonly getWordAdvance = memoize(
+    (word: string) => this.shapeWord(word).advanceWidth,
   );
 
   /** With a null `kerningTable`, fontkit shapes every word. */
@@ -32,37 +34,38 @@ export class BookFont {
     readonly font: Font,
     private readonly kerningTable: KerningTable | null,
   ) {
+    this.shapingFont = Object.create(font, {
+      layout: { value: (word: string) => this.shapeWord(word) },
+    });
     this.unitsPerEm = font.unitsPerEm;
     this.glyphTextPattern = createGlyphTextPattern(
       Object.keys(kerningTable?.ligatures ?? {}),
     );
   }
 
-  /** Returns the width in ems. */
-  measureText(text: string): number {
-    return sumBy(splitWords(text), this.getWordAdvance) / this.unitsPerEm;
+  /** Returns the width in points. */
+  measureText(text: string, { size, letterSpacing }: TextStyle): number {
+    const advance = sumBy(splitWords(text), this.getWordAdvance);
+    return (advance / this.unitsPerEm) * size + letterSpacing * text.length;
   }
 
-  shapeWord(word: string): ShapedGlyph[] {
+  shapeWord(word: string): ShapedWord {
     const { kerningTable } = this;
-    if (!kerningTable || MARK_PATTERN.test(word)) {
-      return this.shapeWithFontkit(word);
-    }
+    if (!kerningTable || MARK_PATTERN.test(word)) return this.font.layout(word);
     const glyphs = (word.match(this.glyphTextPattern) ?? []).map(this.getGlyph);
-    return glyphs.map((glyph, index) => {
+    const positions = glyphs.map((glyph, index) => {
       const next = glyphs[index + 1];
       const kerning = next ? getKerning(kerningTable, glyph.id, next.id) : 0;
-      const xAdvance = glyph.advanceWidth + kerning;
-      return { glyph, xAdvance, xOffset: 0, yOffset: 0 };
+      return { xAdvance: glyph.advanceWidth + kerning, xOffset: 0, yOffset: 0 };
     });
-  }
-
-  private shapeWithFontkit(word: string): ShapedGlyph[] {
-    const { glyphs, positions } = this.font.layout(word);
-    return glyphs.map((glyph, index) => {
-      const { xAdvance = 0, xOffset = 0, yOffset = 0 } = positions[index] ?? {};
-      return { glyph, xAdvance, xOffset, yOffset };
-    });
+    return {
+      glyphs,
+      positions,
+      // pdfkit scales `positions` in place before it reads this.
+      get advanceWidth() {
+        return sumBy(positions, ({ xAdvance }) => xAdvance);
+      },
+    };
   }
 
   /** `text` is one character or one ligature. */

@@ -74,11 +74,8 @@ export class FontSet {
 
   /** Returns the width in points. */
   measureText(text: string, style: TextStyle): number {
-    return sumBy(
-      this.splitRuns(text, style.font),
-      run =>
-        run.font.measureText(run.text) * style.size +
-        style.letterSpacing * run.text.length,
+    return sumBy(this.splitRuns(text, style.font), run =>
+      run.font.measureText(run.text, style),
     );
   }
 

@@ -22,6 +22,8 @@ export type TextElement = Rect & {
   text: string;
   style: TextStyle;
   color: string;
+  /** In degrees, clockwise about the center of the rectangle. */
+  rotation?: number;
 };
 
 /** Its rectangle is the visible part of the photo. One photo can be in several elements. */

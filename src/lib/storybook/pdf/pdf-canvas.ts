@@ -1,19 +1,12 @@
-import { round } from 'es-toolkit';
 import { PDFDocument, type Outline, type Reference } from 'pdfkit';
-import type { BookFont } from '../fonts/book-font';
+import type { Size } from '@/domain/geometry';
 import type { FontSet } from '../fonts/font-set';
-import {
-  getBaseline,
-  type BookPhoto,
-  type Heading,
-  type Page,
-  type PageElement,
-  type Paint,
-  type PhotoElement,
-  type TextElement,
-} from '../layout/page';
-import type { Steps } from '@/domain/steps';
-import { PdfFont } from './pdf-font';
+import type { Heading, Page, PageElement, PhotoElement } from '../layout/page';
+import type { Insets } from '../layout/page-geometry';
+import { getUncroppedRect } from '../layout/photo-crop';
+import { drawBox, drawGradient, drawPath } from './draw-shape';
+import { drawText } from './draw-text';
+import { SRGB_PROFILE } from './srgb-profile';
 
 /** One light gray pixel, in ASCIIHexDecode's encoding. */
 const PLACEHOLDER_PIXEL = 'EE>';
@@ -25,15 +18,13 @@ interface CanvasOptions {
   onData: (bytes: Uint8Array) => void;
 }
 
-/** Draws laid-out pages through pdfkit. */
+/** Draws laid-out pages through pdfkit. Each photo is a placeholder, which `PhotoUpdate` replaces. */
 export class PdfCanvas {
-  pageCount = 0;
-  private readonly placeholders = new Map<BookPhoto, Reference>();
-  private readonly fonts = new Map<BookFont, PdfFont>();
+  readonly srgbObjectNumber: number;
+  private readonly placeholdersByPath = new Map<string, Reference>();
   private readonly document: PDFDocument;
   private chapterOutline: Outline;
-  /** The fill color, while only text has been drawn since it was set. */
-  private textColor: string | null = null;
+  private pageCount = 0;
 
   constructor(
     private readonly fontSet: FontSet,
@@ -50,157 +41,111 @@ export class PdfCanvas {
     });
     this.document.on('data', onData);
     this.chapterOutline = this.document.outline;
+    const profile = this.document.ref({ N: 3, Alternate: 'DeviceRGB' });
+    profile.end(SRGB_PROFILE);
+    this.srgbObjectNumber = profile.id;
   }
 
-  /** Adds an image object for each photo, which `PdfAssembler` replaces unless the photo is damaged. */
-  *addPlaceholders(photos: BookPhoto[]): Steps {
-    for (const photo of photos) {
-      const image = this.document.ref({
-        Type: 'XObject',
-        Subtype: 'Image',
-        Width: 1,
-        Height: 1,
-        BitsPerComponent: 8,
-        ColorSpace: 'DeviceGray',
-        Filter: 'ASCIIHexDecode',
-      });
-      image.end(PLACEHOLDER_PIXEL);
-      this.placeholders.set(photo, image);
-      yield;
-    }
-  }
-
-  getObjectNumber(photo: BookPhoto): number {
-    return this.getPlaceholder(photo).id;
-  }
-
-  drawPage({ size, headings, elements }: Page): void {
-    this.document.addPage({ size: [size.width, size.height], margin: 0 });
-    this.document.addNamedDestination(toDestination(++this.pageCount), 'Fit');
-    for (const heading of headings) this.addBookmark(heading);
-    this.textColor = null;
-    for (const element of elements) {
-      this.drawElement(element);
-      this.textColor = element.kind === 'text' ? element.color : null;
-    }
+  drawPage({ size, bleed, headings, elements }: Page): void {
+    this.pageCount++;
+    if (bleed) this.addPrintShopPage(size, bleed);
+    else this.addLinkablePage(size, headings);
+    for (const element of elements) this.drawElement(element);
   }
 
   endDocument(): Promise<void> {
-    for (const font of this.fonts.values()) font.embedSubset();
     return new Promise(resolve => this.document.on('end', resolve).end());
   }
 
-  private addBookmark({ title, level }: Heading): void {
-    if (level === 'moment') this.chapterOutline.addItem(title);
-    else this.chapterOutline = this.document.outline.addItem(title);
+  /** Lists each photo once, however many elements show it. */
+  listPlaceholders(): { path: string; objectNumber: number }[] {
+    return [...this.placeholdersByPath].map(([path, { id }]) => ({
+      path,
+      objectNumber: id,
+    }));
+  }
+
+  private addPrintShopPage(trimSize: Size, bleed: Insets): void {
+    const { document } = this;
+    const trimRight = bleed.left + trimSize.width;
+    const trimTop = bleed.bottom + trimSize.height;
+    const width = trimRight + bleed.right;
+    const height = trimTop + bleed.top;
+    document.addPage({ size: [width, height], margin: 0 });
+    // The y axis of a page box points up.
+    const boxes = document.page.dictionary.data;
+    boxes.BleedBox = [0, 0, width, height];
+    boxes.TrimBox = [bleed.left, bleed.bottom, trimRight, trimTop];
+    document.translate(bleed.left, bleed.top);
+  }
+
+  private addLinkablePage({ width, height }: Size, headings: Heading[]): void {
+    const { document } = this;
+    document.addPage({ size: [width, height], margin: 0 });
+    document.addNamedDestination(toDestination(this.pageCount), 'Fit');
+    for (const { title, level } of headings) {
+      if (level === 'moment') this.chapterOutline.addItem(title);
+      else this.chapterOutline = document.outline.addItem(title);
+    }
   }
 
   private drawElement(element: PageElement): void {
     const { document } = this;
-    const { x, y } = element;
     switch (element.kind) {
       case 'text':
-        this.drawText(element);
-        return;
+        return drawText(document, this.fontSet, element);
       case 'photo':
-        this.drawPhoto(element);
-        return;
+        return this.drawPhoto(element);
       case 'gradient':
-        this.drawGradient(element);
-        return;
+        return drawGradient(document, element);
       case 'box':
-        document.roundedRect(
-          x,
-          y,
-          element.width,
-          element.height,
-          element.radius,
-        );
-        this.paintPath(element);
-        return;
+        return drawBox(document, element);
       case 'path':
-        document.save().transform(element.scale, 0, 0, element.scale, x, y);
-        if (element.dashLength) document.dash(element.dashLength);
-        document.path(element.path);
-        this.paintPath(element);
-        document.restore();
-        return;
-      case 'link':
-        document.goTo(
-          x,
-          y,
-          element.width,
-          element.height,
-          toDestination(element.pageNumber),
-        );
-        return;
+        return drawPath(document, element);
+      case 'link': {
+        const { x, y, width, height, pageNumber } = element;
+        document.goTo(x, y, width, height, toDestination(pageNumber));
+      }
     }
-  }
-
-  private drawText({ text, style, color, x, y }: TextElement): void {
-    const baseline = y + getBaseline(style);
-    const runs = this.fontSet.splitRuns(text, style.font);
-    const operators = runs.map(run =>
-      this.addPageFont(run.font).encodeText(run.text),
-    );
-    // pdfkit's y axis points down, so the matrix flips the glyphs. It also scales the spacing.
-    const matrix = formatNumbers([style.size, 0, 0, -style.size, x, baseline]);
-    const spacing = formatNumbers([style.letterSpacing / style.size]);
-    if (color !== this.textColor) this.document.fillColor(color);
-    this.document.addContent(
-      `BT ${matrix} Tm ${spacing} Tc ${operators.join(' ')} ET`,
-    );
-  }
-
-  /** Adds `bookFont` to the resources of the current page. */
-  private addPageFont(bookFont: BookFont): PdfFont {
-    const { document, fonts } = this;
-    const font =
-      fonts.get(bookFont) ?? new PdfFont(document, bookFont, fonts.size);
-    fonts.set(bookFont, font);
-    document.page.fonts[bookFont.name] = font.reference;
-    return font;
-  }
-
-  private getPlaceholder(photo: BookPhoto): Reference {
-    const image = this.placeholders.get(photo);
-    if (!image) throw new Error(`photo ${photo.path} has no placeholder`);
-    return image;
   }
 
   private drawPhoto(element: PhotoElement): void {
     const { document } = this;
-    const image = this.getPlaceholder(element.photo);
+    const image = this.getPlaceholder(element.photo.path);
     const name = `Photo${image.id}`;
-    const { x, y, width, height } = element;
     document.page.xobjects[name] = image;
-    const matrix = formatNumbers([width, 0, 0, -height, x, y + height]);
-    document.addContent(`q ${matrix} cm /${name} Do Q`);
+    document.save().translate(element.x, element.y);
+    if (element.clipPath) document.path(element.clipPath).clip();
+    if (element.crop) document.rect(0, 0, element.width, element.height).clip();
+    const { x, y, width, height } = getUncroppedRect({
+      ...element,
+      x: 0,
+      y: 0,
+    });
+    document
+      .transform(width, 0, 0, -height, x, y + height)
+      .addContent(`/${name} Do`)
+      .restore();
   }
 
-  private drawGradient(element: PageElement & { kind: 'gradient' }): void {
-    const { x, y, width, height } = element;
-    const centerX = x + width / 2;
-    const centerY = y + height * 0.42;
-    const gradient = this.document
-      .radialGradient(centerX, centerY, 0, centerX, centerY, height * 0.7)
-      .stop(0, element.centerColor)
-      .stop(1, element.edgeColor);
-    this.document.rect(x, y, width, height).fill(gradient);
-  }
-
-  private paintPath({ fill, stroke, strokeWidth = 1 }: Paint): void {
-    this.document.lineWidth(strokeWidth);
-    if (fill && stroke) this.document.fillAndStroke(fill, stroke);
-    else if (fill) this.document.fill(fill);
-    else if (stroke) this.document.stroke(stroke);
+  private getPlaceholder(path: string): Reference {
+    const existing = this.placeholdersByPath.get(path);
+    if (existing) return existing;
+    const image = this.document.ref({
+      Type: 'XObject',
+      Subtype: 'Image',
+      Width: 1,
+      Height: 1,
+      BitsPerComponent: 8,
+      ColorSpace: 'DeviceGray',
+      Filter: 'ASCIIHexDecode',
+    });
+    image.end(PLACEHOLDER_PIXEL);
+    this.placeholdersByPath.set(path, image);
+    return image;
   }
 }
 
 function toDestination(pageNumber: number): string {
   return `page-${pageNumber}`;
-}
-
-function formatNumbers(values: number[]): string {
-  return values.map(value => round(value, 4)).join(' ');
 }

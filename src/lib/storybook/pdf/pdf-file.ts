@@ -5,44 +5,42 @@ import { concatBytes } from '../../bytes';
 export class PdfFile {
   /** Includes the queued chunks, so it is the offset of the next byte. */
   byteCount = 0;
-  queuedByteCount = 0;
   private readonly chunks: Uint8Array[] = [];
 
   constructor(
     private readonly fileSystem: FileSystem,
-    readonly path: string,
+    private readonly path: string,
   ) {}
 
   queueBytes(bytes: Uint8Array): void {
     this.chunks.push(bytes);
     this.byteCount += bytes.length;
-    this.queuedByteCount += bytes.length;
   }
 
-  /** `text` is ASCII. */
   queueText(text: string): void {
     this.queueBytes(new TextEncoder().encode(text));
   }
 
-  /** Returns the queued chunks, which are then no part of this file. */
-  takeQueuedBytes(): Uint8Array {
-    this.byteCount -= this.queuedByteCount;
-    this.queuedByteCount = 0;
-    return concatBytes(this.chunks.splice(0));
+  /** Decodes the last `byteCount` queued bytes. */
+  peekQueuedText(byteCount: number): string {
+    return new TextDecoder().decode(
+      concatBytes(this.chunks).subarray(-byteCount),
+    );
   }
 
   async flushChunks(): Promise<void> {
-    this.queuedByteCount = 0;
+    if (this.chunks.length === 0) return;
     const bytes = concatBytes(this.chunks.splice(0));
     await this.fileSystem.appendBytes(this.path, bytes);
   }
 
-  /** Appends the last `byteCount` bytes of a file, which start at `offset`. No chunk is queued. */
+  /** Appends the last `byteCount` bytes of a file, which start at `offset`. */
   async appendFile(
     sourcePath: string,
     offset: number,
     byteCount: number,
   ): Promise<void> {
+    await this.flushChunks();
     this.byteCount += byteCount;
     await this.fileSystem.appendFile(this.path, sourcePath, offset);
   }
