@@ -1,15 +1,7 @@
 const { kebabCase, mapKeys, mapValues } = require('es-toolkit');
+const { toColorVariables } = require('./src/theme/color-variables');
 const { THEME_COLORS } = require('./src/theme/colors');
 const { FONT_FAMILIES } = require('./src/theme/fonts');
-
-const toChannels = hex =>
-  hex
-    .match(/[0-9A-F]{2}/gi)
-    .map(channel => parseInt(channel, 16))
-    .join(' ');
-
-const toVariables = colors =>
-  mapKeys(mapValues(colors, toChannels), (_, name) => `--${kebabCase(name)}`);
 
 const toKebabKeys = object => mapKeys(object, (_, name) => kebabCase(name));
 
@@ -32,9 +24,9 @@ module.exports = {
   plugins: [
     ({ addBase }) =>
       addBase({
-        ':root': toVariables(THEME_COLORS.light),
+        ':root': toColorVariables(THEME_COLORS.light),
         '@media (prefers-color-scheme: dark)': {
-          ':root': toVariables(THEME_COLORS.dark),
+          ':root': toColorVariables(THEME_COLORS.dark),
         },
       }),
   ],

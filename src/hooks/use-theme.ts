@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { useColorScheme } from 'react-native';
 import { getCategoryColor } from '@/theme/category-colors';
 import {
@@ -6,8 +7,12 @@ import {
   type ThemeColors,
 } from '@/theme/colors';
 
+/** Overrides the system's scheme inside `DarkScheme`. */
+export const ForcedSchemeContext = createContext<ColorScheme | null>(null);
+
 export function useScheme(): ColorScheme {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useContext(ForcedSchemeContext) ?? systemScheme;
 }
 
 /** For props that take a color. Views use the tokens' class names. */
