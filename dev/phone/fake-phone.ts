@@ -29,6 +29,7 @@ import { FakeSpeechTranscriber } from './modules/speech-transcriber';
 import { FakeSystemIndex } from './modules/system-index';
 import { FakeVoiceRecorder } from './modules/voice-recorder';
 import { createZipArchiveModule } from './modules/zip-archive';
+import { createVideoEncoderModule } from './modules/video-encoder';
 import { createZipWriterModule } from './modules/zip-writer';
 import type { PhoneContext, Platform } from './phone-context';
 import { PhoneStorage } from './phone-storage';
@@ -126,6 +127,7 @@ export class FakePhone implements PhoneContext {
       HeartwoodSignIn: this.signIn.module,
       HeartwoodSpeechTranscriber: this.speechTranscriber.module,
       HeartwoodSystemIndex: this.systemIndex.module,
+      HeartwoodVideoEncoder: createVideoEncoderModule(this),
       HeartwoodVoiceRecorder: this.voiceRecorder.module,
       HeartwoodZipWriter: isIos ? null : createZipWriterModule(this),
       ImagePicker: this.camera.module,

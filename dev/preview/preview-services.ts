@@ -42,6 +42,7 @@ import {
   createBrowserSystemIndex,
 } from './stand-ins/system-search';
 import { createTownPlaceSearch } from './stand-ins/place-search';
+import { createBrowserVideoEncoder } from './stand-ins/video/video-encoder';
 import { createBrowserVoiceRecorder } from './stand-ins/voice-recorder';
 
 export function createPreviewServices(deviceId: string): Services {
@@ -97,6 +98,7 @@ export function createPreviewServices(deviceId: string): Services {
     shareInbox: new StandInShareInbox(fileSystem),
     speechTranscriber: scriptedTranscriber,
     systemIndex: createBrowserSystemIndex(),
+    videoEncoder: createBrowserVideoEncoder(fileSystem),
     voiceRecorder: createBrowserVoiceRecorder(fileSystem),
   };
 }

@@ -26,6 +26,7 @@ import { screenWake } from './screen-wake';
 import { shareInbox } from './share-inbox';
 import { databaseDirectory, openSqlDriver } from './sql-driver';
 import { systemIndex } from './system-index';
+import { encodeVideo } from './video-encoder';
 import { audioProcessor, speechTranscriber, voiceRecorder } from './voice';
 
 export function createNativeServices(): Services {
@@ -65,6 +66,8 @@ export function createNativeServices(): Services {
     shareInbox,
     speechTranscriber,
     systemIndex,
+    // Metro evaluates the module at the first call, which keeps it out of launch.
+    videoEncoder: { encodeVideo: (...args) => encodeVideo(...args) },
     voiceRecorder,
   };
 }

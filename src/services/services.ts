@@ -24,6 +24,7 @@ import type { ScreenWake } from './screen-wake';
 import type { Embedder, SystemIndex } from './search';
 import type { ShareInbox } from './share-inbox';
 import type { OpenSqlDriver } from './sql-driver';
+import type { VideoEncoder } from './video-encoder';
 import type {
   AudioPlayer,
   AudioProcessor,
@@ -69,5 +70,6 @@ export interface Services {
   shareInbox: ShareInbox;
   speechTranscriber: SpeechTranscriber;
   systemIndex: SystemIndex;
+  videoEncoder: VideoEncoder;
   voiceRecorder: VoiceRecorder;
 }

@@ -23,6 +23,7 @@ import { FakePhotoPicker } from '../fakes/fake-photo-picker';
 import { FakePlaceSearch } from '../fakes/fake-place-search';
 import { FakeMusicPlayer, FakeScreenWake } from '../fakes/fake-slideshow';
 import { FakeSystemIndex } from '../fakes/fake-system-index';
+import { FakeVideoEncoder } from '../fakes/fake-video-encoder';
 import {
   createFakeAudioProcessor,
   FakeAudioPlayer,
@@ -75,6 +76,7 @@ export async function createTestServices(
     shareInbox: new StandInShareInbox(fileSystem),
     speechTranscriber: new FakeSpeechTranscriber(),
     systemIndex: new FakeSystemIndex(),
+    videoEncoder: new FakeVideoEncoder(fileSystem),
     voiceRecorder,
   };
   const database = await openDatabase(services);

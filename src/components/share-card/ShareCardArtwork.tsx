@@ -1,8 +1,8 @@
 import { useId, type ReactNode } from 'react';
-import { ClipPath, Defs, Image, Path, Rect, Text } from 'react-native-svg';
+import { ClipPath, Defs, Image, Rect } from 'react-native-svg';
 import type { CoverStyle } from '@/domain/cover-style';
 import type { ShareCardLayout } from '@/lib/share-card/layout-share-card';
-import { getBaseline, type PageElement } from '@/lib/storybook/layout/page';
+import { ArtworkElement } from '../covers/ArtworkElement';
 import { CoverGradient } from '../covers/CoverBackground';
 
 const PHOTO_RADIUS = 14;
@@ -40,45 +40,8 @@ export function ShareCardArtwork({
         </>
       )}
       {elements.map((element, index) => (
-        <CardElement key={index} element={element} />
+        <ArtworkElement key={index} element={element} />
       ))}
     </>
   );
-}
-
-function CardElement({ element }: { element: PageElement }): ReactNode {
-  const { kind, x, y } = element;
-  if (kind === 'text') {
-    const { text, style, color, width } = element;
-    return (
-      <Text
-        transform={`translate(${x + width / 2} ${y + getBaseline(style)})`}
-        textAnchor="middle"
-        fontFamily={style.font}
-        fontSize={style.size}
-        letterSpacing={style.letterSpacing}
-        fill={color}
-      >
-        {text}
-      </Text>
-    );
-  }
-  if (kind !== 'path' && kind !== 'box') return null;
-
-  const { fill = 'none', stroke, strokeWidth } = element;
-  const paint = { fill, stroke, strokeWidth };
-  if (kind === 'box') {
-    const { width, height, radius } = element;
-    return (
-      <Rect
-        transform={`translate(${x} ${y})`}
-        width={width}
-        height={height}
-        rx={radius}
-        {...paint}
-      />
-    );
-  }
-  const transform = `translate(${x} ${y}) scale(${element.scale})`;
-  return <Path d={element.path} transform={transform} {...paint} />;
 }
