@@ -94,6 +94,7 @@ async function seedMoment(
         storyId,
         ownerId: momentId,
         recording: null,
+        sourceId: null,
         // Narrations are listed by this time.
         createdAt: transaction.clock.getTime() + index,
       })),

@@ -6,6 +6,7 @@ import {
   moments,
   narrations,
   people,
+  photoImages,
   photos,
   relations,
   replacedWordings,
@@ -19,6 +20,7 @@ export const RECORD_TABLES = {
   person: people,
   relation: relations,
   photo: photos,
+  photoImage: photoImages,
   narration: narrations,
   replacedWording: replacedWordings,
 } satisfies Record<RecordKind, unknown>;

@@ -1,5 +1,13 @@
 // What an edit changed. A draft holds only this, and a save writes only this.
-import { difference, isEqual, pick, sortBy, union, unionBy } from 'es-toolkit';
+import {
+  difference,
+  isEmptyObject,
+  isEqual,
+  pick,
+  sortBy,
+  union,
+  unionBy,
+} from 'es-toolkit';
 import {
   isFlagSet,
   mergeFlags,
@@ -7,7 +15,8 @@ import {
   type EnableWinsFlag,
 } from './enable-wins-flag';
 import type { MomentForm, NewPerson } from './moment-form';
-import type { ImportedPhoto } from './photo';
+import { getPhotoEdit, type ImportedPhoto, type PhotoEdit } from './photo';
+import { listImages } from './photo-image';
 
 const DATE_FIELDS = [
   'startDate',
@@ -34,6 +43,8 @@ interface PeopleChange {
 
 interface PhotosChange {
   added: ImportedPhoto[];
+  /** Of the photos that were already saved. */
+  editsById: Record<string, PhotoEdit>;
   removedIds: string[];
   orderedIds: string[];
 }
@@ -101,10 +112,24 @@ function getPhotosChange({
 }: MomentEdit): Pick<MomentChanges, 'photos'> {
   const savedIds = savedForm.photos.map(({ id }) => id);
   const orderedIds = form.photos.map(({ id }) => id);
-  if (isEqual(orderedIds, savedIds)) return {};
+  const editsById = getPhotoEdits({ savedForm, form });
+  if (isEqual(orderedIds, savedIds) && isEmptyObject(editsById)) return {};
   const added = form.photos.filter(({ id }) => !savedIds.includes(id));
   const removedIds = difference(savedIds, orderedIds);
-  return { photos: { added, removedIds, orderedIds } };
+  return { photos: { added, editsById, removedIds, orderedIds } };
+}
+
+function getPhotoEdits({
+  savedForm,
+  form,
+}: MomentEdit): Record<string, PhotoEdit> {
+  const editsById: Record<string, PhotoEdit> = {};
+  for (const photo of form.photos) {
+    const savedPhoto = savedForm.photos.find(({ id }) => id === photo.id);
+    const edit = savedPhoto ? getPhotoEdit(savedPhoto, photo) : {};
+    if (!isEmptyObject(edit)) editsById[photo.id] = edit;
+  }
+  return editsById;
 }
 
 /** Resumes an edit on `storedForm`, which may have changed since `changes` were made. */
@@ -147,12 +172,20 @@ export function applyPeopleChange(
 /** A photo that was added elsewhere goes last. */
 export function applyPhotosChange(
   storedPhotos: ImportedPhoto[],
-  { added, removedIds, orderedIds }: PhotosChange,
+  { added, editsById, removedIds, orderedIds }: PhotosChange,
 ): ImportedPhoto[] {
-  const photos = unionBy(storedPhotos, added, ({ id }) => id).filter(
-    ({ id }) => !removedIds.includes(id),
-  );
+  const photos = unionBy(storedPhotos, added, ({ id }) => id)
+    .filter(({ id }) => !removedIds.includes(id))
+    .map(photo => ({ ...photo, ...editsById[photo.id] }));
   const getPosition = ({ id }: ImportedPhoto): number =>
     orderedIds.includes(id) ? orderedIds.indexOf(id) : orderedIds.length;
   return sortBy(photos, [getPosition]);
+}
+
+/** Lists the images whose files an unsaved edit needs. */
+export function listNewImageIds({ added, editsById }: PhotosChange): string[] {
+  return [
+    ...added.flatMap(listImages),
+    ...Object.values(editsById).flatMap(edit => [edit.adjusted, edit.back]),
+  ].flatMap(image => image?.id ?? []);
 }

@@ -4,7 +4,7 @@ import { importedPhotoSchema } from './photo';
 
 /** What a caller provides to save a moment. Its id makes a repeated save harmless. */
 export const momentInputSchema = momentSchema
-  .omit({ privateFlag: true, createdAt: true })
+  .omit({ privateFlag: true, sourceId: true, createdAt: true })
   .extend({
     isPrivate: z.boolean(),
     photos: z.array(importedPhotoSchema),

@@ -35,6 +35,8 @@ export const momentSchema = z.object({
   categoryId: idSchema.nullable(),
   personIds: z.array(idSchema),
   privateFlag: enableWinsFlagSchema,
+  /** The id that it had in the story of the relative who sent it. */
+  sourceId: idSchema.nullable(),
   createdAt: timestampSchema,
 });
 export type Moment = z.infer<typeof momentSchema>;

@@ -1,5 +1,6 @@
 import type { Moment } from './moment';
-import type { Checksum, PhotoStatus } from './photo';
+import type { Checksum } from './photo-image';
+import type { PhotoStatus } from './photo';
 import { truncateToLength } from './text';
 
 export const MAX_NARRATION_LENGTH = 30_000;
@@ -24,6 +25,8 @@ export type Narration = {
   narratorName: string | null;
   text: string;
   recording: Recording | null;
+  /** The id that it had in the story of the relative who sent it. */
+  sourceId: string | null;
   createdAt: number;
 };
 

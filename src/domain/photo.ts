@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { getAttachmentFileName } from './attachment';
 import type { CalendarDate } from './dates';
+import {
+  adjustedImageSchema,
+  storedImageSchema,
+  type AdjustedImage,
+  type StoredImage,
+} from './photo-image';
 import { latitudeSchema, longitudeSchema } from './place';
 import { idSchema } from './record';
 
@@ -10,30 +16,31 @@ export type PhotoSize = keyof typeof PHOTO_SIZES;
 
 export const MAX_PHOTO_MEGABYTES = 100;
 
-export const checksumSchema = z.object({
-  byteCount: z.number().int().nonnegative(),
-  sha256: z.string(),
-});
-export type Checksum = z.infer<typeof checksumSchema>;
+export const MAX_CAPTION_LENGTH = 200;
 
-/** A photo whose files are stored, before a moment or a person owns it. */
-export const importedPhotoSchema = z.object({
-  id: idSchema,
-  width: z.number().int().positive(),
-  height: z.number().int().positive(),
-  blurhash: z.string(),
+const photoFieldsSchema = storedImageSchema.extend({
   /** Of the picked file, so that a second import can recognize it. */
   sha256: z.string(),
-  /** Of the stored files. Null for a photo that format 1 stored. */
-  checksums: z
-    .object({ full: checksumSchema, thumbnail: checksumSchema })
-    .nullable(),
   /** The camera's wall-clock time, `YYYY-MM-DDTHH:MM:SS`, without a zone. */
   takenAt: z.iso.datetime({ local: true }).nullable(),
   exifLat: latitudeSchema.nullable(),
   exifLng: longitudeSchema.nullable(),
+  caption: z.string(),
+});
+
+/** A photo whose files are stored, before a moment or a person owns it. */
+export const importedPhotoSchema = photoFieldsSchema.extend({
+  adjusted: adjustedImageSchema.nullable(),
+  back: storedImageSchema.nullable(),
 });
 export type ImportedPhoto = z.infer<typeof importedPhotoSchema>;
+
+/** An absent key is a field that the user left alone. */
+export type PhotoEdit = Partial<
+  Pick<ImportedPhoto, 'caption' | 'adjusted' | 'back'>
+>;
+
+export const UNEDITED_PHOTO = { caption: '', adjusted: null, back: null };
 
 export type PhotoChecksums = ImportedPhoto['checksums'];
 
@@ -42,7 +49,7 @@ export type PhotoMetadata = Pick<
   'takenAt' | 'exifLat' | 'exifLng'
 >;
 
-export const photoSchema = importedPhotoSchema.extend({
+export const photoSchema = photoFieldsSchema.extend({
   storyId: idSchema,
   /** The id of a moment, or of a person for a portrait. */
   ownerId: idSchema,
@@ -54,7 +61,13 @@ export type Photo = z.infer<typeof photoSchema>;
 /** Whether this device has the photo's files. It does not sync. */
 export type PhotoStatus = 'local' | 'downloading' | 'missing';
 
-export type DevicePhoto = Photo & { status: PhotoStatus };
+export type DeviceImage = StoredImage & { status: PhotoStatus };
+
+export type DevicePhoto = Photo & {
+  status: PhotoStatus;
+  adjusted: (AdjustedImage & DeviceImage) | null;
+  back: DeviceImage | null;
+};
 
 export function getPhotoFileName(photoId: string, size: PhotoSize): string {
   return getAttachmentFileName(photoId, size);
@@ -64,4 +77,21 @@ export function getPhotoDate(
   photo: Pick<ImportedPhoto, 'takenAt'>,
 ): CalendarDate | null {
   return photo.takenAt?.slice(0, 10) ?? null;
+}
+
+/** Returns the fields of `photo` that differ from those of `savedPhoto`. */
+export function getPhotoEdit(
+  savedPhoto: ImportedPhoto,
+  { caption, adjusted, back }: ImportedPhoto,
+): PhotoEdit {
+  return {
+    ...(caption !== savedPhoto.caption && { caption }),
+    ...(adjusted?.id !== savedPhoto.adjusted?.id && { adjusted }),
+    ...(back?.id !== savedPhoto.back?.id && { back }),
+  };
+}
+
+export function toDeviceImage(image: DeviceImage): DeviceImage {
+  const { id, width, height, blurhash, checksums, status } = image;
+  return { id, width, height, blurhash, checksums, status };
 }

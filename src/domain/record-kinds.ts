@@ -8,6 +8,7 @@ import type { Moment } from './moment';
 import type { Narration } from './narration';
 import type { Person, Relation } from './person';
 import type { Photo } from './photo';
+import type { PhotoImageRecord } from './photo-image';
 import type { RecordKind } from './record';
 import type { ReplacedWording } from './replaced-wording';
 import type { Story } from './story';
@@ -19,6 +20,7 @@ export interface RecordContents {
   person: Person;
   relation: Relation;
   photo: Photo;
+  photoImage: PhotoImageRecord;
   narration: Narration;
   replacedWording: ReplacedWording;
 }
@@ -61,6 +63,9 @@ export const KIND_DESCRIPTIONS: {
       uncategorizedUnsearchableFlag: 'flag',
       answeredPromptIds: 'set',
       ownQuestions: 'set',
+      subtitle: 'value',
+      dedication: 'value',
+      coverPhotoId: 'value',
     },
   },
   category: {
@@ -90,6 +95,7 @@ export const KIND_DESCRIPTIONS: {
       categoryId: 'value',
       personIds: 'set',
       privateFlag: 'flag',
+      sourceId: 'value',
       createdAt: 'value',
     },
   },
@@ -140,7 +146,23 @@ export const KIND_DESCRIPTIONS: {
       takenAt: 'value',
       exifLat: 'value',
       exifLng: 'value',
+      caption: 'wording',
       excludeFromPresent: 'value',
+    },
+  },
+  photoImage: {
+    ownerFields: ['storyId', 'ownerId', 'photoId'],
+    hasFiles: true,
+    mergeRules: {
+      storyId: 'value',
+      ownerId: 'value',
+      photoId: 'value',
+      width: FILES,
+      height: FILES,
+      blurhash: FILES,
+      checksums: FILES,
+      adjustment: FILES,
+      createdAt: 'value',
     },
   },
   narration: {
@@ -152,6 +174,7 @@ export const KIND_DESCRIPTIONS: {
       narratorName: 'value',
       text: 'wording',
       recording: 'value',
+      sourceId: 'value',
       createdAt: 'value',
     },
   },

@@ -13,6 +13,7 @@ export const RECORD_KINDS = [
   'person',
   'relation',
   'photo',
+  'photoImage',
   'narration',
   'replacedWording',
 ] as const;

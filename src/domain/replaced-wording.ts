@@ -4,9 +4,9 @@ import type { ContentRecord } from './sync/sync-record';
 export type ReplacedWording = {
   id: string;
   storyId: string;
-  /** The id of a moment, a person or a narration. */
+  /** The id of a moment, a person, a photo or a narration. */
   ownerId: string;
-  /** For a narration's text, the narration's moment. */
+  /** For a narration's text or a photo's caption, its moment. */
   momentId: string | null;
   /** The owner's field that held `text`. */
   field: string;
@@ -24,6 +24,6 @@ export function getWordingOwners(
   return {
     storyId: String(storyId),
     ownerId: owner.id,
-    momentId: owner.kind === 'narration' ? String(ownerId) : null,
+    momentId: typeof ownerId === 'string' ? ownerId : null,
   };
 }

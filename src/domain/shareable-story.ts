@@ -3,7 +3,8 @@ import type { Category } from './category';
 import { listFamilyNodes, type FamilyGraph } from './family/graph';
 import { isPrivate, type Moment, type MomentDetails } from './moment';
 import type { Person } from './person';
-import type { DevicePhoto } from './photo';
+import { toDeviceImage, type DeviceImage, type DevicePhoto } from './photo';
+import { getShownImage } from './photo-image';
 import type { Place } from './place';
 import type { Story } from './story';
 
@@ -19,12 +20,28 @@ export function isShareable(
   return includesPrivate || !isPrivate(moment);
 }
 
+/** `id`, the size and the files are those of the adjusted version, where there is one. */
+export type ShareablePhoto = DevicePhoto & {
+  /** The id of the photo's own record, which `Story.coverPhotoId` holds. */
+  recordId: string;
+};
+
+export type ShareableMoment = Omit<MomentDetails, 'photos'> & {
+  photos: ShareablePhoto[];
+};
+
 /** An answered prompt or an own question would reveal the subject of a Private moment. */
-export function redactStory(story: Story): Story {
-  return { ...story, answeredPromptIds: [], ownQuestions: [] };
+export function redactStory(story: Story, photos: ShareablePhoto[]): Story {
+  const cover = photos.find(({ recordId }) => recordId === story.coverPhotoId);
+  return {
+    ...story,
+    answeredPromptIds: [],
+    ownQuestions: [],
+    coverPhotoId: cover?.id ?? null,
+  };
 }
 
-export function redactMoment(moment: MomentDetails): MomentDetails {
+export function redactMoment(moment: MomentDetails): ShareableMoment {
   return {
     ...moment,
     place: moment.place && redactPlace(moment.place, moment.photos),
@@ -32,9 +49,21 @@ export function redactMoment(moment: MomentDetails): MomentDetails {
   };
 }
 
-/** `sha256` would match the photo to its original, which has all its metadata. */
-export function redactPhoto(photo: DevicePhoto): DevicePhoto {
-  return { ...photo, sha256: '', takenAt: null, exifLat: null, exifLng: null };
+/**
+ * The adjusted version replaces the original, which holds what was cropped away.
+ * `sha256` would match the photo to the picked file, which has all its metadata.
+ */
+export function redactPhoto(photo: DevicePhoto): ShareablePhoto {
+  return {
+    ...photo,
+    ...toDeviceImage(getShownImage<DeviceImage>(photo)),
+    recordId: photo.id,
+    adjusted: null,
+    sha256: '',
+    takenAt: null,
+    exifLat: null,
+    exifLng: null,
+  };
 }
 
 /** Keeps coordinates only when the user chose them, by a search or a pin. */

@@ -22,5 +22,10 @@ export const storySchema = z.object({
   answeredPromptIds: z.array(z.string()),
   /** The text of each question that the user added, oldest first. */
   ownQuestions: z.array(z.string()),
+  /** Null for the default, which follows the storyteller's birth. */
+  subtitle: z.string().nullable(),
+  dedication: z.string(),
+  /** Null, or a photo that is gone, gives the default cover. */
+  coverPhotoId: idSchema.nullable(),
 });
 export type Story = z.infer<typeof storySchema>;

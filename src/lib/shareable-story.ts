@@ -23,7 +23,6 @@ import {
 } from '@/domain/moment-selection/selection';
 import { getExcerpt, type Narration } from '@/domain/narration';
 import type { Person } from '@/domain/person';
-import type { DevicePhoto } from '@/domain/photo';
 import {
   collectTaggedIds,
   isShareable,
@@ -32,6 +31,8 @@ import {
   redactStory,
   selectCategories,
   selectPeople,
+  type ShareableMoment,
+  type ShareablePhoto,
   type SharingOptions,
 } from '@/domain/shareable-story';
 import type { Story } from '@/domain/story';
@@ -55,7 +56,7 @@ export async function readShareableStory(
   story: Story,
   selection: MomentSelection,
   task: TaskOptions,
-): Promise<StoryRecords & { photos: DevicePhoto[] }> {
+): Promise<StoryRecords & { photos: ShareablePhoto[] }> {
   const moments = await listShareableMoments(connection, selection, task);
   const taggedIds = collectTaggedIds(moments);
   const { people, relations } = isWholeStory(selection)
@@ -68,8 +69,12 @@ export async function readShareableStory(
     connection,
     people.map(({ id }) => id),
   );
+  const photos = [
+    ...moments.flatMap(moment => moment.photos),
+    ...portraits.map(redactPhoto),
+  ];
   return {
-    story: redactStory(story),
+    story: redactStory(story, photos),
     categories: selectCategories(
       await listCategories(connection, story.id),
       moments,
@@ -77,10 +82,7 @@ export async function readShareableStory(
     moments,
     people,
     relations,
-    photos: [
-      ...moments.flatMap(moment => moment.photos),
-      ...portraits.map(redactPhoto),
-    ],
+    photos,
     narrations: await listShareableNarrations(connection, moments),
     replacedWordings: [],
   };
@@ -91,7 +93,7 @@ export async function listShareableMoments(
   connection: Connection,
   selection: MomentSelection,
   { signal, onProgress }: TaskOptions,
-): Promise<MomentDetails[]> {
+): Promise<ShareableMoment[]> {
   const momentIds = await listSelectedIds(connection, selection);
   const moments = [];
   for (const batchIds of chunk(momentIds, BATCH_SIZE)) {
@@ -120,7 +122,7 @@ export async function findShareableMoment(
   connection: Connection,
   momentId: string,
   options: SharingOptions,
-): Promise<MomentDetails | null> {
+): Promise<ShareableMoment | null> {
   const moment = await findMoment(connection, momentId);
   if (!moment || !isShareable(moment, options)) return null;
   const narrations = await listShareableNarrations(connection, [moment]);
@@ -132,7 +134,7 @@ export async function findShareableMomentAt(
   connection: Connection,
   selection: MomentSelection,
   momentIndex: number,
-): Promise<MomentDetails | null> {
+): Promise<ShareableMoment | null> {
   const moment = await findSelectedMoment(connection, selection, momentIndex);
   return moment && redactMoment(moment);
 }

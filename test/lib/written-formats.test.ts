@@ -10,12 +10,16 @@ import { retitleOnBothPhones } from '../support/cloud';
 import { addMoment } from '../support/factories';
 import { addTestPerson, addTestSelf } from '../support/family-factories';
 import { addNarration } from '../support/narrations';
+import { editFirstPhoto, storeAdjustedImage } from '../support/photo-images';
 
 const listKeys = (value: object) => Object.keys(value).join(' ');
 
 async function createPhoneWithEveryKind() {
   const { cloud, first, moment, syncPhones } = await retitleOnBothPhones();
   await addNarration(first, moment.id);
+  await editFirstPhoto(first, moment.id, {
+    adjusted: await storeAdjustedImage(first),
+  });
   await addTestPerson(first, 'Tom', {
     kind: 'partner',
     anchorId: (await addTestSelf(first)).id,
@@ -55,16 +59,19 @@ it('writes batches in the shape of format 2', async () => {
     version: 'deletedAt deletionCount history',
     history: 'base fieldRevisions editIds purgedEditIds purgedDeletionCount',
     story:
-      'id name createdAt uncategorizedUnsearchableFlag answeredPromptIds isOwnLife ownQuestions',
+      'id name createdAt uncategorizedUnsearchableFlag answeredPromptIds isOwnLife ownQuestions subtitle dedication coverPhotoId',
     category: 'id storyId name color order unsearchableFlag',
     moment:
-      'id storyId title text startDate endDate precision isApproximate place categoryId personIds privateFlag createdAt isSeasonal',
+      'id storyId title text startDate endDate precision isApproximate place categoryId personIds privateFlag createdAt isSeasonal sourceId',
     person:
       'id storyId name gender birth death listLabel isSelf isPlaceholder importId createdAt shortName birthName birthPlace isDeceased note',
     relation: 'id storyId fromPersonId toPersonId kind qualifier',
     photo:
-      'id width height blurhash sha256 takenAt exifLat exifLng storyId ownerId order excludeFromPresent checksums',
-    narration: 'id storyId ownerId narratorName text recording createdAt',
+      'id width height blurhash sha256 takenAt exifLat exifLng storyId ownerId order excludeFromPresent checksums caption',
+    photoImage:
+      'id width height blurhash checksums storyId ownerId photoId adjustment createdAt',
+    narration:
+      'id storyId ownerId narratorName text recording sourceId createdAt',
     replacedWording: 'id storyId ownerId momentId field text writtenAt isSeen',
   });
 });
@@ -85,23 +92,25 @@ it('writes backups in the shape of format 2', async () => {
     person: listKeys(manifest.people[0]),
     relation: listKeys(manifest.relations[0]),
     photo: listKeys(manifest.moments[0].photos[0]),
+    adjusted: listKeys(manifest.moments[0].photos[0].adjusted),
     narration: listKeys(manifest.narrations[0]),
     replacedWording: listKeys(manifest.replacedWordings[0]),
   }).toEqual({
     version: 2,
     manifest:
-      'format version exportedAt isFamilyCopy story categories moments people relations narrations replacedWordings',
+      'format version exportedAt isFamilyCopy story categories moments people relations senderName narrations replacedWordings',
     story:
-      'id name createdAt answeredPromptIds isOwnLife ownQuestions isUncategorizedSearchable',
+      'id name createdAt answeredPromptIds isOwnLife ownQuestions subtitle dedication coverPhotoId isUncategorizedSearchable',
     category: 'id name color order isSearchable',
     moment:
-      'id title text startDate endDate precision isApproximate place categoryId personIds createdAt isSeasonal isPrivate photos',
+      'id title text startDate endDate precision isApproximate place categoryId personIds createdAt isSeasonal sourceId isPrivate photos',
     person:
       'id name gender birth death listLabel isSelf isPlaceholder importId createdAt shortName birthName birthPlace isDeceased note photos',
     relation: 'id fromPersonId toPersonId kind qualifier',
     photo:
-      'id width height blurhash sha256 takenAt exifLat exifLng excludeFromPresent checksums',
-    narration: 'id ownerId narratorName text recording createdAt',
+      'id width height blurhash sha256 takenAt exifLat exifLng excludeFromPresent checksums caption adjusted back',
+    adjusted: 'id width height blurhash checksums adjustment',
+    narration: 'id ownerId narratorName text recording sourceId createdAt',
     replacedWording: 'id ownerId momentId field text writtenAt isSeen',
   });
 });

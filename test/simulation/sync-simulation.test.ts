@@ -13,7 +13,11 @@ import { runSimulation, type SimulationResult } from './run-simulation';
 import { buildFileBytes } from './user-actions';
 
 const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 8);
-const VARIANTS = { photo: ['thumbnail', 'full'], narration: ['audio'] };
+const VARIANTS = {
+  photo: ['thumbnail', 'full'],
+  photoImage: ['thumbnail', 'full'],
+  narration: ['audio'],
+};
 
 let mockRandom: Random;
 

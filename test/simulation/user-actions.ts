@@ -10,7 +10,7 @@ import { findMoment } from '@/db/repositories/moments';
 import { listStories } from '@/db/repositories/stories';
 import { createPerson } from '@/domain/family/person-input';
 import { isPrivate } from '@/domain/moment';
-import { importedPhotoSchema } from '@/domain/photo';
+import { importedPhotoSchema, UNEDITED_PHOTO } from '@/domain/photo';
 import { deleteCategory } from '@/lib/categories/manage-categories';
 import { purgeNow } from '@/lib/deletion/purge';
 import { saveMoment } from '@/lib/moments/save-moment';
@@ -18,8 +18,10 @@ import { storeRecording } from '@/lib/narrations/recording-files';
 import { insertNarration } from '@/lib/narrations/save-narration';
 import { computePhotoChecksums } from '@/lib/photos/photo-checksums';
 import { getPhotoPath } from '@/lib/photos/photo-files';
+import { editPhoto } from '@/lib/photos/write-photos';
 import { createStory } from '@/lib/stories/create-story';
 import { buildMomentInput } from '../support/factories';
+import { ADJUSTMENT } from '../support/photo-images';
 import { readAllRecords } from '../support/sync';
 import type { Random } from './random';
 import type { SimulatedDevice } from './simulated-device';
@@ -32,6 +34,7 @@ export const USER_ACTIONS: [UserAction, number][] = [
   [addMoment, 10],
   [editMoment, 34],
   [editPerson, 6],
+  [editSavedPhoto, 8],
   [addNarration, 5],
   [editNarration, 6],
   [removeCategory, 2],
@@ -92,6 +95,23 @@ async function editMoment(device: SimulatedDevice, random: Random) {
     ...(await random.takeItem(changes)()),
     ...(random.isChosen(50) && (await random.takeItem(changes)())),
   });
+}
+
+async function editSavedPhoto(device: SimulatedDevice, random: Random) {
+  const record = await pickRecord(device, random, 'photo');
+  if (!record) return;
+  const createEdit = random.pickItem([
+    () => ({ caption: createUuid() }),
+    async () => ({
+      adjusted: { ...(await createImage(device)), adjustment: ADJUSTMENT },
+    }),
+    () => ({ adjusted: null }),
+    async () => ({ back: await createImage(device) }),
+  ]);
+  const edit = await createEdit();
+  await device.database.write(transaction =>
+    editPhoto(transaction, record.content, edit),
+  );
 }
 
 async function editPerson(device: SimulatedDevice, random: Random) {
@@ -221,7 +241,19 @@ async function pickRecord(
   );
 }
 
-async function createPhoto({ files, fileSystem }: SimulatedDevice) {
+async function createPhoto(device: SimulatedDevice) {
+  const image = await createImage(device);
+  return {
+    ...image,
+    ...UNEDITED_PHOTO,
+    sha256: image.id,
+    takenAt: null,
+    exifLat: null,
+    exifLng: null,
+  };
+}
+
+async function createImage({ files, fileSystem }: SimulatedDevice) {
   const id = createUuid();
   for (const size of ['thumbnail', 'full'] as const) {
     files.set(getPhotoPath(fileSystem, id, size), buildFileBytes(id));
@@ -231,10 +263,6 @@ async function createPhoto({ files, fileSystem }: SimulatedDevice) {
     width: 4,
     height: 3,
     blurhash: '00TI:j',
-    sha256: id,
     checksums: await computePhotoChecksums(fileSystem, id),
-    takenAt: null,
-    exifLat: null,
-    exifLng: null,
   };
 }

@@ -12,6 +12,7 @@ import {
 import { addTestPerson, addTestSelf } from './family-factories';
 import { buildTaggedM4a } from './m4a';
 import { addNarration } from './narrations';
+import { storeAdjustedImage, storeTestImage } from './photo-images';
 
 /** Every text of a shareable moment contains this word. */
 export const PUBLIC_WORD = 'visible';
@@ -60,7 +61,7 @@ export async function createMarkedStory(plans: MomentPlan[]) {
     story,
     {
       state: 'shareable',
-      photoCount: 1,
+      photoCount: 2,
       placeSource: 'photo',
       sharesReferences: true,
     },
@@ -111,11 +112,19 @@ async function addReferences(story: MarkedStory, isSecret: boolean) {
   return { categoryId: category.id, personIds: [friend.id] };
 }
 
+function getPhotoColor(isSecret: boolean) {
+  return isSecret ? PHOTO_COLORS.secret : PHOTO_COLORS.public;
+}
+
 /** The capture time, the coordinates and the source hash are secret in every photo. */
-async function importMarkedPhoto(story: MarkedStory, isSecret: boolean) {
+async function importMarkedPhoto(
+  story: MarkedStory,
+  isSecret: boolean,
+  color = getPhotoColor(isSecret),
+) {
   const offset = story.secrets.length / 1000;
   const photo = await importTestPhoto(story, {
-    color: isSecret ? PHOTO_COLORS.secret : PHOTO_COLORS.public,
+    color,
     takenAt: '1987:06:14 14:37:59',
     location: { lat: 54.1237 + offset, lng: 11.4563 + offset },
   });
@@ -126,7 +135,17 @@ async function importMarkedPhoto(story: MarkedStory, isSecret: boolean) {
     String(photo.exifLng),
   );
   if (isSecret) story.secrets.push(photo.id);
-  return photo;
+  return { ...photo, caption: createMarker(story, isSecret) };
+}
+
+/** The original of every cropped photo is secret. */
+async function importCroppedPhoto(story: MarkedStory, isSecret: boolean) {
+  const color = getPhotoColor(isSecret);
+  return {
+    ...(await importMarkedPhoto(story, isSecret, PHOTO_COLORS.secret)),
+    adjusted: await storeAdjustedImage(story, color),
+    back: await storeTestImage(story, color),
+  };
 }
 
 async function addMarkedMoment(
@@ -137,7 +156,11 @@ async function addMarkedMoment(
   const isSecret = state !== 'shareable';
   const photos = [];
   for (let index = 0; index < photoCount; index++) {
-    photos.push(await importMarkedPhoto(story, isSecret));
+    photos.push(
+      await (index === 0
+        ? importMarkedPhoto(story, isSecret)
+        : importCroppedPhoto(story, isSecret)),
+    );
   }
   const { id } = await addMoment(story, {
     ...references,

@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { ImportedPhoto } from '@/domain/photo';
+import { getAspectRatio } from '@/domain/photo-image';
 import { PhotoImage } from '../photos/PhotoImage';
 
 /** Leaves the title and the first lines of the story in view. */
@@ -18,11 +19,7 @@ export function LargePhotos({
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const [first] = photos;
   if (!first) return null;
-  const height = clamp(
-    (width * first.height) / first.width,
-    MIN_HEIGHT,
-    maxHeight,
-  );
+  const height = clamp(width / getAspectRatio(first), MIN_HEIGHT, maxHeight);
   return (
     <ScrollView
       horizontal

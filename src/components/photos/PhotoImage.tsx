@@ -2,17 +2,19 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View, type ImageStyle } from 'react-native';
-import type { ImportedPhoto, PhotoSize, PhotoStatus } from '@/domain/photo';
+import type { PhotoSize, PhotoStatus } from '@/domain/photo';
+import { getShownImage, type StoredImage } from '@/domain/photo-image';
 import { useIsPhotoDownloaded } from '@/hooks/sync/use-sync';
 import { useServices } from '@/hooks/use-services';
 import { getPhotoUri } from '@/lib/photos/photo-files';
 import { mergeClassNames } from '../ui/class-names';
 import { OverlayLabel } from './OverlayLabel';
 
+type ShownImage = Omit<StoredImage, 'checksums'> & { status?: PhotoStatus };
+
 interface PhotoImageProps {
-  photo: Pick<ImportedPhoto, 'id' | 'blurhash' | 'width' | 'height'> & {
-    status?: PhotoStatus;
-  };
+  /** Its adjusted version is shown where it has one. */
+  photo: ShownImage & { adjusted?: ShownImage | null };
   /** Lists use `thumbnail`. */
   size: PhotoSize;
   fit?: 'cover' | 'contain';
@@ -30,14 +32,15 @@ export function PhotoImage({
   isCompact = false,
   className,
 }: PhotoImageProps): ReactNode {
+  const image = getShownImage(photo);
   const { fileSystem, BlurhashView } = useServices();
   // `status` stays `downloading` until both sizes have arrived.
-  const isDownloaded = useIsPhotoDownloaded(photo.id, size);
-  const fileStatus = isDownloaded ? 'downloaded' : (photo.status ?? 'local');
+  const isDownloaded = useIsPhotoDownloaded(image.id, size);
+  const fileStatus = isDownloaded ? 'downloaded' : (image.status ?? 'local');
   // A failed load is retried when the file arrives, or a recycled list cell gets another photo.
-  const loadKey = `${photo.id}:${fileStatus}`;
+  const loadKey = `${image.id}:${fileStatus}`;
   const [failedLoadKey, setFailedLoadKey] = useState<string>();
-  const isUnavailable = failedLoadKey === loadKey || photo.status === 'missing';
+  const isUnavailable = failedLoadKey === loadKey || image.status === 'missing';
 
   return (
     <View
@@ -47,24 +50,24 @@ export function PhotoImage({
       )}
     >
       {(fit === 'cover' || isUnavailable) && (
-        <BlurhashView blurhash={photo.blurhash} />
+        <BlurhashView blurhash={image.blurhash} />
       )}
       {isUnavailable ? (
         <UnavailableBadge
-          isDownloading={photo.status === 'downloading'}
+          isDownloading={image.status === 'downloading'}
           isCompact={isCompact}
         />
       ) : (
         <Image
           key={loadKey}
           testID={`photo-${size}`}
-          source={{ uri: getPhotoUri(fileSystem, photo.id, size) }}
+          source={{ uri: getPhotoUri(fileSystem, image.id, size) }}
           resizeMode={fit}
           accessibilityIgnoresInvertColors
           onError={() => setFailedLoadKey(loadKey)}
           style={
             fit === 'cover'
-              ? getCoverStyle(photo.width / photo.height)
+              ? getCoverStyle(image.width / image.height)
               : StyleSheet.absoluteFill
           }
         />

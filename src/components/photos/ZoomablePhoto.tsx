@@ -15,6 +15,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { DevicePhoto } from '@/domain/photo';
+import { getAspectRatio } from '@/domain/photo-image';
 import { PhotoImage } from './PhotoImage';
 
 const MAX_SCALE = 5;
@@ -33,9 +34,9 @@ export function ZoomablePhoto({
   onSwipe,
 }: ZoomablePhotoProps): ReactNode {
   const { width, height } = useWindowDimensions();
-  const fitScale = Math.min(width / photo.width, height / photo.height);
-  const fitWidth = photo.width * fitScale;
-  const fitHeight = photo.height * fitScale;
+  const aspectRatio = getAspectRatio(photo);
+  const fitWidth = Math.min(width, height * aspectRatio);
+  const fitHeight = fitWidth / aspectRatio;
   const view = useSharedValue({ x: 0, y: 0, scale: 1 });
 
   function constrainView(

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { DevicePhoto } from '@/domain/photo';
+import { getAspectRatio } from '@/domain/photo-image';
 import { mergeClassNames } from '../ui/class-names';
 import { PhotoImage } from '../photos/PhotoImage';
 
@@ -8,7 +9,7 @@ import { PhotoImage } from '../photos/PhotoImage';
 export function PhotoMosaic({ photos }: { photos: DevicePhoto[] }): ReactNode {
   const [first, second, ...rest] = photos;
   if (!first) return null;
-  const isLonePortrait = !second && first.height > first.width;
+  const isLonePortrait = !second && getAspectRatio(first) < 1;
 
   return (
     <View

@@ -1,23 +1,24 @@
-// An attachment is a record with files: a photo, or a narration with a recording.
+// An attachment is a record with files: a photo, one of its images, or a narration with a recording.
 import { eq } from 'drizzle-orm';
 import type { FileVariant } from '@/domain/attachment';
+import type { PhotoStatus } from '@/domain/photo';
 import {
   checksumSchema,
-  importedPhotoSchema,
+  storedImageSchema,
   type Checksum,
-  type PhotoStatus,
-} from '@/domain/photo';
+} from '@/domain/photo-image';
 import { isOneOf } from '../conditions';
 import type { Connection, Transaction } from '../database';
 import { selectDecodableRows } from '../decodable-rows';
-import { narrations, photos } from '../schema/records';
+import { RECORD_TABLES } from '../record-tables';
+import { narrations, photoImages, photos } from '../schema/records';
 import { appliedBatches } from '../schema/sync';
 import { filterStoredIds } from './record-rows';
 
-const ATTACHMENT_TABLES = [photos, narrations];
+const ATTACHMENT_TABLES = [photos, photoImages, narrations];
 
 export interface Attachment {
-  kind: 'photo' | 'narration';
+  kind: 'photo' | 'photoImage' | 'narration';
   id: string;
   storyId: string;
   ownerId: string;
@@ -33,7 +34,8 @@ export async function listAttachments(
   connection: Connection,
 ): Promise<Attachment[]> {
   return [
-    ...(await listPhotoAttachments(connection)),
+    ...(await listImageAttachments(connection, 'photo')),
+    ...(await listImageAttachments(connection, 'photoImage')),
     ...(await listRecordingAttachments(connection)),
   ];
 }
@@ -45,6 +47,7 @@ export async function filterStoredAttachmentIds(
 ): Promise<string[]> {
   return [
     ...(await filterStoredIds(connection, 'photo', ids)),
+    ...(await filterStoredIds(connection, 'photoImage', ids)),
     ...(await filterStoredIds(connection, 'narration', ids)),
   ];
 }
@@ -88,24 +91,25 @@ export async function markDownloadingAttachmentsMissing(
   }
 }
 
-async function listPhotoAttachments(
+async function listImageAttachments(
   connection: Connection,
+  kind: 'photo' | 'photoImage',
 ): Promise<Attachment[]> {
-  const rows = await selectDecodableRows(connection, photos, undefined, where =>
+  const table = RECORD_TABLES[kind];
+  const rows = await selectDecodableRows(connection, table, undefined, where =>
     connection
-      .select({ ...getSharedColumns(photos), checksums: photos.checksums })
-      .from(photos)
-      .leftJoin(appliedBatches, eq(appliedBatches.key, photos.batchKey))
+      .select({ ...getSharedColumns(table), checksums: table.checksums })
+      .from(table)
+      .leftJoin(appliedBatches, eq(appliedBatches.key, table.batchKey))
       .where(where),
   );
   return rows
     .filter(
-      row =>
-        importedPhotoSchema.shape.checksums.safeParse(row.checksums).success,
+      row => storedImageSchema.shape.checksums.safeParse(row.checksums).success,
     )
     .map(({ checksums, ...row }) => ({
       ...row,
-      kind: 'photo',
+      kind,
       files: [
         { variant: 'thumbnail', checksum: checksums?.thumbnail },
         { variant: 'full', checksum: checksums?.full },
@@ -145,7 +149,7 @@ async function listRecordingAttachments(
     }));
 }
 
-function getSharedColumns<Table extends typeof photos | typeof narrations>(
+function getSharedColumns<Table extends (typeof ATTACHMENT_TABLES)[number]>(
   table: Table,
 ): Pick<Table, 'id' | 'storyId' | 'ownerId' | 'status'> & {
   receivedAt: typeof appliedBatches.appliedAt;

@@ -2,6 +2,7 @@ import { and, eq, getTableColumns, isNotNull, isNull, or } from 'drizzle-orm';
 import type { DevicePhoto } from '@/domain/photo';
 import type { Connection } from '../database';
 import { moments, people, photos } from '../schema/records';
+import { attachImages } from './photos';
 
 /** Exactly one of `momentTitle` and `personName` is set. */
 type DeletedPhoto = DevicePhoto & {
@@ -11,11 +12,11 @@ type DeletedPhoto = DevicePhoto & {
 };
 
 /** Leaves out the photos of a deleted owner, which have nowhere to return to. */
-export function listDeletedPhotos(
+export async function listDeletedPhotos(
   connection: Connection,
   storyId: string,
 ): Promise<DeletedPhoto[]> {
-  return connection
+  const rows = await connection
     .select({
       ...getTableColumns(photos),
       momentTitle: moments.title,
@@ -37,4 +38,5 @@ export function listDeletedPhotos(
         or(isNotNull(moments.id), isNotNull(people.id)),
       ),
     );
+  return attachImages(connection, rows);
 }

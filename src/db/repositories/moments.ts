@@ -3,8 +3,8 @@ import { groupBy, keyBy, uniq } from 'es-toolkit';
 import type { Moment, MomentDetails } from '@/domain/moment';
 import { isOneOf } from '../conditions';
 import type { Connection } from '../database';
-import { categories, momentPeople, moments, photos } from '../schema/records';
-import { listPhotos } from './photos';
+import { categories, momentPeople, moments } from '../schema/records';
+import { listPhotos, PHOTO_TABLES } from './photos';
 
 export interface MomentFilter {
   storyId: string;
@@ -13,7 +13,7 @@ export interface MomentFilter {
 }
 
 /** The tables that MomentDetails is read from. */
-export const MOMENT_DETAILS_TABLES = [moments, photos, categories];
+export const MOMENT_DETAILS_TABLES = [moments, ...PHOTO_TABLES, categories];
 
 /** By start date; on equal dates a range comes first, then the earlier created. */
 export const TIMELINE_ORDER = [

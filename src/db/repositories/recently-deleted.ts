@@ -3,22 +3,16 @@ import { groupBy, orderBy, sum, upperFirst } from 'es-toolkit';
 import type { DeletedItem } from '@/domain/deleted-item';
 import { getDistinctName } from '@/domain/distinct-name';
 import type { Connection } from '../database';
-import {
-  moments,
-  narrations,
-  people,
-  photos,
-  stories,
-} from '../schema/records';
+import { moments, narrations, people, stories } from '../schema/records';
 import { listDeletedPhotos } from './deleted-photos';
 import { countMoments } from './moments';
-import { listPhotos } from './photos';
+import { listPhotos, PHOTO_TABLES } from './photos';
 
 export const DELETED_ITEM_TABLES = [
   stories,
   moments,
   people,
-  photos,
+  ...PHOTO_TABLES,
   narrations,
 ];
 

@@ -4,7 +4,7 @@ import { isFlagSet } from '../enable-wins-flag';
 import { isPrivate, type Moment } from '../moment';
 import type { Narration } from '../narration';
 import type { Person, Relation } from '../person';
-import type { Photo } from '../photo';
+import type { ImportedPhoto, Photo } from '../photo';
 import type { ReplacedWording } from '../replaced-wording';
 import type { Story } from '../story';
 import {
@@ -22,14 +22,18 @@ export interface StoryRecords {
   moments: Moment[];
   people: Person[];
   relations: Relation[];
-  photos: Photo[];
+  photos: (Photo & ImportedPhoto)[];
   narrations: Narration[];
   replacedWordings: ReplacedWording[];
 }
 
 export function buildManifest(
   records: StoryRecords,
-  { isFamilyCopy, time }: { isFamilyCopy: boolean; time: number },
+  {
+    isFamilyCopy,
+    senderName = null,
+    time,
+  }: { isFamilyCopy: boolean; senderName?: string | null; time: number },
 ): Manifest {
   const { story, categories, moments, people, relations, photos } = records;
   const photosByOwner = groupBy(photos, photo => photo.ownerId);
@@ -39,6 +43,7 @@ export function buildManifest(
     version: BACKUP_VERSION,
     exportedAt: new Date(time).toISOString(),
     isFamilyCopy,
+    senderName,
     story: {
       ...story,
       isUncategorizedSearchable: !isFlagSet(

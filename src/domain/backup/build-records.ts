@@ -32,6 +32,7 @@ export function buildRecords(
     story: {
       ...story,
       id: storyId,
+      coverPhotoId: story.coverPhotoId && mapId(story.coverPhotoId),
       uncategorizedUnsearchableFlag: updateFlag(
         UNSET_FLAG,
         !isUncategorizedSearchable,
@@ -67,6 +68,11 @@ export function buildRecords(
         ...rekeyRecord(photo),
         ownerId: mapId(owner.id),
         order,
+        adjusted: photo.adjusted && {
+          ...photo.adjusted,
+          id: mapId(photo.adjusted.id),
+        },
+        back: photo.back && { ...photo.back, id: mapId(photo.back.id) },
       })),
     ),
   };

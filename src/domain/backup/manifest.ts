@@ -2,6 +2,7 @@
 import type { z } from 'zod';
 import { buildFamilyGraph, type FamilyGraph } from '../family/graph';
 import * as v2 from '../formats/v2/manifest';
+import { listImages, type StoredImage } from '../photo-image';
 
 export const BACKUP_FORMAT = 'heartwood-backup';
 export const BACKUP_VERSION = 2;
@@ -26,16 +27,20 @@ export function listManifestPhotos(manifest: Manifest): BackupPhoto[] {
   );
 }
 
+/** Lists everything that has image files: originals, adjusted versions and backs. */
+export function listManifestImages(manifest: Manifest): StoredImage[] {
+  return listManifestPhotos(manifest).flatMap(listImages<StoredImage>);
+}
+
 export function listManifestIds(manifest: Manifest): string[] {
   const { story, categories, moments, people, relations } = manifest;
-  const photos = listManifestPhotos(manifest);
   return [
     story,
     ...categories,
     ...moments,
     ...people,
     ...relations,
-    ...photos,
+    ...listManifestImages(manifest),
     ...manifest.narrations,
     ...manifest.replacedWordings,
   ].map(({ id }) => id);

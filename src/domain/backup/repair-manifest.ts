@@ -2,7 +2,11 @@ import { sumBy, uniq } from 'es-toolkit';
 import { computeGenerations, isGenerationAllowed } from '../family/generations';
 import type { FamilyGraph } from '../family/graph';
 import { MAX_PARENT_COUNT } from '../family/validate-relation';
-import { buildManifestGraph, type Manifest } from './manifest';
+import {
+  buildManifestGraph,
+  listManifestPhotos,
+  type Manifest,
+} from './manifest';
 
 export interface Repairs {
   /** Categories, tags and relations that named something outside the backup. */
@@ -49,10 +53,18 @@ function dropUnownedRecords(manifest: Manifest): Manifest {
   const narrations = manifest.narrations.filter(({ ownerId }) =>
     momentIds.has(ownerId),
   );
-  const owners = [...manifest.moments, ...manifest.people, ...narrations];
+  const photos = listManifestPhotos(manifest);
+  const owners = [
+    ...manifest.moments,
+    ...manifest.people,
+    ...photos,
+    ...narrations,
+  ];
+  const cover = photos.find(({ id }) => id === manifest.story.coverPhotoId);
   const ownerIds = new Set(owners.map(({ id }) => id));
   return {
     ...manifest,
+    story: { ...manifest.story, coverPhotoId: cover?.id ?? null },
     narrations,
     replacedWordings: manifest.replacedWordings.filter(
       ({ ownerId, momentId }) =>

@@ -6,7 +6,7 @@ import { getMomentChanges } from '../moment-changes';
 import type { MomentForm } from '../moment-form';
 import { isPlaceOfPhoto } from '../photo-autofill';
 import * as v1 from './v1/draft';
-import { ADDED_FIELDS } from './v2/contents';
+import { ADDED_FIELDS, NO_NESTED_IMAGES } from './v2/contents';
 import * as v2 from './v2/draft';
 
 export type Draft = z.infer<typeof v2.draft>;
@@ -34,6 +34,7 @@ function upgradeDraftV1(
   const photos = draft.photos.map(photo => ({
     ...photo,
     ...ADDED_FIELDS.photo,
+    ...NO_NESTED_IMAGES,
   }));
   const [basePhotos, addedPhotos] = partition(photos, ({ id }) =>
     photoIds.includes(id),

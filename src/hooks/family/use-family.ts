@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { people, photos, relations } from '@/db/schema/records';
+import { PHOTO_TABLES } from '@/db/repositories/photos';
+import { people, relations } from '@/db/schema/records';
 import { buildFamilyGraph, type FamilyGraph } from '@/domain/family/graph';
 import { computeKinships } from '@/domain/family/kinship';
 import { getSubjectName, type SubjectName } from '@/domain/family/subject';
@@ -24,7 +25,7 @@ export function useFamily(isEnabled = true): FamilyDetails | undefined {
   // The graph is built outside the query, whose cache compares results recursively.
   const { data } = useDatabaseQuery({
     key: ['family', storyId],
-    tables: [people, relations, photos],
+    tables: [people, relations, ...PHOTO_TABLES],
     isEnabled,
     read: async connection => {
       const family = await readFamily(connection, storyId);

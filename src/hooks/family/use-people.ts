@@ -1,5 +1,6 @@
 import { findSelf, listPeopleByIds } from '@/db/repositories/people';
-import { people, photos } from '@/db/schema/records';
+import { PHOTO_TABLES } from '@/db/repositories/photos';
+import { people } from '@/db/schema/records';
 import {
   formatPossessive,
   getSubjectName,
@@ -22,7 +23,7 @@ export function usePeople(
 ): PersonWithPortrait[] | undefined {
   const { data } = useDatabaseQuery({
     key: ['people', personIds],
-    tables: [people, photos],
+    tables: [people, ...PHOTO_TABLES],
     isEnabled: personIds.length > 0,
     read: async connection => {
       const rows = await listPeopleByIds(connection, personIds);

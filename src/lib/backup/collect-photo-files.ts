@@ -1,8 +1,10 @@
 import {
   getPhotoFileName,
+  type DeviceImage,
   type DevicePhoto,
   type PhotoSize,
 } from '@/domain/photo';
+import { listImages } from '@/domain/photo-image';
 import type { FileSystem } from '@/services/file-system';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
 import { isPhotoFileIntact } from '../photos/photo-checksums';
@@ -36,13 +38,13 @@ export async function collectPhotoFiles(
 
   /** Returns why the file is omitted, or null when it is added. */
   async function addFile(
-    photo: DevicePhoto,
+    image: DeviceImage,
     size: PhotoSize,
   ): Promise<keyof OmittedPhotoCounts | null> {
-    const name = getPhotoFileName(photo.id, size);
+    const name = getPhotoFileName(image.id, size);
     const byteCount = byteCountsByName.get(name);
     if (byteCount === undefined) {
-      return photo.status === 'downloading'
+      return image.status === 'downloading'
         ? 'downloadingPhotoCount'
         : 'missingPhotoCount';
     }
@@ -50,7 +52,7 @@ export async function collectPhotoFiles(
       !(await isPhotoFileIntact(
         fileSystem,
         `${directory}/${name}`,
-        photo.checksums?.[size],
+        image.checksums?.[size],
       ))
     ) {
       return 'damagedPhotoCount';
@@ -59,13 +61,14 @@ export async function collectPhotoFiles(
     return null;
   }
 
-  for (const [index, photo] of photos.entries()) {
+  const images = photos.flatMap(listImages<DeviceImage>);
+  for (const [index, image] of images.entries()) {
     throwIfCancelled(signal);
-    const omission = await addFile(photo, 'full');
+    const omission = await addFile(image, 'full');
     if (omission) omittedCounts[omission] += 1;
     // A restore makes an absent thumbnail again, so it is not counted.
-    await addFile(photo, 'thumbnail');
-    onProgress((index + 1) / photos.length);
+    await addFile(image, 'thumbnail');
+    onProgress((index + 1) / images.length);
   }
   return { files, omittedCounts };
 }

@@ -1,11 +1,9 @@
 import { getAttachmentFileName, type FileVariant } from '@/domain/attachment';
-import {
-  listManifestPhotos,
-  type BackupPhoto,
-  type Manifest,
-} from '@/domain/backup/manifest';
+import { listManifestImages, type Manifest } from '@/domain/backup/manifest';
 import { getErrorCode } from '@/domain/errors';
-import type { Checksum, PhotoSize } from '@/domain/photo';
+import type { Checksum } from '@/domain/photo-image';
+import type { PhotoSize } from '@/domain/photo';
+import type { StoredImage } from '@/domain/photo-image';
 import { CORRUPT_ARCHIVE_CODE } from '@/services/archiver';
 import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
@@ -28,7 +26,7 @@ export interface BackupArchive {
 }
 
 export interface ExtractedPhoto {
-  photo: BackupPhoto;
+  photo: StoredImage;
   /** Temporary paths. Null for a file that is absent or damaged. */
   paths: Record<PhotoSize, string | null>;
   /** The thumbnail was made again, so the manifest's checksum is not its own. */
@@ -59,7 +57,7 @@ export async function extractAttachments(
   options: TaskOptions,
 ): Promise<void> {
   const { archiver, fileSystem } = services;
-  const photos = listManifestPhotos(archive.manifest);
+  const photos = listManifestImages(archive.manifest);
   const phases = splitTask(options, { extract: 3, check: 2 });
   const outputDirectory = await createWorkDirectory(fileSystem);
   try {
@@ -99,7 +97,7 @@ export async function extractAttachments(
 async function extractPhoto(
   services: PhotoServices,
   extraction: Extraction,
-  photo: BackupPhoto,
+  photo: StoredImage,
 ): Promise<ExtractedPhoto> {
   const extractSize = (variant: PhotoSize): Promise<string | null> =>
     extractFile(services, extraction, {

@@ -24,17 +24,18 @@ export async function readStoryRecords(
     connection,
     moments.map(({ id }) => id),
   );
+  const photos = [...moments.flatMap(moment => moment.photos), ...portraits];
   return {
     story,
     categories: await listCategories(connection, story.id),
     moments,
     people,
     relations,
-    photos: [...moments.flatMap(moment => moment.photos), ...portraits],
+    photos,
     narrations,
     replacedWordings: await listReplacedWordings(
       connection,
-      [...moments, ...people, ...narrations].map(({ id }) => id),
+      [...moments, ...people, ...photos, ...narrations].map(({ id }) => id),
     ),
   };
 }

@@ -1,5 +1,10 @@
 import type { IdMapper } from '@/domain/backup/build-records';
-import type { PhotoChecksums } from '@/domain/photo';
+import type {
+  ImportedPhoto,
+  PhotoChecksums,
+  PhotoStatus,
+} from '@/domain/photo';
+import type { StoredImage } from '@/domain/photo-image';
 import type { TaskOptions } from '../cancellation';
 import { getRecordingPath } from '../narrations/recording-files';
 import { computePhotoChecksums } from '../photos/photo-checksums';
@@ -12,7 +17,7 @@ import {
 } from './extract-attachments';
 
 export interface RestoredFiles {
-  /** Of each photo that has both of its files. */
+  /** Of each image that has both of its files. */
   checksumsById: Map<string, PhotoChecksums>;
   /** The narrations that have their recording. */
   recordingIds: Set<string>;
@@ -70,4 +75,23 @@ export async function restoreAttachmentFiles(
     options,
   );
   return { checksumsById, recordingIds };
+}
+
+/** Gives `photo` and its images the status and the checksums of their restored files. */
+export function applyRestoredFiles<Photo extends ImportedPhoto>(
+  photo: Photo,
+  { checksumsById }: RestoredFiles,
+): Photo & { status: PhotoStatus } {
+  const updateImage = <Image extends StoredImage>(
+    image: Image,
+  ): Image & { status: PhotoStatus } => ({
+    ...image,
+    checksums: checksumsById.get(image.id) ?? image.checksums,
+    status: checksumsById.has(image.id) ? 'local' : 'missing',
+  });
+  return {
+    ...updateImage(photo),
+    adjusted: photo.adjusted && updateImage(photo.adjusted),
+    back: photo.back && updateImage(photo.back),
+  };
 }

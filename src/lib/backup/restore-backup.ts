@@ -3,15 +3,18 @@ import { deleteRecords, insertRecords } from '@/db/records';
 import { setActiveStory } from '@/db/repositories/stories';
 import type { StoryRecords } from '@/domain/backup/build-manifest';
 import { buildRecords, createIdMapper } from '@/domain/backup/build-records';
+import { listImages, type StoredImage } from '@/domain/photo-image';
 import type { Story } from '@/domain/story';
 import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
 import { getRecordingPath } from '../narrations/recording-files';
 import { recordPhotoImport } from '../photos/discarded-photo-files';
 import { deletePhotoFiles } from '../photos/photo-files';
+import { insertPhotos } from '../photos/write-photos';
 import type { PhotoServices } from './extract-attachments';
 import type { Backup } from './read-backup';
 import {
+  applyRestoredFiles,
   restoreAttachmentFiles,
   type RestoredFiles,
 } from './restore-attachments';
@@ -36,11 +39,13 @@ export async function restoreBackup(
 ): Promise<RestoreResult> {
   const mapId = createIdMapper(backup.manifest);
   const records = buildRecords(backup.manifest, mapId);
-  const photoIds = records.photos.map(({ id }) => id);
+  const imageIds = records.photos
+    .flatMap(listImages<StoredImage>)
+    .map(({ id }) => id);
   const narrationIds = records.narrations
     .filter(({ recording }) => recording)
     .map(({ id }) => id);
-  await recordPhotoImport(services, [...photoIds, ...narrationIds]);
+  await recordPhotoImport(services, [...imageIds, ...narrationIds]);
   try {
     const files = await restoreAttachmentFiles(
       services,
@@ -59,11 +64,11 @@ export async function restoreBackup(
     });
     return {
       story: records.story,
-      missingPhotoCount: records.photos.length - files.checksumsById.size,
+      missingPhotoCount: imageIds.length - files.checksumsById.size,
       missingRecordingCount: narrationIds.length - files.recordingIds.size,
     };
   } catch (error) {
-    await deletePhotoFiles(services.fileSystem, photoIds);
+    await deletePhotoFiles(services.fileSystem, imageIds);
     for (const id of narrationIds) {
       await services.fileSystem.deletePath(
         getRecordingPath(services.fileSystem, id),
@@ -77,7 +82,7 @@ export async function restoreBackup(
 async function insertStory(
   transaction: Transaction,
   records: StoryRecords,
-  { checksumsById, recordingIds }: RestoredFiles,
+  files: RestoredFiles,
 ): Promise<void> {
   await insertRecords(transaction, 'story', [records.story]);
   await insertRecords(transaction, 'category', records.categories);
@@ -90,19 +95,14 @@ async function insertStory(
     records.narrations.map(narration => ({
       ...narration,
       status:
-        !narration.recording || recordingIds.has(narration.id)
+        !narration.recording || files.recordingIds.has(narration.id)
           ? 'local'
           : 'missing',
     })),
   );
   await insertRecords(transaction, 'replacedWording', records.replacedWordings);
-  await insertRecords(
+  await insertPhotos(
     transaction,
-    'photo',
-    records.photos.map(photo => ({
-      ...photo,
-      checksums: checksumsById.get(photo.id) ?? photo.checksums,
-      status: checksumsById.has(photo.id) ? 'local' : 'missing',
-    })),
+    records.photos.map(photo => applyRestoredFiles(photo, files)),
   );
 }

@@ -1,4 +1,5 @@
 import { getPhotoFileName, type DevicePhoto } from '@/domain/photo';
+import type { StoredImage } from '@/domain/photo-image';
 import type { FileSystem } from '@/services/file-system';
 import { throwIfCancelled } from '../cancellation';
 import { readStrippedJpeg } from '../photos/stripped-jpeg';
@@ -29,13 +30,18 @@ export async function stripPhotoMetadata(
       .filter(file => file.directory === outputDirectory)
       .map(file => file.name),
   );
-  const isCopied = ({ id }: DevicePhoto): boolean =>
-    copiedNames.has(getPhotoFileName(id, 'full')) ||
-    copiedNames.has(getPhotoFileName(id, 'thumbnail'));
+  const dropStaleChecksums = <Image extends StoredImage>(
+    image: Image,
+  ): Image =>
+    copiedNames.has(getPhotoFileName(image.id, 'full')) ||
+    copiedNames.has(getPhotoFileName(image.id, 'thumbnail'))
+      ? { ...image, checksums: null }
+      : image;
   return {
-    photos: photos.map(photo =>
-      isCopied(photo) ? { ...photo, checksums: null } : photo,
-    ),
+    photos: photos.map(photo => ({
+      ...dropStaleChecksums(photo),
+      back: photo.back && dropStaleChecksums(photo.back),
+    })),
     files: strippedFiles,
   };
 }

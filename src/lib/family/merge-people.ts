@@ -14,6 +14,7 @@ import { pickChangedFields } from '@/domain/family/person-input';
 import { createStandInLink } from '@/domain/family/stand-ins';
 import type { Person } from '@/domain/person';
 import type { AppServices } from '../app-services';
+import { setPhotoOwner } from '../photos/write-photos';
 import { insertLinks } from './links';
 import { readFamilyWithSubject } from './read-family';
 import { writeTags } from './tags';
@@ -130,12 +131,4 @@ async function movePortrait(
   await setPhotoOwner(transaction, photoIds.kept, duplicate.id);
   await setPhotoOwner(transaction, photoIds.duplicate, kept.id);
   return photoIds;
-}
-
-function setPhotoOwner(
-  transaction: Transaction,
-  photoIds: string[],
-  ownerId: string,
-): Promise<void> {
-  return updateRecords(transaction, 'photo', photoIds, { ownerId });
 }

@@ -131,6 +131,7 @@ function createRecords(
       categoryId: null,
       personIds: personIds.map(toStoryId),
       privateFlag: updateFlag(UNSET_FLAG, isPrivate),
+      sourceId: null,
       createdAt,
     })),
   };

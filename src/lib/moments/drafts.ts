@@ -11,6 +11,7 @@ import { parseDraft, type Draft } from '@/domain/formats/parse-draft';
 import {
   applyMomentChanges,
   getMomentChanges,
+  listNewImageIds,
   type MomentEdit,
 } from '@/domain/moment-changes';
 import {
@@ -88,7 +89,7 @@ export function saveDraft(
       momentId: id,
       storyId,
       form: draft,
-      photoIds: changes.photos?.added.map(photo => photo.id) ?? [],
+      photoIds: changes.photos ? listNewImageIds(changes.photos) : [],
       updatedAt: transaction.clock.getTime(),
     }),
   );

@@ -41,7 +41,12 @@ export async function writeMoment(
   } else {
     await assertCanAdd(transaction, fields.storyId, 'moments');
     await insertRecords(transaction, 'moment', [
-      { ...fields, privateFlag, createdAt: transaction.clock.getTime() },
+      {
+        ...fields,
+        privateFlag,
+        sourceId: null,
+        createdAt: transaction.clock.getTime(),
+      },
     ]);
   }
   await setOwnerPhotos(transaction, fields, photos);

@@ -1,4 +1,4 @@
-import type { Checksum } from '@/domain/photo';
+import type { Checksum } from '@/domain/photo-image';
 import type { FileSystem } from '@/services/file-system';
 import type { AppServices } from '../app-services';
 import { recordPhotoImport } from '../photos/discarded-photo-files';

@@ -6,10 +6,10 @@ import { truncateToLength } from '@/domain/text';
 
 export function insertNarration(
   transaction: Transaction,
-  narration: Omit<Narration, 'createdAt'>,
+  narration: Omit<Narration, 'sourceId' | 'createdAt'>,
 ): Promise<void> {
   return insertRecords(transaction, 'narration', [
-    { ...narration, createdAt: transaction.clock.getTime() },
+    { ...narration, sourceId: null, createdAt: transaction.clock.getTime() },
   ]);
 }
 

@@ -1,6 +1,12 @@
 import { v4 as createUuid } from 'uuid';
 import { getErrorCode } from '@/domain/errors';
-import { PHOTO_SIZES, type ImportedPhoto } from '@/domain/photo';
+import type { Size } from '@/domain/geometry';
+import {
+  PHOTO_SIZES,
+  UNEDITED_PHOTO,
+  type ImportedPhoto,
+} from '@/domain/photo';
+import type { StoredImage } from '@/domain/photo-image';
 import type { PickedPhoto } from '@/services/photos';
 import type { AppServices } from '../app-services';
 import { recordPhotoImport } from './discarded-photo-files';
@@ -13,6 +19,8 @@ import {
 } from './photo-files';
 import { readPhotoMetadata } from './read-photo-metadata';
 
+export const FULL_SIZE_QUALITY = 0.88;
+
 type ImportServices = Pick<
   AppServices,
   'clock' | 'fileSystem' | 'imageProcessor'
@@ -23,8 +31,29 @@ export async function importPhoto(
   services: ImportServices & Pick<AppServices, 'database'>,
   sourcePath: string,
 ): Promise<ImportedPhoto> {
-  const { fileSystem, imageProcessor } = services;
   const metadata = await readPhotoMetadata(services, sourcePath);
+  const sha256 = await services.fileSystem.computeSha256(sourcePath);
+  const image = await storeImage(services, outputPath =>
+    services.imageProcessor.resizeImage({
+      sourcePath,
+      outputPath,
+      maxEdge: PHOTO_SIZES.full,
+      quality: FULL_SIZE_QUALITY,
+    }),
+  ).catch((error: unknown) => {
+    throw getErrorCode(error) === 'EDECODE'
+      ? new NotAnImageError(sourcePath)
+      : error;
+  });
+  return { ...image, ...metadata, sha256, ...UNEDITED_PHOTO };
+}
+
+/** Stores the JPEG that `writeFullSize` writes, and its thumbnail, under a new id. Stores nothing on failure. */
+export async function storeImage(
+  services: ImportServices & Pick<AppServices, 'database'>,
+  writeFullSize: (outputPath: string) => Promise<Size>,
+): Promise<StoredImage> {
+  const { fileSystem, imageProcessor } = services;
   const id = createUuid();
   const fullPath = getPhotoPath(fileSystem, id, 'full');
   const thumbnailPath = getPhotoPath(fileSystem, id, 'thumbnail');
@@ -32,22 +61,14 @@ export async function importPhoto(
   await recordPhotoImport(services, [id]);
   try {
     await fileSystem.createDirectory(getPhotoDirectory(fileSystem));
-    const size = await imageProcessor.resizeImage({
-      sourcePath,
-      outputPath: fullPath,
-      maxEdge: PHOTO_SIZES.full,
-      quality: 0.88,
-    });
+    const { width, height } = await writeFullSize(fullPath);
     await writeThumbnail(imageProcessor, fullPath, thumbnailPath);
     const blurhash = await imageProcessor.encodeBlurhash(thumbnailPath);
-    const sha256 = await fileSystem.computeSha256(sourcePath);
     const checksums = await computePhotoChecksums(fileSystem, id);
-    return { id, ...size, ...metadata, blurhash, sha256, checksums };
+    return { id, width, height, blurhash, checksums };
   } catch (error) {
     await deletePhotoFiles(fileSystem, [id]);
-    throw getErrorCode(error) === 'EDECODE'
-      ? new NotAnImageError(sourcePath)
-      : error;
+    throw error;
   }
 }
 

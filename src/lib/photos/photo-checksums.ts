@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
-import type { Checksum, PhotoChecksums } from '@/domain/photo';
+import type { Checksum } from '@/domain/photo-image';
+import type { PhotoChecksums } from '@/domain/photo';
 import type { FileSystem } from '@/services/file-system';
 import { getPhotoPath } from './photo-files';
 

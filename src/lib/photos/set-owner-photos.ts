@@ -1,14 +1,10 @@
 import { difference } from 'es-toolkit';
 import type { Transaction } from '@/db/database';
-import {
-  deleteRecords,
-  insertRecords,
-  restoreRecords,
-  updateRecords,
-} from '@/db/records';
-import { listPhotos } from '@/db/repositories/photos';
+import { deleteRecords, restoreRecords, updateRecords } from '@/db/records';
+import { findPhoto, listPhotos } from '@/db/repositories/photos';
 import { filterStoredIds } from '@/db/repositories/record-rows';
-import type { ImportedPhoto } from '@/domain/photo';
+import { getPhotoEdit, type ImportedPhoto } from '@/domain/photo';
+import { editPhoto, insertPhotos } from './write-photos';
 
 /** Makes `photos`, in their order, the photos of a moment or a person. */
 export async function setOwnerPhotos(
@@ -25,8 +21,16 @@ export async function setOwnerPhotos(
   await restoreRecords(transaction, 'photo', difference(storedIds, currentIds));
 
   for (const [order, photo] of photos.entries()) {
-    if (!storedIds.includes(photo.id)) {
-      await insertRecords(transaction, 'photo', [
+    const storedPhoto = await findPhoto(transaction, photo.id);
+    if (storedPhoto) {
+      await updateRecords(transaction, 'photo', [photo.id], { order });
+      await editPhoto(
+        transaction,
+        storedPhoto,
+        getPhotoEdit(storedPhoto, photo),
+      );
+    } else {
+      await insertPhotos(transaction, [
         {
           ...photo,
           storyId: owner.storyId,
@@ -35,10 +39,6 @@ export async function setOwnerPhotos(
           excludeFromPresent: false,
         },
       ]);
-    } else if (
-      currentPhotos.find(({ id }) => id === photo.id)?.order !== order
-    ) {
-      await updateRecords(transaction, 'photo', [photo.id], { order });
     }
   }
 }

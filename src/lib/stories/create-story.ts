@@ -29,6 +29,9 @@ export function createStory(
       uncategorizedUnsearchableFlag: UNSET_FLAG,
       answeredPromptIds: [],
       ownQuestions: [],
+      subtitle: null,
+      dedication: '',
+      coverPhotoId: null,
     };
     await insertRecords(transaction, 'story', [story]);
     await insertRecords(

@@ -1,7 +1,8 @@
 import { keyBy } from 'es-toolkit';
 import type { Attachment } from '@/db/repositories/attachments';
 import { getAttachmentFileName, type FileVariant } from '@/domain/attachment';
-import type { Checksum, PhotoStatus } from '@/domain/photo';
+import type { Checksum } from '@/domain/photo-image';
+import type { PhotoStatus } from '@/domain/photo';
 import {
   getAttachmentKey,
   getRepairRequestKey,

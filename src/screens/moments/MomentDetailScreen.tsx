@@ -11,6 +11,7 @@ import { MomentNotFound } from '@/components/moment-detail/MomentNotFound';
 import { PhotoCarousel } from '@/components/moment-detail/PhotoCarousel';
 import { SharingFooter } from '@/components/moment-detail/SharingFooter';
 import type { MomentDetails } from '@/domain/moment';
+import { getAspectRatio } from '@/domain/photo-image';
 import { useMoment } from '@/hooks/moments/use-moment';
 import type { StackScreenProps } from '@/navigation/routes';
 
@@ -28,7 +29,7 @@ export function MomentDetailScreen({
 
 function MomentDetail({ moment }: { moment: MomentDetails }): ReactNode {
   const [firstPhoto] = moment.photos;
-  const isPortrait = firstPhoto && firstPhoto.height > firstPhoto.width;
+  const isPortrait = firstPhoto && getAspectRatio(firstPhoto) < 1;
   const heightRatio =
     PHOTO_HEIGHT_RATIOS[isPortrait ? 'portrait' : 'landscape'];
   const photoHeight = Math.max(

@@ -5,6 +5,7 @@ import { RecorderPanel } from '@/components/recording/RecorderPanel';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import type { ImportedPhoto } from '@/domain/photo';
+import { getAspectRatio } from '@/domain/photo-image';
 import { useEditorState } from '@/hooks/moments/use-moment-editor';
 import { useRecorder } from '@/hooks/recording/use-recorder';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
@@ -46,7 +47,7 @@ export function RecordingScreen({
 function RecordingPhoto({ photo }: { photo: ImportedPhoto }): ReactNode {
   const { height } = useWindowDimensions();
   const maxHeight = height * (useIsShortWindow() ? 0.22 : 0.34);
-  const aspectRatio = photo.width / photo.height;
+  const aspectRatio = getAspectRatio(photo);
   return (
     <View
       className="w-full self-center"

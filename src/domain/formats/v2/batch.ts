@@ -30,6 +30,10 @@ const contentRecord = z.discriminatedUnion('kind', [
   envelope.extend({ kind: z.literal('relation'), content: contents.relation }),
   envelope.extend({ kind: z.literal('photo'), content: contents.photo }),
   envelope.extend({
+    kind: z.literal('photoImage'),
+    content: contents.photoImage,
+  }),
+  envelope.extend({
     kind: z.literal('narration'),
     content: contents.narration,
   }),

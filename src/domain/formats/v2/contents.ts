@@ -11,11 +11,17 @@ const checksum = z.object({
 export const story = v1.story.extend({
   isOwnLife: z.boolean(),
   ownQuestions: createListSchema(z.string()),
+  subtitle: z.string().nullable(),
+  dedication: z.string(),
+  coverPhotoId: v1.id.nullable(),
 });
 
 export const category = v1.category;
 
-export const moment = v1.moment.extend({ isSeasonal: z.boolean() });
+export const moment = v1.moment.extend({
+  isSeasonal: z.boolean(),
+  sourceId: v1.id.nullable(),
+});
 
 export const person = v1.person.extend({
   shortName: z.string().nullable(),
@@ -32,7 +38,44 @@ export const relation = v1.relation.extend({
 
 export const photo = v1.photo.extend({
   checksums: z.object({ full: checksum, thumbnail: checksum }).nullable(),
+  caption: z.string(),
 });
+
+const image = photo.pick({
+  id: true,
+  width: true,
+  height: true,
+  blurhash: true,
+  checksums: true,
+});
+
+const adjustment = z.object({
+  quarterTurns: z.number().int().min(0).max(3),
+  straightenDegrees: z.number(),
+  crop: z.object({
+    x: z.number(),
+    y: z.number(),
+    width: z.number(),
+    height: z.number(),
+  }),
+  isRevived: z.boolean(),
+});
+
+export const photoImage = image.extend({
+  storyId: v1.id,
+  ownerId: v1.id,
+  photoId: v1.id,
+  adjustment: adjustment.nullable(),
+  createdAt: v1.timestamp,
+});
+
+/** A manifest and a draft hold a photo's images inside the photo. */
+export const nestedImages = z.object({
+  adjusted: image.extend({ adjustment }).nullable(),
+  back: image.nullable(),
+});
+
+export const NO_NESTED_IMAGES = { adjusted: null, back: null };
 
 export const narration = z.object({
   id: v1.id,
@@ -47,6 +90,7 @@ export const narration = z.object({
       checksum,
     })
     .nullable(),
+  sourceId: v1.id.nullable(),
   createdAt: v1.timestamp,
 });
 
@@ -63,9 +107,15 @@ export const replacedWording = z.object({
 
 /** What a format 1 record gains. The database migration gives its rows the same values. */
 export const ADDED_FIELDS = {
-  story: { isOwnLife: true, ownQuestions: [] },
+  story: {
+    isOwnLife: true,
+    ownQuestions: [],
+    subtitle: null,
+    dedication: '',
+    coverPhotoId: null,
+  },
   category: {},
-  moment: { isSeasonal: false },
+  moment: { isSeasonal: false, sourceId: null },
   person: {
     shortName: null,
     birthName: null,
@@ -74,5 +124,5 @@ export const ADDED_FIELDS = {
     note: '',
   },
   relation: { qualifier: null },
-  photo: { checksums: null },
+  photo: { checksums: null, caption: '' },
 };

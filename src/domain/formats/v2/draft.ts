@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { flag, id } from '../v1/contents';
 import * as v1 from '../v1/draft';
-import { photo } from './contents';
+import { nestedImages, photo } from './contents';
 
 const ids = z.array(id);
+const photoEdit = nestedImages.extend({ caption: photo.shape.caption });
 const wording = z.object({ base: z.string(), value: z.string() });
 
 /** Only the fields that the user changed: see `MomentChanges`. */
@@ -35,7 +36,13 @@ export const draft = z.object({
         newPeople: z.array(z.object({ id, name: z.string() })),
       }),
       photos: z.object({
-        added: z.array(v1.photo.extend({ checksums: photo.shape.checksums })),
+        added: z.array(
+          v1.photo.extend({
+            checksums: photo.shape.checksums,
+            ...photoEdit.shape,
+          }),
+        ),
+        editsById: z.record(id, photoEdit.partial()),
         removedIds: ids,
         orderedIds: ids,
       }),

@@ -5,6 +5,8 @@ import {
   ADDED_FIELDS,
   moment,
   narration,
+  nestedImages,
+  NO_NESTED_IMAGES,
   person,
   photo,
   relation,
@@ -13,11 +15,14 @@ import {
 } from './contents';
 
 const photos = createListSchema(
-  photo.omit({ storyId: true, ownerId: true, order: true }),
+  photo
+    .omit({ storyId: true, ownerId: true, order: true })
+    .extend(nestedImages.shape),
 );
 
 export const manifest = v1.manifest.extend({
   version: z.literal(2),
+  senderName: z.string().nullable(),
   story: story
     .omit({ uncategorizedUnsearchableFlag: true })
     .extend({ isUncategorizedSearchable: z.boolean() }),
@@ -40,6 +45,7 @@ export function upgradeManifest(
   return {
     ...previous,
     version: 2,
+    senderName: null,
     story: { ...previous.story, ...ADDED_FIELDS.story },
     moments: previous.moments.map(item => ({
       ...item,
@@ -63,5 +69,9 @@ export function upgradeManifest(
 function upgradePhotos(
   previous: PreviousManifest['moments'][number]['photos'],
 ): z.infer<typeof photos> {
-  return previous.map(item => ({ ...item, ...ADDED_FIELDS.photo }));
+  return previous.map(item => ({
+    ...item,
+    ...ADDED_FIELDS.photo,
+    ...NO_NESTED_IMAGES,
+  }));
 }

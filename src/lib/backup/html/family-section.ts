@@ -14,6 +14,7 @@ import {
 } from '@/domain/family/person-text';
 import { joinDetails, joinWithAnd } from '@/domain/text';
 import { getPhotoFileName } from '@/domain/photo';
+import { getShownImage, type StoredImage } from '@/domain/photo-image';
 import { html, type Markup } from './markup';
 
 /** Lists the family a generation at a time, oldest first. Returns null when there is nobody to list. */
@@ -36,7 +37,9 @@ export function renderFamily(
   );
   const findPortrait = ({ person }: FamilyNode): string | undefined =>
     peopleById[person.id]?.photos
-      .map(({ id }) => getPhotoFileName(id, 'thumbnail'))
+      .map(photo =>
+        getPhotoFileName(getShownImage<StoredImage>(photo).id, 'thumbnail'),
+      )
       .find(fileName => fileNames.has(fileName));
 
   return html`<section id="family">

@@ -10,6 +10,7 @@ import { formatMomentDate } from '@/domain/dates';
 import { formatByline } from '@/domain/narrator';
 import { joinDetails, joinWithAnd } from '@/domain/text';
 import { getPhotoFileName } from '@/domain/photo';
+import { getShownImage, type StoredImage } from '@/domain/photo-image';
 import { html, type Markup } from './markup';
 
 export function createMomentRenderer(
@@ -31,8 +32,10 @@ export function createMomentRenderer(
       moment.isPrivate ? 'Private' : null,
     ]);
     const names = moment.personIds.flatMap(id => peopleById[id]?.name ?? []);
-    const photos = moment.photos.filter(({ id }) =>
-      fileNames.has(getPhotoFileName(id, 'full')),
+    const photos = moment.photos.filter(photo =>
+      fileNames.has(
+        getPhotoFileName(getShownImage<StoredImage>(photo).id, 'full'),
+      ),
     );
     const narrations = narrationsByOwner[moment.id] ?? [];
     return html`<article>
@@ -81,13 +84,14 @@ function renderNarration(
 
 /** A photo's share of its row is its aspect ratio, so a row has one height and crops nothing. */
 function renderPhoto(photo: BackupPhoto, title: string): Markup {
-  const fileName = getPhotoFileName(photo.id, 'full');
-  const ratio = (photo.width / photo.height).toFixed(3);
+  const { id, width, height } = getShownImage<StoredImage>(photo);
+  const fileName = getPhotoFileName(id, 'full');
+  const ratio = (width / height).toFixed(3);
   return html`<a href="${fileName}" style="--ratio: ${ratio}"
     ><img
       src="${fileName}"
-      width="${photo.width}"
-      height="${photo.height}"
+      width="${width}"
+      height="${height}"
       alt="${title}"
       loading="lazy"
   /></a>`;
