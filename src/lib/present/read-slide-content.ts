@@ -45,7 +45,7 @@ export async function readSlideContent(
     title: moment.title,
     placeName: getPlaceLabel(moment.place),
     text: getExcerpt(moment, narrations),
-    photos: photos.map(photo => ({ caption: '', ...photo })),
+    photos: photos.map(photo => ({ ...photo })),
     recordings,
     missingPhotoCount: missingPhotos.length,
     missingRecordingCount: allRecordings.length - recordings.length,
