@@ -114,8 +114,10 @@ it.each([
   },
 );
 
-it('leaves no draft of a deleted recording', async () => {
-  await renderApp(await createStoryWithBirthYear());
+it('leaves no draft of a recording that is deleted at once', async () => {
+  const story = await createStoryWithBirthYear();
+  story.voiceRecorder.segmentDurationMs = 0;
+  await renderApp(story);
   await pressButtons([FIRST_QUESTION, 'Start recording']);
   await screen.findByRole('button', { name: 'Pause' });
 

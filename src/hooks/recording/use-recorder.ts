@@ -2,7 +2,10 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { MAX_RECORDING_MS } from '@/domain/recording/duration';
-import type { RecorderState } from '@/lib/recording/recorder-state';
+import {
+  hasRecording,
+  type RecorderState,
+} from '@/lib/recording/recorder-state';
 import { RecordingController } from '@/lib/recording/recording-controller';
 import { showError, showNotice } from '@/stores/notices';
 import { stopPlayback } from '@/stores/playback-store';
@@ -50,10 +53,7 @@ export function useRecorder({ momentId, onSaved }: RecorderOptions): Recorder {
   const { store } = controller;
   const phase = useStore(store, state => state.phase);
   const pauseReason = useStore(store, state => state.pauseReason);
-  const hasAudio = useStore(
-    store,
-    state => state.elapsedMs > 0 || state.phase === 'recording',
-  );
+  const hasAudio = useStore(store, hasRecording);
   useKeepAwake(phase === 'recording' || phase === 'saving');
   const allowLeave = useConfirmLeave(
     hasAudio && phase !== 'saved',

@@ -36,3 +36,9 @@ export const INITIAL_RECORDER_STATE: RecorderState = {
   levels: new Array<number>(LIVE_LEVEL_COUNT).fill(0),
   narrationId: null,
 };
+
+/** True from the start of a recording until it is discarded, even before any time has elapsed. */
+export function hasRecording({ phase, elapsedMs }: RecorderState): boolean {
+  if (phase === 'denied') return elapsedMs > 0;
+  return phase !== 'loading' && phase !== 'ready';
+}
