@@ -46,7 +46,12 @@ declare module 'pdfkit' {
     on(event: 'end', listener: () => void): this;
     end(): void;
 
-    page: { dictionary: Reference; xobjects: Record<string, Reference> };
+    page: {
+      height: number;
+      dictionary: Reference;
+      fonts: Record<string, Reference>;
+      xobjects: Record<string, Reference>;
+    };
     ref(dictionary: Dictionary): Reference;
     addContent(operators: string): this;
 

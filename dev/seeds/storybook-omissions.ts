@@ -9,8 +9,8 @@ export async function seedDevice(device: NodeDevice): Promise<void> {
   const input = createMomentInput({
     id: createUuid(),
     storyId: story.id,
-    title: 'A winter in Haifa',
-    text: 'Everyone greeted us with שלום.',
+    title: 'A winter in Tbilisi',
+    text: 'Everyone greeted us with გამარჯობა.',
     startDate: '1984-01-01',
     precision: 'year',
   });

@@ -37,6 +37,9 @@ describe.each([true, false])('with hasPhoto %s', hasPhoto => {
     ['one word', 'W'.repeat(120)],
     ['Chinese', '我们的婚礼'.repeat(24)],
     ['emoji', '🎂'.repeat(60)],
+    ['Korean', '할머니의 생신 잔치 '.repeat(10).trim()],
+    ['Thai', 'ครอบครัวของเรา'.repeat(8)],
+    ['Hebrew', 'סבתא שרה עלתה לחיפה '.repeat(6).trim()],
   ])('a long title of %s is whole and inside the card', async (_, title) => {
     const { lines } = await layoutCard(
       {

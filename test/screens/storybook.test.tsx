@@ -109,13 +109,13 @@ it('deletes the file when the user leaves the preview', async () => {
 
 it('names the moment with an unprintable character, then makes the book on request', async () => {
   const story = await createTestStory();
-  await addMoment(story, { title: 'Seoul', text: '안녕' });
+  await addMoment(story, { title: 'Tbilisi', text: 'კი' });
   await openStorybook(story);
 
   await pressButton('Make my storybook');
   await screen.findByRole(
     'button',
-    { name: 'Seoul, In this moment: 안 녕' },
+    { name: 'Tbilisi, In this moment: კ ი' },
     EXPORT_TIMEOUT,
   );
   await makeBook('Make it without them');

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import type { AssetReader } from '@/services/file-system';
 import { PRINT_FONTS } from '@/theme/storybook-theme';
-import { splitClusters } from '../storybook/fonts/characters';
+import { splitClusters, toVisibleText } from '../storybook/fonts/characters';
 import { readFont } from '../storybook/fonts/read-font';
 import type { MeasureText } from '../storybook/layout/page';
 
@@ -18,6 +18,7 @@ export async function loadTextMeasurer(
   return (text, style) => {
     const font = fonts[PRINT_FONTS.indexOf(style.font)];
     return sumBy(splitClusters(text), cluster => {
+      if (toVisibleText(cluster) === '') return 0;
       const codePoint = cluster.codePointAt(0) ?? 0;
       const advance = font?.hasGlyphForCodePoint(codePoint)
         ? font.glyphForCodePoint(codePoint).advanceWidth / font.unitsPerEm

@@ -15,6 +15,11 @@ it.each([
   ['simplified Chinese', '我们全家在北京过春节'],
   ['traditional Chinese', '我們在臺灣過農曆新年'],
   ['Japanese', '祖母と京都へ行きました'],
+  ['Korean', '할머니는 부산에서 태어나셨습니다'],
+  ['Thai', 'คุณยายเกิดที่เชียงใหม่'],
+  ['Hebrew', 'סבתא שרה עלתה לחיפה'],
+  ['Arabic', 'فاطمة الزهراء عبد الله'],
+  ['Devanagari', 'मेरी दादी का जन्म'],
   ['emoji', '🎂👍🏽🇬🇧👨‍👩‍👧'],
 ])('prints %s as selectable text', async (_, sample) => {
   const story = await createTestStory();
@@ -31,6 +36,11 @@ it.each([
 it.each([
   ['Café Ελλάδα Россия', []],
   ['A party 🎂', ['NotoEmoji']],
+  ['김민준', ['NanumMyeongjo']],
+  ['שרה', ['FrankRuhlLibre']],
+  ['فاطمة', ['Amiri']],
+  ['लक्ष्मी', ['Martel']],
+  ['สมศักดิ์', ['NotoSerifThai']],
   ['北京', ['NotoSerifSC']],
   ['京都へ', ['NotoSerifJP']],
 ])(
@@ -43,25 +53,26 @@ it.each([
     await makeBookFile(story);
 
     const families = readAsset.mock.calls.flatMap(
-      ([name]) => name.match(/Noto\w+/) ?? [],
+      ([name]) =>
+        name.match(/(?<=storybook-fonts\/)\w+(?=-Regular\.ttf)/) ?? [],
     );
     expect(families).toEqual(expectedFamilies);
   },
 );
 
 describe('a character that no bundled font covers', () => {
-  async function createStoryWithHebrew() {
+  async function createStoryWithGeorgian() {
     const story = await createTestStory();
     await addMoment(story, { title: 'Whitby' });
     const moment = await addMoment(story, {
-      title: 'Haifa',
-      text: 'They said שלום to us.',
+      title: 'Tbilisi',
+      text: 'They said დედა to us.',
     });
     return { story, momentId: moment.id };
   }
 
   it('is reported with its moment', async () => {
-    const { story, momentId } = await createStoryWithHebrew();
+    const { story, momentId } = await createStoryWithGeorgian();
 
     expect(await runMakeStorybook(story)).toMatchObject({
       omissions: {
@@ -69,8 +80,8 @@ describe('a character that no bundled font covers', () => {
           {
             kind: 'moment',
             id: momentId,
-            name: 'Haifa',
-            clusters: [...'שלום'],
+            name: 'Tbilisi',
+            clusters: [...'დეა'],
           },
         ],
       },
@@ -78,7 +89,7 @@ describe('a character that no bundled font covers', () => {
   });
 
   it('stops the export before a file is written', async () => {
-    const { story } = await createStoryWithHebrew();
+    const { story } = await createStoryWithGeorgian();
 
     await runMakeStorybook(story);
 
@@ -86,7 +97,7 @@ describe('a character that no bundled font covers', () => {
   });
 
   it('is left out, not printed as a box, once the user accepts', async () => {
-    const { story } = await createStoryWithHebrew();
+    const { story } = await createStoryWithGeorgian();
 
     const { text } = await makeAndReadBook(story, { acceptsOmissions: true });
 

@@ -2,6 +2,7 @@ import { escapeRegExp, memoize, sumBy } from 'es-toolkit';
 import type { Font, Glyph } from 'fontkit';
 import type { TextStyle } from '@/theme/storybook-theme';
 import { listCodePoints, splitWords } from './characters';
+import { isRightToLeft } from './direction';
 import { getKerning, type KerningTable } from './kerning-table';
 
 const MARK_PATTERN = /\p{M}/u;
@@ -44,14 +45,22 @@ export class BookFont {
   }
 
   /** Returns the width in points. */
-  measureText(text: string, { size, letterSpacing }: TextStyle): number {
+  measureText(text: string, style: TextStyle): number {
     const advance = sumBy(splitWords(text), this.getWordAdvance);
-    return (advance / this.unitsPerEm) * size + letterSpacing * text.length;
+    const spacing = this.getLetterSpacing(style) * text.length;
+    return (advance / this.unitsPerEm) * style.size + spacing;
+  }
+
+  /** Spacing would part the joined letters and the marks of a script that fontkit shapes. */
+  getLetterSpacing({ letterSpacing }: TextStyle): number {
+    return this.kerningTable ? letterSpacing : 0;
   }
 
   shapeWord(word: string): ShapedWord {
     const { kerningTable } = this;
-    if (!kerningTable || MARK_PATTERN.test(word)) return this.font.layout(word);
+    if (!kerningTable || MARK_PATTERN.test(word)) {
+      return this.shapeWithFontkit(word);
+    }
     const glyphs = (word.match(this.glyphTextPattern) ?? []).map(this.getGlyph);
     const positions = glyphs.map((glyph, index) => {
       const next = glyphs[index + 1];
@@ -66,6 +75,15 @@ export class BookFont {
         return sumBy(positions, ({ xAdvance }) => xAdvance);
       },
     };
+  }
+
+  private shapeWithFontkit(word: string): ShapedWord {
+    // Without a direction, fontkit would also reverse Arabic digits.
+    if (!isRightToLeft(word))
+      return this.font.layout(word, [], null, null, 'ltr');
+    // The trailing space must end up on the right, before the next word that is drawn.
+    const text = word.endsWith(' ') ? ` ${word.slice(0, -1)}` : word;
+    return this.font.layout(text, [], null, null, 'rtl');
   }
 
   /** `text` is one character or one ligature. */

@@ -7,6 +7,7 @@ import {
   type PrintFont,
   type TextStyle,
 } from '@/theme/storybook-theme';
+import { reverseRun, splitBidiSpans } from './bidi-spans';
 import { BookFont } from './book-font';
 import {
   isEmoji,
@@ -15,6 +16,7 @@ import {
   splitClusters,
   toVisibleText,
 } from './characters';
+import { EMOJI_FONT, isBoldFont, listFallbackFamilies } from './fallback-fonts';
 import {
   EMPTY_KERNING_TABLE,
   getKerningAssetName,
@@ -28,14 +30,9 @@ interface TextRun {
   text: string;
 }
 
-const EMOJI_FONT = 'NotoEmoji-Regular';
-const CHINESE_FONT = 'NotoSerifSC-Regular';
-const JAPANESE_FONT = 'NotoSerifJP-Regular';
-
+/** Hebrew to Devanagari, Thai and Hangul, whose fonts have a space of their own. */
+const SPACED_SCRIPT_PATTERN = /[\u0590-\u097F\u0E00-\u0E7F\uAC00-\uD7A3]/;
 const PICTOGRAPH_PATTERN = /\p{Extended_Pictographic}/u;
-/** From the symbols that CJK fonts carry to the full-width forms, without Hangul. */
-const CJK_PATTERN = /[\u2190-\u9FFF\uF900-\uFAFF\uFE30-\uFE6F\uFF00-\uFFEF]/;
-const KANA_PATTERN = /[\u3041-\u30FA]/;
 
 /** The fonts of one storybook, and the choice among them for each character. */
 export class FontSet {
@@ -55,15 +52,14 @@ export class FontSet {
       cluster =>
         isEmoji(cluster) || this.isMissing(cluster, PICTOGRAPH_PATTERN),
     );
-    if (needsEmojiFont) await this.loadFallbackFont(EMOJI_FONT);
+    if (needsEmojiFont) await this.loadFallbackFont(EMOJI_FONT, true);
 
-    // The two fonts draw the same Han characters differently. Kana marks Japanese.
-    const cjkFonts = clusters.some(cluster => KANA_PATTERN.test(cluster))
-      ? [JAPANESE_FONT, CHINESE_FONT]
-      : [CHINESE_FONT, JAPANESE_FONT];
-    for (const name of cjkFonts) {
-      if (clusters.some(cluster => this.isMissing(cluster, CJK_PATTERN))) {
-        await this.loadFallbackFont(name);
+    for (const family of listFallbackFamilies(clusters)) {
+      if (!clusters.some(cluster => this.isMissing(cluster, family.pattern))) {
+        continue;
+      }
+      for (const name of family.fontNames) {
+        await this.loadFallbackFont(name, family.needsShaping);
       }
     }
   }
@@ -79,19 +75,33 @@ export class FontSet {
     );
   }
 
-  /** Leaves out the clusters that no font covers, which would print as boxes. */
+  /** Splits one line into runs, ordered from left to right. */
   splitRuns(text: string, preferredFont: PrintFont): TextRun[] {
     if (isPlainText(text)) return [{ font: this.getFont(preferredFont), text }];
+    return splitBidiSpans(text).flatMap(span => {
+      const runs = this.splitByFont(span.text, preferredFont);
+      return span.isReversed
+        ? runs.reverse().map(run => ({ ...run, text: reverseRun(run.text) }))
+        : runs;
+    });
+  }
+
+  /** Leaves out the clusters that no font covers, which would print as boxes. */
+  private splitByFont(text: string, preferredFont: PrintFont): TextRun[] {
     const findCachedRun = this.getRunFinder(preferredFont);
     const runs: TextRun[] = [];
     for (const cluster of splitClusters(text)) {
       const run = findCachedRun(cluster);
       const lastRun = runs.at(-1);
       if (!run) continue;
-      if (lastRun?.font === run.font) lastRun.text += run.text;
+      const isWordSpace =
+        cluster === ' ' &&
+        lastRun &&
+        SPACED_SCRIPT_PATTERN.test(lastRun.text.slice(-1));
+      if (isWordSpace || lastRun?.font === run.font) lastRun.text += run.text;
       else runs.push({ ...run });
     }
-    return runs;
+    return runs.filter(run => run.text !== '');
   }
 
   private findRun(cluster: string, preferredFont: PrintFont): TextRun | null {
@@ -106,6 +116,9 @@ export class FontSet {
       return { font: emojiFont, text: cluster };
     const font =
       coveringFonts.find(({ name }) => name === preferredFont) ??
+      coveringFonts.find(
+        ({ name }) => isBoldFont(name) === isBoldFont(preferredFont),
+      ) ??
       coveringFonts[0];
     return font ? { font, text } : null;
   }
@@ -129,10 +142,12 @@ export class FontSet {
     this.fonts.set(name, new BookFont(name, font, table));
   }
 
-  /** An emoji can be a ligature of many code points, and CJK glyphs are not kerned. */
-  private async loadFallbackFont(name: string): Promise<void> {
+  private async loadFallbackFont(
+    name: string,
+    needsShaping: boolean,
+  ): Promise<void> {
     const font = await readFont(this.assetReader, 'storybook-fonts', name);
-    const table = name === EMOJI_FONT ? null : EMPTY_KERNING_TABLE;
+    const table = needsShaping ? null : EMPTY_KERNING_TABLE;
     this.fonts.set(name, new BookFont(name, font, table));
   }
 }

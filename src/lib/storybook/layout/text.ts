@@ -1,6 +1,8 @@
 import { LineBreaker } from 'linebreak';
 import type { TextStyle } from '@/theme/storybook-theme';
 import { splitClusters } from '../fonts/characters';
+import { isRightToLeft, markDirection } from '../fonts/direction';
+import { splitThaiWords } from '../fonts/thai-words';
 import { stackBlocks, type Block, type MeasureText } from './page';
 
 /** How and where a text is set. */
@@ -9,10 +11,13 @@ export interface TextFormat {
   color: string;
   x: number;
   width: number;
-  align?: 'center' | 'right';
+  /** Without it, a line is aligned with the side that it is read from. */
+  align?: keyof typeof ALIGNMENT_FACTORS;
 }
 
 const ALIGNMENT_FACTORS = { left: 0, center: 0.5, right: 1 };
+const HANGUL_PATTERN = /[\uAC00-\uD7A3]/;
+const THAI_PATTERN = /[\u0E01-\u0E4E]/;
 
 /** Breaks one paragraph into lines by the Unicode line breaking algorithm. */
 export function wrapText(
@@ -42,7 +47,7 @@ export function wrapText(
       }
     }
   }
-  return [...lines, line.trim()].filter(Boolean);
+  return markDirection([...lines, line.trim()].filter(Boolean), text);
 }
 
 /** LineBreaker's own iterator takes several times as long. */
@@ -51,10 +56,18 @@ function splitAtBreaks(text: string): string[] {
   const words = [];
   let start = 0;
   for (let next = breaker.nextBreak(); next; next = breaker.nextBreak()) {
+    if (isInsideKoreanWord(text, next.position)) continue;
     words.push(text.slice(start, next.position));
     start = next.position;
   }
-  return words;
+  return THAI_PATTERN.test(text) ? words.flatMap(splitThaiWords) : words;
+}
+
+/** UAX #14 allows a break before each Hangul syllable, but Korean is set with whole words. */
+function isInsideKoreanWord(text: string, index: number): boolean {
+  return (
+    HANGUL_PATTERN.test(text.charAt(index)) && /\S/.test(text.charAt(index - 1))
+  );
 }
 
 /** Shortens `text` to one line, ending in an ellipsis when it is too wide. */
@@ -77,7 +90,11 @@ export function layoutLine(
   format: TextFormat,
   measureText: MeasureText,
 ): Block {
-  const { style, color, align = 'left' } = format;
+  const {
+    style,
+    color,
+    align = isRightToLeft(text) ? 'right' : 'left',
+  } = format;
   const width = measureText(text, style);
   const height = style.lineHeight;
   const x = format.x + (format.width - width) * ALIGNMENT_FACTORS[align];

@@ -2,6 +2,13 @@ import type { PDFDocument } from 'pdfkit';
 import type { FontSet } from '../fonts/font-set';
 import { getBaseline, type TextElement } from '../layout/page';
 
+/**
+ * Devanagari and Thai reorder or split characters, and an emoji has one glyph for every skin
+ * tone. A reader copies such a run from its ActualText (ISO 32000-1, 14.9.4).
+ */
+const AMBIGUOUS_GLYPH_PATTERN =
+  /[\u0900-\u097F\u0E00-\u0E7F\p{Emoji_Presentation}]/u;
+
 /** Draws one line, a run at a time, from left to right. */
 export function drawText(
   document: PDFDocument,
@@ -15,14 +22,41 @@ export function drawText(
   document.fillColor(color).fontSize(style.size);
   let runX = x;
   for (const run of fontSet.splitRuns(text, style.font)) {
-    document
-      .font(run.font.shapingFont)
-      .text(run.text, runX, y + getBaseline(style), {
-        lineBreak: false,
-        baseline: 'alphabetic',
-        characterSpacing: style.letterSpacing,
-      });
+    const drawRun = (): void => {
+      document
+        .font(run.font.shapingFont)
+        .text(run.text, runX, y + getBaseline(style), {
+          lineBreak: false,
+          baseline: 'alphabetic',
+          characterSpacing: run.font.getLetterSpacing(style),
+        });
+    };
+    if (AMBIGUOUS_GLYPH_PATTERN.test(run.text)) {
+      drawWithActualText(document, run.text, style.size, drawRun);
+    } else {
+      drawRun();
+    }
     runX += run.font.measureText(run.text, style);
   }
   if (rotation) document.restore();
+}
+
+/**
+ * Poppler locates a span by the graphics state at its end, which pdfkit's `text` has restored.
+ * So the span ends with a font size, and with the y axis pointing up.
+ */
+function drawWithActualText(
+  document: PDFDocument,
+  actualText: string,
+  fontSize: number,
+  drawRun: () => void,
+): void {
+  const flipAxis = (): PDFDocument =>
+    document.save().transform(1, 0, 0, -1, 0, document.page.height);
+  flipAxis().markContent('Span', { actual: actualText });
+  flipAxis();
+  drawRun();
+  const [fontId] = Object.keys(document.page.fonts);
+  document.restore().addContent(`/${fontId} ${fontSize} Tf`);
+  document.endMarkedContent().restore();
 }
