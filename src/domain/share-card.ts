@@ -10,4 +10,6 @@ export interface ShareCardDesign {
   photo: DevicePhoto | null;
   /** Otherwise the photo is cropped to fill its frame. */
   showsWholePhoto: boolean;
+  /** Under the photo. The text-only design always shows the opening words. */
+  showsWords: boolean;
 }

@@ -21,6 +21,12 @@ export const CARD_TEXT_STYLES = {
     lineHeight: 124,
     letterSpacing: 0,
   },
+  photoExcerpt: {
+    font: FONT_FAMILIES.serifItalic,
+    size: 34,
+    lineHeight: 50,
+    letterSpacing: 0,
+  },
   excerpt: {
     font: FONT_FAMILIES.serifItalic,
     size: 38,

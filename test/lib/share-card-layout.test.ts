@@ -10,7 +10,7 @@ import {
 
 async function layoutCard(
   overrides: Partial<MomentInput>,
-  { hasPhoto = false, showsWholePhoto = false } = {},
+  { hasPhoto = false, showsWholePhoto = false, showsWords = true } = {},
 ) {
   const story = await createTestStory();
   const photo = await importTestPhoto(story, { width: 40, height: 90 });
@@ -22,6 +22,7 @@ async function layoutCard(
       coverStyle: 'antiqueGold',
       photo: moment.photos[0] ?? null,
       showsWholePhoto,
+      showsWords,
     },
     await loadTextMeasurer(story.assetReader),
   );
@@ -71,6 +72,18 @@ it('ends a long text in an ellipsis', async () => {
 
   expect(lines.at(-1)?.text).toMatch(/…$/);
 });
+
+it.each([true, false])(
+  'a photo card holds the opening words when showsWords is %s',
+  async showsWords => {
+    const { lines } = await layoutCard(
+      { text: 'It rained.' },
+      { hasPhoto: true, showsWords },
+    );
+
+    expect(lines.some(({ text }) => text === 'It rained.')).toBe(showsWords);
+  },
+);
 
 it('crops nothing when showsWholePhoto is set', async () => {
   const { picture } = await layoutCard(

@@ -74,6 +74,12 @@ it('cannot be shared until its photo has loaded', async () => {
   expect(screen.getByRole('button', { name: 'Share' })).toBeEnabled();
 });
 
+it('shows the whole photo by default', async () => {
+  await pressShareCard();
+
+  expect(await screen.findByLabelText('Show the whole photo')).toBeChecked();
+});
+
 it('shows the chosen photo', async () => {
   const { photos } = await pressShareCard();
 

@@ -107,6 +107,7 @@ async function readShareCards(story: MarkedStory) {
         coverStyle: 'forestBrass',
         photo,
         showsWholePhoto: true,
+        showsWords: true,
       }),
     ),
   );

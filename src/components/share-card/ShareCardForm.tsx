@@ -1,3 +1,4 @@
+import Quote from 'lucide-react-native/icons/quote';
 import Scan from 'lucide-react-native/icons/scan';
 import Share from 'lucide-react-native/icons/share';
 import { useRef, useState, type ReactNode } from 'react';
@@ -32,7 +33,7 @@ export function ShareCardForm({
   });
   if (!card) return <ShareCardSkeleton />;
 
-  const { photo, coverStyle, showsWholePhoto } = card.design;
+  const { photo, coverStyle, showsWholePhoto, showsWords } = card.design;
   return (
     <>
       <ScreenBody>
@@ -53,6 +54,14 @@ export function ShareCardForm({
           <CoverPicker value={coverStyle} onChange={card.setCoverStyle} />
           {photo && (
             <ListGroup>
+              {moment.text.trim() !== '' && (
+                <SwitchRow
+                  icon={Quote}
+                  title="Opening words"
+                  isOn={showsWords}
+                  onChange={card.setShowsWords}
+                />
+              )}
               <SwitchRow
                 icon={Scan}
                 title="Show the whole photo"

@@ -27,6 +27,7 @@ export interface ShareCard {
   /** Null selects the text-only design. */
   selectPhoto: (photoId: string | null) => void;
   setShowsWholePhoto: (showsWholePhoto: boolean) => void;
+  setShowsWords: (showsWords: boolean) => void;
   /** Withdraws a photo whose file cannot be decoded. */
   discardPhoto: (photoId: string) => void;
 }
@@ -36,7 +37,8 @@ export function useShareCard(moment: MomentDetails): ShareCard | null {
   const { assetReader, fileSystem } = useServices();
   const [coverStyle, setCoverStyle] = useEditableSetting(SHARE_CARD_STYLE);
   const [photoId, selectPhoto] = useState<string | null>();
-  const [showsWholePhoto, setShowsWholePhoto] = useState(false);
+  const [showsWholePhoto, setShowsWholePhoto] = useState(true);
+  const [showsWords, setShowsWords] = useState(true);
   const [discardedIds, setDiscardedIds] = useState<string[]>([]);
   const { data: layoutCard } = useQuery({
     queryKey: ['shareCardLayout'],
@@ -53,7 +55,7 @@ export function useShareCard(moment: MomentDetails): ShareCard | null {
     photoId === null
       ? null
       : (photos.find(({ id }) => id === photoId) ?? photos[0] ?? null);
-  const design = { coverStyle, photo, showsWholePhoto };
+  const design = { coverStyle, photo, showsWholePhoto, showsWords };
   return {
     design,
     layout: layoutCard(moment, design),
@@ -61,6 +63,7 @@ export function useShareCard(moment: MomentDetails): ShareCard | null {
     setCoverStyle,
     selectPhoto,
     setShowsWholePhoto,
+    setShowsWords,
     discardPhoto: id => setDiscardedIds(ids => [...ids, id]),
   };
 }

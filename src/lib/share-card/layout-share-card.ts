@@ -1,6 +1,7 @@
 import { formatMomentDate } from '@/domain/dates';
 import type { Moment } from '@/domain/moment';
 import { getPlaceLabel } from '@/domain/place';
+import { getOpeningWords } from '@/domain/present/plan/opening-words';
 import { SHARE_CARD_SIZE, type ShareCardDesign } from '@/domain/share-card';
 import { collapseWhitespace, joinDetails } from '@/domain/text';
 import { COVER_THEMES, type CoverTheme } from '@/theme/cover-styles';
@@ -29,6 +30,9 @@ const FRAMES = [
   { inset: MARGIN + 16, radius: 7.5, strokeWidth: 1.5 },
 ];
 
+/** About three lines. */
+const MAX_PHOTO_WORDS_LENGTH = 150;
+
 /** The share of a cropped height that is taken from the top, where faces usually are. */
 const TOP_CROP_SHARE = 0.1;
 
@@ -45,7 +49,7 @@ interface CardContext {
 
 export function layoutShareCard(
   moment: Moment,
-  { coverStyle, photo, showsWholePhoto }: ShareCardDesign,
+  { coverStyle, photo, showsWholePhoto, showsWords }: ShareCardDesign,
   measureText: MeasureText,
 ): ShareCardLayout {
   const context = { theme: COVER_THEMES[coverStyle], measureText };
@@ -53,7 +57,11 @@ export function layoutShareCard(
     return { elements: layoutTextCard(moment, context), picture: null };
   }
 
-  const caption = layoutPhotoCaption(moment, context);
+  const caption = layoutPhotoCaption(
+    moment,
+    showsWords ? moment.text : '',
+    context,
+  );
   const area = {
     width: CARD_WIDTH - 2 * MARGIN,
     height: CARD_HEIGHT - 2 * MARGIN - caption.height,
@@ -86,7 +94,11 @@ function scaleToArea(
   return { width: size.width * scale, height: size.height * scale };
 }
 
-function layoutPhotoCaption(moment: Moment, context: CardContext): Block {
+function layoutPhotoCaption(
+  moment: Moment,
+  text: string,
+  context: CardContext,
+): Block {
   const { theme, measureText } = context;
   const column = createColumn(920);
   return stackBlocks([
@@ -103,10 +115,28 @@ function layoutPhotoCaption(moment: Moment, context: CardContext): Block {
       },
       measureText,
     ),
+    ...layoutPhotoWords(text, column, context),
     createSpacer(26),
     layoutLogo(CENTER_X, 62, theme.accentColor),
     createSpacer(6),
   ]);
+}
+
+function layoutPhotoWords(
+  text: string,
+  column: Column,
+  { theme, measureText }: CardContext,
+): Block[] {
+  const words = getOpeningWords(text, MAX_PHOTO_WORDS_LENGTH);
+  if (words === '') return [];
+  const style = CARD_TEXT_STYLES.photoExcerpt;
+  const format = {
+    ...column,
+    style,
+    color: theme.titleColor,
+    maxHeight: 3 * style.lineHeight,
+  };
+  return [createSpacer(14), layoutTruncatedText(words, format, measureText)];
 }
 
 function layoutTextCard(moment: Moment, context: CardContext): PageElement[] {
