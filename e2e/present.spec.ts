@@ -6,6 +6,7 @@ import {
   getCurrentSlide,
   openShareCard,
   pauseOnSlide,
+  pauseSlideshow,
 } from './support/present';
 import { dragFinger } from './support/touch';
 
@@ -14,9 +15,9 @@ async function openSetup(page: Page) {
   await pressButton(page, 'Present');
 }
 
-async function startWithMusic(page: Page, file = buildMusicFile()) {
+async function startWithMusic(page: Page) {
   await openSetup(page);
-  await chooseFiles(page, 'Music, None', [file]);
+  await chooseFiles(page, 'Music, None', [buildMusicFile()]);
   await page.getByText('Moon River').waitFor();
   await pressButton(page, 'Start');
 }
@@ -24,6 +25,7 @@ async function startWithMusic(page: Page, file = buildMusicFile()) {
 function getPictureTransform(page: Page) {
   return getCurrentSlide(page)
     .getByTestId('slide-picture')
+    .first()
     .evaluate(element => element.style.transform);
 }
 
@@ -43,7 +45,7 @@ test('a decade plays by itself from the cover card to the closing card', async (
   await openSetup(page);
   await pressButton(page, /^Show,/);
   await page.getByRole('radio', { name: '1950s' }).click();
-  await pressButton(page, 'Less time for each slide');
+  await pressButton(page, 'Less time for each photo');
 
   await pressButton(page, 'Start');
 
@@ -116,18 +118,107 @@ test('music pauses with the slideshow', async ({ page }) => {
   await startWithMusic(page);
   await expect(page.locator('audio')).toHaveJSProperty('paused', false);
 
-  await pressButton(page, 'Pause');
+  await pauseSlideshow(page);
 
   await expect(page.locator('audio')).toHaveJSProperty('paused', true);
 });
 
-test('a file that is not music gives a notice', async ({ page }) => {
-  await startWithMusic(page, {
-    ...buildMusicFile(),
-    buffer: Buffer.from('not audio'),
-  });
+test('a slide cross-fades into the next', async ({ page }) => {
+  await page.clock.install();
+  await openSetup(page);
+  await pauseOnSlide(page, 0);
+  await page.getByTestId('upcoming-slide').locator('img').first().waitFor();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  const getOpacity = (role: string) =>
+    page
+      .getByTestId(`${role}-slide`)
+      .evaluate(element => Number(getComputedStyle(element).opacity));
 
-  await expect(page.getByText(/That music can’t be played/)).toBeVisible();
+  await pressButton(page, 'Next');
+  await page.getByTestId('outgoing-slide').waitFor();
+  await page.clock.runFor(350);
+  const halfwayOpacities = [
+    await getOpacity('outgoing'),
+    await getOpacity('current'),
+  ];
+  await page.clock.runFor(500);
+
+  expect(halfwayOpacities).toEqual([expect.closeTo(0.5, 0.5), 1]);
+  expect(await getOpacity('outgoing')).toBe(0);
+});
+
+test('a tap on the hidden Close button only shows the controls', async ({
+  page,
+}) => {
+  await openSetup(page);
+  await pressButton(page, 'Start');
+  const closeButton = page.getByRole('button', { name: 'Close slideshow' });
+  await expect(closeButton.locator('..')).toHaveCSS('opacity', '0', {
+    timeout: 30_000,
+  });
+  const { x, y, width, height } = await getRectangle(closeButton);
+
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+
+  await expect(closeButton.locator('..')).toHaveCSS('opacity', '1');
+  await expect(getCurrentSlide(page)).toBeVisible();
+});
+
+test('with Repeat the closing card leads back to the cover card', async ({
+  page,
+}) => {
+  await openSetup(page);
+  await pressButton(page, /^Options,/);
+  await page.getByRole('switch', { name: 'Repeat' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await pressButton(page, /^Show,/);
+  await page.getByRole('radio', { name: '1950s' }).click();
+  await pauseOnSlide(page, 0);
+  const nextButton = page.getByRole('button', { name: 'Next' });
+  while (await nextButton.isEnabled()) await nextButton.click();
+
+  await pressButton(page, 'Play');
+
+  await expect(getCurrentSlide(page)).toContainText('The 1950s', {
+    timeout: 30_000,
+  });
+});
+
+test('in landscape a title of 120 characters is shown whole', async ({
+  page,
+}) => {
+  await openApp(page);
+  await page.getByTestId('moment-card').first().click();
+  await pressButton(page, 'Edit');
+  await page
+    .getByLabel('Title')
+    .fill('WONDERFUL MEMORIES WOW '.repeat(6).slice(0, 120));
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Present from here');
+  await pauseSlideshow(page);
+  await pressButton(page, 'Next');
+
+  await page.setViewportSize({ width: 568, height: 320 });
+
+  const title = getCurrentSlide(page).getByRole('heading', {
+    name: /^WONDERFUL/,
+  });
+  await expect(title).toBeInViewport({ ratio: 1 });
+  expect(
+    await title.evaluate(
+      ({ scrollHeight, clientHeight }) => scrollHeight - clientHeight,
+    ),
+  ).toBeLessThan(3);
+});
+
+test('a file that is not audio is refused as music', async ({ page }) => {
+  await openSetup(page);
+
+  await chooseFiles(page, 'Music, None', [
+    { ...buildMusicFile(), buffer: Buffer.from('not audio') },
+  ]);
+
+  await expect(page.getByText(/That file isn’t music/)).toBeVisible();
 });
 
 test('a share card is a JPEG of 1080×1350 without EXIF', async ({ page }) => {

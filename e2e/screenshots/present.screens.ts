@@ -3,10 +3,14 @@ import { pressButton } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 import { openShareCard, pauseOnSlide } from '../support/present';
 
-async function enterYears(page: Page, startYear: string, endYear: string) {
+async function chooseScope(page: Page, name: string) {
   await pressButton(page, 'Present');
   await pressButton(page, /^Show,/);
-  await page.getByRole('radio', { name: 'Between two dates' }).click();
+  await page.getByRole('radio', { name }).click();
+}
+
+async function enterYears(page: Page, startYear: string, endYear: string) {
+  await chooseScope(page, 'Between two dates');
   await page.getByLabel('From year').fill(startYear);
   await page.getByLabel('To year').fill(endYear);
   await pressButton(page, 'Use these dates');
@@ -20,6 +24,26 @@ captureScreen('present-setup', { isMain: true }, async page => {
 captureScreen('present-scope', {}, async page => {
   await pressButton(page, 'Present');
   await pressButton(page, /^Show,/);
+});
+
+captureScreen('present-options', {}, async page => {
+  await pressButton(page, 'Present');
+  await pressButton(page, /^Options,/);
+});
+
+captureScreen('present-person', {}, page =>
+  chooseScope(page, 'With one person'),
+);
+
+captureScreen('present-checklist', { isMain: true }, async page => {
+  await chooseScope(page, 'Choose moments one by one');
+  await page.getByRole('checkbox').nth(1).click();
+});
+
+captureScreen('present-private', {}, async page => {
+  await pressButton(page, 'Present');
+  await pressButton(page, /^Show,/);
+  await page.getByRole('switch', { name: 'Include Private moments' }).click();
 });
 
 captureScreen('present-dates', {}, page => enterYears(page, '1990', '1980'));

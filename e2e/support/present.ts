@@ -5,10 +5,16 @@ export function getCurrentSlide(page: Page) {
   return page.getByTestId('current-slide');
 }
 
+/** Shows the controls first, as they hide while the slideshow plays. */
+export async function pauseSlideshow(page: Page) {
+  await page.getByTestId('slideshow-surface').click();
+  await pressButton(page, 'Pause');
+}
+
 /** Starts the slideshow from the setup screen, and pauses it on the slide at `slideIndex`. */
 export async function pauseOnSlide(page: Page, slideIndex: number) {
   await pressButton(page, 'Start');
-  await pressButton(page, 'Pause');
+  await pauseSlideshow(page);
   for (let index = 0; index < slideIndex; index++) {
     await pressButton(page, 'Next');
   }

@@ -6,6 +6,7 @@ import {
   findSelectedMoment,
   listMomentTags,
   listSelectedIds,
+  sampleSelectedIds,
   summarizeSelection,
 } from '@/db/repositories/moment-selection';
 import { findMoment, listMomentsByIds } from '@/db/repositories/moments';
@@ -104,6 +105,15 @@ export async function listShareableMoments(
     await yieldToEventLoop();
   }
   return moments;
+}
+
+export async function sampleShareableMoments(
+  connection: Connection,
+  selection: MomentSelection,
+  maxCount: number,
+): Promise<MomentDetails[]> {
+  const momentIds = await sampleSelectedIds(connection, selection, maxCount);
+  return (await listMomentsByIds(connection, momentIds)).map(redactMoment);
 }
 
 /** A narration is as shareable as its moment. Copy its recording with `stripM4aMetadata`. */

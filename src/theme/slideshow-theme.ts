@@ -1,5 +1,3 @@
-export const CROSS_FADE_DURATION_MS = 700;
-
 /** Captions over a photo's darkened blur, the same in every cover style and color scheme. */
 export const PHOTO_CAPTION_COLORS = {
   accentColor: '#F0D79B',

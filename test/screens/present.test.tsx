@@ -1,11 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { chooseMusic } from '@/lib/present/music-file';
+import { buildAdtsFrames } from '../../dev/adts-frames';
 import { simulateAppState } from '../support/app-state';
 import {
   addMoment,
   createTestStory,
   importTestPhoto,
+  readMoments,
 } from '../support/factories';
+import { addNarration } from '../support/narrations';
 import { press, pressButton, renderApp, typeText } from '../support/render-app';
 import {
   advanceTo,
@@ -30,7 +33,7 @@ async function createStoryToPresent() {
   }
   story.filePicker.nextFile = {
     fileName: 'Moon River.mp3',
-    bytes: new Uint8Array([1]),
+    bytes: buildAdtsFrames(500),
   };
   return story;
 }
@@ -40,6 +43,20 @@ async function openSetup({ hasMusic = false } = {}) {
   if (hasMusic) await chooseMusic(story);
   await renderApp(story);
   await pressButton('Present');
+  return story;
+}
+
+async function playRecordedSlide() {
+  const story = await createStoryToPresent();
+  const [school] = await readMoments(story);
+  await addNarration(story, school.id, { audioBytes: buildAdtsFrames(500) });
+  await chooseMusic(story);
+  await renderApp(story);
+  await pressButton('Present');
+  await startPaused();
+  await advanceTo('School');
+  await pressButton('Play');
+  await waitFor(() => expect(story.audioPlayer.playbacks.size).toBe(1));
   return story;
 }
 
@@ -63,7 +80,7 @@ describe('setup', () => {
   it('remembers the cover, the pace, the scope and the music', async () => {
     await openSetup();
     await press('radio', 'Oxblood & Silver');
-    await pressButton('More time for each slide');
+    await pressButton('More time for each photo');
     await enterYears('1960', '1970');
     await pressButton('Music, None');
     await screen.findByText('Moon River');
@@ -78,8 +95,8 @@ describe('setup', () => {
   });
 
   it.each([
-    ['2 seconds', 'Less time for each slide', 2],
-    ['10 seconds', 'More time for each slide', 6],
+    ['2 seconds', 'Less time for each photo', 2],
+    ['10 seconds', 'More time for each photo', 6],
   ])('stops the pace at %s', async (pace, buttonName, pressCount) => {
     await openSetup();
 
@@ -217,6 +234,24 @@ describe('playback', () => {
 
     expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
     expect(musicPlayer.status).toBe('paused');
+  });
+
+  it('plays a recording over lowered music, until its slide is skipped', async () => {
+    const { audioPlayer, musicPlayer } = await playRecordedSlide();
+    expect(musicPlayer.volumes.at(-1)).toBeLessThan(0.2);
+
+    await advanceTo('Lisbon');
+
+    await waitFor(() => expect(audioPlayer.playbacks.size).toBe(0));
+  });
+
+  it('stops a recording when the app is left', async () => {
+    const setAppState = simulateAppState();
+    const { audioPlayer } = await playRecordedSlide();
+
+    await setAppState('background');
+
+    await waitFor(() => expect(audioPlayer.playbacks.size).toBe(0));
   });
 
   it('goes on after a notice when the music cannot be played', async () => {

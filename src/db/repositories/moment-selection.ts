@@ -66,6 +66,21 @@ export async function listSelectedIds(
   return rows.map(({ id }) => id);
 }
 
+/** Ids are random, so the lowest are an unbiased sample. */
+export async function sampleSelectedIds(
+  connection: Connection,
+  selection: MomentSelection,
+  maxCount: number,
+): Promise<string[]> {
+  const rows = await connection
+    .select({ id: moments.id })
+    .from(moments)
+    .where(matchSelection(selection))
+    .orderBy(moments.id)
+    .limit(maxCount);
+  return rows.map(({ id }) => id);
+}
+
 /** Lists who is tagged in each moment of a story, deleted moments included. */
 export function listMomentTags(
   connection: Connection,

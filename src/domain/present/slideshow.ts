@@ -1,11 +1,6 @@
 import { z } from 'zod';
 import { COVER_STYLES } from '../cover-style';
-import { formatCaptionDate } from '../dates';
-import type { MomentDetails } from '../moment';
-import type { DevicePhoto } from '../photo';
-import { getPlaceLabel } from '../place';
 import { getCoverText, type BookCoverText } from '../storybook';
-import { formatCount } from '../text';
 
 export const MIN_SECONDS_PER_SLIDE = 2;
 export const MAX_SECONDS_PER_SLIDE = 10;
@@ -21,25 +16,10 @@ export const slideshowPreferencesSchema = z.object({
   showsWords: z.boolean().default(false),
   showsCaptions: z.boolean().default(true),
   playsVoice: z.boolean().default(true),
+  /** Only the live show repeats. */
+  isRepeating: z.boolean().default(false),
 });
 export type SlideshowPreferences = z.infer<typeof slideshowPreferencesSchema>;
-
-export interface Slide {
-  dateText: string;
-  title: string;
-  placeName: string | null;
-  /** Empty for a typographic slide. */
-  photos: DevicePhoto[];
-}
-
-export function buildSlide(moment: MomentDetails): Slide {
-  return {
-    dateText: formatCaptionDate(moment),
-    title: moment.title,
-    placeName: getPlaceLabel(moment.place),
-    photos: moment.photos.filter(photo => !photo.excludeFromPresent),
-  };
-}
 
 export function getOpeningCardText(
   storyName: string,
@@ -57,16 +37,4 @@ export function getClosingCardText(storyName: string): BookCoverText {
     title: 'The story goes\u00A0on',
     footnote: storyName,
   };
-}
-
-/** Formats "about 5 minutes". The cover card lasts as long as a slide. */
-export function formatRunningTime(
-  momentCount: number,
-  secondsPerSlide: number,
-): string {
-  const minutes = ((momentCount + 1) * secondsPerSlide) / 60;
-  if (minutes < 1) return 'under a minute';
-  return minutes < 90
-    ? `about ${formatCount(Math.round(minutes), 'minute')}`
-    : `about ${formatCount(Math.round(minutes / 60), 'hour')}`;
 }

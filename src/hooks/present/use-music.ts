@@ -1,12 +1,8 @@
-import { useEffect, useRef } from 'react';
 import {
   chooseMusic,
-  getMusicPath,
   setMusic,
   SLIDESHOW_MUSIC,
 } from '@/lib/present/music-file';
-import { Soundtrack, type SoundtrackStatus } from '@/lib/present/soundtrack';
-import { showError } from '@/stores/notices';
 import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 import { useSetting } from '../use-setting';
@@ -29,21 +25,4 @@ export function useMusicChoice(): MusicChoice {
     chooseFile: () => choice.mutate(),
     removeMusic: () => removal.mutate(),
   };
-}
-
-/** Keeps the chosen music in `status`, and fades it out on unmounting. */
-export function useSoundtrack(status: SoundtrackStatus): void {
-  const { fileSystem, musicPlayer } = useServices();
-  const music = useSetting(SLIDESHOW_MUSIC);
-  const path = music && getMusicPath(fileSystem, music);
-  const soundtrackRef = useRef<Soundtrack>(null);
-
-  useEffect(() => {
-    const soundtrack = path ? new Soundtrack(musicPlayer, path) : null;
-    soundtrackRef.current = soundtrack;
-    return () => void soundtrack?.setStatus('ended').catch(showError);
-  }, [musicPlayer, path]);
-  useEffect(() => {
-    soundtrackRef.current?.setStatus(status).catch(showError);
-  }, [path, status]);
 }

@@ -2,18 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { moveToSlide, type PlaybackState } from '@/domain/present/playback';
-import type { SoundtrackStatus } from '@/lib/present/soundtrack';
 import { useKeepAwake } from '../use-keep-awake';
 
 export interface Playback extends PlaybackState {
   lastIndex: number;
-  status: SoundtrackStatus;
+  status: 'playing' | 'paused' | 'ended';
+  /** Independent of `ended`, as the closing card's clock runs the music's ending. */
+  isPaused: boolean;
   moveBy: (step: number) => void;
+  finishSlide: () => void;
   /** Pauses, resumes, or starts again from the cover once the slideshow has ended. */
   togglePlayback: () => void;
 }
 
-export function usePlayback(momentCount: number): Playback {
+export function usePlayback(
+  momentCount: number,
+  isRepeating: boolean,
+): Playback {
   const [state, setState] = useState<PlaybackState>({
     slideIndex: 0,
     outgoingIndex: null,
@@ -22,7 +27,8 @@ export function usePlayback(momentCount: number): Playback {
   const lastIndex = momentCount + 1;
   // Sync can delete moments during playback, which lowers lastIndex.
   const slideIndex = Math.min(state.slideIndex, lastIndex);
-  const hasEnded = slideIndex === lastIndex;
+  const isLast = slideIndex === lastIndex;
+  const hasEnded = isLast && !isRepeating;
   useKeepAwake(!hasEnded);
 
   const moveBy = (step: number): void =>
@@ -33,7 +39,9 @@ export function usePlayback(momentCount: number): Playback {
     outgoingIndex: state.outgoingIndex,
     lastIndex,
     status: hasEnded ? 'ended' : unfinishedStatus,
+    isPaused,
     moveBy,
+    finishSlide: () => moveBy(isLast && isRepeating ? -slideIndex : 1),
     togglePlayback: () => {
       if (hasEnded) moveBy(-slideIndex);
       setIsPaused(!hasEnded && !isPaused);

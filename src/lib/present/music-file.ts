@@ -1,7 +1,9 @@
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { writeSetting, type Setting } from '@/db/repositories/settings';
+import { getErrorCode, UserFacingError } from '@/domain/errors';
 import type { FileSystem } from '@/services/file-system';
+import type { AudioProcessor } from '@/services/voice';
 import type { AppServices } from '../app-services';
 
 const musicSchema = z.object({ title: z.string(), storedName: z.string() });
@@ -19,11 +21,11 @@ export function getMusicPath(fileSystem: FileSystem, music: Music): string {
   return `${getMusicDirectory(fileSystem)}/${music.storedName}`;
 }
 
-/** Moves the picked file into the app. Cancelling the picker keeps the current music. */
+/** Moves the picked file into the app. Cancelling, or a file that is not audio, keeps the current music. */
 export async function chooseMusic(
-  services: MusicServices & Pick<AppServices, 'filePicker'>,
+  services: MusicServices & Pick<AppServices, 'audioProcessor' | 'filePicker'>,
 ): Promise<void> {
-  const { filePicker, fileSystem } = services;
+  const { audioProcessor, filePicker, fileSystem } = services;
   const file = await filePicker.pickFile('audio');
   if (!file) return;
 
@@ -34,6 +36,7 @@ export async function chooseMusic(
     storedName: createUuid() + extension,
   };
   try {
+    await assertIsAudio(audioProcessor, file.path);
     await fileSystem.createDirectory(getMusicDirectory(fileSystem));
     await fileSystem.moveFile(file.path, getMusicPath(fileSystem, music));
   } finally {
@@ -56,6 +59,23 @@ export async function setMusic(
       await fileSystem.deletePath(`${directory}/${name}`);
     }
   }
+}
+
+async function assertIsAudio(
+  audioProcessor: AudioProcessor,
+  path: string,
+): Promise<void> {
+  const durationMs = await audioProcessor
+    .getDurationMs(path)
+    .catch((error: unknown) => {
+      if (getErrorCode(error) === 'EDECODE') return 0;
+      throw error;
+    });
+  if (durationMs > 0) return;
+  throw new UserFacingError(
+    `${path} holds no decodable audio`,
+    'That file isn’t music that Heartwood can play. Try an MP3 or M4A file.',
+  );
 }
 
 function getMusicDirectory(fileSystem: FileSystem): string {

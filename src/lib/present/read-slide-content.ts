@@ -1,6 +1,7 @@
-import { filterAsync } from 'es-toolkit';
+import { filterAsync, groupBy } from 'es-toolkit';
 import type { Connection } from '@/db/database';
-import { getExcerpt } from '@/domain/narration';
+import type { MomentDetails } from '@/domain/moment';
+import { getExcerpt, type Narration } from '@/domain/narration';
 import { getPlaceLabel } from '@/domain/place';
 import type { SlideContent } from '@/domain/present/plan/slide-content';
 import type { MomentSelection } from '@/domain/moment-selection/selection';
@@ -10,7 +11,10 @@ import { getAttachmentPath } from '../photos/photo-files';
 import {
   findShareableMomentAt,
   listShareableNarrations,
+  sampleShareableMoments,
 } from '../shareable-story';
+
+const SAMPLE_SIZE = 100;
 
 /** Returns null when the selection has no moment at `momentIndex`. */
 export async function readSlideContent(
@@ -28,10 +32,8 @@ export async function readSlideContent(
   );
   if (!moment) return null;
   const narrations = await listShareableNarrations(connection, [moment]);
-  const allRecordings = narrations.flatMap(({ id, recording }) =>
-    recording ? { id, durationMs: recording.durationMs } : [],
-  );
-  const recordings = await filterAsync(allRecordings, async ({ id }) => {
+  const content = toSlideContent(moment, narrations);
+  const recordings = await filterAsync(content.recordings, async ({ id }) => {
     const path = getAttachmentPath(fileSystem, id, 'audio');
     return (await fileSystem.getFileInfo(path)) !== null;
   });
@@ -39,15 +41,47 @@ export async function readSlideContent(
   const missingPhotos = moment.photos.filter(
     photo => !photo.excludeFromPresent && !photos.includes(photo),
   );
+  return {
+    ...content,
+    photos,
+    recordings,
+    missingPhotoCount: missingPhotos.length,
+    missingRecordingCount: content.recordings.length - recordings.length,
+  };
+}
+
+/** For an estimate: reads at most SAMPLE_SIZE moments, and assumes that their files are on this device. */
+export async function sampleSlideContents(
+  connection: Connection,
+  selection: MomentSelection,
+): Promise<SlideContent[]> {
+  const moments = await sampleShareableMoments(
+    connection,
+    selection,
+    SAMPLE_SIZE,
+  );
+  const narrations = await listShareableNarrations(connection, moments);
+  const narrationsByOwner = groupBy(narrations, ({ ownerId }) => ownerId);
+  return moments.map(moment =>
+    toSlideContent(moment, narrationsByOwner[moment.id] ?? []),
+  );
+}
+
+function toSlideContent(
+  moment: MomentDetails,
+  narrations: Narration[],
+): SlideContent {
   const { startDate, endDate, precision, isApproximate, isSeasonal } = moment;
   return {
     dates: { startDate, endDate, precision, isApproximate, isSeasonal },
     title: moment.title,
     placeName: getPlaceLabel(moment.place),
     text: getExcerpt(moment, narrations),
-    photos: photos.map(photo => ({ ...photo })),
-    recordings,
-    missingPhotoCount: missingPhotos.length,
-    missingRecordingCount: allRecordings.length - recordings.length,
+    photos: moment.photos,
+    recordings: narrations.flatMap(({ id, recording }) =>
+      recording ? { id, durationMs: recording.durationMs } : [],
+    ),
+    missingPhotoCount: 0,
+    missingRecordingCount: 0,
   };
 }

@@ -1,12 +1,16 @@
 import { chooseMusic, setMusic } from '@/lib/present/music-file';
+import { buildAdtsFrames } from '../../../dev/adts-frames';
 import {
   createTestServices,
   type TestServices,
 } from '../../support/create-test-services';
 
-async function pickMusic(services: TestServices, fileName: string | null) {
-  services.filePicker.nextFile =
-    fileName === null ? null : { fileName, bytes: new Uint8Array([1]) };
+async function pickMusic(
+  services: TestServices,
+  fileName: string | null,
+  bytes = buildAdtsFrames(500),
+) {
+  services.filePicker.nextFile = fileName === null ? null : { fileName, bytes };
   await chooseMusic(services);
 }
 
@@ -27,6 +31,20 @@ it.each([
 
   expect(await listMusicFiles(services)).toEqual([
     expect.stringMatching(expectedName),
+  ]);
+});
+
+it('chooseMusic rejects a file that is not audio, and keeps the previous file', async () => {
+  const services = await createTestServices();
+  await pickMusic(services, 'a.m4a');
+
+  const choice = pickMusic(services, 'b.mp3', Buffer.from('not audio'));
+
+  await expect(choice).rejects.toMatchObject({
+    userMessage: expect.stringMatching(/isn’t music/),
+  });
+  expect(await listMusicFiles(services)).toEqual([
+    expect.stringMatching(/\.m4a$/),
   ]);
 });
 

@@ -1,178 +1,125 @@
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  type SharedValue,
-} from 'react-native-reanimated';
-import type { DevicePhoto } from '@/domain/photo';
-import { getPanAndZoom, getPhotoOpacity } from '@/domain/present/photo-motion';
-import type { Slide } from '@/domain/present/slideshow';
-import { useStage } from '@/hooks/present/use-stage';
-import { useServices } from '@/hooks/use-services';
-import { getPhotoUri } from '@/lib/photos/photo-files';
+import { View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+import type { MomentSlidePlan } from '@/domain/present/plan/slide-plan';
+import { useSlideViewport } from '@/hooks/present/use-slide-viewport';
 import { PHOTO_CAPTION_COLORS } from '@/theme/slideshow-theme';
-import { SlideCaption } from './SlideCaption';
+import { MovingPhoto, PhotoBackdrops, PhotoCaptions } from './PhotoLayers';
+import { SlideText } from './SlideText';
 
-/** The room that the progress bar and the transport buttons take. */
-const TOP_CLEARANCE = 24;
-const BOTTOM_CLEARANCE = 108;
+const PROGRESS_BAR_CLEARANCE = 24;
+const MIN_EDGE_PADDING = 12;
+/** Of the window, in portrait. Past it, the text is scaled down instead. */
+const MIN_PICTURE_HEIGHT_RATIO = 0.25;
 
 interface PhotoSlideProps {
-  slide: Slide;
-  momentIndex: number;
-  progress: SharedValue<number>;
+  plan: MomentSlidePlan;
+  timeMs: SharedValue<number>;
   onPhotoError: (photoId: string) => void;
 }
 
 export function PhotoSlide(props: PhotoSlideProps): ReactNode {
-  const { slide, progress } = props;
-  const { BlurhashView } = useServices();
-  const { isLandscape } = useStage();
-  const Layout = isLandscape ? LandscapeLayout : PortraitLayout;
+  const { plan, timeMs } = props;
+  const { isLandscape } = useSlideViewport();
   return (
     <View className="flex-1 bg-overlay">
-      <PhotoSequence
-        photos={slide.photos}
-        progress={progress}
-        renderPhoto={photo => <BlurhashView blurhash={photo.blurhash} />}
-      />
+      <PhotoBackdrops photos={plan.photos} timeMs={timeMs} />
       <View className="absolute inset-0 bg-overlay/[0.66]" />
-      <Layout photos={slide.photos} picture={<MovingPhotos {...props} />}>
-        <SlideCaption
-          slide={slide}
-          colors={PHOTO_CAPTION_COLORS}
-          size="regular"
-        />
-      </Layout>
+      {isLandscape ? (
+        <LandscapeLayout {...props} />
+      ) : (
+        <PortraitLayout {...props} />
+      )}
     </View>
   );
 }
 
-interface LayoutProps {
-  photos: DevicePhoto[];
-  picture: ReactNode;
-  /** The caption. */
-  children: ReactNode;
-}
-
-/** The frame is as high as the tallest photo, so the caption holds still between photos. */
-function PortraitLayout({ photos, picture, children }: LayoutProps): ReactNode {
-  const { width, insets } = useStage();
-  const heights = photos.map(photo => (width * photo.height) / photo.width);
+function PortraitLayout(props: PhotoSlideProps): ReactNode {
+  const { width, insets, controlInsets } = useSlideViewport();
   return (
     <View
-      className="flex-1 justify-center gap-6"
+      className="flex-1 justify-center"
       style={{
-        paddingTop: insets.top + TOP_CLEARANCE,
-        paddingBottom: insets.bottom + BOTTOM_CLEARANCE,
+        paddingTop: insets.top + PROGRESS_BAR_CLEARANCE,
+        paddingBottom: controlInsets.bottom,
       }}
     >
-      <View className="shrink" style={{ height: Math.max(...heights) }}>
-        {picture}
-      </View>
-      {children}
+      <Picture {...props} areaWidth={width} />
+      <View className="h-5" />
+      <SlideText
+        plan={props.plan}
+        colors={PHOTO_CAPTION_COLORS}
+        size="regular"
+      />
     </View>
   );
 }
 
-function LandscapeLayout({ picture, children }: LayoutProps): ReactNode {
-  const { sideColumnWidth, insets } = useStage();
+function LandscapeLayout(props: PhotoSlideProps): ReactNode {
+  const { width, sideColumnWidth, insets, controlInsets } = useSlideViewport();
+  const paddingLeft = Math.max(insets.left, MIN_EDGE_PADDING);
   return (
     <View
       className="flex-1 flex-row"
-      style={{
-        paddingTop: insets.top + TOP_CLEARANCE,
-        paddingBottom: Math.max(insets.bottom, 12),
-        paddingLeft: Math.max(insets.left, 12),
-        paddingRight: insets.right,
-      }}
+      style={{ paddingLeft, paddingRight: insets.right }}
     >
-      <View className="flex-1">{picture}</View>
-      <View className="justify-center pb-8" style={{ width: sideColumnWidth }}>
-        {children}
+      <View
+        className="flex-1 justify-center"
+        style={{
+          paddingTop: insets.top + PROGRESS_BAR_CLEARANCE,
+          paddingBottom: Math.max(insets.bottom, MIN_EDGE_PADDING),
+        }}
+      >
+        <Picture
+          {...props}
+          areaWidth={width - paddingLeft - insets.right - sideColumnWidth}
+        />
+      </View>
+      <View
+        className="justify-center"
+        style={{
+          width: sideColumnWidth,
+          paddingTop: controlInsets.top,
+          paddingBottom: controlInsets.bottom,
+        }}
+      >
+        <SlideText
+          plan={props.plan}
+          colors={PHOTO_CAPTION_COLORS}
+          size="regular"
+        />
       </View>
     </View>
   );
 }
 
-function MovingPhotos({
-  slide,
-  momentIndex,
-  progress,
+/** The area is as high as the tallest photo, so the text holds still between photos. */
+function Picture({
+  plan: { photos },
+  timeMs,
+  areaWidth,
   onPhotoError,
-}: PhotoSlideProps): ReactNode {
-  const { fileSystem } = useServices();
-  const { width } = useStage();
-  const isMotionReduced = useReducedMotion();
-  const motionStyle = useAnimatedStyle(() => {
-    const { scale, offset } = isMotionReduced
-      ? { scale: 1, offset: 0 }
-      : getPanAndZoom(progress.get(), momentIndex);
-    return { transform: [{ translateX: offset * width }, { scale }] };
-  });
-  return (
-    <Animated.View
-      testID="slide-picture"
-      style={[StyleSheet.absoluteFill, motionStyle]}
-    >
-      <PhotoSequence
-        photos={slide.photos}
-        progress={progress}
-        renderPhoto={({ id }) => (
-          <Image
-            testID={`slide-photo-${id}`}
-            source={{ uri: getPhotoUri(fileSystem, id, 'full') }}
-            resizeMode="contain"
-            accessibilityIgnoresInvertColors
-            onError={() => onPhotoError(id)}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
-      />
-    </Animated.View>
+}: PhotoSlideProps & { areaWidth: number }): ReactNode {
+  const { height: windowHeight } = useSlideViewport();
+  const height = Math.max(
+    ...photos.map(photo => (areaWidth * photo.height) / photo.width),
   );
-}
-
-/** Fills its parent with one layer for each photo, which cross-fade in turn. */
-function PhotoSequence({
-  photos,
-  progress,
-  renderPhoto,
-}: {
-  photos: DevicePhoto[];
-  progress: SharedValue<number>;
-  renderPhoto: (photo: DevicePhoto) => ReactNode;
-}): ReactNode {
-  return photos.map((photo, photoIndex) => (
-    <PhotoLayer
-      key={photo.id}
-      photoIndex={photoIndex}
-      photoCount={photos.length}
-      progress={progress}
-    >
-      {renderPhoto(photo)}
-    </PhotoLayer>
-  ));
-}
-
-function PhotoLayer({
-  photoIndex,
-  photoCount,
-  progress,
-  children,
-}: {
-  photoIndex: number;
-  photoCount: number;
-  progress: SharedValue<number>;
-  children: ReactNode;
-}): ReactNode {
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: getPhotoOpacity(progress.get(), { photoIndex, photoCount }),
-  }));
+  const minHeight = Math.min(height, windowHeight * MIN_PICTURE_HEIGHT_RATIO);
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
-      {children}
-    </Animated.View>
+    <>
+      {/* The large flexShrink makes it reach minHeight before the text shrinks. */}
+      <View style={{ height, minHeight, flexShrink: 1000 }}>
+        {photos.map(photo => (
+          <MovingPhoto
+            key={photo.id}
+            photo={photo}
+            timeMs={timeMs}
+            areaWidth={areaWidth}
+            onError={() => onPhotoError(photo.id)}
+          />
+        ))}
+      </View>
+      <PhotoCaptions photos={photos} timeMs={timeMs} />
+    </>
   );
 }

@@ -5,25 +5,20 @@ import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
-import type { CoverStyle } from '@/domain/cover-style';
-import type { MomentSelection } from '@/domain/moment-selection/selection';
+import type { LiveSlideshow } from '@/domain/present/live-slideshow';
 import type { Playback } from '@/hooks/present/use-playback';
-import { useStage } from '@/hooks/present/use-stage';
+import { useSlideViewport } from '@/hooks/present/use-slide-viewport';
 import { FADE_DURATION_MS } from '@/theme/effects';
-import { mergeClassNames } from '../../ui/class-names';
 import { IconButton } from '../../ui/IconButton';
 import { SlideProgressBar } from './SlideProgressBar';
 import { SlideshowSurface } from './SlideshowSurface';
 
 const IDLE_TIMEOUT_MS = 6000;
-
-/** Keeps the buttons inside the double rule of a cover card. */
-const FRAME_CLEARANCE = 36;
 
 const MAIN_BUTTONS = {
   playing: { icon: Pause, label: 'Pause' },
@@ -33,49 +28,42 @@ const MAIN_BUTTONS = {
 
 interface PlaybackControlsProps {
   playback: Playback;
-  selection: MomentSelection;
-  coverStyle: CoverStyle;
+  slideshow: LiveSlideshow;
   onClose: () => void;
 }
 
-/** The controls fade while the slideshow plays untouched, but stay in reach of screen readers. */
+/** The controls fade while the slideshow plays untouched, and any tap brings them back. */
 export function PlaybackControls({
   playback,
-  selection,
-  coverStyle,
+  slideshow,
   onClose,
 }: PlaybackControlsProps): ReactNode {
-  const { insets, isLandscape, scale, sideColumnWidth } = useStage();
+  const { insets, isLandscape, controlMargin, sideColumnWidth } =
+    useSlideViewport();
   const [isIdle, recordActivity] = useIdleState();
   const isVisible = !isIdle || playback.status !== 'playing';
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isVisible ? 1 : 0, { duration: FADE_DURATION_MS }),
-  }));
-  const clearance = FRAME_CLEARANCE * scale;
-  const isOnCard = playback.slideIndex === 0 || playback.status === 'ended';
+  const { slideIndex, lastIndex } = playback;
+  const right = insets.right + controlMargin;
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+    <>
+      {/* It must not fade with the controls: on iOS a transparent view takes no touches. */}
       <SlideshowSurface onPress={recordActivity} onSwipe={playback.moveBy} />
-      {!isOnCard && (
-        <View
-          className="absolute"
-          style={{
+      {slideIndex > 0 && slideIndex < lastIndex && (
+        <FadingControl
+          isVisible={isVisible}
+          position={{
             top: insets.top + 8,
-            left: insets.left + clearance,
-            right: insets.right + clearance,
+            left: insets.left + controlMargin,
+            right,
           }}
         >
-          <SlideProgressBar
-            playback={playback}
-            selection={selection}
-            coverStyle={coverStyle}
-          />
-        </View>
+          <SlideProgressBar playback={playback} slideshow={slideshow} />
+        </FadingControl>
       )}
-      <View
-        className="absolute"
-        style={{ top: insets.top + clearance, right: insets.right + clearance }}
+      <FadingControl
+        isVisible={isVisible}
+        position={{ top: insets.top + controlMargin, right }}
       >
         <IconButton
           icon={X}
@@ -83,16 +71,41 @@ export function PlaybackControls({
           variant="overlay"
           onPress={onClose}
         />
-      </View>
-      <View
-        className={mergeClassNames('absolute', !isLandscape && 'self-center')}
-        style={[
-          { bottom: insets.bottom + clearance },
-          isLandscape && { right: insets.right, width: sideColumnWidth },
-        ]}
+      </FadingControl>
+      <FadingControl
+        isVisible={isVisible}
+        position={{
+          bottom: insets.bottom + controlMargin,
+          ...(isLandscape
+            ? { right: insets.right, width: sideColumnWidth }
+            : { alignSelf: 'center' }),
+        }}
       >
         <TransportButtons playback={playback} onActivity={recordActivity} />
-      </View>
+      </FadingControl>
+    </>
+  );
+}
+
+/** While it is hidden, touches pass through to the surface. */
+function FadingControl({
+  isVisible,
+  position,
+  children,
+}: {
+  isVisible: boolean;
+  position: ViewStyle;
+  children: ReactNode;
+}): ReactNode {
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isVisible ? 1 : 0, { duration: FADE_DURATION_MS }),
+  }));
+  const pointerEvents = isVisible ? 'auto' : 'none';
+  return (
+    <Animated.View
+      style={[{ position: 'absolute', pointerEvents }, position, fadeStyle]}
+    >
+      {children}
     </Animated.View>
   );
 }
@@ -120,7 +133,7 @@ function TransportButtons({
   playback: Playback;
   onActivity: () => void;
 }): ReactNode {
-  const { slideIndex, status, moveBy, togglePlayback } = playback;
+  const { slideIndex, lastIndex, status, moveBy, togglePlayback } = playback;
   const createPressHandler = (action: () => void) => (): void => {
     onActivity();
     action();
@@ -144,7 +157,7 @@ function TransportButtons({
         icon={SkipForward}
         label="Next"
         variant="overlay"
-        isDisabled={status === 'ended'}
+        isDisabled={slideIndex === lastIndex}
         onPress={createPressHandler(() => moveBy(1))}
       />
     </View>

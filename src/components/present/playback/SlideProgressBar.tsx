@@ -1,29 +1,27 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { CoverStyle } from '@/domain/cover-style';
-import type { MomentSelection } from '@/domain/moment-selection/selection';
+import type { LiveSlideshow } from '@/domain/present/live-slideshow';
 import type { Playback } from '@/hooks/present/use-playback';
-import { useSlide } from '@/hooks/present/use-slide';
+import { useSlidePlan } from '@/hooks/present/use-slide-plan';
 import { COVER_THEMES } from '@/theme/cover-styles';
 import { PHOTO_CAPTION_COLORS } from '@/theme/slideshow-theme';
 
 interface SlideProgressBarProps {
   /** Its current slide is a moment, not the cover or the closing card. */
   playback: Playback;
-  selection: MomentSelection;
-  coverStyle: CoverStyle;
+  slideshow: LiveSlideshow;
 }
 
 /** Takes the colors of the slide's caption, because a slide without photos can be light. */
 export function SlideProgressBar({
   playback: { slideIndex, lastIndex },
-  selection,
-  coverStyle,
+  slideshow,
 }: SlideProgressBarProps): ReactNode {
-  const slide = useSlide(selection, slideIndex - 1);
-  const { accentColor, titleColor } = slide?.photos.length
+  const plan = useSlidePlan(slideshow, slideIndex);
+  const hasPhotos = plan?.kind === 'moment' && plan.photos.length > 0;
+  const { accentColor, titleColor } = hasPhotos
     ? PHOTO_CAPTION_COLORS
-    : COVER_THEMES[coverStyle];
+    : COVER_THEMES[slideshow.preferences.coverStyle];
   return (
     <View
       role="progressbar"

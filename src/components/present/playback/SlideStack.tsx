@@ -1,28 +1,35 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
+  Easing,
   ReduceMotion,
   useAnimatedStyle,
   withTiming,
-  type SharedValue,
 } from 'react-native-reanimated';
+import { getAudioState } from '@/domain/present/audio-state';
+import type { LiveSlideshow } from '@/domain/present/live-slideshow';
+import { CROSS_FADE_DURATION_MS } from '@/domain/present/plan/slide-plan';
 import { listMountedSlides, type SlideRole } from '@/domain/present/playback';
 import type { Playback } from '@/hooks/present/use-playback';
-import { useSlideProgress } from '@/hooks/present/use-slide-progress';
-import { CROSS_FADE_DURATION_MS } from '@/theme/slideshow-theme';
+import { useSlideClock } from '@/hooks/present/use-slide-clock';
+import { useSlidePlan } from '@/hooks/present/use-slide-plan';
+import type { SlideshowAudio } from '@/hooks/present/use-slideshow-audio';
+import { showError } from '@/stores/notices';
+import { Slide } from './Slide';
 
 const Z_INDEXES = { upcoming: 0, current: 1, outgoing: 2 };
 
 // A dissolve is what Reduce Motion asks for in place of movement, so it always runs.
 const FADE_OUT = {
   duration: CROSS_FADE_DURATION_MS,
+  easing: Easing.linear,
   reduceMotion: ReduceMotion.Never,
 };
 
 interface SlideStackProps {
+  slideshow: LiveSlideshow;
   playback: Playback;
-  slideDurationMs: number;
-  renderSlide: (index: number, progress: SharedValue<number>) => ReactNode;
+  audio: SlideshowAudio;
 }
 
 /** Slides are opaque layers: the outgoing one fades away over the current one. */
@@ -38,18 +45,34 @@ export function SlideStack(props: SlideStackProps): ReactNode {
 }
 
 function SlideLayer({
+  slideshow,
   playback,
-  slideDurationMs,
-  renderSlide,
+  audio: { music, voice },
   index,
   role,
 }: SlideStackProps & { index: number; role: SlideRole }): ReactNode {
   const isCurrent = role === 'current';
-  const progress = useSlideProgress({
+  const [failedIds, setFailedIds] = useState<string[]>([]);
+  const addFailedId = (id: string): void => setFailedIds(ids => [...ids, id]);
+  const plan = useSlidePlan(slideshow, index, failedIds);
+
+  function updateAudio(tickMs: number): void {
+    if (!plan) return;
+    const { musicVolume, recording } = getAudioState(plan, tickMs);
+    music?.playAt(musicVolume).catch(showError);
+    voice.setRecording(recording).catch((error: unknown) => {
+      if (recording) addFailedId(recording.id);
+      showError(error);
+    });
+  }
+
+  const timeMs = useSlideClock({
     isCurrent,
-    isPlaying: playback.status === 'playing',
-    durationMs: slideDurationMs,
-    onEnd: () => playback.moveBy(1),
+    isPaused: playback.isPaused,
+    durationMs: plan?.durationMs,
+    onTick: updateAudio,
+    onStop: () => void voice.setRecording(null).catch(showError),
+    onEnd: playback.finishSlide,
   });
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: role === 'outgoing' ? withTiming(0, FADE_OUT) : 1,
@@ -62,7 +85,12 @@ function SlideLayer({
       needsOffscreenAlphaCompositing
       style={[StyleSheet.absoluteFill, { zIndex: Z_INDEXES[role] }, fadeStyle]}
     >
-      {renderSlide(index, progress)}
+      <Slide
+        plan={plan}
+        coverStyle={slideshow.preferences.coverStyle}
+        timeMs={timeMs}
+        onPhotoError={addFailedId}
+      />
     </Animated.View>
   );
 }

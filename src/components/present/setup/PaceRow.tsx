@@ -25,11 +25,11 @@ export function PaceRow({
   return (
     <ListRowLayout leading={<IconTile icon={Timer} />}>
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-y-1 py-1">
-        <Text>Pace</Text>
+        <Text>Each photo</Text>
         <View className="-mr-1 flex-row items-center rounded-full bg-secondary">
           <IconButton
             icon={Minus}
-            label="Less time for each slide"
+            label="Less time for each photo"
             variant="plain"
             isDisabled={secondsPerSlide <= MIN_SECONDS_PER_SLIDE}
             onPress={() => onChange(secondsPerSlide - 1)}
@@ -43,7 +43,7 @@ export function PaceRow({
           </Text>
           <IconButton
             icon={Plus}
-            label="More time for each slide"
+            label="More time for each photo"
             variant="plain"
             isDisabled={secondsPerSlide >= MAX_SECONDS_PER_SLIDE}
             onPress={() => onChange(secondsPerSlide + 1)}

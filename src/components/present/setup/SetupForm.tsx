@@ -1,17 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { describeEmptySelection } from '@/domain/moment-selection/descriptions';
-import type {
-  MomentSelection,
-  SelectionSummary,
-} from '@/domain/moment-selection/selection';
+import type { MomentSelection } from '@/domain/moment-selection/selection';
 import {
-  formatRunningTime,
   getOpeningCardText,
   type SlideshowPreferences,
 } from '@/domain/present/slideshow';
-import { formatCount, joinDetails } from '@/domain/text';
 import { useSelectionSummary } from '@/hooks/moment-selection/use-selection';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
 import { CoverPicker } from '../../covers/CoverPicker';
@@ -20,9 +14,13 @@ import { Button } from '../../ui/Button';
 import { ListGroup } from '../../ui/ListGroup';
 import { ScreenBody, ScreenFooter } from '../../ui/Screen';
 import { Skeleton } from '../../ui/Skeleton';
-import { Text } from '../../ui/Text';
 import { MusicRow } from './MusicRow';
+import { OptionsRow } from './OptionsRow';
 import { PaceRow } from './PaceRow';
+import { SelectionSummaryText } from './SelectionSummaryText';
+
+/** The window height that everything but the cover's preview takes. */
+const RESERVED_HEIGHT = 500;
 
 interface SetupFormProps {
   selection: MomentSelection;
@@ -56,13 +54,14 @@ export function SetupForm({
           onChange={coverStyle =>
             onPreferencesChange({ ...preferences, coverStyle })
           }
+          reservedHeight={RESERVED_HEIGHT}
           previewText={getOpeningCardText(
             story.name,
             summary.scopeName,
             summary.subtitle,
           )}
         />
-        <ListGroup>
+        <ListGroup footer="To watch on a television, mirror your screen to it.">
           <MomentSelectionRow
             title="Show"
             selection={selection}
@@ -75,17 +74,18 @@ export function SetupForm({
               onPreferencesChange({ ...preferences, secondsPerSlide })
             }
           />
+          <OptionsRow
+            preferences={preferences}
+            onChange={onPreferencesChange}
+          />
         </ListGroup>
       </ScreenBody>
       <ScreenFooter>
-        <Text
-          variant="secondary"
-          aria-live="polite"
-          maxFontSizeMultiplier={1.4}
-          className="text-center"
-        >
-          {describeSelection(summary, preferences.secondsPerSlide)}
-        </Text>
+        <SelectionSummaryText
+          selection={selection}
+          summary={summary}
+          settings={preferences}
+        />
         <Button
           label="Start"
           icon={Play}
@@ -105,16 +105,4 @@ export function SetupSkeleton(): ReactNode {
       <Skeleton className="h-52" />
     </ScreenBody>
   );
-}
-
-function describeSelection(
-  summary: SelectionSummary,
-  secondsPerSlide: number,
-): string {
-  const { momentCount } = summary;
-  if (momentCount === 0) return describeEmptySelection(summary);
-  return joinDetails([
-    formatCount(momentCount, 'moment'),
-    formatRunningTime(momentCount, secondsPerSlide),
-  ]);
 }

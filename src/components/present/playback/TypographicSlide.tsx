@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { CoverStyle } from '@/domain/cover-style';
+import type { MomentSlidePlan } from '@/domain/present/plan/slide-plan';
+import { useSlideViewport } from '@/hooks/present/use-slide-viewport';
+import { COVER_THEMES } from '@/theme/cover-styles';
+import { CoverBackground } from '../../covers/CoverBackground';
+import { CoverOrnament } from '../../covers/CoverOrnament';
+import { Logo } from '../../ui/Logo';
+import { SlideText } from './SlideText';
+
+interface TypographicSlideProps {
+  plan: MomentSlidePlan | undefined;
+  coverStyle: CoverStyle;
+}
+
+/** The slide of a moment without a photo. */
+export function TypographicSlide({
+  plan,
+  coverStyle,
+}: TypographicSlideProps): ReactNode {
+  const { scale, insets, isLandscape, controlInsets } = useSlideViewport();
+  const theme = COVER_THEMES[coverStyle];
+  const ringSize = 520 * scale;
+  return (
+    <View
+      className="flex-1 items-center justify-center overflow-hidden"
+      style={{
+        backgroundColor: theme.gradientEdgeColor,
+        paddingHorizontal: Math.max(insets.left, insets.right),
+        // In landscape the Close button is beside the text.
+        paddingTop: isLandscape ? insets.top + 24 : controlInsets.top,
+        paddingBottom: controlInsets.bottom,
+      }}
+    >
+      <CoverBackground coverStyle={coverStyle} />
+      <View
+        className="absolute opacity-[0.07]"
+        style={{ right: -ringSize * 0.3, bottom: -ringSize * 0.3 }}
+      >
+        <Logo size={ringSize} color={theme.accentColor} />
+      </View>
+      <View className="w-full max-w-content shrink px-3">
+        {plan && (
+          <SlideText
+            plan={plan}
+            colors={theme}
+            size="large"
+            divider={
+              <View
+                className="items-center"
+                style={{ marginVertical: 12 * scale }}
+              >
+                <CoverOrnament color={theme.accentColor} scale={scale} />
+              </View>
+            }
+          />
+        )}
+      </View>
+    </View>
+  );
+}
