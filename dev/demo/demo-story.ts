@@ -95,6 +95,7 @@ async function seedMoment(
         ownerId: momentId,
         recording: null,
         sourceId: null,
+        sourceTextHash: null,
         // Narrations are listed by this time.
         createdAt: transaction.clock.getTime() + index,
       })),

@@ -35,7 +35,7 @@ export const momentSchema = z.object({
   categoryId: idSchema.nullable(),
   personIds: z.array(idSchema),
   privateFlag: enableWinsFlagSchema,
-  /** The id that it had in the story of the relative who sent it. */
+  /** Its origin, once it has been received or restored: see `getOriginId`. */
   sourceId: idSchema.nullable(),
   createdAt: timestampSchema,
 });

@@ -25,8 +25,10 @@ export type Narration = {
   narratorName: string | null;
   text: string;
   recording: Recording | null;
-  /** The id that it had in the story of the relative who sent it. */
+  /** Its origin, once it has been received or restored: see `getOriginId`. */
   sourceId: string | null;
+  /** `hashText` of its words as they were received, which outlasts a correction. Null for the story's own. */
+  sourceTextHash: number | null;
   createdAt: number;
 };
 

@@ -175,6 +175,7 @@ export const KIND_DESCRIPTIONS: {
       text: 'wording',
       recording: 'value',
       sourceId: 'value',
+      sourceTextHash: 'value',
       createdAt: 'value',
     },
   },

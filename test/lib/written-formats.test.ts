@@ -71,7 +71,7 @@ it('writes batches in the shape of format 2', async () => {
     photoImage:
       'id width height blurhash checksums storyId ownerId photoId adjustment createdAt',
     narration:
-      'id storyId ownerId narratorName text recording sourceId createdAt',
+      'id storyId ownerId narratorName text recording sourceId sourceTextHash createdAt',
     replacedWording: 'id storyId ownerId momentId field text writtenAt isSeen',
   });
 });
@@ -110,7 +110,8 @@ it('writes backups in the shape of format 2', async () => {
     photo:
       'id width height blurhash sha256 takenAt exifLat exifLng excludeFromPresent checksums caption adjusted back',
     adjusted: 'id width height blurhash checksums adjustment',
-    narration: 'id ownerId narratorName text recording sourceId createdAt',
+    narration:
+      'id ownerId narratorName text recording sourceId sourceTextHash createdAt',
     replacedWording: 'id ownerId momentId field text writtenAt isSeen',
   });
 });

@@ -1,7 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 import { UNSET_FLAG, updateFlag } from '../enable-wins-flag';
+import { getOriginId, getPersonOrigin } from '../relatives/origins';
 import type { StoryRecords } from './build-manifest';
-import { listManifestIds, type Manifest } from './manifest';
+import { listManifestIds, type BackupPhoto, type Manifest } from './manifest';
 
 export type IdMapper = (backupId: string) => string;
 
@@ -17,7 +18,7 @@ export function createIdMapper(manifest: Manifest): IdMapper {
   };
 }
 
-/** `manifest` must have been through `repairManifest`. */
+/** `manifest` must have been through `repairManifest`. Origins survive, so a relative's file is still recognized. */
 export function buildRecords(
   manifest: Manifest,
   mapId: IdMapper,
@@ -44,11 +45,15 @@ export function buildRecords(
     })),
     moments: manifest.moments.map(moment => ({
       ...rekeyRecord(moment),
+      sourceId: getOriginId(moment),
       categoryId: moment.categoryId && mapId(moment.categoryId),
       personIds: moment.personIds.map(mapId),
       privateFlag: updateFlag(UNSET_FLAG, moment.isPrivate),
     })),
-    people: manifest.people.map(rekeyRecord),
+    people: manifest.people.map(person => ({
+      ...rekeyRecord(person),
+      importId: getPersonOrigin(person),
+    })),
     relations: manifest.relations.map(relation => ({
       ...rekeyRecord(relation),
       fromPersonId: mapId(relation.fromPersonId),
@@ -56,6 +61,7 @@ export function buildRecords(
     })),
     narrations: manifest.narrations.map(narration => ({
       ...rekeyRecord(narration),
+      sourceId: getOriginId(narration),
       ownerId: mapId(narration.ownerId),
     })),
     replacedWordings: manifest.replacedWordings.map(wording => ({
@@ -65,15 +71,21 @@ export function buildRecords(
     })),
     photos: [...manifest.moments, ...manifest.people].flatMap(owner =>
       owner.photos.map((photo, order) => ({
-        ...rekeyRecord(photo),
+        ...rekeyPhoto(photo, mapId),
+        storyId,
         ownerId: mapId(owner.id),
         order,
-        adjusted: photo.adjusted && {
-          ...photo.adjusted,
-          id: mapId(photo.adjusted.id),
-        },
-        back: photo.back && { ...photo.back, id: mapId(photo.back.id) },
       })),
     ),
+  };
+}
+
+export function rekeyPhoto(photo: BackupPhoto, mapId: IdMapper): BackupPhoto {
+  const { adjusted, back } = photo;
+  return {
+    ...photo,
+    id: mapId(photo.id),
+    adjusted: adjusted && { ...adjusted, id: mapId(adjusted.id) },
+    back: back && { ...back, id: mapId(back.id) },
   };
 }

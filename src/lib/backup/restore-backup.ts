@@ -3,21 +3,17 @@ import { deleteRecords, insertRecords } from '@/db/records';
 import { setActiveStory } from '@/db/repositories/stories';
 import type { StoryRecords } from '@/domain/backup/build-manifest';
 import { buildRecords, createIdMapper } from '@/domain/backup/build-records';
-import { listImages, type StoredImage } from '@/domain/photo-image';
 import type { Story } from '@/domain/story';
 import type { AppServices } from '../app-services';
-import { throwIfCancelled, type TaskOptions } from '../cancellation';
-import { getRecordingPath } from '../narrations/recording-files';
-import { recordPhotoImport } from '../photos/discarded-photo-files';
-import { deletePhotoFiles } from '../photos/photo-files';
+import type { TaskOptions } from '../cancellation';
 import { insertPhotos } from '../photos/write-photos';
 import type { PhotoServices } from './extract-attachments';
-import type { Backup } from './read-backup';
 import {
-  applyRestoredFiles,
-  restoreAttachmentFiles,
-  type RestoredFiles,
-} from './restore-attachments';
+  importWithAttachments,
+  listAttachmentIds,
+} from './import-with-attachments';
+import type { Backup } from './read-backup';
+import { applyRestoredFiles, type RestoredFiles } from './restore-attachments';
 
 export interface RestoreRequest {
   backup: Backup;
@@ -39,44 +35,25 @@ export async function restoreBackup(
 ): Promise<RestoreResult> {
   const mapId = createIdMapper(backup.manifest);
   const records = buildRecords(backup.manifest, mapId);
-  const imageIds = records.photos
-    .flatMap(listImages<StoredImage>)
-    .map(({ id }) => id);
-  const narrationIds = records.narrations
-    .filter(({ recording }) => recording)
-    .map(({ id }) => id);
-  await recordPhotoImport(services, [...imageIds, ...narrationIds]);
-  try {
-    const files = await restoreAttachmentFiles(
-      services,
-      backup,
-      mapId,
-      options,
-    );
-    // The commit is the last step: nothing after it can fail.
-    await services.database.write(async transaction => {
+  const attachmentIds = listAttachmentIds(records);
+  return importWithAttachments(
+    services,
+    { archive: backup, mapId, attachmentIds },
+    async (transaction, files) => {
       await insertStory(transaction, records, files);
       if (replacedStoryId !== null) {
         await deleteRecords(transaction, 'story', [replacedStoryId]);
       }
       await setActiveStory(transaction, records.story.id);
-      throwIfCancelled(options.signal);
-    });
-    return {
-      story: records.story,
-      missingPhotoCount: imageIds.length - files.checksumsById.size,
-      missingRecordingCount: narrationIds.length - files.recordingIds.size,
-    };
-  } catch (error) {
-    await deletePhotoFiles(services.fileSystem, imageIds);
-    for (const id of narrationIds) {
-      await services.fileSystem.deletePath(
-        getRecordingPath(services.fileSystem, id),
-      );
-    }
-    throwIfCancelled(options.signal);
-    throw error;
-  }
+      const { imageIds, recordingIds } = attachmentIds;
+      return {
+        story: records.story,
+        missingPhotoCount: imageIds.length - files.checksumsById.size,
+        missingRecordingCount: recordingIds.length - files.recordingIds.size,
+      };
+    },
+    options,
+  );
 }
 
 async function insertStory(

@@ -6,10 +6,15 @@ import { truncateToLength } from '@/domain/text';
 
 export function insertNarration(
   transaction: Transaction,
-  narration: Omit<Narration, 'sourceId' | 'createdAt'>,
+  narration: Omit<Narration, 'sourceId' | 'sourceTextHash' | 'createdAt'>,
 ): Promise<void> {
   return insertRecords(transaction, 'narration', [
-    { ...narration, sourceId: null, createdAt: transaction.clock.getTime() },
+    {
+      ...narration,
+      sourceId: null,
+      sourceTextHash: null,
+      createdAt: transaction.clock.getTime(),
+    },
   ]);
 }
 

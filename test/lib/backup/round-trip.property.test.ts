@@ -39,6 +39,8 @@ const coordinate = fc.option(
 const partialDate = fc.option(
   record({ date, precision, isApproximate: fc.boolean() }),
 );
+/** A restore fills an absent one with the record's id in the backup. */
+const origin = fc.uuid();
 /** Few distinct values, so that ids have ties to break. */
 const createdAt = fc.integer({ min: 0, max: 1 });
 
@@ -72,7 +74,8 @@ const photos = fc.array(
 const narrations = fc.array(
   record({
     narratorName: fc.option(name),
-    sourceId: fc.option(fc.uuid()),
+    sourceId: origin,
+    sourceTextHash: fc.option(fc.nat()),
     text: fc.string({ unit: 'binary', maxLength: 60 }),
     createdAt,
     audio: fc.option(
@@ -120,7 +123,7 @@ const storyPlan = record({
       listLabel: fc.option(name),
       isSelf: fc.boolean(),
       isPlaceholder: fc.boolean(),
-      importId: fc.option(text),
+      importId: origin,
       createdAt,
       photos,
     }),
@@ -152,7 +155,7 @@ const storyPlan = record({
         }),
       ),
       privateFlag: flag,
-      sourceId: fc.option(fc.uuid()),
+      sourceId: origin,
       createdAt,
       categoryIndex: fc.nat(10),
       personIndexes: fc.array(fc.nat()),

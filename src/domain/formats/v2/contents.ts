@@ -91,6 +91,7 @@ export const narration = z.object({
     })
     .nullable(),
   sourceId: v1.id.nullable(),
+  sourceTextHash: z.number().int().nullable(),
   createdAt: v1.timestamp,
 });
 

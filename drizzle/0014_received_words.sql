@@ -1,0 +1,1 @@
+ALTER TABLE `narrations` ADD `source_text_hash` integer;

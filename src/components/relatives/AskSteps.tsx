@@ -1,0 +1,147 @@
+import ImageIcon from 'lucide-react-native/icons/image';
+import Send from 'lucide-react-native/icons/send';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  formatAskMessage,
+  getTopicId,
+  getTopicTitle,
+  type Topic,
+} from '@/domain/relatives/ask';
+import {
+  useAskedTopics,
+  useSendQuestion,
+} from '@/hooks/relatives/use-ask-relative';
+import {
+  useReplyForm,
+  type ReplyEditor,
+} from '@/hooks/relatives/use-reply-form';
+import { YearPicker } from '../prompts/YearPicker';
+import { Button } from '../ui/Button';
+import { FormTextField } from '../ui/FormTextField';
+import { Screen, ScreenBody, ScreenFooter } from '../ui/Screen';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { StackHeader } from '../ui/StackHeader';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+
+const STEPS = [
+  { value: 'question', label: 'Your question' },
+  { value: 'reply', label: 'Their reply' },
+] as const;
+
+/** Shows the reply once the question has been asked, unless the user picks a step. */
+export function AskSteps({ topic }: { topic: Topic }): ReactNode {
+  const isAsked = useAskedTopics()?.some(
+    asked => getTopicId(asked) === getTopicId(topic),
+  );
+  const [chosenStep, setStep] = useState<'question' | 'reply'>();
+  const [message, setMessage] = useState(() => formatAskMessage(topic));
+  const reply = useReplyForm(topic);
+  const { mutate: sendQuestion } = useSendQuestion(topic);
+  const step = chosenStep ?? (isAsked ? 'reply' : 'question');
+
+  return (
+    <Screen>
+      <StackHeader title="Ask a relative" />
+      <ScreenBody>
+        <Text role="heading" variant="cardTitle" className="text-center">
+          {getTopicTitle(topic)}
+        </Text>
+        <SegmentedControl
+          label="Step"
+          options={STEPS}
+          value={step}
+          onChange={setStep}
+        />
+        {step === 'reply' ? (
+          <ReplyFields topic={topic} reply={reply} />
+        ) : (
+          <View className="gap-2">
+            <TextField
+              label="Your message"
+              multiline
+              scrollEnabled={false}
+              textAlignVertical="top"
+              className="min-h-[240px]"
+              value={message}
+              onChangeText={setMessage}
+            />
+            <Text variant="secondary" className="px-4">
+              It goes as an ordinary message, so they don’t need Heartwood.
+            </Text>
+          </View>
+        )}
+      </ScreenBody>
+      <ScreenFooter>
+        {step === 'reply' ? (
+          <Button
+            label="Save their reply"
+            isBusy={reply.isSaving}
+            onPress={reply.submitReply}
+          />
+        ) : (
+          <Button
+            label="Send the question"
+            icon={Send}
+            isDisabled={message.trim() === ''}
+            onPress={() => sendQuestion({ message })}
+          />
+        )}
+        {step === 'question' && 'moment' in topic && (
+          <Button
+            label="Send the moment’s card"
+            icon={ImageIcon}
+            variant="text"
+            size="compact"
+            onPress={() => sendQuestion({ momentId: topic.moment.id })}
+          />
+        )}
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+function ReplyFields({
+  topic,
+  reply: { control, year, setYear },
+}: {
+  topic: Topic;
+  reply: ReplyEditor;
+}): ReactNode {
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="narratorName"
+        label="Told by"
+        placeholder="Their name"
+        autoCapitalize="words"
+      />
+      <View className="gap-2">
+        <FormTextField
+          control={control}
+          name="text"
+          label="Their words"
+          placeholder="Copy their message, then hold your finger here and choose Paste."
+          multiline
+          scrollEnabled={false}
+          textAlignVertical="top"
+          className="min-h-[160px]"
+        />
+        <Text variant="secondary" className="px-4">
+          No reply yet? The question waits under “From a relative”, in the
+          timeline’s More menu.
+        </Text>
+      </View>
+      {'prompt' in topic && (
+        <View className="gap-2">
+          <Text role="heading" variant="label" className="px-4">
+            When was this?
+          </Text>
+          <YearPicker year={year} onChange={setYear} />
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  countNewMoments,
+  hasEffect,
+  skipPastCapacity,
+} from '@/domain/relatives/plan-moments';
+import {
+  describeMomentLimit,
+  summarizeChoices,
+} from '@/domain/relatives/receive-text';
+import type { ReceiveReview } from '@/hooks/relatives/use-receive-review';
+import { requestPremium } from '@/stores/premium-store';
+import { Button } from '../ui/Button';
+import { ScreenFooter } from '../ui/Screen';
+import { Text } from '../ui/Text';
+
+export function MomentsFooter({
+  review: { plan, target, choices, updateChoices },
+  onContinue,
+}: {
+  review: ReceiveReview;
+  onContinue: () => void;
+}): ReactNode {
+  const navigation = useNavigation();
+  const capacity = target.capacities.moments;
+  const newCount = countNewMoments(plan.moments);
+
+  if (plan.moments.every(({ arrival }) => arrival.status === 'present')) {
+    return (
+      <ScreenFooter>
+        <Button label="Done" onPress={() => navigation.goBack()} />
+      </ScreenFooter>
+    );
+  }
+  const isOverLimit = newCount > capacity;
+  return (
+    <ScreenFooter>
+      <Text
+        variant="secondary"
+        aria-live="polite"
+        maxFontSizeMultiplier={1.4}
+        className="text-center"
+      >
+        {isOverLimit
+          ? describeMomentLimit(newCount, capacity)
+          : summarizeChoices(plan.moments)}
+      </Text>
+      {isOverLimit ? (
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            label="Keep what fits"
+            variant="secondary"
+            className="grow px-3"
+            onPress={() =>
+              updateChoices(skipPastCapacity(plan.moments, choices, capacity))
+            }
+          />
+          <Button
+            label="See Premium"
+            className="grow px-3"
+            onPress={() => void requestPremium('moments')}
+          />
+        </View>
+      ) : (
+        <Button
+          label={plan.people.length > 0 ? 'Continue' : 'Add to the story'}
+          isDisabled={!plan.moments.some(hasEffect)}
+          onPress={onContinue}
+        />
+      )}
+    </ScreenFooter>
+  );
+}

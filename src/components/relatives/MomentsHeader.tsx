@@ -1,0 +1,104 @@
+import Combine from 'lucide-react-native/icons/combine';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { MomentChoice } from '@/domain/relatives/plan-moments';
+import {
+  describeArrivals,
+  formatAttachmentCounts,
+} from '@/domain/relatives/receive-text';
+import { formatCount } from '@/domain/text';
+import type { ReceiveReview } from '@/hooks/relatives/use-receive-review';
+import type { ReceivedFile } from '@/lib/relatives/read-received-file';
+import { Callout } from '../ui/Callout';
+import { Chip } from '../ui/Chip';
+import { Text } from '../ui/Text';
+
+/** With fewer moments, choosing for each is as quick. */
+const MIN_BULK_COUNT = 4;
+
+export function MomentsHeader({
+  file,
+  review,
+}: {
+  file: ReceivedFile;
+  review: ReceiveReview;
+}): ReactNode {
+  const items = review.plan.moments;
+  const arrivals = items.map(({ arrival }) => arrival);
+  const openArrivals = arrivals.filter(({ status }) => status !== 'present');
+  const suggestedCount = items.filter(
+    ({ kind, arrival }) =>
+      kind === 'merge' &&
+      arrival.status === 'new' &&
+      !review.choices.moments.has(arrival.moment.id),
+  ).length;
+  const privateCount = openArrivals.filter(
+    ({ moment }) => moment.isPrivate,
+  ).length;
+  const absentText = formatAttachmentCounts(
+    file.absentPhotoCount,
+    file.absentRecordingCount,
+  );
+
+  function chooseForAll(choice: MomentChoice): void {
+    // Adding as new what the story has in part would split it in two.
+    const chosen = openArrivals.filter(
+      ({ status }) => status === 'new' || choice.kind === 'skip',
+    );
+    review.updateChoices({
+      moments: new Map(chosen.map(({ moment }) => [moment.id, choice])),
+    });
+  }
+
+  return (
+    <View className="gap-3 px-5 pb-3">
+      <Text className="text-muted-foreground">
+        {describeArrivals(arrivals)}
+      </Text>
+      {suggestedCount > 0 && (
+        <Callout
+          icon={Combine}
+          title={`${formatCount(suggestedCount, 'looks like a moment', 'look like moments')} you already have`}
+          message="Please check those marked “Combine”. Combining adds their words and photos, and leaves yours as they are."
+        />
+      )}
+      {privateCount > 0 && (
+        <Callout
+          icon={Lock}
+          message={`${formatCount(privateCount, 'moment is', 'moments are')} Private, and will stay Private here.`}
+        />
+      )}
+      {absentText !== '' && (
+        <Callout
+          isWarning
+          icon={ImageOff}
+          title={`${absentText} didn’t come with the file`}
+          message="You can add the rest now, and anything missing from a later file."
+        />
+      )}
+      {openArrivals.length >= MIN_BULK_COUNT && (
+        <View className="flex-row flex-wrap gap-x-2">
+          <Chip
+            label="All as new"
+            onPress={() => chooseForAll({ kind: 'add' })}
+          />
+          <Chip
+            label="Skip all"
+            onPress={() => chooseForAll({ kind: 'skip' })}
+          />
+          <Chip
+            label="As suggested"
+            onPress={() =>
+              review.updateChoices({
+                moments: new Map(),
+                withoutExtraPhotoIds: new Set(),
+              })
+            }
+          />
+        </View>
+      )}
+    </View>
+  );
+}

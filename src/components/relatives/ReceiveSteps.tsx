@@ -1,0 +1,142 @@
+import { useState, type ReactNode } from 'react';
+import type { ReceiveChoices } from '@/domain/relatives/plan-receive';
+import type { ReceiveTarget } from '@/domain/relatives/receive-target';
+import { useSubjectName } from '@/hooks/family/use-people';
+import { useIsSettled } from '@/hooks/gedcom/use-is-settled';
+import { useReceiveMoments } from '@/hooks/relatives/use-receive-moments';
+import {
+  useReceiveReview,
+  useReceiveTarget,
+  type ReceiveReview,
+} from '@/hooks/relatives/use-receive-review';
+import type { Task } from '@/hooks/use-task';
+import type { ReceivedFile } from '@/lib/relatives/read-received-file';
+import { QuestionStep } from '../gedcom/QuestionStep';
+import { Skeleton } from '../ui/Skeleton';
+import { StackHeader } from '../ui/StackHeader';
+import { TaskStatus } from '../ui/TaskStatus';
+import { MomentsStep } from './MomentsStep';
+import { PeopleStep } from './PeopleStep';
+
+interface ReceiveStepsProps {
+  file: ReceivedFile;
+  senderName: string;
+}
+
+/** The moments, then "Is this the same person?", then the people, then saving. */
+export function ReceiveSteps(props: ReceiveStepsProps): ReactNode {
+  const task = useReceiveMoments(props.file);
+  const target = useReceiveTarget(!task.isIdle);
+  if (target) return <CurrentStep {...props} target={target} task={task} />;
+  return (
+    <>
+      <StackHeader title="From a relative" />
+      <Skeleton className="mx-5 h-64" />
+    </>
+  );
+}
+
+function CurrentStep({
+  file,
+  senderName,
+  target,
+  task,
+}: ReceiveStepsProps & {
+  target: ReceiveTarget;
+  task: Task<ReceiveChoices, undefined>;
+}): ReactNode {
+  const review = useReceiveReview(file.manifest, senderName, target);
+  const [isAtPeople, setIsAtPeople] = useState(false);
+  const isSettled = useIsSettled(
+    review.choices.answers.length + Number(isAtPeople),
+  );
+  const saveMoments = (): void => task.mutate(review.choices);
+
+  if (!task.isIdle) {
+    return (
+      <>
+        <StackHeader title="From a relative" />
+        <TaskStatus
+          task={task}
+          title="Adding their moments"
+          message="Please keep Heartwood open."
+          errorTitle="Nothing was added"
+        />
+      </>
+    );
+  }
+  if (isAtPeople) {
+    return (
+      <PeopleSteps
+        review={review}
+        isSettled={isSettled}
+        onBack={() => setIsAtPeople(false)}
+        onSave={saveMoments}
+      />
+    );
+  }
+  return (
+    <MomentsStep
+      file={file}
+      review={review}
+      onContinue={
+        review.plan.people.length > 0 ? () => setIsAtPeople(true) : saveMoments
+      }
+    />
+  );
+}
+
+function PeopleSteps({
+  review,
+  isSettled,
+  onBack,
+  onSave,
+}: {
+  review: ReceiveReview;
+  /** False just after a step or an answer, when a tap may be the second of a double tap. */
+  isSettled: boolean;
+  onBack: () => void;
+  onSave: () => void;
+}): ReactNode {
+  const { plan, choices, updateChoices } = review;
+  const { answers } = choices;
+  const subjectName = useSubjectName();
+  const questions = plan.people.flatMap(({ question }) => question ?? []);
+
+  if (!questions[0]) {
+    return (
+      <PeopleStep
+        review={review}
+        isDisabled={!isSettled}
+        onBack={onBack}
+        onSave={onSave}
+      />
+    );
+  }
+  return (
+    <QuestionStep
+      question={questions[0]}
+      answeredCount={answers.length}
+      openCount={questions.length}
+      isDisabled={!isSettled}
+      subjectName={subjectName}
+      addsDetails={false}
+      onAnswer={answer => updateChoices({ answers: [...answers, answer] })}
+      onSkipRest={() =>
+        updateChoices({
+          people: new Map([
+            ...choices.people,
+            ...questions.map(
+              ({ fileNode }) => [fileNode.person.id, 'added'] as const,
+            ),
+          ]),
+        })
+      }
+      onBack={() =>
+        answers.length > 0
+          ? updateChoices({ answers: answers.slice(0, -1) })
+          : onBack()
+      }
+    />
+  );
+}

@@ -1,0 +1,162 @@
+import { groupBy, uniqBy } from 'es-toolkit';
+import type { Manifest } from '../backup/manifest';
+import {
+  buildFamilyGraph,
+  type FamilyGraph,
+  type FamilyNode,
+} from '../family/graph';
+import { createNameIndex } from '../family/matching/find-matches';
+import { getParsedNames } from '../family/matching/parse-names';
+import { hashText } from '../gedcom/plan/import-keys';
+import type { MatchAnswer } from '../gedcom/plan/import-request';
+import { PersonMatcher, type NodePair } from '../gedcom/plan/person-matcher';
+import type { Person } from '../person';
+import { getPersonOrigin, listPersonKeys } from './origins';
+import type { ReceiveTarget } from './receive-target';
+
+/** Who is who between a relative's file and the story. */
+export interface PersonMatching {
+  fileGraph: FamilyGraph;
+  /** Null while nobody is known to be `fileNode`. */
+  findMatch: (fileNode: FamilyNode) => FamilyNode | null;
+  findQuestion: (fileNode: FamilyNode) => NodePair | null;
+  /** Whether the user has deleted `fileNode` from the story. */
+  isRemoved: (fileNode: FamilyNode) => boolean;
+  /** The pair that must never be one person: the sender and "you". */
+  forbiddenPair: NodePair | null;
+}
+
+export function matchPeople(
+  manifest: Manifest,
+  senderName: string,
+  answers: MatchAnswer[],
+  target: ReceiveTarget,
+): PersonMatching {
+  const fileGraph = buildFileGraph(manifest, senderName);
+  const { people, relations } = target.family;
+  const storyGraph = buildFamilyGraph(people, relations);
+  const forbiddenPair = findForbiddenPair(
+    manifest.story.isOwnLife && target.isOwnLife,
+    fileGraph,
+    storyGraph,
+  );
+  const matcher = new PersonMatcher([
+    ...answers,
+    ...(forbiddenPair ? [toRefusal(forbiddenPair)] : []),
+  ]);
+
+  // The matcher pairs one to one, but a sender can hold one person twice.
+  const knownMatches = new Map<FamilyNode, FamilyNode>();
+  const knownPairs = [
+    ...listConfirmedPairs(answers, fileGraph, storyGraph),
+    ...listOriginPairs(fileGraph, storyGraph, target),
+  ].filter(pair => matcher.isOpen(pair));
+  for (const pair of uniqBy(knownPairs, ({ fileNode }) => fileNode)) {
+    knownMatches.set(pair.fileNode, pair.storyNode);
+    matcher.addMatch(pair);
+  }
+
+  const listNamesakes = createNameIndex(storyGraph.nodes);
+  const nodesByName = groupBy(storyGraph.nodes, getNameKey);
+  const listCandidates = (node: FamilyNode): NodePair[] =>
+    knownMatches.has(node) || matcher.matches.has(node)
+      ? []
+      : matcher
+          .listPairs(node, listNamesakes(node))
+          .filter(pair => matcher.judgePair(pair) !== 'different');
+  matcher.matchCertain(fileGraph.nodes.flatMap(listCandidates));
+  const removedKeys = new Set(target.deletedPeople.flatMap(listPersonKeys));
+
+  return {
+    fileGraph,
+    forbiddenPair,
+    findMatch: node =>
+      knownMatches.get(node) ?? matcher.matches.get(node) ?? null,
+    findQuestion: node =>
+      listCandidates(node)[0] ??
+      // A name such as "Mum" has no given name to compare.
+      (hasGivenName(node.person)
+        ? null
+        : (matcher
+            .listPairs(node, nodesByName[getNameKey(node)])
+            .find(
+              ({ storyNode }) => getNameKey(storyNode) === getNameKey(node),
+            ) ?? null)),
+    isRemoved: ({ person }) =>
+      listPersonKeys(person).some(key => removedKeys.has(key)),
+  };
+}
+
+/** A sender who calls themselves "Me" takes the name that they sent the file under. */
+function buildFileGraph(manifest: Manifest, senderName: string): FamilyGraph {
+  const people = manifest.people.map(person => {
+    const isUnnamedSender =
+      person.isSelf && manifest.story.isOwnLife && !hasGivenName(person);
+    return {
+      ...person,
+      storyId: manifest.story.id,
+      name: (isUnnamedSender && senderName) || person.name,
+    };
+  });
+  return buildFamilyGraph(people, manifest.relations);
+}
+
+/** The user's own file is the exception: its self has their origin and their name. */
+function findForbiddenPair(
+  areOwnLives: boolean,
+  { self: fileNode }: FamilyGraph,
+  { self: storyNode }: FamilyGraph,
+): NodePair | null {
+  if (!areOwnLives || !fileNode || !storyNode) return null;
+  const isOwnFile =
+    getPersonOrigin(fileNode.person) === getPersonOrigin(storyNode.person) &&
+    (fileNode.person.id === storyNode.person.id ||
+      fileNode.person.name === storyNode.person.name);
+  return isOwnFile ? null : { fileNode, storyNode };
+}
+
+export function toRefusal({ fileNode, storyNode }: NodePair): MatchAnswer {
+  return {
+    filePersonId: fileNode.person.id,
+    storyPersonId: storyNode.person.id,
+    isSame: false,
+  };
+}
+
+/** Pairs the people who came from this story, were received before, or were confirmed before. */
+function listOriginPairs(
+  fileGraph: FamilyGraph,
+  storyGraph: FamilyGraph,
+  { family, deletedPeople, confirmedPersonIds }: ReceiveTarget,
+): NodePair[] {
+  const idsByKey = new Map([
+    ...deletedPeople.flatMap(person =>
+      listKeyEntries(person, person.mergedIntoId),
+    ),
+    ...family.people.flatMap(person => listKeyEntries(person, person.id)),
+  ]);
+  return fileGraph.nodes.flatMap(fileNode =>
+    [
+      confirmedPersonIds[hashText(getPersonOrigin(fileNode.person))],
+      ...listPersonKeys(fileNode.person).map(key => idsByKey.get(key)),
+    ].flatMap(id => {
+      const storyNode = storyGraph.nodesById.get(id ?? '');
+      return storyNode ? { fileNode, storyNode } : [];
+    }),
+  );
+}
+
+function listKeyEntries(
+  person: Person,
+  id: string | null,
+): [string, string | null][] {
+  return listPersonKeys(person).map(key => [key, id]);
+}
+
+function getNameKey({ person }: FamilyNode): string {
+  return `name:${person.name.toLowerCase()}`;
+}
+
+function hasGivenName(person: Omit<Person, 'storyId'>): boolean {
+  return getParsedNames(person).firstNames.length > 0;
+}

@@ -1,0 +1,141 @@
+import { chunk, sumBy } from 'es-toolkit';
+import type { BackupPhoto } from '../backup/manifest';
+import { canMerge, type Arrival } from './arrivals';
+import { selectNewMemories, type Memory } from './memories';
+import type { ReceiveTarget, TargetMoment } from './receive-target';
+import type { StoryIndex } from './story-index';
+
+export type MomentChoice =
+  { kind: 'add' } | { kind: 'skip' } | { kind: 'merge'; momentId: string };
+
+/** What the user chose, by a moment's id in the file. Everything else takes its default. */
+export interface MomentChoices {
+  moments: ReadonlyMap<string, MomentChoice>;
+  /** The moments whose photos that do not fit are left out. */
+  withoutExtraPhotoIds: ReadonlySet<string>;
+}
+
+export interface PlannedMoment {
+  arrival: Arrival;
+  kind: MomentChoice['kind'];
+  /** Set for a merge. */
+  mergeTarget: TargetMoment | null;
+  memories: Memory[];
+  photos: BackupPhoto[];
+  /** The `order` of the first of `photos`. */
+  firstPhotoOrder: number;
+  /** The photos that do not fit, grouped into further moments. */
+  extraPhotoGroups: BackupPhoto[][];
+  keepsExtraPhotos: boolean;
+}
+
+export function getDefaultChoice({
+  status,
+  suggestion,
+}: Arrival): MomentChoice {
+  if (status === 'present' || status === 'deleted') return { kind: 'skip' };
+  return suggestion?.isLikely
+    ? { kind: 'merge', momentId: suggestion.moment.id }
+    : { kind: 'add' };
+}
+
+export function planMoments(
+  arrivals: Arrival[],
+  choices: MomentChoices,
+  target: ReceiveTarget,
+  index: StoryIndex,
+): PlannedMoment[] {
+  const photoLimit = target.capacities.photos;
+  /** Several moments can be merged into one. */
+  const addedPhotoCounts = new Map<string, number>();
+
+  return arrivals.map(arrival => {
+    const { kind, mergeTarget } = resolveChoice(arrival, choices, index);
+    const { memories, photos } = selectContent(arrival, kind);
+    const ownerId = mergeTarget?.id ?? '';
+    const orders = target.photoOrders[ownerId] ?? [];
+    const addedCount = addedPhotoCounts.get(ownerId) ?? 0;
+    const freeCount = Math.max(0, photoLimit - orders.length - addedCount);
+    const fittingPhotos = photos.slice(0, freeCount);
+    if (mergeTarget) {
+      addedPhotoCounts.set(ownerId, addedCount + fittingPhotos.length);
+    }
+    return {
+      arrival,
+      kind,
+      mergeTarget,
+      memories: mergeTarget
+        ? selectNewMemories(memories, index.listMemories(mergeTarget))
+        : memories,
+      photos: fittingPhotos,
+      firstPhotoOrder: Math.max(-1, ...orders) + 1 + addedCount,
+      extraPhotoGroups: chunk(photos.slice(freeCount), photoLimit),
+      keepsExtraPhotos: !choices.withoutExtraPhotoIds.has(arrival.moment.id),
+    };
+  });
+}
+
+/** Counts the moments that the story gains. */
+export function countNewMoments(items: PlannedMoment[]): number {
+  return sumBy(
+    items,
+    item => Number(item.kind === 'add') + listKeptPhotoGroups(item).length,
+  );
+}
+
+export function listKeptPhotoGroups(item: PlannedMoment): BackupPhoto[][] {
+  return item.keepsExtraPhotos ? item.extraPhotoGroups : [];
+}
+
+/** Whether the story gains anything from `item`. */
+export function hasEffect(item: PlannedMoment): boolean {
+  const { memories, photos } = item;
+  return memories.length + photos.length + countNewMoments([item]) > 0;
+}
+
+/** Skips, in the file's order, each moment that would take the story past `capacity` more. */
+export function skipPastCapacity(
+  items: PlannedMoment[],
+  choices: MomentChoices,
+  capacity: number,
+): MomentChoices {
+  const moments = new Map(choices.moments);
+  const withoutExtraPhotoIds = new Set(choices.withoutExtraPhotoIds);
+  let freeCount = capacity;
+  // A moment's words come before any moment's further photos.
+  for (const { arrival } of items.filter(({ kind }) => kind === 'add')) {
+    if (freeCount > 0) freeCount -= 1;
+    else moments.set(arrival.moment.id, { kind: 'skip' });
+  }
+  for (const item of items) {
+    const groupCount = listKeptPhotoGroups(item).length;
+    if (groupCount <= freeCount) freeCount -= groupCount;
+    else withoutExtraPhotoIds.add(item.arrival.moment.id);
+  }
+  return { moments, withoutExtraPhotoIds };
+}
+
+/** Sync can deliver or delete a moment during the review, after the user chose. */
+function resolveChoice(
+  arrival: Arrival,
+  choices: MomentChoices,
+  index: StoryIndex,
+): Pick<PlannedMoment, 'kind' | 'mergeTarget'> {
+  if (arrival.status === 'present') return { kind: 'skip', mergeTarget: null };
+  const choice =
+    choices.moments.get(arrival.moment.id) ?? getDefaultChoice(arrival);
+  if (choice.kind !== 'merge') return { kind: choice.kind, mergeTarget: null };
+  const mergeTarget = index.findMoment(choice.momentId);
+  return mergeTarget && canMerge(arrival.moment, mergeTarget)
+    ? { kind: 'merge', mergeTarget }
+    : { kind: 'add', mergeTarget: null };
+}
+
+function selectContent(
+  { moment, status, memories, newPhotos }: Arrival,
+  kind: MomentChoice['kind'],
+): Pick<PlannedMoment, 'memories' | 'photos'> {
+  if (kind === 'skip') return { memories: [], photos: [] };
+  const isWhole = kind === 'add' && status !== 'updated';
+  return { memories, photos: isWhole ? moment.photos : newPhotos };
+}
