@@ -1,19 +1,19 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { clamp } from 'es-toolkit';
-import type { DevicePhoto } from './photo';
+import type { DeviceImage, DevicePhoto } from './photo';
 import { RETENTION_DAYS, RETENTION_MS } from './record';
 import { formatCount, joinDetails } from './text';
 import { formatTimestamp } from './time-text';
 
 export type DeletedItemKind =
-  'story' | 'moment' | 'person' | 'photo' | 'narration';
+  'story' | 'moment' | 'person' | 'photo' | 'photoImage' | 'narration';
 
 /** An entry of Recently deleted. */
 export interface DeletedItem {
   kind: DeletedItemKind;
   id: string;
   title: string;
-  photo: DevicePhoto | null;
+  photo: DevicePhoto | DeviceImage | null;
   /** Set for a story. */
   momentCount?: number;
   /** The retention period starts when this device first sees the deletion. */

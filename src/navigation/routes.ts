@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PlacementKind } from '@/domain/family/placement';
 import type { MomentSelection } from '@/domain/moment-selection/selection';
 import type { MomentPreset } from '@/domain/moment-form';
+import type { ImportedPhoto } from '@/domain/photo';
 import type { Prompt } from '@/domain/prompts/prompts';
 import type { ShareSource } from '@/lib/shared-photos/receive-photos';
 import type { SignInProvider } from '@/services/authenticator';
@@ -62,6 +63,10 @@ export type StackParams = {
   MergePeople: { personId: string; otherId?: string };
   PersonMoments: { personId: string };
   PhotoViewer: { momentId: string; photoIndex: number };
+  /** Opened by `useAdjustPhoto`, which receives the result. */
+  AdjustPhoto: { photo: ImportedPhoto };
+  /** Opened by `useCropPortrait`. Without `photo`, the screen first offers the story's photos. */
+  CropPortrait: { personId: string; photo?: ImportedPhoto };
   SystemSearch: undefined;
   /** Open it with `useOpenChecklist`. */
   MomentChecklist: undefined;

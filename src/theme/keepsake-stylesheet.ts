@@ -49,12 +49,13 @@ article h3 { margin: 0.3rem 0; font-size: 1.65rem; }
 .narration .label + .text { margin-top: 0.3rem; }
 audio { display: block; width: 100%; margin-top: 0.5rem; }
 .photos { --max-height: 32rem; display: flex; flex-wrap: wrap; justify-content: center; gap: 0.75rem; margin: 1.25rem 0; }
-.photos a { flex: calc(var(--ratio) * 100) 1 calc(var(--ratio) * 11rem); max-width: calc(var(--ratio) * var(--max-height)); }
+.photos figure { margin: 0; min-width: 0; text-align: center; flex: calc(var(--ratio) * 100) 1 calc(var(--ratio) * 11rem); max-width: calc(var(--ratio) * var(--max-height)); }
 /* Four photos make two rows of two. */
-.photos:has(a:nth-child(4)) { row-gap: 0.375rem; }
-.photos:has(a:nth-child(4))::after { content: ''; order: 1; width: 100%; }
-.photos a:nth-child(n + 3) { order: 2; }
+.photos:has(figure:nth-child(4)) { row-gap: 0.375rem; }
+.photos:has(figure:nth-child(4))::after { content: ''; order: 1; width: 100%; }
+.photos figure:nth-child(n + 3) { order: 2; }
 .photos img { display: block; width: 100%; height: auto; border: 0.45rem solid ${colors.card}; box-shadow: 0 1px 6px ${colors.control}; }
+figcaption, .photos .hint { display: block; margin: 0.5rem 0 0; color: ${colors.mutedForeground}; font-size: 0.85rem; line-height: 1.4; }
 
 .generation { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(17rem, 100%), 1fr)); gap: 1.5rem; padding: 1.75rem 0; }
 .generation + .generation { border-top: 1px solid ${colors.border}; }
@@ -72,7 +73,7 @@ footer { padding: 5rem 1.25rem 3rem; color: ${colors.mutedForeground}; font-size
 @media print {
   html { font-size: 10pt; }
   body, header { background: none; }
-  nav, .hint, audio { display: none; }
+  nav, .hint, .photos .hint, audio { display: none; }
   header { height: 99vh; padding: 0; color: ${printedCover.accentColor}; }
   h1 { color: ${printedCover.titleColor}; }
   main { max-width: none; padding: 0; }

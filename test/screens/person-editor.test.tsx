@@ -171,6 +171,7 @@ describe('the person editor', () => {
     await openPersonSheet('Edith');
     await pressButton('Edit Edith');
     await pressButton('Add a photo');
+    await pressButton('Choose from your library');
     await findButton('Change the photo');
     await pressButton('Save');
     const row = await findButton('Edith, Mother');

@@ -25,6 +25,8 @@ interface PersonPickerProps {
   unsavedPeople?: Person[];
   role: 'radio' | 'checkbox';
   selectedIds: string[];
+  /** Listed first. Defaults to `selectedIds`. */
+  leadingIds?: string[];
   excludedId?: string;
   onSelect: (person: Person) => void;
   /** Shown beside the search field. */
@@ -40,7 +42,7 @@ export function PersonPicker(props: PersonPickerProps): ReactNode {
   const { family, role, selectedIds, excludedId, onSelect } = props;
   const [query, setQuery] = useState('');
   // Rows keep their position while the selection changes.
-  const [initialIds] = useState(selectedIds);
+  const [initialIds] = useState(props.leadingIds ?? selectedIds);
   const unsavedGraph = buildFamilyGraph(props.unsavedPeople ?? [], []);
   const entries = partition(
     [unsavedGraph, family.graph]

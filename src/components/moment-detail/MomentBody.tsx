@@ -27,6 +27,13 @@ export function MomentBody({ moment }: { moment: MomentDetails }): ReactNode {
     <View className="w-full max-w-content grow gap-4 self-center px-5">
       <MomentHeading moment={moment} />
       <ReplacedWordingCallout ownerId={moment.id} />
+      {moment.photos.map(({ id }) => (
+        <ReplacedWordingCallout
+          key={id}
+          ownerId={id}
+          title="Two phones changed a caption"
+        />
+      ))}
       <UnsavedChangesCallout momentId={moment.id} />
       {!hasText && narrations?.length === 0 && (
         <ListGroup>
@@ -51,6 +58,13 @@ export function MomentBody({ moment }: { moment: MomentDetails }): ReactNode {
       <PersonChips personIds={moment.personIds} />
       <PlaceCard moment={moment} />
       <EarlierVersionsRow ownerId={moment.id} />
+      {moment.photos.map(({ id }, index) => (
+        <EarlierVersionsRow
+          key={id}
+          ownerId={id}
+          title={`Earlier captions of photo ${index + 1}`}
+        />
+      ))}
       <View className="mt-auto gap-3 pt-2">
         <AdjacentMoments moment={moment} />
         <DeleteMomentButton onPress={deleteMoment} />

@@ -8,6 +8,7 @@ import type { Photo } from '@/domain/photo';
 import { useMutation } from '@/hooks/use-mutation';
 import { useServices } from '@/hooks/use-services';
 import { setPhotoExcluded } from '@/lib/moments/edit-moment';
+import { CaptionOverlay } from '../photos/CaptionOverlay';
 import { OverlayLabel } from '../photos/OverlayLabel';
 import { PhotoImage } from '../photos/PhotoImage';
 import { TopScrim } from './TopScrim';
@@ -55,6 +56,9 @@ export function PhotoCarousel({
         ))}
       </ScrollView>
       <TopScrim />
+      <View pointerEvents="none" className="absolute inset-x-4 bottom-[76px]">
+        <CaptionOverlay caption={currentPhoto?.caption ?? ''} />
+      </View>
       <View
         pointerEvents="box-none"
         className="absolute inset-x-4 bottom-8 flex-row items-center"

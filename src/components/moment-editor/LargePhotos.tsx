@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { ImportedPhoto } from '@/domain/photo';
 import { getAspectRatio } from '@/domain/photo-image';
+import { CaptionOverlay } from '../photos/CaptionOverlay';
 import { PhotoImage } from '../photos/PhotoImage';
 
 /** Leaves the title and the first lines of the story in view. */
@@ -38,6 +39,9 @@ export function LargePhotos({
             fit="contain"
             className="h-full w-full"
           />
+          <View className="absolute inset-x-2.5 bottom-2.5">
+            <CaptionOverlay caption={photo.caption} />
+          </View>
         </View>
       ))}
     </ScrollView>

@@ -1,8 +1,5 @@
 import { range } from 'es-toolkit';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Trash from 'lucide-react-native/icons/trash';
+import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { MAX_PHOTOS_PER_MOMENT } from '@/domain/limits';
@@ -13,24 +10,17 @@ import {
 import { useSheetSelection } from '@/hooks/use-sheet-selection';
 import { PhotoAccessCallout } from '../photos/PhotoAccessCallout';
 import { PhotoImage } from '../photos/PhotoImage';
+import { Button } from '../ui/Button';
 import { mergeClassNames } from '../ui/class-names';
-import { MenuSheet } from '../ui/MenuSheet';
 import { EmptyPhotoSlot } from './EmptyPhotoSlot';
 import { LargePhotos } from './LargePhotos';
+import { PhotoMenu } from './PhotoMenu';
 
 export function PhotoSlots(): ReactNode {
-  const {
-    photos,
-    photoLimit,
-    isAccessDenied,
-    addPhotos,
-    replacePhoto,
-    removePhoto,
-    swapWithNext,
-  } = useMomentPhotos();
+  const momentPhotos = useMomentPhotos();
+  const { photos, photoLimit, isAccessDenied, addPhotos } = momentPhotos;
   const isPicking = useIsPickingPhotos();
   const menu = useSheetSelection<number>();
-  const index = menu.item ?? 0;
 
   return (
     <View className="gap-3">
@@ -65,37 +55,26 @@ export function PhotoSlots(): ReactNode {
             isNext={slotIndex === photos.length}
             needsPremium={slotIndex >= photoLimit}
             isBusy={isPicking}
-            onPress={addPhotos}
+            onPress={() => addPhotos('library')}
           />
         ))}
       </View>
+      {photos.length < MAX_PHOTOS_PER_MOMENT && (
+        <Button
+          icon={Camera}
+          label="Take a photo"
+          variant="text"
+          size="compact"
+          className="-my-2 self-start px-1"
+          isDisabled={isPicking}
+          onPress={() => addPhotos('camera')}
+        />
+      )}
       {isAccessDenied && <PhotoAccessCallout />}
-      <MenuSheet
+      <PhotoMenu
         {...menu.sheetProps}
-        title={`Photo ${index + 1}`}
-        items={[
-          {
-            title: 'Replace',
-            icon: RefreshCw,
-            onPress: () => replacePhoto(index),
-          },
-          index > 0 && {
-            title: 'Move earlier',
-            icon: ArrowLeft,
-            onPress: () => swapWithNext(index - 1),
-          },
-          index < photos.length - 1 && {
-            title: 'Move later',
-            icon: ArrowRight,
-            onPress: () => swapWithNext(index),
-          },
-          {
-            title: 'Remove',
-            icon: Trash,
-            isDestructive: true,
-            onPress: () => removePhoto(index),
-          },
-        ]}
+        momentPhotos={momentPhotos}
+        index={menu.item ?? 0}
       />
     </View>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   GestureDetector,
@@ -14,8 +14,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { DevicePhoto } from '@/domain/photo';
-import { getAspectRatio } from '@/domain/photo-image';
+import { fitSize } from '@/domain/adjustment/adjustment-geometry';
+import type { Size } from '@/domain/geometry';
+import type { DeviceImage } from '@/domain/photo';
 import { PhotoImage } from './PhotoImage';
 
 const MAX_SCALE = 5;
@@ -23,20 +24,19 @@ const DOUBLE_TAP_SCALE = 2.5;
 const MIN_SWIPE_DISTANCE = 60;
 
 interface ZoomablePhotoProps {
-  photo: DevicePhoto;
+  image: DeviceImage;
   /** Called for a sideways swipe while the photo is not zoomed: 1 for next, -1 for previous. */
   onSwipe: (step: number) => void;
 }
 
-/** Fills the window. Pinch or double-tap to zoom, and drag to look around. */
+/** Fills its parent. Pinch or double-tap to zoom, and drag to look around. */
 export function ZoomablePhoto({
-  photo,
+  image,
   onSwipe,
 }: ZoomablePhotoProps): ReactNode {
-  const { width, height } = useWindowDimensions();
-  const aspectRatio = getAspectRatio(photo);
-  const fitWidth = Math.min(width, height * aspectRatio);
-  const fitHeight = fitWidth / aspectRatio;
+  const [bounds, setBounds] = useState<Size>(useWindowDimensions());
+  const { width, height } = bounds;
+  const { width: fitWidth, height: fitHeight } = fitSize(image, bounds);
   const view = useSharedValue({ x: 0, y: 0, scale: 1 });
 
   function constrainView(
@@ -50,7 +50,7 @@ export function ZoomablePhoto({
     return { x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY), scale };
   }
 
-  /** Keeps the part of the photo at the given window point where it is. */
+  /** Keeps the part of the photo at the given point where it is. */
   function zoomAround(
     pointX: number,
     pointY: number,
@@ -114,10 +114,14 @@ export function ZoomablePhoto({
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} className="flex-1 overflow-hidden">
+      <View
+        collapsable={false}
+        onLayout={({ nativeEvent }) => setBounds(nativeEvent.layout)}
+        className="flex-1 overflow-hidden"
+      >
         <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
           <PhotoImage
-            photo={photo}
+            photo={image}
             size="full"
             fit="contain"
             className="flex-1"

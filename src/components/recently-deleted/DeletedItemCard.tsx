@@ -29,6 +29,7 @@ const KINDS: Record<DeletedItemKind, { label: string; icon: LucideIcon }> = {
   moment: { label: 'Moment', icon: History },
   person: { label: 'Person', icon: UserRound },
   photo: { label: 'Photo', icon: ImageIcon },
+  photoImage: { label: 'Photo', icon: ImageIcon },
   narration: { label: 'Memory', icon: MessageSquareQuote },
 };
 

@@ -3,11 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { formatDuration } from '@/domain/time-text';
 import { resampleLevels } from '@/domain/recording/levels';
+import { createSliderProps } from '../ui/slider-props';
 import { Waveform } from './Waveform';
 
 const BAR_PITCH = 6;
 const ACCESSIBILITY_STEP_MS = 10_000;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface SeekBarProps {
   waveform: number[];
@@ -29,20 +29,16 @@ export function SeekBar({
     clamp(nativeEvent.locationX / width, 0, 1);
   return (
     <View
-      role="slider"
-      accessible
+      {...createSliderProps(direction =>
+        onSeek(
+          clamp(positionMs + direction * ACCESSIBILITY_STEP_MS, 0, durationMs),
+        ),
+      )}
       aria-label="Position in the recording"
       aria-valuemin={0}
       aria-valuemax={Math.round(durationMs / 1000)}
       aria-valuenow={Math.floor(positionMs / 1000)}
       aria-valuetext={`${formatDuration(positionMs)} of ${formatDuration(durationMs)}`}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => {
-        const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-        onSeek(
-          clamp(positionMs + direction * ACCESSIBILITY_STEP_MS, 0, durationMs),
-        );
-      }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderMove={event => setDragProgress(getProgress(event))}

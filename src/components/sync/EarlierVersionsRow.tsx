@@ -8,8 +8,10 @@ import { ListRow } from '../ui/ListRow';
 
 export function EarlierVersionsRow({
   ownerId,
+  title = 'Earlier versions',
 }: {
   ownerId: string;
+  title?: string;
 }): ReactNode {
   const navigation = useNavigation();
   const wordings = useReplacedWordings(ownerId) ?? [];
@@ -17,7 +19,7 @@ export function EarlierVersionsRow({
   return (
     <ListGroup>
       <ListRow
-        title="Earlier versions"
+        title={title}
         icon={History}
         value={formatNumber(wordings.length)}
         onPress={() => navigation.navigate('EarlierVersions', { ownerId })}

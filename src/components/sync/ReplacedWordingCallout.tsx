@@ -5,11 +5,13 @@ import { useReplacedWordings } from '@/hooks/sync/use-replaced-wordings';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 
-/** Shown until someone has looked at the replaced texts of a moment or a person. */
+/** Shown until someone has looked at the replaced texts of `ownerId`. */
 export function ReplacedWordingCallout({
   ownerId,
+  title = 'Two phones changed these words',
 }: {
   ownerId: string;
+  title?: string;
 }): ReactNode {
   const navigation = useNavigation();
   const wordings = useReplacedWordings(ownerId) ?? [];
@@ -17,7 +19,7 @@ export function ReplacedWordingCallout({
   return (
     <Callout
       icon={History}
-      title="Two phones changed these words"
+      title={title}
       message="This is the later wording. The other one is kept too."
     >
       <Button

@@ -13,6 +13,7 @@ const FIELD_LABELS: Record<string, string> = {
   text: 'Story',
   name: 'Name',
   note: 'Note',
+  caption: 'Caption',
 };
 
 interface WordingComparisonProps extends FieldWordings {

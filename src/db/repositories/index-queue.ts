@@ -7,11 +7,12 @@ import {
   moments,
   narrations,
   people,
+  photos,
   stories,
 } from '../schema/records';
 import { indexQueue, type IndexName } from '../schema/search';
 import {
-  appendNarrationTexts,
+  appendAttachedTexts,
   readTaggedPeople,
   type TaggedPerson,
 } from './search';
@@ -23,12 +24,13 @@ export const INDEXED_TABLES = [
   people,
   stories,
   narrations,
+  photos,
 ];
 
 /** Small enough that a batch delays neither a save nor a keystroke. */
 const BATCH_SIZE = 25;
 
-/** Its `text` includes its narrations. */
+/** Its `text` includes its narrations and captions. */
 export type IndexedMoment = Moment & {
   deletedAt: number | null;
   categoryName: string | null;
@@ -115,7 +117,7 @@ async function listIndexedMoments(
     )
     .where(and(isOneOf(moments.id, momentIds), isNull(moments.deletedAt)));
   const taggedPeople = await readTaggedPeople(connection, momentIds);
-  return appendNarrationTexts(
+  return appendAttachedTexts(
     connection,
     rows.map(({ moment, categoryName }) => ({
       ...moment,

@@ -4,6 +4,7 @@ import type { DeletedItem } from '@/domain/deleted-item';
 import { getDistinctName } from '@/domain/distinct-name';
 import type { Connection } from '../database';
 import { moments, narrations, people, stories } from '../schema/records';
+import { listDeletedBacks } from './deleted-backs';
 import { listDeletedPhotos } from './deleted-photos';
 import { countMoments } from './moments';
 import { listPhotos, PHOTO_TABLES } from './photos';
@@ -33,6 +34,7 @@ export async function listDeletedItems(
     itemGroups.push(
       await listOwnerItems(connection, storyId),
       await listPhotoItems(connection, storyId),
+      await listBackItems(connection, storyId),
       await listNarrationItems(connection, storyId),
     );
   }
@@ -51,10 +53,12 @@ export async function countDeletedItems(
     ),
   );
   const photoCount = (await listDeletedPhotos(connection, storyId)).length;
+  const backCount = (await listDeletedBacks(connection, storyId)).length;
   const narrationCount = (await listNarrationItems(connection, storyId)).length;
   return (
     storyCount +
     photoCount +
+    backCount +
     narrationCount +
     sum(rowGroups.flat().map(row => row.itemCount))
   );
@@ -121,6 +125,20 @@ async function listPhotoItems(
         ? `Photo of ${personName ?? ''}`
         : `Photo from “${momentTitle}”`,
     photo,
+    deletionSeenAt,
+  }));
+}
+
+async function listBackItems(
+  connection: Connection,
+  storyId: string,
+): Promise<DeletedItem[]> {
+  const rows = await listDeletedBacks(connection, storyId);
+  return rows.map(({ back, momentTitle, deletionSeenAt }) => ({
+    kind: 'photoImage',
+    id: back.id,
+    title: `Back of a print from “${momentTitle}”`,
+    photo: back,
     deletionSeenAt,
   }));
 }

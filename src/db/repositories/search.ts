@@ -1,9 +1,9 @@
-import { and, count, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, count, desc, eq, isNotNull, isNull, ne, sql } from 'drizzle-orm';
 import { compact, groupBy } from 'es-toolkit';
 import type { Place } from '@/domain/place';
 import { isOneOf } from '../conditions';
 import type { Connection } from '../database';
-import { momentPeople, moments, people } from '../schema/records';
+import { momentPeople, moments, people, photos } from '../schema/records';
 import { matchMoments } from './moments';
 import { listNarrations } from './narrations';
 
@@ -35,19 +35,35 @@ export async function readTaggedPeople(
   return groupBy(tags, tag => tag.momentId);
 }
 
-/** Returns `rows` with the text that search reads: the moment's own, then each of its narrations. */
-export async function appendNarrationTexts<
+/** Returns `rows` with the text that search reads: the moment's own, its narrations, then its photos' captions. */
+export async function appendAttachedTexts<
   Row extends { id: string; text: string },
 >(connection: Connection, rows: Row[]): Promise<Row[]> {
-  const narrations = await listNarrations(
-    connection,
-    rows.map(({ id }) => id),
+  const momentIds = rows.map(({ id }) => id);
+  const narrations = (await listNarrations(connection, momentIds)).map(
+    ({ ownerId, narratorName, text }) => ({
+      ownerId,
+      text: compact([narratorName, text]).join(': '),
+    }),
   );
-  const narrationsByOwner = groupBy(narrations, ({ ownerId }) => ownerId);
+  const captions = await connection
+    .select({ ownerId: photos.ownerId, text: photos.caption })
+    .from(photos)
+    .where(
+      and(
+        isOneOf(photos.ownerId, momentIds),
+        isNull(photos.deletedAt),
+        ne(photos.caption, ''),
+      ),
+    )
+    // No trigger follows a reordering, and an embedding refers to its passages by index.
+    .orderBy(photos.id);
+  const textsByOwner = groupBy(
+    [...narrations, ...captions],
+    ({ ownerId }) => ownerId,
+  );
   return rows.map(row => {
-    const texts = (narrationsByOwner[row.id] ?? []).map(
-      ({ narratorName, text }) => compact([narratorName, text]).join(': '),
-    );
+    const texts = (textsByOwner[row.id] ?? []).map(({ text }) => text);
     return { ...row, text: compact([row.text, ...texts]).join('\n') };
   });
 }

@@ -1,5 +1,6 @@
-import type { Point, Size } from '../geometry';
+import type { Size } from '../geometry';
 import type { Quad } from '../pixels';
+import { getDistance } from '../prints/detection/line';
 
 /** About 120 MB of pixels at 4:3, whatever the size of the scan. */
 const MAX_DECODE_EDGE = 6400;
@@ -19,8 +20,4 @@ export function getDecodeEdge(
     outputSize.height / getDistance(topLeft, bottomLeft),
   );
   return Math.min(MAX_DECODE_EDGE, Math.ceil(edge * TILT_MARGIN));
-}
-
-function getDistance(from: Point, to: Point): number {
-  return Math.hypot(to.x - from.x, to.y - from.y);
 }

@@ -1,21 +1,20 @@
 import type { ImportedPhoto } from '@/domain/photo';
-import { importPickedPhoto } from '@/lib/photos/import-photo';
+import { useImportPhoto, type PhotoSource } from '../photos/use-import-photo';
 import { useMutation } from '../use-mutation';
-import { useServices } from '../use-services';
 
 export const PICK_MUTATION_KEY = ['pickPortrait'];
 
 /** A portrait's location is not used, so picking one asks for no photo access. */
 export function usePickPortrait(onPicked: (photo: ImportedPhoto) => void): {
-  pickPortrait: () => void;
+  pickPortrait: (source: PhotoSource) => void;
   isPicking: boolean;
 } {
-  const services = useServices();
+  const importPhoto = useImportPhoto();
   const { mutate, isPending } = useMutation({
     mutationKey: PICK_MUTATION_KEY,
-    mutationFn: async () => {
-      const [picked] = await services.photoPicker.pickPhotos(1);
-      if (picked) onPicked(await importPickedPhoto(services, picked));
+    mutationFn: async (source: PhotoSource) => {
+      const photo = await importPhoto(source);
+      if (photo) onPicked(photo);
     },
   });
   return { pickPortrait: mutate, isPicking: isPending };

@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { getLimit } from '@/domain/limits';
 import type { MomentForm } from '@/domain/moment-form';
-import type { ImportedPhoto } from '@/domain/photo';
+import type { ImportedPhoto, PhotoEdit } from '@/domain/photo';
 import {
   importDatedPhoto,
   type DatedPhoto,
 } from '@/lib/photo-import/import-dated-photo';
 import { showError } from '@/stores/notices';
 import { requestPremium } from '@/stores/premium-store';
+import { useImportPhoto, type PhotoSource } from '../photos/use-import-photo';
 import { useIsPremium } from '../premium/use-is-premium';
 import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
@@ -17,13 +18,14 @@ import { usePhotoAutofill } from './use-photo-autofill';
 
 const PICK_MUTATION_KEY = ['pickMomentPhotos'];
 
-interface MomentPhotos {
+export interface MomentPhotos {
   photos: ImportedPhoto[];
   /** How many photos the moment may hold. */
   photoLimit: number;
   isAccessDenied: boolean;
-  addPhotos: () => void;
-  replacePhoto: (index: number) => void;
+  addPhotos: (source: PhotoSource) => void;
+  replacePhoto: (index: number, source: PhotoSource) => void;
+  editPhoto: (photoId: string, edit: PhotoEdit) => void;
   removePhoto: (index: number) => void;
   /** Swaps the photo at `index` with the one after it. */
   swapWithNext: (index: number) => void;
@@ -40,6 +42,7 @@ export function useMomentPhotos(): MomentPhotos {
   const photoLimit = getLimit('photos', useIsPremium());
   const [isAccessDenied, setIsAccessDenied] = useState(false);
   const autofillFields = usePhotoAutofill();
+  const importPhoto = useImportPhoto();
 
   function splicePhotos(
     index: number,
@@ -48,6 +51,13 @@ export function useMomentPhotos(): MomentPhotos {
   ): void {
     const newPhotos = [...getValues('photos')];
     newPhotos.splice(index, removedCount, ...added);
+    setValue('photos', newPhotos, { shouldDirty: true });
+  }
+
+  function editPhoto(photoId: string, edit: PhotoEdit): void {
+    const newPhotos = getValues('photos').map(photo =>
+      photo.id === photoId ? { ...photo, ...edit } : photo,
+    );
     setValue('photos', newPhotos, { shouldDirty: true });
   }
 
@@ -71,16 +81,25 @@ export function useMomentPhotos(): MomentPhotos {
     return imported;
   }
 
+  async function captureAndImport(): Promise<DatedPhoto[]> {
+    const photo = await importPhoto('camera');
+    return photo ? [{ photo }] : [];
+  }
+
   const { mutate: pickIntoSlots } = useMutation({
     mutationKey: PICK_MUTATION_KEY,
     mutationFn: async ({
       index,
       maxCount,
+      source,
     }: {
       index: number;
       maxCount: number;
+      source: PhotoSource;
     }) => {
-      const imported = await pickAndImport(maxCount);
+      const imported = await (source === 'camera'
+        ? captureAndImport()
+        : pickAndImport(maxCount));
       if (imported.length === 0) return;
       splicePhotos(
         index,
@@ -91,19 +110,25 @@ export function useMomentPhotos(): MomentPhotos {
     },
   });
 
-  async function addPhotos(): Promise<void> {
+  async function addPhotos(source: PhotoSource): Promise<void> {
     const isFull = photos.length >= photoLimit;
     if (isFull && !(await requestPremium('photos'))) return;
     const newLimit = isFull ? getLimit('photos', true) : photoLimit;
-    pickIntoSlots({ index: photos.length, maxCount: newLimit - photos.length });
+    pickIntoSlots({
+      index: photos.length,
+      maxCount: newLimit - photos.length,
+      source,
+    });
   }
 
   return {
     photos,
     photoLimit,
     isAccessDenied,
-    addPhotos: () => void addPhotos().catch(showError),
-    replacePhoto: index => pickIntoSlots({ index, maxCount: 1 }),
+    addPhotos: source => void addPhotos(source).catch(showError),
+    replacePhoto: (index, source) =>
+      pickIntoSlots({ index, maxCount: 1, source }),
+    editPhoto,
     removePhoto,
     swapWithNext: index =>
       splicePhotos(index, 2, photos.slice(index, index + 2).reverse()),

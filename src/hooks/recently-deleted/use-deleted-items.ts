@@ -24,11 +24,12 @@ const RESTORED_LOCATIONS: Record<DeletedItemKind, string> = {
   moment: 'on the timeline',
   person: 'in the family',
   photo: 'where it was',
+  photoImage: 'where it was',
   narration: 'where it was',
 };
 
 const ADJUSTMENT_SENTENCES: Record<RestoreAdjustment, string> = {
-  portraitReplaced: 'The one that it replaces now waits here.',
+  photoReplaced: 'The one that it replaces now waits here.',
   selfCleared: 'The tree stays drawn around the person chosen since.',
   placeholderReplaced: 'They take the place of “Unknown parent”.',
   relationRemoved: 'A link that no longer fits the tree was left out.',
@@ -40,12 +41,13 @@ const PURGE_SENTENCES: Record<DeletedItemKind, string> = {
   person: 'They will be erased from the family tree, with their photo.',
   photo:
     'It will be erased from this phone, and from your cloud if you have one.',
+  photoImage: 'The picture of the back will be erased. The front stays.',
   narration: 'Its words will be erased, and its recording if it has one.',
 };
 
 /** The title of a photo or a narration quotes its moment's, so it cannot be quoted again. */
 function formatItemName({ kind, title }: DeletedItem): string {
-  if (kind === 'photo') return 'the photo';
+  if (kind === 'photo' || kind === 'photoImage') return 'the photo';
   return kind === 'narration' ? 'the memory' : `“${title}”`;
 }
 

@@ -7,9 +7,9 @@ import {
   reconcilePerson,
   type RestoreAdjustment as PersonAdjustment,
 } from '../family/reconcile-person';
-import { restorePhoto } from './restore-photo';
+import { restoreBack, restorePhoto } from './restore-photo';
 
-export type RestoreAdjustment = PersonAdjustment | 'portraitReplaced';
+export type RestoreAdjustment = PersonAdjustment | 'photoReplaced';
 
 /** Free limits do not apply: a blocked restore would lose the item at its purge. */
 export function restoreItem(
@@ -20,6 +20,8 @@ export function restoreItem(
     const storyId = await pinActiveStory(transaction);
     if (kind === 'photo' && storyId !== null)
       return restorePhoto(transaction, { id, storyId });
+    if (kind === 'photoImage' && storyId !== null)
+      return restoreBack(transaction, { id, storyId });
     const person = await findDeletedPerson(transaction, id);
     await restoreRecords(transaction, kind, [id]);
     return person ? reconcilePerson(transaction, person) : [];

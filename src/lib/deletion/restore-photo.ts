@@ -1,10 +1,12 @@
 import type { Transaction } from '@/db/database';
+import { listDeletedBacks } from '@/db/repositories/deleted-backs';
 import { listDeletedPhotos } from '@/db/repositories/deleted-photos';
-import { listPhotos } from '@/db/repositories/photos';
+import { findPhoto, listPhotos } from '@/db/repositories/photos';
 import { UserFacingError } from '@/domain/errors';
 import { MAX_PHOTOS_PER_MOMENT } from '@/domain/limits';
 import type { Photo } from '@/domain/photo';
 import { setOwnerPhotos } from '../photos/set-owner-photos';
+import { editPhoto } from '../photos/write-photos';
 
 /**
  * Returns a photo to its position in its moment, past the free limit too. A portrait
@@ -13,7 +15,7 @@ import { setOwnerPhotos } from '../photos/set-owner-photos';
 export async function restorePhoto(
   transaction: Transaction,
   { id, storyId }: Pick<Photo, 'id' | 'storyId'>,
-): Promise<'portraitReplaced'[]> {
+): Promise<'photoReplaced'[]> {
   const deletedPhotos = await listDeletedPhotos(transaction, storyId);
   const photo = deletedPhotos.find(deleted => deleted.id === id);
   if (!photo) return [];
@@ -22,7 +24,7 @@ export async function restorePhoto(
   const photos = await listPhotos(transaction, [owner.id]);
   if (photo.momentTitle === null) {
     await setOwnerPhotos(transaction, owner, [photo]);
-    return photos.length > 0 ? ['portraitReplaced'] : [];
+    return photos.length > 0 ? ['photoReplaced'] : [];
   }
   if (photos.length >= MAX_PHOTOS_PER_MOMENT) {
     throw new UserFacingError(
@@ -33,4 +35,17 @@ export async function restorePhoto(
   photos.splice(photo.order, 0, photo);
   await setOwnerPhotos(transaction, owner, photos);
   return [];
+}
+
+/** The back of a print changes places with its present one. */
+export async function restoreBack(
+  transaction: Transaction,
+  { id, storyId }: Pick<Photo, 'id' | 'storyId'>,
+): Promise<'photoReplaced'[]> {
+  const deletedBacks = await listDeletedBacks(transaction, storyId);
+  const deleted = deletedBacks.find(({ back }) => back.id === id);
+  const photo = deleted && (await findPhoto(transaction, deleted.photoId));
+  if (!photo) return [];
+  await editPhoto(transaction, photo, { back: deleted.back });
+  return photo.back ? ['photoReplaced'] : [];
 }

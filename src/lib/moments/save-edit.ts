@@ -19,6 +19,7 @@ import type { MomentInput } from '@/domain/moment-input';
 import type { AppServices } from '../app-services';
 import { writePerson } from '../family/save-person';
 import { keepLongText } from '../narrations/edit-narration';
+import { keepReplacedCaption } from '../photos/save-photo-edit';
 import { setOwnerPhotos } from '../photos/set-owner-photos';
 import { readIsPremium } from '../premium/entitlement';
 import { markPromptAnswered } from '../prompts/prompts';
@@ -46,6 +47,11 @@ export function saveEdit(
     });
     for (const person of changes.people?.newPeople ?? []) {
       await writePerson(transaction, createPersonInput({ ...person, storyId }));
+    }
+    for (const { id: photoId, caption: base } of edit.savedForm.photos) {
+      const caption = changes.photos?.editsById[photoId]?.caption;
+      if (caption === undefined) continue;
+      await keepReplacedCaption(transaction, photoId, { base, caption });
     }
     await writeChanges(transaction, input, changes);
     if (isLongText(edit.form.text)) await keepLongText(transaction, edit.form);

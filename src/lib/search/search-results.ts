@@ -2,7 +2,7 @@ import { keyBy } from 'es-toolkit';
 import type { Connection } from '@/db/database';
 import { listMomentsByIds } from '@/db/repositories/moments';
 import {
-  appendNarrationTexts,
+  appendAttachedTexts,
   readTaggedPeople,
   type TaggedPerson,
 } from '@/db/repositories/search';
@@ -12,7 +12,7 @@ import type { MomentDetails } from '@/domain/moment';
 export const MATCH_PAGE_SIZE = 10;
 export const RELATED_PAGE_SIZE = 5;
 
-/** Its `text` includes its narrations, as in the indexes. */
+/** Its `text` includes its narrations and captions, as in the indexes. */
 export type MomentResult = MomentDetails & { people: TaggedPerson[] };
 
 /** Reads what the rows of `momentIds` show, in the same order. */
@@ -20,7 +20,7 @@ export async function readMomentResults(
   connection: Connection,
   momentIds: string[],
 ): Promise<MomentResult[]> {
-  const moments = await appendNarrationTexts(
+  const moments = await appendAttachedTexts(
     connection,
     await listMomentsByIds(connection, momentIds),
   );

@@ -3,6 +3,8 @@ import { MomentEditorScreen } from '@/screens/moments/MomentEditorScreen';
 import { PhotoViewerScreen } from '@/screens/moments/PhotoViewerScreen';
 import { NarrationEditorScreen } from '@/screens/narrations/NarrationEditorScreen';
 import { PhotoImportScreen } from '@/screens/photo-import/PhotoImportScreen';
+import { AdjustPhotoScreen } from '@/screens/photos/AdjustPhotoScreen';
+import { CropPortraitScreen } from '@/screens/photos/CropPortraitScreen';
 import { InterviewScreen } from '@/screens/prompts/InterviewScreen';
 import { PromptsScreen } from '@/screens/prompts/PromptsScreen';
 import { RecordingScreen } from '@/screens/recording/RecordingScreen';
@@ -32,6 +34,16 @@ export const momentScreens = (
       name="PhotoViewer"
       getComponent={() => PhotoViewerScreen}
       options={{ ...FADE, ...EDGE_BACK_GESTURE, statusBarStyle: 'light' }}
+    />
+    <Stack.Screen
+      name="AdjustPhoto"
+      getComponent={() => AdjustPhotoScreen}
+      options={{ ...SLIDE_UP, statusBarStyle: 'light' }}
+    />
+    <Stack.Screen
+      name="CropPortrait"
+      getComponent={() => CropPortraitScreen}
+      options={{ ...SLIDE_UP, statusBarStyle: 'light' }}
     />
     <Stack.Screen
       name="PhotoImport"

@@ -1,12 +1,16 @@
 import Camera from 'lucide-react-native/icons/camera';
-import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Crop from 'lucide-react-native/icons/crop';
+import Images from 'lucide-react-native/icons/images';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import type { PersonForm } from '@/domain/family/person-form';
 import { usePickPortrait } from '@/hooks/family/use-pick-portrait';
+import { useAdjustPhoto } from '@/hooks/photos/use-adjust-photo';
+import { useCropPortrait } from '@/hooks/photos/use-crop-portrait';
 import { useThemeColors } from '@/hooks/use-theme';
+import { listPhotoSourceItems } from '../../photos/photo-source-items';
 import { PhotoImage } from '../../photos/PhotoImage';
 import { Icon } from '../../ui/Icon';
 import { MenuSheet } from '../../ui/MenuSheet';
@@ -14,6 +18,9 @@ import { MenuSheet } from '../../ui/MenuSheet';
 export function PortraitField(): ReactNode {
   const { field } = useController<PersonForm, 'portrait'>({ name: 'portrait' });
   const { pickPortrait, isPicking } = usePickPortrait(field.onChange);
+  const personId = useWatch<PersonForm, 'id'>({ name: 'id' });
+  const cropPortrait = useCropPortrait();
+  const adjustPhoto = useAdjustPhoto();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const colors = useThemeColors();
   const portrait = isPicking ? null : field.value;
@@ -24,7 +31,7 @@ export function PortraitField(): ReactNode {
         aria-label={field.value ? 'Change the photo' : 'Add a photo'}
         aria-busy={isPicking}
         disabled={isPicking}
-        onPress={() => (field.value ? setIsMenuOpen(true) : pickPortrait())}
+        onPress={() => setIsMenuOpen(true)}
         className="h-20 w-20 active:opacity-70"
       >
         {portrait ? (
@@ -47,13 +54,23 @@ export function PortraitField(): ReactNode {
       <MenuSheet
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
+        title="Portrait"
         items={[
           {
-            title: 'Choose another photo',
-            icon: ImagePlus,
-            onPress: pickPortrait,
+            title: 'Cut from a photo in the story',
+            icon: Images,
+            onPress: () => cropPortrait({ personId }, field.onChange),
           },
-          {
+          ...listPhotoSourceItems(pickPortrait),
+          portrait !== null && {
+            title: 'Adjust',
+            icon: Crop,
+            onPress: () =>
+              adjustPhoto(portrait, adjusted =>
+                field.onChange({ ...portrait, adjusted }),
+              ),
+          },
+          portrait !== null && {
             title: 'Remove the photo',
             icon: Trash,
             isDestructive: true,

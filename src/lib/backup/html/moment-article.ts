@@ -49,7 +49,7 @@ export function createMomentRenderer(
       ${
         photos.length > 0 &&
         html`<div class="photos">
-          ${photos.map(photo => renderPhoto(photo, moment.title))}
+          ${photos.map(photo => renderPhoto(photo, moment.title, fileNames))}
         </div>`
       }
       ${renderParagraphs(moment.text)}
@@ -83,16 +83,25 @@ function renderNarration(
 }
 
 /** A photo's share of its row is its aspect ratio, so a row has one height and crops nothing. */
-function renderPhoto(photo: BackupPhoto, title: string): Markup {
+function renderPhoto(
+  photo: BackupPhoto,
+  title: string,
+  fileNames: Set<string>,
+): Markup {
   const { id, width, height } = getShownImage<StoredImage>(photo);
   const fileName = getPhotoFileName(id, 'full');
+  const backFileName = photo.back && getPhotoFileName(photo.back.id, 'full');
   const ratio = (width / height).toFixed(3);
-  return html`<a href="${fileName}" style="--ratio: ${ratio}"
-    ><img
-      src="${fileName}"
-      width="${width}"
-      height="${height}"
-      alt="${title}"
-      loading="lazy"
-  /></a>`;
+  return html`<figure style="--ratio: ${ratio}">
+    <a href="${fileName}"
+      ><img
+        src="${fileName}"
+        width="${width}"
+        height="${height}"
+        alt="${title}"
+        loading="lazy"
+    /></a>
+    ${photo.caption !== '' && html`<figcaption dir="auto">${photo.caption}</figcaption>`}
+    ${backFileName !== null && fileNames.has(backFileName) && html`<a class="hint" href="${backFileName}">See the back</a>`}
+  </figure>`;
 }

@@ -1,0 +1,52 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { fitSize } from '@/domain/adjustment/adjustment-geometry';
+import type { Size } from '@/domain/geometry';
+import { useTabBarBottom } from '@/hooks/use-bottom-clearance';
+import { useIsLandscapePhone } from '@/hooks/use-is-landscape-phone';
+import { mergeClassNames } from '../ui/class-names';
+
+interface PhotoStageProps {
+  imageSize: Size;
+  renderPhoto: (size: Size) => ReactNode;
+  /** The controls. */
+  children: ReactNode;
+}
+
+/** Centers a photo in the space that its controls leave. */
+export function PhotoStage({
+  imageSize,
+  renderPhoto,
+  children,
+}: PhotoStageProps): ReactNode {
+  const [bounds, setBounds] = useState<Size>();
+  const size = bounds && fitSize(imageSize, bounds);
+  const isLandscape = useIsLandscapePhone();
+  return (
+    <View
+      className={mergeClassNames('flex-1', isLandscape && 'flex-row')}
+      style={{ paddingBottom: useTabBarBottom() }}
+    >
+      {/* The margin keeps crop handles clear of Android's back gesture. */}
+      <View
+        testID="photo-stage"
+        onLayout={({ nativeEvent }) => setBounds(nativeEvent.layout)}
+        className="mx-6 my-4 flex-1 select-none items-center justify-center"
+      >
+        {size && (
+          <View className="absolute" style={size}>
+            {renderPhoto(size)}
+          </View>
+        )}
+      </View>
+      <View
+        className={mergeClassNames(
+          'justify-center gap-4 px-4',
+          isLandscape && 'w-[320px]',
+        )}
+      >
+        {children}
+      </View>
+    </View>
+  );
+}

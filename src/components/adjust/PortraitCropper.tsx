@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { createSquareCrop } from '@/domain/adjustment/crop';
+import type { ImportedPhoto } from '@/domain/photo';
+import { getShownImage, type StoredImage } from '@/domain/photo-image';
+import { useImageStatus } from '@/hooks/photos/use-image-status';
+import { useMutation } from '@/hooks/use-mutation';
+import { useServices } from '@/hooks/use-services';
+import { cropPortrait } from '@/lib/photos/crop-portrait';
+import { usePhotoToolStore } from '@/stores/photo-tool-store';
+import { PhotoImage } from '../photos/PhotoImage';
+import { Button } from '../ui/Button';
+import { Skeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+import { CropControls } from './CropControls';
+import { CropFrame } from './CropFrame';
+import { PhotoStage } from './PhotoStage';
+import { UnavailablePhoto } from './UnavailablePhoto';
+
+export function PortraitCropper({
+  photo,
+}: {
+  photo: ImportedPhoto;
+}): ReactNode {
+  const services = useServices();
+  const navigation = useNavigation();
+  const { onPortraitCropped } = usePhotoToolStore();
+  const image = getShownImage<StoredImage>(photo);
+  const status = useImageStatus(photo.id, image.id);
+  const [crop, setCrop] = useState(() => createSquareCrop(image));
+  const { mutate: savePortrait, isPending } = useMutation({
+    mutationFn: async () => {
+      const portrait = await cropPortrait(services, photo, crop);
+      // The user can cancel while the portrait is rendered.
+      if (navigation.isFocused()) await onPortraitCropped?.(portrait);
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+
+  if (status === undefined) return <Skeleton className="m-6 flex-1" />;
+  if (status !== 'local') return <UnavailablePhoto status={status} />;
+  return (
+    <PhotoStage
+      imageSize={image}
+      renderPhoto={size => (
+        <>
+          <View role="img" accessible aria-label="The photo" className="flex-1">
+            <PhotoImage
+              photo={image}
+              size="full"
+              fit="contain"
+              className="flex-1"
+            />
+          </View>
+          <CropFrame
+            size={size}
+            shape="circle"
+            crop={crop}
+            onChange={setCrop}
+          />
+        </>
+      )}
+    >
+      <Text
+        variant="secondary"
+        maxFontSizeMultiplier={1.2}
+        className="text-center"
+      >
+        Drag the circle over their face, or use the buttons.
+      </Text>
+      <CropControls crop={crop} handle="frame" onChange={setCrop} />
+      <Button
+        label="Use as portrait"
+        isBusy={isPending}
+        onPress={savePortrait}
+      />
+    </PhotoStage>
+  );
+}

@@ -1,0 +1,79 @@
+import {
+  NO_ADJUSTMENT,
+  turnAdjustment,
+} from '@/domain/adjustment/edit-adjustment';
+import type { DevicePhoto } from '@/domain/photo';
+import { storedImageSchema, type StoredImage } from '@/domain/photo-image';
+import { RETENTION_DAYS } from '@/domain/record';
+import { purgeNow } from '@/lib/deletion/purge';
+import { renderImage } from '@/lib/photos/render-adjusted-image';
+import { savePhotoEdit } from '@/lib/photos/save-photo-edit';
+import { confirmAction } from '@/stores/confirmation-store';
+import { showError, showNotice } from '@/stores/notices';
+import { useMutation } from '../use-mutation';
+import { useServices } from '../use-services';
+import { useImportPhoto, type PhotoSource } from './use-import-photo';
+
+interface PrintBack {
+  importBack: (source: PhotoSource) => void;
+  isImporting: boolean;
+  /** A camera held flat over a table guesses its orientation. */
+  rotateBack: (back: StoredImage) => void;
+  isRotating: boolean;
+  removeBack: () => void;
+}
+
+/** Edits the back of a saved photo. `onSideChange` says which side to show afterwards. */
+export function usePrintBack(
+  photo: DevicePhoto,
+  onSideChange: (isBackShown: boolean) => void,
+): PrintBack {
+  const services = useServices();
+  const importPhoto = useImportPhoto();
+  const saveBack = (back: StoredImage | null): Promise<void> =>
+    savePhotoEdit(services, photo, { back });
+
+  const importing = useMutation({
+    mutationFn: async (source: PhotoSource) => {
+      const imported = await importPhoto(source);
+      if (!imported) return;
+      await saveBack(storedImageSchema.parse(imported));
+      onSideChange(true);
+      if (!photo.back) return;
+      showNotice('The back was replaced', {
+        label: 'Undo',
+        onPress: () => void saveBack(photo.back).catch(showError),
+      });
+    },
+  });
+  const rotating = useMutation({
+    mutationFn: async (back: StoredImage) => {
+      await saveBack(
+        await renderImage(services, back, turnAdjustment(NO_ADJUSTMENT)),
+      );
+      // The same picture at another angle has no place in Recently deleted.
+      await purgeNow(services, 'photoImage', [back.id]);
+    },
+  });
+  const removing = useMutation({
+    mutationFn: async () => {
+      const isConfirmed = await confirmAction({
+        title: 'Remove the back?',
+        message: `It will stay in Recently deleted for ${RETENTION_DAYS} days. The front stays as it is.`,
+        confirmLabel: 'Remove the back',
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      await saveBack(null);
+      onSideChange(false);
+    },
+  });
+
+  return {
+    importBack: importing.mutate,
+    isImporting: importing.isPending,
+    rotateBack: rotating.mutate,
+    isRotating: rotating.isPending,
+    removeBack: removing.mutate,
+  };
+}

@@ -1,0 +1,66 @@
+import type { Transaction } from '@/db/database';
+import { findPerson } from '@/db/repositories/people';
+import { UserFacingError } from '@/domain/errors';
+import type { ImportedPhoto, Photo, PhotoEdit } from '@/domain/photo';
+import type { AppServices } from '../app-services';
+import { keepReplacedWordings } from '../sync/replaced-wordings';
+import { setOwnerPhotos } from './set-owner-photos';
+import { editPhoto } from './write-photos';
+
+type SaveServices = Pick<AppServices, 'database'>;
+
+export interface CaptionChange {
+  /** The caption when the user began to edit it. */
+  base: string;
+  caption: string;
+}
+
+export function savePhotoEdit(
+  { database }: SaveServices,
+  photo: Photo,
+  edit: Omit<PhotoEdit, 'caption'>,
+): Promise<void> {
+  return database.write(transaction => editPhoto(transaction, photo, edit));
+}
+
+export function saveCaption(
+  { database }: SaveServices,
+  photo: Photo,
+  change: CaptionChange,
+): Promise<void> {
+  return database.write(async transaction => {
+    await keepReplacedCaption(transaction, photo.id, change);
+    await editPhoto(transaction, photo, { caption: change.caption });
+  });
+}
+
+/** Keeps a caption that sync brought during the edit, as an earlier version. */
+export function keepReplacedCaption(
+  transaction: Transaction,
+  photoId: string,
+  { base, caption }: CaptionChange,
+): Promise<void> {
+  return keepReplacedWordings(transaction, 'photo', {
+    id: photoId,
+    base: { caption: base },
+    changes: { caption },
+  });
+}
+
+/** Moves the person's earlier portrait to Recently deleted. */
+export function savePortrait(
+  { database }: SaveServices,
+  personId: string,
+  portrait: ImportedPhoto,
+): Promise<void> {
+  return database.write(async transaction => {
+    const person = await findPerson(transaction, personId);
+    if (!person) {
+      throw new UserFacingError(
+        `personId ${personId} is deleted`,
+        'That person is no longer in the story. Choose someone else.',
+      );
+    }
+    await setOwnerPhotos(transaction, person, [portrait]);
+  });
+}
