@@ -32,7 +32,7 @@ export const MOUNT_MARGIN = 240;
 /** The zoom ratio at which the connectors are drawn again at the new resolution. */
 const REDRAW_SCALE_RATIO = 1.15;
 /** A longer move skips its start, which would mount every node on the way. */
-const MAX_TRAVEL = 700;
+const MAX_ANIMATED_DISTANCE = 700;
 
 export const TREE_TIMING = { duration: 380, easing: Easing.out(Easing.cubic) };
 
@@ -48,7 +48,11 @@ export function animateCamera(values: CameraValues, target: Camera): void {
   for (const axis of ['x', 'y'] as const) {
     const end = target[axis];
     values[axis].set(
-      clamp(values[axis].get(), end - MAX_TRAVEL, end + MAX_TRAVEL),
+      clamp(
+        values[axis].get(),
+        end - MAX_ANIMATED_DISTANCE,
+        end + MAX_ANIMATED_DISTANCE,
+      ),
     );
     values[axis].set(withTiming(end, TREE_TIMING));
   }

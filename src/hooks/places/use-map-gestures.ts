@@ -14,8 +14,8 @@ import type { Point } from '@/domain/geometry';
 import type { WorldPoint } from '@/domain/map/projection';
 import type { MapCamera } from './use-map-camera';
 
-/** A fling glides as far as its velocity covers in this time. */
-const GLIDE_SECONDS = 0.15;
+/** A fling pans as far as its velocity covers in this time. */
+const FLING_DURATION_SECONDS = 0.15;
 const MAX_TAP_DISTANCE = 12;
 const MAX_DOUBLE_TAP_DELAY_MS = 250;
 
@@ -35,7 +35,7 @@ export function useMapGestures(
   });
 
   // The map rests at a whole zoom, where its tiles are sharp.
-  const settleCamera = (glide: Point): void => {
+  const settleCamera = (flingOffset: Point): void => {
     'worklet';
     const camera = getCamera();
     const snapped = zoomCamera(
@@ -44,7 +44,7 @@ export function useMapGestures(
       pinchFocus.get(),
       viewport,
     );
-    animateTo(panCamera(snapped, glide));
+    animateTo(panCamera(snapped, flingOffset));
   };
 
   const panGesture = usePanGesture({
@@ -54,8 +54,8 @@ export function useMapGestures(
     },
     onDeactivate: ({ velocityX, velocityY }) => {
       settleCamera({
-        x: velocityX * GLIDE_SECONDS,
-        y: velocityY * GLIDE_SECONDS,
+        x: velocityX * FLING_DURATION_SECONDS,
+        y: velocityY * FLING_DURATION_SECONDS,
       });
     },
   });

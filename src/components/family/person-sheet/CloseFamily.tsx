@@ -7,7 +7,7 @@ import type { Person } from '@/domain/person';
 import type { FamilyDetails } from '@/hooks/family/use-family';
 import { Text } from '../../ui/Text';
 import { PersonAvatar } from '../PersonAvatar';
-import { SidewaysScrollView } from './SidewaysScrollView';
+import { HorizontalScrollView } from './HorizontalScrollView';
 
 interface CloseFamilyProps {
   family: FamilyDetails;
@@ -36,7 +36,7 @@ export function CloseFamily({
           ? 'Close family'
           : `${getShortName(subject)}’s close family`}
       </Text>
-      <SidewaysScrollView>
+      <HorizontalScrollView>
         {relatives.map(([{ person }, term]) => (
           <Pressable
             key={person.id}
@@ -71,7 +71,7 @@ export function CloseFamily({
             </View>
           </Pressable>
         ))}
-      </SidewaysScrollView>
+      </HorizontalScrollView>
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { MomentThumbnail } from '../../photos/MomentThumbnail';
 import { Button } from '../../ui/Button';
 import { Skeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
-import { SidewaysScrollView } from './SidewaysScrollView';
+import { HorizontalScrollView } from './HorizontalScrollView';
 
 interface PersonMomentsPreviewProps {
   family: FamilyDetails;
@@ -55,7 +55,7 @@ export function PersonMomentsPreview({
           onPress={onSeeAll}
         />
       </View>
-      <SidewaysScrollView>
+      <HorizontalScrollView>
         {result.moments.map(moment => (
           <MomentTile
             key={moment.id}
@@ -64,7 +64,7 @@ export function PersonMomentsPreview({
             onPress={() => onOpenMoment(moment.id)}
           />
         ))}
-      </SidewaysScrollView>
+      </HorizontalScrollView>
     </View>
   );
 }

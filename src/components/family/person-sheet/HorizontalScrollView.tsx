@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native-gesture-handler';
 
 /** A row in a Sheet or a ScreenBody that runs out to its edges. */
-export function SidewaysScrollView({
+export function HorizontalScrollView({
   children,
 }: {
   children: ReactNode;
