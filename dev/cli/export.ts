@@ -3,8 +3,9 @@
 // to DIRECTORY, or exits 1 with the user's message.
 import { copyFile, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { createSelection } from '@/domain/moment-selection/selection';
 import type { Story } from '@/domain/story';
-import { DEFAULT_STORYBOOK_PREFERENCES } from '@/domain/storybook';
+import { DEFAULT_STORYBOOK_OPTIONS } from '@/domain/storybook';
 import { createBackup } from '@/lib/backup/create-backup';
 import { readBackup } from '@/lib/backup/read-backup';
 import { restoreBackup } from '@/lib/backup/restore-backup';
@@ -28,16 +29,23 @@ async function exportStorybook(
   device: NodeDevice,
   story: Story,
 ): ReturnType<Exporter> {
-  const options = { ...DEFAULT_STORYBOOK_PREFERENCES, includesPrivate: false };
   const result = await makeStorybook(
     device,
-    { story, options, acceptsOmissions: true },
+    {
+      story,
+      selection: createSelection(story.id),
+      options: DEFAULT_STORYBOOK_OPTIONS,
+      acceptsOmissions: true,
+    },
     TASK_OPTIONS,
   );
-  if (result.kind !== 'file') {
+  if (result.kind !== 'volumes') {
     throw new Error(`makeStorybook returned kind ${result.kind}`);
   }
-  return { 'storybook.pdf': result.file.path };
+  // A book for printing at home is always one volume.
+  return Object.fromEntries(
+    result.volumes.map(({ path }) => ['storybook.pdf', path]),
+  );
 }
 
 async function exportFamilyCopy(

@@ -1,5 +1,6 @@
 import { getYear } from './dates';
 import type { Person } from './person';
+import type { Story } from './story';
 
 /**
  * The line below a story's name on every cover. It holds no year range and no
@@ -11,4 +12,12 @@ export function getDefaultSubtitle(
   if (!self?.birth) return null;
   const { date, isApproximate } = self.birth;
   return `It all began ${isApproximate ? 'around' : 'in'} ${getYear(date)}`;
+}
+
+/** Returns the user's own subtitle, or else the default. An empty one means none. */
+export function getSubtitle(
+  { subtitle }: Pick<Story, 'subtitle'>,
+  self: Pick<Person, 'birth'> | null | undefined,
+): string | null {
+  return subtitle === null ? getDefaultSubtitle(self) : subtitle.trim() || null;
 }

@@ -13,6 +13,7 @@ import { findMoment, listMomentsByIds } from '@/db/repositories/moments';
 import { listNarrations } from '@/db/repositories/narrations';
 import { findSelf, listPeopleByIds } from '@/db/repositories/people';
 import { listPhotos } from '@/db/repositories/photos';
+import { findStory } from '@/db/repositories/stories';
 import type { StoryRecords } from '@/domain/backup/build-manifest';
 import { buildFamilyGraph } from '@/domain/family/graph';
 import type { MomentDetails } from '@/domain/moment';
@@ -37,7 +38,7 @@ import {
   type SharingOptions,
 } from '@/domain/shareable-story';
 import type { Story } from '@/domain/story';
-import { getDefaultSubtitle } from '@/domain/story-subtitle';
+import { getSubtitle } from '@/domain/story-subtitle';
 import {
   throwIfCancelled,
   yieldToEventLoop,
@@ -155,6 +156,7 @@ export async function summarizeShareableMoments(
 ): Promise<SelectionSummary> {
   const summary = await summarizeSelection(connection, selection);
   const { storyId, scope } = selection;
+  const story = await findStory(connection, storyId);
   const scopeName = getScopeName(scope, {
     categories: await listCategories(connection, storyId),
     people:
@@ -164,7 +166,7 @@ export async function summarizeShareableMoments(
   });
   return {
     ...summary,
-    subtitle: getDefaultSubtitle(await findSelf(connection, storyId)),
+    subtitle: story && getSubtitle(story, await findSelf(connection, storyId)),
     scopeName: summary.momentCount > 0 ? scopeName : undefined,
   };
 }
@@ -175,6 +177,21 @@ export function readShareableFamily(
   storyId: string,
 ): Promise<StoredFamily> {
   return readPeople(connection, storyId, () => false);
+}
+
+/** For a book, which prints the whole tree whichever moments it holds. */
+export async function readFamilyAndTaggedFriends(
+  connection: Connection,
+  storyId: string,
+  shareableMoments: ShareableMoment[],
+): Promise<StoredFamily & { portraits: ShareablePhoto[] }> {
+  const taggedIds = collectTaggedIds(shareableMoments);
+  const family = await readPeople(connection, storyId, id => taggedIds.has(id));
+  const portraits = await listPhotos(
+    connection,
+    family.people.map(({ id }) => id),
+  );
+  return { ...family, portraits: portraits.map(redactPhoto) };
 }
 
 /** For a file of people: everyone but the friends who are only in Private or deleted moments. */

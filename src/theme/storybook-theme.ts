@@ -5,6 +5,8 @@ import { FONT_FAMILIES } from './fonts';
 export const PRINT_COLORS = {
   text: '#1C221E',
   mutedText: '#5C6860',
+  /** Sets a second narrator apart. */
+  highlight: '#8A6A1F',
   rule: '#D5D3C6',
   connector: '#A9AA9C',
   card: '#FFFFFF',
@@ -19,9 +21,9 @@ export interface PrintPalette {
 /** The colors that each cover lends to the inner pages. */
 export const PRINT_PALETTES: Record<CoverStyle, PrintPalette> = {
   antiqueGold: { accent: '#70521A', tint: '#F0E8D4' },
-  forestBrass: { accent: '#1F4434', tint: '#E2EAE2' },
-  oxbloodSilver: { accent: '#5C1A22', tint: '#EFE4E2' },
-  midnightRoseGold: { accent: '#1B2447', tint: '#F4E6E1' },
+  forestBrass: { accent: '#1E6B4A', tint: '#E2EAE2' },
+  oxbloodSilver: { accent: '#8A2432', tint: '#EFE4E2' },
+  midnightRoseGold: { accent: '#33427F', tint: '#F4E6E1' },
 };
 
 export const PRINT_FONTS = [
@@ -53,20 +55,27 @@ function createStyle(
 const { serif, serifItalic, serifSemibold, sans, sansSemibold } = FONT_FAMILIES;
 
 export const TEXT_STYLES = {
-  coverLabel: createStyle(sansSemibold, 15, 22, 4),
-  coverTitle: createStyle(serifSemibold, 62, 72),
-  coverSubtitle: createStyle(serifItalic, 26, 34),
-  chapterLabel: createStyle(sansSemibold, 13, 20, 3),
-  chapterTitle: createStyle(serifSemibold, 92, 112),
-  chapterSubtitle: createStyle(serifItalic, 20, 28),
-  pageTitle: createStyle(serifSemibold, 34, 44),
-  contentsChapter: createStyle(serifSemibold, 16, 28),
-  contentsMoment: createStyle(serif, 11.5, 19),
-  label: createStyle(sansSemibold, 9.5, 15, 0.8),
-  momentTitle: createStyle(serifSemibold, 25, 32),
-  asideTitle: createStyle(serifSemibold, 19, 25),
-  body: createStyle(serif, 13, 21),
-  footer: createStyle(serif, 9.5, 14),
+  coverLabel: createStyle(sansSemibold, 11, 16, 1),
+  coverTitle: createStyle(serifSemibold, 46, 54),
+  coverSubtitle: createStyle(serifItalic, 20, 27),
+  dedication: createStyle(serifItalic, 16, 25),
+  chapterTitle: createStyle(serifSemibold, 52, 62),
+  chapterHeading: createStyle(serifSemibold, 32, 41),
+  chapterSubtitle: createStyle(serifItalic, 14, 20),
+  pageTitle: createStyle(serifSemibold, 28, 36),
+  contentsChapter: createStyle(serifSemibold, 13, 21),
+  contentsMoment: createStyle(serif, 11, 17),
+  label: createStyle(sansSemibold, 8.5, 14, 0.7),
+  momentTitle: createStyle(serifSemibold, 21, 27),
+  asideTitle: createStyle(serifSemibold, 17, 22),
+  company: createStyle(serifItalic, 10.5, 16),
+  body: createStyle(serif, 12.5, 19.5),
+  quotation: createStyle(serifItalic, 12.5, 19.5),
+  caption: createStyle(serifItalic, 9.5, 13.5),
+  listDate: createStyle(serifSemibold, 12, 17),
+  listTitle: createStyle(serif, 12, 17),
+  listDetail: createStyle(serifItalic, 9.5, 13.5),
+  footer: createStyle(serif, 8.5, 13),
   personDetail: createStyle(serifItalic, 11.5, 17),
   treeTitle: createStyle(serifSemibold, 22, 28),
   treeCaption: createStyle(serifItalic, 10, 14),

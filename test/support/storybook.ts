@@ -1,48 +1,75 @@
-import type { StorybookOptions } from '@/domain/storybook';
+import {
+  createSelection,
+  type MomentSelection,
+} from '@/domain/moment-selection/selection';
+import {
+  DEFAULT_STORYBOOK_OPTIONS,
+  type StorybookOptions,
+} from '@/domain/storybook';
 import type { TaskOptions } from '@/lib/cancellation';
+import type { BookStory } from '@/lib/storybook/book-content';
 import { makeStorybook } from '@/lib/storybook/make-storybook';
 import type { TestStory } from './factories';
 import { readPdf } from './read-pdf';
 
-type Overrides = Partial<StorybookOptions & TaskOptions> & {
+type Overrides = Partial<
+  StorybookOptions &
+    TaskOptions &
+    Omit<BookStory, 'name'> &
+    Pick<MomentSelection, 'scope' | 'includesPrivate'>
+> & {
   acceptsOmissions?: boolean;
   storyName?: string;
 };
 
-export function runMakeStorybook(story: TestStory, overrides: Overrides = {}) {
+/** Returns the arguments that follow the services in each storybook use case. */
+export function buildBookArguments(
+  { storyId }: TestStory,
+  overrides: Overrides = {},
+) {
   const {
     acceptsOmissions = false,
-    storyName = 'Margaret’s story',
+    storyName: name = 'Margaret’s story',
+    subtitle = null,
+    dedication = '',
+    coverPhotoId = null,
+    scope = { kind: 'all' },
+    includesPrivate = false,
     signal = new AbortController().signal,
     onProgress = () => {},
     ...options
   } = overrides;
-  return makeStorybook(
-    story,
-    {
-      story: { id: story.storyId, name: storyName },
-      options: {
-        coverStyle: 'forestBrass',
-        paperSize: 'a4',
-        quality: 'print',
-        includesPrivate: false,
-        ...options,
-      },
-      acceptsOmissions,
-    },
-    { signal, onProgress },
+  const request = {
+    story: { name, subtitle, dedication, coverPhotoId },
+    selection: createSelection(storyId, { scope, includesPrivate }),
+    options: { ...DEFAULT_STORYBOOK_OPTIONS, ...options },
+    acceptsOmissions,
+  };
+  return [request, { signal, onProgress }] as const;
+}
+
+export function runMakeStorybook(story: TestStory, overrides?: Overrides) {
+  return makeStorybook(story, ...buildBookArguments(story, overrides));
+}
+
+export async function makeBookVolumes(story: TestStory, overrides?: Overrides) {
+  const result = await runMakeStorybook(story, overrides);
+  if (result.kind !== 'volumes') {
+    throw new Error(`makeStorybook returned ${JSON.stringify(result)}`);
+  }
+  return Promise.all(
+    result.volumes.map(async volume => ({
+      ...volume,
+      directory: result.directory,
+      bytes: await story.fileSystem.readBytes(volume.path),
+    })),
   );
 }
 
+/** Returns the first volume. */
 export async function makeBookFile(story: TestStory, overrides?: Overrides) {
-  const result = await runMakeStorybook(story, overrides);
-  if (result.kind !== 'file') {
-    throw new Error(`makeStorybook returned ${JSON.stringify(result)}`);
-  }
-  return {
-    ...result.file,
-    bytes: await story.fileSystem.readBytes(result.file.path),
-  };
+  const [volume] = await makeBookVolumes(story, overrides);
+  return volume;
 }
 
 export async function makeAndReadBook(story: TestStory, overrides?: Overrides) {

@@ -32,6 +32,7 @@ export async function writePage(
       pages: [{ size: TEST_PAGE_SIZE, ...defaults, ...page }],
       title: 'One page',
       fileName: 'page',
+      directory: story.fileSystem.cacheDirectory,
       fontSet,
       isEmail: false,
     },

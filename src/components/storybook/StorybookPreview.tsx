@@ -10,11 +10,41 @@ import { useServices } from '@/hooks/use-services';
 import type { StorybookFile } from '@/lib/storybook/write-storybook';
 import { showNotice } from '@/stores/notices';
 import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
 import { EmptyState } from '../ui/EmptyState';
 import { ScreenFooter } from '../ui/Screen';
 import { Text } from '../ui/Text';
 
-export function StorybookPreview({ file }: { file: StorybookFile }): ReactNode {
+export function StorybookPreview({
+  volumes,
+}: {
+  volumes: StorybookFile[];
+}): ReactNode {
+  const [volumeIndex, setVolumeIndex] = useState(0);
+  const file = volumes[volumeIndex];
+  return (
+    <>
+      {volumes.length > 1 && (
+        <View className="pb-3">
+          <ChipRow label="Volume">
+            {volumes.map(({ path }, index) => (
+              <Chip
+                key={path}
+                label={`Volume ${index + 1}`}
+                isSelected={index === volumeIndex}
+                onPress={() => setVolumeIndex(index)}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      )}
+      {file && <VolumePreview key={file.path} file={file} />}
+    </>
+  );
+}
+
+function VolumePreview({ file }: { file: StorybookFile }): ReactNode {
   const { PdfView, fileSystem, fileExporter } = useServices();
   const [pageNumber, setPageNumber] = useState(1);
   const [hasViewError, setHasViewError] = useState(false);

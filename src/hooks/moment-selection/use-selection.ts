@@ -1,5 +1,11 @@
 import { useState } from 'react';
-import { categories, moments, people, photos } from '@/db/schema/records';
+import {
+  categories,
+  moments,
+  people,
+  photos,
+  stories,
+} from '@/db/schema/records';
 import {
   getScopeName,
   WHOLE_STORY,
@@ -22,7 +28,7 @@ export function useSelectionSummary(
 ): SelectionSummary | undefined {
   return useDatabaseQuery({
     key: ['selectionSummary', selection],
-    tables: [moments, categories, people, photos],
+    tables: [moments, categories, people, photos, stories],
     read: connection => summarizeShareableMoments(connection, selection),
     keepsPreviousData: true,
   }).data;

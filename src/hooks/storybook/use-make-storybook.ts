@@ -7,7 +7,7 @@ import { useServices } from '../use-services';
 import { useTask, type Task } from '../use-task';
 import { useTemporaryPath } from '../use-temporary-path';
 
-/** The file lives until the task is reset or the screen closes. */
+/** The files live until the task is reset or the screen closes. */
 export function useMakeStorybook(): Task<StorybookRequest, StorybookResult> {
   const services = useServices();
   const task = useTask((request: StorybookRequest, options) =>
@@ -15,7 +15,7 @@ export function useMakeStorybook(): Task<StorybookRequest, StorybookResult> {
   );
 
   useTemporaryPath(
-    task.data?.kind === 'file' ? task.data.file.directory : undefined,
+    task.data?.kind === 'volumes' ? task.data.directory : undefined,
   );
   return task;
 }

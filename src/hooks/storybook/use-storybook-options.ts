@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import type { Setting } from '@/db/repositories/settings';
 import { moments, people, relations } from '@/db/schema/records';
+import type { SharingOptions } from '@/domain/shareable-story';
 import {
   DEFAULT_STORYBOOK_PREFERENCES,
   storybookPreferencesSchema,
-  type StorybookOptions,
   type StorybookPreferences,
 } from '@/domain/storybook';
 import {
@@ -21,9 +21,11 @@ const STORYBOOK_PREFERENCES: Setting<StorybookPreferences> = {
 };
 
 export interface StorybookOptionsState {
-  options: StorybookOptions;
+  options: StorybookPreferences & SharingOptions;
   summary: StorybookSummary;
-  changeOptions: (changes: Partial<StorybookOptions>) => void;
+  changeOptions: (
+    changes: Partial<StorybookPreferences & SharingOptions>,
+  ) => void;
 }
 
 /** Remembers every choice except including Private moments. Returns null while loading. */

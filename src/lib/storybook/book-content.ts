@@ -1,117 +1,113 @@
-import { groupBy, mapValues } from 'es-toolkit';
+import { compact, groupBy, sumBy } from 'es-toolkit';
+import { formatDate, getYear, type CalendarDate } from '@/domain/dates';
 import {
-  formatDecade,
-  formatMomentDate,
-  getDecade,
-  getLocalDate,
-  getYear,
-} from '@/domain/dates';
-import { formatDecadeAges } from '@/domain/family/ages';
-import { buildFamilyGraph, type FamilyGraph } from '@/domain/family/graph';
-import type { MomentDetails } from '@/domain/moment';
+  buildFamilyGraph,
+  listFamilyNodes,
+  type FamilyGraph,
+} from '@/domain/family/graph';
 import type { Narration } from '@/domain/narration';
-import { formatByline } from '@/domain/narrator';
-import type { Person } from '@/domain/person';
-import { getPhotoFileName, type DevicePhoto } from '@/domain/photo';
-import { getPlaceLabel } from '@/domain/place';
-import { createSelection } from '@/domain/moment-selection/selection';
-import type { SharingOptions } from '@/domain/shareable-story';
-import type { Story } from '@/domain/story';
-import { getDefaultSubtitle } from '@/domain/story-subtitle';
-import { getCoverText, type BookCoverText } from '@/domain/storybook';
-import { joinDetails } from '@/domain/text';
-import type { FileSystem } from '@/services/file-system';
-import type { AppServices } from '../app-services';
-import type { TaskOptions } from '../cancellation';
-import { getPhotoDirectory, getPhotoPath } from '../photos/photo-files';
-import {
-  listShareableMoments,
-  listShareableNarrations,
-  readShareableFamily,
-} from '../shareable-story';
-import type { BookPhoto } from './layout/page';
+import type { Person, Relation } from '@/domain/person';
+import type { ShareableMoment, ShareablePhoto } from '@/domain/shareable-story';
 import type { Steps } from '@/domain/steps';
-import { runInSlices } from '@/lib/time-slicing';
+import type { Story } from '@/domain/story';
+import { getSubtitle } from '@/domain/story-subtitle';
+import { formatCount, joinWithAnd } from '@/domain/text';
+import { groupChapters, type BookChapter } from './book-chapters';
+import {
+  toBookMoment,
+  type BookMoment,
+  type MomentPhoto,
+  type MomentReferences,
+} from './book-moments';
+import { chooseOpenerPhoto, getDefaultCoverPhoto } from './choose-photos';
 
-interface BookNarration {
-  /** Printed above `text`. */
-  byline: string | null;
-  text: string;
-}
+export type BookStory = Pick<
+  Story,
+  'name' | 'subtitle' | 'dedication' | 'coverPhotoId'
+>;
 
-export interface BookMoment {
-  id: string;
-  decade: number;
-  year: number;
-  /** The date and the place, as printed above the title. */
-  label: string;
+export interface BookCover {
   title: string;
-  text: string;
-  narrations: BookNarration[];
-  photos: BookPhoto[];
-  /** Photos whose files are lost or still downloading. */
-  missingPhotoCount: number;
-}
-
-export interface BookChapter {
-  title: string;
-  ageRange: string | null;
-  moments: BookMoment[];
+  subtitle: string | null;
+  /** A small line below the subtitle, such as "Volume 1 of 2". */
+  note: string | null;
+  photo: MomentPhoto | null;
 }
 
 /** Everything that a storybook prints. */
 export interface BookContent {
-  cover: BookCoverText;
+  cover: BookCover;
+  /** Empty when the user wrote none. */
+  dedication: string;
+  colophon: string;
   chapters: BookChapter[];
+  /** Holds no friend. */
   family: FamilyGraph;
+  portraitsByPersonId: Map<string, MomentPhoto>;
+  /** The moments' photos whose files are lost or still downloading. */
+  missingPhotoCount: number;
 }
 
-type ContentServices = Pick<AppServices, 'clock' | 'database' | 'fileSystem'>;
+/** The shareable records of a book, with the user's choices. */
+export interface BookSource {
+  story: BookStory;
+  moments: ShareableMoment[];
+  narrations: Narration[];
+  people: Person[];
+  relations: Relation[];
+  portraits: ShareablePhoto[];
+  openerPhotoIds: Record<string, string>;
+  findPhoto: MomentReferences['findPhoto'];
+  today: CalendarDate;
+}
 
-export async function readBookContent(
-  services: ContentServices,
-  story: Pick<Story, 'id' | 'name'>,
-  options: SharingOptions,
-  task: TaskOptions,
-): Promise<BookContent> {
-  const { shareableMoments, narrations, people, relations } =
-    await services.database.read(async connection => {
-      const listedMoments = await listShareableMoments(
-        connection,
-        createSelection(story.id, { includesPrivate: options.includesPrivate }),
-        task,
-      );
-      return {
-        shareableMoments: listedMoments,
-        narrations: await listShareableNarrations(connection, listedMoments),
-        ...(await readShareableFamily(connection, story.id)),
-      };
-    });
-  const family = buildFamilyGraph(people, relations);
+export function* buildBookContent(source: BookSource): Steps<BookContent> {
+  const { story, people, relations, findPhoto, today } = source;
+  const relatives = listFamilyNodes(buildFamilyGraph(people, relations));
+  const family = buildFamilyGraph(
+    relatives.map(({ person }) => person),
+    relations,
+  );
   const self = family.self?.person;
-  const findPhoto = await createPhotoFinder(services.fileSystem);
-  const moments = await runInSlices(
-    toBookMoments(
-      shareableMoments,
-      groupNarrations(narrations, self),
-      findPhoto,
-    ),
-    task.signal,
-  );
-  const currentYear = getYear(getLocalDate(services.clock.getTime()));
-  const chapters = Object.entries(groupBy(moments, ({ decade }) => decade)).map(
-    ([decade, decadeMoments]) => ({
-      title: formatDecade(Number(decade)),
-      ageRange: self
-        ? formatDecadeAges(self, Number(decade), currentYear)
-        : null,
-      moments: decadeMoments,
-    }),
-  );
+  const references = {
+    peopleById: new Map(people.map(person => [person.id, person])),
+    narrationsByMomentId: groupBy(source.narrations, ({ ownerId }) => ownerId),
+    findPhoto,
+  };
+  const entries = [];
+  for (const moment of source.moments) {
+    entries.push({ dates: moment, moment: toBookMoment(moment, references) });
+    yield;
+  }
+  const chapters = groupChapters(entries, self, getYear(today));
+  const photos = entries.flatMap(({ moment }) => moment.photos);
+  const portraitsByPersonId = indexPortraits(source);
+  const coverPhoto =
+    [...photos, ...portraitsByPersonId.values()].find(
+      ({ id }) => id === story.coverPhotoId,
+    ) ??
+    getDefaultCoverPhoto(chapters, self && portraitsByPersonId.get(self.id));
   return {
-    cover: getCoverText(story.name, getDefaultSubtitle(self)),
-    chapters,
+    cover: {
+      title: story.name,
+      subtitle: getSubtitle(story, self),
+      note: null,
+      photo: coverPhoto,
+    },
+    dedication: story.dedication.trim(),
+    colophon: formatColophon(entries.length, photos.length, today),
+    chapters: chapters.map(chapter => ({
+      ...chapter,
+      openerPhoto: chooseOpenerPhoto(
+        chapter,
+        source.openerPhotoIds[chapter.id],
+        coverPhoto,
+      ),
+    })),
     family,
+    portraitsByPersonId,
+    missingPhotoCount:
+      sumBy(source.moments, moment => moment.photos.length) - photos.length,
   };
 }
 
@@ -119,69 +115,29 @@ export function listBookMoments({ chapters }: BookContent): BookMoment[] {
   return chapters.flatMap(chapter => chapter.moments);
 }
 
-type FindPhoto = (photo: DevicePhoto) => BookPhoto | null;
-
-/** Only a full-size file is printed: a thumbnail would be blurred on paper. */
-async function createPhotoFinder(fileSystem: FileSystem): Promise<FindPhoto> {
-  const entries = await fileSystem.listDirectory(getPhotoDirectory(fileSystem));
-  const fileNames = new Set(entries.map(({ name }) => name));
-  return ({ id, width, height }) =>
-    fileNames.has(getPhotoFileName(id, 'full'))
-      ? { path: getPhotoPath(fileSystem, id, 'full'), width, height }
-      : null;
-}
-
-type NarrationsByMomentId = Record<string, BookNarration[]>;
-
-/** A recording without words has nothing to print. */
-function groupNarrations(
-  narrations: Narration[],
-  self: Person | undefined,
-): NarrationsByMomentId {
-  const printable = narrations.filter(({ text }) => text.trim() !== '');
-  return mapValues(
-    groupBy(printable, ({ ownerId }) => ownerId),
-    group =>
-      group.map(narration => ({
-        byline: formatByline(narration, group, self)?.toUpperCase() ?? null,
-        text: narration.text,
-      })),
-  );
-}
-
-function* toBookMoments(
-  moments: MomentDetails[],
-  narrationsByMomentId: NarrationsByMomentId,
-  findPhoto: FindPhoto,
-): Steps<BookMoment[]> {
-  const bookMoments = [];
-  for (const moment of moments) {
-    const narrations = narrationsByMomentId[moment.id] ?? [];
-    bookMoments.push(toBookMoment(moment, narrations, findPhoto));
-    yield;
+function indexPortraits({
+  portraits,
+  findPhoto,
+}: BookSource): Map<string, MomentPhoto> {
+  const index = new Map<string, MomentPhoto>();
+  for (const portrait of portraits) {
+    const photo = findPhoto(portrait);
+    if (photo && !index.has(portrait.ownerId))
+      index.set(portrait.ownerId, photo);
   }
-  return bookMoments;
+  return index;
 }
 
-function toBookMoment(
-  moment: MomentDetails,
-  narrations: BookNarration[],
-  findPhoto: FindPhoto,
-): BookMoment {
-  const photos = moment.photos.flatMap(photo => findPhoto(photo) ?? []);
-  const label = joinDetails([
-    formatMomentDate(moment),
-    getPlaceLabel(moment.place),
-  ]);
-  return {
-    id: moment.id,
-    decade: getDecade(moment.startDate),
-    year: getYear(moment.startDate),
-    label: label.toUpperCase(),
-    title: moment.title,
-    text: moment.text,
-    narrations,
-    photos,
-    missingPhotoCount: moment.photos.length - photos.length,
-  };
+function formatColophon(
+  momentCount: number,
+  photoCount: number,
+  today: CalendarDate,
+): string {
+  const contents = joinWithAnd(
+    compact([
+      momentCount > 0 ? formatCount(momentCount, 'moment') : 'a family tree',
+      photoCount > 0 && formatCount(photoCount, 'photograph'),
+    ]),
+  );
+  return `This book holds ${contents}, gathered for the family to keep. It was made with Heartwood in ${formatDate(today, 'month')}, and is set in Literata and Inter.`;
 }

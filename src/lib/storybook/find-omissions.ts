@@ -1,5 +1,6 @@
-import { memoize, sumBy, uniq } from 'es-toolkit';
+import { memoize, uniq } from 'es-toolkit';
 import { listBookMoments, type BookContent } from './book-content';
+import { formatLabel, isTitleOnly, type BookMoment } from './book-moments';
 import { isPlainText, splitClusters } from './fonts/characters';
 import type { FontSet } from './fonts/font-set';
 import type { Steps } from '@/domain/steps';
@@ -20,28 +21,30 @@ export interface Omissions {
 }
 
 export function* listTextSources(content: BookContent): Steps<TextSource[]> {
-  const { title } = content.cover;
+  const { title, subtitle } = content.cover;
+  const moments = listBookMoments(content);
+  const people = uniq([
+    ...content.family.nodes.map(({ person }) => person),
+    ...moments.flatMap(moment => moment.people),
+  ]);
   const candidates = [
-    { kind: 'story', id: 'story', name: title, texts: [title] } as const,
-    ...listBookMoments(content).map(
-      ({ id, title: name, label, text, narrations }) =>
+    {
+      kind: 'story',
+      id: 'story',
+      name: title,
+      texts: [title, subtitle, content.dedication],
+    } as const,
+    ...moments.map(
+      moment =>
         ({
           kind: 'moment',
-          id,
-          name,
-          texts: [
-            label,
-            name,
-            text,
-            ...narrations.flatMap(narration => [
-              narration.byline,
-              narration.text,
-            ]),
-          ],
+          id: moment.id,
+          name: moment.title,
+          texts: listMomentTexts(moment),
         }) as const,
     ),
-    ...content.family.nodes.map(
-      ({ person: { id, name, shortName, birthName, birthPlace, note } }) =>
+    ...people.map(
+      ({ id, name, shortName, birthName, birthPlace, note }) =>
         ({
           kind: 'person',
           id,
@@ -62,9 +65,19 @@ export function* listTextSources(content: BookContent): Steps<TextSource[]> {
   return sources;
 }
 
+function listMomentTexts(moment: BookMoment): string[] {
+  return [
+    isTitleOnly(moment) ? moment.place : formatLabel(moment),
+    moment.title,
+    moment.text,
+    ...moment.recollections.flatMap(({ byline, text }) => [byline, text]),
+    ...moment.photos.map(({ caption }) => caption),
+  ];
+}
+
 /** Returns null when everything can be printed. */
 export function* findOmissions(
-  content: BookContent,
+  { missingPhotoCount }: BookContent,
   sources: TextSource[],
   fontSet: FontSet,
 ): Steps<Omissions | null> {
@@ -75,10 +88,6 @@ export function* findOmissions(
     if (clusters.length > 0) unprintableSources.push({ ...source, clusters });
     yield;
   }
-  const missingPhotoCount = sumBy(
-    listBookMoments(content),
-    moment => moment.missingPhotoCount,
-  );
   return unprintableSources.length > 0 || missingPhotoCount > 0
     ? { unprintableSources, missingPhotoCount }
     : null;

@@ -1,7 +1,7 @@
 import type { Steps } from '@/domain/steps';
 import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
-import { createWorkDirectory, toFileName } from '../files/export-files';
+import { toFileName } from '../files/export-files';
 import { readStrippedJpeg } from '../photos/stripped-jpeg';
 import { splitTask } from '../progress';
 import { runInSlices } from '../time-slicing';
@@ -25,14 +25,13 @@ interface WriteRequest {
   title: string;
   /** Without the extension. */
   fileName: string;
+  directory: string;
   fontSet: FontSet;
   /** Downsamples the photos and compresses the text. */
   isEmail: boolean;
 }
 
 export interface StorybookFile {
-  /** Holds the file and nothing else. The caller deletes it. */
-  directory: string;
   path: string;
   pageCount: number;
   byteCount: number;
@@ -40,25 +39,10 @@ export interface StorybookFile {
   damagedPhotoCount: number;
 }
 
-/** Writes the PDF into the cache. Failure or cancellation leaves no file. */
+/** Writes the PDF into `directory`, which the caller deletes after a failure too. */
 export async function writeStorybook(
   services: WriteServices,
-  request: WriteRequest,
-  task: TaskOptions,
-): Promise<StorybookFile> {
-  const directory = await createWorkDirectory(services.fileSystem);
-  try {
-    return await writePdf(services, request, directory, task);
-  } catch (error) {
-    await services.fileSystem.deletePath(directory);
-    throw error;
-  }
-}
-
-async function writePdf(
-  services: WriteServices,
-  { pages, title, fileName, fontSet, isEmail }: WriteRequest,
-  directory: string,
+  { pages, title, fileName, fontSet, directory, isEmail }: WriteRequest,
   task: TaskOptions,
 ): Promise<StorybookFile> {
   const { fileSystem } = services;
@@ -98,7 +82,7 @@ async function writePdf(
   throwIfCancelled(task.signal);
   const { byteCount } = file;
   const pageCount = pages.length;
-  return { directory, path, pageCount, byteCount, damagedPhotoCount };
+  return { path, pageCount, byteCount, damagedPhotoCount };
 }
 
 function* drawPages(

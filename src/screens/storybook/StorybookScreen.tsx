@@ -7,6 +7,7 @@ import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { TaskStatus } from '@/components/ui/TaskStatus';
+import { createSelection } from '@/domain/moment-selection/selection';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
 import { useMakeStorybook } from '@/hooks/storybook/use-make-storybook';
 import { useStorybookOptions } from '@/hooks/storybook/use-storybook-options';
@@ -26,7 +27,7 @@ function CurrentStep(): ReactNode {
   const task = useMakeStorybook();
   // Back leads from a result to the options. The Private tick lasts for one book.
   usePreventRemove(task.isSuccess || task.isError, () => {
-    if (task.data?.kind === 'file') {
+    if (task.data?.kind === 'volumes') {
       optionsState?.changeOptions({ includesPrivate: false });
     }
     task.reset();
@@ -40,8 +41,14 @@ function CurrentStep(): ReactNode {
       </ScreenBody>
     );
   }
+  const { includesPrivate, ...preferences } = optionsState.options;
   const makeStorybook = (acceptsOmissions: boolean): void =>
-    task.mutate({ story, options: optionsState.options, acceptsOmissions });
+    task.mutate({
+      story,
+      selection: createSelection(story.id, { includesPrivate }),
+      options: { ...preferences, openerPhotoIds: {} },
+      acceptsOmissions,
+    });
 
   if (task.isPending || task.isError) {
     return (
@@ -53,8 +60,8 @@ function CurrentStep(): ReactNode {
       />
     );
   }
-  if (task.data?.kind === 'file')
-    return <StorybookPreview file={task.data.file} />;
+  if (task.data?.kind === 'volumes')
+    return <StorybookPreview volumes={task.data.volumes} />;
   if (task.data?.kind === 'omissions') {
     return (
       <OmissionsReview

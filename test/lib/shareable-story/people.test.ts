@@ -15,8 +15,10 @@ async function createStoryWithFriend({ isPrivate = false } = {}) {
 }
 
 describe('a friend', () => {
-  it('is not printed in the storybook’s tree', async () => {
-    const { text } = await makeAndReadBook(await createStoryWithFriend());
+  it('of only a Private moment is not printed in the storybook', async () => {
+    const { text } = await makeAndReadBook(
+      await createStoryWithFriend({ isPrivate: true }),
+    );
 
     expect(text).toContain('Edith');
     expect(text).not.toContain('Joyce');

@@ -92,7 +92,7 @@ async function printFamily(build: (storyId: string) => Family) {
     await insertRecords(transaction, 'relation', relations);
   });
   const { pages } = await makeAndReadBook(story);
-  return { people, treePages: pages.slice(2, -1) };
+  return { people, treePages: pages.slice(1, -1) };
 }
 
 function areOverlapping(first: PdfText, second: PdfText) {

@@ -28,7 +28,7 @@ it.each([
   const { pages } = await makeAndReadBook(story);
 
   const removeSpaces = (text: string) => text.replace(/[ \u200D]/g, '');
-  expect(removeSpaces(pages[3].text)).toContain(
+  expect(removeSpaces(pages[1].text)).toContain(
     removeSpaces(sample.normalize()).repeat(2),
   );
 });

@@ -24,5 +24,16 @@ it('names another narrator above their words', async () => {
 
   const { text } = await makeAndReadBook(story);
 
-  expect(text.replace(/\s/g, '')).toContain('TOLDBYPETERBoots');
+  expect(text.replace(/\s/g, '')).toContain('PETERREMEMBERSBoots');
+});
+
+it('joins the storyteller’s narrations into one story, ahead of another narrator’s', async () => {
+  const story = await createTestStory({ isPremium: true });
+  const { id } = await addMoment(story, { text: 'First.' });
+  await addNarration(story, id, { narratorName: 'Peter', text: 'Boots' });
+  await addNarration(story, id, { text: 'Second.' });
+
+  const { text } = await makeAndReadBook(story);
+
+  expect(text).toMatch(/First\. Second\. PETER REMEMBERS Boots/);
 });

@@ -2,7 +2,7 @@ import { groupBy } from 'es-toolkit';
 import { formatBackupCounts, formatDay } from '@/domain/backup/backup-text';
 import { countManifest, type Manifest } from '@/domain/backup/manifest';
 import { formatDecade, getDecade } from '@/domain/dates';
-import { getDefaultSubtitle } from '@/domain/story-subtitle';
+import { getSubtitle } from '@/domain/story-subtitle';
 import { KEEPSAKE_STYLESHEET } from '@/theme/keepsake-stylesheet';
 import { LOGO_RINGS, LOGO_SIZE } from '@/theme/logo';
 import { renderFamily } from './family-section';
@@ -62,7 +62,8 @@ export function renderStoryPage(
 }
 
 function renderCover(manifest: Manifest): Markup {
-  const subtitle = getDefaultSubtitle(
+  const subtitle = getSubtitle(
+    manifest.story,
     manifest.people.find(({ isSelf }) => isSelf),
   );
   const rings = LOGO_RINGS.map(

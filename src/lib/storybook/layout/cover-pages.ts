@@ -1,108 +1,140 @@
-import type { BookCoverText } from '@/domain/storybook';
+import type { Rect, Size } from '@/domain/geometry';
+import { getClosingText } from '@/domain/storybook';
 import type { CoverTheme } from '@/theme/cover-styles';
-import { TEXT_STYLES, type TextStyle } from '@/theme/storybook-theme';
-import { layoutDivider, layoutFrame, layoutLogo } from './ornaments';
-import type { Size } from '@/domain/geometry';
+import { TEXT_STYLES } from '@/theme/storybook-theme';
+import type { BookCover } from '../book-content';
+import { layoutFrame, layoutLogo } from './ornaments';
 import {
   createSpacer,
   moveDown,
-  scaleStyle,
   stackBlocks,
   type Block,
+  type BookPhoto,
   type LayoutContext,
+  type MeasureText,
   type Page,
   type PageElement,
 } from './page';
-import { layoutParagraph, wrapText } from './text';
+import { cropPhoto, getMaxPhotoSize, SHARP_PHOTO_PPI } from './photo-crop';
+import { layoutTitleBlock } from './title-block';
 
-const TEXT_MARGIN = 82;
-const MAX_TITLE_LINE_COUNT = 3;
-const TITLE_SCALES = [1, 0.85, 0.72, 0.6, 0.5];
-const MIN_TITLE_SCALE = 0.42;
-const FRAMES = [
-  { inset: 34, radius: 9, strokeWidth: 1.5 },
-  { inset: 44, radius: 4, strokeWidth: 0.6 },
-];
+const FRAME = { inset: 36, radius: 0, strokeWidth: 1 };
+const TEXT_INSET = 62;
+const PHOTO_GAP = 30;
+/** The arch's height, as a share of the cover's, and its width over its height. */
+const ARCH = { heightShare: 0.47, aspectRatio: 0.82, outlineGap: 6 };
+const LOGO_SHARE = 0.14;
 
-/** Sets the front cover, and the closing page that matches it. */
-export function layoutCoverPage(
-  text: BookCoverText,
+/** Sets the front of a cover of `size`, without its background. Its origin is the top left corner. */
+export function layoutCoverFront(
+  cover: BookCover,
+  size: Size,
   theme: CoverTheme,
-  context: LayoutContext,
-): Page {
-  const { pageSize, measureText } = context;
-  const centerX = pageSize.width / 2;
-  const width = pageSize.width - 2 * TEXT_MARGIN;
-  const layoutCentered = (
-    line: string,
-    style: TextStyle,
-    color: string,
-  ): Block =>
-    layoutParagraph(
-      line,
-      { style, color, x: TEXT_MARGIN, width, align: 'center' },
-      measureText,
-    );
-  const titleStyle = fitTitleStyle(text.title, width, context);
-  const content = stackBlocks([
-    layoutLogo(centerX, 118, theme.accentColor),
-    createSpacer(44),
-    layoutCentered(
-      text.eyebrow.toUpperCase(),
-      TEXT_STYLES.coverLabel,
-      theme.accentColor,
-    ),
-    createSpacer(24),
-    layoutCentered(text.title, titleStyle, theme.titleColor),
-    layoutDivider(centerX, 68, theme.accentColor, 2),
-    layoutCentered(
-      text.footnote ?? '',
-      TEXT_STYLES.coverSubtitle,
-      theme.accentColor,
-    ),
-  ]);
+  measureText: MeasureText,
+): Block {
+  const title = layoutTitleBlock(
+    cover,
+    { x: TEXT_INSET, width: size.width - 2 * TEXT_INSET },
+    theme,
+    measureText,
+  );
+  const maxArtHeight = size.height - 2 * TEXT_INSET - title.height - PHOTO_GAP;
+  const centerX = size.width / 2;
+  const art = cover.photo
+    ? layoutArch(
+        cover.photo,
+        centerX,
+        Math.min(size.height * ARCH.heightShare, maxArtHeight),
+        theme.accentColor,
+      )
+    : layoutLogo(centerX, size.height * LOGO_SHARE, theme.accentColor);
+  const content = stackBlocks([art, createSpacer(PHOTO_GAP), title]);
   return {
-    size: pageSize,
+    height: size.height,
     elements: [
-      ...layoutBackground(pageSize, theme),
-      ...moveDown(content, (pageSize.height - content.height) / 2 - 8),
+      layoutFrame(size, theme.accentColor, FRAME),
+      ...moveDown(content, (size.height - content.height) * 0.46),
+    ],
+  };
+}
+
+/** Sets the first page of a book that has no separate cover. */
+export function layoutCoverPage(
+  cover: BookCover,
+  theme: CoverTheme,
+  { geometry: { trimSize }, measureText }: LayoutContext,
+): Page {
+  const { elements } = layoutCoverFront(cover, trimSize, theme, measureText);
+  return {
+    size: trimSize,
+    elements: [
+      layoutCoverBackground({ x: 0, y: 0, ...trimSize }, theme),
+      ...elements,
     ],
     headings: [],
     hasFooter: false,
   };
 }
 
-/** Returns the largest style at which the title takes few lines and no word breaks. */
-function fitTitleStyle(
-  title: string,
-  width: number,
-  { measureText }: LayoutContext,
-): TextStyle {
-  const scale = TITLE_SCALES.find(candidate => {
-    const style = scaleStyle(TEXT_STYLES.coverTitle, candidate);
-    const lines = wrapText(title, { style, width }, measureText);
-    const words =
-      title.match(
-        /[\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}’']+/gu,
-      ) ?? [];
-    return (
-      lines.length <= MAX_TITLE_LINE_COUNT &&
-      words.every(word => measureText(`${word} `, style) <= width)
-    );
-  });
-  return scaleStyle(TEXT_STYLES.coverTitle, scale ?? MIN_TITLE_SCALE);
+/** Sets the last page, which matches the cover. */
+export function layoutClosingPage(
+  { title }: BookCover,
+  theme: CoverTheme,
+  context: LayoutContext,
+): Page {
+  const { eyebrow, footnote = null } = getClosingText(title);
+  return layoutCoverPage(
+    { title, subtitle: eyebrow, note: footnote, photo: null },
+    theme,
+    context,
+  );
 }
 
-function layoutBackground(size: Size, theme: CoverTheme): PageElement[] {
-  return [
-    {
-      kind: 'gradient',
-      x: 0,
-      y: 0,
-      ...size,
-      centerColor: theme.gradientCenterColor,
-      edgeColor: theme.gradientEdgeColor,
-    },
-    ...FRAMES.map(frame => layoutFrame(size, theme.accentColor, frame)),
-  ];
+function layoutCoverBackground(rect: Rect, theme: CoverTheme): PageElement {
+  return {
+    ...rect,
+    kind: 'gradient',
+    centerColor: theme.gradientCenterColor,
+    edgeColor: theme.gradientEdgeColor,
+  };
+}
+
+function layoutArch(
+  photo: BookPhoto,
+  centerX: number,
+  maxHeight: number,
+  color: string,
+): Block {
+  const { aspectRatio, outlineGap } = ARCH;
+  const maxSize = getMaxPhotoSize(photo, SHARP_PHOTO_PPI);
+  const height = Math.min(
+    maxHeight,
+    maxSize.height,
+    maxSize.width / aspectRatio,
+  );
+  const width = height * aspectRatio;
+  const x = centerX - width / 2;
+  return {
+    height,
+    elements: [
+      {
+        ...cropPhoto(photo, { x, y: 0, width, height }),
+        clipPath: getArchPath(width, height),
+      },
+      {
+        kind: 'path',
+        path: getArchPath(width + 2 * outlineGap, height + 2 * outlineGap),
+        x: x - outlineGap,
+        y: -outlineGap,
+        scale: 1,
+        stroke: color,
+        strokeWidth: 1,
+      },
+    ],
+  };
+}
+
+function getArchPath(width: number, height: number): string {
+  const radius = width / 2;
+  return `M0 ${height}V${radius}A${radius} ${radius} 0 0 1 ${width} ${radius}V${height}Z`;
 }

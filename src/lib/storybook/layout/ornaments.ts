@@ -1,13 +1,13 @@
-import { LOGO_RINGS, LOGO_SIZE } from '@/theme/logo';
 import type { Size } from '@/domain/geometry';
+import { LOGO_RINGS, LOGO_SIZE } from '@/theme/logo';
+import { PRINT_COLORS } from '@/theme/storybook-theme';
 import type { Block, PageElement } from './page';
 
-/** The tree-ring mark. `strokeScale` thins its lines when it is drawn large. */
+/** The tree-ring mark. */
 export function layoutLogo(
   centerX: number,
   size: number,
   color: string,
-  strokeScale = 1,
 ): Block {
   return {
     height: size,
@@ -19,7 +19,7 @@ export function layoutLogo(
       scale: size / LOGO_SIZE,
       fill: isFilled ? color : undefined,
       stroke: color,
-      strokeWidth: strokeWidth * strokeScale,
+      strokeWidth,
     })),
   };
 }
@@ -37,6 +37,19 @@ export function layoutDivider(
     { ...origin, path: 'M0 -3L3 0L0 3L-3 0Z', fill: color },
   ];
   return { height, elements };
+}
+
+/** A hairline across the top of a block. */
+export function layoutRule(width: number): PageElement {
+  return {
+    kind: 'box',
+    x: 0,
+    y: 0,
+    width,
+    height: 0.5,
+    radius: 0,
+    fill: PRINT_COLORS.rule,
+  };
 }
 
 /** A rounded rule that runs `inset` inside the edges of `size`. */

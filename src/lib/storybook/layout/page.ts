@@ -1,5 +1,4 @@
 import type { Rect, Size } from '@/domain/geometry';
-import type { StorybookOptions } from '@/domain/storybook';
 import type { PrintPalette, TextStyle } from '@/theme/storybook-theme';
 import { getSafeArea, type Insets, type PageGeometry } from './page-geometry';
 
@@ -88,11 +87,6 @@ export interface LayoutContext {
   palette: PrintPalette;
   measureText: MeasureText;
 }
-
-export const PAPER_SIZES: Record<StorybookOptions['paperSize'], Size> = {
-  a4: { width: 595.28, height: 841.89 },
-  letter: { width: 612, height: 792 },
-};
 
 /** The distance from the middle of a line box down to its baseline, in ems. */
 const BASELINE_OFFSET = 0.35;

@@ -4,6 +4,8 @@ import type { BookPhoto, PhotoElement } from './page';
 export const POINTS_PER_INCH = 72;
 /** No photo is enlarged below this resolution. */
 export const MIN_PHOTO_PPI = 150;
+/** Below this resolution a print looks soft, so a cover or an opener keeps above it. */
+export const SHARP_PHOTO_PPI = 180;
 /** The share of the excess height that is cut from the top, where heads usually are. */
 const TOP_CROP_SHARE = 0.25;
 
@@ -20,9 +22,9 @@ export function cropPhoto(photo: BookPhoto, frame: Rect): PhotoElement {
   return { ...frame, kind: 'photo', photo, crop: { x, y, width, height } };
 }
 
-/** Returns the size in points at which `photo` has `MIN_PHOTO_PPI`. */
-export function getMaxPhotoSize(photo: Size): Size {
-  const scale = POINTS_PER_INCH / MIN_PHOTO_PPI;
+/** Returns the size in points at which `photo` has the resolution `ppi`. */
+export function getMaxPhotoSize(photo: Size, ppi = MIN_PHOTO_PPI): Size {
+  const scale = POINTS_PER_INCH / ppi;
   return { width: photo.width * scale, height: photo.height * scale };
 }
 
@@ -36,4 +38,10 @@ export function getUncroppedRect({ crop, ...frame }: PhotoElement): Rect {
     width,
     height,
   };
+}
+
+export function getPhotoPpi(element: PhotoElement): number {
+  return (
+    (element.photo.width / getUncroppedRect(element).width) * POINTS_PER_INCH
+  );
 }

@@ -1,15 +1,13 @@
-import { maxBy, range, sumBy } from 'es-toolkit';
-import type { Rect, Size } from '@/domain/geometry';
-import {
-  transformElements,
-  type Block,
-  type BookPhoto,
-  type PhotoElement,
-} from './page';
+import { maxBy, partition, range, sumBy } from 'es-toolkit';
+import type { Size } from '@/domain/geometry';
+import type { BookPhoto, PhotoElement } from './page';
+import { getMaxPhotoSize } from './photo-crop';
 
 const GAP = 7;
 /** The number of arrangements is exponential in the number of photos. */
 const MAX_GRID_PHOTO_COUNT = 4;
+/** In pixels. */
+const MIN_GRID_PHOTO_EDGE = 400;
 /** How much more the first photo's size counts than another's. */
 const FIRST_PHOTO_WEIGHT = 2;
 /** How much it counts that the grid is as wide as the text below it. */
@@ -29,8 +27,18 @@ interface Arrangement {
 
 type PhotoGrid = Size & { elements: PhotoElement[] };
 
-/** Splits `photos` evenly into groups that each fit one grid. Sync can give a moment any number. */
-export function splitPhotos(photos: BookPhoto[]): BookPhoto[][] {
+/**
+ * Splits `photos` into groups that each fit one grid. Sync can give a moment any number.
+ * Tiny photos come last, in groups of their own, as they would shrink a grid to their size.
+ */
+export function splitPhotos<Photo extends Size>(photos: Photo[]): Photo[][] {
+  return partition(
+    photos,
+    ({ width, height }) => Math.max(width, height) >= MIN_GRID_PHOTO_EDGE,
+  ).flatMap(splitEvenly);
+}
+
+function splitEvenly<Photo>(photos: Photo[]): Photo[][] {
   const groupCount = Math.ceil(photos.length / MAX_GRID_PHOTO_COUNT);
   const getOffset = (groupIndex: number): number =>
     Math.ceil((groupIndex * photos.length) / groupCount);
@@ -57,23 +65,33 @@ export function layoutPhotoGrid(photos: BookPhoto[], bounds: Size): PhotoGrid {
   const validGrids = grids.filter(({ elements }) =>
     elements.every(({ width, height }) => width > 0 && height > 0),
   );
-  return maxBy(validGrids, scoreGrid) ?? { width: 0, height: 0, elements: [] };
+  return (
+    maxBy(validGrids.map(limitEnlargement), scoreGrid) ?? {
+      width: 0,
+      height: 0,
+      elements: [],
+    }
+  );
 }
 
-/** Centers a grid of at most `maxHeight` across `body`. */
-export function layoutPhotoBlock(
-  photos: BookPhoto[],
-  body: Rect,
-  maxHeight: number,
-): Block {
-  const grid = layoutPhotoGrid(photos, {
-    width: body.width,
-    height: maxHeight,
-  });
-  const x = body.x + (body.width - grid.width) / 2;
+/** Shrinks `grid` until no photo is enlarged beyond `getMaxPhotoSize`. */
+function limitEnlargement(grid: PhotoGrid): PhotoGrid {
+  const scale = Math.min(
+    ...grid.elements.map(
+      ({ photo, width }) => getMaxPhotoSize(photo).width / width,
+    ),
+  );
+  if (scale >= 1) return grid;
   return {
-    height: grid.height,
-    elements: transformElements(grid, { x, y: 0, scale: 1 }),
+    width: grid.width * scale,
+    height: grid.height * scale,
+    elements: grid.elements.map(element => ({
+      ...element,
+      x: element.x * scale,
+      y: element.y * scale,
+      width: element.width * scale,
+      height: element.height * scale,
+    })),
   };
 }
 
