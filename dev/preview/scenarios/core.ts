@@ -37,7 +37,14 @@ export const scenarios: Scenarios = {
     description: 'The photo files are gone',
     seed: 'demo',
     overrideServices: ({ fileSystem }) => ({
-      fileSystem: { ...fileSystem, toUri: () => 'data:image/jpeg,' },
+      fileSystem: {
+        ...fileSystem,
+        toUri: () => 'data:image/jpeg,',
+        getFileInfo: path =>
+          path.endsWith('.jpg')
+            ? Promise.resolve(null)
+            : fileSystem.getFileInfo(path),
+      },
     }),
   },
   'disk-full': {
