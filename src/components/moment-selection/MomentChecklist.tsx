@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { range } from 'es-toolkit';
+import { isEqual, range } from 'es-toolkit';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Moment } from '@/domain/moment';
@@ -18,6 +18,7 @@ import {
 import { isShareable } from '@/domain/shareable-story';
 import { formatCount } from '@/domain/text';
 import { useSelectionSummary } from '@/hooks/moment-selection/use-selection';
+import { useConfirmLeave } from '@/hooks/use-confirm-leave';
 import { Button } from '../ui/Button';
 import { CardSegment } from '../ui/CardSegment';
 import { ScreenFooter } from '../ui/Screen';
@@ -43,12 +44,15 @@ export function MomentChecklist({
   const [includesPrivate, setIncludesPrivate] = useState(
     initialSelection.includesPrivate,
   );
+  const hasChanges = !isEqual(scope, initialScope);
   const selection = createSelection(storyId, {
     scope: normalizeIdScope(scope),
     includesPrivate,
   });
   const momentCount = useSelectionSummary(selection)?.momentCount;
   const momentIndexes = useMemo(() => range(rowCount), [rowCount]);
+
+  const allowLeave = useConfirmLeave(hasChanges);
 
   async function handleToggle(moment: Moment): Promise<void> {
     if (!isShareable(moment, selection)) {
@@ -114,7 +118,10 @@ export function MomentChecklist({
         <Button
           label="Done"
           isDisabled={!momentCount}
-          onPress={() => onDone(selection)}
+          onPress={() => {
+            allowLeave();
+            onDone(selection);
+          }}
         />
       </ScreenFooter>
     </>

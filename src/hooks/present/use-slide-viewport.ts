@@ -15,7 +15,7 @@ const SIDE_COLUMN_WIDTH_RATIO = 0.34;
 const CONTROL_MARGIN = 36;
 const CLOSE_BUTTON_HEIGHT = 44;
 /** The play button, and a gap above it. */
-const TRANSPORT_HEIGHT = 60 + 8;
+const TRANSPORT_HEIGHT = 60 + 12;
 
 interface SlideViewport {
   width: number;

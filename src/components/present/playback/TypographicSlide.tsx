@@ -21,6 +21,8 @@ export function TypographicSlide({
 }: TypographicSlideProps): ReactNode {
   const { scale, insets, isLandscape, controlInsets } = useSlideViewport();
   const theme = COVER_THEMES[coverStyle];
+  // In landscape the Close button is beside the text.
+  const paddingTop = isLandscape ? insets.top + 24 : controlInsets.top;
   const ringSize = 520 * scale;
   return (
     <View
@@ -28,8 +30,7 @@ export function TypographicSlide({
       style={{
         backgroundColor: theme.gradientEdgeColor,
         paddingHorizontal: Math.max(insets.left, insets.right),
-        // In landscape the Close button is beside the text.
-        paddingTop: isLandscape ? insets.top + 24 : controlInsets.top,
+        paddingTop,
         paddingBottom: controlInsets.bottom,
       }}
     >
@@ -40,6 +41,13 @@ export function TypographicSlide({
       >
         <Logo size={ringSize} color={theme.accentColor} />
       </View>
+      {/* Centers short text in the window, and shrinks first for long text. */}
+      <View
+        style={{
+          height: Math.max(0, controlInsets.bottom - paddingTop),
+          flexShrink: 1000,
+        }}
+      />
       <View className="w-full max-w-content shrink px-3">
         {plan && (
           <SlideText

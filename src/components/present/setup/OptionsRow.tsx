@@ -24,7 +24,7 @@ const OPTIONS = [
     icon: Quote,
     label: 'Words',
     title: 'Opening words',
-    subtitle: 'With the photos, and time to read',
+    subtitle: 'With the photos too',
   },
   {
     key: 'showsCaptions',
@@ -38,7 +38,7 @@ const OPTIONS = [
     icon: Repeat,
     label: 'Repeat',
     title: 'Repeat',
-    subtitle: 'Starts again at the end, for a party',
+    subtitle: 'Plays on and on, for a party',
   },
 ] as const;
 
