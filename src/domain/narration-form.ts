@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_NARRATION_LENGTH, type Narration } from './narration';
 import { formatNumber } from './text';
 
-const MAX_NARRATOR_NAME_LENGTH = 80;
+export const MAX_NARRATOR_NAME_LENGTH = 80;
 
 export const narrationFormSchema = z.object({
   /** Empty for the storyteller. */

@@ -24,10 +24,11 @@ import { mapScreens } from './groups/map-screens';
 import { momentScreens } from './groups/moment-screens';
 import { onboardingScreens } from './groups/onboarding-screens';
 import { presentScreens } from './groups/present-screens';
+import { relativeScreens } from './groups/relative-screens';
 import { searchScreens } from './groups/search-screens';
 import { settingsScreens } from './groups/settings-screens';
 import { syncScreens } from './groups/sync-screens';
-import { DeepLinkHandler } from './linking';
+import { DeepLinkHandler, useOpenedUrls } from './linking';
 import { storybookScreens } from './groups/storybook-screens';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -39,6 +40,7 @@ export function RootNavigator(): ReactNode {
   const statusBarStyle = useStatusBarStyle();
   const { data: story } = useActiveStoryQuery();
   const recoveryStep = useSetting(RECOVERY_STEP);
+  useOpenedUrls();
   if (story === undefined || recoveryStep === undefined) return null;
 
   return (
@@ -71,6 +73,7 @@ export function RootNavigator(): ReactNode {
                 {searchScreens}
                 {settingsScreens}
                 {backupScreens}
+                {relativeScreens}
                 {syncScreens}
                 {storybookScreens}
               </>

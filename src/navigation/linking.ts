@@ -10,26 +10,36 @@ import { useActiveStory } from '@/hooks/stories/use-active-story';
 import { useServices } from '@/hooks/use-services';
 import { confirmAction } from '@/stores/confirmation-store';
 import { showError } from '@/stores/notices';
+import { isFileUrl, useOpenedUrlStore } from '@/stores/opened-url-store';
 
 /** The moment to open. It is in a store because a change of story remounts the navigator. */
 const useLinkStore = create<{
   target: { storyId: string; momentId: string } | null;
 }>(() => ({ target: null }));
 
-/** Follows `heartwood://moment/<id>`. Render it after the navigator while a story is open. */
+/** Keeps each URL that opens the app for `DeepLinkHandler`, which is absent during onboarding. */
+export function useOpenedUrls(): void {
+  const { linkSource } = useServices();
+  useEffect(
+    () => linkSource.subscribe(url => useOpenedUrlStore.setState({ url })),
+    [linkSource],
+  );
+}
+
+/** Follows `heartwood://moment/<id>`, and opens a relative's file. Render it after the navigator while a story is open. */
 export function DeepLinkHandler(): null {
-  const { database, linkSource } = useServices();
+  const { database } = useServices();
   const { id: storyId } = useActiveStory();
   const navigation = useNavigation();
   const target = useLinkStore(state => state.target);
+  const url = useOpenedUrlStore(state => state.url);
 
-  useEffect(
-    () =>
-      linkSource.subscribe(url => {
-        followLink(database, storyId, url).catch(showError);
-      }),
-    [database, linkSource, storyId],
-  );
+  useEffect(() => {
+    if (url === null) return;
+    useOpenedUrlStore.setState({ url: null });
+    if (isFileUrl(url)) navigation.navigate('ReceiveMoments', { fileUrl: url });
+    else followLink(database, storyId, url).catch(showError);
+  }, [database, navigation, storyId, url]);
   useEffect(() => {
     if (target?.storyId !== storyId) return;
     useLinkStore.setState({ target: null });

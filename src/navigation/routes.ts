@@ -32,6 +32,10 @@ export type StackParams = {
   About: undefined;
   Backup: undefined;
   Restore: undefined;
+  SendMoments: undefined;
+  /** `fileUrl` is a file with which the system opened the app. */
+  ReceiveMoments: { fileUrl: string } | undefined;
+  AskRelative: { momentId: string } | { prompt: Prompt };
   SharedPhotos: ShareSource;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Storybook: undefined;

@@ -1,12 +1,17 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useConfirmationStore } from '@/stores/confirmation-store';
+import { useOpenedUrlStore } from '@/stores/opened-url-store';
 import { usePremiumStore } from '@/stores/premium-store';
 import type { Services } from '@/services/services';
 import { App } from '../../App';
 
 /** Launches the whole app. It opens its own connection, so arrange data first. */
 export async function renderApp(services: Services) {
-  for (const store of [useConfirmationStore, usePremiumStore]) {
+  for (const store of [
+    useConfirmationStore,
+    useOpenedUrlStore,
+    usePremiumStore,
+  ]) {
     store.setState(store.getInitialState());
   }
   const app = render(<App services={services} />);

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { strFromU8 } from 'fflate';
+import { strFromU8, unzipSync } from 'fflate';
 import { listCategories } from '@/db/repositories/categories';
 import { WHOLE_STORY } from '@/domain/moment-selection/scope';
 import { createSelection } from '@/domain/moment-selection/selection';
@@ -12,10 +12,11 @@ import {
   findShareableMoment,
   summarizeShareableMoments,
 } from '@/lib/shareable-story';
-import { backUpToFiles } from './backup';
+import { backUpToFiles, type ZipFiles } from './backup';
 import type { MarkedStory } from './marked-story';
 import { listEmbeddedJpegs, readPdf } from './read-pdf';
 import { buildSlideshow } from './slideshow-plan';
+import { sendMoments } from './relatives';
 import { makeBookFile } from './storybook';
 
 /** Everything that a recipient could read or see. */
@@ -31,6 +32,7 @@ export const SHARED_OUTPUTS: Record<
 > = {
   storybook: readStorybook,
   'family copy': readFamilyCopy,
+  'sent file': readSentFile,
   slideshows: readSlideshows,
   'share cards': readShareCards,
   'GEDCOM file': readGedcomFile,
@@ -46,9 +48,17 @@ async function readStorybook(story: MarkedStory) {
 }
 
 async function readFamilyCopy(story: MarkedStory) {
-  const files = Object.entries(
-    await backUpToFiles(story, { isFamilyCopy: true }),
-  );
+  return readZipFiles(await backUpToFiles(story, { isFamilyCopy: true }));
+}
+
+/** Chooses every moment, without the confirmation that a Private one needs. */
+async function readSentFile(story: MarkedStory) {
+  const scope = { kind: 'moments', momentIds: story.momentIds } as const;
+  return readZipFiles(unzipSync(await sendMoments(story, 'Peter', { scope })));
+}
+
+function readZipFiles(zipFiles: ZipFiles) {
+  const files = Object.entries(zipFiles);
   return {
     text: files.map(([name, bytes]) => name + strFromU8(bytes, true)).join(),
     images: files

@@ -37,6 +37,8 @@ interface QuestionStepProps {
   openCount: number;
   isDisabled: boolean;
   subjectName: SubjectName;
+  /** Whether a "yes" fills the person's empty fields from the file. */
+  addsDetails: boolean;
   onAnswer: (answer: MatchAnswer) => void;
   onSkipRest: () => void;
   onBack: () => void;
@@ -48,6 +50,7 @@ export function QuestionStep({
   openCount,
   isDisabled,
   subjectName,
+  addsDetails,
   onAnswer,
   onSkipRest,
   onBack,
@@ -91,7 +94,10 @@ export function QuestionStep({
             portrait={family?.portraits[storyPersonId]}
           />
           <PersonComparisonCard label="In the file" node={fileNode} />
-          <Callout icon={Info} message={describeOutcome(question)} />
+          <Callout
+            icon={Info}
+            message={describeOutcome(question, addsDetails)}
+          />
         </View>
         {openCount >= MIN_SKIPPED_COUNT && (
           <Button
@@ -119,7 +125,10 @@ export function QuestionStep({
   );
 }
 
-function describeOutcome({ fileNode, storyNode }: NodePair): string {
+function describeOutcome(
+  { fileNode, storyNode }: NodePair,
+  addsDetails: boolean,
+): string {
   if (storyNode.person.isPlaceholder) {
     const names = storyNode.children.map(({ person }) => getShortName(person));
     return `If so, ${getShortName(fileNode.person)} becomes the parent of ${joinWithAnd(names)}.`;
@@ -129,7 +138,7 @@ function describeOutcome({ fileNode, storyNode }: NodePair): string {
   const details = formatGainedDetails(
     listGainedDetails(storyNode.person, fileNode.person),
   );
-  return details
+  return addsDetails && details
     ? `If so, ${keeps} name here, and ${gains} ${details} from the file.`
     : `If so, ${keeps} name and details here.`;
 }

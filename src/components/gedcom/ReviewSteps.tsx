@@ -55,6 +55,7 @@ export function ReviewSteps({
         openCount={questions.length}
         isDisabled={!isSettled}
         subjectName={subjectName}
+        addsDetails
         onAnswer={answer => onChangeAnswers([...answers, answer])}
         onSkipRest={() => setSkipsQuestions(true)}
         onBack={() =>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import FileMusic from 'lucide-react-native/icons/file-music';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Mic from 'lucide-react-native/icons/mic';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
@@ -77,6 +78,11 @@ export function MomentNarrations({
           label={importing.isPending ? 'Adding…' : 'Add a voice memo'}
           leading={<Icon icon={FileMusic} size={16} color="primary" />}
           onPress={() => importing.mutate()}
+        />
+        <Chip
+          label="Ask a relative"
+          leading={<Icon icon={MessageCircle} size={16} color="primary" />}
+          onPress={() => navigation.navigate('AskRelative', { momentId })}
         />
       </View>
       {imported && (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import List from 'lucide-react-native/icons/list';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -94,6 +95,14 @@ function QuestionActions({ answer }: { answer: Answer }): ReactNode {
         variant="secondary"
         className="grow px-3"
         onPress={() => advanceInterview({ isSkipped: true })}
+      />
+      <Button
+        label="Ask a relative"
+        icon={MessageCircle}
+        variant="text"
+        size="compact"
+        className="-my-1.5 w-full"
+        onPress={() => navigation.navigate('AskRelative', { prompt })}
       />
     </View>
   );

@@ -3,9 +3,11 @@ import { upperFirst } from 'es-toolkit';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Images from 'lucide-react-native/icons/images';
+import MailOpen from 'lucide-react-native/icons/mail-open';
 import MapIcon from 'lucide-react-native/icons/map';
 import Mic from 'lucide-react-native/icons/mic';
 import Play from 'lucide-react-native/icons/play';
+import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { formatLifeMapTitle, formatPossessive } from '@/domain/family/subject';
 import { useSubjectName } from '@/hooks/family/use-people';
@@ -37,6 +39,12 @@ export function TimelineMenu({
             icon: Images,
             onPress: () => navigation.navigate('PhotoImport'),
           },
+          {
+            title: 'From a relative',
+            description: 'Their memories and photos',
+            icon: MailOpen,
+            onPress: () => navigation.navigate('ReceiveMoments'),
+          },
         ],
       }}
       itemsTitle={hasMoments ? 'Make something' : undefined}
@@ -50,6 +58,11 @@ export function TimelineMenu({
           title: 'Make a storybook',
           icon: BookOpen,
           onPress: () => navigation.navigate('Storybook'),
+        },
+        hasMoments && {
+          title: 'Send moments to a relative',
+          icon: Send,
+          onPress: () => navigation.navigate('SendMoments'),
         },
         hasMoments && {
           title: formatLifeMapTitle(subjectName),

@@ -1,4 +1,4 @@
-import { UserFacingError } from '../errors';
+import { getUserMessage, UserFacingError } from '../errors';
 
 export const UNREADABLE_BACKUP_TITLE = 'This backup can’t be read';
 
@@ -10,4 +10,11 @@ export class UnreadableBackupError extends UserFacingError {
     super(message, `${UNREADABLE_BACKUP_TITLE}. ${reason}`);
     this.reason = reason;
   }
+}
+
+/** For a screen whose title already says that the file can't be read. */
+export function getUnreadableReason(error: Error): string {
+  return error instanceof UnreadableBackupError
+    ? error.reason
+    : getUserMessage(error);
 }

@@ -3,6 +3,7 @@ import type { BackupMoment, BackupPhoto, Manifest } from '../backup/manifest';
 import { isPrivate } from '../moment';
 import { getShownImage, type StoredImage } from '../photo-image';
 import { listMemories, selectNewMemories, type Memory } from './memories';
+import { getOriginId } from './origins';
 import type { ReceiveTarget, TargetMoment } from './receive-target';
 import type { StoryIndex } from './story-index';
 import { createMomentSuggester, type Suggestion } from './suggest-moment';
@@ -33,53 +34,69 @@ export function listArrivals(
   index: StoryIndex,
 ): Arrival[] {
   const narrationsByOwner = groupBy(manifest.narrations, item => item.ownerId);
+  // A moment that is itself in the file is no other moment of the file.
+  const originIds = new Set(manifest.moments.map(getOriginId));
   const suggestMoment = createMomentSuggester(target.moments.filter(isLive));
 
   return manifest.moments.map(moment => {
-    const allMemories = listMemories(
-      moment,
-      narrationsByOwner[moment.id] ?? [],
-    );
-    const linkedMoments = index.listLinkedMoments(moment, allMemories);
-    const liveMoments = linkedMoments.filter(isLive);
-    // What the user deleted from a moment that they kept is not brought back.
-    const knownMoments = liveMoments.length > 0 ? linkedMoments : [];
-    const memories = selectNewMemories(
-      allMemories,
-      knownMoments.flatMap(index.listMemories),
-    );
-    const listOwners = (photo: BackupPhoto): TargetMoment[] =>
-      [photo, getShownImage<StoredImage>(photo)]
-        .flatMap(index.listImageOwners)
-        .filter(owner => isLive(owner) || knownMoments.includes(owner));
-    const newPhotos = moment.photos.filter(
-      photo => listOwners(photo).length === 0,
-    );
-    const isAllowed = (other: TargetMoment): boolean => canMerge(moment, other);
-    const arrival = { moment, memories, newPhotos };
+    const memories = listMemories(moment, narrationsByOwner[moment.id] ?? []);
+    const arrival = compareMoment(moment, memories, index);
+    if (arrival.status !== 'new') return arrival;
 
-    if (liveMoments.length > 0) {
-      const hasMore = memories.length + newPhotos.length > 0;
-      return {
-        ...arrival,
-        status: hasMore ? 'updated' : 'present',
-        suggestion: toLikely(liveMoments.find(isAllowed)),
-      };
-    }
-    if (linkedMoments.length > 0) {
-      return { ...arrival, status: 'deleted', suggestion: null };
-    }
+    const isAllowed = (other: TargetMoment): boolean =>
+      canMerge(moment, other) && !originIds.has(getOriginId(other));
     // Merging a moment without words leaves only its photos as a trace.
     const photoOwners =
-      memories.length === 0 ? moment.photos.flatMap(listOwners) : [];
+      arrival.memories.length === 0
+        ? moment.photos.flatMap(photo => listPhotoOwners(photo, index))
+        : [];
     return {
       ...arrival,
-      status: 'new',
       suggestion:
         toLikely(photoOwners.find(isAllowed)) ??
         suggestMoment(moment, isAllowed),
     };
   });
+}
+
+function compareMoment(
+  moment: BackupMoment,
+  allMemories: Memory[],
+  index: StoryIndex,
+): Arrival {
+  const linkedMoments = index.listLinkedMoments(moment, allMemories);
+  const isInStory = linkedMoments.some(isLive);
+  // What the user deleted from a moment that they kept is not brought back.
+  const knownMoments = isInStory ? linkedMoments : [];
+  const memories = selectNewMemories(
+    allMemories,
+    knownMoments.flatMap(index.listMemories),
+  );
+  const newPhotos = moment.photos.filter(
+    photo =>
+      !listPhotoOwners(photo, index).some(
+        owner => isLive(owner) || knownMoments.includes(owner),
+      ),
+  );
+  const arrival = { moment, memories, newPhotos };
+  if (!isInStory) {
+    const status = linkedMoments.length > 0 ? 'deleted' : 'new';
+    return { ...arrival, status, suggestion: null };
+  }
+  return {
+    ...arrival,
+    status: memories.length + newPhotos.length > 0 ? 'updated' : 'present',
+    suggestion: toLikely(linkedMoments.find(other => canMerge(moment, other))),
+  };
+}
+
+function listPhotoOwners(
+  photo: BackupPhoto,
+  index: StoryIndex,
+): TargetMoment[] {
+  return [photo, getShownImage<StoredImage>(photo)].flatMap(
+    index.listImageOwners,
+  );
 }
 
 /** A Private moment may only join another: its words would otherwise be shared with that moment. */

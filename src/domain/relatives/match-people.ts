@@ -9,7 +9,11 @@ import { createNameIndex } from '../family/matching/find-matches';
 import { getParsedNames } from '../family/matching/parse-names';
 import { hashText } from '../gedcom/plan/import-keys';
 import type { MatchAnswer } from '../gedcom/plan/import-request';
-import { PersonMatcher, type NodePair } from '../gedcom/plan/person-matcher';
+import {
+  listConfirmedPairs,
+  PersonMatcher,
+  type NodePair,
+} from '../gedcom/plan/person-matcher';
 import type { Person } from '../person';
 import { getPersonOrigin, listPersonKeys } from './origins';
 import type { ReceiveTarget } from './receive-target';
@@ -115,7 +119,7 @@ function findForbiddenPair(
   return isOwnFile ? null : { fileNode, storyNode };
 }
 
-export function toRefusal({ fileNode, storyNode }: NodePair): MatchAnswer {
+function toRefusal({ fileNode, storyNode }: NodePair): MatchAnswer {
   return {
     filePersonId: fileNode.person.id,
     storyPersonId: storyNode.person.id,

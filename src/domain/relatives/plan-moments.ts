@@ -29,10 +29,7 @@ export interface PlannedMoment {
   keepsExtraPhotos: boolean;
 }
 
-export function getDefaultChoice({
-  status,
-  suggestion,
-}: Arrival): MomentChoice {
+function getDefaultChoice({ status, suggestion }: Arrival): MomentChoice {
   if (status === 'present' || status === 'deleted') return { kind: 'skip' };
   return suggestion?.isLikely
     ? { kind: 'merge', momentId: suggestion.moment.id }

@@ -49,7 +49,13 @@ export function buildReceivedRecords(
 
   return {
     people: addedPeople.map(person => buildPerson(person, context)),
-    moments: groups.flatMap(group => group.moments),
+    // On one date, the timeline then keeps the file's order.
+    moments: groups
+      .flatMap(group => group.moments)
+      .map((moment, index) => ({
+        ...moment,
+        createdAt: moment.createdAt + index,
+      })),
     narrations: groups.flatMap(group => group.narrations),
     photos: [
       ...groups.flatMap(group => group.photos),
@@ -85,15 +91,15 @@ function buildMomentRecords(
 ): Omit<ReceivedRecords, 'people'> {
   const { arrival, mergeTarget } = item;
   const owner = mergeTarget ?? {
-    ...buildMoment(item, 0, context),
+    ...buildMoment(item, context),
     personIds: [
       ...new Set(
         arrival.moment.personIds.flatMap(id => personIds.get(id) ?? []),
       ),
     ],
   };
-  const extras = listKeptPhotoGroups(item).map((photos, index) => ({
-    moment: buildMoment(item, index + 1, context),
+  const extras = listKeptPhotoGroups(item).map(photos => ({
+    moment: buildMoment(item, context),
     photos,
   }));
   return {
@@ -111,10 +117,9 @@ function buildMomentRecords(
   };
 }
 
-/** The moments that hold its further photos have the same origin, and a `groupIndex` from 1. */
+/** The moments that hold its further photos have the same origin. */
 function buildMoment(
   { arrival: { moment }, mergeTarget }: PlannedMoment,
-  groupIndex: number,
   context: RecordContext,
 ): Moment {
   return {
@@ -138,7 +143,7 @@ function buildMoment(
     ),
     sourceId: getOriginId(moment),
     // `getTextOriginId` needs it to differ from the sender's.
-    createdAt: Math.max(context.time, moment.createdAt + 1) + groupIndex,
+    createdAt: Math.max(context.time, moment.createdAt + 1),
   };
 }
 

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import type { StoryRecords } from '../backup/build-manifest';
-import type { Manifest } from '../backup/manifest';
 import { getParsedNames } from '../family/matching/parse-names';
 import { getShortName } from '../family/person-text';
 import { getSubjectName } from '../family/subject';
@@ -15,7 +14,6 @@ export const senderFormSchema = z.object({
     'Type a name, so that everyone knows whose words these are.',
   ),
 });
-export type SenderForm = z.infer<typeof senderFormSchema>;
 
 export function formatSentTitle(senderName: string): string {
   return `Moments from ${senderName}`;
@@ -52,14 +50,6 @@ export function selectSentRecords<Records extends StoryRecords>(
       narratorName: narration.narratorName ?? storytellerName,
     })),
   };
-}
-
-/** A family copy or a backup names no sender, so its storyteller is proposed. */
-export function proposeSenderName({ senderName, people }: Manifest): string {
-  return (
-    senderName?.trim() ||
-    getNarratorProposal(people.find(({ isSelf }) => isSelf))
-  );
 }
 
 /** Empty for a name such as "Me", which would mean nothing to a relative. */

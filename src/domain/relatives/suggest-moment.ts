@@ -24,6 +24,8 @@ export interface Suggestion {
 /** Two relatives remember the year of one event differently. */
 const YEAR_TOLERANCE = 2;
 const MIN_TITLE_SIMILARITY = 0.5;
+/** Above that of "First car" and "First job". */
+const LIKELY_TITLE_SIMILARITY = 0.6;
 
 /** Returns a lookup of the moment that is most like another, by date and title. */
 export function createMomentSuggester(
@@ -77,8 +79,8 @@ function rateCandidate(
   const isSamePeriod =
     compareDates(getStartPartialDate(subject), getStartPartialDate(moment)) ===
     'equal';
-  if (!isSameDay && !isSamePeriod && !hasSimilarTitle) return null;
-  const isLikely = isSamePeriod && hasSimilarTitle;
+  if (!isSameDay && !hasSimilarTitle) return null;
+  const isLikely = isSamePeriod && similarity >= LIKELY_TITLE_SIMILARITY;
   return {
     moment,
     isLikely,

@@ -7,31 +7,13 @@ import {
 } from '@/lib/backup/restore-backup';
 import type { TaskOptions } from '@/lib/cancellation';
 import { showNotice } from '@/stores/notices';
-import { useMutation } from '../use-mutation';
+import { useFileCheck, type FileCheck } from '../use-file-check';
 import { useServices } from '../use-services';
 import { useTask, type Task } from '../use-task';
-import { useTemporaryPath } from '../use-temporary-path';
 
-export interface BackupChoice {
-  pickFile: () => void;
-  isPicking: boolean;
-  /** Reads the picked file. The screen shows its `error` itself. */
-  check: Task<string, Backup>;
-}
-
-export function useBackupChoice(): BackupChoice {
+export function useBackupChoice(): FileCheck<Backup> {
   const services = useServices();
-  const check = useTask((path: string, options) =>
-    readBackup(services, path, options),
-  );
-  const pick = useMutation({
-    mutationFn: () => services.filePicker.pickFile('any'),
-    onSuccess: file => {
-      if (file) check.mutate(file.path);
-    },
-  });
-  useTemporaryPath(pick.data?.path);
-  return { pickFile: () => pick.mutate(), isPicking: pick.isPending, check };
+  return useFileCheck((path, options) => readBackup(services, path, options));
 }
 
 /** The restored story opens, which replaces the screen that asked for it. */

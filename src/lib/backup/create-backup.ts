@@ -1,7 +1,16 @@
-import { buildManifest } from '@/domain/backup/build-manifest';
+import type { Connection } from '@/db/database';
+import {
+  buildManifest,
+  type StoryRecords,
+} from '@/domain/backup/build-manifest';
 import { countManifest, type BackupCounts } from '@/domain/backup/manifest';
 import { getLocalDate } from '@/domain/dates';
-import { createSelection } from '@/domain/moment-selection/selection';
+import {
+  createSelection,
+  type MomentSelection,
+} from '@/domain/moment-selection/selection';
+import type { DevicePhoto } from '@/domain/photo';
+import { selectSentRecords } from '@/domain/relatives/sent-story';
 import type { Story } from '@/domain/story';
 import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
@@ -22,10 +31,14 @@ export interface BackupRequest {
   story: Story;
   /** A family copy holds only the shareable story. */
   isFamilyCopy: boolean;
+  /** Narrows a family copy to the moments that are sent to a relative. */
+  sending?: { selection: MomentSelection; senderName: string };
 }
 
 export interface BackupFile
   extends BackupRequest, OmittedPhotoCounts, Verification {
+  /** The story's name inside the file. */
+  title: string;
   /** Holds the archive. The caller deletes it. */
   directory: string;
   path: string;
@@ -44,14 +57,7 @@ export async function createBackup(
   const time = clock.getTime();
   const phases = splitTask(options, { read: 1, check: 4, write: 15 });
   const records = await database.read(connection =>
-    request.isFamilyCopy
-      ? readShareableStory(
-          connection,
-          request.story,
-          createSelection(request.story.id),
-          phases.read,
-        )
-      : readStoryRecords(connection, request.story),
+    readRecords(connection, request, phases.read),
   );
   const { files: storedFiles, omittedCounts } = await collectPhotoFiles(
     fileSystem,
@@ -59,7 +65,7 @@ export async function createBackup(
     phases.check,
   );
   const directory = await createWorkDirectory(fileSystem);
-  const path = `${directory}/${getArchiveName(request, time)}`;
+  const path = `${directory}/${getArchiveName(request, records.story.name, time)}`;
 
   try {
     const stored = { photos: records.photos, files: storedFiles };
@@ -74,7 +80,7 @@ export async function createBackup(
     );
     const manifest = buildManifest(
       { ...records, photos, narrations: recordings.narrations },
-      { ...request, time },
+      { ...request, senderName: request.sending?.senderName, time },
     );
     const verification = await writeArchive(
       services,
@@ -92,6 +98,7 @@ export async function createBackup(
       ...verification,
       ...omittedCounts,
       omittedRecordingCount: recordings.omittedRecordingCount,
+      title: records.story.name,
       directory,
       path,
       byteCount: (await fileSystem.getFileInfo(path))?.size ?? 0,
@@ -105,11 +112,33 @@ export async function createBackup(
   }
 }
 
-function getArchiveName(request: BackupRequest, time: number): string {
-  const label = request.isFamilyCopy ? 'family copy' : 'backup';
+async function readRecords(
+  connection: Connection,
+  { story, isFamilyCopy, sending }: BackupRequest,
+  options: TaskOptions,
+): Promise<StoryRecords & { photos: DevicePhoto[] }> {
+  if (!isFamilyCopy) return readStoryRecords(connection, story);
+  const selection = sending?.selection ?? createSelection(story.id);
+  const records = await readShareableStory(
+    connection,
+    story,
+    selection,
+    options,
+  );
+  return sending ? selectSentRecords(records, sending.senderName) : records;
+}
+
+/** A sent file is a plain zip too, so that a relative without the app can open it. */
+function getArchiveName(
+  { isFamilyCopy, sending }: BackupRequest,
+  title: string,
+  time: number,
+): string {
+  const copyLabel = sending ? 'Heartwood' : 'Heartwood family copy';
+  const label = isFamilyCopy ? copyLabel : 'Heartwood backup';
   // The suffix is added afterwards, so that a long name cannot cut it off.
-  return toFileName(request.story.name, 'zip').replace(
+  return toFileName(title, 'zip').replace(
     /\.zip$/,
-    ` - Heartwood ${label} ${getLocalDate(time)}.zip`,
+    ` - ${label} ${getLocalDate(time)}.zip`,
   );
 }

@@ -10,15 +10,14 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { TaskStatus } from '@/components/ui/TaskStatus';
 import { Text } from '@/components/ui/Text';
 import {
+  getUnreadableReason,
   UNREADABLE_BACKUP_TITLE,
-  UnreadableBackupError,
 } from '@/domain/backup/backup-error';
-import { getUserMessage } from '@/domain/errors';
 import {
   useBackupChoice,
   useRestoreBackup,
-  type BackupChoice,
 } from '@/hooks/backup/use-restore-backup';
+import type { FileCheck } from '@/hooks/use-file-check';
 import type { Backup } from '@/lib/backup/read-backup';
 import { CancelledError } from '@/lib/cancellation';
 
@@ -39,7 +38,11 @@ export function RestoreScreen(): ReactNode {
   );
 }
 
-function FileChoice({ pickFile, isPicking, check }: BackupChoice): ReactNode {
+function FileChoice({
+  pickFile,
+  isPicking,
+  check,
+}: FileCheck<Backup>): ReactNode {
   if (check.isPending) {
     return (
       <ProgressState
@@ -83,11 +86,7 @@ function UnreadableFile({
     <EmptyState
       icon={FileX}
       title={UNREADABLE_BACKUP_TITLE}
-      message={
-        error instanceof UnreadableBackupError
-          ? error.reason
-          : getUserMessage(error)
-      }
+      message={getUnreadableReason(error)}
     >
       <Button label="Choose another file" onPress={onPick} />
       <Text variant="secondary" className="text-center">

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { OnboardingLayout } from '@/components/onboarding/OnboardingLayout';
 import { WelcomePrints } from '@/components/onboarding/WelcomePrints';
+import { OpenedFileCallout } from '@/components/relatives/OpenedFileCallout';
 import { StoryNameForm } from '@/components/stories/StoryNameForm';
 import { Button } from '@/components/ui/Button';
 import { DEFAULT_STORY_NAME } from '@/domain/story';
@@ -37,6 +38,7 @@ export function WelcomeScreen({
         'Your moments, your family, your book. Kept\u00A0on\u00A0your phone and in your own cloud.'
       }
     >
+      <OpenedFileCallout />
       <StoryNameForm
         submitLabel="Start new story"
         isBusy={isCreating}

@@ -15,15 +15,12 @@ import type { GedcomFile } from '../gedcom-file';
 import { buildFileFamily, type FileFamily } from './file-family';
 import { findRemovedIds } from './find-removed';
 import { isUidKey, toUidKey } from './import-keys';
-import type {
-  IdentityChoices,
-  ImportTarget,
-  MatchAnswer,
-} from './import-request';
+import type { IdentityChoices, ImportTarget } from './import-request';
 import { matchPlaceholders } from './match-placeholders';
 import { isCrediblePick } from './match-self';
 import {
   haveSameImportId,
+  listConfirmedPairs,
   PersonMatcher,
   type NodePair,
 } from './person-matcher';
@@ -113,18 +110,6 @@ export function matchPeople(
     removedIds: findRemovedIds(fileGraph, matcher.matches, target),
     fileGenerations,
   };
-}
-
-function listConfirmedPairs(
-  answers: MatchAnswer[],
-  fileGraph: FamilyGraph,
-  storyGraph: FamilyGraph,
-): NodePair[] {
-  return answers.flatMap(({ filePersonId, storyPersonId, isSame }) => {
-    const fileNode = fileGraph.nodesById.get(filePersonId);
-    const storyNode = storyGraph.nodesById.get(storyPersonId);
-    return isSame && fileNode && storyNode ? { fileNode, storyNode } : [];
-  });
 }
 
 /** Pairs the people of an earlier import, or of the story's own export. */

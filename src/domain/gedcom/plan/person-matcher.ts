@@ -1,5 +1,9 @@
 import { groupBy, partition } from 'es-toolkit';
-import { listCloseRelatives, type FamilyNode } from '../../family/graph';
+import {
+  listCloseRelatives,
+  type FamilyGraph,
+  type FamilyNode,
+} from '../../family/graph';
 import {
   canBeSamePerson,
   comparePeople,
@@ -99,6 +103,18 @@ export class PersonMatcher {
       sharesRelative();
     return match === 'different' && mayBeSelf ? 'uncertain' : match;
   }
+}
+
+export function listConfirmedPairs(
+  answers: MatchAnswer[],
+  fileGraph: FamilyGraph,
+  storyGraph: FamilyGraph,
+): NodePair[] {
+  return answers.flatMap(({ filePersonId, storyPersonId, isSame }) => {
+    const fileNode = fileGraph.nodesById.get(filePersonId);
+    const storyNode = storyGraph.nodesById.get(storyPersonId);
+    return isSame && fileNode && storyNode ? { fileNode, storyNode } : [];
+  });
 }
 
 export function haveSameImportId(
