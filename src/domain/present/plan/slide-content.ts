@@ -1,12 +1,10 @@
 import type { MomentDates } from '../../dates';
 import type { Photo } from '../../photo';
 
-export interface SlidePhoto extends Pick<
+export type SlidePhoto = Pick<
   Photo,
-  'id' | 'width' | 'height' | 'blurhash' | 'excludeFromPresent'
-> {
-  caption: string;
-}
+  'id' | 'width' | 'height' | 'blurhash' | 'caption' | 'excludeFromPresent'
+>;
 
 export interface SlideRecording {
   /** The id of its narration. */
