@@ -76,6 +76,7 @@ export type StackParams = {
   MomentChecklist: undefined;
   PresentSetup: undefined;
   Slideshow: MomentSelection;
+  Video: { selection: MomentSelection; isSingleMoment: boolean };
   ShareCard: { momentId: string; includesPrivate: boolean };
   MomentMap: { momentId: string };
   LifeMap: undefined;

@@ -47,6 +47,7 @@ async function serializeStandalone(
   }
   const style = document.createElementNS(svg.namespaceURI, 'style');
   for (const family of Object.values(FONT_FAMILIES)) {
+    if (!svg.innerHTML.includes(family)) continue;
     const bytes = await assetReader.readAsset(`fonts/${family}.ttf`);
     const url = await toDataUrl(new Blob([new Uint8Array(bytes)]));
     style.append(`@font-face { font-family: '${family}'; src: url(${url}); }`);

@@ -15,6 +15,7 @@ import { ListGroup } from '../ui/ListGroup';
 import { ScreenBody, ScreenFooter } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
 import { SwitchRow } from '../ui/SwitchRow';
+import { SendAsVideoButton } from '../video/SendAsVideoButton';
 import { PhotoChoices } from './PhotoChoices';
 import { ShareCardPreview } from './ShareCardPreview';
 
@@ -83,6 +84,7 @@ export function ShareCardForm({
             if (exporterRef.current) sharing.mutate(exporterRef.current);
           }}
         />
+        <SendAsVideoButton moment={moment} />
       </ScreenFooter>
     </>
   );

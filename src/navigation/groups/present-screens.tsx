@@ -2,6 +2,7 @@ import { MomentChecklistScreen } from '@/screens/moment-selection/MomentChecklis
 import { PresentSetupScreen } from '@/screens/present/PresentSetupScreen';
 import { SlideshowScreen } from '@/screens/present/SlideshowScreen';
 import { ShareCardScreen } from '@/screens/share-card/ShareCardScreen';
+import { VideoScreen } from '@/screens/video/VideoScreen';
 import { FADE, SLIDE_UP, Stack } from '../stack';
 
 export const presentScreens = (
@@ -31,5 +32,6 @@ export const presentScreens = (
       getComponent={() => ShareCardScreen}
       options={SLIDE_UP}
     />
+    <Stack.Screen name="Video" getComponent={() => VideoScreen} />
   </>
 );

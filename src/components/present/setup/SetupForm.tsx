@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { MomentSelection } from '@/domain/moment-selection/selection';
 import {
   getOpeningCardText,
@@ -40,10 +41,19 @@ export function SetupForm({
   const summary = useSelectionSummary(selection);
   if (!summary) return <SetupSkeleton />;
 
+  /** includesPrivate holds for one run, and this screen is shown again after it. */
+  function resetIncludesPrivate(): void {
+    onSelectionChange({ ...selection, includesPrivate: false });
+  }
+
   function startSlideshow(): void {
     navigation.navigate('Slideshow', selection);
-    // includesPrivate holds for one run, and this screen is shown again after it.
-    onSelectionChange({ ...selection, includesPrivate: false });
+    resetIncludesPrivate();
+  }
+
+  function openVideo(): void {
+    navigation.navigate('Video', { selection, isSingleMoment: false });
+    resetIncludesPrivate();
   }
 
   return (
@@ -86,12 +96,22 @@ export function SetupForm({
           summary={summary}
           settings={preferences}
         />
+        <View className="flex-row flex-wrap gap-3">
+        <Button
+          label="Save as video"
+          variant="secondary"
+          className="max-w-full grow"
+          isDisabled={summary.momentCount === 0}
+          onPress={openVideo}
+        />
         <Button
           label="Start"
           icon={Play}
+          className="max-w-full grow-[3]"
           isDisabled={summary.momentCount === 0}
           onPress={startSlideshow}
         />
+        </View>
       </ScreenFooter>
     </>
   );

@@ -81,7 +81,7 @@ export function planMomentSlide(
   const photos = content.photos.filter(photo => !photo.excludeFromPresent);
   const words = selectWords(content.text, photos.length > 0, settings);
   const recordings = planRecordings(
-    settings.playsVoice ? content.recordings : [],
+    settings.playsVoice ? content.recordings.filter(({ durationMs }) => durationMs > 0) : [],
   );
   const speechEndMs = getEndMs(recordings);
   const durationMs = Math.max(
@@ -116,7 +116,9 @@ function selectWords(
 /** The recordings play in turn, from the end of the cross-fade. */
 function planRecordings(recordings: SlideRecording[]): PlannedRecording[] {
   let nextStartMs = CROSS_FADE_DURATION_MS;
-  return recordings.map(({ id, durationMs }) => {
+  return recordings.map(({ id, durationMs: exactDurationMs }) => {
+    // Whole milliseconds keep every time in the plan exact.
+    const durationMs = Math.ceil(exactDurationMs);
     const startMs = nextStartMs;
     nextStartMs += durationMs + RECORDING_GAP_MS;
     return { id, startMs, durationMs };

@@ -1,0 +1,137 @@
+import type {
+  MomentSlidePlan,
+  SlidePlan,
+} from '@/domain/present/plan/slide-plan';
+import type { BookCoverText } from '@/domain/storybook';
+import { COVER_THEMES } from '@/theme/cover-styles';
+import {
+  COVER_TEXT_STYLES,
+  MOMENT_TEXT_STYLES,
+  STAGE_SIZES,
+} from '@/theme/video-theme';
+import {
+  layoutDivider,
+  layoutFrame,
+  layoutLogo,
+} from '../storybook/layout/ornaments';
+import { moveDown, type PageElement } from '../storybook/layout/page';
+import { layoutPhotoSlide } from './layout-photo-slide';
+import type { SlideLayout, StageContext } from './slide-layout';
+import {
+  joinBlocks,
+  layoutHeading,
+  layoutWholeText,
+  type TextColumn,
+} from './slide-text';
+
+const FRAMES = [
+  { inset: 54, radius: 16, strokeWidth: 3 },
+  { inset: 70, radius: 8, strokeWidth: 1.5 },
+];
+const LOGO_SIZE = 200;
+const DIVIDER_HEIGHT = 24;
+const DIVIDER_SCALE = 3.4;
+const WATERMARK_SIZE = 1200;
+/** The fraction of the watermark that lies outside the stage. */
+const WATERMARK_OVERHANG = 0.3;
+/** An opacity of 7%, as a suffix for a hexadecimal color. */
+const WATERMARK_ALPHA = '12';
+
+const METRICS = {
+  landscape: { textWidth: 1440, maxLineCounts: { title: 2, words: 5 } },
+  portrait: { textWidth: 860, maxLineCounts: { title: 4, words: 10 } },
+};
+
+/** Lays out for a video what the live show draws with views. */
+export function layoutSlide(
+  slide: SlidePlan,
+  context: StageContext,
+): SlideLayout {
+  if (slide.kind === 'moment' && slide.photos.length > 0) {
+    return layoutPhotoSlide(slide, context);
+  }
+  const { shape, coverStyle } = context;
+  const elements =
+    slide.kind === 'card'
+      ? layoutCard(slide.text, context)
+      : layoutTypographicSlide(slide, context);
+  return {
+    artwork: { shape, background: coverStyle, elements },
+    pictureArea: { x: 0, y: 0, ...STAGE_SIZES[shape] },
+    captionsByPhotoId: new Map(),
+  };
+}
+
+function layoutCard(
+  { eyebrow, title, footnote = '' }: BookCoverText,
+  context: StageContext,
+): PageElement[] {
+  const stage = STAGE_SIZES[context.shape];
+  const { accentColor, titleColor } = COVER_THEMES[context.coverStyle];
+  const column = createColumn(context);
+  const styles = COVER_TEXT_STYLES;
+  const maxLineCount = METRICS[context.shape].maxLineCounts.title;
+  const text = joinBlocks(34, [
+    layoutLogo(stage.width / 2, LOGO_SIZE, accentColor),
+    layoutWholeText(
+      eyebrow.toUpperCase(),
+      { style: styles.eyebrow, color: accentColor, maxLineCount: 2 },
+      column,
+    ),
+    layoutWholeText(
+      title,
+      { style: styles.title, color: titleColor, maxLineCount },
+      column,
+    ),
+    layoutDivider(stage.width / 2, DIVIDER_HEIGHT, accentColor, DIVIDER_SCALE),
+    layoutWholeText(
+      footnote,
+      { style: styles.footnote, color: accentColor, maxLineCount: 2 },
+      column,
+    ),
+  ]);
+  return [
+    ...FRAMES.map(frame => layoutFrame(stage, accentColor, frame)),
+    ...moveDown(text, (stage.height - text.height) / 2),
+  ];
+}
+
+function layoutTypographicSlide(
+  slide: MomentSlidePlan,
+  context: StageContext,
+): PageElement[] {
+  const stage = STAGE_SIZES[context.shape];
+  const theme = COVER_THEMES[context.coverStyle];
+  const { maxLineCounts } = METRICS[context.shape];
+  const column = createColumn(context);
+  const wordsFormat = {
+    style: MOMENT_TEXT_STYLES.withoutPhotos.words,
+    color: theme.titleColor,
+    maxLineCount: maxLineCounts.words,
+  };
+  const text = joinBlocks(44, [
+    layoutHeading(slide, theme, column, maxLineCounts.title),
+    layoutDivider(
+      stage.width / 2,
+      DIVIDER_HEIGHT,
+      theme.accentColor,
+      DIVIDER_SCALE,
+    ),
+    layoutWholeText(slide.words ?? '', wordsFormat, column),
+  ]);
+  const visibleSize = WATERMARK_SIZE * (1 - WATERMARK_OVERHANG);
+  const watermark = layoutLogo(
+    stage.width - visibleSize + WATERMARK_SIZE / 2,
+    WATERMARK_SIZE,
+    theme.accentColor + WATERMARK_ALPHA,
+  );
+  return [
+    ...moveDown(watermark, stage.height - visibleSize),
+    ...moveDown(text, (stage.height - text.height) / 2),
+  ];
+}
+
+function createColumn({ shape, measureText }: StageContext): TextColumn {
+  const width = METRICS[shape].textWidth;
+  return { x: (STAGE_SIZES[shape].width - width) / 2, width, measureText };
+}

@@ -1,0 +1,131 @@
+import { sumBy } from 'es-toolkit';
+import type { Connection } from '@/db/database';
+import { readSetting } from '@/db/repositories/settings';
+import type { CoverStyle } from '@/domain/cover-style';
+import type { MomentSelection } from '@/domain/moment-selection/selection';
+import type { SlideContent } from '@/domain/present/plan/slide-content';
+import {
+  planSlideshow,
+  type Slideshow,
+} from '@/domain/present/plan/slideshow-plan';
+import {
+  getClosingCardText,
+  getOpeningCardText,
+} from '@/domain/present/slideshow';
+import {
+  MAX_VIDEO_DURATION_MS,
+  type MediaCounts,
+} from '@/domain/video/video-format';
+import type { FileSystem } from '@/services/file-system';
+import { getMusicPath, SLIDESHOW_MUSIC } from '../present/music-file';
+import { readSlideContent } from '../present/read-slide-content';
+import { SLIDESHOW_PREFERENCES } from '../present/slideshow-settings';
+import { summarizeShareableMoments } from '../shareable-story';
+
+export interface VideoSubject {
+  selection: MomentSelection;
+  storyName: string;
+  /** A moment that is sent by itself has its words and voice, and neither a cover nor music. */
+  isSingleMoment: boolean;
+}
+
+export interface VideoSource {
+  kind: 'ready';
+  title: string;
+  /** Its music is measured only when the video is made. */
+  slideshow: Slideshow;
+  coverStyle: CoverStyle;
+  musicPath: string | null;
+  durationMs: number;
+  /** What the video would hold if its files were on this device. */
+  missingCounts: MediaCounts;
+}
+
+export interface VideoRefusal {
+  kind: 'refused';
+  userMessage: string;
+}
+
+const SINGLE_MOMENT_SETTINGS = {
+  showsWords: true,
+  showsCaptions: true,
+  playsVoice: true,
+};
+
+const EMPTY: VideoRefusal = {
+  kind: 'refused',
+  userMessage: 'There are no moments to show. Go back and choose some.',
+};
+const TOO_LONG: VideoRefusal = {
+  kind: 'refused',
+  userMessage:
+    'A video can last up to an hour, and this one would be longer. Choose fewer moments, such as one decade at a time.',
+};
+
+type SourceServices = { connection: Connection; fileSystem: FileSystem };
+
+export async function readVideoSource(
+  services: SourceServices,
+  { selection, storyName, isSingleMoment }: VideoSubject,
+): Promise<VideoSource | VideoRefusal> {
+  const { connection, fileSystem } = services;
+  const preferences = await readSetting(connection, SLIDESHOW_PREFERENCES);
+  const music = await readSetting(connection, SLIDESHOW_MUSIC);
+  const { momentCount, scopeName, subtitle } = await summarizeShareableMoments(
+    connection,
+    selection,
+  );
+  // The lower bound refuses a long story without reading its moments.
+  const minDurationMs = momentCount * preferences.secondsPerSlide * 1000;
+  if (minDurationMs > MAX_VIDEO_DURATION_MS) return TOO_LONG;
+
+  const contents = await listContents(services, selection, momentCount);
+  const [firstContent] = contents;
+  if (!firstContent) return EMPTY;
+  const slideshow: Slideshow = {
+    openingText: isSingleMoment
+      ? null
+      : getOpeningCardText(storyName, scopeName, subtitle),
+    closingText: getClosingCardText(storyName),
+    contents,
+    settings: isSingleMoment
+      ? { ...preferences, ...SINGLE_MOMENT_SETTINGS }
+      : preferences,
+    musicDurationMs: null,
+  };
+  const { durationMs } = planSlideshow(slideshow);
+  if (durationMs > MAX_VIDEO_DURATION_MS) return TOO_LONG;
+
+  return {
+    kind: 'ready',
+    title: isSingleMoment ? firstContent.title : storyName,
+    slideshow,
+    coverStyle: preferences.coverStyle,
+    musicPath:
+      music && !isSingleMoment ? getMusicPath(fileSystem, music) : null,
+    durationMs,
+    missingCounts: countMissingMedia(slideshow),
+  };
+}
+
+async function listContents(
+  services: SourceServices,
+  selection: MomentSelection,
+  momentCount: number,
+): Promise<SlideContent[]> {
+  const contents = [];
+  for (let momentIndex = 0; momentIndex < momentCount; momentIndex++) {
+    const content = await readSlideContent(services, selection, momentIndex);
+    if (content) contents.push(content);
+  }
+  return contents;
+}
+
+function countMissingMedia({ contents, settings }: Slideshow): MediaCounts {
+  return {
+    photoCount: sumBy(contents, content => content.missingPhotoCount),
+    recordingCount: settings.playsVoice
+      ? sumBy(contents, content => content.missingRecordingCount)
+      : 0,
+  };
+}
