@@ -7,6 +7,8 @@ import { videoPlanSchema } from '../../dev/phone/modules/video-encoder';
 /** Accepts what the phones' encoders accept, and writes the plan in place of a video. */
 export class FakeVideoEncoder implements VideoEncoder {
   plans: VideoPlan[] = [];
+  /** The files that the plans referred to. */
+  bytesByPath = new Map<string, Uint8Array>();
   /** Thrown after a partial file has been written. */
   error: Error | null = null;
   /** Keeps an encoding running until its signal aborts. */
@@ -20,7 +22,7 @@ export class FakeVideoEncoder implements VideoEncoder {
     { signal, onProgress }: EncodingOptions,
   ) {
     for (const { path } of [...plan.layers, ...plan.audioTracks.flat()]) {
-      await this.fileSystem.readBytes(path);
+      this.bytesByPath.set(path, await this.fileSystem.readBytes(path));
     }
     await this.fileSystem.writeBytes(outputPath, strToU8(JSON.stringify(plan)));
     this.plans.push(videoPlanSchema.parse(plan));

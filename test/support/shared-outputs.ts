@@ -18,6 +18,7 @@ import { listEmbeddedJpegs, readPdf } from './read-pdf';
 import { buildSlideshow } from './slideshow-plan';
 import { sendMoments } from './relatives';
 import { makeBookFile } from './storybook';
+import { makeTestVideo } from './video';
 
 /** Everything that a recipient could read or see. */
 interface OutputContent {
@@ -34,6 +35,7 @@ export const SHARED_OUTPUTS: Record<
   'family copy': readFamilyCopy,
   'sent file': readSentFile,
   slideshows: readSlideshows,
+  video: readVideo,
   'share cards': readShareCards,
   'GEDCOM file': readGedcomFile,
 };
@@ -97,6 +99,17 @@ async function readSlideshows(story: MarkedStory) {
   return {
     text: JSON.stringify(shows),
     images: await readPhotos(story, photos),
+  };
+}
+
+async function readVideo(story: MarkedStory) {
+  const { plan, textsByPath } = await makeTestVideo(story);
+  const photos = [...story.videoEncoder.bytesByPath].filter(([path]) =>
+    path.endsWith('.jpg'),
+  );
+  return {
+    text: JSON.stringify([plan, ...textsByPath.values()]),
+    images: photos.map(([, bytes]) => bytes),
   };
 }
 

@@ -97,20 +97,20 @@ export function SetupForm({
           settings={preferences}
         />
         <View className="flex-row flex-wrap gap-3">
-        <Button
-          label="Save as video"
-          variant="secondary"
-          className="max-w-full grow"
-          isDisabled={summary.momentCount === 0}
-          onPress={openVideo}
-        />
-        <Button
-          label="Start"
-          icon={Play}
-          className="max-w-full grow-[3]"
-          isDisabled={summary.momentCount === 0}
-          onPress={startSlideshow}
-        />
+          <Button
+            label="Save as video"
+            variant="secondary"
+            className="max-w-full grow"
+            isDisabled={summary.momentCount === 0}
+            onPress={openVideo}
+          />
+          <Button
+            label="Start"
+            icon={Play}
+            className="max-w-full grow-[3]"
+            isDisabled={summary.momentCount === 0}
+            onPress={startSlideshow}
+          />
         </View>
       </ScreenFooter>
     </>

@@ -81,7 +81,9 @@ export function planMomentSlide(
   const photos = content.photos.filter(photo => !photo.excludeFromPresent);
   const words = selectWords(content.text, photos.length > 0, settings);
   const recordings = planRecordings(
-    settings.playsVoice ? content.recordings.filter(({ durationMs }) => durationMs > 0) : [],
+    settings.playsVoice
+      ? content.recordings.filter(({ durationMs }) => durationMs > 0)
+      : [],
   );
   const speechEndMs = getEndMs(recordings);
   const durationMs = Math.max(
