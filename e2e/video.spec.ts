@@ -3,7 +3,11 @@ import { BufferSource, Input, MP4 } from 'mediabunny';
 import sharp, { type Region } from 'sharp';
 import { PROJECT_DIRECTORY } from '../dev/project-directory';
 import { chooseFiles, openApp, pressButton, test } from './support/app';
-import { decodeFrames, downloadVideo, measureAudioPeaks } from './support/video';
+import {
+  decodeFrames,
+  downloadVideo,
+  measureAudioPeaks,
+} from './support/video';
 
 const CORNER = { left: 0, top: 0, width: 20, height: 20 };
 const PHOTO_CENTER = { left: 400, top: 300, width: 60, height: 60 };
@@ -35,16 +39,24 @@ async function measureTextWidth(frame: Buffer, region: Region) {
 test('a slideshow is saved as an MP4 that plays it', async ({ page }) => {
   await openApp(page, 'video-short');
   await pressButton(page, 'Present');
-  await chooseFiles(page, /^Music/, [`${PROJECT_DIRECTORY}/e2e/support/speech.wav`]);
+  await chooseFiles(page, /^Music/, [
+    `${PROJECT_DIRECTORY}/e2e/support/speech.wav`,
+  ]);
   await page.getByText('speech').waitFor();
   await pressButton(page, 'Save as video');
 
   const bytes = await downloadVideo(page);
 
   await test.step('it lasts 12 seconds, as H.264 and AAC', async () => {
-    const input = new Input({ source: new BufferSource(bytes), formats: [MP4] });
+    const input = new Input({
+      source: new BufferSource(bytes),
+      formats: [MP4],
+    });
     const tracks = await input.getTracks();
-    expect(await Promise.all(tracks.map(track => track.getCodec()))).toEqual(['avc', 'aac']);
+    expect(await Promise.all(tracks.map(track => track.getCodec()))).toEqual([
+      'avc',
+      'aac',
+    ]);
     expect(await input.computeDuration()).toBeCloseTo(12, 0);
   });
 

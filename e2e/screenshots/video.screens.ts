@@ -20,10 +20,14 @@ captureScreen('video-single-moment', {}, async page => {
   await page.getByText('Make the video').waitFor();
 });
 
-captureScreen('video-missing-files', { scenario: 'video-missing-files' }, async page => {
-  await openVideoOptions(page);
-  await page.getByText('will be left out').waitFor();
-});
+captureScreen(
+  'video-missing-files',
+  { scenario: 'video-missing-files' },
+  async page => {
+    await openVideoOptions(page);
+    await page.getByText('will be left out').waitFor();
+  },
+);
 
 captureScreen('video-too-long', { scenario: 'large-story' }, async page => {
   await openVideoOptions(page);
@@ -37,7 +41,11 @@ captureScreen('video-no-space', { scenario: 'video-no-space' }, async page => {
   await page.getByText('of free space').waitFor();
 });
 
-captureScreen('video-ready', { scenario: 'video-draft', isMain: true }, async page => {
-  await startVideo(page);
-  await page.getByText('Your video is ready').waitFor({ timeout: 150_000 });
-});
+captureScreen(
+  'video-ready',
+  { scenario: 'video-draft', isMain: true },
+  async page => {
+    await startVideo(page);
+    await page.getByText('Your video is ready').waitFor({ timeout: 150_000 });
+  },
+);

@@ -45,12 +45,16 @@ export function measureAudioPeaks(page: Page, bytes: Buffer) {
   return page.evaluate(async base64 => {
     const sampleRate = 8000;
     const response = await fetch(`data:video/mp4;base64,${base64}`);
-    const audio = await new OfflineAudioContext(1, 1, sampleRate).decodeAudioData(
-      await response.arrayBuffer(),
-    );
+    const audio = await new OfflineAudioContext(
+      1,
+      1,
+      sampleRate,
+    ).decodeAudioData(await response.arrayBuffer());
     const samples = audio.getChannelData(0);
     return Array.from({ length: Math.floor(audio.duration) }, (_, second) =>
-      Math.max(...samples.subarray(second * sampleRate, (second + 1) * sampleRate)),
+      Math.max(
+        ...samples.subarray(second * sampleRate, (second + 1) * sampleRate),
+      ),
     );
   }, bytes.toString('base64'));
 }
