@@ -26,6 +26,12 @@ export const PRINT_PALETTES: Record<CoverStyle, PrintPalette> = {
   midnightRoseGold: { accent: '#33427F', tint: '#F4E6E1' },
 };
 
+export const FAN_COLORS = {
+  /** One for each grandparent's line, from left to right. */
+  lines: ['#D3E5D9', '#E3F0E7', '#F6ECD0', '#F5E0D8'],
+  unknown: '#F4F3EE',
+} as const;
+
 export const PRINT_FONTS = [
   FONT_FAMILIES.serif,
   FONT_FAMILIES.serifItalic,
@@ -76,11 +82,14 @@ export const TEXT_STYLES = {
   listTitle: createStyle(serif, 12, 17),
   listDetail: createStyle(serifItalic, 9.5, 13.5),
   footer: createStyle(serif, 8.5, 13),
-  personDetail: createStyle(serifItalic, 11.5, 17),
   treeTitle: createStyle(serifSemibold, 22, 28),
   treeCaption: createStyle(serifItalic, 10, 14),
-  treeInitial: createStyle(serifSemibold, 11, 14),
-  treeReference: createStyle(sans, 7, 7.5),
-  treeName: createStyle(serifSemibold, 7.5, 9.5),
-  treeDetail: createStyle(sans, 7, 9.5),
+  treeKey: createStyle(serifItalic, 8, 11),
+  treeName: createStyle(serifSemibold, 9, 11),
+  treeDetail: createStyle(sans, 7.5, 10),
+  treeReference: createStyle(sansSemibold, 7.5, 10),
+  indexName: createStyle(serifSemibold, 12, 16),
+  indexDetail: createStyle(serifItalic, 9.5, 13),
+  indexNote: createStyle(serif, 10.5, 15.5),
+  indexNumbers: createStyle(sans, 9, 14),
 } satisfies Record<string, TextStyle>;

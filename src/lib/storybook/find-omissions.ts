@@ -44,12 +44,12 @@ export function* listTextSources(content: BookContent): Steps<TextSource[]> {
         }) as const,
     ),
     ...people.map(
-      ({ id, name, shortName, birthName, birthPlace, note }) =>
+      ({ id, name, shortName, birthName, birthPlace, listLabel, note }) =>
         ({
           kind: 'person',
           id,
           name,
-          texts: [name, shortName, birthName, birthPlace, note],
+          texts: [name, shortName, birthName, birthPlace, listLabel, note],
         }) as const,
     ),
   ];

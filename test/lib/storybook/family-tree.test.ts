@@ -1,157 +1,170 @@
-import { randomUUID } from 'node:crypto';
-import { chunk, range } from 'es-toolkit';
-import { insertRecords } from '@/db/records';
-import { buildFamilyGraph, type RelationLink } from '@/domain/family/graph';
-import { createPerson } from '@/domain/family/person-input';
-import { createParentLink } from '@/domain/family/links';
-import { runInSlices } from '@/lib/time-slicing';
+import { once, range } from 'es-toolkit';
+import { buildFamilyGraph, type FamilyGraph } from '@/domain/family/graph';
+import { isSparse } from '@/lib/storybook/layout/sparse-page';
 import { splitBranches } from '@/lib/storybook/tree/split-branches';
+import { runInSlices } from '@/lib/time-slicing';
+import { TEXT_STYLES } from '@/theme/storybook-theme';
 import { buildGeneratedFamily } from '../../../dev/demo/generated-family';
-import { createTestStory } from '../../support/factories';
-import type { PdfText } from '../../support/read-pdf';
-import { makeAndReadBook } from '../../support/storybook';
+import { isInside, listOverlappingPairs } from '../../support/element-bounds';
+import { buildFamily } from '../../support/family-factories';
+import { layoutTestSection, TRIM_SIZES } from '../../support/family-section';
 
-type Family = ReturnType<typeof buildGeneratedFamily>;
+const LONG_SURNAMES = 'Wolfeschlegelsteinhausen '.repeat(5);
+const PORTRAIT = { path: 'portrait.jpg', width: 600, height: 800 };
 
 /** Gives everyone a name of their own, so that a missing person shows. */
-function buildLargeFamily(storyId: string): Family {
-  const { people, relations } = buildGeneratedFamily({
-    storyId,
-    personCount: 300,
-  });
-  return {
-    people: people.map((person, index) => ({
+function buildLargeGraph(personCount: number, seed = 1) {
+  const { people, relations } = buildGeneratedFamily({ personCount, seed });
+  return buildFamilyGraph(
+    people.map((person, index) => ({
       ...person,
       name: `${person.name} N${index}x`,
     })),
     relations,
-  };
-}
-
-function buildFamily(
-  storyId: string,
-  names: string[],
-  createLinks: (ids: string[]) => RelationLink[],
-): Family {
-  const people = names.map((name, createdAt) =>
-    createPerson({ id: randomUUID(), storyId, name, createdAt }),
   );
-  const links = createLinks(people.map(({ id }) => id));
-  return {
-    people,
-    relations: links.map(link => ({ ...link, id: randomUUID(), storyId })),
-  };
 }
 
-const FAMILIES: [string, (storyId: string) => Family][] = [
-  ['300 people', buildLargeFamily],
-  [
-    'a parent of 40 children with the longest names',
-    storyId =>
-      buildFamily(
-        storyId,
-        range(41).map(index =>
-          `N${index}x ${'Wolfeschlegelsteinhausen '.repeat(5)}`.slice(0, 120),
+function withLongNames({ nodes, ...graph }: FamilyGraph): FamilyGraph {
+  for (const { person, index } of nodes) {
+    person.name = `N${index}x ${LONG_SURNAMES}`.slice(0, 120).trim();
+    person.note = 'She kept bees. '.repeat(index === 1 ? 130 : 0);
+  }
+  return { nodes, ...graph };
+}
+
+const GRAPHS: Record<string, () => FamilyGraph> = {
+  'a couple': () => buildFamily(['Me = Tom']).graph,
+  '2,000 people': () => buildLargeGraph(2000),
+  'seven generations with the longest names': () =>
+    withLongNames(buildLargeGraph(30)),
+  'a parent of 40 children with the longest names': () =>
+    withLongNames(buildFamily([`Me > ${range(40).join()}`]).graph),
+  '15 unrelated pairs': () =>
+    buildFamily(range(15).map(index => `Ann${index}x > Bob${index}x`)).graph,
+  'a cycle and a third parent merged by sync': () =>
+    buildFamily(['Ann > Me', 'Me > Cyd', 'Cyd > Ann', 'Dot > Me', 'Eve > Me'])
+      .graph,
+};
+
+describe.each(Object.entries(GRAPHS))('the family of %s', (_, buildGraph) => {
+  describe.each(Object.entries(TRIM_SIZES))('on a %s page', (__, trimSize) => {
+    const layoutOnce = once(async () => {
+      const graph = buildGraph();
+      const people = graph.nodes.map(({ person }) => person);
+      const section = await layoutTestSection(graph, {
+        trimSize,
+        portraitsByPersonId: new Map([[people[1].id, PORTRAIT]]),
+        taggedPeople: people.slice(0, 1),
+        pageNumbersByPersonId: new Map([[people[0].id, range(2, 38, 2)]]),
+      });
+      return { people, ...section };
+    });
+
+    it('prints every name in full', async () => {
+      const { people, pages } = await layoutOnce();
+
+      const text = pages.map(page => page.text.replaceAll(' ', '')).join('');
+      expect(
+        people.filter(({ name }) => !text.includes(name.replaceAll(' ', ''))),
+      ).toEqual([]);
+    });
+
+    it('has no overlapping text or portraits', async () => {
+      const { pages } = await layoutOnce();
+
+      expect(
+        pages.flatMap(({ lines, photos }) =>
+          listOverlappingPairs([...lines, ...photos]),
         ),
-        ([parentId, ...childIds]) =>
-          childIds.map(childId => createParentLink(parentId, childId)),
-      ),
-  ],
-  [
-    '15 unrelated pairs',
-    storyId =>
-      buildFamily(
-        storyId,
-        range(30).map(index => `Ann N${index}x`),
-        ids =>
-          chunk(ids, 2).map(([parentId, childId]) =>
-            createParentLink(parentId, childId),
+      ).toEqual([]);
+    });
+
+    it('stays inside the safe area', async () => {
+      const { pages } = await layoutOnce();
+
+      expect(
+        pages.flatMap(({ elements, safeArea }) =>
+          elements.filter(
+            element => element.kind !== 'path' && !isInside(element, safeArea),
           ),
-      ),
-  ],
-  [
-    'a cycle and a third parent merged by sync',
-    storyId =>
-      buildFamily(storyId, ['Ann', 'Bob', 'Cyd', 'Dot', 'Eve'], ids =>
-        [
-          [0, 1],
-          [1, 2],
-          [2, 0],
-          [3, 1],
-          [4, 1],
-        ].map(([parent, child]) => createParentLink(ids[parent], ids[child])),
-      ),
-  ],
-];
+        ),
+      ).toEqual([]);
+    });
 
-async function printFamily(build: (storyId: string) => Family) {
-  const story = await createTestStory();
-  const { people, relations } = build(story.storyId);
-  await story.database.write(async transaction => {
-    await insertRecords(transaction, 'person', people);
-    await insertRecords(transaction, 'relation', relations);
-  });
-  const { pages } = await makeAndReadBook(story);
-  return { people, treePages: pages.slice(1, -1) };
-}
+    it('sets names at 9 pt or more, and other text at 7 pt or more', async () => {
+      const { pages } = await layoutOnce();
 
-function areOverlapping(first: PdfText, second: PdfText) {
-  const tolerance = 0.01;
-  return (
-    first.x + tolerance < second.x + second.width &&
-    second.x + tolerance < first.x + first.width &&
-    first.y < second.y + second.fontSize &&
-    second.y < first.y + first.fontSize
-  );
-}
+      expect(
+        pages
+          .flatMap(({ lines }) => lines)
+          .filter(
+            ({ style }) =>
+              style.size < (style.font === TEXT_STYLES.treeName.font ? 9 : 7),
+          ),
+      ).toEqual([]);
+    });
 
-describe.each(FAMILIES)('the tree of %s', (_, build) => {
-  it('prints every name in full', async () => {
-    const { people, treePages } = await printFamily(build);
+    it('sets the headings that it lists for the contents', async () => {
+      const { pages, listedHeadings } = await layoutOnce();
 
-    const text = treePages
-      .map(page => page.text)
-      .join('')
-      .replaceAll(' ', '');
-    expect(
-      people.filter(({ name }) => !text.includes(name.replaceAll(' ', ''))),
-    ).toEqual([]);
-  });
-
-  it('has no overlapping labels', async () => {
-    const { treePages } = await printFamily(build);
-
-    const overlapping = treePages.flatMap(({ texts }) =>
-      texts.filter((first, index) =>
-        texts.slice(index + 1).some(second => areOverlapping(first, second)),
-      ),
-    );
-    expect(overlapping).toEqual([]);
-  });
-
-  it('sets no text smaller than 7 pt', async () => {
-    const { treePages } = await printFamily(build);
-
-    const sizes = treePages.flatMap(({ texts }) =>
-      texts.map(({ fontSize }) => fontSize),
-    );
-    expect(Math.min(...sizes)).toBeGreaterThanOrEqual(7);
+      expect(pages.flatMap(({ headings }) => headings)).toEqual(listedHeadings);
+    });
   });
 });
 
-it('refers from a person to another page that shows them', async () => {
-  const { treePages } = await printFamily(buildLargeFamily);
+it.each(Object.entries(TRIM_SIZES))(
+  'has at most one page of under 25 words for any small family on a %s page',
+  async (_, trimSize) => {
+    const sparsePageCounts = [];
+    for (const personCount of range(2, 40)) {
+      const graph = buildLargeGraph(personCount, personCount);
+      for (const { person } of graph.nodes) {
+        Object.assign(person, { name: 'Ann Lee', birth: null, death: null });
+      }
+      const taggedPeople = [graph.nodes[1].person];
+      const { pages } = await layoutTestSection(graph, {
+        trimSize,
+        taggedPeople,
+      });
+      sparsePageCounts.push(
+        pages.filter(({ elements }) => isSparse(elements)).length,
+      );
+    }
 
-  const references = treePages.flatMap(({ text, pageNumber }) =>
-    [...text.matchAll(/page (\d+) [A-Za-z ]+? (N\d+x)/g)].map(
-      ([, target, name]) => ({
+    expect(Math.max(...sparsePageCounts)).toBeLessThanOrEqual(1);
+  },
+);
+
+it('has no page for a storyteller without a relative', async () => {
+  const { pages } = await layoutTestSection(buildFamily(['Me']).graph);
+
+  expect(pages).toEqual([]);
+});
+
+it.each([
+  ['prints a portrait', PORTRAIT, 1],
+  ['does not enlarge a tiny portrait', { ...PORTRAIT, width: 40 }, 0],
+])('%s', async (_, portrait, expectedPhotoCount) => {
+  const { pages } = await layoutTestSection(buildFamily(['Me = Tom']).graph, {
+    portraitsByPersonId: new Map([['Tom', portrait]]),
+  });
+
+  expect(pages[0].photos).toHaveLength(expectedPhotoCount);
+});
+
+it('refers from a person to another page that shows them', async () => {
+  const { pages } = await layoutTestSection(buildLargeGraph(300));
+
+  const references = pages.flatMap(({ text, pageNumber }) =>
+    [...text.matchAll(/(N\d+x) (?:b\. )?[\d–]+ page (\d+)/g)].map(
+      ([, name, target]) => ({
         name,
         sourcePageNumber: pageNumber,
-        targetPage: treePages.find(page => page.pageNumber === Number(target)),
+        targetPage: pages.find(page => page.pageNumber === Number(target)),
       }),
     ),
   );
-  expect(references.length).toBeGreaterThanOrEqual(treePages.length);
+  expect(references.length).toBeGreaterThanOrEqual(pages.length);
   for (const { name, sourcePageNumber, targetPage } of references) {
     expect(targetPage?.pageNumber).not.toBe(sourcePageNumber);
     expect(targetPage?.text).toContain(name);
@@ -159,27 +172,20 @@ it('refers from a person to another page that shows them', async () => {
 });
 
 it('centers the parent of a branch above the children', async () => {
-  const names = ['Gran', 'Pat', 'Mum', 'Ann', 'Bob', 'Cyd', 'Dot', 'Eve'];
+  const { graph } = buildFamily(['Gran > Me', 'Mum > Ann, Bob, Cyd, Dot, Eve']);
 
-  const { treePages } = await printFamily(storyId =>
-    buildFamily(storyId, names, ([granId, patId, parentId, ...childIds]) => [
-      createParentLink(granId, patId),
-      ...childIds.map(childId => createParentLink(parentId, childId)),
-    ]),
-  );
+  const { pages } = await layoutTestSection(graph);
 
   const [parentX, childX] = ['Mum', 'Cyd'].map(name => {
     // The branch's caption also names the parent, before the tree.
-    const { x, width } = treePages[1].texts.findLast(
-      ({ text }) => text === name,
-    ) as PdfText;
-    return x + width / 2;
+    const line = pages[0].lines.findLast(({ text }) => text === name);
+    return line ? line.x + line.width / 2 : NaN;
   });
   expect(parentX).toBeCloseTo(childX, 0);
 });
 
 it('splitBranches draws every parent relation in some branch', async () => {
-  const { people, relations } = buildLargeFamily(randomUUID());
+  const graph = buildLargeGraph(300);
   const options = {
     nodeWidth: 60,
     nodeHeight: 50,
@@ -190,21 +196,24 @@ it('splitBranches draws every parent relation in some branch', async () => {
   };
 
   const branches = await runInSlices(
-    splitBranches(buildFamilyGraph(people, relations), {
+    splitBranches(graph, {
       getLayoutOptions: () => options,
-      canFit: ({ width }) => width <= 700,
+      maxWidth: 320,
+      getMaxHeight: () => 500,
     }),
     new AbortController().signal,
   );
 
   const connectors = branches.flatMap(({ layout }) => layout.connectors);
-  const undrawn = relations.filter(
-    ({ kind, fromPersonId, toPersonId }) =>
-      kind === 'parent' &&
-      !connectors.some(
-        ({ parentIds, childIds }) =>
-          parentIds.includes(fromPersonId) && childIds.includes(toPersonId),
-      ),
+  const undrawn = graph.nodes.flatMap(({ person, parents }) =>
+    parents.filter(
+      parent =>
+        !connectors.some(
+          ({ parentIds, childIds }) =>
+            parentIds.includes(parent.person.id) &&
+            childIds.includes(person.id),
+        ),
+    ),
   );
-  expect(undrawn).toEqual([]);
+  expect(undrawn.map(({ person }) => person.name)).toEqual([]);
 });

@@ -1,13 +1,22 @@
+import { compact } from 'es-toolkit';
 import type { FamilyGraph } from '@/domain/family/graph';
+import { computeKinships } from '@/domain/family/kinship';
 import type { Person } from '@/domain/person';
 import type { Steps } from '@/domain/steps';
-import { layoutTreePages, TREE_HEADING } from '../tree/tree-pages';
-import type { BookPhoto, Heading, LayoutContext, Page } from './page';
 import {
-  layoutPeoplePages,
+  getRelationLabel,
   listDescribedPeople,
-  PEOPLE_HEADING,
-} from './people-pages';
+  sortBySurname,
+} from '../tree/index-entries';
+import { findFan, layoutFan } from '../tree/layout-fan';
+import { layoutTree, TREE_HEADING } from '../tree/layout-tree';
+import type { FamilyContext } from '../tree/medallion';
+import { layoutIndexEntry, PEOPLE_HEADING } from '../tree/people-index';
+import { layoutSectionTitle } from '../tree/section-title';
+import type { BookPhoto, Heading, LayoutContext, Page } from './page';
+import { PageFlow } from './page-flow';
+
+const SECTION_GAP = 30;
 
 export interface FamilySection {
   /** Holds no friend. */
@@ -26,25 +35,81 @@ export interface FamilyPageNumbers {
 }
 
 /** Lists the headings that `layoutFamilySection` sets. The contents need them before any page exists. */
-export function listFamilyHeadings({
-  graph,
-  includesTree,
-}: FamilySection): Heading[] {
-  if (!includesTree) return [];
-  return [
-    ...(graph.nodes.length > 0 ? [TREE_HEADING] : []),
-    ...(listDescribedPeople(graph).length > 0 ? [PEOPLE_HEADING] : []),
-  ];
+export function listFamilyHeadings(section: FamilySection): Heading[] {
+  return compact([
+    hasTree(section) && TREE_HEADING,
+    hasTree(section) && findFan(section.graph)?.heading,
+    listIndexedPeople(section).length > 0 && PEOPLE_HEADING,
+  ]);
 }
 
+/** Sets the tree, the ancestors' fan and the index of people. */
 export function* layoutFamilySection(
-  { graph, includesTree }: FamilySection,
-  { firstPageNumber }: FamilyPageNumbers,
-  context: LayoutContext,
+  section: FamilySection,
+  { firstPageNumber, pageNumbersByPersonId }: FamilyPageNumbers,
+  layoutContext: LayoutContext,
 ): Steps<Page[]> {
-  if (!includesTree) return [];
-  return [
-    ...(yield* layoutTreePages(graph, firstPageNumber, context)),
-    ...(yield* layoutPeoplePages(graph, context)),
+  const { graph, portraitsByPersonId } = section;
+  const context = { ...layoutContext, portraitsByPersonId };
+  const flow = new PageFlow(firstPageNumber, context);
+  const tree = hasTree(section)
+    ? yield* layoutTree(graph, firstPageNumber, context)
+    : null;
+  for (const [index, block] of tree?.blocks.entries() ?? []) {
+    const heading = index === 0 ? TREE_HEADING : undefined;
+    flow.addItems([{ ...block, gapAbove: 0, heading }]);
+    yield;
+  }
+  const fan = tree && findFan(graph);
+  if (fan) {
+    const block = layoutFan(fan, flow.freeHeight - SECTION_GAP, context);
+    flow.addItems([{ ...block, gapAbove: SECTION_GAP, heading: fan.heading }]);
+  }
+
+  const listPageNumbers = ({ id }: Person): number[] => [
+    ...(pageNumbersByPersonId.get(id) ?? []),
+    ...(tree?.pageNumbersByPersonId.get(id)?.slice(0, 1) ?? []),
   ];
+  yield* addIndex(flow, section, listPageNumbers, context);
+  return flow.finishPages();
+}
+
+/** A storyteller without a relative has no tree. */
+function hasTree({ graph, includesTree }: FamilySection): boolean {
+  return includesTree && graph.nodes.length > 1;
+}
+
+function listIndexedPeople(section: FamilySection): Person[] {
+  const { graph, taggedPeople } = section;
+  return hasTree(section)
+    ? [...taggedPeople, ...listDescribedPeople(graph)]
+    : taggedPeople;
+}
+
+function* addIndex(
+  flow: PageFlow,
+  section: FamilySection,
+  listPageNumbers: (person: Person) => number[],
+  context: FamilyContext,
+): Steps {
+  const people = sortBySurname(listIndexedPeople(section));
+  if (people.length === 0) return;
+  const kinships = computeKinships(section.graph);
+  flow.addItems([
+    {
+      ...layoutSectionTitle(PEOPLE_HEADING.title, {}, context),
+      gapAbove: SECTION_GAP,
+      maxGapBelow: 0,
+      keepsWithNext: true,
+      heading: PEOPLE_HEADING,
+    },
+  ]);
+  for (const person of people) {
+    const relationLabel = getRelationLabel(person, kinships);
+    const pageNumbers = listPageNumbers(person);
+    flow.addItems(
+      layoutIndexEntry({ person, relationLabel, pageNumbers }, context),
+    );
+    yield;
+  }
 }

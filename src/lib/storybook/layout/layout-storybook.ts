@@ -10,11 +10,7 @@ import {
   type VolumeContent,
 } from './layout-volume';
 import type { LayoutContext, MeasureText, Page } from './page';
-import {
-  getContentSize,
-  getSafeArea,
-  type PageGeometry,
-} from './page-geometry';
+import { getContentSize, type PageGeometry } from './page-geometry';
 import { canSplitVolume, splitVolume, type VolumeLimit } from './split-volume';
 
 export interface LayoutRequest {
@@ -113,8 +109,6 @@ function createContext(
   return {
     geometry,
     contentSize: getContentSize(geometry),
-    pageSize: geometry.trimSize,
-    body: getSafeArea(geometry, 1),
     palette: PRINT_PALETTES[preferences.coverStyle],
     measureText,
   };

@@ -1,4 +1,4 @@
-import type { Rect, Size } from '@/domain/geometry';
+import type { Point, Rect, Size } from '@/domain/geometry';
 import type { PrintPalette, TextStyle } from '@/theme/storybook-theme';
 import { getSafeArea, type Insets, type PageGeometry } from './page-geometry';
 
@@ -81,9 +81,6 @@ export interface LayoutContext {
   geometry: PageGeometry;
   /** The size of each page's safe area. */
   contentSize: Size;
-  pageSize: Size;
-  /** The page inside its margins. */
-  body: Rect;
   palette: PrintPalette;
   measureText: MeasureText;
 }
@@ -102,48 +99,27 @@ export function createPage(
   pageNumber: number,
   { geometry }: LayoutContext,
 ): Page {
-  const { x, y } = getSafeArea(geometry, pageNumber);
   return {
     size: geometry.trimSize,
-    elements: elements.map(element => ({
-      ...element,
-      x: element.x + x,
-      y: element.y + y,
-    })),
+    elements: moveElements(elements, getSafeArea(geometry, pageNumber)),
     headings,
     hasFooter: true,
   };
 }
 
 export function moveDown(block: Block, distance: number): PageElement[] {
-  return block.elements.map(element => ({
-    ...element,
-    y: element.y + distance,
-  }));
+  return moveElements(block.elements, { x: 0, y: distance });
 }
 
-/** Scales `block` about its top left corner, then moves that corner to `x` and `y`. */
-export function transformElements(
-  block: Block,
-  { x, y, scale }: { x: number; y: number; scale: number },
+export function moveElements(
+  elements: PageElement[],
+  { x, y }: Point,
 ): PageElement[] {
-  return block.elements.map(element => {
-    const origin = { x: x + element.x * scale, y: y + element.y * scale };
-    if (element.kind === 'path') {
-      return { ...element, ...origin, scale: element.scale * scale };
-    }
-    const rect = {
-      ...origin,
-      width: element.width * scale,
-      height: element.height * scale,
-    };
-    if (element.kind === 'text') {
-      return { ...element, ...rect, style: scaleStyle(element.style, scale) };
-    }
-    return element.kind === 'box'
-      ? { ...element, ...rect, radius: element.radius * scale }
-      : { ...element, ...rect };
-  });
+  return elements.map(element => ({
+    ...element,
+    x: element.x + x,
+    y: element.y + y,
+  }));
 }
 
 export function scaleStyle(style: TextStyle, factor: number): TextStyle {

@@ -5,7 +5,7 @@ import type { MomentPhoto } from '../book-moments';
 import {
   createSpacer,
   stackBlocks,
-  transformElements,
+  moveElements,
   type Block,
   type LayoutContext,
   type PhotoElement,
@@ -77,10 +77,9 @@ function layoutCaptionedGrid(
           ),
         ],
   );
-  const elements = transformElements(grid, {
+  const elements = moveElements(grid.elements, {
     x: bounds.x + indent,
     y: 0,
-    scale: 1,
   });
   return {
     ...stackBlocks([{ height: grid.height, elements }, caption]),

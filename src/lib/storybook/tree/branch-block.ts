@@ -1,9 +1,9 @@
 import { getConnectorPaths } from '@/domain/family/connector-path';
-import { PRINT_COLORS, TEXT_STYLES } from '@/theme/storybook-theme';
 import type { Size } from '@/domain/geometry';
+import { PRINT_COLORS, TEXT_STYLES } from '@/theme/storybook-theme';
 import {
   stackBlocks,
-  transformElements,
+  moveElements,
   type Block,
   type LayoutContext,
   type PageElement,
@@ -12,21 +12,29 @@ import { layoutLine, truncateText } from '../layout/text';
 import type { PersonNodes } from './person-nodes';
 import type { Branch } from './split-branches';
 
-export const CAPTION_HEIGHT = 24;
-const MIN_CAPTION_WIDTH = 190;
+export const CAPTION_HEIGHT = 26;
 const CORNER_RADIUS = 4;
 const DASH_LENGTH = 1.6;
 
-/** A branch with the room that it and its caption take. */
+/** A branch with the size that it and its caption take. */
 export type SizedBranch = Branch & Size & { caption: string | null };
 
-export function addCaption(branch: Branch): SizedBranch {
-  const names = branch.heads.map(({ name }) => name).join(' and ');
+/** A long caption widens its branch. */
+export function addCaption(
+  branch: Branch,
+  { contentSize, measureText }: LayoutContext,
+): SizedBranch {
+  const style = TEXT_STYLES.treeCaption;
   const { width, height } = branch.layout;
+  const caption = truncateText(
+    branch.heads.map(({ name }) => name).join(' and '),
+    { style, width: contentSize.width },
+    measureText,
+  );
   return {
     ...branch,
-    caption: names,
-    width: Math.max(width, MIN_CAPTION_WIDTH),
+    caption,
+    width: Math.max(width, measureText(caption, style)),
     height: height + CAPTION_HEIGHT,
   };
 }
@@ -56,19 +64,22 @@ export function layoutBranch(
       stroke: PRINT_COLORS.connector,
       strokeWidth: 0.6,
     }));
+  const { nodeWidth } = personNodes.getLayoutOptions(
+    layout.nodes.map(({ person }) => person),
+  );
   const nodes = layout.nodes.flatMap(({ person, x, y }) =>
-    transformElements(personNodes.layoutNode(person, getReference(person.id)), {
-      x: left + x,
-      y,
-      scale: 1,
-    }),
+    moveElements(
+      personNodes.layoutNode(person, nodeWidth, getReference(person.id))
+        .elements,
+      { x: left + x, y },
+    ),
   );
   const tree = { height: layout.height, elements: [...connectors, ...nodes] };
   if (caption === null) return tree;
 
   const style = TEXT_STYLES.treeCaption;
   const captionLine = layoutLine(
-    truncateText(caption, { style, width }, measureText),
+    caption,
     { x: 0, width, style, color: palette.accent, align: 'center' },
     measureText,
   );

@@ -13,8 +13,8 @@ export interface Household {
   children: FamilyNode[];
 }
 
-/** A larger household is printed in parts, each of which repeats the parents. */
-const MAX_CHILD_COUNT = 7;
+/** Returns how many of a household's children fit side by side. */
+type CountColumns = (members: FamilyNode[]) => number;
 
 export function listMembers({ parents, children }: Household): FamilyNode[] {
   return [...children, ...parents];
@@ -44,8 +44,9 @@ export function listLinks({ parents, children }: Household): RelationLink[] {
 /** Maps each person to their households, the one they were born into first. */
 export function indexHouseholds(
   graph: FamilyGraph,
+  countColumns: CountColumns,
 ): Map<FamilyNode, Household[]> {
-  const households = listHouseholds(graph);
+  const households = listHouseholds(graph, countColumns);
   const index = new Map(
     graph.nodes.map(node => [node, new Array<Household>()]),
   );
@@ -62,17 +63,24 @@ export function indexHouseholds(
   return index;
 }
 
-function listHouseholds({ nodes }: FamilyGraph): Household[] {
+function listHouseholds(
+  { nodes }: FamilyGraph,
+  countColumns: CountColumns,
+): Household[] {
   const siblingGroups = groupBy(
     uniq(nodes.flatMap(node => node.children)),
     child => getKey(child.parents),
   );
-  const withChildren = Object.values(siblingGroups).flatMap(siblings =>
-    chunk(siblings, MAX_CHILD_COUNT).map(children => ({
-      parents: children[0]?.parents ?? [],
-      children,
-    })),
-  );
+  // A wide household is printed in parts of equal size, each of which repeats the parents.
+  const withChildren = Object.values(siblingGroups).flatMap(siblings => {
+    const parents = siblings[0]?.parents ?? [];
+    const partCount = Math.ceil(
+      siblings.length / countColumns([...parents, ...siblings]),
+    );
+    return chunk(siblings, Math.ceil(siblings.length / partCount)).map(
+      children => ({ parents, children }),
+    );
+  });
   const withoutChildren = nodes
     .flatMap(node =>
       node.partners

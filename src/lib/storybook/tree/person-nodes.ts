@@ -1,146 +1,122 @@
 import { clamp, memoize } from 'es-toolkit';
-import { formatLifespan, getInitial } from '@/domain/family/person-text';
+import { formatLifespan } from '@/domain/family/person-text';
 import type { TreeLayoutOptions } from '@/domain/family/tree-layout';
 import type { Person } from '@/domain/person';
-import { PRINT_COLORS, TEXT_STYLES } from '@/theme/storybook-theme';
+import {
+  PRINT_COLORS,
+  TEXT_STYLES,
+  type TextStyle,
+} from '@/theme/storybook-theme';
 import {
   createSpacer,
-  moveDown,
+  scaleStyle,
   stackBlocks,
   type Block,
-  type LayoutContext,
 } from '../layout/page';
 import { layoutLine, layoutParagraph, type TextFormat } from '../layout/text';
-import type { Steps } from '@/domain/steps';
+import { layoutMedallion, type FamilyContext } from './medallion';
 
-const MEDALLION_SIZE = 24;
-const LABEL_GAP = 2;
-const NODE_WIDTH = { min: 60, max: 84 };
-/** The minimum spacing. A page with room to spare scales it up. */
-const SPACING = { columnGap: 9, rowGap: 13, laneGap: 3 };
+const MEDALLION_SIZE = 32;
+const LABEL_GAP = 3;
+/** A branch takes the narrowest width that breaks none of its words. */
+const NODE_WIDTH = { min: 56, max: 84, step: 4 };
+const SPACING = { columnGap: 7, rowGap: 13, laneGap: 3.5 };
 
-/** Sets each person of a family as a medallion above a name and a lifespan. */
+/** Sets each person as a medallion above a name, a lifespan and a page reference. */
 export class PersonNodes {
-  private readonly nodeWidth: number;
-  private readonly getLabel = memoize((person: Person) =>
-    this.layoutLabel(person),
+  private readonly getMinWidth = memoize((person: Person) =>
+    this.findMinWidth(person),
+  );
+  private readonly getLabelCache = memoize((width: number) =>
+    memoize((person: Person) => this.layoutLabel(person, width)),
   );
 
+  /** `scale` is at least 1. */
   constructor(
-    longestWordWidth: number,
-    private readonly context: LayoutContext,
-  ) {
-    this.nodeWidth = clamp(longestWordWidth, NODE_WIDTH.min, NODE_WIDTH.max);
-  }
+    private readonly scale: number,
+    private readonly context: FamilyContext,
+  ) {}
 
-  /** Every node is as high as the longest name of `people` needs. */
+  /** Every node is as large as the longest name of `people` needs, with a free line for a reference. */
   getLayoutOptions(people: Person[]): TreeLayoutOptions {
-    const labelHeights = people.map(person => this.getLabel(person).height);
+    const { scale } = this;
+    const nodeWidth = Math.max(...people.map(this.getMinWidth));
+    const labels = people.map(this.getLabelCache(nodeWidth));
+    const labelHeight = Math.max(...labels.map(({ height }) => height));
+    const avatarSize = MEDALLION_SIZE * scale;
     return {
-      ...SPACING,
-      avatarSize: MEDALLION_SIZE,
-      nodeWidth: this.nodeWidth,
-      nodeHeight: MEDALLION_SIZE + Math.max(...labelHeights),
+      columnGap: SPACING.columnGap * scale,
+      rowGap: SPACING.rowGap * scale,
+      laneGap: SPACING.laneGap * scale,
+      avatarSize,
+      nodeWidth,
+      nodeHeight:
+        avatarSize + labelHeight + TEXT_STYLES.treeDetail.lineHeight * scale,
     };
   }
 
-  /** With `referencePageNumber`, the medallion points to that page. */
-  layoutNode(person: Person, referencePageNumber: number | undefined): Block {
+  layoutNode(
+    person: Person,
+    width: number,
+    referencePageNumber: number | undefined,
+  ): Block {
+    const size = MEDALLION_SIZE * this.scale;
+    const frame = { x: (width - size) / 2, y: 0, size };
     return stackBlocks([
-      this.layoutMedallion(person, referencePageNumber),
-      this.getLabel(person),
+      { height: size, elements: layoutMedallion(person, frame, this.context) },
+      this.getLabelCache(width)(person),
+      referencePageNumber === undefined
+        ? createSpacer(0)
+        : this.layoutReference(referencePageNumber, width),
     ]);
   }
 
-  private layoutMedallion(
-    person: Person,
-    pageNumber: number | undefined,
-  ): Block {
-    const { palette, measureText } = this.context;
-    const isFilled = person.isSelf;
-    const color = isFilled ? PRINT_COLORS.card : palette.accent;
-    const text =
-      pageNumber === undefined
-        ? layoutLine(
-            getInitial(person),
-            this.getFormat('treeInitial', color),
-            measureText,
-          )
-        : stackBlocks(
-            ['page', `${pageNumber}`].map(line =>
-              layoutLine(
-                line,
-                this.getFormat('treeReference', color),
-                measureText,
-              ),
-            ),
-          );
-    const rect = {
-      x: (this.nodeWidth - MEDALLION_SIZE) / 2,
-      y: 0,
-      width: MEDALLION_SIZE,
-      height: MEDALLION_SIZE,
-    };
-    return {
-      height: MEDALLION_SIZE,
-      elements: [
-        {
-          kind: 'box',
-          ...rect,
-          radius: MEDALLION_SIZE / 2,
-          fill: isFilled ? palette.accent : palette.tint,
-          stroke: pageNumber === undefined ? undefined : palette.accent,
-          strokeWidth: 0.6,
-        },
-        ...moveDown(text, (MEDALLION_SIZE - text.height) / 2),
-        ...(pageNumber === undefined
-          ? []
-          : [{ kind: 'link', ...rect, pageNumber } as const]),
-      ],
-    };
+  private findMinWidth({ name }: Person): number {
+    const { scale, context } = this;
+    const { min, max, step } = NODE_WIDTH;
+    const wordWidths = (name.match(/[^ -]+[ -]?/g) ?? []).map(word =>
+      context.measureText(word, TEXT_STYLES.treeName),
+    );
+    const width = Math.ceil(Math.max(0, ...wordWidths) / step) * step;
+    return clamp(width, min, max) * scale;
   }
 
-  private layoutLabel(person: Person): Block {
+  private layoutLabel(person: Person, width: number): Block {
     const { measureText } = this.context;
     const { text, mutedText } = PRINT_COLORS;
+    const nameColor = person.isPlaceholder ? mutedText : text;
     return stackBlocks([
-      createSpacer(LABEL_GAP),
+      createSpacer(LABEL_GAP * this.scale),
       layoutParagraph(
         person.name,
-        this.getFormat('treeName', person.isPlaceholder ? mutedText : text),
+        this.getFormat(TEXT_STYLES.treeName, nameColor, width),
         measureText,
       ),
       layoutParagraph(
-        formatLifespan(person) ?? '',
-        this.getFormat('treeDetail', mutedText),
+        formatLifespan(person, 'c.') ?? '',
+        this.getFormat(TEXT_STYLES.treeDetail, mutedText, width),
         measureText,
       ),
     ]);
+  }
+
+  private layoutReference(pageNumber: number, width: number): Block {
+    const { palette, measureText } = this.context;
+    const { height, elements } = layoutLine(
+      `page ${pageNumber}`,
+      this.getFormat(TEXT_STYLES.treeReference, palette.accent, width),
+      measureText,
+    );
+    const link = { kind: 'link', x: 0, y: 0, width, height } as const;
+    return { height, elements: [...elements, { ...link, pageNumber }] };
   }
 
   private getFormat(
-    styleName: keyof typeof TEXT_STYLES,
+    style: TextStyle,
     color: string,
+    width: number,
   ): TextFormat {
-    const style = TEXT_STYLES[styleName];
-    return { x: 0, width: this.nodeWidth, align: 'center', style, color };
+    const scaledStyle = scaleStyle(style, this.scale);
+    return { x: 0, width, align: 'center', style: scaledStyle, color };
   }
-}
-
-/** Nodes widen to this, so that a long surname is not broken. */
-export function* measureLongestWord(
-  people: Person[],
-  { measureText }: LayoutContext,
-): Steps<number> {
-  let maxWidth = 0;
-  for (const { name } of people) {
-    for (const word of name.split(/[ -]/)) {
-      maxWidth = Math.max(
-        maxWidth,
-        measureText(`${word}- `, TEXT_STYLES.treeName),
-      );
-    }
-    yield;
-  }
-  return maxWidth;
 }

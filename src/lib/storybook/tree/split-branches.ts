@@ -27,7 +27,8 @@ export interface Branch {
 
 interface BranchRules {
   getLayoutOptions(people: Person[]): TreeLayoutOptions;
-  canFit(layout: TreeLayout, isFirstBranch: boolean): boolean;
+  maxWidth: number;
+  getMaxHeight(isFirstBranch: boolean): number;
 }
 
 /**
@@ -38,7 +39,9 @@ export function* splitBranches(
   graph: FamilyGraph,
   rules: BranchRules,
 ): Steps<Branch[]> {
-  const householdIndex = indexHouseholds(graph);
+  const householdIndex = indexHouseholds(graph, members =>
+    countColumns(members, rules),
+  );
   const drawn = new Set<Household>();
   const listUndrawn = (node: FamilyNode): Household[] =>
     (householdIndex.get(node) ?? []).filter(household => !drawn.has(household));
@@ -49,7 +52,10 @@ export function* splitBranches(
       if (drawn.has(household)) continue;
       const isFirstBranch = branches.length === 0;
       // Seen from a child, both parents' families are blood relatives.
-      const focus = isFirstBranch ? node : (getMiddleChild(household) ?? node);
+      const focus =
+        isFirstBranch && household.parents.includes(node)
+          ? node
+          : (getMiddleChild(household) ?? node);
       const households = [household];
       let layout = layoutHouseholds(households, focus, rules).layout;
       drawn.add(household);
@@ -64,8 +70,10 @@ export function* splitBranches(
             rules,
           );
           yield;
-          if (!trial.isComplete || !rules.canFit(trial.layout, isFirstBranch))
-            continue;
+          const fits =
+            trial.layout.width <= rules.maxWidth &&
+            trial.layout.height <= rules.getMaxHeight(isFirstBranch);
+          if (!trial.isComplete || !fits) continue;
           layout = trial.layout;
           households.push(candidate);
           drawn.add(candidate);
@@ -80,6 +88,13 @@ export function* splitBranches(
     }
   }
   return branches;
+}
+
+function countColumns(members: FamilyNode[], rules: BranchRules): number {
+  const { nodeWidth, columnGap } = rules.getLayoutOptions(
+    members.map(({ person }) => person),
+  );
+  return Math.floor((rules.maxWidth + columnGap) / (nodeWidth + columnGap));
 }
 
 /** The layout puts the parents above its focus, so this child centers them. */
