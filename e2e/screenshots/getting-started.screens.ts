@@ -47,6 +47,22 @@ captureScreen(
   },
 );
 
+captureScreen('photo-import-split', OPTIONS, async page => {
+  await openReview(page);
+  await pressButton(page, /^Edit Lisbon/);
+  await pressButton(page, 'Split into two moments');
+});
+
+captureScreen('photo-import-guess', OPTIONS, async page => {
+  const [, , file] = await listIllustrationFiles();
+  await pressButton(page, 'Start from your photos');
+  await chooseFiles(page, 'Choose photos', [
+    { ...(await buildPhotoFile()), name: 'IMG-20190714-WA0003.jpg' },
+    file,
+  ]);
+  await page.getByRole('button', { name: /^Save/ }).waitFor();
+});
+
 captureScreen('photo-import-scan', OPTIONS, async page => {
   await pressButton(page, 'Start from your photos');
   await chooseFiles(page, 'Choose photos', [await buildPhotoFile()]);

@@ -7,6 +7,7 @@ import type { ImportedPhoto } from '@/domain/photo';
 import type { Prompt } from '@/domain/prompts/prompts';
 import type { ShareSource } from '@/lib/shared-photos/receive-photos';
 import type { SignInProvider } from '@/services/authenticator';
+import type { PickedPhoto } from '@/services/photos';
 
 export type TabParams = {
   Timeline: undefined;
@@ -47,6 +48,8 @@ export type StackParams = {
   /** With `isRecovery`, Finish leads on to the moment instead of back. */
   Recording: { momentId: string; isRecovery?: boolean };
   PhotoImport: undefined;
+  /** Resumes the story's scan session, after adding `pickedPhotos` to it. */
+  OldPrints: { pickedPhotos: PickedPhoto[] } | undefined;
   /** Without `prompt`, asks the first open question. Null when none is left. */
   Interview: { prompt?: Prompt | null } | undefined;
   Prompts: { currentPromptId?: string };

@@ -17,7 +17,7 @@ export function WritingFields(): ReactNode {
   const prompt = useWatch<MomentForm, 'prompt'>({ name: 'prompt' });
   return (
     <View className="gap-1">
-      <TitleField />
+      <TitleField nextField="text" />
       {prompt && (
         <Text variant="story" className="font-serif-italic text-primary">
           {prompt.question}
@@ -32,7 +32,11 @@ export function WritingFields(): ReactNode {
   );
 }
 
-function TitleField(): ReactNode {
+export function TitleField({
+  nextField,
+}: {
+  nextField: 'text' | 'startDate';
+}): ReactNode {
   const { setFocus } = useFormContext<MomentForm>();
   const {
     field: { ref, value, onChange },
@@ -52,7 +56,7 @@ function TitleField(): ReactNode {
         enterKeyHint="next"
         value={value}
         onChangeText={title => onChange(title.replaceAll('\n', ' '))}
-        onSubmitEditing={() => setFocus('text')}
+        onSubmitEditing={() => setFocus(nextField)}
         className="min-h-11 py-1.5"
       />
       <FieldError message={fieldState.error?.message} />

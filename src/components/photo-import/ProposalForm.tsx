@@ -1,6 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import EqualApproximately from 'lucide-react-native/icons/equal-approximately';
 import Merge from 'lucide-react-native/icons/merge';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import Split from 'lucide-react-native/icons/split';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
@@ -36,6 +37,7 @@ interface ProposalFormProps {
   onMerge?: () => void;
   onUndoMerge: () => void;
   onSplit: () => void;
+  onScanPrints?: () => void;
   onDone: () => void;
 }
 
@@ -47,6 +49,7 @@ export function ProposalForm({
   onMerge,
   onUndoMerge,
   onSplit,
+  onScanPrints,
   onDone,
 }: ProposalFormProps): ReactNode {
   const { dates } = proposal;
@@ -122,6 +125,15 @@ export function ProposalForm({
           label={doneLabel}
           onPress={() => (userMessage ? setIsErrorShown(true) : onDone())}
         />
+        {onScanPrints && (
+          <Button
+            label="These are old prints"
+            icon={ScanLine}
+            variant="text"
+            size="compact"
+            onPress={onScanPrints}
+          />
+        )}
         {proposal.mergedFrom && (
           <Button
             label="Undo the merge"

@@ -8,6 +8,7 @@ import {
 } from '@/hooks/photo-import/use-photo-review';
 import { useSheetSelection } from '@/hooks/use-sheet-selection';
 import type { ScanResult } from '@/lib/photo-import/scan-photos';
+import type { PickedPhoto } from '@/services/photos';
 import { requestPremium } from '@/stores/premium-store';
 import { Button } from '../ui/Button';
 import { ProgressState } from '../ui/ProgressState';
@@ -20,11 +21,14 @@ export function ProposalReview({
   scan,
   isAccessDenied = false,
   isPrivate = false,
+  onScanPrints,
 }: {
   scan: ScanResult;
   isAccessDenied?: boolean;
   /** Whether the moments are saved as Private. */
   isPrivate?: boolean;
+  /** Takes the photos of a proposal that the user calls old prints. */
+  onScanPrints?: (photos: PickedPhoto[]) => void;
 }): ReactNode {
   const review = usePhotoReview(scan.proposals, isPrivate);
   const { proposals, photoLimit, overLimitIds, saving } = review;
@@ -72,6 +76,7 @@ export function ProposalReview({
         review={review}
         proposalId={selection.item}
         onSelect={selection.open}
+        onScanPrints={onScanPrints}
         {...selection.sheetProps}
       />
     </>

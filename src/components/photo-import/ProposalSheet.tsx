@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { findNextUndated } from '@/domain/photo-import/proposal';
 import type { PhotoReview } from '@/hooks/photo-import/use-photo-review';
+import type { PickedPhoto } from '@/services/photos';
 import { Sheet } from '../ui/Sheet';
 import { ProposalForm } from './ProposalForm';
 import { SplitChooser } from './SplitChooser';
@@ -10,6 +11,7 @@ interface ProposalSheetProps {
   proposalId: string | undefined;
   isOpen: boolean;
   onSelect: (proposalId: string) => void;
+  onScanPrints?: (photos: PickedPhoto[]) => void;
   onClose: () => void;
 }
 
@@ -19,6 +21,7 @@ export function ProposalSheet({
   proposalId,
   isOpen,
   onSelect,
+  onScanPrints,
   onClose,
 }: ProposalSheetProps): ReactNode {
   const { proposals, photoLimit, updateProposal } = review;
@@ -60,6 +63,14 @@ export function ProposalSheet({
               : () => closeAfter(() => review.mergeProposal(proposal.id))
           }
           onUndoMerge={() => closeAfter(() => review.undoMerge(proposal.id))}
+          onScanPrints={
+            onScanPrints &&
+            (() =>
+              closeAfter(() => {
+                updateProposal({ ...proposal, isSkipped: true });
+                onScanPrints(proposal.photos);
+              }))
+          }
           onSplit={() => setIsSplitting(true)}
           onDone={nextUndated ? () => onSelect(nextUndated.id) : onClose}
         />

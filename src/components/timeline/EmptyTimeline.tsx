@@ -5,8 +5,10 @@ import Heart from 'lucide-react-native/icons/heart';
 import House from 'lucide-react-native/icons/house';
 import Images from 'lucide-react-native/icons/images';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { ALL_PROMPTS } from '@/domain/prompts/prompts';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
 import { Button } from '../ui/Button';
@@ -47,12 +49,24 @@ export function EmptyTimeline(): ReactNode {
           />
         ))}
       </ListGroup>
-      <Button
-        label="Start from your photos"
-        icon={Images}
-        variant="text"
-        onPress={() => navigation.navigate('PhotoImport')}
-      />
+      <View className="flex-row flex-wrap justify-center">
+        <Button
+          label="Start from your photos"
+          icon={Images}
+          variant="text"
+          size="compact"
+          className="px-2"
+          onPress={() => navigation.navigate('PhotoImport')}
+        />
+        <Button
+          label="Old prints"
+          icon={ScanLine}
+          variant="text"
+          size="compact"
+          className="px-2"
+          onPress={() => navigation.navigate('OldPrints')}
+        />
+      </View>
     </EmptyState>
   );
 }

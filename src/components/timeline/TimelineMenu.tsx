@@ -7,6 +7,7 @@ import MailOpen from 'lucide-react-native/icons/mail-open';
 import MapIcon from 'lucide-react-native/icons/map';
 import Mic from 'lucide-react-native/icons/mic';
 import Play from 'lucide-react-native/icons/play';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { formatLifeMapTitle, formatPossessive } from '@/domain/family/subject';
@@ -38,6 +39,12 @@ export function TimelineMenu({
             description: 'Grouped into moments',
             icon: Images,
             onPress: () => navigation.navigate('PhotoImport'),
+          },
+          {
+            title: 'Old prints',
+            description: 'Scan several at once',
+            icon: ScanLine,
+            onPress: () => navigation.navigate('OldPrints'),
           },
           {
             title: 'From a relative',

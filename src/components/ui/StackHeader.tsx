@@ -13,6 +13,8 @@ interface StackHeaderProps {
   title?: string;
   /** `close` for a screen that slides up, and `cancel` for a form. */
   dismissKind?: 'back' | 'close' | 'cancel';
+  /** Replaces going back, for a screen with steps of its own. */
+  onDismiss?: () => void;
   /** One action, shown at the trailing edge. */
   children?: ReactNode;
 }
@@ -21,10 +23,11 @@ interface StackHeaderProps {
 export function StackHeader({
   title,
   dismissKind = 'back',
+  onDismiss,
   children,
 }: StackHeaderProps): ReactNode {
   const navigation = useNavigation();
-  const goBack = (): void => navigation.goBack();
+  const goBack = onDismiss ?? ((): void => navigation.goBack());
   // Equal sides keep the title centred, and grow with large text.
   const sideWidth = children ? 'min-w-[72px]' : 'min-w-11';
   return (

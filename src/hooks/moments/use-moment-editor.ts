@@ -103,7 +103,7 @@ export function useMomentEditor(state: EditorState): MomentEditor {
 }
 
 /** The field's own error may be scrolled out of view. */
-function showFirstError(errors: FieldErrors<MomentForm>): void {
+export function showFirstError(errors: FieldErrors<MomentForm>): void {
   const { title, text, startDate, endDate } = errors;
   const error = title ?? text ?? startDate ?? endDate;
   showNotice(`Not saved yet. ${error?.message ?? ''}`);

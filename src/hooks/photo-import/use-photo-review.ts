@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { settings } from '@/db/schema/device';
-import { moments } from '@/db/schema/records';
 import { describeImplausibleDates } from '@/domain/date-plausibility';
 import { getLimit } from '@/domain/limits';
 import {
@@ -17,14 +15,13 @@ import { formatCount } from '@/domain/text';
 import { CancelledError } from '@/lib/cancellation';
 import { saveProposals } from '@/lib/photo-import/save-proposals';
 import { findPhotoPlace } from '@/lib/places/find-photo-place';
-import { readRemainingCapacity } from '@/lib/premium/entitlement';
 import { confirmDate } from '@/stores/confirm-date';
 import { showError, showNotice } from '@/stores/notices';
 import { setMomentToReveal } from '@/stores/timeline-store';
 import { useIsPremium } from '../premium/use-is-premium';
+import { useMomentCapacity } from '../premium/use-moment-capacity';
 import { useActiveStory } from '../stories/use-active-story';
 import { useConfirmLeave } from '../use-confirm-leave';
-import { useDatabaseQuery } from '../use-database-query';
 import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 import { useTask, type Task } from '../use-task';
@@ -56,11 +53,7 @@ export function usePhotoReview(
   const { id: storyId } = useActiveStory();
   const [proposals, setProposals] = useState(initialProposals);
   const photoLimit = getLimit('photos', useIsPremium());
-  const { data: capacity = 0 } = useDatabaseQuery({
-    key: ['momentCapacity', storyId],
-    tables: [moments, settings],
-    read: connection => readRemainingCapacity(connection, storyId, 'moments'),
-  });
+  const capacity = useMomentCapacity() ?? 0;
   const readyProposals = proposals.filter(isReady);
   const savableProposals = readyProposals.slice(0, capacity);
   const keptCount = proposals.filter(({ isSkipped }) => !isSkipped).length;

@@ -1,5 +1,5 @@
-import { isEmptyObject } from 'es-toolkit';
-import type { Connection } from '@/db/database';
+import { difference, isEmptyObject } from 'es-toolkit';
+import type { Connection, Transaction } from '@/db/database';
 import {
   deleteDraft,
   listDrafts,
@@ -7,6 +7,7 @@ import {
   type StoredDraft,
 } from '@/db/repositories/drafts';
 import { findMoment } from '@/db/repositories/moments';
+import { readScanSession } from '@/db/repositories/scan-sessions';
 import { parseDraft, type Draft } from '@/domain/formats/parse-draft';
 import {
   applyMomentChanges,
@@ -32,14 +33,20 @@ export interface EditorState extends MomentEdit {
   hasDraft: boolean;
 }
 
-/** Reads each draft as the editor would show it, the most recent first. */
+/** Reads each draft as the editor would show it, the most recent first. A scan session offers its own. */
 export async function readDraftForms(
   connection: Connection,
   storyId: string,
 ): Promise<MomentForm[]> {
   const drafts = await listDrafts(connection, storyId);
+  if (drafts.length === 0) return [];
+  const { prints } = await readScanSession(connection, storyId);
+  const momentIds = difference(
+    drafts.map(({ momentId }) => momentId),
+    prints.flatMap(({ cutout }) => cutout?.momentId ?? []),
+  );
   const states = await Promise.all(
-    drafts.map(({ momentId }) =>
+    momentIds.map(momentId =>
       readEditorState(connection, storyId, { momentId }),
     ),
   );
@@ -77,22 +84,28 @@ function resumeEdit(storedForm: MomentForm, draft: StoredDraft): MomentEdit {
 
 /** Stores what `edit` changed. An edit that changes nothing has no draft. */
 export function saveDraft(
-  services: DraftServices,
+  { database }: DraftServices,
+  edit: MomentEdit,
+): Promise<void> {
+  return database.write(transaction => writeDraft(transaction, edit));
+}
+
+/** `saveDraft` as one step of a larger transaction. */
+export function writeDraft(
+  transaction: Transaction,
   edit: MomentEdit,
 ): Promise<void> {
   const { id, storyId, prompt } = edit.form;
   const changes = getMomentChanges(edit);
-  if (isEmptyObject(changes)) return discardDraft(services, id);
+  if (isEmptyObject(changes)) return deleteDraft(transaction, id);
   const draft: Draft = { format: 2, prompt, changes };
-  return services.database.write(transaction =>
-    upsertDraft(transaction, {
-      momentId: id,
-      storyId,
-      form: draft,
-      photoIds: changes.photos ? listNewImageIds(changes.photos) : [],
-      updatedAt: transaction.clock.getTime(),
-    }),
-  );
+  return upsertDraft(transaction, {
+    momentId: id,
+    storyId,
+    form: draft,
+    photoIds: changes.photos ? listNewImageIds(changes.photos) : [],
+    updatedAt: transaction.clock.getTime(),
+  });
 }
 
 export function discardDraft(

@@ -9,6 +9,7 @@ import {
   removeFileDeletions,
 } from '@/db/repositories/file-deletions';
 import { filterStoredAttachmentIds } from '@/db/repositories/attachments';
+import { listScanPictureIds } from '@/db/repositories/scan-sessions';
 import { filterPurgedIds } from '@/db/repositories/tombstones';
 import type { FileInfo, FileSystem } from '@/services/file-system';
 import type { AppServices } from '../app-services';
@@ -70,7 +71,7 @@ export async function listPhotoFiles(
   }));
 }
 
-/** Returns those of `photoIds` that have no row and are in no draft. */
+/** Returns those of `photoIds` that have no row and are in no draft or scan session. */
 export async function filterUnreferencedPhotoIds(
   connection: Connection,
   photoIds: string[],
@@ -78,6 +79,7 @@ export async function filterUnreferencedPhotoIds(
   const referencedIds = [
     ...(await filterStoredAttachmentIds(connection, uniq(photoIds))),
     ...(await listDraftPhotoIds(connection)),
+    ...(await listScanPictureIds(connection)),
   ];
   return new Set(difference(photoIds, referencedIds));
 }

@@ -5,6 +5,7 @@ import { NarrationEditorScreen } from '@/screens/narrations/NarrationEditorScree
 import { PhotoImportScreen } from '@/screens/photo-import/PhotoImportScreen';
 import { AdjustPhotoScreen } from '@/screens/photos/AdjustPhotoScreen';
 import { CropPortraitScreen } from '@/screens/photos/CropPortraitScreen';
+import { OldPrintsScreen } from '@/screens/prints/OldPrintsScreen';
 import { InterviewScreen } from '@/screens/prompts/InterviewScreen';
 import { PromptsScreen } from '@/screens/prompts/PromptsScreen';
 import { RecordingScreen } from '@/screens/recording/RecordingScreen';
@@ -48,6 +49,11 @@ export const momentScreens = (
     <Stack.Screen
       name="PhotoImport"
       getComponent={() => PhotoImportScreen}
+      options={SLIDE_UP}
+    />
+    <Stack.Screen
+      name="OldPrints"
+      getComponent={() => OldPrintsScreen}
       options={SLIDE_UP}
     />
     <Stack.Screen

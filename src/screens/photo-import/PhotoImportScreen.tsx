@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { ProposalReview } from '@/components/photo-import/ProposalReview';
@@ -25,9 +26,16 @@ export function PhotoImportScreen(): ReactNode {
 }
 
 function ImportStep({ scan }: { scan: PhotoScan }): ReactNode {
+  const navigation = useNavigation();
   if (scan.data?.proposals.length)
     return (
-      <ProposalReview scan={scan.data} isAccessDenied={scan.isAccessDenied} />
+      <ProposalReview
+        scan={scan.data}
+        isAccessDenied={scan.isAccessDenied}
+        onScanPrints={pickedPhotos =>
+          navigation.navigate('OldPrints', { pickedPhotos })
+        }
+      />
     );
   if (scan.isPending && scan.pickedCount > 0) {
     return (

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { AfterFirstFrame } from '@/components/app/AfterFirstFrame';
 import { PresentButton } from '@/components/present/PresentButton';
+import { ScanSessionCallout } from '@/components/prints/ScanSessionCallout';
 import { RecordingCallout } from '@/components/recording/RecordingCallout';
 import { CategoryChips } from '@/components/timeline/CategoryChips';
 import { DraftCallout } from '@/components/timeline/DraftCallout';
@@ -46,6 +47,11 @@ export function TimelineScreen(): ReactNode {
       )}
       {!hasMoments && <RecordingCallout />}
       {!hasMoments && <DraftCallout />}
+      {!hasMoments && (
+        <AfterFirstFrame>
+          <ScanSessionCallout />
+        </AfterFirstFrame>
+      )}
       <TimelineList
         header={
           category ? undefined : (

@@ -1,0 +1,56 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import Crop from 'lucide-react-native/icons/crop';
+import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAdjustPhoto } from '@/hooks/photos/use-adjust-photo';
+import type { PrintPhoto } from '@/hooks/prints/use-print-photo';
+import { useMutation } from '@/hooks/use-mutation';
+import { Button } from '../ui/Button';
+import { BackSheet } from './BackSheet';
+
+export function PrintTools({
+  printPhoto: { photo, turn, applyTurns, editPhoto },
+  isDisabled,
+}: {
+  printPhoto: PrintPhoto;
+  isDisabled: boolean;
+}): ReactNode {
+  const adjustPhoto = useAdjustPhoto();
+  const [isBackOpen, setIsBackOpen] = useState(false);
+  const { mutate: adjust, isPending } = useMutation({
+    mutationFn: async () =>
+      adjustPhoto(await applyTurns(), adjusted => editPhoto({ adjusted })),
+  });
+  const tools: { label: string; icon: LucideIcon; onPress: () => void }[] = [
+    { label: 'Turn', icon: RotateCw, onPress: turn },
+    { label: 'Adjust', icon: Crop, onPress: adjust },
+    {
+      label: 'The back',
+      icon: photo.back ? Check : FlipHorizontal2,
+      onPress: () => setIsBackOpen(true),
+    },
+  ];
+  return (
+    <View className="flex-row flex-wrap justify-center gap-2">
+      {tools.map(tool => (
+        <Button
+          key={tool.label}
+          {...tool}
+          variant="secondary"
+          size="compact"
+          className="gap-1.5 border border-border bg-card px-3.5"
+          isDisabled={isDisabled || isPending}
+        />
+      ))}
+      <BackSheet
+        isOpen={isBackOpen}
+        back={photo.back}
+        onChange={back => editPhoto({ back })}
+        onClose={() => setIsBackOpen(false)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { parseDateInput, toDateInput } from '../date-input';
+import { formatMomentDate, type MomentDates } from '../dates';
+import type { MomentForm } from '../moment-form';
+
+/** Prints that lie together are mostly of one time, so each starts at the date of the last. */
+export function withStartDate(
+  form: MomentForm,
+  dates: MomentDates | null,
+): MomentForm {
+  if (!dates) return form;
+  const { startDate, precision, isApproximate, isSeasonal = false } = dates;
+  return {
+    ...form,
+    startDate: toDateInput(startDate, precision),
+    precision,
+    isApproximate,
+    isSeasonal,
+  };
+}
+
+/** A print needs no title, so that a shoebox can be dated first and named later. */
+export function withDefaultTitle(form: MomentForm): MomentForm {
+  return form.title.trim()
+    ? form
+    : { ...form, title: `A photograph from ${form.startDate.year.trim()}` };
+}
+
+/** Returns null while the start date is incomplete. */
+export function formatFormDates(
+  dates: Pick<MomentForm, keyof MomentDates>,
+): string | null {
+  const { precision } = dates;
+  const startDate = parseDateInput(dates.startDate, precision).date;
+  const endDate =
+    dates.endDate && parseDateInput(dates.endDate, precision).date;
+  return startDate
+    ? formatMomentDate({ ...dates, startDate, endDate: endDate ?? null })
+    : null;
+}

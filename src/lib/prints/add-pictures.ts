@@ -1,0 +1,118 @@
+import { insertFileDeletions } from '@/db/repositories/file-deletions';
+import {
+  readScanSession,
+  updateScanSession,
+} from '@/db/repositories/scan-sessions';
+import type { Omissions } from '@/domain/photo-import/describe-omissions';
+import {
+  createOutlines,
+  type Picture,
+  type PictureOrigin,
+} from '@/domain/prints/scan-session';
+import type { FileSystem } from '@/services/file-system';
+import {
+  CancelledError,
+  throwIfCancelled,
+  type TaskOptions,
+} from '../cancellation';
+import { toUnreadable } from '../photo-import/scan-photos';
+import { importPhoto } from '../photos/import-photo';
+import { PhotoTooLargeError } from '../photos/photo-errors';
+import { getPhotoDirectory } from '../photos/photo-files';
+import type { TransformServices } from '../photos/store-transformed-image';
+import { findPrints } from './find-prints';
+
+export interface PictureSource {
+  origin: PictureOrigin;
+  fileName: string;
+  /** Resolves to a file that the caller moves or deletes. */
+  copyToCache: () => Promise<string>;
+}
+
+/** The file as it was picked. It is named like a photo's files, so it is cleaned up with them. */
+export function getPictureSourcePath(
+  fileSystem: FileSystem,
+  pictureId: string,
+): string {
+  return `${getPhotoDirectory(fileSystem)}/${pictureId}.source`;
+}
+
+/** Finds the prints in each of `sources`, and adds it to the story's session. A cancelled run keeps those added. */
+export async function addPictures(
+  services: TransformServices,
+  { storyId, sources }: { storyId: string; sources: PictureSource[] },
+  { signal, onProgress }: TaskOptions,
+): Promise<Omissions> {
+  const omissions: Omissions = {
+    storedCount: 0,
+    repeatedCount: 0,
+    unreadableFileNames: [],
+    oversizedFileNames: [],
+  };
+  for (const [index, source] of sources.entries()) {
+    throwIfCancelled(signal);
+    try {
+      const isAdded = await addPicture(services, storyId, source, signal);
+      if (!isAdded) omissions.repeatedCount++;
+    } catch (error) {
+      if (error instanceof CancelledError) throw error;
+      if (error instanceof PhotoTooLargeError) {
+        omissions.oversizedFileNames.push(source.fileName);
+      } else {
+        toUnreadable(error);
+        omissions.unreadableFileNames.push(source.fileName);
+      }
+    }
+    onProgress((index + 1) / sources.length);
+  }
+  return omissions;
+}
+
+/** Returns false for a file that the session has already. */
+async function addPicture(
+  services: TransformServices,
+  storyId: string,
+  { origin, copyToCache }: PictureSource,
+  signal: AbortSignal,
+): Promise<boolean> {
+  const { database, fileSystem } = services;
+  const path = await copyToCache();
+  try {
+    // The screen shows this copy. Prints are cut from the source.
+    const { id, sha256 } = await importPhoto(services, path);
+    const { pictures } = await database.read(connection =>
+      readScanSession(connection, storyId),
+    );
+    if (pictures.some(picture => picture.sha256 === sha256)) return false;
+
+    const { quads, sourceSize } = await findPrints(services, path, signal);
+    await fileSystem.moveFile(path, getPictureSourcePath(fileSystem, id));
+    await appendPicture(services, storyId, {
+      id,
+      origin,
+      sha256,
+      size: sourceSize,
+      foundCount: quads.length,
+      outlines: createOutlines(quads),
+      isConfirmed: false,
+    });
+    return true;
+  } finally {
+    await fileSystem.deletePath(path);
+  }
+}
+
+function appendPicture(
+  { database }: TransformServices,
+  storyId: string,
+  picture: Picture,
+): Promise<void> {
+  return database.write(async transaction => {
+    await updateScanSession(transaction, storyId, session => ({
+      ...session,
+      pictures: [...session.pictures, picture],
+    }));
+    // The files are due for deletion as soon as no session refers to them.
+    await insertFileDeletions(transaction, [picture.id], 0);
+  });
+}

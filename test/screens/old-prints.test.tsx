@@ -1,0 +1,76 @@
+import { act, screen } from '@testing-library/react-native';
+import { addMoments, createTestStory, readMoments } from '../support/factories';
+import { buildPrintScene, SCENE_PRINTS } from '../support/print-scene';
+import {
+  doublePressButton,
+  press,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../support/render-app';
+
+const TWO_PRINTS = [SCENE_PRINTS[0], SCENE_PRINTS[3]];
+
+async function takePicture(story) {
+  story.camera.nextPhotos = [await buildPrintScene(TWO_PRINTS)];
+  await renderApp(story);
+  await pressButton('More');
+  await press('button', 'Old prints');
+  await pressButton('Take a picture');
+  await screen.findByText('We found 2 prints');
+}
+
+async function createStoryWithMoments(momentCount, options) {
+  const story = await createTestStory(options);
+  await addMoments(story, momentCount);
+  return story;
+}
+
+it('adds a print once after a double tap', async () => {
+  const story = await createStoryWithMoments(1);
+  await takePicture(story);
+  await doublePressButton('Use these 2');
+  await typeText('Year', '1962');
+
+  await doublePressButton('Next print');
+
+  await screen.findByRole('button', { name: 'Finish' });
+  expect(await act(() => readMoments(story))).toMatchObject([
+    { title: 'A photograph from 1962' },
+    { title: 'Moment 1' },
+  ]);
+});
+
+it('joins a print to the moment of the last', async () => {
+  const story = await createStoryWithMoments(1, { isPremium: true });
+  await takePicture(story);
+  await pressButton('Use these 2');
+  await typeText('Year', '1962');
+  await pressButton('Next print');
+
+  await press('switch', 'Same moment as the last');
+  await screen.findByText('Joins “A photograph from 1962”');
+  await pressButton('Finish');
+
+  await screen.findByText('1 moment added');
+  expect((await act(() => readMoments(story)))[0].photos).toHaveLength(2);
+});
+
+it('explains the free limit before any print is described', async () => {
+  await takePicture(await createStoryWithMoments(49));
+
+  expect(await screen.findByText(/has room for 1 more/)).toBeOnTheScreen();
+});
+
+it('sends a proposal of the photo import through the search for prints', async () => {
+  const story = await createTestStory();
+  story.photoPicker.nextFiles = [await buildPrintScene(TWO_PRINTS)];
+  await renderApp(story);
+  await pressButton('Start from your photos');
+  await pressButton('Choose photos');
+  await pressButton(/^Edit /);
+
+  await pressButton('These are old prints');
+
+  expect(await screen.findByText('We found 2 prints')).toBeOnTheScreen();
+});
