@@ -19,7 +19,7 @@ const TIME_SUFFIX_PATTERN = /[ T]\d\d?:\d\d:\d\d.*/;
 const YEAR_LAST_PATTERN = /^(\d\d?) *[-./: ] *(\d\d?) *[-./: ] *(\d{4})(?!\d)/;
 const MONTH_AND_YEAR_PATTERN = /^(\d\d?) *[-./] *(\d{4})$/;
 const TIME_PATTERN =
-  /(?:^|[\sT])([01]?\d|2[0-3])[:.]([0-5]\d)(?:[:.]([0-5]\d))?(?:\s*([ap])m)?/i;
+  /(?<!:)[\sT]([01]?\d|2[0-3])[:.]([0-5]\d)(?:[:.]([0-5]\d))?(?!\d)(?:\s*([ap])m)?/i;
 const COMPACT_TIME_PATTERN = /^\d{8}\D?([01]\d|2[0-3])([0-5]\d)([0-5]\d)/;
 
 /** Returns the date at the precision that `text` gives for certain, or null for none. */

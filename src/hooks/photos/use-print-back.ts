@@ -1,18 +1,15 @@
-import {
-  NO_ADJUSTMENT,
-  turnAdjustment,
-} from '@/domain/adjustment/edit-adjustment';
 import type { DevicePhoto } from '@/domain/photo';
-import { storedImageSchema, type StoredImage } from '@/domain/photo-image';
+import type { StoredImage } from '@/domain/photo-image';
 import { RETENTION_DAYS } from '@/domain/record';
 import { purgeNow } from '@/lib/deletion/purge';
-import { renderImage } from '@/lib/photos/render-adjusted-image';
 import { savePhotoEdit } from '@/lib/photos/save-photo-edit';
+import { cutBack, turnBack } from '@/lib/prints/cut-print';
 import { confirmAction } from '@/stores/confirmation-store';
 import { showError, showNotice } from '@/stores/notices';
+import { usePictureSources } from '../prints/use-picture-sources';
 import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
-import { useImportPhoto, type PhotoSource } from './use-import-photo';
+import type { PhotoSource } from './use-import-photo';
 
 interface PrintBack {
   importBack: (source: PhotoSource) => void;
@@ -29,15 +26,15 @@ export function usePrintBack(
   onSideChange: (isBackShown: boolean) => void,
 ): PrintBack {
   const services = useServices();
-  const importPhoto = useImportPhoto();
+  const getSources = usePictureSources(1);
   const saveBack = (back: StoredImage | null): Promise<void> =>
     savePhotoEdit(services, photo, { back });
 
   const importing = useMutation({
     mutationFn: async (source: PhotoSource) => {
-      const imported = await importPhoto(source);
-      if (!imported) return;
-      await saveBack(storedImageSchema.parse(imported));
+      const [picture] = await getSources(source);
+      if (!picture) return;
+      await saveBack(await cutBack(services, picture));
       onSideChange(true);
       if (!photo.back) return;
       showNotice('The back was replaced', {
@@ -48,9 +45,7 @@ export function usePrintBack(
   });
   const rotating = useMutation({
     mutationFn: async (back: StoredImage) => {
-      await saveBack(
-        await renderImage(services, back, turnAdjustment(NO_ADJUSTMENT)),
-      );
+      await saveBack(await turnBack(services, back));
       // The same picture at another angle has no place in Recently deleted.
       await purgeNow(services, 'photoImage', [back.id]);
     },

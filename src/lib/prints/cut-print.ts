@@ -24,6 +24,9 @@ import {
 import { getPictureSourcePath, type PictureSource } from './add-pictures';
 import { findPrints } from './find-prints';
 
+/** A fraction of the picture. A smaller rectangle is a stamp or a label on a back that fills it. */
+const MIN_BACK_AREA = 0.05;
+
 /** The date and place of `picture` are those of the scan, so the photo gets neither. */
 export async function cutPrint(
   services: TransformServices,
@@ -56,7 +59,8 @@ export async function cutBack(
     await readPhotoMetadata(services, path);
     const { signal } = new AbortController();
     const { quads, sourceSize } = await findPrints(services, path, signal);
-    const quad = maxBy(quads, getArea) ?? createInsetQuad(0);
+    const prints = quads.filter(quad => getArea(quad) >= MIN_BACK_AREA);
+    const quad = maxBy(prints, getArea) ?? createInsetQuad(0);
     return await cutImage(services, { path, size: sourceSize }, quad);
   } finally {
     await services.fileSystem.deletePath(path);
