@@ -32,11 +32,16 @@ export function WritingFields(): ReactNode {
   );
 }
 
+interface TitleFieldProps {
+  nextField: 'text' | 'startDate';
+  /** Keeps the fields below from moving as the title grows. */
+  isSingleLine?: boolean;
+}
+
 export function TitleField({
   nextField,
-}: {
-  nextField: 'text' | 'startDate';
-}): ReactNode {
+  isSingleLine = false,
+}: TitleFieldProps): ReactNode {
   const { setFocus } = useFormContext<MomentForm>();
   const {
     field: { ref, value, onChange },
@@ -50,7 +55,7 @@ export function TitleField({
         placeholder="Give it a title"
         variant="heading"
         maxFontSizeMultiplier={1.6}
-        multiline
+        multiline={!isSingleLine}
         scrollEnabled={false}
         submitBehavior="submit"
         enterKeyHint="next"

@@ -42,7 +42,7 @@ export function PrintFields({
 
   return (
     <View className="gap-1">
-      {!isJoined && <TitleField nextField="startDate" />}
+      {!isJoined && <TitleField nextField="startDate" isSingleLine />}
       <ListGroup>
         {!isJoined && <PrintDateRow />}
         {!isJoined && <WhoWasThereRow />}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { Point } from '@/domain/geometry';
 import { createInsetQuad, moveCorner } from '@/domain/prints/print-quad';
 import {
@@ -42,6 +42,8 @@ export interface OutlineEditor {
 export function useOutlineEditor(picture: Picture): OutlineEditor {
   const updateSession = useUpdateScanSession();
   const [outlines, showOutlines] = useState(picture.outlines);
+  // A drag can end before its last move has been rendered.
+  const draggedOutlinesRef = useRef(outlines);
   const [selected, setSelected] = useState<CornerKey | null>(null);
   const [dragged, setDragged] = useState<CornerKey | null>(null);
 
@@ -108,11 +110,12 @@ export function useOutlineEditor(picture: Picture): OutlineEditor {
     dragCorner: (key, point) => {
       setDragged(key);
       if (selected) setSelected(key);
-      showOutlines(withCorner(key, point));
+      draggedOutlinesRef.current = withCorner(key, point);
+      showOutlines(draggedOutlinesRef.current);
     },
     endDrag: () => {
       setDragged(null);
-      storeOutlines(outlines);
+      storeOutlines(draggedOutlinesRef.current);
     },
     addOutline: () => {
       const quad = createInsetQuad(NEW_OUTLINE_MARGIN);
