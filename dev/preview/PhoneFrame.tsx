@@ -10,7 +10,7 @@ export function PhoneFrame({
   onReset: () => void;
 }): ReactNode {
   return (
-    <main className="phone-stage">
+    <main className="phone-layout">
       <iframe title="Heartwood" src={location.href} allow="autoplay" />
       <form>
         <h1>Heartwood</h1>

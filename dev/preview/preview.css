@@ -64,7 +64,7 @@ textarea {
   font: 30px Literata-SemiBold;
 }
 
-.phone-stage {
+.phone-layout {
   display: flex;
   height: 100%;
   align-items: center;
@@ -74,7 +74,7 @@ textarea {
   color: rgb(var(--foreground));
   font: 14px/2 Inter-Regular;
 }
-.phone-stage iframe {
+.phone-layout iframe {
   box-sizing: content-box;
   width: 390px;
   height: min(844px, 100% - 48px);
@@ -83,16 +83,16 @@ textarea {
   border-radius: 40px;
   box-shadow: 0 24px 60px rgb(0 0 0 / 25%);
 }
-.phone-stage form {
+.phone-layout form {
   display: grid;
   width: 220px;
   gap: 12px;
 }
-.phone-stage h1 {
+.phone-layout h1 {
   margin: 0;
   font: 30px Literata-SemiBold;
 }
-.phone-stage :is(select, button) {
+.phone-layout :is(select, button) {
   width: 100%;
   padding: 10px;
   border: 1px solid rgb(var(--border));

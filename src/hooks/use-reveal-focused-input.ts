@@ -3,7 +3,7 @@ import { isNil } from 'es-toolkit';
 import { useEffect, useRef, type RefObject } from 'react';
 import { Keyboard, TextInput, type View } from 'react-native';
 
-/** The room left above the input, for its label. */
+/** The space left above the input, for its label. */
 const TOP_CLEARANCE = 80;
 
 /**

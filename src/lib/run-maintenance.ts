@@ -1,6 +1,6 @@
 import type { AppServices } from './app-services';
 import { readCloudConfig } from './cloud/cloud-config';
-import { purgeExpiredRecords } from './deletion/purge';
+import { purgeExpiredRecords } from './recently-deleted/purge';
 import { deleteStaleWorkDirectories } from './files/export-files';
 import { deleteDiscardedPhotoFiles } from './photos/discarded-photo-files';
 import { deleteObsoleteRecordingData } from './recording/obsolete-data';

@@ -16,7 +16,7 @@ import type { TabParams } from './routes';
 interface TabAppearance {
   name: keyof TabParams;
   icon: LucideIcon;
-  /** The bar leaves room for the screen's TabActionButton. */
+  /** The bar leaves space for the screen's TabActionButton. */
   hasAction: boolean;
 }
 

@@ -2,8 +2,8 @@ import { gzipSync } from 'node:zlib';
 import { deleteRecords, updateRecords } from '@/db/records';
 import { listReplacedWordings } from '@/db/repositories/replaced-wordings';
 import { upgradeRecord } from '@/domain/sync/parse-record';
-import { purgeNow } from '@/lib/deletion/purge';
-import { restoreItem } from '@/lib/deletion/restore-item';
+import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
+import { restoreItem } from '@/lib/recently-deleted/restore-item';
 import { decodeBatch } from '@/lib/sync/batch-format';
 import { InMemoryCloudStore } from '../../dev/cloud/in-memory-cloud-store';
 import { syncOnce } from '../../dev/cloud/sync-once';
@@ -141,7 +141,7 @@ describe('an edit that was unsent at the upgrade', () => {
       await otherPhone.database.write(transaction =>
         deleteRecords(transaction, 'moment', ids),
       );
-      await purgeNow(otherPhone, 'moment', ids);
+      await purgeDeletedRecords(otherPhone, 'moment', ids);
     });
 
     await restoreItem(phone, { kind: 'moment', id: phone.momentId });

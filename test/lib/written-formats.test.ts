@@ -4,7 +4,7 @@ import { groupBy, mapValues } from 'es-toolkit';
 import { gunzipSync, strFromU8 } from 'fflate';
 import { BATCH_PREFIX } from '@/lib/sync/object-keys';
 import { deleteRecords } from '@/db/records';
-import { purgeNow } from '@/lib/deletion/purge';
+import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import { backUpToFiles } from '../support/backup';
 import { retitleOnBothPhones } from '../support/cloud';
 import { addMoment } from '../support/factories';
@@ -28,7 +28,7 @@ async function createPhoneWithEveryKind() {
   await first.database.write(transaction =>
     deleteRecords(transaction, 'moment', [id]),
   );
-  await purgeNow(first, 'moment', [id]);
+  await purgeDeletedRecords(first, 'moment', [id]);
   await syncPhones(first);
   return { cloud, phone: first };
 }

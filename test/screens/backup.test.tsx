@@ -76,7 +76,7 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-it('makes the backup, and says so, when there is no room to check its photos', async () => {
+it('makes the backup, and says so, when there is no free space to check its photos', async () => {
   const story = await createSmallStory();
   await openBackup(story);
   jest

@@ -5,7 +5,7 @@ import type { PhotoSize } from '@/domain/photo';
 import { getLastBackupSetting } from '@/lib/backup/last-backup';
 import { connectICloud } from '@/lib/cloud/cloud-config';
 import { createBatchKey } from '@/lib/sync/object-keys';
-import { isReminderDue } from '@/lib/sync/safekeeping-reminder';
+import { isReminderDue } from '@/lib/sync/backup-reminder';
 import { findActiveStory } from '@/db/repositories/stories';
 import { syncOnce } from '../../dev/cloud/sync-once';
 import { simulateAppState } from '../support/app-state';

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { purgeNow } from '@/lib/deletion/purge';
+import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import { deleteMoment } from '@/lib/moments/edit-moment';
 import { deleteStory } from '@/lib/stories/manage-stories';
 import { syncOnce } from '../../dev/cloud/sync-once';
@@ -30,7 +30,7 @@ async function openStoryOnSecondPhone() {
   const purgeStory = () =>
     changeOnFirstPhone(async () => {
       await deleteStory(first, first.storyId);
-      await purgeNow(first, 'story', [first.storyId]);
+      await purgeDeletedRecords(first, 'story', [first.storyId]);
     });
   return {
     first,
@@ -104,7 +104,7 @@ it('saves what was typed into a moment that the other phone purged', async () =>
   await typeText('Title', 'Our wedding in Leeds');
   await changeOnFirstPhone(async () => {
     await deleteMoment(first, moment.id);
-    await purgeNow(first, 'moment', [moment.id]);
+    await purgeDeletedRecords(first, 'moment', [moment.id]);
   });
   await waitFor(async () =>
     expect(await readMoment(second, moment.id)).toBeNull(),

@@ -26,7 +26,7 @@ describe('people in moments', () => {
     return story;
   }
 
-  it('saves the people ticked under "Who was there"', async () => {
+  it('saves the people selected under "Who was there"', async () => {
     const { story, edith } = await createSmallFamily();
     const moment = await addMoment(story);
     await renderApp(story);

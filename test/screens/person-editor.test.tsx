@@ -22,7 +22,7 @@ import {
 } from '../support/render-app';
 
 describe('the person editor', () => {
-  it('adds a half-sibling when one parent is unticked', async () => {
+  it('adds a half-sibling when one parent is deselected', async () => {
     const { story, self } = await createSmallFamily();
     await addTestPerson(story, 'Arthur', { kind: 'parent', anchorId: self.id });
     await renderApp(story);
@@ -61,7 +61,7 @@ describe('the person editor', () => {
     expect(await findButton('Add yourself')).toBeOnTheScreen();
   });
 
-  it('gives a second parent to a sibling who is ticked', async () => {
+  it('gives a second parent to a sibling who is selected', async () => {
     const { story, self } = await createSmallFamily();
     await addTestPerson(story, 'Peter', { kind: 'sibling', anchorId: self.id });
     await renderApp(story);

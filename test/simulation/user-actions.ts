@@ -12,7 +12,7 @@ import { createPerson } from '@/domain/family/person-input';
 import { isPrivate } from '@/domain/moment';
 import { importedPhotoSchema, UNEDITED_PHOTO } from '@/domain/photo';
 import { deleteCategory } from '@/lib/categories/manage-categories';
-import { purgeNow } from '@/lib/deletion/purge';
+import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import { saveMoment } from '@/lib/moments/save-moment';
 import { storeRecording } from '@/lib/narrations/recording-files';
 import { insertNarration } from '@/lib/narrations/save-narration';
@@ -213,7 +213,7 @@ async function purgeRecord(device: SimulatedDevice, random: Random) {
   const record = random.pickItem(await listRecentlyDeleted(device));
   if (!record) return;
   device.history.recordPurge(await readAllRecords(device), [record.id]);
-  await purgeNow(device, record.kind, [record.id]);
+  await purgeDeletedRecords(device, record.kind, [record.id]);
 }
 
 async function listRecentlyDeleted(device: SimulatedDevice) {

@@ -40,7 +40,7 @@ export const scenarios: Scenarios = {
     ['not-local.jpg'],
   ),
   'backup-no-space': {
-    description: 'There is no room for a backup',
+    description: 'There is no free space for a backup',
     seed: 'demo',
     overrideServices: ({ fileSystem }) => ({
       fileSystem: {
@@ -75,7 +75,7 @@ export const scenarios: Scenarios = {
     }),
   },
   'backup-fills-disk': {
-    description: 'There is room for a backup, but not for checking it',
+    description: 'There is free space for a backup, but not for checking it',
     seed: 'demo',
     overrideServices: ({ archiver, fileSystem }) => {
       let freeByteCount = 1_000_000_000;

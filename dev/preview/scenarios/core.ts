@@ -48,7 +48,7 @@ export const scenarios: Scenarios = {
     }),
   },
   'disk-full': {
-    description: 'There is no room for a photo',
+    description: 'There is no free space for a photo',
     seed: 'empty-story',
     overrideServices: ({ imageProcessor }) => ({
       imageProcessor: {

@@ -1,7 +1,7 @@
 import { deburr, once } from 'es-toolkit';
 import { WORLD_BOUNDS } from '@/domain/map/geography';
 import { formatTownName } from '@/domain/map/place-name';
-import { listTowns } from '@/lib/places/list-towns';
+import { listTowns } from '@/lib/map/list-towns';
 import type { AssetReader } from '@/services/file-system';
 import type { PlaceSearch } from '@/services/place-search';
 

@@ -11,7 +11,7 @@ import { CoverFrame } from './CoverFrame';
 import { CoverOrnament } from './CoverOrnament';
 
 const LONG_TITLE_LENGTH = 28;
-/** At scale 1, the room inside the frame of the narrowest cover. */
+/** At scale 1, the space inside the frame of the narrowest cover. */
 const TITLE_WIDTH = 256;
 
 interface CoverCardProps extends BookCoverText {
@@ -22,7 +22,7 @@ interface CoverCardProps extends BookCoverText {
   insets?: { top: number; bottom: number; left: number; right: number };
 }
 
-/** A keepsake cover that fills its parent. It is artwork, so its text does not scale. */
+/** A cover that fills its parent. It is artwork, so its text does not scale. */
 export function CoverCard({
   coverStyle,
   eyebrow,

@@ -10,7 +10,7 @@ import type { MomentDetails } from '@/domain/moment';
 import { getPlaceLabel } from '@/domain/place';
 import { formatCount, formatNumber, joinDetails } from '@/domain/text';
 import { useMoment } from '@/hooks/moments/use-moment';
-import type { MapCamera } from '@/hooks/places/use-map-camera';
+import type { MapCamera } from '@/hooks/map/use-map-camera';
 import { FLOATING_SHADOW } from '@/theme/effects';
 import { MomentThumbnail } from '../photos/MomentThumbnail';
 import { Text } from '../ui/Text';

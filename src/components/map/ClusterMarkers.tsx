@@ -10,7 +10,7 @@ import {
 } from '@/domain/map/clusters';
 import { MAX_ZOOM } from '@/domain/map/projection';
 import { isInTileRange } from '@/domain/map/tiles';
-import type { MapCamera } from '@/hooks/places/use-map-camera';
+import type { MapCamera } from '@/hooks/map/use-map-camera';
 import { ClusterMarker } from './ClusterMarker';
 
 interface ClusterMarkersProps {

@@ -5,11 +5,11 @@ import type { Camera } from '@/domain/map/camera';
 import { getTileKey } from '@/domain/map/data-format';
 import type { Size } from '@/domain/geometry';
 import type { WorldPoint } from '@/domain/map/projection';
-import { useMapCamera, type MapCamera } from '@/hooks/places/use-map-camera';
-import { useMapColors } from '@/hooks/places/use-map-colors';
-import { useMapGestures } from '@/hooks/places/use-map-gestures';
-import { useTiles } from '@/hooks/places/use-tiles';
-import { useViewport } from '@/hooks/places/use-viewport';
+import { useMapCamera, type MapCamera } from '@/hooks/map/use-map-camera';
+import { useMapColors } from '@/hooks/map/use-map-colors';
+import { useMapGestures } from '@/hooks/map/use-map-gestures';
+import { useTiles } from '@/hooks/map/use-tiles';
+import { useViewport } from '@/hooks/map/use-viewport';
 import { MapControls, type MapHome } from './MapControls';
 import { MapTile } from './MapTile';
 

@@ -8,7 +8,7 @@ import { scheduleOnUI } from 'react-native-worklets';
 import type { Camera } from '@/domain/map/camera';
 import type { Size } from '@/domain/geometry';
 import { MAX_ZOOM, MIN_ZOOM } from '@/domain/map/projection';
-import type { MapCamera } from '@/hooks/places/use-map-camera';
+import type { MapCamera } from '@/hooks/map/use-map-camera';
 import { FLOATING_SHADOW } from '@/theme/effects';
 import { IconButton } from '../ui/IconButton';
 

@@ -5,7 +5,7 @@ import {
   LABEL_TEXT_OFFSET,
   type PlacedLabel,
 } from '@/domain/map/labels';
-import { useMapColors } from '@/hooks/places/use-map-colors';
+import { useMapColors } from '@/hooks/map/use-map-colors';
 import { FONT_FAMILIES } from '@/theme/fonts';
 
 const LABEL_STYLES = {

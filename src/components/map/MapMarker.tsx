@@ -6,7 +6,7 @@ import Animated, {
 import { getNearestCopy, toViewportPoint } from '@/domain/map/camera';
 import type { Size } from '@/domain/geometry';
 import type { WorldPoint } from '@/domain/map/projection';
-import type { MapCamera } from '@/hooks/places/use-map-camera';
+import type { MapCamera } from '@/hooks/map/use-map-camera';
 
 interface MapMarkerProps {
   map: MapCamera;

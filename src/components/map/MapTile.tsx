@@ -9,7 +9,7 @@ import { toViewportPoint, type Camera } from '@/domain/map/camera';
 import type { Size } from '@/domain/geometry';
 import { TILE_SIZE } from '@/domain/map/projection';
 import { getTileCorner, type Tile } from '@/domain/map/tiles';
-import { useMapColors } from '@/hooks/places/use-map-colors';
+import { useMapColors } from '@/hooks/map/use-map-colors';
 import { MapLabels } from './MapLabels';
 import { TileShapes } from './TileShapes';
 

@@ -1,6 +1,6 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
-import type { PinEditor } from '@/hooks/places/use-pin-editor';
+import type { PinEditor } from '@/hooks/map/use-pin-editor';
 import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { SwitchRow } from '../ui/SwitchRow';

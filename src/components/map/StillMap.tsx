@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Coordinates } from '@/domain/place';
-import { useMapColors } from '@/hooks/places/use-map-colors';
-import { useViewport } from '@/hooks/places/use-viewport';
+import { useMapColors } from '@/hooks/map/use-map-colors';
+import { useViewport } from '@/hooks/map/use-viewport';
 import { PinShape } from './PinShape';
 import { StillMapSurroundings } from './StillMapSurroundings';
 

@@ -8,8 +8,8 @@ import { TILE_SIZE, toWorldPoint } from '@/domain/map/projection';
 import { layOutStillLabels } from '@/domain/map/still-labels';
 import { getTileCorner, getTileRange } from '@/domain/map/tiles';
 import type { Coordinates } from '@/domain/place';
-import { useNearbyTowns } from '@/hooks/places/use-nearby-towns';
-import { useTiles } from '@/hooks/places/use-tiles';
+import { useNearbyTowns } from '@/hooks/map/use-nearby-towns';
+import { useTiles } from '@/hooks/map/use-tiles';
 import { MapLabels } from './MapLabels';
 import { TileShapes } from './TileShapes';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { G, Path } from 'react-native-svg';
 import type { Tile } from '@/domain/map/tiles';
-import { useMapColors } from '@/hooks/places/use-map-colors';
+import { useMapColors } from '@/hooks/map/use-map-colors';
 
 /** Rivers and state borders are accurate to about 4 km, which would mislead closer in. */
 const MAX_COARSE_LINE_ZOOM = 9;

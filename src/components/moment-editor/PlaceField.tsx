@@ -7,7 +7,7 @@ import {
   MAX_PLACE_LABEL_LENGTH,
   type Place,
 } from '@/domain/place';
-import { usePlaceField } from '@/hooks/places/use-place-field';
+import { usePlaceField } from '@/hooks/map/use-place-field';
 import { StillMap } from '../map/StillMap';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
@@ -16,7 +16,7 @@ import { Text } from '../ui/Text';
 import { TextInput } from '../ui/TextInput';
 import { PlaceSuggestions } from './PlaceSuggestions';
 
-/** The room between the field and the keyboard that shows three suggestions. */
+/** The space between the field and the keyboard that shows three suggestions. */
 export const SUGGESTIONS_CLEARANCE = 190;
 
 export function PlaceField({

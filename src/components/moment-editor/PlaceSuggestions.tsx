@@ -7,7 +7,7 @@ import type { Place } from '@/domain/place';
 import {
   usePlaceSuggestions,
   type SuggestionStatus,
-} from '@/hooks/places/use-place-suggestions';
+} from '@/hooks/map/use-place-suggestions';
 import { useServices } from '@/hooks/use-services';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';

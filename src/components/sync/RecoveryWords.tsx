@@ -10,7 +10,7 @@ import { Text } from '../ui/Text';
 /** The window width, at fontScale 1, that two of the longest words need. */
 const MIN_TWO_COLUMN_WIDTH = 300;
 
-/** What another phone needs to join. Two words to a line, or one when large text leaves no room. */
+/** What another phone needs to join. Two words to a line, or one when large text leaves no space. */
 export function RecoveryWords({ phrase, serverUrl }: ServerAccount): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;

@@ -3,17 +3,17 @@ import { useLatestDraft } from '@/hooks/moments/use-drafts';
 import { useScanSession } from '@/hooks/prints/use-scan-session';
 import { useSuggestedPrompt } from '@/hooks/prompts/use-prompts';
 import { useWaitingRecording } from '@/hooks/recording/use-waiting-recording';
-import { useSafekeepingReminder } from '@/hooks/sync/use-safekeeping-reminder';
+import { useBackupReminder } from '@/hooks/sync/use-backup-reminder';
 import { ScanSessionCallout } from '../prints/ScanSessionCallout';
 import { OnThisDayCard } from '../prompts/OnThisDayCard';
 import { PromptCard } from '../prompts/PromptCard';
 import { RecordingCallout } from '../recording/RecordingCallout';
-import { SafekeepingReminder } from '../sync/SafekeepingReminder';
+import { BackupReminder } from '../sync/BackupReminder';
 import { DraftCallout } from './DraftCallout';
 
 /** The top of the timeline. It asks one thing at a time: a recording first, then a draft, then old prints, then the reminder. */
 export function TimelineSuggestions(): ReactNode {
-  const { isDue } = useSafekeepingReminder();
+  const { isDue } = useBackupReminder();
   const draft = useLatestDraft();
   const waitingRecording = useWaitingRecording();
   const scanSession = useScanSession();
@@ -25,11 +25,7 @@ export function TimelineSuggestions(): ReactNode {
   return (
     <>
       <OnThisDayCard />
-      {isDue ? (
-        <SafekeepingReminder />
-      ) : (
-        prompt && <PromptCard prompt={prompt} />
-      )}
+      {isDue ? <BackupReminder /> : prompt && <PromptCard prompt={prompt} />}
     </>
   );
 }

@@ -5,7 +5,7 @@ import { mergeClassNames } from './class-names';
 /** A tablet's content has margins, where a scrolling row would be cut off. */
 const MAX_PHONE_SHORT_EDGE = 640;
 
-/** A row of Chips, one of which is selected. It scrolls sideways, or wraps on a tablet. */
+/** A row of Chips, one of which is selected. It scrolls horizontally, or wraps on a tablet. */
 export function ChipRow({
   label,
   children,

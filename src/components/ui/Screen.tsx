@@ -30,7 +30,7 @@ export function Screen({ backdrop, children }: ScreenProps): ReactNode {
 }
 
 interface ScreenBodyProps {
-  /** The room kept between the focused field and the keyboard. */
+  /** The space kept between the focused field and the keyboard. */
   keyboardClearance?: number;
   children: ReactNode;
 }

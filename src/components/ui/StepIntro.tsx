@@ -11,7 +11,7 @@ interface StepIntroProps {
   message: string;
 }
 
-/** Opens one step of a task. A short window has no room for the icon. */
+/** Opens one step of a task. A short window has no space for the icon. */
 export function StepIntro({ icon, title, message }: StepIntroProps): ReactNode {
   const isShortWindow = useIsShortWindow();
   return (

@@ -20,7 +20,7 @@ export const TOWN_ZOOM = 8;
 
 const WORLD_CAMERA: Camera = { x: 0.5, y: 0.45, zoom: MIN_ZOOM };
 
-/** Room for the markers and the controls around fitted points. */
+/** Space for the markers and the controls around fitted points. */
 const FIT_PADDING = { x: 44, y: 135 };
 
 export function clampZoom(zoom: number): number {

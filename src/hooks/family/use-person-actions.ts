@@ -2,7 +2,7 @@ import type { RelationLink } from '@/domain/family/graph';
 import { getShortName } from '@/domain/family/person-text';
 import type { Person } from '@/domain/person';
 import { RETENTION_DAYS } from '@/domain/record';
-import { restoreItem } from '@/lib/deletion/restore-item';
+import { restoreItem } from '@/lib/recently-deleted/restore-item';
 import { deletePerson } from '@/lib/family/delete-person';
 import { qualifyLink, unlinkRelatives } from '@/lib/family/relatives';
 import {

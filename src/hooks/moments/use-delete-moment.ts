@@ -1,6 +1,6 @@
 import type { Moment } from '@/domain/moment';
 import { RETENTION_DAYS } from '@/domain/record';
-import { restoreItem } from '@/lib/deletion/restore-item';
+import { restoreItem } from '@/lib/recently-deleted/restore-item';
 import { deleteMoment } from '@/lib/moments/edit-moment';
 import { confirmAction } from '@/stores/confirmation-store';
 import { showError, showNotice } from '@/stores/notices';

@@ -6,7 +6,7 @@ import type { MomentForm } from '@/domain/moment-form';
 import type { ImportedPhoto } from '@/domain/photo';
 import { getDateFromPhotos } from '@/domain/photo-autofill';
 import type { DatedPhoto } from '@/lib/photo-import/import-dated-photo';
-import { findPhotoPlace } from '@/lib/places/find-photo-place';
+import { findPhotoPlace } from '@/lib/map/find-photo-place';
 import { useServices } from '../use-services';
 
 /**

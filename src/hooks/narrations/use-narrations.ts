@@ -6,7 +6,7 @@ import { listNarrations } from '@/db/repositories/narrations';
 import { narrations } from '@/db/schema/records';
 import type { DeviceNarration } from '@/domain/narration';
 import { RETENTION_DAYS } from '@/domain/record';
-import { restoreItem } from '@/lib/deletion/restore-item';
+import { restoreItem } from '@/lib/recently-deleted/restore-item';
 import { deleteNarration } from '@/lib/narrations/edit-narration';
 import { confirmAction } from '@/stores/confirmation-store';
 import { showError, showNotice } from '@/stores/notices';

@@ -14,7 +14,7 @@ import {
 import { formatCount } from '@/domain/text';
 import { CancelledError } from '@/lib/cancellation';
 import { saveProposals } from '@/lib/photo-import/save-proposals';
-import { findPhotoPlace } from '@/lib/places/find-photo-place';
+import { findPhotoPlace } from '@/lib/map/find-photo-place';
 import { confirmDate } from '@/stores/confirm-date';
 import { showError, showNotice } from '@/stores/notices';
 import { setMomentToReveal } from '@/stores/timeline-store';

@@ -1,7 +1,7 @@
 import type { DevicePhoto } from '@/domain/photo';
 import type { StoredImage } from '@/domain/photo-image';
 import { RETENTION_DAYS } from '@/domain/record';
-import { purgeNow } from '@/lib/deletion/purge';
+import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import { savePhotoEdit } from '@/lib/photos/save-photo-edit';
 import { cutBack, turnBack } from '@/lib/prints/cut-print';
 import { confirmAction } from '@/stores/confirmation-store';
@@ -47,7 +47,7 @@ export function usePrintBack(
     mutationFn: async (back: StoredImage) => {
       await saveBack(await turnBack(services, back));
       // The same picture at another angle has no place in Recently deleted.
-      await purgeNow(services, 'photoImage', [back.id]);
+      await purgeDeletedRecords(services, 'photoImage', [back.id]);
     },
   });
   const removing = useMutation({

@@ -7,11 +7,11 @@ import {
 } from '@/db/repositories/recently-deleted';
 import type { DeletedItem, DeletedItemKind } from '@/domain/deleted-item';
 import { formatNumber } from '@/domain/text';
-import { purgeNow } from '@/lib/deletion/purge';
+import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import {
   restoreItem,
   type RestoreAdjustment,
-} from '@/lib/deletion/restore-item';
+} from '@/lib/recently-deleted/restore-item';
 import { confirmAction } from '@/stores/confirmation-store';
 import { showNotice } from '@/stores/notices';
 import { ActiveStoryContext } from '../stories/use-active-story';
@@ -101,7 +101,7 @@ export function usePurgeItem(): (item: DeletedItem) => void {
         confirmLabel: 'Delete for good',
         isDestructive: true,
       });
-      if (isConfirmed) await purgeNow(services, kind, [id]);
+      if (isConfirmed) await purgeDeletedRecords(services, kind, [id]);
     },
   }).mutate;
 }
@@ -123,7 +123,7 @@ export function usePurgeAllItems(): (items: DeletedItem[]) => void {
         const ids = items
           .filter(item => item.kind === kind)
           .map(({ id }) => id);
-        await purgeNow(services, kind, ids);
+        await purgeDeletedRecords(services, kind, ids);
       }
     },
   }).mutate;

@@ -2,7 +2,7 @@ import { formatByteCount } from '@/domain/byte-count';
 import { UserFacingError } from '@/domain/errors';
 import type { FileSystem } from '@/services/file-system';
 
-/** Room for the database's growth and the archive's own headers. */
+/** Space for the database's growth and the archive's own headers. */
 const RESERVED_BYTE_COUNT = 50_000_000;
 
 export async function hasFreeSpace(

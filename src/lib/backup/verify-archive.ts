@@ -16,7 +16,7 @@ interface WrittenArchive {
 }
 
 export interface Verification {
-  /** False when the device had no room to extract the archive. */
+  /** False when the device had too little free space to extract the archive. */
   areChecksumsVerified: boolean;
 }
 
@@ -28,9 +28,9 @@ export async function verifyArchive(
 ): Promise<Verification> {
   await verifyEntries(services, archive);
   const byteCount = sumBy(archive.files, file => file.size);
-  const hasRoom = await hasFreeSpace(services.fileSystem, byteCount);
-  if (hasRoom) await verifyChecksums(services, archive.archivePath, options);
-  return { areChecksumsVerified: hasRoom };
+  const canExtract = await hasFreeSpace(services.fileSystem, byteCount);
+  if (canExtract) await verifyChecksums(services, archive.archivePath, options);
+  return { areChecksumsVerified: canExtract };
 }
 
 async function verifyEntries(

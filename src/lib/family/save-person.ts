@@ -15,7 +15,7 @@ import { validateSelf } from '@/domain/family/validate-relation';
 import type { AppServices } from '../app-services';
 import { setOwnerPhotos } from '../photos/set-owner-photos';
 import { assertCanAdd } from '../premium/entitlement';
-import { keepReplacedWordings } from '../sync/replaced-wordings';
+import { recordReplacedWordings } from '../sync/replaced-wordings';
 import { writeStandIn } from './links';
 import { readFamily } from './read-family';
 
@@ -98,7 +98,7 @@ export async function writePerson(
     const { portrait, ...changes } = initialInput
       ? pickChangedFields(initialInput, parsed)
       : parsed;
-    await keepReplacedWordings(transaction, 'person', {
+    await recordReplacedWordings(transaction, 'person', {
       id: parsed.id,
       base: initialInput ?? existing,
       changes,

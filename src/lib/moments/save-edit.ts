@@ -19,11 +19,11 @@ import type { MomentInput } from '@/domain/moment-input';
 import type { AppServices } from '../app-services';
 import { writePerson } from '../family/save-person';
 import { keepLongText } from '../narrations/edit-narration';
-import { keepReplacedCaption } from '../photos/save-photo-edit';
+import { recordReplacedCaption } from '../photos/save-photo-edit';
 import { setOwnerPhotos } from '../photos/set-owner-photos';
 import { readIsPremium } from '../premium/entitlement';
 import { markPromptAnswered } from '../prompts/prompts';
-import { keepReplacedWordings } from '../sync/replaced-wordings';
+import { recordReplacedWordings } from '../sync/replaced-wordings';
 import { writeMoment } from './save-moment';
 
 /**
@@ -51,7 +51,7 @@ export function saveEdit(
     for (const { id: photoId, caption: base } of edit.savedForm.photos) {
       const caption = changes.photos?.editsById[photoId]?.caption;
       if (caption === undefined) continue;
-      await keepReplacedCaption(transaction, photoId, { base, caption });
+      await recordReplacedCaption(transaction, photoId, { base, caption });
     }
     await writeChanges(transaction, input, changes);
     if (isLongText(edit.form.text)) await keepLongText(transaction, edit.form);
@@ -76,7 +76,7 @@ async function writeChanges(
 
   const fields = getChangedFields(stored, input, changes);
   if (!isEmptyObject(fields)) {
-    await keepReplacedWordings(transaction, 'moment', {
+    await recordReplacedWordings(transaction, 'moment', {
       id: input.id,
       base: { title: changes.title?.base, text: changes.text?.base },
       changes: fields,

@@ -12,7 +12,7 @@ import {
   type NarrationEdit,
 } from '@/domain/narration-form';
 import type { AppServices } from '../app-services';
-import { keepReplacedWordings } from '../sync/replaced-wordings';
+import { recordReplacedWordings } from '../sync/replaced-wordings';
 import type { NarrationKey } from './narration-drafts';
 import { insertNarration } from './save-narration';
 
@@ -107,7 +107,7 @@ async function writeChanges(
     }),
     ...(text && { text: text.value }),
   };
-  await keepReplacedWordings(transaction, 'narration', {
+  await recordReplacedWordings(transaction, 'narration', {
     id,
     base: { text: text?.base },
     changes,

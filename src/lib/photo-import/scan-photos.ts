@@ -14,7 +14,7 @@ import { throwIfCancelled, type TaskOptions } from '../cancellation';
 import { createWorkDirectory } from '../files/export-files';
 import { PhotoTooLargeError } from '../photos/photo-errors';
 import { readFileMetadata } from '../photos/read-photo-metadata';
-import { findPhotoPlace } from '../places/find-photo-place';
+import { findPhotoPlace } from '../map/find-photo-place';
 import { createDuplicateCheck, type DuplicateCheck } from './duplicate-check';
 
 const PREVIEW_EDGE = 320;

@@ -3,7 +3,7 @@ import { findPerson } from '@/db/repositories/people';
 import { UserFacingError } from '@/domain/errors';
 import type { ImportedPhoto, Photo, PhotoEdit } from '@/domain/photo';
 import type { AppServices } from '../app-services';
-import { keepReplacedWordings } from '../sync/replaced-wordings';
+import { recordReplacedWordings } from '../sync/replaced-wordings';
 import { setOwnerPhotos } from './set-owner-photos';
 import { editPhoto } from './write-photos';
 
@@ -29,18 +29,18 @@ export function saveCaption(
   change: CaptionChange,
 ): Promise<void> {
   return database.write(async transaction => {
-    await keepReplacedCaption(transaction, photo.id, change);
+    await recordReplacedCaption(transaction, photo.id, change);
     await editPhoto(transaction, photo, { caption: change.caption });
   });
 }
 
 /** Keeps a caption that sync brought during the edit, as an earlier version. */
-export function keepReplacedCaption(
+export function recordReplacedCaption(
   transaction: Transaction,
   photoId: string,
   { base, caption }: CaptionChange,
 ): Promise<void> {
-  return keepReplacedWordings(transaction, 'photo', {
+  return recordReplacedWordings(transaction, 'photo', {
     id: photoId,
     base: { caption: base },
     changes: { caption },

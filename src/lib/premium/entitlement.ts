@@ -23,7 +23,7 @@ export async function readIsPremium(connection: Connection): Promise<boolean> {
   return (await readSetting(connection, ENTITLEMENT)).isPremium;
 }
 
-/** Throws LimitReachedError when the story has no room for `addedCount` more. */
+/** Throws LimitReachedError when the story has no capacity for `addedCount` more. */
 export async function assertCanAdd(
   connection: Connection,
   storyId: string,
@@ -39,7 +39,7 @@ export async function assertCanAdd(
   });
 }
 
-/** How many more the story has room for, for an import that explains the limit first. */
+/** The remaining capacity of the story, for an import that explains the limit first. */
 export async function readRemainingCapacity(
   connection: Connection,
   storyId: string,

@@ -9,7 +9,7 @@ import type { Place } from '@/domain/place';
 import type { AppServices } from '../app-services';
 import { createDuplicateCheck } from '../photo-import/duplicate-check';
 import { readFileMetadata } from '../photos/read-photo-metadata';
-import { findPhotoPlace } from '../places/find-photo-place';
+import { findPhotoPlace } from '../map/find-photo-place';
 import { readIsPremium } from '../premium/entitlement';
 import { isUnusableFileError } from './unusable-file';
 

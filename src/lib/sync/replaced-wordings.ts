@@ -42,7 +42,7 @@ export async function readFieldWordings(
  * Call it before saving `changes`, which an editor made to the values `base`.
  * It keeps each stored text that sync brought meanwhile and the save replaces.
  */
-export async function keepReplacedWordings(
+export async function recordReplacedWordings(
   transaction: Transaction,
   kind: RecordKind,
   { id, base, changes }: { id: string; base: Fields; changes: Fields },

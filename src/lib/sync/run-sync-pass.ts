@@ -1,5 +1,5 @@
 import { addMissingChecksums } from '@/db/repositories/row-checksums';
-import { purgeExpiredRecords } from '../deletion/purge';
+import { purgeExpiredRecords } from '../recently-deleted/purge';
 import { resolveFamilyConflicts } from '../family/resolve-conflicts';
 import { CloudError, hasReason } from './cloud-error';
 import {

@@ -14,7 +14,7 @@ import { fitCamera, TOWN_ZOOM } from '@/domain/map/camera';
 import type { LocatedMoment } from '@/domain/map/clusters';
 import { formatCount } from '@/domain/text';
 import { useSubjectName } from '@/hooks/family/use-people';
-import { useLocatedMoments } from '@/hooks/places/use-located-moments';
+import { useLocatedMoments } from '@/hooks/map/use-located-moments';
 import type { StackScreenProps } from '@/navigation/routes';
 
 export function LifeMapScreen({

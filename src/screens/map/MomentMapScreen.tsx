@@ -16,8 +16,8 @@ import {
 import type { Moment } from '@/domain/moment';
 import { getCoordinates } from '@/domain/place';
 import { useMoment } from '@/hooks/moments/use-moment';
-import { useLocatedMoments } from '@/hooks/places/use-located-moments';
-import { usePinEditor } from '@/hooks/places/use-pin-editor';
+import { useLocatedMoments } from '@/hooks/map/use-located-moments';
+import { usePinEditor } from '@/hooks/map/use-pin-editor';
 import type { StackScreenProps } from '@/navigation/routes';
 
 /** A moment without a pin opens on the story's other places, no closer than this. */

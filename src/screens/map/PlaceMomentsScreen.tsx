@@ -4,7 +4,7 @@ import { PlaceMomentRow } from '@/components/map/PlaceMomentRow';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { formatCount } from '@/domain/text';
-import { useLocatedMoments } from '@/hooks/places/use-located-moments';
+import { useLocatedMoments } from '@/hooks/map/use-located-moments';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
 import type { StackScreenProps } from '@/navigation/routes';
 

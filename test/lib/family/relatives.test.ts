@@ -3,7 +3,7 @@ import { listDeletedItems } from '@/db/repositories/recently-deleted';
 import { createParentLink, createPartnerLink } from '@/domain/family/links';
 import { type Placement } from '@/domain/family/placement';
 import { LimitReachedError } from '@/domain/limits';
-import { restoreItem } from '@/lib/deletion/restore-item';
+import { restoreItem } from '@/lib/recently-deleted/restore-item';
 import { deletePerson } from '@/lib/family/delete-person';
 import {
   linkRelative,

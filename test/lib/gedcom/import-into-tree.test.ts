@@ -1,6 +1,6 @@
 import { listDeletedFamily } from '@/db/repositories/deleted-family';
 import { updateRecords } from '@/db/records';
-import { purgeExpiredRecords } from '@/lib/deletion/purge';
+import { purgeExpiredRecords } from '@/lib/recently-deleted/purge';
 import { deletePerson } from '@/lib/family/delete-person';
 import { qualifyLink, unlinkRelatives } from '@/lib/family/relatives';
 import { undoLastImport } from '@/lib/gedcom/undo-import';

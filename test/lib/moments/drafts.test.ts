@@ -3,10 +3,10 @@ import { upsertDraft } from '@/db/repositories/drafts';
 import { drafts } from '@/db/schema/device';
 import { toDateInput } from '@/domain/date-input';
 import { UNSET_FLAG } from '@/domain/enable-wins-flag';
-import { purgeNow } from '@/lib/deletion/purge';
+import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import { saveDraft } from '@/lib/moments/drafts';
 import { deleteMoment } from '@/lib/moments/edit-moment';
-import { setMomentPlace } from '@/lib/places/set-moment-place';
+import { setMomentPlace } from '@/lib/map/set-moment-place';
 import { PINNED_PLACE, startEdit } from '../../support/editing';
 import {
   addMoment,
@@ -234,7 +234,7 @@ it('erases the draft of a moment that is deleted for good', async () => {
   await saveDraft(story, await startEdit(story, id, { text: 'A secret' }));
   await deleteMoment(story, id);
 
-  await purgeNow(story, 'moment', [id]);
+  await purgeDeletedRecords(story, 'moment', [id]);
 
   expect(await readStoredDrafts(story)).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { listPeople } from '@/db/repositories/people';
 import { listReplacedWordings } from '@/db/repositories/replaced-wordings';
 import { toDateInput } from '@/domain/date-input';
 import { isPrivate } from '@/domain/moment';
-import { purgeNow } from '@/lib/deletion/purge';
+import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import { saveDraft } from '@/lib/moments/drafts';
 import { deleteMoment } from '@/lib/moments/edit-moment';
 import { saveEdit } from '@/lib/moments/save-edit';
@@ -162,7 +162,7 @@ it('brings back a moment that was purged while it was being edited', async () =>
   const { id, title } = await addMoment(story);
   const edit = await startEdit(story, id, { text: 'It rained.' });
   await deleteMoment(story, id);
-  await purgeNow(story, 'moment', [id]);
+  await purgeDeletedRecords(story, 'moment', [id]);
 
   await saveEdit(story, edit);
 

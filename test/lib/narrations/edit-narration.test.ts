@@ -4,8 +4,8 @@ import { listReplacedWordings } from '@/db/repositories/replaced-wordings';
 import { listTimelineMoments } from '@/db/repositories/timeline';
 import { narrationDrafts } from '@/db/schema/device';
 import type { NarrationForm } from '@/domain/narration-form';
-import { purgeNow } from '@/lib/deletion/purge';
-import { restoreItem } from '@/lib/deletion/restore-item';
+import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
+import { restoreItem } from '@/lib/recently-deleted/restore-item';
 import { deleteMoment } from '@/lib/moments/edit-moment';
 import { saveEdit } from '@/lib/moments/save-edit';
 import {
@@ -116,7 +116,7 @@ describe('a narration’s draft', () => {
     );
 
     await deleteMoment(story, momentId);
-    await purgeNow(story, 'moment', [momentId]);
+    await purgeDeletedRecords(story, 'moment', [momentId]);
 
     expect(
       await story.database.read(connection =>

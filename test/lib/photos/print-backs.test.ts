@@ -2,7 +2,7 @@ import {
   countDeletedItems,
   listDeletedItems,
 } from '@/db/repositories/recently-deleted';
-import { restoreItem } from '@/lib/deletion/restore-item';
+import { restoreItem } from '@/lib/recently-deleted/restore-item';
 import {
   addMoment,
   createTestStory,

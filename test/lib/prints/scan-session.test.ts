@@ -6,7 +6,7 @@ import { toDateInput } from '@/domain/date-input';
 import { LimitReachedError } from '@/domain/limits';
 import { createInsetQuad } from '@/domain/prints/print-quad';
 import { confirmPicture, updatePrint } from '@/domain/prints/scan-session';
-import { purgeNow } from '@/lib/deletion/purge';
+import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import { readDraftForms, saveDraft } from '@/lib/moments/drafts';
 import { saveEdit } from '@/lib/moments/save-edit';
 import { deleteDiscardedPhotoFiles } from '@/lib/photos/discarded-photo-files';
@@ -266,7 +266,7 @@ describe('the files of a session', () => {
     const story = await startSession();
 
     await deleteStory(story, story.storyId);
-    await purgeNow(story, 'story', [story.storyId]);
+    await purgeDeletedRecords(story, 'story', [story.storyId]);
 
     expect(await countFiles(story)).toBe(0);
   });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readSetting } from '@/db/repositories/settings';
 import { MAX_RECORDING_MS } from '@/domain/recording/duration';
-import { purgeNow } from '@/lib/deletion/purge';
+import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import { deleteMoment } from '@/lib/moments/edit-moment';
 import { deleteObsoleteSessions } from '@/lib/recording/sessions';
 import { TRANSCRIPTION_JOBS } from '@/lib/recording/transcription-jobs';
@@ -204,7 +204,7 @@ describe('purging a moment', () => {
     await (await startRecording()).pause();
     await deleteMoment(story, story.momentId);
 
-    await purgeNow(story, 'moment', [story.momentId]);
+    await purgeDeletedRecords(story, 'moment', [story.momentId]);
 
     expect(await listSessionDirectories()).toEqual([]);
   });
@@ -213,7 +213,7 @@ describe('purging a moment', () => {
     await recordNarration(story);
     await deleteMoment(story, story.momentId);
 
-    await purgeNow(story, 'moment', [story.momentId]);
+    await purgeDeletedRecords(story, 'moment', [story.momentId]);
 
     expect(
       await story.database.read(connection =>

@@ -1,4 +1,4 @@
-import { purgeNow } from '@/lib/deletion/purge';
+import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import { saveDraft } from '@/lib/moments/drafts';
 import { deleteMoment } from '@/lib/moments/edit-moment';
 import { SNAPSHOT_DIRECTORY } from '@/lib/recovery/database-files';
@@ -46,7 +46,7 @@ async function createStoryWithSecret() {
 
 async function deleteForGood(story) {
   await deleteMoment(story, story.momentId);
-  await purgeNow(story, 'moment', [story.momentId]);
+  await purgeDeletedRecords(story, 'moment', [story.momentId]);
 }
 
 describe('takeDailySnapshot', () => {

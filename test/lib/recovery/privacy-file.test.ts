@@ -6,7 +6,7 @@ import {
   IS_APP_LOCK_ENABLED,
   setAppLockEnabled,
 } from '@/lib/app-lock/app-lock-setting';
-import { purgeNow } from '@/lib/deletion/purge';
+import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import { deleteMoment, setPhotoExcluded } from '@/lib/moments/edit-moment';
 import { saveMoment } from '@/lib/moments/save-moment';
 import {
@@ -82,7 +82,7 @@ describe('a change after the snapshot', () => {
   it('keeps a purged moment off the timeline when its erasure did not run', async () => {
     const { story, moment } = await createStoryWithSnapshot();
     await deleteMoment(story, moment.id);
-    await purgeNow(story, 'moment', [moment.id]);
+    await purgeDeletedRecords(story, 'moment', [moment.id]);
 
     expect(await readMoments(await recoverFromSnapshot(story))).toEqual([]);
   });

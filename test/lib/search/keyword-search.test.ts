@@ -250,7 +250,7 @@ describe('after a write', () => {
       expect(await searchIds('renamed')).toEqual([momentId]);
     });
 
-    it('forgets the name of a deleted one', async () => {
+    it('no longer finds the name of a deleted one', async () => {
       const { ids } = await addTaggedMoment();
 
       await story.database.write(transaction =>

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { deleteRecords, updateRecords } from '@/db/records';
-import { purgeNow } from '@/lib/deletion/purge';
+import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import { deleteMoment } from '@/lib/moments/edit-moment';
 import { saveMoment } from '@/lib/moments/save-moment';
 import { deleteStory } from '@/lib/stories/manage-stories';
@@ -161,7 +161,7 @@ describe('a damaged moment with an unsent photo, which another phone purged', ()
       transaction.run(sql`update moments set precision = 'dax'`),
     );
     await deleteMoment(second, moment.id);
-    await purgeNow(second, 'moment', [moment.id]);
+    await purgeDeletedRecords(second, 'moment', [moment.id]);
     await syncPhones(second);
     const result = await syncOnce(first, cloud);
     return { ...phones, photo, result };
@@ -194,7 +194,7 @@ it('does not spread a damaged deletion count through the purge of its story', as
     transaction.run(sql`update moments set deletion_count = 64`),
   );
   await deleteStory(first, first.storyId);
-  await purgeNow(first, 'story', [first.storyId]);
+  await purgeDeletedRecords(first, 'story', [first.storyId]);
 
   await syncPhones(first, second);
 

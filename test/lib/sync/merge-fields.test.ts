@@ -3,7 +3,7 @@ import { updateRecords } from '@/db/records';
 import { listCategories } from '@/db/repositories/categories';
 import { findPerson } from '@/db/repositories/people';
 import { deleteCategory } from '@/lib/categories/manage-categories';
-import { restoreItem } from '@/lib/deletion/restore-item';
+import { restoreItem } from '@/lib/recently-deleted/restore-item';
 import { deleteMoment } from '@/lib/moments/edit-moment';
 import { createSyncedPhones } from '../../support/cloud';
 import { readMoment } from '../../support/factories';

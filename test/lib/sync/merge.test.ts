@@ -1,7 +1,7 @@
 import { deleteRecords, restoreRecords } from '@/db/records';
 import { isPrivate } from '@/domain/moment';
 import type { MomentInput } from '@/domain/moment-input';
-import { purgeNow } from '@/lib/deletion/purge';
+import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import { saveMoment } from '@/lib/moments/save-moment';
 import { runMaintenance } from '@/lib/run-maintenance';
 import { connectICloud } from '@/lib/cloud/cloud-config';
@@ -60,7 +60,7 @@ describe('a restore that meets a purge', () => {
     await deleteMoment(first, moment.id);
     await syncPhones(first, second);
     await restoreMoment(second, moment.id);
-    await purgeNow(first, 'moment', [moment.id]);
+    await purgeDeletedRecords(first, 'moment', [moment.id]);
     await syncPhones(first, second, first);
     return await readMoment(first, moment.id);
   }
@@ -88,7 +88,7 @@ describe('a story that a stale phone restores after its purge', () => {
         deleteRecords(transaction, 'story', storyIds),
       );
     }
-    await purgeNow(first, 'story', storyIds);
+    await purgeDeletedRecords(first, 'story', storyIds);
     await second.database.write(transaction =>
       restoreRecords(transaction, 'story', storyIds),
     );
@@ -116,7 +116,7 @@ describe('a story that a stale phone restores after its purge', () => {
 it('saving from an open editor brings back a moment that was just purged', async () => {
   const { first, second, moment, syncPhones } = await createSyncedPhones();
   await deleteMoment(first, moment.id);
-  await purgeNow(first, 'moment', [moment.id]);
+  await purgeDeletedRecords(first, 'moment', [moment.id]);
   await syncPhones(first, second);
 
   await saveMoment(second, { ...moment, title: 'Still writing' });

@@ -1,4 +1,4 @@
-import { purgeNow } from '@/lib/deletion/purge';
+import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import { mergePeople } from '@/lib/family/merge-people';
 import { savePerson } from '@/lib/family/save-person';
 import { tagPerson, writeTags } from '@/lib/family/tags';
@@ -29,7 +29,7 @@ async function createPhonesWithDuplicate() {
   const mergeDuplicate = (phone = first) =>
     mergePeople(phone, first.storyId, [kept.id, duplicate.id], {});
   const purgeDuplicate = (phone = first) =>
-    purgeNow(phone, 'person', [duplicate.id]);
+    purgeDeletedRecords(phone, 'person', [duplicate.id]);
   return {
     ...phones,
     kept,
@@ -111,7 +111,7 @@ describe('the purge of a merged duplicate', () => {
     const mother = people.find(({ name }) => name === 'Mother');
     await mergePeople(first, first.storyId, [kept.id, mother.id], {});
 
-    await purgeNow(first, 'person', [mother.id]);
+    await purgeDeletedRecords(first, 'person', [mother.id]);
 
     expect(await readRelativeNames(first, 'Tom', 'parents')).toEqual(['Nora']);
   });

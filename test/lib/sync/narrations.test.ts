@@ -1,6 +1,6 @@
 import { deleteRecords, updateRecords } from '@/db/records';
-import { purgeNow } from '@/lib/deletion/purge';
-import { restoreItem } from '@/lib/deletion/restore-item';
+import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
+import { restoreItem } from '@/lib/recently-deleted/restore-item';
 import { deleteMoment } from '@/lib/moments/edit-moment';
 import {
   readNarrationEditorState,
@@ -82,7 +82,7 @@ describe('purging a moment', () => {
     await typeText(second, 'Also secret');
     await syncPhones(first, second, first);
     await deleteMoment(first, moment.id);
-    await purgeNow(first, 'moment', [moment.id]);
+    await purgeDeletedRecords(first, 'moment', [moment.id]);
     return phones;
   }
 
@@ -132,7 +132,7 @@ it.each(['narration', 'moment', 'story'] as const)(
     await first.database.write(transaction =>
       deleteRecords(transaction, kind, [id]),
     );
-    await purgeNow(first, kind, [id]);
+    await purgeDeletedRecords(first, kind, [id]);
     await syncPhones(first, second);
 
     await restoreItem(second, { kind, id });
@@ -146,7 +146,7 @@ it('brings back a moment that the other phone purged during its recording', asyn
   const recorder = await openRecorder({ ...second, momentId: moment.id });
   await recorder.start();
   await deleteMoment(first, moment.id);
-  await purgeNow(first, 'moment', [moment.id]);
+  await purgeDeletedRecords(first, 'moment', [moment.id]);
   await syncPhones(first, second);
   await deleteObsoleteSessions(second);
 

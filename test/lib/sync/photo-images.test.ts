@@ -1,5 +1,5 @@
 import { deleteRecords } from '@/db/records';
-import { purgeNow } from '@/lib/deletion/purge';
+import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import { listPhotoFiles } from '@/lib/photos/discarded-photo-files';
 import { ATTACHMENT_PREFIX } from '@/lib/sync/object-keys';
 import { createSyncedPhones } from '../../support/cloud';
@@ -95,7 +95,7 @@ it('deletes every image of a purged photo, on the phone and in the cloud', async
     deleteRecords(transaction, 'photo', [id]),
   );
 
-  await purgeNow(first, 'photo', [id]);
+  await purgeDeletedRecords(first, 'photo', [id]);
   await syncPhones(first);
 
   expect([

@@ -1,8 +1,8 @@
 import { deleteRecords, updateRecords } from '@/db/records';
 import { findPerson } from '@/db/repositories/people';
 import { isPrivate } from '@/domain/moment';
-import { purgeNow } from '@/lib/deletion/purge';
-import { restoreItem } from '@/lib/deletion/restore-item';
+import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
+import { restoreItem } from '@/lib/recently-deleted/restore-item';
 import { saveDraft } from '@/lib/moments/drafts';
 import { deleteMoment } from '@/lib/moments/edit-moment';
 import { saveMoment } from '@/lib/moments/save-moment';
@@ -27,7 +27,7 @@ async function deleteAndPurge(
   await phone.database.write(transaction =>
     deleteRecords(transaction, kind, [id]),
   );
-  await purgeNow(phone, kind, [id]);
+  await purgeDeletedRecords(phone, kind, [id]);
 }
 
 it('purges a moment on a phone that has not edited it', async () => {
@@ -193,7 +193,7 @@ it('retains an offline edit while the cloud holds both the deletion and the tomb
   await saveMoment(second, { ...moment, text: 'Written offline' });
   await deleteMoment(first, moment.id);
   await syncPhones(first);
-  await purgeNow(first, 'moment', [moment.id]);
+  await purgeDeletedRecords(first, 'moment', [moment.id]);
   jest
     .spyOn(cloud, 'getUploadQueue')
     .mockRejectedValueOnce(

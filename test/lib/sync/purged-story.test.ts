@@ -1,7 +1,7 @@
 import { deleteRecords } from '@/db/records';
 import { listStories } from '@/db/repositories/stories';
-import { purgeNow } from '@/lib/deletion/purge';
-import { restoreItem } from '@/lib/deletion/restore-item';
+import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
+import { restoreItem } from '@/lib/recently-deleted/restore-item';
 import { saveMoment } from '@/lib/moments/save-moment';
 import { CloudError } from '@/lib/sync/cloud-error';
 import { ATTACHMENT_PREFIX } from '@/lib/sync/object-keys';
@@ -49,7 +49,7 @@ it('leaves the same tombstones on a phone that missed the last edit', async () =
   await first.database.write(transaction =>
     deleteRecords(transaction, 'story', [first.storyId]),
   );
-  await purgeNow(first, 'story', [first.storyId]);
+  await purgeDeletedRecords(first, 'story', [first.storyId]);
 
   await syncPhones(first, second, first, second);
 
@@ -77,7 +77,7 @@ it('deletes a purged photo that the phone restoring the story never had', async 
       deleteRecords(transaction, 'story', [storyId]),
     );
   }
-  await purgeNow(first, 'story', [first.storyId]);
+  await purgeDeletedRecords(first, 'story', [first.storyId]);
   await syncRecordsOnly(first, cloud);
   await restoreItem(second, { kind: 'story', id: second.storyId });
 

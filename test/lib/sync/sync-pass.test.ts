@@ -3,7 +3,7 @@ import { difference, range } from 'es-toolkit';
 import { deleteRecords } from '@/db/records';
 import { UNSET_FLAG } from '@/domain/enable-wins-flag';
 import { EMPTY_HISTORY } from '@/domain/sync/record-version';
-import { purgeNow } from '@/lib/deletion/purge';
+import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import { saveMoment } from '@/lib/moments/save-moment';
 import { getPhotoPath } from '@/lib/photos/photo-files';
 import { encodeBatch } from '@/lib/sync/batch-format';
@@ -108,7 +108,7 @@ it('deletes purged photos from a cloud that is too full for a batch', async () =
   await first.database.write(transaction =>
     deleteRecords(transaction, 'moment', [moment.id]),
   );
-  await purgeNow(first, 'moment', [moment.id]);
+  await purgeDeletedRecords(first, 'moment', [moment.id]);
 
   await Promise.allSettled([syncOnce(first, cloud)]);
 

@@ -1,4 +1,4 @@
-import { restoreItem } from '@/lib/deletion/restore-item';
+import { restoreItem } from '@/lib/recently-deleted/restore-item';
 import { savePerson } from '@/lib/family/save-person';
 import { createSyncedPhones } from '../../support/cloud';
 import { importTestPhoto } from '../../support/factories';

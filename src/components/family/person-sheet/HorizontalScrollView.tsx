@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-// Unlike React Native's own, this ScrollView scrolls sideways inside a sheet on Android.
+// Unlike React Native's own, this ScrollView scrolls horizontally inside a sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler';
 
 /** A row in a Sheet or a ScreenBody that runs out to its edges. */

@@ -2,7 +2,7 @@ import type { FamilyGraph, FamilyNode } from '../graph';
 
 export type Side = 'left' | 'right';
 
-/** A drawn person, or a waypoint that reserves room for a line passing through a row. */
+/** A drawn person, or a waypoint that reserves space for a line passing through a row. */
 export interface Vertex {
   /** For a waypoint, the child that its line leads to. */
   node: FamilyNode;

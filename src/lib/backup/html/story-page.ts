@@ -3,7 +3,7 @@ import { formatBackupCounts, formatDay } from '@/domain/backup/backup-text';
 import { countManifest, type Manifest } from '@/domain/backup/manifest';
 import { formatDecade, getDecade } from '@/domain/dates';
 import { getSubtitle } from '@/domain/story-subtitle';
-import { KEEPSAKE_STYLESHEET } from '@/theme/keepsake-stylesheet';
+import { STORY_PAGE_STYLESHEET } from '@/theme/story-page-stylesheet';
 import { LOGO_RINGS, LOGO_SIZE } from '@/theme/logo';
 import { renderFamily } from './family-section';
 import { html, type Markup } from './markup';
@@ -30,7 +30,7 @@ export function renderStoryPage(
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${manifest.story.name}</title>
-        ${{ markup: `<style>${KEEPSAKE_STYLESHEET}</style>` }}
+        ${{ markup: `<style>${STORY_PAGE_STYLESHEET}</style>` }}
       </head>
       <body>
         ${renderCover(manifest)}

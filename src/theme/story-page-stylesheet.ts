@@ -6,7 +6,7 @@ const cover = COVER_THEMES.forestBrass;
 const printedCover = COVER_THEMES.antiqueGold;
 
 /** Styles the index.html of a backup, with only the reader's own fonts. */
-export const KEEPSAKE_STYLESHEET = `
+export const STORY_PAGE_STYLESHEET = `
 * { box-sizing: border-box; margin: 0; }
 body {
   background: ${colors.background}; color: ${colors.foreground};

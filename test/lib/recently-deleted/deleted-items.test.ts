@@ -4,8 +4,8 @@ import {
   countDeletedItems,
   listDeletedItems,
 } from '@/db/repositories/recently-deleted';
-import { purgeNow } from '@/lib/deletion/purge';
-import { restoreItem } from '@/lib/deletion/restore-item';
+import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
+import { restoreItem } from '@/lib/recently-deleted/restore-item';
 import { savePerson } from '@/lib/family/save-person';
 import { deleteMoment } from '@/lib/moments/edit-moment';
 import { saveMoment } from '@/lib/moments/save-moment';
@@ -111,7 +111,7 @@ describe('a photo that was removed from a moment', () => {
     await saveMoment(first, { ...moment, photos: [] });
     const [{ kind, id }] = await readItems(first);
 
-    await purgeNow(first, kind, [id]);
+    await purgeDeletedRecords(first, kind, [id]);
     await syncPhones(first);
 
     expect(

@@ -1,4 +1,4 @@
-import { findPlaceName } from '@/lib/places/find-place-name';
+import { findPlaceName } from '@/lib/map/find-place-name';
 import { createTestServices } from '../../support/create-test-services';
 
 async function findNameAt(lat: number, lng: number) {

@@ -3,7 +3,7 @@ import { deleteRecords, insertRecords } from '@/db/records';
 import { listDeletedItems } from '@/db/repositories/recently-deleted';
 import { findActiveStory } from '@/db/repositories/stories';
 import type { RecordKind } from '@/domain/record';
-import { restoreItem } from '@/lib/deletion/restore-item';
+import { restoreItem } from '@/lib/recently-deleted/restore-item';
 import { readFamily } from '@/lib/family/read-family';
 import { createStory } from '@/lib/stories/create-story';
 import { deleteStory } from '@/lib/stories/manage-stories';

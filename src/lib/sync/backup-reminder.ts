@@ -16,6 +16,7 @@ const SUPPRESSION_PERIOD_MS = 30 * DAY_MS;
 const MAX_OUTAGE_MS = 7 * DAY_MS;
 
 export const REMINDER_DISMISSED_AT: Setting<number | null> = {
+  // Released databases hold this key.
   key: 'safekeepingReminderDismissedAt',
   schema: timestampSchema.nullable(),
   defaultValue: null,

@@ -1,8 +1,5 @@
 import { MAX_PLACE_LABEL_LENGTH } from '@/domain/place';
-import {
-  suggestPlaces,
-  SUGGESTION_TIMEOUT_MS,
-} from '@/lib/places/suggest-places';
+import { suggestPlaces, SUGGESTION_TIMEOUT_MS } from '@/lib/map/suggest-places';
 import type { PlaceSearch } from '@/services/place-search';
 
 const WHITBY = { label: 'Whitby', lat: 54.486, lng: -0.615 };

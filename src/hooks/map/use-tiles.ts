@@ -8,7 +8,7 @@ import {
   type Tile,
   type TileRange,
 } from '@/domain/map/tiles';
-import { loadTile } from '@/lib/places/load-tile';
+import { loadTile } from '@/lib/map/load-tile';
 import { useServices } from '../use-services';
 
 const TILE_OPTIONS = { gcTime: 30_000, structuralSharing: false };

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafekeepingReminder } from '@/hooks/sync/use-safekeeping-reminder';
+import { useBackupReminder } from '@/hooks/sync/use-backup-reminder';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 
 /** Appears when the story has neither a working cloud nor a recent backup. */
-export function SafekeepingReminder(): ReactNode {
+export function BackupReminder(): ReactNode {
   const navigation = useNavigation();
-  const { isDue, dismiss } = useSafekeepingReminder();
+  const { isDue, dismiss } = useBackupReminder();
   if (!isDue) return null;
   return (
     <View className="px-5 py-2">

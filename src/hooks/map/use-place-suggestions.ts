@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { delay } from 'es-toolkit';
 import type { Place } from '@/domain/place';
-import { suggestPlaces } from '@/lib/places/suggest-places';
+import { suggestPlaces } from '@/lib/map/suggest-places';
 import { useServices } from '../use-services';
 
 const DEBOUNCE_DELAY_MS = 350;

@@ -1,4 +1,4 @@
-import { isCloudFailing } from '@/lib/sync/safekeeping-reminder';
+import { isCloudFailing } from '@/lib/sync/backup-reminder';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

@@ -8,7 +8,7 @@ import { deleteObsoleteRecordingData } from '../recording/obsolete-data';
 type PurgeServices = Pick<AppServices, 'clock' | 'database' | 'fileSystem'>;
 
 /** Removes deleted records for good, with their photos and recordings. */
-export async function purgeNow(
+export async function purgeDeletedRecords(
   services: PurgeServices,
   kind: RecordKind,
   ids: string[],
@@ -29,6 +29,6 @@ export async function purgeExpiredRecords(
     const ids = await services.database.read(connection =>
       listIdsDeletedBefore(connection, kind, cutoffTime),
     );
-    if (ids.length > 0) await purgeNow(services, kind, ids);
+    if (ids.length > 0) await purgeDeletedRecords(services, kind, ids);
   }
 }

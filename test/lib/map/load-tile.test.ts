@@ -10,7 +10,7 @@ import {
   TILE_SIZE,
   toWorldPoint,
 } from '@/domain/map/projection';
-import { loadTile } from '@/lib/places/load-tile';
+import { loadTile } from '@/lib/map/load-tile';
 import { PROJECT_DIRECTORY } from '../../../dev/project-directory';
 import { createTestServices } from '../../support/create-test-services';
 

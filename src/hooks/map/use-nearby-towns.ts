@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Town } from '@/domain/map/data-format';
 import type { Coordinates } from '@/domain/place';
-import { listTowns } from '@/lib/places/list-towns';
+import { listTowns } from '@/lib/map/list-towns';
 import { useServices } from '../use-services';
 
 /** In degrees: what a phone's still map shows around its pin. */

@@ -34,7 +34,7 @@ import { createMapFileReader } from './map-files';
 type MapServices = Pick<AppServices, 'assetReader'>;
 
 /** In tiles: how far outside a tile a label can be anchored and still reach into it. */
-const LABEL_REACH = { x: 1.5, y: 0.05 };
+const LABEL_MARGIN = { x: 1.5, y: 0.05 };
 
 /** A viewport taller than the world shows Antarctica continuing below it. */
 const SOLID_LAND: TileShapes = { land: 'M-32-32h2112v2112h-2112z' };
@@ -128,7 +128,7 @@ async function listLabels(
 }
 
 function getLabelBounds({ zoom, column, row }: TileAddress): GeoBounds {
-  const [north, south] = [row - LABEL_REACH.y, row + 1 + LABEL_REACH.y];
+  const [north, south] = [row - LABEL_MARGIN.y, row + 1 + LABEL_MARGIN.y];
   const top = toCoordinates(
     getTileCorner({ zoom, column: column + 0.5, row: north }),
   );
@@ -136,6 +136,6 @@ function getLabelBounds({ zoom, column, row }: TileAddress): GeoBounds {
   return {
     center: { lat: (top.lat + bottom.lat) / 2, lng: top.lng },
     latRadius: (top.lat - bottom.lat) / 2,
-    lngRadius: ((0.5 + LABEL_REACH.x) * 360) / 2 ** zoom,
+    lngRadius: ((0.5 + LABEL_MARGIN.x) * 360) / 2 ** zoom,
   };
 }

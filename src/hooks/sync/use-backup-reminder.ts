@@ -6,14 +6,14 @@ import {
   isCloudFailing,
   isReminderDue,
   REMINDER_DISMISSED_AT,
-} from '@/lib/sync/safekeeping-reminder';
+} from '@/lib/sync/backup-reminder';
 import { useActiveStory } from '../stories/use-active-story';
 import { useDatabaseQuery } from '../use-database-query';
 import { useServices } from '../use-services';
 import { useSetSetting, useSetting } from '../use-setting';
 import { useSyncScheduler } from './use-sync';
 
-export function useSafekeepingReminder(): {
+export function useBackupReminder(): {
   isDue: boolean;
   dismiss: () => void;
 } {
