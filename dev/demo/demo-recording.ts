@@ -9,18 +9,18 @@ import { PROJECT_DIRECTORY } from '../project-directory';
 import details from './audio/baking-day.json';
 
 export const DEMO_RECORDING_PATH = `${PROJECT_DIRECTORY}/dev/demo/audio/baking-day.m4a`;
-const MOMENT_TITLE = 'Baking day at Gran’s';
 
 export async function seedDemoRecording(
   device: NodeDevice,
   storyId: string,
+  momentTitle = 'Baking day at Gran’s',
 ): Promise<void> {
   const { database, fileSystem } = device;
   const moments = await database.read(connection =>
     listMoments(connection, { storyId }),
   );
-  const moment = moments.find(({ title }) => title === MOMENT_TITLE);
-  if (!moment) throw new Error(`no moment has the title ${MOMENT_TITLE}`);
+  const moment = moments.find(({ title }) => title === momentTitle);
+  if (!moment) throw new Error(`no moment has the title ${momentTitle}`);
 
   const id = createUuid();
   const sourcePath = `${fileSystem.cacheDirectory}/${id}.m4a`;

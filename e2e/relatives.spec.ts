@@ -1,0 +1,47 @@
+import { execFileSync } from 'node:child_process';
+import { expect } from '@playwright/test';
+import { openApp, pressButton, test } from './support/app';
+import {
+  chooseForMoment,
+  downloadSentFile,
+  openReceivedFile,
+} from './support/relatives';
+import { startStorybook } from './support/storybook';
+
+test('a brother’s moments join the story, and the book prints both voices', async ({
+  browser,
+  page,
+}) => {
+  const brotherPage = await (await browser.newContext()).newPage();
+  await openApp(brotherPage, 'brother');
+  const bytes = await downloadSentFile(brotherPage, [
+    'Baking with Gran',
+    'My first boat',
+    'Leaving for Canada',
+  ]);
+  await brotherPage.context().close();
+  await openApp(page);
+
+  await openReceivedFile(page, bytes);
+  await expect(
+    page.getByText('Told by Peter · 1 photo and 1 recording'),
+  ).toBeVisible();
+  await chooseForMoment(page, 'Baking with Gran', 'Combine');
+  await chooseForMoment(page, 'Leaving for Canada', 'Skip');
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Yes, the same person');
+  await pressButton(page, 'Add to the story');
+  await page.getByText('Added 2 moments from Peter').waitFor();
+  await startStorybook(page);
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Save');
+
+  const text = execFileSync('pdftotext', [await (await download).path(), '-'])
+    .toString()
+    .replace(/\s+/g, ' ');
+  expect(text).toMatch(
+    /Baking day at Gran’s.*Told by Margaret.*Told by Peter.*in charge of the currants/i,
+  );
+  expect(text).toContain('bailed her out with a saucepan');
+  expect(text).not.toMatch(/Baking with Gran|Leaving for Canada/);
+});

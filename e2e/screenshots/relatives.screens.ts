@@ -1,0 +1,135 @@
+import type { Page } from '@playwright/test';
+import { openApp, pressButton } from '../support/app';
+import { downloadBackup } from '../support/backup';
+import { captureScreen } from '../support/capture-screen';
+import {
+  chooseForMoment,
+  chooseMomentsToSend,
+  chooseReceivedFile,
+  downloadSentFile,
+  openReceivedFile,
+  openSendMoments,
+} from '../support/relatives';
+
+const BROTHER = { scenario: 'brother' };
+
+/** Starts in Peter's story, and ends in the review of his moments in `scenario`. */
+async function openReview(page: Page, scenario = 'demo') {
+  const bytes = await downloadSentFile(page);
+  await openApp(page, scenario);
+  await chooseReceivedFile(page, bytes);
+  await page.getByText(/moments arrived/).waitFor();
+  return bytes;
+}
+
+async function openPeople(page: Page) {
+  const bytes = await openReview(page);
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Yes, the same person');
+  await page.getByText('Who was there').waitFor();
+  return bytes;
+}
+
+async function receiveAll(page: Page) {
+  const bytes = await openPeople(page);
+  await pressButton(page, 'Add to the story');
+  await page.getByText(/^Added 4 moments/).waitFor();
+  return bytes;
+}
+
+async function openAsk(page: Page) {
+  await page.getByTestId('moment-card').first().click();
+  await pressButton(page, 'Ask a relative');
+}
+
+captureScreen('relatives-send', BROTHER, openSendMoments);
+
+captureScreen('relatives-send-ready', BROTHER, async page => {
+  await chooseMomentsToSend(page);
+  await pressButton(page, /^Pack \d/);
+  await page.getByText('Ready to send').waitFor();
+});
+
+captureScreen('relatives-review', { ...BROTHER, isMain: true }, openReview);
+
+captureScreen(
+  'relatives-review-combined',
+  {
+    ...BROTHER,
+    getScrollTarget: page =>
+      page.getByRole('switch', { name: /^Keep 1 more photo/ }).first(),
+  },
+  async page => {
+    await openReview(page);
+    await chooseForMoment(page, 'Baking with Gran', 'Combine');
+  },
+);
+
+captureScreen('relatives-merge-target', BROTHER, async page => {
+  await openReview(page);
+  await chooseForMoment(page, 'My first boat', 'Combine');
+  await page.getByText('Add it to which moment?').waitFor();
+});
+
+captureScreen('relatives-over-limit', BROTHER, page =>
+  openReview(page, 'free-limit'),
+);
+
+captureScreen('relatives-question', BROTHER, async page => {
+  await openReview(page);
+  await pressButton(page, 'Continue');
+  await page.getByText('Is this the same person?').waitFor();
+});
+
+captureScreen('relatives-people', BROTHER, openPeople);
+
+captureScreen('relatives-person-choice', BROTHER, async page => {
+  await openPeople(page);
+  await pressButton(page, /^Colin Webster/);
+});
+
+captureScreen('relatives-nothing-new', BROTHER, async page => {
+  await openReceivedFile(page, await receiveAll(page));
+  await page.getByText(/^Nothing new/).waitFor();
+});
+
+captureScreen('relatives-start', BROTHER, async page => {
+  await receiveAll(page);
+  await openApp(page);
+  await openAsk(page);
+  await pressButton(page, 'Send the question');
+  await page.getByLabel('Their words').waitFor();
+  await openApp(page);
+  await pressButton(page, 'More');
+  await pressButton(page, 'From a relative');
+});
+
+captureScreen('relatives-backup', BROTHER, async page => {
+  const bytes = await downloadBackup(page);
+  await openApp(page);
+  await chooseReceivedFile(page, bytes);
+  await page.getByText('Whose memories are these?').waitFor();
+});
+
+captureScreen('relatives-unreadable', {}, async page => {
+  await chooseReceivedFile(page, Buffer.from('PK, cut short'));
+  await page.getByText('This file can’t be read').waitFor();
+});
+
+captureScreen(
+  'relatives-file-waiting',
+  { scenario: 'fresh-install' },
+  async page => {
+    await openReceivedFile(page, Buffer.from(''));
+    await pressButton(page, 'Get started');
+  },
+);
+
+captureScreen('relatives-ask', {}, openAsk);
+
+captureScreen('relatives-reply', {}, async page => {
+  await pressButton(page, 'More');
+  await pressButton(page, 'Questions');
+  await pressButton(page, 'Ask a relative');
+  await page.getByRole('radio', { name: 'Their reply' }).click();
+});
