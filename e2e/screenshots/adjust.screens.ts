@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { dragCropCorner, pressTool } from '../support/adjust';
-import { chooseFiles, pressButton } from '../support/app';
+import { chooseFiles, openTab, pressButton } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 import { openPersonSheet } from '../support/family';
 import { openMoment } from '../support/map';
@@ -25,6 +25,8 @@ async function openViewer(page: Page) {
 async function typeCaption(page: Page) {
   await openViewer(page);
   await pressButton(page, 'Caption');
+  // A tap waits until the sheet has stopped; focusing it sooner scrolls the page.
+  await page.getByLabel('Who or what is in it?').click();
   await page.getByLabel('Who or what is in it?').fill(CAPTION);
 }
 
@@ -92,6 +94,17 @@ captureScreen('caption-on-moment', {}, async page => {
 
 captureScreen('print-back', {}, addBack);
 
+captureScreen('print-back-deleted', {}, async page => {
+  await addBack(page);
+  await pressButton(page, 'Remove');
+  await pressButton(page, 'Remove the back');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Recently deleted/);
+});
+
 captureScreen('portrait-crop', {}, async page => {
   await openViewer(page);
   await pressButton(page, 'Portrait');
@@ -100,7 +113,7 @@ captureScreen('portrait-crop', {}, async page => {
 
 captureScreen('portrait-sources', {}, async page => {
   await openPersonSheet(page, 'Edith');
-  await pressButton(page, /^Edit/);
+  await pressButton(page, 'Edit Edith Hale');
   await pressButton(page, 'Change the photo');
   await pressButton(page, 'Cut from a photo in the story');
 });

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import type { ViewProps } from 'react-native';
+import type { GestureResponderEvent, ViewProps } from 'react-native';
 import type { Point } from '@/domain/geometry';
 
 /**
@@ -11,6 +11,15 @@ export function useDrag<Value>(
   onDrag: (offset: Point, startValue: Value) => void,
 ): ViewProps {
   const startRef = useRef<{ pageX: number; pageY: number; value: Value }>(null);
+
+  function followTouch({
+    nativeEvent: { pageX, pageY },
+  }: GestureResponderEvent): void {
+    const start = startRef.current;
+    if (!start) return;
+    onDrag({ x: pageX - start.pageX, y: pageY - start.pageY }, start.value);
+  }
+
   return {
     onStartShouldSetResponderCapture: ({ nativeEvent: { pageX, pageY } }) => {
       startRef.current = { pageX, pageY, value };
@@ -19,10 +28,8 @@ export function useDrag<Value>(
     onStartShouldSetResponder: () => true,
     onMoveShouldSetResponderCapture: () => true,
     onResponderTerminationRequest: () => false,
-    onResponderMove: ({ nativeEvent: { pageX, pageY } }) => {
-      const start = startRef.current;
-      if (!start) return;
-      onDrag({ x: pageX - start.pageX, y: pageY - start.pageY }, start.value);
-    },
+    onResponderMove: followTouch,
+    // The last move can be coalesced into the release.
+    onResponderRelease: followTouch,
   };
 }

@@ -48,9 +48,9 @@ export function CropFrame(props: CropFrameProps): ReactNode {
   return (
     <>
       <View pointerEvents="none" className="absolute inset-0 overflow-hidden">
-        {/* One border, wide enough to reach every edge, shades all that is cropped away. */}
+        {/* One wide border shades all that is cropped away. Without overflow-hidden, iOS redraws it as a bitmap for each move. */}
         <View
-          className="absolute border-overlay/60"
+          className="absolute overflow-hidden border-overlay/60"
           style={{
             left: frame.left - shadeWidth,
             top: frame.top - shadeWidth,

@@ -29,7 +29,6 @@ export function PhotoStage({
     >
       {/* The margin keeps crop handles clear of Android's back gesture. */}
       <View
-        testID="photo-stage"
         onLayout={({ nativeEvent }) => setBounds(nativeEvent.layout)}
         className="mx-6 my-4 flex-1 select-none items-center justify-center"
       >

@@ -67,7 +67,7 @@ export function PortraitCropper({
         maxFontSizeMultiplier={1.2}
         className="text-center"
       >
-        Drag the circle over their face, or use the buttons.
+        Move the circle over their face.
       </Text>
       <CropControls crop={crop} handle="frame" onChange={setCrop} />
       <Button

@@ -18,13 +18,33 @@ import { DeleteMomentButton } from './DeleteMomentButton';
 import { MomentHeading } from './MomentHeading';
 import { UnsavedChangesCallout } from './UnsavedChangesCallout';
 
-export function MomentBody({ moment }: { moment: MomentDetails }): ReactNode {
+interface MomentBodyProps {
+  moment: MomentDetails;
+  /** Of the photo that is shown above. */
+  caption: string | undefined;
+}
+
+export function MomentBody({
+  moment,
+  caption = '',
+}: MomentBodyProps): ReactNode {
   const navigation = useNavigation();
   const deleteMoment = useDeleteMoment(moment, () => navigation.goBack());
   const narrations = useNarrations(moment.id);
   const hasText = moment.text.trim() !== '';
   return (
     <View className="w-full max-w-content grow gap-4 self-center px-5">
+      {caption !== '' && (
+        <View className="-mt-1 border-b border-border pb-3.5">
+          <Text
+            variant="story"
+            selectable
+            className="text-[15px] leading-[22px] text-muted-foreground"
+          >
+            {caption}
+          </Text>
+        </View>
+      )}
       <MomentHeading moment={moment} />
       <ReplacedWordingCallout ownerId={moment.id} />
       {moment.photos.map(({ id }) => (

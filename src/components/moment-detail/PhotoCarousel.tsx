@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import type { MomentDetails } from '@/domain/moment';
 import type { Photo } from '@/domain/photo';
 import { useMutation } from '@/hooks/use-mutation';
 import { useServices } from '@/hooks/use-services';
 import { setPhotoExcluded } from '@/lib/moments/edit-moment';
-import { CaptionOverlay } from '../photos/CaptionOverlay';
 import { OverlayLabel } from '../photos/OverlayLabel';
 import { PhotoImage } from '../photos/PhotoImage';
 import { TopScrim } from './TopScrim';
@@ -16,15 +15,17 @@ import { TopScrim } from './TopScrim';
 export function PhotoCarousel({
   moment,
   height,
+  currentIndex,
+  onIndexChange,
 }: {
   moment: MomentDetails;
   height: number;
+  currentIndex: number;
+  onIndexChange: (index: number) => void;
 }): ReactNode {
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
-  const [pageIndex, setPageIndex] = useState(0);
   const { photos } = moment;
-  const currentIndex = Math.min(pageIndex, photos.length - 1);
   const currentPhoto = photos[currentIndex];
 
   return (
@@ -35,7 +36,7 @@ export function PhotoCarousel({
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={32}
         onScroll={event =>
-          setPageIndex(Math.round(event.nativeEvent.contentOffset.x / width))
+          onIndexChange(Math.round(event.nativeEvent.contentOffset.x / width))
         }
       >
         {photos.map((photo, photoIndex) => (
@@ -56,9 +57,6 @@ export function PhotoCarousel({
         ))}
       </ScrollView>
       <TopScrim />
-      <View pointerEvents="none" className="absolute inset-x-4 bottom-[76px]">
-        <CaptionOverlay caption={currentPhoto?.caption ?? ''} />
-      </View>
       <View
         pointerEvents="box-none"
         className="absolute inset-x-4 bottom-8 flex-row items-center"

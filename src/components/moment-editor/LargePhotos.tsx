@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { ImportedPhoto } from '@/domain/photo';
 import { getAspectRatio } from '@/domain/photo-image';
-import { CaptionOverlay } from '../photos/CaptionOverlay';
+import { CaptionOverlay } from './CaptionOverlay';
 import { PhotoImage } from '../photos/PhotoImage';
 
 /** Leaves the title and the first lines of the story in view. */

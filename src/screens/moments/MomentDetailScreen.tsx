@@ -39,6 +39,8 @@ function MomentDetail({ moment }: { moment: MomentDetails }): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
   const toolbarBottom = top + TOOLBAR_HEIGHT;
   const [isScrolledPastPhoto, setIsScrolledPastPhoto] = useState(false);
+  const [pageIndex, setPageIndex] = useState(0);
+  const photoIndex = Math.min(pageIndex, moment.photos.length - 1);
   const hasPhotos = moment.photos.length > 0;
 
   return (
@@ -54,7 +56,12 @@ function MomentDetail({ moment }: { moment: MomentDetails }): ReactNode {
         }
       >
         {hasPhotos ? (
-          <PhotoCarousel moment={moment} height={photoHeight} />
+          <PhotoCarousel
+            moment={moment}
+            height={photoHeight}
+            currentIndex={photoIndex}
+            onIndexChange={setPageIndex}
+          />
         ) : (
           <View style={{ height: toolbarBottom + 16 }} />
         )}
@@ -62,7 +69,10 @@ function MomentDetail({ moment }: { moment: MomentDetails }): ReactNode {
           className="-mt-6 grow rounded-t-[26px] bg-background pt-5"
           style={{ paddingLeft: left, paddingRight: right }}
         >
-          <MomentBody moment={moment} />
+          <MomentBody
+            moment={moment}
+            caption={moment.photos[photoIndex]?.caption}
+          />
         </View>
       </ScrollView>
       <SharingFooter moment={moment} />
