@@ -11,7 +11,11 @@ export function describeScope(scope: RunScope): string | undefined {
       return scope.momentIds.length > 0 ? 'Chosen moments' : 'None chosen yet';
     case 'allExcept':
       return `All but ${formatNumber(scope.momentIds.length)}`;
-    default:
+    case 'category':
+    case 'person':
+    case 'decade':
+    case 'dateRange':
+    case 'fromMoment':
       return undefined;
   }
 }
