@@ -1,4 +1,4 @@
-import { groupBy, sortBy, uniq } from 'es-toolkit';
+import { groupBy, memoize, sortBy, uniq } from 'es-toolkit';
 import type { BackupMoment } from '../backup/manifest';
 import type { StoredImage } from '../photo-image';
 import { listMemories, type Memory } from './memories';
@@ -24,8 +24,9 @@ export function createStoryIndex(target: ReceiveTarget): StoryIndex {
     sortBy(target.moments, ['createdAt']),
     getOriginId,
   );
-  const listStoredMemories = (moment: TargetMoment): Memory[] =>
-    listMemories(moment, narrationsByOwner[moment.id] ?? []);
+  const listStoredMemories = memoize((moment: TargetMoment): Memory[] =>
+    listMemories(moment, narrationsByOwner[moment.id] ?? []),
+  );
   const memoriesByOrigin = groupBy(
     target.moments.flatMap(moment =>
       listStoredMemories(moment).map(({ originId }) => ({ originId, moment })),
