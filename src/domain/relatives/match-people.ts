@@ -1,4 +1,4 @@
-import { groupBy, uniqBy } from 'es-toolkit';
+import { groupBy, memoize, uniqBy } from 'es-toolkit';
 import type { Manifest } from '../backup/manifest';
 import {
   buildFamilyGraph,
@@ -48,17 +48,10 @@ export function matchPeople(
     ...answers,
     ...(forbiddenPair ? [toRefusal(forbiddenPair)] : []),
   ]);
-
-  // The matcher pairs one to one, but a sender can hold one person twice.
-  const knownMatches = new Map<FamilyNode, FamilyNode>();
-  const knownPairs = [
+  const knownMatches = addKnownMatches(matcher, [
     ...listConfirmedPairs(answers, fileGraph, storyGraph),
     ...listOriginPairs(fileGraph, storyGraph, target),
-  ].filter(pair => matcher.isOpen(pair));
-  for (const pair of uniqBy(knownPairs, ({ fileNode }) => fileNode)) {
-    knownMatches.set(pair.fileNode, pair.storyNode);
-    matcher.addMatch(pair);
-  }
+  ]);
 
   const listNamesakes = createNameIndex(storyGraph.nodes);
   const nodesByName = groupBy(storyGraph.nodes, getNameKey);
@@ -69,6 +62,13 @@ export function matchPeople(
           .listPairs(node, listNamesakes(node))
           .filter(pair => matcher.judgePair(pair) !== 'different');
   matcher.matchCertain(fileGraph.nodes.flatMap(listCandidates));
+  // A name such as "Mum" has no given name for the matcher to compare.
+  const findEqualName = (fileNode: FamilyNode): NodePair | undefined =>
+    hasGivenName(fileNode.person)
+      ? undefined
+      : nodesByName[getNameKey(fileNode)]
+          ?.map(storyNode => ({ fileNode, storyNode }))
+          .find(pair => matcher.isOpen(pair));
   const removedKeys = new Set(target.deletedPeople.flatMap(listPersonKeys));
 
   return {
@@ -76,19 +76,26 @@ export function matchPeople(
     forbiddenPair,
     findMatch: node =>
       knownMatches.get(node) ?? matcher.matches.get(node) ?? null,
-    findQuestion: node =>
-      listCandidates(node)[0] ??
-      // A name such as "Mum" has no given name to compare.
-      (hasGivenName(node.person)
-        ? null
-        : (matcher
-            .listPairs(node, nodesByName[getNameKey(node)])
-            .find(
-              ({ storyNode }) => getNameKey(storyNode) === getNameKey(node),
-            ) ?? null)),
+    findQuestion: memoize(
+      (node: FamilyNode) =>
+        listCandidates(node)[0] ?? findEqualName(node) ?? null,
+    ),
     isRemoved: ({ person }) =>
       listPersonKeys(person).some(key => removedKeys.has(key)),
   };
+}
+
+/** Returns its own map, because the matcher pairs one to one and a sender can hold one person twice. */
+function addKnownMatches(
+  matcher: PersonMatcher,
+  pairs: NodePair[],
+): Map<FamilyNode, FamilyNode> {
+  const knownPairs = uniqBy(
+    pairs.filter(pair => matcher.isOpen(pair)),
+    ({ fileNode }) => fileNode,
+  );
+  knownPairs.forEach(pair => matcher.addMatch(pair));
+  return new Map(knownPairs.map(pair => [pair.fileNode, pair.storyNode]));
 }
 
 /** A sender who calls themselves "Me" takes the name that they sent the file under. */
