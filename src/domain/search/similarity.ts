@@ -1,4 +1,4 @@
-import { chunk, maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 
 /** The cosine similarity from which a moment is related to a query. */
 export const MIN_SIMILARITY = 0.5;
@@ -8,7 +8,6 @@ export const MIN_CLOSE_SIMILARITY = 0.58;
 const MAX_SIMILARITY_GAP = 0.18;
 
 const QUANTIZATION_SCALE = 127;
-const EMPTY_VECTOR = new Int8Array(0);
 
 export interface MomentEmbedding {
   momentId: string;
@@ -34,21 +33,15 @@ export function scanEmbeddings(
   embeddings: MomentEmbedding[],
   queryVector: Float32Array,
 ): RelatedMoment[] {
-  // Hermes reads a plain array faster than a typed one.
   const queryValues = Array.from(
     queryVector,
     value => value / QUANTIZATION_SCALE,
   );
-  const similarities = chunk(
-    embeddings.flatMap(({ vectors }) => vectors),
-    4,
-  ).flatMap(group => computeFourDotProducts(queryValues, group));
-
   const related: RelatedMoment[] = [];
-  let offset = 0;
   for (const { momentId, vectors } of embeddings) {
-    const scores = similarities.slice(offset, offset + vectors.length);
-    offset += vectors.length;
+    const scores = vectors.map(vector =>
+      computeDotProduct(queryValues, vector),
+    );
     const similarity = Math.max(...scores);
     if (similarity < MIN_SIMILARITY) continue;
     related.push({
@@ -74,28 +67,11 @@ function findMaxIndex(values: number[]): number {
   return Math.max(0, values.indexOf(Math.max(...values)));
 }
 
-/**
- * Hermes interprets every instruction, so four vectors share one loop and one
- * read of each of `queryValues`. A vector that `group` lacks has the product 0.
- */
-function computeFourDotProducts(
-  queryValues: number[],
-  group: Int8Array[],
-): number[] {
-  const first = group[0] ?? EMPTY_VECTOR;
-  const second = group[1] ?? EMPTY_VECTOR;
-  const third = group[2] ?? EMPTY_VECTOR;
-  const fourth = group[3] ?? EMPTY_VECTOR;
-  let firstSum = 0;
-  let secondSum = 0;
-  let thirdSum = 0;
-  let fourthSum = 0;
-  for (let index = queryValues.length - 1; index >= 0; index--) {
-    const queryValue = queryValues[index] ?? 0;
-    firstSum += queryValue * (first[index] ?? 0);
-    secondSum += queryValue * (second[index] ?? 0);
-    thirdSum += queryValue * (third[index] ?? 0);
-    fourthSum += queryValue * (fourth[index] ?? 0);
+function computeDotProduct(first: number[], second: Int8Array): number {
+  const { length } = first;
+  let sum = 0;
+  for (let index = 0; index < length; index++) {
+    sum += (first[index] ?? 0) * (second[index] ?? 0);
   }
-  return [firstSum, secondSum, thirdSum, fourthSum];
+  return sum;
 }

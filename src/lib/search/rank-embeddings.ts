@@ -7,7 +7,7 @@ import {
 import { throwIfCancelled, yieldToEventLoop } from '../cancellation';
 
 /** Takes well under one frame on Hermes, so a keystroke never waits for the scan. */
-const VECTORS_PER_SLICE = 1500;
+const VECTORS_PER_SLICE = 1000;
 
 /** Lists the moments that are related to `queryVector`, the closest first. */
 export async function rankEmbeddings(

@@ -41,12 +41,9 @@ export function assignLanes(unions: Union[]): number {
 
 function createSpan(union: Union): Span {
   const stemX = getStemX(union);
-  let minX = stemX;
-  let maxX = stemX;
-  for (const { x } of union.children) {
-    minX = Math.min(minX, x);
-    maxX = Math.max(maxX, x);
-  }
+  const columns = [stemX, ...union.children.map(({ x }) => x)];
+  const minX = Math.min(...columns);
+  const maxX = Math.max(...columns);
   return { union, stemX, minX, maxX, overlapping: [], state: 'new' };
 }
 

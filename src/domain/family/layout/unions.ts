@@ -7,9 +7,10 @@ import { createVertex, type Union, type Vertex } from './vertices';
 export function buildUnions(vertices: Vertex[]): Union[] {
   const unions: Union[] = [];
   const getUnion = (first: Vertex, second: Vertex | null): Union => {
-    for (const union of first.unions) {
-      if (getOtherPartner(union, first) === second) return union;
-    }
+    const existing = first.unions.find(
+      union => getOtherPartner(union, first) === second,
+    );
+    if (existing) return existing;
     const union = { first, second, children: [], lane: 0 };
     first.unions.push(union);
     second?.unions.push(union);
