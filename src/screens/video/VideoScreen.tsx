@@ -61,7 +61,7 @@ export function VideoScreen({
           <TaskStatus
             task={task}
             title="Making your video"
-            message="A long one takes several minutes. Please keep Heartwood open; the screen will stay on."
+            message="A long one takes several minutes. Please keep Heartwood open."
             errorTitle="The video couldn’t be made"
           />
         )}
