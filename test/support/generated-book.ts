@@ -4,8 +4,14 @@ import { UNSET_FLAG } from '@/domain/enable-wins-flag';
 import { BLEED_STYLES, TRIM_SIZES } from '@/domain/print-shop';
 import type { ShareableMoment, ShareablePhoto } from '@/domain/shareable-story';
 import type { Steps } from '@/domain/steps';
-import { DEFAULT_STORYBOOK_PREFERENCES, type StorybookPreferences } from '@/domain/storybook';
-import { buildBookContent, type BookSource } from '@/lib/storybook/book-content';
+import {
+  DEFAULT_STORYBOOK_PREFERENCES,
+  type StorybookPreferences,
+} from '@/domain/storybook';
+import {
+  buildBookContent,
+  type BookSource,
+} from '@/lib/storybook/book-content';
 import type { FontSet } from '@/lib/storybook/fonts/font-set';
 import { layoutStorybook } from '@/lib/storybook/layout/layout-storybook';
 import type { Page } from '@/lib/storybook/layout/page';
@@ -34,14 +40,23 @@ export const RELATIVE_NAMES = ['Edith', 'Walter', 'Peter'];
 const count = (max: number) => fc.nat({ max });
 const rarely = <Value>(rare: fc.Arbitrary<Value>, usual: Value) =>
   fc.oneof({ weight: 3, arbitrary: fc.constant(usual) }, rare);
-const photoEdge = fc.oneof(fc.constantFrom(960, 1600, 2560), fc.integer({ min: 60, max: 2560 }));
-const photo = fc.record({ width: photoEdge, height: photoEdge, captionLength: rarely(count(33), 0) });
+const photoEdge = fc.oneof(
+  fc.constantFrom(960, 1600, 2560),
+  fc.integer({ min: 60, max: 2560 }),
+);
+const photo = fc.record({
+  width: photoEdge,
+  height: photoEdge,
+  captionLength: rarely(count(33), 0),
+});
 const commonFields = {
   year: fc.integer({ min: 1880, max: 2026 }),
   personIds: fc.subarray(RELATIVE_NAMES),
 };
 
-function generateBooks(moment: fc.Arbitrary<MomentShape>): fc.Arbitrary<BookShape> {
+function generateBooks(
+  moment: fc.Arbitrary<MomentShape>,
+): fc.Arbitrary<BookShape> {
   return fc.record({
     moments: fc.array(moment, { maxLength: 30, size: 'max' }),
     hasFamily: fc.boolean(),
@@ -55,9 +70,14 @@ export const anyBook = generateBooks(
     ...commonFields,
     titleLength: fc.integer({ min: 1, max: 20 }),
     placeLength: rarely(count(33), 0),
-    paragraphLengths: fc.array(fc.oneof(count(20), count(300)), { maxLength: 3 }),
+    paragraphLengths: fc.array(fc.oneof(count(20), count(300)), {
+      maxLength: 3,
+    }),
     recollectionLength: rarely(count(200), 0),
-    photos: fc.oneof(fc.array(photo, { maxLength: 1 }), fc.array(photo, { maxLength: 7 })),
+    photos: fc.oneof(
+      fc.array(photo, { maxLength: 1 }),
+      fc.array(photo, { maxLength: 7 }),
+    ),
   }),
 );
 
@@ -95,10 +115,19 @@ export function buildBookSource(shape: BookShape) {
     shape.hasFamily ? ['Edith + Walter > Me, Peter'] : [],
     { Me: { birth: buildDate('1947-02-12') } },
   );
-  const shapes = shape.moments.toSorted((first, second) => first.year - second.year);
+  const shapes = shape.moments.toSorted(
+    (first, second) => first.year - second.year,
+  );
   const source: BookSource = {
-    story: { name: 'Margaret’s story', subtitle: null, dedication: buildText(shape.dedicationLength), coverPhotoId: null },
-    moments: shapes.map((moment, index) => buildMoment(`moment-${index}`, moment, buildText)),
+    story: {
+      name: 'Margaret’s story',
+      subtitle: null,
+      dedication: buildText(shape.dedicationLength),
+      coverPhotoId: null,
+    },
+    moments: shapes.map((moment, index) =>
+      buildMoment(`moment-${index}`, moment, buildText),
+    ),
     narrations: shapes.map(({ recollectionLength }, index) => ({
       id: `narration-${index}`,
       storyId: 'story',
@@ -114,13 +143,25 @@ export function buildBookSource(shape: BookShape) {
     relations,
     portraits: [],
     openerPhotoIds: {},
-    findPhoto: ({ id, width, height, caption }) => ({ id, imageId: id, path: id, blurhash: id, width, height, caption }),
+    findPhoto: ({ id, width, height, caption }) => ({
+      id,
+      imageId: id,
+      path: id,
+      blurhash: id,
+      width,
+      height,
+      caption,
+    }),
     today: '2027-01-10',
   };
   return { source, words };
 }
 
-function buildMoment(id: string, shape: MomentShape, buildText: (wordCount: number) => string): ShareableMoment {
+function buildMoment(
+  id: string,
+  shape: MomentShape,
+  buildText: (wordCount: number) => string,
+): ShareableMoment {
   return {
     id,
     storyId: 'story',
@@ -132,36 +173,47 @@ function buildMoment(id: string, shape: MomentShape, buildText: (wordCount: numb
     precision: 'year',
     isApproximate: false,
     isSeasonal: false,
-    place: { label: buildText(shape.placeLength), lat: null, lng: null, source: 'typed' },
+    place: {
+      label: buildText(shape.placeLength),
+      lat: null,
+      lng: null,
+      source: 'typed',
+    },
     category: null,
     categoryId: null,
     personIds: shape.personIds,
     privateFlag: UNSET_FLAG,
     createdAt: 0,
-    photos: shape.photos.map(({ width, height, captionLength }, order): ShareablePhoto => ({
-      id: `${id}-photo-${order}`,
-      recordId: `${id}-photo-${order}`,
-      storyId: 'story',
-      ownerId: id,
-      order,
-      width,
-      height,
-      caption: buildText(captionLength),
-      blurhash: '',
-      sha256: '',
-      checksums: null,
-      takenAt: null,
-      exifLat: null,
-      exifLng: null,
-      excludeFromPresent: false,
-      status: 'local',
-      adjusted: null,
-      back: null,
-    })),
+    photos: shape.photos.map(
+      ({ width, height, captionLength }, order): ShareablePhoto => ({
+        id: `${id}-photo-${order}`,
+        recordId: `${id}-photo-${order}`,
+        storyId: 'story',
+        ownerId: id,
+        order,
+        width,
+        height,
+        caption: buildText(captionLength),
+        blurhash: '',
+        sha256: '',
+        checksums: null,
+        takenAt: null,
+        exifLat: null,
+        exifLng: null,
+        excludeFromPresent: false,
+        status: 'local',
+        adjusted: null,
+        back: null,
+      }),
+    ),
   };
 }
 
-export function layoutVolumes(source: BookSource, overrides: Partial<StorybookPreferences>, fontSet: FontSet) {
+export function layoutVolumes(
+  source: BookSource,
+  overrides: Partial<StorybookPreferences>,
+  fontSet: FontSet,
+) {
   const preferences = { ...DEFAULT_STORYBOOK_PREFERENCES, ...overrides };
   return runSteps(
     layoutStorybook({
@@ -174,7 +226,9 @@ export function layoutVolumes(source: BookSource, overrides: Partial<StorybookPr
 }
 
 export function getPageText({ elements }: Page) {
-  return elements.flatMap(element => (element.kind === 'text' ? element.text : [])).join(' ');
+  return elements
+    .flatMap(element => (element.kind === 'text' ? element.text : []))
+    .join(' ');
 }
 
 function runSteps<Result>(steps: Steps<Result>) {

@@ -63,14 +63,18 @@ async function createPhotoFinder(
   fileSystem: FileSystem,
 ): Promise<BookSource['findPhoto']> {
   const entries = await fileSystem.listDirectory(getPhotoDirectory(fileSystem));
-  const fileNames = new Set(entries.map(({ name }) => name));
+  const byteCountsByName = new Map(
+    entries.map(({ name, size }) => [name, size]),
+  );
   return ({ id: imageId, recordId, width, height, blurhash, caption }) => {
-    if (!fileNames.has(getPhotoFileName(imageId, 'full'))) return null;
+    const byteCount = byteCountsByName.get(getPhotoFileName(imageId, 'full'));
+    if (byteCount === undefined) return null;
     const path = getPhotoPath(fileSystem, imageId, 'full');
     return {
       id: recordId,
       imageId,
       path,
+      byteCount,
       width,
       height,
       blurhash,

@@ -25,29 +25,38 @@ let books: ReturnType<typeof sampleBooks>;
 
 /** Each property checks the same seeded books, which are laid out once. */
 function sampleBooks(arbitrary: typeof anyBook, numRuns: number) {
-  return fc.sample(fc.tuple(arbitrary, anyPreferences), { seed: 1, numRuns }).map(([shape, preferences]) => {
-    const { source, words } = buildBookSource(shape);
-    const volumes = layoutVolumes(source, preferences, fontSet);
-    const [{ pages, geometry }] = volumes;
-    const hasCovers = preferences.quality !== 'printShop';
-    const insidePages = pages
-      .map((page, index) => ({ ...page, pageNumber: index + 1 }))
-      .slice(hasCovers ? 1 : 0, hasCovers ? -1 : undefined);
-    return { source, words, geometry, pages, insidePages };
-  });
+  return fc
+    .sample(fc.tuple(arbitrary, anyPreferences), { seed: 1, numRuns })
+    .map(([shape, preferences]) => {
+      const { source, words } = buildBookSource(shape);
+      const volumes = layoutVolumes(source, preferences, fontSet);
+      const [{ pages, geometry }] = volumes;
+      const hasCovers = preferences.quality !== 'printShop';
+      const insidePages = pages
+        .map((page, index) => ({ ...page, pageNumber: index + 1 }))
+        .slice(hasCovers ? 1 : 0, hasCovers ? -1 : undefined);
+      return { source, words, geometry, pages, insidePages };
+    });
 }
 
 beforeAll(async () => {
   fontSet = await loadFontSet(await createTestStory(), '');
-  books = [...sampleBooks(anyBook, RUN_COUNT), ...sampleBooks(sparseBook, 4 * RUN_COUNT)];
+  books = [
+    ...sampleBooks(anyBook, RUN_COUNT),
+    ...sampleBooks(sparseBook, 4 * RUN_COUNT),
+  ];
 }, 900000);
 
 function listContent({ elements }: Page) {
-  return elements.filter(element => element.kind === 'text' || element.kind === 'photo');
+  return elements.filter(
+    element => element.kind === 'text' || element.kind === 'photo',
+  );
 }
 
 function listPhotos(pages: Page[]) {
-  return pages.flatMap(({ elements }) => elements.filter(element => element.kind === 'photo'));
+  return pages.flatMap(({ elements }) =>
+    elements.filter(element => element.kind === 'photo'),
+  );
 }
 
 function areOverlapping(first: Rect, second: Rect) {
@@ -74,7 +83,9 @@ it('overlaps no text or photo with another', () => {
       listContent(page)
         // The box of a rotated line in the ancestors' fan is not where its ink is.
         .filter(element => !('rotation' in element))
-        .filter((first, index, all) => all.slice(index + 1).some(second => areOverlapping(first, second))),
+        .filter((first, index, all) =>
+          all.slice(index + 1).some(second => areOverlapping(first, second)),
+        ),
     ),
   );
 
@@ -87,7 +98,9 @@ it('keeps everything but footers and chapter openers’ photos inside the safe a
       listContent(page)
         .slice(0, page.hasFooter ? -1 : undefined)
         .filter(({ kind }) => page.hasFooter || kind === 'text')
-        .filter(element => !isInside(element, getSafeArea(geometry, page.pageNumber))),
+        .filter(
+          element => !isInside(element, getSafeArea(geometry, page.pageNumber)),
+        ),
     ),
   );
 
@@ -97,8 +110,15 @@ it('keeps everything but footers and chapter openers’ photos inside the safe a
 it('keeps all text, footers too, half an inch inside the trim', () => {
   const outside = books.flatMap(({ pages }) =>
     pages.flatMap(({ size: { width, height }, elements }) => {
-      const area = { x: HALF_INCH, y: HALF_INCH, width: width - 2 * HALF_INCH, height: height - 2 * HALF_INCH };
-      return elements.filter(element => element.kind === 'text' && !isInside(element, area));
+      const area = {
+        x: HALF_INCH,
+        y: HALF_INCH,
+        width: width - 2 * HALF_INCH,
+        height: height - 2 * HALF_INCH,
+      };
+      return elements.filter(
+        element => element.kind === 'text' && !isInside(element, area),
+      );
     }),
   );
 
@@ -107,7 +127,9 @@ it('keeps all text, footers too, half an inch inside the trim', () => {
 
 it('prints every word', () => {
   const missingWords = books.flatMap(({ words, pages }) => {
-    const printed = new Set(pages.map(getPageText).join(' ').toLowerCase().match(WORD_PATTERN));
+    const printed = new Set(
+      pages.map(getPageText).join(' ').toLowerCase().match(WORD_PATTERN),
+    );
     return words.filter(word => !printed.has(word));
   });
 
@@ -117,16 +139,23 @@ it('prints every word', () => {
 it('prints every photo of a moment whole, once', () => {
   for (const { source, pages } of books) {
     const wholeIds = listPhotos(pages)
-      .filter(({ crop, photo, width, height }) => !crop && Math.abs(width / height / (photo.width / photo.height) - 1) < 0.001)
+      .filter(
+        ({ crop, photo, width, height }) =>
+          !crop &&
+          Math.abs(width / height / (photo.width / photo.height) - 1) < 0.001,
+      )
       .map(({ photo }) => photo.path);
 
-    expect(wholeIds.sort()).toEqual(source.moments.flatMap(({ photos }) => photos.map(({ id }) => id)).sort());
+    expect(wholeIds.sort()).toEqual(
+      source.moments.flatMap(({ photos }) => photos.map(({ id }) => id)).sort(),
+    );
   }
 });
 
 it('enlarges no photo below 150 ppi', () => {
   const resolutions = listPhotos(books.flatMap(({ pages }) => pages)).map(
-    ({ photo, crop, width }) => (photo.width * (crop?.width ?? 1)) / (width / 72),
+    ({ photo, crop, width }) =>
+      (photo.width * (crop?.width ?? 1)) / (width / 72),
   );
 
   expect(Math.min(...resolutions)).toBeGreaterThan(150 - TOLERANCE);
@@ -136,7 +165,9 @@ it('gives each moment in the contents the page that has its title', () => {
   const entries = books.flatMap(({ pages }) =>
     pages
       .filter(({ headings }) => headings.some(({ id }) => id === 'contents'))
-      .flatMap(page => [...getPageText(page).matchAll(/(w\d+)(?: w\d+)*…? (\d+)\b/g)])
+      .flatMap(page => [
+        ...getPageText(page).matchAll(/(w\d+)(?: w\d+)*…? (\d+)\b/g),
+      ])
       .map(([, firstWord, pageNumber]) => ({
         firstWord,
         pageWords: getPageText(pages[Number(pageNumber) - 1]).split(' '),
@@ -144,13 +175,21 @@ it('gives each moment in the contents the page that has its title', () => {
   );
 
   expect(entries.length).toBeGreaterThan(100);
-  expect(entries.filter(({ firstWord, pageWords }) => !pageWords.includes(firstWord))).toEqual([]);
+  expect(
+    entries.filter(
+      ({ firstWord, pageWords }) => !pageWords.includes(firstWord),
+    ),
+  ).toEqual([]);
 });
 
 it('has at most three inside pages with neither a photo nor 25 words', () => {
   const sparseCounts = books.map(
     ({ insidePages }) =>
-      insidePages.filter(page => listPhotos([page]).length === 0 && (getPageText(page).match(/[\p{L}\d’]+/gu) ?? []).length < 25).length,
+      insidePages.filter(
+        page =>
+          listPhotos([page]).length === 0 &&
+          (getPageText(page).match(/[\p{L}\d’]+/gu) ?? []).length < 25,
+      ).length,
   );
 
   expect(Math.max(...sparseCounts)).toBeLessThanOrEqual(3);

@@ -163,3 +163,16 @@ it('names the file after the story', async () => {
 
   expect(file.path).toBe(`${file.directory}/Mum Dad.pdf`);
 });
+
+it('keeps a tiny photo on the page of its moment’s large one', async () => {
+  const story = await createTestStory({ isPremium: true });
+  const photos = [
+    await importTestPhoto(story, { width: 1600, height: 1200 }),
+    await importTestPhoto(story),
+  ];
+  await addMoment(story, { photos, text: 'It rained all day. '.repeat(12) });
+
+  const { pageCount } = await makeBookFile(story);
+
+  expect(pageCount).toBe(3);
+});

@@ -9,7 +9,10 @@ const OPTIONS = { quality: 'printShop', trimSize: '6x9' } as const;
 async function createWrittenStory(momentCount: number) {
   const story = await createTestStory({ isPremium: true });
   for (let index = 0; index < momentCount; index++) {
-    await addMoment(story, { title: `The long walk home, part ${index}`, text: 'It rained all day. '.repeat(80) });
+    await addMoment(story, {
+      title: `The long walk home, part ${index}`,
+      text: 'It rained all day. '.repeat(80),
+    });
   }
   return story;
 }
@@ -17,53 +20,85 @@ async function createWrittenStory(momentCount: number) {
 it.each([
   ['allEdges', 450, [9, 9]],
   ['outerEdges', 441, [0, 9]],
-] as const)('with bleedStyle %s is %i points wide, around a 6 × 9 TrimBox', async (bleedStyle, width, trimOffsets) => {
-  const { bytes } = await makeBookFile(await createWrittenStory(1), { ...OPTIONS, bleedStyle });
+] as const)(
+  'with bleedStyle %s is %i points wide, around a 6 × 9 TrimBox',
+  async (bleedStyle, width, trimOffsets) => {
+    const { bytes } = await makeBookFile(await createWrittenStory(1), {
+      ...OPTIONS,
+      bleedStyle,
+    });
 
-  const pages = (await PDFDocument.load(bytes)).getPages().slice(0, 2);
-  expect(pages.map(page => [page.getMediaBox(), page.getTrimBox()])).toEqual(
-    trimOffsets.map(x => [
-      { x: 0, y: 0, width, height: 666 },
-      { x, y: 9, width: 432, height: 648 },
-    ]),
-  );
-});
+    const pages = (await PDFDocument.load(bytes)).getPages().slice(0, 2);
+    expect(pages.map(page => [page.getMediaBox(), page.getTrimBox()])).toEqual(
+      trimOffsets.map(x => [
+        { x: 0, y: 0, width, height: 666 },
+        { x, y: 9, width: 432, height: 648 },
+      ]),
+    );
+  },
+);
 
 it('mirrors the margins, with the wider one at the binding', async () => {
   const { pages } = await makeAndReadBook(await createWrittenStory(3), OPTIONS);
 
-  const leftEdges = pages.slice(1, 3).map(({ texts }) => Math.min(...texts.map(({ x }) => x)));
-  expect(leftEdges).toEqual([9 + 0.6 * 72, 9 + 0.75 * 72].map(x => expect.closeTo(x)));
+  const leftEdges = pages
+    .slice(1, 3)
+    .map(({ texts }) => Math.min(...texts.map(({ x }) => x)));
+  expect(leftEdges).toEqual(
+    [9 + 0.6 * 72, 9 + 0.75 * 72].map(x => expect.closeTo(x)),
+  );
 });
 
-it.each([1, 2, 3])('has an even page count with %i moments', async momentCount => {
-  const { pageCount } = await makeBookFile(await createWrittenStory(momentCount), OPTIONS);
+it.each([1, 2, 3])(
+  'has an even page count with %i moments',
+  async momentCount => {
+    const { pageCount } = await makeBookFile(
+      await createWrittenStory(momentCount),
+      OPTIONS,
+    );
 
-  expect(pageCount % 2).toBe(0);
-});
+    expect(pageCount % 2).toBe(0);
+  },
+);
 
 it('has contents, but no link, bookmark or closing cover', async () => {
-  const { pages, bookmarks, text } = await makeAndReadBook(await createWrittenStory(5), OPTIONS);
+  const { pages, bookmarks, text } = await makeAndReadBook(
+    await createWrittenStory(5),
+    OPTIONS,
+  );
 
   expect(text).toContain('Contents');
   expect(text).not.toContain('The story continues');
-  expect([...bookmarks, ...pages.flatMap(page => page.linkedPageNumbers)]).toEqual([]);
+  expect([
+    ...bookmarks,
+    ...pages.flatMap(page => page.linkedPageNumbers),
+  ]).toEqual([]);
 });
 
 it('says how many pages a short book lacks', async () => {
-  const { pageCount, missingPageCount } = await makeBookFile(await createWrittenStory(1), OPTIONS);
+  const { pageCount, missingPageCount } = await makeBookFile(
+    await createWrittenStory(1),
+    OPTIONS,
+  );
 
   expect(pageCount + missingPageCount).toBe(24);
 });
 
 it('lacks no page once it has 24', async () => {
-  const { missingPageCount } = await makeBookFile(await createWrittenStory(24), OPTIONS);
+  const { missingPageCount } = await makeBookFile(
+    await createWrittenStory(24),
+    OPTIONS,
+  );
 
   expect(missingPageCount).toBe(0);
 });
 
 it('reads preferences that were stored without a trim size', () => {
-  const stored = { coverStyle: 'antiqueGold', paperSize: 'letter', quality: 'email' };
+  const stored = {
+    coverStyle: 'antiqueGold',
+    paperSize: 'letter',
+    quality: 'email',
+  };
 
   expect(storybookPreferencesSchema.parse(stored)).toMatchObject(stored);
 });

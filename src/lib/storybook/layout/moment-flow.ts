@@ -87,6 +87,7 @@ class MomentPlacer {
   /** Below another moment the title leads, or the photos would seem to belong to that moment. */
   private tryOnCurrentPage(photos: MomentPhoto[]): boolean {
     const { flow, text } = this;
+    if (this.openingHeight > flow.freeHeight && !flow.isSparse) return false;
     if (this.hasSmallPhoto() && this.tryAside()) return true;
     const maxHeight = flow.freeHeight - this.openingHeight - FIGURE_GAP;
     const isPreferredSize =
@@ -104,7 +105,6 @@ class MomentPlacer {
     // A long text can begin on a left page, while its photos are in view on the right.
     const canFacePhotos =
       !isRightPage(flow.pageNumber) &&
-      this.openingHeight <= flow.freeHeight &&
       measureItems(this.textItems) > flow.freeHeight;
     if (!canFacePhotos && !flow.isSparse) return false;
     this.placeFigureAfterBreak(photos);
@@ -127,12 +127,10 @@ class MomentPlacer {
 
   private placeFigure(photos: MomentPhoto[]): void {
     const { flow } = this;
-    if (flow.freeHeight - FIGURE_GAP < this.getMinFigureHeight(photos)) {
-      flow.breakPage();
-    }
+    // A figure that does not fit at this height moves to the next page, and grows there.
     const maxHeight = Math.max(
       flow.freeHeight - FIGURE_GAP,
-      this.pageHeight * FIGURE_SHARE.min,
+      this.getMinFigureHeight(photos),
     );
     flow.addItems([this.createFigure(photos, maxHeight)]);
   }

@@ -13,6 +13,8 @@ export interface Paint {
 /** A photo whose file is on this device. Its size is in pixels. */
 export interface BookPhoto extends Size {
   path: string;
+  /** Of the file. It tells how well the photo compresses. */
+  byteCount?: number;
 }
 
 /** One line. Its rectangle is the line box. */

@@ -4,12 +4,20 @@ import {
   MAX_EMAIL_BYTE_COUNT,
   type StorybookPreferences,
 } from '@/domain/storybook';
-import type { Page, PageElement } from './page';
+import type { Page, PageElement, PhotoElement } from './page';
 import { getUncroppedRect, MIN_PHOTO_PPI, POINTS_PER_INCH } from './photo-crop';
 import type { VolumeLimit } from './split-volume';
 
 /** Estimates for an email. `makeStorybook` splits again when a file turns out larger. */
-const BYTE_COUNTS = { page: 600, element: 40, character: 1.5, pixel: 0.13 };
+const BYTE_COUNTS = {
+  page: 600,
+  element: 40,
+  character: 1.5,
+  photoHeader: 1000,
+  pixel: 0.13,
+};
+/** The bytes per pixel of a downsampled photo, over those of its stored file. */
+const RECOMPRESSION_RATIO = 0.75;
 /** Left for the fonts and the cover. */
 const RESERVED_BYTE_COUNT = 1_000_000;
 
@@ -33,11 +41,19 @@ function estimatePageBytes({ elements }: Page): number {
 }
 
 function estimateElementBytes(element: PageElement): number {
-  if (element.kind === 'photo') {
-    const { width, height } = getUncroppedRect(element);
-    const pixelCount = width * height * (MIN_PHOTO_PPI / POINTS_PER_INCH) ** 2;
-    return pixelCount * BYTE_COUNTS.pixel;
-  }
+  if (element.kind === 'photo') return estimatePhotoBytes(element);
   const characterCount = element.kind === 'text' ? element.text.length : 0;
   return BYTE_COUNTS.element + characterCount * BYTE_COUNTS.character;
+}
+
+function estimatePhotoBytes(element: PhotoElement): number {
+  const { byteCount, width, height } = element.photo;
+  const bytesPerPixel =
+    byteCount === undefined
+      ? BYTE_COUNTS.pixel
+      : (RECOMPRESSION_RATIO * byteCount) / (width * height);
+  const rect = getUncroppedRect(element);
+  const pixelCount =
+    rect.width * rect.height * (MIN_PHOTO_PPI / POINTS_PER_INCH) ** 2;
+  return BYTE_COUNTS.photoHeader + pixelCount * bytesPerPixel;
 }
