@@ -10,6 +10,7 @@ import { formatDecadeAges } from '@/domain/family/ages';
 import { isPartialDateBefore } from '@/domain/family/life-dates';
 import { getShortName } from '@/domain/family/person-text';
 import type { Person } from '@/domain/person';
+import { formatCount } from '@/domain/text';
 import type { BookMoment, MomentPhoto } from './book-moments';
 
 export const BEFORE_CHAPTER_ID = 'before';
@@ -23,7 +24,7 @@ export interface BookChapter {
   /** Above the title: "Chapter one", or the years of the "Before" chapter. */
   label: string;
   title: string;
-  /** Empty without the storyteller's ages. */
+  /** The storyteller's ages, or else the number of moments. Empty for the "Before" chapter. */
   subtitle: string;
   moments: BookMoment[];
   /** Null for a chapter that opens with a heading. */
@@ -50,7 +51,9 @@ export function groupChapters(
     id,
     label: `Chapter ${NUMBER_WORDS[index] ?? index + 1}`,
     title: formatDecade(Number(id)),
-    subtitle: (self && formatDecadeAges(self, Number(id), currentYear)) ?? '',
+    subtitle:
+      (self && formatDecadeAges(self, Number(id), currentYear)) ??
+      formatCount(decadeEntries.length, 'moment'),
     moments: decadeEntries.map(({ moment }) => moment),
     openerPhoto: null,
   }));
