@@ -9,7 +9,7 @@ export const storybookPreferencesSchema = z.object({
   /** `print` is for printing at home. */
   quality: z.enum(['print', 'email', 'printShop']),
   // The defaults read preferences that were stored before these fields existed.
-  trimSize: z.enum(TRIM_SIZES).default('7x10'),
+  trimSize: z.enum(TRIM_SIZES).default('6x9'),
   bleedStyle: z.enum(BLEED_STYLES).default('allEdges'),
 });
 export type StorybookPreferences = z.infer<typeof storybookPreferencesSchema>;

@@ -26,7 +26,7 @@ const ARCH = { heightShare: 0.47, aspectRatio: 0.82, outlineGap: 6 };
 const LOGO_SHARE = 0.14;
 
 /** Sets the front of a cover of `size`, without its background. Its origin is the top left corner. */
-export function layoutCoverFront(
+function layoutCoverFront(
   cover: BookCover,
   size: Size,
   theme: CoverTheme,
