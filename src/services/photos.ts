@@ -28,7 +28,7 @@ export interface Camera {
   capturePhoto(): Promise<CaptureResult>;
 }
 
-export interface ResizeRequest {
+interface ResizeRequest {
   sourcePath: string;
   outputPath: string;
   /** The longest edge in pixels. A smaller image is not enlarged. */

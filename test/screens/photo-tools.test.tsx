@@ -10,10 +10,12 @@ import {
   readMoments,
 } from '../support/factories';
 import { addTestSelf, readPortraitIds } from '../support/family-factories';
+import { openPersonSheet } from '../support/family-screens';
 import {
   editFirstPhoto,
   readFirstPhoto,
   storeAdjustedImage,
+  storeTestImage,
 } from '../support/photo-images';
 import {
   doublePressButton,
@@ -126,4 +128,39 @@ it('asks before a portrait is cut from a Private moment', async () => {
   await screen.findByText('Margaret Hale has a new portrait.');
 
   expect(await act(() => readPortraitIds(story, self.id))).toHaveLength(1);
+});
+
+it('saves a portrait that the person editor cut from a photo in the story', async () => {
+  const { story } = await createPhotoMoment();
+  const self = await addTestSelf(story);
+  await renderApp(story);
+  await openPersonSheet('Margaret Hale');
+  await pressButton('Edit Margaret Hale');
+
+  await pressButton('Add a photo');
+  await pressButton('Cut from a photo in the story');
+  await pressButton('A day at the seaside, photo 1');
+  await pressButton('Use as portrait');
+  await pressButton('Save');
+
+  await waitFor(async () =>
+    expect(await readPortraitIds(story, self.id)).toHaveLength(1),
+  );
+});
+
+it('rotates the back of a print', async () => {
+  const { story, momentId } = await createPhotoMoment();
+  await editFirstPhoto(story, momentId, { back: await storeTestImage(story) });
+  await openViewer(story);
+  await pressButton('Turn over');
+
+  await pressButton('Rotate');
+
+  await waitFor(async () =>
+    expect((await readFirstPhoto(story, momentId)).back).toMatchObject({
+      width: 48,
+      height: 64,
+    }),
+  );
+  await screen.findByRole('button', { name: 'Rotate', busy: false });
 });
