@@ -15,7 +15,7 @@ function loadBookFont(name: string) {
 
 function describeWord(font: BookFont, word: string) {
   const { glyphs, positions } = font.shapeWord(word);
-  return positions.map(({ xAdvance, xOffset, yOffset }, index) => ({
+  return positions.map(({ xAdvance, xOffset = 0, yOffset = 0 }, index) => ({
     glyphId: glyphs[index].id,
     xAdvance,
     xOffset,

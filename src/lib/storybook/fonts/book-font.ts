@@ -10,7 +10,8 @@ const MARK_PATTERN = /\p{M}/u;
 /** The part of fontkit's GlyphRun that pdfkit reads. Lengths are in font units. */
 interface ShapedWord {
   glyphs: Glyph[];
-  positions: Record<'xAdvance' | 'xOffset' | 'yOffset', number>[];
+  /** pdfkit retains these for each distinct word, so zero offsets are omitted. */
+  positions: { xAdvance: number; xOffset?: number; yOffset?: number }[];
   readonly advanceWidth: number;
 }
 
@@ -65,7 +66,7 @@ export class BookFont {
     const positions = glyphs.map((glyph, index) => {
       const next = glyphs[index + 1];
       const kerning = next ? getKerning(kerningTable, glyph.id, next.id) : 0;
-      return { xAdvance: glyph.advanceWidth + kerning, xOffset: 0, yOffset: 0 };
+      return { xAdvance: glyph.advanceWidth + kerning };
     });
     return {
       glyphs,
