@@ -47,11 +47,12 @@ export async function renderPage(bytes: Uint8Array) {
   const pdfPath = path.join(directory, 'page.pdf');
   const pngPath = path.join(directory, 'page.png');
   await writeFile(pdfPath, bytes);
-  await promisify(execFile)(process.execPath, [
+  const { stdout } = await promisify(execFile)(process.execPath, [
     path.join(__dirname, 'render-pdf.mjs'),
     pdfPath,
     pngPath,
   ]);
+  if (stdout) throw new Error(`pdf.js had to repair the file: ${stdout}`);
   const { data, info } = await sharp(pngPath)
     .raw()
     .toBuffer({ resolveWithObject: true });

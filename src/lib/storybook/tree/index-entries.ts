@@ -1,8 +1,7 @@
-import { sortBy, uniqBy, upperFirst } from 'es-toolkit';
+import { deburr, sortBy, uniqBy, upperFirst } from 'es-toolkit';
 import type { FamilyGraph } from '@/domain/family/graph';
 import { formatOtherNames } from '@/domain/family/person-text';
 import type { Person } from '@/domain/person';
-import { toSearchText } from '@/domain/search/text-filter';
 
 /** A run of at least this many pages is printed as a range. */
 const MIN_RANGE_LENGTH = 3;
@@ -20,7 +19,7 @@ export function listDescribedPeople({ nodes }: FamilyGraph): Person[] {
 /** Lists each person once, by the last word of their name. */
 export function sortBySurname(people: Person[]): Person[] {
   const entries = uniqBy(people, ({ id }) => id).map(person => {
-    const name = toSearchText(person.name).trim();
+    const name = deburr(person.name).toLowerCase();
     return { person, name, surname: name.split(/\s+/).at(-1) };
   });
   return sortBy(entries, ['surname', 'name']).map(({ person }) => person);
