@@ -32,7 +32,8 @@ export function getDateFromPhotos(
       startDate: toDateInput(taken.date, taken.precision),
       precision:
         COARSEST_FIRST.find(value => precisions.includes(value)) ?? 'day',
-      isApproximate: taken.isApproximate,
+      isApproximate:
+        taken.isApproximate || (!isDateFromPhoto && form.isApproximate),
       isDateFromPhoto: true,
     };
   }

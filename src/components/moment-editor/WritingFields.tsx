@@ -8,6 +8,7 @@ import { MAX_NARRATION_LENGTH } from '@/domain/narration';
 import { narrationFormSchema } from '@/domain/narration-form';
 import { Callout } from '../ui/Callout';
 import { CharacterCount } from '../ui/CharacterCount';
+import { mergeClassNames } from '../ui/class-names';
 import { FieldError } from '../ui/FieldError';
 import { Text } from '../ui/Text';
 import { TextInput } from '../ui/TextInput';
@@ -62,7 +63,10 @@ export function TitleField({
         value={value}
         onChangeText={title => onChange(title.replaceAll('\n', ' '))}
         onSubmitEditing={() => setFocus(nextField)}
-        className="min-h-11 py-1.5"
+        className={mergeClassNames(
+          'min-h-11 py-1.5',
+          isSingleLine && 'text-[22px] leading-[28px]',
+        )}
       />
       <FieldError message={fieldState.error?.message} />
     </>

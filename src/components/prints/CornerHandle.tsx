@@ -17,7 +17,7 @@ interface CornerHandleProps {
   onDragEnd: () => void;
 }
 
-/** Hidden from screen readers, which use `CornerControls`. */
+/** Hidden from screen readers, which use `CornerPanel`. */
 export function CornerHandle({
   testID,
   corner,

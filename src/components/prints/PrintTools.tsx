@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAdjustPhoto } from '@/hooks/photos/use-adjust-photo';
 import type { PrintPhoto } from '@/hooks/prints/use-print-photo';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useMutation } from '@/hooks/use-mutation';
 import { Button } from '../ui/Button';
 import { BackSheet } from './BackSheet';
@@ -19,6 +20,7 @@ export function PrintTools({
   isDisabled: boolean;
 }): ReactNode {
   const adjustPhoto = useAdjustPhoto();
+  const isShort = useIsShortWindow();
   const [isBackOpen, setIsBackOpen] = useState(false);
   const { mutate: adjust, isPending } = useMutation({
     mutationFn: async () =>
@@ -39,6 +41,8 @@ export function PrintTools({
         <Button
           key={tool.label}
           {...tool}
+          // The three fit in one row of a small phone only without their icons.
+          icon={isShort ? undefined : tool.icon}
           variant="secondary"
           size="compact"
           className="gap-1.5 border border-border bg-card px-3.5"

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useBottomInset } from '@/hooks/use-bottom-clearance';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
+import { Text } from '../ui/Text';
+
+const HEIGHT = 290;
+const SHORT_WINDOW_HEIGHT = 230;
+
+interface OutlinePanelProps {
+  title: string;
+  hint: string;
+  controls: ReactNode;
+  /** The buttons, which do not scroll. */
+  children: ReactNode;
+}
+
+/** Its height is fixed, so the picture above it never moves under a finger. */
+export function OutlinePanel({
+  title,
+  hint,
+  controls,
+  children,
+}: OutlinePanelProps): ReactNode {
+  const paddingBottom = Math.max(useBottomInset(), 16);
+  const isShort = useIsShortWindow();
+  const height = (isShort ? SHORT_WINDOW_HEIGHT : HEIGHT) + paddingBottom;
+  return (
+    <View className="gap-2 px-5" style={{ height, paddingBottom }}>
+      <ScrollView contentContainerClassName="grow justify-center gap-1">
+        <Text
+          role="heading"
+          variant={isShort ? 'cardTitle' : 'heading'}
+          maxFontSizeMultiplier={1.3}
+          className="text-center"
+        >
+          {title}
+        </Text>
+        <Text
+          aria-live="polite"
+          variant={isShort ? 'secondary' : 'body'}
+          maxFontSizeMultiplier={1.3}
+          className="text-center text-muted-foreground"
+        >
+          {hint}
+        </Text>
+        {controls}
+      </ScrollView>
+      {children}
+    </View>
+  );
+}
