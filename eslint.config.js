@@ -43,7 +43,7 @@ const NATIVE_ONLY_PACKAGES = [
 
 /** The code that makes something for other people. */
 const OUTPUT_FILES = [
-  'src/{lib,hooks,components,screens}/{present,share-card,storybook}/**',
+  'src/{lib,hooks,components,screens}/{present,share-card,storybook,video}/**',
   'src/lib/backup/html/**',
   'src/lib/gedcom/export-gedcom.ts',
 ];

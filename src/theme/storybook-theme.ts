@@ -49,7 +49,7 @@ export interface TextStyle {
   letterSpacing: number;
 }
 
-function createStyle(
+export function createStyle(
   font: PrintFont,
   size: number,
   lineHeight: number,

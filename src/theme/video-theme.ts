@@ -1,7 +1,7 @@
 import type { Size } from '@/domain/geometry';
 import type { VideoShape } from '@/domain/video/video-format';
 import { FONT_FAMILIES } from './fonts';
-import type { PrintFont, TextStyle } from './storybook-theme';
+import { createStyle } from './storybook-theme';
 
 /** A slide is laid out at this size, and scaled to the frame. */
 export const STAGE_SIZES: Record<VideoShape, Size> = {
@@ -13,15 +13,6 @@ export const STAGE_SIZES: Record<VideoShape, Size> = {
 export const BACKDROP_BRIGHTNESS = 0.34;
 
 const { sansSemibold, serif, serifItalic, serifSemibold } = FONT_FAMILIES;
-
-function createStyle(
-  font: PrintFont,
-  size: number,
-  lineHeight: number,
-  letterSpacing = 0,
-): TextStyle {
-  return { font, size, lineHeight, letterSpacing };
-}
 
 export const COVER_TEXT_STYLES = {
   eyebrow: createStyle(sansSemibold, 32, 48, 6.4),

@@ -8,7 +8,7 @@ const PHOTO_FADE_DURATION_MS = 500;
 /** A photo is never larger than its area, so no part of it is cut off. */
 const MIN_SCALE = 0.93;
 
-export interface Framing {
+interface Framing {
   /** Relative to the largest size that fits the picture area. */
   scale: number;
   /** The horizontal pan, as a fraction of the picture area's width. */

@@ -31,7 +31,7 @@ interface SlideTiming {
   musicGain: Keyframe[];
 }
 
-export interface CardPlan extends SlideTiming {
+interface CardPlan extends SlideTiming {
   kind: 'card';
   text: BookCoverText;
 }
