@@ -61,12 +61,22 @@ async function renderPng(
   { width, height }: Size,
 ): Promise<Uint8Array> {
   const image = new Image();
-  image.src = await toDataUrl(new Blob([svgText], { type: 'image/svg+xml' }));
-  await image.decode();
+  const url = URL.createObjectURL(
+    new Blob([svgText], { type: 'image/svg+xml' }),
+  );
   const canvas = new OffscreenCanvas(width, height);
-  canvas.getContext('2d')?.drawImage(image, 0, 0, width, height);
-  const png = await canvas.convertToBlob();
-  return new Uint8Array(await png.arrayBuffer());
+  try {
+    image.src = url;
+    await image.decode();
+    canvas.getContext('2d')?.drawImage(image, 0, 0, width, height);
+    const png = await canvas.convertToBlob();
+    return new Uint8Array(await png.arrayBuffer());
+  } finally {
+    // A video exports hundreds of images, which would otherwise wait for garbage collection.
+    URL.revokeObjectURL(url);
+    image.removeAttribute('src');
+    canvas.width = 0;
+  }
 }
 
 async function toDataUrl(blob: Blob): Promise<string> {

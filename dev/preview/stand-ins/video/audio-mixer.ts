@@ -1,9 +1,10 @@
-import { sliceKeyframes } from '@/domain/present/plan/keyframes';
-import type { VideoPlan } from '@/domain/video/video-plan';
+import { interpolateKeyframes } from '@/domain/present/plan/keyframes';
+import type { AudioClip, VideoPlan } from '@/domain/video/video-plan';
 import type { FileSystem } from '@/services/file-system';
 import { DecodedFiles } from './decoded-files';
 
 const SAMPLE_RATE = 48_000;
+const SAMPLES_PER_MS = SAMPLE_RATE / 1000;
 const CHANNEL_COUNT = 2;
 
 /** Returns the function that mixes the plan's audio from `startMs` until `endMs`. */
@@ -25,27 +26,40 @@ export function createAudioMixer(
             clip.startMs < endMs && clip.startMs + clip.durationMs > startMs,
         ),
     );
-    const sampleCount = ((endMs - startMs) * SAMPLE_RATE) / 1000;
-    const context = new OfflineAudioContext(
-      CHANNEL_COUNT,
-      sampleCount,
-      SAMPLE_RATE,
-    );
-    for (const [clip, buffer] of clips) {
-      const elapsedMs = startMs - clip.startMs;
-      const node = new GainNode(context);
-      const gain = sliceKeyframes(clip.gain, elapsedMs, endMs - clip.startMs);
-      for (const { timeMs, value } of gain) {
-        node.gain.linearRampToValueAtTime(value, timeMs / 1000);
-      }
-      const source = new AudioBufferSourceNode(context, { buffer });
-      source.connect(node).connect(context.destination);
-      source.start(
-        Math.max(0, -elapsedMs) / 1000,
-        Math.max(0, elapsedMs) / 1000,
-      );
-      source.stop((clip.durationMs - elapsedMs) / 1000);
+    const mix = new AudioBuffer({
+      numberOfChannels: CHANNEL_COUNT,
+      length: (endMs - startMs) * SAMPLES_PER_MS,
+      sampleRate: SAMPLE_RATE,
+    });
+    for (const [clip, sound] of clips) {
+      addClip(mix, sound, clip, startMs - clip.startMs);
     }
-    return context.startRendering();
+    return mix;
   };
+}
+
+/** `elapsedMs` is the start of `mix`, relative to the start of `clip`. */
+function addClip(
+  mix: AudioBuffer,
+  sound: AudioBuffer,
+  clip: AudioClip,
+  elapsedMs: number,
+): void {
+  const offset = elapsedMs * SAMPLES_PER_MS;
+  const endIndex = Math.min(
+    mix.length,
+    clip.durationMs * SAMPLES_PER_MS - offset,
+  );
+  for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
+    const input = sound.getChannelData(channel % sound.numberOfChannels);
+    const output = mix.getChannelData(channel);
+    for (let index = Math.max(0, -offset); index < endIndex; index++) {
+      const gain = interpolateKeyframes(
+        clip.gain,
+        (offset + index) / SAMPLES_PER_MS,
+      );
+      output[index] =
+        (output[index] ?? 0) + gain * (input[offset + index] ?? 0);
+    }
+  }
 }
