@@ -53,16 +53,13 @@ captureScreen('relatives-send-ready', BROTHER, async page => {
 captureScreen('relatives-review', { ...BROTHER, isMain: true }, openReview);
 
 captureScreen(
-  'relatives-review-combined',
+  'relatives-extra-photos',
   {
     ...BROTHER,
     getScrollTarget: page =>
       page.getByRole('switch', { name: /^Keep 1 more photo/ }).first(),
   },
-  async page => {
-    await openReview(page);
-    await chooseForMoment(page, 'Baking with Gran', 'Combine');
-  },
+  openReview,
 );
 
 captureScreen('relatives-merge-target', BROTHER, async page => {
@@ -110,6 +107,19 @@ captureScreen('relatives-backup', BROTHER, async page => {
   await chooseReceivedFile(page, bytes);
   await page.getByText('Whose memories are these?').waitFor();
 });
+
+captureScreen(
+  'relatives-long-review',
+  { scenario: 'small-story' },
+  async page => {
+    const bytes = await downloadBackup(page);
+    await openApp(page, 'empty-story');
+    await chooseReceivedFile(page, bytes);
+    await page.getByLabel('Told by').fill('Peter');
+    await pressButton(page, 'Continue');
+    await pressButton(page, 'Keep what fits');
+  },
+);
 
 captureScreen('relatives-unreadable', {}, async page => {
   await chooseReceivedFile(page, Buffer.from('PK, cut short'));

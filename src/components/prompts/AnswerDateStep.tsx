@@ -56,7 +56,7 @@ interface DecadeButtonsProps {
   onSelect: (year: number) => void;
 }
 
-function DecadeButtons({
+export function DecadeButtons({
   isDisabled,
   onSelect,
 }: DecadeButtonsProps): ReactNode {

@@ -1,5 +1,5 @@
-import Combine from 'lucide-react-native/icons/combine';
 import Images from 'lucide-react-native/icons/images';
+import Merge from 'lucide-react-native/icons/merge';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatMomentDate } from '@/domain/dates';
@@ -44,8 +44,9 @@ export function ArrivalCard(props: ArrivalCardProps): ReactNode {
   const photo = arrival.newPhotos[0] ?? moment.photos[0];
 
   function chooseKind(chosenKind: MomentChoice['kind']): void {
+    if (chosenKind === kind) return;
     if (chosenKind !== 'merge') onChoose({ kind: chosenKind });
-    else if (!suggestion || mergeTarget) onPickTarget();
+    else if (!suggestion) onPickTarget();
     else onChoose({ kind: 'merge', momentId: suggestion.moment.id });
   }
 
@@ -82,7 +83,7 @@ export function ArrivalCard(props: ArrivalCardProps): ReactNode {
         </View>
         {mergeTarget && (
           <ListRow
-            icon={Combine}
+            icon={Merge}
             title={`Add to “${mergeTarget.title}”`}
             subtitle={formatMomentDate(mergeTarget)}
             onPress={onPickTarget}
@@ -90,7 +91,7 @@ export function ArrivalCard(props: ArrivalCardProps): ReactNode {
         )}
         {kind === 'add' && status === 'new' && suggestion && (
           <ListRow
-            icon={Combine}
+            icon={Merge}
             tone="action"
             title={`The same as “${suggestion.moment.title}”?`}
             subtitle={`${formatMomentDate(suggestion.moment)} · Tap to combine them`}

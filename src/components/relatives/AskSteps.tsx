@@ -16,6 +16,7 @@ import {
   useReplyForm,
   type ReplyEditor,
 } from '@/hooks/relatives/use-reply-form';
+import { DecadeButtons } from '../prompts/AnswerDateStep';
 import { YearPicker } from '../prompts/YearPicker';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
@@ -73,38 +74,41 @@ export function AskSteps({ topic }: { topic: Topic }): ReactNode {
           </View>
         )}
       </ScreenBody>
-      <ScreenFooter>
-        {step === 'reply' ? (
-          <Button
-            label="Save their reply"
-            isBusy={reply.isSaving}
-            onPress={reply.submitReply}
-          />
-        ) : (
+      {step === 'question' && (
+        <ScreenFooter>
           <Button
             label="Send the question"
             icon={Send}
             isDisabled={message.trim() === ''}
             onPress={() => sendQuestion({ message })}
           />
-        )}
-        {step === 'question' && 'moment' in topic && (
+          {'moment' in topic && (
+            <Button
+              label="Send the moment’s card"
+              icon={ImageIcon}
+              variant="text"
+              size="compact"
+              onPress={() => sendQuestion({ momentId: topic.moment.id })}
+            />
+          )}
+        </ScreenFooter>
+      )}
+      {step === 'reply' && ('moment' in topic || reply.year !== null) && (
+        <ScreenFooter>
           <Button
-            label="Send the moment’s card"
-            icon={ImageIcon}
-            variant="text"
-            size="compact"
-            onPress={() => sendQuestion({ momentId: topic.moment.id })}
+            label="Save their reply"
+            isBusy={reply.isSaving}
+            onPress={() => reply.submitReply(reply.year)}
           />
-        )}
-      </ScreenFooter>
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }
 
 function ReplyFields({
   topic,
-  reply: { control, year, setYear },
+  reply: { control, year, setYear, submitReply, isSaving },
 }: {
   topic: Topic;
   reply: ReplyEditor;
@@ -139,7 +143,11 @@ function ReplyFields({
           <Text role="heading" variant="label" className="px-4">
             When was this?
           </Text>
-          <YearPicker year={year} onChange={setYear} />
+          {year === null ? (
+            <DecadeButtons isDisabled={isSaving} onSelect={submitReply} />
+          ) : (
+            <YearPicker year={year} onChange={setYear} />
+          )}
         </View>
       )}
     </>

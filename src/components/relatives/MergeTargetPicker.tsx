@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { formatMomentDate } from '@/domain/dates';
 import { canMerge, type Arrival } from '@/domain/relatives/arrivals';
 import type { TargetMoment } from '@/domain/relatives/receive-target';
-import { filterEntries, toSearchText } from '@/domain/search/text-filter';
+import { toSearchEntry } from '@/domain/relatives/suggest-moment';
+import { filterEntries } from '@/domain/search/text-filter';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SearchField } from '../ui/SearchField';
@@ -29,17 +30,12 @@ export function MergeTargetPicker({
   const entries = useMemo(
     () =>
       sortBy(
-        moments
-          .filter(moment => canMerge(subject, moment))
-          .map(moment => ({
-            moment,
-            distance: Math.abs(
-              Date.parse(moment.startDate) - Date.parse(subject.startDate),
-            ),
-            searchText: toSearchText(`${moment.title} ${moment.startDate}`),
-          })),
-        ['distance'],
-      ),
+        moments.filter(moment => canMerge(subject, moment)),
+        [
+          ({ startDate }) =>
+            Math.abs(Date.parse(startDate) - Date.parse(subject.startDate)),
+        ],
+      ).map(toSearchEntry),
     [moments, subject],
   );
   const matches = filterEntries(entries, query);

@@ -1,6 +1,6 @@
-import Combine from 'lucide-react-native/icons/combine';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Lock from 'lucide-react-native/icons/lock';
+import Merge from 'lucide-react-native/icons/merge';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { MomentChoice } from '@/domain/relatives/plan-moments';
@@ -13,17 +13,22 @@ import type { ReceiveReview } from '@/hooks/relatives/use-receive-review';
 import type { ReceivedFile } from '@/lib/relatives/read-received-file';
 import { Callout } from '../ui/Callout';
 import { Chip } from '../ui/Chip';
+import { SearchField } from '../ui/SearchField';
 import { Text } from '../ui/Text';
 
 /** With fewer moments, choosing for each is as quick. */
-const MIN_BULK_COUNT = 4;
+const MIN_BULK_COUNT = 8;
 
 export function MomentsHeader({
   file,
   review,
+  query,
+  onChangeQuery,
 }: {
   file: ReceivedFile;
   review: ReceiveReview;
+  query: string;
+  onChangeQuery: (query: string) => void;
 }): ReactNode {
   const items = review.plan.moments;
   const arrivals = items.map(({ arrival }) => arrival);
@@ -59,9 +64,9 @@ export function MomentsHeader({
       </Text>
       {suggestedCount > 0 && (
         <Callout
-          icon={Combine}
+          icon={Merge}
           title={`${formatCount(suggestedCount, 'looks like a moment', 'look like moments')} you already have`}
-          message="Please check those marked “Combine”. Combining adds their words and photos, and leaves yours as they are."
+          message="Please check each one marked “Combine”."
         />
       )}
       {privateCount > 0 && (
@@ -79,6 +84,13 @@ export function MomentsHeader({
         />
       )}
       {openArrivals.length >= MIN_BULK_COUNT && (
+        <SearchField
+          label="Search by title or year"
+          value={query}
+          onChangeText={onChangeQuery}
+        />
+      )}
+      {openArrivals.length >= MIN_BULK_COUNT && query === '' && (
         <View className="flex-row flex-wrap gap-x-2">
           <Chip
             label="All as new"

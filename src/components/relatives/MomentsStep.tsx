@@ -1,15 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
 import { partition } from 'es-toolkit';
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import type { Arrival } from '@/domain/relatives/arrivals';
-import type { MomentChoice } from '@/domain/relatives/plan-moments';
+import type {
+  MomentChoice,
+  PlannedMoment,
+} from '@/domain/relatives/plan-moments';
+import { toSearchEntry } from '@/domain/relatives/suggest-moment';
 import { formatSentTitle } from '@/domain/relatives/sent-story';
+import { filterEntries } from '@/domain/search/text-filter';
 import type { ReceiveReview } from '@/hooks/relatives/use-receive-review';
 import { useConfirmLeave } from '@/hooks/use-confirm-leave';
 import { useSheetSelection } from '@/hooks/use-sheet-selection';
 import type { ReceivedFile } from '@/lib/relatives/read-received-file';
 import { Sheet } from '../ui/Sheet';
 import { StackHeader } from '../ui/StackHeader';
+import { Text } from '../ui/Text';
 import { ArrivalCard } from './ArrivalCard';
 import { MergeTargetPicker } from './MergeTargetPicker';
 import { MomentsFooter } from './MomentsFooter';
@@ -35,14 +41,8 @@ export function MomentsStep({
 }: MomentsStepProps): ReactNode {
   const { plan, target, choices, updateChoices } = review;
   const mergeSheet = useSheetSelection<Arrival>();
-  const items = useMemo(
-    () =>
-      partition(
-        plan.moments,
-        ({ arrival }) => arrival.status !== 'present',
-      ).flat(),
-    [plan.moments],
-  );
+  const [query, setQuery] = useState('');
+  const items = useShownItems(file, plan.moments, useDeferredValue(query));
   useConfirmLeave(choices.moments.size > 0, undefined, LEAVE_QUESTION);
 
   function setChoice({ moment }: Arrival, choice: MomentChoice): void {
@@ -65,7 +65,23 @@ export function MomentsStep({
         keyExtractor={({ arrival }) => arrival.moment.id}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: 8 }}
-        ListHeaderComponent={<MomentsHeader file={file} review={review} />}
+        ListHeaderComponent={
+          <MomentsHeader
+            file={file}
+            review={review}
+            query={query}
+            onChangeQuery={setQuery}
+          />
+        }
+        ListEmptyComponent={
+          query === '' ? null : (
+            <Text variant="secondary" className="p-5 text-center">
+              No moment found.
+            </Text>
+          )
+        }
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         renderItem={({ item }) => (
           <ArrivalCard
             file={file}
@@ -95,4 +111,26 @@ export function MomentsStep({
       )}
     </>
   );
+}
+
+/** Lists those that match `query`, and last those that the story has. Titles are tokenized only for a search. */
+function useShownItems(
+  { manifest }: ReceivedFile,
+  items: PlannedMoment[],
+  query: string,
+): PlannedMoment[] {
+  const isSearching = query !== '';
+  const entries = useMemo(
+    () => (isSearching ? manifest.moments.map(toSearchEntry) : null),
+    [manifest, isSearching],
+  );
+  return useMemo(() => {
+    const matches =
+      entries &&
+      new Set(filterEntries(entries, query).map(({ moment }) => moment));
+    return partition(
+      items.filter(({ arrival }) => matches?.has(arrival.moment) ?? true),
+      ({ arrival }) => arrival.status !== 'present',
+    ).flat();
+  }, [items, entries, query]);
 }

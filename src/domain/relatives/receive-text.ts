@@ -1,4 +1,4 @@
-import { countBy, uniq } from 'es-toolkit';
+import { compact, countBy, uniq } from 'es-toolkit';
 import { FREE_LIMITS, MAX_PHOTOS_PER_MOMENT } from '../limits';
 import { formatCount, formatNumber, joinDetails, joinWithAnd } from '../text';
 import type { Arrival } from './arrivals';
@@ -6,6 +6,7 @@ import { countNewMoments, type PlannedMoment } from './plan-moments';
 import type { PlannedPerson } from './plan-people';
 
 const OUTCOME_TEXTS = {
+  matched: 'Already in the story',
   added: 'Someone new',
   leftOut: 'Left out',
   removed: 'Left out, as you deleted them earlier',
@@ -50,13 +51,12 @@ export function describeArrival(
     (status === 'new' ? moment.photos : newPhotos).length,
     memories.filter(({ recording }) => recording).length,
   );
-  const details = joinDetails([
-    names.length > 0 ? `Told by ${joinWithAnd(names)}` : null,
+  const lines = compact([
+    status === 'updated' && 'More for a moment you have',
+    names.length > 0 && `Told by ${joinWithAnd(names)}`,
     attachments,
   ]);
-  return status === 'updated'
-    ? `More for a moment you have · ${details}`
-    : details || 'Just a title and a date';
+  return lines.join('\n') || 'Just a title and a date';
 }
 
 export function describeExtraPhotos(
@@ -76,11 +76,12 @@ export function describeExtraPhotos(
 /** Formats "2 new · 1 combined · 1 skipped". */
 export function summarizeChoices(items: PlannedMoment[]): string {
   const openItems = items.filter(({ arrival }) => arrival.status !== 'present');
-  const { merge, skip } = countBy(openItems, ({ kind }) => kind);
+  const { add = 0, merge, skip } = countBy(openItems, ({ kind }) => kind);
   const counts = {
-    new: countNewMoments(items),
+    new: add,
     combined: merge,
     skipped: skip,
+    'more for photos': countNewMoments(items) - add,
   };
   return joinDetails(
     Object.entries(counts).map(([label, count]) =>
@@ -95,7 +96,7 @@ export function describeMomentLimit(
 ): string {
   const space =
     capacity === 0 ? 'is full' : `has room for ${formatNumber(capacity)} more`;
-  return `A free story holds ${FREE_LIMITS.moments} moments. This one ${space}, and you have chosen ${formatNumber(newCount)} new.`;
+  return `A free story holds ${FREE_LIMITS.moments} moments. This one ${space}, and your choices need ${formatNumber(newCount)}.`;
 }
 
 export function describePersonLimit(overLimitCount: number): string {
@@ -104,9 +105,10 @@ export function describePersonLimit(overLimitCount: number): string {
 
 export function describePersonOutcome({
   outcome,
+  fileNode,
   storyNode,
 }: PlannedPerson): string {
-  return outcome === 'matched'
-    ? `Already here as ${storyNode?.person.name}`
+  return storyNode && storyNode.person.name !== fileNode.person.name
+    ? `Already here as ${storyNode.person.name}`
     : OUTCOME_TEXTS[outcome];
 }

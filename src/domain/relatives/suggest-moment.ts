@@ -3,6 +3,7 @@ import { getStartPartialDate, getYear } from '../dates';
 import { compareDates } from '../family/matching/compare-details';
 import type { Moment } from '../moment';
 import { parseKeywords } from '../search/phrases';
+import { toSearchText } from '../search/text-filter';
 import type { TargetMoment } from './receive-target';
 
 type DatedTitle = Pick<
@@ -63,6 +64,16 @@ export function createMomentSuggester(
           ) ?? [],
       );
     return maxBy(candidates, ({ score }) => score) ?? null;
+  };
+}
+
+/** For `filterEntries`, which then finds `moment` by its title or its year. */
+export function toSearchEntry<Item extends DatedTitle>(
+  moment: Item,
+): { moment: Item; searchText: string } {
+  return {
+    moment,
+    searchText: toSearchText(`${moment.title} ${getYear(moment.startDate)}`),
   };
 }
 

@@ -20,9 +20,10 @@ import { useServices } from '../use-services';
 
 export interface ReplyEditor {
   control: Control<ReplyForm>;
-  year: number;
+  /** Null for a moment, and for a prompt that suggests none. */
+  year: number | null;
   setYear: (year: number) => void;
-  submitReply: () => void;
+  submitReply: (year: number | null) => void;
   isSaving: boolean;
 }
 
@@ -35,14 +36,16 @@ export function useReplyForm(topic: Topic): ReplyEditor {
   const [chosenYear, setYear] = useState<number>();
   const proposedYear =
     'prompt' in topic ? proposeYear(topic.prompt, lifespan) : null;
-  const year = chosenYear ?? proposedYear ?? lifespan.lastYear;
   const { control, handleSubmit } = useForm({
     defaultValues: { narratorName: '', text: '' },
     resolver: zodResolver(replyFormSchema),
   });
   const allowLeave = useConfirmLeave(useFormState({ control }).isDirty);
 
-  async function saveAndLeave(form: ReplyForm): Promise<void> {
+  async function saveAndLeave(
+    form: ReplyForm,
+    year: number | null,
+  ): Promise<void> {
     const momentId = await saveReply(services, {
       ...form,
       storyId,
@@ -56,13 +59,19 @@ export function useReplyForm(topic: Topic): ReplyEditor {
   }
 
   const { mutate, isPending } = useMutation({
-    mutationFn: async () => {
+    mutationFn: async (year: number | null) => {
       // A late second tap finds that the first save has left this screen.
       if (!navigation.isFocused()) return;
       await handleSubmit(form =>
-        runWithPremiumOffer(() => saveAndLeave(form)),
+        runWithPremiumOffer(() => saveAndLeave(form, year)),
       )();
     },
   });
-  return { control, year, setYear, submitReply: mutate, isSaving: isPending };
+  return {
+    control,
+    year: chosenYear ?? proposedYear,
+    setYear,
+    submitReply: mutate,
+    isSaving: isPending,
+  };
 }

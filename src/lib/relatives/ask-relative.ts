@@ -30,7 +30,7 @@ export interface Reply extends ReplyForm {
   storyId: string;
   topic: Topic;
   /** Dates the moment that the reply to a prompt becomes. */
-  year: number;
+  year: number | null;
 }
 
 /** The ids of the moments and prompts that await a reply, the latest first. */
