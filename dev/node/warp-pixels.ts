@@ -38,7 +38,7 @@ export function applyColorMatrix(data: Uint8Array, matrix: ColorMatrix): void {
 }
 
 /** The homography from the unit square to `quad` (Heckbert, 1989). */
-function createProjection([p0, p1, p2, p3]: Quad): (
+export function createProjection([p0, p1, p2, p3]: Quad): (
   u: number,
   v: number,
 ) => Point {

@@ -1,4 +1,4 @@
-import { median } from 'es-toolkit';
+import { medianBy } from 'es-toolkit';
 import type { Point } from '@/domain/geometry';
 import type { PixelBuffer } from '@/domain/pixels';
 
@@ -40,10 +40,26 @@ export function getColorDistance(
   );
 }
 
+export function subtractColors(first: Color, second: Color): Color {
+  return {
+    lightness: first.lightness - second.lightness,
+    redness: first.redness - second.redness,
+    yellowness: first.yellowness - second.yellowness,
+  };
+}
+
+export function getColorNorm({
+  lightness,
+  redness,
+  yellowness,
+}: Color): number {
+  return Math.hypot(lightness, redness, yellowness);
+}
+
 export function getMedianColor(colors: Color[]): Color {
   return {
-    lightness: median(colors.map(color => color.lightness)),
-    redness: median(colors.map(color => color.redness)),
-    yellowness: median(colors.map(color => color.yellowness)),
+    lightness: medianBy(colors, color => color.lightness),
+    redness: medianBy(colors, color => color.redness),
+    yellowness: medianBy(colors, color => color.yellowness),
   };
 }

@@ -1,10 +1,16 @@
 import type { PixelBuffer, Quad } from '@/domain/pixels';
 import type { Steps } from '@/domain/steps';
 import { convertToQuad } from './convert-to-quad';
-import { findCandidates } from './find-candidates';
+import { findCandidates, type Candidate } from './find-candidates';
 import { findEdges } from './find-edges';
+import { findSides } from './find-sides';
+import { includeBorder } from './include-border';
 import { joinSegments } from './join-segments';
+import { mapSurface } from './map-surface';
 import { measureSupport } from './measure-support';
+import type { Outline } from './outline';
+import { rejectOutliers } from './reject-outliers';
+import { rescoreCandidates } from './rescore-candidates';
 import { selectPrints } from './select-prints';
 import { sortInReadingOrder } from './sort-in-reading-order';
 import { traceSegments } from './trace-segments';
@@ -15,14 +21,37 @@ const MAX_PRINT_COUNT = 8;
 
 /** Finds the paper prints in a picture of a table, an album page or a scanner's glass, in reading order. */
 export function* detectPrints(pixels: PixelBuffer): Steps<Quad[]> {
-  const edges = yield* findEdges(pixels);
-  const segments = yield* traceSegments(edges);
-  const lines = yield* joinSegments(edges, segments);
-  const supportedLines = yield* measureSupport(edges, lines);
-  const candidates = yield* findCandidates(supportedLines, pixels);
-  const prints = yield* selectPrints(pixels, candidates);
-  const outlines = prints.slice(0, MAX_PRINT_COUNT).map(print => print.outline);
+  const candidates = yield* findRectangles(pixels);
+  const prints = yield* choosePrints(pixels, candidates);
+  const outlines: Outline[] = [];
+  for (const print of prints.slice(0, MAX_PRINT_COUNT)) {
+    outlines.push(yield* includeBorder(pixels, print.outline));
+  }
   return sortInReadingOrder(outlines).map(outline =>
     convertToQuad(outline, pixels),
   );
+}
+
+function* findRectangles(pixels: PixelBuffer): Steps<Candidate[]> {
+  const edges = yield* findEdges(pixels);
+  const segments = yield* traceSegments(edges);
+  const lines = yield* joinSegments(edges, segments);
+  const supportedLines = yield* measureSupport(pixels, edges, lines);
+  const sides = yield* findSides(supportedLines);
+  return yield* findCandidates(sides, pixels);
+}
+
+/** A first selection, by edges alone, shows where the surface is. The second also uses the surface's colours. */
+function* choosePrints(
+  pixels: PixelBuffer,
+  candidates: Candidate[],
+): Steps<Candidate[]> {
+  const roughPrints = yield* selectPrints(pixels, candidates);
+  const surface = yield* mapSurface(
+    pixels,
+    roughPrints.map(print => print.outline),
+  );
+  const rescored = yield* rescoreCandidates(candidates, surface);
+  const prints = yield* selectPrints(pixels, rescored);
+  return rejectOutliers(prints, pixels, surface);
 }

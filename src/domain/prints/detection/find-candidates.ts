@@ -1,169 +1,148 @@
 import type { Size } from '@/domain/geometry';
 import type { Steps } from '@/domain/steps';
-import { getAbsoluteCosine, getCrossingPosition, getPointAt } from './line';
-import { getMeanSupport, type SupportedLine } from './measure-support';
+import { getPairKey, type ScoredSide } from './find-sides';
+import { getAbsoluteCosine, intersectLines } from './line';
 import { getArea, type Outline } from './outline';
 
 /** A near-rectangle that may be a print. */
 export interface Candidate {
   outline: Outline;
   area: number;
-  /** 1 if every side is a clear edge that ends at its corners. */
+  /** About 1 for a certain print. */
   score: number;
+  /** The support of the side that has least. */
+  minSupport: number;
+  /** How many of the sides are sides of the image. */
   frameSideCount: number;
+  /** The share of the area that has the surface's colours, or 0 until those are known. */
+  surfaceShare: number;
 }
 
-/** A side that joins two opposite lines, with its positions on them. */
-interface Connector {
-  line: SupportedLine;
-  firstPosition: number;
-  secondPosition: number;
-  length: number;
+interface Rectangle {
+  /** In order around the rectangle. */
+  sides: [ScoredSide, ScoredSide, ScoredSide, ScoredSide];
   score: number;
 }
 
-/** A picture that is taken at an angle skews a print. */
-const MIN_OPPOSITE_COSINE = Math.cos((14 * Math.PI) / 180);
-const MAX_ADJACENT_COSINE = Math.sin((14 * Math.PI) / 180);
-const MIN_SIDE_LENGTH = 36;
-const MIN_AREA_FRACTION = 0.012;
-const MAX_ASPECT_RATIO = 2.3;
-const MIN_SIDE_SUPPORT = 0.4;
-const MIN_SCORE = 0.6;
-const MAX_CANDIDATE_COUNT = 400;
-/** The distance from a corner within which an edge is checked to reach it, and to stop at it. */
-const CORNER_LENGTH = 14;
-const CORNER_WEIGHT = 0.2;
-const OVERSHOOT_PENALTY = 0.3;
+interface SideIndex {
+  /** Each line's sides by their `crossingKey`. */
+  byLine: Map<number, ScoredSide>[];
+  /** Sides with the same `crossingKey` are opposite each other. */
+  byCrossing: Map<number, ScoredSide[]>;
+}
 
-/** Enumerates the near-rectangles whose sides are on `lines`, best first. */
+const MIN_OPPOSITE_COSINE = Math.cos((12 * Math.PI) / 180);
+const MIN_AREA_FRACTION = 0.012;
+const USUAL_ASPECT_RATIO = 1.6;
+const ELONGATION_PENALTY = 0.2;
+const MAX_ASPECT_RATIO = 2.3;
+const MAX_FRAME_SIDE_COUNT = 2;
+const WORST_SIDE_WEIGHT = 0.25;
+const MIN_SCORE = 0.57;
+const MAX_CANDIDATE_COUNT = 900;
+
+/** Enumerates the near-rectangles that four sides form, best first. */
 export function* findCandidates(
-  lines: SupportedLine[],
+  sidesByLine: ScoredSide[][],
   { width, height }: Size,
 ): Steps<Candidate[]> {
   const minArea = width * height * MIN_AREA_FRACTION;
-  const candidates: Candidate[] = [];
-  // `first` precedes the other three sides in `lines`, so each rectangle is found once.
-  for (const [index, first] of lines.entries()) {
-    const laterLines = lines.slice(index + 1);
-    const adjacentLines = laterLines.filter(
-      line => getAbsoluteCosine(first, line) < MAX_ADJACENT_COSINE,
-    );
-    const oppositeLines = laterLines.filter(
-      line => getAbsoluteCosine(first, line) > MIN_OPPOSITE_COSINE,
-    );
-    const crossings = findCrossings(first, adjacentLines);
-    for (const second of oppositeLines) {
-      const connectors = findConnectors(crossings, second);
-      candidates.push(...pairConnectors(first, second, connectors));
-      yield;
-    }
-  }
-  return candidates
-    .filter(({ area, frameSideCount }) => area >= minArea && frameSideCount < 3)
-    .sort((first, second) => second.score - first.score)
-    .slice(0, MAX_CANDIDATE_COUNT);
-}
-
-interface Crossing {
-  line: SupportedLine;
-  position: number;
-  firstPosition: number;
-}
-
-/** The crossings of `first` near which both lines have an edge, in their order along `first`. */
-function findCrossings(
-  first: SupportedLine,
-  adjacentLines: SupportedLine[],
-): Crossing[] {
-  const hasEdgeNear = (line: SupportedLine, position: number): boolean =>
-    getMeanSupport(line, position - 80, position + 80) > 0.12;
-  return adjacentLines
-    .map(line => ({
-      line,
-      position: getCrossingPosition(line, first),
-      firstPosition: getCrossingPosition(first, line),
-    }))
-    .filter(
-      ({ line, position, firstPosition }) =>
-        hasEdgeNear(line, position) && hasEdgeNear(first, firstPosition),
-    )
-    .sort((a, b) => a.firstPosition - b.firstPosition);
-}
-
-function findConnectors(
-  crossings: Crossing[],
-  second: SupportedLine,
-): Connector[] {
-  const connectors: Connector[] = [];
-  crossings.forEach(({ line, position, firstPosition }) => {
-    const endPosition = getCrossingPosition(line, second);
-    const score = scoreSide(line, position, endPosition);
-    if (score > 0 && getAbsoluteCosine(line, second) < MAX_ADJACENT_COSINE) {
-      const secondPosition = getCrossingPosition(second, line);
-      const length = Math.abs(endPosition - position);
-      connectors.push({ line, firstPosition, secondPosition, length, score });
-    }
-  });
-  return connectors;
-}
-
-function pairConnectors(
-  first: SupportedLine,
-  second: SupportedLine,
-  connectors: Connector[],
-): Candidate[] {
-  const candidates: Candidate[] = [];
-  connectors.forEach((start, index) => {
-    connectors.slice(index + 1).forEach(end => {
-      const ratio = (end.firstPosition - start.firstPosition) / start.length;
-      if (ratio > MAX_ASPECT_RATIO || ratio < 1 / MAX_ASPECT_RATIO) return;
-      const a = scoreSide(first, start.firstPosition, end.firstPosition);
-      if (a === 0) return;
-      const b = scoreSide(second, start.secondPosition, end.secondPosition);
-      const meanScore = (a + b + start.score + end.score) / 4;
-      const score =
-        0.75 * meanScore + 0.25 * Math.min(a, b, start.score, end.score);
-      if (b === 0 || score < MIN_SCORE) return;
-      if (getAbsoluteCosine(start.line, end.line) < MIN_OPPOSITE_COSINE) return;
-      const outline = orientClockwise([
-        getPointAt(first, start.firstPosition),
-        getPointAt(first, end.firstPosition),
-        getPointAt(second, end.secondPosition),
-        getPointAt(second, start.secondPosition),
-      ]);
-      const frameSideCount = [first, second, start.line, end.line].filter(
-        line => line.isFrame,
-      ).length;
-      candidates.push({
-        outline,
-        area: getArea(outline),
-        score,
-        frameSideCount,
-      });
+  const index: SideIndex = { byLine: [], byCrossing: new Map() };
+  const rectangles: Rectangle[] = [];
+  // Each rectangle is found once: when the last of its four lines is added to the index.
+  for (const sides of sidesByLine) {
+    sides.forEach(side => {
+      rectangles.push(...completeRectangles(side, index, minArea));
     });
-  });
-  return candidates;
+    addToIndex(index, sides);
+    yield;
+  }
+  rectangles.sort((first, second) => second.score - first.score);
+  yield;
+  return rectangles
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(createCandidate)
+    .filter(candidate => candidate.frameSideCount <= MAX_FRAME_SIDE_COUNT);
 }
 
-/** Rewards an edge between two corners, and penalises one that continues past them. 0 rules the side out. */
-function scoreSide(line: SupportedLine, from: number, to: number): number {
-  const start = from < to ? from : to;
-  const end = from < to ? to : from;
-  if (end - start < MIN_SIDE_LENGTH) return 0;
-  const support = getMeanSupport(line, start, end);
-  if (support < MIN_SIDE_SUPPORT) return 0;
-  if (line.isFrame) return support;
-  const cornerSupport =
-    getMeanSupport(line, start + 2, start + CORNER_LENGTH) +
-    getMeanSupport(line, end - CORNER_LENGTH, end - 2);
-  const overshoot =
-    getMeanSupport(line, start - CORNER_LENGTH, start - 2) +
-    getMeanSupport(line, end + 2, end + CORNER_LENGTH);
+function addToIndex(
+  { byLine, byCrossing }: SideIndex,
+  sides: ScoredSide[],
+): void {
+  const lineSides = new Map<number, ScoredSide>();
+  byLine.push(lineSides);
+  sides.forEach(side => {
+    lineSides.set(side.crossingKey, side);
+    const opposites = byCrossing.get(side.crossingKey);
+    if (opposites) opposites.push(side);
+    else byCrossing.set(side.crossingKey, [side]);
+  });
+}
+
+/** The rectangles that `side` forms with three sides from the index. */
+function completeRectangles(
+  side: ScoredSide,
+  { byLine, byCrossing }: SideIndex,
+  minArea: number,
+): Rectangle[] {
+  const startSides = byLine[side.startLineIndex];
+  const endSides = byLine[side.endLineIndex];
+  const rectangles: Rectangle[] = [];
+  if (!startSides || !endSides) return rectangles;
+  byCrossing.get(side.crossingKey)?.forEach(opposite => {
+    const key = getPairKey(side.lineIndex, opposite.lineIndex);
+    const start = startSides.get(key);
+    const end = start && endSides.get(key);
+    if (!start || !end || start.length * side.length < minArea) return;
+    const score = scoreRectangle(side, start, opposite, end);
+    if (
+      score >= MIN_SCORE &&
+      areParallel(side, opposite) &&
+      areParallel(start, end)
+    ) {
+      rectangles.push({ sides: [side, start, opposite, end], score });
+    }
+  });
+  return rectangles;
+}
+
+function scoreRectangle(
+  a: ScoredSide,
+  b: ScoredSide,
+  c: ScoredSide,
+  d: ScoredSide,
+): number {
+  const aspectRatio =
+    a.length > b.length ? a.length / b.length : b.length / a.length;
+  if (aspectRatio > MAX_ASPECT_RATIO) return 0;
+  const meanScore = (a.score + b.score + c.score + d.score) / 4;
   return (
-    (1 - CORNER_WEIGHT) * support +
-    (CORNER_WEIGHT * cornerSupport - OVERSHOOT_PENALTY * overshoot) / 2
+    (1 - WORST_SIDE_WEIGHT) * meanScore +
+    WORST_SIDE_WEIGHT * Math.min(a.score, b.score, c.score, d.score) -
+    ELONGATION_PENALTY * Math.max(aspectRatio - USUAL_ASPECT_RATIO, 0)
   );
+}
+
+function areParallel(first: ScoredSide, second: ScoredSide): boolean {
+  return getAbsoluteCosine(first.line, second.line) > MIN_OPPOSITE_COSINE;
+}
+
+function createCandidate({ sides, score }: Rectangle): Candidate {
+  const [a, b, c, d] = sides;
+  const outline = orientClockwise([
+    intersectLines(d.line, a.line),
+    intersectLines(a.line, b.line),
+    intersectLines(b.line, c.line),
+    intersectLines(c.line, d.line),
+  ]);
+  return {
+    outline,
+    area: getArea(outline),
+    score,
+    minSupport: Math.min(a.support, b.support, c.support, d.support),
+    frameSideCount: sides.filter(side => side.line.isFrame).length,
+    surfaceShare: 0,
+  };
 }
 
 function orientClockwise(corners: Outline): Outline {

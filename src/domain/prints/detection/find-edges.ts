@@ -88,10 +88,11 @@ function keepStrongerGradients(
 
 /** Non-maximum suppression along the axis that is nearer to the gradient. */
 function keepLocalMaxima(
-  { x, y, squaredMagnitudes }: Gradients,
+  gradients: Gradients,
   row: number,
   { width, contrasts, orientations }: EdgeMap,
 ): void {
+  const { x, y, squaredMagnitudes } = gradients;
   const rowEnd = (row + 1) * width;
   for (let index = row * width; index < rowEnd; index++) {
     const squaredMagnitude = squaredMagnitudes[index] ?? 0;
@@ -104,9 +105,33 @@ function keepLocalMaxima(
       squaredMagnitude >= (squaredMagnitudes[index + step] ?? 0)
     ) {
       const contrast = Math.sqrt(squaredMagnitude) / SOBEL_GAIN;
-      const degrees = (Math.atan2(gradientY, gradientX) * 180) / Math.PI;
       contrasts[index] = contrast > 255 ? 255 : contrast;
-      orientations[index] = (degrees + 180.5) % 180;
+      orientations[index] = measureOrientation(
+        gradients,
+        index,
+        step === 1 ? width : 1,
+      );
     }
   }
+}
+
+/** Includes the two neighbours along the edge, because one pixel of an aliased edge can be 25 degrees off. */
+function measureOrientation(
+  { x, y }: Gradients,
+  index: number,
+  alongStep: number,
+): number {
+  const centerX = x[index] ?? 0;
+  const centerY = y[index] ?? 0;
+  let sumX = 0;
+  let sumY = 0;
+  for (let at = index - alongStep; at <= index + alongStep; at += alongStep) {
+    const gradientX = x[at] ?? 0;
+    const gradientY = y[at] ?? 0;
+    // A neighbour's strongest channel may step the other way.
+    const sign = gradientX * centerX + gradientY * centerY < 0 ? -1 : 1;
+    sumX += sign * gradientX;
+    sumY += sign * gradientY;
+  }
+  return ((Math.atan2(sumY, sumX) * 180) / Math.PI + 180.5) % 180;
 }

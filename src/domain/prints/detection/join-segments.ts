@@ -1,62 +1,104 @@
+import { sumBy } from 'es-toolkit';
 import type { Steps } from '@/domain/steps';
 import type { EdgeMap } from './find-edges';
-import { LineFit, type Line } from './line';
+import type { Line } from './line';
 import { createLineScanner, NO_EDGE } from './scan-line';
 import type { Segment } from './trace-segments';
 
-const MAX_SEGMENT_COUNT = 500;
+const MAX_SEGMENT_COUNT = 600;
 const MAX_LINE_COUNT = 140;
-const MIN_PIXEL_COUNT = 24;
+const MIN_PIXEL_COUNT = 20;
 const MAX_GAP = 20;
+const MAX_CONTRAST = 60;
 /** Fewer consecutive edge pixels than this occur by chance in a texture. */
-const MIN_RUN_LENGTH = 4;
-/** Each pass refits the line, and can double its length. */
-const MAX_PASS_COUNT = 5;
+const MIN_RUN_LENGTH = 3;
+/** A segment that shares more of its pixels with earlier lines is a duplicate. */
+const MAX_SHARED_FRACTION = 0.7;
+const MAX_PASS_COUNT = 4;
+const REACH_GROWTH = 2.5;
 
-/** Extends each segment across gaps into a line. Returns the lines with the most edge pixels. */
+/** Extends each segment across gaps into a line. Returns the lines with the most contrast along them. */
 export function* joinSegments(
   edges: EdgeMap,
   segments: Segment[],
 ): Steps<Line[]> {
   const isJoined = new Uint8Array(edges.contrasts.length);
-  const fits: LineFit[] = [];
-  for (const segment of segments.slice(0, MAX_SEGMENT_COUNT)) {
-    const freeIndexes = segment.filter(index => !isJoined[index]);
-    if (freeIndexes.length < segment.length / 2) continue;
-    const fit = extendSegment(edges, segment, isJoined);
-    if (fit.pointCount >= MIN_PIXEL_COUNT) fits.push(fit);
+  const isNew = (indexes: Segment): boolean =>
+    indexes.filter(index => isJoined[index]).length <
+    indexes.length * MAX_SHARED_FRACTION;
+  const joined: Segment[] = [];
+  const seeds = keepClearest(edges, segments, MAX_SEGMENT_COUNT);
+  yield;
+  for (const segment of seeds) {
+    if (!isNew(segment)) continue;
+    const extended = extendSegment(edges, segment);
+    if (extended.length >= MIN_PIXEL_COUNT && isNew(extended)) {
+      extended.forEach(index => (isJoined[index] = 1));
+      joined.push(extended);
+    }
     yield;
   }
-  return fits
-    .sort((first, second) => second.pointCount - first.pointCount)
-    .slice(0, MAX_LINE_COUNT)
-    .map(fit => fit.getLine());
+  return keepClearest(edges, joined, MAX_LINE_COUNT).map(segment =>
+    fitLine(segment, edges.width),
+  );
 }
 
-function extendSegment(
-  edges: EdgeMap,
-  segment: Segment,
-  isJoined: Uint8Array,
-): LineFit {
-  const fit = new LineFit();
-  const addPixel = (index: number): void => {
-    isJoined[index] = 1;
-    const x = index % edges.width;
-    fit.addPoint(x, (index - x) / edges.width);
-  };
-  segment.forEach(addPixel);
+/** Clear edges rank above faint ones, such as wood grain, but the strongest gain no more. */
+function keepClearest(
+  { contrasts }: EdgeMap,
+  segments: Segment[],
+  count: number,
+): Segment[] {
+  return segments
+    .map(segment => ({
+      segment,
+      weight: sumBy(segment, index =>
+        Math.min(contrasts[index] ?? 0, MAX_CONTRAST),
+      ),
+    }))
+    .sort((first, second) => second.weight - first.weight)
+    .slice(0, count)
+    .map(({ segment }) => segment);
+}
+
+/** A short segment's direction is inexact, so each pass refits the line before it reaches further. */
+function extendSegment(edges: EdgeMap, segment: Segment): Segment {
+  let current = segment;
   for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex++) {
-    const previousCount = fit.pointCount;
-    const findEdge = createLineScanner(edges, fit.getLine());
-    const reach = previousCount + MAX_GAP;
-    for (const sign of [1, -1]) {
-      collectRuns(findEdge, sign, reach).forEach(index => {
-        if (!isJoined[index]) addPixel(index);
-      });
-    }
-    if (fit.pointCount < previousCount * 1.15) break;
+    const findEdge = createLineScanner(edges, fitLine(current, edges.width));
+    const reach = current.length * REACH_GROWTH;
+    const next = [
+      ...collectRuns(findEdge, 1, reach),
+      ...collectRuns(findEdge, -1, reach),
+    ];
+    if (next.length < current.length * 1.1)
+      return next.length > current.length ? next : current;
+    current = next;
   }
-  return fit;
+  return current;
+}
+
+/** A total least squares fit. The line's origin is the centroid of the pixels. */
+function fitLine(segment: Segment, width: number): Line {
+  const count = segment.length;
+  let [sumX, sumY, sumXX, sumXY, sumYY] = [0, 0, 0, 0, 0];
+  for (let position = 0; position < count; position++) {
+    const index = segment[position] ?? 0;
+    const x = index % width;
+    const y = (index - x) / width;
+    sumX += x;
+    sumY += y;
+    sumXX += x * x;
+    sumXY += x * y;
+    sumYY += y * y;
+  }
+  const covariance = sumXY - (sumX * sumY) / count;
+  const varianceExcess = sumXX - sumYY - (sumX * sumX - sumY * sumY) / count;
+  const angle = Math.atan2(2 * covariance, varianceExcess) / 2;
+  return {
+    origin: { x: sumX / count, y: sumY / count },
+    direction: { x: Math.cos(angle), y: Math.sin(angle) },
+  };
 }
 
 /** Walks from the line's origin until `reach` or a long gap, and returns the edge pixels on the way. */

@@ -52,36 +52,3 @@ export function getAbsoluteCosine(
 ): number {
   return Math.abs(first.x * second.x + first.y * second.y);
 }
-
-/** A total least squares fit to points that are added one at a time. */
-export class LineFit {
-  pointCount = 0;
-  private sumX = 0;
-  private sumY = 0;
-  private sumXX = 0;
-  private sumXY = 0;
-  private sumYY = 0;
-
-  addPoint(x: number, y: number): void {
-    this.pointCount++;
-    this.sumX += x;
-    this.sumY += y;
-    this.sumXX += x * x;
-    this.sumXY += x * y;
-    this.sumYY += y * y;
-  }
-
-  /** The line's origin is the centroid of the points. */
-  getLine(): Line {
-    const x = this.sumX / this.pointCount;
-    const y = this.sumY / this.pointCount;
-    const varianceX = this.sumXX / this.pointCount - x * x;
-    const varianceY = this.sumYY / this.pointCount - y * y;
-    const covariance = this.sumXY / this.pointCount - x * y;
-    const angle = Math.atan2(2 * covariance, varianceX - varianceY) / 2;
-    return {
-      origin: { x, y },
-      direction: { x: Math.cos(angle), y: Math.sin(angle) },
-    };
-  }
-}

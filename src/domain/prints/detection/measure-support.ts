@@ -1,4 +1,5 @@
 import type { Size } from '@/domain/geometry';
+import type { PixelBuffer } from '@/domain/pixels';
 import type { Steps } from '@/domain/steps';
 import type { EdgeMap } from './find-edges';
 import { createLine, getPointAt, type Line } from './line';
@@ -12,19 +13,24 @@ export interface SupportedLine extends Line {
   isFrame: boolean;
 }
 
-/** Wood grain and creases are faint, so a faint edge counts for less. */
-const FAINT_SUPPORT = 0.6;
-const FULL_SUPPORT_CONTRAST = 20;
+/** Support rises from this for the faintest edge to 1 at `FULL_SUPPORT_CONTRAST`. */
+const FAINT_SUPPORT = 0.4;
+const FULL_SUPPORT_CONTRAST = 24;
+/** A print's edge has different colours at this distance on its two sides. */
+const STEP_OFFSET = 3;
+/** A thin line, such as wood grain or a shadow, does not, and its contrast is discounted. */
+const THIN_LINE_WEIGHT = 0.5;
 const FRAME_SUPPORT = 0.75;
 
 /** Measures the support along each line, and adds the four sides of the image. */
 export function* measureSupport(
+  pixels: PixelBuffer,
   edges: EdgeMap,
   lines: Line[],
 ): Steps<SupportedLine[]> {
   const supportedLines: SupportedLine[] = [];
   for (const line of lines) {
-    supportedLines.push(measureLine(edges, line));
+    supportedLines.push(measureLine(pixels, edges, line));
     yield;
   }
   return [...supportedLines, ...createFrameLines(edges)];
@@ -42,23 +48,46 @@ export function getMeanSupport(
   return (endSum - startSum) / ((end | 0) - (start | 0));
 }
 
-function measureLine(edges: EdgeMap, line: Line): SupportedLine {
+function measureLine(
+  { data }: PixelBuffer,
+  edges: EdgeMap,
+  line: Line,
+): SupportedLine {
   const { start, end } = clipLine(line, edges);
   const clipped = { ...line, origin: getPointAt(line, start) };
   const findEdge = createLineScanner(edges, clipped);
   const { contrasts } = edges;
+  const { x, y } = line.direction;
+  const across =
+    4 *
+    (Math.round(STEP_OFFSET * x) * edges.width - Math.round(STEP_OFFSET * y));
   const length = Math.ceil(end - start);
   const supportSums = new Float32Array(length + 1);
   let sum = 0;
   for (let position = 0; position < length; position++) {
     const index = findEdge(position);
     if (index !== NO_EDGE) {
-      const strength = (contrasts[index] ?? 0) / FULL_SUPPORT_CONTRAST;
+      const contrast = Math.max(
+        measureStep(data, index * 4, across),
+        THIN_LINE_WEIGHT * (contrasts[index] ?? 0),
+      );
+      const strength = contrast / FULL_SUPPORT_CONTRAST;
       sum += strength < 1 ? FAINT_SUPPORT + (1 - FAINT_SUPPORT) * strength : 1;
     }
     supportSums[position + 1] = sum;
   }
   return { ...clipped, supportSums, isFrame: false };
+}
+
+/** The largest difference in a channel between the pixels `across` bytes before and after `offset`. */
+function measureStep(data: Uint8Array, offset: number, across: number): number {
+  const getDifference = (index: number): number =>
+    Math.abs((data[index + across] ?? 0) - (data[index - across] ?? 0));
+  return Math.max(
+    getDifference(offset),
+    getDifference(offset + 1),
+    getDifference(offset + 2),
+  );
 }
 
 /** The positions at which `line` enters and leaves the image. */

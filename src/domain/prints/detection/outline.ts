@@ -63,7 +63,11 @@ export function getCenter([a, , c]: Outline): Point {
   return interpolatePoints(a, c, 0.5);
 }
 
-function interpolatePoints(start: Point, end: Point, fraction: number): Point {
+export function interpolatePoints(
+  start: Point,
+  end: Point,
+  fraction: number,
+): Point {
   return {
     x: start.x + (end.x - start.x) * fraction,
     y: start.y + (end.y - start.y) * fraction,

@@ -2,7 +2,7 @@ import type { EdgeMap } from './find-edges';
 import type { Line } from './line';
 
 export const NO_EDGE = -1;
-const MAX_DEVIATION_DEGREES = 18;
+const MAX_DEVIATION_DEGREES = 22;
 
 /**
  * Returns a function that looks at a position on `line`, and one pixel to each side, for an edge

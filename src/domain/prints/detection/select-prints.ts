@@ -1,87 +1,72 @@
-import type { Point } from '@/domain/geometry';
+import { memoize, partition, sumBy } from 'es-toolkit';
 import type { PixelBuffer } from '@/domain/pixels';
 import type { Steps } from '@/domain/steps';
-import { getColorDistance, getMedianColor, readColor } from './color';
+import { areInConflict, isNestedIn } from './compare-candidates';
 import type { Candidate } from './find-candidates';
-import {
-  containsPoint,
-  getAspectRatio,
-  getCenter,
-  getGridPoints,
-} from './outline';
+import { BLANK, isUniform, PLAIN } from './measure-variety';
+import { findMembers, isGroup } from './recognize-group';
 
-const MIN_SCORE = 0.7;
-const CONFIDENT_SCORE = 0.8;
+const MIN_SCORE = 0.72;
+/** A part of a picture, such as the land below a horizon, can outscore the whole print by this much. */
+const LARGE_PART = { minAreaRatio: 1.35, maxScoreLead: 0.1 };
+/** And a small one, such as a window, by more. */
+const SMALL_PART = { minAreaRatio: 2.5, maxScoreLead: 0.3 };
+const MAX_REMAINDER_SURFACE_SHARE = 0.45;
 
+/** Greedily keeps the prints that are not in conflict. `candidates` are sorted, best first. */
 export function* selectPrints(
   pixels: PixelBuffer,
   candidates: Candidate[],
 ): Steps<Candidate[]> {
-  const pictures: Candidate[] = [];
-  for (const candidate of candidates) {
-    if (
-      candidate.score >= MIN_SCORE &&
-      !isPlain(pixels, getGridPoints(candidate.outline, 8))
-    )
-      pictures.push(candidate);
-    yield;
-  }
-  let selected: Candidate[] = [];
-  for (const candidate of pictures) {
-    const overlapping = selected.filter(
-      other => getOverlap(candidate, other) > 0.25,
-    );
-    if (overlapping.length === 0) selected.push(candidate);
-    else if (canReplace(pixels, candidate, overlapping)) {
-      selected = [
-        ...selected.filter(other => !overlapping.includes(other)),
+  const isPrint = memoize(
+    (candidate: Candidate): boolean =>
+      // The image's sides complete many rectangles by chance, so those need more varied content.
+      !isUniform(
+        pixels,
         candidate,
-      ];
-    }
+        candidate.frameSideCount > 0 ? PLAIN : BLANK,
+      ) &&
+      !isGroup(pixels, candidate, findMembers(candidate, candidates, isPrint)),
+  );
+  const addCandidate = (
+    prints: Candidate[],
+    candidate: Candidate,
+  ): Candidate[] => {
+    const [rivals, others] = partition(prints, print =>
+      areInConflict(print, candidate),
+    );
+    return canReplace(candidate, rivals) && isPrint(candidate)
+      ? [...others, candidate]
+      : prints;
+  };
+  let prints: Candidate[] = [];
+  for (const candidate of candidates) {
+    if (candidate.score < MIN_SCORE) break;
+    prints = addCandidate(prints, candidate);
     yield;
   }
-  return selected;
+  return prints;
 }
 
-function canReplace(
-  pixels: PixelBuffer,
-  outer: Candidate,
-  inners: Candidate[],
-): boolean {
-  if (outer.score < CONFIDENT_SCORE) return false;
-  if (
-    inners.some(
-      inner => inner.area > outer.area || getOverlap(inner, outer) < 0.9,
-    )
-  )
-    return false;
-  if (inners.some(inner => getAspectRatio(inner.outline) > 2)) return true;
-  const remainder = getGridPoints(outer.outline, 12).filter(
-    point => !inners.some(inner => containsPoint(inner.outline, point)),
-  );
-  return remainder.length > 30 && !isPlain(pixels, remainder);
-}
-
-function isPlain(pixels: PixelBuffer, points: Point[]): boolean {
-  const colors = points.map(point => readColor(pixels, point));
-  const typical = getMedianColor(colors);
+/** Several rivals that fill most of `candidate` are separate prints. */
+function canReplace(candidate: Candidate, rivals: Candidate[]): boolean {
   return (
-    colors.filter(color => getColorDistance(color, typical, 0.6) > 12).length <
-    colors.length * 0.12
+    rivals.every(rival => isPartOf(rival, candidate)) &&
+    (rivals.length < 2 ||
+      sumBy(rivals, rival => rival.area) < candidate.area / 2)
   );
 }
 
-function getOverlap(first: Candidate, second: Candidate): number {
-  const [smaller, larger] =
-    first.area < second.area ? [first, second] : [second, first];
-  if (
-    containsPoint(larger.outline, getCenter(smaller.outline)) &&
-    smaller.area > larger.area * 0.9
-  )
-    return 1;
+function isPartOf(inner: Candidate, outer: Candidate): boolean {
+  const { minAreaRatio, maxScoreLead } =
+    outer.area > inner.area * SMALL_PART.minAreaRatio ? SMALL_PART : LARGE_PART;
+  const remainderSurfaceShare =
+    (outer.surfaceShare * outer.area - inner.surfaceShare * inner.area) /
+    (outer.area - inner.area);
   return (
-    getGridPoints(smaller.outline, 5).filter(point =>
-      containsPoint(larger.outline, point),
-    ).length / 25
+    outer.area > inner.area * minAreaRatio &&
+    inner.score - outer.score < maxScoreLead &&
+    remainderSurfaceShare < MAX_REMAINDER_SURFACE_SHARE &&
+    isNestedIn(inner, outer)
   );
 }

@@ -4,10 +4,10 @@ import type { EdgeMap } from './find-edges';
 /** The indexes in the edge map of connected pixels that share an orientation. */
 export type Segment = number[];
 
-const MIN_PIXEL_COUNT = 9;
-const MAX_TURN_DEGREES = 14;
+const MIN_PIXEL_COUNT = 6;
+const MAX_TURN_DEGREES = 18;
 
-/** Groups the edge pixels into straight segments, longest first. */
+/** Groups the edge pixels into straight segments. */
 export function* traceSegments(edges: EdgeMap): Steps<Segment[]> {
   const untraced = edges.contrasts.slice();
   const segments: Segment[] = [];
@@ -15,7 +15,7 @@ export function* traceSegments(edges: EdgeMap): Steps<Segment[]> {
     segments.push(...traceFromRow(edges, row, untraced));
     yield;
   }
-  return segments.sort((first, second) => second.length - first.length);
+  return segments;
 }
 
 function traceFromRow(

@@ -1,0 +1,141 @@
+import { sumBy } from 'es-toolkit';
+import type { PixelBuffer } from '@/domain/pixels';
+import { readColor } from './color';
+import { areInConflict, isNestedIn } from './compare-candidates';
+import type { Candidate } from './find-candidates';
+import { getDistance } from './line';
+import { isUniform, PLAIN, removeMainColor } from './measure-variety';
+import { containsPoint, getAspectRatio, getGridPoints } from './outline';
+
+/** What a candidate inside another needs to count as one of its members. */
+const MEMBER = {
+  minScore: 0.68,
+  minSupport: 0.55,
+  minAreaShare: 0.03,
+  maxAreaShare: 0.62,
+  maxAspectRatio: 1.7,
+};
+const CLEAR_SUPPORT = 0.75;
+const CERTAIN_SCORE = 0.9;
+/** Members that cover this share of an outline fill it, apart from borders and narrow gaps. */
+const FILLED_SHARE = 0.7;
+const PAGE = {
+  minImageShare: 0.25,
+  minMemberShare: 0.1,
+  crowdedMemberShare: 0.25,
+  maxMemberShare: 0.85,
+  colorDistance: 13,
+  /** The share of the area around the members that may have other colours, by the kind of members. */
+  maxOtherShare: { doubtful: 0.08, single: 0.25, several: 0.4 },
+};
+const PAIR = {
+  minAreaRatio: 0.72,
+  maxScoreDeficit: 0.2,
+  /** Few single prints are longer than this. */
+  longAspectRatio: 1.75,
+  minAlignedAreaRatio: 0.92,
+  minAlignedSupport: 0.88,
+};
+
+/** The prints inside `outer`. `candidates` are sorted, best first. */
+export function findMembers(
+  outer: Candidate,
+  candidates: Candidate[],
+  isPrint: (candidate: Candidate) => boolean,
+): Candidate[] {
+  const members: Candidate[] = [];
+  candidates.forEach(candidate => {
+    if (
+      candidate.score >= MEMBER.minScore &&
+      candidate.minSupport >= MEMBER.minSupport &&
+      candidate.area > outer.area * MEMBER.minAreaShare &&
+      candidate.area < outer.area * MEMBER.maxAreaShare &&
+      isNestedIn(candidate, outer) &&
+      getAspectRatio(candidate.outline) < MEMBER.maxAspectRatio &&
+      !members.some(member => areInConflict(member, candidate)) &&
+      isPrint(candidate)
+    ) {
+      members.push(candidate);
+    }
+  });
+  return members;
+}
+
+/** Whether `outer` is the outline of touching prints or of a page, as opposed to a picture with rectangles in it. */
+export function isGroup(
+  pixels: PixelBuffer,
+  outer: Candidate,
+  members: Candidate[],
+): boolean {
+  const isPageSize =
+    outer.area >= pixels.width * pixels.height * PAGE.minImageShare;
+  const clearMembers = members.filter(
+    member => member.minSupport > CLEAR_SUPPORT,
+  );
+  const minShare = isPageSize ? PAGE.crowdedMemberShare : FILLED_SHARE;
+  return (
+    (clearMembers.length > 2 && getAreaShare(clearMembers, outer) > minShare) ||
+    isTouchingPair(pixels, outer, members) ||
+    (isPageSize && isPage(pixels, outer, members))
+  );
+}
+
+function isTouchingPair(
+  pixels: PixelBuffer,
+  outer: Candidate,
+  members: Candidate[],
+): boolean {
+  const [first, second] = members;
+  if (!first || !second || getAreaShare(members, outer) < FILLED_SHARE)
+    return false;
+  const areas = members.map(member => member.area);
+  const areaRatio = Math.min(...areas) / Math.max(...areas);
+  if (areaRatio < PAIR.minAreaRatio) return false;
+  if (getAspectRatio(outer.outline) > PAIR.longAspectRatio) return true;
+  if (!haveCommonCorner(first, second)) {
+    return second.score > outer.score - PAIR.maxScoreDeficit;
+  }
+  // A horizon also divides a rectangle exactly, but seldom in half, and leaves a plain sky.
+  return (
+    areaRatio > PAIR.minAlignedAreaRatio &&
+    members.every(
+      member =>
+        member.minSupport > PAIR.minAlignedSupport &&
+        !isUniform(pixels, member, PLAIN),
+    )
+  );
+}
+
+/** Around its prints, a page has one colour. With several prints, a second is allowed for borders or a binding. */
+function isPage(
+  pixels: PixelBuffer,
+  outer: Candidate,
+  members: Candidate[],
+): boolean {
+  const memberShare = getAreaShare(members, outer);
+  if (memberShare < PAGE.minMemberShare || memberShare > PAGE.maxMemberShare)
+    return false;
+  const colors = getGridPoints(outer.outline, 14)
+    .filter(
+      point => !members.some(member => containsPoint(member.outline, point)),
+    )
+    .map(point => readColor(pixels, point));
+  const others = removeMainColor(colors, PAGE.colorDistance);
+  if (!members.some(member => member.score > CERTAIN_SCORE)) {
+    return others.length <= colors.length * PAGE.maxOtherShare.doubtful;
+  }
+  return members.length === 1
+    ? others.length <= colors.length * PAGE.maxOtherShare.single
+    : removeMainColor(others, PAGE.colorDistance).length <=
+        colors.length * PAGE.maxOtherShare.several;
+}
+
+function getAreaShare(members: Candidate[], outer: Candidate): number {
+  return sumBy(members, member => member.area) / outer.area;
+}
+
+function haveCommonCorner(first: Candidate, second: Candidate): boolean {
+  return first.outline.some(corner =>
+    second.outline.some(other => getDistance(corner, other) < 1.5),
+  );
+}
