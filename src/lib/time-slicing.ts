@@ -5,7 +5,9 @@ import { throwIfCancelled, yieldToEventLoop } from './cancellation';
 const SLICE_DURATION_MS = 12;
 
 /** Runs at least one of `steps`, and more until the slice has passed. */
-export function runSlice<Result>(steps: Steps<Result>): IteratorResult<void, Result> {
+export function runSlice<Result>(
+  steps: Steps<Result>,
+): IteratorResult<void, Result> {
   const endTime = Date.now() + SLICE_DURATION_MS;
   for (;;) {
     const step = steps.next();
