@@ -2,7 +2,7 @@
 import type { Size } from './geometry';
 
 export const TRIM_SIZES = ['6x9', '7x10', '8.5x8.5', '8.5x11', 'a4'] as const;
-export type TrimSize = (typeof TRIM_SIZES)[number];
+type TrimSize = (typeof TRIM_SIZES)[number];
 
 /** Both shops print each of these. */
 export const TRIM_SIZE_INCHES: Record<TrimSize, Size> = {

@@ -19,7 +19,7 @@ import { getVolumeLimit } from '@/lib/storybook/layout/volume-limits';
 import { buildDate, buildFamily } from './family-factories';
 
 /** The lengths are word counts. */
-export interface MomentShape {
+interface MomentShape {
   year: number;
   titleLength: number;
   placeLength: number;

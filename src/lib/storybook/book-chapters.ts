@@ -31,7 +31,7 @@ export interface BookChapter {
   openerPhoto: MomentPhoto | null;
 }
 
-export interface DatedMoment {
+interface DatedMoment {
   dates: MomentDates;
   moment: BookMoment;
 }

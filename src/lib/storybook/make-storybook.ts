@@ -31,7 +31,7 @@ export interface StorybookRequest extends BookRequest {
   acceptsOmissions: boolean;
 }
 
-export interface StorybookVolume extends StorybookFile {
+interface StorybookVolume extends StorybookFile {
   cover: BookCover;
   /** How many more pages a print shop needs to bind it. Always 0 for another output. */
   missingPageCount: number;

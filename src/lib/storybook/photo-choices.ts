@@ -8,7 +8,7 @@ import {
   type ContentServices,
 } from './read-book-content';
 
-export interface PhotoChoice {
+interface PhotoChoice {
   /** The user's choice, or else the default. */
   photo: MomentPhoto | null;
   candidates: MomentPhoto[];

@@ -13,7 +13,7 @@ import type { LayoutContext, MeasureText, Page } from './page';
 import { getContentSize, type PageGeometry } from './page-geometry';
 import { canSplitVolume, splitVolume, type VolumeLimit } from './split-volume';
 
-export interface LayoutRequest {
+interface LayoutRequest {
   content: BookContent;
   preferences: StorybookPreferences;
   limit: VolumeLimit;

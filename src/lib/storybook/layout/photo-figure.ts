@@ -19,7 +19,7 @@ const EDGE_TOLERANCE = 0.5;
 /** Photos keep this share of the bounds, however long their captions are. */
 const MIN_PHOTO_SHARE = 0.5;
 
-export interface FigureBounds extends Size {
+interface FigureBounds extends Size {
   x: number;
 }
 
