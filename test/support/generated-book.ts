@@ -96,13 +96,11 @@ export const sparseBook = generateBooks(
 /** Each decade has one moment, so headings take most of the space. */
 export const bookOfThinDecades = sparseBook.map(book => ({
   ...book,
-  moments: book.moments
-    .slice(0, 12)
-    .map((moment, index) => ({
-      ...moment,
-      year: 2025 - 10 * index,
-      photos: [],
-    })),
+  moments: book.moments.slice(0, 12).map((moment, index) => ({
+    ...moment,
+    year: 2025 - 10 * index,
+    photos: [],
+  })),
 }));
 
 export const anyPreferences: fc.Arbitrary<StorybookPreferences> = fc.record({

@@ -1,7 +1,6 @@
 import type { Rect, Size } from '@/domain/geometry';
 import { getClosingText } from '@/domain/storybook';
 import type { CoverTheme } from '@/theme/cover-styles';
-import { TEXT_STYLES } from '@/theme/storybook-theme';
 import type { BookCover } from '../book-content';
 import { layoutFrame, layoutLogo } from './ornaments';
 import {
