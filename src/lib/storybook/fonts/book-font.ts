@@ -36,8 +36,10 @@ export class BookFont {
     readonly font: Font,
     private readonly kerningTable: KerningTable | null,
   ) {
-    this.shapingFont = Object.create(font, {
-      layout: { value: (word: string) => this.shapeWord(word) },
+    const layout = (word: string): ShapedWord => this.shapeWord(word);
+    this.shapingFont = new Proxy(font, {
+      get: (target, key): unknown =>
+        key === 'layout' ? layout : Reflect.get(target, key),
     });
     this.unitsPerEm = font.unitsPerEm;
     this.glyphTextPattern = createGlyphTextPattern(

@@ -93,15 +93,20 @@ export class PdfCanvas {
     const { document } = this;
     switch (element.kind) {
       case 'text':
-        return drawText(document, this.fontSet, element);
+        drawText(document, this.fontSet, element);
+        return;
       case 'photo':
-        return this.drawPhoto(element);
+        this.drawPhoto(element);
+        return;
       case 'gradient':
-        return drawGradient(document, element);
+        drawGradient(document, element);
+        return;
       case 'box':
-        return drawBox(document, element);
+        drawBox(document, element);
+        return;
       case 'path':
-        return drawPath(document, element);
+        drawPath(document, element);
+        return;
       case 'link': {
         const { x, y, width, height, pageNumber } = element;
         document.goTo(x, y, width, height, toDestination(pageNumber));
