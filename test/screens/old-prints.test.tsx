@@ -56,6 +56,32 @@ it('joins a print to the moment of the last', async () => {
   expect((await act(() => readMoments(story)))[0].photos).toHaveLength(2);
 });
 
+it('changes a saved print’s date to a guess after going back to it', async () => {
+  const story = await createStoryWithMoments(1);
+  await takePicture(story);
+  await pressButton('Use these 2');
+  await typeText('Year', '1962');
+  await pressButton('Next print');
+  await screen.findByRole('button', { name: 'Finish' });
+
+  await pressButton('Back');
+  await pressButton(/^More: a guess/);
+  await press('switch', 'It’s a guess');
+  await pressButton('Done');
+  await typeText('Year', '1958');
+  await pressButton('Next print');
+
+  await screen.findByRole('button', { name: 'Finish' });
+  expect(await act(() => readMoments(story))).toMatchObject([
+    {
+      title: 'A photograph from 1958',
+      startDate: '1958-01-01',
+      isApproximate: true,
+    },
+    { title: 'Moment 1' },
+  ]);
+});
+
 it('explains the free limit before any print is described', async () => {
   await takePicture(await createStoryWithMoments(49));
 

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 import type { Rect, Size } from '@/domain/geometry';
+import { getArea } from '@/domain/prints/detection/outline';
 import { getQuadCenter } from '@/domain/prints/print-quad';
 import type { Picture, PrintOutline } from '@/domain/prints/scan-session';
 import type { OutlineEditor } from '@/hooks/prints/use-outline-editor';
@@ -17,6 +18,7 @@ import { PictureImage } from './PictureImage';
 
 /** Leaves a handle at the picture's edge within reach. */
 const PICTURE_MARGIN = 14;
+const MIN_TOUCH_SIZE = 44;
 
 interface OutlineCanvasProps {
   picture: Picture;
@@ -68,6 +70,15 @@ function OutlinedPicture({
           ))}
         </Svg>
       </View>
+      {outlines.map((outline, index) => (
+        <OutlineBadge
+          key={index}
+          outline={outline}
+          number={editor.getNumber(index)}
+          frame={frame}
+          onPress={() => editor.select(index)}
+        />
+      ))}
       {outlines.map((outline, outlineIndex) =>
         outline.quad.map(
           (corner, cornerIndex) =>
@@ -86,15 +97,6 @@ function OutlinedPicture({
             ),
         ),
       )}
-      {outlines.map((outline, index) => (
-        <OutlineBadge
-          key={index}
-          outline={outline}
-          number={editor.getNumber(index)}
-          frame={frame}
-          onPress={() => editor.select(index)}
-        />
-      ))}
       {activeQuad && activePoint && (
         <Magnifier
           pictureId={picture.id}
@@ -121,13 +123,23 @@ function OutlineBadge({
   onPress,
 }: OutlineBadgeProps): ReactNode {
   const { x, y } = toViewPoint(getQuadCenter(quad), frame);
+  // The largest square that stays about inside a print at any angle.
+  const edge = Math.max(
+    MIN_TOUCH_SIZE,
+    0.65 * Math.sqrt(getArea(quad) * frame.width * frame.height),
+  );
   return (
     <Pressable
       role="button"
       aria-label={isIncluded ? `Print ${number}` : 'Put this print back'}
       onPress={() => onPress()}
-      className="absolute -ml-7 -mt-7 h-14 w-14 items-center justify-center active:opacity-70"
-      style={{ left: x, top: y }}
+      className="absolute items-center justify-center active:opacity-70"
+      style={{
+        left: x - edge / 2,
+        top: y - edge / 2,
+        width: edge,
+        height: edge,
+      }}
     >
       <View
         className={mergeClassNames(

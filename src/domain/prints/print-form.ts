@@ -20,7 +20,9 @@ export function withStartDate(
 
 /** A print needs no title, so that a shoebox can be dated first and named later. */
 export function withDefaultTitle(form: MomentForm): MomentForm {
-  return form.title.trim()
+  // A default title from an earlier save follows a corrected year.
+  const isTyped = !/^(A photograph from \d{4})?$/.test(form.title.trim());
+  return isTyped
     ? form
     : { ...form, title: `A photograph from ${form.startDate.year.trim()}` };
 }

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { useRef, useState } from 'react';
 import type { Point } from '@/domain/geometry';
 import { createInsetQuad, moveCorner } from '@/domain/prints/print-quad';
@@ -119,8 +120,12 @@ export function useOutlineEditor(picture: Picture): OutlineEditor {
     },
     addOutline: () => {
       const quad = createInsetQuad(NEW_OUTLINE_MARGIN);
-      storeOutlines([...outlines, { quad, isIncluded: true }]);
-      setSelected({ outlineIndex: outlines.length, cornerIndex: 0 });
+      // A print inside the picture replaces the offer of the whole picture.
+      const kept = outlines.filter(
+        other => !isEqual(other.quad, createInsetQuad(0)),
+      );
+      storeOutlines([...kept, { quad, isIncluded: true }]);
+      setSelected({ outlineIndex: kept.length, cornerIndex: 0 });
     },
     excludeSelected: () => {
       if (selected) setIncluded(selected.outlineIndex, false);

@@ -1,10 +1,12 @@
 import { NO_ADJUSTMENT } from '@/domain/adjustment/edit-adjustment';
 import type { Rect } from '@/domain/geometry';
-import { UNEDITED_PHOTO, type ImportedPhoto } from '@/domain/photo';
+import type { ImportedPhoto } from '@/domain/photo';
 import { getShownImage, type StoredImage } from '@/domain/photo-image';
-import { getPhotoPath } from './photo-files';
 import { renderImage } from './render-adjusted-image';
-import type { TransformServices } from './store-transformed-image';
+import {
+  toUndatedPhoto,
+  type TransformServices,
+} from './store-transformed-image';
 
 /** Returns a new photo that holds only `crop` of the image that `source` shows, and none of its details. */
 export async function cropPortrait(
@@ -18,14 +20,5 @@ export async function cropPortrait(
     getShownImage<StoredImage>(source),
     { ...NO_ADJUSTMENT, crop },
   );
-  return {
-    ...image,
-    ...UNEDITED_PHOTO,
-    sha256: await fileSystem.computeSha256(
-      getPhotoPath(fileSystem, image.id, 'full'),
-    ),
-    takenAt: null,
-    exifLat: null,
-    exifLng: null,
-  };
+  return toUndatedPhoto(fileSystem, image);
 }

@@ -1,7 +1,9 @@
+import { UNEDITED_PHOTO, type ImportedPhoto } from '@/domain/photo';
 import type { StoredImage } from '@/domain/photo-image';
 import type { TransformRequest } from '@/services/photos';
 import type { AppServices } from '../app-services';
 import { FULL_SIZE_QUALITY, storeImage } from './import-photo';
+import { getPhotoPath } from './photo-files';
 
 export type TransformServices = Pick<
   AppServices,
@@ -20,4 +22,20 @@ export function storeTransformedImage(
     });
     return request.outputSize;
   });
+}
+
+/** Makes `image` a photo of its own, with none of the metadata of what it was cut from. */
+export async function toUndatedPhoto(
+  fileSystem: AppServices['fileSystem'],
+  image: StoredImage,
+): Promise<ImportedPhoto> {
+  const path = getPhotoPath(fileSystem, image.id, 'full');
+  return {
+    ...image,
+    ...UNEDITED_PHOTO,
+    sha256: await fileSystem.computeSha256(path),
+    takenAt: null,
+    exifLat: null,
+    exifLng: null,
+  };
 }

@@ -4,21 +4,17 @@ import {
   turnAdjustment,
 } from '@/domain/adjustment/edit-adjustment';
 import type { Size } from '@/domain/geometry';
-import {
-  PHOTO_SIZES,
-  UNEDITED_PHOTO,
-  type ImportedPhoto,
-} from '@/domain/photo';
+import { PHOTO_SIZES, type ImportedPhoto } from '@/domain/photo';
 import type { StoredImage } from '@/domain/photo-image';
 import type { Quad } from '@/domain/pixels';
 import { getArea } from '@/domain/prints/detection/outline';
 import { createInsetQuad, getPrintSize } from '@/domain/prints/print-quad';
 import type { Picture } from '@/domain/prints/scan-session';
-import { getPhotoPath } from '../photos/photo-files';
 import { readPhotoMetadata } from '../photos/read-photo-metadata';
 import { renderImage } from '../photos/render-adjusted-image';
 import {
   storeTransformedImage,
+  toUndatedPhoto,
   type TransformServices,
 } from '../photos/store-transformed-image';
 import { getPictureSourcePath, type PictureSource } from './add-pictures';
@@ -36,16 +32,7 @@ export async function cutPrint(
   const { fileSystem } = services;
   const path = getPictureSourcePath(fileSystem, picture.id);
   const image = await cutImage(services, { path, size: picture.size }, quad);
-  return {
-    ...image,
-    ...UNEDITED_PHOTO,
-    sha256: await fileSystem.computeSha256(
-      getPhotoPath(fileSystem, image.id, 'full'),
-    ),
-    takenAt: null,
-    exifLat: null,
-    exifLng: null,
-  };
+  return toUndatedPhoto(fileSystem, image);
 }
 
 /** Cuts out the largest print in `source`, or takes the whole picture when none is found. */
