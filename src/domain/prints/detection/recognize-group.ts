@@ -22,6 +22,7 @@ const FILLED_SHARE = 0.7;
 const PAGE = {
   minImageShare: 0.25,
   minMemberShare: 0.1,
+  minCertainMemberShare: 0.15,
   crowdedMemberShare: 0.25,
   maxMemberShare: 0.85,
   colorDistance: 13,
@@ -106,12 +107,19 @@ function isTouchingPair(
   );
 }
 
-/** Around its prints, a page has one colour. With several prints, a second is allowed for borders or a binding. */
+/** A page holds two certain prints, or has one colour around its prints. With several, a second colour is allowed for borders. */
 function isPage(
   pixels: PixelBuffer,
   outer: Candidate,
   members: Candidate[],
 ): boolean {
+  const certainMembers = members.filter(member => member.score > CERTAIN_SCORE);
+  if (
+    certainMembers.length > 1 &&
+    getAreaShare(certainMembers, outer) > PAGE.minCertainMemberShare
+  ) {
+    return true;
+  }
   const memberShare = getAreaShare(members, outer);
   if (memberShare < PAGE.minMemberShare || memberShare > PAGE.maxMemberShare)
     return false;
@@ -121,7 +129,7 @@ function isPage(
     )
     .map(point => readColor(pixels, point));
   const others = removeMainColor(colors, PAGE.colorDistance);
-  if (!members.some(member => member.score > CERTAIN_SCORE)) {
+  if (certainMembers.length === 0) {
     return others.length <= colors.length * PAGE.maxOtherShare.doubtful;
   }
   return members.length === 1
