@@ -5,13 +5,13 @@ import {
   padRectangle,
   type MapLabel,
 } from '@/domain/map/labels';
+import type { Rect } from '@/domain/geometry';
 import {
   getWorldSize,
   isOverlapping,
   MAX_ZOOM,
   MIN_ZOOM,
   toWorldPoint,
-  type Rectangle,
 } from '@/domain/map/projection';
 
 const CELL_SIZE = 128;
@@ -44,7 +44,7 @@ export function assignLabelZooms(labels: MapLabel[]): void {
 }
 
 /** Returns the label in this copy of the world, and in the copy across the nearer edge. */
-function listPaddedRectangles(label: MapLabel, zoom: number): Rectangle[] {
+function listPaddedRectangles(label: MapLabel, zoom: number): Rect[] {
   const worldSize = getWorldSize(zoom);
   const point = toWorldPoint(label);
   const padding = PADDING[label.kind];
@@ -55,9 +55,9 @@ function listPaddedRectangles(label: MapLabel, zoom: number): Rectangle[] {
 }
 
 class CollisionGrid {
-  private readonly cells = new Map<string, Rectangle[]>();
+  private readonly cells = new Map<string, Rect[]>();
 
-  addRectangles(rectangles: Rectangle[]): void {
+  addRectangles(rectangles: Rect[]): void {
     for (const rectangle of rectangles) {
       for (const key of listCellKeys(rectangle)) {
         this.cells.set(key, [...(this.cells.get(key) ?? []), rectangle]);
@@ -65,7 +65,7 @@ class CollisionGrid {
     }
   }
 
-  hasCollision(rectangles: Rectangle[]): boolean {
+  hasCollision(rectangles: Rect[]): boolean {
     return rectangles.some(rectangle =>
       listCellKeys(rectangle).some(key =>
         this.cells.get(key)?.some(other => isOverlapping(rectangle, other)),
@@ -74,7 +74,7 @@ class CollisionGrid {
   }
 }
 
-function listCellKeys({ x, y, width, height }: Rectangle): string[] {
+function listCellKeys({ x, y, width, height }: Rect): string[] {
   const listIndexes = (start: number, length: number): number[] =>
     range(
       Math.floor(start / CELL_SIZE),
