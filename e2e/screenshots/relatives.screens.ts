@@ -7,6 +7,7 @@ import {
   chooseMomentsToSend,
   chooseReceivedFile,
   downloadSentFile,
+  openFromRelative,
   openReceivedFile,
   openSendMoments,
 } from '../support/relatives';
@@ -97,8 +98,7 @@ captureScreen('relatives-start', BROTHER, async page => {
   await pressButton(page, 'Send the question');
   await page.getByLabel('Their words').waitFor();
   await openApp(page);
-  await pressButton(page, 'More');
-  await pressButton(page, 'From a relative');
+  await openFromRelative(page);
 });
 
 captureScreen('relatives-backup', BROTHER, async page => {

@@ -9,7 +9,7 @@ import { TIMELINE_ORDER } from './moments';
 
 type Deletable<Content> = Content & { deletedAt: number | null };
 
-export interface StoryContents {
+interface StoryContents {
   /** In timeline order. */
   moments: Deletable<Moment>[];
   narrations: Deletable<Narration>[];

@@ -14,7 +14,7 @@ import { createMomentSuggester, type Suggestion } from './suggest-moment';
  * - `present`: the story has all of it.
  * - `deleted`: the story has it only in Recently deleted.
  */
-export type ArrivalStatus = 'new' | 'updated' | 'present' | 'deleted';
+type ArrivalStatus = 'new' | 'updated' | 'present' | 'deleted';
 
 /** One moment of a file, compared with the story. */
 export interface Arrival {

@@ -1,8 +1,8 @@
-import { compact, countBy, uniq } from 'es-toolkit';
+import { compact, countBy, sumBy, uniq } from 'es-toolkit';
 import { FREE_LIMITS, MAX_PHOTOS_PER_MOMENT } from '../limits';
 import { formatCount, formatNumber, joinDetails, joinWithAnd } from '../text';
 import type { Arrival } from './arrivals';
-import { countNewMoments, type PlannedMoment } from './plan-moments';
+import { listKeptPhotoGroups, type PlannedMoment } from './plan-moments';
 import type { PlannedPerson } from './plan-people';
 
 const OUTCOME_TEXTS = {
@@ -76,12 +76,12 @@ export function describeExtraPhotos(
 /** Formats "2 new · 1 combined · 1 skipped". */
 export function summarizeChoices(items: PlannedMoment[]): string {
   const openItems = items.filter(({ arrival }) => arrival.status !== 'present');
-  const { add = 0, merge, skip } = countBy(openItems, ({ kind }) => kind);
+  const { add, merge, skip } = countBy(openItems, ({ kind }) => kind);
   const counts = {
     new: add,
     combined: merge,
     skipped: skip,
-    'more for photos': countNewMoments(items) - add,
+    'more for photos': sumBy(items, item => listKeptPhotoGroups(item).length),
   };
   return joinDetails(
     Object.entries(counts).map(([label, count]) =>

@@ -26,7 +26,7 @@ import { insertNarration } from '../narrations/save-narration';
 
 const MAX_ASKED_COUNT = 10;
 
-export interface Reply extends ReplyForm {
+interface Reply extends ReplyForm {
   storyId: string;
   topic: Topic;
   /** Dates the moment that the reply to a prompt becomes. */

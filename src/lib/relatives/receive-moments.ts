@@ -1,13 +1,9 @@
-import { compact, isEqual } from 'es-toolkit';
-import { v4 as createUuid } from 'uuid';
+import { isEqual } from 'es-toolkit';
 import type { Connection, Transaction } from '@/db/database';
 import { insertRecords } from '@/db/records';
-import { readSetting, writeSetting } from '@/db/repositories/settings';
 import { createIdMapper, type IdMapper } from '@/domain/backup/build-records';
 import type { BackupPhoto, Manifest } from '@/domain/backup/manifest';
 import { UserFacingError } from '@/domain/errors';
-import { hashText } from '@/domain/gedcom/plan/import-keys';
-import { getPersonOrigin } from '@/domain/relatives/origins';
 import { hasEffect } from '@/domain/relatives/plan-moments';
 import {
   planReceive,
@@ -36,14 +32,10 @@ import { insertPhotos } from '../photos/write-photos';
 import { assertCanAdd } from '../premium/entitlement';
 import type { ReceivedFile } from './read-received-file';
 import { readReceiveTarget } from './read-receive-target';
-import {
-  getReceiveHistorySetting,
-  MAX_RECEIPT_COUNT,
-  readContentHashes,
-  type Receipt,
-} from './receive-history';
+import type { Receipt } from './receive-history';
+import { writeReceipt } from './write-receipt';
 
-export interface ReceiveRequest {
+interface ReceiveRequest {
   file: ReceivedFile;
   story: Story;
   choices: ReceiveChoices;
@@ -136,71 +128,5 @@ async function insertReceivedRecords(
   await insertPhotos(
     transaction,
     photos.map(photo => applyRestoredFiles(photo, files)),
-  );
-}
-
-async function writeReceipt(
-  transaction: Transaction,
-  storyId: string,
-  {
-    plan,
-    records,
-    choices,
-  }: { plan: ReceivePlan; records: ReceivedRecords; choices: ReceiveChoices },
-): Promise<Receipt> {
-  const setting = getReceiveHistorySetting(storyId);
-  const history = await readSetting(transaction, setting);
-  const confirmedPersonIds = listConfirmedPeople(plan, choices);
-  const readHashes = (
-    kind: keyof Receipt['hashes'],
-    items: { id: string }[],
-  ): Promise<Record<string, number>> =>
-    readContentHashes(
-      transaction,
-      kind,
-      items.map(({ id }) => id),
-    );
-  const receipt = {
-    id: createUuid(),
-    receivedAt: transaction.clock.getTime(),
-    momentCount: plan.moments.filter(hasEffect).length,
-    hashes: {
-      moment: await readHashes('moment', records.moments),
-      person: await readHashes('person', records.people),
-      narration: await readHashes('narration', records.narrations),
-      photo: await readHashes('photo', records.photos),
-      photoImage: await readHashes(
-        'photoImage',
-        records.photos.flatMap(({ adjusted, back }) =>
-          compact([adjusted, back]),
-        ),
-      ),
-    },
-    confirmedKeys: Object.keys(confirmedPersonIds),
-  };
-  await writeSetting(transaction, setting, {
-    receipts: [receipt, ...history.receipts].slice(0, MAX_RECEIPT_COUNT),
-    confirmedPersonIds: {
-      ...history.confirmedPersonIds,
-      ...confirmedPersonIds,
-    },
-  });
-  return receipt;
-}
-
-/** A "yes" is remembered on the device, because the person's own record must not change. */
-function listConfirmedPeople(
-  { people }: ReceivePlan,
-  { answers }: ReceiveChoices,
-): Record<string, string> {
-  const confirmedIds = new Set(
-    answers.filter(({ isSame }) => isSame).map(answer => answer.filePersonId),
-  );
-  return Object.fromEntries(
-    people.flatMap(({ fileNode: { person }, storyNode }) =>
-      storyNode && confirmedIds.has(person.id)
-        ? [[hashText(getPersonOrigin(person)), storyNode.person.id]]
-        : [],
-    ),
   );
 }
