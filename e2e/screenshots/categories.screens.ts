@@ -3,7 +3,6 @@ import { pressButton } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 
 async function openCategories(page: Page) {
-  await pressButton(page, 'More');
   await pressButton(page, 'Edit categories');
 }
 

@@ -26,9 +26,26 @@ captureScreen('timeline', { isMain: true }, page =>
   page.getByTestId('moment-card').first().waitFor(),
 );
 
-captureScreen('timeline-jumped', {}, async page => {
+captureScreen('timeline-jumped', { isMain: true }, async page => {
   await pressButton(page, 'Go to the 1980s');
   await page.getByRole('button', { name: /^Nights at the Gazette/ }).waitFor();
+});
+
+captureScreen('overview', { isMain: true }, async page => {
+  await pressButton(page, 'Year by year');
+  await page.getByTestId('moment-tile').first().waitFor();
+});
+
+captureScreen('overview-empty', { scenario: 'empty-story' }, async page => {
+  await writeMoment(page);
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Year by year');
+  await page.getByTestId('moment-tile').click();
+  await pressButton(page, 'Edit');
+  await pressButton(page, 'Delete this moment');
+  await pressButton(page, 'Delete');
+  await page.getByText('No moments yet').waitFor();
 });
 
 captureScreen('timeline-empty', { scenario: 'empty-story' });

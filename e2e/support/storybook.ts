@@ -3,7 +3,7 @@ import { openTab, pressButton } from './app';
 
 export async function openStorybook(page: Page) {
   await openTab(page, 'Settings');
-  await pressButton(page, 'Make a storybook');
+  await pressButton(page, 'Storybook');
 }
 
 export async function startStorybook(page: Page) {

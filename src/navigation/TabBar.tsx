@@ -1,11 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { clamp } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
 import History from 'lucide-react-native/icons/history';
 import Network from 'lucide-react-native/icons/network';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { mergeClassNames } from '@/components/ui/class-names';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -26,6 +27,13 @@ const TABS: TabAppearance[] = [
   { name: 'Search', icon: Search, hasAction: false },
   { name: 'Settings', icon: Settings, hasAction: false },
 ];
+
+/** The total width of the four labels at a fontScale of 1. */
+const LABELS_WIDTH = 176;
+/** The width of the margins, the action button and the gaps between the labels. */
+const RESERVED_WIDTH = 144;
+/** A larger label would not fit below its icon. */
+const MAX_FONT_SCALE = 1.5;
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const bottom = useTabBarBottom();
@@ -74,6 +82,8 @@ function TabButton({
   isActive: boolean;
   onPress: () => void;
 }): ReactNode {
+  const { width } = useWindowDimensions();
+  const fittingScale = (width - RESERVED_WIDTH) / LABELS_WIDTH;
   return (
     <Pressable
       role="tab"
@@ -93,9 +103,9 @@ function TabButton({
         color={isActive ? 'accentForeground' : 'mutedForeground'}
       />
       <Text
-        maxFontSizeMultiplier={1}
+        maxFontSizeMultiplier={clamp(fittingScale, 1, MAX_FONT_SCALE)}
         className={mergeClassNames(
-          'font-sans-medium text-[11px] leading-[14px] text-muted-foreground',
+          'font-sans-medium text-[12px] leading-[15px] text-muted-foreground',
           isActive && 'font-sans-semibold text-accent-foreground',
         )}
       >

@@ -40,6 +40,7 @@ export type StackParams = {
   SharedPhotos: ShareSource;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Storybook: undefined;
+  Overview: undefined;
   MomentDetail: { momentId: string };
   /** Edits the moment or the draft with `momentId`, or starts a new one under that id. */
   MomentEditor: { momentId: string; preset?: MomentPreset };

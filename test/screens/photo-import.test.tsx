@@ -97,7 +97,7 @@ it('explains the free limit before anything is saved', async () => {
   await addMoments(story, 49);
   await renderApp(story);
   await pressButton('More');
-  await pressButton('Add from your photos');
+  await pressButton('Your photos');
 
   await pickPhotos(story, TWO_DAYS);
 

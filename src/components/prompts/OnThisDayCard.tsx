@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { getYear } from '@/domain/dates';
 import type { MomentDetails } from '@/domain/moment';
@@ -8,22 +8,36 @@ import { formatCount } from '@/domain/text';
 import { useAnniversaries } from '@/hooks/prompts/use-prompts';
 import { useToday } from '@/hooks/use-today';
 import { PhotoImage } from '../photos/PhotoImage';
+import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-const MAX_SHOWN_COUNT = 3;
+const MAX_SHOWN_COUNT = 5;
 
+/** Shows one anniversary until it is expanded, so that the timeline stays in view. */
 export function OnThisDayCard(): ReactNode {
   const moments = useAnniversaries().slice(0, MAX_SHOWN_COUNT);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const shownMoments = isExpanded ? moments : moments.slice(0, 1);
+  const hiddenCount = moments.length - shownMoments.length;
   if (moments.length === 0) return null;
   return (
     <View className="mx-5 mb-1 mt-2 rounded-card bg-premium px-4 pb-1.5 pt-3">
       <Text role="heading" variant="label" className="text-premium-foreground">
         On this day
       </Text>
-      {moments.map(moment => (
+      {shownMoments.map(moment => (
         <AnniversaryRow key={moment.id} moment={moment} />
       ))}
+      {hiddenCount > 0 && (
+        <Button
+          label={`Show ${hiddenCount} more`}
+          variant="text"
+          size="compact"
+          className="self-start px-0"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { Category } from '@/domain/category';
 import { CategoryDot } from '../ui/CategoryDot';
@@ -15,6 +16,7 @@ export function CategoryChips({
   selectedId,
   onSelect,
 }: CategoryChipsProps): ReactNode {
+  const navigation = useNavigation();
   return (
     <ChipRow label="Category">
       <Chip
@@ -31,6 +33,10 @@ export function CategoryChips({
           onPress={() => onSelect(id)}
         />
       ))}
+      <Chip
+        label="Edit categories"
+        onPress={() => navigation.navigate('Categories')}
+      />
     </ChipRow>
   );
 }

@@ -1,9 +1,20 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatDecade } from '@/domain/dates';
 import { AfterFirstFrame } from '../app/AfterFirstFrame';
 import { DecadeAges } from '../family/DecadeAges';
 import { Text } from '../ui/Text';
+
+const MAX_FONT_SCALE = 1.4;
+const LINE_HEIGHT = 32;
+const VERTICAL_PADDING = 8;
+
+export function useDecadeHeaderHeight(): number {
+  const { fontScale } = useWindowDimensions();
+  return (
+    LINE_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) + 2 * VERTICAL_PADDING
+  );
+}
 
 interface DecadeHeaderProps {
   decade: number;
@@ -26,7 +37,7 @@ export function DecadeHeader({
       <Text
         role="heading"
         variant="heading"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         className="text-primary"
       >
         {formatDecade(decade)}

@@ -2,19 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLatestDraft } from '@/hooks/moments/use-drafts';
-import { useWaitingRecording } from '@/hooks/recording/use-waiting-recording';
+import type { MomentForm } from '@/domain/moment-form';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 
 /** Offers the draft that a crash left behind. The editor can also discard it. */
-export function DraftCallout(): ReactNode {
+export function DraftCallout({ draft }: { draft: MomentForm }): ReactNode {
   const navigation = useNavigation();
-  const draft = useLatestDraft();
-  // An unfinished answer has a draft too, and its recording is offered first.
-  const waitingRecording = useWaitingRecording();
-  if (!draft || waitingRecording) return null;
-
   const title = draft.title.trim();
   return (
     <View className="px-5 py-2">

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { MomentFilter } from '@/db/repositories/moments';
+import type { TimelineMoment } from '@/db/repositories/timeline';
+import { useHasDraft } from '@/hooks/moments/use-drafts';
 import { useTimelineMoment } from '@/hooks/timeline/use-timeline';
-import { CategoryDot } from '../ui/CategoryDot';
+import { useCategoryColor } from '@/hooks/use-theme';
 import { Skeleton } from '../ui/Skeleton';
 import { MomentCard } from './MomentCard';
+import { MomentLine } from './MomentLine';
 
-/** A card beside its stretch of the timeline's thread. */
+/** A moment beside its stretch of the timeline's thread: a card, or one line if it is only a title. */
 export function MomentRow({
   filter,
   momentIndex,
@@ -15,21 +18,27 @@ export function MomentRow({
   momentIndex: number;
 }): ReactNode {
   const moment = useTimelineMoment(filter, momentIndex);
+  const backgroundColor = useCategoryColor(moment?.category?.color);
   return (
-    <View className="flex-row gap-2.5">
-      <View className="w-[9px] items-center">
-        <View className="absolute h-full w-px bg-control/60" />
-        <View className="mt-4 bg-background py-1">
-          <CategoryDot color={moment?.category?.color} />
-        </View>
-      </View>
-      <View className="flex-1 pb-3.5">
-        {moment ? (
-          <MomentCard moment={moment} />
-        ) : (
-          <Skeleton className="h-44" />
-        )}
-      </View>
+    <View className="ml-1 border-l border-control/60 pb-2.5 pl-3">
+      <View
+        className="absolute -left-[5px] top-[18px] h-[9px] w-[9px] rounded-full"
+        style={{ backgroundColor }}
+      />
+      {moment ? <MomentEntry moment={moment} /> : <Skeleton className="h-36" />}
     </View>
+  );
+}
+
+function MomentEntry({ moment }: { moment: TimelineMoment }): ReactNode {
+  const hasDraft = useHasDraft(moment.id);
+  const isTitleOnly =
+    moment.photos.length === 0 &&
+    moment.excerpt === '' &&
+    moment.recordingDurationMs === null;
+  return isTitleOnly && !hasDraft ? (
+    <MomentLine moment={moment} />
+  ) : (
+    <MomentCard moment={moment} hasDraft={hasDraft} />
   );
 }

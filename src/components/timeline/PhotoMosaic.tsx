@@ -15,7 +15,7 @@ export function PhotoMosaic({ photos }: { photos: DevicePhoto[] }): ReactNode {
     <View
       className={mergeClassNames(
         'w-full flex-row gap-0.5',
-        isLonePortrait ? 'aspect-square' : 'aspect-[16/10]',
+        isLonePortrait ? 'aspect-[4/3]' : 'aspect-[2/1]',
       )}
     >
       <PhotoImage

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { upperFirst } from 'es-toolkit';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import Bookmark from 'lucide-react-native/icons/bookmark';
 import Images from 'lucide-react-native/icons/images';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -35,53 +34,52 @@ export function TimelineMenu({
             onPress: () => navigation.navigate('Interview'),
           },
           {
-            title: 'Add from your photos',
+            title: 'Old prints',
+            description: 'A whole album page at once',
+            icon: ScanLine,
+            onPress: () => navigation.navigate('OldPrints'),
+          },
+          {
+            title: 'Your photos',
             description: 'Grouped into moments',
             icon: Images,
             onPress: () => navigation.navigate('PhotoImport'),
           },
           {
-            title: 'Old prints',
-            description: 'Scan several at once',
-            icon: ScanLine,
-            onPress: () => navigation.navigate('OldPrints'),
-          },
-          {
             title: 'From a relative',
-            description: 'Their memories and photos',
+            description: 'Open a file they sent you',
             icon: MailOpen,
             onPress: () => navigation.navigate('ReceiveMoments'),
           },
         ],
       }}
-      itemsTitle={hasMoments ? 'Make something' : undefined}
-      items={[
-        hasMoments && {
-          title: 'Slideshow',
-          icon: Play,
-          onPress: () => navigation.navigate('PresentSetup'),
-        },
-        hasMoments && {
-          title: 'Make a storybook',
-          icon: BookOpen,
-          onPress: () => navigation.navigate('Storybook'),
-        },
-        hasMoments && {
-          title: 'Send moments to a relative',
-          icon: Send,
-          onPress: () => navigation.navigate('SendMoments'),
-        },
-        hasMoments && {
-          title: formatLifeMapTitle(subjectName),
-          icon: MapIcon,
-          onPress: () => navigation.navigate('LifeMap'),
-        },
-        {
-          title: 'Edit categories',
-          icon: Bookmark,
-          onPress: () => navigation.navigate('Categories'),
-        },
-      ]}
+      itemsTitle="Make something"
+      items={
+        hasMoments
+          ? [
+              {
+                title: 'Slideshow or video',
+                icon: Play,
+                onPress: () => navigation.navigate('PresentSetup'),
+              },
+              {
+                title: 'Storybook',
+                icon: BookOpen,
+                onPress: () => navigation.navigate('Storybook'),
+              },
+              {
+                title: 'Send moments to a relative',
+                icon: Send,
+                onPress: () => navigation.navigate('SendMoments'),
+              },
+              {
+                title: formatLifeMapTitle(subjectName),
+                icon: MapIcon,
+                onPress: () => navigation.navigate('LifeMap'),
+              },
+            ]
+          : []
+      }
     />
   );
 }

@@ -11,21 +11,33 @@ import { RecordingCallout } from '../recording/RecordingCallout';
 import { BackupReminder } from '../sync/BackupReminder';
 import { DraftCallout } from './DraftCallout';
 
-/** The top of the timeline. It asks one thing at a time: a recording first, then a draft, then old prints, then the reminder. */
-export function TimelineSuggestions(): ReactNode {
+/** At most two cards: today's anniversaries, and one request. */
+export function TimelineSuggestions({
+  hasMoments,
+}: {
+  hasMoments: boolean;
+}): ReactNode {
+  return (
+    <>
+      <OnThisDayCard />
+      <MostUrgentRequest hasMoments={hasMoments} />
+    </>
+  );
+}
+
+function MostUrgentRequest({ hasMoments }: { hasMoments: boolean }): ReactNode {
   const { isDue } = useBackupReminder();
   const draft = useLatestDraft();
   const waitingRecording = useWaitingRecording();
   const scanSession = useScanSession();
   // It stays loaded behind a draft. Arriving late, it would shift the moment that was just saved.
   const prompt = useSuggestedPrompt();
+  // An unfinished answer has a draft too, and its recording is offered first.
   if (waitingRecording) return <RecordingCallout />;
-  if (draft) return <DraftCallout />;
+  if (draft) return <DraftCallout draft={draft} />;
   if (scanSession?.pictures.length) return <ScanSessionCallout />;
-  return (
-    <>
-      <OnThisDayCard />
-      {isDue ? <BackupReminder /> : prompt && <PromptCard prompt={prompt} />}
-    </>
-  );
+  // An empty timeline offers questions of its own.
+  if (!hasMoments) return null;
+  if (isDue) return <BackupReminder />;
+  return prompt && <PromptCard prompt={prompt} />;
 }

@@ -74,20 +74,22 @@ function MenuItems({
           </View>
         </View>
       )}
-      <ListGroup title={itemsTitle}>
-        {items
-          .filter(item => item !== false)
-          .map(item => (
-            <ListRow
-              key={item.title}
-              title={item.title}
-              icon={item.icon}
-              tone={item.isDestructive ? 'destructive' : 'default'}
-              trailing={null}
-              onPress={() => chooseItem(item)}
-            />
-          ))}
-      </ListGroup>
+      {items.length > 0 && (
+        <ListGroup title={itemsTitle}>
+          {items
+            .filter(item => item !== false)
+            .map(item => (
+              <ListRow
+                key={item.title}
+                title={item.title}
+                icon={item.icon}
+                tone={item.isDestructive ? 'destructive' : 'default'}
+                trailing={null}
+                onPress={() => chooseItem(item)}
+              />
+            ))}
+        </ListGroup>
+      )}
     </>
   );
 }

@@ -32,12 +32,15 @@ export function Screen({ backdrop, children }: ScreenProps): ReactNode {
 interface ScreenBodyProps {
   /** The space kept between the focused field and the keyboard. */
   keyboardClearance?: number;
+  /** Scrolls with `children`, without their padding. */
+  header?: ReactNode;
   children: ReactNode;
 }
 
 /** Padded content that scrolls clear of the keyboard, the tab bar and the home bar. */
 export function ScreenBody({
   keyboardClearance = 72,
+  header,
   children,
 }: ScreenBodyProps): ReactNode {
   const paddingBottom = useBottomClearance();
@@ -47,6 +50,7 @@ export function ScreenBody({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1, paddingBottom }}
     >
+      {header}
       <View className="grow gap-5 px-5 pt-2">{children}</View>
     </KeyboardAwareScrollView>
   );

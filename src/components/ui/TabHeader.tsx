@@ -1,6 +1,7 @@
 import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { mergeClassNames } from './class-names';
 import { Text } from './Text';
 
 const TITLE_SIZES = { min: 20, max: 30 };
@@ -14,6 +15,8 @@ const TYPICAL_TITLE_LENGTH = 16;
 interface TabHeaderProps {
   title: string;
   subtitle?: string;
+  /** A compact text button, shown beside `subtitle`. */
+  subtitleAction?: ReactNode;
   /** IconButtons, shown beside the title. */
   children?: ReactNode;
 }
@@ -22,6 +25,7 @@ interface TabHeaderProps {
 export function TabHeader({
   title,
   subtitle,
+  subtitleAction,
   children,
 }: TabHeaderProps): ReactNode {
   const titleEms =
@@ -36,7 +40,7 @@ export function TabHeader({
           variant="screenTitle"
           numberOfLines={2}
           className="min-w-0 flex-1 pb-0.5"
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={1.4}
           style={{ fontSize, lineHeight: fontSize * 1.27 }}
         >
           {title}
@@ -44,9 +48,21 @@ export function TabHeader({
         <View className="-mr-1 flex-row gap-2">{children}</View>
       </View>
       {subtitle !== undefined && (
-        <Text variant="secondary" maxFontSizeMultiplier={1.4} className="-mt-1">
-          {subtitle}
-        </Text>
+        <View
+          className={mergeClassNames(
+            'flex-row flex-wrap items-center justify-between gap-x-3',
+            subtitleAction ? '-mb-2' : '-mt-1',
+          )}
+        >
+          <Text
+            variant="secondary"
+            maxFontSizeMultiplier={1.6}
+            className="shrink"
+          >
+            {subtitle}
+          </Text>
+          {subtitleAction}
+        </View>
       )}
     </View>
   );

@@ -10,10 +10,12 @@ import { InterviewScreen } from '@/screens/prompts/InterviewScreen';
 import { PromptsScreen } from '@/screens/prompts/PromptsScreen';
 import { RecordingScreen } from '@/screens/recording/RecordingScreen';
 import { SharedPhotosScreen } from '@/screens/shared-photos/SharedPhotosScreen';
+import { OverviewScreen } from '@/screens/timeline/OverviewScreen';
 import { EDGE_BACK_GESTURE, FADE, SLIDE_UP, Stack } from '../stack';
 
 export const momentScreens = (
   <>
+    <Stack.Screen name="Overview" getComponent={() => OverviewScreen} />
     <Stack.Screen name="MomentDetail" getComponent={() => MomentDetailScreen} />
     <Stack.Screen
       name="MomentEditor"

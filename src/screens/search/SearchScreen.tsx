@@ -22,21 +22,23 @@ export function SearchScreen(): ReactNode {
   const query = useDeferredValue(text.trim());
   return (
     <Screen>
-      <TabHeader title="Search" />
-      <View className="px-5 pb-3 pt-1">
-        <SearchField
-          label={`Search ${possessive} story`}
-          value={text}
-          maxLength={MAX_QUERY_LENGTH}
-          onChangeText={setText}
-        />
-      </View>
       <ResultScrollView query={query}>
-        {query === '' ? (
-          <SearchSuggestions onSelect={setText} />
-        ) : (
-          <SearchResults input={query} onChangeInput={setText} />
-        )}
+        <TabHeader title="Search" />
+        <View className="px-5 pb-3 pt-1">
+          <SearchField
+            label={`Search ${possessive} story`}
+            value={text}
+            maxLength={MAX_QUERY_LENGTH}
+            onChangeText={setText}
+          />
+        </View>
+        <View className="grow gap-5 px-5 pt-2">
+          {query === '' ? (
+            <SearchSuggestions onSelect={setText} />
+          ) : (
+            <SearchResults input={query} onChangeInput={setText} />
+          )}
+        </View>
       </ResultScrollView>
     </Screen>
   );
@@ -62,7 +64,7 @@ function ResultScrollView({
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={{ flexGrow: 1, paddingBottom }}
     >
-      <View className="grow gap-5 px-5 pt-2">{children}</View>
+      {children}
     </ScrollView>
   );
 }

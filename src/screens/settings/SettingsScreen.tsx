@@ -34,8 +34,7 @@ export function SettingsScreen(): ReactNode {
   const possessive = useSubjectPossessive();
   return (
     <Screen>
-      <TabHeader title="Settings" />
-      <ScreenBody>
+      <ScreenBody header={<TabHeader title="Settings" />}>
         <View className="gap-3">
           <StoryCard
             name={story.name}

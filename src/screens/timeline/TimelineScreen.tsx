@@ -2,21 +2,15 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { AfterFirstFrame } from '@/components/app/AfterFirstFrame';
-import { PresentButton } from '@/components/present/PresentButton';
-import { ScanSessionCallout } from '@/components/prints/ScanSessionCallout';
-import { RecordingCallout } from '@/components/recording/RecordingCallout';
 import { CategoryChips } from '@/components/timeline/CategoryChips';
-import { DraftCallout } from '@/components/timeline/DraftCallout';
 import { EmptyTimeline } from '@/components/timeline/EmptyTimeline';
+import { TimelineHeader } from '@/components/timeline/TimelineHeader';
 import { TimelineList } from '@/components/timeline/TimelineList';
-import { TimelineMenu } from '@/components/timeline/TimelineMenu';
 import { TimelineSuggestions } from '@/components/timeline/TimelineSuggestions';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { TabActionButton } from '@/components/ui/TabActionButton';
-import { TabHeader } from '@/components/ui/TabHeader';
-import { formatStorySpan } from '@/domain/timeline';
 import { useCategories } from '@/hooks/categories/use-categories';
 import { useStartMoment } from '@/hooks/moments/use-start-moment';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
@@ -34,29 +28,23 @@ export function TimelineScreen(): ReactNode {
 
   return (
     <Screen>
-      <TabHeader title={story.name} subtitle={formatStorySpan(decades)}>
-        {hasMoments && <PresentButton />}
-        <TimelineMenu hasMoments={hasMoments} />
-      </TabHeader>
-      {hasMoments && (
-        <CategoryChips
-          categories={categories}
-          selectedId={category?.id}
-          onSelect={selectCategory}
-        />
-      )}
-      {!hasMoments && <RecordingCallout />}
-      {!hasMoments && <DraftCallout />}
-      {!hasMoments && (
-        <AfterFirstFrame>
-          <ScanSessionCallout />
-        </AfterFirstFrame>
-      )}
       <TimelineList
         header={
-          category ? undefined : (
+          <>
+            <TimelineHeader storyName={story.name} decades={decades} />
+            {hasMoments && (
+              <CategoryChips
+                categories={categories}
+                selectedId={category?.id}
+                onSelect={selectCategory}
+              />
+            )}
+          </>
+        }
+        suggestions={
+          !category && (
             <AfterFirstFrame>
-              <TimelineSuggestions />
+              <TimelineSuggestions hasMoments={hasMoments} />
             </AfterFirstFrame>
           )
         }
