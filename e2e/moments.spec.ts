@@ -115,6 +115,18 @@ test('the decade rail jumps to the first moment of a decade', async ({
   ).toBeInViewport({ ratio: 1 });
 });
 
+test('a chip at the end of its row stays in view once it is chosen', async ({
+  page,
+}) => {
+  await openApp(page);
+  const chip = page.getByRole('radio').last();
+
+  await chip.click();
+
+  await expect(chip).toBeChecked();
+  await expect(chip).toBeInViewport();
+});
+
 test('a pinch zooms the photo in the viewer', async ({ page }) => {
   await startMoment(page, 'On the pier');
   await saveWithPhoto(page, '1975:08:02 12:00:00');

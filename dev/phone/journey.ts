@@ -32,6 +32,7 @@ export async function runJourney(
   await app.waitForTimeline();
   assertLaunchBudget(app);
   await verifyTimeline(app);
+  await visitOverview(app);
   await visitTabs(app);
   await shareStorybook(app);
   await saveBackup(app);
@@ -74,6 +75,12 @@ async function verifyTimeline(app: RunningApp): Promise<void> {
       return uri !== undefined && storage.getStats(uri)?.isFile();
     }),
   );
+}
+
+async function visitOverview(app: RunningApp): Promise<void> {
+  await app.press('Year by year');
+  await app.waitForTestId('moment-tile');
+  await app.press('Back');
 }
 
 async function visitTabs(app: RunningApp): Promise<void> {

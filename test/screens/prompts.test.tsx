@@ -53,3 +53,18 @@ it('shows an anniversary at the top of the timeline', async () => {
     }),
   ).toBeOnTheScreen();
 });
+
+it('keeps an anniversary on the timeline beside a draft', async () => {
+  const story = await createTestStory();
+  await addMoment(story, { title: 'Our wedding day', startDate: '1979-06-16' });
+  story.clock.setTime(new Date(2029, 5, 16, 12).getTime());
+  await renderApp(story);
+  await pressButton('Add a moment');
+
+  await typeText('Title', 'The last tram');
+
+  await screen.findByText('Carry on writing', { includeHiddenElements: true });
+  expect(
+    screen.getByText('On this day', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+});

@@ -84,3 +84,27 @@ it('shows the missing badge when a photo file cannot be loaded', async () => {
 
   expect(await screen.findByText('Missing')).toBeOnTheScreen();
 });
+
+it('shows the words of a moment that has a photo', async () => {
+  const story = await createTestStory();
+  await addMoment(story, {
+    text: 'The tide was out.',
+    photos: [await importTestPhoto(story)],
+  });
+
+  await renderApp(story);
+
+  expect(await screen.findByText('The tide was out.')).toBeOnTheScreen();
+});
+
+it('opens a moment from the year-by-year grid', async () => {
+  await renderStoryWithCategorizedMoment();
+  await pressButton('Year by year');
+  await screen.findByRole('heading', { name: 'Year by year' });
+
+  await pressButton(/^A walk alone/);
+
+  expect(
+    await screen.findByRole('heading', { name: 'A walk alone' }),
+  ).toBeOnTheScreen();
+});
