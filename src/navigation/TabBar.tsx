@@ -31,7 +31,7 @@ const TABS: TabAppearance[] = [
 /** The total width of the four labels at a fontScale of 1. */
 const LABELS_WIDTH = 176;
 /** The width of the margins, the action button and the gaps between the labels. */
-const RESERVED_WIDTH = 144;
+const RESERVED_WIDTH = 154;
 /** A larger label would not fit below its icon. */
 const MAX_FONT_SCALE = 1.5;
 

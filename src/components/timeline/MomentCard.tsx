@@ -113,7 +113,7 @@ function PlaceLabel({ name }: { name: string }): ReactNode {
   return (
     <>
       <Icon icon={MapPin} size={14} color="mutedForeground" />
-      <Text variant="secondary" numberOfLines={1} className="shrink">
+      <Text variant="secondary" numberOfLines={2} className="shrink">
         {name}
       </Text>
     </>

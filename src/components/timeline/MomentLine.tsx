@@ -16,8 +16,11 @@ export function MomentLine({ moment }: { moment: MomentDetails }): ReactNode {
       moment={moment}
       className="min-h-11 flex-row items-center gap-2 rounded-field border border-border bg-card px-3.5 py-2 active:opacity-70"
     >
-      <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2.5">
-        <Text variant="label" className="shrink" style={{ color }}>
+      <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+        <Text
+          className="shrink font-sans-semibold text-[13px] leading-[18px]"
+          style={{ color }}
+        >
           {formatMomentDate(moment)}
         </Text>
         <Text

@@ -96,9 +96,9 @@ function TileContent({
   }
   return (
     <Text
-      numberOfLines={4}
+      numberOfLines={5}
       maxFontSizeMultiplier={1.5}
-      className="px-2 pb-2 font-serif text-[14px] leading-[19px]"
+      className="mb-2 ml-2 mr-0.5 font-serif text-[13px] leading-[18px]"
     >
       {title}
     </Text>

@@ -84,7 +84,8 @@ function MenuItems({
                 title={item.title}
                 icon={item.icon}
                 tone={item.isDestructive ? 'destructive' : 'default'}
-                trailing={null}
+                // Beside tiles, each item leads to a screen and keeps its chevron.
+                {...(!tiles && { trailing: null })}
                 onPress={() => chooseItem(item)}
               />
             ))}

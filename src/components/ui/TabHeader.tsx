@@ -50,7 +50,7 @@ export function TabHeader({
       {subtitle !== undefined && (
         <View
           className={mergeClassNames(
-            'flex-row flex-wrap items-center justify-between gap-x-3',
+            'flex-row flex-wrap items-center justify-between gap-x-1',
             subtitleAction ? '-mb-2' : '-mt-1',
           )}
         >
