@@ -1,4 +1,5 @@
-import { partialDateSchema, type PartialDate } from '@/domain/dates';
+import type { PartialDate } from '@/domain/dates';
+import { partialDateSchema } from '@/domain/schemas/dates';
 
 /** Parses `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. */
 export function parsePartialDate(text: string): PartialDate {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { enableWinsFlagSchema } from './enable-wins-flag';
+import { enableWinsFlagSchema } from './schemas/enable-wins-flag';
 import { createNameSchema } from './name';
 import { idSchema } from './record';
 

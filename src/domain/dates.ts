@@ -1,21 +1,17 @@
 import { dropRightWhile } from 'es-toolkit';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { getSeasonName } from './seasons';
+import {
+  calendarDateSchema,
+  type datePrecisionSchema,
+  type partialDateSchema,
+} from './schemas/dates';
 
 /** `YYYY-MM-DD`. It is never converted to a Date, so no time zone can shift it. */
 export type CalendarDate = string;
 
-export const calendarDateSchema = z.iso.date();
-
-export const datePrecisionSchema = z.enum(['day', 'month', 'year']);
 export type DatePrecision = z.infer<typeof datePrecisionSchema>;
 
-/** The parts of `date` below its precision are stored as 01. */
-export const partialDateSchema = z.object({
-  date: calendarDateSchema,
-  precision: datePrecisionSchema,
-  isApproximate: z.boolean(),
-});
 export type PartialDate = z.infer<typeof partialDateSchema>;
 
 export interface DateParts {

@@ -1,15 +1,8 @@
 import { difference, union } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
-import { z } from 'zod';
+import type { z } from 'zod';
+import type { enableWinsFlagSchema } from './schemas/enable-wins-flag';
 
-/**
- * A boolean that a stale edit cannot clear. Setting it adds a random id, and
- * clearing it retires only the ids seen so far.
- */
-export const enableWinsFlagSchema = z.object({
-  activeIds: z.array(z.string()),
-  clearedIds: z.array(z.string()),
-});
 export type EnableWinsFlag = z.infer<typeof enableWinsFlagSchema>;
 
 export const UNSET_FLAG: EnableWinsFlag = { activeIds: [], clearedIds: [] };

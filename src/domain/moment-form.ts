@@ -7,16 +7,12 @@ import {
   toDateInput,
 } from './date-input';
 import { UNSET_FLAG } from './enable-wins-flag';
-import {
-  isLongText,
-  isPrivate,
-  momentSchema,
-  type MomentDetails,
-} from './moment';
+import { isLongText, isPrivate, type MomentDetails } from './moment';
+import { momentSchema } from './schemas/moment';
 import { momentInputSchema, type MomentInput } from './moment-input';
 import { narrationFormSchema } from './narration-form';
-import { importedPhotoSchema } from './photo';
-import { placeSchema } from './place';
+import { importedPhotoSchema } from './schemas/photo';
+import { placeSchema } from './schemas/place';
 import type { Prompt } from './prompts/prompts';
 
 /** A name added under "Who was there". Saving the moment creates the person. */

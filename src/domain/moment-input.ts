@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { momentSchema } from './moment';
-import { importedPhotoSchema } from './photo';
+import { momentSchema } from './schemas/moment';
+import { importedPhotoSchema } from './schemas/photo';
 
 /** What a caller provides to save a moment. Its id makes a repeated save harmless. */
 export const momentInputSchema = momentSchema

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { partialDateSchema } from './dates';
+import { partialDateSchema } from './schemas/dates';
 import { createNameSchema } from './name';
 import { MAX_PLACE_LABEL_LENGTH } from './place';
 import { idSchema, timestampSchema } from './record';

@@ -1,47 +1,20 @@
 // A photo keeps its id and its original files. Its adjusted version, and the back
 // of the print, are images with files of their own under ids of their own.
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { Size } from './geometry';
-import { idSchema } from './record';
+import type {
+  checksumSchema,
+  storedImageSchema,
+  photoAdjustmentSchema,
+  adjustedImageSchema,
+} from './schemas/photo-image';
 
-export const checksumSchema = z.object({
-  byteCount: z.number().int().nonnegative(),
-  sha256: z.string(),
-});
 export type Checksum = z.infer<typeof checksumSchema>;
 
-/** A full-size file and a thumbnail, which never change. */
-export const storedImageSchema = z.object({
-  id: idSchema,
-  width: z.number().int().positive(),
-  height: z.number().int().positive(),
-  blurhash: z.string(),
-  /** Null for a photo that format 1 stored. */
-  checksums: z
-    .object({ full: checksumSchema, thumbnail: checksumSchema })
-    .nullable(),
-});
 export type StoredImage = z.infer<typeof storedImageSchema>;
 
-/** What was applied to the original, in this order. */
-const photoAdjustmentSchema = z.object({
-  /** Clockwise. */
-  quarterTurns: z.number().int().min(0).max(3),
-  straightenDegrees: z.number(),
-  /** In fractions of the turned and straightened image. */
-  crop: z.object({
-    x: z.number(),
-    y: z.number(),
-    width: z.number(),
-    height: z.number(),
-  }),
-  isRevived: z.boolean(),
-});
 export type PhotoAdjustment = z.infer<typeof photoAdjustmentSchema>;
 
-export const adjustedImageSchema = storedImageSchema.extend({
-  adjustment: photoAdjustmentSchema,
-});
 export type AdjustedImage = z.infer<typeof adjustedImageSchema>;
 
 /** Of a photo's images of one role that are not deleted, the newest counts. */

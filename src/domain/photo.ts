@@ -1,14 +1,8 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { getAttachmentFileName } from './attachment';
 import type { CalendarDate } from './dates';
-import {
-  adjustedImageSchema,
-  storedImageSchema,
-  type AdjustedImage,
-  type StoredImage,
-} from './photo-image';
-import { latitudeSchema, longitudeSchema } from './place';
-import { idSchema } from './record';
+import type { AdjustedImage, StoredImage } from './photo-image';
+import type { importedPhotoSchema, photoSchema } from './schemas/photo';
 
 /** The longest edge, in pixels, of each file that is stored for a photo. */
 export const PHOTO_SIZES = { full: 2560, thumbnail: 640 } as const;
@@ -18,21 +12,6 @@ export const MAX_PHOTO_MEGABYTES = 100;
 
 export const MAX_CAPTION_LENGTH = 200;
 
-const photoFieldsSchema = storedImageSchema.extend({
-  /** Of the picked file, so that a second import can recognize it. */
-  sha256: z.string(),
-  /** The camera's wall-clock time, `YYYY-MM-DDTHH:MM:SS`, without a zone. */
-  takenAt: z.iso.datetime({ local: true }).nullable(),
-  exifLat: latitudeSchema.nullable(),
-  exifLng: longitudeSchema.nullable(),
-  caption: z.string(),
-});
-
-/** A photo whose files are stored, before a moment or a person owns it. */
-export const importedPhotoSchema = photoFieldsSchema.extend({
-  adjusted: adjustedImageSchema.nullable(),
-  back: storedImageSchema.nullable(),
-});
 export type ImportedPhoto = z.infer<typeof importedPhotoSchema>;
 
 /** An absent key is a field that the user left alone. */
@@ -49,13 +28,6 @@ export type PhotoMetadata = Pick<
   'takenAt' | 'exifLat' | 'exifLng'
 >;
 
-export const photoSchema = photoFieldsSchema.extend({
-  storyId: idSchema,
-  /** The id of a moment, or of a person for a portrait. */
-  ownerId: idSchema,
-  order: z.number().int().nonnegative(),
-  excludeFromPresent: z.boolean(),
-});
 export type Photo = z.infer<typeof photoSchema>;
 
 /** Whether this device has the photo's files. It does not sync. */

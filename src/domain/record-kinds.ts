@@ -1,9 +1,6 @@
 import type { Category } from './category';
-import {
-  enableWinsFlagSchema,
-  UNSET_FLAG,
-  type EnableWinsFlag,
-} from './enable-wins-flag';
+import { UNSET_FLAG, type EnableWinsFlag } from './enable-wins-flag';
+import { enableWinsFlagSchema } from './schemas/enable-wins-flag';
 import type { Moment } from './moment';
 import type { Narration } from './narration';
 import type { Person, Relation } from './person';

@@ -11,11 +11,6 @@ import type { FlagStore } from '@/services/device';
 /** A non-consumable product with this id exists in both stores. */
 const PREMIUM_PRODUCT_ID = 'app.heartwood.premium';
 
-const purchaseSchema = z.discriminatedUnion('status', [
-  z.object({ status: z.literal('purchased'), purchasedAt: z.number() }),
-  z.object({ status: z.enum(['pending', 'refunded', 'notPurchased']) }),
-]);
-
 const storeBilling: Billing = {
   getPrice: () => NativeBilling.getPrice(PREMIUM_PRODUCT_ID).catch(() => null),
   getEntitlement: () =>
@@ -44,6 +39,11 @@ export function createBilling(flagStore: FlagStore): Billing {
 function toBillingResult(
   request: Promise<NativePurchase>,
 ): Promise<BillingResult> {
+  const purchaseSchema = z.discriminatedUnion('status', [
+    z.object({ status: z.literal('purchased'), purchasedAt: z.number() }),
+    z.object({ status: z.enum(['pending', 'refunded', 'notPurchased']) }),
+  ]);
+
   return request.then(
     purchase => purchaseSchema.parse(purchase),
     (error: unknown) => {

@@ -6,6 +6,7 @@ import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import type { AssetReader, FileInfo, FileSystem } from '@/services/file-system';
+import { fileInfoSchema } from './file-info-schema';
 import { toFileUri } from './file-uris';
 import { rethrowStorageError } from './storage-errors';
 
@@ -13,21 +14,6 @@ const { fs } = BlobUtil;
 
 /** A native call holds its bytes several times over, and Android's Java heap is small. */
 const SLICE_BYTE_COUNT = 4 * 1024 * 1024;
-
-// lstat returns numbers as strings, although its types say otherwise.
-const fileInfoSchema = z
-  .object({
-    filename: z.string(),
-    size: z.coerce.number(),
-    lastModified: z.coerce.number(),
-    type: z.string(),
-  })
-  .transform((stat): FileInfo => ({
-    name: stat.filename,
-    size: stat.size,
-    modifiedAt: stat.lastModified,
-    isDirectory: stat.type === 'directory',
-  }));
 
 export const fileSystem: FileSystem = {
   documentsDirectory: fs.dirs.DocumentDir,

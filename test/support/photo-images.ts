@@ -1,5 +1,5 @@
 import type { PhotoEdit } from '@/domain/photo';
-import { storedImageSchema } from '@/domain/photo-image';
+import { storedImageSchema } from '@/domain/schemas/photo-image';
 import { editPhoto } from '@/lib/photos/write-photos';
 import type { TestServices } from './create-test-services';
 import { importTestPhoto, readMoment } from './factories';

@@ -6,7 +6,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { momentSchema } from '@/domain/moment';
+import { momentSchema } from '@/domain/schemas/moment';
 import { getShareTitle } from '@/domain/share-queue';
 import { useSaveShare } from '@/hooks/shared-photos/use-received-photos';
 import { useActiveStory } from '@/hooks/stories/use-active-story';

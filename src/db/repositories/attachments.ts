@@ -2,11 +2,11 @@
 import { eq } from 'drizzle-orm';
 import type { FileVariant } from '@/domain/attachment';
 import type { PhotoStatus } from '@/domain/photo';
+import type { Checksum } from '@/domain/photo-image';
 import {
   checksumSchema,
   storedImageSchema,
-  type Checksum,
-} from '@/domain/photo-image';
+} from '@/domain/schemas/photo-image';
 import { isOneOf } from '../conditions';
 import type { Connection, Transaction } from '../database';
 import { selectDecodableRows } from '../decodable-rows';

@@ -2,11 +2,11 @@
 import { eq, isNotNull } from 'drizzle-orm';
 import { z } from 'zod';
 import {
-  enableWinsFlagSchema,
   isFlagSet,
   mergeFlags,
   type EnableWinsFlag,
 } from '@/domain/enable-wins-flag';
+import { enableWinsFlagSchema } from '@/domain/schemas/enable-wins-flag';
 import { getContentFlag, replaceContentFlag } from '@/domain/record-kinds';
 import type { Connection, Transaction } from '../database';
 import { deleteRecords, updateRecords } from '../records';

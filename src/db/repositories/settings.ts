@@ -9,6 +9,7 @@ import { settings } from '../schema/device';
  */
 export interface Setting<Value> {
   key: string;
+  /** A getter in the settings that a launch reads, so that zod loads only for a stored value. */
   schema: ZodType<Value>;
   defaultValue: Value;
 }
@@ -28,7 +29,7 @@ export async function readSetting<Value>(
 
 export async function writeSetting<Value>(
   transaction: Transaction,
-  setting: Setting<Value>,
+  setting: Omit<Setting<Value>, 'schema'>,
   value: Value,
 ): Promise<void> {
   const json = JSON.stringify(value);

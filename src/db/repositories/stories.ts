@@ -1,17 +1,17 @@
-import { eq, isNull } from 'drizzle-orm';
-import { z } from 'zod';
+import { eq, isNull, sql } from 'drizzle-orm';
 import type { Story } from '@/domain/story';
 import type { Connection, Transaction } from '../database';
+import { settings } from '../schema/device';
 import { stories } from '../schema/records';
 import { countMoments } from './moments';
-import { readSetting, writeSetting, type Setting } from './settings';
+import { writeSetting, type Setting } from './settings';
 
 export type StoredStory = Story & { deletedAt: number | null };
 export type StorySummary = Story & { momentCount: number };
 
-const ACTIVE_STORY_ID: Setting<string | null> = {
+/** Every launch reads it, so SQLite decodes it and zod stays unloaded. */
+const ACTIVE_STORY_ID: Omit<Setting<string | null>, 'schema'> = {
   key: 'activeStoryId',
-  schema: z.string().nullable(),
   defaultValue: null,
 };
 
@@ -44,10 +44,14 @@ export async function listStorySummaries(
   );
 }
 
-export function readActiveStoryId(
+export async function readActiveStoryId(
   connection: Connection,
 ): Promise<string | null> {
-  return readSetting(connection, ACTIVE_STORY_ID);
+  const [row] = await connection
+    .select({ storyId: sql<string | null>`${settings.json} ->> '$'` })
+    .from(settings)
+    .where(eq(settings.key, ACTIVE_STORY_ID.key));
+  return row?.storyId ?? ACTIVE_STORY_ID.defaultValue;
 }
 
 /** Returns the chosen story even when it is deleted. */

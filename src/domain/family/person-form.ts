@@ -6,9 +6,11 @@ import {
   parseDateInput,
   toDateInput,
 } from '../date-input';
-import { partialDateSchema, type PartialDate } from '../dates';
+import type { PartialDate } from '../dates';
+import { partialDateSchema } from '../schemas/dates';
 import { personSchema, type Person } from '../person';
-import { importedPhotoSchema, type ImportedPhoto } from '../photo';
+import type { ImportedPhoto } from '../photo';
+import { importedPhotoSchema } from '../schemas/photo';
 import { personInputSchema, type PersonInput } from './person-input';
 
 const lifeDateSchema = partialDateSchema

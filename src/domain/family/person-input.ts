@@ -2,7 +2,7 @@ import { isEqual, pickBy } from 'es-toolkit';
 import type { z } from 'zod';
 import type { PartialDate } from '../dates';
 import { personSchema, type Person } from '../person';
-import { importedPhotoSchema } from '../photo';
+import { importedPhotoSchema } from '../schemas/photo';
 import { isPartialDateBefore } from './life-dates';
 
 export const PLACEHOLDER_NAME = 'Unknown parent';

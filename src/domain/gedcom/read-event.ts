@@ -1,8 +1,5 @@
-import {
-  coordinatesSchema,
-  MAX_PLACE_LABEL_LENGTH,
-  type Coordinates,
-} from '../place';
+import { MAX_PLACE_LABEL_LENGTH, type Coordinates } from '../place';
+import { coordinatesSchema } from '../schemas/place';
 import { truncateToLength } from '../text';
 import type { GedcomPlace } from './gedcom-file';
 import { findChild, getChildText, type GedcomNode } from './parse-lines';

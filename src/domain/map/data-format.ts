@@ -1,6 +1,6 @@
 // The files of assets/map/, as tools/map/ writes them and the app reads them.
 import { z } from 'zod';
-import { coordinatesSchema } from '../place';
+import { coordinatesSchema } from '../schemas/place';
 import { LABEL_KINDS } from './labels';
 
 /** Deeper zooms scale these shapes, and take their labels from the town files. */

@@ -1,13 +1,8 @@
 import { z } from 'zod';
 import type { Category } from '../category';
 import { dateInputSchema, parseDateInput, type DateInput } from '../date-input';
-import {
-  calendarDateSchema,
-  datePrecisionSchema,
-  formatDecade,
-  formatMomentDate,
-  type CalendarDate,
-} from '../dates';
+import { formatDecade, formatMomentDate, type CalendarDate } from '../dates';
+import { calendarDateSchema, datePrecisionSchema } from '../schemas/dates';
 import type { Person } from '../person';
 import { idSchema } from '../record';
 

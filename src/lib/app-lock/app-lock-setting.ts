@@ -5,7 +5,9 @@ import type { AppServices } from '../app-services';
 
 export const IS_APP_LOCK_ENABLED: Setting<boolean> = {
   key: 'isAppLockEnabled',
-  schema: z.boolean(),
+  get schema() {
+    return z.boolean();
+  },
   defaultValue: false,
 };
 

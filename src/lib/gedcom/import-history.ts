@@ -2,7 +2,8 @@ import { z } from 'zod';
 import type { Setting } from '@/db/repositories/settings';
 import { gainedDetailsSchema } from '@/domain/gedcom/plan/gained-details';
 import { hashText } from '@/domain/gedcom/plan/import-keys';
-import { momentSchema, type Moment } from '@/domain/moment';
+import type { Moment } from '@/domain/moment';
+import { momentSchema } from '@/domain/schemas/moment';
 import { personSchema, type Person } from '@/domain/person';
 
 /** From a record's id to the hash of its content, which shows whether it has been edited. */

@@ -1,5 +1,6 @@
 import { updateRecords } from '@/db/records';
-import { placeSchema, type Place } from '@/domain/place';
+import type { Place } from '@/domain/place';
+import { placeSchema } from '@/domain/schemas/place';
 import type { AppServices } from '../app-services';
 
 export function setMomentPlace(

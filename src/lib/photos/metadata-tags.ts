@@ -1,6 +1,7 @@
 // Where EXIF, XMP, IPTC and PNG text keep a photo's date and location.
 import type { ExpandedTags } from 'exifreader';
-import { coordinatesSchema, type Coordinates } from '@/domain/place';
+import type { Coordinates } from '@/domain/place';
+import { coordinatesSchema } from '@/domain/schemas/place';
 
 type TagGroup = Partial<Record<string, { value?: unknown } | string>>;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Setting } from '@/db/repositories/settings';
 
-const recoveryStepSchema = z.enum([
+const RECOVERY_STEPS = [
   /** The database is new. Sync is paused, so that no story arrives before the user has chosen. */
   'choosing',
   'cloudChosen',
@@ -9,13 +9,15 @@ const recoveryStepSchema = z.enum([
   'snapshotRestored',
   /** A story is open again. Photos without a row may remain. */
   'finished',
-]);
-export type RecoveryStep = z.infer<typeof recoveryStepSchema>;
+] as const;
+export type RecoveryStep = (typeof RECOVERY_STEPS)[number];
 
 /** Null on a device that has never lost its database. */
 export const RECOVERY_STEP: Setting<RecoveryStep | null> = {
   key: 'recoveryStep',
-  schema: recoveryStepSchema.nullable(),
+  get schema() {
+    return z.enum(RECOVERY_STEPS).nullable();
+  },
   defaultValue: null,
 };
 
