@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { openApp, pressButton, test } from './support/app';
 import {
@@ -7,6 +8,20 @@ import {
   openReceivedFile,
 } from './support/relatives';
 import { startStorybook } from './support/storybook';
+
+function readPdfText(pdfPath: string): string {
+  const jsonPath = test.info().outputPath('book.json');
+  execFileSync(process.execPath, [
+    'test/support/extract-pdf.mjs',
+    pdfPath,
+    jsonPath,
+  ]);
+  const { pages } = JSON.parse(readFileSync(jsonPath, 'utf8'));
+  return pages
+    .flatMap(({ texts }) => texts.map(({ text }) => text))
+    .join(' ')
+    .replace(/\s+/g, ' ');
+}
 
 test('a brother’s moments join the story, and the book prints both voices', async ({
   browser,
@@ -34,9 +49,7 @@ test('a brother’s moments join the story, and the book prints both voices', as
   const download = page.waitForEvent('download');
   await pressButton(page, 'Save');
 
-  const text = execFileSync('pdftotext', [await (await download).path(), '-'])
-    .toString()
-    .replace(/\s+/g, ' ');
+  const text = readPdfText(await (await download).path());
   expect(text).toMatch(
     /Baking day at Gran’s.*Every Friday: four loaves.*Peter remembers I was in charge of the currants/i,
   );
