@@ -7,7 +7,7 @@ import {
   downloadSentFile,
   openReceivedFile,
 } from './support/relatives';
-import { startStorybook } from './support/storybook';
+import { startStorybook, waitForPreview } from './support/storybook';
 
 function readPdfText(pdfPath: string): string {
   const jsonPath = test.info().outputPath('book.json');
@@ -46,6 +46,7 @@ test('a brother’s moments join the story, and the book prints both voices', as
   await pressButton(page, 'Add to the story');
   await page.getByText('Added 2 moments from Peter').waitFor();
   await startStorybook(page);
+  await waitForPreview(page);
   const download = page.waitForEvent('download');
   await pressButton(page, 'Save');
 

@@ -1,22 +1,28 @@
 import { readFile } from 'node:fs/promises';
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { PDFDocument } from 'pdf-lib';
 import { openApp, pressButton, test } from './support/app';
-import { getPreviewPage, startStorybook } from './support/storybook';
+import {
+  makeInterior,
+  startStorybook,
+  waitForPreview,
+} from './support/storybook';
+
+async function savePdf(page: Page) {
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Save');
+  return PDFDocument.load(await readFile(await (await download).path()));
+}
 
 test('the saved storybook has the pages that the preview shows', async ({
   page,
 }) => {
   await openApp(page);
   await startStorybook(page);
-  await getPreviewPage(page, 1).waitFor();
+  await waitForPreview(page);
 
-  const download = page.waitForEvent('download');
-  await pressButton(page, 'Save');
+  const pdf = await savePdf(page);
 
-  const pdf = await PDFDocument.load(
-    await readFile(await (await download).path()),
-  );
   await expect(page.getByRole('img', { name: /^Page \d+$/ })).toHaveCount(
     pdf.getPageCount(),
   );
@@ -31,4 +37,26 @@ test('Cancel returns to the options', async ({ page }) => {
   await expect(
     page.getByRole('button', { name: 'Make my storybook' }),
   ).toBeVisible();
+});
+
+test('a hardback cover is made on a later visit, for the saved interior', async ({
+  page,
+}) => {
+  await openApp(page);
+  await makeInterior(page);
+  const interior = await savePdf(page);
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Make a storybook');
+  await page.getByText(`${interior.getPageCount()} pages of 6 × 9 in`).click();
+  await page.getByLabel('Total width').fill('14 x 10.75 in');
+  await page.getByLabel('Spine width').fill('0,25');
+  await pressButton(page, 'Make the cover');
+  await waitForPreview(page);
+
+  const cover = await savePdf(page);
+  expect(cover.getPages().map(coverPage => coverPage.getSize())).toEqual([
+    { width: 14 * 72, height: 10.75 * 72 },
+  ]);
 });

@@ -1,8 +1,12 @@
+import type { Page } from '@playwright/test';
+import { pressButton } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 import {
-  getPreviewPage,
+  choosePrintShop,
+  makeInterior,
   openStorybook,
   startStorybook,
+  waitForPreview,
 } from '../support/storybook';
 
 captureScreen('storybook-options', { isMain: true }, async page => {
@@ -26,7 +30,7 @@ captureScreen(
   { scenario: 'storybook-omissions' },
   async page => {
     await startStorybook(page);
-    await page.getByText('A few things can’t be printed').waitFor();
+    await page.getByText('Before you print').waitFor();
   },
 );
 
@@ -41,5 +45,59 @@ captureScreen(
 
 captureScreen('storybook-preview', { isMain: true }, async page => {
   await startStorybook(page);
-  await getPreviewPage(page, 1).waitFor();
+  await waitForPreview(page);
+});
+
+for (const [name, rowTitle] of [
+  ['storybook-words', 'Subtitle and dedication'],
+  ['storybook-cover-photo', 'Cover photo'],
+  ['storybook-chapter-photos', 'Chapter photos'],
+] as const) {
+  captureScreen(name, {}, async page => {
+    await openStorybook(page);
+    await pressButton(page, rowTitle);
+  });
+}
+
+captureScreen(
+  'print-shop-options',
+  { getScrollTarget: page => page.getByText('Book size') },
+  choosePrintShop,
+);
+
+captureScreen('print-shop-size', {}, async page => {
+  await choosePrintShop(page);
+  await page.getByText('Book size').click();
+});
+
+captureScreen(
+  'print-shop-too-short',
+  { scenario: 'storybook-omissions' },
+  async page => {
+    await choosePrintShop(page);
+    await pressButton(page, 'Make the inside pages');
+    await page.getByText('Too few pages to bind').waitFor();
+  },
+);
+
+captureScreen('print-shop-interior', {}, makeInterior);
+
+async function openCoverForm(page: Page) {
+  await makeInterior(page);
+  await pressButton(page, 'Next: the cover');
+}
+
+captureScreen('print-shop-cover-form', { isMain: true }, async page => {
+  await openCoverForm(page);
+  await pressButton(page, 'Use these figures');
+  await page.getByLabel('Total height').fill('9');
+  await pressButton(page, 'Make the cover');
+  await page.getByText('Too short for').waitFor();
+});
+
+captureScreen('print-shop-cover', {}, async page => {
+  await openCoverForm(page);
+  await pressButton(page, 'Use these figures');
+  await pressButton(page, 'Make the cover');
+  await waitForPreview(page);
 });

@@ -2,7 +2,7 @@
 import type { Size } from './geometry';
 
 export const TRIM_SIZES = ['6x9', '7x10', '8.5x8.5', '8.5x11', 'a4'] as const;
-type TrimSize = (typeof TRIM_SIZES)[number];
+export type TrimSize = (typeof TRIM_SIZES)[number];
 
 /** Both shops print each of these. */
 export const TRIM_SIZE_INCHES: Record<TrimSize, Size> = {
@@ -13,8 +13,17 @@ export const TRIM_SIZE_INCHES: Record<TrimSize, Size> = {
   a4: { width: 8.27, height: 11.69 },
 };
 
+export const TRIM_SIZE_NAMES: Record<TrimSize, string> = {
+  '6x9': '6 × 9 in',
+  '7x10': '7 × 10 in',
+  '8.5x8.5': '8.5 × 8.5 in',
+  '8.5x11': '8.5 × 11 in',
+  a4: 'A4',
+};
+
 /** Lulu takes bleed on all four edges, and KDP on all but the bound one. */
 export const BLEED_STYLES = ['allEdges', 'outerEdges'] as const;
+export type BleedStyle = (typeof BLEED_STYLES)[number];
 
 export const BLEED_INCHES = 0.125;
 

@@ -5,6 +5,8 @@ import { idSchema, timestampSchema } from './record';
 
 export const DEFAULT_STORY_NAME = 'My story';
 const MAX_NAME_LENGTH = 60;
+/** The most that the user can type. Both fit a cover of the smallest trim size. */
+export const MAX_COVER_TEXT_LENGTHS = { subtitle: 60, dedication: 300 };
 
 export const storyNameSchema = createNameSchema(
   MAX_NAME_LENGTH,

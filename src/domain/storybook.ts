@@ -34,6 +34,14 @@ export const DEFAULT_STORYBOOK_OPTIONS: StorybookOptions = {
 /** 25 MB, the usual limit of a message, less the third that base64 adds. */
 export const MAX_EMAIL_BYTE_COUNT = 18_000_000;
 
+/** Returns null for a book of one volume. */
+export function formatVolumeNote(
+  volumeIndex: number,
+  volumeCount: number,
+): string | null {
+  return volumeCount > 1 ? `Volume ${volumeIndex + 1} of ${volumeCount}` : null;
+}
+
 export interface BookCoverText {
   eyebrow: string;
   title: string;

@@ -4,6 +4,7 @@ import type { PlacementKind } from '@/domain/family/placement';
 import type { MomentSelection } from '@/domain/moment-selection/selection';
 import type { MomentPreset } from '@/domain/moment-form';
 import type { ImportedPhoto } from '@/domain/photo';
+import type { PrintOrder } from '@/domain/print-order';
 import type { Prompt } from '@/domain/prompts/prompts';
 import type { ShareSource } from '@/lib/shared-photos/receive-photos';
 import type { SignInProvider } from '@/services/authenticator';
@@ -41,6 +42,11 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Storybook: undefined;
   Overview: undefined;
+  PrintCover: {
+    order: PrintOrder;
+    volumeIndex: number;
+    includesPrivate: boolean;
+  };
   MomentDetail: { momentId: string };
   /** Edits the moment or the draft with `momentId`, or starts a new one under that id. */
   MomentEditor: { momentId: string; preset?: MomentPreset };

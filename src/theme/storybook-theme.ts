@@ -64,6 +64,8 @@ export const TEXT_STYLES = {
   coverLabel: createStyle(sansSemibold, 11, 16, 1),
   coverTitle: createStyle(serifSemibold, 46, 54),
   coverSubtitle: createStyle(serifItalic, 20, 27),
+  backCover: createStyle(serifItalic, 15, 23),
+  spine: createStyle(serifSemibold, 16, 19),
   dedication: createStyle(serifItalic, 16, 25),
   chapterTitle: createStyle(serifSemibold, 52, 62),
   chapterHeading: createStyle(serifSemibold, 32, 41),

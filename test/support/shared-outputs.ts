@@ -1,9 +1,11 @@
 import { range } from 'es-toolkit';
 import { strFromU8, unzipSync } from 'fflate';
 import { listCategories } from '@/db/repositories/categories';
+import { listMomentsByIds } from '@/db/repositories/moments';
 import { WHOLE_STORY } from '@/domain/moment-selection/scope';
 import { createSelection } from '@/domain/moment-selection/selection';
 import { planSlideshow } from '@/domain/present/plan/slideshow-plan';
+import { isShareable } from '@/domain/shareable-story';
 import { exportGedcom } from '@/lib/gedcom/export-gedcom';
 import { getPhotoPath } from '@/lib/photos/photo-files';
 import { readSlideContent } from '@/lib/present/read-slide-content';
@@ -13,11 +15,11 @@ import {
   summarizeShareableMoments,
 } from '@/lib/shareable-story';
 import { backUpToFiles, type ZipFiles } from './backup';
-import type { MarkedStory } from './marked-story';
+import { PUBLIC_WORD, type MarkedStory } from './marked-story';
 import { listEmbeddedJpegs, readPdf } from './read-pdf';
 import { buildSlideshow } from './slideshow-plan';
 import { sendMoments } from './relatives';
-import { makeBookFile } from './storybook';
+import { makeBookFile, makeCoverFile } from './storybook';
 import { makeTestVideo } from './video';
 
 /** Everything that a recipient could read or see. */
@@ -31,7 +33,10 @@ export const SHARED_OUTPUTS: Record<
   string,
   (story: MarkedStory) => Promise<OutputContent>
 > = {
-  storybook: readStorybook,
+  storybook: async story => readPdfFile(await makeBookFile(story)),
+  'print-shop interior': async story =>
+    readPdfFile(await makeBookFile(story, { quality: 'printShop' })),
+  'print-shop cover': readPrintShopCover,
   'family copy': readFamilyCopy,
   'sent file': readSentFile,
   slideshows: readSlideshows,
@@ -40,8 +45,23 @@ export const SHARED_OUTPUTS: Record<
   'GEDCOM file': readGedcomFile,
 };
 
-async function readStorybook(story: MarkedStory) {
-  const { bytes } = await makeBookFile(story);
+/** Chooses the photo of a Private moment as the cover, where there is one. */
+async function readPrintShopCover(story: MarkedStory) {
+  const moments = await story.database.read(connection =>
+    listMomentsByIds(connection, story.momentIds),
+  );
+  const [privatePhoto] = moments
+    .filter(moment => !isShareable(moment, { includesPrivate: false }))
+    .flatMap(({ photos }) => photos);
+  return readPdfFile(
+    await makeCoverFile(story, {
+      subtitle: PUBLIC_WORD,
+      coverPhotoId: privatePhoto?.id ?? null,
+    }),
+  );
+}
+
+async function readPdfFile({ bytes }: { bytes: Uint8Array }) {
   const { text, bookmarks } = await readPdf(bytes);
   return {
     text: text + JSON.stringify(bookmarks) + strFromU8(bytes, true),

@@ -1,14 +1,18 @@
+import { suggestPaperbackSize, type CoverSize } from '@/domain/cover-size';
 import {
   createSelection,
   type MomentSelection,
 } from '@/domain/moment-selection/selection';
+import { getCoverInterior } from '@/domain/print-order';
 import {
   DEFAULT_STORYBOOK_OPTIONS,
   type StorybookOptions,
 } from '@/domain/storybook';
 import type { TaskOptions } from '@/lib/cancellation';
 import type { BookStory } from '@/lib/storybook/book-content';
+import { makeCover } from '@/lib/storybook/make-cover';
 import { makeStorybook } from '@/lib/storybook/make-storybook';
+import { reviewStorybook } from '@/lib/storybook/review-storybook';
 import type { TestStory } from './factories';
 import { readPdf } from './read-pdf';
 
@@ -18,7 +22,6 @@ type Overrides = Partial<
     Omit<BookStory, 'name'> &
     Pick<MomentSelection, 'scope' | 'includesPrivate'>
 > & {
-  acceptsOmissions?: boolean;
   storyName?: string;
 };
 
@@ -28,7 +31,6 @@ export function buildBookArguments(
   overrides: Overrides = {},
 ) {
   const {
-    acceptsOmissions = false,
     storyName: name = 'Margaret’s story',
     subtitle = null,
     dedication = '',
@@ -43,7 +45,6 @@ export function buildBookArguments(
     story: { name, subtitle, dedication, coverPhotoId },
     selection: createSelection(storyId, { scope, includesPrivate }),
     options: { ...DEFAULT_STORYBOOK_OPTIONS, ...options },
-    acceptsOmissions,
   };
   return [request, { signal, onProgress }] as const;
 }
@@ -52,11 +53,42 @@ export function runMakeStorybook(story: TestStory, overrides?: Overrides) {
   return makeStorybook(story, ...buildBookArguments(story, overrides));
 }
 
+export function runReviewStorybook(story: TestStory, overrides?: Overrides) {
+  return reviewStorybook(story, ...buildBookArguments(story, overrides));
+}
+
+/** Without `size`, the cover has the suggested paperback size. */
+export async function makeCoverFile(
+  story: TestStory,
+  {
+    pageCounts = [120],
+    volumeIndex = 0,
+    size,
+    ...overrides
+  }: Overrides & {
+    pageCounts?: number[];
+    volumeIndex?: number;
+    size?: CoverSize;
+  } = {},
+) {
+  const [{ options, ...request }, task] = buildBookArguments(story, overrides);
+  const order = { ...options, pageCounts };
+  const file = await makeCover(
+    story,
+    {
+      ...request,
+      coverStyle: options.coverStyle,
+      order,
+      volumeIndex,
+      size: size ?? suggestPaperbackSize(getCoverInterior(order, volumeIndex)),
+    },
+    task,
+  );
+  return { ...file, bytes: await story.fileSystem.readBytes(file.path) };
+}
+
 export async function makeBookVolumes(story: TestStory, overrides?: Overrides) {
   const result = await runMakeStorybook(story, overrides);
-  if (result.kind !== 'volumes') {
-    throw new Error(`makeStorybook returned ${JSON.stringify(result)}`);
-  }
   return Promise.all(
     result.volumes.map(async volume => ({
       ...volume,

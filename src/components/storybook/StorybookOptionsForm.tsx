@@ -1,101 +1,87 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import Lock from 'lucide-react-native/icons/lock';
-import Mail from 'lucide-react-native/icons/mail';
-import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { getCoverText } from '@/domain/storybook';
+import { describeEmptySelection } from '@/domain/moment-selection/descriptions';
+import { isWholeStory } from '@/domain/moment-selection/selection';
 import { formatCount, joinDetails } from '@/domain/text';
+import {
+  usePhotoChoices,
+  useStorybookSummary,
+} from '@/hooks/storybook/use-book-content';
 import type { StorybookOptionsState } from '@/hooks/storybook/use-storybook-options';
+import type { StorybookSummary } from '@/lib/storybook/storybook-summary';
 import { CoverPicker } from '../covers/CoverPicker';
+import { MomentSelectionRow } from '../moment-selection/MomentSelectionRow';
 import { Button } from '../ui/Button';
-import { ChoiceRow } from '../ui/ChoiceRow';
 import { EmptyState } from '../ui/EmptyState';
 import { ListGroup } from '../ui/ListGroup';
 import { ScreenBody, ScreenFooter } from '../ui/Screen';
-import { SegmentedControl } from '../ui/SegmentedControl';
-import { SwitchRow } from '../ui/SwitchRow';
+import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
-
-const PAPER_SIZES = [
-  { value: 'a4', label: 'A4' },
-  { value: 'letter', label: 'US Letter' },
-] as const;
-
-const QUALITIES = [
-  {
-    value: 'print',
-    icon: Printer,
-    title: 'Print quality',
-    subtitle: 'The sharpest photos, in a large file',
-  },
-  {
-    value: 'email',
-    icon: Mail,
-    title: 'Small enough to email',
-    subtitle: 'Best for reading on a screen',
-  },
-] as const;
-
-type StorybookOptionsFormProps = StorybookOptionsState & {
-  storyName: string;
-  onSubmit: () => void;
-};
+import { BookCoverPreview } from './BookCoverPreview';
+import { ChapterPhotosRow } from './ChapterPhotosRow';
+import { CoverPhotoRow } from './CoverPhotoRow';
+import { CoverWordsRow } from './CoverWordsRow';
+import { OutputChoices } from './OutputChoices';
+import { PrintOrderRow } from './PrintOrderRow';
 
 export function StorybookOptionsForm({
-  storyName,
-  options,
-  summary,
+  request,
   changeOptions,
+  setSelection,
   onSubmit,
-}: StorybookOptionsFormProps): ReactNode {
-  const { momentCount, privateMomentCount, personCount, subtitle } = summary;
-  const isEmpty = momentCount + personCount === 0;
-  if (isEmpty && privateMomentCount === 0) return <NothingToPrint />;
+}: StorybookOptionsState & { onSubmit: () => void }): ReactNode {
+  const { story, selection, options } = request;
+  const summary = useStorybookSummary(selection);
+  const photoChoices = usePhotoChoices(request);
+  if (!summary) return <StorybookSkeleton />;
 
-  const contents = joinDetails([
-    formatCount(momentCount, 'moment'),
-    personCount > 0
-      ? `a family tree of ${formatCount(personCount, 'person', 'people')}`
-      : null,
-  ]);
+  // A family tree alone makes a book, but not when moments were asked for.
+  const isEmpty =
+    summary.momentCount === 0 &&
+    (summary.personCount === 0 || !isWholeStory(selection));
+  if (isEmpty && isWholeStory(selection) && summary.privateMomentCount === 0)
+    return <NothingToPrint />;
+
+  const setOpenerPhoto = (chapterId: string, photoId: string): void =>
+    changeOptions({
+      openerPhotoIds: { ...options.openerPhotoIds, [chapterId]: photoId },
+    });
   return (
     <>
       <ScreenBody>
-        <CoverPicker
-          value={options.coverStyle}
-          onChange={coverStyle => changeOptions({ coverStyle })}
-          previewText={getCoverText(storyName, subtitle)}
-          reservedHeight={480}
-        />
+        <PrintOrderRow />
+        <View className="gap-3">
+          <BookCoverPreview
+            coverStyle={options.coverStyle}
+            title={story.name}
+            subtitle={summary.subtitle}
+            photo={photoChoices?.cover.photo ?? null}
+          />
+          <CoverPicker
+            value={options.coverStyle}
+            onChange={coverStyle => changeOptions({ coverStyle })}
+          />
+        </View>
         <ListGroup>
-          <View className="p-3">
-            <SegmentedControl
-              label="Paper size"
-              options={PAPER_SIZES}
-              value={options.paperSize}
-              onChange={paperSize => changeOptions({ paperSize })}
-            />
-          </View>
-          {QUALITIES.map(({ value, ...row }) => (
-            <ChoiceRow
-              key={value}
-              {...row}
-              isSelected={options.quality === value}
-              onPress={() => changeOptions({ quality: value })}
-            />
-          ))}
-          {privateMomentCount > 0 && (
-            <SwitchRow
-              icon={Lock}
-              title="Include Private moments"
-              subtitle={`${formatCount(privateMomentCount, 'moment')}, for this book only`}
-              isOn={options.includesPrivate}
-              onChange={includesPrivate => changeOptions({ includesPrivate })}
-            />
+          <MomentSelectionRow
+            title="Moments"
+            selection={selection}
+            onChange={setSelection}
+          />
+          <CoverWordsRow subtitle={summary.subtitle} />
+          {photoChoices && (
+            <>
+              <CoverPhotoRow choice={photoChoices.cover} />
+              <ChapterPhotosRow
+                openers={photoChoices.openers}
+                onSelect={setOpenerPhoto}
+              />
+            </>
           )}
         </ListGroup>
+        <OutputChoices preferences={options} onChange={changeOptions} />
       </ScreenBody>
       <ScreenFooter>
         <Text
@@ -104,17 +90,43 @@ export function StorybookOptionsForm({
           className="text-center"
         >
           {isEmpty
-            ? 'Every moment is Private. Include them to make a book.'
-            : contents}
+            ? describeEmptySelection(summary)
+            : describeContents(summary)}
         </Text>
         <Button
-          label="Make my storybook"
+          label={
+            options.quality === 'printShop'
+              ? 'Make the inside pages'
+              : 'Make my storybook'
+          }
           icon={BookOpen}
           isDisabled={isEmpty}
           onPress={onSubmit}
         />
       </ScreenFooter>
     </>
+  );
+}
+
+function describeContents({
+  momentCount,
+  personCount,
+}: StorybookSummary): string {
+  return joinDetails([
+    formatCount(momentCount, 'moment'),
+    personCount > 1
+      ? `a family tree of ${formatCount(personCount, 'person', 'people')}`
+      : null,
+  ]);
+}
+
+export function StorybookSkeleton(): ReactNode {
+  return (
+    <ScreenBody>
+      <Skeleton className="h-[208px] w-[156px] self-center" />
+      <Skeleton className="h-20 w-60 self-center" />
+      <Skeleton className="h-52" />
+    </ScreenBody>
   );
 }
 

@@ -1,121 +1,94 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Download from 'lucide-react-native/icons/download';
-import Share from 'lucide-react-native/icons/share';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { MAX_EMAIL_BYTE_COUNT } from '@/domain/storybook';
-import { formatCount, formatNumber, joinDetails } from '@/domain/text';
-import { useMutation } from '@/hooks/use-mutation';
-import { useServices } from '@/hooks/use-services';
+import { WHOLE_STORY } from '@/domain/moment-selection/scope';
+import type { PrintOrder } from '@/domain/print-order';
+import { TRIM_SIZE_NAMES } from '@/domain/print-shop';
+import { usePrintOrder } from '@/hooks/storybook/use-storybook-options';
+import type { BookRequest } from '@/lib/storybook/read-book-content';
 import type { StorybookFile } from '@/lib/storybook/write-storybook';
-import { showNotice } from '@/stores/notices';
 import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chip';
-import { ChipRow } from '../ui/ChipRow';
-import { EmptyState } from '../ui/EmptyState';
-import { ScreenFooter } from '../ui/Screen';
-import { Text } from '../ui/Text';
+import { PdfPreview } from './PdfPreview';
+import { VolumeChips } from './VolumeChips';
+
+interface StorybookPreviewProps {
+  request: BookRequest;
+  volumes: StorybookFile[];
+}
 
 export function StorybookPreview({
+  request,
   volumes,
-}: {
-  volumes: StorybookFile[];
-}): ReactNode {
+}: StorybookPreviewProps): ReactNode {
   const [volumeIndex, setVolumeIndex] = useState(0);
   const file = volumes[volumeIndex];
+  if (!file) return null;
   return (
     <>
-      {volumes.length > 1 && (
-        <View className="pb-3">
-          <ChipRow label="Volume">
-            {volumes.map(({ path }, index) => (
-              <Chip
-                key={path}
-                label={`Volume ${index + 1}`}
-                isSelected={index === volumeIndex}
-                onPress={() => setVolumeIndex(index)}
-              />
-            ))}
-          </ChipRow>
-        </View>
+      <VolumeChips
+        volumeCount={volumes.length}
+        volumeIndex={volumeIndex}
+        onChange={setVolumeIndex}
+      />
+      {request.options.quality === 'printShop' ? (
+        <InteriorPreview
+          key={file.path}
+          {...{ request, volumes, file, volumeIndex }}
+        />
+      ) : (
+        <PdfPreview
+          key={file.path}
+          file={file}
+          hint={
+            volumes.length > 1
+              ? `The book is in ${volumes.length} volumes. Send each in an email of its own.`
+              : undefined
+          }
+        />
       )}
-      {file && <VolumePreview key={file.path} file={file} />}
     </>
   );
 }
 
-function VolumePreview({ file }: { file: StorybookFile }): ReactNode {
-  const { PdfView, fileSystem, fileExporter } = useServices();
-  const [pageNumber, setPageNumber] = useState(1);
-  const [hasViewError, setHasViewError] = useState(false);
-  const exportedFile = { path: file.path, mimeType: 'application/pdf' };
-  const share = useMutation({
-    mutationFn: () => fileExporter.shareFile(exportedFile),
-  });
-  const save = useMutation({
-    mutationFn: () => fileExporter.saveFile(exportedFile),
-    onSuccess: outcome => {
-      if (outcome === 'completed') showNotice('Your storybook is saved.');
+/** Only an exported interior replaces the stored order, so a trial in another size does not. */
+function InteriorPreview({
+  request: { options, selection },
+  volumes,
+  file,
+  volumeIndex,
+}: StorybookPreviewProps & {
+  file: StorybookFile;
+  volumeIndex: number;
+}): ReactNode {
+  const navigation = useNavigation();
+  const [, storeOrder] = usePrintOrder();
+  const { scope, requiresPhoto, includesPrivate } = selection;
+  const order: PrintOrder = {
+    trimSize: options.trimSize,
+    bleedStyle: options.bleedStyle,
+    pageCounts: volumes.map(({ pageCount }) => pageCount),
+    selection: {
+      scope: scope.kind === 'fromMoment' ? WHOLE_STORY : scope,
+      requiresPhoto,
     },
-  });
-
+  };
   return (
-    <>
-      <View className="flex-1 overflow-hidden border-y border-border bg-secondary">
-        {hasViewError ? (
-          <EmptyState
-            icon={BookOpen}
-            title="The pages can’t be shown here"
-            message="Your storybook is ready all the same. Share or save it, and open it in another app."
-          />
-        ) : (
-          <PdfView
-            uri={fileSystem.toUri(file.path)}
-            onPageChange={setPageNumber}
-            onError={() => setHasViewError(true)}
-          />
-        )}
-      </View>
-      <ScreenFooter>
-        <Text
-          variant="secondary"
-          maxFontSizeMultiplier={1.4}
-          className="text-center"
-        >
-          {describeFile(file, pageNumber)}
-        </Text>
-        <View className="flex-row flex-wrap gap-3">
-          <Button
-            label="Save"
-            icon={Download}
-            variant="secondary"
-            className="grow"
-            isBusy={save.isPending}
-            onPress={save.mutate}
-          />
-          <Button
-            label="Share"
-            icon={Share}
-            className="grow"
-            isBusy={share.isPending}
-            onPress={share.mutate}
-          />
-        </View>
-      </ScreenFooter>
-    </>
+    <PdfPreview
+      file={file}
+      hint={`Upload this as the “interior” or “manuscript” of your book, in size ${TRIM_SIZE_NAMES[order.trimSize]}. The shop then gives you the cover’s size. The cover can wait for another day.`}
+      onExport={() => storeOrder(order)}
+    >
+      <Button
+        label="Next: the cover"
+        variant="text"
+        size="compact"
+        onPress={() =>
+          navigation.navigate('PrintCover', {
+            order,
+            volumeIndex,
+            includesPrivate,
+          })
+        }
+      />
+    </PdfPreview>
   );
-}
-
-function describeFile(file: StorybookFile, pageNumber: number): string {
-  const { pageCount, byteCount, damagedPhotoCount } = file;
-  const size = `${formatNumber(Math.ceil(byteCount / 100_000) / 10)} MB`;
-  return joinDetails([
-    `Page ${formatNumber(pageNumber)} of ${formatNumber(pageCount)}`,
-    byteCount > MAX_EMAIL_BYTE_COUNT
-      ? `${size}, too large for most email`
-      : size,
-    damagedPhotoCount > 0
-      ? `${formatCount(damagedPhotoCount, 'damaged photo')} left blank`
-      : null,
-  ]);
 }

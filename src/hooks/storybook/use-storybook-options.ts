@@ -1,61 +1,64 @@
-import { useState } from 'react';
+import { z } from 'zod';
 import type { Setting } from '@/db/repositories/settings';
-import { moments, people, relations } from '@/db/schema/records';
-import type { SharingOptions } from '@/domain/shareable-story';
+import type { MomentSelection } from '@/domain/moment-selection/selection';
+import { printOrderSchema, type PrintOrder } from '@/domain/print-order';
 import {
   DEFAULT_STORYBOOK_PREFERENCES,
   storybookPreferencesSchema,
+  type StorybookOptions,
   type StorybookPreferences,
 } from '@/domain/storybook';
-import {
-  readStorybookSummary,
-  type StorybookSummary,
-} from '@/lib/storybook/storybook-summary';
-import { useDatabaseQuery } from '../use-database-query';
+import type { BookRequest } from '@/lib/storybook/read-book-content';
+import { useStoredSelection } from '../moment-selection/use-selection';
+import { useActiveStory } from '../stories/use-active-story';
 import { useEditableSetting } from '../use-editable-setting';
+import { useSetSetting, useSetting } from '../use-setting';
 
-const STORYBOOK_PREFERENCES: Setting<StorybookPreferences> = {
+export const STORYBOOK_PREFERENCES: Setting<StorybookPreferences> = {
   key: 'storybookPreferences',
   schema: storybookPreferencesSchema,
   defaultValue: DEFAULT_STORYBOOK_PREFERENCES,
 };
 
 export interface StorybookOptionsState {
-  options: StorybookPreferences & SharingOptions;
-  summary: StorybookSummary;
-  changeOptions: (
-    changes: Partial<StorybookPreferences & SharingOptions>,
-  ) => void;
+  request: BookRequest;
+  changeOptions: (changes: Partial<StorybookOptions>) => void;
+  setSelection: (selection: MomentSelection) => void;
 }
 
 /** Remembers every choice except including Private moments. Returns null while loading. */
-export function useStorybookOptions(
-  storyId: string,
-): StorybookOptionsState | null {
+export function useStorybookOptions(): StorybookOptionsState | null {
+  const story = useActiveStory();
+  const [selection, setSelection] = useStoredSelection('storybookSelection');
   const [preferences, setPreferences] = useEditableSetting(
     STORYBOOK_PREFERENCES,
   );
-  const [includesPrivate, setIncludesPrivate] = useState(false);
-  const { data: summary } = useDatabaseQuery({
-    key: ['storybookSummary', storyId, includesPrivate],
-    tables: [moments, people, relations],
-    read: connection =>
-      readStorybookSummary(connection, storyId, { includesPrivate }),
-    keepsPreviousData: true,
+  const [openerPhotoIds, setOpenerPhotoIds] = useEditableSetting({
+    key: `storybookOpenerPhotoIds:${story.id}`,
+    schema: z.record(z.string(), z.string()),
+    defaultValue: {},
   });
-  if (!preferences || !summary) return null;
+  if (!selection || !preferences || !openerPhotoIds) return null;
 
-  const options = { ...preferences, includesPrivate };
   return {
-    options,
-    summary,
-    changeOptions: changes => {
-      const { includesPrivate: isTicked, ...nextPreferences } = {
-        ...options,
-        ...changes,
-      };
-      setIncludesPrivate(isTicked);
-      setPreferences(nextPreferences);
+    request: { story, selection, options: { ...preferences, openerPhotoIds } },
+    changeOptions: ({ openerPhotoIds: changedIds, ...changes }) => {
+      if (changedIds) setOpenerPhotoIds(changedIds);
+      setPreferences({ ...preferences, ...changes });
     },
+    setSelection,
   };
+}
+
+/** The open story's interior files that were last shared or saved. Undefined while loading. */
+export function usePrintOrder(): [
+  PrintOrder | null | undefined,
+  (order: PrintOrder) => void,
+] {
+  const setting: Setting<PrintOrder | null> = {
+    key: `printOrder:${useActiveStory().id}`,
+    schema: printOrderSchema.nullable(),
+    defaultValue: null,
+  };
+  return [useSetting(setting), useSetSetting(setting)];
 }

@@ -1,6 +1,6 @@
 import { deleteRecords, updateRecords } from '@/db/records';
 import { pinActiveStory, setActiveStory } from '@/db/repositories/stories';
-import { storyNameSchema } from '@/domain/story';
+import { storyNameSchema, type Story } from '@/domain/story';
 import type { AppServices } from '../app-services';
 
 type StoryServices = Pick<AppServices, 'database'>;
@@ -21,6 +21,20 @@ export function renameStory(
     updateRecords(transaction, 'story', [storyId], {
       name: storyNameSchema.parse(name),
     }),
+  );
+}
+
+type CoverChanges = Partial<
+  Pick<Story, 'subtitle' | 'dedication' | 'coverPhotoId'>
+>;
+
+export function updateStoryCover(
+  { database }: StoryServices,
+  storyId: string,
+  changes: CoverChanges,
+): Promise<void> {
+  return database.write(transaction =>
+    updateRecords(transaction, 'story', [storyId], changes),
   );
 }
 

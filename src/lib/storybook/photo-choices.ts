@@ -8,7 +8,7 @@ import {
   type ContentServices,
 } from './read-book-content';
 
-interface PhotoChoice {
+export interface PhotoChoice {
   /** The user's choice, or else the default. */
   photo: MomentPhoto | null;
   candidates: MomentPhoto[];

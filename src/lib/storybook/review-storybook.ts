@@ -8,7 +8,7 @@ import { getVolumeLimit } from './layout/volume-limits';
 import { layoutBook, prepareBook, type PrepareServices } from './prepare-book';
 import type { BookRequest } from './read-book-content';
 
-interface SoftPhoto {
+export interface SoftPhoto {
   photo: MomentPhoto;
   momentId: string;
   momentTitle: string;
@@ -16,7 +16,7 @@ interface SoftPhoto {
   ppi: number;
 }
 
-interface StorybookReview {
+export interface StorybookReview {
   omissions: Omissions | null;
   /** In the book's order. Empty for an email, which is read on a screen. */
   softPhotos: SoftPhoto[];

@@ -1,9 +1,8 @@
 import type { Connection } from '@/db/database';
-import {
-  createSelection,
-  type SelectionSummary,
+import type {
+  MomentSelection,
+  SelectionSummary,
 } from '@/domain/moment-selection/selection';
-import type { SharingOptions } from '@/domain/shareable-story';
 import {
   readShareableFamily,
   summarizeShareableMoments,
@@ -16,11 +15,9 @@ export interface StorybookSummary extends SelectionSummary {
 
 export async function readStorybookSummary(
   connection: Connection,
-  storyId: string,
-  { includesPrivate }: SharingOptions,
+  selection: MomentSelection,
 ): Promise<StorybookSummary> {
-  const selection = createSelection(storyId, { includesPrivate });
-  const { people } = await readShareableFamily(connection, storyId);
+  const { people } = await readShareableFamily(connection, selection.storyId);
   return {
     ...(await summarizeShareableMoments(connection, selection)),
     personCount: people.filter(person => !person.isPlaceholder).length,

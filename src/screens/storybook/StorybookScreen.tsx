@@ -1,16 +1,28 @@
 import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { OmissionsReview } from '@/components/storybook/OmissionsReview';
-import { StorybookOptionsForm } from '@/components/storybook/StorybookOptionsForm';
+import { BookReview } from '@/components/storybook/BookReview';
+import {
+  StorybookOptionsForm,
+  StorybookSkeleton,
+} from '@/components/storybook/StorybookOptionsForm';
 import { StorybookPreview } from '@/components/storybook/StorybookPreview';
-import { Screen, ScreenBody } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { TaskStatus } from '@/components/ui/TaskStatus';
-import { createSelection } from '@/domain/moment-selection/selection';
-import { useActiveStory } from '@/hooks/stories/use-active-story';
 import { useMakeStorybook } from '@/hooks/storybook/use-make-storybook';
 import { useStorybookOptions } from '@/hooks/storybook/use-storybook-options';
+
+const PROGRESS_TEXTS = {
+  review: {
+    title: 'Checking your storybook',
+    message: 'Looking again at what will print.',
+  },
+  make: {
+    title: 'Making your storybook',
+    message:
+      'Setting the type and placing each photo. Please keep Heartwood open.',
+  },
+};
 
 export function StorybookScreen(): ReactNode {
   return (
@@ -22,51 +34,46 @@ export function StorybookScreen(): ReactNode {
 }
 
 function CurrentStep(): ReactNode {
-  const story = useActiveStory();
-  const optionsState = useStorybookOptions(story.id);
+  const optionsState = useStorybookOptions();
   const task = useMakeStorybook();
-  // Back leads from a result to the options. The Private tick lasts for one book.
+  // Back leads from a result to the options. includesPrivate holds for one book.
   usePreventRemove(task.isSuccess || task.isError, () => {
-    if (task.data?.kind === 'volumes') {
-      optionsState?.changeOptions({ includesPrivate: false });
+    if (task.isSuccess && task.data.kind === 'book') {
+      optionsState?.setSelection({
+        ...task.variables.request.selection,
+        includesPrivate: false,
+      });
     }
     task.reset();
   });
 
-  if (!optionsState) {
-    return (
-      <ScreenBody>
-        <Skeleton className="h-[238px] w-[190px] self-center" />
-        <Skeleton className="h-40" />
-      </ScreenBody>
-    );
-  }
-  const { includesPrivate, ...preferences } = optionsState.options;
-  const makeStorybook = (acceptsOmissions: boolean): void =>
-    task.mutate({
-      story,
-      selection: createSelection(story.id, { includesPrivate }),
-      options: { ...preferences, openerPhotoIds: {} },
-      acceptsOmissions,
-    });
-
+  if (!optionsState) return <StorybookSkeleton />;
   if (task.isPending || task.isError) {
     return (
       <TaskStatus
         task={task}
-        title="Making your storybook"
-        message="Setting the type and placing each photo. Please keep Heartwood open."
+        {...PROGRESS_TEXTS[
+          task.variables.mode === 'review' ? 'review' : 'make'
+        ]}
         errorTitle="The storybook couldn’t be made"
       />
     );
   }
-  if (task.data?.kind === 'volumes')
-    return <StorybookPreview volumes={task.data.volumes} />;
-  if (task.data?.kind === 'omissions') {
+  const { request } = optionsState;
+  if (task.isSuccess && task.data.kind === 'book') {
     return (
-      <OmissionsReview
-        omissions={task.data.omissions}
-        onAccept={() => makeStorybook(true)}
+      <StorybookPreview
+        request={task.variables.request}
+        volumes={task.data.volumes}
+      />
+    );
+  }
+  if (task.isSuccess && task.data.kind === 'review') {
+    return (
+      <BookReview
+        request={request}
+        review={task.data.review}
+        onAccept={() => task.mutate({ request, mode: 'make' })}
         onDecline={task.reset}
       />
     );
@@ -74,8 +81,7 @@ function CurrentStep(): ReactNode {
   return (
     <StorybookOptionsForm
       {...optionsState}
-      storyName={story.name}
-      onSubmit={() => makeStorybook(false)}
+      onSubmit={() => task.mutate({ request, mode: 'reviewThenMake' })}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { strFromU8 } from 'fflate';
 import { readShareablePeople } from '@/lib/shareable-story';
+import { createSelection } from '@/domain/moment-selection/selection';
 import { readStorybookSummary } from '@/lib/storybook/storybook-summary';
 import { backUpToFiles, createSmallStory } from '../../support/backup';
 import { addMoment } from '../../support/factories';
@@ -28,7 +29,7 @@ describe('a friend', () => {
     const { database, storyId } = await createStoryWithFriend();
 
     const summary = await database.read(connection =>
-      readStorybookSummary(connection, storyId, { includesPrivate: false }),
+      readStorybookSummary(connection, createSelection(storyId)),
     );
 
     expect(summary.personCount).toBe(2);

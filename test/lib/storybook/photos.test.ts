@@ -9,7 +9,7 @@ import {
   importTestPhoto,
 } from '../../support/factories';
 import { listEmbeddedJpegs } from '../../support/read-pdf';
-import { makeBookFile, runMakeStorybook } from '../../support/storybook';
+import { makeBookFile, runReviewStorybook } from '../../support/storybook';
 
 async function createStoryWithPhoto() {
   const story = await createTestStory();
@@ -138,8 +138,7 @@ it('reports a photo whose file is missing before it writes anything', async () =
   const { story, photoPath } = await createStoryWithPhoto();
   await story.fileSystem.deletePath(photoPath);
 
-  expect(await runMakeStorybook(story)).toEqual({
-    kind: 'omissions',
+  expect(await runReviewStorybook(story)).toMatchObject({
     omissions: { missingPhotoCount: 1, unprintableSources: [] },
   });
 });

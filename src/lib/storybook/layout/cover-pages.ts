@@ -25,7 +25,7 @@ const ARCH = { heightShare: 0.47, aspectRatio: 0.82, outlineGap: 6 };
 const LOGO_SHARE = 0.14;
 
 /** Sets the front of a cover of `size`, without its background. Its origin is the top left corner. */
-function layoutCoverFront(
+export function layoutCoverFront(
   cover: BookCover,
   size: Size,
   theme: CoverTheme,
@@ -89,7 +89,10 @@ export function layoutClosingPage(
   );
 }
 
-function layoutCoverBackground(rect: Rect, theme: CoverTheme): PageElement {
+export function layoutCoverBackground(
+  rect: Rect,
+  theme: CoverTheme,
+): PageElement {
   return {
     ...rect,
     kind: 'gradient',

@@ -1,6 +1,9 @@
 import { sumBy } from 'es-toolkit';
 import type { Steps } from '@/domain/steps';
-import type { StorybookPreferences } from '@/domain/storybook';
+import {
+  formatVolumeNote,
+  type StorybookPreferences,
+} from '@/domain/storybook';
 import { PRINT_PALETTES } from '@/theme/storybook-theme';
 import type { BookContent, BookCover } from '../book-content';
 import { getPageGeometry } from './book-geometry';
@@ -56,8 +59,7 @@ export function* layoutStorybook(
     index,
     { volume, context, innerPages, cost },
   ] of drafts.entries()) {
-    const note =
-      drafts.length > 1 ? `Volume ${index + 1} of ${drafts.length}` : null;
+    const note = formatVolumeNote(index, drafts.length);
     const cover = { ...content.cover, note };
     volumes.push({
       cover,

@@ -1,0 +1,95 @@
+import Feather from 'lucide-react-native/icons/feather';
+import {
+  useCallback,
+  useState,
+  type ComponentProps,
+  type ReactNode,
+} from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { MAX_COVER_TEXT_LENGTHS } from '@/domain/story';
+import { useActiveStory } from '@/hooks/stories/use-active-story';
+import { useAutosave } from '@/hooks/use-autosave';
+import { useServices } from '@/hooks/use-services';
+import { updateStoryCover } from '@/lib/stories/manage-stories';
+import { Button } from '../ui/Button';
+import { CharacterCount } from '../ui/CharacterCount';
+import { FormTextField } from '../ui/FormTextField';
+import { ListRow } from '../ui/ListRow';
+import { Sheet } from '../ui/Sheet';
+import type { TextField } from '../ui/TextField';
+
+const TITLE = 'Subtitle and dedication';
+
+/** `subtitle` is the one that the cover shows, which may be the default. */
+export function CoverWordsRow({
+  subtitle,
+}: {
+  subtitle: string | null;
+}): ReactNode {
+  const story = useActiveStory();
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = (): void => setIsOpen(false);
+  return (
+    <>
+      <ListRow icon={Feather} title={TITLE} onPress={() => setIsOpen(true)} />
+      <Sheet title={TITLE} isOpen={isOpen} onClose={closeSheet}>
+        <StoryTextField
+          storyId={story.id}
+          field="subtitle"
+          initialText={subtitle ?? ''}
+          label="Subtitle"
+          placeholder="For her seventieth birthday"
+        />
+        <StoryTextField
+          storyId={story.id}
+          field="dedication"
+          initialText={story.dedication}
+          label="Dedication"
+          placeholder="For my grandchildren, who asked."
+          multiline
+          textAlignVertical="top"
+          className="max-h-40 min-h-24"
+        />
+        <Button label="Done" onPress={closeSheet} />
+      </Sheet>
+    </>
+  );
+}
+
+type StoryTextFieldProps = ComponentProps<typeof TextField> & {
+  storyId: string;
+  field: keyof typeof MAX_COVER_TEXT_LENGTHS;
+  initialText: string;
+};
+
+/** Each field is a form of its own, so that an untouched one is never written. */
+function StoryTextField({
+  storyId,
+  field,
+  initialText,
+  ...props
+}: StoryTextFieldProps): ReactNode {
+  const services = useServices();
+  const form = useForm({ defaultValues: { text: initialText } });
+  const { length } = useWatch({ control: form.control, name: 'text' });
+  const storeText = useCallback(
+    ({ text }: { text: string }) =>
+      updateStoryCover(services, storyId, { [field]: text }),
+    [services, storyId, field],
+  );
+  useAutosave(form, storeText);
+
+  const maxLength = MAX_COVER_TEXT_LENGTHS[field];
+  return (
+    <View className="gap-1">
+      <FormTextField
+        control={form.control}
+        name="text"
+        maxLength={maxLength}
+        {...props}
+      />
+      <CharacterCount count={length} maxCount={maxLength} />
+    </View>
+  );
+}
