@@ -11,15 +11,28 @@ function replaceImportMeta({ types }) {
   };
 }
 
+function isCompiledSource(filePath) {
+  return (
+    !filePath.includes('node_modules') &&
+    !filePath.startsWith(`${__dirname}/test/`)
+  );
+}
+
 module.exports = api => {
-  // Tests run without the compiler: its cache variables break jest.mock factories.
-  const isTest = api.env('test');
+  // In tests, as with Metro's inline requires, a module is evaluated at its first use.
+  const presetOptions = api.env('test')
+    ? { lazyImportExportTransform: () => true }
+    : {};
 
   return {
     // nativewind/babel includes the worklets plugin, which must run last.
-    presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+    presets: [
+      ['module:@react-native/babel-preset', presetOptions],
+      'nativewind/babel',
+    ],
     plugins: [
-      ...(isTest ? [] : ['babel-plugin-react-compiler']),
+      // The compiler's cache variables would break the jest.mock factories in test/.
+      ['babel-plugin-react-compiler', { sources: isCompiledSource }],
       ['module-resolver', { alias: { '@': './src' } }],
       // zod uses `export * as`, which the React Native preset leaves as it is.
       '@babel/plugin-transform-export-namespace-from',

@@ -3,7 +3,10 @@ import { getErrorCode } from '@/domain/errors';
 import { CORRUPT_DATABASE_CODE, type SqlDriver } from '@/services/sql-driver';
 
 export function openNodeSqlDriver(hostPath: string): SqlDriver {
-  const connection = new Sqlite(hostPath);
+  return createNodeSqlDriver(new Sqlite(hostPath));
+}
+
+export function createNodeSqlDriver(connection: Sqlite.Database): SqlDriver {
   return {
     runStatement: (sql, params) =>
       runAsync(() => {

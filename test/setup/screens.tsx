@@ -2,6 +2,9 @@ import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+// React captures a stack for each element that it creates, and Jest raises Node's limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { openDatabase } from '@/db/database';
+import { DATABASE_FILE_NAME } from '@/services/sql-driver';
 import { createNodeServices } from '../../dev/node/node-services';
 import { StandInShareInbox } from '../../dev/stand-in-share-inbox';
 import { FakeAuthenticator } from '../fakes/fake-authenticator';
@@ -31,6 +32,7 @@ import {
   FakeVoiceRecorder,
 } from '../fakes/fake-voice';
 import { addCleanup } from './cleanups';
+import { createEmptyDatabase } from './empty-database';
 import { trackFileCalls } from './track-file-calls';
 
 export function createTemporaryDirectory() {
@@ -79,6 +81,9 @@ export async function createTestServices(
     videoEncoder: new FakeVideoEncoder(fileSystem),
     voiceRecorder,
   };
+  await createEmptyDatabase(
+    path.join(rootDirectory, services.databaseDirectory, DATABASE_FILE_NAME),
+  );
   const database = await openDatabase(services);
   addCleanup(() => database.close());
   addCleanup(waitUntilIdle);
