@@ -3,7 +3,7 @@ import { openTab, pressButton } from './app';
 
 export async function openStorybook(page: Page) {
   await openTab(page, 'Settings');
-  await pressButton(page, 'Storybook');
+  await pressButton(page, 'Make a storybook');
 }
 
 export async function startStorybook(page: Page) {

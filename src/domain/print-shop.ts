@@ -29,6 +29,7 @@ export const BLEED_INCHES = 0.125;
 
 /** No binding at either shop that has a spine takes fewer. Some need more. */
 export const MIN_INTERIOR_PAGE_COUNT = 24;
+export const MIN_LULU_PAPERBACK_PAGE_COUNT = 32;
 /** Below the limit of every trim size and binding with a spine. */
 export const MAX_INTERIOR_PAGE_COUNT = 500;
 

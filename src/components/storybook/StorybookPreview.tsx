@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import type { CoverInterior } from '@/domain/cover-size';
 import { WHOLE_STORY } from '@/domain/moment-selection/scope';
-import type { PrintOrder } from '@/domain/print-order';
-import { TRIM_SIZE_NAMES } from '@/domain/print-shop';
+import { getCoverInterior, type PrintOrder } from '@/domain/print-order';
+import {
+  MIN_LULU_PAPERBACK_PAGE_COUNT,
+  TRIM_SIZE_NAMES,
+} from '@/domain/print-shop';
 import { usePrintOrder } from '@/hooks/storybook/use-storybook-options';
 import type { BookRequest } from '@/lib/storybook/read-book-content';
 import type { StorybookFile } from '@/lib/storybook/write-storybook';
@@ -74,7 +78,7 @@ function InteriorPreview({
   return (
     <PdfPreview
       file={file}
-      hint={`Upload this as the “interior” or “manuscript” of your book, in size ${TRIM_SIZE_NAMES[order.trimSize]}. The shop then gives you the cover’s size. The cover can wait for another day.`}
+      hint={describeUpload(getCoverInterior(order, volumeIndex))}
       onExport={() => storeOrder(order)}
     >
       <Button
@@ -91,4 +95,15 @@ function InteriorPreview({
       />
     </PdfPreview>
   );
+}
+
+function describeUpload({
+  trimSize,
+  bleedStyle,
+  pageCount,
+}: CoverInterior): string {
+  const instruction = `Upload this as the “interior” or “manuscript”, in size ${TRIM_SIZE_NAMES[trimSize]}. The shop then gives you the size for the cover, which can wait for another day.`;
+  return bleedStyle === 'allEdges' && pageCount < MIN_LULU_PAPERBACK_PAGE_COUNT
+    ? `${instruction} A Lulu paperback needs ${MIN_LULU_PAPERBACK_PAGE_COUNT} pages.`
+    : instruction;
 }
