@@ -42,6 +42,10 @@ export function CoverSizeForm({
 }: CoverSizeFormProps): ReactNode {
   const unit = useWatch({ control: form.control, name: 'unit' });
   const suggestion = formatSize(suggestPaperbackSize(interior), unit);
+  const pagesText = describePrintOrder({
+    ...interior,
+    pageCounts: [interior.pageCount],
+  });
 
   function changeUnit(nextUnit: LengthUnit): void {
     form.setValue('unit', nextUnit);
@@ -52,17 +56,11 @@ export function CoverSizeForm({
     <>
       <ScreenBody>
         <View className="gap-2">
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
             What size does your shop ask for?
           </Text>
           <Text className="text-muted-foreground">
-            Once it has your inside pages (
-            {describePrintOrder({
-              ...interior,
-              pageCounts: [interior.pageCount],
-            })}
-            ), the shop’s cover step or cover calculator gives these figures,
-            for a paperback or a hardback.
+            Its cover step gives these figures for your {pagesText}.
           </Text>
         </View>
         <SegmentedControl
