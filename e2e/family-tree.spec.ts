@@ -87,6 +87,19 @@ test.describe('a blended family', () => {
     await expect(page.getByText('Your mother · 1929–2016')).toBeVisible();
   });
 
+  test('a slow tap centres the tree, as a quick one does', async ({ page }) => {
+    await page.clock.install();
+    await getPerson(page, 'Edith').hover();
+    await page.clock.pauseAt(Date.now() + 60_000);
+    await page.mouse.down();
+    await page.clock.runFor(900);
+    await page.mouse.up();
+    await page.clock.resume();
+    await expect(
+      page.getByRole('button', { name: /^Details of Edith/ }),
+    ).toBeVisible();
+  });
+
   test('a new child appears in the tree', async ({ page }) => {
     await getPerson(page, 'Margaret').tap();
     await pressButton(page, 'Add a child');

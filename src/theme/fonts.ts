@@ -7,3 +7,6 @@ export const FONT_FAMILIES = {
   serifItalic: 'Literata-Italic',
   serifSemibold: 'Literata-SemiBold',
 } as const;
+
+/** In points. Only artwork has smaller text. */
+export const MIN_FONT_SIZE = 12;

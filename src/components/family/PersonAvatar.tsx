@@ -4,6 +4,7 @@ import { getInitial } from '@/domain/family/person-text';
 import type { Person } from '@/domain/person';
 import { useScheme } from '@/hooks/use-theme';
 import { getAvatarColors } from '@/theme/avatar-colors';
+import { MIN_FONT_SIZE } from '@/theme/fonts';
 import { PhotoImage } from '../photos/PhotoImage';
 import { mergeClassNames } from '../ui/class-names';
 import { Text } from '../ui/Text';
@@ -23,6 +24,7 @@ export function PersonAvatar({
 }: PersonAvatarProps): ReactNode {
   const { backgroundColor, color } = getAvatarColors(person.name, useScheme());
   const { isPlaceholder } = person;
+  const fontSize = Math.max(size * 0.42, MIN_FONT_SIZE);
   return (
     <View
       aria-hidden
@@ -47,7 +49,7 @@ export function PersonAvatar({
         <Text
           maxFontSizeMultiplier={1}
           className="font-serif-semibold"
-          style={{ color, fontSize: size * 0.42, lineHeight: size * 0.6 }}
+          style={{ color, fontSize, lineHeight: fontSize * 1.43 }}
         >
           {getInitial(person)}
         </Text>

@@ -39,7 +39,7 @@ export function MapPanel({ title, hint, children }: MapPanelProps): ReactNode {
           <Text
             variant="secondary"
             maxFontSizeMultiplier={1.2}
-            className="text-[11px] leading-[14px]"
+            className="text-[12px] leading-[16px]"
           >
             Map: Natural Earth · Towns: GeoNames (CC BY 4.0)
           </Text>

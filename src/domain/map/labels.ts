@@ -21,7 +21,7 @@ export interface PlacedLabel extends Point {
 
 /** `characterWidth` is an upper estimate of a name's mean advance, in points. */
 export const LABEL_METRICS = {
-  country: { fontSize: 11, characterWidth: 8.4 },
+  country: { fontSize: 12, characterWidth: 8.4 },
   city: { fontSize: 13, characterWidth: 7.8 },
   town: { fontSize: 12, characterWidth: 7 },
 } satisfies Record<LabelKind, unknown>;

@@ -18,6 +18,8 @@ import type { MapCamera } from './use-map-camera';
 const FLING_DURATION_SECONDS = 0.15;
 const MAX_TAP_DISTANCE = 12;
 const MAX_DOUBLE_TAP_DELAY_MS = 250;
+/** A slow tap outlasts the default of 500 ms, and the map has no long press. */
+const MAX_TAP_DURATION_MS = 3000;
 
 interface MapGestures {
   gesture: ReturnType<typeof useCompetingGestures>;
@@ -90,6 +92,7 @@ export function useMapGestures(
 
   const tapGesture = useTapGesture({
     enabled: onTap !== undefined,
+    maxDuration: MAX_TAP_DURATION_MS,
     maxDistance: MAX_TAP_DISTANCE,
     onActivate: ({ x, y }) => {
       if (onTap)

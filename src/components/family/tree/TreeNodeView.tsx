@@ -13,6 +13,7 @@ import type { DevicePhoto } from '@/domain/photo';
 import { formatCount } from '@/domain/text';
 import { useFadeIn } from '@/hooks/family/use-fade-in';
 import { TREE_TIMING } from '@/hooks/family/use-tree-camera';
+import { MIN_FONT_SIZE } from '@/theme/fonts';
 import { mergeClassNames } from '../../ui/class-names';
 import { Text } from '../../ui/Text';
 import { PersonAvatar } from '../PersonAvatar';
@@ -21,6 +22,8 @@ const { nodeWidth, nodeHeight, avatarSize } = SCREEN_LAYOUT_OPTIONS;
 const FOCUS_AVATAR_SIZE = 78;
 const RING_WIDTH = 3;
 const MAX_CAPTION_LENGTH = 13;
+/** A slow tap outlasts the default of 500 ms. */
+const LONG_PRESS_DELAY_MS = 1200;
 
 interface TreeNodeViewProps {
   node: TreeNode;
@@ -33,6 +36,7 @@ interface TreeNodeViewProps {
   onPress: (personId: string, isLongPress: boolean) => void;
 }
 
+/** Its text ignores the system's text size, which zooms the whole tree instead. */
 export function TreeNodeView(props: TreeNodeViewProps): ReactNode {
   const { node, left, top, kinship, isUser, isFocus, onPress } = props;
   const { person, hiddenRelativeCount } = node;
@@ -46,6 +50,7 @@ export function TreeNodeView(props: TreeNodeViewProps): ReactNode {
   const [name = '', caption] = person.isPlaceholder
     ? person.name.split(' ')
     : [getShortName(person), isUser ? 'You' : formatCaption(person, kinship)];
+  const nameFontSize = name.length > 9 ? 13 : 15;
   const spokenParts = [
     person.name,
     isUser ? 'you' : kinship,
@@ -64,6 +69,7 @@ export function TreeNodeView(props: TreeNodeViewProps): ReactNode {
         }
         onPress={() => onPress(person.id, false)}
         onLongPress={() => onPress(person.id, true)}
+        delayLongPress={LONG_PRESS_DELAY_MS}
         className="items-center active:opacity-60"
         style={{ width: nodeWidth, height: nodeHeight }}
       >
@@ -71,20 +77,19 @@ export function TreeNodeView(props: TreeNodeViewProps): ReactNode {
         <Text
           numberOfLines={1}
           adjustsFontSizeToFit
-          minimumFontScale={0.8}
+          minimumFontScale={MIN_FONT_SIZE / nameFontSize}
           maxFontSizeMultiplier={1}
           className={mergeClassNames(
-            'mt-1 font-serif-semibold text-[15px] leading-[20px]',
-            name.length > 9 && 'text-[13px] leading-[20px]',
+            'mt-1 font-serif-semibold',
             person.isPlaceholder && 'text-muted-foreground',
           )}
+          style={{ fontSize: nameFontSize, lineHeight: 20 }}
         >
           {name}
         </Text>
         <Text
           variant="secondary"
           numberOfLines={1}
-          adjustsFontSizeToFit
           maxFontSizeMultiplier={1}
           className="-mx-1 text-[12px] leading-[16px]"
         >
