@@ -22,7 +22,7 @@ export function summarizeCloudCheck(
     };
   }
   if (state === 'off') {
-    return describeEmptyCloud('New here? Starting takes a minute.');
+    return describeEmptyCloud('Starting takes a minute.');
   }
   if (state === 'signedOut' && isICloud) {
     return describeEmptyCloud(
@@ -53,10 +53,10 @@ export function summarizeCloudCheck(
   };
 }
 
-function describeEmptyCloud(firstSentence: string): CloudCheckSummary {
+function describeEmptyCloud(cloudSentence: string): CloudCheckSummary {
   return {
     outcome: 'empty',
     title: 'Welcome',
-    message: `${firstSentence} If your story is kept on a family server, you can bring it to this phone.`,
+    message: `Heartwood keeps the story of a life in photos, words and voices, to share as a book or a film. ${cloudSentence}`,
   };
 }
