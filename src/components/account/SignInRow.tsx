@@ -1,30 +1,19 @@
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useMutation } from '@/hooks/use-mutation';
+import { useSignIn, useSignOut } from '@/hooks/account/use-account';
 import { useServices } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-setting';
-import { ACCOUNT, signIn, signOut } from '@/lib/account/account';
-import { confirmAction } from '@/stores/confirmation-store';
+import { ACCOUNT } from '@/lib/account/account';
 import { ListRow, ListRowLayout } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { SignInButton } from './SignInButton';
 
 export function SignInRow(): ReactNode {
-  const services = useServices();
+  const { provider } = useServices().authenticator;
   const account = useSetting(ACCOUNT);
-  const signInMutation = useMutation({ mutationFn: () => signIn(services) });
-  const signOutMutation = useMutation({
-    mutationFn: async () => {
-      const isConfirmed = await confirmAction({
-        title: 'Sign out?',
-        message: 'Your stories stay on this phone and in your own cloud.',
-        confirmLabel: 'Yes, sign out',
-      });
-      if (isConfirmed) await signOut(services);
-    },
-  });
-  const { provider } = services.authenticator;
+  const signInMutation = useSignIn();
+  const signOut = useSignOut();
   if (provider === null) return null;
 
   if (account) {
@@ -37,7 +26,7 @@ export function SignInRow(): ReactNode {
             : `Signed in with ${provider}`
         }
         icon={CircleUserRound}
-        onPress={signOutMutation.mutate}
+        onPress={signOut}
       />
     );
   }

@@ -5,9 +5,7 @@ import type { ReactNode } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import type { MomentDetails } from '@/domain/moment';
 import type { Photo } from '@/domain/photo';
-import { useMutation } from '@/hooks/use-mutation';
-import { useServices } from '@/hooks/use-services';
-import { setPhotoExcluded } from '@/lib/moments/edit-moment';
+import { useToggleSlideshowPhoto } from '@/hooks/photos/use-toggle-slideshow-photo';
 import { OverlayLabel } from '../photos/OverlayLabel';
 import { PhotoImage } from '../photos/PhotoImage';
 import { TopScrim } from './TopScrim';
@@ -71,17 +69,14 @@ export function PhotoCarousel({
 }
 
 function SlideshowToggle({ photo }: { photo: Photo }): ReactNode {
-  const services = useServices();
   const isIncluded = !photo.excludeFromPresent;
-  const { mutate } = useMutation({
-    mutationFn: () => setPhotoExcluded(services, photo.id, isIncluded),
-  });
+  const togglePhoto = useToggleSlideshowPhoto(photo);
   return (
     <Pressable
       role="switch"
       aria-label="Show this photo in slideshows"
       aria-checked={isIncluded}
-      onPress={() => mutate()}
+      onPress={() => togglePhoto()}
       className="ml-auto min-h-11 justify-center active:opacity-60"
     >
       <OverlayLabel

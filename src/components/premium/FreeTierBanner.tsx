@@ -1,13 +1,8 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { countMoments } from '@/db/repositories/moments';
-import { moments } from '@/db/schema/records';
 import { FREE_LIMITS } from '@/domain/limits';
-import { useActiveStory } from '@/hooks/stories/use-active-story';
-import { useDatabaseQuery } from '@/hooks/use-database-query';
-import { useSetting } from '@/hooks/use-setting';
-import { ENTITLEMENT } from '@/lib/premium/entitlement';
+import { useFreeMomentCount } from '@/hooks/premium/use-moment-capacity';
 import { requestPremium } from '@/stores/premium-store';
 import { Icon } from '../ui/Icon';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -15,15 +10,8 @@ import { Text } from '../ui/Text';
 
 /** Shows how much of the free tier is used. It is absent with Premium. */
 export function FreeTierBanner(): ReactNode {
-  const { id: storyId } = useActiveStory();
-  const isFree = useSetting(ENTITLEMENT)?.isPremium === false;
-  const { data: momentCount = 0 } = useDatabaseQuery({
-    key: ['freeTierMomentCount', storyId],
-    tables: [moments],
-    read: connection => countMoments(connection, { storyId }),
-    isEnabled: isFree,
-  });
-  if (!isFree) return null;
+  const momentCount = useFreeMomentCount();
+  if (momentCount === null) return null;
 
   const limit = FREE_LIMITS.moments;
   const usage =

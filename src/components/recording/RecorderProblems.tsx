@@ -2,8 +2,7 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
 import type { Recorder } from '@/hooks/recording/use-recorder';
-import { useMutation } from '@/hooks/use-mutation';
-import { useServices } from '@/hooks/use-services';
+import { useOpenMicrophoneSettings } from '@/hooks/recording/use-open-microphone-settings';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
@@ -12,10 +11,7 @@ export function MicrophoneDenied({
 }: {
   recorder: Recorder;
 }): ReactNode {
-  const { voiceRecorder } = useServices();
-  const { mutate: openSettings } = useMutation({
-    mutationFn: () => voiceRecorder.openSystemSettings(),
-  });
+  const openSettings = useOpenMicrophoneSettings();
   return (
     <EmptyState
       icon={MicOff}

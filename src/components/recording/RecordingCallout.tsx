@@ -2,15 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useWaitingRecording } from '@/hooks/recording/use-waiting-recording';
+import {
+  useDeleteWaitingRecording,
+  useWaitingRecording,
+} from '@/hooks/recording/use-waiting-recording';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
-import { DeleteNarrationButton } from './DeleteNarrationButton';
 
 /** Offers an unfinished recording, or else a narration whose moment was never saved. */
 export function RecordingCallout(): ReactNode {
   const navigation = useNavigation();
   const waiting = useWaitingRecording();
+  const deleteRecording = useDeleteWaitingRecording();
   if (!waiting) return null;
 
   const { momentId, narrationId } = waiting;
@@ -43,7 +46,13 @@ export function RecordingCallout(): ReactNode {
             size="compact"
             onPress={() => navigation.navigate('MomentEditor', { momentId })}
           />
-          <DeleteNarrationButton narrationId={narrationId} />
+          <Button
+            label="Delete"
+            variant="mutedText"
+            size="compact"
+            className="ml-auto"
+            onPress={() => deleteRecording(narrationId)}
+          />
         </Callout>
       )}
     </View>

@@ -4,10 +4,8 @@ import Share from 'lucide-react-native/icons/share';
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { MomentDetails } from '@/domain/moment';
+import { useExportShareCard } from '@/hooks/share-card/use-export-share-card';
 import { useShareCard } from '@/hooks/share-card/use-share-card';
-import { useMutation } from '@/hooks/use-mutation';
-import { useServices } from '@/hooks/use-services';
-import { exportShareCard } from '@/lib/share-card/export-share-card';
 import type { SvgExporter } from '@/services/exportable-svg';
 import { CoverPicker } from '../covers/CoverPicker';
 import { Button } from '../ui/Button';
@@ -24,14 +22,10 @@ export function ShareCardForm({
 }: {
   moment: MomentDetails;
 }): ReactNode {
-  const services = useServices();
   const card = useShareCard(moment);
   const exporterRef = useRef<SvgExporter>(null);
   const [loadedPhotoId, setLoadedPhotoId] = useState<string>();
-  const sharing = useMutation({
-    mutationFn: (exporter: SvgExporter) =>
-      exportShareCard(services, exporter, moment.title),
-  });
+  const sharing = useExportShareCard(moment.title);
   if (!card) return <ShareCardSkeleton />;
 
   const { photo, coverStyle, showsWholePhoto, showsWords } = card.design;

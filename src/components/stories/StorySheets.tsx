@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Story } from '@/domain/story';
-import { useCreateStory } from '@/hooks/stories/use-stories';
-import { useMutation } from '@/hooks/use-mutation';
-import { useServices } from '@/hooks/use-services';
-import { renameStory } from '@/lib/stories/manage-stories';
+import { useCreateStory, useRenameStory } from '@/hooks/stories/use-stories';
 import { Sheet } from '../ui/Sheet';
 import { StoryNameForm } from './StoryNameForm';
 
@@ -29,11 +26,7 @@ export function RenameStorySheet({
   story,
   ...sheetProps
 }: StorySheetProps & { story: Story }): ReactNode {
-  const services = useServices();
-  const { mutate, isPending } = useMutation({
-    mutationFn: (name: string) => renameStory(services, story.id, name),
-    onSuccess: sheetProps.onClose,
-  });
+  const { mutate, isPending } = useRenameStory(story.id, sheetProps.onClose);
   return (
     <Sheet title="Rename story" {...sheetProps}>
       <StoryNameForm

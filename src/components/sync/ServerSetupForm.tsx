@@ -4,17 +4,13 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { getUserMessage } from '@/domain/errors';
-import { createRecoveryPhrase } from '@/domain/recovery-phrase';
 import {
   createServerAddressSchema,
   setupCodeSchema,
 } from '@/domain/server-address';
-import { useMutation } from '@/hooks/use-mutation';
+import { useRegisterServerAccount } from '@/hooks/sync/use-server-account';
 import { useServices } from '@/hooks/use-services';
-import {
-  registerServerAccount,
-  type ServerAccount,
-} from '@/lib/cloud/server-account';
+import type { ServerAccount } from '@/lib/cloud/server-account';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/FieldError';
 import { StepIntro } from '../ui/StepIntro';
@@ -34,20 +30,7 @@ export function ServerSetupForm({
     resolver: zodResolver(formSchema),
     defaultValues: { serverUrl: '', setupCode: '' },
   });
-  const registration = useMutation({
-    mutationFn: async ({
-      serverUrl,
-      setupCode,
-    }: z.infer<typeof formSchema>) => {
-      const account = { serverUrl, phrase: createRecoveryPhrase() };
-      await registerServerAccount(account, setupCode);
-      return account;
-    },
-    onSuccess: onRegistered,
-    // The form shows the error itself.
-    onError: () => undefined,
-    gcTime: 0,
-  });
+  const registration = useRegisterServerAccount(onRegistered);
 
   function submitForm(): void {
     if (registration.isPending) return;

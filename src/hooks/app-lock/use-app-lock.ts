@@ -1,3 +1,4 @@
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 import { setAppLockEnabled } from '@/lib/app-lock/app-lock-setting';
@@ -96,4 +97,15 @@ export function useAppLock(isEnabled: boolean): AppLock {
   );
 
   return { status, isVerifying, hasError, unlockApp };
+}
+
+export function useSetAppLockEnabled(): UseMutationResult<
+  void,
+  Error,
+  boolean
+> {
+  const services = useServices();
+  return useMutation({
+    mutationFn: (isEnabled: boolean) => setAppLockEnabled(services, isEnabled),
+  });
 }

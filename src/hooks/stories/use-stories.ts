@@ -7,7 +7,11 @@ import { moments, stories } from '@/db/schema/records';
 import { RETENTION_DAYS } from '@/domain/record';
 import type { Story } from '@/domain/story';
 import { createStory } from '@/lib/stories/create-story';
-import { deleteStory, switchStory } from '@/lib/stories/manage-stories';
+import {
+  deleteStory,
+  renameStory,
+  switchStory,
+} from '@/lib/stories/manage-stories';
 import { confirmAction } from '@/stores/confirmation-store';
 import { showNotice } from '@/stores/notices';
 import { useHasCloud } from '../sync/use-sync';
@@ -37,6 +41,17 @@ export function useSwitchStory(): (storyId: string) => void {
   return useMutation({
     mutationFn: (storyId: string) => switchStory(services, storyId),
   }).mutate;
+}
+
+export function useRenameStory(
+  storyId: string,
+  onRenamed: () => void,
+): UseMutationResult<void, Error, string> {
+  const services = useServices();
+  return useMutation({
+    mutationFn: (name: string) => renameStory(services, storyId, name),
+    onSuccess: onRenamed,
+  });
 }
 
 /** Asks first. */

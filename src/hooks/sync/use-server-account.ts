@@ -1,6 +1,7 @@
 import { useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { countRecords } from '@/db/repositories/batch-keys';
 import { listStories } from '@/db/repositories/stories';
+import { createRecoveryPhrase } from '@/domain/recovery-phrase';
 import type { AppServices } from '@/lib/app-services';
 import {
   connectServer,
@@ -10,6 +11,7 @@ import {
 } from '@/lib/cloud/cloud-config';
 import {
   fetchServerUsage,
+  registerServerAccount,
   verifyServerAccount,
   type ServerAccount,
   type ServerUsage,
@@ -19,6 +21,26 @@ import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 import { useSetting } from '../use-setting';
 import { useSyncScheduler } from './use-sync';
+
+/** Registers an account with a new phrase. The form shows `error` itself. */
+export function useRegisterServerAccount(
+  onRegistered: (account: ServerAccount) => void,
+): UseMutationResult<
+  ServerAccount,
+  Error,
+  { serverUrl: string; setupCode: string }
+> {
+  return useMutation({
+    mutationFn: async ({ serverUrl, setupCode }) => {
+      const account = { serverUrl, phrase: createRecoveryPhrase() };
+      await registerServerAccount(account, setupCode);
+      return account;
+    },
+    onSuccess: onRegistered,
+    onError: () => undefined,
+    gcTime: 0,
+  });
+}
 
 /**
  * Its data is the ids of the stories from before joining, or null when the user

@@ -3,10 +3,8 @@ import { SignInButton } from '@/components/account/SignInButton';
 import { OnboardingLayout } from '@/components/onboarding/OnboardingLayout';
 import { StoryCoverPreview } from '@/components/onboarding/StoryCoverPreview';
 import { Button } from '@/components/ui/Button';
+import { useSignIn } from '@/hooks/account/use-account';
 import { useCreateStory } from '@/hooks/stories/use-stories';
-import { useMutation } from '@/hooks/use-mutation';
-import { useServices } from '@/hooks/use-services';
-import { signIn } from '@/lib/account/account';
 import type { StackScreenProps } from '@/navigation/routes';
 
 /** The last step of onboarding. Leaving it forward creates the story. */
@@ -15,14 +13,8 @@ export function SignInScreen({
   navigation,
 }: StackScreenProps<'SignIn'>): ReactNode {
   const { storyName, provider } = route.params;
-  const services = useServices();
   const creation = useCreateStory();
-  const signInMutation = useMutation({
-    mutationFn: () => signIn(services),
-    onSuccess: isSignedIn => {
-      if (isSignedIn) creation.mutate(storyName);
-    },
-  });
+  const signInMutation = useSignIn(() => creation.mutate(storyName));
   const isCreating = creation.isPending || creation.isSuccess;
 
   return (
