@@ -31,29 +31,30 @@ export function App({ services }: { services: Services }): ReactNode {
           {Platform.OS === 'android' && (
             <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
           )}
-          <QueryClientProvider client={queryClient}>
-            <ServicesProvider services={services}>
-              <ErrorBoundary
-                onCatch={() =>
-                  void services.launchScreen.hide().catch(showError)
-                }
-              >
-                <FirstScreenGate>
-                  <SyncProvider>
-                    <AppLockGate>
-                      <OpenStoryGate>
-                        <RootNavigator />
-                      </OpenStoryGate>
-                    </AppLockGate>
-                  </SyncProvider>
-                  <AfterFirstFrame>
-                    <BackgroundTasks />
-                  </AfterFirstFrame>
-                </FirstScreenGate>
-              </ErrorBoundary>
-            </ServicesProvider>
-          </QueryClientProvider>
-          <NoticeHost />
+          <NoticeHost>
+            <QueryClientProvider client={queryClient}>
+              <ServicesProvider services={services}>
+                <ErrorBoundary
+                  onCatch={() =>
+                    void services.launchScreen.hide().catch(showError)
+                  }
+                >
+                  <FirstScreenGate>
+                    <SyncProvider>
+                      <AppLockGate>
+                        <OpenStoryGate>
+                          <RootNavigator />
+                        </OpenStoryGate>
+                      </AppLockGate>
+                    </SyncProvider>
+                    <AfterFirstFrame>
+                      <BackgroundTasks />
+                    </AfterFirstFrame>
+                  </FirstScreenGate>
+                </ErrorBoundary>
+              </ServicesProvider>
+            </QueryClientProvider>
+          </NoticeHost>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,33 +1,32 @@
 import { once } from 'es-toolkit';
 import { AccessibilityInfo } from 'react-native';
-import {
-  hideMessage,
-  showMessage,
-  type MessageOptions,
-} from 'react-native-flash-message';
+import { create } from 'zustand';
 import { getUserMessage, UserFacingError } from '@/domain/errors';
 
-export interface NoticeAction {
+interface NoticeAction {
   label: string;
   onPress: () => void;
 }
 
-// The library passes every option of `showMessage` on to the `MessageComponent`.
-declare module 'react-native-flash-message' {
-  interface MessageOptions {
-    action?: NoticeAction;
-  }
-  interface Message {
-    action?: NoticeAction;
-  }
+export interface Notice {
+  message: string;
+  isError?: boolean;
+  action?: NoticeAction;
+  durationMs: number;
 }
 
-const SHORT_DURATION_MS = 4000;
-const LONG_DURATION_MS = 8000;
+const MESSAGE_DURATION_MS = 6000;
+const ERROR_DURATION_MS = 10_000;
+/** Long enough to read the notice, decide and reach its button. */
+const ACTION_DURATION_MS = 15_000;
+
+export const useNoticeStore = create<{ notice: Notice | null }>(() => ({
+  notice: null,
+}));
 
 let isSuspended = false;
 /** Only the latest is kept, because a notice replaces the previous one. */
-let deferredNotice: MessageOptions | null = null;
+let deferredNotice: Notice | null = null;
 
 /** Shows a brief notice, optionally with one action such as Undo. */
 export function showNotice(message: string, action?: NoticeAction): void {
@@ -35,20 +34,24 @@ export function showNotice(message: string, action?: NoticeAction): void {
     message,
     // Both taps of a double tap can arrive before the notice hides.
     action: action && { ...action, onPress: once(action.onPress) },
-    duration: action ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    durationMs: action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
   });
 }
 
 export function showError(error: unknown): void {
   if (!(error instanceof UserFacingError)) console.error(error);
   const message = getUserMessage(error);
-  presentNotice({ message, type: 'danger', duration: LONG_DURATION_MS });
+  presentNotice({ message, isError: true, durationMs: ERROR_DURATION_MS });
+}
+
+export function hideNotice(): void {
+  useNoticeStore.setState({ notice: null });
 }
 
 /** Hides the current notice, and defers new ones until `resumeNotices`. */
 export function suspendNotices(): void {
   isSuspended = true;
-  hideMessage();
+  hideNotice();
 }
 
 export function resumeNotices(): void {
@@ -57,11 +60,11 @@ export function resumeNotices(): void {
   deferredNotice = null;
 }
 
-function presentNotice(notice: MessageOptions): void {
+function presentNotice(notice: Notice): void {
   if (isSuspended) {
     deferredNotice = notice;
     return;
   }
   AccessibilityInfo.announceForAccessibility(notice.message);
-  showMessage(notice);
+  useNoticeStore.setState({ notice });
 }

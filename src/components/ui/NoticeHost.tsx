@@ -1,69 +1,44 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import FlashMessage, {
-  hideMessage,
-  type MessageComponentProps,
-} from 'react-native-flash-message';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { NoticeAction } from '@/stores/notices';
-import { FLOATING_SHADOW } from '@/theme/effects';
-import { Icon } from './Icon';
-import { Text } from './Text';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  SafeAreaFrameContext,
+  SafeAreaInsetsContext,
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { hideNotice, useNoticeStore } from '@/stores/notices';
+import { NoticeBar } from './NoticeBar';
 
-/** Shows the notices of stores/notices.ts. It is mounted once, at the root. */
-export function NoticeHost(): ReactNode {
+/**
+ * Shows the notices of stores/notices.ts below `children`, which shrink by the notice's
+ * height, so that it covers no control of any screen or sheet. It is mounted once, at the root.
+ */
+export function NoticeHost({ children }: { children: ReactNode }): ReactNode {
+  const notice = useNoticeStore(state => state.notice);
+  const isShown = notice !== null;
+  const [barHeight, setBarHeight] = useState(0);
   const insets = useSafeAreaInsets();
-  // Below the header, so that a notice never covers Back or Save.
-  return (
-    <FlashMessage
-      position={{ top: insets.top + 64, left: 0, right: 0 }}
-      animated={false}
-      MessageComponent={Notice}
-    />
+  const frame = useSafeAreaFrame();
+  const contentInsets = useMemo(
+    () => (isShown ? { ...insets, bottom: 0 } : insets),
+    [insets, isShown],
   );
-}
+  const contentFrame = useMemo(
+    () => (isShown ? { ...frame, height: frame.height - barHeight } : frame),
+    [barHeight, frame, isShown],
+  );
+  useEffect(() => hideNotice, []);
 
-function Notice({ message }: MessageComponentProps): ReactNode {
   return (
-    <View className="w-full max-w-content self-center px-4">
-      <View
-        role="alert"
-        style={FLOATING_SHADOW}
-        className="min-h-[52px] flex-row rounded-card bg-foreground"
-      >
-        <Pressable
-          role="button"
-          accessibilityHint="Dismisses this message"
-          onPress={() => hideMessage()}
-          className="flex-1 flex-row items-center gap-3 px-4 py-3 active:opacity-70"
-        >
-          {message.type === 'danger' && (
-            <Icon icon={CircleAlert} color="background" />
-          )}
-          <Text className="flex-1 text-[15px] leading-[21px] text-background">
-            {message.message}
-          </Text>
-        </Pressable>
-        {message.action && <ActionButton action={message.action} />}
+    <>
+      <View className="flex-1 overflow-hidden">
+        <SafeAreaFrameContext value={contentFrame}>
+          <SafeAreaInsetsContext value={contentInsets}>
+            {children}
+          </SafeAreaInsetsContext>
+        </SafeAreaFrameContext>
       </View>
-    </View>
-  );
-}
-
-function ActionButton({ action }: { action: NoticeAction }): ReactNode {
-  return (
-    <Pressable
-      role="button"
-      onPress={() => {
-        hideMessage();
-        action.onPress();
-      }}
-      className="justify-center px-5 active:opacity-60"
-    >
-      <Text variant="button" className="text-[15px] leading-[21px] text-accent">
-        {action.label}
-      </Text>
-    </Pressable>
+      {notice && <NoticeBar notice={notice} onHeightChange={setBarHeight} />}
+    </>
   );
 }
