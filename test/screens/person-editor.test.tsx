@@ -127,8 +127,9 @@ describe('the person editor', () => {
     await renderApp(story);
     await openPersonSheet('Edith');
     await pressButton('Edit Edith');
-    await typeText('Label in lists', 'Mum');
+    await screen.findByLabelText('Label in lists');
     await act(() => savePerson(story, { ...edith, name: 'Edith Hale' }));
+    await typeText('Label in lists', 'Mum');
     await pressButton('Save');
     expect(await findButton('Edith Hale, Mum')).toBeOnTheScreen();
   });

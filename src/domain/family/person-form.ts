@@ -1,3 +1,4 @@
+import { isEqual, pickBy } from 'es-toolkit';
 import { z } from 'zod';
 import {
   dateInputSchema,
@@ -40,6 +41,22 @@ const personFormSchema = personSchema
     portrait: importedPhotoSchema.nullable(),
   });
 export type PersonForm = z.infer<typeof personFormSchema>;
+
+/** The fields that an edit changed. A portrait's files are not kept for a draft. */
+export const personDraftSchema = personFormSchema
+  .omit({ id: true, storyId: true, portrait: true })
+  .partial();
+export type PersonDraft = z.infer<typeof personDraftSchema>;
+
+/** Holds only the differences, so that a change from another device to another field survives. */
+export function getPersonDraft(
+  savedForm: PersonForm,
+  form: PersonForm,
+): PersonDraft {
+  return personDraftSchema.parse(
+    pickBy(form, (value, field) => !isEqual(value, savedForm[field])),
+  );
+}
 
 /** Turns the form into what the use cases take, with an issue for each invalid field. */
 export const validPersonFormSchema = personFormSchema.transform(

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useIsMutating } from '@tanstack/react-query';
+import { isEmptyObject } from 'es-toolkit';
 import { useState } from 'react';
 import { useForm, useFormState, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -9,6 +10,7 @@ import {
   toPersonForm,
   toPersonInput,
   validPersonFormSchema,
+  type PersonDraft,
   type PersonForm,
 } from '@/domain/family/person-form';
 import { createPerson, type PersonInput } from '@/domain/family/person-input';
@@ -22,7 +24,7 @@ import type { Person } from '@/domain/person';
 import { addRelative, linkRelative } from '@/lib/family/relatives';
 import { addSelf, savePerson } from '@/lib/family/save-person';
 import type { StackParams } from '@/navigation/routes';
-import { showNotice } from '@/stores/notices';
+import { showError, showNotice } from '@/stores/notices';
 import { runWithPremiumOffer } from '@/stores/premium-store';
 import { useActiveStory } from '../stories/use-active-story';
 import { useConfirmLeave } from '../use-confirm-leave';
@@ -30,6 +32,7 @@ import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 import { useConfirmSave } from './use-confirm-save';
 import type { FamilyDetails } from './use-family';
+import { usePersonAutosave } from './use-person-draft';
 import { PICK_MUTATION_KEY } from './use-pick-portrait';
 
 type EditorParams = StackParams['PersonEditor'];
@@ -49,7 +52,8 @@ interface PersonEditor {
   setPlacementState: (state: PlacementState) => void;
   submitForm: () => void;
   isBusy: boolean;
-  /** Leaves the screen without asking about unsaved changes. */
+  hasChanges: boolean;
+  /** Discards the draft, and leaves the screen without asking. */
   closeEditor: () => void;
 }
 
@@ -58,6 +62,7 @@ export function usePersonEditor(
   params: EditorParams,
   family: FamilyDetails,
   accountName: string,
+  draft: PersonDraft,
 ): PersonEditor {
   const services = useServices();
   const navigation = useNavigation();
@@ -70,13 +75,17 @@ export function usePersonEditor(
   );
   const [placementState, setPlacementState] = useState(initialPlacementState);
   const { placement, linkedPerson } = placementState ?? {};
-  const form = useForm({
-    defaultValues: toPersonForm(initialInput),
+  const [savedForm] = useState(() => toPersonForm(initialInput));
+  const form = useForm<PersonForm, unknown, PersonInput>({
+    defaultValues: { ...savedForm, ...draft },
     resolver: zodResolver(validPersonFormSchema),
   });
   const { isDirty } = useFormState({ control: form.control });
+  const hasChanges = isDirty || !isEmptyObject(draft);
+  const discardDraft = usePersonAutosave(params, form, savedForm);
   const allowLeave = useConfirmLeave(
-    isDirty || linkedPerson !== initialPlacementState?.linkedPerson,
+    hasChanges || linkedPerson !== initialPlacementState?.linkedPerson,
+    discardDraft,
   );
   const isPickingPortrait =
     useIsMutating({ mutationKey: PICK_MUTATION_KEY }) > 0;
@@ -87,6 +96,7 @@ export function usePersonEditor(
   function closeEditor(): void {
     // After a double tap, the first save has already left this screen.
     if (!navigation.isFocused()) return;
+    discardDraft().catch(showError);
     allowLeave();
     if (params.mode === 'edit') {
       navigation.goBack();
@@ -138,6 +148,7 @@ export function usePersonEditor(
     setPlacementState,
     submitForm: mutate,
     isBusy: isPending || isPickingPortrait,
+    hasChanges,
     closeEditor,
   };
 }

@@ -1,5 +1,7 @@
+import { isEmptyObject } from 'es-toolkit';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState, type ReactNode } from 'react';
-import { FormProvider, useFormState } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import {
   DetailFields,
   NameFields,
@@ -7,11 +9,14 @@ import {
 import { PlacementFields } from '@/components/family/person-editor/PlacementFields';
 import { SavedPersonActions } from '@/components/family/person-editor/SavedPersonActions';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
+import type { PersonDraft } from '@/domain/family/person-form';
 import { findPlacementError } from '@/domain/family/placement-choices';
 import { useFamily, type FamilyDetails } from '@/hooks/family/use-family';
+import { useInitialPersonDraft } from '@/hooks/family/use-person-draft';
 import { usePersonEditor } from '@/hooks/family/use-person-editor';
 import { useSetting } from '@/hooks/use-setting';
 import { ACCOUNT } from '@/lib/account/account';
@@ -24,13 +29,15 @@ export function PersonEditorScreen({
 }: StackScreenProps<'PersonEditor'>): ReactNode {
   const family = useFamily();
   const account = useSetting(ACCOUNT);
+  const draft = useInitialPersonDraft(route.params);
   return (
     <Screen>
-      {family && account !== undefined ? (
+      {family && draft && account !== undefined ? (
         <PersonEditor
           params={route.params}
           family={family}
           accountName={account?.name ?? ''}
+          draft={draft}
         />
       ) : (
         <Skeleton className="mx-5 mt-[68px] h-20" />
@@ -43,15 +50,17 @@ function PersonEditor({
   params,
   family,
   accountName,
+  draft,
 }: {
   params: EditorParams;
   family: FamilyDetails;
   accountName: string;
+  draft: PersonDraft;
 }): ReactNode {
   // Checked against the family as it was, or a saved placement would show as a duplicate.
   const [initialFamily] = useState(family);
-  const editor = usePersonEditor(params, initialFamily, accountName);
-  const { isDirty } = useFormState({ control: editor.form.control });
+  const editor = usePersonEditor(params, initialFamily, accountName, draft);
+  const hasDraft = !isEmptyObject(draft);
   const { placementState } = editor;
   const { placement, linkedPerson } = placementState ?? {};
   const placementError = placement
@@ -80,6 +89,12 @@ function PersonEditor({
         />
       </StackHeader>
       <ScreenBody>
+        {hasDraft && !linkedPerson && (
+          <Callout
+            icon={PenLine}
+            message="Your unsaved changes are just as you left them."
+          />
+        )}
         {!linkedPerson && <NameFields isUser={isUser} />}
         {placementState && (
           <PlacementFields
@@ -92,14 +107,14 @@ function PersonEditor({
         {!linkedPerson && (
           <DetailFields
             isUser={isUser}
-            isInitiallyOpen={params.mode === 'edit'}
+            isInitiallyOpen={params.mode === 'edit' || hasDraft}
           />
         )}
         {node && (
           <SavedPersonActions
             family={family}
             node={node}
-            canMerge={!isDirty}
+            canMerge={!editor.hasChanges}
             onDeleted={editor.closeEditor}
           />
         )}
