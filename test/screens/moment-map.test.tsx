@@ -16,7 +16,7 @@ const TYPED_PLACE: Place = {
   source: 'typed',
 };
 
-async function openDetail(place: Place) {
+async function openDetail(place: Place | null) {
   const story = await createTestStory();
   await addMoment(story, { title: 'Our wedding day', place });
   await renderApp(story);
@@ -24,7 +24,7 @@ async function openDetail(place: Place) {
   return story;
 }
 
-async function openMap(place: Place) {
+async function openMap(place: Place | null) {
   const story = await openDetail(place);
   await pressButton(/open the map$|add a pin$/);
   await layOutMap();
@@ -112,4 +112,18 @@ it('gives a typed place a pin and keeps its wording', async () => {
     lng: expect.any(Number),
     source: 'pin',
   });
+});
+
+it('gives a pin to a moment that has no place', async () => {
+  const story = await openMap(null);
+
+  await pressButton('Put the pin in the middle');
+  await pressButton('Save');
+
+  await waitFor(async () =>
+    expect(await readPlace(story)).toMatchObject({
+      lat: expect.any(Number),
+      source: 'pin',
+    }),
+  );
 });

@@ -17,6 +17,8 @@ import { Text } from '../ui/Text';
 import { MapMarker } from './MapMarker';
 
 const MARKER_SIZE = { width: CLUSTER_SPACING, height: CLUSTER_SPACING };
+/** The part of `MARKER_SIZE` that is drawn. */
+export const CLUSTER_PRINT_SIZE = { width: 50, height: 58 };
 
 interface ClusterMarkerProps {
   map: MapCamera;

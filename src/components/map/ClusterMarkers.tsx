@@ -1,34 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { scheduleOnUI } from 'react-native-worklets';
 import { fitCamera } from '@/domain/map/camera';
-import {
-  canSplitCluster,
-  clusterMoments,
-  type Cluster,
-  type LocatedMoment,
-} from '@/domain/map/clusters';
+import { canSplitCluster, type Cluster } from '@/domain/map/clusters';
 import { MAX_ZOOM } from '@/domain/map/projection';
-import { isInTileRange } from '@/domain/map/tiles';
 import type { MapCamera } from '@/hooks/map/use-map-camera';
 import { ClusterMarker } from './ClusterMarker';
 
 interface ClusterMarkersProps {
   map: MapCamera;
-  moments: LocatedMoment[];
+  clusters: Cluster[];
 }
 
 export function ClusterMarkers({
   map,
-  moments,
+  clusters,
 }: ClusterMarkersProps): ReactNode {
   const navigation = useNavigation();
   const { zoom } = map.tileRange;
-  // A pan changes `map` but not `zoom`, and must not cluster again.
-  const clusters = useMemo(
-    () => clusterMoments(moments, zoom),
-    [moments, zoom],
-  );
 
   function openCluster(cluster: Cluster): void {
     if (cluster.moments.length === 1) {
@@ -46,14 +35,12 @@ export function ClusterMarkers({
     }
   }
 
-  return clusters
-    .filter(({ anchor }) => isInTileRange(anchor, map.tileRange))
-    .map(cluster => (
-      <ClusterMarker
-        key={cluster.anchor.id}
-        map={map}
-        cluster={cluster}
-        onPress={openCluster}
-      />
-    ));
+  return clusters.map(cluster => (
+    <ClusterMarker
+      key={cluster.anchor.id}
+      map={map}
+      cluster={cluster}
+      onPress={openCluster}
+    />
+  ));
 }

@@ -10,6 +10,7 @@ import type { MapContext } from './InteractiveMap';
 import { MapMarker } from './MapMarker';
 import { PinShape } from './PinShape';
 
+export const PIN_SIZE = { width: 40, height: 50 };
 const TOUCH_TARGET = { width: 64, height: 64 };
 
 /** For screen readers, which can neither drag nor tap a point. Offsets are in points. */
@@ -87,7 +88,7 @@ export function DraggablePin({
           onAccessibilityAction={handleAction}
           className="flex-1 items-center justify-end"
         >
-          <PinShape width={40} />
+          <PinShape width={PIN_SIZE.width} />
         </View>
       </GestureDetector>
     </MapMarker>

@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import type { Camera } from '@/domain/map/camera';
 import { getTileKey } from '@/domain/map/data-format';
 import type { Size } from '@/domain/geometry';
+import { listUncoveredLabels, type Marker } from '@/domain/map/marker-labels';
 import type { WorldPoint } from '@/domain/map/projection';
+import { isInTileRange } from '@/domain/map/tiles';
 import { useMapCamera, type MapCamera } from '@/hooks/map/use-map-camera';
 import { useMapColors } from '@/hooks/map/use-map-colors';
 import { useMapGestures } from '@/hooks/map/use-map-gestures';
@@ -15,17 +17,23 @@ import { MapTile } from './MapTile';
 
 export type MapContext = MapCamera & { panGesture: PanGesture };
 
-interface InteractiveMapProps {
+interface InteractiveMapProps<Item extends Marker> {
   /** Where the map opens, and where its third button leads back to. */
   home: MapHome;
   onTap?: (point: WorldPoint) => void;
-  renderMarkers: (map: MapContext) => ReactNode;
+  /** It runs again only when `zoom` or its own identity changes. */
+  listMarkers: (zoom: number) => Item[];
+  /** The drawn size of a marker, under which no name is shown. */
+  markerSize: Size;
+  renderMarkers: (map: MapContext, visibleMarkers: Item[]) => ReactNode;
   /** Floats above the map, outside its gestures. */
   renderPanel: (getCamera: () => Camera) => ReactNode;
 }
 
 /** A map that fills its parent, and pans and zooms. */
-export function InteractiveMap(props: InteractiveMapProps): ReactNode {
+export function InteractiveMap<Item extends Marker>(
+  props: InteractiveMapProps<Item>,
+): ReactNode {
   const colors = useMapColors();
   const [viewport, handleLayout] = useViewport();
   return (
@@ -40,16 +48,23 @@ export function InteractiveMap(props: InteractiveMapProps): ReactNode {
   );
 }
 
-function MapContent({
+function MapContent<Item extends Marker>({
   home,
   onTap,
+  listMarkers,
+  markerSize,
   renderMarkers,
   renderPanel,
   viewport,
-}: InteractiveMapProps & { viewport: Size }): ReactNode {
+}: InteractiveMapProps<Item> & { viewport: Size }): ReactNode {
   const map = useMapCamera(() => home.getCamera(viewport), viewport);
   const { gesture, panGesture } = useMapGestures(map, onTap);
   const tiles = useTiles(map.tileRange, { throwOnError: true });
+  const { zoom } = map.tileRange;
+  const markers = useMemo(() => listMarkers(zoom), [listMarkers, zoom]);
+  const visibleMarkers = markers.filter(({ anchor }) =>
+    isInTileRange(anchor, map.tileRange),
+  );
 
   return (
     <>
@@ -60,12 +75,13 @@ function MapContent({
               <MapTile
                 key={getTileKey(tile.address)}
                 tile={tile}
+                labels={listUncoveredLabels(tile, visibleMarkers, markerSize)}
                 camera={map.camera}
                 viewport={viewport}
               />
             ))}
           </View>
-          {renderMarkers({ ...map, panGesture })}
+          {renderMarkers({ ...map, panGesture }, visibleMarkers)}
         </View>
       </GestureDetector>
       <MapControls map={map} home={home} />

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import Animated, {
@@ -7,6 +8,7 @@ import Animated, {
 import Svg, { Rect } from 'react-native-svg';
 import { toViewportPoint, type Camera } from '@/domain/map/camera';
 import type { Size } from '@/domain/geometry';
+import type { PlacedLabel } from '@/domain/map/labels';
 import { TILE_SIZE } from '@/domain/map/projection';
 import { getTileCorner, type Tile } from '@/domain/map/tiles';
 import { useMapColors } from '@/hooks/map/use-map-colors';
@@ -20,6 +22,7 @@ const PIXEL_RATIO = PixelRatio.get();
 
 interface MapTileProps {
   tile: Tile;
+  labels: PlacedLabel[];
   camera: DerivedValue<Camera>;
   viewport: Size;
 }
@@ -27,6 +30,7 @@ interface MapTileProps {
 /** One small SVG, drawn once. A gesture changes only its transform, on the UI thread. */
 export const MapTile = memo(function MapTile({
   tile,
+  labels,
   camera,
   viewport,
 }: MapTileProps): ReactNode {
@@ -52,11 +56,21 @@ export const MapTile = memo(function MapTile({
       <Svg width={DRAWN_SIZE} height={DRAWN_SIZE}>
         <Rect width={DRAWN_SIZE} height={DRAWN_SIZE} fill={colors.water} />
         <TileShapes tile={tile} />
-        <MapLabels labels={tile.labels} />
+        <MapLabels labels={labels} />
       </Svg>
     </Animated.View>
   );
-});
+}, arePropsEqual);
+
+/** `labels` is a new array on every render of the map. */
+function arePropsEqual(previous: MapTileProps, next: MapTileProps): boolean {
+  return (
+    previous.tile === next.tile &&
+    previous.camera === next.camera &&
+    previous.viewport === next.viewport &&
+    isEqual(previous.labels, next.labels)
+  );
+}
 
 const styles = StyleSheet.create({
   tile: { position: 'absolute', left: 0, top: 0, transformOrigin: 'top left' },

@@ -10,14 +10,12 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { StillMap } from './StillMap';
 
-/** A moment's place, with a map when it has coordinates. It opens the full map. */
+/** A moment's place, with a map when it has coordinates. It opens the full map, where the pin is set. */
 export function PlaceCard({ moment }: { moment: Moment }): ReactNode {
   const navigation = useNavigation();
   const { id: momentId, place } = moment;
   const coordinates = getCoordinates(place);
-  if (!place || (!place.label && !coordinates)) return null;
-
-  const label = place.label || 'On the map';
+  const label = place?.label || (coordinates ? 'On the map' : 'Where was it?');
   return (
     <Pressable
       role="button"

@@ -1,5 +1,6 @@
 import MapIcon from 'lucide-react-native/icons/map';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
+import { CLUSTER_PRINT_SIZE } from '@/components/map/ClusterMarker';
 import { ClusterMarkers } from '@/components/map/ClusterMarkers';
 import { InteractiveMap } from '@/components/map/InteractiveMap';
 import { MapPanel } from '@/components/map/MapPanel';
@@ -11,7 +12,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { formatLifeMapTitle } from '@/domain/family/subject';
 import { fitCamera, TOWN_ZOOM } from '@/domain/map/camera';
-import type { LocatedMoment } from '@/domain/map/clusters';
+import { clusterMoments, type LocatedMoment } from '@/domain/map/clusters';
 import { formatCount } from '@/domain/text';
 import { useSubjectName } from '@/hooks/family/use-people';
 import { useLocatedMoments } from '@/hooks/map/use-located-moments';
@@ -32,13 +33,21 @@ export function LifeMapScreen({
 }
 
 function LifeMap({ moments }: { moments: LocatedMoment[] }): ReactNode {
+  const listClusters = useCallback(
+    (zoom: number) => clusterMoments(moments, zoom),
+    [moments],
+  );
   return (
     <InteractiveMap
       home={{
         label: 'Show all my places',
         getCamera: viewport => fitCamera(moments, viewport, TOWN_ZOOM),
       }}
-      renderMarkers={map => <ClusterMarkers map={map} moments={moments} />}
+      listMarkers={listClusters}
+      markerSize={CLUSTER_PRINT_SIZE}
+      renderMarkers={(map, clusters) => (
+        <ClusterMarkers map={map} clusters={clusters} />
+      )}
       renderPanel={() => (
         <MapPanel
           title={`${formatCount(moments.length, 'moment')} on the map`}
@@ -55,7 +64,7 @@ function NoPlaces({ onBack }: { onBack: () => void }): ReactNode {
       <EmptyState
         icon={MapIcon}
         title="No places yet"
-        message="When you write a moment, choose its place from the suggestions or add a photo that knows where it was taken. It will appear here."
+        message="Open a moment and tap “Add a pin”, or choose its place as you write it. It will appear here."
       >
         <Button
           label="Back to my timeline"

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { DraggablePin } from '@/components/map/DraggablePin';
+import { DraggablePin, PIN_SIZE } from '@/components/map/DraggablePin';
 import { InteractiveMap } from '@/components/map/InteractiveMap';
 import { MapScreenLayout } from '@/components/map/MapScreenLayout';
 import { PinPanel } from '@/components/map/PinPanel';
@@ -65,6 +65,8 @@ function MomentMap({ moment }: { moment: Moment }): ReactNode {
               fitCamera(homePoints, viewport, pin ? TOWN_ZOOM : REGION_ZOOM),
           }}
           onTap={movePin}
+          listMarkers={() => (pin ? [{ anchor: toWorldPoint(pin) }] : [])}
+          markerSize={PIN_SIZE}
           renderMarkers={map =>
             pin && <DraggablePin map={map} coordinates={pin} onMove={movePin} />
           }
