@@ -88,12 +88,26 @@ captureScreen(
   },
 );
 
-captureScreen('detail-end', {}, async page => {
+captureScreen(
+  'detail-end',
+  {
+    isMain: true,
+    getScrollTarget: page => page.getByRole('button', { name: /^Later/ }),
+  },
+  openWedding,
+);
+
+captureScreen('detail-menu', {}, async page => {
   await openWedding(page);
-  await page.getByRole('button', { name: /^Later/ }).waitFor();
-  await page
-    .getByRole('button', { name: 'Delete this moment' })
-    .scrollIntoViewIfNeeded();
+  await pressButton(page, 'More for this moment');
+});
+
+captureScreen('detail-untold', { scenario: 'empty-story' }, async page => {
+  await pressButton(page, 'Add a moment');
+  await page.getByLabel('Title').fill('Learning to swim');
+  await page.getByLabel('When year').fill('1962');
+  await pressButton(page, 'Save');
+  await page.getByRole('button', { name: 'Write what you remember' }).waitFor();
 });
 
 captureScreen(
@@ -116,11 +130,13 @@ captureScreen('detail-not-found', {}, async page => {
 
 captureScreen('detail-delete', {}, async page => {
   await openWedding(page);
+  await pressButton(page, 'More for this moment');
   await pressButton(page, 'Delete this moment');
 });
 
-captureScreen('detail-deleted', {}, async page => {
+captureScreen('detail-deleted', { isMain: true }, async page => {
   await openWedding(page);
+  await pressButton(page, 'More for this moment');
   await pressButton(page, 'Delete this moment');
   await pressButton(page, 'Delete');
 });

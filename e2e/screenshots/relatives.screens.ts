@@ -40,6 +40,7 @@ async function receiveAll(page: Page) {
 
 async function openAsk(page: Page) {
   await page.getByTestId('moment-card').first().click();
+  await pressButton(page, 'More for this moment');
   await pressButton(page, 'Ask a relative');
 }
 

@@ -40,6 +40,7 @@ it('steps through the photos in the viewer', async () => {
 it('deletes the moment after confirmation', async () => {
   const story = await openMoment();
 
+  await pressButton('More for this moment');
   await pressButton('Delete this moment');
   await pressButton('Delete');
   await screen.findByText('Moment deleted');
@@ -49,6 +50,7 @@ it('deletes the moment after confirmation', async () => {
 
 it('brings a deleted moment back on Undo', async () => {
   const story = await openMoment();
+  await pressButton('More for this moment');
   await pressButton('Delete this moment');
   await pressButton('Delete');
 

@@ -34,6 +34,7 @@ async function openAsk({ isPrivate }: { isPrivate: boolean }) {
   const { id } = await addMoment(story, { title: 'Whitby', isPrivate });
   story.linkSource.launchUrl = formatMomentUrl(id);
   await renderApp(story);
+  await pressButton('More for this moment');
   await pressButton('Ask a relative');
   await pressButton('Send the question');
   return story;

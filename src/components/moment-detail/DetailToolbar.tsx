@@ -4,18 +4,21 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Moment } from '@/domain/moment';
 import { useStatusBarStyle } from '@/hooks/use-theme';
+import { Button } from '../ui/Button';
 import { mergeClassNames } from '../ui/class-names';
 import { IconButton } from '../ui/IconButton';
+import { MomentMenu } from './MomentMenu';
 
 export const TOOLBAR_HEIGHT = 60;
 
-/** Back and Edit, floating over the photo or on a solid bar once it has scrolled away. */
+/** Back, Edit and More, floating over the photo or on a solid bar once it has scrolled away. */
 export function DetailToolbar({
-  momentId,
+  moment,
   isOverPhoto,
 }: {
-  momentId: string;
+  moment: Moment;
   isOverPhoto: boolean;
 }): ReactNode {
   const navigation = useNavigation();
@@ -39,7 +42,7 @@ export function DetailToolbar({
     >
       <View
         pointerEvents="box-none"
-        className="flex-row items-center justify-between px-4"
+        className="flex-row items-center gap-2 px-4"
         style={{ height: TOOLBAR_HEIGHT }}
       >
         <IconButton
@@ -48,12 +51,17 @@ export function DetailToolbar({
           variant={variant}
           onPress={() => navigation.goBack()}
         />
-        <IconButton
+        <Button
           icon={Pencil}
           label="Edit"
           variant={variant}
-          onPress={() => navigation.navigate('MomentEditor', { momentId })}
+          size="compact"
+          className="ml-auto gap-1.5 px-3"
+          onPress={() =>
+            navigation.navigate('MomentEditor', { momentId: moment.id })
+          }
         />
+        <MomentMenu moment={moment} variant={variant} />
       </View>
     </View>
   );

@@ -1,36 +1,34 @@
-import { useNavigation } from '@react-navigation/native';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { MomentDetails } from '@/domain/moment';
-import { useDeleteMoment } from '@/hooks/moments/use-delete-moment';
-import { useNarrations } from '@/hooks/narrations/use-narrations';
+import type { DeviceNarration } from '@/domain/narration';
 import { PersonChips } from '../family/PersonChips';
 import { PlaceCard } from '../map/PlaceCard';
 import { MomentNarrations } from '../narrations/MomentNarrations';
 import { EarlierVersionsRow } from '../sync/EarlierVersionsRow';
 import { ReplacedWordingCallout } from '../sync/ReplacedWordingCallout';
-import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { AdjacentMoments } from './AdjacentMoments';
-import { DeleteMomentButton } from './DeleteMomentButton';
 import { MomentHeading } from './MomentHeading';
 import { UnsavedChangesCallout } from './UnsavedChangesCallout';
 
 interface MomentBodyProps {
   moment: MomentDetails;
+  narrations: DeviceNarration[] | undefined;
+  isUntold: boolean;
   /** Of the photo that is shown above. */
   caption: string | undefined;
+  /** Shown above the links to the adjacent moments. */
+  children: ReactNode;
 }
 
 export function MomentBody({
   moment,
+  narrations,
+  isUntold,
   caption = '',
+  children,
 }: MomentBodyProps): ReactNode {
-  const navigation = useNavigation();
-  const deleteMoment = useDeleteMoment(moment, () => navigation.goBack());
-  const narrations = useNarrations(moment.id);
   const hasText = moment.text.trim() !== '';
   return (
     <View className="w-full max-w-content grow gap-4 self-center px-5">
@@ -55,25 +53,17 @@ export function MomentBody({
         />
       ))}
       <UnsavedChangesCallout momentId={moment.id} />
-      {!hasText && narrations?.length === 0 && (
-        <ListGroup>
-          <ListRow
-            icon={PenLine}
-            title="Write what you remember"
-            tone="action"
-            onPress={() =>
-              navigation.navigate('MomentEditor', { momentId: moment.id })
-            }
-          />
-        </ListGroup>
-      )}
       {hasText && (
         <Text variant="story" selectable>
           {moment.text}
         </Text>
       )}
       {narrations && (
-        <MomentNarrations moment={moment} narrations={narrations} />
+        <MomentNarrations
+          moment={moment}
+          narrations={narrations}
+          isUntold={isUntold}
+        />
       )}
       <PersonChips personIds={moment.personIds} />
       <PlaceCard moment={moment} />
@@ -86,8 +76,8 @@ export function MomentBody({
         />
       ))}
       <View className="mt-auto gap-3 pt-2">
+        {children}
         <AdjacentMoments moment={moment} />
-        <DeleteMomentButton onPress={deleteMoment} />
       </View>
     </View>
   );

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import List from 'lucide-react-native/icons/list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
@@ -16,7 +15,6 @@ import {
 import { useRecorder } from '@/hooks/recording/use-recorder';
 import { RecorderPanel } from '../recording/RecorderPanel';
 import { Button } from '../ui/Button';
-import { IconButton } from '../ui/IconButton';
 import { StackHeader } from '../ui/StackHeader';
 import { InterviewHeading } from './InterviewHeading';
 import { StoryFullState } from './StoryFullState';
@@ -45,9 +43,10 @@ export function QuestionStep({
         dismissKind="close"
       >
         {!hasAudio && (
-          <IconButton
-            icon={List}
+          <Button
             label="All questions"
+            variant="outline"
+            size="compact"
             onPress={() =>
               navigation.navigate('Prompts', { currentPromptId: prompt.id })
             }

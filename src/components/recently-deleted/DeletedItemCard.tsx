@@ -65,21 +65,19 @@ export function DeletedItemCard({ item }: { item: DeletedItem }): ReactNode {
           )}
         </View>
       </View>
-      <View className="flex-row flex-wrap border-t border-border py-0.5">
+      <View className="flex-row flex-wrap justify-between gap-x-8 gap-y-3 border-t border-border py-2 pr-3">
         <Button
           label="Delete now"
           accessibilityLabel={`Delete now: ${item.title}`}
           variant="destructiveText"
           size="compact"
-          className="grow"
           onPress={() => purgeItem(item)}
         />
         <Button
           label="Restore"
           accessibilityLabel={`Restore: ${item.title}`}
-          variant="text"
+          variant="secondary"
           size="compact"
-          className="grow"
           onPress={() => restoreItem(item)}
         />
       </View>

@@ -15,6 +15,8 @@ const getButtonClassName = cva(
       variant: {
         primary: 'bg-primary',
         secondary: 'bg-secondary',
+        outline: 'border border-border bg-card',
+        overlay: 'bg-overlay/60',
         destructive: 'bg-destructive',
         text: '',
         mutedText: '',
@@ -28,6 +30,8 @@ const getButtonClassName = cva(
 const CONTENT_COLORS = {
   primary: 'primaryForeground',
   secondary: 'foreground',
+  outline: 'foreground',
+  overlay: 'overlayForeground',
   destructive: 'destructiveForeground',
   text: 'primary',
   mutedText: 'mutedForeground',

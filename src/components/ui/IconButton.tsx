@@ -12,7 +12,7 @@ const getIconButtonClassName = cva(
     variants: {
       variant: {
         outline: 'border border-border bg-card',
-        overlay: 'bg-overlay/50',
+        overlay: 'bg-overlay/60',
         plain: '',
       },
     },

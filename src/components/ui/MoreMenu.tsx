@@ -13,9 +13,9 @@ export function MoreMenu(
       <Button
         icon={LayoutGrid}
         label="More"
-        variant="secondary"
+        variant="outline"
         size="compact"
-        className="gap-1.5 border border-border bg-card px-3"
+        className="gap-1.5 px-3"
         onPress={() => setIsOpen(true)}
       />
       <MenuSheet

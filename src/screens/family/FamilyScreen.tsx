@@ -15,7 +15,7 @@ import { DuplicateCallout } from '@/components/family/merge/DuplicateCallout';
 import { PeopleList } from '@/components/family/PeopleList';
 import { PersonSheet } from '@/components/family/person-sheet/PersonSheet';
 import { FamilyTree } from '@/components/family/tree/FamilyTree';
-import { IconButton } from '@/components/ui/IconButton';
+import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { TabActionButton } from '@/components/ui/TabActionButton';
@@ -61,9 +61,15 @@ function Family({
         subtitle={focus && formatFamilySize(family.graph)}
       >
         {focus && (
-          <IconButton
+          <Button
+            variant="outline"
+            size="compact"
+            className="gap-1.5 px-3"
             icon={view.isList ? Network : List}
-            label={view.isList ? 'Show as a tree' : 'Show as a list'}
+            label={view.isList ? 'Tree' : 'List'}
+            accessibilityLabel={
+              view.isList ? 'Show as a tree' : 'Show as a list'
+            }
             onPress={view.toggleList}
           />
         )}

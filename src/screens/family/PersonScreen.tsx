@@ -45,9 +45,8 @@ function Portrait({
           label="Edit"
           accessibilityLabel={`Edit ${person.name}`}
           icon={Pencil}
-          variant="secondary"
+          variant="outline"
           size="compact"
-          className="border border-border bg-card"
           onPress={editPerson}
         />
       </StackHeader>

@@ -9,10 +9,14 @@ import {
 import { MomentBody } from '@/components/moment-detail/MomentBody';
 import { MomentNotFound } from '@/components/moment-detail/MomentNotFound';
 import { PhotoCarousel } from '@/components/moment-detail/PhotoCarousel';
-import { SharingFooter } from '@/components/moment-detail/SharingFooter';
+import { SharingButtons } from '@/components/moment-detail/SharingButtons';
+import { ScreenFooter } from '@/components/ui/Screen';
 import type { MomentDetails } from '@/domain/moment';
 import { getAspectRatio } from '@/domain/photo-image';
 import { useMoment } from '@/hooks/moments/use-moment';
+import { useNarrations } from '@/hooks/narrations/use-narrations';
+import { useBottomClearance } from '@/hooks/use-bottom-clearance';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import type { StackScreenProps } from '@/navigation/routes';
 
 /** The share of the window's height that the photos take, by the shape of the first. */
@@ -28,25 +32,29 @@ export function MomentDetailScreen({
 }
 
 function MomentDetail({ moment }: { moment: MomentDetails }): ReactNode {
-  const [firstPhoto] = moment.photos;
-  const isPortrait = firstPhoto && getAspectRatio(firstPhoto) < 1;
-  const heightRatio =
-    PHOTO_HEIGHT_RATIOS[isPortrait ? 'portrait' : 'landscape'];
-  const photoHeight = Math.max(
-    MIN_PHOTO_HEIGHT,
-    useWindowDimensions().height * heightRatio,
-  );
+  const photoHeight = usePhotoHeight(moment);
   const { top, left, right } = useSafeAreaInsets();
   const toolbarBottom = top + TOOLBAR_HEIGHT;
   const [isScrolledPastPhoto, setIsScrolledPastPhoto] = useState(false);
   const [pageIndex, setPageIndex] = useState(0);
   const photoIndex = Math.min(pageIndex, moment.photos.length - 1);
   const hasPhotos = moment.photos.length > 0;
+  const narrations = useNarrations(moment.id);
+  const isUntold = narrations?.length === 0 && moment.text.trim() === '';
+  // In a short window the buttons scroll with the story, which needs the space.
+  const hasFooter = !useIsShortWindow();
+  const bottomClearance = useBottomClearance();
+  const sharingButtons = (
+    <SharingButtons moment={moment} isPrimary={!isUntold} />
+  );
 
   return (
     <View className="flex-1 bg-background">
       <ScrollView
-        contentContainerStyle={{ flexGrow: 1, paddingBottom: 16 }}
+        contentContainerStyle={{
+          flexGrow: 1,
+          paddingBottom: hasFooter ? 16 : bottomClearance,
+        }}
         scrollEventThrottle={32}
         onScroll={event =>
           setIsScrolledPastPhoto(
@@ -72,14 +80,25 @@ function MomentDetail({ moment }: { moment: MomentDetails }): ReactNode {
           <MomentBody
             moment={moment}
             caption={moment.photos[photoIndex]?.caption}
-          />
+            narrations={narrations}
+            isUntold={isUntold}
+          >
+            {!hasFooter && sharingButtons}
+          </MomentBody>
         </View>
       </ScrollView>
-      <SharingFooter moment={moment} />
+      {hasFooter && <ScreenFooter>{sharingButtons}</ScreenFooter>}
       <DetailToolbar
-        momentId={moment.id}
+        moment={moment}
         isOverPhoto={hasPhotos && !isScrolledPastPhoto}
       />
     </View>
   );
+}
+
+function usePhotoHeight({ photos: [firstPhoto] }: MomentDetails): number {
+  const isPortrait = firstPhoto && getAspectRatio(firstPhoto) < 1;
+  const heightRatio =
+    PHOTO_HEIGHT_RATIOS[isPortrait ? 'portrait' : 'landscape'];
+  return Math.max(MIN_PHOTO_HEIGHT, useWindowDimensions().height * heightRatio);
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { DeleteMomentButton } from '@/components/moment-detail/DeleteMomentButton';
+import { DeleteMomentButton } from '@/components/moment-editor/DeleteMomentButton';
 import { DateFields } from '@/components/moment-editor/DateFields';
 import { DetailFields } from '@/components/moment-editor/DetailFields';
 import { EditorNarrations } from '@/components/moment-editor/EditorNarrations';

@@ -50,7 +50,7 @@ export function RecentlyDeletedScreen({
               <Button
                 label="Delete all now"
                 variant="destructiveText"
-                className="self-center"
+                className="mt-6 self-center"
                 onPress={() => purgeAllItems(items)}
               />
             ) : null

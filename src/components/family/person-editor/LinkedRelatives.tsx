@@ -91,6 +91,7 @@ export function LinkedRelatives({
             accessibilityLabel={`Unlink ${selected.relative.name}`}
             icon={Unlink}
             variant="destructiveText"
+            className="mt-4 self-center"
             size="compact"
             onPress={() => {
               sheetProps.onClose();

@@ -62,6 +62,7 @@ export function SavedPersonActions({
         icon={Trash}
         variant="destructiveText"
         size="compact"
+        className="mt-6 self-center"
         onPress={deletePerson}
       />
     </>

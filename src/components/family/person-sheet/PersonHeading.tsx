@@ -5,13 +5,15 @@ import { describeRelative } from '@/domain/family/people-list';
 import type { Person } from '@/domain/person';
 import { joinDetails } from '@/domain/text';
 import type { FamilyDetails } from '@/hooks/family/use-family';
-import { IconButton } from '../../ui/IconButton';
+import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { FittedName } from '../FittedName';
 import { PersonAvatar } from '../PersonAvatar';
 
-/** The width of the sheet's padding, the button and the gaps. */
-const RESERVED_WIDTH = 116;
+/** The sheet's padding, and the gap after the avatar. */
+const PADDING_WIDTH = 56;
+/** With the gap before it. */
+const EDIT_BUTTON_WIDTH = 100;
 const MIN_REGULAR_WIDTH = 360;
 
 interface PersonHeadingProps {
@@ -30,6 +32,19 @@ export function PersonHeading({
   const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
   const details = isNarrow ? detailParts.join('\n') : joinDetails(detailParts);
   const avatarSize = isNarrow ? 56 : 76;
+  const editButton = (
+    <Button
+      icon={Pencil}
+      label="Edit"
+      accessibilityLabel={`Edit ${person.name}`}
+      variant="outline"
+      size="compact"
+      className="gap-1.5 px-3"
+      onPress={onEdit}
+    />
+  );
+  const reservedWidth =
+    PADDING_WIDTH + avatarSize + (isNarrow ? 0 : EDIT_BUTTON_WIDTH);
   return (
     <View className="flex-row items-center gap-4">
       <PersonAvatar
@@ -41,7 +56,7 @@ export function PersonHeading({
         <FittedName
           name={person.name}
           maxFontSize={24}
-          reservedWidth={RESERVED_WIDTH + avatarSize}
+          reservedWidth={reservedWidth}
         />
         {details !== '' && <Text variant="secondary">{details}</Text>}
         {Boolean(person.listLabel) && (
@@ -51,12 +66,9 @@ export function PersonHeading({
             </Text>
           </View>
         )}
+        {isNarrow && <View className="pt-1.5">{editButton}</View>}
       </View>
-      <IconButton
-        icon={Pencil}
-        label={`Edit ${person.name}`}
-        onPress={onEdit}
-      />
+      {!isNarrow && editButton}
     </View>
   );
 }

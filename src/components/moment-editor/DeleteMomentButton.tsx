@@ -13,6 +13,7 @@ export function DeleteMomentButton({
       icon={Trash}
       variant="destructiveText"
       size="compact"
+      className="mt-6 self-center"
       onPress={onPress}
     />
   );

@@ -7,12 +7,20 @@ import { isPrivate, type Moment } from '@/domain/moment';
 import { createSelection } from '@/domain/moment-selection/selection';
 import { confirmAction } from '@/stores/confirmation-store';
 import { Button } from '../ui/Button';
-import { ScreenFooter } from '../ui/Screen';
 
 /** In a narrower window, the two buttons share a row only without their icons. */
 const MIN_WIDTH_FOR_ICONS = 385;
 
-export function SharingFooter({ moment }: { moment: Moment }): ReactNode {
+interface SharingButtonsProps {
+  moment: Moment;
+  /** False where the screen has another main action. */
+  isPrimary: boolean;
+}
+
+export function SharingButtons({
+  moment,
+  isPrimary,
+}: SharingButtonsProps): ReactNode {
   const navigation = useNavigation();
   const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
 
@@ -52,24 +60,23 @@ export function SharingFooter({ moment }: { moment: Moment }): ReactNode {
   }
 
   return (
-    <ScreenFooter>
-      <View className="w-full max-w-[600px] flex-row flex-wrap gap-2 self-center">
-        <Button
-          label="Share card"
-          variant="secondary"
-          size="compact"
-          icon={hasIcons ? Share : undefined}
-          className="min-h-[50px] max-w-full grow px-3"
-          onPress={() => void openShareCard()}
-        />
-        <Button
-          label="Present from here"
-          size="compact"
-          icon={hasIcons ? Play : undefined}
-          className="min-h-[50px] max-w-full grow px-3"
-          onPress={() => void presentFromHere()}
-        />
-      </View>
-    </ScreenFooter>
+    <View className="w-full max-w-[600px] flex-row flex-wrap gap-2 self-center">
+      <Button
+        label="Share card"
+        variant="secondary"
+        size="compact"
+        icon={hasIcons ? Share : undefined}
+        className="min-h-[50px] max-w-full grow px-3"
+        onPress={() => void openShareCard()}
+      />
+      <Button
+        label="Present from here"
+        variant={isPrimary ? 'primary' : 'secondary'}
+        size="compact"
+        icon={hasIcons ? Play : undefined}
+        className="min-h-[50px] max-w-full grow px-3"
+        onPress={() => void presentFromHere()}
+      />
+    </View>
   );
 }
