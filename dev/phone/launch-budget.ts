@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import type { RunningApp } from './running-app';
 
 /**
- * The work of a launch to the journey's timeline, with about 5% to spare. Unlike a duration,
+ * The work of a launch to the journey's timeline, with about 2% to spare. Unlike a duration,
  * it is the same on every machine. Raise a limit only while `npm run bench -- phone` meets
  * its target for launch.
  */
-const MAX_MODULE_COUNT = 1400;
+const MAX_MODULE_COUNT = 1300;
 const MAX_VIEW_MOUNT_COUNT = 225;
 
 export function assertLaunchBudget(app: RunningApp): void {
