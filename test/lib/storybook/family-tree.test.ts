@@ -142,7 +142,7 @@ it('has no page for a storyteller without a relative', async () => {
 });
 
 it.each([
-  ['prints a portrait', PORTRAIT, 1],
+  ['prints a portrait in the tree and the index', PORTRAIT, 2],
   ['does not enlarge a tiny portrait', { ...PORTRAIT, width: 40 }, 0],
 ])('%s', async (_, portrait, expectedPhotoCount) => {
   const { pages } = await layoutTestSection(buildFamily(['Me = Tom']).graph, {
@@ -177,8 +177,11 @@ it('centers the parent of a branch above the children', async () => {
   const { pages } = await layoutTestSection(graph);
 
   const [parentX, childX] = ['Mum', 'Cyd'].map(name => {
-    // The branch's caption also names the parent, before the tree.
-    const line = pages[0].lines.findLast(({ text }) => text === name);
+    // The branch's caption and the index also name the parent, in other styles.
+    const line = pages[0].lines.find(
+      ({ text, style }) =>
+        text === name && style.font === TEXT_STYLES.treeName.font,
+    );
     return line ? line.x + line.width / 2 : NaN;
   });
   expect(parentX).toBeCloseTo(childX, 0);

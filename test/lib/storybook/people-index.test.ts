@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import type { Person } from '@/domain/person';
 import { formatPageNumbers } from '@/lib/storybook/tree/index-entries';
+import { getIndexKey } from '@/lib/storybook/tree/people-index';
 import { buildDate, buildFamily } from '../../support/family-factories';
 import {
   FIRST_PAGE_NUMBER,
@@ -29,7 +30,7 @@ async function readIndex(
     pageNumbersByPersonId: new Map(Object.entries(pageNumbers)),
   });
   const text = pages.map(page => page.text).join(' ');
-  return text.split('The people in this book ')[1];
+  return text.split(`${getIndexKey(includesTree)} `)[1];
 }
 
 it('gives a relative’s kinship, life dates, moments and tree page', async () => {
@@ -59,13 +60,22 @@ it('prints the note of a relative who is in no moment', async () => {
 it('prints every page number of someone who is on many pages', async () => {
   const pageNumbers = range(2, 400, 2);
 
-  const text = await readIndex({ [FRIEND.id]: pageNumbers });
+  const text = await readIndex(
+    { [FRIEND.id]: pageNumbers },
+    { includesTree: false },
+  );
 
   expect(text.match(/\d+/g)?.map(Number)).toEqual(pageNumbers);
 });
 
-it('is left out when nobody is in a moment or has a note', async () => {
-  expect(await readIndex({})).toBeUndefined();
+it('lists a relative who is only in the tree', async () => {
+  expect(await readIndex({})).toBe(
+    `E Edith Hale Mother · 1929 – 2016 ${FIRST_PAGE_NUMBER}`,
+  );
+});
+
+it('is left out of a volume that has no tree and no tagged person', async () => {
+  expect(await readIndex({}, { includesTree: false })).toBeUndefined();
 });
 
 it('joins three or more consecutive pages into a range', () => {

@@ -5,16 +5,20 @@ import type { Person } from '@/domain/person';
 import type { Steps } from '@/domain/steps';
 import {
   getRelationLabel,
-  listDescribedPeople,
+  listTreePeople,
   sortBySurname,
 } from '../tree/index-entries';
 import { findFan, layoutFan } from '../tree/layout-fan';
 import { layoutTree, TREE_HEADING } from '../tree/layout-tree';
 import type { FamilyContext } from '../tree/medallion';
-import { layoutIndexEntry, PEOPLE_HEADING } from '../tree/people-index';
+import {
+  getIndexKey,
+  layoutIndexEntry,
+  PEOPLE_HEADING,
+} from '../tree/people-index';
 import { layoutSectionTitle } from '../tree/section-title';
 import type { BookPhoto, Heading, LayoutContext, Page } from './page';
-import { PageFlow } from './page-flow';
+import { keepEndTogether, PageFlow } from './page-flow';
 
 const SECTION_GAP = 30;
 
@@ -82,7 +86,7 @@ function hasTree({ graph, includesTree }: FamilySection): boolean {
 function listIndexedPeople(section: FamilySection): Person[] {
   const { graph, taggedPeople } = section;
   return hasTree(section)
-    ? [...taggedPeople, ...listDescribedPeople(graph)]
+    ? [...taggedPeople, ...listTreePeople(graph)]
     : taggedPeople;
 }
 
@@ -97,19 +101,28 @@ function* addIndex(
   const kinships = computeKinships(section.graph);
   flow.addItems([
     {
-      ...layoutSectionTitle(PEOPLE_HEADING.title, {}, context),
+      ...layoutSectionTitle(
+        PEOPLE_HEADING.title,
+        { subtitle: getIndexKey(hasTree(section)) },
+        context,
+      ),
       gapAbove: SECTION_GAP,
       maxGapBelow: 0,
       keepsWithNext: true,
       heading: PEOPLE_HEADING,
     },
   ]);
+  const items = [];
   for (const person of people) {
     const relationLabel = getRelationLabel(person, kinships);
     const pageNumbers = listPageNumbers(person);
-    flow.addItems(
-      layoutIndexEntry({ person, relationLabel, pageNumbers }, context),
+    items.push(
+      ...layoutIndexEntry({ person, relationLabel, pageNumbers }, context),
     );
+    yield;
+  }
+  for (const item of keepEndTogether(items)) {
+    flow.addItems([item]);
     yield;
   }
 }

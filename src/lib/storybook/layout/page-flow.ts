@@ -45,6 +45,22 @@ export function stackItems(items: FlowItem[]): Block {
   );
 }
 
+/** Keeps enough of the last `items` together that they are not a sparse page of their own. */
+export function keepEndTogether(items: FlowItem[]): FlowItem[] {
+  let startIndex = items.length - 1;
+  while (
+    startIndex > 0 &&
+    isSparse(items.slice(startIndex).flatMap(({ elements }) => elements))
+  ) {
+    startIndex--;
+  }
+  return items.map((item, index) =>
+    index >= startIndex && index < items.length - 1
+      ? { ...item, keepsWithNext: true }
+      : item,
+  );
+}
+
 /** Fills consecutive pages from the top down. */
 export class PageFlow {
   private readonly pages: Page[] = [];

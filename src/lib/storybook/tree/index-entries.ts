@@ -6,14 +6,19 @@ import type { Person } from '@/domain/person';
 /** A run of at least this many pages is printed as a range. */
 const MIN_RANGE_LENGTH = 3;
 
-/** Lists the relatives of whom more is known than the tree prints. */
-export function listDescribedPeople({ nodes }: FamilyGraph): Person[] {
+/** Lists everyone whom the tree names. The storyteller is included only when more is known than the tree prints. */
+export function listTreePeople({ nodes }: FamilyGraph): Person[] {
   return nodes
     .map(({ person }) => person)
     .filter(
-      person =>
-        person.note.trim() || person.birthPlace || formatOtherNames(person),
+      person => !person.isPlaceholder && (!person.isSelf || hasDetails(person)),
     );
+}
+
+function hasDetails(person: Person): boolean {
+  return Boolean(
+    person.note.trim() || person.birthPlace || formatOtherNames(person),
+  );
 }
 
 /** Lists each person once, by the last word of their name. */

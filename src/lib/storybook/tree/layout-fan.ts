@@ -18,7 +18,7 @@ import {
   type Ring,
 } from './fan-wedges';
 import { layoutMedallion, type FamilyContext } from './medallion';
-import { layoutSectionTitle } from './section-title';
+import { layoutSectionKey, layoutSectionTitle } from './section-title';
 
 /** With fewer, the fan would only repeat the top of the tree. */
 const MIN_ANCESTOR_COUNT = 4;
@@ -29,6 +29,8 @@ const RING_DEPTH = { min: 46, max: 72 };
 const UNSCALED_RING_DEPTH = 56;
 const PORTRAIT_GAP = 3;
 const WEDGE_GAP = 1.5;
+const KEY_TEXT =
+  'Read outwards from the centre. Each ring is one generation earlier, and each grandparent’s line has a colour of its own.';
 /** By the number of rings. */
 const SUBTITLES: Record<number, string> = {
   2: 'Two generations',
@@ -62,12 +64,15 @@ export function layoutFan(
     { subtitle: SUBTITLES[rings.length], align: 'center' },
     context,
   );
+  const key = layoutSectionKey(KEY_TEXT, context);
   // These two are in ring depths.
   const unitRadius = CENTER_SHARE + rings.length;
   const unitHeight =
     unitRadius +
     Math.max(getPolarPoint(unitRadius, FAN_SWEEP / 2).y, CENTER_SHARE);
-  const fittingDepth = Math.floor((freeHeight - title.height) / unitHeight);
+  const fittingDepth = Math.floor(
+    (freeHeight - title.height - key.height) / unitHeight,
+  );
   const depth = Math.min(
     width / 2 / unitRadius,
     RING_DEPTH.max,
@@ -87,6 +92,7 @@ export function layoutFan(
   return stackBlocks([
     title,
     { height, elements: moveElements(elements, center) },
+    key,
   ]);
 }
 

@@ -2,15 +2,13 @@ import { compact } from 'es-toolkit';
 import type { FamilyGraph } from '@/domain/family/graph';
 import { formatFamilySize } from '@/domain/family/person-text';
 import type { Steps } from '@/domain/steps';
-import { PRINT_COLORS, TEXT_STYLES } from '@/theme/storybook-theme';
+import { TEXT_STYLES } from '@/theme/storybook-theme';
 import {
-  createSpacer,
   stackBlocks,
   moveElements,
   type Block,
   type Heading,
 } from '../layout/page';
-import { layoutParagraph } from '../layout/text';
 import {
   addCaption,
   CAPTION_HEIGHT,
@@ -20,7 +18,7 @@ import {
 import type { FamilyContext } from './medallion';
 import { packShelves, type PackedPage } from './pack-shelves';
 import { PersonNodes } from './person-nodes';
-import { layoutSectionTitle } from './section-title';
+import { KEY_GAP, layoutSectionKey, layoutSectionTitle } from './section-title';
 import { splitBranches, type Branch } from './split-branches';
 
 export const TREE_HEADING: Heading = {
@@ -32,7 +30,6 @@ export const TREE_HEADING: Heading = {
 /** A family that fits one page is set at the first of these scales that keeps it there. */
 const ENLARGED_SCALES = [1.4, 1.25, 1.1];
 const MAX_ENLARGED_PERSON_COUNT = 30;
-const KEY_GAP = 8;
 /** The space below each page's branches, for a key of up to two lines. */
 const KEY_HEIGHT = KEY_GAP + 2 * TEXT_STYLES.treeKey.lineHeight;
 
@@ -152,7 +149,7 @@ function findNextPage(
 function layoutKey(
   page: PackedPage<SizedBranch>,
   hasReferences: boolean,
-  { contentSize, measureText }: FamilyContext,
+  context: FamilyContext,
 ): Block {
   const qualifiers = new Set(
     page.items
@@ -166,16 +163,5 @@ function layoutKey(
     hasReferences &&
       'A page number shows where that person’s family continues.',
   ]);
-  const text = layoutParagraph(
-    sentences.join(' '),
-    {
-      x: 0,
-      width: contentSize.width,
-      align: 'center',
-      style: TEXT_STYLES.treeKey,
-      color: PRINT_COLORS.mutedText,
-    },
-    measureText,
-  );
-  return stackBlocks([createSpacer(KEY_GAP), text]);
+  return layoutSectionKey(sentences.join(' '), context);
 }

@@ -44,6 +44,14 @@ interface IndexEntry {
   pageNumbers: number[];
 }
 
+/** Explains the page numbers. */
+export function getIndexKey(includesTree: boolean): string {
+  const key = 'Beside each name are the pages of the moments they shared.';
+  return includesTree
+    ? `${key} A relative’s last number is their page in the tree.`
+    : key;
+}
+
 /** A page break may fall between two of the items. The name stays with the first lines below it. */
 export function layoutIndexEntry(
   entry: IndexEntry,

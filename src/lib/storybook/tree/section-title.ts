@@ -8,6 +8,7 @@ import {
 import { layoutParagraph, type TextFormat } from '../layout/text';
 
 const TITLE_GAP = 14;
+export const KEY_GAP = 8;
 
 /** Sets the title of the tree, the fan or the index, with the gap below it. */
 export function layoutSectionTitle(
@@ -29,5 +30,23 @@ export function layoutSectionTitle(
       measureText,
     ),
     createSpacer(TITLE_GAP),
+  ]);
+}
+
+/** Sets the small text that explains the tree or the fan, with the gap above it. */
+export function layoutSectionKey(
+  text: string,
+  { contentSize, measureText }: LayoutContext,
+): Block {
+  const format = {
+    x: 0,
+    width: contentSize.width,
+    align: 'center',
+    style: TEXT_STYLES.treeKey,
+    color: PRINT_COLORS.mutedText,
+  } as const;
+  return stackBlocks([
+    createSpacer(KEY_GAP),
+    layoutParagraph(text, format, measureText),
   ]);
 }
