@@ -176,3 +176,18 @@ it('keeps a tiny photo on the page of its moment’s large one', async () => {
 
   expect(pageCount).toBe(3);
 });
+
+it('shrinks a moment’s grid to keep its small photo on the same page', async () => {
+  const story = await createTestStory({ isPremium: true });
+  const photos = [
+    await importTestPhoto(story, { width: 1200, height: 800 }),
+    await importTestPhoto(story, { width: 900, height: 1300 }),
+    await importTestPhoto(story, { width: 300, height: 300 }),
+    await importTestPhoto(story, { width: 1200, height: 801 }),
+  ];
+  await addMoment(story, { photos, text: 'It rained all day. '.repeat(8) });
+
+  const { pageCount } = await makeBookFile(story, { quality: 'printShop' });
+
+  expect(pageCount).toBe(2);
+});

@@ -12,7 +12,7 @@ import {
 import { isRightPage } from './page-geometry';
 import { getMaxPhotoSize } from './photo-crop';
 import { layoutFigure } from './photo-figure';
-import { splitPhotos } from './photo-grid';
+import { isTinyPhoto, splitPhotos } from './photo-grid';
 
 const FIGURE_GAP = 16;
 /** Shares of the page's height. A figure grows to `max` when its page has height to spare. */
@@ -33,7 +33,7 @@ class MomentPlacer {
   private readonly text: MomentText;
   private readonly textItems: FlowItem[];
   private readonly isShort: boolean;
-  /** The height of the text that shares a page with the first photos. */
+  /** The height of the text and the tiny photos that share a page with the first photos. */
   private readonly openingHeight: number;
   private readonly pageHeight: number;
 
@@ -50,7 +50,9 @@ class MomentPlacer {
     this.textItems = [...head, ...body];
     this.isShort = measureItems(body) <= height * SHORT_TEXT_SHARE;
     this.openingHeight = measureItems(
-      this.isShort ? this.textItems : [...head, ...body.slice(0, 2)],
+      this.isShort
+        ? [...this.textItems, ...this.listTinyFigures()]
+        : [...head, ...body.slice(0, 2)],
     );
   }
 
@@ -161,6 +163,14 @@ class MomentPlacer {
     return this.moment.photos.some(
       photo => getMaxPhotoSize(photo).width <= maxWidth,
     );
+  }
+
+  /** Alone on the next page, these would seem to belong to no moment. */
+  private listTinyFigures(): FlowItem[] {
+    return splitPhotos(this.moment.photos)
+      .slice(1, 2)
+      .filter(group => group.every(isTinyPhoto))
+      .map(group => this.createFigure(group, this.getMinFigureHeight(group)));
   }
 
   private getMinFigureHeight(photos: MomentPhoto[]): number {

@@ -32,10 +32,11 @@ type PhotoGrid = Size & { elements: PhotoElement[] };
  * Tiny photos come last, in groups of their own, as they would shrink a grid to their size.
  */
 export function splitPhotos<Photo extends Size>(photos: Photo[]): Photo[][] {
-  return partition(
-    photos,
-    ({ width, height }) => Math.max(width, height) >= MIN_GRID_PHOTO_EDGE,
-  ).flatMap(splitEvenly);
+  return partition(photos, photo => !isTinyPhoto(photo)).flatMap(splitEvenly);
+}
+
+export function isTinyPhoto({ width, height }: Size): boolean {
+  return Math.max(width, height) < MIN_GRID_PHOTO_EDGE;
 }
 
 function splitEvenly<Photo>(photos: Photo[]): Photo[][] {
