@@ -6,6 +6,7 @@ import type { Person } from '@/domain/person';
 import { getPlaceLabel } from '@/domain/place';
 import type { ShareableMoment, ShareablePhoto } from '@/domain/shareable-story';
 import { joinDetails, joinWithAnd } from '@/domain/text';
+import { isolateDirection } from './fonts/direction';
 import type { BookPhoto } from './layout/page';
 
 export interface MomentPhoto extends BookPhoto {
@@ -93,7 +94,9 @@ function formatCompany(people: Person[], title: string): string {
       shortNames.indexOf(shortName) !== shortNames.lastIndexOf(shortName);
     return isShared ? person.name : shortName;
   });
-  return names.length === 0 ? '' : `With ${joinWithAnd(names)}`;
+  return names.length === 0
+    ? ''
+    : `With ${joinWithAnd(names.map(isolateDirection))}`;
 }
 
 /** A recording without words has nothing to print. */

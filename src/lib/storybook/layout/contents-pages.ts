@@ -146,7 +146,7 @@ function layoutEntry(
   const line: Block = {
     height,
     elements: [
-      ...layoutLine(title, format, measureText).elements,
+      ...layoutLine(title, { ...format, align: 'left' }, measureText).elements,
       ...layoutLine(`${pageNumber}`, { ...format, align: 'right' }, measureText)
         .elements,
       {

@@ -7,6 +7,8 @@ import type { FlowItem } from './page-flow';
 import { layoutParagraph } from './text';
 
 const DATE_SHARE = 0.22;
+/** The date's column fits a day and its month on one line. */
+const WIDEST_DAY = '30 September ';
 const MAX_PLACE_SHARE = 0.26;
 const COLUMN_GAP = 12;
 const ROW_PADDING = 8;
@@ -24,7 +26,11 @@ export function layoutListRow(
   const { contentSize, palette, measureText } = context;
   const { listDate, listTitle, listDetail } = TEXT_STYLES;
   const { width } = contentSize;
-  const titleX = width * DATE_SHARE + COLUMN_GAP;
+  const dateWidth = Math.max(
+    width * DATE_SHARE,
+    measureText(WIDEST_DAY, listDate),
+  );
+  const titleX = dateWidth + COLUMN_GAP;
   const placeWidth =
     moment.place === ''
       ? 0
@@ -40,12 +46,13 @@ export function layoutListRow(
       width: titleWidth,
       style: listTitle,
       color: PRINT_COLORS.text,
+      align: 'left',
     },
     measureText,
   );
   const date = layoutParagraph(
     moment.date,
-    { x: 0, width: width * DATE_SHARE, style: listDate, color: palette.accent },
+    { x: 0, width: dateWidth, style: listDate, color: palette.accent },
     measureText,
   );
   const detailFormat = { style: listDetail, color: PRINT_COLORS.mutedText };

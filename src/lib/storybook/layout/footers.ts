@@ -1,5 +1,6 @@
 import type { Steps } from '@/domain/steps';
 import { PRINT_COLORS, TEXT_STYLES } from '@/theme/storybook-theme';
+import { isolateDirection } from '../fonts/direction';
 import {
   moveDown,
   type LayoutContext,
@@ -43,10 +44,8 @@ function layoutFooter(
 ): PageElement[] {
   const { x, y, width, height } = getSafeArea(geometry, pageNumber);
   const style = TEXT_STYLES.footer;
-  const shortTitle = truncateText(
-    title,
-    { style, width: width * TITLE_SHARE },
-    measureText,
+  const shortTitle = isolateDirection(
+    truncateText(title, { style, width: width * TITLE_SHARE }, measureText),
   );
   const isRight = isRightPage(pageNumber);
   const line = layoutLine(
@@ -56,7 +55,7 @@ function layoutFooter(
       width,
       style,
       color: PRINT_COLORS.mutedText,
-      align: isRight ? 'right' : undefined,
+      align: isRight ? 'right' : 'left',
     },
     measureText,
   );

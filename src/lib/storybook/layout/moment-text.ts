@@ -8,6 +8,7 @@ import {
   type BookMoment,
   type Recollection,
 } from '../book-moments';
+import { getStartSide } from '../fonts/direction';
 import { layoutLineGroups } from './line-groups';
 import {
   createSpacer,
@@ -23,6 +24,7 @@ export const MOMENT_GAP = 32;
 const BODY_GAP = 7;
 const RECOLLECTION_GAP = 14;
 const RECOLLECTION_INDENT = 14;
+const RULE_WIDTH = 1;
 /** A longer text would be tiring to read in italics. */
 const MAX_ITALIC_LENGTH = 500;
 
@@ -47,10 +49,11 @@ export function layoutMomentText(
 ): MomentText {
   const { palette, measureText } = context;
   const { text: color, mutedText } = PRINT_COLORS;
+  const align = getStartSide(moment.title);
   const title = stackBlocks([
     layoutParagraph(
       formatLabel(moment),
-      { ...column, style: TEXT_STYLES.label, color: palette.accent },
+      { ...column, align, style: TEXT_STYLES.label, color: palette.accent },
       measureText,
     ),
     createSpacer(2),
@@ -62,7 +65,7 @@ export function layoutMomentText(
   ]);
   const company = layoutFlowText(
     moment.company,
-    { ...column, style: TEXT_STYLES.company, color: mutedText },
+    { ...column, align, style: TEXT_STYLES.company, color: mutedText },
     1,
     context,
   );
@@ -104,15 +107,16 @@ function layoutRecollection(
   context: LayoutContext,
 ): FlowItem[] {
   const { highlight } = PRINT_COLORS;
+  const align = getStartSide(text);
   const column = {
-    x: x + RECOLLECTION_INDENT,
+    x: align === 'left' ? x + RECOLLECTION_INDENT : x,
     width: width - RECOLLECTION_INDENT,
   };
   const style =
     text.length > MAX_ITALIC_LENGTH ? TEXT_STYLES.body : TEXT_STYLES.quotation;
   const label = layoutParagraph(
     byline,
-    { ...column, style: TEXT_STYLES.label, color: highlight },
+    { ...column, align, style: TEXT_STYLES.label, color: highlight },
     context.measureText,
   );
   const addRule = (block: Block): Block => ({
@@ -121,9 +125,9 @@ function layoutRecollection(
       ...block.elements,
       {
         kind: 'box',
-        x,
+        x: align === 'left' ? x : x + width - RULE_WIDTH,
         y: 0,
-        width: 1,
+        width: RULE_WIDTH,
         height: block.height,
         radius: 0,
         fill: highlight,

@@ -2,6 +2,7 @@ import { compact, upperFirst } from 'es-toolkit';
 import type { Size } from '@/domain/geometry';
 import { PRINT_COLORS, TEXT_STYLES } from '@/theme/storybook-theme';
 import type { MomentPhoto } from '../book-moments';
+import { isolateDirection } from '../fonts/direction';
 import {
   createSpacer,
   stackBlocks,
@@ -56,7 +57,7 @@ function layoutCaptionedGrid(
       if (!caption) return [];
       return photos.length === 1
         ? caption
-        : `${formatPosition(element, grid)}: ${caption}`;
+        : `${formatPosition(element, grid)}: ${isolateDirection(caption)}`;
     })
     .join(' · ');
   const caption = stackBlocks(

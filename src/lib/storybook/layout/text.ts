@@ -1,7 +1,7 @@
 import { LineBreaker } from 'linebreak';
 import type { TextStyle } from '@/theme/storybook-theme';
 import { splitClusters } from '../fonts/characters';
-import { isRightToLeft, markDirection } from '../fonts/direction';
+import { getStartSide, markDirection } from '../fonts/direction';
 import { splitThaiWords } from '../fonts/thai-words';
 import { stackBlocks, type Block, type MeasureText } from './page';
 
@@ -24,10 +24,11 @@ export function wrapText(
   text: string,
   { style, width }: Pick<TextFormat, 'style' | 'width'>,
   measureText: MeasureText,
+  firstLineIndent = 0,
 ): string[] {
   const lines: string[] = [];
   let line = '';
-  let lineWidth = 0;
+  let lineWidth = firstLineIndent;
   const addPart = (part: string, partWidth: number): void => {
     if (line !== '' && lineWidth + partWidth > width) {
       lines.push(line.trim());
@@ -39,7 +40,7 @@ export function wrapText(
   };
   for (const word of splitAtBreaks(text.trim())) {
     const wordWidth = measureText(word, style);
-    if (wordWidth <= width) {
+    if (wordWidth <= width - firstLineIndent) {
       addPart(word, wordWidth);
     } else {
       for (const cluster of splitClusters(word)) {
@@ -90,11 +91,7 @@ export function layoutLine(
   format: TextFormat,
   measureText: MeasureText,
 ): Block {
-  const {
-    style,
-    color,
-    align = isRightToLeft(text) ? 'right' : 'left',
-  } = format;
+  const { style, color, align = getStartSide(text) } = format;
   const width = measureText(text, style);
   const height = style.lineHeight;
   const x = format.x + (format.width - width) * ALIGNMENT_FACTORS[align];
