@@ -41,6 +41,11 @@ captureScreen('map-pin', { ...WORLD, isMain: true }, page =>
   openMomentMap(page, 'Our wedding day'),
 );
 
+captureScreen('map-pin-on-town', WORLD, async page => {
+  await openMomentMap(page, 'Our wedding day');
+  await stepZoom(page, 3);
+});
+
 captureScreen('map-rename', { ...WORLD, isMain: true }, async page => {
   await openMomentMap(page, 'A week in Lisbon');
   await page.touchscreen.tap(240, 330);

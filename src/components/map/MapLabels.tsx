@@ -42,14 +42,14 @@ function getTextAlignment({ kind, isFlipped }: PlacedLabel): {
 export function MapLabels({ labels }: { labels: PlacedLabel[] }): ReactNode {
   const colors = useMapColors();
   return labels.map(label => {
-    const { name, kind, x, y } = label;
+    const { name, kind, x, y, textShiftY = 0 } = label;
     const { fontFamily, color, dotRadius } = LABEL_STYLES[kind];
     const { fontSize } = LABEL_METRICS[kind];
     const isCountry = kind === 'country';
     const { offsetX, textAnchor } = getTextAlignment(label);
     const textProps: TextProps = {
       textAnchor,
-      transform: `translate(${x + offsetX} ${y + fontSize * BASELINE_SHIFT_EM})`,
+      transform: `translate(${x + offsetX} ${y + textShiftY + fontSize * BASELINE_SHIFT_EM})`,
       fontFamily,
       fontSize,
       children: isCountry ? name.toUpperCase() : name,

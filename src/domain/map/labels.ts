@@ -17,6 +17,8 @@ export interface PlacedLabel extends Point {
   kind: LabelKind;
   /** Puts a town's name to the left of its dot. */
   isFlipped?: boolean;
+  /** Lowers the name from its dot, by at most `MAX_TEXT_SHIFT`. */
+  textShiftY?: number;
 }
 
 /** `characterWidth` is an upper estimate of a name's mean advance, in points. */
@@ -31,6 +33,9 @@ const MAX_COUNTRY_ZOOM = 5;
 
 /** The distance from a town's dot to the start of its name. */
 export const LABEL_TEXT_OFFSET = 7;
+
+/** A name that is further from its dot would read as another place's. */
+export const MAX_TEXT_SHIFT = 20;
 
 const LABEL_HEIGHT = 16;
 const DOT_CLEARANCE = 4;
@@ -51,7 +56,8 @@ export function getTownKind(population: number): LabelKind {
 export function getLabelRectangle(label: PlacedLabel): Rect {
   const textWidth =
     label.name.length * LABEL_METRICS[label.kind].characterWidth;
-  const row = { y: label.y - LABEL_HEIGHT / 2, height: LABEL_HEIGHT };
+  const centerY = label.y + (label.textShiftY ?? 0);
+  const row = { y: centerY - LABEL_HEIGHT / 2, height: LABEL_HEIGHT };
   if (label.kind === 'country') {
     return { ...row, x: label.x - textWidth / 2, width: textWidth };
   }

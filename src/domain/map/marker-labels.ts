@@ -1,6 +1,6 @@
 import type { Rect, Size } from '@/domain/geometry';
 import { getNearestCopy } from './camera';
-import { getLabelRectangle, type PlacedLabel } from './labels';
+import { getLabelRectangle, MAX_TEXT_SHIFT, type PlacedLabel } from './labels';
 import { getWorldSize, isOverlapping, type WorldPoint } from './projection';
 import { getTileCorner, type Tile } from './tiles';
 
@@ -12,10 +12,18 @@ export interface Marker {
 /** A tile is scaled down by up to half a zoom level, while a marker keeps its size. */
 const MAX_MARKER_SCALE = Math.SQRT2;
 
-/** Near its anchor a marker is only a tip, which leaves its own town's name visible. */
-const TIP_HEIGHT = 11;
+/** Near its anchor a marker is only a tip, beside which a name can stand. */
+const TIP_HEIGHT = 8;
 
-/** Each label is decided independently, so the tiles that share a label agree on it. */
+/** The shifts to try, smallest first. */
+const TEXT_SHIFTS = [0, 0.25, 0.5, 0.75, 1].map(
+  ratio => ratio * MAX_TEXT_SHIFT,
+);
+
+/**
+ * Lowers each name that a marker would cover, or omits it where that is not enough.
+ * Each label is decided independently, so the tiles that share a label agree on it.
+ */
 export function listUncoveredLabels(
   { address, labels }: Pick<Tile, 'address' | 'labels'>,
   markers: Marker[],
@@ -34,8 +42,16 @@ export function listUncoveredLabels(
       height: height - TIP_HEIGHT,
     };
   });
-  return labels.filter(label => {
+
+  function isUncovered(label: PlacedLabel): boolean {
     const rectangle = getLabelRectangle(label);
     return !markerRectangles.some(other => isOverlapping(rectangle, other));
-  });
+  }
+
+  return labels.flatMap(
+    label =>
+      TEXT_SHIFTS.map(textShiftY => ({ ...label, textShiftY })).find(
+        isUncovered,
+      ) ?? [],
+  );
 }

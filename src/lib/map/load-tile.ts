@@ -14,6 +14,7 @@ import {
   getLabelRectangle,
   getTownKind,
   isLabelInZoomRange,
+  MAX_TEXT_SHIFT,
   type MapLabel,
   type PlacedLabel,
 } from '@/domain/map/labels';
@@ -34,7 +35,7 @@ import { createMapFileReader } from './map-files';
 type MapServices = Pick<AppServices, 'assetReader'>;
 
 /** In tiles: how far outside a tile a label can be anchored and still reach into it. */
-const LABEL_MARGIN = { x: 1.5, y: 0.05 };
+const LABEL_MARGIN = { x: 1.5, y: 0.12 };
 
 /** A viewport taller than the world shows Antarctica continuing below it. */
 const SOLID_LAND: TileShapes = { land: 'M-32-32h2112v2112h-2112z' };
@@ -95,7 +96,13 @@ async function loadLabels(
     column: address.column + 0.5,
     row: address.row + 0.5,
   });
-  const tileRectangle = { x: 0, y: 0, width: TILE_SIZE, height: TILE_SIZE };
+  // A name that is lowered clear of a marker can reach in from the tile above.
+  const tileRectangle = {
+    x: 0,
+    y: -MAX_TEXT_SHIFT,
+    width: TILE_SIZE,
+    height: TILE_SIZE + MAX_TEXT_SHIFT,
+  };
   return labels
     .map(({ name, kind, lat, lng }) => {
       const point = toWorldPoint({ lat, lng });

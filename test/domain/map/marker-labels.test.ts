@@ -15,7 +15,11 @@ function listLabels(offset: { x: number; y: number }, column = 0) {
   return listUncoveredLabels(tile, [{ anchor }], MARKER_SIZE);
 }
 
-it('omits a label that a marker covers', () => {
+it('lowers a name to the tip of a marker just south of its town', () => {
+  expect(listLabels({ x: 2, y: 9 })).toEqual([{ ...LABEL, textShiftY: 10 }]);
+});
+
+it('omits a label that is too far under a marker to lower', () => {
   expect(listLabels({ x: 30, y: 30 })).toEqual([]);
 });
 
@@ -28,5 +32,5 @@ it.each([
   ['above it', { x: 30, y: -10 }],
   ['beside it', { x: -40, y: 30 }],
 ])('keeps a label when the marker is %s', (_, offset) => {
-  expect(listLabels(offset)).toEqual([LABEL]);
+  expect(listLabels(offset)).toEqual([{ ...LABEL, textShiftY: 0 }]);
 });
