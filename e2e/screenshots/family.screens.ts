@@ -42,7 +42,7 @@ captureScreen('family-list', { ...blended, isMain: true }, openList);
 
 captureScreen('family-person', { isMain: true }, async page => {
   await openTree(page);
-  await getPerson(page, 'Edith').click({ delay: 900 });
+  await getPerson(page, 'Edith').click({ delay: 2000 });
 });
 
 captureScreen('family-person-unconnected', blended, page =>
@@ -61,6 +61,19 @@ captureScreen(
 captureScreen('family-add-refused', blended, async page => {
   await openPersonSheet(page, 'Margaret');
   await pressButton(page, 'Add a parent');
+});
+
+captureScreen('family-edit-draft', blended, async page => {
+  async function openEditor() {
+    await openPersonSheet(page, 'Edith');
+    await pressButton(page, 'Edit Edith Hale');
+  }
+  await openEditor();
+  await page.getByLabel('Label in lists').fill('Mum');
+  await page.waitForTimeout(1000);
+  await page.reload();
+  await openEditor();
+  await page.getByText('Your unsaved changes').waitFor();
 });
 
 captureScreen('family-edit', blended, async page => {
@@ -107,7 +120,7 @@ captureScreen('family-first-sibling', emptyStory, addFirstSibling);
 
 captureScreen('family-unknown-parent', emptyStory, async page => {
   await addFirstSibling(page);
-  await getPerson(page, 'Unknown parent').click({ delay: 900 });
+  await getPerson(page, 'Unknown parent').click({ delay: 2000 });
 });
 
 captureScreen('family-long-name', emptyStory, async page => {

@@ -2,21 +2,28 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { isPrivate, type Moment } from '@/domain/moment';
 import { useAdjacentMoments } from '@/hooks/timeline/use-timeline';
 import { mergeClassNames } from '../ui/class-names';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
+/** Divided by the font scale, a narrower window breaks the titles of two links in a row. */
+const MIN_ROW_WIDTH = 280;
+
 /** Links to the moments before and after `moment`, so that a story can be read through. */
 export function AdjacentMoments({ moment }: { moment: Moment }): ReactNode {
   const { earlier, later } = useAdjacentMoments(moment) ?? {};
+  const { width, fontScale } = useWindowDimensions();
+  const isRow = width / fontScale >= MIN_ROW_WIDTH;
   if (!earlier && !later) return null;
   return (
-    <View className="flex-row gap-2">
-      {earlier && <MomentLink moment={earlier} label="Earlier" />}
-      {later && <MomentLink moment={later} label="Later" />}
+    <View className={mergeClassNames('gap-2', isRow && 'flex-row')}>
+      {earlier && (
+        <MomentLink moment={earlier} label="Earlier" isInRow={isRow} />
+      )}
+      {later && <MomentLink moment={later} label="Later" isInRow={isRow} />}
     </View>
   );
 }
@@ -24,9 +31,11 @@ export function AdjacentMoments({ moment }: { moment: Moment }): ReactNode {
 function MomentLink({
   moment,
   label,
+  isInRow,
 }: {
   moment: Moment;
   label: 'Earlier' | 'Later';
+  isInRow: boolean;
 }): ReactNode {
   const navigation = useNavigation();
   const isLater = label === 'Later';
@@ -41,7 +50,10 @@ function MomentLink({
           StackActions.replace('MomentDetail', { momentId: moment.id }),
         )
       }
-      className="flex-1 gap-1 rounded-card bg-secondary px-4 py-3 active:opacity-60"
+      className={mergeClassNames(
+        'gap-1 rounded-card bg-secondary px-4 py-3 active:opacity-60',
+        isInRow && 'flex-1',
+      )}
     >
       <View
         className={mergeClassNames(
@@ -54,18 +66,13 @@ function MomentLink({
           size={16}
           color="primary"
         />
-        <Text
-          variant="label"
-          maxFontSizeMultiplier={1.4}
-          className="text-primary"
-        >
+        <Text variant="label" className="text-primary">
           {label}
         </Text>
       </View>
       <Text
         variant="cardTitle"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
         className={mergeClassNames(
           'text-[15px] leading-[21px]',
           isLater && 'text-right',

@@ -55,8 +55,8 @@ export function EmptyPhotoSlot({
         )}
         {isNext && !isBusy && (
           <Text
-            maxFontSizeMultiplier={1.3}
-            className="pt-0.5 font-sans-medium text-center text-[12px] leading-[14px] text-primary"
+            maxFontSizeMultiplier={1.2}
+            className="px-1 pt-0.5 font-sans-medium text-center text-[12px] leading-[14px] text-primary"
           >
             Add photo
           </Text>

@@ -1,6 +1,7 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { toOwnPrompt } from '@/domain/prompts/own-questions';
 import type { Prompt } from '@/domain/prompts/prompts';
@@ -13,6 +14,7 @@ import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
 import { IconButton } from '../ui/IconButton';
 import { ListGroup } from '../ui/ListGroup';
+import { MenuSheet } from '../ui/MenuSheet';
 import { Text } from '../ui/Text';
 
 interface OwnQuestionListProps {
@@ -60,6 +62,7 @@ function OwnQuestionRow({
 }: OwnQuestionListProps & { prompt: Prompt }): ReactNode {
   const isAnswered = useActiveStory().answeredPromptIds.includes(prompt.id);
   const removeQuestion = useRemoveOwnQuestion();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
     <View className="ml-4 flex-row items-center border-t border-border pr-1">
       <Pressable
@@ -71,10 +74,23 @@ function OwnQuestionRow({
         {isAnswered && <Text variant="secondary">Answered</Text>}
       </Pressable>
       <IconButton
-        icon={Trash}
-        label={`Remove: ${prompt.question}`}
+        icon={Ellipsis}
+        label={`More: ${prompt.question}`}
         variant="plain"
-        onPress={() => removeQuestion(prompt.question)}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <MenuSheet
+        title="Your question"
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        items={[
+          {
+            title: 'Remove this question',
+            icon: Trash,
+            isDestructive: true,
+            onPress: () => removeQuestion(prompt.question),
+          },
+        ]}
       />
     </View>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import List from 'lucide-react-native/icons/list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
@@ -44,7 +45,10 @@ export function QuestionStep({
       >
         {!hasAudio && (
           <Button
-            label="All questions"
+            icon={List}
+            label="All"
+            accessibilityLabel="All questions"
+            className="gap-1.5 px-3"
             variant="outline"
             size="compact"
             onPress={() =>

@@ -58,6 +58,8 @@ export function ServerDetails({
           tone="action"
           onPress={onDisconnect}
         />
+      </ListGroup>
+      <ListGroup>
         <ListRow
           title={
             isDeletingData ? 'Deleting…' : 'Delete my data from the server'

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,6 +12,7 @@ export interface MenuItem {
   title: string;
   icon: LucideIcon;
   onPress: () => void;
+  /** Shown last, apart from the other items. */
   isDestructive?: boolean;
 }
 
@@ -48,12 +50,30 @@ function MenuItems({
   onClose,
 }: MenuContent & { onClose: () => void }): ReactNode {
   const isChosenRef = useRef(false);
+  const [destructiveItems, safeItems] = partition(
+    items.filter(item => item !== false),
+    item => item.isDestructive === true,
+  );
 
   function chooseItem({ onPress }: MenuItem): void {
     if (isChosenRef.current) return;
     isChosenRef.current = true;
     onClose();
     onPress();
+  }
+
+  function renderRow(item: MenuItem): ReactNode {
+    return (
+      <ListRow
+        key={item.title}
+        title={item.title}
+        icon={item.icon}
+        tone={item.isDestructive ? 'destructive' : 'default'}
+        // Beside tiles, each item leads to a screen and keeps its chevron.
+        {...(!tiles && { trailing: null })}
+        onPress={() => chooseItem(item)}
+      />
+    );
   }
 
   return (
@@ -74,22 +94,11 @@ function MenuItems({
           </View>
         </View>
       )}
-      {items.length > 0 && (
-        <ListGroup title={itemsTitle}>
-          {items
-            .filter(item => item !== false)
-            .map(item => (
-              <ListRow
-                key={item.title}
-                title={item.title}
-                icon={item.icon}
-                tone={item.isDestructive ? 'destructive' : 'default'}
-                // Beside tiles, each item leads to a screen and keeps its chevron.
-                {...(!tiles && { trailing: null })}
-                onPress={() => chooseItem(item)}
-              />
-            ))}
-        </ListGroup>
+      {safeItems.length > 0 && (
+        <ListGroup title={itemsTitle}>{safeItems.map(renderRow)}</ListGroup>
+      )}
+      {destructiveItems.length > 0 && (
+        <ListGroup>{destructiveItems.map(renderRow)}</ListGroup>
       )}
     </>
   );
