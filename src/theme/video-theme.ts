@@ -4,7 +4,7 @@ import { FONT_FAMILIES } from './fonts';
 import { createStyle } from './storybook-theme';
 
 /** A slide is laid out at this size, and scaled to the frame. */
-export const STAGE_SIZES: Record<VideoShape, Size> = {
+export const CANVAS_SIZES: Record<VideoShape, Size> = {
   landscape: { width: 1920, height: 1080 },
   portrait: { width: 1080, height: 1920 },
 };

@@ -53,7 +53,7 @@ export const scenarios: Scenarios = {
     }),
   },
   'video-no-space': {
-    description: 'There is no room for a video',
+    description: 'There is no free space for a video',
     seed: 'demo',
     overrideServices: ({ fileSystem }) => ({
       fileSystem: {

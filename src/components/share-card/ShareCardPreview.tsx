@@ -9,7 +9,7 @@ import { ShareCardArtwork } from './ShareCardArtwork';
 
 const MAX_WIDTH = 480;
 const SCREEN_PADDING = 20;
-/** The share of the window's height that leaves room for the choices below. */
+/** The share of the window's height that leaves space for the choices below. */
 const HEIGHT_SHARES = { withPhotos: 0.4, withoutPhotos: 0.52 };
 
 interface ShareCardPreviewProps {

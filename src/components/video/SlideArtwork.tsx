@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { G } from 'react-native-svg';
 import { FRAME_SIZES } from '@/domain/video/video-format';
 import type { Artwork } from '@/lib/video/slide-layout';
-import { STAGE_SIZES } from '@/theme/video-theme';
+import { CANVAS_SIZES } from '@/theme/video-theme';
 import { ArtworkElement } from '../covers/ArtworkElement';
 import { CoverGradient } from '../covers/CoverBackground';
 
@@ -12,7 +12,7 @@ export function SlideArtwork({
 }: {
   artwork: Artwork;
 }): ReactNode {
-  const scale = FRAME_SIZES[shape].width / STAGE_SIZES[shape].width;
+  const scale = FRAME_SIZES[shape].width / CANVAS_SIZES[shape].width;
   return (
     <>
       {background && <CoverGradient coverStyle={background} />}

@@ -9,7 +9,7 @@ import { useTextMeasurer } from '@/hooks/video/use-text-measurer';
 import { getPhotoUri } from '@/lib/photos/photo-files';
 import { layoutSlide } from '@/lib/video/layout-slide';
 import type { VideoSource } from '@/lib/video/video-source';
-import { BACKDROP_BRIGHTNESS, STAGE_SIZES } from '@/theme/video-theme';
+import { BACKDROP_BRIGHTNESS, CANVAS_SIZES } from '@/theme/video-theme';
 import { SlideArtwork } from './SlideArtwork';
 
 const MAX_WIDTH = 560;
@@ -24,10 +24,10 @@ interface VideoPosterProps {
 /** The video's first frame. Its height does not depend on `shape`, so the choice below holds still. */
 export function VideoPoster({ source, shape }: VideoPosterProps): ReactNode {
   const window = useWindowDimensions();
-  const stage = STAGE_SIZES[shape];
+  const canvas = CANVAS_SIZES[shape];
   const maxHeight = window.height * WINDOW_HEIGHT_FRACTION;
   const maxWidth = Math.min(MAX_WIDTH, window.width - 2 * SCREEN_PADDING);
-  const scale = Math.min(maxWidth / stage.width, maxHeight / stage.height);
+  const scale = Math.min(maxWidth / canvas.width, maxHeight / canvas.height);
   return (
     <View className="items-center justify-center" style={{ height: maxHeight }}>
       <View
@@ -36,7 +36,7 @@ export function VideoPoster({ source, shape }: VideoPosterProps): ReactNode {
         aria-label={`Video: ${source.title}`}
         className="overflow-hidden rounded-xl border border-border bg-overlay"
       >
-        <View style={mapValues(stage, length => length * scale)}>
+        <View style={mapValues(canvas, length => length * scale)}>
           <FirstFrame source={source} shape={shape} scale={scale} />
         </View>
       </View>

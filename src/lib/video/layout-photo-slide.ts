@@ -3,10 +3,10 @@ import { PHOTO_CAPTION_COLORS } from '@/theme/slideshow-theme';
 import {
   MOMENT_TEXT_STYLES,
   PHOTO_CAPTION_STYLE,
-  STAGE_SIZES,
+  CANVAS_SIZES,
 } from '@/theme/video-theme';
 import { moveDown, type Block } from '../storybook/layout/page';
-import type { Artwork, SlideLayout, StageContext } from './slide-layout';
+import type { Artwork, SlideLayout, LayoutContext } from './slide-layout';
 import {
   joinBlocks,
   layoutHeading,
@@ -39,11 +39,11 @@ const METRICS = {
 /** The text is beside the picture in landscape, and below it in portrait. */
 export function layoutPhotoSlide(
   slide: MomentSlidePlan,
-  context: StageContext,
+  context: LayoutContext,
 ): SlideLayout {
   const { shape, measureText } = context;
   const { verticalMargin, picture, caption } = METRICS[shape];
-  const stageHeight = STAGE_SIZES[shape].height;
+  const canvasHeight = CANVAS_SIZES[shape].height;
   const text = layoutText(slide, context);
   const captions = layoutCaptions(slide, { ...caption, measureText });
   const captionHeight = Math.max(
@@ -54,19 +54,19 @@ export function layoutPhotoSlide(
     captionHeight + (shape === 'portrait' ? TEXT_GAP + text.height : 0);
   // The area is as high as the tallest photo, so the text holds still between photos.
   const pictureHeight = Math.min(
-    stageHeight - 2 * verticalMargin - heightBelowPicture,
+    canvasHeight - 2 * verticalMargin - heightBelowPicture,
     Math.max(
       ...slide.photos.map(
         photo => (picture.width * photo.height) / photo.width,
       ),
     ),
   );
-  const pictureY = (stageHeight - pictureHeight - heightBelowPicture) / 2;
+  const pictureY = (canvasHeight - pictureHeight - heightBelowPicture) / 2;
   const pictureBottom = pictureY + pictureHeight;
   const textY =
     shape === 'portrait'
       ? pictureBottom + captionHeight + TEXT_GAP
-      : (stageHeight - text.height) / 2;
+      : (canvasHeight - text.height) / 2;
   const createArtwork = (block: Block, y: number): Artwork => ({
     shape,
     background: null,
@@ -87,7 +87,7 @@ export function layoutPhotoSlide(
 
 function layoutText(
   slide: MomentSlidePlan,
-  { shape, measureText }: StageContext,
+  { shape, measureText }: LayoutContext,
 ): Block {
   const { text, maxLineCounts } = METRICS[shape];
   const column = { ...text, measureText };

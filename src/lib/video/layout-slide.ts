@@ -7,7 +7,7 @@ import { COVER_THEMES } from '@/theme/cover-styles';
 import {
   COVER_TEXT_STYLES,
   MOMENT_TEXT_STYLES,
-  STAGE_SIZES,
+  CANVAS_SIZES,
 } from '@/theme/video-theme';
 import {
   layoutDivider,
@@ -16,7 +16,7 @@ import {
 } from '../storybook/layout/ornaments';
 import { moveDown, type PageElement } from '../storybook/layout/page';
 import { layoutPhotoSlide } from './layout-photo-slide';
-import type { SlideLayout, StageContext } from './slide-layout';
+import type { SlideLayout, LayoutContext } from './slide-layout';
 import {
   joinBlocks,
   layoutHeading,
@@ -32,7 +32,7 @@ const LOGO_SIZE = 200;
 const DIVIDER_HEIGHT = 24;
 const DIVIDER_SCALE = 3.4;
 const WATERMARK_SIZE = 1200;
-/** The fraction of the watermark that lies outside the stage. */
+/** The fraction of the watermark that lies outside the canvas. */
 const WATERMARK_OVERHANG = 0.3;
 /** An opacity of 7%, as a suffix for a hexadecimal color. */
 const WATERMARK_ALPHA = '12';
@@ -45,7 +45,7 @@ const METRICS = {
 /** Lays out for a video what the live show draws with views. */
 export function layoutSlide(
   slide: SlidePlan,
-  context: StageContext,
+  context: LayoutContext,
 ): SlideLayout {
   if (slide.kind === 'moment' && slide.photos.length > 0) {
     return layoutPhotoSlide(slide, context);
@@ -57,22 +57,22 @@ export function layoutSlide(
       : layoutTypographicSlide(slide, context);
   return {
     artwork: { shape, background: coverStyle, elements },
-    pictureArea: { x: 0, y: 0, ...STAGE_SIZES[shape] },
+    pictureArea: { x: 0, y: 0, ...CANVAS_SIZES[shape] },
     captionsByPhotoId: new Map(),
   };
 }
 
 function layoutCard(
   { eyebrow, title, footnote = '' }: BookCoverText,
-  context: StageContext,
+  context: LayoutContext,
 ): PageElement[] {
-  const stage = STAGE_SIZES[context.shape];
+  const canvas = CANVAS_SIZES[context.shape];
   const { accentColor, titleColor } = COVER_THEMES[context.coverStyle];
   const column = createColumn(context);
   const styles = COVER_TEXT_STYLES;
   const maxLineCount = METRICS[context.shape].maxLineCounts.title;
   const text = joinBlocks(34, [
-    layoutLogo(stage.width / 2, LOGO_SIZE, accentColor),
+    layoutLogo(canvas.width / 2, LOGO_SIZE, accentColor),
     layoutWholeText(
       eyebrow.toUpperCase(),
       { style: styles.eyebrow, color: accentColor, maxLineCount: 2 },
@@ -83,7 +83,7 @@ function layoutCard(
       { style: styles.title, color: titleColor, maxLineCount },
       column,
     ),
-    layoutDivider(stage.width / 2, DIVIDER_HEIGHT, accentColor, DIVIDER_SCALE),
+    layoutDivider(canvas.width / 2, DIVIDER_HEIGHT, accentColor, DIVIDER_SCALE),
     layoutWholeText(
       footnote,
       { style: styles.footnote, color: accentColor, maxLineCount: 2 },
@@ -91,16 +91,16 @@ function layoutCard(
     ),
   ]);
   return [
-    ...FRAMES.map(frame => layoutFrame(stage, accentColor, frame)),
-    ...moveDown(text, (stage.height - text.height) / 2),
+    ...FRAMES.map(frame => layoutFrame(canvas, accentColor, frame)),
+    ...moveDown(text, (canvas.height - text.height) / 2),
   ];
 }
 
 function layoutTypographicSlide(
   slide: MomentSlidePlan,
-  context: StageContext,
+  context: LayoutContext,
 ): PageElement[] {
-  const stage = STAGE_SIZES[context.shape];
+  const canvas = CANVAS_SIZES[context.shape];
   const theme = COVER_THEMES[context.coverStyle];
   const { maxLineCounts } = METRICS[context.shape];
   const column = createColumn(context);
@@ -112,7 +112,7 @@ function layoutTypographicSlide(
   const text = joinBlocks(44, [
     layoutHeading(slide, theme, column, maxLineCounts.title),
     layoutDivider(
-      stage.width / 2,
+      canvas.width / 2,
       DIVIDER_HEIGHT,
       theme.accentColor,
       DIVIDER_SCALE,
@@ -121,17 +121,17 @@ function layoutTypographicSlide(
   ]);
   const visibleSize = WATERMARK_SIZE * (1 - WATERMARK_OVERHANG);
   const watermark = layoutLogo(
-    stage.width - visibleSize + WATERMARK_SIZE / 2,
+    canvas.width - visibleSize + WATERMARK_SIZE / 2,
     WATERMARK_SIZE,
     theme.accentColor + WATERMARK_ALPHA,
   );
   return [
-    ...moveDown(watermark, stage.height - visibleSize),
-    ...moveDown(text, (stage.height - text.height) / 2),
+    ...moveDown(watermark, canvas.height - visibleSize),
+    ...moveDown(text, (canvas.height - text.height) / 2),
   ];
 }
 
-function createColumn({ shape, measureText }: StageContext): TextColumn {
+function createColumn({ shape, measureText }: LayoutContext): TextColumn {
   const width = METRICS[shape].textWidth;
-  return { x: (STAGE_SIZES[shape].width - width) / 2, width, measureText };
+  return { x: (CANVAS_SIZES[shape].width - width) / 2, width, measureText };
 }

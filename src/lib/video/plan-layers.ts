@@ -13,7 +13,7 @@ import { CROSS_FADE_DURATION_MS } from '@/domain/present/plan/slide-plan';
 import type { TimedSlide } from '@/domain/present/plan/slideshow-plan';
 import { FRAME_SIZES } from '@/domain/video/video-format';
 import type { VideoLayer } from '@/domain/video/video-plan';
-import { STAGE_SIZES } from '@/theme/video-theme';
+import { CANVAS_SIZES } from '@/theme/video-theme';
 import type { ImagePaths } from './image-paths';
 import type { SlideLayout } from './slide-layout';
 
@@ -27,7 +27,7 @@ export function planLayers(
   paths: ImagePaths,
 ): VideoLayer[] {
   const frame = { x: 0, y: 0, ...FRAME_SIZES[shape] };
-  const scale = frame.width / STAGE_SIZES[shape].width;
+  const scale = frame.width / CANVAS_SIZES[shape].width;
   const area: Rect = mapValues(pictureArea, length => length * scale);
   const photos = slide.kind === 'moment' ? slide.photos : [];
 

@@ -21,7 +21,7 @@ import type { ImagePaths } from './image-paths';
 import { layoutSlide } from './layout-slide';
 import { planLayers } from './plan-layers';
 import { prepareMedia, type MediaServices } from './prepare-media';
-import type { Artwork, StageContext } from './slide-layout';
+import type { Artwork, LayoutContext } from './slide-layout';
 import type { VideoSource } from './video-source';
 
 /** Writes `artwork` as a PNG of its shape's frame size. */
@@ -73,7 +73,7 @@ export async function prepareVideo(
 async function drawSlides(
   writeArtwork: WriteArtwork,
   { slides }: SlideshowPlan,
-  { paths, ...context }: StageContext & { paths: ImagePaths },
+  { paths, ...context }: LayoutContext & { paths: ImagePaths },
   { signal, onProgress }: TaskOptions,
 ): Promise<VideoLayer[]> {
   const layers = [];

@@ -3,7 +3,7 @@ import type { Rect } from '@/domain/geometry';
 import type { VideoShape } from '@/domain/video/video-format';
 import type { MeasureText, PageElement } from '../storybook/layout/page';
 
-// Lengths are in the units of STAGE_SIZES.
+// Lengths are in the units of CANVAS_SIZES.
 
 /** An image that fills the frame. */
 export interface Artwork {
@@ -20,7 +20,7 @@ export interface SlideLayout {
   captionsByPhotoId: Map<string, Artwork>;
 }
 
-export interface StageContext {
+export interface LayoutContext {
   shape: VideoShape;
   coverStyle: CoverStyle;
   measureText: MeasureText;

@@ -4,7 +4,7 @@ import { MAX_PLACE_LABEL_LENGTH } from '@/domain/place';
 import { planMomentSlide } from '@/domain/present/plan/slide-plan';
 import { loadTextMeasurer } from '@/lib/share-card/measure-card-text';
 import { layoutSlide } from '@/lib/video/layout-slide';
-import { STAGE_SIZES } from '@/theme/video-theme';
+import { CANVAS_SIZES } from '@/theme/video-theme';
 import { createTestServices } from '../../support/create-test-services';
 import {
   buildSlideContent,
@@ -53,15 +53,15 @@ describe.each(['landscape', 'portrait'] as const)('in %s', shape => {
     ['with', [TALL_PHOTO]],
     ['without', []],
   ])('the longest text stays on a slide %s a photo', async (_, photos) => {
-    const stage = STAGE_SIZES[shape];
+    const canvas = CANVAS_SIZES[shape];
 
     const { lines } = await layoutLongestText(shape, photos);
 
     const margins = lines.flatMap(({ x, y, width, height }) => [
       x,
       y,
-      stage.width - x - width,
-      stage.height - y - height,
+      canvas.width - x - width,
+      canvas.height - y - height,
     ]);
     expect(Math.min(...margins)).toBeGreaterThanOrEqual(30);
   });
