@@ -22,6 +22,11 @@ const PHASE_WEIGHTS = { media: 1, artwork: 1, encoding: 8 };
 /** On iOS the video exists twice while its audio is added, beside the images. */
 const PEAK_SPACE_FACTOR = 2.5;
 
+const UNDECODABLE_MESSAGE =
+  'Your phone couldn’t read the music, a recording or a photo. Go back, and try other music or fewer moments.';
+const ENCODER_STOPPED_MESSAGE =
+  'The part of your phone that makes videos stopped. Close any app that is using the camera or playing a video, then try again.';
+
 type VideoServices = PreparationServices &
   Pick<AppServices, 'database' | 'videoEncoder'>;
 
@@ -100,10 +105,11 @@ async function encodeVideo(
   try {
     await videoEncoder.encodeVideo(plan, outputPath, task);
   } catch (error) {
-    if (getErrorCode(error) === 'ENOSPC') throw error;
+    const code = getErrorCode(error);
+    if (code === 'ENOSPC') throw error;
     throw new UserFacingError(
       `encodeVideo failed: ${String(error)}`,
-      'The part of your phone that makes videos stopped. Close any app that is using the camera or playing a video, then try again.',
+      code === 'EDECODE' ? UNDECODABLE_MESSAGE : ENCODER_STOPPED_MESSAGE,
     );
   }
 }
