@@ -55,6 +55,20 @@ test('a decade plays by itself from the cover card to the closing card', async (
   await expect(slide).toContainText('The story goes on', { timeout: 60_000 });
 });
 
+test('the checklist jumps to a decade of a long story', async ({ page }) => {
+  await openApp(page, 'large-story');
+  await pressButton(page, 'Present');
+  await pressButton(page, /^Show,/);
+  await page.getByRole('radio', { name: 'Choose moments one by one' }).click();
+  await page.getByRole('checkbox').first().waitFor();
+
+  await pressButton(page, 'Go to the 1990s');
+
+  await expect(
+    page.getByRole('checkbox').filter({ hasText: /199\d/ }).first(),
+  ).toBeVisible();
+});
+
 test('a swipe to the left shows the next slide', async ({ page }) => {
   await openSetup(page);
   await pauseOnSlide(page, 0);

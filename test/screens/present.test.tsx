@@ -156,6 +156,17 @@ describe('Private moments', () => {
     expect(await waitForSlide('A secret')).toBeOnTheScreen();
   });
 
+  it('are added one at a time in the checklist', async () => {
+    await openSetup();
+    await pressButton(/^Show,/);
+    await press('radio', 'Choose moments one by one');
+
+    await press('checkbox', 'A secret');
+    await pressButton('Include it this time');
+
+    expect(await screen.findByText('3 moments chosen')).toBeOnTheScreen();
+  });
+
   it('are excluded again after the run', async () => {
     await openSetup();
     await includePrivateMoments();

@@ -2,9 +2,17 @@ import Image from 'lucide-react-native/icons/image';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import type { MomentSelection } from '@/domain/moment-selection/selection';
+import { confirmAction } from '@/stores/confirmation-store';
 import { ListGroup } from '../ui/ListGroup';
 import { SwitchRow } from '../ui/SwitchRow';
-import { confirmIncludePrivate } from './confirm-private';
+
+const PRIVATE_QUESTION = {
+  title: 'Include Private moments?',
+  message:
+    'Anyone you show or send this to will see every Private moment in your choice. They’re left out again next time.',
+  confirmLabel: 'Include them this time',
+  cancelLabel: 'Leave them out',
+};
 
 interface SelectionFiltersProps {
   selection: MomentSelection;
@@ -16,7 +24,7 @@ export function SelectionFilters({
   onChange,
 }: SelectionFiltersProps): ReactNode {
   async function setIncludesPrivate(includesPrivate: boolean): Promise<void> {
-    if (includesPrivate && !(await confirmIncludePrivate())) return;
+    if (includesPrivate && !(await confirmAction(PRIVATE_QUESTION))) return;
     onChange({ ...selection, includesPrivate });
   }
 

@@ -66,6 +66,17 @@ export async function listSelectedIds(
   return rows.map(({ id }) => id);
 }
 
+export async function listPrivateIds(
+  connection: Connection,
+  storyId: string,
+): Promise<string[]> {
+  const rows = await connection
+    .select({ id: moments.id })
+    .from(moments)
+    .where(and(matchMoments({ storyId }), IS_PRIVATE_MOMENT));
+  return rows.map(({ id }) => id);
+}
+
 /** Ids are random, so the lowest are an unbiased sample. */
 export async function sampleSelectedIds(
   connection: Connection,

@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit';
+import { difference, union, xor } from 'es-toolkit';
 import { WHOLE_STORY, type IdScope, type Scope } from './scope';
 
 export const NO_MOMENTS: IdScope = { kind: 'moments', momentIds: [] };
@@ -10,6 +10,11 @@ export function isInIdScope(scope: IdScope, momentId: string): boolean {
 
 export function toggleMoment(scope: IdScope, momentId: string): IdScope {
   return { ...scope, momentIds: xor(scope.momentIds, [momentId]) };
+}
+
+export function deselectMoments(scope: IdScope, momentIds: string[]): IdScope {
+  const combine = scope.kind === 'moments' ? difference : union;
+  return { ...scope, momentIds: combine(scope.momentIds, momentIds) };
 }
 
 /** A scope that excludes nothing is the whole story. */

@@ -1,10 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { listSelectedIds } from '@/db/repositories/moment-selection';
-import { countMoments } from '@/db/repositories/moments';
+import {
+  listPrivateIds,
+  listSelectedIds,
+} from '@/db/repositories/moment-selection';
+import { listDecades } from '@/db/repositories/timeline';
 import { moments, photos } from '@/db/schema/records';
 import { ALL_MOMENTS } from '@/domain/moment-selection/id-scope';
 import type { IdScope } from '@/domain/moment-selection/scope';
 import type { MomentSelection } from '@/domain/moment-selection/selection';
+import type { DecadeSummary } from '@/domain/timeline';
 import {
   useMomentChecklistStore,
   type ChecklistRequest,
@@ -19,15 +23,23 @@ export function useOpenChecklist(): (request: ChecklistRequest) => void {
   };
 }
 
-/** Reads the story's number of moments, and `selection` as an equivalent IdScope. */
+export interface ChecklistData {
+  decades: DecadeSummary[];
+  privateIds: string[];
+  /** Holds the same moments as the selection. */
+  initialScope: IdScope;
+}
+
 export function useChecklistData(
   selection: MomentSelection,
-): { rowCount: number; initialScope: IdScope } | undefined {
+): ChecklistData | undefined {
+  const { storyId } = selection;
   return useDatabaseQuery({
     key: ['momentChecklist', selection],
     tables: [moments, photos],
     read: async connection => ({
-      rowCount: await countMoments(connection, { storyId: selection.storyId }),
+      decades: await listDecades(connection, { storyId }),
+      privateIds: await listPrivateIds(connection, storyId),
       initialScope: findIdScope(selection) ?? {
         kind: 'moments' as const,
         momentIds: await listSelectedIds(connection, selection),

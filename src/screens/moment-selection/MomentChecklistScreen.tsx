@@ -34,7 +34,7 @@ export function MomentChecklistScreen({
 function ChecklistLoader({ selection, onDone }: ChecklistRequest): ReactNode {
   const data = useChecklistData(selection);
   return data ? (
-    <MomentChecklist initialSelection={selection} {...data} onDone={onDone} />
+    <MomentChecklist initialSelection={selection} data={data} onDone={onDone} />
   ) : (
     <ScreenBody>
       <Skeleton className="h-11" />
