@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
-import { Path, Rect, Text } from 'react-native-svg';
+import { Platform } from 'react-native';
+import { Path, Rect, Text, TSpan } from 'react-native-svg';
 import { getBaseline, type PageElement } from '@/lib/storybook/layout/page';
+
+/** The blocks from Hebrew to Khmer, whose letters join, stack or reorder. */
+const COMPLEX_SCRIPT_PATTERN = /[\u0590-\u17FF]/;
 
 /** Draws a laid-out line of text, box or path inside an Svg. */
 export function ArtworkElement({
@@ -20,7 +24,7 @@ export function ArtworkElement({
         letterSpacing={style.letterSpacing}
         fill={color}
       >
-        {text}
+        {renderLine(text, width)}
       </Text>
     );
   }
@@ -42,4 +46,17 @@ export function ArtworkElement({
   }
   const transform = `translate(${x} ${y}) scale(${element.scale})`;
   return <Path d={element.path} transform={transform} {...paint} />;
+}
+
+/** On Android, react-native-svg draws one character at a time unless a TSpan has an inlineSize. */
+function renderLine(text: string, width: number): ReactNode {
+  if (Platform.OS !== 'android' || !COMPLEX_SCRIPT_PATTERN.test(text)) {
+    return text;
+  }
+  // The line is centered in a box from x. `width` is an estimate, so a wider box prevents wrapping.
+  return (
+    <TSpan x={-width} y={0} inlineSize={2 * width}>
+      {text}
+    </TSpan>
+  );
 }

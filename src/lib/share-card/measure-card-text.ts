@@ -7,6 +7,9 @@ import type { MeasureText } from '../storybook/layout/page';
 
 /** In ems. The system draws what our fonts lack, and its widest glyphs are emoji. */
 const FALLBACK_ADVANCE = 1.3;
+const NARROW_FALLBACK_ADVANCE = 0.75;
+/** Hebrew, Arabic and Thai. */
+const NARROW_SCRIPT_PATTERN = /^[\u0590-\u06FF\u0E00-\u0E7F]/;
 
 /** SVG text does not wrap, so the layout measures it with the fonts' own advances. */
 export async function loadTextMeasurer(
@@ -22,8 +25,14 @@ export async function loadTextMeasurer(
       const codePoint = cluster.codePointAt(0) ?? 0;
       const advance = font?.hasGlyphForCodePoint(codePoint)
         ? font.glyphForCodePoint(codePoint).advanceWidth / font.unitsPerEm
-        : FALLBACK_ADVANCE;
+        : estimateAdvance(cluster);
       return advance * style.size + style.letterSpacing;
     });
   };
+}
+
+function estimateAdvance(cluster: string): number {
+  return NARROW_SCRIPT_PATTERN.test(cluster)
+    ? NARROW_FALLBACK_ADVANCE
+    : FALLBACK_ADVANCE;
 }
