@@ -9,10 +9,8 @@ import {
   formatMediaCounts,
   formatVideoLength,
 } from '@/domain/video/video-format';
-import { useMutation } from '@/hooks/use-mutation';
-import { useServices } from '@/hooks/use-services';
+import { useExportVideo } from '@/hooks/video/use-export-video';
 import type { VideoFile } from '@/lib/video/make-video';
-import { showNotice } from '@/stores/notices';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { ScreenBody, ScreenFooter } from '../ui/Screen';
@@ -25,18 +23,8 @@ interface VideoResultProps {
 }
 
 export function VideoResult({ file, onExported }: VideoResultProps): ReactNode {
-  const { fileExporter } = useServices();
   const damagedMedia = formatMediaCounts(file.damagedCounts);
-  const exporting = useMutation({
-    mutationFn: (method: 'saveFile' | 'shareFile') =>
-      fileExporter[method]({ path: file.path, mimeType: 'video/mp4' }),
-    onSuccess: (outcome, method) => {
-      if (outcome === 'cancelled') return;
-      onExported();
-      if (method === 'saveFile') showNotice('Your video is saved.');
-    },
-  });
-  const pendingMethod = exporting.isPending ? exporting.variables : null;
+  const { exportVideo, pendingMethod } = useExportVideo(file, onExported);
 
   return (
     <>
@@ -76,14 +64,14 @@ export function VideoResult({ file, onExported }: VideoResultProps): ReactNode {
             variant="secondary"
             className="grow"
             isBusy={pendingMethod === 'saveFile'}
-            onPress={() => exporting.mutate('saveFile')}
+            onPress={() => exportVideo('saveFile')}
           />
           <Button
             label="Share"
             icon={Share}
             className="grow"
             isBusy={pendingMethod === 'shareFile'}
-            onPress={() => exporting.mutate('shareFile')}
+            onPress={() => exportVideo('shareFile')}
           />
         </View>
       </ScreenFooter>
