@@ -12,8 +12,8 @@ export const slideshowPreferencesSchema = z.object({
     .number()
     .min(MIN_SECONDS_PER_SLIDE)
     .max(MAX_SECONDS_PER_SLIDE),
-  /** Beside photos, which then stay for the reading time. A moment without a photo always shows its words. */
-  showsWords: z.boolean().default(false),
+  /** Beside photos, as many as can be read in their time. A moment without a photo always shows its words. */
+  showsWords: z.boolean().default(true),
   showsCaptions: z.boolean().default(true),
   playsVoice: z.boolean().default(true),
   /** Only the live show repeats. */

@@ -7,7 +7,7 @@ import type { SlideContent } from '@/domain/present/plan/slide-content';
 import type { MomentSelection } from '@/domain/moment-selection/selection';
 import type { FileSystem } from '@/services/file-system';
 import { filterAvailablePhotos } from '../photos/filter-available-photos';
-import { getAttachmentPath } from '../photos/photo-files';
+import { getRecordingPath } from '../narrations/recording-files';
 import {
   findShareableMomentAt,
   listShareableNarrations,
@@ -34,7 +34,7 @@ export async function readSlideContent(
   const narrations = await listShareableNarrations(connection, [moment]);
   const content = toSlideContent(moment, narrations);
   const recordings = await filterAsync(content.recordings, async ({ id }) => {
-    const path = getAttachmentPath(fileSystem, id, 'audio');
+    const path = getRecordingPath(fileSystem, id);
     return (await fileSystem.getFileInfo(path)) !== null;
   });
   const photos = await filterAvailablePhotos(fileSystem, moment.photos);

@@ -7,7 +7,8 @@ import {
 import { FRAME_SIZES, type MediaCounts } from '@/domain/video/video-format';
 import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
-import { getAttachmentPath, getPhotoPath } from '../photos/photo-files';
+import { getRecordingPath } from '../narrations/recording-files';
+import { getPhotoPath } from '../photos/photo-files';
 import { createBackdropImage } from './backdrop-image';
 import type { ImagePaths } from './image-paths';
 import type { VideoSource } from './video-source';
@@ -47,7 +48,7 @@ export async function prepareMedia(
   const damagedRecordingIds = new Set<string>();
   for (const { id } of recordings) {
     throwIfCancelled(signal);
-    const path = getAttachmentPath(services.fileSystem, id, 'audio');
+    const path = getRecordingPath(services.fileSystem, id);
     const measuring = services.audioProcessor.getDurationMs(path);
     if (!(await isDecodable(measuring))) damagedRecordingIds.add(id);
   }

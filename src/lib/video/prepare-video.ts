@@ -15,7 +15,7 @@ import type {
 } from '@/domain/video/video-plan';
 import type { AssetReader, FileSystem } from '@/services/file-system';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
-import { getAttachmentPath } from '../photos/photo-files';
+import { getRecordingPath } from '../narrations/recording-files';
 import { loadTextMeasurer } from '../share-card/measure-card-text';
 import type { ImagePaths } from './image-paths';
 import { layoutSlide } from './layout-slide';
@@ -101,7 +101,7 @@ function planAudioTracks(
       ? []
       : musicClips.map(clip => ({ ...clip, path: musicPath }));
   const voice = recordings.map(({ id, startMs, durationMs }) => ({
-    path: getAttachmentPath(fileSystem, id, 'audio'),
+    path: getRecordingPath(fileSystem, id),
     startMs,
     durationMs,
     gain: [],

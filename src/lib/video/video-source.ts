@@ -5,6 +5,10 @@ import type { CoverStyle } from '@/domain/cover-style';
 import type { MomentSelection } from '@/domain/moment-selection/selection';
 import type { SlideContent } from '@/domain/present/plan/slide-content';
 import {
+  MAX_READING_MS,
+  type PlanSettings,
+} from '@/domain/present/plan/slide-plan';
+import {
   planSlideshow,
   type Slideshow,
 } from '@/domain/present/plan/slideshow-plan';
@@ -46,12 +50,6 @@ export interface VideoRefusal {
   userMessage: string;
 }
 
-const SINGLE_MOMENT_SETTINGS = {
-  showsWords: true,
-  showsCaptions: true,
-  playsVoice: true,
-};
-
 const EMPTY: VideoRefusal = {
   kind: 'refused',
   userMessage: 'There are no moments to show. Go back and choose some.',
@@ -60,6 +58,11 @@ const TOO_LONG: VideoRefusal = {
   kind: 'refused',
   userMessage:
     'A video can last up to an hour, and this one would be longer. Choose fewer moments, such as one decade at a time.',
+};
+const RECORDINGS_TOO_LONG: VideoRefusal = {
+  kind: 'refused',
+  userMessage:
+    'A video can last up to an hour, and this moment’s recordings are longer. You can still share it as a card.',
 };
 
 type SourceServices = { connection: Connection; fileSystem: FileSystem };
@@ -89,12 +92,14 @@ export async function readVideoSource(
     closingText: getClosingCardText(storyName),
     contents,
     settings: isSingleMoment
-      ? { ...preferences, ...SINGLE_MOMENT_SETTINGS }
+      ? getSingleMomentSettings(firstContent, preferences)
       : preferences,
     musicDurationMs: null,
   };
   const { durationMs } = planSlideshow(slideshow);
-  if (durationMs > MAX_VIDEO_DURATION_MS) return TOO_LONG;
+  if (durationMs > MAX_VIDEO_DURATION_MS) {
+    return isSingleMoment ? RECORDINGS_TOO_LONG : TOO_LONG;
+  }
 
   return {
     kind: 'ready',
@@ -105,6 +110,24 @@ export async function readVideoSource(
       music && !isSingleMoment ? getMusicPath(fileSystem, music) : null,
     durationMs,
     missingCounts: countMissingMedia(slideshow),
+  };
+}
+
+/** The photos stay for long enough that the slide has all of its opening words. */
+function getSingleMomentSettings(
+  { photos }: SlideContent,
+  { secondsPerSlide }: PlanSettings,
+): PlanSettings {
+  const photoCount = photos.filter(photo => !photo.excludeFromPresent).length;
+  const readingSeconds = MAX_READING_MS.withPhotos / 1000;
+  return {
+    secondsPerSlide: Math.max(
+      secondsPerSlide,
+      Math.ceil(readingSeconds / Math.max(photoCount, 1)),
+    ),
+    showsWords: true,
+    showsCaptions: true,
+    playsVoice: true,
   };
 }
 

@@ -3,6 +3,7 @@ import { interpolateKeyframes } from '@/domain/present/plan/keyframes';
 import { getOpeningWords } from '@/domain/present/plan/opening-words';
 import { getFraming, getPhotoRect } from '@/domain/present/plan/photo-plan';
 import { planMomentSlide } from '@/domain/present/plan/slide-plan';
+import { SLIDESHOW_PREFERENCES } from '@/lib/present/slideshow-settings';
 import {
   buildSlideContent,
   buildSlidePhoto,
@@ -109,9 +110,28 @@ describe('words', () => {
     [true, TEXT],
     [false, null],
   ])('showsWords %s gives a photo slide the words %j', (showsWords, words) => {
-    const content = { text: TEXT, photos: buildPhotos(1) };
+    const content = { text: TEXT, photos: buildPhotos(2) };
 
     expect(planSlide(content, { showsWords }).words).toBe(words);
+  });
+
+  it('by default a photo keeps the pace, with the words that can be read in it', () => {
+    const content = { text: TEXT, photos: buildPhotos(1) };
+
+    expect(
+      planSlide(content, SLIDESHOW_PREFERENCES.defaultValue),
+    ).toMatchObject({
+      durationMs: 4000,
+      words: 'It rained all morning and the car would not start, so we…',
+    });
+  });
+
+  it('Chinese characters are given more time than letters', () => {
+    const getDurationMs = (text: string) => planSlide({ text }).durationMs;
+
+    expect(getDurationMs('我'.repeat(100))).toBeGreaterThan(
+      1.5 * getDurationMs('a'.repeat(100)),
+    );
   });
 
   it('a slide lasts long enough to read its words at 150 words a minute', () => {
@@ -128,6 +148,7 @@ describe('words', () => {
       'Mr. Hall taught us to swim…',
     ],
     ['あ'.repeat(12) + '。' + 'い'.repeat(30), 'あ'.repeat(12) + '。'],
+    [`1979 ${'ก'.repeat(40)}`, `1979 ${'ก'.repeat(26)}…`],
   ])('the opening words of %j are %j', (text, expected) => {
     expect(getOpeningWords(text, 30)).toBe(expected);
   });

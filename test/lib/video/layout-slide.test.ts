@@ -35,7 +35,11 @@ async function layoutLongestText(shape, photos) {
     photos,
   });
   const { artwork, captionsByPhotoId, pictureArea } = layoutSlide(
-    planMomentSlide(content, 0, { ...PLAN_SETTINGS, showsWords: true }),
+    planMomentSlide(content, 0, {
+      ...PLAN_SETTINGS,
+      secondsPerSlide: 10,
+      showsWords: true,
+    }),
     {
       shape,
       coverStyle: 'forestBrass',

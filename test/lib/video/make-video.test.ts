@@ -71,6 +71,15 @@ describe('the frames', () => {
     expect(texts).toEqual(expectedTexts);
   });
 
+  it('of a single moment with two photos leave 10 s for its words', async () => {
+    const story = await createWeddingStory();
+
+    const { plan } = await makeTestVideo(story, { isSingleMoment: true });
+
+    // The closing card lasts 4 s.
+    expect(plan.durationMs).toBe(14_000);
+  });
+
   it('fade a slide in over the whole of the previous one', async () => {
     const { plan } = await makeTestVideo(await createWeddingStory());
 
@@ -165,6 +174,7 @@ describe('the outcome', () => {
 
   it.each([
     ['ENOSPC', STORAGE_FULL_MESSAGE],
+    ['EDECODE', 'Your phone couldn’t read the music'],
     ['EUNSPECIFIED', 'The part of your phone that makes videos stopped.'],
   ])('of an %s names the cause and leaves no file', async (code, expected) => {
     const story = await createWeddingStory();
@@ -199,16 +209,24 @@ describe('the outcome', () => {
     expect(story.videoEncoder.plans).toEqual([]);
   });
 
-  it('is a refusal when recordings make it longer than an hour', async () => {
-    const story = await createWeddingStory();
-    const { recording } = await addRecording(story);
-    const overrides = {
-      audioBytes: buildAdtsFrames(500),
-      recording: { ...recording, durationMs: 30 * 60_000 },
-    };
-    await addNarration(story, story.momentId, overrides);
-    await addNarration(story, story.momentId, overrides);
+  it.each([
+    [false, 'Choose fewer moments'],
+    [true, 'this moment’s recordings are longer'],
+  ])(
+    'is a refusal past an hour when isSingleMoment is %s',
+    async (isSingleMoment, expected) => {
+      const story = await createWeddingStory();
+      const { recording } = await addRecording(story);
+      const overrides = {
+        audioBytes: buildAdtsFrames(500),
+        recording: { ...recording, durationMs: 30 * 60_000 },
+      };
+      await addNarration(story, story.momentId, overrides);
+      await addNarration(story, story.momentId, overrides);
 
-    expect(await readFailure(makeTestVideo(story))).toMatch(/up to an hour/);
-  });
+      expect(
+        await readFailure(makeTestVideo(story, { isSingleMoment })),
+      ).toContain(expected);
+    },
+  );
 });

@@ -24,7 +24,7 @@ const OPTIONS = [
     icon: Quote,
     label: 'Words',
     title: 'Opening words',
-    subtitle: 'With the photos too',
+    subtitle: 'As many as there’s time to read',
   },
   {
     key: 'showsCaptions',

@@ -1,18 +1,22 @@
 import { collapseWhitespace, truncateToLength } from '../../text';
 
-/** Slower than television subtitles, at about 17, because many viewers are old. */
-const CHARACTERS_PER_SECOND = 14;
+/** Slower than television subtitles, at about 17 and 9, because many viewers are old. */
+const CHARACTERS_PER_SECOND = { alphabetic: 14, syllabic: 7 };
+/** Kana, Han and Hangul, in which a character is a whole syllable. */
+const SYLLABIC_CHARACTER = /[\u3040-\u30FF\u3400-\u9FFF\uAC00-\uD7A3]/;
 /** The time to notice the slide and read its date. */
 const ORIENTATION_DURATION_MS = 1500;
 
-const UP_TO_LAST_SENTENCE_END = /^.*(?:[.!?…]['"’”)]?(?= )|[。！？])/u;
-const LAST_PARTIAL_WORD = /[,;:–—-]? \S*$/u;
+const UP_TO_LAST_SENTENCE_END = /^.*(?:[.!?…؟।]['"’”)]?(?= )|[。！？])/u;
+/** A longer run without a space is a phrase of a script that does not separate words. */
+const LAST_PARTIAL_WORD = /[,;:–—-]? \S{0,20}$/u;
 
 /** Returns whole sentences of at most `maxLength` characters, or else whole words and an ellipsis. */
 export function getOpeningWords(text: string, maxLength: number): string {
   const words = collapseWhitespace(text);
   if (words.length <= maxLength) return words;
-  const prefix = truncateToLength(words, maxLength);
+  // One more character shows whether a word or a sentence ends at maxLength.
+  const prefix = truncateToLength(words, maxLength + 1);
   const sentences = UP_TO_LAST_SENTENCE_END.exec(prefix)?.[0] ?? '';
   // A shorter match says too little, and often ends in an abbreviation such as "Mr."
   return sentences.length >= maxLength / 3
@@ -20,9 +24,22 @@ export function getOpeningWords(text: string, maxLength: number): string {
     : `${prefix.replace(LAST_PARTIAL_WORD, '')}…`;
 }
 
+/** Returns the opening words that can be read in `durationMs`. */
+export function getReadableWords(text: string, durationMs: number): string {
+  const maxLength = Math.floor((durationMs / 1000) * getReadingSpeed(text));
+  return getOpeningWords(text, maxLength);
+}
+
 export function getReadingDurationMs(text: string): number {
   return (
     ORIENTATION_DURATION_MS +
-    Math.round((1000 * text.length) / CHARACTERS_PER_SECOND)
+    Math.round((1000 * text.length) / getReadingSpeed(text))
   );
+}
+
+/** In characters a second. */
+function getReadingSpeed(text: string): number {
+  return SYLLABIC_CHARACTER.test(text)
+    ? CHARACTERS_PER_SECOND.syllabic
+    : CHARACTERS_PER_SECOND.alphabetic;
 }

@@ -5,7 +5,7 @@ import { formatCaptionDate } from '../../dates';
 import type { BookCoverText } from '../../storybook';
 import type { SlideshowPreferences } from '../slideshow';
 import { createRamp, type Keyframe } from './keyframes';
-import { getOpeningWords, getReadingDurationMs } from './opening-words';
+import { getReadableWords, getReadingDurationMs } from './opening-words';
 import { planPhotos, type PlannedPhoto } from './photo-plan';
 import type { SlideContent, SlideRecording } from './slide-content';
 
@@ -18,7 +18,8 @@ const MUSIC_ENDING_STEP_COUNT = 6;
 const DUCKED_MUSIC_GAIN = 0.15;
 /** The silence after each recording. After the last, the music rises during it. */
 const RECORDING_GAP_MS = 1000;
-const MAX_WORDS_LENGTH = { withPhotos: 140, withoutPhotos: 240 };
+/** A slide has space for the words that are read in this time. */
+export const MAX_READING_MS = { withPhotos: 10_000, withoutPhotos: 17_000 };
 
 export type PlanSettings = Pick<
   SlideshowPreferences,
@@ -71,7 +72,7 @@ export function planClosingCard(text: BookCoverText): CardPlan {
   return { kind: 'card', text, durationMs, musicGain };
 }
 
-/** The slide lasts for the longest of its photos' time, its words' reading time and its recordings. */
+/** The slide lasts for its photos' time or its recordings. Words lengthen only a slide without photos. */
 export function planMomentSlide(
   content: SlideContent,
   momentIndex: number,
@@ -79,18 +80,20 @@ export function planMomentSlide(
 ): MomentSlidePlan {
   const { title, placeName } = content;
   const photos = content.photos.filter(photo => !photo.excludeFromPresent);
-  const words = selectWords(content.text, photos.length > 0, settings);
   const recordings = planRecordings(
     settings.playsVoice
       ? content.recordings.filter(({ durationMs }) => durationMs > 0)
       : [],
   );
   const speechEndMs = getEndMs(recordings);
-  const durationMs = Math.max(
+  const minDurationMs = Math.max(
     settings.secondsPerSlide * 1000 * Math.max(photos.length, 1),
-    words === null ? 0 : getReadingDurationMs(title + words),
     speechEndMs + RECORDING_GAP_MS,
   );
+  const { words, durationMs } =
+    photos.length > 0
+      ? fitWordsToDuration(content, minDurationMs, settings)
+      : fitDurationToWords(content, minDurationMs);
   return {
     kind: 'moment',
     durationMs,
@@ -104,15 +107,27 @@ export function planMomentSlide(
   };
 }
 
-function selectWords(
-  text: string,
-  hasPhotos: boolean,
+type TimedWords = Pick<MomentSlidePlan, 'words' | 'durationMs'>;
+
+function fitWordsToDuration(
+  { text }: SlideContent,
+  durationMs: number,
   { showsWords }: PlanSettings,
-): string | null {
-  if (hasPhotos && !showsWords) return null;
-  const maxLength =
-    MAX_WORDS_LENGTH[hasPhotos ? 'withPhotos' : 'withoutPhotos'];
-  return getOpeningWords(text, maxLength) || null;
+): TimedWords {
+  const readingMs = Math.min(durationMs, MAX_READING_MS.withPhotos);
+  const words = showsWords ? getReadableWords(text, readingMs) : '';
+  return { words: words || null, durationMs };
+}
+
+function fitDurationToWords(
+  { title, text }: SlideContent,
+  minDurationMs: number,
+): TimedWords {
+  const words = getReadableWords(text, MAX_READING_MS.withoutPhotos);
+  return {
+    words: words || null,
+    durationMs: Math.max(minDurationMs, getReadingDurationMs(title + words)),
+  };
 }
 
 /** The recordings play in turn, from the end of the cross-fade. */
