@@ -122,8 +122,15 @@ describe('words', () => {
       planSlide(content, SLIDESHOW_PREFERENCES.defaultValue),
     ).toMatchObject({
       durationMs: 4000,
-      words: 'It rained all morning and the car would not start, so we…',
+      words: 'It rained all morning and the car would not start, so…',
     });
+  });
+
+  it('a text that is one word too long for the pace is shown whole', () => {
+    const text = 'I learned my English from the letters that I typed at work.';
+    const content = { text, photos: buildPhotos(1) };
+
+    expect(planSlide(content, { showsWords: true }).words).toBe(text);
   });
 
   it('Chinese characters are given more time than letters', () => {
@@ -148,7 +155,7 @@ describe('words', () => {
       'Mr. Hall taught us to swim…',
     ],
     ['あ'.repeat(12) + '。' + 'い'.repeat(30), 'あ'.repeat(12) + '。'],
-    [`1979 ${'ก'.repeat(40)}`, `1979 ${'ก'.repeat(26)}…`],
+    [`1979 ${'ก'.repeat(40)}`, `1979 ${'ก'.repeat(25)}…`],
   ])('the opening words of %j are %j', (text, expected) => {
     expect(getOpeningWords(text, 30)).toBe(expected);
   });

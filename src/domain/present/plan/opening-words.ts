@@ -7,6 +7,9 @@ const SYLLABIC_CHARACTER = /[\u3040-\u30FF\u3400-\u9FFF\uAC00-\uD7A3]/;
 /** The time to notice the slide and read its date. */
 const ORIENTATION_DURATION_MS = 1500;
 
+/** A text this much longer than can be read is still shown whole, so it does not lose its last word. */
+const WHOLE_TEXT_TOLERANCE = 1.15;
+
 const UP_TO_LAST_SENTENCE_END = /^.*(?:[.!?…؟।]['"’”)]?(?= )|[。！？])/u;
 /** A longer run without a space is a phrase of a script that does not separate words. */
 const LAST_PARTIAL_WORD = /[,;:–—-]? \S{0,20}$/u;
@@ -15,8 +18,7 @@ const LAST_PARTIAL_WORD = /[,;:–—-]? \S{0,20}$/u;
 export function getOpeningWords(text: string, maxLength: number): string {
   const words = collapseWhitespace(text);
   if (words.length <= maxLength) return words;
-  // One more character shows whether a word or a sentence ends at maxLength.
-  const prefix = truncateToLength(words, maxLength + 1);
+  const prefix = truncateToLength(words, maxLength);
   const sentences = UP_TO_LAST_SENTENCE_END.exec(prefix)?.[0] ?? '';
   // A shorter match says too little, and often ends in an abbreviation such as "Mr."
   return sentences.length >= maxLength / 3
@@ -27,7 +29,8 @@ export function getOpeningWords(text: string, maxLength: number): string {
 /** Returns the opening words that can be read in `durationMs`. */
 export function getReadableWords(text: string, durationMs: number): string {
   const maxLength = Math.floor((durationMs / 1000) * getReadingSpeed(text));
-  return getOpeningWords(text, maxLength);
+  const isShownWhole = text.length <= maxLength * WHOLE_TEXT_TOLERANCE;
+  return getOpeningWords(text, isShownWhole ? text.length : maxLength);
 }
 
 export function getReadingDurationMs(text: string): number {
