@@ -1,8 +1,10 @@
 import { and, desc, eq, getTableColumns, isNull } from 'drizzle-orm';
+import { difference } from 'es-toolkit';
 import type { EditHistory } from '@/domain/sync/record-version';
 import type { Connection, Transaction } from '../database';
 import { drafts } from '../schema/device';
 import { moments } from '../schema/records';
+import { insertFileDeletions } from './file-deletions';
 
 type DraftRow = typeof drafts.$inferSelect;
 
@@ -37,6 +39,7 @@ export async function upsertDraft(
   transaction: Transaction,
   draft: DraftRow,
 ): Promise<void> {
+  await releaseDroppedPhotos(transaction, draft.momentId, draft.photoIds);
   await transaction
     .insert(drafts)
     .values(draft)
@@ -47,5 +50,21 @@ export async function deleteDraft(
   transaction: Transaction,
   momentId: string,
 ): Promise<void> {
+  await releaseDroppedPhotos(transaction, momentId, []);
   await transaction.delete(drafts).where(eq(drafts.momentId, momentId));
+}
+
+/** Makes the files that a draft no longer needs due for deletion, so that no copy outlives "Delete for good". */
+async function releaseDroppedPhotos(
+  transaction: Transaction,
+  momentId: string,
+  keptIds: string[],
+): Promise<void> {
+  const [stored] = await transaction
+    .select({ photoIds: drafts.photoIds })
+    .from(drafts)
+    .where(eq(drafts.momentId, momentId));
+  const droppedIds = difference(stored?.photoIds ?? [], keptIds);
+  if (droppedIds.length > 0)
+    await insertFileDeletions(transaction, droppedIds, 0);
 }

@@ -19,6 +19,7 @@ import { toUnreadable } from '../photo-import/scan-photos';
 import { importPhoto } from '../photos/import-photo';
 import { PhotoTooLargeError } from '../photos/photo-errors';
 import { getPhotoDirectory } from '../photos/photo-files';
+import { readPhotoMetadata } from '../photos/read-photo-metadata';
 import type { TransformServices } from '../photos/store-transformed-image';
 import { findPrints } from './find-prints';
 
@@ -78,14 +79,17 @@ async function addPicture(
   const { database, fileSystem } = services;
   const path = await copyToCache();
   try {
-    // The screen shows this copy. Prints are cut from the source.
-    const { id, sha256 } = await importPhoto(services, path);
+    // Refuses an oversized file before it is decoded.
+    await readPhotoMetadata(services, path);
+    const sha256 = await fileSystem.computeSha256(path);
     const { pictures } = await database.read(connection =>
       readScanSession(connection, storyId),
     );
     if (pictures.some(picture => picture.sha256 === sha256)) return false;
 
     const { quads, sourceSize } = await findPrints(services, path, signal);
+    // The screen shows this copy. It is stored last, so that a cancelled search leaves none.
+    const { id } = await importPhoto(services, path);
     await fileSystem.moveFile(path, getPictureSourcePath(fileSystem, id));
     await appendPicture(services, storyId, {
       id,

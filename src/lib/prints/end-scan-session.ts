@@ -1,7 +1,6 @@
 import { uniq } from 'es-toolkit';
 import type { Transaction } from '@/db/database';
 import { deleteDraft, listDrafts } from '@/db/repositories/drafts';
-import { insertFileDeletions } from '@/db/repositories/file-deletions';
 import { listNarrations } from '@/db/repositories/narrations';
 import {
   readScanSession,
@@ -28,7 +27,7 @@ export async function endScanSession(
         unsavedIds.push(print.cutout.momentId);
       }
     }
-    await deleteUntoldDrafts(transaction, storyId, unsavedIds);
+    await deleteDraftsWithoutRecording(transaction, storyId, unsavedIds);
     await updateScanSession(transaction, storyId, () => EMPTY_SCAN_SESSION);
     return uniq(savedIds);
   });
@@ -37,15 +36,14 @@ export async function endScanSession(
 }
 
 /** A print with a recording keeps its draft, which the timeline then offers with the recording. */
-async function deleteUntoldDrafts(
+async function deleteDraftsWithoutRecording(
   transaction: Transaction,
   storyId: string,
   momentIds: string[],
 ): Promise<void> {
-  for (const { momentId, photoIds } of await listDrafts(transaction, storyId)) {
+  for (const { momentId } of await listDrafts(transaction, storyId)) {
     if (!momentIds.includes(momentId)) continue;
     if ((await listNarrations(transaction, [momentId])).length > 0) continue;
     await deleteDraft(transaction, momentId);
-    await insertFileDeletions(transaction, photoIds, 0);
   }
 }
