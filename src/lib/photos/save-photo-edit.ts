@@ -1,7 +1,13 @@
 import type { Transaction } from '@/db/database';
 import { findPerson } from '@/db/repositories/people';
+import { findPhoto } from '@/db/repositories/photos';
 import { UserFacingError } from '@/domain/errors';
-import type { ImportedPhoto, Photo, PhotoEdit } from '@/domain/photo';
+import {
+  MAX_CAPTION_LENGTH,
+  type ImportedPhoto,
+  type Photo,
+  type PhotoEdit,
+} from '@/domain/photo';
 import type { AppServices } from '../app-services';
 import { recordReplacedWordings } from '../sync/replaced-wordings';
 import { setOwnerPhotos } from './set-owner-photos';
@@ -20,18 +26,43 @@ export function savePhotoEdit(
   photo: Photo,
   edit: Omit<PhotoEdit, 'caption'>,
 ): Promise<void> {
-  return database.write(transaction => editPhoto(transaction, photo, edit));
+  return database.write(async transaction =>
+    editPhoto(transaction, await getStoredPhoto(transaction, photo.id), edit),
+  );
 }
 
-export function saveCaption(
+export async function saveCaption(
   { database }: SaveServices,
   photo: Photo,
   change: CaptionChange,
 ): Promise<void> {
-  return database.write(async transaction => {
+  const { caption } = change;
+  if (caption.length > MAX_CAPTION_LENGTH) {
+    throw new UserFacingError(
+      `caption has ${caption.length} characters`,
+      `A caption holds ${MAX_CAPTION_LENGTH} characters. Shorten it a little.`,
+    );
+  }
+  await database.write(async transaction => {
+    const storedPhoto = await getStoredPhoto(transaction, photo.id);
     await recordReplacedCaption(transaction, photo.id, change);
-    await editPhoto(transaction, photo, { caption: change.caption });
+    await editPhoto(transaction, storedPhoto, { caption });
   });
+}
+
+/** Sync can purge or move a photo while a tool is open. An image of a purged photo could never be deleted. */
+async function getStoredPhoto(
+  transaction: Transaction,
+  photoId: string,
+): Promise<Photo> {
+  const photo = await findPhoto(transaction, photoId);
+  if (!photo) {
+    throw new UserFacingError(
+      `photoId ${photoId} is purged`,
+      'This photo has been deleted for good on another phone.',
+    );
+  }
+  return photo;
 }
 
 /** Keeps a caption that sync brought during the edit, as an earlier version. */

@@ -25,7 +25,9 @@ export function PhotoViewerScreen({
 }: StackScreenProps<'PhotoViewer'>): ReactNode {
   const moment = useMoment(route.params.momentId);
   const photos = moment?.photos ?? [];
-  const [index, setIndex] = useState(route.params.photoIndex);
+  const [chosenIndex, setChosenIndex] = useState(route.params.photoIndex);
+  // Sync can remove photos while the viewer is open.
+  const index = Math.min(chosenIndex, photos.length - 1);
   const [isBackShown, setIsBackShown] = useState(false);
   const insets = useSafeAreaInsets();
   const paddingBottom = useTabBarBottom();
@@ -35,7 +37,7 @@ export function PhotoViewerScreen({
   const image = shownBack ?? (photo && getShownImage<DeviceImage>(photo));
 
   function stepPhoto(step: number): void {
-    setIndex(clamp(index + step, 0, photos.length - 1));
+    setChosenIndex(clamp(index + step, 0, photos.length - 1));
     setIsBackShown(false);
   }
 

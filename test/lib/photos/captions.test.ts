@@ -1,6 +1,7 @@
 import { strFromU8 } from 'fflate';
 import { deleteRecords } from '@/db/records';
 import { listReplacedWordings } from '@/db/repositories/replaced-wordings';
+import { MAX_CAPTION_LENGTH } from '@/domain/photo';
 import { saveEdit } from '@/lib/moments/save-edit';
 import { saveCaption } from '@/lib/photos/save-photo-edit';
 import { searchKeywords } from '@/lib/search/keyword-search';
@@ -94,4 +95,13 @@ it('keeps a caption that arrived while the editor was open', async () => {
   await saveEdit(story, edit);
 
   expect(await readReplacedTexts()).toEqual(['Gran']);
+});
+
+it('refuses a caption of more than MAX_CAPTION_LENGTH characters', async () => {
+  const { story, photo } = await createCaptionedMoment('');
+  const caption = 'a'.repeat(MAX_CAPTION_LENGTH + 1);
+
+  await expect(
+    saveCaption(story, photo, { base: '', caption }),
+  ).rejects.toThrow('caption has 201 characters');
 });

@@ -2,6 +2,10 @@ import {
   countDeletedItems,
   listDeletedItems,
 } from '@/db/repositories/recently-deleted';
+import { UserFacingError } from '@/domain/errors';
+import { deleteMoment } from '@/lib/moments/edit-moment';
+import { savePhotoEdit } from '@/lib/photos/save-photo-edit';
+import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import { restoreItem } from '@/lib/recently-deleted/restore-item';
 import {
   addMoment,
@@ -49,4 +53,29 @@ it('restores a replaced back in place of the newer one', async () => {
   await restoreItem(story, { kind: 'photoImage', id: back.id });
 
   expect((await readFirstPhoto(story, momentId)).back.id).toBe(back.id);
+});
+
+it('refuses a back for a photo that was purged in the meantime', async () => {
+  const { story, momentId } = await createPrint();
+  const photo = await readFirstPhoto(story, momentId);
+  const back = await storeTestImage(story);
+  await deleteMoment(story, momentId);
+  await purgeDeletedRecords(story, 'moment', [momentId]);
+
+  await expect(savePhotoEdit(story, photo, { back })).rejects.toThrow(
+    UserFacingError,
+  );
+});
+
+it('leaves no file of a present or replaced image after a purge', async () => {
+  const { story, momentId } = await createPrint();
+  await editFirstPhoto(story, momentId, {
+    back: await storeTestImage(story),
+    adjusted: null,
+  });
+
+  await deleteMoment(story, momentId);
+  await purgeDeletedRecords(story, 'moment', [momentId]);
+
+  expect(await story.fileSystem.listDirectory('/documents/photos')).toEqual([]);
 });

@@ -11,6 +11,7 @@ import {
   createTestStory,
   importTestPhoto,
 } from '../../support/factories';
+import { storeAdjustedImage, storeTestImage } from '../../support/photo-images';
 import {
   emptyDatabaseFile,
   listPhotoFileNames,
@@ -73,4 +74,21 @@ it('keeps only the photo that a restored backup lacks', async () => {
   await discardImportedOriginals(phone);
 
   expect(await listFoundIds(phone)).toEqual([laterPhotoId]);
+});
+
+it('does not list the adjusted version or the back of a photo that a backup restored', async () => {
+  const story = await createTestStory();
+  const adjusted = await storeAdjustedImage(story, '#222222');
+  const back = await storeTestImage(story, '#888888');
+  await addMoment(story, {
+    photos: [{ ...(await importTestPhoto(story)), adjusted, back }],
+  });
+  const { bytes } = await backUpStory(story);
+  await emptyDatabaseFile(story);
+  const phone = await relaunch(story);
+  await restoreBytes(phone, bytes);
+
+  await discardImportedOriginals(phone);
+
+  expect(await listFoundIds(phone)).toEqual([]);
 });
