@@ -1,7 +1,12 @@
-import { EMPTY_DATE_INPUT, isDateInputEmpty, toDateInput } from './date-input';
+import {
+  EMPTY_DATE_INPUT,
+  isDateInputEmpty,
+  parseDateInput,
+  toDateInput,
+} from './date-input';
 import type { DatePrecision, PartialDate } from './dates';
 import type { MomentForm } from './moment-form';
-import type { PhotoMetadata } from './photo';
+import { getPhotoDate, type PhotoMetadata } from './photo';
 import { getTakenDate } from './photo-dates/photo-date';
 import type { Place } from './place';
 
@@ -45,6 +50,20 @@ export function getDateFromPhotos(
         isDateFromPhoto: false,
       }
     : null;
+}
+
+/** A draft stores the date that a photo gave it, but not which photo. Any without `takenAt` may have. */
+export function inferInexactDates(
+  form: MomentForm,
+): Record<string, PartialDate> {
+  const { startDate, precision, isApproximate, photos } = form;
+  const { date } = parseDateInput(startDate, precision);
+  const day = parseDateInput(startDate, 'day').date;
+  const isExact = day && photos.some(photo => getPhotoDate(photo) === day);
+  if (!form.isDateFromPhoto || !date || isExact) return {};
+  return Object.fromEntries(
+    photos.map(({ id }) => [id, { date, precision, isApproximate }]),
+  );
 }
 
 /** Whether `place` was read from one of `photos`. */

@@ -1,6 +1,6 @@
 import { toDateInput } from '@/domain/date-input';
 import { createEmptyMomentForm } from '@/domain/moment-form';
-import { getDateFromPhotos } from '@/domain/photo-autofill';
+import { getDateFromPhotos, inferInexactDates } from '@/domain/photo-autofill';
 
 it('getDateFromPhotos gives a replacement photo’s date at the chosen precision', () => {
   const date = getDateFromPhotos({
@@ -35,3 +35,24 @@ it.each([
     expect(date).toMatchObject({ startDate, precision, isApproximate });
   },
 );
+
+it('a resumed draft keeps its photo’s inexact date when a photo is added', () => {
+  const draft = {
+    ...createEmptyMomentForm('moment', 'story'),
+    startDate: toDateInput('1974-08-01', 'month'),
+    precision: 'month',
+    isDateFromPhoto: true,
+    photos: [{ id: 'first', takenAt: null }],
+  };
+  const photos = [...draft.photos, { id: 'second', takenAt: null }];
+
+  const date = getDateFromPhotos(
+    { ...draft, photos },
+    inferInexactDates(draft),
+  );
+
+  expect(date).toMatchObject({
+    startDate: draft.startDate,
+    precision: 'month',
+  });
+});

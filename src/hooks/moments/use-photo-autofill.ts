@@ -4,7 +4,7 @@ import { isDateInputEmpty } from '@/domain/date-input';
 import type { PartialDate } from '@/domain/dates';
 import type { MomentForm } from '@/domain/moment-form';
 import type { ImportedPhoto } from '@/domain/photo';
-import { getDateFromPhotos } from '@/domain/photo-autofill';
+import { getDateFromPhotos, inferInexactDates } from '@/domain/photo-autofill';
 import type { DatedPhoto } from '@/lib/photo-import/import-dated-photo';
 import { findPhotoPlace } from '@/lib/map/find-photo-place';
 import { useServices } from '../use-services';
@@ -16,7 +16,9 @@ import { useServices } from '../use-services';
 export function usePhotoAutofill(): (added: DatedPhoto[]) => Promise<void> {
   const services = useServices();
   const { getValues, setValue } = useFormContext<MomentForm>();
-  const inexactDatesRef = useRef<Partial<Record<string, PartialDate>>>({});
+  const inexactDatesRef = useRef<Partial<Record<string, PartialDate>>>(
+    inferInexactDates(getValues()),
+  );
 
   function updateDate(): void {
     const date = getDateFromPhotos(getValues(), inexactDatesRef.current);
