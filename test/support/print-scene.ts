@@ -4,7 +4,7 @@ const TABLE = { width: 2400, height: 1800, channels: 3, background: '#4A3526' };
 const PRINT_EDGE = 700;
 const BORDER = 22;
 
-/** In reading order. `degrees` is clockwise, so the second and third lie sideways. */
+/** In reading order. `degrees` is clockwise, so the second and third are turned by a quarter. */
 export const SCENE_PRINTS = [
   { name: 'beach', degrees: -4, x: 640, y: 460 },
   { name: 'old-family-photograph', degrees: -87, x: 1720, y: 470 },

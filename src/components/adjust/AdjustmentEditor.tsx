@@ -22,7 +22,7 @@ import { BeforeAfterSlider } from './BeforeAfterSlider';
 import { CropControls } from './CropControls';
 import { CropFrame, HANDLE_LABELS } from './CropFrame';
 import { GuideLines } from './GuideLines';
-import { PhotoStage } from './PhotoStage';
+import { PhotoViewport } from './PhotoViewport';
 import { RevertButton } from './RevertButton';
 import { StraightenDial } from './StraightenDial';
 
@@ -84,7 +84,7 @@ export function AdjustmentEditor({
   }
 
   return (
-    <PhotoStage
+    <PhotoViewport
       imageSize={getAdjustedSize(original, shownAdjustment)}
       renderPhoto={renderPhoto}
     >
@@ -140,6 +140,6 @@ export function AdjustmentEditor({
         />
       </View>
       <RevertButton adjustment={adjustment} onRevert={onChange} />
-    </PhotoStage>
+    </PhotoViewport>
   );
 }

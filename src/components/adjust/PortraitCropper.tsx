@@ -15,7 +15,7 @@ import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { CropControls } from './CropControls';
 import { CropFrame } from './CropFrame';
-import { PhotoStage } from './PhotoStage';
+import { PhotoViewport } from './PhotoViewport';
 import { UnavailablePhoto } from './UnavailablePhoto';
 
 export function PortraitCropper({
@@ -41,7 +41,7 @@ export function PortraitCropper({
   if (status === undefined) return <Skeleton className="m-6 flex-1" />;
   if (status !== 'local') return <UnavailablePhoto status={status} />;
   return (
-    <PhotoStage
+    <PhotoViewport
       imageSize={image}
       renderPhoto={size => (
         <>
@@ -75,6 +75,6 @@ export function PortraitCropper({
         isBusy={isPending}
         onPress={savePortrait}
       />
-    </PhotoStage>
+    </PhotoViewport>
   );
 }

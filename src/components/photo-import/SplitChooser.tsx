@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-// Inside a sheet, only this library's list scrolls sideways on Android.
+// Inside a sheet, only this library's list scrolls horizontally on Android.
 import { FlatList } from 'react-native-gesture-handler';
 import { formatPartialDate } from '@/domain/dates';
 import { getTakenDate } from '@/domain/photo-dates/photo-date';

@@ -25,7 +25,7 @@ const MIN_SWIPE_DISTANCE = 60;
 
 interface ZoomablePhotoProps {
   image: DeviceImage;
-  /** Called for a sideways swipe while the photo is not zoomed: 1 for next, -1 for previous. */
+  /** Called for a horizontal swipe while the photo is not zoomed: 1 for next, -1 for previous. */
   onSwipe: (step: number) => void;
 }
 

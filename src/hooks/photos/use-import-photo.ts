@@ -23,7 +23,7 @@ export function useImportPhoto(): (
     const photo = await importPhoto(services, path).finally(() =>
       services.fileSystem.deletePath(path),
     );
-    // The camera copies a print or a keepsake, so its date and place are not the moment's.
+    // The camera copies a print or an old object, so its date and place are not the moment's.
     return { ...photo, takenAt: null, exifLat: null, exifLng: null };
   }
 

@@ -6,7 +6,7 @@ import { useTabBarBottom } from '@/hooks/use-bottom-clearance';
 import { useIsLandscapePhone } from '@/hooks/use-is-landscape-phone';
 import { mergeClassNames } from '../ui/class-names';
 
-interface PhotoStageProps {
+interface PhotoViewportProps {
   imageSize: Size;
   renderPhoto: (size: Size) => ReactNode;
   /** The controls. */
@@ -14,11 +14,11 @@ interface PhotoStageProps {
 }
 
 /** Centers a photo in the space that its controls leave. */
-export function PhotoStage({
+export function PhotoViewport({
   imageSize,
   renderPhoto,
   children,
-}: PhotoStageProps): ReactNode {
+}: PhotoViewportProps): ReactNode {
   const [bounds, setBounds] = useState<Size>();
   const size = bounds && fitSize(imageSize, bounds);
   const isLandscape = useIsLandscapePhone();
