@@ -56,6 +56,29 @@ it('joins a print to the moment of the last', async () => {
   expect((await act(() => readMoments(story)))[0].photos).toHaveLength(2);
 });
 
+it('undoes a join after going back to the print', async () => {
+  const story = await createStoryWithMoments(1, { isPremium: true });
+  await takePicture(story);
+  await pressButton('Add one we missed');
+  await pressButton('Done');
+  await pressButton('Use these 3');
+  await typeText('Year', '1962');
+  await typeText('Title', 'Filey');
+  await pressButton('Next print');
+  await press('switch', 'Same moment as the last');
+  await screen.findByText('Joins “Filey”');
+  await pressButton('Next print');
+  await screen.findByRole('button', { name: 'Finish' });
+  await pressButton('Back');
+  await screen.findByDisplayValue('Filey');
+
+  await press('switch', 'Same moment as the last');
+
+  expect(
+    await screen.findByDisplayValue('A photograph from 1962'),
+  ).toBeOnTheScreen();
+});
+
 it('changes a saved print’s date to a guess after going back to it', async () => {
   const story = await createStoryWithMoments(1);
   await takePicture(story);

@@ -1,12 +1,8 @@
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import type { ReactNode } from 'react';
-import { getLimit, MAX_PHOTOS_PER_MOMENT } from '@/domain/limits';
+import { MAX_PHOTOS_PER_MOMENT } from '@/domain/limits';
 import type { MomentDetails } from '@/domain/moment';
-import { updatePrint } from '@/domain/prints/scan-session';
-import { useIsPremium } from '@/hooks/premium/use-is-premium';
-import { useUpdateScanSession } from '@/hooks/prints/use-scan-session';
-import { useMutation } from '@/hooks/use-mutation';
-import { requestPremium } from '@/stores/premium-store';
+import { usePrintJoin } from '@/hooks/prints/use-print-join';
 import { SwitchRow } from '../ui/SwitchRow';
 
 interface JoinRowProps {
@@ -17,25 +13,16 @@ interface JoinRowProps {
 
 export function JoinRow({
   printIndex,
-  previousMoment: { title, photos },
+  previousMoment,
   isJoined,
 }: JoinRowProps): ReactNode {
-  const updateSession = useUpdateScanSession();
-  const isFull = photos.length >= MAX_PHOTOS_PER_MOMENT;
-  const needsPremium = photos.length >= getLimit('photos', useIsPremium());
-  const { mutate: setJoined } = useMutation({
-    mutationFn: async (joinsPrevious: boolean) => {
-      if (joinsPrevious && needsPremium && !(await requestPremium('photos'))) {
-        return;
-      }
-      await updateSession(session =>
-        updatePrint(session, printIndex, { joinsPrevious }),
-      );
-    },
-  });
+  const { isFull, needsPremium, setJoined } = usePrintJoin(
+    printIndex,
+    previousMoment,
+  );
 
   function getSubtitle(): string | undefined {
-    if (isJoined) return `Joins “${title}”`;
+    if (isJoined) return `Joins “${previousMoment.title}”`;
     if (isFull) return `It has ${MAX_PHOTOS_PER_MOMENT} photos already`;
     return needsPremium ? 'Needs Premium' : undefined;
   }

@@ -1,16 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { formatCount } from '@/domain/text';
 import { useNarrations } from '@/hooks/narrations/use-narrations';
 import type { PrintEditor } from '@/hooks/prints/use-print-editor';
-import { useMutation } from '@/hooks/use-mutation';
 import type { OpenedPrint } from '@/lib/prints/open-print';
 import { WhoWasThereRow } from '../family/WhoWasThereRow';
 import { TitleField } from '../moment-editor/WritingFields';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
+import { SwitchRow } from '../ui/SwitchRow';
 import { JoinRow } from './JoinRow';
 import { PrintDateRow } from './PrintDateRow';
 
@@ -24,21 +24,13 @@ interface PrintFieldsProps {
 export function PrintFields({
   printIndex,
   opened: { state, previousMoment },
-  editor: { printPhoto, joinedMomentId },
+  editor: { joinedMomentId, separate, openRecorder },
 }: PrintFieldsProps): ReactNode {
-  const navigation = useNavigation();
   const momentId = joinedMomentId ?? state.form.id;
   const recordingCount = useNarrations(momentId)?.length ?? 0;
   const isJoined = joinedMomentId !== undefined;
   // Joining would leave this print's own recording without a moment.
   const canJoin = state.isNew && (isJoined || recordingCount === 0);
-  const { mutate: openRecorder } = useMutation({
-    mutationFn: async () => {
-      Keyboard.dismiss();
-      await printPhoto.applyTurns();
-      navigation.navigate('Recording', { momentId });
-    },
-  });
 
   return (
     <View className="gap-1">
@@ -61,6 +53,14 @@ export function PrintFields({
             printIndex={printIndex}
             previousMoment={previousMoment}
             isJoined={isJoined}
+          />
+        )}
+        {separate && (
+          <SwitchRow
+            icon={CopyPlus}
+            title="Same moment as the last"
+            isOn
+            onChange={separate}
           />
         )}
       </ListGroup>

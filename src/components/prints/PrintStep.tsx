@@ -29,7 +29,16 @@ import { PrintTools } from './PrintTools';
 /** The session's current print. Mount it anew for each `printIndex`. */
 export function PrintStep({ session }: { session: ScanSession }): ReactNode {
   const { data: opened, error, refetch } = useOpenedPrint(session.printIndex);
-  if (opened) return <PrintForm session={session} opened={opened} />;
+  if (opened) {
+    return (
+      <PrintForm
+        key={opened.state.form.id}
+        session={session}
+        opened={opened}
+        onReopen={refetch}
+      />
+    );
+  }
   return (
     <>
       <StackHeader title={getTitle(session)} />
@@ -58,14 +67,17 @@ function getTitle({ prints, printIndex }: ScanSession): string {
 function PrintForm({
   session,
   opened,
+  onReopen,
 }: {
   session: ScanSession;
   opened: OpenedPrint;
+  /** Called after the print has moved to another moment. */
+  onReopen: () => unknown;
 }): ReactNode {
   const { prints, printIndex } = session;
   const { isNew } = opened.state;
   const navigation = useNavigation();
-  const editor = usePrintEditor(session, opened);
+  const editor = usePrintEditor(session, opened, onReopen);
   const { form, printPhoto, move, isMoving } = editor;
   const { photo, quarterTurns } = printPhoto;
   const isLast = printIndex === prints.length - 1;

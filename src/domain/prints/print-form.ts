@@ -18,13 +18,17 @@ export function withStartDate(
   };
 }
 
+export function getDefaultTitle(year: string): string {
+  return `A photograph from ${year}`;
+}
+
 /** A print needs no title, so that a shoebox can be dated first and named later. */
 export function withDefaultTitle(form: MomentForm): MomentForm {
   // A default title from an earlier save follows a corrected year.
   const isTyped = !/^(A photograph from \d{4})?$/.test(form.title.trim());
   return isTyped
     ? form
-    : { ...form, title: `A photograph from ${form.startDate.year.trim()}` };
+    : { ...form, title: getDefaultTitle(form.startDate.year.trim()) };
 }
 
 /** Returns null while the start date is incomplete. */

@@ -10,7 +10,7 @@ import { formatCount } from '@/domain/text';
 import { discardDraft } from '@/lib/moments/drafts';
 import { saveEdit } from '@/lib/moments/save-edit';
 import { endScanSession } from '@/lib/prints/end-scan-session';
-import { joinMoment } from '@/lib/prints/join-moment';
+import { joinMoment, separatePrint } from '@/lib/prints/join-moment';
 import type { OpenedPrint } from '@/lib/prints/open-print';
 import { showNotice } from '@/stores/notices';
 import { runWithPremiumOffer } from '@/stores/premium-store';
@@ -32,11 +32,15 @@ export interface PrintEditor {
   /** `next` saves the print. The other two leave it as a draft. */
   move: (direction: 'previous' | 'skip' | 'next') => void;
   isMoving: boolean;
+  /** Undefined unless the print has been saved into an earlier print’s moment. */
+  separate: (() => void) | undefined;
+  openRecorder: () => void;
 }
 
 export function usePrintEditor(
   session: ScanSession,
   opened: OpenedPrint,
+  reopen: () => unknown,
 ): PrintEditor {
   const { state, previousMoment } = opened;
   const { savedForm, isNew } = state;
@@ -102,5 +106,32 @@ export function usePrintEditor(
     },
   });
 
-  return { form, printPhoto, joinedMomentId, move, isMoving: isPending };
+  const { mutate: separate } = useMutation({
+    mutationFn: async () => {
+      const key = { storyId: savedForm.storyId, printIndex };
+      await separatePrint(services, key, await printPhoto.applyTurns());
+      await reopen();
+    },
+  });
+
+  const { mutate: openRecorder } = useMutation({
+    mutationFn: async () => {
+      Keyboard.dismiss();
+      await printPhoto.applyTurns();
+      navigation.navigate('Recording', {
+        momentId: joinedMomentId ?? savedForm.id,
+      });
+    },
+  });
+
+  const hasJoined = !isNew && savedForm.id !== print.cutout?.momentId;
+  return {
+    form,
+    printPhoto,
+    joinedMomentId,
+    move,
+    isMoving: isPending,
+    separate: hasJoined ? () => separate() : undefined,
+    openRecorder: () => openRecorder(),
+  };
 }

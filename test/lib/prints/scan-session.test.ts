@@ -8,13 +8,14 @@ import { createInsetQuad } from '@/domain/prints/print-quad';
 import { confirmPicture, updatePrint } from '@/domain/prints/scan-session';
 import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import { readDraftForms, saveDraft } from '@/lib/moments/drafts';
+import { deleteMoment } from '@/lib/moments/edit-moment';
 import { saveEdit } from '@/lib/moments/save-edit';
 import { deleteDiscardedPhotoFiles } from '@/lib/photos/discarded-photo-files';
 import { addPictures } from '@/lib/prints/add-pictures';
 import { cutBack } from '@/lib/prints/cut-print';
 import { endScanSession } from '@/lib/prints/end-scan-session';
 import { findDuplicatePrint } from '@/lib/prints/find-duplicate-print';
-import { joinMoment } from '@/lib/prints/join-moment';
+import { joinMoment, separatePrint } from '@/lib/prints/join-moment';
 import { openPrint } from '@/lib/prints/open-print';
 import { applyPendingTurns } from '@/lib/prints/turn-print';
 import { deleteStory } from '@/lib/stories/manage-stories';
@@ -220,6 +221,40 @@ describe('joinMoment', () => {
   });
 });
 
+describe('separatePrint', () => {
+  async function joinPrints(fields) {
+    const story = await startSession({ isPremium: true });
+    const { id } = await savePrint(story, 0, fields);
+    const [photo] = (await open(story, 1)).form.photos;
+    await joinMoment(story, id, [photo]);
+    const key = { storyId: story.storyId, printIndex: 1 };
+    return { story, separate: () => separatePrint(story, key, photo) };
+  }
+
+  it('gives a joined print one moment of its own, however often it is called', async () => {
+    const { story, separate } = await joinPrints();
+
+    await separate();
+    await separate();
+
+    const moments = await readMoments(story);
+    expect(
+      moments.map(({ title, photos }) => [title, photos.length]).sort(),
+    ).toEqual([
+      ['A photograph from 1962', 1],
+      ['Filey', 1],
+    ]);
+  });
+
+  it('keeps a print of a Private moment Private', async () => {
+    const { story, separate } = await joinPrints({ isPrivate: true });
+
+    await separate();
+
+    expect((await open(story, 1)).form.isPrivate).toBe(true);
+  });
+});
+
 it('cutBack cuts the print out of its picture', async () => {
   const story = await createTestStory();
   const source = toSource(story, await buildPrintScene([BEACH]));
@@ -266,6 +301,28 @@ describe('the files of a session', () => {
     await endScanSession(story, story.storyId);
 
     expect(await countFiles(story)).toBe(2);
+  });
+
+  it('include no earlier cut of a turned print once its moment is purged', async () => {
+    const story = await startSession();
+    await turnPrint(story, 0);
+    const { id } = await savePrint(story, 0);
+    await endScanSession(story, story.storyId);
+
+    await deleteMoment(story, id);
+    await purgeDeletedRecords(story, 'moment', [id]);
+
+    expect(await countFiles(story)).toBe(0);
+  });
+
+  it('include no second copy of a repeated picture', async () => {
+    const story = await createTestStory();
+    const picture = await buildJpeg();
+    await addFiles(story, [picture, picture]);
+
+    await endScanSession(story, story.storyId);
+
+    expect(await countFiles(story)).toBe(0);
   });
 
   it('are deleted when its story is purged', async () => {
