@@ -24,6 +24,10 @@ export class StandInShareInbox implements ShareInbox {
     return Promise.resolve(this.sharedPaths.splice(0));
   }
 
+  readFileName(path: string): Promise<string> {
+    return Promise.resolve(path.slice(path.lastIndexOf('/') + 1));
+  }
+
   async copySharedPhoto(path: string, outputPath: string): Promise<void> {
     if (!(await this.fileSystem.getFileInfo(path))) {
       throw Object.assign(new Error(`path ${path} does not exist`), {

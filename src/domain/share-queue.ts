@@ -24,6 +24,9 @@ export const shareEntrySchema = z.object({
 });
 export type ShareEntry = z.infer<typeof shareEntrySchema>;
 
+/** The photos' original names, by index, in a file beside an entry. A name can hold a date. */
+export const shareFileNamesSchema = z.array(z.string());
+
 /** Written by the app beside an entry. Once confirmed, its details replace the entry's. */
 export const shareReviewSchema = shareEntrySchema
   .pick({ categoryId: true, title: true })

@@ -21,6 +21,7 @@ export const shareInbox: ShareInbox = {
     publishMutex.runExclusive(() => writeDestination(destination)),
   takeSharedPhotoIds: async () =>
     (await NativeShareIntent?.takeSharedUris()) ?? [],
+  readFileName: async uri => (await NativeShareIntent?.readFileName(uri)) ?? '',
   async copySharedPhoto(uri, outputPath) {
     try {
       await withTimeout(

@@ -13,6 +13,8 @@ export interface ShareInbox {
    */
   takeSharedPhotoIds(): Promise<string[]>;
   copySharedPhoto(photoId: string, outputPath: string): Promise<void>;
+  /** Resolves to an empty string when the sending app gives no name. */
+  readFileName(photoId: string): Promise<string>;
   /** Tells the Share Extension of the open story, or with null that there is none. */
   publishDestination(destination: ShareDestination | null): Promise<void>;
 }

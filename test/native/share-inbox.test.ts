@@ -62,6 +62,14 @@ describe('the share inbox on Android', () => {
     expect(await fileSystem.readBytes(OUTPUT_PATH)).toEqual(BYTES);
   });
 
+  it('reads the name of a shared photo', async () => {
+    const { phone, shareInbox } = loadAdapter('android');
+    const uri = phone.storage.addContent(BYTES);
+    phone.shareIntent.fileNamesByUri[uri] = 'IMG-20190714-WA0003.jpg';
+
+    expect(await shareInbox.readFileName(uri)).toBe('IMG-20190714-WA0003.jpg');
+  });
+
   it('returns a shared photo once', async () => {
     const { phone, shareInbox } = loadAdapter('android');
     phone.shareIntent.sharedUris = [phone.storage.addContent(BYTES)];

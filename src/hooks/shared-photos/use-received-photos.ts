@@ -59,10 +59,8 @@ export function useSaveShare(
           status: 'confirmed',
         });
       }
-      const paths = moments.flatMap(({ files }) =>
-        files.map(({ path }) => path),
-      );
-      return enqueueShare(services, { ...details, storyId }, paths);
+      const files = moments.flatMap(moment => moment.files);
+      return enqueueShare(services, { ...details, storyId }, files);
     },
     onSuccess: () => void runShareImport(services).catch(showError),
   });

@@ -19,6 +19,7 @@ import {
   planShare,
   type PlannedMoment,
   type PlanServices,
+  type SharedFile,
   type SharePlan,
 } from './plan-share';
 import {
@@ -35,9 +36,8 @@ type ImportServices = QueueServices &
   PlanServices &
   Pick<AppServices, 'imageProcessor'>;
 
-interface QueuedFile {
+interface QueuedFile extends SharedFile {
   index: number;
-  path: string;
 }
 
 export interface ShareImportResult extends DuplicateCounts {
@@ -113,6 +113,7 @@ async function importShare(
     files: indexes.map(index => ({
       index,
       path: getQueuedPhotoPath(share, index),
+      fileName: share.fileNames[index] ?? '',
     })),
   });
   if (share.reviewStatus === null && !doneIndexes && needsReview(plan)) {

@@ -18,6 +18,12 @@ export type PlanServices = Pick<
   'assetReader' | 'clock' | 'database' | 'fileSystem'
 >;
 
+export interface SharedFile {
+  path: string;
+  /** The original’s name, or empty. */
+  fileName: string;
+}
+
 export interface PlannedMoment<File> {
   files: (File & FileMetadata)[];
   dates: MomentDates;
@@ -41,7 +47,7 @@ interface PlanRequest<File> {
  * Decides which moments a share becomes, for both the share screen and the import.
  * A group with more photos than a moment holds becomes several, so none is dropped.
  */
-export async function planShare<File extends { path: string }>(
+export async function planShare<File extends SharedFile>(
   services: PlanServices,
   request: PlanRequest<File>,
 ): Promise<SharePlan<File>> {
@@ -76,7 +82,7 @@ export function needsReview({
   return moments.length > 1 || (moments.length === 1 && hasDuplicates);
 }
 
-async function selectNewFiles<File extends { path: string }>(
+async function selectNewFiles<File extends SharedFile>(
   services: PlanServices,
   { storyId, files }: PlanRequest<File>,
 ): Promise<
@@ -87,7 +93,11 @@ async function selectNewFiles<File extends { path: string }>(
   const newFiles = [];
   for (const file of files) {
     try {
-      const metadata = await readFileMetadata(services, file.path);
+      const metadata = await readFileMetadata(
+        services,
+        file.path,
+        file.fileName,
+      );
       const status = await checkDuplicate(file.path);
       if (status === 'stored') counts.storedCount++;
       else if (status === 'repeated') counts.repeatedCount++;

@@ -8,7 +8,12 @@ import { throwIfCancelled, type TaskOptions } from '../cancellation';
 import { createWorkDirectory } from '../files/export-files';
 import { NotAnImageError } from '../photos/photo-errors';
 import { readPhotoMetadata } from '../photos/read-photo-metadata';
-import { planShare, type PlanServices, type SharePlan } from './plan-share';
+import {
+  planShare,
+  type PlanServices,
+  type SharedFile,
+  type SharePlan,
+} from './plan-share';
 import { getQueuedPhotoPath, type QueuedShare } from './share-queue';
 import { isUnusableFileError } from './unusable-file';
 
@@ -21,8 +26,7 @@ export interface ShareSource {
   queuedShare?: QueuedShare;
 }
 
-export interface ReceivedFile {
-  path: string;
+export interface ReceivedFile extends SharedFile {
   thumbnailPath: string;
 }
 
@@ -60,7 +64,11 @@ export async function receivePhotos(
         const path = `${directory}/${index}`;
         if (queuedShare) await fileSystem.copyFile(photoId, path);
         else await shareInbox.copySharedPhoto(photoId, path);
-        files.push(await createThumbnail(services, path));
+        const fileName = queuedShare
+          ? (queuedShare.fileNames[index] ?? '')
+          : await shareInbox.readFileName(photoId);
+        const thumbnailPath = await createThumbnail(services, path);
+        files.push({ path, fileName, thumbnailPath });
       } catch (error) {
         if (getErrorCode(error) === PHOTO_NOT_LOCAL_CODE)
           throw new PhotoDownloadingError(photoId);
@@ -83,7 +91,7 @@ export async function receivePhotos(
 async function createThumbnail(
   services: ReceiveServices,
   path: string,
-): Promise<ReceivedFile> {
+): Promise<string> {
   const thumbnailPath = `${path}.jpg`;
   try {
     // Refuses an oversized file before it is decoded.
@@ -94,7 +102,7 @@ async function createThumbnail(
       maxEdge: PHOTO_SIZES.thumbnail,
       quality: 0.8,
     });
-    return { path, thumbnailPath };
+    return thumbnailPath;
   } catch (error) {
     throw getErrorCode(error) === 'EDECODE' ? new NotAnImageError(path) : error;
   }

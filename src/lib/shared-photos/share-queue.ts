@@ -3,6 +3,7 @@ import { sortBy } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import {
   shareEntrySchema,
+  shareFileNamesSchema,
   shareReviewSchema,
   type ShareEntry,
   type ShareReview,
@@ -14,6 +15,7 @@ import { writeJson } from '../files/write-json';
 
 const ENTRY_FILE_NAME = 'entry.json';
 const REVIEW_FILE_NAME = 'review.json';
+const NAMES_FILE_NAME = 'names.json';
 
 /** An entry's file is written last, so a newer directory without one may still get it. */
 const ABANDONED_AGE_MS = millisecondsInDay;
@@ -26,6 +28,8 @@ export type QueueServices = Pick<
 export type QueuedShare = ShareEntry & {
   id: string;
   directory: string;
+  /** Empty for a share that was queued without its names. */
+  fileNames: string[];
   /** Null for a share that comes straight from the Share Extension. */
   reviewStatus: ShareReview['status'] | null;
 };
@@ -34,20 +38,25 @@ export type QueuedShare = ShareEntry & {
 export async function enqueueShare(
   { clock, fileSystem, shareInbox }: QueueServices,
   details: Pick<ShareEntry, 'storyId' | 'categoryId' | 'title'>,
-  photoPaths: string[],
+  files: { path: string; fileName: string }[],
 ): Promise<void> {
   const directory = `${await shareInbox.getDirectory()}/${createUuid()}`;
   const entry: ShareEntry = {
     version: 1,
     ...details,
     sharedAt: clock.getTime(),
-    photoCount: photoPaths.length,
+    photoCount: files.length,
   };
   try {
     await fileSystem.createDirectory(directory);
-    for (const [index, path] of photoPaths.entries()) {
+    for (const [index, { path }] of files.entries()) {
       await fileSystem.copyFile(path, getQueuedPhotoPath({ directory }, index));
     }
+    await writeJson(
+      fileSystem,
+      `${directory}/${NAMES_FILE_NAME}`,
+      files.map(({ fileName }) => fileName),
+    );
     await writeReview(fileSystem, directory, {
       ...details,
       status: 'confirmed',
@@ -89,6 +98,11 @@ export async function listQueuedShares({
         `${directory}/${REVIEW_FILE_NAME}`,
         shareReviewSchema,
       );
+      const fileNames = await readJson(
+        fileSystem,
+        `${directory}/${NAMES_FILE_NAME}`,
+        shareFileNamesSchema,
+      );
       const { title, categoryId } =
         review?.status === 'confirmed' ? review : entry;
       const reviewStatus = review?.status ?? null;
@@ -98,6 +112,7 @@ export async function listQueuedShares({
         categoryId,
         id: name,
         directory,
+        fileNames: fileNames ?? [],
         reviewStatus,
       });
     } else if (clock.getTime() - modifiedAt > ABANDONED_AGE_MS) {

@@ -39,7 +39,11 @@ async function shareFiles(
   const paths = await Promise.all(
     files.map(bytes => writeCacheFile(story, bytes)),
   );
-  await enqueueShare(story, { storyId: story.storyId, ...details }, paths);
+  await enqueueShare(
+    story,
+    { storyId: story.storyId, ...details },
+    paths.map(path => ({ path, fileName: '' })),
+  );
 }
 
 it('makes a moment with the chosen title and category', async () => {
@@ -51,6 +55,20 @@ it('makes a moment with the chosen title and category', async () => {
 
   expect(await readMoments(story)).toMatchObject([
     { title: 'Whitby', categoryId, photos: [{ width: 60 }] },
+  ]);
+});
+
+it('guesses the date of an undated photo from its file name', async () => {
+  const story = await createTestStory();
+  const path = await writeCacheFile(story, await buildJpeg());
+  await enqueueShare(story, { storyId: story.storyId }, [
+    { path, fileName: 'IMG-20190714-WA0003.jpg' },
+  ]);
+
+  await importShareQueue(story);
+
+  expect(await readMoments(story)).toMatchObject([
+    { startDate: '2019-07-14', isApproximate: true },
   ]);
 });
 
