@@ -1,14 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createSquareCrop } from '@/domain/adjustment/crop';
 import type { ImportedPhoto } from '@/domain/photo';
 import { getShownImage, type StoredImage } from '@/domain/photo-image';
+import { useSavePortraitCrop } from '@/hooks/photos/use-crop-portrait';
 import { useImageStatus } from '@/hooks/photos/use-image-status';
-import { useMutation } from '@/hooks/use-mutation';
-import { useServices } from '@/hooks/use-services';
-import { cropPortrait } from '@/lib/photos/crop-portrait';
-import { usePhotoToolStore } from '@/stores/photo-tool-store';
 import { PhotoImage } from '../photos/PhotoImage';
 import { Button } from '../ui/Button';
 import { Skeleton } from '../ui/Skeleton';
@@ -23,20 +19,10 @@ export function PortraitCropper({
 }: {
   photo: ImportedPhoto;
 }): ReactNode {
-  const services = useServices();
-  const navigation = useNavigation();
-  const { onPortraitCropped } = usePhotoToolStore();
   const image = getShownImage<StoredImage>(photo);
   const status = useImageStatus(photo.id, image.id);
   const [crop, setCrop] = useState(() => createSquareCrop(image));
-  const { mutate: savePortrait, isPending } = useMutation({
-    mutationFn: async () => {
-      const portrait = await cropPortrait(services, photo, crop);
-      // The user can cancel while the portrait is rendered.
-      if (navigation.isFocused()) await onPortraitCropped?.(portrait);
-      if (navigation.isFocused()) navigation.goBack();
-    },
-  });
+  const { savePortrait, isSaving } = useSavePortraitCrop(photo);
 
   if (status === undefined) return <Skeleton className="m-6 flex-1" />;
   if (status !== 'local') return <UnavailablePhoto status={status} />;
@@ -72,8 +58,8 @@ export function PortraitCropper({
       <CropControls crop={crop} handle="frame" onChange={setCrop} />
       <Button
         label="Use as portrait"
-        isBusy={isPending}
-        onPress={savePortrait}
+        isBusy={isSaving}
+        onPress={() => savePortrait(crop)}
       />
     </PhotoViewport>
   );

@@ -5,10 +5,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { PortraitSource } from '@/db/repositories/portrait-sources';
-import { confirmPortraitSource } from '@/hooks/photos/use-crop-portrait';
+import { useConfirmPortraitSource } from '@/hooks/photos/use-crop-portrait';
 import { usePortraitSources } from '@/hooks/photos/use-portrait-sources';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
-import { useMutation } from '@/hooks/use-mutation';
 import { OverlayLabel } from '../photos/OverlayLabel';
 import { PhotoImage } from '../photos/PhotoImage';
 import { EmptyState } from '../ui/EmptyState';
@@ -32,11 +31,7 @@ export function PortraitSourceGrid({
 }: PortraitSourceGridProps): ReactNode {
   const sources = usePortraitSources(personId);
   const paddingBottom = useBottomClearance();
-  const { mutate: chooseSource } = useMutation({
-    mutationFn: async (source: PortraitSource) => {
-      if (await confirmPortraitSource(source.isPrivate)) onChoose(source);
-    },
-  });
+  const chooseSource = useConfirmPortraitSource(onChoose);
 
   if (!sources) return <Skeleton className="m-5 h-32" />;
   if (sources.length === 0) {

@@ -5,10 +5,9 @@ import type { Person } from '@/domain/person';
 import type { DevicePhoto } from '@/domain/photo';
 import { useFamily } from '@/hooks/family/use-family';
 import {
-  confirmPortraitSource,
+  useConfirmPortraitSource,
   useCropPortrait,
 } from '@/hooks/photos/use-crop-portrait';
-import { useMutation } from '@/hooks/use-mutation';
 import { useServices } from '@/hooks/use-services';
 import { savePortrait } from '@/lib/photos/save-photo-edit';
 import { showNotice } from '@/stores/notices';
@@ -26,10 +25,7 @@ export function PortraitTool({ moment, photo }: PortraitToolProps): ReactNode {
   const family = useFamily();
   const cropPortrait = useCropPortrait();
   const [isOpen, setIsOpen] = useState(false);
-  const { mutate: openPicker } = useMutation({
-    mutationFn: async () =>
-      setIsOpen(await confirmPortraitSource(isPrivate(moment))),
-  });
+  const openPicker = useConfirmPortraitSource(() => setIsOpen(true));
 
   function choosePerson({ id: personId, name }: Person): void {
     setIsOpen(false);
@@ -44,7 +40,7 @@ export function PortraitTool({ moment, photo }: PortraitToolProps): ReactNode {
       <PhotoToolButton
         icon={CircleUser}
         label="Portrait"
-        onPress={openPicker}
+        onPress={() => openPicker({ isPrivate: isPrivate(moment) })}
       />
       {family && (
         <Sheet

@@ -4,11 +4,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { StoredImage } from '@/domain/photo-image';
-import type { PictureOrigin } from '@/domain/prints/scan-session';
-import { usePictureSources } from '@/hooks/prints/use-picture-sources';
-import { useMutation } from '@/hooks/use-mutation';
-import { useServices } from '@/hooks/use-services';
-import { cutBack, turnBack } from '@/lib/prints/cut-print';
+import { useBackCapture } from '@/hooks/prints/use-back-capture';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
@@ -27,17 +23,9 @@ export function BackSheet({
   onChange,
   onClose,
 }: BackSheetProps): ReactNode {
-  const services = useServices();
-  const getSources = usePictureSources(1);
-  const capture = useMutation({
-    mutationFn: async (origin: PictureOrigin) => {
-      const [source] = await getSources(origin);
-      if (source) onChange(await cutBack(services, source));
-    },
-  });
-  const turning = useMutation({
-    mutationFn: async (image: StoredImage) =>
-      onChange(await turnBack(services, image)),
+  const { importBack, isImporting, rotateBack, isRotating } = useBackCapture({
+    onImported: onChange,
+    onRotated: onChange,
   });
 
   return (
@@ -52,15 +40,15 @@ export function BackSheet({
               icon={RotateCw}
               variant="text"
               size="compact"
-              isBusy={turning.isPending}
-              onPress={() => turning.mutate(back)}
+              isBusy={isRotating}
+              onPress={() => rotateBack(back)}
             />
             <Button
               label="Remove"
               accessibilityLabel="Remove the back"
               variant="destructiveText"
               size="compact"
-              isDisabled={turning.isPending}
+              isDisabled={isRotating}
               onPress={() => onChange(null)}
             />
           </View>
@@ -76,15 +64,15 @@ export function BackSheet({
             <Button
               label="Take a picture"
               icon={Camera}
-              isBusy={capture.isPending}
-              onPress={() => capture.mutate('camera')}
+              isBusy={isImporting}
+              onPress={() => importBack('camera')}
             />
             <Button
               label="Choose a photo or scan"
               icon={Images}
               variant="secondary"
-              isDisabled={capture.isPending}
-              onPress={() => capture.mutate('library')}
+              isDisabled={isImporting}
+              onPress={() => importBack('library')}
             />
           </View>
         </>

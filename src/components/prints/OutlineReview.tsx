@@ -1,17 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
-  confirmPicture,
   countWaitingPrints,
   listUnconfirmedPictures,
   type Picture,
-  type PrintOutline,
   type ScanSession,
 } from '@/domain/prints/scan-session';
 import { useOutlineEditor } from '@/hooks/prints/use-outline-editor';
-import { useUpdateScanSession } from '@/hooks/prints/use-scan-session';
+import { useConfirmPicture } from '@/hooks/prints/use-scan-session';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
-import { useMutation } from '@/hooks/use-mutation';
 import { StackHeader } from '../ui/StackHeader';
 import { CornerPanel } from './CornerPanel';
 import { FoundPanel } from './FoundPanel';
@@ -33,23 +30,12 @@ export function OutlineReview({
   const { pictures } = session;
   const editor = useOutlineEditor(picture);
   const { outlines, selectedIndex } = editor;
-  const updateSession = useUpdateScanSession();
+  const confirm = useConfirmPicture(picture.id);
   const isShort = useIsShortWindow();
   const isLast = listUnconfirmedPictures(session).length === 1;
   const limitCallout = (
     <PrintLimitCallout printCount={countWaitingPrints(session)} />
   );
-  const { mutate: confirm } = useMutation({
-    mutationFn: async (input: {
-      outlines: PrintOutline[];
-      scansMore?: true;
-    }) => {
-      await updateSession(current =>
-        confirmPicture(current, picture.id, input.outlines),
-      );
-      if (input.scansMore) onScanMore();
-    },
-  });
 
   return (
     <>
@@ -71,7 +57,9 @@ export function OutlineReview({
           editor={editor}
           onConfirm={() => confirm({ outlines })}
           onScanMore={
-            isLast ? () => confirm({ outlines, scansMore: true }) : undefined
+            isLast
+              ? () => confirm({ outlines, onConfirmed: onScanMore })
+              : undefined
           }
         >
           {isShort && limitCallout}

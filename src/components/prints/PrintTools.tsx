@@ -5,30 +5,23 @@ import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAdjustPhoto } from '@/hooks/photos/use-adjust-photo';
 import type { PrintPhoto } from '@/hooks/prints/use-print-photo';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
-import { useMutation } from '@/hooks/use-mutation';
 import { Button } from '../ui/Button';
 import { BackSheet } from './BackSheet';
 
 export function PrintTools({
-  printPhoto: { photo, turn, applyTurns, editPhoto },
+  printPhoto: { photo, turn, editPhoto, openAdjust, isOpeningAdjust },
   isDisabled,
 }: {
   printPhoto: PrintPhoto;
   isDisabled: boolean;
 }): ReactNode {
-  const adjustPhoto = useAdjustPhoto();
   const isShort = useIsShortWindow();
   const [isBackOpen, setIsBackOpen] = useState(false);
-  const { mutate: adjust, isPending } = useMutation({
-    mutationFn: async () =>
-      adjustPhoto(await applyTurns(), adjusted => editPhoto({ adjusted })),
-  });
   const tools: { label: string; icon: LucideIcon; onPress: () => void }[] = [
     { label: 'Turn', icon: RotateCw, onPress: turn },
-    { label: 'Adjust', icon: Crop, onPress: adjust },
+    { label: 'Adjust', icon: Crop, onPress: openAdjust },
     {
       label: 'The back',
       icon: photo.back ? Check : FlipHorizontal2,
@@ -46,7 +39,7 @@ export function PrintTools({
           variant="secondary"
           size="compact"
           className="gap-1.5 border border-border bg-card px-3.5"
-          isDisabled={isDisabled || isPending}
+          isDisabled={isDisabled || isOpeningAdjust}
         />
       ))}
       <BackSheet

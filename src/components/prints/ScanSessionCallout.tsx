@@ -4,33 +4,18 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { countWaitingPrints } from '@/domain/prints/scan-session';
 import { formatCount } from '@/domain/text';
-import { useScanSession } from '@/hooks/prints/use-scan-session';
-import { useActiveStory } from '@/hooks/stories/use-active-story';
-import { useMutation } from '@/hooks/use-mutation';
-import { useServices } from '@/hooks/use-services';
-import { endScanSession } from '@/lib/prints/end-scan-session';
-import { confirmAction } from '@/stores/confirmation-store';
+import {
+  useDiscardScanSession,
+  useScanSession,
+} from '@/hooks/prints/use-scan-session';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 
 /** Offers the scan session that was left unfinished. */
 export function ScanSessionCallout(): ReactNode {
   const navigation = useNavigation();
-  const services = useServices();
-  const { id: storyId } = useActiveStory();
   const session = useScanSession();
-  const { mutate: discardSession } = useMutation({
-    mutationFn: async () => {
-      const isConfirmed = await confirmAction({
-        title: 'Discard the waiting prints?',
-        message:
-          'You would have to scan them again. Those already in your story stay.',
-        confirmLabel: 'Discard prints',
-        isDestructive: true,
-      });
-      if (isConfirmed) await endScanSession(services, storyId);
-    },
-  });
+  const discardSession = useDiscardScanSession();
   if (!session?.pictures.length) return null;
 
   const printCount = Math.max(countWaitingPrints(session), 1);
@@ -51,7 +36,7 @@ export function ScanSessionCallout(): ReactNode {
           label="Discard"
           variant="mutedText"
           size="compact"
-          onPress={() => discardSession()}
+          onPress={discardSession}
         />
       </Callout>
     </View>

@@ -1,10 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import type { Rect } from '@/domain/geometry';
+import type { ImportedPhoto } from '@/domain/photo';
+import { cropPortrait } from '@/lib/photos/crop-portrait';
 import type { StackParams } from '@/navigation/routes';
 import { confirmAction } from '@/stores/confirmation-store';
 import {
   usePhotoToolStore,
   type PhotoToolHandlers,
 } from '@/stores/photo-tool-store';
+import { useMutation } from '../use-mutation';
+import { useServices } from '../use-services';
 
 /** Returns a function that opens the portrait cropper. `onPortraitCropped` stores the result. */
 export function useCropPortrait(): (
@@ -18,11 +23,38 @@ export function useCropPortrait(): (
   };
 }
 
-/** Resolves to true at once for a moment that is not Private. */
-export async function confirmPortraitSource(
-  isPrivate: boolean,
-): Promise<boolean> {
-  if (!isPrivate) return true;
+/** `savePortrait` renders a crop of `photo`, hands it to the screen below and closes. */
+export function useSavePortraitCrop(photo: ImportedPhoto): {
+  savePortrait: (crop: Rect) => void;
+  isSaving: boolean;
+} {
+  const services = useServices();
+  const navigation = useNavigation();
+  const { onPortraitCropped } = usePhotoToolStore();
+  const { mutate, isPending } = useMutation({
+    mutationFn: async (crop: Rect) => {
+      const portrait = await cropPortrait(services, photo, crop);
+      // The user can cancel while the portrait is rendered.
+      if (navigation.isFocused()) await onPortraitCropped?.(portrait);
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+  return { savePortrait: mutate, isSaving: isPending };
+}
+
+/** Returns a function that passes its source to `onConfirmed`, after a question if it is Private. */
+export function useConfirmPortraitSource<Source extends { isPrivate: boolean }>(
+  onConfirmed: (source: Source) => void,
+): (source: Source) => void {
+  return useMutation({
+    mutationFn: async (source: Source) => {
+      if (!source.isPrivate || (await confirmPrivateSource()))
+        onConfirmed(source);
+    },
+  }).mutate;
+}
+
+function confirmPrivateSource(): Promise<boolean> {
   return confirmAction({
     title: 'Use a Private photo?',
     message:

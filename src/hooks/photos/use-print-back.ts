@@ -3,20 +3,13 @@ import type { StoredImage } from '@/domain/photo-image';
 import { RETENTION_DAYS } from '@/domain/record';
 import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import { savePhotoEdit } from '@/lib/photos/save-photo-edit';
-import { cutBack, turnBack } from '@/lib/prints/cut-print';
 import { confirmAction } from '@/stores/confirmation-store';
 import { showError, showNotice } from '@/stores/notices';
-import { usePictureSources } from '../prints/use-picture-sources';
+import { useBackCapture, type BackCapture } from '../prints/use-back-capture';
 import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
-import type { PhotoSource } from './use-import-photo';
 
-interface PrintBack {
-  importBack: (source: PhotoSource) => void;
-  isImporting: boolean;
-  /** A camera held flat over a table guesses its orientation. */
-  rotateBack: (back: StoredImage) => void;
-  isRotating: boolean;
+interface PrintBack extends BackCapture {
   removeBack: () => void;
 }
 
@@ -26,15 +19,12 @@ export function usePrintBack(
   onSideChange: (isBackShown: boolean) => void,
 ): PrintBack {
   const services = useServices();
-  const getSources = usePictureSources(1);
   const saveBack = (back: StoredImage | null): Promise<void> =>
     savePhotoEdit(services, photo, { back });
 
-  const importing = useMutation({
-    mutationFn: async (source: PhotoSource) => {
-      const [picture] = await getSources(source);
-      if (!picture) return;
-      await saveBack(await cutBack(services, picture));
+  const capture = useBackCapture({
+    onImported: async back => {
+      await saveBack(back);
       onSideChange(true);
       if (!photo.back) return;
       showNotice('The back was replaced', {
@@ -42,12 +32,10 @@ export function usePrintBack(
         onPress: () => void saveBack(photo.back).catch(showError),
       });
     },
-  });
-  const rotating = useMutation({
-    mutationFn: async (back: StoredImage) => {
-      await saveBack(await turnBack(services, back));
+    onRotated: async (back, replaced) => {
+      await saveBack(back);
       // The same picture at another angle has no place in Recently deleted.
-      await purgeDeletedRecords(services, 'photoImage', [back.id]);
+      await purgeDeletedRecords(services, 'photoImage', [replaced.id]);
     },
   });
   const removing = useMutation({
@@ -64,11 +52,5 @@ export function usePrintBack(
     },
   });
 
-  return {
-    importBack: importing.mutate,
-    isImporting: importing.isPending,
-    rotateBack: rotating.mutate,
-    isRotating: rotating.isPending,
-    removeBack: removing.mutate,
-  };
+  return { ...capture, removeBack: removing.mutate };
 }

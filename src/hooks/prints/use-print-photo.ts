@@ -11,6 +11,8 @@ import {
 import type { OpenedPrint } from '@/lib/prints/open-print';
 import { applyPendingTurns } from '@/lib/prints/turn-print';
 import { showError } from '@/stores/notices';
+import { useAdjustPhoto } from '../photos/use-adjust-photo';
+import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 import { useUpdateScanSession } from './use-scan-session';
 
@@ -22,6 +24,8 @@ export interface PrintPhoto {
   /** Resolves to the turned photo. */
   applyTurns: () => Promise<ImportedPhoto>;
   editPhoto: (edit: PhotoEdit) => void;
+  openAdjust: () => void;
+  isOpeningAdjust: boolean;
 }
 
 export function usePrintPhoto(
@@ -33,6 +37,7 @@ export function usePrintPhoto(
   const { printIndex } = session;
   const services = useServices();
   const updateSession = useUpdateScanSession();
+  const adjustPhoto = useAdjustPhoto();
   const name = `photos.${photoIndex}` as const;
   const photo = useWatch({ control, name });
   const [quarterTurns, setQuarterTurns] = useState(
@@ -57,11 +62,22 @@ export function usePrintPhoto(
     return getValues(name);
   }
 
+  function editPhoto(edit: PhotoEdit): void {
+    setValue(name, { ...getValues(name), ...edit });
+  }
+
+  const adjusting = useMutation({
+    mutationFn: async () =>
+      adjustPhoto(await applyTurns(), adjusted => editPhoto({ adjusted })),
+  });
+
   return {
     photo,
     quarterTurns,
     turn,
     applyTurns,
-    editPhoto: edit => setValue(name, { ...getValues(name), ...edit }),
+    editPhoto,
+    openAdjust: () => adjusting.mutate(),
+    isOpeningAdjust: adjusting.isPending,
   };
 }
