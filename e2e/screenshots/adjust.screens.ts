@@ -78,6 +78,20 @@ captureScreen('adjust-missing', { scenario: 'photos-missing' }, async page => {
   await pressButton(page, 'Adjust');
 });
 
+captureScreen(
+  'adjust-downloading',
+  { scenario: 'photo-conflict' },
+  async page => {
+    await pressButton(page, /^The harbour/);
+    await pressButton(page, /^Open photo/);
+    await pressButton(page, 'Adjust');
+  },
+);
+
+captureScreen('caption-conflict', { scenario: 'photo-conflict' }, page =>
+  pressButton(page, /^The harbour/),
+);
+
 captureScreen('caption-sheet', {}, typeCaption);
 
 captureScreen('caption-in-viewer', { isMain: true }, async page => {
@@ -117,6 +131,18 @@ captureScreen('portrait-sources', {}, async page => {
   await pressButton(page, 'Change the photo');
   await pressButton(page, 'Cut from a photo in the story');
 });
+
+captureScreen(
+  'portrait-sources-empty',
+  { scenario: 'empty-story' },
+  async page => {
+    await openTab(page, 'Family');
+    await pressButton(page, 'This is someone else’s story');
+    await pressButton(page, /^More details/);
+    await pressButton(page, 'Add a photo');
+    await pressButton(page, 'Cut from a photo in the story');
+  },
+);
 
 captureScreen('camera-denied', { scenario: 'camera-denied' }, async page => {
   await pressButton(page, 'Add a moment');

@@ -105,6 +105,16 @@ it('changes a saved print’s date to a guess after going back to it', async () 
   ]);
 });
 
+it('asks before it skips a print that has a title', async () => {
+  await takePicture(await createStoryWithMoments(1));
+  await pressButton('Use these 2');
+  await typeText('Title', 'Filey');
+
+  await pressButton('Skip');
+
+  expect(await screen.findByText('Leave this print out?')).toBeOnTheScreen();
+});
+
 it('explains the free limit before any print is described', async () => {
   await takePicture(await createStoryWithMoments(49));
 

@@ -47,6 +47,11 @@ export const scenarios: Scenarios = {
       },
     }),
   },
+  'photo-conflict': {
+    description:
+      'A photo with two captions, and its original still downloading',
+    seed: 'photo-conflict',
+  },
   'disk-full': {
     description: 'There is no free space for a photo',
     seed: 'empty-story',

@@ -36,7 +36,7 @@ export function FoundPanel({
       }
       hint={
         foundCount > 0
-          ? 'Tap one to move its corners or leave it out.'
+          ? 'Tap one to fix it or leave it out.'
           : 'We found no edges. If there are some, drag the corners to them.'
       }
       controls={

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useBottomInset } from '@/hooks/use-bottom-clearance';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { Text } from '../ui/Text';
 
 const HEIGHT = 290;
 const SHORT_WINDOW_HEIGHT = 230;
+const MAX_FONT_SCALE = 1.3;
 
 interface OutlinePanelProps {
   title: string;
@@ -24,14 +25,18 @@ export function OutlinePanel({
 }: OutlinePanelProps): ReactNode {
   const paddingBottom = Math.max(useBottomInset(), 16);
   const isShort = useIsShortWindow();
-  const height = (isShort ? SHORT_WINDOW_HEIGHT : HEIGHT) + paddingBottom;
+  const window = useWindowDimensions();
+  const scaledHeight =
+    (isShort ? SHORT_WINDOW_HEIGHT : HEIGHT) *
+    Math.min(window.fontScale, MAX_FONT_SCALE);
+  const height = Math.min(scaledHeight, window.height / 2) + paddingBottom;
   return (
     <View className="gap-2 px-5" style={{ height, paddingBottom }}>
       <ScrollView contentContainerClassName="grow justify-center gap-1">
         <Text
           role="heading"
           variant={isShort ? 'cardTitle' : 'heading'}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           className="text-center"
         >
           {title}
@@ -39,7 +44,7 @@ export function OutlinePanel({
         <Text
           aria-live="polite"
           variant={isShort ? 'secondary' : 'body'}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           className="text-center text-muted-foreground"
         >
           {hint}

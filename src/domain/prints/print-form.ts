@@ -31,6 +31,19 @@ export function withDefaultTitle(form: MomentForm): MomentForm {
     : { ...form, title: getDefaultTitle(form.startDate.year.trim()) };
 }
 
+/** Whether the user has added more than a date, which each print starts with. */
+export function hasPrintDetails({
+  title,
+  personIds,
+  photos,
+}: MomentForm): boolean {
+  return (
+    title.trim() !== '' ||
+    personIds.length > 0 ||
+    photos.some(({ back }) => back !== null)
+  );
+}
+
 /** Returns null while the start date is incomplete. */
 export function formatFormDates(
   dates: Pick<MomentForm, keyof MomentDates>,

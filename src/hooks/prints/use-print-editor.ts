@@ -4,7 +4,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { validMomentFormSchema, type MomentForm } from '@/domain/moment-form';
 import type { MomentInput } from '@/domain/moment-input';
-import { withDefaultTitle } from '@/domain/prints/print-form';
+import { hasPrintDetails, withDefaultTitle } from '@/domain/prints/print-form';
 import { getPrint, type ScanSession } from '@/domain/prints/scan-session';
 import { formatCount } from '@/domain/text';
 import { discardDraft } from '@/lib/moments/drafts';
@@ -12,6 +12,7 @@ import { saveEdit } from '@/lib/moments/save-edit';
 import { endScanSession } from '@/lib/prints/end-scan-session';
 import { joinMoment, separatePrint } from '@/lib/prints/join-moment';
 import type { OpenedPrint } from '@/lib/prints/open-print';
+import { confirmAction } from '@/stores/confirmation-store';
 import { showNotice } from '@/stores/notices';
 import { runWithPremiumOffer } from '@/stores/premium-store';
 import { setMomentToReveal } from '@/stores/timeline-store';
@@ -73,6 +74,18 @@ export function usePrintEditor(
     }
   }
 
+  async function skipPrint(): Promise<void> {
+    const isConfirmed =
+      !hasPrintDetails(form.getValues()) ||
+      (await confirmAction({
+        title: 'Leave this print out?',
+        message: 'What you added to it won’t be in your story.',
+        confirmLabel: 'Leave it out',
+        isDestructive: true,
+      }));
+    if (isConfirmed) await showPrint(printIndex + 1);
+  }
+
   async function saveAndContinue(save: () => Promise<void>): Promise<void> {
     await printPhoto.applyTurns();
     if (!(await runWithPremiumOffer(save))) return;
@@ -97,7 +110,7 @@ export function usePrintEditor(
     mutationFn: (direction: 'previous' | 'skip' | 'next') => {
       Keyboard.dismiss();
       if (direction === 'previous') return showPrint(printIndex - 1);
-      if (direction === 'skip') return showPrint(printIndex + 1);
+      if (direction === 'skip') return skipPrint();
       return joinedMomentId
         ? saveAndContinue(() =>
             joinMoment(services, joinedMomentId, form.getValues('photos')),
