@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addMoments, createTestStory, readMoments } from '../support/factories';
 import { buildPrintScene, SCENE_PRINTS } from '../support/print-scene';
 import {
@@ -113,6 +113,21 @@ it('asks before it skips a print that has a title', async () => {
   await pressButton('Skip');
 
   expect(await screen.findByText('Leave this print out?')).toBeOnTheScreen();
+});
+
+it('offers the whole picture once every outline is left out', async () => {
+  await takePicture(await createStoryWithMoments(1));
+  fireEvent(screen.getByTestId('outline-canvas'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 400 } },
+  });
+  for (const name of ['Print 2', 'Print 1']) {
+    await pressButton(name);
+    await pressButton('Leave it out');
+  }
+
+  await pressButton('Use the whole picture');
+
+  expect(await screen.findByText('Print 1 of 1')).toBeOnTheScreen();
 });
 
 it('explains the free limit before any print is described', async () => {

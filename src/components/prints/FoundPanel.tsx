@@ -13,6 +13,8 @@ interface FoundPanelProps {
   picture: Picture;
   editor: OutlineEditor;
   onConfirm: () => void;
+  /** For a scan of one print, in which a door or a window was taken for a print. */
+  onUseWholePicture: () => void;
   /** Absent while more pictures wait. */
   onScanMore: (() => void) | undefined;
   /** A note below the hint. */
@@ -23,6 +25,7 @@ export function FoundPanel({
   picture: { foundCount, origin },
   editor: { includedCount, addOutline },
   onConfirm,
+  onUseWholePicture,
   onScanMore,
   children,
 }: FoundPanelProps): ReactNode {
@@ -57,13 +60,20 @@ export function FoundPanel({
         size={size}
         onPress={onConfirm}
       />
-      {onScanMore && (
+      {includedCount === 0 && (
+        <Button
+          label="Use the whole picture"
+          variant="secondary"
+          size={size}
+          onPress={onUseWholePicture}
+        />
+      )}
+      {includedCount > 0 && onScanMore && (
         <Button
           label={`Keep ${includedCount === 1 ? 'it' : 'them'} and scan more`}
           icon={origin === 'camera' ? Camera : Images}
           variant="secondary"
           size={size}
-          isDisabled={includedCount === 0}
           onPress={onScanMore}
         />
       )}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   countWaitingPrints,
+  createOutlines,
   listUnconfirmedPictures,
   type Picture,
   type ScanSession,
@@ -56,6 +57,7 @@ export function OutlineReview({
           picture={picture}
           editor={editor}
           onConfirm={() => confirm({ outlines })}
+          onUseWholePicture={() => confirm({ outlines: createOutlines([]) })}
           onScanMore={
             isLast
               ? () => confirm({ outlines, onConfirmed: onScanMore })
