@@ -63,7 +63,7 @@ function MomentTile({
 function TileYear({ moment }: { moment: MomentDetails }): ReactNode {
   const color = useCategoryColor(moment.category?.color);
   return (
-    <View className="flex-row items-center justify-between px-2 py-1">
+    <View className="flex-row items-center justify-between px-1.5 py-1">
       <Text
         className="font-sans-semibold text-[14px] leading-[20px]"
         style={{ color }}
@@ -98,7 +98,7 @@ function TileContent({
     <Text
       numberOfLines={5}
       maxFontSizeMultiplier={1.5}
-      className="mb-2 ml-2 mr-0.5 font-serif text-[13px] leading-[18px]"
+      className="mb-2 ml-1.5 font-serif text-[13px] leading-[18px]"
     >
       {title}
     </Text>
