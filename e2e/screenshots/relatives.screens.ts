@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { noop } from 'es-toolkit';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { openApp, pressButton } from '../support/app';
 import { downloadBackup } from '../support/backup';
 import { captureScreen } from '../support/capture-screen';
@@ -36,6 +38,24 @@ async function receiveAll(page: Page) {
   await pressButton(page, 'Add to the story');
   await page.getByText(/^Added 4 moments/).waitFor();
   return bytes;
+}
+
+/** Opens a later file, in which one moment has new words and another is one that was deleted here. */
+async function openLaterFile(page: Page) {
+  const files = unzipSync(await openReview(page, 'empty-story'));
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Add to the story');
+  await page.getByTestId('moment-card').first().click();
+  await pressButton(page, 'Delete this moment');
+  await pressButton(page, 'Delete');
+  await page.getByRole('button', { name: 'More', exact: true }).waitFor();
+  const manifestText = strFromU8(files['backup.json']).replace(
+    'I did not cry',
+    'Very well, I did cry',
+  );
+  const bytes = zipSync({ ...files, 'backup.json': strToU8(manifestText) });
+  await openReceivedFile(page, Buffer.from(bytes));
+  await page.getByText(/More for a moment you have/).waitFor();
 }
 
 async function openAsk(page: Page) {
@@ -90,6 +110,24 @@ captureScreen('relatives-person-choice', BROTHER, async page => {
 captureScreen('relatives-nothing-new', BROTHER, async page => {
   await openReceivedFile(page, await receiveAll(page));
   await page.getByText(/^Nothing new/).waitFor();
+});
+
+captureScreen(
+  'relatives-deleted-and-updated',
+  {
+    ...BROTHER,
+    isMain: true,
+    getScrollTarget: page => page.getByText(/More for a moment you have/),
+  },
+  openLaterFile,
+);
+
+captureScreen('relatives-progress', BROTHER, async page => {
+  await openPeople(page);
+  // The device's calls get no response, so saving never ends.
+  await page.route('**/device/call', noop);
+  await pressButton(page, 'Add to the story');
+  await page.getByText('Adding their moments').waitFor();
 });
 
 captureScreen('relatives-start', BROTHER, async page => {

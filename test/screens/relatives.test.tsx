@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { writeSetting } from '@/db/repositories/settings';
 import { IS_APP_LOCK_ENABLED } from '@/lib/app-lock/app-lock-setting';
 import {
@@ -6,7 +6,7 @@ import {
   type TestServices,
 } from '../support/create-test-services';
 import { addMoment, addMoments, createTestStory } from '../support/factories';
-import { readVoices, sendMoments } from '../support/relatives';
+import { readMomentSummaries, sendMoments } from '../support/relatives';
 import {
   doublePressButton,
   pressButton,
@@ -17,10 +17,12 @@ import { formatMomentUrl } from '@/domain/search/moment-link';
 
 const FILE_URL = 'content://messages/1';
 
-/** Launches the app with a file of Peter's one moment. */
-async function launchWithFile(services: TestServices) {
+/** Launches the app with a file of Peter's moments. */
+async function launchWithFile(services: TestServices, titles = ['Whitby']) {
   const sender = await createTestStory();
-  await addMoment(sender, { title: 'Whitby', text: 'It rained.' });
+  for (const title of titles) {
+    await addMoment(sender, { title, text: 'It rained.' });
+  }
   services.filePicker.openedFiles.set(
     FILE_URL,
     await sendMoments(sender, 'Peter'),
@@ -81,7 +83,7 @@ it('adds once on a double tap, and undoes it from the menu', async () => {
   await pressButton('Take it out');
 
   await screen.findByText('Undone. The story is as it was.');
-  expect(await act(() => readVoices(story))).toEqual([]);
+  expect(await act(() => readMomentSummaries(story))).toEqual([]);
 });
 
 it('explains the free limit before saving', async () => {
@@ -93,6 +95,18 @@ it('explains the free limit before saving', async () => {
   expect(
     await screen.findByText(/A free story holds 50 moments. This one is full/),
   ).toBeOnTheScreen();
+});
+
+it('does not save on a second tap of "Keep what fits"', async () => {
+  const story = await createTestStory();
+  await addMoments(story, 49);
+  await launchWithFile(story, ['Whitby', 'The wedding']);
+
+  fireEvent.press(await screen.findByText('Keep what fits'));
+
+  expect(
+    screen.getByRole('button', { name: 'Add to the story' }),
+  ).toBeDisabled();
 });
 
 it('asks a relative, and keeps their reply under their name', async () => {

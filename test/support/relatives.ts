@@ -105,12 +105,12 @@ export async function restoreOnNewPhone(story: TestStory): Promise<TestStory> {
 }
 
 /** The open story's moments, as a reader sees them. */
-export async function readVoices(services: TestServices) {
+export async function readMomentSummaries(services: TestServices) {
   const { moments, narrations, photos } = await readActiveRecords(services);
   return moments.map(({ id, title, text }) => ({
     title,
     text,
-    told: narrations
+    narrations: narrations
       .filter(({ ownerId }) => ownerId === id)
       .map(narration => `${narration.narratorName}: ${narration.text}`),
     photoCount: photos.filter(({ ownerId }) => ownerId === id).length,

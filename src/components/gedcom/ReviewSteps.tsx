@@ -8,7 +8,7 @@ import {
 } from '@/domain/gedcom/plan/import-request';
 import { useImportGedcom } from '@/hooks/gedcom/use-gedcom';
 import { useImportPreview } from '@/hooks/gedcom/use-import-preview';
-import { useIsSettled } from '@/hooks/gedcom/use-is-settled';
+import { useIsSettled } from '@/hooks/use-is-settled';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
 import { Button } from '../ui/Button';
 import { Skeleton } from '../ui/Skeleton';

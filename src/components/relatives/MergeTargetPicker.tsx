@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { formatMomentDate } from '@/domain/dates';
 import { canMerge, type Arrival } from '@/domain/relatives/arrivals';
 import type { TargetMoment } from '@/domain/relatives/receive-target';
-import { toSearchEntry } from '@/domain/relatives/suggest-moment';
+import { toSearchEntry } from '@/domain/relatives/search-entry';
 import { filterEntries } from '@/domain/search/text-filter';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';

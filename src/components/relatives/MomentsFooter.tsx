@@ -11,6 +11,7 @@ import {
   summarizeChoices,
 } from '@/domain/relatives/receive-text';
 import type { ReceiveReview } from '@/hooks/relatives/use-receive-review';
+import { useIsSettled } from '@/hooks/use-is-settled';
 import { requestPremium } from '@/stores/premium-store';
 import { Button } from '../ui/Button';
 import { ScreenFooter } from '../ui/Screen';
@@ -26,6 +27,9 @@ export function MomentsFooter({
   const navigation = useNavigation();
   const capacity = target.capacities.moments;
   const newCount = countNewMoments(plan.moments);
+  const isOverLimit = newCount > capacity;
+  // The button that saves takes the position of "Keep what fits".
+  const isSettled = useIsSettled(Number(isOverLimit));
 
   if (plan.moments.every(({ arrival }) => arrival.status === 'present')) {
     return (
@@ -34,7 +38,6 @@ export function MomentsFooter({
       </ScreenFooter>
     );
   }
-  const isOverLimit = newCount > capacity;
   return (
     <ScreenFooter>
       <Text
@@ -66,7 +69,7 @@ export function MomentsFooter({
       ) : (
         <Button
           label={plan.people.length > 0 ? 'Continue' : 'Add to the story'}
-          isDisabled={!plan.moments.some(hasEffect)}
+          isDisabled={!isSettled || !plan.moments.some(hasEffect)}
           onPress={onContinue}
         />
       )}

@@ -6,7 +6,7 @@ import type {
   MomentChoice,
   PlannedMoment,
 } from '@/domain/relatives/plan-moments';
-import { toSearchEntry } from '@/domain/relatives/suggest-moment';
+import { toSearchEntry } from '@/domain/relatives/search-entry';
 import { formatSentTitle } from '@/domain/relatives/sent-story';
 import { filterEntries } from '@/domain/search/text-filter';
 import type { ReceiveReview } from '@/hooks/relatives/use-receive-review';

@@ -32,15 +32,16 @@ export function PeopleStep({
   onSave,
 }: PeopleStepProps): ReactNode {
   const { people } = review.plan;
+  const { senderName } = review.choices;
   const sheet = useSheetSelection<PlannedPerson>();
   const rows = useMemo(
     () =>
       people.map(planned => ({
         key: planned.fileNode.person.id,
         person: planned.fileNode.person,
-        subtitle: describePersonOutcome(planned),
+        subtitle: describePersonOutcome(planned, senderName),
       })),
-    [people],
+    [people, senderName],
   );
   const overLimitCount = people.filter(
     ({ outcome }) => outcome === 'overLimit',

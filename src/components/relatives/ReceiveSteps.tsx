@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { ReceiveChoices } from '@/domain/relatives/plan-receive';
 import type { ReceiveTarget } from '@/domain/relatives/receive-target';
 import { useSubjectName } from '@/hooks/family/use-people';
-import { useIsSettled } from '@/hooks/gedcom/use-is-settled';
+import { useIsSettled } from '@/hooks/use-is-settled';
 import { useReceiveMoments } from '@/hooks/relatives/use-receive-moments';
 import {
   useReceiveReview,

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { isEqual } from 'es-toolkit';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -10,7 +11,6 @@ import { formatCount } from '@/domain/text';
 import { useOpenChecklist } from '@/hooks/moment-selection/use-checklist';
 import { useSelectionSummary } from '@/hooks/moment-selection/use-selection';
 import { useSenderName } from '@/hooks/relatives/use-sender-name';
-import { isEqual } from 'es-toolkit';
 import { MomentSelectionRow } from '../moment-selection/MomentSelectionRow';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
@@ -56,7 +56,7 @@ export function SendForm({
           footer={
             isEmptyScope
               ? describeEmptySelection(summary)
-              : 'Their photos and recordings go too, with the people who are in them. The rest of your story stays here.'
+              : 'Their photos and recordings go too, with the names, dates and portraits of the people in them. Your notes on people and the rest of your story stay here.'
           }
         >
           <MomentSelectionRow

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Lock from 'lucide-react-native/icons/lock';
+import MailWarning from 'lucide-react-native/icons/mail-warning';
 import Package from 'lucide-react-native/icons/package';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
@@ -16,6 +17,9 @@ import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { ScreenBody, ScreenFooter } from '../ui/Screen';
 import { StepIntro } from '../ui/StepIntro';
+
+/** The usual limit of an email is 25 MB, after base64 has added a third. */
+const MAX_EMAIL_BYTE_COUNT = 18_000_000;
 
 export function SendResult({ file }: { file: BackupFile }): ReactNode {
   const navigation = useNavigation();
@@ -36,7 +40,7 @@ export function SendResult({ file }: { file: BackupFile }): ReactNode {
           <StepIntro
             icon={isSent ? CircleCheck : Package}
             title={isSent ? 'On its way' : 'Ready to send'}
-            message="Your relative opens the file with Heartwood. Without the app, they unzip it and open “index.html”."
+            message="Your relative saves the file, then chooses “From a relative” in Heartwood. Without the app, they unzip it and open “index.html”."
           />
         </View>
         <StorySummaryCard
@@ -49,6 +53,13 @@ export function SendResult({ file }: { file: BackupFile }): ReactNode {
             icon={Lock}
             title={`Includes ${formatCount(privateMomentCount, 'Private moment')}`}
             message="Anyone who has the file can read everything in it."
+          />
+        )}
+        {file.byteCount > MAX_EMAIL_BYTE_COUNT && (
+          <Callout
+            icon={MailWarning}
+            title="Too large for most email"
+            message="Send it with a messaging app, or send fewer moments at a time."
           />
         )}
         {omittedText !== '' && (

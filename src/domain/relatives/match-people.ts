@@ -1,13 +1,13 @@
-import { groupBy, memoize, uniqBy } from 'es-toolkit';
+import { groupBy, memoize, uniq, uniqBy } from 'es-toolkit';
 import type { Manifest } from '../backup/manifest';
 import {
   buildFamilyGraph,
   type FamilyGraph,
   type FamilyNode,
 } from '../family/graph';
+import { canBeSamePerson } from '../family/matching/compare-people';
 import { createNameIndex } from '../family/matching/find-matches';
 import { getParsedNames } from '../family/matching/parse-names';
-import { hashText } from '../gedcom/plan/import-keys';
 import type { MatchAnswer } from '../gedcom/plan/import-request';
 import {
   listConfirmedPairs,
@@ -15,7 +15,7 @@ import {
   type NodePair,
 } from '../gedcom/plan/person-matcher';
 import type { Person } from '../person';
-import { getPersonOrigin, listPersonKeys } from './origins';
+import { getConfirmationKey, getPersonOrigin, listPersonKeys } from './origins';
 import type { ReceiveTarget } from './receive-target';
 
 /** Who is who between a relative's file and the story. */
@@ -62,13 +62,14 @@ export function matchPeople(
           .listPairs(node, listNamesakes(node))
           .filter(pair => matcher.judgePair(pair) !== 'different');
   matcher.matchCertain(fileGraph.nodes.flatMap(listCandidates));
-  // A name such as "Mum" has no given name for the matcher to compare.
-  const findEqualName = (fileNode: FamilyNode): NodePair | undefined =>
-    hasGivenName(fileNode.person)
-      ? undefined
+  // A sent file has few relations, so the matcher has no evidence for a name such as "Mum" or "Peter".
+  const findByNameAlone = (fileNode: FamilyNode): NodePair | undefined =>
+    (hasGivenName(fileNode.person)
+      ? selectSoleNamesake(fileNode, listNamesakes(fileNode))
       : nodesByName[getNameKey(fileNode)]
-          ?.map(storyNode => ({ fileNode, storyNode }))
-          .find(pair => matcher.isOpen(pair));
+    )
+      ?.map(storyNode => ({ fileNode, storyNode }))
+      .find(pair => matcher.isOpen(pair));
   const removedKeys = new Set(target.deletedPeople.flatMap(listPersonKeys));
 
   return {
@@ -78,11 +79,24 @@ export function matchPeople(
       knownMatches.get(node) ?? matcher.matches.get(node) ?? null,
     findQuestion: memoize(
       (node: FamilyNode) =>
-        listCandidates(node)[0] ?? findEqualName(node) ?? null,
+        listCandidates(node)[0] ?? findByNameAlone(node) ?? null,
     ),
     isRemoved: ({ person }) =>
       listPersonKeys(person).some(key => removedKeys.has(key)),
   };
+}
+
+/** Empty when several fit: a large tree would ask about every John. */
+function selectSoleNamesake(
+  fileNode: FamilyNode,
+  namesakes: FamilyNode[],
+): FamilyNode[] {
+  const candidates = uniq(namesakes).filter(
+    storyNode =>
+      !(hasSurname(fileNode) && hasSurname(storyNode)) &&
+      canBeSamePerson(fileNode, storyNode),
+  );
+  return candidates.length === 1 ? candidates : [];
 }
 
 /** Returns its own map, because the matcher pairs one to one and a sender can hold one person twice. */
@@ -148,7 +162,7 @@ function listOriginPairs(
   ]);
   return fileGraph.nodes.flatMap(fileNode =>
     [
-      confirmedPersonIds[hashText(getPersonOrigin(fileNode.person))],
+      confirmedPersonIds[getConfirmationKey(fileNode.person)],
       ...listPersonKeys(fileNode.person).map(key => idsByKey.get(key)),
     ].flatMap(id => {
       const storyNode = storyGraph.nodesById.get(id ?? '');
@@ -170,4 +184,8 @@ function getNameKey({ person }: FamilyNode): string {
 
 function hasGivenName(person: Omit<Person, 'storyId'>): boolean {
   return getParsedNames(person).firstNames.length > 0;
+}
+
+function hasSurname({ person }: FamilyNode): boolean {
+  return getParsedNames(person).surnames.length > 0;
 }

@@ -1,6 +1,6 @@
 // Every story gives a record its own id. An origin is the same in all of them.
 import { v5 as deriveUuid } from 'uuid';
-import { toUidKey } from '../gedcom/plan/import-keys';
+import { hashText, toUidKey } from '../gedcom/plan/import-keys';
 import type { Moment } from '../moment';
 import type { Person } from '../person';
 
@@ -36,4 +36,11 @@ export function listPersonKeys(
   person: Pick<Person, 'id' | 'importId'>,
 ): string[] {
   return [toUidKey(person.id), getPersonOrigin(person)];
+}
+
+/** The key of a file's person in `confirmedPersonIds`. It is a hash, because an `importId` can hold a name. */
+export function getConfirmationKey(
+  person: Pick<Person, 'id' | 'importId'>,
+): string {
+  return String(hashText(getPersonOrigin(person)));
 }

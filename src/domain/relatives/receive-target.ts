@@ -23,7 +23,7 @@ export interface ReceiveTarget {
   family: StoredFamily;
   /** `mergedIntoId` is set for a duplicate that was merged into someone else. */
   deletedPeople: (Person & { mergedIntoId: string | null })[];
-  /** The people whom the user has confirmed before, by `hashText` of their origin in a file. */
+  /** The people whom the user has confirmed before, by `getConfirmationKey`. */
   confirmedPersonIds: Partial<Record<string, string>>;
   /** How many more moments and people the story takes, and how many photos a moment holds. */
   capacities: Record<LimitKind, number>;

@@ -4,6 +4,7 @@ import { formatCount, formatNumber, joinDetails, joinWithAnd } from '../text';
 import type { Arrival } from './arrivals';
 import { listKeptPhotoGroups, type PlannedMoment } from './plan-moments';
 import type { PlannedPerson } from './plan-people';
+import { getReceivedName } from './received-person';
 
 const OUTCOME_TEXTS = {
   matched: 'Already in the story',
@@ -81,7 +82,7 @@ export function summarizeChoices(items: PlannedMoment[]): string {
     new: add,
     combined: merge,
     skipped: skip,
-    'more for photos': sumBy(items, item => listKeptPhotoGroups(item).length),
+    'for extra photos': sumBy(items, item => listKeptPhotoGroups(item).length),
   };
   return joinDetails(
     Object.entries(counts).map(([label, count]) =>
@@ -103,12 +104,15 @@ export function describePersonLimit(overLimitCount: number): string {
   return `A free family tree holds ${FREE_LIMITS.people} people, so ${formatCount(overLimitCount, 'person is', 'people are')} left out. Their moments are still added.`;
 }
 
-export function describePersonOutcome({
-  outcome,
-  fileNode,
-  storyNode,
-}: PlannedPerson): string {
-  return storyNode && storyNode.person.name !== fileNode.person.name
+export function describePersonOutcome(
+  { outcome, fileNode: { person }, storyNode }: PlannedPerson,
+  senderName: string,
+): string {
+  const receivedName = getReceivedName(person, senderName);
+  if (outcome === 'added' && receivedName !== person.name) {
+    return `Someone new, added as “${receivedName}”`;
+  }
+  return storyNode && storyNode.person.name !== person.name
     ? `Already here as ${storyNode.person.name}`
     : OUTCOME_TEXTS[outcome];
 }

@@ -12,6 +12,7 @@ import { getOriginId, getPersonOrigin } from './origins';
 import { listKeptPhotoGroups, type PlannedMoment } from './plan-moments';
 import type { ReceivePlan } from './plan-receive';
 import type { ReceiveTarget } from './receive-target';
+import { toReceivedPerson } from './received-person';
 
 export type ReceivedRecords = Pick<
   StoryRecords,
@@ -68,17 +69,14 @@ export function buildReceivedRecords(
   };
 }
 
-/** They arrive without links or a label, which would state the sender's kinship. */
 function buildPerson(
   person: Person,
-  { target, mapId, time }: RecordContext,
+  { target, senderName, mapId, time }: RecordContext,
 ): Person {
   return {
-    ...person,
+    ...toReceivedPerson(person, senderName),
     id: mapId(person.id),
     storyId: target.storyId,
-    listLabel: null,
-    isSelf: false,
     importId: getPersonOrigin(person),
     createdAt: time,
   };

@@ -36,11 +36,15 @@ export function selectSentRecords<Records extends StoryRecords>(
     story: {
       ...records.story,
       name: formatSentTitle(senderName),
-      subtitle: null,
+      // Null would print the default, which is about the storyteller's birth.
+      subtitle: '',
       dedication: '',
       coverPhotoId: null,
     },
-    people: records.people.filter(({ id }) => taggedIds.has(id)),
+    people: records.people
+      .filter(({ id }) => taggedIds.has(id))
+      // The user chose moments, and has not reread what they wrote about each person.
+      .map(person => ({ ...person, note: '', listLabel: null })),
     relations: records.relations.filter(({ fromPersonId, toPersonId }) =>
       [fromPersonId, toPersonId].every(id => taggedIds.has(id)),
     ),

@@ -1,9 +1,8 @@
-import { groupBy, intersection, maxBy, range, uniq } from 'es-toolkit';
+import { groupBy, maxBy, range, uniq } from 'es-toolkit';
 import { getStartPartialDate, getYear } from '../dates';
 import { compareDates } from '../family/matching/compare-details';
 import type { Moment } from '../moment';
 import { parseKeywords } from '../search/phrases';
-import { toSearchText } from '../search/text-filter';
 import type { TargetMoment } from './receive-target';
 
 type DatedTitle = Pick<
@@ -67,16 +66,6 @@ export function createMomentSuggester(
   };
 }
 
-/** For `filterEntries`, which then finds `moment` by its title or its year. */
-export function toSearchEntry<Item extends DatedTitle>(
-  moment: Item,
-): { moment: Item; searchText: string } {
-  return {
-    moment,
-    searchText: toSearchText(`${moment.title} ${getYear(moment.startDate)}`),
-  };
-}
-
 function rateCandidate(
   subject: DatedTitle,
   moment: TargetMoment,
@@ -87,11 +76,11 @@ function rateCandidate(
     isExactDay(moment) &&
     subject.startDate === moment.startDate;
   const hasSimilarTitle = similarity >= MIN_TITLE_SIMILARITY;
-  const isSamePeriod =
-    compareDates(getStartPartialDate(subject), getStartPartialDate(moment)) ===
-    'equal';
   if (!isSameDay && !hasSimilarTitle) return null;
-  const isLikely = isSamePeriod && similarity >= LIKELY_TITLE_SIMILARITY;
+  const isLikely =
+    similarity >= LIKELY_TITLE_SIMILARITY &&
+    compareDates(getStartPartialDate(subject), getStartPartialDate(moment)) ===
+      'equal';
   return {
     moment,
     isLikely,
@@ -119,7 +108,7 @@ function listKeywords({ title }: DatedTitle): string[] {
 
 /** The Dice coefficient: 0 without a shared keyword, and 1 when all are shared. */
 function computeSimilarity(first: string[], second: string[]): number {
-  const sharedCount = intersection(first, second).length;
+  const sharedCount = first.filter(keyword => second.includes(keyword)).length;
   return sharedCount && (2 * sharedCount) / (first.length + second.length);
 }
 

@@ -1,9 +1,8 @@
-import { compact } from 'es-toolkit';
+import { compact, omit } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import type { Transaction } from '@/db/database';
 import { readSetting, writeSetting } from '@/db/repositories/settings';
-import { hashText } from '@/domain/gedcom/plan/import-keys';
-import { getPersonOrigin } from '@/domain/relatives/origins';
+import { getConfirmationKey } from '@/domain/relatives/origins';
 import { hasEffect } from '@/domain/relatives/plan-moments';
 import type {
   ReceiveChoices,
@@ -60,7 +59,7 @@ export async function writeReceipt(
   await writeSetting(transaction, setting, {
     receipts: [receipt, ...history.receipts].slice(0, MAX_RECEIPT_COUNT),
     confirmedPersonIds: {
-      ...history.confirmedPersonIds,
+      ...omit(history.confirmedPersonIds, listAddedKeys(plan)),
       ...confirmedPersonIds,
     },
   });
@@ -78,8 +77,15 @@ function listConfirmedPeople(
   return Object.fromEntries(
     people.flatMap(({ fileNode: { person }, storyNode }) =>
       storyNode && confirmedIds.has(person.id)
-        ? [[hashText(getPersonOrigin(person)), storyNode.person.id]]
+        ? [[getConfirmationKey(person), storyNode.person.id]]
         : [],
     ),
   );
+}
+
+/** Adding someone as new takes back an earlier "yes" about them. */
+function listAddedKeys({ people }: ReceivePlan): string[] {
+  return people
+    .filter(({ outcome }) => outcome === 'added')
+    .map(({ fileNode }) => getConfirmationKey(fileNode.person));
 }

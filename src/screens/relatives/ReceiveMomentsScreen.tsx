@@ -5,6 +5,7 @@ import { SenderStep } from '@/components/relatives/SenderStep';
 import { Screen } from '@/components/ui/Screen';
 import { senderFormSchema } from '@/domain/relatives/sent-story';
 import { useFileCheck } from '@/hooks/use-file-check';
+import { useIsSettled } from '@/hooks/use-is-settled';
 import { useServices } from '@/hooks/use-services';
 import { useTemporaryPath } from '@/hooks/use-temporary-path';
 import {
@@ -40,7 +41,9 @@ function FileSteps({ file }: { file: ReceivedFile }): ReactNode {
     senderFormSchema.safeParse(file.manifest).data?.senderName,
   );
   useTemporaryPath(getPreviewDirectory(file));
-  return senderName === undefined ? (
+  // A second tap on "Continue" would otherwise accept the review unseen.
+  const isSettled = useIsSettled(Number(senderName !== undefined));
+  return senderName === undefined || !isSettled ? (
     <SenderStep manifest={file.manifest} onSubmit={setSenderName} />
   ) : (
     <ReceiveSteps file={file} senderName={senderName} />

@@ -6,7 +6,7 @@ import {
   saveReply,
 } from '@/lib/relatives/ask-relative';
 import { createTestStory, type TestStory } from '../../support/factories';
-import { readVoices } from '../../support/relatives';
+import { readMomentSummaries } from '../../support/relatives';
 
 const topic = { prompt: ALL_PROMPTS[0] };
 
@@ -31,8 +31,12 @@ it('makes a moment of the reply to a question', async () => {
 
   await saveTestReply(story);
 
-  expect(await readVoices(story)).toMatchObject([
-    { title: topic.prompt.momentTitle, text: '', told: ['Peter: In Whitby.'] },
+  expect(await readMomentSummaries(story)).toMatchObject([
+    {
+      title: topic.prompt.momentTitle,
+      text: '',
+      narrations: ['Peter: In Whitby.'],
+    },
   ]);
 });
 

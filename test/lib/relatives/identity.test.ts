@@ -1,5 +1,6 @@
 import { deleteRecords, updateRecords } from '@/db/records';
 import { backUpStory, readActiveRecords } from '../../support/backup';
+import { createSyncedPhones } from '../../support/cloud';
 import {
   addMoment,
   createTestStory,
@@ -11,7 +12,7 @@ import { addNarration } from '../../support/narrations';
 import {
   createPremiumStory,
   planBytes,
-  readVoices,
+  readMomentSummaries,
   receiveBytes,
   restoreOnNewPhone,
   sendMoments,
@@ -99,9 +100,14 @@ describe.each([
 
     await transferMoments(peter, 'Peter', margaret);
 
-    expect((await readVoices(margaret)).map(({ told }) => told.sort())).toEqual(
-      [['Peter: It rained.', 'Peter: It snowed.', 'Peter: We had chips.'], []],
-    );
+    expect(
+      (await readMomentSummaries(margaret)).map(({ narrations }) =>
+        narrations.sort(),
+      ),
+    ).toEqual([
+      ['Peter: It rained.', 'Peter: It snowed.', 'Peter: We had chips.'],
+      [],
+    ]);
   });
 
   it('adds nothing of one’s own moment sent back, even once it is reworded', async () => {
@@ -117,11 +123,11 @@ describe.each([
 
     await transferMoments(margaret, 'Margaret', peter);
 
-    expect(await readVoices(peter)).toEqual([
+    expect(await readMomentSummaries(peter)).toEqual([
       {
         title: 'Whitby',
         text: 'It rained.',
-        told: ['null: We had chips.', 'Margaret: It was sunny.'],
+        narrations: ['null: We had chips.', 'Margaret: It was sunny.'],
         photoCount: 2,
       },
     ]);
@@ -142,11 +148,18 @@ it('adds only the one further moment of a later file', async () => {
 
   await transferMoments(peter, 'Peter', margaret);
 
-  expect((await readVoices(margaret)).map(({ title }) => title)).toEqual([
-    'Whitby',
-    'Whitby',
-    'Whitby again',
-  ]);
+  expect(
+    (await readMomentSummaries(margaret)).map(({ title }) => title),
+  ).toEqual(['Whitby', 'Whitby', 'Whitby again']);
+});
+
+it('adds nothing on a second phone that has synced', async () => {
+  const { first, second, syncPhones } = await createSyncedPhones();
+  const bytes = await sendMoments(await createPeter(), 'Peter');
+  await receiveBytes(first, bytes);
+  await syncPhones(first, second);
+
+  expect(await receiveBytes(second, bytes)).toBeNull();
 });
 
 it('keeps the first narrator’s name on forwarded words', async () => {
@@ -155,7 +168,7 @@ it('keeps the first narrator’s name on forwarded words', async () => {
 
   await transferMoments(margaret, 'Margaret', claire);
 
-  expect((await readVoices(claire))[0].told).toEqual([
+  expect((await readMomentSummaries(claire))[0].narrations).toEqual([
     'Peter: It rained.',
     'Peter: We had chips.',
   ]);
@@ -224,9 +237,9 @@ describe('a moment that was merged into an unlike one', () => {
 
     await transferMoments(await mergeInto(peter), 'Margaret', peter);
 
-    expect(await readVoices(peter)).toMatchObject([
+    expect(await readMomentSummaries(peter)).toMatchObject([
       {
-        told: ['null: We had chips.', 'Margaret: It was sunny.'],
+        narrations: ['null: We had chips.', 'Margaret: It was sunny.'],
         photoCount: 2,
       },
     ]);
@@ -247,14 +260,14 @@ describe('what the receiver deleted', () => {
 
   it('is added whole when they choose it', async () => {
     const { peter, margaret } = await createPair();
-    const expectedVoices = await readVoices(margaret);
+    const expectedSummaries = await readMomentSummaries(margaret);
     await deleteAll(margaret, 'moment');
 
     await receiveBytes(margaret, await sendMoments(peter, 'Peter'), {
       byTitle: { Whitby: { kind: 'add' } },
     });
 
-    expect(await readVoices(margaret)).toEqual(expectedVoices);
+    expect(await readMomentSummaries(margaret)).toEqual(expectedSummaries);
   });
 
   it('is not brought back to a moment that they kept', async () => {

@@ -1,5 +1,6 @@
 import { deleteRecords } from '@/db/records';
 import { mergePeople } from '@/lib/family/merge-people';
+import { backUpStory } from '../../support/backup';
 import {
   addMoment,
   createTestStory,
@@ -64,6 +65,8 @@ it('adds a person once when they arrive twice, also after both restored', async 
 it.each([
   ['Dorothy Hale', 'Dot Hale'],
   ['Mum', 'Mum'],
+  ['Dorothy', 'Dorothy Hale'],
+  ['Dorothy Hale', 'Dorothy'],
 ])('asks whether %s is %s', async (sentName, storedName) => {
   const { sender, receiver, personId } = await createPair(sentName);
   await addTestPerson(receiver, storedName);
@@ -74,6 +77,40 @@ it.each([
   );
 
   expect(plan.people[0].question.storyNode.person.name).toBe(storedName);
+});
+
+it('does not ask about a first name that several people have', async () => {
+  const { sender, receiver, personId } = await createPair('John');
+  await addTestPerson(receiver, 'John Hale');
+  await addTestPerson(receiver, 'John Reed');
+
+  const plan = await planBytes(
+    receiver,
+    await sendMomentWith(sender, personId),
+  );
+
+  expect(plan.people).toMatchObject([{ outcome: 'added', question: null }]);
+});
+
+it.each([
+  [{ name: 'Mum' }, { name: 'Peter’s Mum' }],
+  [{ name: 'My dad' }, { name: 'Peter’s dad' }],
+  [{ shortName: 'Mum' }, { name: 'Dorothy Hale', shortName: null }],
+  [{ shortName: 'Auntie Dot' }, { shortName: null }],
+  [{ shortName: 'Dot' }, { shortName: 'Dot' }],
+  [{ note: 'My favourite aunt.' }, { note: '' }],
+])('adds a backup’s person %j as %j', async (fields, expectedFields) => {
+  const { sender, receiver, personId } = await createPair(
+    'Dorothy Hale',
+    fields,
+  );
+  await addMoment(sender, { personIds: [personId] });
+
+  await receiveBytes(receiver, (await backUpStory(sender)).bytes);
+
+  expect((await readTestFamily(receiver)).people).toMatchObject([
+    expectedFields,
+  ]);
 });
 
 describe('after a "yes"', () => {
@@ -100,6 +137,20 @@ describe('after a "yes"', () => {
     const { receiver, people } = await confirmMatch();
 
     expect((await readTestFamily(receiver)).people).toEqual(people);
+  });
+
+  it('forgets it once the user has added the person as new', async () => {
+    const { sender, receiver, personId } = await confirmMatch();
+    await receiveBytes(receiver, await sendMomentWith(sender, personId), {
+      people: new Map([[personId, 'added']]),
+    });
+
+    const plan = await planBytes(
+      receiver,
+      await sendMomentWith(sender, personId),
+    );
+
+    expect(plan.people[0].storyNode.person.name).toBe('Dorothy Hale');
   });
 
   it('does not ask again', async () => {
@@ -165,6 +216,19 @@ describe('the sender', () => {
     expect((await readTestFamily(receiver)).people).toMatchObject([
       { name: 'Peter', isSelf: false },
     ]);
+  });
+
+  it('is offered as the receiver’s brother, even as "Me"', async () => {
+    const [sender, receiver] = [
+      await createTestStory(),
+      await createTestStory(),
+    ];
+    const { id } = await addTestSelf(sender, { name: 'Me' });
+    await addTestPerson(receiver, 'Peter Hale');
+
+    const plan = await planBytes(receiver, await sendMomentWith(sender, id));
+
+    expect(plan.people[0].question.storyNode.person.name).toBe('Peter Hale');
   });
 
   it('is not matched to "you", however alike', async () => {

@@ -27,7 +27,7 @@ import {
   createPremiumStory,
   createReceiveRequest,
   planBytes,
-  readVoices,
+  readMomentSummaries,
   receiveBytes,
   sendMoments,
 } from '../../support/relatives';
@@ -54,8 +54,13 @@ it('adds a moment with the sender’s words as their narration', async () => {
 
   await receiveBytes(receiver, await sendWhitby(['red']));
 
-  expect(await readVoices(receiver)).toEqual([
-    { title: 'Whitby', text: '', told: ['Peter: It rained.'], photoCount: 1 },
+  expect(await readMomentSummaries(receiver)).toEqual([
+    {
+      title: 'Whitby',
+      text: '',
+      narrations: ['Peter: It rained.'],
+      photoCount: 1,
+    },
   ]);
 });
 
@@ -100,8 +105,8 @@ describe('suggesting a moment', () => {
 
     await receiveBytes(receiver, await sendWhitby());
 
-    expect(await readVoices(receiver)).toMatchObject([
-      { text: 'It was sunny.', told: ['Peter: It rained.'] },
+    expect(await readMomentSummaries(receiver)).toMatchObject([
+      { text: 'It was sunny.', narrations: ['Peter: It rained.'] },
     ]);
   });
 });
@@ -116,7 +121,7 @@ describe('photos that do not fit', () => {
 
     await receiveBytes(receiver, await sendWhitby(['red', 'green', 'blue']));
 
-    expect(await readVoices(receiver)).toMatchObject([
+    expect(await readMomentSummaries(receiver)).toMatchObject([
       { photoCount: 4 },
       { photoCount: 2 },
     ]);
@@ -128,7 +133,7 @@ describe('photos that do not fit', () => {
     await receiveBytes(receiver, await sendWhitby(['red', 'green', 'blue']));
 
     expect(
-      (await readVoices(receiver)).map(moment => moment.photoCount),
+      (await readMomentSummaries(receiver)).map(moment => moment.photoCount),
     ).toEqual([1, 1, 1]);
   });
 
@@ -188,8 +193,8 @@ describe('the free limit on moments', () => {
       skipPastCapacity(moments, createReceiveChoices('Peter'), 1),
     );
 
-    expect(await readVoices(receiver)).toMatchObject([
-      { told: ['Peter: It rained.'], photoCount: 1 },
+    expect(await readMomentSummaries(receiver)).toMatchObject([
+      { narrations: ['Peter: It rained.'], photoCount: 1 },
     ]);
   });
 });
@@ -235,7 +240,9 @@ describe('an untrusted file', () => {
 
     await receiveBytes(receiver, bytes);
 
-    expect(await readVoices(receiver)).toMatchObject([{ photoCount: 1 }]);
+    expect(await readMomentSummaries(receiver)).toMatchObject([
+      { photoCount: 1 },
+    ]);
   });
 });
 
@@ -255,7 +262,9 @@ it('adds nothing when any file operation fails', async () => {
     removeInjection();
     if (result.status === 'fulfilled') break;
 
-    expect(await readVoices(receiver)).toEqual([]);
+    expect(await readMomentSummaries(receiver)).toEqual([]);
   }
-  expect(await readVoices(receiver)).toMatchObject([{ photoCount: 2 }]);
+  expect(await readMomentSummaries(receiver)).toMatchObject([
+    { photoCount: 2 },
+  ]);
 });

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { mapValues, uniq } from 'es-toolkit';
 import fc from 'fast-check';
 import { RECORD_TABLES } from '@/db/record-tables';
 import { deleteRecords } from '@/db/records';
@@ -61,6 +61,40 @@ const exchangePlan = fc.record({
   isSamePerson: fc.boolean(),
 });
 type Plan<Arbitrary> = Arbitrary extends fc.Arbitrary<infer T> ? T : never;
+
+const FULL_MOMENT = {
+  title: 'Whitby',
+  startDate: '1962-07-14',
+  text: 'It rained.',
+  isPrivate: false,
+  isDeleted: false,
+  colors: ['red', 'green'],
+  hasBack: true,
+  personIndexes: [0, 1],
+  narrations: [{ text: 'We had chips.', hasAudio: true }],
+} satisfies Plan<typeof storyPlan>['moments'][number];
+
+/** Each property starts with it, so that a few seeded runs cannot miss a kind of record. */
+const FULL_EXCHANGE: Plan<typeof exchangePlan> = {
+  sender: {
+    isPremium: true,
+    names: ['Dorothy Hale'],
+    moments: [
+      FULL_MOMENT,
+      { ...FULL_MOMENT, colors: ['blue'], isPrivate: true },
+      { ...FULL_MOMENT, colors: [] },
+    ],
+  },
+  receiver: {
+    isPremium: false,
+    names: ['Dot Hale'],
+    moments: [{ ...FULL_MOMENT, text: '', colors: [], narrations: [] }],
+  },
+  isBackup: false,
+  isSentBack: false,
+  kinds: ['merge', 'add', 'skip'],
+  isSamePerson: true,
+};
 
 async function createStory(plan: Plan<typeof storyPlan>) {
   const story = await createTestStory({ isPremium: true });
@@ -170,9 +204,27 @@ function checkProperty(
     fc.asyncProperty(exchangePlan, async plan =>
       check(await createExchange(plan)),
     ),
-    { seed, numRuns: 6, endOnFailure: true },
+    { seed, numRuns: 7, examples: [[FULL_EXCHANGE]], endOnFailure: true },
   );
 }
+
+it(
+  'adds every kind of record in the full exchange',
+  async () => {
+    const { receiveFile } = await createExchange(FULL_EXCHANGE);
+
+    const { hashes } = await receiveFile();
+
+    expect(mapValues(hashes, ids => Object.keys(ids).length)).toEqual({
+      moment: 2,
+      person: 1,
+      narration: 4,
+      photo: 3,
+      photoImage: 3,
+    });
+  },
+  TIMEOUT_MS,
+);
 
 it(
   'never changes or removes what was already in the story',

@@ -57,3 +57,30 @@ it('names the sender on its page for a browser', async () => {
 
   expect(page).toMatch(/Moments from Peter[^]*Told by Peter/);
 });
+
+it('holds no note or label of a person', async () => {
+  const story = await createPremiumStory();
+  const { id } = await addTestPerson(story, 'Edith', undefined, {
+    note: 'Marker',
+    listLabel: 'Marker',
+  });
+  await addMoment(story, { personIds: [id] });
+
+  const bytes = await sendMoments(story, 'Peter');
+
+  expect(
+    readEntry(bytes, 'backup.json') + readEntry(bytes, 'index.html'),
+  ).not.toContain('Marker');
+});
+
+it('says on its page how to add it to a story', async () => {
+  const bytes = await sendMoments(await createFamilyStory(), 'Peter');
+
+  expect(readEntry(bytes, 'index.html')).toContain('Have Heartwood?');
+});
+
+it('escapes markup in the sender’s name', async () => {
+  const bytes = await sendMoments(await createFamilyStory(), '../<b>Peter');
+
+  expect(readEntry(bytes, 'index.html')).not.toContain('<b>Peter');
+});

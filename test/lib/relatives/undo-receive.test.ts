@@ -2,6 +2,7 @@ import { updateRecords } from '@/db/records';
 import { saveNarrationDraft } from '@/lib/narrations/narration-drafts';
 import { undoReceive } from '@/lib/relatives/undo-receive';
 import { readActiveRecords } from '../../support/backup';
+import { createSyncedPhones } from '../../support/cloud';
 import {
   addMoment,
   createTestStory,
@@ -10,7 +11,11 @@ import {
 import { addTestPerson } from '../../support/family-factories';
 import { addNarration } from '../../support/narrations';
 import { editFirstPhoto, storeTestImage } from '../../support/photo-images';
-import { readVoices, receiveBytes, sendMoments } from '../../support/relatives';
+import {
+  readMomentSummaries,
+  receiveBytes,
+  sendMoments,
+} from '../../support/relatives';
 
 async function createReceiver() {
   const [sender, receiver] = [await createTestStory(), await createTestStory()];
@@ -39,8 +44,8 @@ it('keeps a moment that the user added their own words to, without the sender’
 
   await story.undo();
 
-  expect(await readVoices(story)).toMatchObject([
-    { told: ['null: Mine.'], photoCount: 0 },
+  expect(await readMomentSummaries(story)).toMatchObject([
+    { narrations: ['null: Mine.'], photoCount: 0 },
   ]);
 });
 
@@ -54,8 +59,8 @@ it('keeps words that the user edited', async () => {
 
   await story.undo();
 
-  expect(await readVoices(story)).toMatchObject([
-    { told: ['Peter: It poured.'] },
+  expect(await readMomentSummaries(story)).toMatchObject([
+    { narrations: ['Peter: It poured.'] },
   ]);
 });
 
@@ -70,8 +75,8 @@ it('keeps words of which the user has a draft', async () => {
 
   await story.undo();
 
-  expect(await readVoices(story)).toMatchObject([
-    { told: ['Peter: It rained.'] },
+  expect(await readMomentSummaries(story)).toMatchObject([
+    { narrations: ['Peter: It rained.'] },
   ]);
 });
 
@@ -84,7 +89,7 @@ it.each([
 
   await story.undo();
 
-  expect(await readVoices(story)).toMatchObject([{ photoCount: 1 }]);
+  expect(await readMomentSummaries(story)).toMatchObject([{ photoCount: 1 }]);
 });
 
 it('keeps a person whom the user tagged elsewhere, and says so', async () => {
@@ -101,15 +106,29 @@ it('still undoes after the same file was received again', async () => {
 
   await story.undo();
 
-  expect(await readVoices(story)).toEqual([]);
+  expect(await readMomentSummaries(story)).toEqual([]);
 });
 
 it('lets the file be received again', async () => {
   const story = await createReceiver();
-  const expectedVoices = await readVoices(story);
+  const expectedSummaries = await readMomentSummaries(story);
   await story.undo();
 
   await receiveBytes(story, story.bytes);
 
-  expect(await readVoices(story)).toEqual(expectedVoices);
+  expect(await readMomentSummaries(story)).toEqual(expectedSummaries);
+});
+
+it('leaves one copy of a file that two phones received before they synced', async () => {
+  const { first, second, syncPhones } = await createSyncedPhones();
+  const { bytes } = await createReceiver();
+  await receiveBytes(first, bytes);
+  const expectedSummaries = await readMomentSummaries(first);
+  const receipt = await receiveBytes(second, bytes);
+  await syncPhones(first, second, first);
+
+  await undoReceive(second, second.storyId, receipt.id);
+  await syncPhones(second, first);
+
+  expect(await readMomentSummaries(first)).toEqual(expectedSummaries);
 });

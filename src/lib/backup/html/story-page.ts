@@ -9,6 +9,12 @@ import { renderFamily } from './family-section';
 import { html, type Markup } from './markup';
 import { createMomentRenderer } from './moment-article';
 
+/** A tap on a sent file in the iPhone's Files app unzips it, and so leads here. */
+const RECEIVE_HINT = html`<p class="hint">
+  Have Heartwood? On its timeline, tap More, then From a relative, and choose
+  the zip file.
+</p>`;
+
 /** Renders index.html, which needs no script and no network. */
 export function renderStoryPage(
   manifest: Manifest,
@@ -56,6 +62,7 @@ export function renderStoryPage(
             No pictures? Unzip the whole file first, and open this page from the
             folder it makes.
           </p>
+          ${manifest.senderName === null ? null : RECEIVE_HINT}
         </footer>
       </body>
     </html>`.markup;
