@@ -48,7 +48,8 @@ async function openLaterFile(page: Page) {
   await page.getByTestId('moment-card').first().click();
   await pressButton(page, 'Delete this moment');
   await pressButton(page, 'Delete');
-  await page.getByRole('button', { name: 'More', exact: true }).waitFor();
+  await page.getByText('Moment deleted').waitFor();
+  await page.getByText('Moment deleted').waitFor({ state: 'detached' });
   const manifestText = strFromU8(files['backup.json']).replace(
     'I did not cry',
     'Very well, I did cry',
@@ -112,8 +113,10 @@ captureScreen('relatives-nothing-new', BROTHER, async page => {
   await page.getByText(/^Nothing new/).waitFor();
 });
 
+captureScreen('relatives-deleted', BROTHER, openLaterFile);
+
 captureScreen(
-  'relatives-deleted-and-updated',
+  'relatives-updated',
   {
     ...BROTHER,
     isMain: true,

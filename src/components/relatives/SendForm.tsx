@@ -56,7 +56,7 @@ export function SendForm({
           footer={
             isEmptyScope
               ? describeEmptySelection(summary)
-              : 'Their photos and recordings go too, with the names, dates and portraits of the people in them. Your notes on people and the rest of your story stay here.'
+              : 'Their photos, recordings and people go too. Your notes on people and the rest of your story stay here.'
           }
         >
           <MomentSelectionRow
