@@ -84,7 +84,7 @@ test.describe('a blended family', () => {
 
   test('a long press opens a person’s sheet', async ({ page }) => {
     await getPerson(page, 'Edith').click({ delay: 2000 });
-    await expect(page.getByText('Your mother · 1929–2016')).toBeVisible();
+    await expect(page.getByText('Your mother 1929–2016')).toBeVisible();
   });
 
   test('a slow tap centres the tree, as a quick one does', async ({ page }) => {

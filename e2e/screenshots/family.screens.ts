@@ -69,7 +69,7 @@ captureScreen('family-edit-draft', blended, async page => {
     await pressButton(page, 'Edit Edith Hale');
   }
   await openEditor();
-  await page.getByLabel('Label in lists').fill('Mum');
+  await page.getByLabel('Label in lists').fill('Nana');
   await page.waitForTimeout(1000);
   await page.reload();
   await openEditor();

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { describeRelative } from '@/domain/family/people-list';
 import type { Person } from '@/domain/person';
-import { joinDetails } from '@/domain/text';
 import type { FamilyDetails } from '@/hooks/family/use-family';
 import { Button } from '../../ui/Button';
+import { mergeClassNames } from '../../ui/class-names';
 import { Text } from '../../ui/Text';
 import { FittedName } from '../FittedName';
 import { PersonAvatar } from '../PersonAvatar';
@@ -27,10 +27,9 @@ export function PersonHeading({
   person,
   onEdit,
 }: PersonHeadingProps): ReactNode {
-  const detailParts = describeRelative(family, person);
+  const details = describeRelative(family, person).join('\n');
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
-  const details = isNarrow ? detailParts.join('\n') : joinDetails(detailParts);
   const avatarSize = isNarrow ? 56 : 76;
   const editButton = (
     <Button
@@ -46,7 +45,7 @@ export function PersonHeading({
   const reservedWidth =
     PADDING_WIDTH + avatarSize + (isNarrow ? 0 : EDIT_BUTTON_WIDTH);
   return (
-    <View className="flex-row items-center gap-4">
+    <View className={mergeClassNames('flex-row gap-4', !isNarrow && 'items-center')}>
       <PersonAvatar
         person={person}
         portrait={family.portraits[person.id]}
