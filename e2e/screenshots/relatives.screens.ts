@@ -46,6 +46,7 @@ async function openLaterFile(page: Page) {
   await pressButton(page, 'Continue');
   await pressButton(page, 'Add to the story');
   await page.getByTestId('moment-card').first().click();
+  await pressButton(page, 'More for this moment');
   await pressButton(page, 'Delete this moment');
   await pressButton(page, 'Delete');
   await page.getByText('Moment deleted').waitFor();
