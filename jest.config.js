@@ -38,7 +38,7 @@ const transformIgnorePatterns = [
 // The app's screens differ between the platforms only in these.
 const ANDROID_TEST_PATTERNS = [
   '<rootDir>/test/acceptance/*.test.tsx',
-  '<rootDir>/test/screens/(app-lock|deleted-story|launch|system-search).test.tsx',
+  '<rootDir>/test/screens/(app-lock|artwork-element|deleted-story|launch|system-search).test.tsx',
 ];
 
 function createScreensProject(platform, testMatch) {
