@@ -15,16 +15,18 @@ export function ArtworkElement({
   const { kind, x, y } = element;
   if (kind === 'text') {
     const { text, style, color, width } = element;
+    // A line is centered in the box of its inlineSize. `width` is an estimate, so a wider box prevents wrapping.
+    const inlineSize = needsInlineSize(text) ? 2 * width : 0;
     return (
       <Text
-        transform={`translate(${x + width / 2} ${y + getBaseline(style)})`}
+        transform={`translate(${x + (width - inlineSize) / 2} ${y + getBaseline(style)})`}
         textAnchor="middle"
         fontFamily={style.font}
         fontSize={style.size}
         letterSpacing={style.letterSpacing}
         fill={color}
       >
-        {renderLine(text, width)}
+        {inlineSize > 0 ? <TSpan inlineSize={inlineSize}>{text}</TSpan> : text}
       </Text>
     );
   }
@@ -49,14 +51,6 @@ export function ArtworkElement({
 }
 
 /** On Android, react-native-svg draws one character at a time unless a TSpan has an inlineSize. */
-function renderLine(text: string, width: number): ReactNode {
-  if (Platform.OS !== 'android' || !COMPLEX_SCRIPT_PATTERN.test(text)) {
-    return text;
-  }
-  // The line is centered in a box from x. `width` is an estimate, so a wider box prevents wrapping.
-  return (
-    <TSpan x={-width} y={0} inlineSize={2 * width}>
-      {text}
-    </TSpan>
-  );
+function needsInlineSize(text: string): boolean {
+  return Platform.OS === 'android' && COMPLEX_SCRIPT_PATTERN.test(text);
 }
