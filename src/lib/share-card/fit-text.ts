@@ -5,6 +5,7 @@ import {
   type MeasureText,
 } from '../storybook/layout/page';
 import {
+  layoutBalancedParagraph,
   layoutLine,
   truncateText,
   wrapText,
@@ -13,7 +14,6 @@ import {
 
 const SHRINK_FACTOR = 0.95;
 const MIN_UNBROKEN_WORD_SIZE = 56;
-const BALANCE_STEP = 16;
 
 /** Sets the whole of `text`, at the largest size up to `format`'s that fits `maxHeight`. */
 export function layoutShrunkText(
@@ -34,11 +34,7 @@ export function layoutShrunkText(
       measureText,
     );
   }
-  return stackLines(
-    wrapBalanced(text, format, measureText),
-    format,
-    measureText,
-  );
+  return layoutBalancedParagraph(text, format, measureText);
 }
 
 /** Sets as much of `text` as fits `maxHeight`, and ends it in an ellipsis when there is more. */
@@ -50,39 +46,9 @@ export function layoutTruncatedText(
   const maxLineCount = Math.floor(format.maxHeight / format.style.lineHeight);
   const lines = wrapText(text, format, measureText);
   if (lines.length <= maxLineCount) {
-    const balancedLines = wrapBalanced(text, format, measureText);
-    return stackLines(balancedLines, format, measureText);
+    return layoutBalancedParagraph(text, format, measureText);
   }
   const remainder = lines.splice(maxLineCount - 1).join(' ');
   lines.push(truncateText(remainder, format, measureText));
-  return stackLines(lines, format, measureText);
-}
-
-/** Narrows the lines as far as their count allows, so that no word is left alone on the last. */
-function wrapBalanced(
-  text: string,
-  { style, width }: TextFormat,
-  measureText: MeasureText,
-): string[] {
-  const wrapAt = (lineWidth: number): string[] =>
-    wrapText(text, { style, width: lineWidth }, measureText);
-  const minWidth = Math.max(
-    width / 2,
-    ...text.split(' ').map(word => measureText(`${word} `, style)),
-  );
-  let lines = wrapAt(width);
-  for (let trial = width; trial > minWidth; trial -= BALANCE_STEP) {
-    const narrowerLines = wrapAt(trial);
-    if (narrowerLines.length > lines.length) break;
-    lines = narrowerLines;
-  }
-  return lines;
-}
-
-function stackLines(
-  lines: string[],
-  format: TextFormat,
-  measureText: MeasureText,
-): Block {
   return stackBlocks(lines.map(line => layoutLine(line, format, measureText)));
 }

@@ -34,6 +34,14 @@ it.each([
   expect(text).toContain(`“${sentence}”`);
 });
 
+it('leaves no word alone on the last line of the back', async () => {
+  const sentence = 'It was the coldest winter anyone could remember.';
+
+  const { texts } = await readCover({}, sentence);
+
+  expect(texts.map(({ text }) => text)).toContain('anyone could remember.”');
+});
+
 it.each([
   [80, 0.5, 1],
   [82, 0.2, 1],

@@ -17,7 +17,7 @@ import {
   type Page,
   type PageElement,
 } from './page';
-import { layoutParagraph } from './text';
+import { layoutBalancedParagraph, layoutParagraph } from './text';
 import { layoutTitleBlock } from './title-block';
 
 /** Text at this share of the spare height looks centered. */
@@ -71,7 +71,7 @@ export function layoutDedicationPage(
   const layoutLines = (lines: string[], style: TextStyle): Block =>
     stackBlocks([
       ...lines.map(line =>
-        layoutParagraph(
+        layoutBalancedParagraph(
           line,
           { ...column, style, color: PRINT_COLORS.text },
           measureText,

@@ -16,6 +16,7 @@ export interface TextFormat {
 }
 
 const ALIGNMENT_FACTORS = { left: 0, center: 0.5, right: 1 };
+const BALANCE_STEP = 16;
 const HANGUL_PATTERN = /[\uAC00-\uD7A3]/;
 const THAI_PATTERN = /[\u0E01-\u0E4E]/;
 
@@ -111,4 +112,26 @@ export function layoutParagraph(
       layoutLine(line, format, measureText),
     ),
   );
+}
+
+/** Narrows the lines as far as their count allows, so that no word is left alone on the last. */
+export function layoutBalancedParagraph(
+  text: string,
+  format: TextFormat,
+  measureText: MeasureText,
+): Block {
+  const { style, width } = format;
+  const wrapAt = (lineWidth: number): string[] =>
+    wrapText(text, { style, width: lineWidth }, measureText);
+  const minWidth = Math.max(
+    width / 2,
+    ...text.split(' ').map(word => measureText(`${word} `, style)),
+  );
+  let lines = wrapAt(width);
+  for (let trial = width; trial > minWidth; trial -= BALANCE_STEP) {
+    const narrowerLines = wrapAt(trial);
+    if (narrowerLines.length > lines.length) break;
+    lines = narrowerLines;
+  }
+  return stackBlocks(lines.map(line => layoutLine(line, format, measureText)));
 }

@@ -22,7 +22,7 @@ import {
   type PageElement,
 } from './page';
 import { POINTS_PER_INCH } from './photo-crop';
-import { layoutParagraph, truncateText } from './text';
+import { layoutBalancedParagraph, truncateText } from './text';
 
 /** The groove beside a hardback's spine. KDP's is the wider one. */
 const HINGE_WIDTH = 0.4 * POINTS_PER_INCH;
@@ -129,7 +129,9 @@ function layoutBack(
   const { elements, height } = stackBlocks([
     layoutLogo(area.width / 2, BACK_LOGO.size, theme.accentColor),
     createSpacer(BACK_LOGO.gap),
-    ...backParagraphs.map(text => layoutParagraph(text, format, measureText)),
+    ...backParagraphs.map(text =>
+      layoutBalancedParagraph(text, format, measureText),
+    ),
   ]);
   const top = Math.min(
     (area.height - height) * 0.46,
