@@ -45,7 +45,9 @@ export function PersonHeading({
   const reservedWidth =
     PADDING_WIDTH + avatarSize + (isNarrow ? 0 : EDIT_BUTTON_WIDTH);
   return (
-    <View className={mergeClassNames('flex-row gap-4', !isNarrow && 'items-center')}>
+    <View
+      className={mergeClassNames('flex-row gap-4', !isNarrow && 'items-center')}
+    >
       <PersonAvatar
         person={person}
         portrait={family.portraits[person.id]}
