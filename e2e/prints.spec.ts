@@ -89,6 +89,9 @@ test('a corner follows a drag, and the half-described print survives a restart',
   await page.getByLabel('Title', { exact: true }).fill('Filey');
   await pressButton(page, 'Finish later');
   await page.getByText('1 old print is waiting').waitFor();
+  // The callout does not wait for the draft's write, which a restart would roll back.
+  await pressButton(page, 'Carry on');
+  await expect(page.getByLabel('Title', { exact: true })).toHaveValue('Filey');
 
   await openApp(page, 'empty-story');
   await pressButton(page, 'Carry on');
