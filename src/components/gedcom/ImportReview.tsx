@@ -1,5 +1,6 @@
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
+import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { SubjectName } from '@/domain/family/subject';
@@ -34,9 +35,11 @@ const LIST_NAMES: ImportListName[] = [
 interface ImportReviewProps {
   preview: ImportPreview;
   subjectName: SubjectName;
+  includesMissingDetails: boolean;
   includesMoments: boolean;
   isImporting: boolean;
   isDisabled: boolean;
+  onChangeIncludesMissingDetails: (includesMissingDetails: boolean) => void;
   onChangeIncludesMoments: (includesMoments: boolean) => void;
   onShowList: (name: ImportListName) => void;
   /** Undefined when there was no question. */
@@ -47,9 +50,11 @@ interface ImportReviewProps {
 export function ImportReview({
   preview,
   subjectName,
+  includesMissingDetails,
   includesMoments,
   isImporting,
   isDisabled,
+  onChangeIncludesMissingDetails,
   onChangeIncludesMoments,
   onShowList,
   onAskAgain,
@@ -104,6 +109,18 @@ export function ImportReview({
             />
           )}
         </ListGroup>
+        {plan.incompletePersonCount > 0 && (
+          <ListGroup
+            footer={`The file knows more about ${formatCount(plan.incompletePersonCount, 'person', 'people')} already in the tree, such as a date or a birthplace. What you typed is kept.`}
+          >
+            <SwitchRow
+              icon={UserRoundPen}
+              title="Fill in missing details"
+              isOn={includesMissingDetails}
+              onChange={onChangeIncludesMissingDetails}
+            />
+          </ListGroup>
+        )}
         <MomentsOption
           preview={preview}
           isOn={includesMoments}

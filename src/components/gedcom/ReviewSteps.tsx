@@ -109,9 +109,13 @@ export function ReviewSteps({
         <ImportReview
           preview={preview}
           subjectName={subjectName}
+          includesMissingDetails={inclusions.includesMissingDetails}
           includesMoments={includesMoments}
           isImporting={isPending}
           isDisabled={!isSettled}
+          onChangeIncludesMissingDetails={includesMissingDetails =>
+            setInclusions({ ...inclusions, includesMissingDetails })
+          }
           onChangeIncludesMoments={setIncludesMoments}
           onShowList={setShownList}
           onAskAgain={

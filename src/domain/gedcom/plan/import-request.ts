@@ -24,6 +24,8 @@ export interface InclusionChoices {
   people: ReadonlyMap<string, boolean>;
   /** By `getLinkKey`. */
   links: ReadonlyMap<string, boolean>;
+  /** True when people who were matched without a question also gain the details that they lack. */
+  includesMissingDetails: boolean;
 }
 
 export interface ImportRequest {
@@ -49,6 +51,7 @@ export interface ImportTarget {
 export const DEFAULT_INCLUSIONS: InclusionChoices = {
   people: new Map(),
   links: new Map(),
+  includesMissingDetails: false,
 };
 
 export function createIdentityChoices(selfId: string): IdentityChoices {

@@ -8,7 +8,11 @@ import {
   listUnlinkedIds,
   type OmissionReason,
 } from './default-inclusions';
-import { listGainedDetails, type GainedDetails } from './gained-details';
+import {
+  formatGainedDetails,
+  listGainedDetails,
+  type GainedDetails,
+} from './gained-details';
 import { getLinkKey } from './import-keys';
 import type { ImportTarget, InclusionChoices } from './import-request';
 import type { ImportMatching } from './match-people';
@@ -42,8 +46,10 @@ export interface ImportPlan {
   links: RelationLink[];
   /** Links that the user excluded, or once removed from the story. */
   excludedLinks: RelationLink[];
-  /** By the person's id in the story. Only a "yes", or being picked as self, changes anyone. */
+  /** By the person's id in the story. Only a "yes", `includesMissingDetails` or being picked as self changes anyone. */
   gainedDetails: Map<string, GainedDetails>;
+  /** How many people `includesMissingDetails` changes, whether it is set or not. */
+  incompletePersonCount: number;
   /** The open questions about people who would be added. */
   questions: NodePair[];
   /** Why a link, or the choice of self, is not applied. */
@@ -83,7 +89,11 @@ export function planImport(
   };
   const selection = selectPeople(request);
   const outcomes = listOutcomes(matching, request, selection, isIncluded);
-  const { gainedDetails, selfRefusal } = planChanges(matching);
+  const missingDetails = findMissingDetails(matching);
+  const { gainedDetails, selfRefusal } = planChanges(
+    matching,
+    inclusions.includesMissingDetails ? missingDetails : new Map(),
+  );
   const hasSelf = matching.storyGraph.self !== null;
 
   return {
@@ -102,6 +112,7 @@ export function planImport(
     ],
     excludedLinks,
     gainedDetails,
+    incompletePersonCount: missingDetails.size,
     questions: matching.questions.filter(({ fileNode }) =>
       ['added', 'overLimit'].includes(outcomes.get(fileNode.person.id) ?? ''),
     ),
@@ -148,17 +159,37 @@ function listOutcomes(
   return outcomes;
 }
 
-function planChanges({
+/** What each person who was matched without a question could gain, by their id in the story. */
+function findMissingDetails({
   fileFamily,
-  storyGraph,
   identities,
   matches,
-}: ImportMatching): {
+}: ImportMatching): Map<string, GainedDetails> {
+  const confirmedIds = new Set(
+    identities.answers
+      .filter(({ isSame }) => isSame)
+      .map(({ storyPersonId }) => storyPersonId),
+  );
+  const missingDetails = new Map<string, GainedDetails>();
+  for (const fileNode of fileFamily.graph.nodes) {
+    const person = matches.get(fileNode)?.person;
+    if (!person || person.isPlaceholder || confirmedIds.has(person.id))
+      continue;
+    const details = listGainedDetails(person, fileNode.person);
+    if (formatGainedDetails(details)) missingDetails.set(person.id, details);
+  }
+  return missingDetails;
+}
+
+function planChanges(
+  { fileFamily, storyGraph, identities, matches }: ImportMatching,
+  missingDetails: Map<string, GainedDetails>,
+): {
   gainedDetails: Map<string, GainedDetails>;
   selfRefusal: string[];
 } {
   const { graph } = fileFamily;
-  const gainedDetails = new Map<string, GainedDetails>();
+  const gainedDetails = new Map(missingDetails);
   for (const { filePersonId, storyPersonId, isSame } of identities.answers) {
     const fileNode = graph.nodesById.get(filePersonId);
     const person = fileNode && matches.get(fileNode)?.person;
