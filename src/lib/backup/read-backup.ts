@@ -118,7 +118,7 @@ async function listArchive(
   if (!(await hasZipSignature(fileSystem, archivePath))) {
     throw new UnreadableBackupError(
       `archivePath ${archivePath} has no zip signature`,
-      'It isn’t a zip file. A Heartwood backup has a name that ends in “.zip”.',
+      'It isn’t a zip file. Backups and relatives’ moments have names that end in “.zip”. To open a family tree file, choose “Import a tree” in the Family tab.',
     );
   }
   return archiver.listEntries(archivePath).catch(rethrowDamageError);

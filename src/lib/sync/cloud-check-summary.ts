@@ -57,6 +57,6 @@ function describeEmptyCloud(cloudSentence: string): CloudCheckSummary {
   return {
     outcome: 'empty',
     title: 'Welcome',
-    message: `Heartwood keeps the story of a life in photos, words and voices, to share as a book or a film. ${cloudSentence}`,
+    message: `Heartwood keeps the story of a life in photos, words and voices, to share as a book or a video. ${cloudSentence}`,
   };
 }
