@@ -75,6 +75,18 @@ it('asks about a father who was typed under his nickname', async () => {
   expect(await screen.findByText('1 person to add')).toBeOnTheScreen();
 });
 
+it('imports into someone else’s story that has no tree yet', async () => {
+  await chooseFile(buildGedcom(...SMALL_FAMILY));
+
+  await press('switch', 'This is someone else’s story');
+  await screen.findByText('Whose story is this?');
+  await pressButton(/^Zoë Hale/);
+
+  expect(
+    await screen.findByText('The tree is drawn around Zoë Hale.'),
+  ).toBeOnTheScreen();
+});
+
 it('lets an adopted storyteller choose the birth parents', async () => {
   await chooseFile(buildGedcom(...ADOPTED_SELF));
   await pressButton('Nora Vale');

@@ -43,7 +43,7 @@ export function MissingSelfCallout(): ReactNode {
     <View className="px-5 pb-2">
       <Callout
         icon={UserRound}
-        message="Whose story is this? If they’re here, open their details and say so."
+        message="Whose story is this? The tree is drawn around them."
       >
         <AddSelfButtons isCompact />
       </Callout>

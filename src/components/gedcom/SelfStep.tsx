@@ -1,29 +1,50 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { getSubjectName } from '@/domain/family/subject';
 import type { GedcomFile } from '@/domain/gedcom/gedcom-file';
+import type { Person } from '@/domain/person';
 import { formatCount } from '@/domain/text';
+import { useSetIsOwnLife } from '@/hooks/family/use-person-actions';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
 import { PersonAvatar } from '../family/PersonAvatar';
+import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { StackHeader } from '../ui/StackHeader';
+import { SwitchRow } from '../ui/SwitchRow';
 import { toPersonRow } from './import-rows';
 import { ImportRowList } from './ImportRowList';
 
 interface SelfStepProps {
   file: GedcomFile;
+  /** The story's self, before the import. */
+  self: Person | null;
   onSelect: (personId: string) => void;
 }
 
-export function SelfStep({ file, onSelect }: SelfStepProps): ReactNode {
-  const { isOwnLife } = useActiveStory();
+export function SelfStep({ file, self, onSelect }: SelfStepProps): ReactNode {
+  const story = useActiveStory();
+  const setIsOwnLife = useSetIsOwnLife(story.id);
+  const title =
+    self || story.isOwnLife
+      ? `Which one is ${getSubjectName(story, self) ?? 'you'}?`
+      : 'Whose story is this?';
   const rows = file.people
     .filter(({ isPlaceholder }) => !isPlaceholder)
     .map(person => toPersonRow(person));
   return (
     <>
-      <StackHeader
-        title={isOwnLife ? 'Which one is you?' : 'Whose story is this?'}
-        dismissKind="close"
-      />
+      <StackHeader title={title} dismissKind="close" />
+      {!self && (
+        <View className="px-5 pb-3">
+          <ListGroup>
+            <SwitchRow
+              title="This is someone else’s story"
+              isOn={!story.isOwnLife}
+              onChange={isOn => setIsOwnLife(!isOn)}
+            />
+          </ListGroup>
+        </View>
+      )}
       <ImportRowList
         message={`This file holds ${formatCount(rows.length, 'person', 'people')}. The tree is drawn around the one you choose.`}
         rows={rows}

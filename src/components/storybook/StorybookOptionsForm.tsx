@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { describeEmptySelection } from '@/domain/moment-selection/descriptions';
 import { isWholeStory } from '@/domain/moment-selection/selection';
 import { formatCount, joinDetails } from '@/domain/text';
+import { useActiveStory } from '@/hooks/stories/use-active-story';
 import {
   usePhotoChoices,
   useStorybookSummary,
@@ -33,6 +34,7 @@ export function StorybookOptionsForm({
   onSubmit,
 }: StorybookOptionsState & { onSubmit: () => void }): ReactNode {
   const { story, selection, options } = request;
+  const { isOwnLife } = useActiveStory();
   const summary = useStorybookSummary(selection);
   const photoChoices = usePhotoChoices(request);
   if (!summary) return <StorybookSkeleton />;
@@ -97,7 +99,7 @@ export function StorybookOptionsForm({
           label={
             options.quality === 'printShop'
               ? 'Make the inside pages'
-              : 'Make my storybook'
+              : `Make ${isOwnLife ? 'my' : 'the'} storybook`
           }
           icon={BookOpen}
           isDisabled={isEmpty}

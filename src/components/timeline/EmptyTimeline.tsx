@@ -10,6 +10,7 @@ import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ALL_PROMPTS } from '@/domain/prompts/prompts';
+import { useSelf } from '@/hooks/family/use-people';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -28,6 +29,7 @@ const OPENING_ICONS: Record<string, LucideIcon | undefined> = {
 export function EmptyTimeline(): ReactNode {
   const navigation = useNavigation();
   const { answeredPromptIds } = useActiveStory();
+  const self = useSelf();
   const prompts = sortBy(ALL_PROMPTS, [
     ({ id }) => (id in OPENING_ICONS ? 0 : 1),
   ])
@@ -67,6 +69,19 @@ export function EmptyTimeline(): ReactNode {
           onPress={() => navigation.navigate('OldPrints')}
         />
       </View>
+      {!self && (
+        <Button
+          label="Telling someone else’s story?"
+          variant="mutedText"
+          size="compact"
+          onPress={() =>
+            navigation.navigate('PersonEditor', {
+              mode: 'self',
+              isOwnLife: false,
+            })
+          }
+        />
+      )}
     </EmptyState>
   );
 }

@@ -22,7 +22,7 @@ import {
 } from '@/domain/family/placement-choices';
 import type { Person } from '@/domain/person';
 import { addRelative, linkRelative } from '@/lib/family/relatives';
-import { addSelf, savePerson } from '@/lib/family/save-person';
+import { addSelf, markAsSelf, savePerson } from '@/lib/family/save-person';
 import type { StackParams } from '@/navigation/routes';
 import { showError, showNotice } from '@/stores/notices';
 import { runWithPremiumOffer } from '@/stores/premium-store';
@@ -51,6 +51,8 @@ interface PersonEditor {
   placementState: PlacementState | null;
   setPlacementState: (state: PlacementState) => void;
   submitForm: () => void;
+  /** Marks a saved person as self, instead of adding the one in the form. */
+  selectSelf: (person: Person) => void;
   isBusy: boolean;
   hasChanges: boolean;
   /** Discards the draft, and leaves the screen without asking. */
@@ -98,7 +100,8 @@ export function usePersonEditor(
     if (!navigation.isFocused()) return;
     discardDraft().catch(showError);
     allowLeave();
-    if (params.mode === 'edit') {
+    const isFirstPerson = params.mode === 'self' && family.people.length === 0;
+    if (params.mode === 'edit' || isFirstPerson) {
       navigation.goBack();
       return;
     }
@@ -142,11 +145,19 @@ export function usePersonEditor(
       }
     },
   });
+  const { mutate: selectSelf } = useMutation({
+    mutationFn: async (person: Person) => {
+      if (params.mode !== 'self') return;
+      await markAsSelf(services, person, params.isOwnLife);
+      closeEditor();
+    },
+  });
   return {
     form,
     placementState,
     setPlacementState,
     submitForm: mutate,
+    selectSelf,
     isBusy: isPending || isPickingPortrait,
     hasChanges,
     closeEditor,

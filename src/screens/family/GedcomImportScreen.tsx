@@ -75,6 +75,7 @@ function ImportSteps({ file }: { file: GedcomFile }): ReactNode {
     return (
       <SelfStep
         file={file}
+        self={self}
         onSelect={id => setIdentities(createIdentityChoices(id))}
       />
     );

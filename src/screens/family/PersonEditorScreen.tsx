@@ -8,8 +8,10 @@ import {
 } from '@/components/family/person-editor/PersonFields';
 import { PlacementFields } from '@/components/family/person-editor/PlacementFields';
 import { SavedPersonActions } from '@/components/family/person-editor/SavedPersonActions';
+import { PersonChoiceRow } from '@/components/family/PersonChoiceRow';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
+import { ListGroup } from '@/components/ui/ListGroup';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
@@ -96,6 +98,18 @@ function PersonEditor({
           />
         )}
         {!linkedPerson && <NameFields isUser={isUser} />}
+        {params.mode === 'self' && initialFamily.people.length > 0 && (
+          <ListGroup>
+            <PersonChoiceRow
+              family={initialFamily}
+              title="Choose someone already in the tree"
+              sheetTitle={isUser ? 'Which one is you?' : 'Whose story is it?'}
+              person={null}
+              excludedId={undefined}
+              onSelect={editor.selectSelf}
+            />
+          </ListGroup>
+        )}
         {placementState && (
           <PlacementFields
             family={initialFamily}
