@@ -95,6 +95,17 @@ captureScreen('gedcom-question', { isMain: true }, async page => {
 
 captureScreen('gedcom-review', { ...OPTIONS, isMain: true }, openReview);
 
+captureScreen('gedcom-missing-details', OPTIONS, async page => {
+  await pressButton(page, 'Telling someone else’s story?');
+  await page.getByLabel('Name', { exact: true }).fill('Zoë Hale');
+  await pressButton(page, 'Save');
+  await openTab(page, 'Family');
+  await openImportFromMenu(page);
+  await chooseFile(page, buildGedcom(...SMALL_FAMILY));
+  await pressButton(page, /^Zoë Hale, b/);
+  await page.getByRole('switch', { name: 'Fill in missing details' }).click();
+});
+
 for (const [name, title] of Object.entries({
   'gedcom-added': /^Will be added/,
   'gedcom-links': /^New links/,

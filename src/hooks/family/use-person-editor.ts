@@ -128,6 +128,8 @@ export function usePersonEditor(
     closeEditor();
     // A large tree can draw the new relative off screen.
     if (placement) showNotice(`${input.name} is in the tree.`);
+    if (params.mode === 'self' && !params.isOwnLife)
+      showNotice(`This is now ${input.name}’s story.`);
   }
 
   const { mutate, isPending } = useMutation({
