@@ -1,4 +1,4 @@
-import type { Point, Rect, Size } from '../geometry';
+import type { Point, Rect } from '../geometry';
 import type { Coordinates } from '../place';
 
 /** The edge of a tile in points. At zoom z the world is 2^z tiles wide. */

@@ -1,4 +1,3 @@
-import type { Point } from '../../geometry';
 import { assignLanes } from './assign-lanes';
 import type { Union, Vertex } from './vertices';
 

@@ -1,5 +1,5 @@
 import { getQualifier, type RelationQualifier } from '../graph';
-import type { Point } from '@/domain/geometry';
+import type { Point } from '../../geometry';
 import type { Geometry } from './geometry';
 import { getHubAndSpoke, getStemX, isSideBySide } from './unions';
 import type { Union, Vertex } from './vertices';
