@@ -66,6 +66,7 @@ export function StorybookOptionsForm({
             onChange={coverStyle => changeOptions({ coverStyle })}
           />
         </View>
+        <OutputChoices preferences={options} onChange={changeOptions} />
         <ListGroup>
           <MomentSelectionRow
             title="Moments"
@@ -83,7 +84,6 @@ export function StorybookOptionsForm({
             </>
           )}
         </ListGroup>
-        <OutputChoices preferences={options} onChange={changeOptions} />
       </ScreenBody>
       <ScreenFooter>
         <Text
