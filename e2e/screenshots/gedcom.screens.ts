@@ -100,6 +100,7 @@ captureScreen('gedcom-missing-details', OPTIONS, async page => {
   await page.getByLabel('Name', { exact: true }).fill('Zoë Hale');
   await pressButton(page, 'Save');
   await openTab(page, 'Family');
+  await page.getByText('Now add a relative').waitFor();
   await openImportFromMenu(page);
   await chooseFile(page, buildGedcom(...SMALL_FAMILY));
   await pressButton(page, /^Zoë Hale, b/);
