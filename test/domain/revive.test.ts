@@ -46,6 +46,15 @@ describe('computeReviveMatrix', () => {
     expect(getMeanDistance(revivePicture(pixels), pixels)).toBe(0);
   });
 
+  it('barely changes a matte photo without a cast', () => {
+    const matte = buildPixels(SIZE, (x, y) => {
+      const [red, green, blue] = getHealthyColor(x, y);
+      return [42 + 0.72 * red, 42 + 0.72 * green, 42 + 0.72 * blue];
+    });
+
+    expect(getMeanDistance(revivePicture(matte), matte)).toBeLessThan(3);
+  });
+
   it('ignores a white border', () => {
     const bordered = buildPixels(SIZE, (x, y) =>
       Math.min(x, y) < 6 || Math.max(x, y) > 57

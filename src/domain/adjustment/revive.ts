@@ -13,8 +13,11 @@ interface Levels {
 const CHANNELS: Channel[] = [0, 1, 2];
 /** Dust and scratches are among the extremes that are ignored. */
 const TAIL_FRACTION = 0.004;
-/** Not every scene has pure black and white, so this share of the range that all channels lack is left. */
-const RETAINED_COMMON_LOSS = 0.45;
+/** Shadows up to this level become black. Of lighter ones a share is left, because not every scene has black. */
+const MAX_BLACK_LEVEL = 0.135;
+const RETAINED_SHADOW_LOSS = 0.75;
+/** Likewise, this share of the highlights that all channels lack is left. */
+const RETAINED_HIGHLIGHT_LOSS = 0.45;
 /** And this share of what one channel lacks relative to the others, which is the cast. */
 const RETAINED_CAST = 0.1;
 /** The highlights of most photos are slightly warm. */
@@ -68,13 +71,16 @@ function measureLevels(colors: Rgb[], channel: Channel): Levels {
 function estimateFading(levels: Levels[], meanLevels: Levels): number {
   const highestLow = Math.max(...levels.map(({ low }) => low));
   const highestHigh = Math.max(...levels.map(({ high }) => high));
-  const contrast = meanLevels.high - meanLevels.low;
+  // Fading tints shadows and highlights alike. A scene's cool shadows and warm lights cancel out.
+  const midpoints = levels.map(({ low, high }) => (low + high) / 2);
+  const cast = Math.max(...midpoints) - Math.min(...midpoints);
   // A full highlight in any channel suggests that a narrow range is the scene's own.
-  const narrowness = getRamp(contrast + 0.35 * (highestHigh - 1), 0.715, 0.6);
-  // A sunset or a night scene may have a narrow range, but it has both blacks and lights.
-  const paleness = getRamp(highestLow, 0.12, 0.2);
-  const dullness = getRamp(highestHigh, 0.8, 0.65);
-  return narrowness * Math.max(paleness, dullness);
+  const highlightLoss = 0.8 * (1 - meanLevels.high) + 0.45 * (1 - highestHigh);
+  const severity = getRamp(meanLevels.low + highlightLoss + cast, 0.4, 0.49);
+  // A sunset or a night scene may have a cast, but it has both blacks and lights.
+  const paleness = getRamp(highestLow, 0.16, 0.22);
+  const dullness = getRamp(highestHigh, 0.72, 0.6);
+  return severity * Math.max(paleness, dullness);
 }
 
 /** 0 at `start` and 1 at `end`, and constant beyond them. */
@@ -88,11 +94,11 @@ function computeStretch(
   highlightTint: number,
 ): { gain: number; offset: number } {
   const targetLow =
-    RETAINED_COMMON_LOSS * meanLevels.low +
+    RETAINED_SHADOW_LOSS * Math.max(meanLevels.low - MAX_BLACK_LEVEL, 0) +
     RETAINED_CAST * (low - meanLevels.low);
   const targetHigh =
     1 -
-    RETAINED_COMMON_LOSS * (1 - meanLevels.high) +
+    RETAINED_HIGHLIGHT_LOSS * (1 - meanLevels.high) +
     RETAINED_CAST * (high - meanLevels.high) +
     highlightTint;
   const gain = Math.min((targetHigh - targetLow) / (high - low), MAX_GAIN);
