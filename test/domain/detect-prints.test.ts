@@ -125,6 +125,29 @@ describe('detectPrints', () => {
     );
   });
 
+  it('separates two rows of touching prints of one size', async () => {
+    const prints = [40, 150].flatMap(y =>
+      [50, 150, 250].map(x => ({ x, y, width: 100, height: 110 })),
+    );
+    const pixels = buildScene(
+      prints.map((print, index) => buildPicture(print, index % 2 ? 240 : 120)),
+    );
+
+    expect(await detectCorners(pixels)).toEqual(prints.map(getCorners));
+  });
+
+  it('does not take the gaps to neighbouring prints for a border', async () => {
+    const prints = [40, 160].flatMap(y =>
+      [40, 150, 260].map(x => ({ x, y, width: 100, height: 110 })),
+    );
+    const pixels = buildScene([
+      buildSheet({ x: 0, y: 0, ...SIZE }, PAGE),
+      ...prints.map(print => buildPicture(print)),
+    ]);
+
+    expect(await detectCorners(pixels)).toEqual(prints.map(getCorners));
+  });
+
   it('returns a whole print and not a window in its picture', async () => {
     const print = { x: 80, y: 60, width: 240, height: 180 };
     const window = { x: 120, y: 90, width: 70, height: 80 };

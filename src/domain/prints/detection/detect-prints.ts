@@ -1,6 +1,8 @@
+import { without } from 'es-toolkit';
 import type { PixelBuffer, Quad } from '@/domain/pixels';
 import type { Steps } from '@/domain/steps';
 import { convertToQuad } from './convert-to-quad';
+import { favorRepeatedSizes } from './favor-repeated-sizes';
 import { findCandidates, type Candidate } from './find-candidates';
 import { findEdges } from './find-edges';
 import { findSides } from './find-sides';
@@ -23,9 +25,12 @@ const MAX_PRINT_COUNT = 8;
 export function* detectPrints(pixels: PixelBuffer): Steps<Quad[]> {
   const candidates = yield* findRectangles(pixels);
   const prints = yield* choosePrints(pixels, candidates);
+  const found = prints.map(print => print.outline);
   const outlines: Outline[] = [];
-  for (const print of prints.slice(0, MAX_PRINT_COUNT)) {
-    outlines.push(yield* includeBorder(pixels, print.outline));
+  for (const outline of found.slice(0, MAX_PRINT_COUNT)) {
+    outlines.push(
+      yield* includeBorder(pixels, outline, without(found, outline)),
+    );
   }
   return sortInReadingOrder(outlines).map(outline =>
     convertToQuad(outline, pixels),
@@ -41,7 +46,7 @@ function* findRectangles(pixels: PixelBuffer): Steps<Candidate[]> {
   return yield* findCandidates(sides, pixels);
 }
 
-/** A first selection, by edges alone, shows where the surface is. The second also uses the surface's colours. */
+/** The first selection, by edges alone, shows where the surface is. The second shows the prints' sizes. The third uses both. */
 function* choosePrints(
   pixels: PixelBuffer,
   candidates: Candidate[],
@@ -52,6 +57,8 @@ function* choosePrints(
     roughPrints.map(print => print.outline),
   );
   const rescored = yield* rescoreCandidates(candidates, surface);
-  const prints = yield* selectPrints(pixels, rescored);
+  const likelyPrints = yield* selectPrints(pixels, rescored);
+  const ranked = yield* favorRepeatedSizes(rescored, likelyPrints);
+  const prints = yield* selectPrints(pixels, ranked);
   return rejectOutliers(prints, pixels, surface);
 }

@@ -18,7 +18,7 @@ interface Gradients {
 
 /** The Sobel operator's response to a step of one level. */
 const SOBEL_GAIN = 4;
-const MIN_CONTRAST = 5;
+const MIN_CONTRAST = 3;
 const MIN_SQUARED_MAGNITUDE = (MIN_CONTRAST * SOBEL_GAIN) ** 2;
 
 /** Applies the Sobel operator to each colour channel, keeps the strongest response and thins it. */

@@ -29,6 +29,7 @@ const FIRST_OFFSET = 2;
 /** Low, because white paper is grey in a dim corner. */
 const MIN_PAPER_LIGHTNESS = 105;
 const MAX_PAPER_SATURATION = 0.35;
+const MAX_WHITE_SATURATION = 0.17;
 const MAX_PAPER_VARIATION = 20;
 const MIN_SHADOW_CHANGE = 6;
 const MIN_COLOR_CHANGE = 10;
@@ -75,11 +76,14 @@ export function findPaperStrip(
       rows = [row];
     } else if (isStrong || getColorNorm(change) > minChange) {
       const beyond = getMedianColor(readRow(offset + 4));
+      const isThinLine = !isStrong && getColorDistance(beyond, paper) < 12;
+      // White paper can lie on a white lid, but a line on a tinted page is its pattern.
+      if (isThinLine && getSaturation(paper) > MAX_WHITE_SATURATION)
+        return null;
       return {
         width: offset - 0.3,
         lightness: paper.lightness,
-        endsAtShadow:
-          isDarker && !isStrong && getColorDistance(beyond, paper) < 12,
+        endsAtShadow: isDarker && isThinLine,
       };
     } else {
       rows.push(row);
@@ -99,11 +103,15 @@ export function readAdjoiningColor(
   );
 }
 
-export function isPaper({ lightness, redness, yellowness }: Color): boolean {
+export function isPaper(color: Color): boolean {
   return (
-    lightness > MIN_PAPER_LIGHTNESS &&
-    Math.hypot(redness, yellowness) < lightness * MAX_PAPER_SATURATION
+    color.lightness > MIN_PAPER_LIGHTNESS &&
+    getSaturation(color) < MAX_PAPER_SATURATION
   );
+}
+
+function getSaturation({ lightness, redness, yellowness }: Color): number {
+  return Math.hypot(redness, yellowness) / lightness;
 }
 
 /** Uneven light and a few blemishes are allowed. */

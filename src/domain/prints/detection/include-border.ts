@@ -1,4 +1,4 @@
-import { maxBy, medianBy } from 'es-toolkit';
+import { maxBy, medianBy, sumBy } from 'es-toolkit';
 import type { PixelBuffer } from '@/domain/pixels';
 import type { Steps } from '@/domain/steps';
 import {
@@ -10,7 +10,13 @@ import {
   type PaperStrip,
 } from './find-paper-strip';
 import { getPointAt, intersectLines, type Line } from './line';
-import { getAspectRatio, getSides, type Outline, type Side } from './outline';
+import {
+  containsPoint,
+  getAspectRatio,
+  getSides,
+  type Outline,
+  type Side,
+} from './outline';
 
 interface SideStrip extends PaperStrip {
   side: Side;
@@ -23,11 +29,13 @@ const MAX_INSTANT_MARGIN_FRACTION = 0.34;
 const MAX_INSTANT_ASPECT_RATIO = 1.1;
 const MIN_INSTANT_MARGIN_RATIO = 2.5;
 const MAX_BORDER_DARKNESS = 8;
+const NEIGHBOR_DEPTH = 3;
 
 /** Moves each side that lies on the inner edge of a light paper border to the outer edge. */
 export function* includeBorder(
   pixels: PixelBuffer,
   outline: Outline,
+  neighbors: Outline[],
 ): Steps<Outline> {
   const sides = getSides(outline);
   const shorterLength = Math.min(...sides.map(side => side.length));
@@ -42,7 +50,7 @@ export function* includeBorder(
     yield;
   }
   const border = keepCommonWidth(strips);
-  if (!isBorder(pixels, sides, border)) return outline;
+  if (!isBorder(pixels, sides, border, neighbors)) return outline;
 
   const borderWidth = medianBy(border, strip => strip.width);
   const mayBeInstant =
@@ -101,17 +109,54 @@ function keepCommonWidth(strips: SideStrip[]): SideStrip[] {
   return maxBy(sets, set => set.length) ?? [];
 }
 
-/** Two strips can be the gaps to neighbouring prints, unless they end at the shadow that a scanner casts on two sides. */
+/** A strip that ends at a neighbouring print may be the gap to it, or its border, so two others must confirm it. */
 function isBorder(
   pixels: PixelBuffer,
   sides: Side[],
   strips: SideStrip[],
+  neighbors: Outline[],
 ): boolean {
-  if (strips.length !== 2) return strips.length > 2;
+  if (strips.length === sides.length) return true;
+  const ownStrips = strips.filter(
+    ({ isInside, side, width }) =>
+      isInside || !facesNeighbor(side, width, neighbors),
+  );
+  if (ownStrips.length < 2) return false;
+  if (strips.length > 2) return true;
+  // Where two bordered prints touch, their borders form one strip of twice the width.
+  const doubleWidth = sumBy(strips, strip => strip.width);
+  const areOthersShared = sides.every(
+    side =>
+      strips.some(strip => strip.side === side) ||
+      facesNeighbor(side, doubleWidth, neighbors),
+  );
+  return areOthersShared || isWhiteOnWhite(pixels, sides, strips);
+}
+
+/** On a scanner's white lid, a border shows only by the shadow that it casts on two sides. */
+function isWhiteOnWhite(
+  pixels: PixelBuffer,
+  sides: Side[],
+  strips: SideStrip[],
+): boolean {
   return (
     strips.every(strip => strip.endsAtShadow && !strip.isInside) &&
     sides.every(side => isPaper(readAdjoiningColor(pixels, side, OUTWARD)))
   );
+}
+
+/** Whether a neighbour lies along most of `side`, just beyond `distance` from it. */
+function facesNeighbor(
+  side: Side,
+  distance: number,
+  neighbors: Outline[],
+): boolean {
+  const coveredPoints = [0.25, 0.5, 0.75]
+    .map(fraction =>
+      getPointAt(side, fraction * side.length, distance + NEIGHBOR_DEPTH),
+    )
+    .filter(point => neighbors.some(other => containsPoint(other, point)));
+  return coveredPoints.length > 1;
 }
 
 function isLighterOutside(pixels: PixelBuffer, side: Side): boolean {

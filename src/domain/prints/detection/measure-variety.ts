@@ -6,7 +6,7 @@ import {
   type Color,
 } from './color';
 import type { Candidate } from './find-candidates';
-import { getGridPoints } from './outline';
+import { containsPoint, getGridPoints, type Outline } from './outline';
 
 const GRID_SIZE = 8;
 /** Uneven light changes lightness more than hue. */
@@ -19,7 +19,7 @@ interface Uniformity {
 }
 
 /** Such as a gap between the prints on a page. */
-export const BLANK: Uniformity = { distance: 9, maxShare: 0.07 };
+export const BLANK: Uniformity = { distance: 12, maxShare: 0.07 };
 /** Such as wood, or a sky. */
 export const PLAIN: Uniformity = { distance: 14, maxShare: 0.2 };
 
@@ -27,11 +27,24 @@ export function isUniform(
   pixels: PixelBuffer,
   { outline }: Candidate,
   { distance, maxShare }: Uniformity,
+  excluded: Candidate[] = [],
 ): boolean {
-  const colors = getGridPoints(outline, GRID_SIZE).map(point =>
-    readColor(pixels, point),
-  );
+  const colors = readColorsInside(pixels, outline, GRID_SIZE, excluded);
   return removeMainColor(colors, distance).length <= colors.length * maxShare;
+}
+
+/** The colours on a grid of `gridSize` rows and columns in `outline`, except those in `excluded`. */
+export function readColorsInside(
+  pixels: PixelBuffer,
+  outline: Outline,
+  gridSize: number,
+  excluded: Candidate[],
+): Color[] {
+  return getGridPoints(outline, gridSize)
+    .filter(
+      point => !excluded.some(other => containsPoint(other.outline, point)),
+    )
+    .map(point => readColor(pixels, point));
 }
 
 /** Returns the colours that are further than `distance` from the median colour. */

@@ -8,6 +8,12 @@ export interface Side extends Line {
   length: number;
 }
 
+/** The mean lengths of the two pairs of opposite sides. */
+export interface Dimensions {
+  longer: number;
+  shorter: number;
+}
+
 export function getSides([a, b, c, d]: Outline): [Side, Side, Side, Side] {
   const createSide = (start: Point, end: Point): Side => ({
     ...createLine(start, end),
@@ -26,12 +32,15 @@ export function getArea([a, b, c, d]: Outline): number {
   return ((c.x - a.x) * (d.y - b.y) - (c.y - a.y) * (d.x - b.x)) / 2;
 }
 
-/** The longer dimension divided by the shorter one. */
-export function getAspectRatio([a, b, c, d]: Outline): number {
-  const ratio =
-    (getDistance(a, b) + getDistance(c, d)) /
-    (getDistance(b, c) + getDistance(d, a));
-  return Math.max(ratio, 1 / ratio);
+export function getDimensions([a, b, c, d]: Outline): Dimensions {
+  const width = (getDistance(a, b) + getDistance(c, d)) / 2;
+  const height = (getDistance(b, c) + getDistance(d, a)) / 2;
+  return { longer: Math.max(width, height), shorter: Math.min(width, height) };
+}
+
+export function getAspectRatio(outline: Outline): number {
+  const { longer, shorter } = getDimensions(outline);
+  return longer / shorter;
 }
 
 export function containsPoint(outline: Outline, { x, y }: Point): boolean {

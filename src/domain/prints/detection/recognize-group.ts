@@ -1,11 +1,15 @@
 import { sumBy } from 'es-toolkit';
 import type { PixelBuffer } from '@/domain/pixels';
-import { readColor } from './color';
 import { areInConflict, isNestedIn } from './compare-candidates';
 import type { Candidate } from './find-candidates';
 import { getDistance } from './line';
-import { isUniform, PLAIN, removeMainColor } from './measure-variety';
-import { containsPoint, getAspectRatio, getGridPoints } from './outline';
+import {
+  isUniform,
+  PLAIN,
+  readColorsInside,
+  removeMainColor,
+} from './measure-variety';
+import { getAspectRatio } from './outline';
 
 /** What a candidate inside another needs to count as one of its members. */
 const MEMBER = {
@@ -19,18 +23,20 @@ const CLEAR_SUPPORT = 0.75;
 const CERTAIN_SCORE = 0.9;
 /** Members that cover this share of an outline fill it, apart from borders and narrow gaps. */
 const FILLED_SHARE = 0.7;
+/** Members with at least this ratio of areas are of one size. */
+const MIN_AREA_RATIO = 0.72;
 const PAGE = {
   minImageShare: 0.25,
   minMemberShare: 0.1,
   minCertainMemberShare: 0.15,
   crowdedMemberShare: 0.25,
+  repeatedSizeShare: 0.35,
   maxMemberShare: 0.85,
   colorDistance: 13,
   /** The share of the area around the members that may have other colours, by the kind of members. */
   maxOtherShare: { doubtful: 0.08, single: 0.25, several: 0.4 },
 };
 const PAIR = {
-  minAreaRatio: 0.72,
   maxScoreDeficit: 0.2,
   /** Few single prints are longer than this. */
   longAspectRatio: 1.75,
@@ -76,9 +82,24 @@ export function isGroup(
   const minShare = isPageSize ? PAGE.crowdedMemberShare : FILLED_SHARE;
   return (
     (clearMembers.length > 2 && getAreaShare(clearMembers, outer) > minShare) ||
+    getRepeatedSizeShare(members, outer) >
+      (isPageSize ? PAGE.repeatedSizeShare : FILLED_SHARE) ||
     isTouchingPair(pixels, outer, members) ||
     (isPageSize && isPage(pixels, outer, members))
   );
+}
+
+/** The largest share of `outer` that three or more members of similar area cover. */
+function getRepeatedSizeShare(members: Candidate[], outer: Candidate): number {
+  const shares = members
+    .map(({ area }) =>
+      members.filter(
+        other => other.area <= area && other.area > area * MIN_AREA_RATIO,
+      ),
+    )
+    .filter(similar => similar.length > 2)
+    .map(similar => getAreaShare(similar, outer));
+  return Math.max(0, ...shares);
 }
 
 function isTouchingPair(
@@ -91,7 +112,7 @@ function isTouchingPair(
     return false;
   const areas = members.map(member => member.area);
   const areaRatio = Math.min(...areas) / Math.max(...areas);
-  if (areaRatio < PAIR.minAreaRatio) return false;
+  if (areaRatio < MIN_AREA_RATIO) return false;
   if (getAspectRatio(outer.outline) > PAIR.longAspectRatio) return true;
   if (!haveCommonCorner(first, second)) {
     return second.score > outer.score - PAIR.maxScoreDeficit;
@@ -123,11 +144,7 @@ function isPage(
   const memberShare = getAreaShare(members, outer);
   if (memberShare < PAGE.minMemberShare || memberShare > PAGE.maxMemberShare)
     return false;
-  const colors = getGridPoints(outer.outline, 14)
-    .filter(
-      point => !members.some(member => containsPoint(member.outline, point)),
-    )
-    .map(point => readColor(pixels, point));
+  const colors = readColorsInside(pixels, outer.outline, 14, members);
   const others = removeMainColor(colors, PAGE.colorDistance);
   if (certainMembers.length === 0) {
     return others.length <= colors.length * PAGE.maxOtherShare.doubtful;

@@ -1,7 +1,8 @@
-import { sumBy } from 'es-toolkit';
-import type { Size } from '@/domain/geometry';
+import { sumBy, without } from 'es-toolkit';
+import type { PixelBuffer } from '@/domain/pixels';
 import type { Candidate } from './find-candidates';
 import type { SurfaceMap } from './map-surface';
+import { BLANK, isUniform } from './measure-variety';
 
 const MAX_SURFACE_CLUTTER = 0.25;
 const MIN_COVERAGE_IN_CLUTTER = 0.12;
@@ -13,10 +14,11 @@ const MIN_AREA_RATIO = 0.35;
 /** Drops the rectangles that do not fit the rest of the picture. Returns the best first. */
 export function rejectOutliers(
   prints: Candidate[],
-  { width, height }: Size,
+  pixels: PixelBuffer,
   { clutter }: SurfaceMap,
 ): Candidate[] {
-  const coverage = sumBy(prints, print => print.area) / (width * height);
+  const coverage =
+    sumBy(prints, print => print.area) / (pixels.width * pixels.height);
   // Small rectangles in a varied scene are the doors and windows of an ordinary photo.
   if (clutter > MAX_SURFACE_CLUTTER && coverage < MIN_COVERAGE_IN_CLUTTER) {
     return [];
@@ -28,7 +30,10 @@ export function rejectOutliers(
         other.score > print.score + MIN_SCORE_LEAD &&
         print.area < other.area * MIN_AREA_RATIO,
     );
+  // A gap between prints can seem varied because it includes a sliver of one.
+  const isGap = (print: Candidate): boolean =>
+    isUniform(pixels, print, BLANK, without(prints, print));
   return prints
-    .filter(print => !isOutlier(print))
+    .filter(print => !isOutlier(print) && !isGap(print))
     .sort((first, second) => second.score - first.score);
 }

@@ -18,6 +18,9 @@ export function* selectPrints(
   pixels: PixelBuffer,
   candidates: Candidate[],
 ): Steps<Candidate[]> {
+  const getMembers = memoize((outer: Candidate): Candidate[] =>
+    findMembers(outer, candidates, isPrint),
+  );
   const isPrint = memoize(
     (candidate: Candidate): boolean =>
       // The image's sides complete many rectangles by chance, so those need more varied content.
@@ -25,30 +28,30 @@ export function* selectPrints(
         pixels,
         candidate,
         candidate.frameSideCount > 0 ? PLAIN : BLANK,
-      ) &&
-      !isGroup(pixels, candidate, findMembers(candidate, candidates, isPrint)),
+      ) && !isGroup(pixels, candidate, getMembers(candidate)),
   );
-  const addCandidate = (
-    prints: Candidate[],
-    candidate: Candidate,
-  ): Candidate[] => {
+  let prints: Candidate[] = [];
+  const groups: Candidate[][] = [];
+  for (const candidate of candidates) {
+    if (candidate.score < MIN_SCORE) break;
+    yield;
+    if (groups.some(members => spansSeveral(candidate, members))) continue;
     const [rivals, others] = partition(prints, print =>
       areInConflict(print, candidate),
     );
-    return canReplace(candidate, rivals) && isPrint(candidate)
-      ? [...others, candidate]
-      : prints;
-  };
-  let prints: Candidate[] = [];
-  for (const candidate of candidates) {
-    if (candidate.score < MIN_SCORE) break;
-    prints = addCandidate(prints, candidate);
-    yield;
+    if (!rivals.every(rival => isNestedIn(rival, candidate))) continue;
+    if (!isPrint(candidate)) groups.push(getMembers(candidate));
+    else if (canReplace(candidate, rivals)) prints = [...others, candidate];
   }
   return prints;
 }
 
-/** Several rivals that fill most of `candidate` are separate prints. */
+/** A rectangle across several prints of a page is a part of that page. */
+function spansSeveral(candidate: Candidate, members: Candidate[]): boolean {
+  return members.filter(member => areInConflict(member, candidate)).length > 1;
+}
+
+/** `rivals` are nested in `candidate`. Several that fill most of `candidate` are separate prints. */
 function canReplace(candidate: Candidate, rivals: Candidate[]): boolean {
   return (
     rivals.every(rival => isPartOf(rival, candidate)) &&
@@ -66,7 +69,6 @@ function isPartOf(inner: Candidate, outer: Candidate): boolean {
   return (
     outer.area > inner.area * minAreaRatio &&
     inner.score - outer.score < maxScoreLead &&
-    remainderSurfaceShare < MAX_REMAINDER_SURFACE_SHARE &&
-    isNestedIn(inner, outer)
+    remainderSurfaceShare < MAX_REMAINDER_SURFACE_SHARE
   );
 }
