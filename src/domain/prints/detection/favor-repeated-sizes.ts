@@ -7,7 +7,7 @@ const MATCH_BONUS = 0.08;
 const MAX_MATCH_COUNT = 2;
 /** Allows for perspective and a narrow border. */
 const SIZE_TOLERANCE = 0.1;
-/** A chequered cloth has rectangles of every size. */
+/** A chequered cloth has rectangles of every size, especially with the image's sides. */
 const MAX_SURFACE_SHARE = 0.8;
 
 /** Raises the scores of the candidates that have the size of other `prints`, as those of one film do. Returns the best first. */
@@ -28,7 +28,7 @@ export function* favorRepeatedSizes(
         !areInConflict(reference.print, candidate),
     ).length;
     const bonus =
-      candidate.surfaceShare > MAX_SURFACE_SHARE
+      candidate.surfaceShare > MAX_SURFACE_SHARE || candidate.frameSideCount > 0
         ? 0
         : Math.min(matchCount, MAX_MATCH_COUNT) * MATCH_BONUS;
     rescored.push({ ...candidate, score: candidate.score + bonus });

@@ -12,6 +12,8 @@ const LARGE_PART = { minAreaRatio: 1.35, maxScoreLead: 0.1 };
 /** And a small one, such as a window, by more. */
 const SMALL_PART = { minAreaRatio: 2.5, maxScoreLead: 0.3 };
 const MAX_REMAINDER_SURFACE_SHARE = 0.45;
+/** Two members may be the halves of one picture. */
+const MIN_PAGE_MEMBER_COUNT = 3;
 
 /** Greedily keeps the prints that are not in conflict. `candidates` are sorted, best first. */
 export function* selectPrints(
@@ -48,7 +50,10 @@ export function* selectPrints(
 
 /** A rectangle across several prints of a page is a part of that page. */
 function spansSeveral(candidate: Candidate, members: Candidate[]): boolean {
-  return members.filter(member => areInConflict(member, candidate)).length > 1;
+  return (
+    members.length >= MIN_PAGE_MEMBER_COUNT &&
+    members.filter(member => areInConflict(member, candidate)).length > 1
+  );
 }
 
 /** `rivals` are nested in `candidate`. Several that fill most of `candidate` are separate prints. */
