@@ -92,7 +92,9 @@ export function planImport(
   const missingDetails = findMissingDetails(matching);
   const { gainedDetails, selfRefusal } = planChanges(
     matching,
-    inclusions.includesMissingDetails ? missingDetails : new Map(),
+    inclusions.includesMissingDetails
+      ? missingDetails
+      : new Map<string, GainedDetails>(),
   );
   const hasSelf = matching.storyGraph.self !== null;
 
