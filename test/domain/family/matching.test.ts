@@ -109,3 +109,20 @@ it('listDuplicatePairs finds the mother whom two phones each added', () => {
     listDuplicatePairs(graph).map(pair => pair.map(node => node.person.name)),
   ).toEqual([['Mum', 'Edith']]);
 });
+
+it.each([
+  ['Mum', [['Susan Smith', 'Mum']]],
+  ['Peter Smith', []],
+])(
+  'listDuplicatePairs compares self with a second self called %s',
+  (name, expected) => {
+    const { graph } = buildFamily(['John > Me', 'Jack > Other'], {
+      Me: { name: 'Susan Smith' },
+      Other: { name, isSelf: true },
+    });
+
+    expect(
+      listDuplicatePairs(graph).map(pair => pair.map(node => node.person.name)),
+    ).toEqual(expected);
+  },
+);

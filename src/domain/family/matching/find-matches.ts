@@ -1,5 +1,9 @@
 import type { FamilyGraph, FamilyNode } from '../graph';
-import { comparePeople, type MatchNode } from './compare-people';
+import {
+  canBeSamePerson,
+  comparePeople,
+  type MatchNode,
+} from './compare-people';
 import { listNameRoots } from './name-variants';
 import { getParsedNames } from './parse-names';
 
@@ -30,21 +34,36 @@ export function findMatches<Node extends MatchNode>(
  * in common, and those of whom one is unlinked or both are self. Namesakes in
  * different branches are usual in a family, and are left alone.
  */
-export function listDuplicatePairs({
-  nodes,
-}: FamilyGraph): [FamilyNode, FamilyNode][] {
+export function listDuplicatePairs(
+  graph: FamilyGraph,
+): [FamilyNode, FamilyNode][] {
+  const { nodes } = graph;
   const listNamesakes = createNameIndex(nodes);
-  const selves = nodes.filter(({ person }) => person.isSelf);
-  return nodes.flatMap(node => {
+  const pairs = nodes.flatMap(node => {
     const relatives = [...node.parents, ...node.partners, ...node.children];
     const candidates =
-      relatives.length === 0 || (node.person.isSelf && selves.length > 1)
+      relatives.length === 0
         ? listNamesakes(node)
         : listPeers(node).filter(({ index }) => index > node.index);
     return findMatches(node, new Set(candidates)).map(
       (found): [FamilyNode, FamilyNode] => [node, found.node],
     );
   });
+  return [...listSelfPairs(graph), ...pairs];
+}
+
+/** Two devices can each add a self, under names that cannot be compared, such as "Mum" and "Susan". */
+function listSelfPairs({
+  nodes,
+  self,
+}: FamilyGraph): [FamilyNode, FamilyNode][] {
+  if (!self) return [];
+  return nodes
+    .filter(
+      node =>
+        node !== self && node.person.isSelf && canBeSamePerson(self, node),
+    )
+    .map(node => [self, node]);
 }
 
 /** Lists everyone with the same role as `node` to one of its relatives. */
