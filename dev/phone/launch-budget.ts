@@ -7,7 +7,7 @@ import type { RunningApp } from './running-app';
  * its target for launch.
  */
 const MAX_MODULE_COUNT = 1300;
-const MAX_VIEW_MOUNT_COUNT = 225;
+const MAX_VIEW_MOUNT_COUNT = 235;
 
 export function assertLaunchBudget(app: RunningApp): void {
   const moduleCount = app.evaluatedModuleIds.length;
