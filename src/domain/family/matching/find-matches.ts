@@ -49,7 +49,7 @@ export function listDuplicatePairs(
       (found): [FamilyNode, FamilyNode] => [node, found.node],
     );
   });
-  return [...listSelfPairs(graph), ...pairs];
+  return [...pairs, ...listSelfPairs(graph)];
 }
 
 /** Two devices can each add a self, under names that cannot be compared, such as "Mum" and "Susan". */
