@@ -15,6 +15,27 @@ interface ShapedWord {
   readonly advanceWidth: number;
 }
 
+/** A class, so that the thousands of words which pdfkit retains share one getter. */
+class KernedWord implements ShapedWord {
+  readonly positions: ShapedWord['positions'];
+
+  constructor(
+    readonly glyphs: Glyph[],
+    kerningTable: KerningTable,
+  ) {
+    this.positions = glyphs.map((glyph, index) => {
+      const next = glyphs[index + 1];
+      const kerning = next ? getKerning(kerningTable, glyph.id, next.id) : 0;
+      return { xAdvance: glyph.advanceWidth + kerning };
+    });
+  }
+
+  /** pdfkit scales `positions` in place before it reads this. */
+  get advanceWidth(): number {
+    return sumBy(this.positions, ({ xAdvance }) => xAdvance);
+  }
+}
+
 /**
  * Shapes and measures text in one font. fontkit takes about 0.3 ms to shape a word, and a book
  * has thousands, so a word that needs only kerning and ligatures is shaped from `kerningTable`.
@@ -65,19 +86,7 @@ export class BookFont {
       return this.shapeWithFontkit(word);
     }
     const glyphs = (word.match(this.glyphTextPattern) ?? []).map(this.getGlyph);
-    const positions = glyphs.map((glyph, index) => {
-      const next = glyphs[index + 1];
-      const kerning = next ? getKerning(kerningTable, glyph.id, next.id) : 0;
-      return { xAdvance: glyph.advanceWidth + kerning };
-    });
-    return {
-      glyphs,
-      positions,
-      // pdfkit scales `positions` in place before it reads this.
-      get advanceWidth() {
-        return sumBy(positions, ({ xAdvance }) => xAdvance);
-      },
-    };
+    return new KernedWord(glyphs, kerningTable);
   }
 
   private shapeWithFontkit(word: string): ShapedWord {

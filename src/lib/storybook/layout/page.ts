@@ -110,6 +110,7 @@ export function createPage(
 }
 
 export function moveDown(block: Block, distance: number): PageElement[] {
+  if (distance === 0) return block.elements;
   return moveElements(block.elements, { x: 0, y: distance });
 }
 

@@ -117,14 +117,16 @@ function listArrangements(photos: BookPhoto[]): Arrangement[] {
       ],
     }));
   }
-  return range(1, photos.length).flatMap(splitIndex =>
-    listArrangements(photos.slice(0, splitIndex)).flatMap(first =>
-      listArrangements(photos.slice(splitIndex)).flatMap(second => [
+  return range(1, photos.length).flatMap(splitIndex => {
+    const firstParts = listArrangements(photos.slice(0, splitIndex));
+    const secondParts = listArrangements(photos.slice(splitIndex));
+    return firstParts.flatMap(first =>
+      secondParts.flatMap(second => [
         joinInRow(first, second),
         joinInColumn(first, second),
       ]),
-    ),
-  );
+    );
+  });
 }
 
 function joinInRow(left: Arrangement, right: Arrangement): Arrangement {

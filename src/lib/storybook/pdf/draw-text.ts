@@ -21,7 +21,8 @@ export function drawText(
   }
   document.fillColor(color).fontSize(style.size);
   let runX = x;
-  for (const run of fontSet.splitRuns(text, style.font)) {
+  const runs = fontSet.splitRuns(text, style.font);
+  for (const run of runs) {
     const drawRun = (): void => {
       document
         .font(run.font.shapingFont)
@@ -36,7 +37,7 @@ export function drawText(
     } else {
       drawRun();
     }
-    runX += run.font.measureText(run.text, style);
+    if (run !== runs.at(-1)) runX += run.font.measureText(run.text, style);
   }
   if (rotation) document.restore();
 }
