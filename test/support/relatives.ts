@@ -13,6 +13,7 @@ import { createBackup } from '@/lib/backup/create-backup';
 import { readReceiveTarget } from '@/lib/relatives/read-receive-target';
 import { readReceivedFile } from '@/lib/relatives/read-received-file';
 import { receiveMoments } from '@/lib/relatives/receive-moments';
+import { runInSlices } from '@/lib/time-slicing';
 import {
   backUpStory,
   createTaskOptions,
@@ -94,7 +95,10 @@ export async function planBytes(
   const target = await services.database.read(connection =>
     readReceiveTarget(connection, story),
   );
-  return planReceive(file.manifest, choices, target);
+  return runInSlices(
+    planReceive(file.manifest, choices, target),
+    createTaskOptions().signal,
+  );
 }
 
 /** Moves a story to another phone through a backup, which gives every record a new id. */

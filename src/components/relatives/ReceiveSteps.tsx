@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
+import type { Comparison } from '@/domain/relatives/arrivals';
 import type { ReceiveChoices } from '@/domain/relatives/plan-receive';
-import type { ReceiveTarget } from '@/domain/relatives/receive-target';
 import { useSubjectName } from '@/hooks/family/use-people';
 import { useIsSettled } from '@/hooks/use-is-settled';
 import { useReceiveMoments } from '@/hooks/relatives/use-receive-moments';
 import {
+  useComparison,
   useReceiveReview,
-  useReceiveTarget,
   type ReceiveReview,
 } from '@/hooks/relatives/use-receive-review';
 import type { Task } from '@/hooks/use-task';
@@ -26,8 +26,10 @@ interface ReceiveStepsProps {
 /** The moments, then "Is this the same person?", then the people, then saving. */
 export function ReceiveSteps(props: ReceiveStepsProps): ReactNode {
   const task = useReceiveMoments(props.file);
-  const target = useReceiveTarget(!task.isIdle);
-  if (target) return <CurrentStep {...props} target={target} task={task} />;
+  const comparison = useComparison(props.file.manifest, !task.isIdle);
+  if (comparison) {
+    return <CurrentStep {...props} comparison={comparison} task={task} />;
+  }
   return (
     <>
       <StackHeader title="From a relative" />
@@ -39,13 +41,13 @@ export function ReceiveSteps(props: ReceiveStepsProps): ReactNode {
 function CurrentStep({
   file,
   senderName,
-  target,
+  comparison,
   task,
 }: ReceiveStepsProps & {
-  target: ReceiveTarget;
+  comparison: Comparison;
   task: Task<ReceiveChoices, undefined>;
 }): ReactNode {
-  const review = useReceiveReview(file.manifest, senderName, target);
+  const review = useReceiveReview(file.manifest, senderName, comparison);
   const [isAtPeople, setIsAtPeople] = useState(false);
   const isSettled = useIsSettled(
     review.choices.answers.length + Number(isAtPeople),

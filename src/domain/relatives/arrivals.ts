@@ -2,10 +2,11 @@ import { groupBy } from 'es-toolkit';
 import type { BackupMoment, BackupPhoto, Manifest } from '../backup/manifest';
 import { isPrivate } from '../moment';
 import { getShownImage, type StoredImage } from '../photo-image';
+import type { Steps } from '../steps';
 import { listMemories, selectNewMemories, type Memory } from './memories';
 import { getOriginId } from './origins';
 import type { ReceiveTarget, TargetMoment } from './receive-target';
-import type { StoryIndex } from './story-index';
+import { createStoryIndex, type StoryIndex } from './story-index';
 import { createMomentSuggester, type Suggestion } from './suggest-moment';
 
 /**
@@ -28,17 +29,26 @@ export interface Arrival {
   suggestion: Suggestion | null;
 }
 
-export function listArrivals(
+/** A file compared with `target`. It does not depend on the user's choices. */
+export interface Comparison {
+  target: ReceiveTarget;
+  index: StoryIndex;
+  arrivals: Arrival[];
+}
+
+export function* compareFile(
   manifest: Manifest,
   target: ReceiveTarget,
-  index: StoryIndex,
-): Arrival[] {
+): Steps<Comparison> {
+  const index = yield* createStoryIndex(target);
   const narrationsByOwner = groupBy(manifest.narrations, item => item.ownerId);
   // A moment that is itself in the file is no other moment of the file.
   const originIds = new Set(manifest.moments.map(getOriginId));
-  const suggestMoment = createMomentSuggester(target.moments.filter(isLive));
+  const suggestMoment = yield* createMomentSuggester(
+    target.moments.filter(isLive),
+  );
 
-  return manifest.moments.map(moment => {
+  const createArrival = (moment: BackupMoment): Arrival => {
     const memories = listMemories(moment, narrationsByOwner[moment.id] ?? []);
     const arrival = compareMoment(moment, memories, index);
     if (arrival.status !== 'new') return arrival;
@@ -56,7 +66,14 @@ export function listArrivals(
         toLikely(photoOwners.find(isAllowed)) ??
         suggestMoment(moment, isAllowed),
     };
-  });
+  };
+
+  const arrivals = [];
+  for (const moment of manifest.moments) {
+    arrivals.push(createArrival(moment));
+    yield;
+  }
+  return { target, index, arrivals };
 }
 
 function compareMoment(

@@ -1,6 +1,7 @@
 import type { Manifest } from '../backup/manifest';
 import type { MatchAnswer } from '../gedcom/plan/import-request';
-import { listArrivals } from './arrivals';
+import type { Steps } from '../steps';
+import { compareFile } from './arrivals';
 import { matchPeople } from './match-people';
 import {
   planMoments,
@@ -13,7 +14,6 @@ import {
   type PlannedPerson,
 } from './plan-people';
 import type { ReceiveTarget } from './receive-target';
-import { createStoryIndex } from './story-index';
 
 export interface ReceiveChoices extends MomentChoices {
   /** The narrator of the words that the file gives to its storyteller. */
@@ -38,13 +38,12 @@ export function createReceiveChoices(senderName: string): ReceiveChoices {
 }
 
 /** Decides what is added. The review runs the same steps, and repeats only those that a choice affects. */
-export function planReceive(
+export function* planReceive(
   manifest: Manifest,
   choices: ReceiveChoices,
   target: ReceiveTarget,
-): ReceivePlan {
-  const index = createStoryIndex(target);
-  const arrivals = listArrivals(manifest, target, index);
+): Steps<ReceivePlan> {
+  const { index, arrivals } = yield* compareFile(manifest, target);
   const moments = planMoments(arrivals, choices, target, index);
   const matching = matchPeople(
     manifest,

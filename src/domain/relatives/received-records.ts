@@ -1,17 +1,19 @@
 import { pick } from 'es-toolkit';
-import { v4 as createUuid } from 'uuid';
 import type { StoryRecords } from '../backup/build-manifest';
-import { rekeyPhoto, type IdMapper } from '../backup/build-records';
+import { rekeyPhoto } from '../backup/build-records';
 import type { BackupPhoto, Manifest } from '../backup/manifest';
 import { UNSET_FLAG, updateFlag } from '../enable-wins-flag';
 import { isPrivate, type Moment } from '../moment';
 import type { Narration } from '../narration';
 import type { Person } from '../person';
+import { listImages, type StoredImage } from '../photo-image';
+import type { Steps } from '../steps';
 import { getSentTextHash } from './memories';
 import { getOriginId, getPersonOrigin } from './origins';
 import { listKeptPhotoGroups, type PlannedMoment } from './plan-moments';
 import type { ReceivePlan } from './plan-receive';
 import type { ReceiveTarget } from './receive-target';
+import type { IdDeriver } from './received-ids';
 import { toReceivedPerson } from './received-person';
 
 export type ReceivedRecords = Pick<
@@ -19,36 +21,47 @@ export type ReceivedRecords = Pick<
   'moments' | 'people' | 'narrations' | 'photos'
 >;
 
-interface RecordContext {
+interface RecordOptions {
   manifest: Manifest;
   target: ReceiveTarget;
   senderName: string;
-  /** Gives the id under which a person, photo or narration of the file is stored. */
-  mapId: IdMapper;
+  deriveId: IdDeriver;
   time: number;
 }
 
+/** From the id of an image or a narration in the file to the id that it is stored under. */
+export type AttachmentIdMap = Map<string, string>;
+
+interface RecordContext extends RecordOptions {
+  /** Filled as the records are built. */
+  attachmentIdMap: AttachmentIdMap;
+}
+
 /** Builds only new records: receiving changes none of the story's own. */
-export function buildReceivedRecords(
+export function* buildReceivedRecords(
   plan: ReceivePlan,
-  context: RecordContext,
-): ReceivedRecords {
-  const { manifest, mapId } = context;
+  options: RecordOptions,
+): Steps<ReceivedRecords & { attachmentIdMap: AttachmentIdMap }> {
+  const context: RecordContext = { ...options, attachmentIdMap: new Map() };
+  const { manifest, deriveId, attachmentIdMap } = context;
   const addedPeople = plan.people
     .filter(({ outcome }) => outcome === 'added')
     .map(({ fileNode }) => fileNode.person);
   const personIds = new Map([
-    ...addedPeople.map(({ id }) => [id, mapId(id)] as const),
+    ...addedPeople.map(({ id }) => [id, deriveId('person', id)] as const),
     ...plan.people.flatMap(({ fileNode, storyNode }) =>
       storyNode ? [[fileNode.person.id, storyNode.person.id] as const] : [],
     ),
   ]);
   const addedIds = new Set(addedPeople.map(({ id }) => id));
-  const groups = plan.moments
-    .filter(({ kind }) => kind !== 'skip')
-    .map(item => buildMomentRecords(item, personIds, context));
+  const groups = [];
+  for (const item of plan.moments.filter(({ kind }) => kind !== 'skip')) {
+    groups.push(buildMomentRecords(item, personIds, context));
+    yield;
+  }
 
   return {
+    attachmentIdMap,
     people: addedPeople.map(person => buildPerson(person, context)),
     // On one date, the timeline then keeps the file's order.
     moments: groups
@@ -63,7 +76,7 @@ export function buildReceivedRecords(
       ...manifest.people
         .filter(({ id }) => addedIds.has(id))
         .flatMap(({ id, photos }) =>
-          buildPhotos(photos, mapId(id), 0, context),
+          buildPhotos(photos, deriveId('person', id), 0, context),
         ),
     ],
   };
@@ -71,11 +84,11 @@ export function buildReceivedRecords(
 
 function buildPerson(
   person: Person,
-  { target, senderName, mapId, time }: RecordContext,
+  { target, senderName, deriveId, time }: RecordContext,
 ): Person {
   return {
     ...toReceivedPerson(person, senderName),
-    id: mapId(person.id),
+    id: deriveId('person', person.id),
     storyId: target.storyId,
     importId: getPersonOrigin(person),
     createdAt: time,
@@ -89,7 +102,7 @@ function buildMomentRecords(
 ): Omit<ReceivedRecords, 'people'> {
   const { arrival, mergeTarget } = item;
   const owner = mergeTarget ?? {
-    ...buildMoment(item, context),
+    ...buildMoment(item, [], context),
     personIds: [
       ...new Set(
         arrival.moment.personIds.flatMap(id => personIds.get(id) ?? []),
@@ -97,7 +110,7 @@ function buildMomentRecords(
     ],
   };
   const extras = listKeptPhotoGroups(item).map(photos => ({
-    moment: buildMoment(item, context),
+    moment: buildMoment(item, photos, context),
     photos,
   }));
   return {
@@ -115,9 +128,10 @@ function buildMomentRecords(
   };
 }
 
-/** The moments that hold its further photos have the same origin. */
+/** `extraPhotos` is empty except for a moment that holds further photos, which has the same origin. */
 function buildMoment(
   { arrival: { moment }, mergeTarget }: PlannedMoment,
+  extraPhotos: BackupPhoto[],
   context: RecordContext,
 ): Moment {
   return {
@@ -130,7 +144,11 @@ function buildMoment(
       'isSeasonal',
       'place',
     ]),
-    id: createUuid(),
+    id: context.deriveId(
+      'moment',
+      moment.id,
+      ...extraPhotos.map(({ id }) => id),
+    ),
     storyId: context.target.storyId,
     text: '',
     categoryId: findCategoryId(moment.categoryId, context),
@@ -161,31 +179,52 @@ function findCategoryId(
 function buildNarrations(
   { memories }: PlannedMoment,
   ownerId: string,
-  { target, senderName, mapId, time }: RecordContext,
+  { target, senderName, deriveId, attachmentIdMap, time }: RecordContext,
 ): Narration[] {
-  return memories.map((memory, index) => ({
-    id: mapId(memory.id),
-    storyId: target.storyId,
-    ownerId,
-    narratorName: memory.narratorName ?? senderName,
-    text: memory.text,
-    recording: memory.recording,
-    sourceId: memory.originId,
-    sourceTextHash: getSentTextHash(memory),
-    createdAt: time + index,
-  }));
+  return memories.map((memory, index) => {
+    const { text, recording } = memory;
+    const id = deriveId(
+      'narration',
+      ownerId,
+      memory.id,
+      text,
+      recording?.checksum.sha256 ?? '',
+    );
+    attachmentIdMap.set(memory.id, id);
+    return {
+      id,
+      storyId: target.storyId,
+      ownerId,
+      narratorName: memory.narratorName ?? senderName,
+      text,
+      recording,
+      sourceId: memory.originId,
+      sourceTextHash: getSentTextHash(memory),
+      createdAt: time + index,
+    };
+  });
 }
 
 function buildPhotos(
   photos: BackupPhoto[],
   ownerId: string,
   firstOrder: number,
-  { target, mapId }: RecordContext,
+  { target, deriveId, attachmentIdMap }: RecordContext,
 ): ReceivedRecords['photos'] {
-  return photos.map((photo, index) => ({
-    ...rekeyPhoto(photo, mapId),
-    storyId: target.storyId,
-    ownerId,
-    order: firstOrder + index,
-  }));
+  return photos.map((photo, index) => {
+    const images = listImages<StoredImage>(photo);
+    // A file is immutable under its id, so the id depends on the checksums.
+    const hashes = images.map(({ checksums }) => checksums?.full.sha256 ?? '');
+    const mapId = (fileId: string): string => {
+      const id = deriveId('image', ownerId, fileId, ...hashes);
+      attachmentIdMap.set(fileId, id);
+      return id;
+    };
+    return {
+      ...rekeyPhoto(photo, mapId),
+      storyId: target.storyId,
+      ownerId,
+      order: firstOrder + index,
+    };
+  });
 }

@@ -1,6 +1,7 @@
 import { groupBy, memoize, sortBy, uniq } from 'es-toolkit';
 import type { BackupMoment } from '../backup/manifest';
 import type { StoredImage } from '../photo-image';
+import type { Steps } from '../steps';
 import { listMemories, type Memory } from './memories';
 import { getOriginId } from './origins';
 import type { ReceiveTarget, TargetMoment } from './receive-target';
@@ -17,7 +18,7 @@ export interface StoryIndex {
   listImageOwners: (image: StoredImage) => TargetMoment[];
 }
 
-export function createStoryIndex(target: ReceiveTarget): StoryIndex {
+export function* createStoryIndex(target: ReceiveTarget): Steps<StoryIndex> {
   const narrationsByOwner = groupBy(target.narrations, item => item.ownerId);
   const momentsById = new Map(target.moments.map(item => [item.id, item]));
   const momentsByOrigin = groupBy(
@@ -27,12 +28,14 @@ export function createStoryIndex(target: ReceiveTarget): StoryIndex {
   const listStoredMemories = memoize((moment: TargetMoment): Memory[] =>
     listMemories(moment, narrationsByOwner[moment.id] ?? []),
   );
-  const memoriesByOrigin = groupBy(
-    target.moments.flatMap(moment =>
-      listStoredMemories(moment).map(({ originId }) => ({ originId, moment })),
-    ),
-    ({ originId }) => originId,
-  );
+  const memoryEntries = [];
+  for (const moment of target.moments) {
+    for (const { originId } of listStoredMemories(moment)) {
+      memoryEntries.push({ originId, moment });
+    }
+    yield;
+  }
+  const memoriesByOrigin = groupBy(memoryEntries, ({ originId }) => originId);
   const imagesByKey = groupBy(target.images, getImageKey);
 
   return {

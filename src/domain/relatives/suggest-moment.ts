@@ -3,6 +3,7 @@ import { getStartPartialDate, getYear } from '../dates';
 import { compareDates } from '../family/matching/compare-details';
 import type { Moment } from '../moment';
 import { parseKeywords } from '../search/phrases';
+import type { Steps } from '../steps';
 import type { TargetMoment } from './receive-target';
 
 type DatedTitle = Pick<
@@ -21,6 +22,11 @@ export interface Suggestion {
   isLikely: boolean;
 }
 
+type MomentSuggester = (
+  subject: DatedTitle,
+  isAllowed: (moment: TargetMoment) => boolean,
+) => Suggestion | null;
+
 /** Two relatives remember the year of one event differently. */
 const YEAR_TOLERANCE = 2;
 const MIN_TITLE_SIMILARITY = 0.5;
@@ -28,23 +34,19 @@ const MIN_TITLE_SIMILARITY = 0.5;
 const LIKELY_TITLE_SIMILARITY = 0.6;
 
 /** Returns a lookup of the moment that is most like another, by date and title. */
-export function createMomentSuggester(
+export function* createMomentSuggester(
   moments: TargetMoment[],
-): (
-  subject: DatedTitle,
-  isAllowed: (moment: TargetMoment) => boolean,
-) => Suggestion | null {
-  const entries = moments.map(moment => ({
-    moment,
-    keywords: listKeywords(moment),
-  }));
+): Steps<MomentSuggester> {
+  const keyedEntries = [];
+  for (const moment of moments) {
+    const entry = { moment, keywords: listKeywords(moment) };
+    for (const key of listKeys(moment, entry.keywords, 0)) {
+      keyedEntries.push({ key, entry });
+    }
+    yield;
+  }
   // Indexing by year and keyword avoids comparing every pair.
-  const entriesByKey = groupBy(
-    entries.flatMap(entry =>
-      listKeys(entry.moment, entry.keywords, 0).map(key => ({ key, entry })),
-    ),
-    ({ key }) => key,
-  );
+  const entriesByKey = groupBy(keyedEntries, ({ key }) => key);
 
   return (subject, isAllowed) => {
     const keywords = listKeywords(subject);

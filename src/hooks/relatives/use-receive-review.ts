@@ -1,3 +1,4 @@
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useId, useMemo, useState } from 'react';
 import {
   categories,
@@ -9,7 +10,7 @@ import {
   relations,
 } from '@/db/schema/records';
 import type { Manifest } from '@/domain/backup/manifest';
-import { listArrivals } from '@/domain/relatives/arrivals';
+import { compareFile, type Comparison } from '@/domain/relatives/arrivals';
 import { matchPeople } from '@/domain/relatives/match-people';
 import { planMoments } from '@/domain/relatives/plan-moments';
 import { planPeople } from '@/domain/relatives/plan-people';
@@ -19,9 +20,9 @@ import {
   type ReceivePlan,
 } from '@/domain/relatives/plan-receive';
 import type { ReceiveTarget } from '@/domain/relatives/receive-target';
-import { createStoryIndex } from '@/domain/relatives/story-index';
 import type { NodePair } from '@/domain/gedcom/plan/person-matcher';
 import { readReceiveTarget } from '@/lib/relatives/read-receive-target';
+import { runInSlices } from '@/lib/time-slicing';
 import { useIsPremium } from '../premium/use-is-premium';
 import { useActiveStory } from '../stories/use-active-story';
 import { useDatabaseQuery } from '../use-database-query';
@@ -35,11 +36,14 @@ export interface ReceiveReview {
 }
 
 /** `isFrozen` stops it from following the story, which saving is about to change. */
-export function useReceiveTarget(isFrozen: boolean): ReceiveTarget | undefined {
+export function useComparison(
+  manifest: Manifest,
+  isFrozen: boolean,
+): Comparison | undefined {
   const { id, isOwnLife } = useActiveStory();
   const isPremium = useIsPremium();
   const visitId = useId();
-  return useDatabaseQuery({
+  const { data: target, dataUpdatedAt } = useDatabaseQuery({
     key: ['receiveTarget', id, isOwnLife, isPremium, visitId],
     tables: [
       moments,
@@ -53,6 +57,16 @@ export function useReceiveTarget(isFrozen: boolean): ReceiveTarget | undefined {
     read: connection => readReceiveTarget(connection, { id, isOwnLife }),
     isEnabled: !isFrozen,
     keepsPreviousData: true,
+  });
+  // A query of its own, so that a long comparison does not hold the database.
+  return useQuery({
+    queryKey: ['receiveComparison', visitId, isPremium, dataUpdatedAt],
+    queryFn: target
+      ? ({ signal }) => runInSlices(compareFile(manifest, target), signal)
+      : skipToken,
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+    gcTime: 0,
   }).data;
 }
 
@@ -60,19 +74,12 @@ export function useReceiveTarget(isFrozen: boolean): ReceiveTarget | undefined {
 export function useReceiveReview(
   manifest: Manifest,
   senderName: string,
-  target: ReceiveTarget,
+  { target, index, arrivals }: Comparison,
 ): ReceiveReview {
   const [choices, setChoices] = useState(() =>
     createReceiveChoices(senderName),
   );
   const { answers } = choices;
-  const { index, arrivals } = useMemo(() => {
-    const storyIndex = createStoryIndex(target);
-    return {
-      index: storyIndex,
-      arrivals: listArrivals(manifest, target, storyIndex),
-    };
-  }, [manifest, target]);
   const matching = useMemo(
     () => matchPeople(manifest, senderName, answers, target),
     [manifest, senderName, answers, target],

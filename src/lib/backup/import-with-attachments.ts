@@ -5,7 +5,10 @@ import { listImages, type StoredImage } from '@/domain/photo-image';
 import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
 import { getRecordingPath } from '../narrations/recording-files';
-import { recordPhotoImport } from '../photos/discarded-photo-files';
+import {
+  filterUnreferencedPhotoIds,
+  recordPhotoImport,
+} from '../photos/discarded-photo-files';
 import { deletePhotoFiles } from '../photos/photo-files';
 import type { BackupArchive, PhotoServices } from './extract-attachments';
 import {
@@ -49,7 +52,8 @@ export async function importWithAttachments<Result>(
 ): Promise<Result> {
   const { database, fileSystem } = services;
   const { imageIds, recordingIds } = attachmentIds;
-  await recordPhotoImport(services, [...imageIds, ...recordingIds]);
+  const fileIds = [...imageIds, ...recordingIds];
+  await recordPhotoImport(services, fileIds);
   try {
     const files = await restoreAttachmentFiles(
       services,
@@ -64,8 +68,13 @@ export async function importWithAttachments<Result>(
       return result;
     });
   } catch (error) {
-    await deletePhotoFiles(fileSystem, imageIds);
-    for (const id of recordingIds) {
+    // Sync can meanwhile insert a received record under the same derived id.
+    const unusedIds = await database.read(connection =>
+      filterUnreferencedPhotoIds(connection, fileIds),
+    );
+    const isUnused = (id: string): boolean => unusedIds.has(id);
+    await deletePhotoFiles(fileSystem, imageIds.filter(isUnused));
+    for (const id of recordingIds.filter(isUnused)) {
       await fileSystem.deletePath(getRecordingPath(fileSystem, id));
     }
     throwIfCancelled(options.signal);

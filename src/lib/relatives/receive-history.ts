@@ -2,20 +2,28 @@ import { z } from 'zod';
 import type { Connection } from '@/db/database';
 import { listRecordRows } from '@/db/repositories/record-rows';
 import type { Setting } from '@/db/repositories/settings';
+import { isFlagSet } from '@/domain/enable-wins-flag';
 import { hashText } from '@/domain/gedcom/plan/import-keys';
 import type { RecordKind } from '@/domain/record';
-import { listMergeRules } from '@/domain/record-kinds';
+import { getContentFlag, listMergeRules } from '@/domain/record-kinds';
 
 /** Bounds the setting's size: one receipt can list thousands of records. */
 export const MAX_RECEIPT_COUNT = 5;
 
+/** Owners come first: a record that is purged with its owner also returns with it. */
 export const RECEIVED_KINDS = [
-  'photoImage',
-  'photo',
-  'narration',
-  'moment',
   'person',
+  'moment',
+  'narration',
+  'photo',
+  'photoImage',
 ] as const;
+
+/**
+ * A photo's `order` changes when the user only moves their own. `createdAt` and a flag's
+ * ids change when sync merges another device's copy.
+ */
+const UNHASHED_FIELDS = ['order', 'createdAt', 'privateFlag'];
 
 /** From a record's id to the hash of its content, which shows whether it has been edited. */
 const hashesSchema = z.record(z.string(), z.number());
@@ -56,15 +64,19 @@ export async function readContentHashes(
   kind: RecordKind,
   ids: string[],
 ): Promise<ContentHashes> {
-  // A photo's order changes when the user only moves their own.
   const fields = listMergeRules(kind)
     .map(([field]) => field)
-    .filter(field => field !== 'order');
+    .filter(field => !UNHASHED_FIELDS.includes(field));
   const rows = await listRecordRows(connection, kind, ids);
   return Object.fromEntries(
     rows.map(({ record: { id, content } }) => [
       id,
-      hashText(JSON.stringify(fields.map(field => content[field]))),
+      hashText(
+        JSON.stringify([
+          ...fields.map(field => content[field]),
+          isFlagSet(getContentFlag(kind, content)),
+        ]),
+      ),
     ]),
   );
 }

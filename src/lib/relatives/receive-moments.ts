@@ -1,7 +1,6 @@
 import { isEqual } from 'es-toolkit';
-import type { Connection, Transaction } from '@/db/database';
-import { insertRecords } from '@/db/records';
-import { createIdMapper, type IdMapper } from '@/domain/backup/build-records';
+import type { Connection } from '@/db/database';
+import { readUsedIds } from '@/db/repositories/used-ids';
 import type { BackupPhoto, Manifest } from '@/domain/backup/manifest';
 import { UserFacingError } from '@/domain/errors';
 import { hasEffect } from '@/domain/relatives/plan-moments';
@@ -10,8 +9,10 @@ import {
   type ReceiveChoices,
   type ReceivePlan,
 } from '@/domain/relatives/plan-receive';
+import { createIdDeriver } from '@/domain/relatives/received-ids';
 import {
   buildReceivedRecords,
+  type AttachmentIdMap,
   type ReceivedRecords,
 } from '@/domain/relatives/received-records';
 import { senderFormSchema } from '@/domain/relatives/sent-story';
@@ -23,22 +24,24 @@ import {
   listAttachmentIds,
   type AttachmentIds,
 } from '../backup/import-with-attachments';
-import {
-  applyRestoredFiles,
-  type RestoredFiles,
-} from '../backup/restore-attachments';
 import type { TaskOptions } from '../cancellation';
-import { insertPhotos } from '../photos/write-photos';
 import { assertCanAdd } from '../premium/entitlement';
+import { runInSlices } from '../time-slicing';
+import { insertReceivedRecords } from './insert-received-records';
 import type { ReceivedFile } from './read-received-file';
 import { readReceiveTarget } from './read-receive-target';
-import type { Receipt } from './receive-history';
+import { RECEIVED_KINDS, type Receipt } from './receive-history';
 import { writeReceipt } from './write-receipt';
 
 interface ReceiveRequest {
   file: ReceivedFile;
   story: Story;
   choices: ReceiveChoices;
+}
+
+interface PreparedReceive {
+  plan: ReceivePlan;
+  records: ReceivedRecords & { attachmentIdMap: AttachmentIdMap };
 }
 
 /** Adds all that `choices` accept, or nothing. Returns null when the story already has it all. */
@@ -49,20 +52,25 @@ export async function receiveMoments(
 ): Promise<Receipt | null> {
   const { manifest } = file;
   const { senderName } = senderFormSchema.parse(choices);
-  const mapId = createIdMapper(manifest);
   const time = services.clock.getTime();
-  const readPlan = async (
-    connection: Connection,
-  ): Promise<{ plan: ReceivePlan; records: ReceivedRecords }> => {
+  const readPlan = async (connection: Connection): Promise<PreparedReceive> => {
     const target = await readReceiveTarget(connection, story);
-    const plan = planReceive(manifest, choices, target);
-    const records = buildReceivedRecords(plan, {
-      manifest,
-      target,
-      senderName,
-      mapId,
-      time,
-    });
+    const usedIds = await readUsedIds(connection, RECEIVED_KINDS);
+    const deriveId = createIdDeriver(story.id, usedIds);
+    const plan = await runInSlices(
+      planReceive(manifest, choices, target),
+      options.signal,
+    );
+    const records = await runInSlices(
+      buildReceivedRecords(plan, {
+        manifest,
+        target,
+        senderName,
+        deriveId,
+        time,
+      }),
+      options.signal,
+    );
     await assertCanAdd(connection, story.id, 'moments', records.moments.length);
     return { plan, records };
   };
@@ -70,9 +78,19 @@ export async function receiveMoments(
   const expected = await services.database.read(readPlan);
   if (!expected.plan.moments.some(hasEffect)) return null;
   const attachmentIds = listAttachmentIds(expected.records);
+  const { attachmentIdMap } = expected.records;
+  const mapId = (fileId: string): string => {
+    const id = attachmentIdMap.get(fileId);
+    if (!id) throw new Error(`fileId ${fileId} is not in the plan`);
+    return id;
+  };
   const archive = {
     ...file,
-    manifest: selectAttachments(manifest, toIdSet(attachmentIds), mapId),
+    manifest: selectAttachments(
+      manifest,
+      toIdSet(attachmentIds),
+      attachmentIdMap,
+    ),
   };
   return importWithAttachments(
     services,
@@ -87,7 +105,10 @@ export async function receiveMoments(
           'Your story changed just as these were being added, so nothing was. Please try again.',
         );
       }
-      await insertReceivedRecords(transaction, records, files);
+      await insertReceivedRecords(transaction, records, {
+        files,
+        sentAt: Date.parse(manifest.exportedAt),
+      });
       return writeReceipt(transaction, story.id, { plan, records, choices });
     },
     options,
@@ -102,10 +123,10 @@ function toIdSet({ imageIds, recordingIds }: AttachmentIds): Set<string> {
 function selectAttachments(
   manifest: Manifest,
   attachmentIds: Set<string>,
-  mapId: IdMapper,
+  attachmentIdMap: AttachmentIdMap,
 ): Manifest {
   const isNeeded = ({ id }: { id: string }): boolean =>
-    attachmentIds.has(mapId(id));
+    attachmentIds.has(attachmentIdMap.get(id) ?? '');
   const selectPhotos = <Owner extends { photos: BackupPhoto[] }>(
     owner: Owner,
   ): Owner => ({ ...owner, photos: owner.photos.filter(isNeeded) });
@@ -115,18 +136,4 @@ function selectAttachments(
     people: manifest.people.map(selectPhotos),
     narrations: manifest.narrations.filter(isNeeded),
   };
-}
-
-async function insertReceivedRecords(
-  transaction: Transaction,
-  { people, moments, narrations, photos }: ReceivedRecords,
-  files: RestoredFiles,
-): Promise<void> {
-  await insertRecords(transaction, 'person', people);
-  await insertRecords(transaction, 'moment', moments);
-  await insertRecords(transaction, 'narration', narrations);
-  await insertPhotos(
-    transaction,
-    photos.map(photo => applyRestoredFiles(photo, files)),
-  );
 }
