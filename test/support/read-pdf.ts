@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { PDFDocument, PDFName, PDFRawStream } from 'pdf-lib';
 import { createTemporaryDirectory } from './create-test-services';
 
-export interface PdfText {
+interface PdfText {
   text: string;
   x: number;
   /** The baseline, measured up from the bottom of the page. */

@@ -4,7 +4,7 @@ import type { Connection } from '../database';
 import { moments, photos } from '../schema/records';
 import { matchMoments } from './moments';
 
-export interface PrintCandidate extends Size {
+interface PrintCandidate extends Size {
   id: string;
   momentTitle: string;
 }

@@ -17,7 +17,7 @@ export function createInsetQuad(margin: number): Quad {
   ];
 }
 
-export function mapQuad(
+function mapQuad(
   [a, b, c, d]: Quad,
   mapCorner: (corner: Point, index: number) => Point,
 ): Quad {

@@ -19,7 +19,7 @@ export interface PaperStrip {
   endsAtShadow: boolean;
 }
 
-export type Direction = typeof INWARD | typeof OUTWARD;
+type Direction = typeof INWARD | typeof OUTWARD;
 export const INWARD = -1;
 export const OUTWARD = 1;
 

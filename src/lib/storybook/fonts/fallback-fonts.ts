@@ -1,4 +1,4 @@
-export interface FallbackFamily {
+interface FallbackFamily {
   /** The files in assets/storybook-fonts. The first is the regular weight. */
   fontNames: string[];
   /** Matches the clusters for which the family is read. */

@@ -32,7 +32,7 @@ export interface FamilySection {
   taggedPeople: Person[];
 }
 
-export interface FamilyPageNumbers {
+interface FamilyPageNumbers {
   firstPageNumber: number;
   /** Ascending and distinct, for each of `taggedPeople`. */
   pageNumbersByPersonId: Map<string, number[]>;

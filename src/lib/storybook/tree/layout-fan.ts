@@ -37,7 +37,7 @@ const SUBTITLES: Record<number, string> = {
   3: 'Three generations',
 };
 
-export interface Fan {
+interface Fan {
   heading: Heading;
   self: FamilyNode;
   rings: Ring[];
