@@ -55,7 +55,9 @@ function backdateTransaction(
   time: number,
 ): Transaction {
   const fixedTime = Math.min(time, transaction.clock.getTime());
-  const backdated: Transaction = Object.create(transaction);
-  backdated.clock = { getTime: () => fixedTime };
-  return backdated;
+  const clock = { getTime: () => fixedTime };
+  return new Proxy(transaction, {
+    get: (target, key): unknown =>
+      key === 'clock' ? clock : Reflect.get(target, key),
+  });
 }
