@@ -3,7 +3,7 @@ import type { SyncRecord } from '@/domain/sync/sync-record';
 import { DAMAGED_TITLE } from './damage';
 
 const DATE_FIELDS = ['startDate', 'endDate', 'precision', 'isApproximate'];
-const TEXT_FIELDS = ['title', 'text', 'name', 'note'];
+const TEXT_FIELDS = ['title', 'text', 'name', 'note', 'caption'];
 
 /** The values that merge separately, stated here without the kind descriptions under test. */
 export function readFields({ content }: SyncRecord): Record<string, unknown> {
@@ -23,7 +23,7 @@ export function readFields({ content }: SyncRecord): Record<string, unknown> {
   };
 }
 
-/** The texts of a moment, a person or a replaced wording. */
+/** The texts of a moment, a person, a photo or a replaced wording. */
 export function listTexts({ kind, content }: SyncRecord): string[] {
   if (!content || kind === 'story' || kind === 'category') return [];
   return TEXT_FIELDS.map(field => content[field]).filter(Boolean);
@@ -35,6 +35,7 @@ function listOwnIds({ id, content }: SyncRecord) {
     content?.storyId,
     content?.ownerId,
     content?.momentId,
+    content?.photoId,
     content?.fromPersonId,
     content?.toPersonId,
   ];
