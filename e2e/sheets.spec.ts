@@ -61,9 +61,11 @@ test('a sheet that is opened while it closes stays open', async ({ page }) => {
   const openButton = await openStories(page);
   await openButton.click();
   await expectOpenSheet(page);
+  const closingSheet = await page.getByRole('dialog').elementHandle();
 
   await page.getByRole('dialog').getByLabel('Close').click();
   await openButton.dispatchEvent('click');
+  await closingSheet.waitForElementState('hidden');
 
   await expect(page.getByRole('dialog')).toHaveCount(1);
   await expectOpenSheet(page);
