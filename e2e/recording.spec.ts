@@ -20,7 +20,11 @@ let server: TemporaryServer;
 test.beforeEach(async () => {
   server = await startTemporaryServer();
 });
-test.afterEach(() => server.dispose());
+test.afterEach(async ({ page }) => {
+  // An open page goes on syncing, and the browser logs a refused connection as an error.
+  await page.close();
+  await server.dispose();
+});
 
 function openMoment(page: Page) {
   return page.getByTestId('moment-card').filter({ hasText: TITLE }).click();
