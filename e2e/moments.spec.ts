@@ -143,15 +143,19 @@ test('a pinch zooms the photo in the viewer', async ({ page }) => {
     .toBeGreaterThan(600);
 });
 
-test('a notice lies below the tab bar, and so covers no control', async ({
-  page,
-}) => {
+async function saveAndDeleteMoment(page: Page) {
   await startMoment(page, 'On the pier');
   await page.getByLabel('When year').fill('1975');
   await pressButton(page, 'Save');
   await pressButton(page, 'More for this moment');
   await pressButton(page, 'Delete this moment');
   await pressButton(page, 'Delete');
+}
+
+test('a notice lies below the tab bar, and so covers no control', async ({
+  page,
+}) => {
+  await saveAndDeleteMoment(page);
 
   const notice = await page.getByRole('alert').boundingBox();
   const tab = await page.getByRole('tab', { name: 'Search' }).boundingBox();
@@ -160,12 +164,7 @@ test('a notice lies below the tab bar, and so covers no control', async ({
 });
 
 test('Undo brings a deleted moment back', async ({ page }) => {
-  await startMoment(page, 'On the pier');
-  await page.getByLabel('When year').fill('1975');
-  await pressButton(page, 'Save');
-  await pressButton(page, 'More for this moment');
-  await pressButton(page, 'Delete this moment');
-  await pressButton(page, 'Delete');
+  await saveAndDeleteMoment(page);
 
   await pressButton(page, 'Undo');
 

@@ -1,50 +1,24 @@
 import { range } from 'es-toolkit';
 import { listDeletedItems } from '@/db/repositories/recently-deleted';
 import { createParentLink, createPartnerLink } from '@/domain/family/links';
-import { type Placement } from '@/domain/family/placement';
 import { LimitReachedError } from '@/domain/limits';
-import { restoreItem } from '@/lib/recently-deleted/restore-item';
-import { deletePerson } from '@/lib/family/delete-person';
 import {
   linkRelative,
   qualifyLink,
   unlinkRelatives,
 } from '@/lib/family/relatives';
-import { markAsSelf, savePerson } from '@/lib/family/save-person';
-import { createTestStory } from '../../support/factories';
+import { savePerson } from '@/lib/family/save-person';
 import {
   addAncestors,
   addTestPerson,
-  addTestSelf,
-  buildDate,
   readKinship,
-  readPlaceholderId,
   readRelativeNames,
   readTestFamily,
 } from '../../support/family-factories';
-
-async function createStoryWithSelf() {
-  const story = await createTestStory();
-  return { story, self: await addTestSelf(story, { name: 'Me' }) };
-}
-
-/** Self, two parents, a partner, and a line up to a great-grandparent and down to a great-grandchild. */
-async function createSevenGenerations() {
-  const { story, self } = await createStoryWithSelf();
-  const add = (name: string, kind: Placement['kind'], { id }: { id: string }) =>
-    addTestPerson(story, name, { kind, anchorId: id });
-  const mum = await add('Mum', 'parent', self);
-  await add('Dad', 'parent', self);
-  const partner = await add('Tom', 'partner', self);
-  const top = { id: await addAncestors(story, mum.id, ['Gran', 'Great-gran']) };
-  const child = await add('Child', 'child', self);
-  const bottom = await add(
-    'Great-grandchild',
-    'child',
-    await add('Grandchild', 'child', child),
-  );
-  return { story, self, mum, partner, top, child, bottom };
-}
+import {
+  createSevenGenerations,
+  createStoryWithSelf,
+} from '../../support/family-stories';
 
 describe('addRelative', () => {
   it('gives a sibling all of the anchor’s parents by default', async () => {
@@ -271,85 +245,6 @@ describe('qualifyLink', () => {
       createPartnerLink(partner.id, self.id, 'former'),
     );
     expect(await readKinship(story, 'Tom')).toBe('former partner');
-  });
-});
-
-describe('deletePerson', () => {
-  it('hides the person’s relations', async () => {
-    const { story, mum } = await createSevenGenerations();
-    await deletePerson(story, mum.id);
-    expect(await readRelativeNames(story, 'Me', 'parents')).toEqual(['Dad']);
-  });
-
-  it('is undone without losing the children to a placeholder added since', async () => {
-    const { story, self } = await createStoryWithSelf();
-    const dad = await addTestPerson(story, 'Dad', {
-      kind: 'parent',
-      anchorId: self.id,
-    });
-    await deletePerson(story, dad.id);
-    await addTestPerson(story, 'Peter', { kind: 'sibling', anchorId: self.id });
-    const mum = await addTestPerson(story, 'Mum', {
-      kind: 'partner',
-      anchorId: await readPlaceholderId(story),
-      childIds: [self.id],
-    });
-
-    await restoreItem(story, { kind: 'person', id: dad.id });
-
-    expect(await readRelativeNames(story, 'Me', 'parents')).toEqual([
-      'Dad',
-      mum.name,
-    ]);
-  });
-
-  it('is undone, with the relations, by restoreItem', async () => {
-    const { story, mum } = await createSevenGenerations();
-    await deletePerson(story, mum.id);
-    await restoreItem(story, { kind: 'person', id: mum.id });
-    expect(await readRelativeNames(story, 'Me', 'parents')).toEqual([
-      'Dad',
-      'Mum',
-    ]);
-  });
-});
-
-describe('savePerson', () => {
-  it('refuses a death before the birth', async () => {
-    const dates = {
-      birth: buildDate('1950-05-03'),
-      death: buildDate('1950-04'),
-    };
-    await expect(
-      addTestPerson(await createTestStory(), 'Ann', undefined, dates),
-    ).rejects.toThrow('before the date they were born');
-  });
-
-  it('accepts a year of death that contains the day of birth', async () => {
-    const story = await createTestStory();
-    await addTestPerson(story, 'Ann', undefined, {
-      birth: buildDate('1950-05-03'),
-      death: buildDate('1950'),
-    });
-    expect((await readTestFamily(story)).people).toHaveLength(1);
-  });
-});
-
-describe('markAsSelf', () => {
-  it('refuses a person whose ancestors would pass the generation limit', async () => {
-    const story = await createTestStory();
-    const ann = await addTestPerson(story, 'Ann');
-    await addAncestors(story, ann.id, ['A', 'B', 'C', 'Dora']);
-    await expect(markAsSelf(story, ann)).rejects.toMatchObject({
-      userMessage: expect.stringContaining('Dora is 4 generations above Ann'),
-    });
-  });
-
-  it('refuses a second self', async () => {
-    const { story } = await createStoryWithSelf();
-    await expect(
-      markAsSelf(story, await addTestPerson(story, 'Ann')),
-    ).rejects.toThrow('already has self');
   });
 });
 
