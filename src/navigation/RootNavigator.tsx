@@ -18,20 +18,10 @@ import { useSetting } from '@/hooks/use-setting';
 import { useStatusBarStyle } from '@/hooks/use-theme';
 import { isRecovering, RECOVERY_STEP } from '@/lib/recovery/recovery-step';
 import { showError } from '@/stores/notices';
-import { backupScreens } from './groups/backup-screens';
-import { familyScreens } from './groups/family-screens';
-import { mapScreens } from './groups/map-screens';
-import { momentScreens } from './groups/moment-screens';
-import { onboardingScreens } from './groups/onboarding-screens';
-import { presentScreens } from './groups/present-screens';
-import { relativeScreens } from './groups/relative-screens';
-import { searchScreens } from './groups/search-screens';
-import { settingsScreens } from './groups/settings-screens';
-import { syncScreens } from './groups/sync-screens';
 import { DeepLinkHandler, useOpenedUrls } from './linking';
-import { storybookScreens } from './groups/storybook-screens';
+import { onboardingScreens, restoreScreens } from './onboarding-screens';
 import { Stack } from './stack';
-import { TabNavigator } from './TabNavigator';
+import { storyScreens } from './story-screens';
 import { useNavigationTheme } from './use-navigation-theme';
 
 export function RootNavigator(): ReactNode {
@@ -63,23 +53,8 @@ export function RootNavigator(): ReactNode {
               </ErrorBoundary>
             )}
           >
-            {story ? (
-              <>
-                <Stack.Screen name="Tabs" component={TabNavigator} />
-                {momentScreens}
-                {familyScreens}
-                {mapScreens}
-                {presentScreens}
-                {searchScreens}
-                {settingsScreens}
-                {backupScreens}
-                {relativeScreens}
-                {syncScreens}
-                {storybookScreens}
-              </>
-            ) : (
-              onboardingScreens
-            )}
+            {story ? storyScreens : onboardingScreens}
+            {restoreScreens}
           </Stack.Navigator>
           {story && <DeepLinkHandler />}
           <AfterFirstFrame>
