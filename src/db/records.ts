@@ -1,7 +1,7 @@
 // The one write path for records. It maintains the columns that sync compares.
 import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import { chunk, keyBy } from 'es-toolkit';
-import type { PhotoStatus } from '@/domain/photo';
+import type { AttachmentStatus } from '@/domain/attachment';
 import type { RecordKind } from '@/domain/record';
 import type { RecordContents } from '@/domain/record-kinds';
 import {
@@ -29,7 +29,7 @@ const ROWS_PER_INSERT = 500;
 export async function insertRecords<Kind extends RecordKind>(
   transaction: Transaction,
   kind: Kind,
-  contents: (RecordContents[Kind] & { status?: PhotoStatus })[],
+  contents: (RecordContents[Kind] & { status?: AttachmentStatus })[],
 ): Promise<void> {
   const table: RecordTable = RECORD_TABLES[kind];
   const time = transaction.clock.getTime();

@@ -1,6 +1,6 @@
 import type { Moment } from './moment';
 import type { Checksum } from './photo-image';
-import type { PhotoStatus } from './photo';
+import type { AttachmentStatus } from './attachment';
 import { truncateToLength } from './text';
 
 export const MAX_NARRATION_LENGTH = 30_000;
@@ -33,7 +33,7 @@ export type Narration = {
 };
 
 /** `status` says whether this device has the recording's file. */
-export type DeviceNarration = Narration & { status: PhotoStatus };
+export type DeviceNarration = Narration & { status: AttachmentStatus };
 
 /** Returns the moment's text, or else the start of its first narration that has words. */
 export function getExcerpt(

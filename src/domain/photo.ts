@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { getAttachmentFileName } from './attachment';
+import { getAttachmentFileName, type AttachmentStatus } from './attachment';
 import type { CalendarDate } from './dates';
 import type { AdjustedImage, StoredImage } from './photo-image';
 import type { importedPhotoSchema, photoSchema } from './schemas/photo';
@@ -30,13 +30,10 @@ export type PhotoMetadata = Pick<
 
 export type Photo = z.infer<typeof photoSchema>;
 
-/** Whether this device has the photo's files. It does not sync. */
-export type PhotoStatus = 'local' | 'downloading' | 'missing';
-
-export type DeviceImage = StoredImage & { status: PhotoStatus };
+export type DeviceImage = StoredImage & { status: AttachmentStatus };
 
 export type DevicePhoto = Photo & {
-  status: PhotoStatus;
+  status: AttachmentStatus;
   adjusted: (AdjustedImage & DeviceImage) | null;
   back: DeviceImage | null;
 };

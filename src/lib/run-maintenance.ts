@@ -2,7 +2,7 @@ import type { AppServices } from './app-services';
 import { readCloudConfig } from './cloud/cloud-config';
 import { purgeExpiredRecords } from './recently-deleted/purge';
 import { deleteStaleWorkDirectories } from './files/export-files';
-import { deleteDiscardedPhotoFiles } from './photos/discarded-photo-files';
+import { deleteDiscardedFiles } from './photos/discarded-files';
 import { deleteObsoleteRecordingData } from './recording/obsolete-data';
 
 export async function runMaintenance(
@@ -21,6 +21,6 @@ export async function runMaintenance(
       : config.kind !== 'none';
   // With a cloud, sync purges after each pull, which may first bring a restore.
   if (!hasCloud) await purgeExpiredRecords(services);
-  await deleteDiscardedPhotoFiles(services);
+  await deleteDiscardedFiles(services);
   await deleteObsoleteRecordingData(services);
 }

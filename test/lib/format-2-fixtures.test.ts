@@ -4,7 +4,7 @@ import path from 'node:path';
 import { listAttachments } from '@/db/repositories/attachments';
 import { findActiveStory } from '@/db/repositories/stories';
 import { readDraftForms } from '@/lib/moments/drafts';
-import { isPhotoFileIntact } from '@/lib/photos/photo-checksums';
+import { isFileIntact } from '@/lib/photos/photo-checksums';
 import { getAttachmentPath } from '@/lib/photos/photo-files';
 import cloudFixture from '../fixtures/cloud-v2.json';
 import { readActiveRecords, restoreBytes } from '../support/backup';
@@ -85,7 +85,7 @@ describe.each([
     const checks = (await database.read(listAttachments)).flatMap(
       ({ id, files }) =>
         files.map(({ variant, checksum }) =>
-          isPhotoFileIntact(
+          isFileIntact(
             fileSystem,
             getAttachmentPath(fileSystem, id, variant),
             checksum,

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { deleteRecords } from '@/db/records';
 import { deletePerson } from '@/lib/family/delete-person';
-import { getPhotoDirectory } from '@/lib/photos/photo-files';
+import { getAttachmentDirectory } from '@/lib/photos/photo-files';
 import { saveMoment } from '@/lib/moments/save-moment';
 import {
   addMoment,
@@ -64,7 +64,7 @@ it('puts a removed photo back in its moment', async () => {
 it('removes the photo files on "Delete now"', async () => {
   const story = await createStoryWithDeletedMoment();
   const { fileSystem } = story;
-  const photoDirectory = getPhotoDirectory(fileSystem);
+  const photoDirectory = getAttachmentDirectory(fileSystem);
   await openRecentlyDeleted(story);
 
   await pressButton('Delete now: Our wedding');

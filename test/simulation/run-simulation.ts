@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { range } from 'es-toolkit';
-import { deleteDiscardedPhotoFiles } from '@/lib/photos/discarded-photo-files';
+import { deleteDiscardedFiles } from '@/lib/photos/discarded-files';
 import { createStory } from '@/lib/stories/create-story';
 import { beginCompaction } from '@/lib/sync/compaction';
 import { LISTING_LAG_MS } from '@/lib/sync/sync-session';
@@ -30,7 +30,7 @@ export async function runSimulation(random: Random) {
   const { cloud, devices } = simulation;
   const newDevice = await SimulatedDevice.create(cloud, simulation.history);
   await newDevice.startPass();
-  for (const device of devices) await deleteDiscardedPhotoFiles(device);
+  for (const device of devices) await deleteDiscardedFiles(device);
   return {
     ...simulation,
     newDevice,

@@ -2,7 +2,8 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View, type ImageStyle } from 'react-native';
-import type { PhotoSize, PhotoStatus } from '@/domain/photo';
+import type { AttachmentStatus } from '@/domain/attachment';
+import type { PhotoSize } from '@/domain/photo';
 import { getShownImage, type StoredImage } from '@/domain/photo-image';
 import { useIsPhotoDownloaded } from '@/hooks/sync/use-sync';
 import { useServices } from '@/hooks/use-services';
@@ -10,7 +11,9 @@ import { getPhotoUri } from '@/lib/photos/photo-files';
 import { mergeClassNames } from '../ui/class-names';
 import { OverlayLabel } from './OverlayLabel';
 
-type ShownImage = Omit<StoredImage, 'checksums'> & { status?: PhotoStatus };
+type ShownImage = Omit<StoredImage, 'checksums'> & {
+  status?: AttachmentStatus;
+};
 
 interface PhotoImageProps {
   /** Its adjusted version is shown where it has one. */

@@ -1,7 +1,6 @@
 // An attachment is a record with files: a photo, one of its images, or a narration with a recording.
 import { eq } from 'drizzle-orm';
-import type { FileVariant } from '@/domain/attachment';
-import type { PhotoStatus } from '@/domain/photo';
+import type { AttachmentStatus, FileVariant } from '@/domain/attachment';
 import type { Checksum } from '@/domain/photo-image';
 import {
   checksumSchema,
@@ -22,7 +21,7 @@ export interface Attachment {
   id: string;
   storyId: string;
   ownerId: string;
-  status: PhotoStatus;
+  status: AttachmentStatus;
   /** A format 1 photo has no checksums. */
   files: { variant: FileVariant; checksum: Checksum | undefined }[];
   /** When this device applied the batch that holds the record. */
@@ -69,7 +68,7 @@ export async function countDownloadingAttachments(
 export async function setAttachmentStatus(
   transaction: Transaction,
   ids: string[],
-  status: PhotoStatus,
+  status: AttachmentStatus,
 ): Promise<void> {
   if (ids.length === 0) return;
   for (const table of ATTACHMENT_TABLES) {

@@ -1,5 +1,6 @@
 import { findPhoto, PHOTO_TABLES } from '@/db/repositories/photos';
-import type { DeviceImage, PhotoStatus } from '@/domain/photo';
+import type { AttachmentStatus } from '@/domain/attachment';
+import type { DeviceImage } from '@/domain/photo';
 import { listImages } from '@/domain/photo-image';
 import { getPhotoPath } from '@/lib/photos/photo-files';
 import { useIsPhotoDownloaded } from '../sync/use-sync';
@@ -10,13 +11,13 @@ import { useServices } from '../use-services';
 export function useImageStatus(
   photoId: string,
   imageId: string,
-): PhotoStatus | undefined {
+): AttachmentStatus | undefined {
   const { fileSystem } = useServices();
   const isDownloaded = useIsPhotoDownloaded(imageId, 'full');
   return useDatabaseQuery({
     key: ['imageStatus', photoId, imageId, isDownloaded],
     tables: PHOTO_TABLES,
-    read: async (connection): Promise<PhotoStatus> => {
+    read: async (connection): Promise<AttachmentStatus> => {
       const path = getPhotoPath(fileSystem, imageId, 'full');
       if (await fileSystem.getFileInfo(path)) return 'local';
       const photo = await findPhoto(connection, photoId);

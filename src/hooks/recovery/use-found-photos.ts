@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { fileDeletions } from '@/db/schema/device';
 import { photos } from '@/db/schema/records';
 import type { AppServices } from '@/lib/app-services';
-import type { PhotoFile } from '@/lib/photos/discarded-photo-files';
+import type { AttachmentFile } from '@/lib/photos/discarded-files';
 import {
   createFoundPhotoPicker,
   discardImportedOriginals,
@@ -17,7 +17,7 @@ import { useServices } from '../use-services';
 import { useSetting } from '../use-setting';
 
 /** Undefined while loading, and on a device that has never lost its database. */
-export function useFoundPhotos(): PhotoFile[] | undefined {
+export function useFoundPhotos(): AttachmentFile[] | undefined {
   const services = useServices();
   const step = useSetting(RECOVERY_STEP);
   return useQuery({

@@ -7,8 +7,8 @@ import {
 import { listImages } from '@/domain/photo-image';
 import type { FileSystem } from '@/services/file-system';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
-import { isPhotoFileIntact } from '../photos/photo-checksums';
-import { getPhotoDirectory } from '../photos/photo-files';
+import { isFileIntact } from '../photos/photo-checksums';
+import { getAttachmentDirectory } from '../photos/photo-files';
 import type { SourceFile } from './write-archive';
 
 /** Photos whose full-size file is not in the backup. */
@@ -24,7 +24,7 @@ export async function collectPhotoFiles(
   photos: DevicePhoto[],
   { signal, onProgress }: TaskOptions,
 ): Promise<{ files: SourceFile[]; omittedCounts: OmittedPhotoCounts }> {
-  const directory = getPhotoDirectory(fileSystem);
+  const directory = getAttachmentDirectory(fileSystem);
   const entries = await fileSystem.listDirectory(directory);
   const byteCountsByName = new Map(
     entries.map(({ name, size }) => [name, size]),
@@ -49,7 +49,7 @@ export async function collectPhotoFiles(
         : 'missingPhotoCount';
     }
     if (
-      !(await isPhotoFileIntact(
+      !(await isFileIntact(
         fileSystem,
         `${directory}/${name}`,
         image.checksums?.[size],

@@ -4,8 +4,8 @@ import type { FileSystem } from '@/services/file-system';
 import { throwIfCancelled } from '../cancellation';
 import { getRecordingPath } from '../narrations/recording-files';
 import { stripM4aMetadata } from '../narrations/strip-m4a-metadata';
-import { computeChecksum, isPhotoFileIntact } from '../photos/photo-checksums';
-import { getPhotoDirectory } from '../photos/photo-files';
+import { computeChecksum, isFileIntact } from '../photos/photo-checksums';
+import { getAttachmentDirectory } from '../photos/photo-files';
 import type { SourceFile } from './write-archive';
 
 interface RecordingContents {
@@ -28,7 +28,7 @@ export async function collectRecordingFiles(
     files: [],
     omittedRecordingCount: 0,
   };
-  const directory = strippedDirectory ?? getPhotoDirectory(fileSystem);
+  const directory = strippedDirectory ?? getAttachmentDirectory(fileSystem);
 
   async function addFile(narration: Narration): Promise<Narration> {
     const { id, recording } = narration;
@@ -37,7 +37,7 @@ export async function collectRecordingFiles(
     const storedPath = getRecordingPath(fileSystem, id);
     const path = `${directory}/${name}`;
     const isUsable =
-      (await isPhotoFileIntact(fileSystem, storedPath, recording.checksum)) &&
+      (await isFileIntact(fileSystem, storedPath, recording.checksum)) &&
       (strippedDirectory === null ||
         (await stripM4aMetadata(fileSystem, storedPath, path)));
     if (!isUsable) {

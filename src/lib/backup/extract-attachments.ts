@@ -9,7 +9,7 @@ import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
 import { createWorkDirectory } from '../files/export-files';
 import { writeThumbnail } from '../photos/import-photo';
-import { isPhotoFileIntact } from '../photos/photo-checksums';
+import { isFileIntact } from '../photos/photo-checksums';
 import { splitTask } from '../progress';
 
 export type PhotoServices = Pick<
@@ -145,7 +145,7 @@ async function extractFile(
       archiver.extractArchive({ archivePath, outputDirectory, entryPath }),
     ));
   const path = getExtractedPath(extraction, id, variant);
-  return isExtracted && (await isPhotoFileIntact(fileSystem, path, checksum))
+  return isExtracted && (await isFileIntact(fileSystem, path, checksum))
     ? path
     : null;
 }

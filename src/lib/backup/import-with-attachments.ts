@@ -6,9 +6,9 @@ import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
 import { getRecordingPath } from '../narrations/recording-files';
 import {
-  filterUnreferencedPhotoIds,
-  recordPhotoImport,
-} from '../photos/discarded-photo-files';
+  filterUnreferencedIds,
+  recordAttachmentImport,
+} from '../photos/discarded-files';
 import { deletePhotoFiles } from '../photos/photo-files';
 import type { BackupArchive, PhotoServices } from './extract-attachments';
 import {
@@ -53,7 +53,7 @@ export async function importWithAttachments<Result>(
   const { database, fileSystem } = services;
   const { imageIds, recordingIds } = attachmentIds;
   const fileIds = [...imageIds, ...recordingIds];
-  await recordPhotoImport(services, fileIds);
+  await recordAttachmentImport(services, fileIds);
   try {
     const files = await restoreAttachmentFiles(
       services,
@@ -70,7 +70,7 @@ export async function importWithAttachments<Result>(
   } catch (error) {
     // Sync can meanwhile insert a received record under the same derived id.
     const unusedIds = await database.read(connection =>
-      filterUnreferencedPhotoIds(connection, fileIds),
+      filterUnreferencedIds(connection, fileIds),
     );
     const isUnused = (id: string): boolean => unusedIds.has(id);
     await deletePhotoFiles(fileSystem, imageIds.filter(isUnused));

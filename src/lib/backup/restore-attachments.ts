@@ -1,14 +1,11 @@
 import type { IdMapper } from '@/domain/backup/build-records';
-import type {
-  ImportedPhoto,
-  PhotoChecksums,
-  PhotoStatus,
-} from '@/domain/photo';
+import type { AttachmentStatus } from '@/domain/attachment';
+import type { ImportedPhoto, PhotoChecksums } from '@/domain/photo';
 import type { StoredImage } from '@/domain/photo-image';
 import type { TaskOptions } from '../cancellation';
 import { getRecordingPath } from '../narrations/recording-files';
 import { computePhotoChecksums } from '../photos/photo-checksums';
-import { getPhotoDirectory, getPhotoPath } from '../photos/photo-files';
+import { getAttachmentDirectory, getPhotoPath } from '../photos/photo-files';
 import {
   extractAttachments,
   type BackupArchive,
@@ -67,7 +64,7 @@ export async function restoreAttachmentFiles(
     recordingIds.add(narrationId);
   }
 
-  await fileSystem.createDirectory(getPhotoDirectory(fileSystem));
+  await fileSystem.createDirectory(getAttachmentDirectory(fileSystem));
   await extractAttachments(
     services,
     archive,
@@ -81,10 +78,10 @@ export async function restoreAttachmentFiles(
 export function applyRestoredFiles<Photo extends ImportedPhoto>(
   photo: Photo,
   { checksumsById }: RestoredFiles,
-): Photo & { status: PhotoStatus } {
+): Photo & { status: AttachmentStatus } {
   const updateImage = <Image extends StoredImage>(
     image: Image,
-  ): Image & { status: PhotoStatus } => ({
+  ): Image & { status: AttachmentStatus } => ({
     ...image,
     checksums: checksumsById.get(image.id) ?? image.checksums,
     status: checksumsById.has(image.id) ? 'local' : 'missing',

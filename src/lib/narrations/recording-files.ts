@@ -1,9 +1,12 @@
 import type { Checksum } from '@/domain/photo-image';
 import type { FileSystem } from '@/services/file-system';
 import type { AppServices } from '../app-services';
-import { recordPhotoImport } from '../photos/discarded-photo-files';
+import { recordAttachmentImport } from '../photos/discarded-files';
 import { computeChecksum } from '../photos/photo-checksums';
-import { getAttachmentPath, getPhotoDirectory } from '../photos/photo-files';
+import {
+  getAttachmentPath,
+  getAttachmentDirectory,
+} from '../photos/photo-files';
 
 export function getRecordingPath(
   fileSystem: FileSystem,
@@ -19,8 +22,8 @@ export async function storeRecording(
 ): Promise<Checksum> {
   const { fileSystem } = services;
   const checksum = await computeChecksum(fileSystem, sourcePath);
-  await recordPhotoImport(services, [id]);
-  await fileSystem.createDirectory(getPhotoDirectory(fileSystem));
+  await recordAttachmentImport(services, [id]);
+  await fileSystem.createDirectory(getAttachmentDirectory(fileSystem));
   await fileSystem.moveFile(sourcePath, getRecordingPath(fileSystem, id));
   return checksum;
 }

@@ -9,11 +9,11 @@ import {
 import type { StoredImage } from '@/domain/photo-image';
 import type { PickedPhoto } from '@/services/photos';
 import type { AppServices } from '../app-services';
-import { recordPhotoImport } from './discarded-photo-files';
+import { recordAttachmentImport } from './discarded-files';
 import { computePhotoChecksums } from './photo-checksums';
 import { NotAnImageError } from './photo-errors';
 import {
-  getPhotoDirectory,
+  getAttachmentDirectory,
   deletePhotoFiles,
   getPhotoPath,
 } from './photo-files';
@@ -58,9 +58,9 @@ export async function storeImage(
   const fullPath = getPhotoPath(fileSystem, id, 'full');
   const thumbnailPath = getPhotoPath(fileSystem, id, 'thumbnail');
 
-  await recordPhotoImport(services, [id]);
+  await recordAttachmentImport(services, [id]);
   try {
-    await fileSystem.createDirectory(getPhotoDirectory(fileSystem));
+    await fileSystem.createDirectory(getAttachmentDirectory(fileSystem));
     const { width, height } = await writeFullSize(fullPath);
     await writeThumbnail(imageProcessor, fullPath, thumbnailPath);
     const blurhash = await imageProcessor.encodeBlurhash(thumbnailPath);

@@ -23,7 +23,7 @@ export async function computePhotoChecksums(
  * Whether the file at `path` exists and matches `checksum`. A format 1 photo
  * has none, so its file only has to start and end as a JPEG.
  */
-export async function isPhotoFileIntact(
+export async function isFileIntact(
   fileSystem: FileSystem,
   path: string,
   checksum: Checksum | undefined,

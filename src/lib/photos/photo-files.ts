@@ -2,8 +2,8 @@ import { getAttachmentFileName, type FileVariant } from '@/domain/attachment';
 import type { PhotoSize } from '@/domain/photo';
 import type { FileSystem } from '@/services/file-system';
 
-/** Holds recordings too. No path is stored, because the documents directory moves when iOS updates the app. */
-export function getPhotoDirectory(fileSystem: FileSystem): string {
+/** Holds photos and recordings. No path is stored, because the documents directory moves when iOS updates the app. */
+export function getAttachmentDirectory(fileSystem: FileSystem): string {
   return `${fileSystem.documentsDirectory}/photos`;
 }
 
@@ -12,7 +12,7 @@ export function getAttachmentPath(
   id: string,
   variant: FileVariant,
 ): string {
-  return `${getPhotoDirectory(fileSystem)}/${getAttachmentFileName(id, variant)}`;
+  return `${getAttachmentDirectory(fileSystem)}/${getAttachmentFileName(id, variant)}`;
 }
 
 export function getPhotoPath(

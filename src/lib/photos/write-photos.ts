@@ -8,12 +8,8 @@ import {
 } from '@/db/records';
 import { listPhotoImages } from '@/db/repositories/photos';
 import { filterStoredIds } from '@/db/repositories/record-rows';
-import type {
-  ImportedPhoto,
-  Photo,
-  PhotoEdit,
-  PhotoStatus,
-} from '@/domain/photo';
+import type { AttachmentStatus } from '@/domain/attachment';
+import type { ImportedPhoto, Photo, PhotoEdit } from '@/domain/photo';
 import {
   getImageRole,
   type ImageRole,
@@ -25,12 +21,12 @@ import {
 type PhotoReferences = Pick<Photo, 'id' | 'storyId' | 'ownerId'>;
 type NewImage = StoredImage & {
   adjustment?: PhotoAdjustment;
-  status?: PhotoStatus;
+  status?: AttachmentStatus;
 };
 
 export async function insertPhotos(
   transaction: Transaction,
-  photos: (Photo & ImportedPhoto & { status?: PhotoStatus })[],
+  photos: (Photo & ImportedPhoto & { status?: AttachmentStatus })[],
 ): Promise<void> {
   await insertRecords(transaction, 'photo', photos);
   await insertRecords(

@@ -18,7 +18,7 @@ import {
 import { toUnreadable } from '../photo-import/scan-photos';
 import { importPhoto } from '../photos/import-photo';
 import { PhotoTooLargeError } from '../photos/photo-errors';
-import { getPhotoDirectory } from '../photos/photo-files';
+import { getAttachmentDirectory } from '../photos/photo-files';
 import { readPhotoMetadata } from '../photos/read-photo-metadata';
 import type { TransformServices } from '../photos/store-transformed-image';
 import { findPrints } from './find-prints';
@@ -35,7 +35,7 @@ export function getPictureSourcePath(
   fileSystem: FileSystem,
   pictureId: string,
 ): string {
-  return `${getPhotoDirectory(fileSystem)}/${pictureId}.source`;
+  return `${getAttachmentDirectory(fileSystem)}/${pictureId}.source`;
 }
 
 /** Finds the prints in each of `sources`, and adds it to the story's session. A cancelled run keeps those added. */

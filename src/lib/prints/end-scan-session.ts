@@ -7,7 +7,7 @@ import {
   updateScanSession,
 } from '@/db/repositories/scan-sessions';
 import { EMPTY_SCAN_SESSION } from '@/domain/prints/scan-session';
-import { deleteDiscardedPhotoFiles } from '../photos/discarded-photo-files';
+import { deleteDiscardedFiles } from '../photos/discarded-files';
 import type { TransformServices } from '../photos/store-transformed-image';
 import { findPrintMoment } from './open-print';
 
@@ -31,7 +31,7 @@ export async function endScanSession(
     await updateScanSession(transaction, storyId, () => EMPTY_SCAN_SESSION);
     return uniq(savedIds);
   });
-  await deleteDiscardedPhotoFiles(services);
+  await deleteDiscardedFiles(services);
   return momentIds;
 }
 

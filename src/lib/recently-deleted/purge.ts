@@ -2,7 +2,7 @@ import { listIdsDeletedBefore, purgeRecords } from '@/db/purge';
 import { RECORD_KINDS, RETENTION_MS, type RecordKind } from '@/domain/record';
 import type { AppServices } from '../app-services';
 import { storeCarriedLinks } from '../family/store-carried-links';
-import { deleteDiscardedPhotoFiles } from '../photos/discarded-photo-files';
+import { deleteDiscardedFiles } from '../photos/discarded-files';
 import { deleteObsoleteRecordingData } from '../recording/obsolete-data';
 
 type PurgeServices = Pick<AppServices, 'clock' | 'database' | 'fileSystem'>;
@@ -17,7 +17,7 @@ export async function purgeDeletedRecords(
     if (kind === 'person') await storeCarriedLinks(transaction, ids);
     await purgeRecords(transaction, kind, ids);
   });
-  await deleteDiscardedPhotoFiles(services);
+  await deleteDiscardedFiles(services);
   await deleteObsoleteRecordingData(services);
 }
 

@@ -13,11 +13,11 @@ import type { FileVariant } from '@/domain/attachment';
 import type { PhotoPicker } from '@/services/photos';
 import type { AppServices } from '../app-services';
 import {
-  deleteDiscardedPhotoFiles,
-  filterUnreferencedPhotoIds,
-  listPhotoFiles,
-  type PhotoFile,
-} from '../photos/discarded-photo-files';
+  deleteDiscardedFiles,
+  filterUnreferencedIds,
+  listAttachmentFiles,
+  type AttachmentFile,
+} from '../photos/discarded-files';
 import { getAttachmentPath, getPhotoPath } from '../photos/photo-files';
 
 type FoundPhotoServices = Pick<AppServices, 'database' | 'fileSystem'>;
@@ -27,34 +27,31 @@ const ORIGINAL_VARIANTS: FileVariant[] = ['full', 'audio'];
 /** Lists the full-size files, in the order in which they were added. */
 export function listFoundPhotos(
   services: FoundPhotoServices,
-): Promise<PhotoFile[]> {
+): Promise<AttachmentFile[]> {
   return listFoundFiles(services, ['full']);
 }
 
 export function listFoundRecordings(
   services: FoundPhotoServices,
-): Promise<PhotoFile[]> {
+): Promise<AttachmentFile[]> {
   return listFoundFiles(services, ['audio']);
 }
 
 async function listFoundFiles(
   services: FoundPhotoServices,
   variants: FileVariant[],
-): Promise<PhotoFile[]> {
+): Promise<AttachmentFile[]> {
   const files = await listFiles(services, variants);
-  const fileIds = files.map(({ photoId }) => photoId);
+  const fileIds = files.map(({ attachmentId }) => attachmentId);
   return services.database.read(async connection => {
-    const unreferencedIds = await filterUnreferencedPhotoIds(
-      connection,
-      fileIds,
-    );
+    const unreferencedIds = await filterUnreferencedIds(connection, fileIds);
     const discardedIds = new Set([
       ...(await listFileDeletions(connection, Number.MAX_SAFE_INTEGER)),
       ...(await filterPurgedIds(connection, fileIds)),
     ]);
     return sortBy(files, ['modifiedAt']).filter(
-      ({ photoId }) =>
-        unreferencedIds.has(photoId) && !discardedIds.has(photoId),
+      ({ attachmentId }) =>
+        unreferencedIds.has(attachmentId) && !discardedIds.has(attachmentId),
     );
   });
 }
@@ -70,8 +67,8 @@ export function createFoundPhotoPicker(
     pickPhotos: async maxCount =>
       (await listFoundPhotos(services))
         .slice(0, maxCount)
-        .map(({ photoId }, index) => ({
-          id: photoId,
+        .map(({ attachmentId }, index) => ({
+          id: attachmentId,
           fileName: `Photo ${index + 1}`,
         })),
     copyPhotoToCache: async ({ id }) => {
@@ -93,20 +90,20 @@ export async function discardImportedOriginals(
   if (foundFiles.length === 0) return;
   const storedHashes = await listStoredHashes(services, foundFiles);
   const importedIds: string[] = [];
-  for (const { photoId, path } of foundFiles) {
+  for (const { attachmentId, path } of foundFiles) {
     const hash = await services.fileSystem.computeSha256(path);
-    if (storedHashes.has(hash)) importedIds.push(photoId);
+    if (storedHashes.has(hash)) importedIds.push(attachmentId);
   }
   await services.database.write(transaction =>
     insertFileDeletions(transaction, importedIds, 0),
   );
-  await deleteDiscardedPhotoFiles(services);
+  await deleteDiscardedFiles(services);
 }
 
 /** The hashes of each photo's source, and of the stored files that could equal one of `foundFiles`. */
 async function listStoredHashes(
   services: FoundPhotoServices,
-  foundFiles: PhotoFile[],
+  foundFiles: AttachmentFile[],
 ): Promise<Set<string>> {
   const foundSizes = new Set(foundFiles.map(({ size }) => size));
   const files = (await listFiles(services, ORIGINAL_VARIANTS)).filter(
@@ -121,12 +118,12 @@ async function listStoredHashes(
     return new Set(
       await filterStoredAttachmentIds(
         connection,
-        files.map(({ photoId }) => photoId),
+        files.map(({ attachmentId }) => attachmentId),
       ),
     );
   });
-  for (const { photoId, path } of files) {
-    if (storedIds.has(photoId))
+  for (const { attachmentId, path } of files) {
+    if (storedIds.has(attachmentId))
       hashes.add(await services.fileSystem.computeSha256(path));
   }
   return hashes;
@@ -135,10 +132,12 @@ async function listStoredHashes(
 async function listFiles(
   { fileSystem }: FoundPhotoServices,
   variants: FileVariant[],
-): Promise<PhotoFile[]> {
-  return (await listPhotoFiles(fileSystem)).filter(({ photoId, path }) =>
-    variants.some(
-      variant => path === getAttachmentPath(fileSystem, photoId, variant),
-    ),
+): Promise<AttachmentFile[]> {
+  return (await listAttachmentFiles(fileSystem)).filter(
+    ({ attachmentId, path }) =>
+      variants.some(
+        variant =>
+          path === getAttachmentPath(fileSystem, attachmentId, variant),
+      ),
   );
 }

@@ -5,9 +5,9 @@ import { createMomentInput } from '@/domain/moment-input';
 import type { AppServices } from '../app-services';
 import { writeMoment } from '../moments/save-moment';
 import {
-  deleteDiscardedPhotoFiles,
-  type PhotoFile,
-} from '../photos/discarded-photo-files';
+  deleteDiscardedFiles,
+  type AttachmentFile,
+} from '../photos/discarded-files';
 import { importRecording } from '../recording/import-recording';
 import type { SaveServices } from '../recording/save-recording';
 import { listFoundRecordings } from './found-photos';
@@ -28,14 +28,14 @@ export async function addFoundRecordings(
       (error: unknown) => errors.push(error),
     );
   }
-  await deleteDiscardedPhotoFiles(services);
+  await deleteDiscardedFiles(services);
   if (errors.length > 0) throw errors[0];
   return files.length;
 }
 
 async function addRecording(
   services: SaveServices,
-  file: PhotoFile,
+  file: AttachmentFile,
   { storyId, title }: { storyId: string; title: string },
 ): Promise<void> {
   const { fileSystem } = services;
@@ -57,7 +57,7 @@ async function addRecording(
     { path, fileName: title },
     async transaction => {
       await writeMoment(transaction, moment);
-      await insertFileDeletions(transaction, [file.photoId], 0);
+      await insertFileDeletions(transaction, [file.attachmentId], 0);
     },
   );
 }

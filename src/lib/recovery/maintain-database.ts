@@ -11,7 +11,7 @@ import { RESTRICTION_TABLES } from '@/db/repositories/restrictions';
 import { listStories } from '@/db/repositories/stories';
 import { settings } from '@/db/schema/device';
 import { tombstones } from '@/db/schema/records';
-import { deleteDiscardedPhotoFiles } from '../photos/discarded-photo-files';
+import { deleteDiscardedFiles } from '../photos/discarded-files';
 import { updateKeywordIndex } from '../search/keyword-search';
 import { watchTables } from '../search/watch-tables';
 import {
@@ -93,7 +93,7 @@ export async function erasePurgedContent(
   await fileSystem.deletePath(getDatabasePath(services, SET_ASIDE_DIRECTORY));
   await updateKeywordIndex(services);
   await database.write(deletePurgedRemnants);
-  await deleteDiscardedPhotoFiles(services);
+  await deleteDiscardedFiles(services);
   if (await hasSpaceForSnapshot(services)) {
     await renewSnapshot(services);
   } else {

@@ -1,6 +1,6 @@
 import { openDatabase, type Database } from '@/db/database';
 import { DamagedDatabaseError } from '@/db/errors';
-import { getPhotoDirectory } from '../photos/photo-files';
+import { getAttachmentDirectory } from '../photos/photo-files';
 import {
   getDatabasePath,
   SET_ASIDE_DIRECTORY,
@@ -38,7 +38,7 @@ async function assertFirstLaunch(services: FileServices): Promise<void> {
   for (const directory of [
     getDatabasePath(services, SNAPSHOT_DIRECTORY),
     getDatabasePath(services, SET_ASIDE_DIRECTORY),
-    getPhotoDirectory(fileSystem),
+    getAttachmentDirectory(fileSystem),
   ]) {
     if ((await fileSystem.listDirectory(directory)).length > 0) {
       throw new DamagedDatabaseError(`file is empty, but ${directory} is not`);

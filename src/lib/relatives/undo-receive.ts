@@ -8,7 +8,7 @@ import { findStory } from '@/db/repositories/stories';
 import { listStoryContents } from '@/db/repositories/story-contents';
 import { listUnsavedEdits } from '@/db/repositories/unsaved-edits';
 import type { AppServices } from '../app-services';
-import { deleteDiscardedPhotoFiles } from '../photos/discarded-photo-files';
+import { deleteDiscardedFiles } from '../photos/discarded-files';
 import {
   getReceiveHistorySetting,
   readContentHashes,
@@ -52,7 +52,7 @@ export async function undoReceive(
     }
     return removedIds.size < storedIds.length;
   });
-  await deleteDiscardedPhotoFiles(services);
+  await deleteDiscardedFiles(services);
   return { hasKeptRecords };
 }
 

@@ -5,7 +5,7 @@ import type { StorybookOptions } from '@/domain/storybook';
 import type { FileSystem } from '@/services/file-system';
 import type { AppServices } from '../app-services';
 import type { TaskOptions } from '../cancellation';
-import { getPhotoDirectory, getPhotoPath } from '../photos/photo-files';
+import { getAttachmentDirectory, getPhotoPath } from '../photos/photo-files';
 import {
   listShareableMoments,
   listShareableNarrations,
@@ -62,7 +62,9 @@ export async function readBookContent(
 async function createPhotoFinder(
   fileSystem: FileSystem,
 ): Promise<BookSource['findPhoto']> {
-  const entries = await fileSystem.listDirectory(getPhotoDirectory(fileSystem));
+  const entries = await fileSystem.listDirectory(
+    getAttachmentDirectory(fileSystem),
+  );
   const byteCountsByName = new Map(
     entries.map(({ name, size }) => [name, size]),
   );

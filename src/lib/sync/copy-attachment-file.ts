@@ -1,7 +1,7 @@
 // Each direction checks the file against its checksum, so damage never spreads.
 import { hasDamagedRow } from '@/db/damaged-rows';
 import { clearAppliedBatches } from '@/db/repositories/applied-batches';
-import { isPhotoFileIntact } from '../photos/photo-checksums';
+import { isFileIntact } from '../photos/photo-checksums';
 import { getAttachmentPath } from '../photos/photo-files';
 import { CloudError } from './cloud-error';
 import { getRepairRequestKey } from './object-keys';
@@ -17,7 +17,7 @@ export async function verifyLocalFile(
   inventory: FileInventory,
 ): Promise<boolean> {
   const path = getAttachmentPath(fileSystem, attachment.id, variant);
-  if (await isPhotoFileIntact(fileSystem, path, checksum)) return true;
+  if (await isFileIntact(fileSystem, path, checksum)) return true;
   session.damagedFileNames.add(fileName);
   inventory.localFileNames.delete(fileName);
   return false;
@@ -71,7 +71,7 @@ async function writeVerifiedCopy(
 ): Promise<string> {
   const path = `${fileSystem.cacheDirectory}/${fileName}.download`;
   await fileSystem.writeBytes(path, bytes);
-  if (await isPhotoFileIntact(fileSystem, path, checksum)) return path;
+  if (await isFileIntact(fileSystem, path, checksum)) return path;
   await fileSystem.deletePath(path);
   throw new CloudError('unreadable', `object ${key} fails its checksum`);
 }

@@ -1,8 +1,11 @@
 import { keyBy } from 'es-toolkit';
 import type { Attachment } from '@/db/repositories/attachments';
-import { getAttachmentFileName, type FileVariant } from '@/domain/attachment';
+import {
+  getAttachmentFileName,
+  type AttachmentStatus,
+  type FileVariant,
+} from '@/domain/attachment';
 import type { Checksum } from '@/domain/photo-image';
-import type { PhotoStatus } from '@/domain/photo';
 import {
   getAttachmentKey,
   getRepairRequestKey,
@@ -81,7 +84,7 @@ export function computeAttachmentStatus(
   attachment: Attachment,
   { cloudKeys, localFileNames }: FileInventory,
   time: number,
-): PhotoStatus {
+): AttachmentStatus {
   const absentFiles = listFileTransfers([attachment]).filter(
     ({ fileName }) => !localFileNames.has(fileName),
   );

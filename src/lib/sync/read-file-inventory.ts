@@ -1,4 +1,4 @@
-import { getPhotoDirectory } from '../photos/photo-files';
+import { getAttachmentDirectory } from '../photos/photo-files';
 import { verifyLocalFile } from './copy-attachment-file';
 import { getRepairRequestKey, ATTACHMENT_PREFIX } from './object-keys';
 import type { FileInventory, FileTransfer } from './plan-file-transfers';
@@ -44,7 +44,7 @@ async function listLocalFileNames(
   { fileSystem, session }: SyncContext,
   files: FileTransfer[],
 ): Promise<Set<string>> {
-  const directory = getPhotoDirectory(fileSystem);
+  const directory = getAttachmentDirectory(fileSystem);
   await fileSystem.createDirectory(directory);
   const entries = await fileSystem.listDirectory(directory);
   const byteCounts = new Map(entries.map(({ name, size }) => [name, size]));

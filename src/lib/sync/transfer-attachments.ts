@@ -7,7 +7,7 @@ import {
   type Attachment,
 } from '@/db/repositories/attachments';
 import { listPurgedIds } from '@/db/repositories/tombstones';
-import type { PhotoStatus } from '@/domain/photo';
+import type { AttachmentStatus } from '@/domain/attachment';
 import { downloadFile, uploadFile } from './copy-attachment-file';
 import { isPurgedAttachmentKey, parseAttachmentKey } from './object-keys';
 import {
@@ -25,7 +25,7 @@ import type { SyncContext } from './sync-session';
 
 /** Statuses are saved after each group, because every save refreshes the screens. */
 const TRANSFERS_PER_GROUP = 24;
-const STATUSES: PhotoStatus[] = ['local', 'downloading', 'missing'];
+const STATUSES: AttachmentStatus[] = ['local', 'downloading', 'missing'];
 
 /** Deletes the cloud's purged attachments, then copies each file that only one side has intact. */
 export async function transferAttachments(context: SyncContext): Promise<void> {

@@ -64,7 +64,7 @@ function ImportSteps(): ReactNode {
 }
 
 function Introduction({ onStart }: { onStart: () => void }): ReactNode {
-  const photoIds = useFoundPhotos()?.map(({ photoId }) => photoId);
+  const photoIds = useFoundPhotos()?.map(({ attachmentId }) => attachmentId);
   if (!photoIds) {
     return (
       <ScreenBody>

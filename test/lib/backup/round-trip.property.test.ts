@@ -6,7 +6,7 @@ import { setActiveStory } from '@/db/repositories/stories';
 import { UNSET_FLAG, updateFlag } from '@/domain/enable-wins-flag';
 import { listImages } from '@/domain/photo-image';
 import { getRecordingPath } from '@/lib/narrations/recording-files';
-import { getPhotoDirectory, getPhotoPath } from '@/lib/photos/photo-files';
+import { getAttachmentDirectory, getPhotoPath } from '@/lib/photos/photo-files';
 import { insertPhotos } from '@/lib/photos/write-photos';
 import {
   backUpStory,
@@ -220,7 +220,7 @@ async function insertStory(services: TestServices, plan: StoryPlan) {
     })),
   );
 
-  await fileSystem.createDirectory(getPhotoDirectory(fileSystem));
+  await fileSystem.createDirectory(getAttachmentDirectory(fileSystem));
   for (const { id, bytes } of allNarrations.filter(item => item.bytes)) {
     await fileSystem.writeBytes(getRecordingPath(fileSystem, id), bytes);
   }

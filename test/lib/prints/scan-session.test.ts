@@ -10,7 +10,7 @@ import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import { readDraftForms, saveDraft } from '@/lib/moments/drafts';
 import { deleteMoment } from '@/lib/moments/edit-moment';
 import { saveEdit } from '@/lib/moments/save-edit';
-import { deleteDiscardedPhotoFiles } from '@/lib/photos/discarded-photo-files';
+import { deleteDiscardedFiles } from '@/lib/photos/discarded-files';
 import { addPictures } from '@/lib/prints/add-pictures';
 import { cutBack } from '@/lib/prints/cut-print';
 import { endScanSession } from '@/lib/prints/end-scan-session';
@@ -288,7 +288,7 @@ describe('the files of a session', () => {
     const fileCount = await countFiles(story);
 
     story.clock.advanceDays(90);
-    await deleteDiscardedPhotoFiles(story);
+    await deleteDiscardedFiles(story);
 
     expect(await countFiles(story)).toBe(fileCount);
   });

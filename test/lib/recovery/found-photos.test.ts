@@ -36,7 +36,7 @@ async function loseDatabase() {
 }
 
 async function listFoundIds(phone) {
-  return (await listFoundPhotos(phone)).map(({ photoId }) => photoId);
+  return (await listFoundPhotos(phone)).map(({ attachmentId }) => attachmentId);
 }
 
 it('does not list a photo whose import is under way', async () => {

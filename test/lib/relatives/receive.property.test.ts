@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { RECORD_TABLES } from '@/db/record-tables';
 import { deleteRecords } from '@/db/records';
 import type { MomentChoice } from '@/domain/relatives/plan-moments';
-import { listPhotoFiles } from '@/lib/photos/discarded-photo-files';
+import { listAttachmentFiles } from '@/lib/photos/discarded-files';
 import { receiveMoments } from '@/lib/relatives/receive-moments';
 import { undoReceive } from '@/lib/relatives/undo-receive';
 import { backUpStory, createTaskOptions } from '../../support/backup';
@@ -186,7 +186,7 @@ async function readContents({ database, fileSystem }: TestStory) {
     ),
   );
   const files = await Promise.all(
-    (await listPhotoFiles(fileSystem)).map(
+    (await listAttachmentFiles(fileSystem)).map(
       async ({ name, path }) =>
         `${name} ${await fileSystem.computeSha256(path)}`,
     ),

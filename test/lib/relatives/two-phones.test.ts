@@ -1,6 +1,6 @@
 import { restoreRecords, updateRecords } from '@/db/records';
 import { listStoryContents } from '@/db/repositories/story-contents';
-import { listPhotoFiles } from '@/lib/photos/discarded-photo-files';
+import { listAttachmentFiles } from '@/lib/photos/discarded-files';
 import { receiveMoments } from '@/lib/relatives/receive-moments';
 import { undoReceive } from '@/lib/relatives/undo-receive';
 import { createTaskOptions, readActiveRecords } from '../../support/backup';
@@ -215,7 +215,7 @@ it('keeps the files of records that sync delivers during extraction', async () =
     receiveMoments(second, request, createTaskOptions()),
   ).rejects.toThrow('stored attachments differ');
 
-  expect(await listPhotoFiles(second.fileSystem)).toHaveLength(
-    (await listPhotoFiles(first.fileSystem)).length,
+  expect(await listAttachmentFiles(second.fileSystem)).toHaveLength(
+    (await listAttachmentFiles(first.fileSystem)).length,
   );
 });

@@ -1,6 +1,6 @@
 import { deleteRecords } from '@/db/records';
 import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
-import { listPhotoFiles } from '@/lib/photos/discarded-photo-files';
+import { listAttachmentFiles } from '@/lib/photos/discarded-files';
 import { ATTACHMENT_PREFIX } from '@/lib/sync/object-keys';
 import { createSyncedPhones } from '../../support/cloud';
 import {
@@ -99,7 +99,7 @@ it('deletes every image of a purged photo, on the phone and in the cloud', async
   await syncPhones(first);
 
   expect([
-    ...(await listPhotoFiles(first.fileSystem)),
+    ...(await listAttachmentFiles(first.fileSystem)),
     ...(await cloud.listKeys(ATTACHMENT_PREFIX)),
   ]).toEqual([]);
 });

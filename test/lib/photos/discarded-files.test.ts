@@ -3,7 +3,7 @@ import { purgeRecords } from '@/db/purge';
 import { fileDeletions } from '@/db/schema/device';
 import { saveDraft } from '@/lib/moments/drafts';
 import { deleteMoment } from '@/lib/moments/edit-moment';
-import { deleteDiscardedPhotoFiles } from '@/lib/photos/discarded-photo-files';
+import { deleteDiscardedFiles } from '@/lib/photos/discarded-files';
 import { startEdit } from '../../support/editing';
 import {
   addMoment,
@@ -13,11 +13,11 @@ import {
 
 async function countFilesAfterCleanup(story, elapsedDayCount) {
   story.clock.advanceDays(elapsedDayCount);
-  await deleteDiscardedPhotoFiles(story);
+  await deleteDiscardedFiles(story);
   return (await story.fileSystem.listDirectory('/documents/photos')).length;
 }
 
-describe('deleteDiscardedPhotoFiles', () => {
+describe('deleteDiscardedFiles', () => {
   it.each([
     [0, 2],
     [2, 0],

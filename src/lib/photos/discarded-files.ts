@@ -13,73 +13,73 @@ import { listScanPictureIds } from '@/db/repositories/scan-sessions';
 import { filterPurgedIds } from '@/db/repositories/tombstones';
 import type { FileInfo, FileSystem } from '@/services/file-system';
 import type { AppServices } from '../app-services';
-import { getPhotoDirectory } from './photo-files';
+import { getAttachmentDirectory } from './photo-files';
 
 /** An import that has neither a row nor a draft after this time is abandoned. */
 const IMPORT_TIMEOUT_MS = millisecondsInDay;
 
-export type PhotoFile = FileInfo & { photoId: string; path: string };
+export type AttachmentFile = FileInfo & { attachmentId: string; path: string };
 
-/** Call it before the photos' files are written, so that an abandoned import is cleaned up. */
-export function recordPhotoImport(
+/** Call it before the files are written, so that an abandoned import is cleaned up. */
+export function recordAttachmentImport(
   { database }: Pick<AppServices, 'database'>,
-  photoIds: string[],
+  attachmentIds: string[],
 ): Promise<void> {
   return database.write(transaction =>
     insertFileDeletions(
       transaction,
-      photoIds,
+      attachmentIds,
       transaction.clock.getTime() + IMPORT_TIMEOUT_MS,
     ),
   );
 }
 
-/** Deletes the files of purged photos and of abandoned imports. */
-export async function deleteDiscardedPhotoFiles({
+/** Deletes the files of purged photos and recordings, and of abandoned imports. */
+export async function deleteDiscardedFiles({
   clock,
   database,
   fileSystem,
 }: Pick<AppServices, 'clock' | 'database' | 'fileSystem'>): Promise<void> {
-  const files = await listPhotoFiles(fileSystem);
-  const fileIds = files.map(({ photoId }) => photoId);
+  const files = await listAttachmentFiles(fileSystem);
+  const fileIds = files.map(({ attachmentId }) => attachmentId);
   const discardedIds = await database.read(async connection =>
-    filterUnreferencedPhotoIds(connection, [
+    filterUnreferencedIds(connection, [
       ...(await listFileDeletions(connection, clock.getTime())),
-      // A download can finish after its photo was purged.
+      // A download can finish after its record was purged.
       ...(await filterPurgedIds(connection, fileIds)),
     ]),
   );
   if (discardedIds.size === 0) return;
 
-  for (const { photoId, path } of files) {
-    if (discardedIds.has(photoId)) await fileSystem.deletePath(path);
+  for (const { attachmentId, path } of files) {
+    if (discardedIds.has(attachmentId)) await fileSystem.deletePath(path);
   }
   await database.write(transaction =>
     removeFileDeletions(transaction, [...discardedIds]),
   );
 }
 
-export async function listPhotoFiles(
+export async function listAttachmentFiles(
   fileSystem: FileSystem,
-): Promise<PhotoFile[]> {
-  const directory = getPhotoDirectory(fileSystem);
+): Promise<AttachmentFile[]> {
+  const directory = getAttachmentDirectory(fileSystem);
   const files = await fileSystem.listDirectory(directory);
   return files.map(file => ({
     ...file,
-    photoId: file.name.slice(0, file.name.indexOf('.')),
+    attachmentId: file.name.slice(0, file.name.indexOf('.')),
     path: `${directory}/${file.name}`,
   }));
 }
 
-/** Returns those of `photoIds` that have no row and are in no draft or scan session. */
-export async function filterUnreferencedPhotoIds(
+/** Returns those of `attachmentIds` that have no row and are in no draft or scan session. */
+export async function filterUnreferencedIds(
   connection: Connection,
-  photoIds: string[],
+  attachmentIds: string[],
 ): Promise<Set<string>> {
   const referencedIds = [
-    ...(await filterStoredAttachmentIds(connection, uniq(photoIds))),
+    ...(await filterStoredAttachmentIds(connection, uniq(attachmentIds))),
     ...(await listDraftPhotoIds(connection)),
     ...(await listScanPictureIds(connection)),
   ];
-  return new Set(difference(photoIds, referencedIds));
+  return new Set(difference(attachmentIds, referencedIds));
 }
