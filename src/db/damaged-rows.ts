@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { RecordKind } from '@/domain/record';
-import { keepNewRevisions } from '@/domain/sync/edit-record';
+import { resetUnchangedRevisions } from '@/domain/sync/edit-record';
 import { parseIntactRecord } from '@/domain/sync/record-checksum';
 import type { EditHistory } from '@/domain/sync/record-version';
 import type { ContentRecord } from '@/domain/sync/sync-record';
@@ -40,7 +40,7 @@ export async function preferCloudCopy(
   newHistory: EditHistory = version.history,
 ): Promise<void> {
   const table = RECORD_TABLES[kind];
-  const history = keepNewRevisions(version.history, newHistory);
+  const history = resetUnchangedRevisions(version.history, newHistory);
   await transaction
     .update(table)
     .set({ history, deletionCount: 0 })

@@ -10,6 +10,12 @@ import {
   editRecordImplicitly,
   type RecordEdit,
 } from '@/domain/sync/edit-record';
+import {
+  createImplicitRevision,
+  createRevision,
+  EMPTY_HISTORY,
+  type Revision,
+} from '@/domain/sync/record-version';
 import type { ContentRecord } from '@/domain/sync/sync-record';
 import { isOneOf } from './conditions';
 import { failsChecksum, preferCloudCopy } from './damaged-rows';
@@ -19,6 +25,10 @@ import { UNSYNCED } from './repositories/batch-keys';
 import { listRecordRows, selectRecordRows } from './repositories/record-rows';
 import { removeTombstones } from './repositories/tombstones';
 
+type NewContent<Kind extends RecordKind> = RecordContents[Kind] & {
+  status?: AttachmentStatus;
+};
+
 type Changes<Kind extends RecordKind> = Partial<
   Omit<RecordContents[Kind], 'id'>
 >;
@@ -26,30 +36,26 @@ type Changes<Kind extends RecordKind> = Partial<
 /** Keeps one statement under SQLite's limit of 32,766 parameters. */
 const ROWS_PER_INSERT = 500;
 
-export async function insertRecords<Kind extends RecordKind>(
+export function insertRecords<Kind extends RecordKind>(
   transaction: Transaction,
   kind: Kind,
-  contents: (RecordContents[Kind] & { status?: AttachmentStatus })[],
+  contents: NewContent<Kind>[],
 ): Promise<void> {
-  const table: RecordTable = RECORD_TABLES[kind];
   const time = transaction.clock.getTime();
-  // Saving from an open editor can bring back a record that sync has just purged.
-  const ids = contents.map(({ id }) => id);
-  const tombstonesById = keyBy(
-    await removeTombstones(transaction, ids),
-    ({ id }) => id,
+  return insertRows(transaction, kind, contents, () =>
+    createRevision(EMPTY_HISTORY, time),
   );
-  for (const group of chunk<RecordContents[RecordKind]>(
-    contents,
-    ROWS_PER_INSERT,
-  )) {
-    const rows = group.map(content => ({
-      ...createRecord(kind, content, time, tombstonesById[content.id]),
-      ...UNSYNCED,
-      deletionSeenAt: null,
-    }));
-    await transaction.insert(table).values(rows);
-  }
+}
+
+/** For records that another device may derive too, under the same ids. They lose to any edit of its copies. */
+export function insertRecordsImplicitly<Kind extends RecordKind>(
+  transaction: Transaction,
+  kind: Kind,
+  contents: NewContent<Kind>[],
+): Promise<void> {
+  return insertRows(transaction, kind, contents, () =>
+    createImplicitRevision(createRevision(EMPTY_HISTORY, 0)),
+  );
 }
 
 /**
@@ -94,6 +100,29 @@ export function restoreRecords(
   ids: string[],
 ): Promise<void> {
   return setDeletedAt(transaction, kind, ids, null);
+}
+
+async function insertRows(
+  transaction: Transaction,
+  kind: RecordKind,
+  contents: RecordContents[RecordKind][],
+  createBase: () => Revision,
+): Promise<void> {
+  const table: RecordTable = RECORD_TABLES[kind];
+  // Saving from an open editor can bring back a record that sync has just purged.
+  const ids = contents.map(({ id }) => id);
+  const tombstonesById = keyBy(
+    await removeTombstones(transaction, ids),
+    ({ id }) => id,
+  );
+  for (const group of chunk(contents, ROWS_PER_INSERT)) {
+    const rows = group.map(content => ({
+      ...createRecord(kind, content, createBase(), tombstonesById[content.id]),
+      ...UNSYNCED,
+      deletionSeenAt: null,
+    }));
+    await transaction.insert(table).values(rows);
+  }
 }
 
 async function writeEdits(

@@ -12,7 +12,6 @@ import {
   createImplicitRevision,
   createRevision,
   createVersion,
-  EMPTY_HISTORY,
   getMemberKey,
   getRevision,
   getRevisionKey,
@@ -20,6 +19,7 @@ import {
   mergeVersions,
   type EditHistory,
   type RecordVersion,
+  type Revision,
 } from './record-version';
 import type { ContentRecord, Tombstone } from './sync-record';
 
@@ -33,10 +33,10 @@ export interface RecordEdit {
 export function createRecord<Content extends Fields>(
   kind: RecordKind,
   content: Content,
-  time: number,
+  base: Revision,
   tombstone: Tombstone | undefined,
 ): Content & RecordVersion {
-  const version = createVersion(createRevision(EMPTY_HISTORY, time));
+  const version = createVersion(base);
   if (!tombstone) return { ...content, ...version };
   const deletionCount = tombstone.version.deletionCount + 1;
   const flag = mergeFlags(getContentFlag(kind, content), tombstone.flag);
@@ -78,7 +78,7 @@ export function editRecordImplicitly(
 }
 
 /** Gives each field whose revision is the same in both histories one that any other beats. */
-export function keepNewRevisions(
+export function resetUnchangedRevisions(
   oldHistory: EditHistory,
   newHistory: EditHistory,
 ): EditHistory {

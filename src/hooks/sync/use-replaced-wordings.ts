@@ -1,7 +1,8 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { RECORD_TABLES } from '@/db/record-tables';
 import { listReplacedWordings } from '@/db/repositories/replaced-wordings';
-import { moments, people, replacedWordings } from '@/db/schema/records';
+import { replacedWordings } from '@/db/schema/records';
 import type { ReplacedWording } from '@/domain/replaced-wording';
 import {
   markWordingsSeen,
@@ -26,7 +27,7 @@ export function useReplacedWordings(
 export function useFieldWordings(ownerId: string): FieldWordings[] | undefined {
   return useDatabaseQuery({
     key: ['fieldWordings', ownerId],
-    tables: [replacedWordings, moments, people],
+    tables: Object.values(RECORD_TABLES),
     read: connection => readFieldWordings(connection, ownerId),
   }).data;
 }

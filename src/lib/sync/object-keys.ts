@@ -32,7 +32,7 @@ export function isPurgedAttachmentKey(
   return key.split('/').some(segment => purgedIds.has(segment));
 }
 
-/** An object under this key asks a device with an intact file to replace the object `photoKey`. */
+/** An object under this key asks a device with an intact file to replace the object `attachmentKey`. */
 export function getRepairRequestKey(attachmentKey: string): string {
   return `${attachmentKey}-damaged`;
 }
