@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { countDownloadingAttachments } from '@/db/repositories/attachments';
 import { formatCount } from '@/domain/text';
 import {
-  deleteServerData,
   disconnectCloud,
   switchToICloud,
   type CloudConfig,
 } from '@/lib/cloud/cloud-config';
+import { deleteServerData } from '@/lib/cloud/delete-server-data';
 import { confirmAction } from '@/stores/confirmation-store';
 import { showError, showNotice } from '@/stores/notices';
 import { useServices } from '../use-services';
@@ -36,6 +36,20 @@ export function useCloudActions(config: CloudConfig): CloudActions {
 
   const openServerSetup = (): void => navigation.navigate('ConnectServer');
 
+  async function confirmDeletion(serverUrl: string): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Delete your data from the server?',
+      message:
+        'This phone first fetches anything it lacks, and keeps your stories. Then the server’s copy is deleted for good, your 12 words stop working, and your other phones stop keeping in step.',
+      confirmLabel: 'Delete from the server',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    deletion.mutate(serverUrl, {
+      onSuccess: () => showNotice('Your data is gone from the server.'),
+    });
+  }
+
   return {
     chooseICloud: () =>
       runAfterConfirmation(iCloudChoice.mutate, {
@@ -58,20 +72,7 @@ export function useCloudActions(config: CloudConfig): CloudActions {
         message: `Everything stays on this phone, and the copy in your cloud is left as it is. New changes won’t be copied.${wordsMessage}`,
         confirmLabel: 'Disconnect',
       }),
-    deleteData: serverUrl =>
-      runAfterConfirmation(
-        () =>
-          deletion.mutate(serverUrl, {
-            onSuccess: () => showNotice('Your data is gone from the server.'),
-          }),
-        {
-          title: 'Delete your data from the server?',
-          message:
-            'Your stories stay on this phone. The server’s copy is deleted for good, your 12 words stop working, and your other phones stop keeping in step.',
-          confirmLabel: 'Delete from the server',
-          isDestructive: true,
-        },
-      ),
+    deleteData: serverUrl => void confirmDeletion(serverUrl),
     isDeletingData: deletion.isPending,
   };
 }
@@ -84,7 +85,7 @@ function useRunAfterConfirmation(): (
   const { database } = useServices();
   async function askQuestion(question: Question): Promise<boolean> {
     const fileCount = await database.read(countDownloadingAttachments);
-    const warning = `\n\nThis phone is still waiting for ${formatCount(fileCount, 'photo or recording', 'photos or recordings')}, which it will have to do without.`;
+    const warning = `\n\nThis phone is still waiting for ${formatCount(fileCount, 'photo or recording', 'photos or recordings')}, which will stay behind in the cloud you use now.`;
     return confirmAction({
       ...question,
       message: question.message + (fileCount > 0 ? warning : ''),

@@ -9,7 +9,7 @@ import {
 import { timestampSchema } from '@/domain/record';
 import type { AppServices } from '../app-services';
 import { CloudError } from '../sync/cloud-error';
-import { deleteServerAccount, type ServerAccount } from './server-account';
+import type { ServerAccount } from './server-account';
 
 const cloudConfigSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('none') }),
@@ -83,14 +83,6 @@ export async function disconnectCloud({
     await markDownloadingAttachmentsMissing(transaction);
   });
   await secureStorage.deleteSecret(PHRASE_SECRET_NAME);
-}
-
-export async function deleteServerData(
-  services: CloudServices,
-  serverUrl: string,
-): Promise<void> {
-  await deleteServerAccount(await readServerAccount(services, serverUrl));
-  await disconnectCloud(services);
 }
 
 export async function readServerAccount(

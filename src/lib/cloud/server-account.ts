@@ -63,13 +63,13 @@ export async function fetchServerUsage(
   return usage;
 }
 
-/** Deletes the account with all of its objects, and accepts one that is already gone. */
+/** Deletes the account with all of its objects. */
 export async function deleteServerAccount(
   account: ServerAccount,
 ): Promise<void> {
   const client = await createAccountClient(account);
   await sendRequest(
-    { timeoutMs: REQUEST_TIMEOUT_MS, expectedStatuses: [204, 401] },
+    { timeoutMs: REQUEST_TIMEOUT_MS, expectedStatuses: [204] },
     signal => client.DELETE('/v1/account', { signal }),
   );
 }

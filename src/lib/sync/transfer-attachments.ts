@@ -27,21 +27,12 @@ import type { SyncContext } from './sync-session';
 const TRANSFERS_PER_GROUP = 24;
 const STATUSES: AttachmentStatus[] = ['local', 'downloading', 'missing'];
 
-/** Deletes the cloud's purged attachments, then copies each file that only one side has intact. */
+/** Copies each file that only one side has intact. */
 export async function transferAttachments(context: SyncContext): Promise<void> {
   const { database, session } = context;
   if (!context.shouldVerify && (await session.areAttachmentsVerified())) return;
-  const storedAttachments = await database.read(listAttachments);
-  const cloudKeys = await listCloudKeys(context);
-  const attachments = applyCloudOwners(storedAttachments, cloudKeys);
-  const files = listFileTransfers(attachments);
-  const inventory = await readFileInventory(context, files, cloudKeys);
-  await deletePurgedAttachments(context, cloudKeys);
-  await saveStatuses(context, attachments, inventory);
-
   // Downloads go first, so that a full cloud does not hold them up.
-  const downloads = files.filter(file => needsDownload(file, inventory));
-  await runTransfers(context, 'photoDownload', downloads, inventory);
+  const { files, inventory } = await downloadAttachments(context);
   const uploads = files.filter(
     file =>
       needsUpload(file, inventory) &&
@@ -56,6 +47,22 @@ export async function transferAttachments(context: SyncContext): Promise<void> {
   session.setAttachmentsVerified(
     downloadingCount === 0 && !context.shouldYield(),
   );
+}
+
+/** Deletes the cloud's purged attachments, then downloads each file that this device lacks. */
+export async function downloadAttachments(
+  context: SyncContext,
+): Promise<{ files: FileTransfer[]; inventory: FileInventory }> {
+  const storedAttachments = await context.database.read(listAttachments);
+  const cloudKeys = await listCloudKeys(context);
+  const attachments = applyCloudOwners(storedAttachments, cloudKeys);
+  const files = listFileTransfers(attachments);
+  const inventory = await readFileInventory(context, files, cloudKeys);
+  await deletePurgedAttachments(context, cloudKeys);
+  await saveStatuses(context, attachments, inventory);
+  const downloads = files.filter(file => needsDownload(file, inventory));
+  await runTransfers(context, 'photoDownload', downloads, inventory);
+  return { files, inventory };
 }
 
 export async function deletePurgedAttachments(
