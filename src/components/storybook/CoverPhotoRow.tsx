@@ -1,22 +1,14 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useState, type ReactNode } from 'react';
-import { useActiveStory } from '@/hooks/stories/use-active-story';
-import { useMutation } from '@/hooks/use-mutation';
-import { useServices } from '@/hooks/use-services';
-import { updateStoryCover } from '@/lib/stories/manage-stories';
+import { useSetCoverPhoto } from '@/hooks/storybook/use-story-cover';
 import type { PhotoChoice } from '@/lib/storybook/photo-choices';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { PhotoChoiceGrid } from './PhotoChoiceGrid';
 
 export function CoverPhotoRow({ choice }: { choice: PhotoChoice }): ReactNode {
-  const services = useServices();
-  const story = useActiveStory();
   const [isOpen, setIsOpen] = useState(false);
-  const { mutate: setCoverPhotoId } = useMutation({
-    mutationFn: (coverPhotoId: string) =>
-      updateStoryCover(services, story.id, { coverPhotoId }),
-  });
+  const setCoverPhoto = useSetCoverPhoto();
   if (choice.candidates.length === 0) return null;
 
   return (
@@ -35,7 +27,7 @@ export function CoverPhotoRow({ choice }: { choice: PhotoChoice }): ReactNode {
           choice={choice}
           onSelect={photoId => {
             setIsOpen(false);
-            setCoverPhotoId(photoId);
+            setCoverPhoto(photoId);
           }}
         />
       </Sheet>

@@ -1,17 +1,13 @@
 import Feather from 'lucide-react-native/icons/feather';
-import {
-  useCallback,
-  useState,
-  type ComponentProps,
-  type ReactNode,
-} from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { MAX_COVER_TEXT_LENGTHS } from '@/domain/story';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
-import { useAutosave } from '@/hooks/use-autosave';
-import { useServices } from '@/hooks/use-services';
-import { updateStoryCover } from '@/lib/stories/manage-stories';
+import {
+  useCoverTextForm,
+  type CoverTextField,
+} from '@/hooks/storybook/use-story-cover';
 import { Button } from '../ui/Button';
 import { CharacterCount } from '../ui/CharacterCount';
 import { FormTextField } from '../ui/FormTextField';
@@ -35,14 +31,12 @@ export function CoverWordsRow({
       <ListRow icon={Feather} title={TITLE} onPress={() => setIsOpen(true)} />
       <Sheet title={TITLE} isOpen={isOpen} onClose={closeSheet}>
         <StoryTextField
-          storyId={story.id}
           field="subtitle"
           initialText={subtitle ?? ''}
           label="Subtitle"
           placeholder="For her seventieth birthday"
         />
         <StoryTextField
-          storyId={story.id}
           field="dedication"
           initialText={story.dedication}
           label="Dedication"
@@ -58,33 +52,22 @@ export function CoverWordsRow({
 }
 
 type StoryTextFieldProps = ComponentProps<typeof TextField> & {
-  storyId: string;
-  field: keyof typeof MAX_COVER_TEXT_LENGTHS;
+  field: CoverTextField;
   initialText: string;
 };
 
-/** Each field is a form of its own, so that an untouched one is never written. */
 function StoryTextField({
-  storyId,
   field,
   initialText,
   ...props
 }: StoryTextFieldProps): ReactNode {
-  const services = useServices();
-  const form = useForm({ defaultValues: { text: initialText } });
-  const { length } = useWatch({ control: form.control, name: 'text' });
-  const storeText = useCallback(
-    ({ text }: { text: string }) =>
-      updateStoryCover(services, storyId, { [field]: text }),
-    [services, storyId, field],
-  );
-  useAutosave(form, storeText);
-
+  const { control } = useCoverTextForm(field, initialText);
+  const { length } = useWatch({ control, name: 'text' });
   const maxLength = MAX_COVER_TEXT_LENGTHS[field];
   return (
     <View className="gap-1">
       <FormTextField
-        control={form.control}
+        control={control}
         name="text"
         maxLength={maxLength}
         {...props}

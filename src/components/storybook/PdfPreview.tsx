@@ -1,16 +1,13 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import Download from 'lucide-react-native/icons/download';
-import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { formatByteCount } from '@/domain/byte-count';
 import { MAX_EMAIL_BYTE_COUNT } from '@/domain/storybook';
 import { formatCount, formatNumber, joinDetails } from '@/domain/text';
-import { useMutation } from '@/hooks/use-mutation';
 import { useServices } from '@/hooks/use-services';
 import type { StorybookFile } from '@/lib/storybook/write-storybook';
-import { showNotice } from '@/stores/notices';
-import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { ExportButtons } from '../ui/ExportButtons';
 import { ScreenFooter } from '../ui/Screen';
 import { Text } from '../ui/Text';
 
@@ -19,7 +16,7 @@ interface PdfPreviewProps {
   /** Says what to do with the file. */
   hint?: string;
   /** Called when the file has been shared or saved. */
-  onExport?: () => void;
+  onExported?: () => void;
   /** An action below Save and Share. */
   children?: ReactNode;
 }
@@ -27,27 +24,12 @@ interface PdfPreviewProps {
 export function PdfPreview({
   file,
   hint,
-  onExport,
+  onExported,
   children,
 }: PdfPreviewProps): ReactNode {
-  const { PdfView, fileSystem, fileExporter } = useServices();
+  const { PdfView, fileSystem } = useServices();
   const [pageNumber, setPageNumber] = useState(1);
   const [hasViewError, setHasViewError] = useState(false);
-  const exportedFile = { path: file.path, mimeType: 'application/pdf' };
-  const share = useMutation({
-    mutationFn: () => fileExporter.shareFile(exportedFile),
-    onSuccess: outcome => {
-      if (outcome === 'completed') onExport?.();
-    },
-  });
-  const save = useMutation({
-    mutationFn: () => fileExporter.saveFile(exportedFile),
-    onSuccess: outcome => {
-      if (outcome !== 'completed') return;
-      showNotice('The file is saved.');
-      onExport?.();
-    },
-  });
 
   return (
     <>
@@ -83,23 +65,11 @@ export function PdfPreview({
         >
           {describeFile(file, pageNumber)}
         </Text>
-        <View className="flex-row flex-wrap gap-3">
-          <Button
-            label="Save"
-            icon={Download}
-            variant="secondary"
-            className="grow"
-            isBusy={save.isPending}
-            onPress={save.mutate}
-          />
-          <Button
-            label="Share"
-            icon={Share}
-            className="grow"
-            isBusy={share.isPending}
-            onPress={share.mutate}
-          />
-        </View>
+        <ExportButtons
+          file={{ path: file.path, mimeType: 'application/pdf' }}
+          savedNotice="The file is saved."
+          onExported={onExported}
+        />
         {children}
       </ScreenFooter>
     </>
@@ -108,7 +78,7 @@ export function PdfPreview({
 
 function describeFile(file: StorybookFile, pageNumber: number): string {
   const { pageCount, byteCount, damagedPhotoCount } = file;
-  const size = `${formatNumber(Math.ceil(byteCount / 100_000) / 10)} MB`;
+  const size = formatByteCount(byteCount);
   return joinDetails([
     `Page ${formatNumber(pageNumber)} of ${formatNumber(pageCount)}`,
     byteCount > MAX_EMAIL_BYTE_COUNT

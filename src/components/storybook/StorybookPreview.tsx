@@ -79,7 +79,7 @@ function InteriorPreview({
     <PdfPreview
       file={file}
       hint={describeUpload(getCoverInterior(order, volumeIndex))}
-      onExport={() => storeOrder(order)}
+      onExported={() => storeOrder(order)}
     >
       <Button
         label="Next: the cover"

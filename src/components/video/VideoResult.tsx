@@ -1,6 +1,4 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Download from 'lucide-react-native/icons/download';
-import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatByteCount } from '@/domain/byte-count';
@@ -9,10 +7,9 @@ import {
   formatMediaCounts,
   formatVideoLength,
 } from '@/domain/video/video-format';
-import { useExportVideo } from '@/hooks/video/use-export-video';
 import type { VideoFile } from '@/lib/video/make-video';
-import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
+import { ExportButtons } from '../ui/ExportButtons';
 import { ScreenBody, ScreenFooter } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { VideoPoster } from './VideoPoster';
@@ -24,7 +21,6 @@ interface VideoResultProps {
 
 export function VideoResult({ file, onExported }: VideoResultProps): ReactNode {
   const damagedMedia = formatMediaCounts(file.damagedCounts);
-  const { exportVideo, pendingMethod } = useExportVideo(file, onExported);
 
   return (
     <>
@@ -57,23 +53,11 @@ export function VideoResult({ file, onExported }: VideoResultProps): ReactNode {
         </View>
       </ScreenBody>
       <ScreenFooter>
-        <View className="flex-row flex-wrap gap-3">
-          <Button
-            label="Save"
-            icon={Download}
-            variant="secondary"
-            className="grow"
-            isBusy={pendingMethod === 'saveFile'}
-            onPress={() => exportVideo('saveFile')}
-          />
-          <Button
-            label="Share"
-            icon={Share}
-            className="grow"
-            isBusy={pendingMethod === 'shareFile'}
-            onPress={() => exportVideo('shareFile')}
-          />
-        </View>
+        <ExportButtons
+          file={{ path: file.path, mimeType: 'video/mp4' }}
+          savedNotice="Your video is saved."
+          onExported={onExported}
+        />
       </ScreenFooter>
     </>
   );
