@@ -167,6 +167,21 @@ describe('Private moments', () => {
     expect(await screen.findByText('3 moments chosen')).toBeOnTheScreen();
   });
 
+  it('are not all included after one was selected in the checklist', async () => {
+    await openSetup();
+    await pressButton(/^Show,/);
+    await press('radio', 'Choose moments one by one');
+    await press('checkbox', 'A secret');
+    await pressButton('Include it this time');
+    await screen.findByText('3 moments chosen');
+    await pressButton('Done');
+
+    await pressButton(/^Show,/);
+    await press('radio', 'The whole story');
+
+    expect(await screen.findByText(/^2 moments/)).toBeOnTheScreen();
+  });
+
   it('are excluded again after the run', async () => {
     await openSetup();
     await includePrivateMoments();

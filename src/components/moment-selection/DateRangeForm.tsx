@@ -3,10 +3,8 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactNode } from 'react';
 import { Controller, useController, useForm } from 'react-hook-form';
 import { EMPTY_DATE_INPUT, toDateInput } from '@/domain/date-input';
-import {
-  dateRangeFormSchema,
-  type DateRangeScope,
-} from '@/domain/moment-selection/scope';
+import { dateRangeFormSchema } from '@/domain/moment-selection/date-range-form';
+import type { DateRangeScope } from '@/domain/moment-selection/scope';
 import { Button } from '../ui/Button';
 import { DateField } from '../ui/DateField';
 import { ListGroup } from '../ui/ListGroup';

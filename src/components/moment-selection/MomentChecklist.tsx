@@ -23,7 +23,7 @@ export function MomentChecklist({
   data,
   onDone,
 }: MomentChecklistProps): ReactNode {
-  const { selection, hasChanges, isSelected, toggle, replaceScope } =
+  const { selection, hasChanges, isSelected, toggle, resetScope } =
     useChecklistSelection(initialSelection, data);
   const momentCount = useSelectionSummary(selection)?.momentCount;
   const allowLeave = useConfirmLeave(hasChanges);
@@ -36,14 +36,14 @@ export function MomentChecklist({
           variant="secondary"
           size="compact"
           className="grow"
-          onPress={() => replaceScope(ALL_MOMENTS)}
+          onPress={() => resetScope(ALL_MOMENTS)}
         />
         <Button
           label="Select none"
           variant="secondary"
           size="compact"
           className="grow"
-          onPress={() => replaceScope(NO_MOMENTS)}
+          onPress={() => resetScope(NO_MOMENTS)}
         />
       </View>
       <ChecklistRows

@@ -7,7 +7,10 @@ import {
   describeFilters,
   describeScope,
 } from '@/domain/moment-selection/descriptions';
-import type { MomentSelection } from '@/domain/moment-selection/selection';
+import {
+  replaceScope,
+  type MomentSelection,
+} from '@/domain/moment-selection/selection';
 import { useOpenChecklist } from '@/hooks/moment-selection/use-checklist';
 import { useScopeName } from '@/hooks/moment-selection/use-selection';
 import { ListRow } from '../ui/ListRow';
@@ -54,7 +57,7 @@ export function MomentSelectionRow({
 
   function selectScope(selectedScope: Scope): void {
     setIsOpen(false);
-    onChange({ ...selection, scope: selectedScope });
+    onChange(replaceScope(selection, selectedScope));
   }
 
   return (

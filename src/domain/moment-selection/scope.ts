@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import type { Category } from '../category';
-import { dateInputSchema, parseDateInput, type DateInput } from '../date-input';
-import { formatDecade, formatMomentDate, type CalendarDate } from '../dates';
+import { formatDecade, formatMomentDate } from '../dates';
 import { calendarDateSchema, datePrecisionSchema } from '../schemas/dates';
 import type { Person } from '../person';
 import { idSchema } from '../record';
@@ -69,28 +68,3 @@ export function getScopeName(
       return undefined;
   }
 }
-
-export const dateRangeFormSchema = z
-  .object({
-    precision: datePrecisionSchema,
-    start: dateInputSchema,
-    end: dateInputSchema,
-  })
-  .transform(({ precision, start, end }, context): DateRangeScope => {
-    function parseField(name: string, input: DateInput): CalendarDate {
-      const { date, userMessage: message } = parseDateInput(input, precision);
-      if (message) context.addIssue({ code: 'custom', path: [name], message });
-      // After an issue, zod discards the result.
-      return date ?? '';
-    }
-    const startDate = parseField('start', start);
-    const endDate = parseField('end', end);
-    if (endDate !== '' && endDate < startDate) {
-      context.addIssue({
-        code: 'custom',
-        path: ['end'],
-        message: 'The end date can’t be before the start date.',
-      });
-    }
-    return { kind: 'dateRange', startDate, endDate, precision };
-  });

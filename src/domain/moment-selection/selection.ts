@@ -45,3 +45,16 @@ export function createSelection(
 export function isWholeStory(selection: MomentSelection): boolean {
   return selection.scope.kind === 'all' && !selection.requiresPhoto;
 }
+
+/** In a checklist the user consents to single Private moments, so `includesPrivate` ends with that scope. */
+export function replaceScope(
+  selection: MomentSelection,
+  scope: RunScope,
+): MomentSelection {
+  const isFromChecklist = 'momentIds' in selection.scope;
+  return {
+    ...selection,
+    scope,
+    includesPrivate: selection.includesPrivate && !isFromChecklist,
+  };
+}

@@ -10,6 +10,7 @@ import {
 import type { IdScope } from '@/domain/moment-selection/scope';
 import {
   createSelection,
+  replaceScope,
   type MomentSelection,
 } from '@/domain/moment-selection/selection';
 import { isShareable } from '@/domain/shareable-story';
@@ -30,13 +31,14 @@ interface ChecklistSelection {
   isSelected: (moment: Moment) => boolean;
   toggle: (moment: Moment) => Promise<void>;
   /** Also withdraws the Private moments that were selected one by one. */
-  replaceScope: (scope: IdScope) => void;
+  resetScope: (scope: IdScope) => void;
 }
 
 export function useChecklistSelection(
-  { storyId, includesPrivate }: MomentSelection,
+  initialSelection: MomentSelection,
   { initialScope, privateIds }: ChecklistData,
 ): ChecklistSelection {
+  const { storyId, includesPrivate } = initialSelection;
   const initialState = { scope: initialScope, includesPrivate };
   const [state, setState] = useState(initialState);
   const selection = createSelection(storyId, {
@@ -66,6 +68,10 @@ export function useChecklistSelection(
     isSelected: moment =>
       isShareable(moment, selection) && isInIdScope(state.scope, moment.id),
     toggle,
-    replaceScope: scope => setState({ scope, includesPrivate }),
+    resetScope: scope =>
+      setState({
+        scope,
+        includesPrivate: replaceScope(initialSelection, scope).includesPrivate,
+      }),
   };
 }

@@ -6,8 +6,10 @@ import {
   NO_MOMENTS,
   toggleMoment,
 } from '@/domain/moment-selection/id-scope';
+import { WHOLE_STORY } from '@/domain/moment-selection/scope';
 import {
   createSelection,
+  replaceScope,
   storedSelectionSchema,
   type MomentSelection,
 } from '@/domain/moment-selection/selection';
@@ -167,3 +169,18 @@ it('storedSelectionSchema reads the bare scope of the first release', () => {
     requiresPhoto: false,
   });
 });
+
+it.each([
+  [toggleMoment(NO_MOMENTS, 'private-moment'), false],
+  [{ kind: 'decade', decade: 1970 }, true],
+] as const)(
+  'replaceScope from %j leaves includesPrivate %s',
+  (scope, expected) => {
+    const selection = createSelection('story', {
+      scope,
+      includesPrivate: true,
+    });
+
+    expect(replaceScope(selection, WHOLE_STORY).includesPrivate).toBe(expected);
+  },
+);
