@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { strFromU8 } from 'fflate';
 import { PLATFORMS, type Platform } from '../../dev/phone/phone-context';
-import { connectFakePhone } from '../support/fake-phone';
+import { connectFakePhone, flushBridge } from '../support/fake-phone';
 
 const IMAGE_PATH = '/cache/slide.png';
 const OUTPUT_PATH = '/cache/video.mp4';
@@ -29,17 +29,26 @@ async function loadAdapter(platform: Platform) {
   const { fileSystem } = jest.requireActual('@/native/file-system');
   const { encodeVideo } = jest.requireActual('@/native/video-encoder');
   await fileSystem.writeBytes(IMAGE_PATH, Uint8Array.of(1));
+  const onProgress = jest.fn();
   const startEncoding = (controller = new AbortController()) =>
     encodeVideo(PLAN, OUTPUT_PATH, {
       signal: controller.signal,
-      onProgress: jest.fn(),
+      onProgress,
     });
-  return { storage, fileSystem, startEncoding };
+  return { storage, fileSystem, onProgress, startEncoding };
 }
 
 function waitForNextTask() {
   return new Promise(resolve => setImmediate(resolve));
 }
+
+// The fake phone delivers its calls on real immediates.
+beforeEach(() =>
+  jest.useFakeTimers({
+    doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'],
+  }),
+);
+afterEach(() => jest.useRealTimers());
 
 describe.each(PLATFORMS)('the video encoder on %s', platform => {
   it('passes the whole plan to the module', async () => {
@@ -49,6 +58,33 @@ describe.each(PLATFORMS)('the video encoder on %s', platform => {
 
     const output = strFromU8(await fileSystem.readBytes(OUTPUT_PATH));
     expect(JSON.parse(output)).toEqual(PLAN);
+  });
+
+  it('polls the module’s progress during an encoding', async () => {
+    const { onProgress, startEncoding } = await loadAdapter(platform);
+    const encoding = startEncoding();
+    await flushBridge();
+
+    jest.advanceTimersToNextTimer();
+    await encoding;
+
+    const [[progress]] = onProgress.mock.calls;
+    expect(progress).toBeGreaterThan(0);
+    expect(progress).toBeLessThan(1);
+  });
+
+  it.each([
+    ['succeeded', Infinity],
+    ['failed', 0],
+  ])('stops polling once an encoding has %s', async (_, freeByteCount) => {
+    const { storage, onProgress, startEncoding } = await loadAdapter(platform);
+    storage.freeByteCount = freeByteCount;
+    await Promise.allSettled([startEncoding()]);
+
+    jest.advanceTimersToNextTimer();
+    await flushBridge();
+
+    expect(onProgress).not.toHaveBeenCalled();
   });
 
   it('stops the module when signal aborts', async () => {
