@@ -9,9 +9,6 @@ export const CANVAS_SIZES: Record<VideoShape, Size> = {
   portrait: { width: 1080, height: 1920 },
 };
 
-/** The brightness that a photo's blur keeps behind the text. */
-export const BACKDROP_BRIGHTNESS = 0.34;
-
 const { sansSemibold, serif, serifItalic, serifSemibold } = FONT_FAMILIES;
 
 export const COVER_TEXT_STYLES = {

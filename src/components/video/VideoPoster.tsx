@@ -9,7 +9,8 @@ import { useTextMeasurer } from '@/hooks/video/use-text-measurer';
 import { getPhotoUri } from '@/lib/photos/photo-files';
 import { layoutSlide } from '@/lib/video/layout-slide';
 import type { VideoSource } from '@/lib/video/video-source';
-import { BACKDROP_BRIGHTNESS, CANVAS_SIZES } from '@/theme/video-theme';
+import { BACKDROP_BRIGHTNESS } from '@/theme/slideshow-theme';
+import { CANVAS_SIZES } from '@/theme/video-theme';
 import { SlideArtwork } from './SlideArtwork';
 
 const MAX_WIDTH = 560;

@@ -1,5 +1,5 @@
 import { decode, isBlurhashValid } from 'blurhash';
-import { BACKDROP_BRIGHTNESS } from '@/theme/video-theme';
+import { BACKDROP_BRIGHTNESS } from '@/theme/slideshow-theme';
 
 /** A multiple of 4, so that a row of the BMP needs no padding. */
 const SIZE = 48;

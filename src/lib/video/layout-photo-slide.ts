@@ -1,3 +1,4 @@
+import { getPictureHeight } from '@/domain/present/plan/photo-plan';
 import type { MomentSlidePlan } from '@/domain/present/plan/slide-plan';
 import { PHOTO_CAPTION_COLORS } from '@/theme/slideshow-theme';
 import {
@@ -52,14 +53,9 @@ export function layoutPhotoSlide(
   );
   const heightBelowPicture =
     captionHeight + (shape === 'portrait' ? TEXT_GAP + text.height : 0);
-  // The area is as high as the tallest photo, so the text holds still between photos.
   const pictureHeight = Math.min(
     canvasHeight - 2 * verticalMargin - heightBelowPicture,
-    Math.max(
-      ...slide.photos.map(
-        photo => (picture.width * photo.height) / photo.width,
-      ),
-    ),
+    getPictureHeight(slide.photos, picture.width),
   );
   const pictureY = (canvasHeight - pictureHeight - heightBelowPicture) / 2;
   const pictureBottom = pictureY + pictureHeight;

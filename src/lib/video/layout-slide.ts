@@ -4,6 +4,7 @@ import type {
 } from '@/domain/present/plan/slide-plan';
 import type { BookCoverText } from '@/domain/storybook';
 import { COVER_THEMES } from '@/theme/cover-styles';
+import { WATERMARK } from '@/theme/slideshow-theme';
 import {
   COVER_TEXT_STYLES,
   MOMENT_TEXT_STYLES,
@@ -32,10 +33,10 @@ const LOGO_SIZE = 200;
 const DIVIDER_HEIGHT = 24;
 const DIVIDER_SCALE = 3.4;
 const WATERMARK_SIZE = 1200;
-/** The fraction of the watermark that lies outside the canvas. */
-const WATERMARK_OVERHANG = 0.3;
-/** An opacity of 7%, as a suffix for a hexadecimal color. */
-const WATERMARK_ALPHA = '12';
+/** A suffix for a hexadecimal color. */
+const WATERMARK_ALPHA = Math.round(WATERMARK.opacity * 255)
+  .toString(16)
+  .padStart(2, '0');
 
 const METRICS = {
   landscape: { textWidth: 1440, maxLineCounts: { title: 2, words: 5 } },
@@ -119,7 +120,7 @@ function layoutTypographicSlide(
     ),
     layoutWholeText(slide.words ?? '', wordsFormat, column),
   ]);
-  const visibleSize = WATERMARK_SIZE * (1 - WATERMARK_OVERHANG);
+  const visibleSize = WATERMARK_SIZE * (1 - WATERMARK.overhang);
   const watermark = layoutLogo(
     canvas.width - visibleSize + WATERMARK_SIZE / 2,
     WATERMARK_SIZE,

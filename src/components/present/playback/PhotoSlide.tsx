@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
+import { getPictureHeight } from '@/domain/present/plan/photo-plan';
 import type { MomentSlidePlan } from '@/domain/present/plan/slide-plan';
 import { useSlideViewport } from '@/hooks/present/use-slide-viewport';
-import { PHOTO_CAPTION_COLORS } from '@/theme/slideshow-theme';
+import {
+  BACKDROP_BRIGHTNESS,
+  PHOTO_CAPTION_COLORS,
+} from '@/theme/slideshow-theme';
 import { MovingPhoto, PhotoBackdrops, PhotoCaptions } from './PhotoLayers';
 import { SlideText } from './SlideText';
 
@@ -24,7 +28,10 @@ export function PhotoSlide(props: PhotoSlideProps): ReactNode {
   return (
     <View className="flex-1 bg-overlay">
       <PhotoBackdrops photos={plan.photos} timeMs={timeMs} />
-      <View className="absolute inset-0 bg-overlay/[0.66]" />
+      <View
+        className="absolute inset-0 bg-overlay"
+        style={{ opacity: 1 - BACKDROP_BRIGHTNESS }}
+      />
       {isLandscape ? (
         <LandscapeLayout {...props} />
       ) : (
@@ -93,7 +100,6 @@ function LandscapeLayout(props: PhotoSlideProps): ReactNode {
   );
 }
 
-/** The area is as high as the tallest photo, so the text holds still between photos. */
 function Picture({
   plan: { photos },
   timeMs,
@@ -101,9 +107,7 @@ function Picture({
   onPhotoError,
 }: PhotoSlideProps & { areaWidth: number }): ReactNode {
   const { height: windowHeight } = useSlideViewport();
-  const height = Math.max(
-    ...photos.map(photo => (areaWidth * photo.height) / photo.width),
-  );
+  const height = getPictureHeight(photos, areaWidth);
   const minHeight = Math.min(height, windowHeight * MIN_PICTURE_HEIGHT_RATIO);
   return (
     <>

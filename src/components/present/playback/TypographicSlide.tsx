@@ -4,6 +4,7 @@ import type { CoverStyle } from '@/domain/cover-style';
 import type { MomentSlidePlan } from '@/domain/present/plan/slide-plan';
 import { useSlideViewport } from '@/hooks/present/use-slide-viewport';
 import { COVER_THEMES } from '@/theme/cover-styles';
+import { WATERMARK } from '@/theme/slideshow-theme';
 import { CoverBackground } from '../../covers/CoverBackground';
 import { CoverOrnament } from '../../covers/CoverOrnament';
 import { Logo } from '../../ui/Logo';
@@ -36,8 +37,12 @@ export function TypographicSlide({
     >
       <CoverBackground coverStyle={coverStyle} />
       <View
-        className="absolute opacity-[0.07]"
-        style={{ right: -ringSize * 0.3, bottom: -ringSize * 0.3 }}
+        className="absolute"
+        style={{
+          opacity: WATERMARK.opacity,
+          right: -ringSize * WATERMARK.overhang,
+          bottom: -ringSize * WATERMARK.overhang,
+        }}
       >
         <Logo size={ringSize} color={theme.accentColor} />
       </View>

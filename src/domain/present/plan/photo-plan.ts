@@ -82,6 +82,13 @@ export function getFraming(photo: PlannedPhoto, timeMs: number): Framing {
   return { scale: interpolate('scale'), offset: interpolate('offset') };
 }
 
+/** Fits the tallest of `photos` at `areaWidth`, so the text does not move between them. */
+export function getPictureHeight(photos: Size[], areaWidth: number): number {
+  return Math.max(
+    ...photos.map(({ width, height }) => (areaWidth * height) / width),
+  );
+}
+
 /** Returns where the whole photo is drawn inside `area`. */
 export function getPhotoRect(photo: Size, area: Rect, framing: Framing): Rect {
   const scale =
