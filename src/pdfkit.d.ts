@@ -33,6 +33,8 @@ declare module 'pdfkit' {
     lineBreak: false;
     baseline: 'alphabetic';
     characterSpacing: number;
+    fill: true;
+    stroke: boolean;
   }
 
   interface Gradient {
@@ -84,6 +86,7 @@ declare module 'pdfkit' {
     lineWidth(width: number): this;
     dash(length: number): this;
     fillColor(color: string): this;
+    strokeColor(color: string): this;
     fill(color: string | Gradient): this;
     stroke(color: string): this;
     fillAndStroke(fillColor: string, strokeColor: string): this;

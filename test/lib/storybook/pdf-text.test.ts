@@ -32,8 +32,11 @@ async function readLine(text: string, style = TEXT_STYLES.body) {
   return { ...pages[0], measuredWidth };
 }
 
-async function measureInk(text: string, rotation = 0) {
-  const { bytes } = await writeLine(text, { style: LARGE_STYLE, rotation });
+async function measureInk(
+  text: string,
+  { style = LARGE_STYLE, rotation = 0 } = {},
+) {
+  const { bytes } = await writeLine(text, { style, rotation });
   return (await renderPage(bytes)).getInkBounds();
 }
 
@@ -80,9 +83,19 @@ it('draws a combining mark above its capital', async () => {
 it('turns a line by its rotation', async () => {
   const upright = await measureInk('HH');
 
-  const turned = await measureInk('HH', 90);
+  const turned = await measureInk('HH', { rotation: 90 });
 
   expect(Math.abs(turned.height - upright.width)).toBeLessThanOrEqual(1);
+});
+
+it('draws a bold line of Korean thicker, although its font has one weight', async () => {
+  const stroke = 'ㅣ';
+  const boldStyle = { ...LARGE_STYLE, font: TEXT_STYLES.momentTitle.font };
+
+  const regular = await measureInk(stroke);
+  const bold = await measureInk(stroke, { style: boldStyle });
+
+  expect(bold.width).toBeGreaterThan(regular.width + 1);
 });
 
 it('fills a line with its color', async () => {

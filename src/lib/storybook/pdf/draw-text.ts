@@ -1,4 +1,5 @@
 import type { PDFDocument } from 'pdfkit';
+import { isBoldFont } from '../fonts/fallback-fonts';
 import type { FontSet } from '../fonts/font-set';
 import { getBaseline, type TextElement } from '../layout/page';
 
@@ -8,6 +9,9 @@ import { getBaseline, type TextElement } from '../layout/page';
  */
 const AMBIGUOUS_GLYPH_PATTERN =
   /[\u0900-\u097F\u0E00-\u0E7F\p{Emoji_Presentation}]/u;
+
+/** In ems. Chinese, Japanese and Korean bold fonts would add megabytes, so their glyphs are outlined instead. */
+const SYNTHETIC_BOLD_STROKE_WIDTH = 0.025;
 
 /** Draws one line, a run at a time, from left to right. */
 export function drawText(
@@ -23,6 +27,12 @@ export function drawText(
   let runX = x;
   const runs = fontSet.splitRuns(text, style.font);
   for (const run of runs) {
+    const isOutlined = isBoldFont(style.font) && !isBoldFont(run.font.name);
+    if (isOutlined) {
+      document
+        .strokeColor(color)
+        .lineWidth(style.size * SYNTHETIC_BOLD_STROKE_WIDTH);
+    }
     const drawRun = (): void => {
       document
         .font(run.font.shapingFont)
@@ -30,6 +40,8 @@ export function drawText(
           lineBreak: false,
           baseline: 'alphabetic',
           characterSpacing: run.font.getLetterSpacing(style),
+          fill: true,
+          stroke: isOutlined,
         });
     };
     if (AMBIGUOUS_GLYPH_PATTERN.test(run.text)) {
