@@ -63,7 +63,7 @@ export async function readShareableStory(
   const taggedIds = collectTaggedIds(moments);
   const { people, relations } = isWholeStory(selection)
     ? await readPeople(connection, story.id, id => taggedIds.has(id))
-    : keepPeople(
+    : filterPeople(
         await readFamily(connection, story.id),
         ({ id, isSelf }) => isSelf || taggedIds.has(id),
       );
@@ -231,8 +231,8 @@ async function readPeople(
   };
 }
 
-/** Keeps the people for whom `predicate` holds, and the relations between them. */
-function keepPeople(
+/** Returns the people for whom `predicate` holds, and the relations between them. */
+function filterPeople(
   family: StoredFamily,
   predicate: (person: Person) => boolean,
 ): StoredFamily {

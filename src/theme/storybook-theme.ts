@@ -76,7 +76,7 @@ export const TEXT_STYLES = {
   label: createStyle(sansSemibold, 8.5, 14, 0.7),
   momentTitle: createStyle(serifSemibold, 21, 27),
   asideTitle: createStyle(serifSemibold, 17, 22),
-  company: createStyle(serifItalic, 10.5, 16),
+  note: createStyle(serifItalic, 10.5, 16),
   body: createStyle(serif, 12.5, 19.5),
   quotation: createStyle(serifItalic, 12.5, 19.5),
   caption: createStyle(serifItalic, 9.5, 13.5),

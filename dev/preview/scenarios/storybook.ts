@@ -25,7 +25,7 @@ export const scenarios: Scenarios = {
     }),
   },
   'storybook-disk-full': {
-    description: 'There is no room for a storybook',
+    description: 'There is no free space for a storybook',
     seed: 'demo',
     overrideServices: ({ fileSystem }) => ({
       fileSystem: {

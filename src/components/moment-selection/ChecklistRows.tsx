@@ -9,7 +9,7 @@ import { CardSegment } from '../ui/CardSegment';
 import { Text } from '../ui/Text';
 import { ChecklistRow } from './ChecklistRow';
 
-/** A shorter list is quicker to scroll. */
+/** Below this count, scrolling is quicker than the rail. */
 const MIN_ROW_COUNT_FOR_RAIL = 20;
 /** The padding of a CardSegment, which the rail may cover. */
 const CARD_MARGIN = 20;

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { MIN_INTERIOR_PAGE_COUNT } from '@/domain/print-shop';
 import { formatCount } from '@/domain/text';
 import type { BookRequest } from '@/lib/storybook/read-book-content';
-import { hasFindings } from '@/lib/storybook/review-and-make';
+import { hasFindings } from '@/lib/storybook/storybook-job';
 import type { StorybookReview } from '@/lib/storybook/review-storybook';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';

@@ -22,7 +22,7 @@ interface VideoPosterProps {
   shape: VideoShape;
 }
 
-/** The video's first frame. Its height does not depend on `shape`, so the choice below holds still. */
+/** The video's first frame. Its height does not depend on `shape`, so the choices below do not move. */
 export function VideoPoster({ source, shape }: VideoPosterProps): ReactNode {
   const window = useWindowDimensions();
   const canvas = CANVAS_SIZES[shape];

@@ -13,7 +13,7 @@ const dateRangeScopeSchema = z.object({
 });
 export type DateRangeScope = z.infer<typeof dateRangeScopeSchema>;
 
-/** `allExcept` keeps "all but three of 10,000" at three ids. */
+/** `allExcept` stores "all but three of 10,000" as three ids. */
 const idScopeSchema = z.object({
   kind: z.enum(['moments', 'allExcept']),
   momentIds: z.array(idSchema),

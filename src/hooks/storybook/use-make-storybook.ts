@@ -4,7 +4,7 @@ import {
   runStorybookJob,
   type StorybookJob,
   type StorybookOutcome,
-} from '@/lib/storybook/review-and-make';
+} from '@/lib/storybook/storybook-job';
 import { useServices } from '../use-services';
 import { useTask, type Task } from '../use-task';
 import { useTemporaryPath } from '../use-temporary-path';

@@ -33,7 +33,7 @@ export interface BookMoment {
   /** Who was there, except the storyteller. */
   people: Person[];
   /** "With Nora and Walter". */
-  company: string;
+  peopleText: string;
   /** The moment's own text, then the storyteller's narrations. */
   text: string;
   recollections: Recollection[];
@@ -64,7 +64,7 @@ export function toBookMoment(
     place: getPlaceLabel(moment.place) ?? '',
     title: moment.title,
     people,
-    company: formatCompany(people, moment.title),
+    peopleText: formatPeopleText(people, moment.title),
     text: joinTexts([moment, ...ownNarrations]),
     recollections: listRecollections(otherNarrations),
     photos: compact(moment.photos.map(findPhoto)),
@@ -85,7 +85,7 @@ export function formatLabel({ date, place }: BookMoment): string {
 }
 
 /** Leaves out anyone whom `title` names in full, as in "Edith Storr is born". */
-function formatCompany(people: Person[], title: string): string {
+function formatPeopleText(people: Person[], title: string): string {
   const shortNames = people.map(getShortName);
   const names = people.flatMap(person => {
     if (title.includes(person.name)) return [];

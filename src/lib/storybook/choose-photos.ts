@@ -8,13 +8,13 @@ const MIN_FULL_CHAPTER_MOMENT_COUNT = 3;
 /** In pixels, of the shorter edge. A smaller photo would be lost on a page of its own. */
 const MIN_FEATURE_EDGE = 600;
 /** In pixels, of the shorter edge. This fills an A4 opener, so more is no better. */
-const AMPLE_FEATURE_EDGE = 1500;
+const MAX_USEFUL_FEATURE_EDGE = 1500;
 
 function canFeaturePhoto({ width, height }: MomentPhoto): boolean {
   return Math.min(width, height) >= MIN_FEATURE_EDGE;
 }
 
-/** Empty for a thin chapter. */
+/** Empty for a chapter below MIN_FULL_CHAPTER_MOMENT_COUNT. */
 export function listOpenerCandidates({ moments }: BookChapter): MomentPhoto[] {
   const fullMoments = moments.filter(moment => !isTitleOnly(moment));
   return fullMoments.length < MIN_FULL_CHAPTER_MOMENT_COUNT
@@ -33,14 +33,14 @@ export function chooseOpenerPhoto(
     ({ photos }) => photos.length > 0,
   )?.photos;
   // A portrait is often a second import of a moment's photo, with another id.
-  const unseen = candidates.filter(
+  const unrepeated = candidates.filter(
     photo =>
       photo.blurhash !== coverPhoto?.blurhash && !firstPhotos?.includes(photo),
   );
   return (
     candidates.find(({ id }) => id === chosenId) ??
-    findSharpest(unseen) ??
-    findSharpest(candidates) ??
+    findLargestPhoto(unrepeated) ??
+    findLargestPhoto(candidates) ??
     null
   );
 }
@@ -56,11 +56,11 @@ export function getDefaultCoverPhoto(
     .flatMap(({ moments }) => moments.flatMap(({ photos }) => photos))
     .filter(canFeaturePhoto);
   const upright = candidates.filter(({ width, height }) => height >= width);
-  return findSharpest(upright) ?? findSharpest(candidates) ?? null;
+  return findLargestPhoto(upright) ?? findLargestPhoto(candidates) ?? null;
 }
 
-function findSharpest(photos: MomentPhoto[]): MomentPhoto | undefined {
+function findLargestPhoto(photos: MomentPhoto[]): MomentPhoto | undefined {
   return maxBy(photos, ({ width, height }) =>
-    Math.min(width, height, AMPLE_FEATURE_EDGE),
+    Math.min(width, height, MAX_USEFUL_FEATURE_EDGE),
   );
 }

@@ -17,7 +17,7 @@ import type { BookRequest } from './read-book-content';
 import { writeStorybook, type StorybookFile } from './write-storybook';
 
 /** How far below the size of an email a second attempt aims. */
-const RETRY_SHARE = 0.95;
+const RETRY_FRACTION = 0.95;
 
 export type MakeServices = PrepareServices &
   Pick<AppServices, 'imageProcessor'>;
@@ -75,7 +75,7 @@ async function writeVolumes(
     if (book.preferences.quality === 'email' && excess > 1 && layout.canSplit) {
       await services.fileSystem.deletePath(directory);
       await services.fileSystem.createDirectory(directory);
-      const maxCost = (layout.cost / excess) * RETRY_SHARE;
+      const maxCost = (layout.cost / excess) * RETRY_FRACTION;
       return writeVolumes(
         services,
         { ...request, limit: { ...limit, maxCost } },

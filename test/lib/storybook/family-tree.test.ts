@@ -24,7 +24,7 @@ function buildLargeGraph(personCount: number, seed = 1) {
   );
 }
 
-function withLongNames({ nodes, ...graph }: FamilyGraph): FamilyGraph {
+function assignLongNames({ nodes, ...graph }: FamilyGraph): FamilyGraph {
   for (const { person, index } of nodes) {
     person.name = `N${index}x ${LONG_SURNAMES}`.slice(0, 120).trim();
     person.note = 'She kept bees. '.repeat(index === 1 ? 130 : 0);
@@ -36,9 +36,9 @@ const GRAPHS: Record<string, () => FamilyGraph> = {
   'a couple': () => buildFamily(['Me = Tom']).graph,
   '2,000 people': () => buildLargeGraph(2000),
   'seven generations with the longest names': () =>
-    withLongNames(buildLargeGraph(30)),
+    assignLongNames(buildLargeGraph(30)),
   'a parent of 40 children with the longest names': () =>
-    withLongNames(buildFamily([`Me > ${range(40).join()}`]).graph),
+    assignLongNames(buildFamily([`Me > ${range(40).join()}`]).graph),
   '15 unrelated pairs': () =>
     buildFamily(range(15).map(index => `Ann${index}x > Bob${index}x`)).graph,
   'a cycle and a third parent merged by sync': () =>

@@ -1,6 +1,6 @@
 import { PDFDocument } from 'pdf-lib';
 import { storybookPreferencesSchema } from '@/domain/storybook';
-import { runStorybookJob } from '@/lib/storybook/review-and-make';
+import { runStorybookJob } from '@/lib/storybook/storybook-job';
 import { addMoment, createTestStory } from '../../support/factories';
 import {
   buildBookArguments,

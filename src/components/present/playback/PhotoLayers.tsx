@@ -78,7 +78,7 @@ export function MovingPhoto({
   );
 }
 
-/** As high as the longest caption, so the picture holds still between photos. */
+/** As high as the longest caption, so the picture does not move between photos. */
 export function PhotoCaptions({ photos, timeMs }: PhotoLayersProps): ReactNode {
   const { textScale } = useSlideViewport();
   const captionedPhotos = photos.filter(({ caption }) => caption !== null);

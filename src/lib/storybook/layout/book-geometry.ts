@@ -16,8 +16,8 @@ const PAPER_SIZES: Record<StorybookPreferences['paperSize'], Size> = {
 /** The inside margin leaves space for a hole punch. */
 const PAPER_MARGINS = { top: 60, bottom: 74, inside: 70, outside: 60 };
 const NO_BLEED = { top: 0, bottom: 0, inside: 0, outside: 0 };
-/** The outside margin as a share of the trim's width: 0.6 in at 6 × 9. */
-const OUTSIDE_MARGIN_SHARE = 0.1;
+/** The outside margin as a fraction of the trim's width: 0.6 in at 6 × 9. */
+const OUTSIDE_MARGIN_FRACTION = 0.1;
 
 /** Only a print shop's geometry depends on `pageCount`. */
 export function getPageGeometry(
@@ -45,7 +45,7 @@ export function getPageGeometry(
     margins: {
       top: 50,
       bottom: 70,
-      outside: width * OUTSIDE_MARGIN_SHARE,
+      outside: width * OUTSIDE_MARGIN_FRACTION,
       inside: getInsideMarginInches(pageCount) * POINTS_PER_INCH,
     },
   };

@@ -24,11 +24,11 @@ import { layoutLine, layoutParagraph, truncateText } from './text';
 
 const HEADING_GAP = { above: 42, below: 14 };
 const PHOTO_GAP = 26;
-/** Shares of the page's height. A photo that cannot fill `min` stays inside the margins. */
-const OPENER_PHOTO_SHARE = { min: 0.4, max: 0.68 };
-const BANNER_PHOTO_SHARE = 0.36;
-/** A wide photo keeps at least this share of its width. */
-const MIN_VISIBLE_SHARE = 0.62;
+/** Fractions of the page's height. A photo that cannot fill `min` stays inside the margins. */
+const OPENER_PHOTO_FRACTION = { min: 0.4, max: 0.68 };
+const BANNER_PHOTO_FRACTION = 0.36;
+/** A wide photo keeps at least this fraction of its width. */
+const MIN_VISIBLE_FRACTION = 0.62;
 
 export function toChapterHeading({ id, title }: BookChapter): Heading {
   return { id, title, level: 'chapter' };
@@ -105,7 +105,7 @@ export function layoutChapterBanner(
   const maxSize = getMaxPhotoSize(photo, SHARP_PHOTO_PPI);
   const width = Math.min(contentSize.width, maxSize.width);
   const height = Math.min(
-    contentSize.height * BANNER_PHOTO_SHARE,
+    contentSize.height * BANNER_PHOTO_FRACTION,
     maxSize.height,
   );
   return {
@@ -129,8 +129,8 @@ function getOpenerFrame(
   const fitFrame = (x: number, y: number, width: number): Rect => {
     const height = Math.min(
       maxSize.height,
-      (width * photo.height) / photo.width / MIN_VISIBLE_SHARE,
-      trimSize.height * OPENER_PHOTO_SHARE.max - safeArea.y - y,
+      (width * photo.height) / photo.width / MIN_VISIBLE_FRACTION,
+      trimSize.height * OPENER_PHOTO_FRACTION.max - safeArea.y - y,
       maxBottom - y,
     );
     return { x, y, width, height };
@@ -142,7 +142,7 @@ function getOpenerFrame(
   );
   const canBleed =
     fullBleed.width <= maxSize.width &&
-    fullBleed.height >= trimSize.height * OPENER_PHOTO_SHARE.min;
+    fullBleed.height >= trimSize.height * OPENER_PHOTO_FRACTION.min;
   if (canBleed) return fullBleed;
   const frame = fitFrame(0, 0, Math.min(safeArea.width, maxSize.width));
   return { ...frame, y: (maxBottom - frame.height) * 0.5 };

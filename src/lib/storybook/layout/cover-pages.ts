@@ -20,9 +20,9 @@ import { layoutTitleBlock } from './title-block';
 const FRAME = { inset: 36, radius: 0, strokeWidth: 1 };
 const TEXT_INSET = 62;
 const PHOTO_GAP = 30;
-/** The arch's height, as a share of the cover's, and its width over its height. */
-const ARCH = { heightShare: 0.47, aspectRatio: 0.82, outlineGap: 6 };
-const LOGO_SHARE = 0.14;
+/** The arch's height, as a fraction of the cover's, and its width over its height. */
+const ARCH = { heightFraction: 0.47, aspectRatio: 0.82, outlineGap: 6 };
+const LOGO_FRACTION = 0.14;
 
 /** Sets the front of a cover of `size`, without its background. Its origin is the top left corner. */
 export function layoutCoverFront(
@@ -43,10 +43,10 @@ export function layoutCoverFront(
     ? layoutArch(
         cover.photo,
         centerX,
-        Math.min(size.height * ARCH.heightShare, maxArtHeight),
+        Math.min(size.height * ARCH.heightFraction, maxArtHeight),
         theme.accentColor,
       )
-    : layoutLogo(centerX, size.height * LOGO_SHARE, theme.accentColor);
+    : layoutLogo(centerX, size.height * LOGO_FRACTION, theme.accentColor);
   const content = stackBlocks([art, createSpacer(PHOTO_GAP), title]);
   return {
     height: size.height,

@@ -6,10 +6,10 @@ import { getBaseline, moveDown, type LayoutContext } from './page';
 import type { FlowItem } from './page-flow';
 import { layoutParagraph } from './text';
 
-const DATE_SHARE = 0.22;
+const DATE_FRACTION = 0.22;
 /** The date's column fits a day and its month on one line. */
 const WIDEST_DAY = '30 September ';
-const MAX_PLACE_SHARE = 0.26;
+const MAX_PLACE_FRACTION = 0.26;
 const COLUMN_GAP = 12;
 const ROW_PADDING = 8;
 const PLACE_OFFSET =
@@ -27,7 +27,7 @@ export function layoutListRow(
   const { listDate, listTitle, listDetail } = TEXT_STYLES;
   const { width } = contentSize;
   const dateWidth = Math.max(
-    width * DATE_SHARE,
+    width * DATE_FRACTION,
     measureText(WIDEST_DAY, listDate),
   );
   const titleX = dateWidth + COLUMN_GAP;
@@ -36,7 +36,7 @@ export function layoutListRow(
       ? 0
       : Math.min(
           measureText(`${moment.place} `, listDetail),
-          width * MAX_PLACE_SHARE,
+          width * MAX_PLACE_FRACTION,
         );
   const titleWidth = width - titleX - placeWidth - COLUMN_GAP;
   const title = layoutParagraph(
@@ -77,14 +77,14 @@ export function layoutListRow(
       ...moveDown(place, ROW_PADDING + PLACE_OFFSET),
     ],
     gapAbove: followsMoment ? LIST_GAP : ROW_PADDING,
-    keepsWithNext: moment.company !== '',
+    keepsWithNext: moment.peopleText !== '',
     heading: toMomentHeading(moment),
   };
-  const company = layoutFlowText(
-    moment.company,
+  const peopleItems = layoutFlowText(
+    moment.peopleText,
     { ...detailFormat, x: titleX, width: width - titleX },
     0,
     context,
   );
-  return [row, ...company];
+  return [row, ...peopleItems];
 }

@@ -20,9 +20,9 @@ import {
 import { layoutBalancedParagraph, layoutParagraph } from './text';
 import { layoutTitleBlock } from './title-block';
 
-/** Text at this share of the spare height looks centered. */
+/** Text at this fraction of the spare height looks centered. */
 const OPTICAL_CENTER = 0.36;
-const DEDICATION_WIDTH_SHARE = 0.8;
+const DEDICATION_WIDTH_FRACTION = 0.8;
 const NOTES_TITLE = 'What do you remember?';
 const NOTES_TEXT =
   'There is always more to tell. If these pages brought something back, a name, a place or a day that was left out, write it here for whoever opens this book next.';
@@ -56,7 +56,7 @@ export function layoutDedicationPage(
   context: LayoutContext,
 ): Page {
   const { contentSize, palette, measureText } = context;
-  const width = contentSize.width * DEDICATION_WIDTH_SHARE;
+  const width = contentSize.width * DEDICATION_WIDTH_FRACTION;
   const column = {
     x: (contentSize.width - width) / 2,
     width,
@@ -84,7 +84,7 @@ export function layoutDedicationPage(
   const content =
     verse.height <= footnoteTop
       ? verse
-      : layoutLines([lines.join(' ')], TEXT_STYLES.company);
+      : layoutLines([lines.join(' ')], TEXT_STYLES.note);
   return createUnnumberedPage(
     [
       ...moveDown(content, (footnoteTop - content.height) * OPTICAL_CENTER),
@@ -111,7 +111,7 @@ export function layoutNotesPage(
     createSpacer(4),
     layoutParagraph(
       NOTES_TEXT,
-      { ...column, style: TEXT_STYLES.company, color: PRINT_COLORS.mutedText },
+      { ...column, style: TEXT_STYLES.note, color: PRINT_COLORS.mutedText },
       measureText,
     ),
   ]);

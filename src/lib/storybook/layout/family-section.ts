@@ -10,7 +10,7 @@ import {
 } from '../tree/index-entries';
 import { findFan, layoutFan } from '../tree/layout-fan';
 import { layoutTree, TREE_HEADING } from '../tree/layout-tree';
-import type { FamilyContext } from '../tree/medallion';
+import type { FamilyContext } from '../tree/avatar';
 import {
   getIndexKey,
   layoutIndexEntry,

@@ -12,7 +12,7 @@ import { layoutLine, truncateText } from './text';
 
 /** From the bottom of the safe area. The footer then stays half an inch inside the trim. */
 const FOOTER_GAP = 19;
-const TITLE_SHARE = 0.8;
+const TITLE_FRACTION = 0.8;
 
 /** Numbers `pages` from 1 at the outer edge. A left page names the book, and a right page its chapter. */
 export function* addFooters(
@@ -45,7 +45,7 @@ function layoutFooter(
   const { x, y, width, height } = getSafeArea(geometry, pageNumber);
   const style = TEXT_STYLES.footer;
   const shortTitle = isolateDirection(
-    truncateText(title, { style, width: width * TITLE_SHARE }, measureText),
+    truncateText(title, { style, width: width * TITLE_FRACTION }, measureText),
   );
   const isRight = isRightPage(pageNumber);
   const line = layoutLine(

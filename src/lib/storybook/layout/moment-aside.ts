@@ -7,7 +7,7 @@ import { isRightPage } from './page-geometry';
 import { layoutFigure } from './photo-figure';
 import { layoutPhotoGrid } from './photo-grid';
 
-export const ASIDE_PHOTO_SHARE = 0.48;
+export const ASIDE_PHOTO_FRACTION = 0.48;
 const COLUMN_GAP = 20;
 const MIN_PHOTO_HEIGHT = 110;
 /** The text's height over its width. A longer text would be a tall, narrow column. */
@@ -25,7 +25,7 @@ export function layoutMomentAside(
   if (moment.photos.length !== 1 || maxHeight < MIN_PHOTO_HEIGHT) return null;
   const { width } = context.contentSize;
   const photoWidth = layoutPhotoGrid(moment.photos, {
-    width: width * ASIDE_PHOTO_SHARE,
+    width: width * ASIDE_PHOTO_FRACTION,
     height: maxHeight,
   }).width;
   // A caption needs more width than a tiny photo has.

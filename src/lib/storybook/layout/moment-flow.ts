@@ -1,6 +1,6 @@
 import { TEXT_STYLES } from '@/theme/storybook-theme';
 import type { BookMoment, MomentPhoto } from '../book-moments';
-import { ASIDE_PHOTO_SHARE, layoutMomentAside } from './moment-aside';
+import { ASIDE_PHOTO_FRACTION, layoutMomentAside } from './moment-aside';
 import { layoutMomentText, MOMENT_GAP, type MomentText } from './moment-text';
 import type { Block, LayoutContext } from './page';
 import {
@@ -15,10 +15,15 @@ import { layoutFigure } from './photo-figure';
 import { isTinyPhoto, splitPhotos } from './photo-grid';
 
 const FIGURE_GAP = 16;
-/** Shares of the page's height. A figure grows to `max` when its page has height to spare. */
-const FIGURE_SHARE = { min: 0.3, minOfGrid: 0.42, preferred: 0.58, max: 0.84 };
-/** A text up to this share of the page's height stays on one page, with its photos. */
-const SHORT_TEXT_SHARE = 0.3;
+/** Fractions of the page's height. A figure grows to `max` when its page has height to spare. */
+const FIGURE_FRACTION = {
+  min: 0.3,
+  minOfGrid: 0.42,
+  preferred: 0.58,
+  max: 0.84,
+};
+/** A text up to this fraction of the page's height stays on one page, with its photos. */
+const SHORT_TEXT_FRACTION = 0.3;
 
 /** Adds a moment with words or photos to `flow`. */
 export function addMoment(
@@ -48,7 +53,7 @@ class MomentPlacer {
     this.text = layoutMomentText(moment, { x: 0, width }, momentTitle, context);
     const { head, body } = this.text;
     this.textItems = [...head, ...body];
-    this.isShort = measureItems(body) <= height * SHORT_TEXT_SHARE;
+    this.isShort = measureItems(body) <= height * SHORT_TEXT_FRACTION;
     this.openingHeight = measureItems(
       this.isShort
         ? [...this.textItems, ...this.listTinyFigures()]
@@ -78,7 +83,7 @@ class MomentPlacer {
     const { flow, pageHeight } = this;
     const maxHeight = Math.max(
       flow.freeHeight - this.openingHeight,
-      pageHeight * FIGURE_SHARE.min,
+      pageHeight * FIGURE_FRACTION.min,
     );
     flow.addItems([
       this.createFigure(photos, maxHeight),
@@ -159,7 +164,7 @@ class MomentPlacer {
   }
 
   private hasSmallPhoto(): boolean {
-    const maxWidth = this.context.contentSize.width * ASIDE_PHOTO_SHARE;
+    const maxWidth = this.context.contentSize.width * ASIDE_PHOTO_FRACTION;
     return this.moment.photos.some(
       photo => getMaxPhotoSize(photo).width <= maxWidth,
     );
@@ -174,26 +179,26 @@ class MomentPlacer {
   }
 
   private getMinFigureHeight(photos: MomentPhoto[]): number {
-    const { min, minOfGrid } = FIGURE_SHARE;
+    const { min, minOfGrid } = FIGURE_FRACTION;
     return this.pageHeight * (photos.length > 2 ? minOfGrid : min);
   }
 
   private createFigure(photos: MomentPhoto[], maxHeight: number): FlowItem {
     const { context, pageHeight } = this;
-    const layoutWithin = (height: number, share: number): Block =>
+    const layoutWithin = (height: number, fraction: number): Block =>
       layoutFigure(
         photos,
         {
           x: 0,
           width: context.contentSize.width,
-          height: Math.min(height, pageHeight * share),
+          height: Math.min(height, pageHeight * fraction),
         },
         context,
       );
     return {
-      ...layoutWithin(maxHeight, FIGURE_SHARE.preferred),
+      ...layoutWithin(maxHeight, FIGURE_FRACTION.preferred),
       gapAbove: FIGURE_GAP,
-      resize: height => layoutWithin(height, FIGURE_SHARE.max),
+      resize: height => layoutWithin(height, FIGURE_FRACTION.max),
     };
   }
 }

@@ -63,9 +63,9 @@ export function layoutMomentText(
       measureText,
     ),
   ]);
-  const company = layoutFlowText(
-    moment.company,
-    { ...column, align, style: TEXT_STYLES.company, color: mutedText },
+  const peopleItems = layoutFlowText(
+    moment.peopleText,
+    { ...column, align, style: TEXT_STYLES.note, color: mutedText },
     1,
     context,
   );
@@ -87,7 +87,7 @@ export function layoutMomentText(
       isGapStretchable: true,
       heading: toMomentHeading(moment),
     },
-    ...company,
+    ...peopleItems,
   ];
   const lastIndex = head.length + body.length - 1;
   return {

@@ -6,8 +6,8 @@ export const POINTS_PER_INCH = 72;
 export const MIN_PHOTO_PPI = 150;
 /** Below this resolution a print looks soft, so a cover or an opener keeps above it. */
 export const SHARP_PHOTO_PPI = 180;
-/** The share of the excess height that is cut from the top, where heads usually are. */
-const TOP_CROP_SHARE = 0.25;
+/** The fraction of the excess height that is cut from the top, where heads usually are. */
+const TOP_CROP_FRACTION = 0.25;
 
 /** Fills `frame` with `photo`, and crops the excess. */
 export function cropPhoto(photo: BookPhoto, frame: Rect): PhotoElement {
@@ -18,7 +18,7 @@ export function cropPhoto(photo: BookPhoto, frame: Rect): PhotoElement {
   const width = frame.width / (photo.width * scale);
   const height = frame.height / (photo.height * scale);
   const x = (1 - width) / 2;
-  const y = (1 - height) * TOP_CROP_SHARE;
+  const y = (1 - height) * TOP_CROP_FRACTION;
   return { ...frame, kind: 'photo', photo, crop: { x, y, width, height } };
 }
 

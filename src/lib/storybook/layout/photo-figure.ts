@@ -17,8 +17,8 @@ import { layoutParagraph } from './text';
 const CAPTION_GAP = 6;
 /** How near to the edge of its grid a photo counts as touching it. */
 const EDGE_TOLERANCE = 0.5;
-/** Photos keep this share of the bounds, however long their captions are. */
-const MIN_PHOTO_SHARE = 0.5;
+/** Photos keep this fraction of the bounds, however long their captions are. */
+const MIN_PHOTO_FRACTION = 0.5;
 
 interface FigureBounds extends Size {
   x: number;
@@ -39,7 +39,7 @@ export function layoutFigure(
   const captionHeight = figure.captionHeight + TEXT_STYLES.caption.lineHeight;
   const height = Math.max(
     bounds.height - captionHeight,
-    bounds.height * MIN_PHOTO_SHARE,
+    bounds.height * MIN_PHOTO_FRACTION,
   );
   return layoutCaptionedGrid(photos, { ...bounds, height }, context);
 }

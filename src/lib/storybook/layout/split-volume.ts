@@ -4,8 +4,8 @@ import type { VolumeContent } from './layout-volume';
 import type { Page } from './page';
 
 /** Parts aim below the limit, as each gets its own contents and index. */
-const TARGET_SHARE = 0.9;
-/** How far from an even split, as a share of a part, a chapter's start is still preferred. */
+const TARGET_FRACTION = 0.9;
+/** How far from an even split, as a fraction of a part, a chapter's start is still preferred. */
 const CHAPTER_TOLERANCE = 0.08;
 
 /** What limits a volume: its pages for a print shop, or its bytes for an email. */
@@ -33,7 +33,7 @@ export function splitVolume(
   const costs = pages.map(getPageCost);
   const partCount = Math.max(
     2,
-    Math.ceil(sum(costs) / (maxCost * TARGET_SHARE)),
+    Math.ceil(sum(costs) / (maxCost * TARGET_FRACTION)),
   );
   const partCost = sum(costs) / partCount;
   const breaks = listBreaks(volume, pages, costs);

@@ -17,13 +17,13 @@ import {
   listRings,
   type Ring,
 } from './fan-wedges';
-import { layoutMedallion, type FamilyContext } from './medallion';
+import { layoutAvatar, type FamilyContext } from './avatar';
 import { layoutSectionKey, layoutSectionTitle } from './section-title';
 
 /** With fewer, the fan would only repeat the top of the tree. */
 const MIN_ANCESTOR_COUNT = 4;
-/** The radius of the center, as a share of a ring's depth. */
-const CENTER_SHARE = 0.56;
+/** The radius of the center, as a fraction of a ring's depth. */
+const CENTER_FRACTION = 0.56;
 const RING_DEPTH = { min: 46, max: 72 };
 /** A ring of this depth has labels of the tree's size. A deeper one has larger labels. */
 const UNSCALED_RING_DEPTH = 56;
@@ -66,10 +66,10 @@ export function layoutFan(
   );
   const key = layoutSectionKey(KEY_TEXT, context);
   // These two are in ring depths.
-  const unitRadius = CENTER_SHARE + rings.length;
+  const unitRadius = CENTER_FRACTION + rings.length;
   const unitHeight =
     unitRadius +
-    Math.max(getPolarPoint(unitRadius, FAN_SWEEP / 2).y, CENTER_SHARE);
+    Math.max(getPolarPoint(unitRadius, FAN_SWEEP / 2).y, CENTER_FRACTION);
   const fittingDepth = Math.floor(
     (freeHeight - title.height - key.height) / unitHeight,
   );
@@ -78,10 +78,10 @@ export function layoutFan(
     RING_DEPTH.max,
     fittingDepth >= RING_DEPTH.min ? fittingDepth : Infinity,
   );
-  const portraitRadius = depth * CENTER_SHARE - PORTRAIT_GAP;
+  const portraitRadius = depth * CENTER_FRACTION - PORTRAIT_GAP;
   const elements = [
     ...rings.flatMap((ring, index) => layoutRing(ring, index, depth, context)),
-    ...layoutMedallion(
+    ...layoutAvatar(
       self.person,
       { x: -portraitRadius, y: -portraitRadius, size: 2 * portraitRadius },
       context,
@@ -103,7 +103,7 @@ function layoutRing(
   depth: number,
   { measureText }: FamilyContext,
 ): PageElement[] {
-  const innerRadius = depth * (CENTER_SHARE + ringIndex);
+  const innerRadius = depth * (CENTER_FRACTION + ringIndex);
   const span = FAN_SWEEP / ring.length;
   const scale = Math.max(depth / UNSCALED_RING_DEPTH, 1);
   return ring.flatMap((node, index): PageElement[] => {

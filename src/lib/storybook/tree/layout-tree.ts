@@ -15,7 +15,7 @@ import {
   layoutBranch,
   type SizedBranch,
 } from './branch-block';
-import type { FamilyContext } from './medallion';
+import type { FamilyContext } from './avatar';
 import { packShelves, type PackedPage } from './pack-shelves';
 import { PersonNodes } from './person-nodes';
 import { KEY_GAP, layoutSectionKey, layoutSectionTitle } from './section-title';

@@ -21,7 +21,7 @@ import {
 import type { FlowItem } from '../layout/page-flow';
 import { layoutParagraph, type TextFormat } from '../layout/text';
 import { formatPageNumbers } from './index-entries';
-import { layoutMedallion, type FamilyContext } from './medallion';
+import { layoutAvatar, type FamilyContext } from './avatar';
 
 export const PEOPLE_HEADING: Heading = {
   id: 'people',
@@ -29,13 +29,13 @@ export const PEOPLE_HEADING: Heading = {
   level: 'chapter',
 };
 
-const MEDALLION_SIZE = 34;
+const AVATAR_SIZE = 34;
 const COLUMN_GAP = 11;
-const TEXT_X = MEDALLION_SIZE + COLUMN_GAP;
+const TEXT_X = AVATAR_SIZE + COLUMN_GAP;
 const ROW_PADDING = 7;
 const NOTE_GAP = 3;
 /** Page numbers that need more of the width than this go below the details. */
-const NUMBERS_WIDTH_SHARE = 0.3;
+const NUMBERS_WIDTH_FRACTION = 0.3;
 
 interface IndexEntry {
   person: Person;
@@ -62,7 +62,7 @@ export function layoutIndexEntry(
   const numbers = formatPageNumbers(entry.pageNumbers);
   const isBeside =
     measureText(numbers, indexNumbers) <=
-    contentSize.width * NUMBERS_WIDTH_SHARE;
+    contentSize.width * NUMBERS_WIDTH_FRACTION;
   const column = {
     x: TEXT_X,
     width: contentSize.width - TEXT_X,
@@ -91,7 +91,7 @@ export function layoutIndexEntry(
   ];
 }
 
-/** Centers the medallion, the name with its details, and `numbers` on one another. */
+/** Centers the avatar, the name with its details, and `numbers` on one another. */
 function layoutRow(
   { person, relationLabel }: IndexEntry,
   numbers: string,
@@ -133,13 +133,13 @@ function layoutRow(
       { width, color: PRINT_COLORS.mutedText },
     ),
   ]);
-  const frame = { x: 0, y: 0, size: MEDALLION_SIZE };
+  const frame = { x: 0, y: 0, size: AVATAR_SIZE };
   const columns = [
-    { height: frame.size, elements: layoutMedallion(person, frame, context) },
+    { height: frame.size, elements: layoutAvatar(person, frame, context) },
     details,
     layoutText(numbers, indexNumbers, { align: 'right' }),
   ];
-  const height = Math.max(MEDALLION_SIZE, details.height);
+  const height = Math.max(AVATAR_SIZE, details.height);
   return {
     height,
     elements: columns.flatMap(column =>

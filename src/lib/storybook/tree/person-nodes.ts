@@ -14,15 +14,15 @@ import {
   type Block,
 } from '../layout/page';
 import { layoutLine, layoutParagraph, type TextFormat } from '../layout/text';
-import { layoutMedallion, type FamilyContext } from './medallion';
+import { layoutAvatar, type FamilyContext } from './avatar';
 
-const MEDALLION_SIZE = 32;
+const AVATAR_SIZE = 32;
 const LABEL_GAP = 3;
 /** A branch takes the narrowest width that breaks none of its words. */
 const NODE_WIDTH = { min: 56, max: 84, step: 4 };
 const SPACING = { columnGap: 7, rowGap: 13, laneGap: 3.5 };
 
-/** Sets each person as a medallion above a name, a lifespan and a page reference. */
+/** Sets each person as an avatar above a name, a lifespan and a page reference. */
 export class PersonNodes {
   private readonly getMinWidth = memoize((person: Person) =>
     this.findMinWidth(person),
@@ -43,7 +43,7 @@ export class PersonNodes {
     const nodeWidth = Math.max(...people.map(this.getMinWidth));
     const labels = people.map(this.getLabelCache(nodeWidth));
     const labelHeight = Math.max(...labels.map(({ height }) => height));
-    const avatarSize = MEDALLION_SIZE * scale;
+    const avatarSize = AVATAR_SIZE * scale;
     return {
       columnGap: SPACING.columnGap * scale,
       rowGap: SPACING.rowGap * scale,
@@ -60,10 +60,10 @@ export class PersonNodes {
     width: number,
     referencePageNumber: number | undefined,
   ): Block {
-    const size = MEDALLION_SIZE * this.scale;
+    const size = AVATAR_SIZE * this.scale;
     const frame = { x: (width - size) / 2, y: 0, size };
     return stackBlocks([
-      { height: size, elements: layoutMedallion(person, frame, this.context) },
+      { height: size, elements: layoutAvatar(person, frame, this.context) },
       this.getLabelCache(width)(person),
       referencePageNumber === undefined
         ? createSpacer(0)

@@ -12,15 +12,15 @@ import {
 import { cropPhoto, getMaxPhotoSize } from '../layout/photo-crop';
 import { layoutLine } from '../layout/text';
 
-/** The size of an initial, as a share of the diameter. */
-const INITIAL_SHARE = 0.42;
+/** The size of an initial, as a fraction of the diameter. */
+const INITIAL_FRACTION = 0.42;
 
 export interface FamilyContext extends LayoutContext {
   portraitsByPersonId: Map<string, BookPhoto>;
 }
 
 /** Sets a round portrait, or an initial when the portrait is missing or too small to print. */
-export function layoutMedallion(
+export function layoutAvatar(
   person: Person,
   { x, y, size }: Point & { size: number },
   { portraitsByPersonId, palette, measureText }: FamilyContext,
@@ -40,7 +40,7 @@ export function layoutMedallion(
       x,
       width: size,
       align: 'center',
-      style: scaleStyle(treeName, (size * INITIAL_SHARE) / treeName.size),
+      style: scaleStyle(treeName, (size * INITIAL_FRACTION) / treeName.size),
       color: person.isSelf ? PRINT_COLORS.card : palette.accent,
     },
     measureText,
