@@ -35,6 +35,27 @@ captureScreen(
 );
 
 captureScreen(
+  'storybook-soft-photos',
+  { scenario: 'storybook-soft-photos', isMain: true },
+  async page => {
+    await startStorybook(page);
+    await page.getByText('Before you print').waitFor();
+  },
+);
+
+captureScreen(
+  'storybook-volumes',
+  { scenario: 'storybook-volumes', isMain: true },
+  async page => {
+    await openStorybook(page);
+    await page.getByRole('radio', { name: 'Sending by email' }).click();
+    await pressButton(page, 'Make my storybook');
+    await waitForPreview(page);
+    await page.getByText('Volume 2', { exact: true }).waitFor();
+  },
+);
+
+captureScreen(
   'storybook-error',
   { scenario: 'storybook-disk-full' },
   async page => {
@@ -80,7 +101,15 @@ captureScreen(
   },
 );
 
-captureScreen('print-shop-interior', {}, makeInterior);
+captureScreen('print-shop-interior', { isMain: true }, makeInterior);
+
+captureScreen('print-shop-return', {}, async page => {
+  await makeInterior(page);
+  await pressButton(page, 'Save');
+  await page.getByText('The file is saved.').waitFor();
+  await pressButton(page, 'Back');
+  await page.getByText('Make the cover for your shop').waitFor();
+});
 
 async function openCoverForm(page: Page) {
   await makeInterior(page);

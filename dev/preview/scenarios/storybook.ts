@@ -2,6 +2,8 @@ import { delay } from 'es-toolkit';
 import type { Scenarios } from '../scenario';
 
 const SLOW_WRITE_DELAY_MS = 1500;
+/** An email's volumes are planned from the sizes of the photos' files. */
+const LARGE_FILE_BYTE_COUNT = 8_000_000;
 
 export const scenarios: Scenarios = {
   'storybook-omissions': {
@@ -9,6 +11,24 @@ export const scenarios: Scenarios = {
     seed: 'storybook-omissions',
     overrideServices: ({ fileSystem }) => ({
       fileSystem: { ...fileSystem, listDirectory: () => Promise.resolve([]) },
+    }),
+  },
+  'storybook-soft-photos': {
+    description: 'A storybook whose photos are too small to print sharply',
+    seed: 'storybook-soft-photos',
+  },
+  'storybook-volumes': {
+    description: 'A storybook that is too large for one email',
+    seed: 'demo',
+    overrideServices: ({ fileSystem }) => ({
+      fileSystem: {
+        ...fileSystem,
+        listDirectory: async path =>
+          (await fileSystem.listDirectory(path)).map(entry => ({
+            ...entry,
+            size: LARGE_FILE_BYTE_COUNT,
+          })),
+      },
     }),
   },
   'storybook-slow': {

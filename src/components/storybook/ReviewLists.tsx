@@ -61,7 +61,7 @@ export function SoftPhotoList({
   return (
     <ListGroup
       title="Photos that may look soft"
-      footer={`${describeHiddenRows(softPhotos)}They are printed small, so they won’t blur. If you have a larger copy, tap the moment and swap it in.`}
+      footer={`${describeHiddenRows(softPhotos)}These photos are small, so the book prints them small. If you have a larger copy, tap the moment and swap it in.`}
     >
       {softPhotos
         .slice(0, MAX_ROW_COUNT)
