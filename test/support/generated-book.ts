@@ -37,8 +37,8 @@ interface BookShape {
 
 export const RELATIVE_NAMES = ['Edith', 'Walter', 'Peter'];
 
-const count = (max: number) => fc.nat({ max });
-const rarely = <Value>(rare: fc.Arbitrary<Value>, usual: Value) =>
+const generateCount = (max: number) => fc.nat({ max });
+const generateRarely = <Value>(rare: fc.Arbitrary<Value>, usual: Value) =>
   fc.oneof({ weight: 3, arbitrary: fc.constant(usual) }, rare);
 const photoEdge = fc.oneof(
   fc.constantFrom(960, 1600, 2560),
@@ -47,7 +47,7 @@ const photoEdge = fc.oneof(
 const photo = fc.record({
   width: photoEdge,
   height: photoEdge,
-  captionLength: rarely(count(33), 0),
+  captionLength: generateRarely(generateCount(33), 0),
 });
 const commonFields = {
   year: fc.integer({ min: 1880, max: 2026 }),
@@ -60,7 +60,7 @@ function generateBooks(
   return fc.record({
     moments: fc.array(moment, { maxLength: 30, size: 'max' }),
     hasFamily: fc.boolean(),
-    dedicationLength: rarely(count(80), 0),
+    dedicationLength: generateRarely(generateCount(80), 0),
   });
 }
 
@@ -69,11 +69,14 @@ export const anyBook = generateBooks(
   fc.record({
     ...commonFields,
     titleLength: fc.integer({ min: 1, max: 20 }),
-    placeLength: rarely(count(33), 0),
-    paragraphLengths: fc.array(fc.oneof(count(20), count(300)), {
-      maxLength: 3,
-    }),
-    recollectionLength: rarely(count(200), 0),
+    placeLength: generateRarely(generateCount(33), 0),
+    paragraphLengths: fc.array(
+      fc.oneof(generateCount(20), generateCount(300)),
+      {
+        maxLength: 3,
+      },
+    ),
+    recollectionLength: generateRarely(generateCount(200), 0),
     photos: fc.oneof(
       fc.array(photo, { maxLength: 1 }),
       fc.array(photo, { maxLength: 7 }),
@@ -86,10 +89,10 @@ export const sparseBook = generateBooks(
   fc.record({
     ...commonFields,
     titleLength: fc.integer({ min: 1, max: 4 }),
-    placeLength: rarely(count(2), 0),
-    paragraphLengths: fc.array(count(15), { maxLength: 1 }),
+    placeLength: generateRarely(generateCount(2), 0),
+    paragraphLengths: fc.array(generateCount(15), { maxLength: 1 }),
     recollectionLength: fc.constant(0),
-    photos: rarely(fc.array(photo, { maxLength: 4 }), []),
+    photos: generateRarely(fc.array(photo, { maxLength: 4 }), []),
   }),
 );
 

@@ -66,14 +66,19 @@ it.each([1, 2, 3])(
   },
 );
 
-it('has contents, but no link, bookmark or closing cover', async () => {
+it('has no closing cover', async () => {
+  const { text } = await makeAndReadBook(await createWrittenStory(1), OPTIONS);
+
+  expect(text).not.toContain('The story continues');
+});
+
+it('has contents without links or bookmarks', async () => {
   const { pages, bookmarks, text } = await makeAndReadBook(
     await createWrittenStory(5),
     OPTIONS,
   );
 
   expect(text).toContain('Contents');
-  expect(text).not.toContain('The story continues');
   expect([
     ...bookmarks,
     ...pages.flatMap(page => page.linkedPageNumbers),

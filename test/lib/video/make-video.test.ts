@@ -176,11 +176,19 @@ describe('the outcome', () => {
     ['ENOSPC', STORAGE_FULL_MESSAGE],
     ['EDECODE', 'Your phone couldn’t read the music'],
     ['EUNSPECIFIED', 'The part of your phone that makes videos stopped.'],
-  ])('of an %s names the cause and leaves no file', async (code, expected) => {
+  ])('of an %s names the cause', async (code, expected) => {
     const story = await createWeddingStory();
     story.videoEncoder.error = Object.assign(new Error('failed'), { code });
 
     expect(await readFailure(makeTestVideo(story))).toContain(expected);
+  });
+
+  it('of a failed encoding leaves no file', async () => {
+    const story = await createWeddingStory();
+    story.videoEncoder.error = new Error('failed');
+
+    await expect(makeTestVideo(story)).rejects.toThrow('failed');
+
     expect(await listWorkFiles(story)).toEqual([]);
   });
 
