@@ -1,4 +1,4 @@
-// The size of a wraparound cover, in inches. docs/storybook-layout.md gives the sources.
+// The size of a wraparound cover, in inches. docs/storybook.md gives the sources.
 import { round } from 'es-toolkit';
 import type { Point, Size } from './geometry';
 import {

@@ -1,4 +1,4 @@
-// What Lulu and Amazon KDP require of an interior file. docs/storybook-layout.md compares them.
+// What Lulu and Amazon KDP require of an interior file. docs/storybook.md compares them.
 import type { Size } from './geometry';
 
 export const TRIM_SIZES = ['6x9', '7x10', '8.5x8.5', '8.5x11', 'a4'] as const;
