@@ -58,7 +58,8 @@ export function TimelineMenu({
         hasMoments
           ? [
               {
-                title: 'Slideshow or video',
+                title: 'Present',
+                subtitle: 'A slideshow, or a video to send',
                 icon: Play,
                 onPress: () => navigation.navigate('PresentSetup'),
               },

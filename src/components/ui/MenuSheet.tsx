@@ -10,6 +10,7 @@ import { Text } from './Text';
 
 export interface MenuItem {
   title: string;
+  subtitle?: string;
   icon: LucideIcon;
   onPress: () => void;
   /** Shown last, apart from the other items. */
@@ -67,6 +68,7 @@ function MenuItems({
       <ListRow
         key={item.title}
         title={item.title}
+        subtitle={item.subtitle}
         icon={item.icon}
         tone={item.isDestructive ? 'destructive' : 'default'}
         // Beside tiles, each item leads to a screen and keeps its chevron.
