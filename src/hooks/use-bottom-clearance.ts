@@ -2,8 +2,7 @@ import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
-export const TAB_BAR_HEIGHT = 62;
+import { TAB_BAR_HEIGHT } from '@/theme/tab-bar-metrics';
 
 // iOS's inset includes a gap above the home bar. Android's ends at the navigation bar.
 const SYSTEM_BAR_GAP = Platform.OS === 'android' ? 12 : 0;

@@ -1,5 +1,4 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { clamp } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
 import History from 'lucide-react-native/icons/history';
 import Network from 'lucide-react-native/icons/network';
@@ -10,8 +9,9 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { mergeClassNames } from '@/components/ui/class-names';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { TAB_BAR_HEIGHT, useTabBarBottom } from '@/hooks/use-bottom-clearance';
+import { useTabBarBottom } from '@/hooks/use-bottom-clearance';
 import { FLOATING_SHADOW } from '@/theme/effects';
+import { getTabBarMetrics, TAB_BAR_HEIGHT } from '@/theme/tab-bar-metrics';
 import type { TabParams } from './routes';
 
 interface TabAppearance {
@@ -28,19 +28,15 @@ const TABS: TabAppearance[] = [
   { name: 'Settings', icon: Settings, hasAction: false },
 ];
 
-/** The total width of the four labels at a fontScale of 1. */
-const LABELS_WIDTH = 176;
-/** The width of the margins, the action button and the gaps between the labels. */
-const RESERVED_WIDTH = 154;
-/** A larger label would not fit below its icon. */
-const MAX_FONT_SCALE = 1.5;
-
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const bottom = useTabBarBottom();
   const activeTab = TABS.find(
     ({ name }) => name === state.routes[state.index]?.name,
   );
-  const marginRight = activeTab?.hasAction ? TAB_BAR_HEIGHT + 10 : 0;
+  const { margin, actionWidth, actionGap, maxLabelScale } = getTabBarMetrics(
+    useWindowDimensions(),
+  );
+  const marginRight = activeTab?.hasAction ? actionWidth + actionGap : 0;
 
   function selectTab(name: string): void {
     // Lists scroll to their top on this event when their tab is already open.
@@ -52,8 +48,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   return (
     <View
       pointerEvents="box-none"
-      className="absolute w-full max-w-content self-center px-4"
-      style={{ bottom }}
+      className="absolute w-full max-w-content self-center"
+      style={{ bottom, paddingHorizontal: margin }}
     >
       <View
         role="tablist"
@@ -65,6 +61,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
             key={tab.name}
             tab={tab}
             isActive={tab === activeTab}
+            maxLabelScale={maxLabelScale}
             onPress={() => selectTab(tab.name)}
           />
         ))}
@@ -76,14 +73,14 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 function TabButton({
   tab,
   isActive,
+  maxLabelScale,
   onPress,
 }: {
   tab: TabAppearance;
   isActive: boolean;
+  maxLabelScale: number;
   onPress: () => void;
 }): ReactNode {
-  const { width } = useWindowDimensions();
-  const fittingScale = (width - RESERVED_WIDTH) / LABELS_WIDTH;
   return (
     <Pressable
       role="tab"
@@ -103,7 +100,7 @@ function TabButton({
         color={isActive ? 'accentForeground' : 'mutedForeground'}
       />
       <Text
-        maxFontSizeMultiplier={clamp(fittingScale, 1, MAX_FONT_SCALE)}
+        maxFontSizeMultiplier={maxLabelScale}
         className={mergeClassNames(
           'font-sans-medium text-[12px] leading-[15px] text-muted-foreground',
           isActive && 'font-sans-semibold text-accent-foreground',

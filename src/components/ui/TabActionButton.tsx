@@ -1,12 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
-import { TAB_BAR_HEIGHT, useTabBarBottom } from '@/hooks/use-bottom-clearance';
+import { Pressable, useWindowDimensions } from 'react-native';
+import { useTabBarBottom } from '@/hooks/use-bottom-clearance';
 import { FLOATING_SHADOW } from '@/theme/effects';
+import { getTabBarMetrics, TAB_BAR_HEIGHT } from '@/theme/tab-bar-metrics';
 import { Icon } from './Icon';
+import { Text } from './Text';
 
 interface TabActionButtonProps {
   icon: LucideIcon;
+  /** For screen readers. It starts with "Add", which the button shows. */
   label: string;
   onPress: () => void;
 }
@@ -18,18 +21,27 @@ export function TabActionButton({
   onPress,
 }: TabActionButtonProps): ReactNode {
   const bottom = useTabBarBottom();
+  const { margin, actionWidth, maxLabelScale } = getTabBarMetrics(
+    useWindowDimensions(),
+  );
   return (
     <Pressable
       role="button"
       aria-label={label}
       onPress={() => onPress()}
-      className="absolute right-4 items-center justify-center rounded-full bg-primary active:opacity-80"
+      className="absolute items-center justify-center rounded-full bg-primary active:opacity-80"
       style={[
         FLOATING_SHADOW,
-        { bottom, width: TAB_BAR_HEIGHT, height: TAB_BAR_HEIGHT },
+        { bottom, right: margin, width: actionWidth, height: TAB_BAR_HEIGHT },
       ]}
     >
-      <Icon icon={icon} size={26} color="primaryForeground" />
+      <Icon icon={icon} size={24} color="primaryForeground" />
+      <Text
+        maxFontSizeMultiplier={maxLabelScale}
+        className="font-sans-semibold text-[12px] leading-[15px] text-primary-foreground"
+      >
+        Add
+      </Text>
     </Pressable>
   );
 }
