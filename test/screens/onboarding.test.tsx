@@ -21,6 +21,19 @@ it('creates "My story" when the user skips', async () => {
   ).toBeOnTheScreen();
 });
 
+it('uses a name that was typed before Skip', async () => {
+  await renderApp(await createTestServices());
+  await pressButton('Get started');
+  await typeText('Name of the story', 'Dad’s story');
+
+  await pressButton('Skip');
+  await pressButton('Later');
+
+  expect(
+    await screen.findByRole('heading', { name: 'Dad’s story' }),
+  ).toBeOnTheScreen();
+});
+
 it('creates one story on a double tap of Later', async () => {
   const services = await createTestServices();
   await renderApp(services);

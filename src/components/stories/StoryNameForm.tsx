@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useWindowDimensions, View } from 'react-native';
-import { storySchema } from '@/domain/story';
+import { DEFAULT_STORY_NAME, storySchema } from '@/domain/story';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
 
@@ -13,6 +13,8 @@ interface StoryNameFormProps {
   submitLabel: string;
   isBusy: boolean;
   onSubmit: (name: string) => void;
+  /** `skipName` submits the default name, unless one has been typed. */
+  renderFooter?: (skipName: () => void) => ReactNode;
 }
 
 export function StoryNameForm({
@@ -20,12 +22,13 @@ export function StoryNameForm({
   submitLabel,
   isBusy,
   onSubmit,
+  renderFooter,
 }: StoryNameFormProps): ReactNode {
   // A placeholder cannot wrap, and the long one just fits a 320-point screen at a fontScale of 1.
   const { fontScale } = useWindowDimensions();
   const placeholder =
     fontScale > 1 ? 'e.g. My story' : 'For example, Margaret’s story';
-  const { control, handleSubmit } = useForm({
+  const { control, getValues, handleSubmit } = useForm({
     resolver: zodResolver(storyFormSchema),
     defaultValues: { name: initialName },
   });
@@ -34,17 +37,25 @@ export function StoryNameForm({
     if (!isBusy) void handleSubmit(({ name }) => onSubmit(name))();
   }
 
+  function skipName(): void {
+    if (getValues('name').trim() === '') onSubmit(DEFAULT_STORY_NAME);
+    else submitForm();
+  }
+
   return (
-    <View className="gap-3">
-      <FormTextField
-        control={control}
-        name="name"
-        label="Name of the story"
-        placeholder={placeholder}
-        returnKeyType="done"
-        onSubmitEditing={submitForm}
-      />
-      <Button label={submitLabel} isBusy={isBusy} onPress={submitForm} />
-    </View>
+    <>
+      <View className="gap-3">
+        <FormTextField
+          control={control}
+          name="name"
+          label="Name of the story"
+          placeholder={placeholder}
+          returnKeyType="done"
+          onSubmitEditing={submitForm}
+        />
+        <Button label={submitLabel} isBusy={isBusy} onPress={submitForm} />
+      </View>
+      {renderFooter?.(skipName)}
+    </>
   );
 }

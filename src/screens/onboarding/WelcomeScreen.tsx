@@ -1,10 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { OnboardingLayout } from '@/components/onboarding/OnboardingLayout';
 import { WelcomePrints } from '@/components/onboarding/WelcomePrints';
 import { OpenedFileCallout } from '@/components/relatives/OpenedFileCallout';
 import { StoryNameForm } from '@/components/stories/StoryNameForm';
 import { Button } from '@/components/ui/Button';
-import { DEFAULT_STORY_NAME } from '@/domain/story';
 import { useDeletedItemCount } from '@/hooks/recently-deleted/use-deleted-items';
 import { useCreateStory } from '@/hooks/stories/use-stories';
 import { useServices } from '@/hooks/use-services';
@@ -17,7 +17,6 @@ export function WelcomeScreen({
 }: StackScreenProps<'Welcome'>): ReactNode {
   const { provider } = useServices().authenticator;
   const account = useSetting(ACCOUNT);
-  const deletedStoryCount = useDeletedItemCount();
   const creation = useCreateStory();
   const isCreating = creation.isPending || creation.isSuccess;
 
@@ -43,13 +42,31 @@ export function WelcomeScreen({
         submitLabel="Start new story"
         isBusy={isCreating}
         onSubmit={startStory}
+        renderFooter={skipName => (
+          <OtherActions isDisabled={isCreating} onSkip={skipName} />
+        )}
       />
+    </OnboardingLayout>
+  );
+}
+
+function OtherActions({
+  isDisabled,
+  onSkip,
+}: {
+  isDisabled: boolean;
+  onSkip: () => void;
+}): ReactNode {
+  const navigation = useNavigation();
+  const deletedStoryCount = useDeletedItemCount();
+  return (
+    <>
       <Button
         label="Restore from backup file"
         variant="text"
         size="compact"
         className="mt-1"
-        isDisabled={isCreating}
+        isDisabled={isDisabled}
         onPress={() => navigation.navigate('Restore')}
       />
       {deletedStoryCount > 0 && (
@@ -64,9 +81,9 @@ export function WelcomeScreen({
         label="Skip"
         variant="mutedText"
         size="compact"
-        isDisabled={isCreating}
-        onPress={() => startStory(DEFAULT_STORY_NAME)}
+        isDisabled={isDisabled}
+        onPress={onSkip}
       />
-    </OnboardingLayout>
+    </>
   );
 }
