@@ -1,9 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { confirmAction } from '@/stores/confirmation-store';
+import { confirmAction, type Question } from '@/stores/confirmation-store';
 import { showError } from '@/stores/notices';
 
-const FORM_QUESTION = {
+const FORM_QUESTION: Question = {
   title: 'Leave without saving?',
   message: 'The changes you made here will be lost.',
   confirmLabel: 'Discard changes',

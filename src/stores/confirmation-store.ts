@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-interface Question {
+export interface Question {
   title: string;
   message: string;
   confirmLabel: string;

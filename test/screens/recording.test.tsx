@@ -44,6 +44,18 @@ it('releases the microphone in the background', async () => {
   expect(story.voiceRecorder.isRecording).toBe(false);
 });
 
+it('saves a recording that is kept after Cancel', async () => {
+  await openUnfinishedRecording();
+  await screen.findByText('Paused');
+
+  await pressButton('Cancel');
+  await pressButton('Keep it');
+
+  expect(
+    await screen.findByRole('button', { name: 'Play recording' }),
+  ).toBeOnTheScreen();
+});
+
 it('deletes a recording on Cancel after a question', async () => {
   const story = await openUnfinishedRecording();
   await screen.findByText('Paused');

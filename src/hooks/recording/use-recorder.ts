@@ -16,9 +16,8 @@ import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 
 const LEAVE_QUESTION = {
-  title: 'Delete this recording?',
-  message:
-    'What you have said will be lost. To keep it, go back and tap Finish.',
+  title: 'Keep this recording?',
+  message: 'If you delete it, it can’t be brought back.',
   confirmLabel: 'Delete recording',
   cancelLabel: 'Go back',
 };
@@ -55,10 +54,20 @@ export function useRecorder({ momentId, onSaved }: RecorderOptions): Recorder {
   const pauseReason = useStore(store, state => state.pauseReason);
   const hasAudio = useStore(store, hasRecording);
   useKeepAwake(phase === 'recording' || phase === 'saving');
+  const { mutate } = useMutation({
+    mutationFn: async (action: 'start' | 'pause' | 'finish' | 'discard') => {
+      // On iOS a player would take the audio session from the recorder.
+      await stopPlayback();
+      await controller[action]();
+    },
+  });
   const allowLeave = useConfirmLeave(
     hasAudio && phase !== 'saved',
     () => controller.discard(),
-    LEAVE_QUESTION,
+    {
+      ...LEAVE_QUESTION,
+      alternative: { label: 'Keep it', onPress: () => mutate('finish') },
+    },
   );
 
   useEffect(() => {
@@ -86,13 +95,6 @@ export function useRecorder({ momentId, onSaved }: RecorderOptions): Recorder {
     if (phase === 'saved') reportSaved();
   }, [phase]);
 
-  const { mutate } = useMutation({
-    mutationFn: async (action: 'start' | 'pause' | 'finish' | 'discard') => {
-      // On iOS a player would take the audio session from the recorder.
-      await stopPlayback();
-      await controller[action]();
-    },
-  });
   return {
     phase,
     pauseReason,
