@@ -198,7 +198,7 @@ captureScreen('editor-too-long', { scenario: 'empty-story' }, async page => {
   await writeMoment(page);
   await page
     .getByLabel('What happened')
-    .fill('The harbour froze. '.repeat(111));
+    .fill('The harbour froze. '.repeat(1600));
   await page.getByRole('switch', { name: 'Private' }).click();
   await pressButton(page, 'Save');
   await page.getByText(/^Not saved yet/).waitFor();

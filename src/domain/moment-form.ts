@@ -51,7 +51,7 @@ const momentFormSchema = momentSchema
   });
 export type MomentForm = z.infer<typeof momentFormSchema>;
 
-/** Turns the form into what `saveMoment` takes, with an issue for each invalid field. */
+/** Turns the form into a MomentInput, with an issue for each invalid field. */
 export const validMomentFormSchema = momentFormSchema.transform(
   (form, context): MomentInput => {
     const start = parseDateInput(form.startDate, form.precision);

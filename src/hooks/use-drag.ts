@@ -12,7 +12,7 @@ export function useDrag<Value>(
 ): ViewProps {
   const startRef = useRef<{ pageX: number; pageY: number; value: Value }>(null);
 
-  function followTouch({
+  function handleTouchMove({
     nativeEvent: { pageX, pageY },
   }: GestureResponderEvent): void {
     const start = startRef.current;
@@ -28,8 +28,8 @@ export function useDrag<Value>(
     onStartShouldSetResponder: () => true,
     onMoveShouldSetResponderCapture: () => true,
     onResponderTerminationRequest: () => false,
-    onResponderMove: followTouch,
+    onResponderMove: handleTouchMove,
     // The last move can be coalesced into the release.
-    onResponderRelease: followTouch,
+    onResponderRelease: handleTouchMove,
   };
 }

@@ -3,7 +3,7 @@ import { startDatabaseMaintenance } from '@/lib/recovery/maintain-database';
 import { runMaintenance } from '@/lib/run-maintenance';
 import { useServices } from './use-services';
 
-/** Keeps the clean-up out of the way of the first screen. */
+/** Defers the clean-up until the first screen is idle. */
 const START_DELAY_MS = 10_000;
 
 export function useMaintenance(): void {

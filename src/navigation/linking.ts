@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import type { Connection, Database } from '@/db/database';
-import { findMoment } from '@/db/repositories/moments';
-import { findStory, setActiveStory } from '@/db/repositories/stories';
+import type { Database } from '@/db/database';
+import { findStoryOfMoment } from '@/db/repositories/stories';
 import { parseMomentUrl } from '@/domain/search/moment-link';
-import type { Story } from '@/domain/story';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
 import { useServices } from '@/hooks/use-services';
+import { switchStory } from '@/lib/stories/manage-stories';
 import { confirmAction } from '@/stores/confirmation-store';
 import { showError } from '@/stores/notices';
 import { isFileUrl, useOpenedUrlStore } from '@/stores/opened-url-store';
@@ -65,18 +64,10 @@ async function followLink(
       confirmLabel: 'Open that story',
     });
     if (!isConfirmed) return;
-    await database.write(transaction => setActiveStory(transaction, story.id));
+    await switchStory({ database }, story.id);
   }
   // The detail screen explains a moment that is deleted or unknown.
   useLinkStore.setState({
     target: { storyId: story?.id ?? activeStoryId, momentId },
   });
-}
-
-async function findStoryOfMoment(
-  connection: Connection,
-  momentId: string,
-): Promise<Story | null> {
-  const moment = await findMoment(connection, momentId);
-  return moment && findStory(connection, moment.storyId);
 }

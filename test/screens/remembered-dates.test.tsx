@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createTestStory } from '../support/factories';
 import { addTestSelf, buildDate } from '../support/family-factories';
-import { press, pressButton, renderApp, typeText } from '../support/render-app';
-
-async function openNewMoment(story) {
-  await renderApp(story);
-  await pressButton('Add a moment');
-  await typeText('Title', 'First bicycle');
-}
+import { openNewMoment } from '../support/moment-editor';
+import { press, pressButton, typeText } from '../support/render-app';
 
 it('saves a date that is a guess', async () => {
   await openNewMoment(await createTestStory());

@@ -28,15 +28,15 @@ export function PlaceSuggestions({
 }: PlaceSuggestionsProps): ReactNode {
   const { providerName } = useServices().placeSearch;
   const { status, places } = usePlaceSuggestions(text);
-  const keptMessage = hasPin
+  const fallbackMessage = hasPin
     ? 'Your own words will be kept, and so will the pin.'
     : 'Your own words will be kept, and you can add a pin later.';
   const messages: Record<SuggestionStatus, string> = {
     idle: `As you type, ${providerName} suggests places. Only this field is sent.`,
     loading: `Asking ${providerName} for suggestions…`,
     found: `Suggestions come from ${providerName}.`,
-    notFound: `${providerName} doesn’t know this place. ${keptMessage}`,
-    unavailable: `Suggestions aren’t available just now. ${keptMessage}`,
+    notFound: `${providerName} doesn’t know this place. ${fallbackMessage}`,
+    unavailable: `Suggestions aren’t available just now. ${fallbackMessage}`,
   };
 
   return (

@@ -8,10 +8,10 @@ import { View } from 'react-native';
 import type { Answer } from '@/domain/prompts/answer-date';
 import { findLifeStage } from '@/domain/prompts/prompts';
 import { useSubjectName } from '@/hooks/family/use-people';
+import { useMomentCapacity } from '@/hooks/premium/use-moment-capacity';
 import {
   useAdvanceInterview,
   useAnswerDraft,
-  useIsStoryFull,
 } from '@/hooks/prompts/use-interview';
 import { useRecorder } from '@/hooks/recording/use-recorder';
 import { RecorderPanel } from '../recording/RecorderPanel';
@@ -32,7 +32,7 @@ export function QuestionStep({
   const { momentId, prompt } = answer;
   const navigation = useNavigation();
   const subjectName = useSubjectName();
-  const isStoryFull = useIsStoryFull();
+  const capacity = useMomentCapacity();
   const recorder = useRecorder({ momentId, onSaved: onRecorded });
   const { hasAudio } = recorder;
   useAnswerDraft(answer, hasAudio);
@@ -58,8 +58,8 @@ export function QuestionStep({
         )}
       </StackHeader>
       {/* A sync that fills the story must not interrupt a recording. */}
-      {isStoryFull === true && !hasAudio && <StoryFullState />}
-      {(isStoryFull === false || hasAudio) && (
+      {capacity === 0 && !hasAudio && <StoryFullState />}
+      {((capacity ?? 0) > 0 || hasAudio) && (
         <RecorderPanel
           recorder={recorder}
           idleFooter={<QuestionActions answer={answer} />}

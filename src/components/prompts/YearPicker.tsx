@@ -2,7 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { toCalendarDate } from '@/domain/dates';
+import { formatDecade, toCalendarDate } from '@/domain/dates';
 import { formatAge } from '@/domain/family/ages';
 import { listDecadeChoices } from '@/domain/prompts/answer-date';
 import { useSelf, useSubjectName } from '@/hooks/family/use-people';
@@ -45,7 +45,7 @@ export function YearPicker({ year, onChange }: YearPickerProps): ReactNode {
         {listDecadeChoices(lifespan).map(choice => (
           <Chip
             key={choice.decade}
-            label={`${choice.decade}s`}
+            label={formatDecade(choice.decade)}
             isSelected={year - (year % 10) === choice.decade}
             onPress={() => onChange(choice.year)}
           />

@@ -16,7 +16,7 @@ import {
   useReplyForm,
   type ReplyEditor,
 } from '@/hooks/relatives/use-reply-form';
-import { DecadeButtons } from '../prompts/AnswerDateStep';
+import { DecadeButtons } from '../prompts/DecadeButtons';
 import { YearPicker } from '../prompts/YearPicker';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';

@@ -9,8 +9,8 @@ import { ShareCardArtwork } from './ShareCardArtwork';
 
 const MAX_WIDTH = 480;
 const SCREEN_PADDING = 20;
-/** The share of the window's height that leaves space for the choices below. */
-const HEIGHT_SHARES = { withPhotos: 0.4, withoutPhotos: 0.52 };
+/** The fraction of the window's height that leaves space for the choices below. */
+const HEIGHT_FRACTIONS = { withPhotos: 0.4, withoutPhotos: 0.52 };
 
 interface ShareCardPreviewProps {
   exporterRef: Ref<SvgExporter>;
@@ -28,13 +28,13 @@ export function ShareCardPreview({
   const { ExportableSvg, fileSystem } = useServices();
   const window = useWindowDimensions();
   const aspectRatio = SHARE_CARD_SIZE.width / SHARE_CARD_SIZE.height;
-  const heightShare =
-    HEIGHT_SHARES[photos.length > 0 ? 'withPhotos' : 'withoutPhotos'];
+  const heightFraction =
+    HEIGHT_FRACTIONS[photos.length > 0 ? 'withPhotos' : 'withoutPhotos'];
   const displayWidth = Math.round(
     Math.min(
       MAX_WIDTH,
       window.width - 2 * SCREEN_PADDING,
-      window.height * heightShare * aspectRatio,
+      window.height * heightFraction * aspectRatio,
     ),
   );
   const { photo, coverStyle } = design;

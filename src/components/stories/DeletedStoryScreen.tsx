@@ -10,7 +10,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Screen, ScreenBody } from '../ui/Screen';
 
 export function DeletedStoryScreen({ story }: { story: Story }): ReactNode {
-  const { replacement, keepStory, closeStory } = useDeletedStory(story);
+  const { replacement, restoreStory, closeStory } = useDeletedStory(story);
   useAndroidBackButton(() => BackHandler.exitApp());
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -26,7 +26,7 @@ export function DeletedStoryScreen({ story }: { story: Story }): ReactNode {
               title={`This story was ${isReplaced ? 'replaced' : 'deleted'}`}
               message={`“${story.name}” was ${cause} on another phone, and is now in Recently deleted. Keep it, and it comes back on every phone, with anything you were typing here.`}
             >
-              <Button label="Keep this story" onPress={keepStory} />
+              <Button label="Keep this story" onPress={restoreStory} />
               <Button
                 label={
                   isReplaced ? 'Open the restored story' : 'Leave it deleted'

@@ -1,10 +1,7 @@
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Story } from '@/domain/story';
 import { useActiveStoryQuery } from '@/hooks/stories/use-active-story';
-import { useServices } from '@/hooks/use-services';
-import { pinOpenStory } from '@/lib/stories/open-story';
-import { showError, showNotice } from '@/stores/notices';
+import { usePinnedStory } from '@/hooks/stories/use-pinned-story';
 import { DeletedStoryScreen } from './DeletedStoryScreen';
 
 /** Covers `children`, which stay mounted, while the open story is one that another device deleted. */
@@ -24,24 +21,4 @@ export function OpenStoryGate({
       {isDeleted && <DeletedStoryScreen story={story} />}
     </View>
   );
-}
-
-/** Pins each story that opens, and says so when the previous one was purged. */
-function usePinnedStory(story: Story | null): void {
-  const services = useServices();
-  const previousStoryRef = useRef<Story>(null);
-  const pinStory = useEffectEvent(async () => {
-    const previousStory = previousStoryRef.current;
-    previousStoryRef.current = story;
-    if (!story && !previousStory) return;
-    const purgedId = await pinOpenStory(services);
-    if (previousStory?.id === purgedId) {
-      showNotice(
-        `“${previousStory.name}” was deleted for good on another phone.`,
-      );
-    }
-  });
-  useEffect(() => {
-    pinStory().catch(showError);
-  }, [story?.id]);
 }

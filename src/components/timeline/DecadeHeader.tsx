@@ -18,7 +18,7 @@ export function useDecadeHeaderHeight(): number {
 
 interface DecadeHeaderProps {
   decade: number;
-  /** Whose ages to show in place of the storyteller's. */
+  /** Whose ages to show instead of the storyteller's. */
   personId?: string;
   /** The pinned copy repeats a row of the list, so screen readers skip it. */
   isPinned: boolean;

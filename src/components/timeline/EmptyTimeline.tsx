@@ -19,7 +19,7 @@ import { ListRow } from '../ui/ListRow';
 
 const OPENING_PROMPT_COUNT = 3;
 
-/** The prompts that open a story, by id. Others take their place once they are answered. */
+/** The prompts that open a story, by id. Others replace them once they are answered. */
 const OPENING_ICONS: Record<string, LucideIcon | undefined> = {
   'beginnings-1': Baby,
   'beginnings-2': House,

@@ -9,7 +9,7 @@ import { Skeleton } from '../ui/Skeleton';
 import { MomentCard } from './MomentCard';
 import { MomentLine } from './MomentLine';
 
-/** A moment beside its stretch of the timeline's thread: a card, or one line if it is only a title. */
+/** A moment beside its segment of the timeline's vertical line: a card, or one line if it is only a title. */
 export function MomentRow({
   filter,
   momentIndex,

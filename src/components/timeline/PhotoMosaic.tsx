@@ -5,7 +5,7 @@ import { getAspectRatio } from '@/domain/photo-image';
 import { mergeClassNames } from '../ui/class-names';
 import { PhotoImage } from '../photos/PhotoImage';
 
-/** The first photo leads, and up to three more stand beside it. */
+/** The first photo is the largest, with up to three more beside it. */
 export function PhotoMosaic({ photos }: { photos: DevicePhoto[] }): ReactNode {
   const [first, second, ...rest] = photos;
   if (!first) return null;

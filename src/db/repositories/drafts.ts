@@ -58,13 +58,13 @@ export async function deleteDraft(
 async function releaseDroppedPhotos(
   transaction: Transaction,
   momentId: string,
-  keptIds: string[],
+  retainedIds: string[],
 ): Promise<void> {
   const [stored] = await transaction
     .select({ photoIds: drafts.photoIds })
     .from(drafts)
     .where(eq(drafts.momentId, momentId));
-  const droppedIds = difference(stored?.photoIds ?? [], keptIds);
+  const droppedIds = difference(stored?.photoIds ?? [], retainedIds);
   if (droppedIds.length > 0)
     await insertFileDeletions(transaction, droppedIds, 0);
 }

@@ -3,7 +3,7 @@ import type { Story } from '@/domain/story';
 import type { Connection, Transaction } from '../database';
 import { settings } from '../schema/device';
 import { stories } from '../schema/records';
-import { countMoments } from './moments';
+import { countMoments, findMoment } from './moments';
 import { writeSetting, type Setting } from './settings';
 
 export type StoredStory = Story & { deletedAt: number | null };
@@ -93,4 +93,12 @@ export async function pinActiveStory(
   const storyId = (await findActiveStory(transaction))?.id ?? null;
   await writeSetting(transaction, ACTIVE_STORY_ID, storyId);
   return storyId;
+}
+
+export async function findStoryOfMoment(
+  connection: Connection,
+  momentId: string,
+): Promise<Story | null> {
+  const moment = await findMoment(connection, momentId);
+  return moment && findStory(connection, moment.storyId);
 }

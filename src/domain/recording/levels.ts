@@ -3,7 +3,7 @@ import { clamp, range, round } from 'es-toolkit';
 
 export const LEVEL_WINDOW_MS = 100;
 const WAVEFORM_LENGTH = 100;
-/** -40 dBFS: above a quiet room, and below a soft voice at arm's length. */
+/** -40 dBFS: above indoor background noise, and below a soft voice at arm's length. */
 const SILENCE_LEVEL = 0.01;
 /** The taps on Record and Finish can each fill a window or two. */
 const MIN_AUDIBLE_WINDOW_COUNT = 5;

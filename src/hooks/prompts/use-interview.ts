@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useId } from 'react';
-import { settings } from '@/db/schema/device';
-import { moments } from '@/db/schema/records';
 import { getYear } from '@/domain/dates';
 import {
   getLifespan,
@@ -12,7 +10,6 @@ import {
 import type { Prompt } from '@/domain/prompts/prompts';
 import { saveDraft } from '@/lib/moments/drafts';
 import { saveEdit } from '@/lib/moments/save-edit';
-import { readRemainingCapacity } from '@/lib/premium/entitlement';
 import { discardDraftWithoutAudio } from '@/lib/prompts/answer-drafts';
 import { markPromptSkipped, readNextPrompt } from '@/lib/prompts/prompts';
 import type { StackScreenProps } from '@/navigation/routes';
@@ -66,26 +63,15 @@ export function useLifespan(): Lifespan {
   return getLifespan(useSelf(), getYear(useToday()));
 }
 
-/** Whether the free limit allows no more moments. Undefined until it is read. */
-export function useIsStoryFull(): boolean | undefined {
-  const { id: storyId } = useActiveStory();
-  return useDatabaseQuery({
-    key: ['isStoryFull', storyId],
-    tables: [moments, settings],
-    read: async connection =>
-      (await readRemainingCapacity(connection, storyId, 'moments')) === 0,
-  }).data;
-}
-
 /** Keeps a draft beside the audio, so that a recovered answer still has its title and year. */
 export function useAnswerDraft(answer: Answer, hasAudio: boolean): void {
   const services = useServices();
-  const keepDraft = useEffectEvent(() => {
+  const storeDraft = useEffectEvent(() => {
     saveDraft(services, toAnswerEdit(answer)).catch(showError);
     return () =>
       void discardDraftWithoutAudio(services, answer).catch(showError);
   });
-  useEffect(() => (hasAudio ? keepDraft() : undefined), [hasAudio]);
+  useEffect(() => (hasAudio ? storeDraft() : undefined), [hasAudio]);
 }
 
 interface AnswerActions {

@@ -6,7 +6,7 @@ import { runTranscriptions } from '@/lib/recording/transcribe';
 import { watchTables } from '@/lib/search/watch-tables';
 import { useServices } from '../use-services';
 
-/** Keeps transcription out of the way of the first screen and of a save's transition. */
+/** Defers transcription until the first screen, or a save's transition, has rendered. */
 const START_DELAY_MS = 3000;
 
 /** Transcribes while the app is open, and resumes each time it returns to the foreground. */

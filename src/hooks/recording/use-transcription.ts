@@ -28,7 +28,7 @@ export function useSpokenLanguage(): SpokenLanguage {
   const { data: languages = { installed: [], downloadable: [] } } = useQuery({
     queryKey: ['speechLanguages'],
     queryFn: () => speechTranscriber.listLanguages(),
-    // A failing recogniser must not take the recorder down. Its job reports the failure.
+    // A failing recogniser must not fail the recorder's screen. Its job reports the failure.
     throwOnError: false,
   });
   const { mutate } = useMutation({

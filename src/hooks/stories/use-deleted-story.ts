@@ -3,7 +3,7 @@ import type { Story } from '@/domain/story';
 import {
   closeDeletedStory,
   findReplacement,
-  keepDeletedStory,
+  restoreDeletedStory,
 } from '@/lib/stories/open-story';
 import { useDatabaseQuery } from '../use-database-query';
 import { useMutation } from '../use-mutation';
@@ -12,7 +12,7 @@ import { useServices } from '../use-services';
 interface DeletedStory {
   /** Undefined until it is read. */
   replacement: Story | null | undefined;
-  keepStory: () => void;
+  restoreStory: () => void;
   closeStory: () => void;
 }
 
@@ -23,11 +23,11 @@ export function useDeletedStory(story: Story): DeletedStory {
     tables: [stories],
     read: connection => findReplacement(connection, story),
   });
-  const { mutate: keepStory } = useMutation({
-    mutationFn: () => keepDeletedStory(services, story),
+  const { mutate: restoreStory } = useMutation({
+    mutationFn: () => restoreDeletedStory(services, story),
   });
   const { mutate: closeStory } = useMutation({
     mutationFn: () => closeDeletedStory(services, story),
   });
-  return { replacement, keepStory, closeStory };
+  return { replacement, restoreStory, closeStory };
 }

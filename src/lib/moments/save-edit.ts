@@ -18,7 +18,7 @@ import { validMomentFormSchema } from '@/domain/moment-form';
 import type { MomentInput } from '@/domain/moment-input';
 import type { AppServices } from '../app-services';
 import { writePerson } from '../family/save-person';
-import { keepLongText } from '../narrations/edit-narration';
+import { insertLongTextNarration } from '../narrations/edit-narration';
 import { recordReplacedCaption } from '../photos/save-photo-edit';
 import { setOwnerPhotos } from '../photos/set-owner-photos';
 import { readIsPremium } from '../premium/entitlement';
@@ -54,7 +54,8 @@ export function saveEdit(
       await recordReplacedCaption(transaction, photoId, { base, caption });
     }
     await writeChanges(transaction, input, changes);
-    if (isLongText(edit.form.text)) await keepLongText(transaction, edit.form);
+    if (isLongText(edit.form.text))
+      await insertLongTextNarration(transaction, edit.form);
     await deleteDraft(transaction, id);
     if (prompt) await markPromptAnswered(transaction, storyId, prompt.id);
   });

@@ -58,7 +58,7 @@ export function saveNarrationEdit(
 }
 
 /** Stores a text that is too long for `moment` as the storyteller's narration, once. */
-export async function keepLongText(
+export async function insertLongTextNarration(
   transaction: Transaction,
   { id, storyId, text }: Pick<Moment, 'id' | 'storyId' | 'text'>,
 ): Promise<void> {

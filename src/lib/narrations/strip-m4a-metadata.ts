@@ -65,11 +65,11 @@ async function createPatches(
   const samplePatches = await createSamplePatches(file, boxes, otherTracks);
   if (!samplePatches) return null;
 
-  const findKeptBoxes = (types: string[]): Box[] =>
+  const findRemainingBoxes = (types: string[]): Box[] =>
     difference(findBoxes(boxes, types), findBoxes(otherTracks, types));
-  const removedBoxes = [...otherTracks, ...findKeptBoxes(METADATA_TYPES)];
+  const removedBoxes = [...otherTracks, ...findRemainingBoxes(METADATA_TYPES)];
   const timePatches = await Promise.all(
-    findKeptBoxes(DATED_TYPES).map(box => createTimePatch(file, box)),
+    findRemainingBoxes(DATED_TYPES).map(box => createTimePatch(file, box)),
   );
   return [...samplePatches, ...removedBoxes.map(createFreeBox), ...timePatches];
 }

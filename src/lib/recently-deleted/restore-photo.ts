@@ -10,7 +10,7 @@ import { editPhoto } from '../photos/write-photos';
 
 /**
  * Returns a photo to its position in its moment, past the free limit too. A portrait
- * changes places with the person's present one.
+ * is swapped with the person's present one.
  */
 export async function restorePhoto(
   transaction: Transaction,
@@ -37,7 +37,7 @@ export async function restorePhoto(
   return [];
 }
 
-/** The back of a print changes places with its present one. */
+/** The back of a print is swapped with its present one. */
 export async function restoreBack(
   transaction: Transaction,
   { id, storyId }: Pick<Photo, 'id' | 'storyId'>,

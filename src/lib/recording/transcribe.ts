@@ -49,9 +49,8 @@ async function runJobs(
   signal: AbortSignal,
 ): Promise<void> {
   const { database } = services;
-  const isStopped = (): boolean => signal.aborted;
   for (const job of await readJobs(services)) {
-    if (isStopped()) return;
+    if (signal.aborted) return;
     const recording = await database.read(connection =>
       findRecordingToTranscribe(connection, job.narrationId),
     );
@@ -60,25 +59,28 @@ async function runJobs(
         deleteJob(transaction, job.narrationId),
       );
     } else if (job.status === 'pending' || job.status === 'downloading') {
-      try {
-        await runJob(services, job, recording.durationMs, signal);
-      } catch (error) {
-        // The system stops a recogniser when the app leaves the foreground.
-        if (isStopped()) return;
-        const isRefused = getErrorCode(error) === 'ENOTSUP';
-        if (isRefused) {
-          await database.write(transaction =>
-            writeSetting(transaction, HAS_RECOGNIZER_REFUSED, true),
-          );
-        }
-        await stopJob(
-          services,
-          job.narrationId,
-          isRefused ? 'unavailable' : 'failed',
-        );
-      }
+      await runJob(services, job, recording.durationMs, signal).catch(
+        async (error: unknown) => {
+          // The system stops a recogniser when the app leaves the foreground.
+          if (!signal.aborted) await failJob(services, job.narrationId, error);
+        },
+      );
     }
   }
+}
+
+async function failJob(
+  services: TranscriptionServices,
+  narrationId: string,
+  error: unknown,
+): Promise<void> {
+  if (getErrorCode(error) !== 'ENOTSUP') {
+    return stopJob(services, narrationId, 'failed');
+  }
+  await services.database.write(transaction =>
+    writeSetting(transaction, HAS_RECOGNIZER_REFUSED, true),
+  );
+  await stopJob(services, narrationId, 'unavailable');
 }
 
 async function runJob(

@@ -33,8 +33,8 @@ const FRAMES = [
 /** About three lines. */
 const MAX_PHOTO_WORDS_LENGTH = 150;
 
-/** The share of a cropped height that is taken from the top, where faces usually are. */
-const TOP_CROP_SHARE = 0.1;
+/** The fraction of a cropped height that is taken from the top, where faces usually are. */
+const TOP_CROP_FRACTION = 0.1;
 
 export interface ShareCardLayout {
   elements: PageElement[];
@@ -76,7 +76,7 @@ export function layoutShareCard(
   const image = {
     ...imageSize,
     x: CENTER_X - imageSize.width / 2,
-    y: frame.y - (imageSize.height - frame.height) * TOP_CROP_SHARE,
+    y: frame.y - (imageSize.height - frame.height) * TOP_CROP_FRACTION,
   };
   return {
     elements: moveDown(caption, frame.y + frame.height),

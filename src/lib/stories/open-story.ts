@@ -50,7 +50,7 @@ export async function findReplacement(
   );
 }
 
-export function keepDeletedStory(
+export function restoreDeletedStory(
   { database }: StoryServices,
   story: Story,
 ): Promise<void> {

@@ -19,7 +19,7 @@ import { useBottomClearance } from '@/hooks/use-bottom-clearance';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import type { StackScreenProps } from '@/navigation/routes';
 
-/** The share of the window's height that the photos take, by the shape of the first. */
+/** The fraction of the window's height that the photos take, by the shape of the first. */
 const PHOTO_HEIGHT_RATIOS = { landscape: 0.44, portrait: 0.56 };
 const MIN_PHOTO_HEIGHT = 240;
 
