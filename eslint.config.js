@@ -22,6 +22,7 @@ const FORBIDDEN_LAYERS = {
   native: [...UI_LAYERS, 'db'],
 };
 const LAYERS_WITHOUT_REACT = ['lib', 'db', 'domain'];
+const LAYERS_WITHOUT_DATA_ACCESS = ['screens', 'components'];
 
 const NATIVE_ONLY_PACKAGES = [
   '@op-engineering/*',
@@ -70,6 +71,21 @@ function createLayerConfig([layer, forbiddenLayers]) {
       regex: '^react(-native)?$',
       message: `${layer}/ must not depend on React.`,
     });
+  }
+  if (LAYERS_WITHOUT_DATA_ACCESS.includes(layer)) {
+    const message = 'Move the query or the mutation into a hook.';
+    patterns.push(
+      {
+        regex: '^@/(db/|hooks/use-(database-query|mutation|task)$)',
+        allowTypeImports: true,
+        message,
+      },
+      {
+        group: ['@tanstack/react-query'],
+        importNamePattern: '^use.*Quer(y|ies)$',
+        message,
+      },
+    );
   }
   const paths = ['lucide-react-native', 'date-fns'].map(name => ({
     name,
