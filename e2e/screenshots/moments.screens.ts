@@ -22,8 +22,10 @@ async function writeMoment(page: Page) {
   await page.getByLabel('When year').fill('1963');
 }
 
-captureScreen('timeline', { isMain: true }, page =>
-  page.getByTestId('moment-card').first().waitFor(),
+captureScreen(
+  'timeline',
+  { isMain: true, includesSmallLargeText: true },
+  page => page.getByTestId('moment-card').first().waitFor(),
 );
 
 captureScreen('timeline-jumped', { isMain: true }, async page => {
@@ -76,7 +78,11 @@ captureScreen('timeline-missing-photos', { scenario: 'photos-missing' }, page =>
 
 captureScreen('timeline-menu', {}, page => pressButton(page, 'More'));
 
-captureScreen('detail', { isMain: true }, openWedding);
+captureScreen(
+  'detail',
+  { isMain: true, includesSmallLargeText: true },
+  openWedding,
+);
 
 captureScreen(
   'detail-without-photo',
@@ -172,10 +178,14 @@ captureScreen('editor-new', { scenario: 'empty-story' }, page =>
   pressButton(page, 'Add a moment'),
 );
 
-captureScreen('editor', { isMain: true }, async page => {
-  await openWedding(page);
-  await pressButton(page, 'Edit');
-});
+captureScreen(
+  'editor',
+  { isMain: true, includesSmallLargeText: true },
+  async page => {
+    await openWedding(page);
+    await pressButton(page, 'Edit');
+  },
+);
 
 captureScreen('editor-photo-menu', {}, async page => {
   await openWedding(page);

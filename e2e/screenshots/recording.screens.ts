@@ -84,3 +84,10 @@ captureScreen('recording-without-moment', {}, async page => {
   await pressButton(page, 'Cancel');
   await page.getByText('A recording is waiting for its moment').waitFor();
 });
+
+captureScreen('recording-leave', {}, async page => {
+  await openRecorder(page);
+  await recordUntil(page, 2);
+  await pressButton(page, 'Cancel');
+  await page.getByText('Keep this recording?').waitFor();
+});

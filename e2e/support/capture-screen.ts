@@ -29,6 +29,11 @@ const TABLET = {
   fontScale: 1,
 };
 const LARGE_TEXT = { ...PHONE, name: 'large-text', fontScale: 2 };
+const SMALL_LARGE_TEXT = {
+  ...SMALL_PHONE,
+  name: '320-large-text',
+  fontScale: 2,
+};
 
 /** Long enough for a sheet's spring and a photo's load. */
 const SETTLE_DELAY_MS = 700;
@@ -43,6 +48,8 @@ interface CaptureOptions {
   scenario?: string;
   /** Also captures the screen at tablet width and with large text. */
   isMain?: boolean;
+  /** Also captures the small phone with large text. */
+  includesSmallLargeText?: boolean;
   /** Is scrolled into view at each size. */
   getScrollTarget?: (page: Page) => Locator;
 }
@@ -89,6 +96,7 @@ export function captureScreen(
       PHONE,
       SMALL_PHONE,
       ...(options.isMain ? [TABLET, LARGE_TEXT] : []),
+      ...(options.includesSmallLargeText ? [SMALL_LARGE_TEXT] : []),
     ];
     for (const colorScheme of ['light', 'dark'] as const) {
       // react-native-web misses a change of scheme during a render, so it changes while nothing else does.
