@@ -2,7 +2,6 @@ import { difference } from 'es-toolkit';
 import type { Transaction } from '@/db/database';
 import { deleteRecords, restoreRecords, updateRecords } from '@/db/records';
 import { findPhoto, listPhotos } from '@/db/repositories/photos';
-import { filterStoredIds } from '@/db/repositories/record-rows';
 import { getPhotoEdit, type ImportedPhoto } from '@/domain/photo';
 import { editPhoto, insertPhotos } from './write-photos';
 
@@ -15,13 +14,14 @@ export async function setOwnerPhotos(
   const currentPhotos = await listPhotos(transaction, [owner.id]);
   const currentIds = currentPhotos.map(({ id }) => id);
   const newIds = photos.map(({ id }) => id);
-  const storedIds = await filterStoredIds(transaction, 'photo', newIds);
 
   await deleteRecords(transaction, 'photo', difference(currentIds, newIds));
-  await restoreRecords(transaction, 'photo', difference(storedIds, currentIds));
+  await restoreRecords(transaction, 'photo', difference(newIds, currentIds));
 
   for (const [order, photo] of photos.entries()) {
-    const storedPhoto = await findPhoto(transaction, photo.id);
+    const storedPhoto =
+      currentPhotos.find(({ id }) => id === photo.id) ??
+      (await findPhoto(transaction, photo.id));
     if (storedPhoto) {
       await updateRecords(transaction, 'photo', [photo.id], { order });
       await editPhoto(
