@@ -10,8 +10,6 @@ export type PhotoSize = keyof typeof PHOTO_SIZES;
 
 export const MAX_PHOTO_MEGABYTES = 100;
 
-export const MAX_CAPTION_LENGTH = 200;
-
 export type ImportedPhoto = z.infer<typeof importedPhotoSchema>;
 
 /** An absent key is a field that the user left alone. */

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { MAX_CAPTION_LENGTH } from '@/domain/photo';
+import { getCaptionError, MAX_CAPTION_LENGTH } from '@/domain/caption';
 import { Button } from '../ui/Button';
 import { CharacterCount } from '../ui/CharacterCount';
 import { Sheet } from '../ui/Sheet';
@@ -36,6 +36,8 @@ function CaptionForm({
   onClose,
 }: CaptionFormProps): ReactNode {
   const [text, setText] = useState(initialCaption);
+  // A `maxLength` would silently truncate pasted text.
+  const errorMessage = getCaptionError(text);
   return (
     <>
       <TextField
@@ -46,17 +48,21 @@ function CaptionForm({
         textAlignVertical="top"
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
-        maxLength={MAX_CAPTION_LENGTH}
+        errorMessage={errorMessage}
         value={text}
         onChangeText={newText => {
           setText(newText);
           onChange(newText.trim().replace(/\s+/g, ' '));
         }}
-        onSubmitEditing={onClose}
+        onSubmitEditing={errorMessage ? undefined : onClose}
         className="min-h-[110px]"
       />
       <CharacterCount count={text.length} maxCount={MAX_CAPTION_LENGTH} />
-      <Button label="Done" onPress={onClose} />
+      <Button
+        label="Done"
+        isDisabled={errorMessage !== undefined}
+        onPress={onClose}
+      />
     </>
   );
 }

@@ -2,12 +2,7 @@ import type { Transaction } from '@/db/database';
 import { findPerson } from '@/db/repositories/people';
 import { findPhoto } from '@/db/repositories/photos';
 import { UserFacingError } from '@/domain/errors';
-import {
-  MAX_CAPTION_LENGTH,
-  type ImportedPhoto,
-  type Photo,
-  type PhotoEdit,
-} from '@/domain/photo';
+import type { ImportedPhoto, Photo, PhotoEdit } from '@/domain/photo';
 import type { AppServices } from '../app-services';
 import { recordReplacedWordings } from '../sync/replaced-wordings';
 import { setOwnerPhotos } from './set-owner-photos';
@@ -37,12 +32,6 @@ export async function saveCaption(
   change: CaptionChange,
 ): Promise<void> {
   const { caption } = change;
-  if (caption.length > MAX_CAPTION_LENGTH) {
-    throw new UserFacingError(
-      `caption has ${caption.length} characters`,
-      `A caption holds ${MAX_CAPTION_LENGTH} characters. Shorten it a little.`,
-    );
-  }
   await database.write(async transaction => {
     const storedPhoto = await getStoredPhoto(transaction, photo.id);
     await recordReplacedCaption(transaction, photo.id, change);

@@ -2,6 +2,7 @@ import { difference } from 'es-toolkit';
 import type { Transaction } from '@/db/database';
 import { deleteRecords, restoreRecords, updateRecords } from '@/db/records';
 import { findPhoto, listPhotos } from '@/db/repositories/photos';
+import { assertCaptionLength } from '@/domain/caption';
 import { getPhotoEdit, type ImportedPhoto } from '@/domain/photo';
 import { editPhoto, insertPhotos } from './write-photos';
 
@@ -30,6 +31,7 @@ export async function setOwnerPhotos(
         getPhotoEdit(storedPhoto, photo),
       );
     } else {
+      assertCaptionLength(photo.caption);
       await insertPhotos(transaction, [
         {
           ...photo,

@@ -9,6 +9,7 @@ import {
 import { listPhotoImages } from '@/db/repositories/photos';
 import { filterStoredIds } from '@/db/repositories/record-rows';
 import type { AttachmentStatus } from '@/domain/attachment';
+import { assertCaptionLength } from '@/domain/caption';
 import type { ImportedPhoto, Photo, PhotoEdit } from '@/domain/photo';
 import {
   getImageRole,
@@ -47,6 +48,7 @@ export async function editPhoto(
   { caption, adjusted, back }: PhotoEdit,
 ): Promise<void> {
   if (caption !== undefined) {
+    assertCaptionLength(caption);
     await updateRecords(transaction, 'photo', [photo.id], { caption });
   }
   if (adjusted !== undefined)

@@ -1,7 +1,7 @@
 import { strFromU8 } from 'fflate';
 import { deleteRecords } from '@/db/records';
 import { listReplacedWordings } from '@/db/repositories/replaced-wordings';
-import { MAX_CAPTION_LENGTH } from '@/domain/photo';
+import { MAX_CAPTION_LENGTH } from '@/domain/caption';
 import { saveEdit } from '@/lib/moments/save-edit';
 import { saveCaption } from '@/lib/photos/save-photo-edit';
 import { searchKeywords } from '@/lib/search/keyword-search';
@@ -97,11 +97,31 @@ it('keeps a caption that arrived while the editor was open', async () => {
   expect(await readReplacedTexts()).toEqual(['Gran']);
 });
 
-it('refuses a caption of more than MAX_CAPTION_LENGTH characters', async () => {
-  const { story, photo } = await createCaptionedMoment('');
+describe('a caption longer than MAX_CAPTION_LENGTH', () => {
   const caption = 'a'.repeat(MAX_CAPTION_LENGTH + 1);
+  const expectedMessage = 'caption has 201 characters';
 
-  await expect(
-    saveCaption(story, photo, { base: '', caption }),
-  ).rejects.toThrow('caption has 201 characters');
+  it('is refused by saveCaption', async () => {
+    const { story, photo } = await createCaptionedMoment('');
+
+    await expect(
+      saveCaption(story, photo, { base: '', caption }),
+    ).rejects.toThrow(expectedMessage);
+  });
+
+  it('is refused by saveEdit for a stored photo', async () => {
+    const { story, momentId, photo } = await createCaptionedMoment('');
+    const photos = [{ ...photo, caption }];
+    const edit = await startEdit(story, momentId, { photos });
+
+    await expect(saveEdit(story, edit)).rejects.toThrow(expectedMessage);
+  });
+
+  it('is refused by saveEdit for a new photo', async () => {
+    const { story, momentId } = await createCaptionedMoment('');
+    const photos = [{ ...(await importTestPhoto(story)), caption }];
+    const edit = await startEdit(story, momentId, { photos });
+
+    await expect(saveEdit(story, edit)).rejects.toThrow(expectedMessage);
+  });
 });
