@@ -1,6 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { eq } from 'drizzle-orm';
-import { photos } from '@/db/schema/records';
+import { setAttachmentStatus } from '@/db/repositories/attachments';
 import { deletePhotoFiles } from '@/lib/photos/photo-files';
 import {
   addMoment,
@@ -70,21 +69,18 @@ it('saves the turn and the caption of a new picture from the camera, without its
   ]);
 });
 
-it('goes back to an original that is still downloading', async () => {
+it('goes back to an original that is missing', async () => {
   const { story, photo, momentId } = await createPhotoMoment();
   await editFirstPhoto(story, momentId, {
     adjusted: await storeAdjustedImage(story),
   });
   await deletePhotoFiles(story.fileSystem, [photo.id]);
-  await story.database.write(async transaction => {
-    await transaction
-      .update(photos)
-      .set({ status: 'downloading' })
-      .where(eq(photos.id, photo.id));
-  });
+  await story.database.write(transaction =>
+    setAttachmentStatus(transaction, [photo.id], 'missing'),
+  );
   await openViewer(story);
   await pressButton('Adjust');
-  await screen.findByText('Still downloading');
+  await screen.findByText('The original isn’t here');
 
   await pressButton('Back to the original');
   await screen.findByRole('button', { name: 'Caption' });

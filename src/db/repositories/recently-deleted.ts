@@ -4,7 +4,7 @@ import type { DeletedItem } from '@/domain/deleted-item';
 import { getDistinctName } from '@/domain/distinct-name';
 import type { Connection } from '../database';
 import { moments, narrations, people, stories } from '../schema/records';
-import { listDeletedBacks } from './deleted-backs';
+import { listDeletedImages } from './deleted-images';
 import { listDeletedPhotos } from './deleted-photos';
 import { countMoments } from './moments';
 import { listPhotos, PHOTO_TABLES } from './photos';
@@ -34,7 +34,7 @@ export async function listDeletedItems(
     itemGroups.push(
       await listOwnerItems(connection, storyId),
       await listPhotoItems(connection, storyId),
-      await listBackItems(connection, storyId),
+      await listImageItems(connection, storyId),
       await listNarrationItems(connection, storyId),
     );
   }
@@ -53,12 +53,12 @@ export async function countDeletedItems(
     ),
   );
   const photoCount = (await listDeletedPhotos(connection, storyId)).length;
-  const backCount = (await listDeletedBacks(connection, storyId)).length;
+  const imageCount = (await listDeletedImages(connection, storyId)).length;
   const narrationCount = (await listNarrationItems(connection, storyId)).length;
   return (
     storyCount +
     photoCount +
-    backCount +
+    imageCount +
     narrationCount +
     sum(rowGroups.flat().map(row => row.itemCount))
   );
@@ -129,16 +129,16 @@ async function listPhotoItems(
   }));
 }
 
-async function listBackItems(
+async function listImageItems(
   connection: Connection,
   storyId: string,
 ): Promise<DeletedItem[]> {
-  const rows = await listDeletedBacks(connection, storyId);
-  return rows.map(({ back, momentTitle, deletionSeenAt }) => ({
+  const rows = await listDeletedImages(connection, storyId);
+  return rows.map(({ image, adjustment, momentTitle, deletionSeenAt }) => ({
     kind: 'photoImage',
-    id: back.id,
-    title: `Back of a print from “${momentTitle}”`,
-    photo: back,
+    id: image.id,
+    title: `${adjustment ? 'Adjusted photo' : 'Back of a print'} from “${momentTitle}”`,
+    photo: image,
     deletionSeenAt,
   }));
 }

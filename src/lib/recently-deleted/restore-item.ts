@@ -7,7 +7,7 @@ import {
   reconcilePerson,
   type RestoreAdjustment as PersonAdjustment,
 } from '../family/reconcile-person';
-import { restoreBack, restorePhoto } from './restore-photo';
+import { restoreImage, restorePhoto } from './restore-photo';
 
 export type RestoreAdjustment = PersonAdjustment | 'photoReplaced';
 
@@ -21,7 +21,7 @@ export function restoreItem(
     if (kind === 'photo' && storyId !== null)
       return restorePhoto(transaction, { id, storyId });
     if (kind === 'photoImage' && storyId !== null)
-      return restoreBack(transaction, { id, storyId });
+      return restoreImage(transaction, { id, storyId });
     const person = await findDeletedPerson(transaction, id);
     await restoreRecords(transaction, kind, [id]);
     return person ? reconcilePerson(transaction, person) : [];

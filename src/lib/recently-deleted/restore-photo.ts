@@ -1,10 +1,11 @@
 import type { Transaction } from '@/db/database';
-import { listDeletedBacks } from '@/db/repositories/deleted-backs';
+import { listDeletedImages } from '@/db/repositories/deleted-images';
 import { listDeletedPhotos } from '@/db/repositories/deleted-photos';
 import { findPhoto, listPhotos } from '@/db/repositories/photos';
 import { UserFacingError } from '@/domain/errors';
 import { MAX_PHOTOS_PER_MOMENT } from '@/domain/limits';
 import type { Photo } from '@/domain/photo';
+import { getImageRole } from '@/domain/photo-image';
 import { setOwnerPhotos } from '../photos/set-owner-photos';
 import { editPhoto } from '../photos/write-photos';
 
@@ -37,15 +38,20 @@ export async function restorePhoto(
   return [];
 }
 
-/** The back of a print is swapped with its present one. */
-export async function restoreBack(
+/** Replaces the photo's present back or adjusted version. */
+export async function restoreImage(
   transaction: Transaction,
   { id, storyId }: Pick<Photo, 'id' | 'storyId'>,
 ): Promise<'photoReplaced'[]> {
-  const deletedBacks = await listDeletedBacks(transaction, storyId);
-  const deleted = deletedBacks.find(({ back }) => back.id === id);
+  const deletedImages = await listDeletedImages(transaction, storyId);
+  const deleted = deletedImages.find(({ image }) => image.id === id);
   const photo = deleted && (await findPhoto(transaction, deleted.photoId));
   if (!photo) return [];
-  await editPhoto(transaction, photo, { back: deleted.back });
-  return photo.back ? ['photoReplaced'] : [];
+  const { image, adjustment } = deleted;
+  await editPhoto(
+    transaction,
+    photo,
+    adjustment ? { adjusted: { ...image, adjustment } } : { back: image },
+  );
+  return photo[getImageRole(deleted)] ? ['photoReplaced'] : [];
 }

@@ -42,11 +42,15 @@ export function AdjustPhotoScreen({
               onChange={setAdjustment}
             />
           )}
-          {status === 'missing' && <UnavailablePhoto status={status} />}
-          {status === 'downloading' && (
+          {(status === 'missing' || status === 'downloading') && (
             <UnavailablePhoto status={status}>
-              {/* Reverting renders nothing, so it need not wait for the file. */}
-              <RevertButton adjustment={adjustment} onRevert={saveAdjustment} />
+              {/* Reverting renders nothing, so it needs no file. */}
+              {photo.adjusted && (
+                <RevertButton
+                  adjustment={adjustment}
+                  onRevert={saveAdjustment}
+                />
+              )}
             </UnavailablePhoto>
           )}
         </View>

@@ -1,3 +1,4 @@
+import { setAttachmentStatus } from '@/db/repositories/attachments';
 import {
   countDeletedItems,
   listDeletedItems,
@@ -26,7 +27,7 @@ async function createPrint() {
   const { id: momentId } = await addMoment(story, {
     photos: [{ ...(await importTestPhoto(story)), back, adjusted }],
   });
-  return { story, momentId, back };
+  return { story, momentId, back, adjusted };
 }
 
 it('lists a removed back in Recently deleted, but not a dropped adjustment', async () => {
@@ -53,6 +54,21 @@ it('restores a replaced back in place of the newer one', async () => {
   await restoreItem(story, { kind: 'photoImage', id: back.id });
 
   expect((await readFirstPhoto(story, momentId)).back.id).toBe(back.id);
+});
+
+it('restores a dropped adjustment whose original is missing', async () => {
+  const { story, momentId, adjusted } = await createPrint();
+  const { id } = await readFirstPhoto(story, momentId);
+  await story.database.write(transaction =>
+    setAttachmentStatus(transaction, [id], 'missing'),
+  );
+  await editFirstPhoto(story, momentId, { adjusted: null });
+
+  await restoreItem(story, { kind: 'photoImage', id: adjusted.id });
+
+  expect((await readFirstPhoto(story, momentId)).adjusted).toMatchObject(
+    adjusted,
+  );
 });
 
 it('refuses a back for a photo that was purged in the meantime', async () => {

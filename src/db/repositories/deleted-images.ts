@@ -1,23 +1,29 @@
-import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, or } from 'drizzle-orm';
 import { toDeviceImage, type DeviceImage } from '@/domain/photo';
+import type { PhotoAdjustment } from '@/domain/photo-image';
 import type { Connection } from '../database';
 import { moments, photoImages, photos } from '../schema/records';
 
-interface DeletedBack {
-  back: DeviceImage;
+interface DeletedImage {
+  image: DeviceImage;
+  /** Null for the back of a print. */
+  adjustment: PhotoAdjustment | null;
   photoId: string;
   momentTitle: string;
   deletionSeenAt: number | null;
 }
 
-/** Lists the removed or replaced backs of prints, except those of a deleted photo or moment. */
-export async function listDeletedBacks(
+/**
+ * Lists deleted backs, and deleted adjusted versions whose original is missing and so cannot
+ * be adjusted again. Omits those of a deleted photo or moment.
+ */
+export async function listDeletedImages(
   connection: Connection,
   storyId: string,
-): Promise<DeletedBack[]> {
+): Promise<DeletedImage[]> {
   const rows = await connection
     .select({
-      back: photoImages,
+      image: photoImages,
       photoId: photos.id,
       momentTitle: moments.title,
     })
@@ -28,14 +34,15 @@ export async function listDeletedBacks(
       and(
         eq(photoImages.storyId, storyId),
         isNotNull(photoImages.deletedAt),
-        isNull(photoImages.adjustment),
+        or(isNull(photoImages.adjustment), eq(photos.status, 'missing')),
         isNull(photos.deletedAt),
         isNull(moments.deletedAt),
       ),
     );
-  return rows.map(({ back, ...row }) => ({
+  return rows.map(({ image, ...row }) => ({
     ...row,
-    back: toDeviceImage(back),
-    deletionSeenAt: back.deletionSeenAt,
+    image: toDeviceImage(image),
+    adjustment: image.adjustment,
+    deletionSeenAt: image.deletionSeenAt,
   }));
 }
