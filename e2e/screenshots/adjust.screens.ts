@@ -32,7 +32,7 @@ async function typeCaption(page: Page) {
 
 async function addBack(page: Page) {
   await openViewer(page);
-  await pressButton(page, 'Add back');
+  await pressButton(page, 'The back');
   await chooseFiles(page, 'Take a photo', [
     toJpegFile(await sharp(Buffer.from(BACK_SVG)).jpeg().toBuffer()),
   ]);
@@ -94,6 +94,11 @@ captureScreen('caption-conflict', { scenario: 'photo-conflict' }, page =>
 
 captureScreen('caption-sheet', {}, typeCaption);
 
+captureScreen('caption-too-long', {}, async page => {
+  await typeCaption(page);
+  await page.getByLabel('Who or what is in it?').fill(`${CAPTION} ${CAPTION}`);
+});
+
 captureScreen('caption-in-viewer', { isMain: true }, async page => {
   await typeCaption(page);
   await pressButton(page, 'Done');
@@ -108,9 +113,14 @@ captureScreen('caption-on-moment', {}, async page => {
 
 captureScreen('print-back', {}, addBack);
 
+captureScreen('print-back-change', {}, async page => {
+  await addBack(page);
+  await pressButton(page, 'Change');
+});
+
 captureScreen('print-back-deleted', {}, async page => {
   await addBack(page);
-  await pressButton(page, 'Remove');
+  await pressButton(page, 'Change');
   await pressButton(page, 'Remove the back');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await pressButton(page, 'Close');

@@ -94,7 +94,7 @@ it('shows the back of a print once it is photographed', async () => {
   story.camera.nextPhotos = [await buildJpeg()];
   await openViewer(story);
 
-  await pressButton('Add back');
+  await pressButton('The back');
   await pressButton('Take a photo');
 
   expect(await screen.findByRole('button', { name: 'Rotate' })).toBeEnabled();
@@ -104,7 +104,7 @@ it('offers the system settings when the camera is denied', async () => {
   const { story } = await createPhotoMoment();
   story.camera.failure = 'denied';
   await openViewer(story);
-  await pressButton('Add back');
+  await pressButton('The back');
   await pressButton('Take a photo');
 
   await pressButton('Open Settings');

@@ -22,7 +22,7 @@ export function PortraitCropper({
   const image = getShownImage<StoredImage>(photo);
   const status = useImageStatus(photo.id, image.id);
   const [crop, setCrop] = useState(() => createSquareCrop(image));
-  const { savePortrait, isSaving } = useSavePortraitCrop(photo);
+  const { saveCrop, isSaving } = useSavePortraitCrop(photo);
 
   if (status === undefined) return <Skeleton className="m-6 flex-1" />;
   if (status !== 'local') return <UnavailablePhoto status={status} />;
@@ -59,7 +59,7 @@ export function PortraitCropper({
       <Button
         label="Use as portrait"
         isBusy={isSaving}
-        onPress={() => savePortrait(crop)}
+        onPress={() => saveCrop(crop)}
       />
     </PhotoViewport>
   );

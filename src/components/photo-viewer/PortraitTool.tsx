@@ -6,11 +6,8 @@ import type { DevicePhoto } from '@/domain/photo';
 import { useFamily } from '@/hooks/family/use-family';
 import {
   useConfirmPortraitSource,
-  useCropPortrait,
+  useReplacePortrait,
 } from '@/hooks/photos/use-crop-portrait';
-import { useServices } from '@/hooks/use-services';
-import { savePortrait } from '@/lib/photos/save-photo-edit';
-import { showNotice } from '@/stores/notices';
 import { PersonPicker } from '../family/PersonPicker';
 import { PhotoToolButton } from '../photos/PhotoToolButton';
 import { Sheet } from '../ui/Sheet';
@@ -21,18 +18,14 @@ interface PortraitToolProps {
 }
 
 export function PortraitTool({ moment, photo }: PortraitToolProps): ReactNode {
-  const services = useServices();
   const family = useFamily();
-  const cropPortrait = useCropPortrait();
+  const replacePortrait = useReplacePortrait(photo);
   const [isOpen, setIsOpen] = useState(false);
   const openPicker = useConfirmPortraitSource(() => setIsOpen(true));
 
-  function choosePerson({ id: personId, name }: Person): void {
+  function choosePerson(person: Person): void {
     setIsOpen(false);
-    cropPortrait({ personId, photo }, async portrait => {
-      await savePortrait(services, personId, portrait);
-      showNotice(`${name} has a new portrait.`);
-    });
+    replacePortrait(person);
   }
 
   return (

@@ -6,10 +6,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import type { Moment } from '@/domain/moment';
 import type { DeviceImage, DevicePhoto } from '@/domain/photo';
-import { useAdjustPhoto } from '@/hooks/photos/use-adjust-photo';
+import { useAdjustSavedPhoto } from '@/hooks/photos/use-adjust-photo';
 import { usePrintBack } from '@/hooks/photos/use-print-back';
-import { useServices } from '@/hooks/use-services';
-import { savePhotoEdit } from '@/lib/photos/save-photo-edit';
 import { listPhotoSourceItems } from '../photos/photo-source-items';
 import { PhotoToolButton } from '../photos/PhotoToolButton';
 import { MenuSheet } from '../ui/MenuSheet';
@@ -24,15 +22,14 @@ interface ViewerToolsProps {
   onSideChange: (isBackShown: boolean) => void;
 }
 
-/** The button that turns the print over is last on both sides, so it stays under the finger. */
+/** The button that turns the print over is last on both sides. */
 export function ViewerTools({
   moment,
   photo,
   shownBack,
   onSideChange,
 }: ViewerToolsProps): ReactNode {
-  const services = useServices();
-  const adjustPhoto = useAdjustPhoto();
+  const adjustPhoto = useAdjustSavedPhoto(photo);
   const printBack = usePrintBack(photo, onSideChange);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
@@ -41,13 +38,8 @@ export function ViewerTools({
       {shownBack ? (
         <>
           <PhotoToolButton
-            icon={Trash}
-            label="Remove"
-            onPress={printBack.removeBack}
-          />
-          <PhotoToolButton
             icon={RefreshCw}
-            label="Replace"
+            label="Change"
             onPress={() => setIsMenuOpen(true)}
           />
           {shownBack.status === 'local' && (
@@ -61,22 +53,14 @@ export function ViewerTools({
         </>
       ) : (
         <>
-          <PhotoToolButton
-            icon={Crop}
-            label="Adjust"
-            onPress={() =>
-              adjustPhoto(photo, adjusted =>
-                savePhotoEdit(services, photo, { adjusted }),
-              )
-            }
-          />
+          <PhotoToolButton icon={Crop} label="Adjust" onPress={adjustPhoto} />
           <CaptionTool photo={photo} />
           <PortraitTool moment={moment} photo={photo} />
         </>
       )}
       <PhotoToolButton
         icon={FlipHorizontal}
-        label={photo.back ? 'Turn over' : 'Add back'}
+        label={photo.back ? 'Turn over' : 'The back'}
         isBusy={printBack.isImporting}
         onPress={() =>
           photo.back ? onSideChange(!shownBack) : setIsMenuOpen(true)
@@ -85,8 +69,16 @@ export function ViewerTools({
       <MenuSheet
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
-        title="The back of the print"
-        items={listPhotoSourceItems(printBack.importBack)}
+        title={photo.back ? 'Change the back' : 'Add the back of this print'}
+        items={[
+          ...listPhotoSourceItems(printBack.importBack),
+          photo.back !== null && {
+            title: 'Remove the back',
+            icon: Trash,
+            isDestructive: true,
+            onPress: printBack.removeBack,
+          },
+        ]}
       />
     </>
   );

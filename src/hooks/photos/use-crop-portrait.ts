@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Rect } from '@/domain/geometry';
+import type { Person } from '@/domain/person';
 import type { ImportedPhoto } from '@/domain/photo';
 import { cropPortrait } from '@/lib/photos/crop-portrait';
+import { savePortrait } from '@/lib/photos/save-photo-edit';
 import type { StackParams } from '@/navigation/routes';
 import { confirmAction } from '@/stores/confirmation-store';
+import { showNotice } from '@/stores/notices';
 import {
   usePhotoToolStore,
   type PhotoToolHandlers,
@@ -23,9 +26,22 @@ export function useCropPortrait(): (
   };
 }
 
-/** `savePortrait` renders a crop of `photo`, hands it to the screen below and closes. */
+/** Returns a function that opens the cropper on `photo`, and saves the result as the person's portrait. */
+export function useReplacePortrait(
+  photo: ImportedPhoto,
+): (person: Person) => void {
+  const services = useServices();
+  const openCropper = useCropPortrait();
+  return ({ id: personId, name }) =>
+    openCropper({ personId, photo }, async portrait => {
+      await savePortrait(services, personId, portrait);
+      showNotice(`${name} has a new portrait.`);
+    });
+}
+
+/** `saveCrop` renders a crop of `photo`, passes it to the previous screen and closes. */
 export function useSavePortraitCrop(photo: ImportedPhoto): {
-  savePortrait: (crop: Rect) => void;
+  saveCrop: (crop: Rect) => void;
   isSaving: boolean;
 } {
   const services = useServices();
@@ -39,7 +55,7 @@ export function useSavePortraitCrop(photo: ImportedPhoto): {
       if (navigation.isFocused()) navigation.goBack();
     },
   });
-  return { savePortrait: mutate, isSaving: isPending };
+  return { saveCrop: mutate, isSaving: isPending };
 }
 
 /** Returns a function that passes its source to `onConfirmed`, after a question if it is Private. */
