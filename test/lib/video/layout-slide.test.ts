@@ -1,5 +1,5 @@
 import { MAX_TITLE_LENGTH } from '@/domain/moment';
-import { MAX_CAPTION_LENGTH } from '@/domain/photo';
+import { MAX_CAPTION_LENGTH } from '@/domain/caption';
 import { MAX_PLACE_LABEL_LENGTH } from '@/domain/place';
 import { planMomentSlide } from '@/domain/present/plan/slide-plan';
 import { loadTextMeasurer } from '@/lib/share-card/measure-card-text';
