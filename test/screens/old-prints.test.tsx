@@ -41,6 +41,26 @@ it('adds a print once after a double tap', async () => {
   ]);
 });
 
+it('saves a title that changes while a turned print is being saved', async () => {
+  const story = await createStoryWithMoments(1);
+  await takePicture(story);
+  await pressButton('Use these 2');
+  await typeText('Year', '1962');
+  await pressButton('Turn');
+  const { transformImage } = story.imageProcessor;
+  jest
+    .spyOn(story.imageProcessor, 'transformImage')
+    .mockImplementationOnce(request => {
+      fireEvent.changeText(screen.getByLabelText('Title'), 'Filey');
+      return transformImage(request);
+    });
+
+  await pressButton('Next print');
+
+  await screen.findByRole('button', { name: 'Finish' });
+  expect((await act(() => readMoments(story)))[0].title).toBe('Filey');
+});
+
 it('joins a print to the moment of the last', async () => {
   const story = await createStoryWithMoments(1, { isPremium: true });
   await takePicture(story);

@@ -1,34 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
-import Copy from 'lucide-react-native/icons/copy';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
-import { View } from 'react-native';
-import { getShownImage, type StoredImage } from '@/domain/photo-image';
 import {
-  countWaitingPrints,
-  getPrint,
+  formatPrintPosition,
   type ScanSession,
 } from '@/domain/prints/scan-session';
-import {
-  useDuplicateTitle,
-  useOpenedPrint,
-} from '@/hooks/prints/use-opened-print';
-import { usePrintEditor } from '@/hooks/prints/use-print-editor';
-import type { OpenedPrint } from '@/lib/prints/open-print';
+import { useOpenedPrint } from '@/hooks/prints/use-opened-print';
+import { useStepPrint } from '@/hooks/prints/use-show-print';
 import { Button } from '../ui/Button';
-import { Callout } from '../ui/Callout';
+import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
 import { ScreenBody, ScreenFooter } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
 import { StackHeader } from '../ui/StackHeader';
-import { PrintFields } from './PrintFields';
-import { PrintLimitCallout } from './PrintLimitCallout';
-import { PrintPreview } from './PrintPreview';
-import { PrintTools } from './PrintTools';
+import { PrintForm } from './PrintForm';
 
 /** The session's current print. Mount it anew for each `printIndex`. */
 export function PrintStep({ session }: { session: ScanSession }): ReactNode {
-  const { data: opened, error, refetch } = useOpenedPrint(session.printIndex);
+  const { prints, printIndex } = session;
+  const { data: opened, error, refetch } = useOpenedPrint(printIndex);
+  const stepPrint = useStepPrint(session);
   if (opened) {
     return (
       <PrintForm
@@ -39,116 +29,47 @@ export function PrintStep({ session }: { session: ScanSession }): ReactNode {
       />
     );
   }
+
+  const isLoading = opened === undefined && !error;
   return (
     <>
-      <StackHeader title={getTitle(session)} />
+      <StackHeader
+        title={formatPrintPosition(session)}
+        onDismiss={
+          printIndex > 0 && !isLoading ? () => stepPrint(-1) : undefined
+        }
+      />
       <ScreenBody>
-        {error ? (
-          <ErrorState
-            title="This print couldn’t be cut out"
-            error={error}
-            onRetry={refetch}
-          />
-        ) : (
+        {isLoading && (
           <>
             <Skeleton className="h-64" />
             <Skeleton className="mt-16 h-52" />
           </>
         )}
-      </ScreenBody>
-    </>
-  );
-}
-
-function getTitle({ prints, printIndex }: ScanSession): string {
-  return `Print ${printIndex + 1} of ${prints.length}`;
-}
-
-function PrintForm({
-  session,
-  opened,
-  onReopen,
-}: {
-  session: ScanSession;
-  opened: OpenedPrint;
-  /** Called after the print has moved to another moment. */
-  onReopen: () => unknown;
-}): ReactNode {
-  const { prints, printIndex } = session;
-  const { isNew } = opened.state;
-  const navigation = useNavigation();
-  const editor = usePrintEditor(session, opened, onReopen);
-  const { form, printPhoto, move, isMoving } = editor;
-  const { photo, quarterTurns } = printPhoto;
-  const isLast = printIndex === prints.length - 1;
-
-  return (
-    <FormProvider {...form}>
-      <StackHeader
-        title={getTitle(session)}
-        onDismiss={printIndex > 0 ? () => move('previous') : undefined}
-      >
-        {isNew && (
-          <Button
-            label="Skip"
-            variant="text"
-            size="compact"
-            className="px-1"
-            isDisabled={isMoving}
-            onPress={() => move('skip')}
+        {opened === null && (
+          <EmptyState
+            icon={ImageOff}
+            title="This print was deleted"
+            message="To bring it back, look in Settings, under Recently deleted."
           />
         )}
-      </StackHeader>
-      <ScreenBody>
-        <View className="gap-2.5">
-          {isNew && (
-            <PrintLimitCallout printCount={countWaitingPrints(session)} />
-          )}
-          <PrintPreview
-            label="The print"
-            image={getShownImage<StoredImage>(photo)}
-            quarterTurns={quarterTurns}
+        {opened === undefined && !isLoading && (
+          <ErrorState
+            title="This print couldn’t be cut out"
+            error={error}
+            onRetry={refetch}
           />
-          <PrintTools printPhoto={printPhoto} isDisabled={isMoving} />
-          {isNew && <DuplicateCallout session={session} photo={photo} />}
-          <PrintFields
-            printIndex={printIndex}
-            opened={opened}
-            editor={editor}
-          />
-          <Button
-            label="Finish later"
-            variant="mutedText"
-            size="compact"
-            onPress={() => navigation.goBack()}
-          />
-        </View>
+        )}
       </ScreenBody>
-      <ScreenFooter>
-        <Button
-          label={isLast ? 'Finish' : 'Next print'}
-          isBusy={isMoving}
-          onPress={() => move('next')}
-        />
-      </ScreenFooter>
-    </FormProvider>
-  );
-}
-
-function DuplicateCallout({
-  session,
-  photo,
-}: {
-  session: ScanSession;
-  photo: StoredImage;
-}): ReactNode {
-  const { picture } = getPrint(session, session.printIndex);
-  const title = useDuplicateTitle(photo, picture.sha256);
-  if (title === null) return null;
-  return (
-    <Callout
-      icon={Copy}
-      message={`This looks like the photo in “${title}”. Skip it if you don’t want it twice.`}
-    />
+      {!isLoading && (
+        <ScreenFooter>
+          <Button
+            label={printIndex === prints.length - 1 ? 'Finish' : 'Next print'}
+            variant="secondary"
+            onPress={() => stepPrint(1)}
+          />
+        </ScreenFooter>
+      )}
+    </>
   );
 }

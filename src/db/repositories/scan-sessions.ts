@@ -2,6 +2,7 @@ import { pick } from 'es-toolkit';
 import { z } from 'zod';
 import {
   EMPTY_SCAN_SESSION,
+  listNeededPictureIds,
   scanSessionSchema,
   type ScanSession,
 } from '@/domain/prints/scan-session';
@@ -43,7 +44,7 @@ export async function listScanPictureIds(
   connection: Connection,
 ): Promise<string[]> {
   const sessions = Object.values(await readUnpurgedSessions(connection));
-  return sessions.flatMap(({ pictures }) => pictures.map(({ id }) => id));
+  return sessions.flatMap(listNeededPictureIds);
 }
 
 async function readUnpurgedSessions(

@@ -22,7 +22,7 @@ export function getDefaultTitle(year: string): string {
   return `A photograph from ${year}`;
 }
 
-/** A print needs no title, so that a shoebox can be dated first and named later. */
+/** A print needs no title, so that many can be dated first and named later. */
 export function withDefaultTitle(form: MomentForm): MomentForm {
   // A default title from an earlier save follows a corrected year.
   const isTyped = !/^(A photograph from \d{4})?$/.test(form.title.trim());
@@ -31,17 +31,9 @@ export function withDefaultTitle(form: MomentForm): MomentForm {
     : { ...form, title: getDefaultTitle(form.startDate.year.trim()) };
 }
 
-/** Whether the user has added more than a date, which each print starts with. */
-export function hasPrintDetails({
-  title,
-  personIds,
-  photos,
-}: MomentForm): boolean {
-  return (
-    title.trim() !== '' ||
-    personIds.length > 0 ||
-    photos.some(({ back }) => back !== null)
-  );
+/** Whether the user has given a title or people. Each print starts with a date. */
+export function hasMomentDetails({ title, personIds }: MomentForm): boolean {
+  return title.trim() !== '' || personIds.length > 0;
 }
 
 /** Returns null while the start date is incomplete. */

@@ -1,5 +1,6 @@
 // A scan session leads from pictures of prints to moments. It holds only ids and
 // geometry: what the user types for a print is the draft of that print's moment.
+import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import type { Quad } from '../pixels';
 import { createInsetQuad } from './print-quad';
@@ -64,6 +65,14 @@ export function listUnconfirmedPictures(session: ScanSession): Picture[] {
   return session.pictures.filter(({ isConfirmed }) => !isConfirmed);
 }
 
+/** Lists the pictures from which a print may still be cut. */
+export function listNeededPictureIds(session: ScanSession): string[] {
+  return uniq([
+    ...session.prints.slice(session.printIndex).map(print => print.pictureId),
+    ...listUnconfirmedPictures(session).map(({ id }) => id),
+  ]);
+}
+
 /** Counts the prints from the current one on, with those of unconfirmed pictures. */
 export function countWaitingPrints(session: ScanSession): number {
   const outlines = listUnconfirmedPictures(session).flatMap(picture =>
@@ -122,6 +131,13 @@ export function updatePrint(
     index === printIndex ? { ...print, ...changes } : print,
   );
   return { ...session, prints };
+}
+
+export function formatPrintPosition({
+  prints,
+  printIndex,
+}: ScanSession): string {
+  return `Print ${printIndex + 1} of ${prints.length}`;
 }
 
 /** Throws for a `printIndex` outside the session. */

@@ -8,7 +8,7 @@ import { useServices } from '../use-services';
 
 /** Read once for each visit: later writes must not replace what is being typed. */
 export function useOpenedPrint(printIndex: number): {
-  data: OpenedPrint | undefined;
+  data: OpenedPrint | null | undefined;
   error: unknown;
   refetch: () => unknown;
 } {

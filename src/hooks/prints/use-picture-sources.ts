@@ -1,5 +1,5 @@
 import type { PictureOrigin } from '@/domain/prints/scan-session';
-import type { PictureSource } from '@/lib/prints/add-pictures';
+import type { PictureSource } from '@/lib/prints/picture-source';
 import type { PickedPhoto } from '@/services/photos';
 import { useCamera } from '../photos/use-camera';
 import { useServices } from '../use-services';

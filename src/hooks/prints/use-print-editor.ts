@@ -4,18 +4,14 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { validMomentFormSchema, type MomentForm } from '@/domain/moment-form';
 import type { MomentInput } from '@/domain/moment-input';
-import { hasPrintDetails, withDefaultTitle } from '@/domain/prints/print-form';
+import { hasMomentDetails, withDefaultTitle } from '@/domain/prints/print-form';
 import { getPrint, type ScanSession } from '@/domain/prints/scan-session';
-import { formatCount } from '@/domain/text';
 import { discardDraft } from '@/lib/moments/drafts';
 import { saveEdit } from '@/lib/moments/save-edit';
-import { endScanSession } from '@/lib/prints/end-scan-session';
 import { joinMoment, separatePrint } from '@/lib/prints/join-moment';
 import type { OpenedPrint } from '@/lib/prints/open-print';
 import { confirmAction } from '@/stores/confirmation-store';
-import { showNotice } from '@/stores/notices';
 import { runWithPremiumOffer } from '@/stores/premium-store';
-import { setMomentToReveal } from '@/stores/timeline-store';
 import { confirmEdit } from '../moments/confirm-edit';
 import { useDraftAutosave } from '../moments/use-drafts';
 import { showFirstError } from '../moments/use-moment-editor';
@@ -23,7 +19,9 @@ import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
 import { useToday } from '../use-today';
 import { usePrintPhoto, type PrintPhoto } from './use-print-photo';
-import { useUpdateScanSession } from './use-scan-session';
+import { useShowPrint } from './use-show-print';
+
+type Direction = 'previous' | 'skip' | 'next';
 
 export interface PrintEditor {
   form: UseFormReturn<MomentForm, unknown, MomentInput>;
@@ -31,7 +29,7 @@ export interface PrintEditor {
   /** The moment that Next adds the print to, in place of one of its own. */
   joinedMomentId: string | undefined;
   /** `next` saves the print. The other two leave it as a draft. */
-  move: (direction: 'previous' | 'skip' | 'next') => void;
+  move: (direction: Direction) => void;
   isMoving: boolean;
   /** Undefined unless the print has been saved into an earlier print’s moment. */
   separate: (() => void) | undefined;
@@ -50,7 +48,7 @@ export function usePrintEditor(
   const services = useServices();
   const navigation = useNavigation();
   const today = useToday();
-  const updateSession = useUpdateScanSession();
+  const showPrint = useShowPrint(session);
   const form = useForm<MomentForm, unknown, MomentInput>({
     defaultValues: state.form,
     resolver: (values, ...rest) =>
@@ -61,61 +59,47 @@ export function usePrintEditor(
   const joinedMomentId =
     isNew && print.joinsPrevious ? previousMoment?.id : undefined;
 
-  async function showPrint(index: number): Promise<void> {
+  function leavePrint(step: 1 | -1): Promise<void> {
     stopAutosave();
-    if (index < session.prints.length) {
-      return updateSession(current => ({ ...current, printIndex: index }));
-    }
-    navigation.goBack();
-    const momentIds = await endScanSession(services, savedForm.storyId);
-    setMomentToReveal(momentIds[0] ?? null);
-    if (momentIds.length > 0) {
-      showNotice(`${formatCount(momentIds.length, 'moment')} added`);
-    }
+    return showPrint(printIndex + step);
   }
 
   async function skipPrint(): Promise<void> {
-    const isConfirmed =
-      !hasPrintDetails(form.getValues()) ||
-      (await confirmAction({
-        title: 'Leave this print out?',
-        message: 'What you added to it won’t be in your story.',
-        confirmLabel: 'Leave it out',
-        isDestructive: true,
-      }));
-    if (isConfirmed) await showPrint(printIndex + 1);
+    if (await confirmSkip(form.getValues())) await leavePrint(1);
   }
 
   async function saveAndContinue(save: () => Promise<void>): Promise<void> {
-    await printPhoto.applyTurns();
     if (!(await runWithPremiumOffer(save))) return;
     stopAutosave();
     await discardDraft(services, savedForm.id);
-    await showPrint(printIndex + 1);
+    await leavePrint(1);
   }
 
   async function saveOwnMoment(): Promise<void> {
     const values = withDefaultTitle(form.getValues());
     const edit = await confirmEdit({ savedForm, form: values }, today);
-    if (!edit) return;
-    await saveAndContinue(() =>
-      saveEdit(services, {
-        savedForm,
-        form: { ...edit.form, photos: form.getValues('photos') },
-      }),
-    );
+    if (edit) await saveAndContinue(() => saveEdit(services, edit));
+  }
+
+  async function saveJoinedPrint(momentId: string): Promise<void> {
+    const values = form.getValues();
+    if (!(await confirmJoin(values))) return;
+    await saveAndContinue(() => joinMoment(services, momentId, values.photos));
+  }
+
+  async function savePrint(): Promise<void> {
+    // The form is read after this slow step, which the keyboard's last autocorrection can overlap.
+    await printPhoto.applyTurns();
+    await (joinedMomentId
+      ? saveJoinedPrint(joinedMomentId)
+      : form.handleSubmit(saveOwnMoment, showFirstError)());
   }
 
   const { mutate: move, isPending } = useMutation({
-    mutationFn: (direction: 'previous' | 'skip' | 'next') => {
+    mutationFn: (direction: Direction) => {
       Keyboard.dismiss();
-      if (direction === 'previous') return showPrint(printIndex - 1);
-      if (direction === 'skip') return skipPrint();
-      return joinedMomentId
-        ? saveAndContinue(() =>
-            joinMoment(services, joinedMomentId, form.getValues('photos')),
-          )
-        : form.handleSubmit(saveOwnMoment, showFirstError)();
+      if (direction === 'previous') return leavePrint(-1);
+      return direction === 'skip' ? skipPrint() : savePrint();
     },
   });
 
@@ -147,4 +131,25 @@ export function usePrintEditor(
     separate: hasJoined ? () => separate() : undefined,
     openRecorder: () => openRecorder(),
   };
+}
+
+async function confirmSkip(form: MomentForm): Promise<boolean> {
+  if (!hasMomentDetails(form) && !form.photos.some(({ back }) => back))
+    return true;
+  return confirmAction({
+    title: 'Leave this print out?',
+    message: 'What you added to it won’t be in your story.',
+    confirmLabel: 'Leave it out',
+    isDestructive: true,
+  });
+}
+
+async function confirmJoin(form: MomentForm): Promise<boolean> {
+  if (!hasMomentDetails(form)) return true;
+  return confirmAction({
+    title: 'Join the last moment?',
+    message:
+      'This print will take that moment’s title and people, in place of those you gave it.',
+    confirmLabel: 'Join it',
+  });
 }

@@ -4,12 +4,7 @@ import {
   updateScanSession,
 } from '@/db/repositories/scan-sessions';
 import type { Omissions } from '@/domain/photo-import/describe-omissions';
-import {
-  createOutlines,
-  type Picture,
-  type PictureOrigin,
-} from '@/domain/prints/scan-session';
-import type { FileSystem } from '@/services/file-system';
+import { createOutlines, type Picture } from '@/domain/prints/scan-session';
 import {
   CancelledError,
   throwIfCancelled,
@@ -18,25 +13,10 @@ import {
 import { toUnreadable } from '../photo-import/scan-photos';
 import { importPhoto } from '../photos/import-photo';
 import { PhotoTooLargeError } from '../photos/photo-errors';
-import { getAttachmentDirectory } from '../photos/photo-files';
 import { readPhotoMetadata } from '../photos/read-photo-metadata';
 import type { TransformServices } from '../photos/store-transformed-image';
 import { findPrints } from './find-prints';
-
-export interface PictureSource {
-  origin: PictureOrigin;
-  fileName: string;
-  /** Resolves to a file that the caller moves or deletes. */
-  copyToCache: () => Promise<string>;
-}
-
-/** The file as it was picked. It is named like a photo's files, so it is cleaned up with them. */
-export function getPictureSourcePath(
-  fileSystem: FileSystem,
-  pictureId: string,
-): string {
-  return `${getAttachmentDirectory(fileSystem)}/${pictureId}.source`;
-}
+import { getPictureSourcePath, type PictureSource } from './picture-source';
 
 /** Finds the prints in each of `sources`, and adds it to the story's session. A cancelled run keeps those added. */
 export async function addPictures(
@@ -116,7 +96,7 @@ function appendPicture(
       ...session,
       pictures: [...session.pictures, picture],
     }));
-    // The files are due for deletion as soon as no session refers to them.
+    // The files are due for deletion as soon as no session needs them.
     await insertFileDeletions(transaction, [picture.id], 0);
   });
 }

@@ -17,8 +17,8 @@ import {
   toUndatedPhoto,
   type TransformServices,
 } from '../photos/store-transformed-image';
-import { getPictureSourcePath, type PictureSource } from './add-pictures';
 import { findPrints } from './find-prints';
+import { getPictureSourcePath, type PictureSource } from './picture-source';
 
 /** A fraction of the picture. A smaller rectangle is a stamp or a label on a back that fills it. */
 const MIN_BACK_AREA = 0.05;

@@ -22,6 +22,7 @@ import {
 } from '../moments/drafts';
 import type { TransformServices } from '../photos/store-transformed-image';
 import { cutPrint } from './cut-print';
+import { hasPictureSource } from './picture-source';
 
 export interface PrintKey {
   storyId: string;
@@ -40,18 +41,21 @@ export interface OpenedPrint {
 /** A screen that is reopened during a cut must not start a second draft. */
 const openMutex = new Mutex();
 
-/** The first time, this cuts the print out and makes it the photo of a new draft. */
+/**
+ * The first time, this cuts the print out and makes it the photo of a new draft.
+ * Returns null when both its photo and its picture have been deleted.
+ */
 export function openPrint(
   services: TransformServices,
   key: PrintKey,
-): Promise<OpenedPrint> {
+): Promise<OpenedPrint | null> {
   return openMutex.runExclusive(() => readOrCutPrint(services, key));
 }
 
 async function readOrCutPrint(
   services: TransformServices,
   { storyId, printIndex }: PrintKey,
-): Promise<OpenedPrint> {
+): Promise<OpenedPrint | null> {
   const { print, previousMoment, state } = await services.database.read(
     async connection => {
       const session = await readScanSession(connection, storyId);
@@ -69,6 +73,8 @@ async function readOrCutPrint(
     -1;
   if (state && photoIndex >= 0) return { state, photoIndex, previousMoment };
 
+  if (!(await hasPictureSource(services.fileSystem, print.picture.id)))
+    return null;
   const photo = await cutPrint(services, print.picture, print.quad);
   const savedForm = createEmptyMomentForm(createUuid(), storyId);
   const form = { ...withStartDate(savedForm, previousMoment), photos: [photo] };

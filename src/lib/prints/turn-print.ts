@@ -16,10 +16,11 @@ import { renderAdjustedImage } from '../photos/render-adjusted-image';
 import type { TransformServices } from '../photos/store-transformed-image';
 import { cutPrint } from './cut-print';
 import type { PrintKey } from './open-print';
+import { hasPictureSource } from './picture-source';
 
 /**
  * Writes the print's pending turns into its files and its draft, and returns the form's photos.
- * A print that is neither saved nor adjusted is cut again, so that its original is upright.
+ * A print that is neither saved nor adjusted is cut again if possible, so that its original is upright.
  */
 export async function applyPendingTurns(
   services: TransformServices,
@@ -35,7 +36,10 @@ export async function applyPendingTurns(
   const photo = form.photos.find(({ id }) => id === cutout?.photoId);
   if (!cutout || !photo || quarterTurns === 0) return form.photos;
 
-  const isRecut = savedForm.photos.length === 0 && !photo.adjusted;
+  const isRecut =
+    savedForm.photos.length === 0 &&
+    !photo.adjusted &&
+    (await hasPictureSource(services.fileSystem, picture.id));
   const quad = isRecut ? turnQuad(print.quad, quarterTurns) : print.quad;
   const turned = isRecut
     ? { ...(await cutPrint(services, picture, quad)), back: photo.back }
