@@ -42,9 +42,9 @@ function getTextAlignment({ kind, isFlipped }: PlacedLabel): {
 export function MapLabels({ labels }: { labels: PlacedLabel[] }): ReactNode {
   const colors = useMapColors();
   return labels.map(label => {
-    const { name, kind, x, y, textShiftY = 0 } = label;
+    const { name, kind, x, y, textShiftY = 0, textScale = 1 } = label;
     const { fontFamily, color, dotRadius } = LABEL_STYLES[kind];
-    const { fontSize } = LABEL_METRICS[kind];
+    const fontSize = LABEL_METRICS[kind].fontSize * textScale;
     const isCountry = kind === 'country';
     const { offsetX, textAnchor } = getTextAlignment(label);
     const textProps: TextProps = {

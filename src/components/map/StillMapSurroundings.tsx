@@ -8,6 +8,7 @@ import { TILE_SIZE, toWorldPoint } from '@/domain/map/projection';
 import { layOutStillLabels } from '@/domain/map/still-labels';
 import { getTileCorner, getTileRange } from '@/domain/map/tiles';
 import type { Coordinates } from '@/domain/place';
+import { useMapTextScale } from '@/hooks/map/use-map-text-scale';
 import { useNearbyTowns } from '@/hooks/map/use-nearby-towns';
 import { useTiles } from '@/hooks/map/use-tiles';
 import { MapLabels } from './MapLabels';
@@ -43,6 +44,7 @@ export function StillMapSurroundings({
     y: (viewport.height - pinSize.height) / 2,
   };
   const towns = useNearbyTowns(coordinates);
+  const textScale = useMapTextScale();
   // An unreadable map must not take the moment around it off the screen.
   const tiles = useTiles(getTileRange(camera, viewport, 0), {
     throwOnError: false,
@@ -70,7 +72,13 @@ export function StillMapSurroundings({
       })}
       <Svg {...viewport} style={StyleSheet.absoluteFill}>
         <MapLabels
-          labels={layOutStillLabels(towns, camera, viewport, pinRectangle)}
+          labels={layOutStillLabels(
+            towns,
+            camera,
+            viewport,
+            pinRectangle,
+            textScale,
+          )}
         />
       </Svg>
     </>

@@ -19,6 +19,8 @@ export interface PlacedLabel extends Point {
   isFlipped?: boolean;
   /** Lowers the name from its dot, by at most `MAX_TEXT_SHIFT`. */
   textShiftY?: number;
+  /** Enlarges the name. Defaults to 1. */
+  textScale?: number;
 }
 
 /** `characterWidth` is an upper estimate of a name's mean advance, in points. */
@@ -34,6 +36,8 @@ const MAX_COUNTRY_ZOOM = 5;
 /** The distance from a town's dot to the start of its name. */
 export const LABEL_TEXT_OFFSET = 7;
 
+/** At most 2, the enlargement that `getLabelZoom` makes space for. */
+export const MAX_TEXT_SCALE = 1.6;
 /** A name that is further from its dot would read as another place's. */
 export const MAX_TEXT_SHIFT = 20;
 
@@ -48,16 +52,22 @@ export function isLabelInZoomRange(
   return minZoom <= zoom && (kind !== 'country' || zoom <= MAX_COUNTRY_ZOOM);
 }
 
+/** Enlarged text takes the labels of the zoom below, which have twice the space at `zoom`. */
+export function getLabelZoom(zoom: number, textScale: number): number {
+  return textScale > 1 ? zoom - 1 : zoom;
+}
+
 export function getTownKind(population: number): LabelKind {
   return population >= MIN_CITY_POPULATION ? 'city' : 'town';
 }
 
 /** A country's name is centered on its anchor. A town's stands beside its dot there. */
 export function getLabelRectangle(label: PlacedLabel): Rect {
+  const { textScale = 1, textShiftY = 0 } = label;
   const textWidth =
-    label.name.length * LABEL_METRICS[label.kind].characterWidth;
-  const centerY = label.y + (label.textShiftY ?? 0);
-  const row = { y: centerY - LABEL_HEIGHT / 2, height: LABEL_HEIGHT };
+    label.name.length * LABEL_METRICS[label.kind].characterWidth * textScale;
+  const height = LABEL_HEIGHT * textScale;
+  const row = { y: label.y + textShiftY - height / 2, height };
   if (label.kind === 'country') {
     return { ...row, x: label.x - textWidth / 2, width: textWidth };
   }

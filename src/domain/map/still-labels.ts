@@ -23,6 +23,7 @@ export function layOutStillLabels(
   camera: Camera,
   viewport: Size,
   obstacle: Rect,
+  textScale = 1,
 ): PlacedLabel[] {
   const labels: PlacedLabel[] = [];
   const occupied = [obstacle];
@@ -51,6 +52,7 @@ export function layOutStillLabels(
         kind: getTownKind(town.population),
         ...anchor,
         isFlipped,
+        textScale,
       }))
       .find(isFitting);
     if (!label) continue;

@@ -10,6 +10,7 @@ import {
 } from '@/domain/map/tiles';
 import { loadTile } from '@/lib/map/load-tile';
 import { useServices } from '../use-services';
+import { useMapTextScale } from './use-map-text-scale';
 
 const TILE_OPTIONS = { gcTime: 30_000, structuralSharing: false };
 
@@ -23,18 +24,19 @@ export function useTiles(
 ): Tile[] {
   const services = useServices();
   const queryClient = useQueryClient();
+  const textScale = useMapTextScale();
   const { data: tiles = [] } = useQuery({
     ...TILE_OPTIONS,
     ...options,
-    queryKey: ['mapTiles', tileRange],
+    queryKey: ['mapTiles', tileRange, textScale],
     placeholderData: keepPreviousData,
     queryFn: () =>
       Promise.all(
         listTileAddresses(tileRange).map(address =>
           queryClient.query({
             ...TILE_OPTIONS,
-            queryKey: ['mapTile', address],
-            queryFn: () => loadTile(services, address),
+            queryKey: ['mapTile', address, textScale],
+            queryFn: () => loadTile(services, address, textScale),
           }),
         ),
       ),

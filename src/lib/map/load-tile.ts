@@ -12,6 +12,7 @@ import {
 import { containsCoordinates, type GeoBounds } from '@/domain/map/geography';
 import {
   getLabelRectangle,
+  getLabelZoom,
   getTownKind,
   isLabelInZoomRange,
   MAX_TEXT_SHIFT,
@@ -34,7 +35,7 @@ import { createMapFileReader } from './map-files';
 
 type MapServices = Pick<AppServices, 'assetReader'>;
 
-/** In tiles: how far outside a tile a label can be anchored and still reach into it. */
+/** In tiles: how far outside a tile a label can be anchored and still overlap it. */
 const LABEL_MARGIN = { x: 1.5, y: 0.12 };
 
 /** A viewport taller than the world shows Antarctica continuing below it. */
@@ -46,6 +47,7 @@ const readOverviewLabels = createMapFileReader(overviewLabelsSchema, 1);
 export async function loadTile(
   services: MapServices,
   address: TileAddress,
+  textScale = 1,
 ): Promise<Tile> {
   const dataZoom = Math.min(address.zoom, MAX_DATA_ZOOM);
   const magnification = 2 ** (address.zoom - dataZoom);
@@ -58,7 +60,7 @@ export async function loadTile(
       ),
       row: Math.floor(address.row / magnification),
     }),
-    loadLabels(services, address),
+    loadLabels(services, address, textScale),
   ]);
   return {
     address,
@@ -84,11 +86,12 @@ async function loadShapes(
 async function loadLabels(
   services: MapServices,
   address: TileAddress,
+  textScale: number,
 ): Promise<PlacedLabel[]> {
   const labels = await listLabels(
     services,
-    getLabelBounds(address),
-    address.zoom,
+    getLabelBounds(address, textScale),
+    getLabelZoom(address.zoom, textScale),
   );
   const worldSize = getWorldSize(address.zoom);
   const center = getTileCorner({
@@ -96,7 +99,7 @@ async function loadLabels(
     column: address.column + 0.5,
     row: address.row + 0.5,
   });
-  // A name that is lowered clear of a marker can reach in from the tile above.
+  // A name that is lowered clear of a marker can overlap the tile below its own.
   const tileRectangle = {
     x: 0,
     y: -MAX_TEXT_SHIFT,
@@ -108,7 +111,7 @@ async function loadLabels(
       const point = toWorldPoint({ lat, lng });
       const x = wrapOffset(point.x - center.x) * worldSize + TILE_SIZE / 2;
       const y = (point.y - center.y) * worldSize + TILE_SIZE / 2;
-      return { name, kind, x, y };
+      return { name, kind, x, y, textScale };
     })
     .filter(label => isOverlapping(getLabelRectangle(label), tileRectangle));
 }
@@ -134,8 +137,12 @@ async function listLabels(
     .map(town => ({ ...town, kind: getTownKind(town.population) }));
 }
 
-function getLabelBounds({ zoom, column, row }: TileAddress): GeoBounds {
-  const [north, south] = [row - LABEL_MARGIN.y, row + 1 + LABEL_MARGIN.y];
+function getLabelBounds(
+  { zoom, column, row }: TileAddress,
+  textScale: number,
+): GeoBounds {
+  const marginY = LABEL_MARGIN.y * textScale;
+  const [north, south] = [row - marginY, row + 1 + marginY];
   const top = toCoordinates(
     getTileCorner({ zoom, column: column + 0.5, row: north }),
   );
@@ -143,6 +150,6 @@ function getLabelBounds({ zoom, column, row }: TileAddress): GeoBounds {
   return {
     center: { lat: (top.lat + bottom.lat) / 2, lng: top.lng },
     latRadius: (top.lat - bottom.lat) / 2,
-    lngRadius: ((0.5 + LABEL_MARGIN.x) * 360) / 2 ** zoom,
+    lngRadius: ((0.5 + LABEL_MARGIN.x * textScale) * 360) / 2 ** zoom,
   };
 }

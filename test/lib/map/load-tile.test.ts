@@ -2,7 +2,7 @@ import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { range, sumBy } from 'es-toolkit';
 import sharp from 'sharp';
-import { getLabelRectangle } from '@/domain/map/labels';
+import { getLabelRectangle, MAX_TEXT_SCALE } from '@/domain/map/labels';
 import {
   isOverlapping,
   MAX_ZOOM,
@@ -14,14 +14,23 @@ import { loadTile } from '@/lib/map/load-tile';
 import { PROJECT_DIRECTORY } from '../../../dev/project-directory';
 import { createTestServices } from '../../support/create-test-services';
 
-async function loadTileAt(lat: number, lng: number, zoom: number) {
+async function loadTileAt(
+  lat: number,
+  lng: number,
+  zoom: number,
+  textScale = 1,
+) {
   const point = toWorldPoint({ lat, lng });
   const [x, y] = [point.x * 2 ** zoom, point.y * 2 ** zoom];
-  const tile = await loadTile(await createTestServices(), {
-    zoom,
-    column: Math.floor(x),
-    row: Math.floor(y),
-  });
+  const tile = await loadTile(
+    await createTestServices(),
+    {
+      zoom,
+      column: Math.floor(x),
+      row: Math.floor(y),
+    },
+    textScale,
+  );
   return {
     tile,
     left: Math.floor((x % 1) * TILE_SIZE),
@@ -92,10 +101,21 @@ describe('loadTile', () => {
     expect(tile.labels).toContainEqual(expect.objectContaining({ name }));
   });
 
-  it.each(range(MIN_ZOOM, MAX_ZOOM + 1))(
-    'overlaps no labels in the Ruhr at zoom %d',
-    async zoom => {
-      const { tile } = await loadTileAt(51.45, 7.01, zoom);
+  it('enlarges its labels by textScale', async () => {
+    const { tile } = await loadTileAt(38.717, -9.133, 7, 1.5);
+
+    expect(tile.labels).toContainEqual(
+      expect.objectContaining({ name: 'Lisbon', textScale: 1.5 }),
+    );
+  });
+
+  it.each([
+    ...range(MIN_ZOOM, MAX_ZOOM + 1).map(zoom => [zoom, 1]),
+    ...range(MIN_ZOOM + 1, MAX_ZOOM + 1).map(zoom => [zoom, MAX_TEXT_SCALE]),
+  ])(
+    'overlaps no labels in the Ruhr at zoom %d and textScale %d',
+    async (zoom, textScale) => {
+      const { tile } = await loadTileAt(51.45, 7.01, zoom, textScale);
 
       const rectangles = tile.labels.map(getLabelRectangle);
       const overlapping = rectangles.filter((first, index) =>
