@@ -53,7 +53,7 @@ captureScreen('prints-print', { ...OPTIONS, isMain: true }, async page => {
   await pressButton(page, 'Turn');
   await page
     .getByLabel('Title', { exact: true })
-    .fill('Gran and the little ones');
+    .fill('Gran and the little ones on the sands at Filey');
 });
 
 captureScreen('prints-date', OPTIONS, async page => {

@@ -35,13 +35,13 @@ export function WritingFields(): ReactNode {
 
 interface TitleFieldProps {
   nextField: 'text' | 'startDate';
-  /** Keeps the fields below from moving as the title grows. */
-  isSingleLine?: boolean;
+  /** Uses smaller type. */
+  isCompact?: boolean;
 }
 
 export function TitleField({
   nextField,
-  isSingleLine = false,
+  isCompact = false,
 }: TitleFieldProps): ReactNode {
   const { setFocus } = useFormContext<MomentForm>();
   const {
@@ -56,7 +56,7 @@ export function TitleField({
         placeholder="Give it a title"
         variant="heading"
         maxFontSizeMultiplier={1.6}
-        multiline={!isSingleLine}
+        multiline
         scrollEnabled={false}
         submitBehavior="submit"
         enterKeyHint="next"
@@ -65,7 +65,7 @@ export function TitleField({
         onSubmitEditing={() => setFocus(nextField)}
         className={mergeClassNames(
           'min-h-11 py-1.5',
-          isSingleLine && 'text-[22px] leading-[28px]',
+          isCompact && 'text-[22px] leading-[28px]',
         )}
       />
       <FieldError message={fieldState.error?.message} />

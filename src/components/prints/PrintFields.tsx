@@ -34,7 +34,7 @@ export function PrintFields({
 
   return (
     <View className="gap-1">
-      {!isJoined && <TitleField nextField="startDate" isSingleLine />}
+      {!isJoined && <TitleField nextField="startDate" isCompact />}
       <ListGroup>
         {!isJoined && <PrintDateRow />}
         {!isJoined && <WhoWasThereRow />}
