@@ -9,7 +9,7 @@ import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
 import { saveMoment } from '../moments/save-moment';
 import { importPickedPhoto } from '../photos/import-photo';
-import { toUnreadable } from './scan-photos';
+import { rethrowFatalError } from './omissions';
 
 interface SaveRequest {
   storyId: string;
@@ -34,11 +34,12 @@ export async function saveProposals(
     throwIfCancelled(signal);
     const photos: ImportedPhoto[] = [];
     for (const candidate of getChosenPhotos(proposal, photoLimit)) {
-      const result = await importPickedPhoto(services, candidate).catch(
-        toUnreadable,
-      );
-      if (result === 'unreadable') unreadableCount++;
-      else photos.push(result);
+      try {
+        photos.push(await importPickedPhoto(services, candidate));
+      } catch (error) {
+        rethrowFatalError(error);
+        unreadableCount++;
+      }
     }
     const { id, dates, place } = proposal;
     await saveMoment(

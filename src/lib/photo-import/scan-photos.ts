@@ -1,5 +1,4 @@
 import { v4 as createUuid } from 'uuid';
-import { getErrorCode } from '@/domain/errors';
 import type { FileMetadata } from '@/domain/photo-dates/photo-date';
 import type { Omissions } from '@/domain/photo-import/describe-omissions';
 import { groupPhotos } from '@/domain/photo-import/group-photos';
@@ -12,10 +11,10 @@ import type { PhotoPicker, PickedPhoto } from '@/services/photos';
 import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
 import { createWorkDirectory } from '../files/export-files';
-import { PhotoTooLargeError } from '../photos/photo-errors';
 import { readFileMetadata } from '../photos/read-photo-metadata';
 import { findPhotoPlace } from '../map/find-photo-place';
 import { createDuplicateCheck, type DuplicateCheck } from './duplicate-check';
+import { createOmissions, recordFailedFile } from './omissions';
 
 const PREVIEW_EDGE = 320;
 
@@ -43,50 +42,33 @@ export async function scanPhotos(
   const checkDuplicate = await createDuplicateCheck(services, storyId);
   const directory = await createWorkDirectory(services.fileSystem);
   const photos: ScannedPhoto[] = [];
-  const omissions: Omissions = {
-    storedCount: 0,
-    repeatedCount: 0,
-    unreadableFileNames: [],
-    oversizedFileNames: [],
-  };
+  const omissions = createOmissions();
 
   try {
     for (const [index, picked] of pickedPhotos.entries()) {
       throwIfCancelled(signal);
-      const result = await scanPhoto(
-        services,
-        picked,
-        `${directory}/${index}.jpg`,
-        checkDuplicate,
-      ).catch((error: unknown) =>
-        error instanceof PhotoTooLargeError
-          ? ('oversized' as const)
-          : toUnreadable(error),
-      );
-      if (result === 'unreadable') {
-        omissions.unreadableFileNames.push(picked.fileName);
-      } else if (result === 'oversized') {
-        omissions.oversizedFileNames.push(picked.fileName);
-      } else if (result === 'repeated') {
-        omissions.repeatedCount++;
-      } else {
-        photos.push(result);
-        if (!isCandidate(result)) omissions.storedCount++;
+      const previewPath = `${directory}/${index}.jpg`;
+      try {
+        const result = await scanPhoto(
+          services,
+          picked,
+          previewPath,
+          checkDuplicate,
+        );
+        if (result === 'repeated') omissions.repeatedCount++;
+        else photos.push(result);
+      } catch (error) {
+        recordFailedFile(omissions, picked.fileName, error);
       }
       onProgress((index + 1) / pickedPhotos.length);
     }
     const proposals = await proposeMoments(services, photos);
-    return { ...omissions, proposals, directory };
+    const storedCount = photos.filter(photo => !isCandidate(photo)).length;
+    return { ...omissions, storedCount, proposals, directory };
   } catch (error) {
     await services.fileSystem.deletePath(directory);
     throw error;
   }
-}
-
-/** A full disk would fail every later photo too, so it stops the import. */
-export function toUnreadable(error: unknown): 'unreadable' {
-  if (getErrorCode(error) === 'ENOSPC') throw error;
-  return 'unreadable';
 }
 
 async function scanPhoto(

@@ -1,5 +1,4 @@
 import { v4 as createUuid } from 'uuid';
-import { getErrorCode } from '@/domain/errors';
 import type { Size } from '@/domain/geometry';
 import {
   PHOTO_SIZES,
@@ -11,7 +10,7 @@ import type { PickedPhoto } from '@/services/photos';
 import type { AppServices } from '../app-services';
 import { recordAttachmentImport } from './discarded-files';
 import { computePhotoChecksums } from './photo-checksums';
-import { NotAnImageError } from './photo-errors';
+import { rethrowImageError } from './photo-errors';
 import {
   getAttachmentDirectory,
   deletePhotoFiles,
@@ -40,11 +39,7 @@ export async function importPhoto(
       maxEdge: PHOTO_SIZES.full,
       quality: FULL_SIZE_QUALITY,
     }),
-  ).catch((error: unknown) => {
-    throw getErrorCode(error) === 'EDECODE'
-      ? new NotAnImageError(sourcePath)
-      : error;
-  });
+  ).catch((error: unknown) => rethrowImageError(error, sourcePath));
   return { ...image, ...metadata, sha256, ...UNEDITED_PHOTO };
 }
 

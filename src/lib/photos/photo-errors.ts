@@ -1,4 +1,4 @@
-import { UserFacingError } from '@/domain/errors';
+import { getErrorCode, UserFacingError } from '@/domain/errors';
 
 export class NotAnImageError extends UserFacingError {
   constructor(path: string) {
@@ -16,4 +16,16 @@ export class PhotoTooLargeError extends UserFacingError {
       `That photo is larger than ${maxMegabytes} MB. Choose a smaller copy.`,
     );
   }
+}
+
+/** Rethrows `error`, as a NotAnImageError if the file at `path` could not be decoded. */
+export function rethrowImageError(error: unknown, path: string): never {
+  throw getErrorCode(error) === 'EDECODE' ? new NotAnImageError(path) : error;
+}
+
+/** Whether `error` is caused by the file itself, so that a retry cannot succeed. */
+export function isUnusableFileError(error: unknown): boolean {
+  return (
+    error instanceof NotAnImageError || error instanceof PhotoTooLargeError
+  );
 }

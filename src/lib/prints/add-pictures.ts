@@ -5,14 +5,9 @@ import {
 } from '@/db/repositories/scan-sessions';
 import type { Omissions } from '@/domain/photo-import/describe-omissions';
 import { createOutlines, type Picture } from '@/domain/prints/scan-session';
-import {
-  CancelledError,
-  throwIfCancelled,
-  type TaskOptions,
-} from '../cancellation';
-import { toUnreadable } from '../photo-import/scan-photos';
+import { throwIfCancelled, type TaskOptions } from '../cancellation';
+import { createOmissions, recordFailedFile } from '../photo-import/omissions';
 import { importPhoto } from '../photos/import-photo';
-import { PhotoTooLargeError } from '../photos/photo-errors';
 import { readPhotoMetadata } from '../photos/read-photo-metadata';
 import type { TransformServices } from '../photos/store-transformed-image';
 import { findPrints } from './find-prints';
@@ -24,25 +19,14 @@ export async function addPictures(
   { storyId, sources }: { storyId: string; sources: PictureSource[] },
   { signal, onProgress }: TaskOptions,
 ): Promise<Omissions> {
-  const omissions: Omissions = {
-    storedCount: 0,
-    repeatedCount: 0,
-    unreadableFileNames: [],
-    oversizedFileNames: [],
-  };
+  const omissions = createOmissions();
   for (const [index, source] of sources.entries()) {
     throwIfCancelled(signal);
     try {
       const isAdded = await addPicture(services, storyId, source, signal);
       if (!isAdded) omissions.repeatedCount++;
     } catch (error) {
-      if (error instanceof CancelledError) throw error;
-      if (error instanceof PhotoTooLargeError) {
-        omissions.oversizedFileNames.push(source.fileName);
-      } else {
-        toUnreadable(error);
-        omissions.unreadableFileNames.push(source.fileName);
-      }
+      recordFailedFile(omissions, source.fileName, error);
     }
     onProgress((index + 1) / sources.length);
   }

@@ -1,4 +1,3 @@
-import { getErrorCode } from '@/domain/errors';
 import type { Size } from '@/domain/geometry';
 import type { Quad } from '@/domain/pixels';
 import {
@@ -6,7 +5,7 @@ import {
   detectPrints,
 } from '@/domain/prints/detection/detect-prints';
 import type { AppServices } from '../app-services';
-import { NotAnImageError } from '../photos/photo-errors';
+import { rethrowImageError } from '../photos/photo-errors';
 import { runInSlices } from '../time-slicing';
 
 /** Returns the prints in the picture at `path`, which may be none, and the picture's upright size. */
@@ -17,11 +16,7 @@ export async function findPrints(
 ): Promise<{ quads: Quad[]; sourceSize: Size }> {
   const pixels = await imageProcessor
     .readPixels(path, DETECTION_SIZE)
-    .catch((error: unknown) => {
-      throw getErrorCode(error) === 'EDECODE'
-        ? new NotAnImageError(path)
-        : error;
-    });
+    .catch((error: unknown) => rethrowImageError(error, path));
   const quads = await runInSlices(detectPrints(pixels), signal);
   return { quads, sourceSize: pixels.sourceSize };
 }

@@ -12,6 +12,7 @@ import type { Story } from '@/domain/story';
 import type { AppServices } from '../app-services';
 import { writeMoment } from '../moments/save-moment';
 import { importPhoto } from '../photos/import-photo';
+import { isUnusableFileError } from '../photos/photo-errors';
 import { readRemainingCapacity } from '../premium/entitlement';
 import { markFilesDone, pruneImportProgress } from './import-progress';
 import {
@@ -30,7 +31,6 @@ import {
   type QueuedShare,
   type QueueServices,
 } from './share-queue';
-import { isUnusableFileError } from './unusable-file';
 
 type ImportServices = QueueServices &
   PlanServices &

@@ -8,10 +8,10 @@ import { getDateSpan } from '@/domain/photo-import/proposal';
 import type { Place } from '@/domain/place';
 import type { AppServices } from '../app-services';
 import { createDuplicateCheck } from '../photo-import/duplicate-check';
+import { isUnusableFileError } from '../photos/photo-errors';
 import { readFileMetadata } from '../photos/read-photo-metadata';
 import { findPhotoPlace } from '../map/find-photo-place';
 import { readIsPremium } from '../premium/entitlement';
-import { isUnusableFileError } from './unusable-file';
 
 export type PlanServices = Pick<
   AppServices,

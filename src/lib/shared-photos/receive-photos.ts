@@ -1,12 +1,12 @@
 import { range } from 'es-toolkit';
 import { getErrorCode, UserFacingError } from '@/domain/errors';
-import { PHOTO_SIZES } from '@/domain/photo';
 import { PHOTO_DOWNLOADING_MESSAGE } from '@/domain/share-queue';
 import { PHOTO_NOT_LOCAL_CODE } from '@/services/share-inbox';
 import type { AppServices } from '../app-services';
 import { throwIfCancelled, type TaskOptions } from '../cancellation';
 import { createWorkDirectory } from '../files/export-files';
-import { NotAnImageError } from '../photos/photo-errors';
+import { writeThumbnail } from '../photos/import-photo';
+import { isUnusableFileError, rethrowImageError } from '../photos/photo-errors';
 import { readPhotoMetadata } from '../photos/read-photo-metadata';
 import {
   planShare,
@@ -15,7 +15,6 @@ import {
   type SharePlan,
 } from './plan-share';
 import { getQueuedPhotoPath, type QueuedShare } from './share-queue';
-import { isUnusableFileError } from './unusable-file';
 
 type ReceiveServices = PlanServices &
   Pick<AppServices, 'imageProcessor' | 'shareInbox'>;
@@ -93,17 +92,10 @@ async function createThumbnail(
   path: string,
 ): Promise<string> {
   const thumbnailPath = `${path}.jpg`;
-  try {
-    // Refuses an oversized file before it is decoded.
-    await readPhotoMetadata(services, path);
-    await services.imageProcessor.resizeImage({
-      sourcePath: path,
-      outputPath: thumbnailPath,
-      maxEdge: PHOTO_SIZES.thumbnail,
-      quality: 0.8,
-    });
-    return thumbnailPath;
-  } catch (error) {
-    throw getErrorCode(error) === 'EDECODE' ? new NotAnImageError(path) : error;
-  }
+  // Refuses an oversized file before it is decoded.
+  await readPhotoMetadata(services, path);
+  await writeThumbnail(services.imageProcessor, path, thumbnailPath).catch(
+    (error: unknown) => rethrowImageError(error, path),
+  );
+  return thumbnailPath;
 }
