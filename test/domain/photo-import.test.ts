@@ -2,10 +2,12 @@ import { groupPhotos } from '@/domain/photo-import/group-photos';
 import {
   createProposal,
   getChosenPhotos,
-  mergeWithPrevious,
-  splitProposal,
   togglePhoto,
 } from '@/domain/photo-import/proposal';
+import {
+  mergeWithPrevious,
+  splitProposal,
+} from '@/domain/photo-import/regroup-proposals';
 
 const LISBON = { exifLat: 38.72, exifLng: -9.14 };
 const PORTO = { exifLat: 41.15, exifLng: -8.61 };

@@ -18,7 +18,7 @@ import { MapMarker } from './MapMarker';
 
 const MARKER_SIZE = { width: CLUSTER_SPACING, height: CLUSTER_SPACING };
 /** The part of `MARKER_SIZE` that is drawn. */
-export const CLUSTER_PRINT_SIZE = { width: 50, height: 58 };
+export const CLUSTER_DRAWN_SIZE = { width: 50, height: 58 };
 
 interface ClusterMarkerProps {
   map: MapCamera;
@@ -38,7 +38,7 @@ function getMarkerLabel(
   ]);
 }
 
-/** A small print of one of the cluster's photos, with the number of its moments. */
+/** A thumbnail of one of the cluster's photos, with the number of its moments. */
 export function ClusterMarker({
   map,
   cluster,

@@ -83,7 +83,7 @@ export function ProposalReview({
   );
 }
 
-/** Saves what can be saved. When nothing can, it leads to what is in the way. */
+/** Saves what can be saved. When nothing can, it opens the first blocking step. */
 function NextStepButton({
   review: { proposals, savableCount, overLimitIds, saveMoments },
   onEdit,

@@ -29,19 +29,20 @@ export function ProposalSheet({
   const proposal = proposals.find(({ id }) => id === proposalId);
   const nextUndated = proposal && findNextUndated(proposals, proposal);
 
-  function closeAfter(action: () => void): void {
-    action();
+  function closeSheet(): void {
     setIsSplitting(false);
     onClose();
+  }
+
+  function closeAfter(action: () => void): void {
+    action();
+    closeSheet();
   }
 
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={() => {
-        setIsSplitting(false);
-        onClose();
-      }}
+      onClose={closeSheet}
       title={isSplitting ? 'Split into two' : 'Edit moment'}
     >
       {proposal && isSplitting && (

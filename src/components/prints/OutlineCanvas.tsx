@@ -16,7 +16,7 @@ import { Magnifier } from './Magnifier';
 import { fitFrame, toPolygonPoints, toViewPoint } from './picture-frame';
 import { PictureImage } from './PictureImage';
 
-/** Leaves a handle at the picture's edge within reach. */
+/** Keeps a handle at the picture's edge touchable. */
 const PICTURE_MARGIN = 14;
 const MIN_TOUCH_SIZE = 44;
 
@@ -48,7 +48,7 @@ function OutlinedPicture({
   const frame = fitFrame(picture.size, area, PICTURE_MARGIN);
   const activeQuad = activeCorner && outlines[activeCorner.outlineIndex]?.quad;
   const activePoint = activeCorner && activeQuad?.[activeCorner.cornerIndex];
-  // Only the selected outline has handles, so that those of a touching print are out of the way.
+  // Only the selected outline has handles, so that those of a touching print do not overlap them.
   const isEditable = ({ isIncluded }: PrintOutline, index: number): boolean =>
     isIncluded && (selectedIndex ?? index) === index;
 

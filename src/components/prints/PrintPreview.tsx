@@ -14,7 +14,7 @@ interface PrintPreviewProps {
   quarterTurns?: number;
 }
 
-/** The whole print on a mount whose size stays the same as it turns. */
+/** The whole print in a frame whose size stays the same as it turns. */
 export function PrintPreview({
   label,
   image,

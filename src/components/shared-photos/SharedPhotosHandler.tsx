@@ -6,7 +6,7 @@ import { runShareImport } from '@/hooks/shared-photos/run-share-import';
 import { useServices } from '@/hooks/use-services';
 import { toShareSource } from '@/lib/shared-photos/receive-photos';
 import { showError } from '@/stores/notices';
-import { useShareQueueStore } from '@/hooks/shared-photos/use-share-queue-store';
+import { useShareQueueStore } from '@/stores/share-queue-store';
 
 /** Imports what was shared while the app was in the background. Render it while a story is open. */
 export function SharedPhotosHandler(): null {
@@ -34,7 +34,7 @@ export function SharedPhotosHandler(): null {
       if (appState === 'active') checkInbox().catch(showError);
     });
     return () => subscription.remove();
-    // An unlock releases the photos that the free limit held back.
+    // An unlock releases the photos that were over the free limit.
   }, [services, navigation, isPremium]);
   return null;
 }

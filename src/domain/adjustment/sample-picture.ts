@@ -10,9 +10,9 @@ const MARGIN = 2;
 const MAX_BORDER_WIDTH = 16;
 const MIN_PAPER_VALUE = 0.6;
 const MAX_PAPER_VARIATION = 0.08;
-const MIN_PAPER_SHARE = 0.9;
+const MIN_PAPER_FRACTION = 0.9;
 
-/** Returns a grid of the picture's colours, without the print's white border if it has one. */
+/** Returns a grid of the picture's colors, without the print's white border if it has one. */
 export function samplePicture({ data, width, height }: PixelBuffer): Rgb[] {
   const readCell = (column: number, row: number): Rgb => {
     const x = Math.floor(((column + 0.5) * width) / GRID_SIZE);
@@ -54,7 +54,7 @@ function measureBorder(
       depth =>
         positions.filter(position => isPaper(readCell(position, depth)))
           .length <
-        positions.length * MIN_PAPER_SHARE,
+        positions.length * MIN_PAPER_FRACTION,
     ) ?? MAX_BORDER_WIDTH
   );
 }

@@ -96,7 +96,7 @@ export function panCamera(camera: Camera, offset: Point): Camera {
   };
 }
 
-/** Changes the zoom while the place under the viewport point `focus` stays there. */
+/** Changes the zoom while the world point under the viewport point `focus` stays there. */
 export function zoomCamera(
   camera: Camera,
   zoom: number,
@@ -110,7 +110,7 @@ export function zoomCamera(
   );
 }
 
-/** The center moves in step with the visible span, so every place travels a straight line. */
+/** The center moves in step with the visible span, so every point moves in a straight line. */
 export function interpolateCamera(
   from: Camera,
   to: Camera,

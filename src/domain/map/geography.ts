@@ -14,7 +14,7 @@ const COMPASS_DIRECTIONS = [
   'north-west',
 ];
 
-/** An area in degrees. It may reach past the antimeridian on either side. */
+/** An area in degrees. It may extend past the antimeridian on either side. */
 export interface GeoBounds {
   center: Coordinates;
   latRadius: number;

@@ -21,7 +21,7 @@ export interface Tile {
   pathScale: number;
   /** Where the paths' origin lies, in points from the tile's corner. */
   pathOrigin: Point;
-  /** Every label that reaches into the tile, anchored from the tile's corner. */
+  /** Every label that overlaps the tile, anchored from the tile's corner. */
   labels: PlacedLabel[];
 }
 

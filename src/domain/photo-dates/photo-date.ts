@@ -21,7 +21,7 @@ interface DateSources {
   fileName: string;
 }
 
-/** An implausible date is passed over, so that the next source or the user gives one. */
+/** An implausible date is skipped, so that the next source or the user gives one. */
 export function selectPhotoDates(
   { tagTexts, fileName }: DateSources,
   currentTime: number,

@@ -5,12 +5,14 @@ import { describeImplausibleDates } from '@/domain/date-plausibility';
 import { getLimit } from '@/domain/limits';
 import {
   isReady,
-  mergeWithPrevious,
-  splitProposal,
-  undoMerge,
   type Proposal,
   type ReadyProposal,
 } from '@/domain/photo-import/proposal';
+import {
+  mergeWithPrevious,
+  splitProposal,
+  undoMerge,
+} from '@/domain/photo-import/regroup-proposals';
 import { formatCount } from '@/domain/text';
 import { CancelledError } from '@/lib/cancellation';
 import { saveProposals } from '@/lib/photo-import/save-proposals';
@@ -56,8 +58,8 @@ export function usePhotoReview(
   const capacity = useMomentCapacity() ?? 0;
   const readyProposals = proposals.filter(isReady);
   const savableProposals = readyProposals.slice(0, capacity);
-  const keptCount = proposals.filter(({ isSkipped }) => !isSkipped).length;
-  const allowLeave = useConfirmLeave(keptCount > 0);
+  const includedCount = proposals.filter(({ isSkipped }) => !isSkipped).length;
+  const allowLeave = useConfirmLeave(includedCount > 0);
 
   const saving = useTask(async (batch: ReadyProposal[], options) => {
     const onSaved = (id: string): void =>
@@ -100,7 +102,7 @@ export function usePhotoReview(
   });
 
   function startSaving(): void {
-    const isEverything = savableProposals.length === keptCount;
+    const isEverything = savableProposals.length === includedCount;
     saving.mutate(savableProposals, {
       onSuccess: () => {
         setMomentToReveal(savableProposals[0]?.id ?? null);

@@ -15,7 +15,7 @@ import { useServices } from '../use-services';
 interface AdjustmentEditor {
   adjustment: PhotoAdjustment;
   setAdjustment: (adjustment: PhotoAdjustment) => void;
-  /** Renders `adjustment` from the original, hands it to the screen below and closes. */
+  /** Renders `adjustment` from the original, passes it to the previous screen and closes. */
   saveAdjustment: (adjustment: PhotoAdjustment) => void;
   isSaving: boolean;
 }

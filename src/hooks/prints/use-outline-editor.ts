@@ -42,14 +42,14 @@ export interface OutlineEditor {
 /** Each finished change is stored in the session. */
 export function useOutlineEditor(picture: Picture): OutlineEditor {
   const updateSession = useUpdateScanSession();
-  const [outlines, showOutlines] = useState(picture.outlines);
+  const [outlines, setShownOutlines] = useState(picture.outlines);
   // A drag can end before its last move has been rendered.
   const draggedOutlinesRef = useRef(outlines);
   const [selected, setSelected] = useState<CornerKey | null>(null);
   const [dragged, setDragged] = useState<CornerKey | null>(null);
 
   function storeOutlines(newOutlines: PrintOutline[]): void {
-    showOutlines(newOutlines);
+    setShownOutlines(newOutlines);
     updateSession(session =>
       setOutlines(session, picture.id, newOutlines),
     ).catch(showError);
@@ -112,7 +112,7 @@ export function useOutlineEditor(picture: Picture): OutlineEditor {
       setDragged(key);
       if (selected) setSelected(key);
       draggedOutlinesRef.current = withCorner(key, point);
-      showOutlines(draggedOutlinesRef.current);
+      setShownOutlines(draggedOutlinesRef.current);
     },
     endDrag: () => {
       setDragged(null);
@@ -121,11 +121,11 @@ export function useOutlineEditor(picture: Picture): OutlineEditor {
     addOutline: () => {
       const quad = createInsetQuad(NEW_OUTLINE_MARGIN);
       // A print inside the picture replaces the offer of the whole picture.
-      const kept = outlines.filter(
+      const remainingOutlines = outlines.filter(
         other => !isEqual(other.quad, createInsetQuad(0)),
       );
-      storeOutlines([...kept, { quad, isIncluded: true }]);
-      setSelected({ outlineIndex: kept.length, cornerIndex: 0 });
+      storeOutlines([...remainingOutlines, { quad, isIncluded: true }]);
+      setSelected({ outlineIndex: remainingOutlines.length, cornerIndex: 0 });
     },
     excludeSelected: () => {
       if (selected) setIncluded(selected.outlineIndex, false);

@@ -2,13 +2,11 @@ import { uniq } from 'es-toolkit';
 import { describeDuplicates } from '@/domain/photo-import/describe-omissions';
 import { formatCount, joinWithAnd } from '@/domain/text';
 import type { AppServices } from '@/lib/app-services';
-import {
-  importShareQueue,
-  type ShareImportResult,
-} from '@/lib/shared-photos/import-share-queue';
+import type { ShareImportResult } from '@/lib/shared-photos/import-share';
+import { importShareQueue } from '@/lib/shared-photos/import-share-queue';
 import { showNotice } from '@/stores/notices';
 import { requestPremium } from '@/stores/premium-store';
-import { useShareQueueStore } from './use-share-queue-store';
+import { useShareQueueStore } from '@/stores/share-queue-store';
 import { setMomentToReveal } from '@/stores/timeline-store';
 
 /** Imports the share queue and says what happened. An unlock runs it again. */

@@ -5,7 +5,7 @@ import { readDestination } from '@/lib/shared-photos/read-destination';
 import { useDatabaseQuery } from '../use-database-query';
 import { useServices } from '../use-services';
 
-/** Keeps the Share Extension told of the open story, as it has no database. */
+/** Publishes the open story to the Share Extension, which has no database. */
 export function useShareDestination(): void {
   const { shareInbox } = useServices();
   const { data: destination } = useDatabaseQuery({

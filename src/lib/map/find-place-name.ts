@@ -4,7 +4,7 @@ import type { Coordinates } from '@/domain/place';
 import type { AppServices } from '../app-services';
 import { listTowns } from './list-towns';
 
-/** The first reaches the center of a very large city from its edge. */
+/** The first exceeds the radius of a very large city. */
 const SEARCH_RADII_KM = [50, 400];
 
 /**

@@ -15,7 +15,7 @@ import { createMapFileReader } from './map-files';
 const readTownIndex = createMapFileReader(townIndexSchema, 1);
 const readTownFile = createMapFileReader(townFileSchema, 48);
 
-/** Lists the bundled towns within `bounds`, reading only the files that reach into it. */
+/** Lists the bundled towns within `bounds`, reading only the files that intersect it. */
 export async function listTowns(
   { assetReader }: Pick<AppServices, 'assetReader'>,
   bounds: GeoBounds,

@@ -46,17 +46,19 @@ function parseHeader(
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   if (bytes.length < 2 || view.getUint16(0) !== START_OF_IMAGE) return null;
 
-  const keptParts = [];
+  const prefixParts = [];
   let bodyOffset = 0;
   let frame: JpegFrame | null = null;
   for (let offset = 2; offset + FRAME_BYTE_COUNT <= bytes.length;) {
     const marker = view.getUint16(offset);
     if (marker === START_OF_SCAN) {
-      return frame && { ...frame, prefix: concatBytes(keptParts), bodyOffset };
+      return (
+        frame && { ...frame, prefix: concatBytes(prefixParts), bodyOffset }
+      );
     }
     const segmentEnd = offset + 2 + view.getUint16(offset + 2);
     if (METADATA_MARKERS.includes(marker)) {
-      keptParts.push(bytes.slice(bodyOffset, offset));
+      prefixParts.push(bytes.slice(bodyOffset, offset));
       bodyOffset = segmentEnd;
     } else if (FRAME_MARKERS.includes(marker)) {
       frame = {

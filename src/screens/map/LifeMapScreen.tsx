@@ -1,6 +1,6 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import { useCallback, type ReactNode } from 'react';
-import { CLUSTER_PRINT_SIZE } from '@/components/map/ClusterMarker';
+import { CLUSTER_DRAWN_SIZE } from '@/components/map/ClusterMarker';
 import { ClusterMarkers } from '@/components/map/ClusterMarkers';
 import { InteractiveMap } from '@/components/map/InteractiveMap';
 import { MapPanel } from '@/components/map/MapPanel';
@@ -44,7 +44,7 @@ function LifeMap({ moments }: { moments: LocatedMoment[] }): ReactNode {
         getCamera: viewport => fitCamera(moments, viewport, TOWN_ZOOM),
       }}
       listMarkers={listClusters}
-      markerSize={CLUSTER_PRINT_SIZE}
+      markerSize={CLUSTER_DRAWN_SIZE}
       renderMarkers={(map, clusters) => (
         <ClusterMarkers map={map} clusters={clusters} />
       )}

@@ -26,3 +26,9 @@ it('tells a stored photo from the new one that is shown', () => {
     '1 other photo is already in this story.',
   );
 });
+
+it('says that a photo without a date goes under today', () => {
+  expect(describeShareNotes(buildPlan([null]))).toMatch(
+    /^A photo without a date/,
+  );
+});

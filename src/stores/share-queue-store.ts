@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { ShareImportResult } from '@/lib/shared-photos/import-share-queue';
+import type { ShareImportResult } from '@/lib/shared-photos/import-share';
 
 /** What the last import left in the queue. */
 export const useShareQueueStore = create<
