@@ -7,6 +7,7 @@ import {
 import {
   layoutBalancedParagraph,
   layoutLine,
+  splitAtBreaks,
   truncateText,
   wrapText,
   type TextFormat,
@@ -25,7 +26,7 @@ export function layoutShrunkText(
   const lineCount = wrapText(text, format, measureText).length;
   const breaksWord =
     style.size > MIN_UNBROKEN_WORD_SIZE &&
-    text.split(' ').some(word => measureText(`${word} `, style) > width);
+    splitAtBreaks(text).some(word => measureText(word, style) > width);
   if (lineCount * style.lineHeight > maxHeight || breaksWord) {
     const smallerStyle = scaleStyle(style, SHRINK_FACTOR);
     return layoutShrunkText(

@@ -4,7 +4,7 @@ import { MAX_PLACE_LABEL_LENGTH } from '@/domain/place';
 import { planMomentSlide } from '@/domain/present/plan/slide-plan';
 import { loadTextMeasurer } from '@/lib/share-card/measure-card-text';
 import { layoutSlide } from '@/lib/video/layout-slide';
-import { CANVAS_SIZES } from '@/theme/video-theme';
+import { CANVAS_SIZES, MOMENT_TEXT_STYLES } from '@/theme/video-theme';
 import { createTestServices } from '../../support/create-test-services';
 import {
   buildSlideContent,
@@ -90,4 +90,23 @@ describe.each(['landscape', 'portrait'] as const)('in %s', shape => {
       ),
     ).toEqual([]);
   });
+});
+
+it.each([
+  ['Thai', 'งานแต่งงานของคุณยายที่เชียงใหม่'],
+  ['Chinese', '我们全家在北京过春节的那一年冬天'],
+])('a %s title without spaces wraps at its full size', async (_, title) => {
+  const { assetReader } = await createTestServices();
+  const slide = planMomentSlide(buildSlideContent({ title }), 0, PLAN_SETTINGS);
+
+  const { artwork } = layoutSlide(slide, {
+    shape: 'portrait',
+    coverStyle: 'forestBrass',
+    measureText: await loadTextMeasurer(assetReader),
+  });
+
+  const firstLine = artwork.elements.find(
+    element => element.kind === 'text' && title.startsWith(element.text),
+  );
+  expect(firstLine.style).toEqual(MOMENT_TEXT_STYLES.withoutPhotos.title);
 });

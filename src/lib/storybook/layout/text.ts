@@ -52,8 +52,8 @@ export function wrapText(
   return markDirection([...lines, line.trim()].filter(Boolean), text);
 }
 
-/** LineBreaker's own iterator takes several times as long. */
-function splitAtBreaks(text: string): string[] {
+/** Returns the parts between which a line may break. LineBreaker's own iterator takes several times as long. */
+export function splitAtBreaks(text: string): string[] {
   const breaker = new LineBreaker(text);
   const words = [];
   let start = 0;
@@ -125,7 +125,7 @@ export function layoutBalancedParagraph(
     wrapText(text, { style, width: lineWidth }, measureText);
   const minWidth = Math.max(
     width / 2,
-    ...text.split(' ').map(word => measureText(`${word} `, style)),
+    ...splitAtBreaks(text).map(word => measureText(word, style)),
   );
   let lines = wrapAt(width);
   for (let trial = width; trial > minWidth; trial -= BALANCE_STEP) {
