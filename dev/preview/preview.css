@@ -108,3 +108,8 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/* As on a phone, the first letter decides a line's direction. */
+svg text {
+  unicode-bidi: plaintext;
+}

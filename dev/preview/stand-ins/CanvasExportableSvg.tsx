@@ -46,6 +46,8 @@ async function serializeStandalone(
     image.setAttribute('href', await toDataUrl(await response.blob()));
   }
   const style = document.createElementNS(svg.namespaceURI, 'style');
+  // As on a phone, the first letter decides a line's direction.
+  style.append('text { unicode-bidi: plaintext; }');
   for (const family of Object.values(FONT_FAMILIES)) {
     if (!svg.innerHTML.includes(family)) continue;
     const bytes = await assetReader.readAsset(`fonts/${family}.ttf`);
