@@ -8,8 +8,8 @@ import { useChecklistSelection } from '@/hooks/moment-selection/use-checklist-se
 import { useSelectionSummary } from '@/hooks/moment-selection/use-selection';
 import { useConfirmLeave } from '@/hooks/use-confirm-leave';
 import { Button } from '../ui/Button';
+import { FooterSummary } from '../ui/FooterSummary';
 import { ScreenFooter } from '../ui/Screen';
-import { Text } from '../ui/Text';
 import { ChecklistRows } from './ChecklistRows';
 
 interface MomentChecklistProps {
@@ -53,16 +53,11 @@ export function MomentChecklist({
         onToggle={moment => void toggle(moment)}
       />
       <ScreenFooter>
-        <Text
-          variant="secondary"
-          aria-live="polite"
-          maxFontSizeMultiplier={1.4}
-          className="text-center"
-        >
+        <FooterSummary isLive>
           {momentCount
             ? `${formatCount(momentCount, 'moment')} chosen`
             : 'Tick the moments you want'}
-        </Text>
+        </FooterSummary>
         <Button
           label="Done"
           isDisabled={!momentCount}

@@ -8,6 +8,7 @@ import { useServices } from '@/hooks/use-services';
 import type { StorybookFile } from '@/lib/storybook/write-storybook';
 import { EmptyState } from '../ui/EmptyState';
 import { ExportButtons } from '../ui/ExportButtons';
+import { FooterSummary } from '../ui/FooterSummary';
 import { ScreenFooter } from '../ui/Screen';
 import { Text } from '../ui/Text';
 
@@ -58,13 +59,7 @@ export function PdfPreview({
         )}
       </View>
       <ScreenFooter>
-        <Text
-          variant="secondary"
-          maxFontSizeMultiplier={1.4}
-          className="text-center"
-        >
-          {describeFile(file, pageNumber)}
-        </Text>
+        <FooterSummary>{describeFile(file, pageNumber)}</FooterSummary>
         <ExportButtons
           file={{ path: file.path, mimeType: 'application/pdf' }}
           savedNotice="The file is saved."

@@ -16,10 +16,10 @@ import { CoverPicker } from '../covers/CoverPicker';
 import { MomentSelectionRow } from '../moment-selection/MomentSelectionRow';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { FooterSummary } from '../ui/FooterSummary';
 import { ListGroup } from '../ui/ListGroup';
 import { ScreenBody, ScreenFooter } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
-import { Text } from '../ui/Text';
 import { BookCoverPreview } from './BookCoverPreview';
 import { ChapterPhotosRow } from './ChapterPhotosRow';
 import { CoverPhotoRow } from './CoverPhotoRow';
@@ -86,15 +86,11 @@ export function StorybookOptionsForm({
         </ListGroup>
       </ScreenBody>
       <ScreenFooter>
-        <Text
-          variant="secondary"
-          maxFontSizeMultiplier={1.4}
-          className="text-center"
-        >
+        <FooterSummary>
           {isEmpty
             ? describeEmptySelection(summary)
             : describeContents(summary)}
-        </Text>
+        </FooterSummary>
         <Button
           label={
             options.quality === 'printShop'

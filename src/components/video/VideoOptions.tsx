@@ -16,9 +16,9 @@ import type { VideoSource } from '@/lib/video/video-source';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { ChoiceRow } from '../ui/ChoiceRow';
+import { FooterSummary } from '../ui/FooterSummary';
 import { ListGroup } from '../ui/ListGroup';
 import { ScreenBody, ScreenFooter } from '../ui/Screen';
-import { Text } from '../ui/Text';
 import { VideoPoster } from './VideoPoster';
 
 const SHAPE_CHOICES = [
@@ -76,16 +76,12 @@ export function VideoOptions({
         </View>
       </ScreenBody>
       <ScreenFooter>
-        <Text
-          variant="secondary"
-          maxFontSizeMultiplier={1.4}
-          className="text-center"
-        >
+        <FooterSummary>
           {joinDetails([
             formatVideoLength(source.durationMs),
             `up to about ${formatByteCount(byteCount)}`,
           ])}
-        </Text>
+        </FooterSummary>
         <Button label="Make the video" icon={Clapperboard} onPress={onSubmit} />
       </ScreenFooter>
     </>

@@ -8,7 +8,7 @@ import type { PlanSettings } from '@/domain/present/plan/slide-plan';
 import { formatRunningTime } from '@/domain/present/running-time';
 import { formatCount, joinDetails } from '@/domain/text';
 import { useRunningTimeMs } from '@/hooks/present/use-running-time';
-import { Text } from '../../ui/Text';
+import { FooterSummary } from '../../ui/FooterSummary';
 
 interface SelectionSummaryTextProps {
   selection: MomentSelection;
@@ -28,13 +28,8 @@ export function SelectionSummaryText({
     ...(durationMs === undefined ? [] : [formatRunningTime(durationMs)]),
   ];
   return (
-    <Text
-      variant="secondary"
-      aria-live="polite"
-      maxFontSizeMultiplier={1.4}
-      className="text-center"
-    >
+    <FooterSummary isLive>
       {momentCount > 0 ? joinDetails(details) : describeEmptySelection(summary)}
-    </Text>
+    </FooterSummary>
   );
 }
