@@ -1,5 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import {
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import type { Moment } from '@/domain/moment';
 import type { DecadeSummary } from '@/domain/timeline';
@@ -16,6 +22,8 @@ const CARD_MARGIN = 20;
 const VIEWABILITY = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 };
 
 interface ChecklistRowsProps {
+  /** Scrolls with the rows. */
+  header: ReactElement;
   storyId: string;
   decades: DecadeSummary[];
   isSelected: (moment: Moment) => boolean;
@@ -23,6 +31,7 @@ interface ChecklistRowsProps {
 }
 
 export function ChecklistRows({
+  header,
   decades,
   ...rowProps
 }: ChecklistRowsProps): ReactNode {
@@ -60,6 +69,7 @@ export function ChecklistRows({
         onViewableItemsChanged={({ viewableItems }) =>
           setTopRowIndex(viewableItems[0]?.index ?? 0)
         }
+        ListHeaderComponent={header}
         ListEmptyComponent={
           <Text variant="secondary" className="p-5 text-center">
             There are no moments yet. Add one from the timeline.

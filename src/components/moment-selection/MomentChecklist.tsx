@@ -30,23 +30,25 @@ export function MomentChecklist({
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-2 px-5 pb-3">
-        <Button
-          label="Select all"
-          variant="secondary"
-          size="compact"
-          className="grow"
-          onPress={() => resetScope(ALL_MOMENTS)}
-        />
-        <Button
-          label="Select none"
-          variant="secondary"
-          size="compact"
-          className="grow"
-          onPress={() => resetScope(NO_MOMENTS)}
-        />
-      </View>
       <ChecklistRows
+        header={
+          <View className="flex-row flex-wrap gap-2 px-5 pb-3">
+            <Button
+              label="Select all"
+              variant="secondary"
+              size="compact"
+              className="grow"
+              onPress={() => resetScope(ALL_MOMENTS)}
+            />
+            <Button
+              label="Select none"
+              variant="secondary"
+              size="compact"
+              className="grow"
+              onPress={() => resetScope(NO_MOMENTS)}
+            />
+          </View>
+        }
         storyId={selection.storyId}
         decades={data.decades}
         isSelected={isSelected}

@@ -20,14 +20,12 @@ interface BookReviewProps {
   request: BookRequest;
   review: StorybookReview;
   onAccept: () => void;
-  onDecline: () => void;
 }
 
 export function BookReview({
   request,
   review,
   onAccept,
-  onDecline,
 }: BookReviewProps): ReactNode {
   return (
     <>
@@ -44,12 +42,6 @@ export function BookReview({
       </ScreenBody>
       <ScreenFooter>
         <Button label="Make the book" icon={BookOpen} onPress={onAccept} />
-        <Button
-          label="Not now"
-          variant="text"
-          size="compact"
-          onPress={onDecline}
-        />
       </ScreenFooter>
     </>
   );
@@ -63,11 +55,11 @@ function Findings({
   return (
     <>
       <View className="gap-2">
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
           Before you print
         </Text>
         <Text className="text-muted-foreground">
-          You can make the book as it is. Your story won’t be changed.
+          You can still make the book as it is.
         </Text>
       </View>
       {request.options.quality === 'printShop' && (

@@ -102,7 +102,8 @@ function describeUpload({
   bleedStyle,
   pageCount,
 }: CoverInterior): string {
-  const instruction = `Upload this as the “interior” or “manuscript”, in size ${TRIM_SIZE_NAMES[trimSize]}. The shop then gives you the size for the cover, which can wait for another day.`;
+  const shopTerm = bleedStyle === 'outerEdges' ? 'manuscript' : 'interior';
+  const instruction = `Upload this as the “${shopTerm}”, in size ${TRIM_SIZE_NAMES[trimSize]}. The shop then gives you the cover’s size.`;
   return bleedStyle === 'allEdges' && pageCount < MIN_LULU_PAPERBACK_PAGE_COUNT
     ? `${instruction} A Lulu paperback needs ${MIN_LULU_PAPERBACK_PAGE_COUNT} pages.`
     : instruction;

@@ -78,7 +78,7 @@ function VolumeCover({
     return (
       <PdfPreview
         file={task.data}
-        hint="Upload this as the “cover”, choosing to use your own file. It holds the back, the spine and the front. Look through the shop’s preview before you order."
+        hint="Upload this as your own “cover”. Look through the shop’s preview before you order."
       />
     );
   }

@@ -74,7 +74,6 @@ function CurrentStep(): ReactNode {
         request={request}
         review={task.data.review}
         onAccept={() => task.mutate({ request, mode: 'make' })}
-        onDecline={task.reset}
       />
     );
   }
