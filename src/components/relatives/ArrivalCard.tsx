@@ -85,7 +85,7 @@ export function ArrivalCard(props: ArrivalCardProps): ReactNode {
           <ListRow
             icon={Merge}
             title={`Add to “${mergeTarget.title}”`}
-            subtitle={`${formatMomentDate(mergeTarget)} · Keeps its date and people`}
+            subtitle={`${formatMomentDate(mergeTarget)} · Keeps your words and date`}
             onPress={onPickTarget}
           />
         )}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   countNewMoments,
-  hasEffect,
+  hasContent,
   skipPastCapacity,
 } from '@/domain/relatives/plan-moments';
 import {
@@ -69,7 +69,7 @@ export function MomentsFooter({
       ) : (
         <Button
           label={plan.people.length > 0 ? 'Continue' : 'Add to the story'}
-          isDisabled={!isSettled || !plan.moments.some(hasEffect)}
+          isDisabled={!isSettled || !plan.moments.some(hasContent)}
           onPress={onContinue}
         />
       )}

@@ -22,6 +22,8 @@ export interface PlannedMoment {
   mergeTarget: TargetMoment | null;
   memories: Memory[];
   photos: BackupPhoto[];
+  /** The people to tag, by their ids in the file. */
+  personIds: string[];
   /** The `order` of the first of `photos`. */
   firstPhotoOrder: number;
   /** The photos that do not fit, grouped into further moments. */
@@ -48,7 +50,7 @@ export function planMoments(
 
   return arrivals.map(arrival => {
     const { kind, mergeTarget } = resolveChoice(arrival, choices, index);
-    const { memories, photos } = selectContent(arrival, kind);
+    const { memories, photos, personIds } = selectContent(arrival, kind);
     const ownerId = mergeTarget?.id ?? '';
     const orders = target.photoOrders[ownerId] ?? [];
     const addedCount = addedPhotoCounts.get(ownerId) ?? 0;
@@ -65,6 +67,7 @@ export function planMoments(
         ? selectNewMemories(memories, index.listMemories(mergeTarget))
         : memories,
       photos: fittingPhotos,
+      personIds,
       firstPhotoOrder: Math.max(-1, ...orders) + 1 + addedCount,
       extraPhotoGroups: chunk(photos.slice(freeCount), photoLimit),
       keepsExtraPhotos: !choices.withoutExtraPhotoIds.has(arrival.moment.id),
@@ -84,10 +87,16 @@ export function listKeptPhotoGroups(item: PlannedMoment): BackupPhoto[][] {
   return item.keepsExtraPhotos ? item.extraPhotoGroups : [];
 }
 
-/** Whether the story gains anything from `item`. */
-export function hasEffect(item: PlannedMoment): boolean {
-  const { memories, photos } = item;
-  return memories.length + photos.length + countNewMoments([item]) > 0;
+/** Whether `item` has anything for the story. Its people may turn out to be tagged already. */
+export function hasContent(item: PlannedMoment): boolean {
+  const { memories, photos, personIds } = item;
+  return (
+    memories.length +
+      photos.length +
+      personIds.length +
+      countNewMoments([item]) >
+    0
+  );
 }
 
 /** Skips, in the file's order, each moment that would take the story past `capacity` more. */
@@ -131,8 +140,14 @@ function resolveChoice(
 function selectContent(
   { moment, status, memories, newPhotos }: Arrival,
   kind: MomentChoice['kind'],
-): Pick<PlannedMoment, 'memories' | 'photos'> {
-  if (kind === 'skip') return { memories: [], photos: [] };
+): Pick<PlannedMoment, 'memories' | 'photos' | 'personIds'> {
+  if (kind === 'skip') return { memories: [], photos: [], personIds: [] };
   const isWhole = kind === 'add' && status !== 'updated';
-  return { memories, photos: isWhole ? moment.photos : newPhotos };
+  // Tagging a known moment again would restore the tags that the user removed.
+  const isKnown = kind === 'merge' && status === 'updated';
+  return {
+    memories,
+    photos: isWhole ? moment.photos : newPhotos,
+    personIds: isKnown ? [] : moment.personIds,
+  };
 }

@@ -16,16 +16,14 @@ export interface PlannedPerson {
   question: NodePair | null;
 }
 
-/** Only the people in added moments are received: a merge leaves a moment's people as they are. */
+/** Only the people whom `items` tag are received. */
 export function planPeople(
   items: PlannedMoment[],
   matching: PersonMatching,
   choices: PersonChoices,
   capacity: number,
 ): PlannedPerson[] {
-  const taggedIds = items
-    .filter(({ kind }) => kind === 'add')
-    .flatMap(({ arrival }) => arrival.moment.personIds);
+  const taggedIds = items.flatMap(({ personIds }) => personIds);
   let freeCount = capacity;
   return uniq(taggedIds)
     .flatMap(id => matching.fileGraph.nodesById.get(id) ?? [])

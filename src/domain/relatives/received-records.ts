@@ -1,67 +1,63 @@
-import { pick } from 'es-toolkit';
+import { difference, groupBy, mapValues, pick, uniq } from 'es-toolkit';
 import type { StoryRecords } from '../backup/build-manifest';
-import { rekeyPhoto } from '../backup/build-records';
-import type { BackupPhoto, Manifest } from '../backup/manifest';
+import type { BackupPhoto } from '../backup/manifest';
 import { UNSET_FLAG, updateFlag } from '../enable-wins-flag';
 import { isPrivate, type Moment } from '../moment';
-import type { Narration } from '../narration';
 import type { Person } from '../person';
-import { listImages, type StoredImage } from '../photo-image';
 import type { Steps } from '../steps';
-import { getSentTextHash } from './memories';
 import { getOriginId, getPersonOrigin } from './origins';
 import { listKeptPhotoGroups, type PlannedMoment } from './plan-moments';
+import type { PlannedPerson } from './plan-people';
 import type { ReceivePlan } from './plan-receive';
-import type { ReceiveTarget } from './receive-target';
-import type { IdDeriver } from './received-ids';
+import {
+  buildNarrations,
+  buildPhotos,
+  type AttachmentIdMap,
+  type RecordContext,
+} from './received-attachments';
 import { toReceivedPerson } from './received-person';
 
-export type ReceivedRecords = Pick<
+/** Person ids by moment id. */
+export type MomentTags = Record<string, string[]>;
+
+export interface ReceivedRecords extends Pick<
   StoryRecords,
   'moments' | 'people' | 'narrations' | 'photos'
->;
-
-interface RecordOptions {
-  manifest: Manifest;
-  target: ReceiveTarget;
-  senderName: string;
-  deriveId: IdDeriver;
-  time: number;
-}
-
-/** From the id of an image or a narration in the file to the id that it is stored under. */
-export type AttachmentIdMap = Map<string, string>;
-
-interface RecordContext extends RecordOptions {
-  /** Filled as the records are built. */
+> {
+  /** The tags that the story's own moments gain. */
+  addedTags: MomentTags;
+  /** The moments of the file from which the story gains anything. */
+  momentCount: number;
   attachmentIdMap: AttachmentIdMap;
 }
 
-/** Builds only new records: receiving changes none of the story's own. */
+interface MomentRecords extends Pick<
+  StoryRecords,
+  'moments' | 'narrations' | 'photos'
+> {
+  addedTags: { momentId: string; personId: string }[];
+}
+
 export function* buildReceivedRecords(
   plan: ReceivePlan,
-  options: RecordOptions,
-): Steps<ReceivedRecords & { attachmentIdMap: AttachmentIdMap }> {
+  options: Omit<RecordContext, 'attachmentIdMap'>,
+): Steps<ReceivedRecords> {
   const context: RecordContext = { ...options, attachmentIdMap: new Map() };
   const { manifest, deriveId, attachmentIdMap } = context;
   const addedPeople = plan.people
     .filter(({ outcome }) => outcome === 'added')
     .map(({ fileNode }) => fileNode.person);
-  const personIds = new Map([
-    ...addedPeople.map(({ id }) => [id, deriveId('person', id)] as const),
-    ...plan.people.flatMap(({ fileNode, storyNode }) =>
-      storyNode ? [[fileNode.person.id, storyNode.person.id] as const] : [],
-    ),
-  ]);
   const addedIds = new Set(addedPeople.map(({ id }) => id));
+  const personIdMap = createPersonIdMap(plan.people, context);
   const groups = [];
   for (const item of plan.moments.filter(({ kind }) => kind !== 'skip')) {
-    groups.push(buildMomentRecords(item, personIds, context));
+    groups.push(buildMomentRecords(item, personIdMap, context));
     yield;
   }
 
   return {
     attachmentIdMap,
+    momentCount: groups.filter(hasRecords).length,
     people: addedPeople.map(person => buildPerson(person, context)),
     // On one date, the timeline then keeps the file's order.
     moments: groups
@@ -70,6 +66,13 @@ export function* buildReceivedRecords(
         ...moment,
         createdAt: moment.createdAt + index,
       })),
+    addedTags: mapValues(
+      groupBy(
+        groups.flatMap(group => group.addedTags),
+        tag => tag.momentId,
+      ),
+      tags => uniq(tags.map(tag => tag.personId)),
+    ),
     narrations: groups.flatMap(group => group.narrations),
     photos: [
       ...groups.flatMap(group => group.photos),
@@ -80,6 +83,30 @@ export function* buildReceivedRecords(
         ),
     ],
   };
+}
+
+/** From a person's id in the file to their id in the story, which is undefined if they are left out. */
+function createPersonIdMap(
+  people: PlannedPerson[],
+  { deriveId }: RecordContext,
+): Map<string, string | undefined> {
+  return new Map(
+    people.map(({ outcome, fileNode: { person }, storyNode }) => [
+      person.id,
+      outcome === 'added'
+        ? deriveId('person', person.id)
+        : storyNode?.person.id,
+    ]),
+  );
+}
+
+function hasRecords({
+  moments,
+  narrations,
+  photos,
+  addedTags,
+}: MomentRecords): boolean {
+  return [moments, narrations, photos, addedTags].some(list => list.length > 0);
 }
 
 function buildPerson(
@@ -97,18 +124,14 @@ function buildPerson(
 
 function buildMomentRecords(
   item: PlannedMoment,
-  personIds: Map<string, string>,
+  personIdMap: Map<string, string | undefined>,
   context: RecordContext,
-): Omit<ReceivedRecords, 'people'> {
-  const { arrival, mergeTarget } = item;
-  const owner = mergeTarget ?? {
-    ...buildMoment(item, [], context),
-    personIds: [
-      ...new Set(
-        arrival.moment.personIds.flatMap(id => personIds.get(id) ?? []),
-      ),
-    ],
-  };
+): MomentRecords {
+  const { mergeTarget } = item;
+  const personIds = uniq(
+    item.personIds.flatMap(id => personIdMap.get(id) ?? []),
+  );
+  const owner = mergeTarget ?? { ...buildMoment(item, [], context), personIds };
   const extras = listKeptPhotoGroups(item).map(photos => ({
     moment: buildMoment(item, photos, context),
     photos,
@@ -118,6 +141,10 @@ function buildMomentRecords(
       ...(mergeTarget ? [] : [owner]),
       ...extras.map(({ moment }) => moment),
     ],
+    addedTags: difference(personIds, owner.personIds).map(personId => ({
+      momentId: owner.id,
+      personId,
+    })),
     narrations: buildNarrations(item, owner.id, context),
     photos: [
       ...buildPhotos(item.photos, owner.id, item.firstPhotoOrder, context),
@@ -174,57 +201,4 @@ function findCategoryId(
     target.categories.find(category => category.name.toLowerCase() === name)
       ?.id ?? null
   );
-}
-
-function buildNarrations(
-  { memories }: PlannedMoment,
-  ownerId: string,
-  { target, senderName, deriveId, attachmentIdMap, time }: RecordContext,
-): Narration[] {
-  return memories.map((memory, index) => {
-    const { text, recording } = memory;
-    const id = deriveId(
-      'narration',
-      ownerId,
-      memory.id,
-      text,
-      recording?.checksum.sha256 ?? '',
-    );
-    attachmentIdMap.set(memory.id, id);
-    return {
-      id,
-      storyId: target.storyId,
-      ownerId,
-      narratorName: memory.narratorName ?? senderName,
-      text,
-      recording,
-      sourceId: memory.originId,
-      sourceTextHash: getSentTextHash(memory),
-      createdAt: time + index,
-    };
-  });
-}
-
-function buildPhotos(
-  photos: BackupPhoto[],
-  ownerId: string,
-  firstOrder: number,
-  { target, deriveId, attachmentIdMap }: RecordContext,
-): ReceivedRecords['photos'] {
-  return photos.map((photo, index) => {
-    const images = listImages<StoredImage>(photo);
-    // A file is immutable under its id, so the id depends on the checksums.
-    const hashes = images.map(({ checksums }) => checksums?.full.sha256 ?? '');
-    const mapId = (fileId: string): string => {
-      const id = deriveId('image', ownerId, fileId, ...hashes);
-      attachmentIdMap.set(fileId, id);
-      return id;
-    };
-    return {
-      ...rekeyPhoto(photo, mapId),
-      storyId: target.storyId,
-      ownerId,
-      order: firstOrder + index,
-    };
-  });
 }

@@ -52,13 +52,13 @@ export function useUndoReceive(): UseMutationResult<unknown, Error, string> {
   const { id: storyId } = useActiveStory();
   return useMutation({
     mutationFn: async (receiptId: string) => {
-      const { hasKeptRecords } = await undoReceive(
+      const { hasRetainedRecords } = await undoReceive(
         services,
         storyId,
         receiptId,
       );
       showNotice(
-        hasKeptRecords
+        hasRetainedRecords
           ? 'Undone. What you have worked on since is still there.'
           : 'Undone. The story is as it was.',
       );

@@ -28,9 +28,10 @@ type NewImage = StoredImage & {
 export async function insertPhotos(
   transaction: Transaction,
   photos: (Photo & ImportedPhoto & { status?: AttachmentStatus })[],
+  insertRows = insertRecords,
 ): Promise<void> {
-  await insertRecords(transaction, 'photo', photos);
-  await insertRecords(
+  await insertRows(transaction, 'photo', photos);
+  await insertRows(
     transaction,
     'photoImage',
     photos.flatMap(photo =>

@@ -36,6 +36,8 @@ const receiptSchema = z.object({
   /** The moments that were added or added to. */
   momentCount: z.number(),
   hashes: z.record(z.enum(RECEIVED_KINDS), hashesSchema),
+  /** See `ReceivedRecords`. */
+  addedTags: z.record(z.string(), z.array(z.string())).default({}),
   /** The keys that it added to `confirmedPersonIds`. */
   confirmedKeys: z.array(z.string()),
 });

@@ -3,16 +3,15 @@ import type { Connection } from '@/db/database';
 import { readUsedIds } from '@/db/repositories/used-ids';
 import type { BackupPhoto, Manifest } from '@/domain/backup/manifest';
 import { UserFacingError } from '@/domain/errors';
-import { hasEffect } from '@/domain/relatives/plan-moments';
 import {
   planReceive,
   type ReceiveChoices,
   type ReceivePlan,
 } from '@/domain/relatives/plan-receive';
+import type { AttachmentIdMap } from '@/domain/relatives/received-attachments';
 import { createIdDeriver } from '@/domain/relatives/received-ids';
 import {
   buildReceivedRecords,
-  type AttachmentIdMap,
   type ReceivedRecords,
 } from '@/domain/relatives/received-records';
 import { senderFormSchema } from '@/domain/relatives/sent-story';
@@ -41,7 +40,7 @@ interface ReceiveRequest {
 
 interface PreparedReceive {
   plan: ReceivePlan;
-  records: ReceivedRecords & { attachmentIdMap: AttachmentIdMap };
+  records: ReceivedRecords;
 }
 
 /** Adds all that `choices` accept, or nothing. Returns null when the story already has it all. */
@@ -76,7 +75,7 @@ export async function receiveMoments(
   };
 
   const expected = await services.database.read(readPlan);
-  if (!expected.plan.moments.some(hasEffect)) return null;
+  if (expected.records.momentCount === 0) return null;
   const attachmentIds = listAttachmentIds(expected.records);
   const { attachmentIdMap } = expected.records;
   const mapId = (fileId: string): string => {
@@ -105,10 +104,7 @@ export async function receiveMoments(
           'Your story changed just as these were being added, so nothing was. Please try again.',
         );
       }
-      await insertReceivedRecords(transaction, records, {
-        files,
-        sentAt: Date.parse(manifest.exportedAt),
-      });
+      await insertReceivedRecords(transaction, records, files);
       return writeReceipt(transaction, story.id, { plan, records, choices });
     },
     options,

@@ -15,45 +15,53 @@ import {
   RECEIVED_KINDS,
   type Receipt,
 } from './receive-history';
+import { removeTags } from './write-tags';
 
 /**
  * Removes for good what one receipt added, except what the user has since edited or
- * added to. `hasKeptRecords` says whether anything stays for that reason.
+ * added to. `hasRetainedRecords` says whether anything stays for that reason.
  */
 export async function undoReceive(
   services: Pick<AppServices, 'clock' | 'database' | 'fileSystem'>,
   storyId: string,
   receiptId: string,
-): Promise<{ hasKeptRecords: boolean }> {
-  const hasKeptRecords = await services.database.write(async transaction => {
-    const setting = getReceiveHistorySetting(storyId);
-    const history = await readSetting(transaction, setting);
-    const receipt = history.receipts.find(({ id }) => id === receiptId);
-    if (!receipt) return false;
-    await writeSetting(transaction, setting, {
-      receipts: history.receipts.filter(other => other !== receipt),
-      confirmedPersonIds: omit(
-        history.confirmedPersonIds,
-        receipt.confirmedKeys,
-      ),
-    });
+): Promise<{ hasRetainedRecords: boolean }> {
+  const hasRetainedRecords = await services.database.write(
+    async transaction => {
+      const setting = getReceiveHistorySetting(storyId);
+      const history = await readSetting(transaction, setting);
+      const receipt = history.receipts.find(({ id }) => id === receiptId);
+      if (!receipt) return false;
+      await writeSetting(transaction, setting, {
+        receipts: history.receipts.filter(other => other !== receipt),
+        confirmedPersonIds: omit(
+          history.confirmedPersonIds,
+          receipt.confirmedKeys,
+        ),
+      });
 
-    const { storedIds, uneditedIds } = await compareRecords(
-      transaction,
-      receipt,
-    );
-    const removedIds = await excludeUsedIds(transaction, storyId, uneditedIds);
-    for (const kind of RECEIVED_KINDS) {
-      const ids = Object.keys(receipt.hashes[kind]).filter(id =>
-        removedIds.has(id),
+      await removeTags(transaction, receipt.addedTags);
+      const { storedIds, uneditedIds } = await compareRecords(
+        transaction,
+        receipt,
       );
-      await deleteRecords(transaction, kind, ids);
-      await purgeRecords(transaction, kind, ids);
-    }
-    return removedIds.size < storedIds.length;
-  });
+      const removedIds = await excludeUsedIds(
+        transaction,
+        storyId,
+        uneditedIds,
+      );
+      for (const kind of RECEIVED_KINDS) {
+        const ids = Object.keys(receipt.hashes[kind]).filter(id =>
+          removedIds.has(id),
+        );
+        await deleteRecords(transaction, kind, ids);
+        await purgeRecords(transaction, kind, ids);
+      }
+      return removedIds.size < storedIds.length;
+    },
+  );
   await deleteDiscardedFiles(services);
-  return { hasKeptRecords };
+  return { hasRetainedRecords };
 }
 
 async function compareRecords(
@@ -92,31 +100,31 @@ async function excludeUsedIds(
     (await listUnsavedEdits(connection)).flatMap(edit => edit.ownerIds),
   );
   const ids = new Set(candidateIds);
-  const isKept = ({ id }: { id: string }): boolean => !ids.has(id);
-  const keepIds = (keptIds: string[]): void =>
-    keptIds.forEach(id => ids.delete(id));
+  const isRetained = ({ id }: { id: string }): boolean => !ids.has(id);
+  const excludeIds = (usedIds: string[]): void =>
+    usedIds.forEach(id => ids.delete(id));
 
-  keepIds([
+  excludeIds([
     ...draftIds,
     story?.coverPhotoId ?? '',
     ...relations.flatMap(link => [link.fromPersonId, link.toPersonId]),
-    ...photoImages.filter(isKept).map(({ photoId }) => photoId),
+    ...photoImages.filter(isRetained).map(({ photoId }) => photoId),
     // A moment's draft can hold a caption.
     ...photos.filter(({ ownerId }) => draftIds.has(ownerId)).map(getId),
   ]);
-  keepIds(
-    [...narrations, ...photos].filter(isKept).map(({ ownerId }) => ownerId),
+  excludeIds(
+    [...narrations, ...photos].filter(isRetained).map(({ ownerId }) => ownerId),
   );
-  keepIds(moments.filter(isKept).flatMap(({ personIds }) => personIds));
+  excludeIds(moments.filter(isRetained).flatMap(({ personIds }) => personIds));
 
   // A person keeps their portrait, and a photo its adjusted version and its back.
   const momentIds = new Set(moments.map(getId));
-  keepIds(
+  excludeIds(
     photos
       .filter(({ ownerId }) => !momentIds.has(ownerId) && !ids.has(ownerId))
       .map(getId),
   );
-  keepIds(photoImages.filter(({ photoId }) => !ids.has(photoId)).map(getId));
+  excludeIds(photoImages.filter(({ photoId }) => !ids.has(photoId)).map(getId));
   return ids;
 }
 

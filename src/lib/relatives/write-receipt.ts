@@ -3,7 +3,6 @@ import { v4 as createUuid } from 'uuid';
 import type { Transaction } from '@/db/database';
 import { readSetting, writeSetting } from '@/db/repositories/settings';
 import { getConfirmationKey } from '@/domain/relatives/origins';
-import { hasEffect } from '@/domain/relatives/plan-moments';
 import type {
   ReceiveChoices,
   ReceivePlan,
@@ -41,7 +40,7 @@ export async function writeReceipt(
   const receipt = {
     id: createUuid(),
     receivedAt: transaction.clock.getTime(),
-    momentCount: plan.moments.filter(hasEffect).length,
+    momentCount: records.momentCount,
     hashes: {
       moment: await readHashes('moment', records.moments),
       person: await readHashes('person', records.people),
@@ -54,6 +53,7 @@ export async function writeReceipt(
         ),
       ),
     },
+    addedTags: records.addedTags,
     confirmedKeys: Object.keys(confirmedPersonIds),
   };
   await writeSetting(transaction, setting, {

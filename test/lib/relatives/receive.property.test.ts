@@ -1,7 +1,8 @@
-import { mapValues, uniq } from 'es-toolkit';
+import { mapValues, omit, uniq } from 'es-toolkit';
 import fc from 'fast-check';
 import { RECORD_TABLES } from '@/db/record-tables';
 import { deleteRecords } from '@/db/records';
+import { UNSYNCED } from '@/db/repositories/batch-keys';
 import type { MomentChoice } from '@/domain/relatives/plan-moments';
 import { listAttachmentFiles } from '@/lib/photos/discarded-files';
 import { receiveMoments } from '@/lib/relatives/receive-moments';
@@ -176,6 +177,15 @@ async function createExchange(plan: Plan<typeof exchangePlan>) {
   };
 }
 
+/** Lists a moment's tags separately, and omits the sync columns that tagging updates. */
+function splitTags(row) {
+  if (!('personIds' in row)) return [row];
+  return [
+    omit(row, ['personIds', 'history', ...Object.keys(UNSYNCED)]),
+    ...row.personIds.map(personId => `${row.id} tags ${personId}`),
+  ];
+}
+
 /** Every row of every record, and every stored file with its hash. */
 async function readContents({ database, fileSystem }: TestStory) {
   const rows = await database.read(connection =>
@@ -191,7 +201,7 @@ async function readContents({ database, fileSystem }: TestStory) {
         `${name} ${await fileSystem.computeSha256(path)}`,
     ),
   );
-  return [...rows.flat(), ...files.sort()];
+  return [...rows.flat().flatMap(splitTags), ...files.sort()];
 }
 
 function checkProperty(

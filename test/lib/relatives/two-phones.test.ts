@@ -13,6 +13,7 @@ import {
 import { addTestPerson } from '../../support/family-factories';
 import { buildTaggedM4a } from '../../support/m4a';
 import { addNarration } from '../../support/narrations';
+import { editFirstPhoto } from '../../support/photo-images';
 import {
   createPremiumStory,
   createReceiveRequest,
@@ -95,6 +96,20 @@ it('keeps an edit made before the second phone received the file', async () => {
   await syncBoth();
 
   expect(await findTaggedMoment(second)).toMatchObject(changes);
+});
+
+it('keeps a caption written before the second phone received the file', async () => {
+  const { first, second, bytes, syncBoth } = await createPhonesAndFile();
+  await receiveBytes(first, bytes);
+  const { id } = await findTaggedMoment(first);
+  await editFirstPhoto(first, id, { caption: 'On the pier' });
+  await receiveBytes(second, bytes);
+
+  await syncBoth();
+
+  expect((await readActiveRecords(second)).photos).toContainEqual(
+    expect.objectContaining({ caption: 'On the pier' }),
+  );
 });
 
 it('keeps a tag that the other phone left out', async () => {

@@ -95,7 +95,7 @@ it('keeps a person whom the user tagged elsewhere, and says so', async () => {
   const story = await createReceiver();
   await addMoment(story, { personIds: [story.personId] });
 
-  expect(await story.undo()).toEqual({ hasKeptRecords: true });
+  expect(await story.undo()).toEqual({ hasRetainedRecords: true });
   expect((await readActiveRecords(story)).people).toHaveLength(1);
 });
 
