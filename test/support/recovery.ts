@@ -2,9 +2,12 @@ import Sqlite from 'better-sqlite3';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { RECORD_TABLES } from '@/db/record-tables';
+import { readSetting, type Setting } from '@/db/repositories/settings';
 import { drafts } from '@/db/schema/device';
 import { findRestorableSnapshot } from '@/lib/recovery/find-snapshot';
+import { updateImageLinkFile } from '@/lib/recovery/image-link-file';
 import { openAppDatabase } from '@/lib/recovery/open-app-database';
+import { updatePrivacyFile } from '@/lib/recovery/privacy-file';
 import { restoreSnapshot } from '@/lib/recovery/replace-database';
 import { addCleanup } from './cleanups';
 import type { TestServices } from './create-test-services';
@@ -59,6 +62,32 @@ export async function restoreOfferedSnapshot<Services extends TestServices>(
   await services.database.close();
   await restoreSnapshot(services, snapshot);
   return relaunch(services);
+}
+
+/** Maintenance updates its files before the loss, and runs on the recovery screen too. */
+export async function loseDatabaseAfterMaintenance<
+  Services extends TestServices,
+>(services: Services) {
+  await updatePrivacyFile(services);
+  await updateImageLinkFile(services);
+  await emptyDatabaseFile(services);
+  const phone = await relaunch(services);
+  await updatePrivacyFile(phone);
+  await updateImageLinkFile(phone);
+  return phone;
+}
+
+export async function recoverFromSnapshot<Services extends TestServices>(
+  services: Services,
+) {
+  return restoreOfferedSnapshot(await loseDatabaseAfterMaintenance(services));
+}
+
+export function readPhoneSetting<Value>(
+  { database }: TestServices,
+  setting: Setting<Value>,
+) {
+  return database.read(connection => readSetting(connection, setting));
 }
 
 export function readAllRows({ database }: TestServices) {

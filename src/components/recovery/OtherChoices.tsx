@@ -14,7 +14,7 @@ import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 
-/** Every way back but the snapshot, each with what it would bring. */
+/** Every recovery source except the snapshot. */
 export function OtherChoices({
   sources,
 }: {

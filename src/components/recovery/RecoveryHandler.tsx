@@ -6,7 +6,7 @@ import { finishRecovery } from '@/lib/recovery/finish-recovery';
 import type { RecoveryStep } from '@/lib/recovery/recovery-step';
 import { showError, showNotice } from '@/stores/notices';
 
-/** Ends a recovery, and points to the photos that it left over. Render it once a story is open. */
+/** Ends a recovery, and reports the found photos. Render it once a story is open. */
 export function RecoveryHandler({ step }: { step: RecoveryStep }): null {
   const services = useServices();
   const navigation = useNavigation();

@@ -55,7 +55,7 @@ function describeContents(snapshot: SnapshotSummary): string {
       photoCount > 0 && formatCount(photoCount, 'photo'),
     ]
       .filter(part => part !== false)
-      // Keeps each number on the line of its noun.
+      // A no-break space joins each number to its noun.
       .map(part => part.replace(' ', '\u00A0')),
   );
 }

@@ -14,6 +14,12 @@ export async function findLastErasureId(
   return row?.id ?? null;
 }
 
+export async function insertPendingErasure(
+  transaction: Transaction,
+): Promise<void> {
+  await transaction.insert(pendingErasures).values({});
+}
+
 export async function removePendingErasures(
   transaction: Transaction,
   lastErasureId: number,

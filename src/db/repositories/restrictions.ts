@@ -1,5 +1,5 @@
-// What the user has deleted, or hidden from other people or from the system index.
-import { eq, isNotNull } from 'drizzle-orm';
+// What the user has hidden from other people or from the system index.
+import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import {
   isFlagSet,
@@ -9,14 +9,13 @@ import {
 import { enableWinsFlagSchema } from '@/domain/schemas/enable-wins-flag';
 import { getContentFlag, replaceContentFlag } from '@/domain/record-kinds';
 import type { Connection, Transaction } from '../database';
-import { deleteRecords, updateRecords } from '../records';
+import { updateRecords } from '../records';
 import {
   categories,
   IS_PRIVATE_MOMENT,
   moments,
   photos,
   stories,
-  tombstones,
 } from '../schema/records';
 import { listRecordRows } from './record-rows';
 
@@ -29,12 +28,8 @@ export const restrictionsSchema = z.object({
     z.record(z.string(), enableWinsFlagSchema),
   ),
   excludedPhotoIds: z.array(z.string()),
-  /** Includes the purged ones. */
-  deletedMomentIds: z.array(z.string()),
 });
 type Restrictions = z.infer<typeof restrictionsSchema>;
-
-export const RESTRICTION_TABLES = [stories, categories, moments, photos];
 
 export async function readRestrictions(
   connection: Connection,
@@ -53,16 +48,6 @@ export async function readRestrictions(
     .select({ id: photos.id })
     .from(photos)
     .where(eq(photos.excludeFromPresent, true));
-  const deletedRows = await connection
-    .select({ id: moments.id })
-    .from(moments)
-    .where(isNotNull(moments.deletedAt))
-    .union(
-      connection
-        .select({ id: tombstones.id })
-        .from(tombstones)
-        .where(eq(tombstones.kind, 'moment')),
-    );
   return {
     flags: {
       story: indexSetFlags(storyRows),
@@ -70,14 +55,13 @@ export async function readRestrictions(
       moment: indexSetFlags(momentRows),
     },
     excludedPhotoIds: photoRows.map(({ id }) => id),
-    deletedMomentIds: deletedRows.map(({ id }) => id),
   };
 }
 
 /** Skips the ids that have no row. */
 export async function applyRestrictions(
   transaction: Transaction,
-  { flags, excludedPhotoIds, deletedMomentIds }: Restrictions,
+  { flags, excludedPhotoIds }: Restrictions,
 ): Promise<void> {
   for (const kind of FLAGGED_KINDS) {
     for (const [id, flag] of Object.entries(flags[kind])) {
@@ -91,7 +75,6 @@ export async function applyRestrictions(
   await updateRecords(transaction, 'photo', excludedPhotoIds, {
     excludeFromPresent: true,
   });
-  await deleteRecords(transaction, 'moment', deletedMomentIds);
 }
 
 function indexSetFlags(

@@ -3,14 +3,14 @@ import { useQuery } from '@tanstack/react-query';
 import { getTableName } from 'drizzle-orm';
 import { useEffect, useState } from 'react';
 import { fileDeletions } from '@/db/schema/device';
-import { photos } from '@/db/schema/records';
+import { photoImages, photos } from '@/db/schema/records';
 import type { AppServices } from '@/lib/app-services';
 import type { AttachmentFile } from '@/lib/photos/discarded-files';
 import {
   createFoundPhotoPicker,
-  discardImportedOriginals,
   listFoundPhotos,
 } from '@/lib/recovery/found-photos';
+import { reconcileFoundFiles } from '@/lib/recovery/reconcile-found-files';
 import { RECOVERY_STEP } from '@/lib/recovery/recovery-step';
 import { showError } from '@/stores/notices';
 import { useServices } from '../use-services';
@@ -23,12 +23,14 @@ export function useFoundPhotos(): AttachmentFile[] | undefined {
   return useQuery({
     queryKey: ['foundPhotos'],
     queryFn: () => listFoundPhotos(services),
-    meta: { tableNames: [getTableName(photos), getTableName(fileDeletions)] },
+    meta: {
+      tableNames: [photos, photoImages, fileDeletions].map(getTableName),
+    },
     enabled: Boolean(step),
   }).data;
 }
 
-/** Services whose picker returns the found photos. Leaving the screen discards those that were imported. */
+/** Services whose picker returns the found photos. Leaving the screen deletes the found files that were imported. */
 export function useFoundPhotoServices(): AppServices {
   const services = useServices();
   const navigation = useNavigation();
@@ -39,7 +41,7 @@ export function useFoundPhotoServices(): AppServices {
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {
-        discardImportedOriginals(services).catch(showError);
+        reconcileFoundFiles(services).catch(showError);
       }),
     [navigation, services],
   );

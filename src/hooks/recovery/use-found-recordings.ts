@@ -3,8 +3,10 @@ import { getTableName } from 'drizzle-orm';
 import { fileDeletions } from '@/db/schema/device';
 import { narrations } from '@/db/schema/records';
 import { formatCount } from '@/domain/text';
-import { listFoundRecordings } from '@/lib/recovery/found-photos';
-import { addFoundRecordings } from '@/lib/recovery/found-recordings';
+import {
+  addFoundRecordings,
+  listFoundRecordings,
+} from '@/lib/recovery/found-recordings';
 import { RECOVERY_STEP } from '@/lib/recovery/recovery-step';
 import { showNotice } from '@/stores/notices';
 import { runWithPremiumOffer } from '@/stores/premium-store';

@@ -72,7 +72,7 @@ export function useOtherChoice({
       writeSetting(transaction, RECOVERY_STEP, step),
     );
 
-  const actions: Record<OtherChoice, () => Promise<void> | void> = {
+  const handlers: Record<OtherChoice, () => Promise<void> | void> = {
     cloud: async () => {
       await writeStep('cloudChosen');
       navigation.navigate('CloudCheck');
@@ -88,13 +88,13 @@ export function useOtherChoice({
 
   return useMutation({
     mutationFn: async (choice: OtherChoice) => {
-      if (!snapshot || (await confirmLeavingSnapshot()))
-        await actions[choice]();
+      if (!snapshot || (await confirmSkippingSnapshot()))
+        await handlers[choice]();
     },
   }).mutate;
 }
 
-function confirmLeavingSnapshot(): Promise<boolean> {
+function confirmSkippingSnapshot(): Promise<boolean> {
   return confirmAction({
     title: 'Go on without the spare copy?',
     message:

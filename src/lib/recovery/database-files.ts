@@ -10,9 +10,10 @@ export const SNAPSHOT_DIRECTORY = 'heartwood-snapshots';
 export const SET_ASIDE_DIRECTORY = 'heartwood-set-aside';
 export const SET_ASIDE_SNAPSHOT_DIRECTORY = `${SET_ASIDE_DIRECTORY}/snapshots`;
 export const PRIVACY_FILE_NAME = 'heartwood-privacy.json';
+export const IMAGE_LINK_FILE_NAME = 'heartwood-image-links.json';
 /** A snapshot or a replacement while it is written. */
 export const PARTIAL_FILE_NAME = 'heartwood-partial.db';
-/** A complete database that is about to take the place of the current one. */
+/** A complete database that is about to replace the current one. */
 export const REPLACEMENT_FILE_NAME = `${SET_ASIDE_DIRECTORY}/replacement.db`;
 
 /** The main file is first, so that an interrupted move never leaves it without its log. */

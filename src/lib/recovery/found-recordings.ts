@@ -10,11 +10,17 @@ import {
 } from '../photos/discarded-files';
 import { importRecording } from '../recording/import-recording';
 import type { SaveServices } from '../recording/save-recording';
-import { listFoundRecordings } from './found-photos';
+import { listFoundFiles } from './found-files';
+
+export function listFoundRecordings(
+  services: Pick<AppServices, 'database' | 'fileSystem'>,
+): Promise<AttachmentFile[]> {
+  return listFoundFiles(services, ['audio']);
+}
 
 /**
  * Gives each found recording a moment of its own, and returns their number. One that
- * fails stays on offer, and its error is thrown after the others have been added.
+ * fails stays listed, and its error is thrown after the others have been added.
  */
 export async function addFoundRecordings(
   services: SaveServices & Pick<AppServices, 'clock'>,

@@ -7,10 +7,9 @@ import {
   findLastErasureId,
   removePendingErasures,
 } from '@/db/repositories/pending-erasures';
-import { RESTRICTION_TABLES } from '@/db/repositories/restrictions';
 import { listStories } from '@/db/repositories/stories';
-import { settings } from '@/db/schema/device';
-import { tombstones } from '@/db/schema/records';
+import { pendingErasures, settings } from '@/db/schema/device';
+import { photoImages, tombstones } from '@/db/schema/records';
 import { deleteDiscardedFiles } from '../photos/discarded-files';
 import { updateKeywordIndex } from '../search/keyword-search';
 import { watchTables } from '../search/watch-tables';
@@ -21,6 +20,7 @@ import {
   SET_ASIDE_DIRECTORY,
   SNAPSHOT_DIRECTORY,
 } from './database-files';
+import { updateImageLinkFile } from './image-link-file';
 import { updatePrivacyFile } from './privacy-file';
 import {
   checkDatabase,
@@ -30,7 +30,7 @@ import {
   type SnapshotServices,
 } from './snapshots';
 
-const PRIVACY_FILE_DELAY_MS = 1000;
+const STATE_FILE_DELAY_MS = 1000;
 /** Batches the purges of one action, and lets its transition finish. */
 const ERASURE_DELAY_MS = 2000;
 /** Keeps the read of the whole file from delaying launch. */
@@ -39,12 +39,12 @@ const SNAPSHOT_DELAY_MS = 15_000;
 /** The erasure and the snapshot both write PARTIAL_FILE_NAME. */
 const mutex = new Mutex();
 
-/** Erases after each purge, and keeps the snapshot and the privacy file current. Returns the function that stops it. */
+/** Erases after each purge, and updates the snapshot and the files that a recovery reads. Returns the function that stops it. */
 export function startDatabaseMaintenance(
   services: SnapshotServices,
 ): () => void {
   const stopErasures = watchTables(services.database, {
-    tables: [tombstones],
+    tables: [tombstones, pendingErasures],
     delayMs: ERASURE_DELAY_MS,
     runTask: () => mutex.runExclusive(() => erasePurgedContent(services)),
   });
@@ -54,11 +54,17 @@ export function startDatabaseMaintenance(
     runTask: () => mutex.runExclusive(() => takeDailySnapshot(services)),
   });
   const stopPrivacyUpdates = watchTables(services.database, {
-    tables: [...RESTRICTION_TABLES, settings],
-    delayMs: PRIVACY_FILE_DELAY_MS,
+    tables: [...Object.values(RECORD_TABLES), pendingErasures, settings],
+    delayMs: STATE_FILE_DELAY_MS,
     runTask: () => updatePrivacyFile(services),
   });
+  const stopLinkUpdates = watchTables(services.database, {
+    tables: [photoImages, pendingErasures],
+    delayMs: STATE_FILE_DELAY_MS,
+    runTask: () => updateImageLinkFile(services),
+  });
   return () => {
+    stopLinkUpdates();
     stopPrivacyUpdates();
     stopErasures();
     stopSnapshots();

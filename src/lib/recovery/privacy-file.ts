@@ -1,4 +1,4 @@
-// A snapshot can be a day old. This file is current, so a recovery reveals nothing that was hidden since.
+// A snapshot can be a day old. This file is current, so a recovery reveals nothing that was hidden or deleted since.
 import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
 import type { Transaction } from '@/db/database';
@@ -8,7 +8,6 @@ import {
   restrictionsSchema,
 } from '@/db/repositories/restrictions';
 import { readSetting, writeSetting } from '@/db/repositories/settings';
-import { listStories } from '@/db/repositories/stories';
 import { IS_APP_LOCK_ENABLED } from '../app-lock/app-lock-setting';
 import { readJson } from '../files/read-json';
 import { writeJson } from '../files/write-json';
@@ -18,9 +17,12 @@ import {
   PRIVACY_FILE_NAME,
   type FileServices,
 } from './database-files';
+import { applyDeletions, deletionsSchema, readDeletions } from './deletions';
+import { isRecovering, RECOVERY_STEP } from './recovery-step';
 import type { SnapshotServices } from './snapshots';
 
 const privacyStateSchema = restrictionsSchema.extend({
+  ...deletionsSchema.shape,
   isAppLockEnabled: z.boolean(),
   isSystemIndexEnabled: z.boolean(),
 });
@@ -29,10 +31,11 @@ export async function updatePrivacyFile(
   services: SnapshotServices,
 ): Promise<void> {
   const state = await services.database.read(async connection => {
-    // During a recovery the database is empty, and the file is still needed.
-    if ((await listStories(connection)).length === 0) return null;
+    // A recovery still needs the lost database's state.
+    if (isRecovering(await readSetting(connection, RECOVERY_STEP))) return null;
     return {
       ...(await readRestrictions(connection)),
+      ...(await readDeletions(connection)),
       isAppLockEnabled: await readSetting(connection, IS_APP_LOCK_ENABLED),
       isSystemIndexEnabled: await readSetting(
         connection,
@@ -53,6 +56,7 @@ export async function applyPrivacyFile(
   const state = await readPrivacyFile(services);
   if (!state) return;
   await applyRestrictions(transaction, state);
+  await applyDeletions(transaction, state);
   if (state.isAppLockEnabled) {
     await writeSetting(transaction, IS_APP_LOCK_ENABLED, true);
   }
@@ -61,7 +65,7 @@ export async function applyPrivacyFile(
   }
 }
 
-function readPrivacyFile(
+export function readPrivacyFile(
   services: FileServices,
 ): Promise<z.infer<typeof privacyStateSchema> | null> {
   const path = getDatabasePath(services, PRIVACY_FILE_NAME);

@@ -5,6 +5,7 @@ import { assertIntegrity } from '@/db/database-file';
 import { translateSqlError } from '@/db/errors';
 import { applyMigrations } from '@/db/migrate';
 import { writeSetting } from '@/db/repositories/settings';
+import { pinActiveStory } from '@/db/repositories/stories';
 import { fileDeletions, pendingErasures } from '@/db/schema/device';
 import { getErrorCode } from '@/domain/errors';
 import type { Services } from '@/services/services';
@@ -58,6 +59,7 @@ export async function restoreSnapshot(
       await transaction.delete(fileDeletions);
       await transaction.delete(pendingErasures);
       await applyPrivacyFile(services, transaction);
+      await pinActiveStory(transaction);
       await writeSetting(transaction, RECOVERY_STEP, 'snapshotRestored');
     },
   });

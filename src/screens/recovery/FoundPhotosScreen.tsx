@@ -18,7 +18,7 @@ import {
 } from '@/hooks/recovery/use-found-photos';
 import { ServicesContext } from '@/hooks/use-services';
 
-/** Photo import, with the photos that have a file but no row in place of the library. */
+/** Photo import, whose source is the found photos instead of the library. */
 export function FoundPhotosScreen(): ReactNode {
   const importServices = useFoundPhotoServices();
 

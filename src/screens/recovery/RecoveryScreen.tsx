@@ -8,7 +8,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { StepIntro } from '@/components/ui/StepIntro';
 import { useRecoverySources } from '@/hooks/recovery/use-recovery-choices';
 
-/** Opens in place of onboarding once a damaged or missing database has been set aside. */
+/** Opens instead of onboarding once a damaged or missing database has been set aside. */
 export function RecoveryScreen(): ReactNode {
   const sources = useRecoverySources();
   return (

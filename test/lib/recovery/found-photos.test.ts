@@ -1,9 +1,12 @@
+import { deletePhotoFiles } from '@/lib/photos/photo-files';
+import { finishRecovery } from '@/lib/recovery/finish-recovery';
+import { takeDailySnapshot } from '@/lib/recovery/maintain-database';
 import { importPickedPhoto } from '@/lib/photos/import-photo';
 import {
   createFoundPhotoPicker,
-  discardImportedOriginals,
   listFoundPhotos,
 } from '@/lib/recovery/found-photos';
+import { reconcileFoundFiles } from '@/lib/recovery/reconcile-found-files';
 import { createStory } from '@/lib/stories/create-story';
 import { backUpStory, restoreBytes } from '../../support/backup';
 import {
@@ -11,11 +14,18 @@ import {
   createTestStory,
   importTestPhoto,
 } from '../../support/factories';
-import { storeAdjustedImage, storeTestImage } from '../../support/photo-images';
+import {
+  editFirstPhoto,
+  readFirstPhoto,
+  storeAdjustedImage,
+  storeTestImage,
+} from '../../support/photo-images';
 import {
   emptyDatabaseFile,
   listPhotoFileNames,
+  loseDatabaseAfterMaintenance,
   relaunch,
+  restoreOfferedSnapshot,
 } from '../../support/recovery';
 
 /** The backup holds the first of two photos. */
@@ -39,6 +49,15 @@ async function listFoundIds(phone) {
   return (await listFoundPhotos(phone)).map(({ attachmentId }) => attachmentId);
 }
 
+/** Returns the id of the new moment. */
+async function importFirstFoundPhoto(phone) {
+  const { id: storyId } = await createStory(phone, 'New');
+  const photoPicker = createFoundPhotoPicker(phone);
+  const [firstPhoto] = await photoPicker.pickPhotos(1);
+  const photo = await importPickedPhoto({ ...phone, photoPicker }, firstPhoto);
+  return (await addMoment({ ...phone, storyId }, { photos: [photo] })).id;
+}
+
 it('does not list a photo whose import is under way', async () => {
   const story = await createTestStory();
   await importTestPhoto(story);
@@ -46,32 +65,28 @@ it('does not list a photo whose import is under way', async () => {
   expect(await listFoundIds(story)).toEqual([]);
 });
 
-it('keeps every file while no photo has been imported again', async () => {
+it('deletes no file while no photo has been imported again', async () => {
   const { phone } = await loseDatabase();
 
-  await discardImportedOriginals(phone);
+  await reconcileFoundFiles(phone);
 
   expect(listPhotoFileNames(phone)).toHaveLength(4);
 });
 
-it('keeps only the photo that has not been imported again', async () => {
+it('lists only the photo that has not been imported again', async () => {
   const { phone, laterPhotoId } = await loseDatabase();
-  const { id: storyId } = await createStory(phone, 'New');
-  const photoPicker = createFoundPhotoPicker(phone);
-  const [firstPhoto] = await photoPicker.pickPhotos(1);
-  const photo = await importPickedPhoto({ ...phone, photoPicker }, firstPhoto);
-  await addMoment({ ...phone, storyId }, { photos: [photo] });
+  await importFirstFoundPhoto(phone);
 
-  await discardImportedOriginals(phone);
+  await reconcileFoundFiles(phone);
 
   expect(await listFoundIds(phone)).toEqual([laterPhotoId]);
 });
 
-it('keeps only the photo that a restored backup lacks', async () => {
+it('lists only the photo that a restored backup lacks', async () => {
   const { phone, backupBytes, laterPhotoId } = await loseDatabase();
   await restoreBytes(phone, backupBytes);
 
-  await discardImportedOriginals(phone);
+  await reconcileFoundFiles(phone);
 
   expect(await listFoundIds(phone)).toEqual([laterPhotoId]);
 });
@@ -88,7 +103,71 @@ it('does not list the adjusted version or the back of a photo that a backup rest
   const phone = await relaunch(story);
   await restoreBytes(phone, bytes);
 
-  await discardImportedOriginals(phone);
+  await reconcileFoundFiles(phone);
 
   expect(await listFoundIds(phone)).toEqual([]);
+});
+
+describe('a photo with a back, and adjusted twice after the snapshot', () => {
+  async function loseEditedPhoto() {
+    const story = await createTestStory();
+    const photo = await importTestPhoto(story);
+    const { id: momentId } = await addMoment(story, { photos: [photo] });
+    await takeDailySnapshot(story);
+    const replaced = await storeAdjustedImage(story, '#111111');
+    const adjusted = await storeAdjustedImage(story, '#222222');
+    const back = await storeTestImage(story, '#888888');
+    await editFirstPhoto(story, momentId, { adjusted: replaced });
+    await editFirstPhoto(story, momentId, { adjusted, back });
+    const phone = await loseDatabaseAfterMaintenance(story);
+    return { phone, momentId, photoId: photo.id, adjusted, back };
+  }
+
+  it('is listed once, as its original', async () => {
+    const { phone, photoId } = await loseEditedPhoto();
+
+    expect(await listFoundIds(phone)).toEqual([photoId]);
+  });
+
+  it('gets its newest adjustment and its back when it is imported', async () => {
+    const { phone, adjusted, back } = await loseEditedPhoto();
+    const momentId = await importFirstFoundPhoto(phone);
+
+    await reconcileFoundFiles(phone);
+
+    expect(await readFirstPhoto(phone, momentId)).toMatchObject({
+      adjusted,
+      back,
+    });
+  });
+
+  it('leaves no found photo after its import', async () => {
+    const { phone } = await loseEditedPhoto();
+    await importFirstFoundPhoto(phone);
+
+    await reconcileFoundFiles(phone);
+
+    expect(await listFoundIds(phone)).toEqual([]);
+  });
+
+  it('gets its newest adjustment and its back when the snapshot is restored', async () => {
+    const { phone, momentId, adjusted, back } = await loseEditedPhoto();
+    const restored = await restoreOfferedSnapshot(phone);
+
+    await finishRecovery(restored, 'snapshotRestored');
+
+    expect(await readFirstPhoto(restored, momentId)).toMatchObject({
+      adjusted,
+      back,
+    });
+  });
+
+  it('is listed as its other images when the original is missing', async () => {
+    const { phone, photoId, adjusted, back } = await loseEditedPhoto();
+    await deletePhotoFiles(phone.fileSystem, [photoId]);
+
+    expect(await listFoundIds(phone)).toEqual(
+      expect.arrayContaining([adjusted.id, back.id]),
+    );
+  });
 });

@@ -1,9 +1,9 @@
 import { isPrivate } from '@/domain/moment';
 import {
-  discardImportedOriginals,
+  addFoundRecordings,
   listFoundRecordings,
-} from '@/lib/recovery/found-photos';
-import { addFoundRecordings } from '@/lib/recovery/found-recordings';
+} from '@/lib/recovery/found-recordings';
+import { reconcileFoundFiles } from '@/lib/recovery/reconcile-found-files';
 import { createStory } from '@/lib/stories/create-story';
 import { buildAdtsFrames } from '../../../dev/adts-frames';
 import {
@@ -65,7 +65,7 @@ it('does not offer a recording that a restored backup holds', async () => {
   const { phone, backupBytes } = await loseDatabase();
   await restoreBytes(phone, backupBytes);
 
-  await discardImportedOriginals(phone);
+  await reconcileFoundFiles(phone);
 
   expect(await listFoundRecordings(phone)).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import { readdirSync, renameSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
-import { readSetting, writeSetting } from '@/db/repositories/settings';
+import { writeSetting } from '@/db/repositories/settings';
 import { IS_APP_LOCK_ENABLED } from '@/lib/app-lock/app-lock-setting';
 import {
   REPLACEMENT_FILE_NAME,
@@ -26,6 +26,7 @@ import {
   findFilesWithText,
   getDatabaseHostPath,
   readAllRows,
+  readPhoneSetting,
   relaunch,
   restoreOfferedSnapshot,
   zeroPage,
@@ -45,10 +46,6 @@ async function createStoryWithSnapshot() {
 async function replaceAndRelaunch(story) {
   await replaceDamagedDatabase(story);
   return relaunch(story);
-}
-
-function readPhoneSetting({ database }, setting) {
-  return database.read(connection => readSetting(connection, setting));
 }
 
 function enableLock({ database }) {
