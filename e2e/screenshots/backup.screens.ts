@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { mapValues, pickBy } from 'es-toolkit';
-import { unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { openTab, pressButton } from '../support/app';
 import { chooseBackup, downloadBackup, openBackup } from '../support/backup';
 import { captureScreen } from '../support/capture-screen';
@@ -77,6 +77,15 @@ captureScreen('restore-review', { isMain: true }, async page => {
   const otherFiles = pickBy(files, (_, name) => name !== removedName);
   await chooseBackup(page, zipSync(otherFiles, { level: 0 }));
   await page.getByText('Here’s what it holds').waitFor();
+});
+
+captureScreen('restore-family-copy', {}, async page => {
+  const files = unzipSync(await readFile('test/fixtures/backup-v2.zip'));
+  const manifest = JSON.parse(strFromU8(files['backup.json']));
+  const json = JSON.stringify({ ...manifest, isFamilyCopy: true });
+  await openTab(page, 'Settings');
+  await chooseBackup(page, zipSync({ ...files, 'backup.json': strToU8(json) }));
+  await page.getByText('This is a family copy').waitFor();
 });
 
 captureScreen('restore-checking', { scenario: 'restore-slow' }, async page => {

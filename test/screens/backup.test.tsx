@@ -131,17 +131,7 @@ it('reports a damaged photo before a restore', async () => {
   expect(await screen.findByText('1 photo is damaged')).toBeOnTheScreen();
 });
 
-it('adds the backup as a new story by default', async () => {
-  const story = await createSmallStory();
-  await openOwnBackup(story);
-
-  await pressButton('Restore story');
-
-  await screen.findByText('“My story” is restored.');
-  expect(await story.database.read(listStories)).toHaveLength(2);
-});
-
-it('restores once on a double tap', async () => {
+it('adds one new story by default, also on a double tap', async () => {
   const story = await createSmallStory();
   await openOwnBackup(story);
 
@@ -151,7 +141,7 @@ it('restores once on a double tap', async () => {
   expect(await story.database.read(listStories)).toHaveLength(2);
 });
 
-it('says that replacing reaches every phone when there is a cloud', async () => {
+it('says that replacing affects every phone when there is a cloud', async () => {
   await openOwnBackup(addICloud(await createSmallStory()));
 
   await press('radio', 'Replace the current story');
@@ -159,6 +149,16 @@ it('says that replacing reaches every phone when there is a cloud', async () => 
   expect(
     await screen.findByText(/replaces it on every phone/),
   ).toBeOnTheScreen();
+});
+
+it('does not offer to replace a story with a family copy', async () => {
+  const story = await createSmallStory();
+  const { bytes } = await backUpStory(story, { isFamilyCopy: true });
+
+  await openBackupBytes(story, bytes);
+
+  await screen.findByText('This is a family copy');
+  expect(screen.queryByText('Replace the current story')).toBeNull();
 });
 
 it('replaces the current story when asked to', async () => {

@@ -1,25 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Download from 'lucide-react-native/icons/download';
-import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
-import ImageOff from 'lucide-react-native/icons/image-off';
-import Lock from 'lucide-react-native/icons/lock';
-import MicOff from 'lucide-react-native/icons/mic-off';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatByteCount } from '@/domain/byte-count';
-import { formatCount, joinDetails } from '@/domain/text';
+import { joinDetails } from '@/domain/text';
 import { useExportBackup } from '@/hooks/backup/use-create-backup';
 import { useConfirmLeave } from '@/hooks/use-confirm-leave';
 import type { BackupFile } from '@/lib/backup/create-backup';
 import { Button } from '../ui/Button';
-import { Callout } from '../ui/Callout';
 import { ScreenBody, ScreenFooter } from '../ui/Screen';
 import { StepIntro } from '../ui/StepIntro';
+import { BackupNotes } from './BackupNotes';
 import { StorySummaryCard } from './StorySummaryCard';
 
 const LEAVE_QUESTION = {
@@ -100,69 +94,4 @@ function getCheckLabel(file: BackupFile): string {
   }
   if (file.omittedRecordingCount > 0) return 'Some recordings left out';
   return file.areChecksumsVerified ? 'Checked' : 'Partly checked';
-}
-
-function BackupNotes({ file }: { file: BackupFile }): ReactNode {
-  const {
-    counts,
-    downloadingPhotoCount,
-    missingPhotoCount,
-    damagedPhotoCount,
-  } = file;
-  return (
-    <>
-      {downloadingPhotoCount > 0 && (
-        <Callout
-          icon={CloudDownload}
-          title={`${formatCount(downloadingPhotoCount, 'photo is', 'photos are')} still downloading`}
-          message="Only photos on this phone are in the file. Make another once your cloud has finished."
-        />
-      )}
-      {missingPhotoCount > 0 && (
-        <Callout
-          isWarning
-          icon={ImageOff}
-          title={`${formatCount(missingPhotoCount, 'photo is', 'photos are')} missing`}
-          message="Only photos on this phone are in the file, so keep any older backups too."
-        />
-      )}
-      {damagedPhotoCount > 0 && (
-        <Callout
-          isWarning
-          icon={FileExclamationPoint}
-          title={`${formatCount(damagedPhotoCount, 'photo is', 'photos are')} damaged`}
-          message="Only undamaged photos are in the file, so keep any older backups too."
-        />
-      )}
-      {file.omittedRecordingCount > 0 && (
-        <Callout
-          isWarning
-          icon={MicOff}
-          title={`${formatCount(file.omittedRecordingCount, 'recording isn’t', 'recordings aren’t')} in the file`}
-          message="Only undamaged recordings on this phone are in the file. The written words are all there. Keep any older backups too."
-        />
-      )}
-      {!file.areChecksumsVerified && (
-        <Callout
-          icon={HardDrive}
-          title="Only partly checked"
-          message="This phone had no room to check the photos in the file. Keep any older backups too."
-        />
-      )}
-      {counts.privateMomentCount > 0 && (
-        <Callout
-          icon={Lock}
-          title={`Includes ${formatCount(counts.privateMomentCount, 'Private moment')}`}
-          message="To give your story to someone else, make a family copy instead."
-        />
-      )}
-      {file.isFamilyCopy && (
-        <Callout
-          icon={Lock}
-          title="No Private moments"
-          message="For your own safekeeping, make a full backup as well."
-        />
-      )}
-    </>
-  );
 }

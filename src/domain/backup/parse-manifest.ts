@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import * as v1 from '../formats/v1/manifest';
 import { upgradeManifest } from '../formats/v2/manifest';
-import { countJsonValues } from '../json';
 import { UnreadableBackupError } from './backup-error';
 import {
   BACKUP_FORMAT,
@@ -11,9 +10,6 @@ import {
   type Manifest,
 } from './manifest';
 
-/** Over 100,000 moments with a photo each. It bounds the memory that JSON.parse needs. */
-const MAX_VALUE_COUNT = 4_000_000;
-
 /** What every version of the format starts with. */
 const headerSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
@@ -22,7 +18,6 @@ const headerSchema = z.object({
 
 /** Validates the bytes of backup.json, and upgrades it to the newest version. Throws UnreadableBackupError. */
 export function parseManifest(bytes: Uint8Array): Manifest {
-  assertValueCount(bytes);
   const json = parseJson(bytes);
   const schema =
     readSupportedVersion(json) === 1
@@ -35,16 +30,6 @@ export function parseManifest(bytes: Uint8Array): Manifest {
   }
   assertUniqueIds(data);
   return data;
-}
-
-function assertValueCount(bytes: Uint8Array): void {
-  const valueCount = countJsonValues(bytes);
-  if (valueCount > MAX_VALUE_COUNT) {
-    throw new UnreadableBackupError(
-      `value count ${valueCount} exceeds ${MAX_VALUE_COUNT}`,
-      'The story inside it is damaged, or larger than Heartwood can restore.',
-    );
-  }
 }
 
 function parseJson(bytes: Uint8Array): unknown {

@@ -1,8 +1,9 @@
 import { minBy } from 'es-toolkit';
 import { UnreadableBackupError } from '@/domain/backup/backup-error';
 import { MANIFEST_FILE_NAME } from '@/domain/backup/manifest';
+import { getErrorCode } from '@/domain/errors';
 import { formatNumber } from '@/domain/text';
-import type { ArchiveEntry } from '@/services/archiver';
+import { CORRUPT_ARCHIVE_CODE, type ArchiveEntry } from '@/services/archiver';
 import { isUnsafeEntryPath } from '../files/zip-files';
 
 const MAX_ENTRY_COUNT = 500_000;
@@ -43,6 +44,14 @@ export function assertManifestSize(size: number): void {
   }
 }
 
+export function rethrowDamageError(error: unknown): never {
+  if (getErrorCode(error) !== CORRUPT_ARCHIVE_CODE) throw error;
+  throw new UnreadableBackupError(
+    String(error),
+    'The file is damaged or was cut short. Try a fresh copy of it.',
+  );
+}
+
 /** A backup that was unzipped and zipped again has its files inside a directory. */
 function findManifestEntry(entries: ArchiveEntry[]): ArchiveEntry {
   const candidates = entries.filter(
@@ -57,7 +66,11 @@ function findManifestEntry(entries: ArchiveEntry[]): ArchiveEntry {
       'It is a zip file, but there is no Heartwood story inside it.',
     );
   }
-  if (candidates.filter(other => getDepth(other) === getDepth(entry))[1]) {
+  if (
+    candidates.some(
+      other => other !== entry && getDepth(other) === getDepth(entry),
+    )
+  ) {
     throw new UnreadableBackupError(
       `the archive has several ${MANIFEST_FILE_NAME} at depth ${getDepth(entry)}`,
       'It holds more than one backup. Zip each one by itself, then try again.',

@@ -49,7 +49,7 @@ interface Extraction {
   isComplete: boolean;
 }
 
-/** Extracts and checks each photo and recording for its handler, then deletes the files that are left in place. */
+/** Extracts and checks each photo and recording for its handler, then deletes the files that no handler moved. */
 export async function extractAttachments(
   services: PhotoServices,
   archive: BackupArchive,

@@ -1,15 +1,12 @@
 import { sumBy } from 'es-toolkit';
 import { UnreadableBackupError } from '@/domain/backup/backup-error';
-import { MANIFEST_FILE_NAME, type Manifest } from '@/domain/backup/manifest';
-import { parseManifest } from '@/domain/backup/parse-manifest';
+import { MANIFEST_FILE_NAME } from '@/domain/backup/manifest';
 import { repairManifest, type Repairs } from '@/domain/backup/repair-manifest';
-import { getErrorCode } from '@/domain/errors';
-import { CORRUPT_ARCHIVE_CODE, type ArchiveEntry } from '@/services/archiver';
+import type { ArchiveEntry } from '@/services/archiver';
 import type { AppServices } from '../app-services';
 import type { TaskOptions } from '../cancellation';
-import { createWorkDirectory } from '../files/export-files';
 import { hasZipSignature } from '../files/zip-files';
-import { assertManifestSize, validateEntries } from './archive-rules';
+import { rethrowDamageError, validateEntries } from './archive-rules';
 import {
   extractAttachments,
   getEntryPath,
@@ -18,8 +15,7 @@ import {
   type PhotoServices,
 } from './extract-attachments';
 import { assertFreeSpace } from './free-space';
-
-type ReadServices = Pick<AppServices, 'archiver' | 'fileSystem'>;
+import { readManifest } from './read-manifest';
 
 /** What a restore will mark as missing. */
 interface UnusableCounts {
@@ -92,27 +88,8 @@ async function countUnusableFiles(
   return counts;
 }
 
-export async function readManifest(
-  { archiver, fileSystem }: ReadServices,
-  archivePath: string,
-  entryPath: string,
-): Promise<Manifest> {
-  const outputDirectory = await createWorkDirectory(fileSystem);
-  const path = `${outputDirectory}/${entryPath}`;
-  try {
-    await archiver
-      .extractArchive({ archivePath, outputDirectory, entryPath })
-      .catch(rethrowDamageError);
-    // The archive's directory may understate the size.
-    assertManifestSize((await fileSystem.getFileInfo(path))?.size ?? 0);
-    return parseManifest(await fileSystem.readBytes(path));
-  } finally {
-    await fileSystem.deletePath(outputDirectory);
-  }
-}
-
 async function listArchive(
-  { archiver, fileSystem }: ReadServices,
+  { archiver, fileSystem }: Pick<AppServices, 'archiver' | 'fileSystem'>,
   archivePath: string,
 ): Promise<ArchiveEntry[]> {
   if (!(await hasZipSignature(fileSystem, archivePath))) {
@@ -122,12 +99,4 @@ async function listArchive(
     );
   }
   return archiver.listEntries(archivePath).catch(rethrowDamageError);
-}
-
-function rethrowDamageError(error: unknown): never {
-  if (getErrorCode(error) !== CORRUPT_ARCHIVE_CODE) throw error;
-  throw new UnreadableBackupError(
-    String(error),
-    'The file is damaged or was cut short. Try a fresh copy of it.',
-  );
 }

@@ -9,7 +9,7 @@ import type { DevicePhoto } from '@/domain/photo';
 import type { Story } from '@/domain/story';
 import { readFamily } from '../family/read-family';
 
-/** Leaves out what is in Recently deleted. */
+/** Omits the records in Recently deleted. */
 export async function readStoryRecords(
   connection: Connection,
   story: Story,

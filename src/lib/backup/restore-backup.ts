@@ -17,7 +17,7 @@ import { applyRestoredFiles, type RestoredFiles } from './restore-attachments';
 
 export interface RestoreRequest {
   backup: Backup;
-  /** The story that moves to Recently deleted, or null to keep every story. */
+  /** The story that moves to Recently deleted, or null to delete none. */
   replacedStoryId: string | null;
 }
 

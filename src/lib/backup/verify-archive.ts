@@ -5,7 +5,7 @@ import { throwIfCancelled, type TaskOptions } from '../cancellation';
 import { createWorkDirectory } from '../files/export-files';
 import { validateEntries } from './archive-rules';
 import { hasFreeSpace } from './free-space';
-import { readManifest } from './read-backup';
+import { readManifest } from './read-manifest';
 
 type VerifyServices = Pick<AppServices, 'archiver' | 'fileSystem'>;
 

@@ -1,4 +1,4 @@
-import { omit, range } from 'es-toolkit';
+import { omit, range, sumBy } from 'es-toolkit';
 import { strToU8, zipSync } from 'fflate';
 import { validateEntries } from '@/lib/backup/archive-rules';
 import {
@@ -93,6 +93,22 @@ it('refuses an archive that is larger than the free space', async () => {
   await expect(readBackupBytes(story, bytes)).rejects.toMatchObject({
     reason: expect.stringContaining('free space'),
   });
+});
+
+it('refuses a title of 10 MB after reading at most 2 MB of it', async () => {
+  const story = await createSmallStory();
+  const bytes = editManifest(
+    await backUpToFiles(story),
+    json => (json.moments[0].title = 'x'.repeat(10_000_000)),
+  );
+  const readRange = jest.spyOn(story.fileSystem, 'readRange');
+
+  await expect(readBackupBytes(story, bytes)).rejects.toMatchObject({
+    reason: expect.stringContaining('larger than Heartwood can restore'),
+  });
+  expect(sumBy(readRange.mock.calls, ([, , length]) => length)).toBeLessThan(
+    2_100_000,
+  );
 });
 
 describe('validateEntries', () => {
