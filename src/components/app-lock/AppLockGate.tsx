@@ -6,7 +6,7 @@ import { IS_APP_LOCK_ENABLED } from '@/lib/app-lock/app-lock-setting';
 import { resumeNotices, suspendNotices } from '@/stores/notices';
 import { LockScreen } from './LockScreen';
 
-/** Keeps `children` and notices out of sight, reach and screen readers while the app is locked. */
+/** Hides `children` and notices from the screen, touches and screen readers while the app is locked. */
 export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
   const isEnabled = useSetting(IS_APP_LOCK_ENABLED);
   if (isEnabled === undefined) return null;

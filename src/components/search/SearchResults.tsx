@@ -58,6 +58,7 @@ function ResultSections({
   const related = listUnmatchedRelated(meaning, momentIds);
   if (!people) return <Skeleton className="h-48" />;
 
+  const isMeaningCurrent = meaning?.input === input;
   const hasPeople = people.entries.length > 0;
   const hasMatches = hasPeople || momentIds.length > 0;
   const period = getDateFilter(query);
@@ -67,7 +68,7 @@ function ResultSections({
   return (
     <>
       {meaning?.isAvailable === false && <MeaningUnavailableCallout />}
-      {!hasMatches && meaning && (
+      {!hasMatches && isMeaningCurrent && (
         <SpellingSuggestion
           keywords={keywords}
           hasRelatedMoments={related.length > 0}
@@ -86,7 +87,7 @@ function ResultSections({
       )}
       <RelatedResults query={input} related={related} hasMatches={hasMatches} />
       {isEmpty &&
-        (meaning ? (
+        (isMeaningCurrent ? (
           <EmptyState
             icon={SearchX}
             title="Nothing found"

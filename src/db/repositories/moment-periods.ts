@@ -4,7 +4,7 @@ import type { Connection } from '../database';
 import { moments } from '../schema/records';
 import { matchMoments } from './moments';
 
-/** A season is stored as its middle month, so it reaches one month further each way. */
+/** A season is stored as its middle month, so it extends one month further each way. */
 const FIRST_DATE = sql`iif(${moments.isSeasonal}, date(${moments.startDate}, '-1 month'), ${moments.startDate})`;
 
 /** The last day that a moment covers. Each precision is also a unit of SQLite's `date`. */
@@ -14,7 +14,7 @@ const LAST_DATE = sql`date(
 
 /**
  * Lists the moments that overlap `period`, in date order. Those that lie
- * wholly inside it come before those that only reach into it.
+ * wholly inside it come before those that only overlap it.
  */
 export async function listMomentIdsInPeriod(
   connection: Connection,

@@ -11,7 +11,7 @@ interface TextSegment {
 type Range = Pick<Token, 'start' | 'end'>;
 
 /** Short enough that the match shows in the first two lines on a small phone. */
-const MAX_LEAD_LENGTH = 20;
+const MAX_PREFIX_LENGTH = 20;
 const MAX_SNIPPET_LENGTH = 200;
 
 /** Splits `text` into the words that match one of `phrases` and the text between. */
@@ -41,14 +41,14 @@ export function createSnippet(
   const line = text.replace(/\s+/g, ' ').trim();
   const tokens = tokenizeText(line);
   const matchStart = findMatches(line, phrases)[0]?.start ?? 0;
-  // The "t" of "didn’t" is a token, but no place to cut.
+  // The "t" of "didn’t" is a token, but not a word boundary.
   const wordTokens = tokens.filter(
     ({ start }) =>
       start === matchStart || !/['’-]/.test(line.charAt(start - 1)),
   );
   const start =
-    matchStart > MAX_LEAD_LENGTH
-      ? findTokenStart(wordTokens, matchStart - MAX_LEAD_LENGTH)
+    matchStart > MAX_PREFIX_LENGTH
+      ? findTokenStart(wordTokens, matchStart - MAX_PREFIX_LENGTH)
       : 0;
   const end = findTokenStart(wordTokens, (start ?? 0) + maxLength);
   return [

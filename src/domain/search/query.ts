@@ -1,8 +1,7 @@
 import { takeRightWhile } from 'es-toolkit';
 import { truncateToLength } from '../text';
-import type { Subject } from './dates/age-periods';
 import { expandFigures } from './dates/expand-figures';
-import { findPeriod } from './dates/find-period';
+import { findPeriod, type DateContext } from './dates/find-period';
 import type { Period } from './dates/period';
 import {
   parseKeywords,
@@ -39,13 +38,13 @@ export interface SearchQuery {
 }
 
 /** Splits what the user typed into words and a date. */
-export function parseQuery(input: string, subject: Subject): SearchQuery {
+export function parseQuery(input: string, context: DateContext): SearchQuery {
   const text = truncateToLength(input, MAX_QUERY_LENGTH).replace(
     REQUEST_PATTERN,
     '',
   );
   const tokens = tokenizeText(text);
-  const match = findPeriod(tokenizeText(expandFigures(text)), subject);
+  const match = findPeriod(tokenizeText(expandFigures(text)), context);
   if (!match) return { text, phrases: parseKeywords(text), date: null };
 
   const { period, startIndex, endIndex } = match;
@@ -78,7 +77,7 @@ export function parseQuery(input: string, subject: Subject): SearchQuery {
   };
 }
 
-/** Returns the date that every result is held to, and that the user is shown. */
+/** Returns the date that every result must overlap, and that the user is shown. */
 export function getDateFilter({ date }: SearchQuery): QueryDate | null {
   return date && !date.isAmbiguous ? date : null;
 }

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { getTableName } from 'drizzle-orm';
+import { delay } from 'es-toolkit';
 import { useMemo } from 'react';
 import { INDEXED_TABLES } from '@/db/repositories/index-queue';
 import { MOMENT_DETAILS_TABLES } from '@/db/repositories/moments';
@@ -26,8 +27,11 @@ import { useActiveStory } from '../stories/use-active-story';
 import { useDatabaseQuery } from '../use-database-query';
 import { useServices } from '../use-services';
 
+/** The scan's cost grows with the story, so it waits for a pause in typing. */
+const MEANING_DEBOUNCE_MS = 300;
+
 export interface KeywordResult {
-  /** The text that `momentIds` answer, which typing may have left behind. */
+  /** The text that `momentIds` answer, which may be older than the field's text. */
   input: string;
   query: SearchQuery;
   momentIds: string[];
@@ -42,20 +46,27 @@ export function useKeywordSearch(input: string): KeywordResult | undefined {
   }));
 }
 
-/** Runs apart from the keyword search, so that matches never wait for it. */
-export function useMeaningSearch(input: string): MeaningResult | undefined {
+/** Runs apart from the keyword search, so that matches never wait for it. The result's `input` may be an earlier one. */
+export function useMeaningSearch(
+  input: string,
+): (MeaningResult & { input: string }) | undefined {
   const services = useServices();
-  return useSearchQuery(['meaningSearch', input], (storyId, signal) =>
-    searchMeaning(services, storyId, input, signal),
-  );
+  return useSearchQuery(['meaningSearch', input], async (storyId, signal) => {
+    // The next keystroke or write aborts `signal`, which ends the delay or the scan.
+    await delay(MEANING_DEBOUNCE_MS, { signal });
+    return {
+      ...(await searchMeaning(services, storyId, input, signal)),
+      input,
+    };
+  });
 }
 
 export function useSpellingSuggestion(
   { input, query }: KeywordResult,
-  keepsKnownWords: boolean,
+  skipsKnownWords: boolean,
 ): string | null {
   const services = useServices();
-  const request = { input, phrases: query.phrases, keepsKnownWords };
+  const request = { input, phrases: query.phrases, skipsKnownWords };
   const result = useSearchQuery(['spelling', request], async storyId => ({
     input,
     suggestion: await suggestSpelling(services, storyId, request),
@@ -115,7 +126,7 @@ function useSearchQuery<Result extends object>(
     meta: { tableNames: INDEXED_TABLES.map(getTableName) },
     // A save on another screen searches again only when the user comes back.
     enabled: useIsFocused(),
-    // Each keystroke makes a new key, and none is worth keeping.
+    // Each keystroke makes a new key, and no earlier result is reused.
     gcTime: 0,
     placeholderData: keepPreviousData,
   }).data;

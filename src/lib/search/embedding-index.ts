@@ -10,6 +10,7 @@ import { dequeueBatch, readQueueBatch } from '@/db/repositories/index-queue';
 import type { MomentEmbedding } from '@/domain/search/similarity';
 import type { Embedder } from '@/services/search';
 import type { AppServices } from '../app-services';
+import { throwIfCancelled } from '../cancellation';
 import { embedMoment } from './embed-moment';
 import { runBatches } from './run-batches';
 
@@ -37,8 +38,12 @@ class EmbeddingIndex {
     );
   }
 
-  async readEmbeddings(storyId: string): Promise<MomentEmbedding[]> {
-    await this.updateEmbeddings();
+  async readEmbeddings(
+    storyId: string,
+    signal: AbortSignal,
+  ): Promise<MomentEmbedding[]> {
+    await this.updateEmbeddings(signal);
+    throwIfCancelled(signal);
     return this.mutex.runExclusive(async () => {
       if (this.cache?.storyId !== storyId) {
         this.cache = { storyId, embeddings: await this.loadStory(storyId) };
@@ -111,7 +116,7 @@ class EmbeddingIndex {
 
 const indexes = new WeakMap<Database, EmbeddingIndex>();
 
-/** Each database has one index, so that every update reaches the copy in memory. */
+/** Each database has one index, so that every update is applied to its cache. */
 export function getEmbeddingIndex(services: EmbeddingServices): EmbeddingIndex {
   const index = indexes.get(services.database) ?? new EmbeddingIndex(services);
   indexes.set(services.database, index);

@@ -18,7 +18,7 @@ import { runBatches } from './run-batches';
 
 /** Lists the ids of the moments that match the words and the date of `input`, the best first. */
 export async function searchKeywords(
-  services: Pick<AppServices, 'database'>,
+  services: Pick<AppServices, 'clock' | 'database'>,
   storyId: string,
   input: string,
 ): Promise<string[]> {

@@ -17,7 +17,7 @@ export interface MeaningResult {
   related: RelatedMoment[];
 }
 
-type MeaningServices = Pick<AppServices, 'database' | 'embedder'>;
+type MeaningServices = Pick<AppServices, 'clock' | 'database' | 'embedder'>;
 
 export async function searchMeaning(
   services: MeaningServices,
@@ -37,7 +37,7 @@ export async function searchMeaning(
   // A keyword match would score so high that no other moment came near it.
   const matchIds = new Set(await searchKeywords(services, storyId, input));
   const embeddings = (
-    await readEmbeddingsInPeriod(services, storyId, query)
+    await readEmbeddingsInPeriod(services, storyId, query, signal)
   ).filter(({ momentId }) => !matchIds.has(momentId));
   const related = await rankEmbeddings(embeddings, embedding.value, signal);
   return { isAvailable: true, related };
@@ -47,8 +47,12 @@ async function readEmbeddingsInPeriod(
   services: MeaningServices,
   storyId: string,
   query: SearchQuery,
+  signal: AbortSignal,
 ): Promise<MomentEmbedding[]> {
-  const embeddings = await getEmbeddingIndex(services).readEmbeddings(storyId);
+  const embeddings = await getEmbeddingIndex(services).readEmbeddings(
+    storyId,
+    signal,
+  );
   const period = getDateFilter(query);
   if (!period) return embeddings;
   const periodIds = new Set(

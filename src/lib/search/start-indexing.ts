@@ -6,7 +6,7 @@ import { updateKeywordIndex } from './keyword-search';
 import { reconcileSystemIndex, repairSystemIndex } from './system-index';
 import { watchTables } from './watch-tables';
 
-/** Keeps indexing out of the way of the first screen and of a save's transition. */
+/** Prevents indexing from delaying the first screen or a save's transition. */
 const SEARCH_INDEX_DELAY_MS = 5000;
 
 /** Keeps the keyword index and the embeddings current. Returns the function that stops it. */

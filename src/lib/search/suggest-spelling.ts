@@ -19,7 +19,7 @@ interface SpellingRequest {
   input: string;
   phrases: Phrase[];
   /** True when the meaning search has answered, so a word that the model knows was meant. */
-  keepsKnownWords: boolean;
+  skipsKnownWords: boolean;
 }
 
 /**
@@ -29,11 +29,11 @@ interface SpellingRequest {
 export async function suggestSpelling(
   { database, embedder }: Pick<AppServices, 'database' | 'embedder'>,
   storyId: string,
-  { input, phrases, keepsKnownWords }: SpellingRequest,
+  { input, phrases, skipsKnownWords }: SpellingRequest,
 ): Promise<string | null> {
   let suggestion = input;
   for (const term of phrases.flat().filter(isCorrectable)) {
-    if (keepsKnownWords && (await embedder.embedText(term))) continue;
+    if (skipsKnownWords && (await embedder.embedText(term))) continue;
     const replacement = await database.read(connection =>
       findReplacement(connection, storyId, term),
     );

@@ -44,7 +44,7 @@ export function SearchScreen(): ReactNode {
   );
 }
 
-/** Returns to the top when `query` changes. Dragging it puts the keyboard away. */
+/** Returns to the top when `query` changes. Dragging it dismisses the keyboard. */
 function ResultScrollView({
   query,
   children,

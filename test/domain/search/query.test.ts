@@ -1,16 +1,22 @@
 import fc from 'fast-check';
-import type { Subject } from '@/domain/search/dates/age-periods';
 import { expandFigures } from '@/domain/search/dates/expand-figures';
+import type { DateContext } from '@/domain/search/dates/find-period';
 import { getDateFilter, parseQuery } from '@/domain/search/query';
 import { tokenizeText } from '@/domain/search/tokens';
 
-const SUBJECT: Subject = {
-  nameTerms: ['edith'],
-  birth: { date: '1956-03-12', precision: 'day', isApproximate: false },
+const CONTEXT: DateContext = {
+  subject: {
+    nameTerms: ['edith'],
+    birth: { date: '1956-03-12', precision: 'day', isApproximate: false },
+  },
+  today: '2026-07-15',
 };
 
-function formatIntervals(input: string, subject = SUBJECT) {
-  return parseQuery(input, subject)
+function formatIntervals(input: string, birth = CONTEXT.subject.birth) {
+  return parseQuery(input, {
+    ...CONTEXT,
+    subject: { ...CONTEXT.subject, birth },
+  })
     .date?.intervals.map(({ first, last }) => `${first}/${last}`)
     .join(' ');
 }
@@ -65,6 +71,23 @@ it.each([
   ['before I was 5', '0001-01-01/1961-03-11'],
   ['in my twenties', '1976-03-12/1986-03-11'],
   ['my teens', '1969-03-12/1976-03-11'],
+  ['the first of June 1979', '1979-06-01/1979-06-01'],
+  ['twenty-third of June 1979', '1979-06-23/1979-06-23'],
+  ['last year', '2025-01-01/2025-12-31'],
+  ['Whitby last year', '2025-01-01/2025-12-31'],
+  ['this year', '2026-01-01/2026-12-31'],
+  ['last month', '2026-06-01/2026-06-30'],
+  ['last week', '2026-07-06/2026-07-12'],
+  ['yesterday', '2026-07-14/2026-07-14'],
+  ['a year ago', '2025-01-01/2025-12-31'],
+  ['fifty years ago', '1976-01-01/1976-12-31'],
+  ['in the last year', '2025-07-15/2026-07-15'],
+  ['the past five years', '2021-07-15/2026-07-15'],
+  ['last June', '2026-06-01/2026-06-30'],
+  ['last July', '2025-07-01/2025-07-31'],
+  ['last summer', '2025-06-01/2025-08-31'],
+  ['last winter', '2025-12-01/2026-02-28'],
+  ['before last year', '0001-01-01/2024-12-31'],
 ])('parseQuery reads "%s" as %s', (input, expectedIntervals) => {
   expect(formatIntervals(input)).toBe(expectedIntervals);
 });
@@ -75,9 +98,11 @@ it.each([
   ['16/6', '16 June, any year'],
   ['after 1970 before 1980', 'After 1970, before 1980'],
   ['before the late seventies', 'Before late 1970s'],
+  ['last year', '2025'],
+  ['last summer', 'Summer 2025'],
   ['aged 20', 'Age 20 (1976 – 1977)'],
 ])('parseQuery labels "%s" as "%s"', (input, expectedLabel) => {
-  expect(parseQuery(input, SUBJECT).date?.label).toBe(expectedLabel);
+  expect(parseQuery(input, CONTEXT).date?.label).toBe(expectedLabel);
 });
 
 it.each([
@@ -88,8 +113,12 @@ it.each([
   'marathon 42',
   'June Smith',
   'protest march',
+  'my last year at school',
+  'Dad’s last summer',
+  'the last two years of the war',
+  'last dance',
 ])('parseQuery does not filter "%s" by date', input => {
-  expect(getDateFilter(parseQuery(input, SUBJECT))).toBeNull();
+  expect(getDateFilter(parseQuery(input, CONTEXT))).toBeNull();
 });
 
 it.each([
@@ -101,7 +130,7 @@ it.each([
   ['flower show', [['flower'], ['show']]],
   ['photos', [['photos']]],
 ])('parseQuery requires of "%s" the words %j', (input, expectedPhrases) => {
-  expect(parseQuery(input, SUBJECT).phrases).toEqual(expectedPhrases);
+  expect(parseQuery(input, CONTEXT).phrases).toEqual(expectedPhrases);
 });
 
 it('expandFigures keeps the number of tokens', () => {
@@ -121,7 +150,7 @@ it('expandFigures keeps the number of tokens', () => {
 });
 
 it('parseQuery removes a date with its preposition from the text', () => {
-  expect(parseQuery('Tom in the 1960s at sea', SUBJECT).text).toBe(
+  expect(parseQuery('Tom in the 1960s at sea', CONTEXT).text).toBe(
     'Tom at sea',
   );
 });
@@ -133,11 +162,9 @@ it('parseQuery widens an age to a birth that is known only by its year', () => {
     isApproximate: false,
   } as const;
 
-  expect(formatIntervals('aged 20', { ...SUBJECT, birth })).toBe(
-    '1976-01-01/1977-12-30',
-  );
+  expect(formatIntervals('aged 20', birth)).toBe('1976-01-01/1977-12-30');
 });
 
 it('parseQuery gives an age no interval without a birth', () => {
-  expect(formatIntervals('aged 20', { ...SUBJECT, birth: null })).toBe('');
+  expect(formatIntervals('aged 20', null)).toBe('');
 });

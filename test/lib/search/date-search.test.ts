@@ -87,7 +87,7 @@ it.each([
   },
 );
 
-it('lists a moment inside the period before one that only reaches into it', async () => {
+it('lists a moment inside the period before one that only overlaps it', async () => {
   await addDatedMoment('The mill', '1970', '1985');
   await addDatedMoment('Wedding', '1979-06-16');
 
@@ -116,7 +116,7 @@ it('counts an age from the storyteller’s birth', async () => {
   expect(await searchTitles('when I was 20')).toEqual(['On the birthday']);
 });
 
-it('holds related moments to the date', async () => {
+it('filters related moments by the date', async () => {
   await addDatedMoment('Early beach', '1965');
   await addDatedMoment('Late beach', '1975');
   const embedder = new FakeEmbedder({ seaside: 0, beach: 10 });

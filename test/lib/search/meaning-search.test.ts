@@ -151,6 +151,15 @@ describe('searchMeaning', () => {
       runSearch(story, 'query', AbortSignal.abort()),
     ).rejects.toThrow(CancelledError);
   });
+
+  it('embeds no queued moment once it is cancelled', async () => {
+    const story = await createStoryWithFakeEmbedder();
+    await addMoment(story, { title: 'close' });
+
+    await Promise.allSettled([runSearch(story, 'query', AbortSignal.abort())]);
+
+    expect(story.embedder.embeddedTexts).toEqual(['query']);
+  });
 });
 
 describe('the bundled model', () => {

@@ -15,13 +15,13 @@ beforeEach(async () => {
   story = await createTestStory({ isPremium: true });
 });
 
-async function getSuggestion(input: string, keepsKnownWords = false) {
+async function getSuggestion(input: string, skipsKnownWords = false) {
   await updateKeywordIndex(story);
   const phrases = parseKeywords(input);
   return suggestSpelling(story, story.storyId, {
     input,
     phrases,
-    keepsKnownWords,
+    skipsKnownWords,
   });
 }
 
@@ -47,7 +47,7 @@ it('suggests the name of a person who is in no moment', async () => {
   expect(await getSuggestion('katherine')).toBe('catherine');
 });
 
-it('keeps a word that the model knows when asked to', async () => {
+it('skips a word that the model knows when skipsKnownWords is set', async () => {
   await addMoment(story, { title: 'Carried over the step' });
 
   expect(await getSuggestion('married', true)).toBeNull();
