@@ -116,3 +116,8 @@ export function buildPartialDate({
   const precision = day ? 'day' : month ? 'month' : 'year';
   return { date, precision, isApproximate: false };
 }
+
+export function buildApproximateYear(year: number): PartialDate | null {
+  const date = buildPartialDate({ year });
+  return date && { ...date, isApproximate: true };
+}

@@ -3,7 +3,7 @@ import { getYear, type PartialDate } from '../dates';
 import { isDeathBeforeBirth } from '../family/person-input';
 import { MAX_NOTE_LENGTH } from '../person';
 import { formatNumber, truncateToLength } from '../text';
-import { buildPartialDate } from './calendars';
+import { buildApproximateYear } from './calendars';
 import { OWN_SOURCE, type GedcomWarning } from './gedcom-file';
 import { unescapeText } from './parse-lines';
 import type { PersonRecord } from './read-person';
@@ -74,8 +74,7 @@ export function describeUnreadDate(text: string, eventName: string): string {
 
 /** A baptism or a burial stands in for an unknown birth or death. */
 function toApproximateYear(date: PartialDate | null): PartialDate | null {
-  const year = date && buildPartialDate({ year: getYear(date.date) });
-  return year && { ...year, isApproximate: true };
+  return date && buildApproximateYear(getYear(date.date));
 }
 
 function joinNotes(

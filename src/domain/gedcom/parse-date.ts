@@ -1,5 +1,6 @@
 import { getDateParts, getYear, type PartialDate } from '../dates';
 import {
+  buildApproximateYear,
   buildPartialDate,
   convertToGregorian,
   FOREIGN_CALENDARS,
@@ -27,6 +28,9 @@ const DAY_FIRST_PATTERN =
 const MONTH_FIRST_PATTERN = /^([A-Z]+) (\d\d?)(?:ST|ND|RD|TH)? (\d{3,4})$/;
 const YEAR_FIRST_PATTERN = /^(\d{4})[ -]([A-Z]{3,})(?:[ -](\d\d?))?$/;
 const ISO_PATTERN = /^(\d{4})[ /-](\d\d?)[ /-](\d\d?)$/;
+const YEAR_MONTH_PATTERN = /^(\d\d(\d\d))[ /-](0[1-9]|1[0-2])$/;
+/** "1800s" usually means the century, so before 1900 a round hundred is no decade. */
+const DECADE_PATTERN = /^(?:THE )?(\d\d[1-9]0|1900|2000)(?:['’]?S|ER)$/;
 const COMPACT_ISO_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
 const NUMERIC_PATTERN = /^(?:(\d\d?)[ /-])?(\d\d?)[ /-](\d{4})$/;
 
@@ -51,6 +55,8 @@ export function parseGedcomDate(
   }
 
   const unqualifiedText = text.replace(QUALIFIER_PATTERN, '');
+  const decade = DECADE_PATTERN.exec(unqualifiedText);
+  if (decade) return buildApproximateYear(Number(decade[1]) + 5);
   const date = parseSingleDate(unqualifiedText, order);
   return date && unqualifiedText !== text
     ? { ...date, isApproximate: true }
@@ -91,10 +97,9 @@ function getMiddleYear(
   end: PartialDate | null,
 ): PartialDate | null {
   if (!start || !end) return null;
-  const date = buildPartialDate({
-    year: Math.floor((getYear(start.date) + getYear(end.date)) / 2),
-  });
-  return date && { ...date, isApproximate: true };
+  return buildApproximateYear(
+    Math.floor((getYear(start.date) + getYear(end.date)) / 2),
+  );
 }
 
 function parseSingleDate(
@@ -142,6 +147,11 @@ function parseSingleDate(
 function toDayFirst(text: string, order: DateOrder | null): string {
   const iso = ISO_PATTERN.exec(text) ?? COMPACT_ISO_PATTERN.exec(text);
   if (iso) return joinNumbers(Number(iso[3]), Number(iso[2]), iso[1]);
+
+  const yearMonth = YEAR_MONTH_PATTERN.exec(text);
+  // "1905-09" may also be the years 1905 to 1909.
+  if (yearMonth && Number(yearMonth[3]) <= Number(yearMonth[2]))
+    return joinNumbers(0, Number(yearMonth[3]), yearMonth[1]);
 
   const numeric = NUMERIC_PATTERN.exec(text);
   if (!numeric) {
