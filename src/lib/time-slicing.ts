@@ -18,13 +18,13 @@ export function runSlice<Result>(
 /** Runs `steps` to the end. Between slices it awaits `onPause`, lets the UI run and checks `signal`. */
 export async function runInSlices<Result>(
   steps: Steps<Result>,
-  signal: AbortSignal,
+  signal?: AbortSignal,
   onPause?: () => Promise<void>,
 ): Promise<Result> {
   for (;;) {
     const step = runSlice(steps);
     if (step.done) return step.value;
     await Promise.all([onPause?.(), yieldToEventLoop()]);
-    throwIfCancelled(signal);
+    if (signal) throwIfCancelled(signal);
   }
 }

@@ -4,10 +4,11 @@ import { DEFAULT_INCLUSIONS } from '@/domain/gedcom/plan/import-request';
 import { matchPeople } from '@/domain/gedcom/plan/match-people';
 import { planImport } from '@/domain/gedcom/plan/plan-import';
 import { readGedcom } from '@/domain/gedcom/read-gedcom';
+import { runSteps } from '@/domain/steps';
 import { importGedcom, readImportTarget } from '@/lib/gedcom/import-gedcom';
-import type { TestStory } from './factories';
-import { readTestFamily } from './family-factories';
-import { buildGedcom } from './gedcom';
+import { createTestStory, type TestStory } from './factories';
+import { addTestPerson, addTestSelf, readTestFamily } from './family-factories';
+import { buildGedcom, SMALL_FAMILY } from './gedcom';
 
 /** `source` is a file's text, or the records of `buildGedcom`. */
 function buildRequest({ storyId }: TestStory, source, choices) {
@@ -32,7 +33,8 @@ export async function planTestImport(story: TestStory, source, choices = {}) {
   const target = await story.database.read(connection =>
     readImportTarget(connection, story.storyId),
   );
-  return planImport(matchPeople(file, identities, target), inclusions, target);
+  const matching = runSteps(matchPeople(file, identities, target));
+  return planImport(matching, inclusions, target);
 }
 
 /** Returns the story's family afterwards. */
@@ -73,5 +75,28 @@ export function mapKinships({ people, relations }) {
     people
       .filter(({ id }) => kinships.has(id))
       .map(({ id, name }) => [name, kinships.get(id)]),
+  );
+}
+
+export async function createImportedStory(records = SMALL_FAMILY) {
+  const story = await createTestStory();
+  const family = await importTestFile(story, records);
+  const findId = name => family.people.find(person => person.name === name).id;
+  return { story, family, findId };
+}
+
+/** Zoë, with one relative whom the user typed. */
+export async function createTypedStory(kind, name, details = {}) {
+  const story = await createTestStory();
+  const self = await addTestSelf(story, { name: 'Zoë Hale' });
+  await addTestPerson(story, name, { kind, anchorId: self.id }, details);
+  return story;
+}
+
+export async function listQuestions(story, records, choices = {}) {
+  const { questions } = await planTestImport(story, records, choices);
+  return questions.map(
+    ({ storyNode, fileNode }) =>
+      `${storyNode.person.name} = ${fileNode.person.name}`,
   );
 }

@@ -12,6 +12,20 @@ export const SMALL_FAMILY = [
   '0 @F1@ FAM|1 HUSB @I2@|1 WIFE @I3@|1 CHIL @I1@|1 MARR|2 DATE JUN 1951',
 ];
 
+export const SMALL_FAMILY_NAMES = [
+  'Arthur John Hale',
+  'Edith Cole',
+  'Zoë Hale',
+];
+
+/** SMALL_FAMILY with another daughter, whose record ends with `lines`. */
+export function buildSister(name: string, lines = '') {
+  return [
+    ...SMALL_FAMILY,
+    `0 @S@ INDI|1 NAME ${name} /Hale/|1 SEX F|1 FAMC @F1@|${lines}`,
+  ];
+}
+
 /** A line of descent in which person 1 is the youngest. */
 export function buildAncestors(personCount: number) {
   return Array.from(

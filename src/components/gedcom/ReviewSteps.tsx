@@ -42,9 +42,12 @@ export function ReviewSteps({
   const [shownList, setShownList] = useState<ImportListName | null>(null);
   const request = { file, storyId, identities, inclusions, includesMoments };
   const { mutate: importFile, isPending, isSuccess } = useImportGedcom(request);
-  const preview = useImportPreview(request, isPending || isSuccess);
-  const { answers } = identities;
-  const isSettled = useIsSettled(answers.length);
+  const { preview, isStale } = useImportPreview(
+    request,
+    isPending || isSuccess,
+  );
+  const { answers } = preview?.plan.matching.identities ?? identities;
+  const isDisabled = !useIsSettled(answers.length) || isStale;
   const questions = skipsQuestions ? [] : (preview?.plan.questions ?? []);
 
   if (questions[0]) {
@@ -53,7 +56,7 @@ export function ReviewSteps({
         question={questions[0]}
         answeredCount={answers.length}
         openCount={questions.length}
-        isDisabled={!isSettled}
+        isDisabled={isDisabled}
         subjectName={subjectName}
         addsDetails
         onAnswer={answer => onChangeAnswers([...answers, answer])}
@@ -112,7 +115,7 @@ export function ReviewSteps({
           includesMissingDetails={inclusions.includesMissingDetails}
           includesMoments={includesMoments}
           isImporting={isPending}
-          isDisabled={!isSettled}
+          isDisabled={isDisabled}
           onChangeIncludesMissingDetails={includesMissingDetails =>
             setInclusions({ ...inclusions, includesMissingDetails })
           }

@@ -14,6 +14,7 @@ import {
   PersonMatcher,
   type NodePair,
 } from '../gedcom/plan/person-matcher';
+import { runSteps } from '../steps';
 import type { Person } from '../person';
 import { getConfirmationKey, getPersonOrigin, listPersonKeys } from './origins';
 import type { ReceiveTarget } from './receive-target';
@@ -60,8 +61,8 @@ export function matchPeople(
       ? []
       : matcher
           .listPairs(node, listNamesakes(node))
-          .filter(pair => matcher.judgePair(pair) !== 'different');
-  matcher.matchCertain(fileGraph.nodes.flatMap(listCandidates));
+          .filter(pair => matcher.comparePair(pair) !== 'different');
+  runSteps(matcher.matchCertain(fileGraph.nodes.flatMap(listCandidates)));
   // A sent file has few relations, so the matcher has no evidence for a name such as "Mum" or "Peter".
   const findByNameAlone = (fileNode: FamilyNode): NodePair | undefined =>
     (hasGivenName(fileNode.person)

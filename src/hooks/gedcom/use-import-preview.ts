@@ -1,3 +1,5 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { getTableName } from 'drizzle-orm';
 import { useId, useMemo } from 'react';
 import { settings } from '@/db/schema/device';
 import { people, relations } from '@/db/schema/records';
@@ -6,7 +8,8 @@ import type { ImportRequest } from '@/domain/gedcom/plan/import-request';
 import { matchPeople } from '@/domain/gedcom/plan/match-people';
 import { planImport, type ImportPlan } from '@/domain/gedcom/plan/plan-import';
 import { readImportTarget } from '@/lib/gedcom/import-gedcom';
-import { useDatabaseQuery } from '../use-database-query';
+import { runInSlices } from '@/lib/time-slicing';
+import { useServices } from '../use-services';
 
 export interface ImportPreview {
   plan: ImportPlan;
@@ -15,32 +18,42 @@ export interface ImportPreview {
   overLimitMomentCount: number;
 }
 
-/** Plans again when Premium is unlocked or sync changes the tree, unless `isFrozen`. */
+/**
+ * Plans again when Premium is unlocked or sync changes the tree, unless `isFrozen`.
+ * While `isStale`, `preview` is that of the previous `identities`.
+ */
 export function useImportPreview(
   { file, storyId, identities, inclusions }: ImportRequest,
   isFrozen: boolean,
-): ImportPreview | undefined {
+): { preview: ImportPreview | undefined; isStale: boolean } {
+  const { database } = useServices();
   const visitId = useId();
-  const { data: target } = useDatabaseQuery({
-    key: ['gedcomTarget', visitId, storyId],
-    tables: [settings, people, relations],
-    isEnabled: !isFrozen,
-    read: connection => readImportTarget(connection, storyId),
+  const { data, isPlaceholderData } = useQuery({
+    queryKey: ['gedcomMatching', visitId, storyId, identities],
+    queryFn: async ({ signal }) => {
+      const target = await database.read(connection =>
+        readImportTarget(connection, storyId),
+      );
+      const steps = matchPeople(file, identities, target);
+      return { target, matching: await runInSlices(steps, signal) };
+    },
+    meta: { tableNames: [settings, people, relations].map(getTableName) },
+    enabled: !isFrozen,
+    placeholderData: keepPreviousData,
+    // A result holds two cyclic graphs, which can neither be compared nor retained cheaply.
+    structuralSharing: false,
+    gcTime: 0,
   });
-  // Each step takes a noticeable time for thousands of people.
-  const matching = useMemo(
-    () => target && matchPeople(file, identities, target),
-    [file, identities, target],
-  );
-  return useMemo(() => {
-    if (!matching || !target) return undefined;
-    const plan = planImport(matching, inclusions, target);
+  const preview = useMemo(() => {
+    if (!data) return undefined;
+    const plan = planImport(data.matching, inclusions, data.target);
     const eventCount = listEventMoments(plan).length;
-    const momentCount = Math.min(eventCount, target.momentCapacity);
+    const momentCount = Math.min(eventCount, data.target.momentCapacity);
     return {
       plan,
       momentCount,
       overLimitMomentCount: eventCount - momentCount,
     };
-  }, [matching, inclusions, target]);
+  }, [data, inclusions]);
+  return { preview, isStale: isPlaceholderData };
 }

@@ -1,12 +1,14 @@
 import { difference, pickBy } from 'es-toolkit';
-import { v4 as createUuid } from 'uuid';
 import type { Connection, Transaction } from '@/db/database';
-import { insertRecords, updateRecords } from '@/db/records';
+import { insertRecordsImplicitly, updateRecords } from '@/db/records';
 import { listDeletedFamily } from '@/db/repositories/deleted-family';
 import { listPeopleByIds } from '@/db/repositories/people';
 import { readSetting, writeSetting } from '@/db/repositories/settings';
-import { UNSET_FLAG, updateFlag } from '@/domain/enable-wins-flag';
-import { listEventMoments } from '@/domain/gedcom/plan/event-moments';
+import { readUsedIds } from '@/db/repositories/used-ids';
+import {
+  createRecords,
+  type ImportedRecords,
+} from '@/domain/gedcom/plan/create-records';
 import { getLinkKey, hashText } from '@/domain/gedcom/plan/import-keys';
 import type {
   ImportRequest,
@@ -14,23 +16,16 @@ import type {
 } from '@/domain/gedcom/plan/import-request';
 import { matchPeople } from '@/domain/gedcom/plan/match-people';
 import { planImport, type ImportPlan } from '@/domain/gedcom/plan/plan-import';
-import type { Moment } from '@/domain/moment';
-import type { Person, Relation } from '@/domain/person';
 import type { AppServices } from '../app-services';
 import { readFamily } from '../family/read-family';
 import { readRemainingCapacity } from '../premium/entitlement';
+import { runInSlices } from '../time-slicing';
 import {
   getImportHistorySetting,
   hashMoment,
   hashPerson,
   type ImportReceipt,
 } from './import-history';
-
-interface NewRecords {
-  people: Person[];
-  relations: Relation[];
-  moments: Moment[];
-}
 
 export async function readImportTarget(
   connection: Connection,
@@ -49,24 +44,29 @@ export async function readImportTarget(
   };
 }
 
-/** Imports all of the plan or nothing, and keeps what `undoLastImport` needs. */
+/** Imports all of the plan or nothing, and stores what `undoLastImport` needs. */
 export function importGedcom(
   { database }: Pick<AppServices, 'database'>,
   { file, storyId, identities, inclusions, includesMoments }: ImportRequest,
 ): Promise<void> {
   return database.write(async transaction => {
     const target = await readImportTarget(transaction, storyId);
-    const plan = planImport(
-      matchPeople(file, identities, target),
-      inclusions,
-      target,
-    );
+    const matching = await runInSlices(matchPeople(file, identities, target));
+    const plan = planImport(matching, inclusions, target);
     const importedAt = transaction.clock.getTime();
-    const momentCount = includesMoments ? target.momentCapacity : 0;
-    const records = createRecords(plan, storyId, importedAt, momentCount);
-    await insertRecords(transaction, 'person', records.people);
-    await insertRecords(transaction, 'relation', records.relations);
-    await insertRecords(transaction, 'moment', records.moments);
+    const records = await runInSlices(
+      createRecords(plan, {
+        storyId,
+        usedIds: await readUsedIds(transaction, [
+          'person',
+          'relation',
+          'moment',
+        ]),
+        createdAt: importedAt,
+        maxMomentCount: includesMoments ? target.momentCapacity : 0,
+      }),
+    );
+    await writeRecords(transaction, records);
     const changes = await writeGainedDetails(transaction, plan);
 
     const earlierHashes = [...target.importedHashes];
@@ -92,49 +92,20 @@ export function importGedcom(
   });
 }
 
-function createRecords(
-  plan: ImportPlan,
-  storyId: string,
-  createdAt: number,
-  maxMomentCount: number,
-): NewRecords {
-  // People of one `createdAt` are read by id, and their order decides ties between generations.
-  const sortedIds = plan.people.map(() => createUuid()).sort();
-  const newIds = new Map(
-    plan.people.map(({ id }, index) => [id, sortedIds[index]]),
+async function writeRecords(
+  transaction: Transaction,
+  { people, relations, moments }: ImportedRecords,
+): Promise<void> {
+  await insertRecordsImplicitly(
+    transaction,
+    'person',
+    people.map(person => ({ ...person, isSelf: false })),
   );
-  const toStoryId = (id: string): string => newIds.get(id) ?? id;
-  const events =
-    maxMomentCount > 0 ? listEventMoments(plan).slice(0, maxMomentCount) : [];
-  return {
-    people: plan.people.map(person => ({
-      ...person,
-      id: toStoryId(person.id),
-      storyId,
-      createdAt,
-    })),
-    relations: plan.links.map(link => ({
-      ...link,
-      id: createUuid(),
-      storyId,
-      fromPersonId: toStoryId(link.fromPersonId),
-      toPersonId: toStoryId(link.toPersonId),
-      qualifier: link.qualifier ?? null,
-    })),
-    moments: events.map(({ isPrivate, personIds, ...event }) => ({
-      ...event,
-      id: createUuid(),
-      storyId,
-      text: '',
-      endDate: null,
-      isSeasonal: false,
-      categoryId: null,
-      personIds: personIds.map(toStoryId),
-      privateFlag: updateFlag(UNSET_FLAG, isPrivate),
-      sourceId: null,
-      createdAt,
-    })),
-  };
+  // The user chose self, so it is an edit, which another device's import cannot overwrite.
+  const selfIds = people.filter(({ isSelf }) => isSelf).map(({ id }) => id);
+  await updateRecords(transaction, 'person', selfIds, { isSelf: true });
+  await insertRecordsImplicitly(transaction, 'relation', relations);
+  await insertRecordsImplicitly(transaction, 'moment', moments);
 }
 
 async function writeGainedDetails(
@@ -156,7 +127,7 @@ async function writeGainedDetails(
   return changes;
 }
 
-function listImportedHashes({ people, relations }: NewRecords): number[] {
+function listImportedHashes({ people, relations }: ImportedRecords): number[] {
   return [
     ...people.flatMap(({ importId }) => importId ?? []),
     ...relations.map(getLinkKey),

@@ -9,7 +9,7 @@ import { personSchema, type Person } from '@/domain/person';
 /** From a record's id to the hash of its content, which shows whether it has been edited. */
 const contentHashesSchema = z.record(z.string(), z.number());
 
-/** What undoing an import needs. It holds no name or note, so it outlives no purge. */
+/** What undoing an import needs. It holds no name or note, so a purge need not clear it. */
 const receiptSchema = z.object({
   importedAt: z.number(),
   people: contentHashesSchema,

@@ -1,12 +1,16 @@
-import { difference } from 'es-toolkit';
+import { difference, intersection } from 'es-toolkit';
+import { isOneOf } from '@/db/conditions';
 import type { Connection, Transaction } from '@/db/database';
 import { purgeRecords } from '@/db/purge';
 import { deleteRecords, updateRecords } from '@/db/records';
 import { listMomentTags } from '@/db/repositories/moment-selection';
 import { listMomentsByIds } from '@/db/repositories/moments';
 import { listPeopleByIds, listRelations } from '@/db/repositories/people';
-import { listPhotos } from '@/db/repositories/photos';
+import { listDependentRows } from '@/db/repositories/record-rows';
 import { readSetting, writeSetting } from '@/db/repositories/settings';
+import { listUnsavedEdits } from '@/db/repositories/unsaved-edits';
+import { collectTaggedIds } from '@/domain/shareable-story';
+import { listOwnerIds } from '@/domain/sync/sync-record';
 import type { AppServices } from '../app-services';
 import {
   getImportHistorySetting,
@@ -41,7 +45,7 @@ export async function findLastImport(
 }
 
 /**
- * Removes what the last import added, and takes back what it filled in. A person or a
+ * Removes what the last import added, and reverts the details that it filled in. A person or a
  * moment that the user has worked on since goes to Recently deleted, and is not purged.
  */
 export function undoLastImport(
@@ -56,6 +60,7 @@ export function undoLastImport(
     );
     if (!lastReceipt) return;
     await removeMoments(transaction, lastReceipt);
+    await removeLinks(transaction, storyId, lastReceipt);
     await removePeople(transaction, storyId, lastReceipt);
     await revertChanges(transaction, lastReceipt);
     await writeSetting(transaction, setting, {
@@ -73,13 +78,36 @@ async function removeMoments(
     transaction,
     Object.keys(receipt.moments),
   );
+  const momentIds = moments.map(getId);
+  const ownerIds = await listOwnersOfLaterEdits(
+    transaction,
+    momentIds,
+    receipt,
+  );
   const untouchedMoments = moments.filter(
     moment =>
       hashMoment(moment) === receipt.moments[moment.id] &&
-      moment.photos.length === 0,
+      !ownerIds.has(moment.id),
   );
-  await deleteRecords(transaction, 'moment', moments.map(getId));
+  await deleteRecords(transaction, 'moment', momentIds);
   await purgeRecords(transaction, 'moment', untouchedMoments.map(getId));
+}
+
+/** A link of an imported person is not deleted: it is purged or restored with them. */
+async function removeLinks(
+  transaction: Transaction,
+  storyId: string,
+  receipt: ImportReceipt,
+): Promise<void> {
+  const existingPeopleLinks = (
+    await listRelations(transaction, storyId)
+  ).filter(
+    ({ fromPersonId, toPersonId }) =>
+      !(fromPersonId in receipt.people || toPersonId in receipt.people),
+  );
+  const ids = intersection(existingPeopleLinks.map(getId), receipt.relationIds);
+  await deleteRecords(transaction, 'relation', ids);
+  await purgeRecords(transaction, 'relation', ids);
 }
 
 async function removePeople(
@@ -87,31 +115,46 @@ async function removePeople(
   storyId: string,
   receipt: ImportReceipt,
 ): Promise<void> {
-  await deleteRecords(transaction, 'relation', receipt.relationIds);
-  await purgeRecords(transaction, 'relation', receipt.relationIds);
-
   const people = await listPeopleByIds(
     transaction,
     Object.keys(receipt.people),
   );
   const personIds = people.map(getId);
-  const referencedIds = new Set([
-    ...(await listPhotos(transaction, personIds)).map(({ ownerId }) => ownerId),
-    ...(await listMomentTags(transaction, storyId)).flatMap(
-      moment => moment.personIds,
-    ),
-    ...(await listRelations(transaction, storyId)).flatMap(relation => [
-      relation.fromPersonId,
-      relation.toPersonId,
-    ]),
-  ]);
+  const ownerIds = await listOwnersOfLaterEdits(
+    transaction,
+    personIds,
+    receipt,
+  );
+  const taggedIds = collectTaggedIds(
+    await listMomentTags(transaction, storyId),
+  );
   const untouchedPeople = people.filter(
     person =>
       hashPerson(person) === receipt.people[person.id] &&
-      !referencedIds.has(person.id),
+      !ownerIds.has(person.id) &&
+      !taggedIds.has(person.id),
   );
   await deleteRecords(transaction, 'person', personIds);
   await purgeRecords(transaction, 'person', untouchedPeople.map(getId));
+}
+
+/** Lists the owners of the drafts, and of the dependents of `ids` that the import did not add. */
+async function listOwnersOfLaterEdits(
+  connection: Connection,
+  ids: string[],
+  receipt: ImportReceipt,
+): Promise<Set<string>> {
+  const importedIds = new Set(receipt.relationIds);
+  const rows = await listDependentRows(connection, column =>
+    isOneOf(column, ids),
+  );
+  const unsavedEdits = await listUnsavedEdits(connection);
+  return new Set([
+    ...rows.flatMap(({ record }) =>
+      importedIds.has(record.id) ? [] : listOwnerIds(record),
+    ),
+    ...unsavedEdits.flatMap(({ ownerIds }) => ownerIds),
+  ]);
 }
 
 /** A person who has been edited since is left as they are. */

@@ -22,26 +22,26 @@ export function chooseParentSets(
   const chosenSets = new Map<string, ParentSet>();
   if (parentSetsByChild.size === 0) return chosenSets;
   const { relativeIds, claimedChildIds } = indexLinks(file);
-  const reachedIds = new Set([selfId]);
+  const visitedIds = new Set([selfId]);
 
   function chooseSet(childId: string, sets: ParentSet[]): void {
     if (chosenSets.has(childId)) return;
     const defaultSet = sets[getDefaultSetIndex(sets)];
     const set = maxBy(
       defaultSet ? [defaultSet, ...sets] : [],
-      other => listParentIds(other).filter(id => reachedIds.has(id)).length,
+      other => listParentIds(other).filter(id => visitedIds.has(id)).length,
     );
     if (!set) return;
     chosenSets.set(childId, set);
-    [childId, ...listParentIds(set)].forEach(id => reachedIds.add(id));
+    [childId, ...listParentIds(set)].forEach(id => visitedIds.add(id));
   }
 
   const selfSet = parentSetsByChild.get(selfId)?.[parentSetIndex ?? -1];
   if (selfSet) chooseSet(selfId, [selfSet]);
   // A Set's iterator also visits the ids that are added while it runs.
-  for (const id of reachedIds) {
+  for (const id of visitedIds) {
     chooseSet(id, parentSetsByChild.get(id) ?? []);
-    relativeIds.get(id)?.forEach(relativeId => reachedIds.add(relativeId));
+    relativeIds.get(id)?.forEach(relativeId => visitedIds.add(relativeId));
     for (const childId of claimedChildIds.get(id) ?? []) {
       const sets = parentSetsByChild.get(childId) ?? [];
       chooseSet(

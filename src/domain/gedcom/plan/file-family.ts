@@ -101,10 +101,12 @@ function describeOtherParents(
     listParentIds(set).flatMap(id => peopleById.get(id) ?? []);
 
   for (const [childId, chosenSet] of chosenSets) {
-    const keptParents = listParents(chosenSet);
+    const chosenParents = listParents(chosenSet);
     const others = (file.parentSetsByChild.get(childId) ?? []).map(set => ({
       pedigree: set.pedigree,
-      parents: listParents(set).filter(parent => !keptParents.includes(parent)),
+      parents: listParents(set).filter(
+        parent => !chosenParents.includes(parent),
+      ),
     }));
     const sentences = others.flatMap(({ pedigree, parents }) => {
       const named = parents.filter(parent => !parent.isConfidential);
@@ -116,7 +118,7 @@ function describeOtherParents(
     notesById.set(childId, sentences.join(' '));
     warnings.push({
       personId: childId,
-      userMessage: `${peopleById.get(childId)?.name}: the tree holds two parents, so it keeps ${joinNames(keptParents)}, and not ${joinNames(others.flatMap(({ parents }) => parents))}.`,
+      userMessage: `${peopleById.get(childId)?.name}: the tree holds two parents, so it keeps ${joinNames(chosenParents)}, and not ${joinNames(others.flatMap(({ parents }) => parents))}.`,
     });
   }
   return { notesById, warnings };

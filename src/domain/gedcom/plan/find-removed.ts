@@ -9,15 +9,16 @@ import {
   type MatchNode,
 } from '../../family/matching/compare-people';
 import { createNameIndex } from '../../family/matching/find-matches';
+import { flatMapInSteps, type Steps } from '../../steps';
 import { hashText, toUidKey } from './import-keys';
 import type { ImportTarget } from './import-request';
 
 /** Finds the unmatched people of a file who were once in the story. */
-export function findRemovedIds(
+export function* findRemovedIds(
   fileGraph: FamilyGraph,
   matches: Map<MatchNode, FamilyNode>,
   { family, deleted, importedHashes }: ImportTarget,
-): Set<string> {
+): Steps<Set<string>> {
   if (deleted.people.length + importedHashes.size === 0) return new Set();
   const presentKeys = new Set(family.people.map(({ importId }) => importId));
   const deletedKeys = new Set(
@@ -46,6 +47,8 @@ export function findRemovedIds(
     );
   }
   return new Set(
-    fileGraph.nodes.filter(wasRemoved).map(({ person }) => person.id),
+    yield* flatMapInSteps(fileGraph.nodes, node =>
+      wasRemoved(node) ? [node.person.id] : [],
+    ),
   );
 }

@@ -1,5 +1,5 @@
 import type { RelationLink } from '../../family/graph';
-import type { GedcomPerson } from '../gedcom-file';
+import type { GedcomFile, GedcomPerson } from '../gedcom-file';
 
 /** The largest prime below 2^45, which keeps each step of `hashText` a safe integer. */
 const HASH_MODULUS = 35_184_372_088_777;
@@ -7,6 +7,12 @@ const HASH_MODULUS = 35_184_372_088_777;
 export function getImportId({ id, uid, name, birth }: GedcomPerson): string {
   // Every file has an @I1@, so the id alone identifies nobody.
   return uid === null ? [id, name, birth?.date].join('|') : toUidKey(uid);
+}
+
+/** Equal for two files only when they list the same people under the same ids. */
+export function getFileKey({ people }: GedcomFile): string {
+  const keys = people.map(person => `${person.id} ${getImportId(person)}`);
+  return String(hashText(keys.join()));
 }
 
 /** An export writes each person's id as their `uid`. */

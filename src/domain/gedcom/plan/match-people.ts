@@ -2,24 +2,21 @@ import { uniqBy } from 'es-toolkit';
 import { computeGenerations } from '../../family/generations';
 import {
   buildFamilyGraph,
-  listCloseRelatives,
   type FamilyGraph,
   type FamilyNode,
 } from '../../family/graph';
-import {
-  comparePeople,
-  type MatchNode,
-} from '../../family/matching/compare-people';
+import type { MatchNode } from '../../family/matching/compare-people';
 import { createNameIndex } from '../../family/matching/find-matches';
+import { getParsedNames } from '../../family/matching/parse-names';
+import { flatMapInSteps, type Steps } from '../../steps';
 import type { GedcomFile } from '../gedcom-file';
 import { buildFileFamily, type FileFamily } from './file-family';
 import { findRemovedIds } from './find-removed';
-import { isUidKey, toUidKey } from './import-keys';
 import type { IdentityChoices, ImportTarget } from './import-request';
 import { matchPlaceholders } from './match-placeholders';
+import { listReimportedPairs } from './match-reimported';
 import { isCrediblePick } from './match-self';
 import {
-  haveSameImportId,
   listConfirmedPairs,
   PersonMatcher,
   type NodePair,
@@ -33,7 +30,7 @@ export interface ImportMatching {
   identities: IdentityChoices;
   /** From a file's node to the story's. */
   matches: Map<MatchNode, FamilyNode>;
-  /** Parents in the file who take the place of a story's "Unknown parent". */
+  /** Parents in the file who stand in for a story's "Unknown parent". */
   standIns: NodePair[];
   /** At most one for each person of the file, nearest to the storyteller first. */
   questions: NodePair[];
@@ -44,31 +41,42 @@ export interface ImportMatching {
 }
 
 /** Matches what the user confirmed and what is certain, and lists a question for the rest. */
-export function matchPeople(
+export function* matchPeople(
   file: GedcomFile,
   identities: IdentityChoices,
   target: ImportTarget,
-): ImportMatching {
+): Steps<ImportMatching> {
   const fileFamily = buildFileFamily(file, identities);
+  yield;
   const fileGraph = fileFamily.graph;
   const storyGraph = buildFamilyGraph(
     target.family.people,
     target.family.relations,
   );
   const fileGenerations = computeGenerations(fileGraph.self);
+  const fileNodes =
+    storyGraph.nodes.length === 0
+      ? []
+      : listNearestFirst(fileGraph, fileGenerations);
+  yield;
   const matcher = new PersonMatcher(identities.answers);
   const confirmedPairs = listConfirmedPairs(
     identities.answers,
     fileGraph,
     storyGraph,
   );
+  [
+    ...confirmedPairs.filter(
+      ({ storyNode }) => !storyNode.person.isPlaceholder,
+    ),
+    ...(yield* listReimportedPairs(fileGraph, storyGraph)),
+  ].forEach(pair => matcher.addMatch(pair));
 
-  confirmedPairs
-    .filter(({ storyNode }) => !storyNode.person.isPlaceholder)
-    .forEach(pair => matcher.addMatch(pair));
-  listReimportedPairs(fileGraph, storyGraph).forEach(pair =>
-    matcher.addMatch(pair),
-  );
+  // Fills the cache of parsed names, which the name index would do in one long step.
+  for (const { person } of [...storyGraph.nodes, ...fileNodes]) {
+    getParsedNames(person);
+    yield;
+  }
   const selfPair = fileGraph.self &&
     storyGraph.self && { fileNode: fileGraph.self, storyNode: storyGraph.self };
   if (
@@ -77,26 +85,17 @@ export function matchPeople(
     isCrediblePick(selfPair, fileGraph)
   )
     matcher.addMatch(selfPair);
+  yield;
 
-  const fileNodes =
-    storyGraph.nodes.length === 0
-      ? []
-      : listNearestFirst(fileGraph, fileGenerations);
-  const listNamesakes = createNameIndex(storyGraph.nodes);
-  const listCandidates = (node: FamilyNode): NodePair[] =>
-    matcher.matches.has(node)
-      ? []
-      : matcher
-          .listPairs(node, listNamesakes(node))
-          .filter(pair => matcher.judgePair(pair) !== 'different');
-  // Following relatives first leaves few people for the slower search by name.
-  matcher.matchCertain(fileNodes.flatMap(node => matcher.listPairs(node)));
-  matcher.matchCertain(fileNodes.flatMap(listCandidates));
-
-  const placeholders = matchPlaceholders(matcher, fileNodes, confirmedPairs);
+  const uncertainPairs = yield* matchByDetails(matcher, fileNodes, storyGraph);
+  const placeholders = yield* matchPlaceholders(
+    matcher,
+    fileNodes,
+    confirmedPairs,
+  );
   const questions = [
     ...(selfPair && matcher.isOpen(selfPair) ? [selfPair] : []),
-    ...fileNodes.flatMap(node => listCandidates(node).slice(0, 1)),
+    ...uncertainPairs,
     ...placeholders.questions,
   ];
   return {
@@ -107,48 +106,30 @@ export function matchPeople(
     matches: matcher.matches,
     standIns: placeholders.standIns,
     questions: uniqBy(questions, ({ fileNode }) => fileNode),
-    removedIds: findRemovedIds(fileGraph, matcher.matches, target),
+    removedIds: yield* findRemovedIds(fileGraph, matcher.matches, target),
     fileGenerations,
   };
 }
 
-/** Pairs the people of an earlier import, or of the story's own export. */
-function listReimportedPairs(
-  fileGraph: FamilyGraph,
+/** Matches by names, dates and relatives where that is certain. Returns the other candidates. */
+function* matchByDetails(
+  matcher: PersonMatcher,
+  fileNodes: FamilyNode[],
   storyGraph: FamilyGraph,
-): NodePair[] {
-  const nodesByKey = new Map<string | null, FamilyNode>();
-  for (const node of storyGraph.nodes) {
-    nodesByKey.set(toUidKey(node.person.id), node);
-    if (node.person.importId !== null)
-      nodesByKey.set(node.person.importId, node);
-  }
-  return fileGraph.nodes.flatMap(fileNode => {
-    const storyNode = nodesByKey.get(fileNode.person.importId);
-    return storyNode && isSameRecord(fileNode, storyNode)
-      ? { fileNode, storyNode }
-      : [];
-  });
-}
-
-/** Two unrelated files can each hold an undated "@I2@ John Smith", so such an id needs support. */
-function isSameRecord(fileNode: FamilyNode, storyNode: FamilyNode): boolean {
-  const { importId, birth } = fileNode.person;
-  return (
-    isUidKey(importId ?? '') ||
-    (birth !== null && comparePeople(fileNode, storyNode) !== 'different') ||
-    hasReimportedRelative(fileNode, storyNode)
+): Steps<NodePair[]> {
+  const listNamesakes = createNameIndex(storyGraph.nodes);
+  const listCandidates = (node: FamilyNode): NodePair[] =>
+    matcher.matches.has(node)
+      ? []
+      : matcher
+          .listPairs(node, listNamesakes(node))
+          .filter(pair => matcher.comparePair(pair) !== 'different');
+  // Following relatives first leaves few people for the slower search by name.
+  yield* matcher.matchCertain(
+    yield* flatMapInSteps(fileNodes, node => matcher.listPairs(node)),
   );
-}
-
-function hasReimportedRelative(
-  fileNode: FamilyNode,
-  storyNode: FamilyNode,
-): boolean {
-  const storyRelatives = listCloseRelatives(storyNode);
-  return listCloseRelatives(fileNode).some(relative =>
-    storyRelatives.some(other => haveSameImportId(relative, other)),
-  );
+  yield* matcher.matchCertain(yield* flatMapInSteps(fileNodes, listCandidates));
+  return yield* flatMapInSteps(fileNodes, listCandidates);
 }
 
 function listNearestFirst(

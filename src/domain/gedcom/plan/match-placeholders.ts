@@ -1,23 +1,27 @@
 import type { FamilyNode } from '../../family/graph';
+import { flatMapInSteps, type Steps } from '../../steps';
 import type { NodePair, PersonMatcher } from './person-matcher';
 
 /**
- * Finds the new parents who can take the place of a story's "Unknown parent". That is
+ * Finds the new parents who can stand in for a story's "Unknown parent". That is
  * certain only when the file makes them the parent of all of the placeholder's children.
  */
-export function matchPlaceholders(
+export function* matchPlaceholders(
   matcher: PersonMatcher,
   fileNodes: FamilyNode[],
   confirmedPairs: NodePair[],
-): { standIns: NodePair[]; questions: NodePair[] } {
-  const pairs = fileNodes
-    .filter(({ person }) => !person.isPlaceholder)
-    .flatMap(fileNode => matcher.listPairs(fileNode))
-    .filter(
-      ({ fileNode, storyNode }) =>
-        storyNode.person.isPlaceholder &&
-        storyNode.children.some(child => hasChild(fileNode, child)),
-    );
+): Steps<{ standIns: NodePair[]; questions: NodePair[] }> {
+  const pairs = yield* flatMapInSteps(
+    fileNodes.filter(({ person }) => !person.isPlaceholder),
+    fileNode =>
+      matcher
+        .listPairs(fileNode)
+        .filter(
+          ({ storyNode }) =>
+            storyNode.person.isPlaceholder &&
+            storyNode.children.some(child => hasChild(fileNode, child)),
+        ),
+  );
   function hasChild(fileNode: FamilyNode, storyChild: FamilyNode): boolean {
     return fileNode.children.some(child =>
       matcher.isIdentical(child, storyChild),

@@ -12,6 +12,7 @@ import {
   type MatchNode,
   type PersonMatch,
 } from '../../family/matching/compare-people';
+import { flatMapInSteps, type Steps } from '../../steps';
 import type { MatchAnswer } from './import-request';
 
 export interface NodePair {
@@ -53,23 +54,25 @@ export class PersonMatcher {
   }
 
   /** Matches those of `pairs` that are certain, then their relatives in turn. */
-  matchCertain(pairs: NodePair[]): void {
+  *matchCertain(pairs: NodePair[]): Steps {
     let candidates = pairs;
     while (candidates.length > 0) {
-      const certainPairs = selectUnrivaled(
-        candidates.filter(pair => this.judgePair(pair) === 'same'),
+      const certainPairs = selectUnambiguous(
+        yield* flatMapInSteps(candidates, pair =>
+          this.comparePair(pair) === 'same' ? [pair] : [],
+        ),
       );
       certainPairs.forEach(pair => this.addMatch(pair));
       const relatives = certainPairs.flatMap(({ fileNode }) =>
         listCloseRelatives(fileNode),
       );
-      candidates = [...new Set(relatives)].flatMap(fileNode =>
+      candidates = yield* flatMapInSteps(new Set(relatives), fileNode =>
         this.listPairs(fileNode),
       );
     }
   }
 
-  /** Pairs `fileNode` with the story's people in the same place among its matched relatives, then with `others`. */
+  /** Pairs `fileNode` with the story's people in the same role to its matched relatives, then with `others`. */
   listPairs(fileNode: FamilyNode, others: FamilyNode[] = []): NodePair[] {
     if (this.matches.has(fileNode)) return [];
     const storyNodes = new Set([
@@ -89,7 +92,7 @@ export class PersonMatcher {
       .filter(pair => this.isOpen(pair));
   }
 
-  judgePair({ fileNode, storyNode }: NodePair): PersonMatch {
+  comparePair({ fileNode, storyNode }: NodePair): PersonMatch {
     const match = comparePeople(fileNode, storyNode, this.isIdentical);
     const sharesRelative = (): boolean =>
       listSharedRoles(fileNode, storyNode, this.isIdentical).length > 0;
@@ -127,8 +130,8 @@ export function haveSameImportId(
   );
 }
 
-/** Keeps the pairs in which each person has only the one candidate. An equal import id outranks a rival. */
-function selectUnrivaled(pairs: NodePair[]): NodePair[] {
+/** Selects the pairs with an equal import id, and those in which each person has one candidate. */
+function selectUnambiguous(pairs: NodePair[]): NodePair[] {
   const byFileNode = groupBy(pairs, ({ fileNode }) => fileNode.index);
   const byStoryNode = groupBy(pairs, ({ storyNode }) => storyNode.index);
   const [reimportedPairs, otherPairs] = partition(pairs, pair =>

@@ -14,7 +14,7 @@ export interface RefusedLink {
 }
 
 /**
- * Keeps the links that are new to `graph`, or add a qualifier to one of its own, and break
+ * Selects the links that are new to `graph`, or add a qualifier to one of its own, and break
  * none of its rules, and connects them in it. A link to someone outside `graph` is ignored.
  */
 export function selectValidLinks(
@@ -39,11 +39,11 @@ export function selectValidLinks(
       if (link.qualifier && !getQualifier(from, to)) links.push(link);
       continue;
     }
-    const rival =
+    const conflictingParent =
       link.kind === 'parent' &&
-      findRival(link, from, to, fileLinksByChild[link.toPersonId]);
-    const reason = rival
-      ? `${to.person.name} already has ${rival.person.name} as a parent.`
+      findConflictingParent(link, from, to, fileLinksByChild[link.toPersonId]);
+    const reason = conflictingParent
+      ? `${to.person.name} already has ${conflictingParent.person.name} as a parent.`
       : error?.userMessage;
     if (reason) {
       refusals.push({
@@ -73,7 +73,7 @@ export function describeRefusal(
  * Finds a parent whom the story gives `child`, and the file does not, in the role that
  * `parent` would take. Linking both would give the child one parent of each pair.
  */
-function findRival(
+function findConflictingParent(
   link: RelationLink,
   parent: FamilyNode,
   child: FamilyNode,
