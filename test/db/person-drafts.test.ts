@@ -1,9 +1,13 @@
 import { getPersonDraftSetting } from '@/db/repositories/person-drafts';
 import { readSetting, writeSetting } from '@/db/repositories/settings';
 import { deletePerson } from '@/lib/family/delete-person';
+import {
+  deleteDiscardedFiles,
+  listAttachmentFiles,
+} from '@/lib/photos/discarded-files';
 import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import { deleteStory } from '@/lib/stories/manage-stories';
-import { createTestStory } from '../support/factories';
+import { createTestStory, importTestPhoto } from '../support/factories';
 import { addTestPerson } from '../support/family-factories';
 
 const DRAFT = { note: 'She kept bees.' };
@@ -46,4 +50,18 @@ it('keeps a draft when another person is purged', async () => {
   await purgeDeletedRecords(story, 'person', [other.id]);
 
   expect(await readDraft()).toEqual(DRAFT);
+});
+
+it('retains the files of a draft’s portrait after the import times out', async () => {
+  const story = await createTestStory();
+  const portrait = await importTestPhoto(story);
+  const setting = getPersonDraftSetting(story.storyId, 'unconnected');
+  await story.database.write(transaction =>
+    writeSetting(transaction, setting, { portrait }),
+  );
+  story.clock.advanceDays(2);
+
+  await deleteDiscardedFiles(story);
+
+  expect(await listAttachmentFiles(story.fileSystem)).toHaveLength(2);
 });

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createSmallFamily, openPersonSheet } from '../support/family-screens';
-import { pressButton, renderApp, typeText } from '../support/render-app';
+import {
+  openTab,
+  press,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../support/render-app';
 
 const NOTE = 'She kept bees.';
 
@@ -23,6 +29,21 @@ it('keeps a typed note across a restart', async () => {
   await typeNoteAndRestart();
 
   expect(await screen.findByLabelText('Note')).toHaveDisplayValue(NOTE);
+});
+
+it('restores a new relative’s relationship after a restart', async () => {
+  const { story } = await createSmallFamily();
+  const app = await renderApp(story);
+  await openTab('Family');
+  await pressButton('Add a person');
+  await press('radio', 'Child');
+  await app.unmountAsync();
+
+  await renderApp(story);
+  await openTab('Family');
+  await pressButton('Add a person');
+
+  expect(await screen.findByRole('radio', { name: 'Child' })).toBeChecked();
 });
 
 it('drops the draft when its changes are discarded', async () => {

@@ -1,4 +1,3 @@
-import { isEqual, pickBy } from 'es-toolkit';
 import { z } from 'zod';
 import {
   dateInputSchema,
@@ -13,6 +12,7 @@ import { personSchema, type Person } from '../person';
 import type { ImportedPhoto } from '../photo';
 import { importedPhotoSchema } from '../schemas/photo';
 import { personInputSchema, type PersonInput } from './person-input';
+import { placementSchema } from './placement';
 
 const lifeDateSchema = partialDateSchema
   .omit({ date: true })
@@ -25,8 +25,17 @@ export const EMPTY_LIFE_DATE: LifeDate = {
   isApproximate: false,
 };
 
+const relationshipSchema = z.object({
+  anchorId: z.string(),
+  /** Null until the user says how the two are related. */
+  placement: placementSchema.nullable(),
+  /** Set when the relative is someone who is already in the story. */
+  linkedPersonId: z.string().nullable(),
+});
+export type Relationship = z.infer<typeof relationshipSchema>;
+
 /** The editor's values at any point, valid or not. */
-const personFormSchema = personSchema
+export const personFormSchema = personSchema
   .pick({ id: true, storyId: true, gender: true })
   .extend({
     name: z.string(),
@@ -39,24 +48,10 @@ const personFormSchema = personSchema
     /** Null for the living, and empty for a death whose date is unknown. */
     death: lifeDateSchema.nullable(),
     portrait: importedPhotoSchema.nullable(),
+    /** Null unless a relative is being added. */
+    relationship: relationshipSchema.nullable(),
   });
 export type PersonForm = z.infer<typeof personFormSchema>;
-
-/** The fields that an edit changed. A portrait's files are not kept for a draft. */
-export const personDraftSchema = personFormSchema
-  .omit({ id: true, storyId: true, portrait: true })
-  .partial();
-export type PersonDraft = z.infer<typeof personDraftSchema>;
-
-/** Holds only the differences, so that a change from another device to another field survives. */
-export function getPersonDraft(
-  savedForm: PersonForm,
-  form: PersonForm,
-): PersonDraft {
-  return personDraftSchema.parse(
-    pickBy(form, (value, field) => !isEqual(value, savedForm[field])),
-  );
-}
 
 /** Turns the form into what the use cases take, with an issue for each invalid field. */
 export const validPersonFormSchema = personFormSchema.transform(
@@ -102,10 +97,14 @@ export function toPersonInput(
   };
 }
 
-export function toPersonForm(input: PersonInput): PersonForm {
+export function toPersonForm(
+  input: PersonInput,
+  relationship: Relationship | null,
+): PersonForm {
   const emptyDeath = input.isDeceased ? EMPTY_LIFE_DATE : null;
   return personFormSchema.parse({
     ...input,
+    relationship,
     shortName: input.shortName ?? '',
     birthName: input.birthName ?? '',
     birthPlace: input.birthPlace ?? '',

@@ -1,4 +1,5 @@
-import type { Person } from '../person';
+import { z } from 'zod';
+import { relationSchema, type Person } from '../person';
 import { addLink, addMissingLinks } from './add-links';
 import { computeGenerations, isGenerationAllowed } from './generations';
 import {
@@ -6,7 +7,6 @@ import {
   listSiblings,
   type FamilyNode,
   type RelationLink,
-  type RelationQualifier,
 } from './graph';
 import { createParentLink, createPartnerLink } from './links';
 import { getShortName } from './person-text';
@@ -25,28 +25,40 @@ export const PLACEMENT_KINDS = [
 ] as const;
 export type PlacementKind = (typeof PLACEMENT_KINDS)[number];
 
-/** What a person is to the anchor. `qualifier` is that of the link which places them. */
-export type Placement = { anchorId: string; qualifier?: RelationQualifier } & (
-  | {
-      kind: 'parent';
-      /** The anchor's other parent, when the two are or were a couple. */
-      partnerId?: string;
-      partnerQualifier?: RelationQualifier;
-      /** The anchor's siblings who have this parent too. */
-      childIds?: string[];
-    }
-  | {
-      kind: 'partner';
-      /** The anchor's children who have this parent too. */
-      childIds?: string[];
-    }
-  | {
-      kind: 'sibling';
-      /** Defaults to all of `listShareableParents`. */
-      sharedParentIds?: string[];
-    }
-  | { kind: 'child'; otherParentId?: string | null }
-);
+const qualifierSchema = relationSchema.shape.qualifier.optional();
+const idsSchema = z.array(z.string()).optional();
+const anchorSchema = z.object({
+  anchorId: z.string(),
+  /** Of the link that places the person. */
+  qualifier: qualifierSchema,
+});
+
+/** What a person is to the anchor. */
+export const placementSchema = z.discriminatedUnion('kind', [
+  anchorSchema.extend({
+    kind: z.literal('parent'),
+    /** The anchor's other parent, when the two are or were a couple. */
+    partnerId: z.string().optional(),
+    partnerQualifier: qualifierSchema,
+    /** The anchor's siblings who have this parent too. */
+    childIds: idsSchema,
+  }),
+  anchorSchema.extend({
+    kind: z.literal('partner'),
+    /** The anchor's children who have this parent too. */
+    childIds: idsSchema,
+  }),
+  anchorSchema.extend({
+    kind: z.literal('sibling'),
+    /** Defaults to all of `listShareableParents`. */
+    sharedParentIds: idsSchema,
+  }),
+  anchorSchema.extend({
+    kind: z.literal('child'),
+    otherParentId: z.string().nullish(),
+  }),
+]);
+export type Placement = z.infer<typeof placementSchema>;
 
 /**
  * Returns `family` with the relations that `placement` implies for `personId`.

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { PHOTO_TABLES } from '@/db/repositories/photos';
 import { people, relations } from '@/db/schema/records';
@@ -8,6 +9,8 @@ import { readFamily, type StoredFamily } from '@/lib/family/read-family';
 import { readPortraits, type Portraits } from '@/lib/family/read-portraits';
 import { useActiveStory } from '../stories/use-active-story';
 import { useDatabaseQuery } from '../use-database-query';
+
+const QUERY_NAME = 'family';
 
 export interface FamilyDetails extends StoredFamily {
   graph: FamilyGraph;
@@ -24,7 +27,7 @@ export function useFamily(isEnabled = true): FamilyDetails | undefined {
   const { id: storyId, isOwnLife } = useActiveStory();
   // The graph is built outside the query, whose cache compares results recursively.
   const { data } = useDatabaseQuery({
-    key: ['family', storyId],
+    key: [QUERY_NAME, storyId],
     tables: [people, relations, ...PHOTO_TABLES],
     isEnabled,
     read: async connection => {
@@ -48,4 +51,10 @@ export function useFamily(isEnabled = true): FamilyDetails | undefined {
     details?.graph.self?.person,
   );
   return details && portraits && { ...details, portraits, subjectName };
+}
+
+/** Returns a function that resolves once `useFamily` has the latest writes. */
+export function useRefetchFamily(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({ queryKey: [QUERY_NAME] });
 }

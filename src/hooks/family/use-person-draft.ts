@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useCallback, useId, useMemo } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { getPersonDraftSetting } from '@/db/repositories/person-drafts';
@@ -6,11 +7,8 @@ import {
   writeSetting,
   type Setting,
 } from '@/db/repositories/settings';
-import {
-  getPersonDraft,
-  type PersonDraft,
-  type PersonForm,
-} from '@/domain/family/person-form';
+import { getPersonDraft, type PersonDraft } from '@/domain/family/person-draft';
+import type { PersonForm } from '@/domain/family/person-form';
 import type { StackParams } from '@/navigation/routes';
 import { useActiveStory } from '../stories/use-active-story';
 import { useAutosave } from '../use-autosave';
@@ -67,5 +65,6 @@ function useDraftSetting(params: EditorParams): Setting<PersonDraft> {
 function getEditorKey(params: EditorParams): string {
   if (params.mode === 'edit') return params.personId;
   if (params.mode !== 'relative') return params.mode;
-  return `${params.kind ?? params.mode}:${params.anchorId}`;
+  const { kind = 'relative', anchorId, linkedPersonId } = params;
+  return compact([kind, anchorId, linkedPersonId]).join(':');
 }

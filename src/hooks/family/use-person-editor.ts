@@ -3,23 +3,22 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useIsMutating } from '@tanstack/react-query';
 import { isEmptyObject } from 'es-toolkit';
 import { useState } from 'react';
-import { useForm, useFormState, type UseFormReturn } from 'react-hook-form';
+import {
+  useController,
+  useForm,
+  useFormState,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { v4 as createUuid } from 'uuid';
+import type { PersonDraft } from '@/domain/family/person-draft';
 import {
   toPersonForm,
-  toPersonInput,
   validPersonFormSchema,
-  type PersonDraft,
   type PersonForm,
+  type Relationship,
 } from '@/domain/family/person-form';
 import { createPerson, type PersonInput } from '@/domain/family/person-input';
-import type { Placement } from '@/domain/family/placement';
-import {
-  createDefaultPlacement,
-  findUnansweredQuestion,
-  suggestPlacement,
-} from '@/domain/family/placement-choices';
+import { findUnansweredQuestion } from '@/domain/family/placement-choices';
 import type { Person } from '@/domain/person';
 import { addRelative, linkRelative } from '@/lib/family/relatives';
 import { addSelf, markAsSelf, savePerson } from '@/lib/family/save-person';
@@ -30,26 +29,22 @@ import { useActiveStory } from '../stories/use-active-story';
 import { useConfirmLeave } from '../use-confirm-leave';
 import { useMutation } from '../use-mutation';
 import { useServices } from '../use-services';
+import {
+  createInitialInput,
+  createInitialRelationship,
+} from './initial-person-form';
 import { useConfirmSave } from './use-confirm-save';
-import type { FamilyDetails } from './use-family';
+import { useRefetchFamily, type FamilyDetails } from './use-family';
 import { usePersonAutosave } from './use-person-draft';
 import { PICK_MUTATION_KEY } from './use-pick-portrait';
 
 type EditorParams = StackParams['PersonEditor'];
 
-export interface PlacementState {
-  anchorId: string;
-  /** Null until the user says how the two are related. */
-  placement: Placement | null;
-  /** Set when the relative is someone who is already in the story. */
-  linkedPerson: Person | null;
-}
-
 interface PersonEditor {
   form: UseFormReturn<PersonForm, unknown, PersonInput>;
   /** Null unless a relative is being added. */
-  placementState: PlacementState | null;
-  setPlacementState: (state: PlacementState) => void;
+  relationship: Relationship | null;
+  setRelationship: (relationship: Relationship) => void;
   submitForm: () => void;
   /** Marks a saved person as self, instead of adding the one in the form. */
   selectSelf: (person: Person) => void;
@@ -68,31 +63,33 @@ export function usePersonEditor(
 ): PersonEditor {
   const services = useServices();
   const navigation = useNavigation();
+  const refetchFamily = useRefetchFamily();
   const { id: storyId } = useActiveStory();
   const [initialInput] = useState(() =>
     createInitialInput(params, family, storyId, accountName),
   );
-  const [initialPlacementState] = useState(() =>
-    createInitialPlacement(params, family),
+  const [savedForm] = useState(() =>
+    toPersonForm(initialInput, createInitialRelationship(params, family)),
   );
-  const [placementState, setPlacementState] = useState(initialPlacementState);
-  const { placement, linkedPerson } = placementState ?? {};
-  const [savedForm] = useState(() => toPersonForm(initialInput));
   const form = useForm<PersonForm, unknown, PersonInput>({
     defaultValues: { ...savedForm, ...draft },
     resolver: zodResolver(validPersonFormSchema),
   });
+  const {
+    field: { value: relationship, onChange: setRelationship },
+  } = useController({ control: form.control, name: 'relationship' });
+  const placement = relationship?.placement;
+  const linkedPerson = family.graph.nodesById.get(
+    relationship?.linkedPersonId ?? '',
+  )?.person;
   const { isDirty } = useFormState({ control: form.control });
   const hasChanges = isDirty || !isEmptyObject(draft);
   const discardDraft = usePersonAutosave(params, form, savedForm);
-  const allowLeave = useConfirmLeave(
-    hasChanges || linkedPerson !== initialPlacementState?.linkedPerson,
-    discardDraft,
-  );
+  const allowLeave = useConfirmLeave(hasChanges, discardDraft);
   const isPickingPortrait =
     useIsMutating({ mutationKey: PICK_MUTATION_KEY }) > 0;
   const confirmSave = useConfirmSave(family, placement, duplicate =>
-    setPlacementState(state => state && { ...state, linkedPerson: duplicate }),
+    setRelationship({ ...relationship, linkedPersonId: duplicate.id }),
   );
 
   function closeEditor(): void {
@@ -106,7 +103,7 @@ export function usePersonEditor(
       return;
     }
     // The tree around the anchor always includes the new relative.
-    const personId = placementState?.anchorId ?? initialInput.id;
+    const personId = relationship?.anchorId ?? initialInput.id;
     const isSheetOpen = params.mode === 'unconnected';
     navigation.dispatch(
       StackActions.popTo('Tabs', {
@@ -125,6 +122,8 @@ export function usePersonEditor(
       return savePerson(services, input, initialInput);
     });
     if (!isSaved) return;
+    // The Family tab would otherwise appear with the family from before the save.
+    await refetchFamily();
     closeEditor();
     // A large tree can draw the new relative off screen.
     if (placement) showNotice(`${input.name} is in the tree.`);
@@ -135,8 +134,7 @@ export function usePersonEditor(
   const { mutate, isPending } = useMutation({
     mutationFn: async () => {
       Keyboard.dismiss();
-      const request =
-        placementState && findMissingAnswer(family, placementState);
+      const request = relationship && findMissingAnswer(family, relationship);
       if (request) {
         showNotice(request);
       } else if (!placement || !linkedPerson) {
@@ -156,8 +154,8 @@ export function usePersonEditor(
   });
   return {
     form,
-    placementState,
-    setPlacementState,
+    relationship,
+    setRelationship,
     submitForm: mutate,
     selectSelf,
     isBusy: isPending || isPickingPortrait,
@@ -168,50 +166,13 @@ export function usePersonEditor(
 
 function findMissingAnswer(
   { graph: { nodesById } }: FamilyDetails,
-  { anchorId, placement, linkedPerson }: PlacementState,
+  { anchorId, placement, linkedPersonId }: Relationship,
 ): string | null {
   const anchor = nodesById.get(anchorId);
   if (!anchor || !placement) return 'Choose parent, partner, sibling or child.';
   return findUnansweredQuestion(
     anchor,
     placement,
-    nodesById.get(linkedPerson?.id ?? ''),
+    nodesById.get(linkedPersonId ?? ''),
   );
-}
-
-function createInitialInput(
-  params: EditorParams,
-  family: FamilyDetails,
-  storyId: string,
-  accountName: string,
-): PersonInput {
-  const node =
-    params.mode === 'edit'
-      ? family.graph.nodesById.get(params.personId)
-      : undefined;
-  const name = params.mode === 'self' && params.isOwnLife ? accountName : '';
-  const person =
-    node?.person ??
-    createPerson({ id: createUuid(), storyId, name, createdAt: 0 });
-  return toPersonInput(person, family.portraits[person.id]);
-}
-
-function createInitialPlacement(
-  params: EditorParams,
-  family: FamilyDetails,
-): PlacementState | null {
-  if (params.mode !== 'relative') return null;
-  const { anchorId, kind, linkedPersonId = '' } = params;
-  const anchor = family.graph.nodesById.get(anchorId);
-  if (!anchor) return null;
-  const linkedPerson =
-    family.graph.nodesById.get(linkedPersonId)?.person ?? null;
-  if (kind)
-    return {
-      anchorId,
-      placement: createDefaultPlacement(anchor, kind),
-      linkedPerson,
-    };
-  const placement = linkedPerson ? null : suggestPlacement(family, anchor);
-  return { anchorId, placement, linkedPerson };
 }

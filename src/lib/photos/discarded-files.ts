@@ -9,6 +9,7 @@ import {
   removeFileDeletions,
 } from '@/db/repositories/file-deletions';
 import { filterStoredAttachmentIds } from '@/db/repositories/attachments';
+import { listDraftPortraitIds } from '@/db/repositories/person-drafts';
 import { listScanPictureIds } from '@/db/repositories/scan-sessions';
 import { filterPurgedIds } from '@/db/repositories/tombstones';
 import type { FileInfo, FileSystem } from '@/services/file-system';
@@ -79,6 +80,7 @@ export async function filterUnreferencedIds(
   const referencedIds = [
     ...(await filterStoredAttachmentIds(connection, uniq(attachmentIds))),
     ...(await listDraftPhotoIds(connection)),
+    ...(await listDraftPortraitIds(connection)),
     ...(await listScanPictureIds(connection)),
   ];
   return new Set(difference(attachmentIds, referencedIds));

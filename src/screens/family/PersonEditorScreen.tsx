@@ -15,7 +15,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
-import type { PersonDraft } from '@/domain/family/person-form';
+import { reconcileDraft, type PersonDraft } from '@/domain/family/person-draft';
 import { findPlacementError } from '@/domain/family/placement-choices';
 import { useFamily, type FamilyDetails } from '@/hooks/family/use-family';
 import { useInitialPersonDraft } from '@/hooks/family/use-person-draft';
@@ -39,7 +39,7 @@ export function PersonEditorScreen({
           params={route.params}
           family={family}
           accountName={account?.name ?? ''}
-          draft={draft}
+          storedDraft={draft}
         />
       ) : (
         <Skeleton className="mx-5 mt-[68px] h-20" />
@@ -52,21 +52,23 @@ function PersonEditor({
   params,
   family,
   accountName,
-  draft,
+  storedDraft,
 }: {
   params: EditorParams;
   family: FamilyDetails;
   accountName: string;
-  draft: PersonDraft;
+  storedDraft: PersonDraft;
 }): ReactNode {
   // Checked against the family as it was, or a saved placement would show as a duplicate.
   const [initialFamily] = useState(family);
+  const draft = reconcileDraft(storedDraft, initialFamily.graph);
   const editor = usePersonEditor(params, initialFamily, accountName, draft);
   const hasDraft = !isEmptyObject(draft);
-  const { placementState } = editor;
-  const { placement, linkedPerson } = placementState ?? {};
+  const { relationship } = editor;
+  const { placement, linkedPersonId = null } = relationship ?? {};
+  const isLinking = linkedPersonId !== null;
   const placementError = placement
-    ? findPlacementError(initialFamily, placement, linkedPerson?.id ?? null)
+    ? findPlacementError(initialFamily, placement, linkedPersonId)
     : null;
   const node =
     params.mode === 'edit'
@@ -80,7 +82,7 @@ function PersonEditor({
   return (
     <FormProvider {...editor.form}>
       <StackHeader
-        title={linkedPerson ? 'Link a relative' : getTitle(params)}
+        title={isLinking ? 'Link a relative' : getTitle(params)}
         dismissKind="cancel"
       >
         <Button
@@ -91,13 +93,13 @@ function PersonEditor({
         />
       </StackHeader>
       <ScreenBody>
-        {hasDraft && !linkedPerson && (
+        {hasDraft && (
           <Callout
             icon={PenLine}
             message="Your unsaved changes are just as you left them."
           />
         )}
-        {!linkedPerson && <NameFields isUser={isUser} />}
+        {!isLinking && <NameFields isUser={isUser} />}
         {params.mode === 'self' && initialFamily.people.length > 0 && (
           <ListGroup>
             <PersonChoiceRow
@@ -110,15 +112,15 @@ function PersonEditor({
             />
           </ListGroup>
         )}
-        {placementState && (
+        {relationship && (
           <PlacementFields
             family={initialFamily}
-            state={placementState}
-            onChange={editor.setPlacementState}
+            relationship={relationship}
+            onChange={editor.setRelationship}
             error={placementError}
           />
         )}
-        {!linkedPerson && (
+        {!isLinking && (
           <DetailFields
             isUser={isUser}
             isInitiallyOpen={params.mode === 'edit' || hasDraft}

@@ -26,7 +26,7 @@ const NAME_INPUT_PROPS = {
 } as const;
 
 interface PersonFieldsProps {
-  /** True when the person is the one who holds the phone. */
+  /** True when the person is the app's user. */
   isUser: boolean;
 }
 

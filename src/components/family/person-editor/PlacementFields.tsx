@@ -2,11 +2,11 @@ import { upperFirst } from 'es-toolkit';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { Relationship } from '@/domain/family/person-form';
 import { PLACEMENT_KINDS, type PlacementKind } from '@/domain/family/placement';
 import { createDefaultPlacement } from '@/domain/family/placement-choices';
 import type { FamilyRuleError } from '@/domain/family/validate-relation';
 import type { FamilyDetails } from '@/hooks/family/use-family';
-import type { PlacementState } from '@/hooks/family/use-person-editor';
 import { FieldError } from '../../ui/FieldError';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
@@ -22,35 +22,39 @@ const KIND_OPTIONS = PLACEMENT_KINDS.map(value => ({
 
 interface PlacementFieldsProps {
   family: FamilyDetails;
-  state: PlacementState;
-  onChange: (state: PlacementState) => void;
+  relationship: Relationship;
+  onChange: (relationship: Relationship) => void;
   error: FamilyRuleError | null;
 }
 
 export function PlacementFields({
   family,
-  state,
+  relationship,
   onChange,
   error,
 }: PlacementFieldsProps): ReactNode {
-  const { anchorId, placement, linkedPerson } = state;
+  const { anchorId, placement, linkedPersonId } = relationship;
   const anchor = family.graph.nodesById.get(anchorId);
   if (!anchor) return null;
   // No answer to a later question could make this relative valid.
   const isAnchorFull =
-    error !== null && !linkedPerson && error.rule !== 'noSharedParent';
+    error !== null && !linkedPersonId && error.rule !== 'noSharedParent';
   const noun = placement?.kind ?? 'relative';
 
   function resetPlacement(id: string, kind: PlacementKind | undefined): void {
     const node = family.graph.nodesById.get(id);
     const next = node && kind ? createDefaultPlacement(node, kind) : null;
-    onChange({ ...state, anchorId: id, placement: next });
+    onChange({ ...relationship, anchorId: id, placement: next });
   }
 
   return (
     <>
       {family.people.length > 1 && (
-        <LinkedPersonFields family={family} state={state} onChange={onChange} />
+        <LinkedPersonFields
+          family={family}
+          relationship={relationship}
+          onChange={onChange}
+        />
       )}
       <ListGroup title="Place in the tree">
         <View className="p-3">
@@ -66,7 +70,7 @@ export function PlacementFields({
           title={`${upperFirst(noun)} of ${anchor.person.name}`}
           sheetTitle={`Whose ${noun}?`}
           person={anchor.person}
-          excludedId={linkedPerson?.id}
+          excludedId={linkedPersonId ?? undefined}
           onSelect={({ id }) => resetPlacement(id, placement?.kind)}
         />
         {error && (
@@ -79,7 +83,10 @@ export function PlacementFields({
             kind={placement.kind}
             value={placement.qualifier ?? null}
             onChange={qualifier =>
-              onChange({ ...state, placement: { ...placement, qualifier } })
+              onChange({
+                ...relationship,
+                placement: { ...placement, qualifier },
+              })
             }
           />
         )}
@@ -88,9 +95,9 @@ export function PlacementFields({
         <PlacementQuestions
           family={family}
           anchor={anchor}
-          relative={family.graph.nodesById.get(linkedPerson?.id ?? '')}
+          relative={family.graph.nodesById.get(linkedPersonId ?? '')}
           placement={placement}
-          onChange={next => onChange({ ...state, placement: next })}
+          onChange={next => onChange({ ...relationship, placement: next })}
         />
       )}
     </>
@@ -99,10 +106,12 @@ export function PlacementFields({
 
 function LinkedPersonFields({
   family,
-  state,
+  relationship,
   onChange,
 }: Omit<PlacementFieldsProps, 'error'>): ReactNode {
-  const { anchorId, placement, linkedPerson } = state;
+  const { anchorId, placement, linkedPersonId } = relationship;
+  const linkedPerson =
+    family.graph.nodesById.get(linkedPersonId ?? '')?.person ?? null;
   return (
     <ListGroup>
       <PersonChoiceRow
@@ -111,14 +120,14 @@ function LinkedPersonFields({
         sheetTitle={`Who is the ${placement?.kind ?? 'relative'}?`}
         person={linkedPerson}
         excludedId={anchorId}
-        onSelect={person => onChange({ ...state, linkedPerson: person })}
+        onSelect={({ id }) => onChange({ ...relationship, linkedPersonId: id })}
       />
       {linkedPerson && (
         <ListRow
           icon={UserRoundPlus}
           title="Add someone new instead"
           tone="action"
-          onPress={() => onChange({ ...state, linkedPerson: null })}
+          onPress={() => onChange({ ...relationship, linkedPersonId: null })}
         />
       )}
     </ListGroup>
