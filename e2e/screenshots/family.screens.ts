@@ -166,7 +166,7 @@ captureScreen(
 captureScreen('family-close', {}, async page => {
   await openTree(page);
   await getPerson(page, 'Peter').click();
-  await pressButton(page, 'Close family');
+  await pressButton(page, 'Immediate family');
 });
 
 captureScreen('family-add-partner', blended, async page => {

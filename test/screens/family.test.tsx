@@ -86,7 +86,7 @@ describe('the Family tab', () => {
     expect(await findButton('Parent of Margaret Hale')).toBeOnTheScreen();
   });
 
-  it('centres the tree on a relative chosen under "Close family"', async () => {
+  it('centres the tree on a relative chosen under "Immediate family"', async () => {
     await renderApp((await createSmallFamily()).story);
     await openPersonSheet('Margaret');
 

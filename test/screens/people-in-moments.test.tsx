@@ -41,7 +41,7 @@ describe('people in moments', () => {
     );
   });
 
-  it('adds and ticks someone new from "Who was there"', async () => {
+  it('adds and selects someone new from "Who was there"', async () => {
     await addMrsPatel();
     expect(
       await screen.findByRole('checkbox', { name: 'Mrs Patel', checked: true }),

@@ -17,10 +17,10 @@ const SELF_CHOICES = [
   },
 ] as const;
 
-export function EmptyFamily(): ReactNode {
+export function EmptyFamily({ header }: { header: ReactNode }): ReactNode {
   const navigation = useNavigation();
   return (
-    <ScreenBody>
+    <ScreenBody header={header}>
       <EmptyState
         icon={Network}
         title="Your tree starts with you"

@@ -13,18 +13,20 @@ import type { FamilyDetails } from '@/hooks/family/use-family';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
 import { CardSegment } from '../ui/CardSegment';
 import { EmptyState } from '../ui/EmptyState';
-import { ScreenBody } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
 import { Text } from '../ui/Text';
 import { PersonRow } from './PersonRow';
 
 interface PeopleListProps {
   family: FamilyDetails;
+  /** Scrolls with the list. */
+  header: ReactNode;
   onOpenPerson: (personId: string) => void;
 }
 
 export function PeopleList({
   family,
+  header,
   onOpenPerson,
 }: PeopleListProps): ReactNode {
   const [query, setQuery] = useState('');
@@ -61,37 +63,38 @@ export function PeopleList({
   }
 
   return (
-    <View className="flex-1">
-      <View className="px-5 pb-2 pt-1">
-        <SearchField
-          label={`Search ${formatPossessive(family.subjectName)} family`}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </View>
-      {rows.length > 0 ? (
-        <FlashList
-          // A new search starts at the top.
-          key={query}
-          data={rows}
-          renderItem={renderRow}
-          keyExtractor={row =>
-            row.kind === 'heading' ? row.title : row.entry.person.id
-          }
-          getItemType={row => row.kind}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={{ paddingBottom }}
-        />
-      ) : (
-        <ScreenBody>
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={row =>
+        row.kind === 'heading' ? row.title : row.entry.person.id
+      }
+      getItemType={row => row.kind}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom }}
+      ListHeaderComponent={
+        <>
+          {header}
+          <View className="px-5 pb-2 pt-1">
+            <SearchField
+              label={`Search ${formatPossessive(family.subjectName)} family`}
+              value={query}
+              onChangeText={setQuery}
+            />
+          </View>
+        </>
+      }
+      ListEmptyComponent={
+        <View className="px-5 pt-4">
           <EmptyState
             icon={SearchX}
             title="Nobody found"
             message="Try the start of a name, or a word such as “cousin”."
           />
-        </ScreenBody>
-      )}
-    </View>
+        </View>
+      }
+    />
   );
 }

@@ -16,7 +16,7 @@ import { SearchField } from '../ui/SearchField';
 import { Text } from '../ui/Text';
 import { PersonAvatar } from './PersonAvatar';
 
-/** A sheet's content is not virtualized, so search reaches the rest. */
+/** A sheet's content is not virtualized, so the rest are listed only by a search. */
 const MAX_ROW_COUNT = 40;
 
 interface PersonPickerProps {
@@ -41,7 +41,7 @@ interface PersonPickerProps {
 export function PersonPicker(props: PersonPickerProps): ReactNode {
   const { family, role, selectedIds, excludedId, onSelect } = props;
   const [query, setQuery] = useState('');
-  // Rows keep their position while the selection changes.
+  // Frozen, so that no row moves while the selection changes.
   const [initialIds] = useState(props.leadingIds ?? selectedIds);
   const unsavedGraph = buildFamilyGraph(props.unsavedPeople ?? [], []);
   const entries = partition(

@@ -9,6 +9,8 @@ import { Text } from '../ui/Text';
 import type { ImportRow } from './import-rows';
 
 interface ImportRowListProps {
+  /** Shown above `message`. Both scroll with the rows. */
+  header?: ReactNode;
   message: string;
   rows: ImportRow[];
   renderRow: (row: ImportRow) => ReactNode;
@@ -16,6 +18,7 @@ interface ImportRowListProps {
 
 /** A searchable list of the people or links of a file, who may be tens of thousands. */
 export function ImportRowList({
+  header,
   message,
   rows,
   renderRow,
@@ -25,40 +28,39 @@ export function ImportRowList({
   const matches = useMatchingRows(rows, useDeferredValue(query));
 
   return (
-    <View className="flex-1">
-      <View className="gap-3 px-5 pb-3">
-        <Text maxFontSizeMultiplier={1.3} className="text-muted-foreground">
-          {message}
+    <FlashList
+      data={matches}
+      extraData={renderRow}
+      keyExtractor={({ key }) => key}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom }}
+      ListHeaderComponent={
+        <View className="gap-3 px-5 pb-3">
+          {header}
+          <Text className="text-muted-foreground">{message}</Text>
+          <SearchField
+            label="Search by name"
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+      }
+      ListEmptyComponent={
+        <Text variant="secondary" className="p-5 text-center">
+          Nobody here has that name. Try just a first name.
         </Text>
-        <SearchField
-          label="Search by name"
-          value={query}
-          onChangeText={setQuery}
-        />
-      </View>
-      <FlashList
-        data={matches}
-        extraData={renderRow}
-        keyExtractor={({ key }) => key}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom }}
-        ListEmptyComponent={
-          <Text variant="secondary" className="p-5 text-center">
-            Nobody here has that name. Try just a first name.
-          </Text>
-        }
-        renderItem={({ item, index }) => (
-          <CardSegment
-            isFirst={index === 0}
-            isLast={index === matches.length - 1}
-          >
-            {renderRow(item)}
-          </CardSegment>
-        )}
-      />
-    </View>
+      }
+      renderItem={({ item, index }) => (
+        <CardSegment
+          isFirst={index === 0}
+          isLast={index === matches.length - 1}
+        >
+          {renderRow(item)}
+        </CardSegment>
+      )}
+    />
   );
 }
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { getSubjectName } from '@/domain/family/subject';
 import type { GedcomFile } from '@/domain/gedcom/gedcom-file';
 import type { Person } from '@/domain/person';
@@ -34,18 +33,18 @@ export function SelfStep({ file, self, onSelect }: SelfStepProps): ReactNode {
   return (
     <>
       <StackHeader title={title} dismissKind="close" />
-      {!self && (
-        <View className="px-5 pb-3">
-          <ListGroup>
-            <SwitchRow
-              title="This is someone else’s story"
-              isOn={!story.isOwnLife}
-              onChange={isOn => setIsOwnLife(!isOn)}
-            />
-          </ListGroup>
-        </View>
-      )}
       <ImportRowList
+        header={
+          !self && (
+            <ListGroup>
+              <SwitchRow
+                title="This is someone else’s story"
+                isOn={!story.isOwnLife}
+                onChange={isOn => setIsOwnLife(!isOn)}
+              />
+            </ListGroup>
+          )
+        }
         message={`This file holds ${formatCount(rows.length, 'person', 'people')}. The tree is drawn around the one you choose.`}
         rows={rows}
         renderRow={({ key, person, subtitle }) => (

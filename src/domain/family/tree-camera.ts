@@ -13,8 +13,8 @@ export type Camera = Point & { scale: number };
 
 export type Edge = keyof Box;
 
-/** Below this, a name is under 11 points high. */
-const MIN_READABLE_SCALE = 0.74;
+/** Below this, a node's caption is under the app's minimum font size. */
+const MIN_READABLE_SCALE = 1;
 const MAX_FIT_SCALE = 1.3;
 /** Bounds the number of nodes that the viewport can hold. */
 export const MIN_SCALE = 0.3;
@@ -31,7 +31,7 @@ export interface TreeOutline {
 }
 
 /**
- * Fits the whole tree when its names stay readable. Otherwise frames the focus,
+ * Fits the whole tree when its text stays readable. Otherwise frames the focus,
  * with a whole row at the top of the viewport.
  */
 export function getOpeningCamera(
@@ -65,6 +65,7 @@ export function getOverviewCamera(
 }
 
 export function isScaleReadable(scale: number): boolean {
+  'worklet';
   return scale >= MIN_READABLE_SCALE;
 }
 

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { computeCloseFamilyLayout } from './close-family';
 import { listCloseRelatives, type FamilyGraph } from './graph';
-import type { Size } from '@/domain/geometry';
+import type { Point, Size } from '../geometry';
 import {
   getOpeningCamera,
   getVisibleBox,
@@ -9,7 +9,6 @@ import {
   type Box,
   type TreeOutline,
 } from './tree-camera';
-import type { Point } from '@/domain/geometry';
 import {
   computeTreeLayout,
   type TreeConnector,
@@ -128,7 +127,7 @@ export function listNodesInBox(layout: TreeLayout, box: Box): TreeNode[] {
   );
 }
 
-/** Lists the connectors that reach across the horizontal range of `box`. */
+/** Lists the connectors that intersect the horizontal range of `box`. */
 export function listConnectorsInBox(
   layout: TreeLayout,
   box: Box,

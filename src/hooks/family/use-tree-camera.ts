@@ -19,6 +19,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { Size } from '@/domain/geometry';
 import {
   getVisibleBox,
+  isScaleReadable,
   listOverflowEdges,
   MAX_SCALE,
   MIN_SCALE,
@@ -149,7 +150,7 @@ export function useCameraGesture(
   return { gesture: useSimultaneousGestures(pinch, pan), isPanning };
 }
 
-/** Follows the camera in steps, so that React renders only when the margin runs low. */
+/** Follows the camera in steps, so that React renders only when the margin runs low or the zoom changes. */
 export function useMountedCamera(
   values: CameraValues,
   initial: Camera,
@@ -169,7 +170,10 @@ export function useMountedCamera(
         getVisibleBox(camera, viewport, MOUNT_MARGIN / 2),
         getVisibleBox(last, viewport, MOUNT_MARGIN),
       );
-      if (uncoveredEdges.length === 0 && ratio < REDRAW_SCALE_RATIO) return;
+      const isScaleSimilar =
+        ratio < REDRAW_SCALE_RATIO &&
+        isScaleReadable(camera.scale) === isScaleReadable(last.scale);
+      if (uncoveredEdges.length === 0 && isScaleSimilar) return;
       lastSent.set(camera);
       scheduleOnRN(setMountedCamera, camera);
     },

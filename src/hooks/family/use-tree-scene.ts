@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { FamilyGraph } from '@/domain/family/graph';
@@ -71,7 +72,7 @@ export interface SceneCamera {
 export function useSceneCamera(scene: TreeScene, viewport: Size): SceneCamera {
   const { bounds, focusPoint, focusId, layout } = scene;
   // Labels have a fixed size in the tree, so large text zooms the whole of it.
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
   const openingCamera = getOpeningCamera(scene, viewport, fontScale);
   const values = useCameraValues(openingCamera);
   const mountedCamera = useMountedCamera(values, openingCamera, viewport);

@@ -1,26 +1,18 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import List from 'lucide-react-native/icons/list';
-import Network from 'lucide-react-native/icons/network';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import {
-  EmptyFamily,
-  MissingSelfCallout,
-} from '@/components/family/EmptyFamily';
-import { FamilyMenu } from '@/components/family/FamilyMenu';
+import { ScrollView, View } from 'react-native';
+import { EmptyFamily } from '@/components/family/EmptyFamily';
+import { FamilyHeader } from '@/components/family/FamilyHeader';
 import { FirstRelativePrompt } from '@/components/family/FirstRelativePrompt';
-import { DuplicateCallout } from '@/components/family/merge/DuplicateCallout';
 import { PeopleList } from '@/components/family/PeopleList';
 import { PersonSheet } from '@/components/family/person-sheet/PersonSheet';
 import { FamilyTree } from '@/components/family/tree/FamilyTree';
-import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { TabActionButton } from '@/components/ui/TabActionButton';
 import { TabHeader } from '@/components/ui/TabHeader';
-import { formatFamilySize } from '@/domain/family/person-text';
 import type { Person } from '@/domain/person';
 import { useFamily, type FamilyDetails } from '@/hooks/family/use-family';
 import { useFamilyView, type FamilyView } from '@/hooks/family/use-family-view';
@@ -56,36 +48,7 @@ function Family({
 
   return (
     <>
-      <TabHeader
-        title="Family"
-        subtitle={focus && formatFamilySize(family.graph)}
-      >
-        {focus && (
-          <Button
-            variant="outline"
-            size="compact"
-            className="gap-1.5 px-3"
-            icon={view.isList ? Network : List}
-            label={view.isList ? 'Tree' : 'List'}
-            accessibilityLabel={
-              view.isList ? 'Show as a tree' : 'Show as a list'
-            }
-            onPress={view.toggleList}
-          />
-        )}
-        <FamilyMenu
-          selfId={self?.person.id}
-          subjectName={family.subjectName}
-          hasPeople={focus !== undefined}
-        />
-      </TabHeader>
-      {focus && !self && <MissingSelfCallout />}
-      {self && <DuplicateCallout graph={family.graph} />}
-      {focus ? (
-        <FamilyContent family={family} focus={focus.person} view={view} />
-      ) : (
-        <EmptyFamily />
-      )}
+      <FamilyContent family={family} focus={focus?.person} view={view} />
       {sheetPerson && (
         <PersonSheet
           key={sheetPerson.id}
@@ -116,16 +79,30 @@ function FamilyContent({
   view,
 }: {
   family: FamilyDetails;
-  focus: Person;
+  focus: Person | undefined;
   view: FamilyView;
 }): ReactNode {
+  const header = (
+    <FamilyHeader family={family} view={view} hasPeople={focus !== undefined} />
+  );
+  if (!focus) return <EmptyFamily header={header} />;
   if (view.isList)
-    return <PeopleList family={family} onOpenPerson={view.openSheet} />;
+    return (
+      <PeopleList
+        family={family}
+        header={header}
+        onOpenPerson={view.openSheet}
+      />
+    );
   return (
     <>
-      {focus.isSelf && family.people.length === 1 && (
-        <FirstRelativePrompt selfId={focus.id} />
-      )}
+      {/* Dragging the tree pans it, so a header that is too tall scrolls by itself. */}
+      <ScrollView className="max-h-[45%] grow-0" alwaysBounceVertical={false}>
+        {header}
+        {focus.isSelf && family.people.length === 1 && (
+          <FirstRelativePrompt selfId={focus.id} />
+        )}
+      </ScrollView>
       <FamilyTree
         family={family}
         focus={focus}

@@ -33,8 +33,8 @@ export function CloseFamily({
     <View className="gap-2.5">
       <Text role="heading" variant="label">
         {subject.isSelf || subject.isPlaceholder || destination === 'page'
-          ? 'Close family'
-          : `${getShortName(subject)}’s close family`}
+          ? 'Immediate family'
+          : `${getShortName(subject)}’s immediate family`}
       </Text>
       <HorizontalScrollView>
         {relatives.map(([{ person }, term]) => (

@@ -152,7 +152,7 @@ function TreeCanvas({
         scope={hasDistantRelatives(scene) ? scene.scope : null}
         onChangeScope={onChangeScope}
         onOpenFocus={() => onOpenPerson(focusId)}
-        onHome={showSelf}
+        onShowSelf={showSelf}
       />
     </>
   );

@@ -8,6 +8,7 @@ import type { TreeScope } from '@/domain/family/tree-scene';
 import type { Person } from '@/domain/person';
 import type { FamilyDetails } from '@/hooks/family/use-family';
 import type { SceneCamera } from '@/hooks/family/use-tree-scene';
+import { mergeClassNames } from '../../ui/class-names';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { PersonAvatar } from '../PersonAvatar';
@@ -26,7 +27,7 @@ interface TreeToolbarProps {
   scope: TreeScope | null;
   onChangeScope: (scope: TreeScope) => void;
   onOpenFocus: () => void;
-  onHome: () => void;
+  onShowSelf: () => void;
 }
 
 /** A row of its own below the tree, so that no button covers a name. */
@@ -56,7 +57,8 @@ export function TreeToolbar(props: TreeToolbarProps): ReactNode {
       </PillButton>
       {scope && (
         <PillButton
-          label={scope === 'close' ? 'Whole tree' : 'Close family'}
+          label={scope === 'close' ? 'Whole tree' : 'Immediate family'}
+          className="shrink"
           onPress={() =>
             props.onChangeScope(scope === 'close' ? 'whole' : 'close')
           }
@@ -80,7 +82,7 @@ export function TreeToolbar(props: TreeToolbarProps): ReactNode {
             ? `Back to ${family.subjectName ?? 'you'}`
             : 'Centre the tree'
         }
-        onPress={props.onHome}
+        onPress={props.onShowSelf}
       />
     </View>
   );
@@ -89,11 +91,13 @@ export function TreeToolbar(props: TreeToolbarProps): ReactNode {
 function PillButton({
   label,
   accessibilityLabel = label,
+  className,
   onPress,
   children,
 }: {
   label: string;
   accessibilityLabel?: string;
+  className?: string;
   onPress: () => void;
   children?: ReactNode;
 }): ReactNode {
@@ -102,7 +106,10 @@ function PillButton({
       role="button"
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
-      className="h-11 shrink flex-row items-center gap-2 rounded-full border border-border bg-card px-3 active:opacity-60"
+      className={mergeClassNames(
+        'h-11 flex-row items-center gap-2 rounded-full border border-border bg-card px-3 active:opacity-60',
+        className,
+      )}
     >
       {children}
       <Text
