@@ -32,10 +32,10 @@ const MERGE_FIELDS = [
 ] as const;
 export type MergeField = (typeof MERGE_FIELDS)[number];
 
-/** By field, the id of the person whose value to keep where the two conflict. */
+/** By field, the id of the person whose value wins where the two conflict. */
 export type MergeChoices = Partial<Record<MergeField | 'portrait', string>>;
 
-/** Keeps every conflicting value of the person with more relatives, who is likely the fuller record. */
+/** Chooses every conflicting value of the person with more relatives, who is likely the fuller record. */
 export function createDefaultChoices(
   first: FamilyNode,
   second: FamilyNode,
@@ -47,7 +47,7 @@ export function createDefaultChoices(
   );
 }
 
-/** Lists the fields of which only one person's value can be kept. */
+/** Lists the fields of which only one person's value can be retained. */
 export function listMergeConflicts(
   first: Person,
   second: Person,
@@ -61,9 +61,9 @@ export function listMergeConflicts(
   );
 }
 
-/** Returns `kept` with its empty fields, and those that `choices` names, taken from `duplicate`. */
+/** Returns `survivor` with its empty fields, and those that `choices` names, taken from `duplicate`. */
 export function mergeDetails(
-  kept: Person,
+  survivor: Person,
   duplicate: Person,
   choices: MergeChoices,
 ): Person {
@@ -71,11 +71,11 @@ export function mergeDetails(
     field: Field,
   ): Person[Field] =>
     choices[field] === duplicate.id
-      ? duplicate[field] || kept[field]
-      : kept[field] || duplicate[field];
-  const joinedNote = joinNotes(kept, duplicate);
+      ? duplicate[field] || survivor[field]
+      : survivor[field] || duplicate[field];
+  const joinedNote = joinNotes(survivor, duplicate);
   return {
-    ...kept,
+    ...survivor,
     name: chooseValue('name'),
     shortName: chooseValue('shortName'),
     birthName: chooseValue('birthName'),
@@ -86,21 +86,21 @@ export function mergeDetails(
     death: chooseValue('death'),
     note:
       joinedNote.length > MAX_NOTE_LENGTH ? chooseValue('note') : joinedNote,
-    isDeceased: kept.isDeceased || duplicate.isDeceased,
-    isSelf: kept.isSelf || duplicate.isSelf,
-    importId: kept.importId ?? duplicate.importId,
+    isDeceased: survivor.isDeceased || duplicate.isDeceased,
+    isSelf: survivor.isSelf || duplicate.isSelf,
+    importId: survivor.importId ?? duplicate.importId,
   };
 }
 
 export interface MergePlan {
-  kept: Person;
+  survivor: Person;
   duplicate: Person;
-  /** The links that `kept` gains, or gains a qualifier for. */
+  /** The links that `survivor` gains, or gains a qualifier for. */
   links: RelationLink[];
 }
 
 /**
- * Keeps the person who was added first, so that two devices that merge the same
+ * The survivor is the person who was added first, so that two devices that merge the same
  * pair delete the same record. Throws FamilyRuleError when a link cannot move.
  */
 export function planMerge(
@@ -108,19 +108,21 @@ export function planMerge(
   personIds: [string, string],
 ): MergePlan {
   const graph = buildFamilyGraph(family.people, family.relations);
-  const [kept, duplicate] = graph.nodes.filter(({ person }) =>
+  const [survivor, duplicate] = graph.nodes.filter(({ person }) =>
     personIds.includes(person.id),
   );
-  if (!kept || !duplicate) throw createUnknownPersonError();
-  assertMergeable(kept, duplicate);
+  if (!survivor || !duplicate) throw createUnknownPersonError();
+  assertMergeable(survivor, duplicate);
 
-  const keptId = kept.person.id;
+  const survivorId = survivor.person.id;
   const people = family.people.filter(person => person !== duplicate.person);
   const links: RelationLink[] = [];
   for (const duplicateLink of listNodeLinks(duplicate)) {
-    const link = redirectLink(duplicateLink, duplicate.person.id, keptId);
+    const link = redirectLink(duplicateLink, duplicate.person.id, survivorId);
     if (link.fromPersonId === link.toPersonId) continue;
-    const existing = listNodeLinks(kept).find(other => isSameLink(other, link));
+    const existing = listNodeLinks(survivor).find(other =>
+      isSameLink(other, link),
+    );
     if (existing) {
       if (link.qualifier && !existing.qualifier) links.push(link);
       continue;
@@ -135,10 +137,14 @@ export function planMerge(
       ...family.relations,
       ...links,
     ]);
-    const error = validateSelf(mergedGraph, keptId, family.subjectName ?? null);
+    const error = validateSelf(
+      mergedGraph,
+      survivorId,
+      family.subjectName ?? null,
+    );
     if (error) throw error;
   }
-  return { kept: kept.person, duplicate: duplicate.person, links };
+  return { survivor: survivor.person, duplicate: duplicate.person, links };
 }
 
 /** Returns the reason why the two cannot be merged, or null. */
@@ -149,15 +155,15 @@ export function findMergeError(
   return catchRuleError(() => planMerge(family, personIds));
 }
 
-function assertMergeable(kept: FamilyNode, duplicate: FamilyNode): void {
-  if (isAncestorOf(kept, duplicate) || isAncestorOf(duplicate, kept)) {
+function assertMergeable(survivor: FamilyNode, duplicate: FamilyNode): void {
+  if (isAncestorOf(survivor, duplicate) || isAncestorOf(duplicate, survivor)) {
     throw new FamilyRuleError(
       'cycle',
       'One is descended from the other, so they can’t be the same person.',
     );
   }
-  const parents = uniq([...kept.parents, ...duplicate.parents]);
-  if (parents.length > Math.max(MAX_PARENT_COUNT, kept.parents.length)) {
+  const parents = uniq([...survivor.parents, ...duplicate.parents]);
+  if (parents.length > Math.max(MAX_PARENT_COUNT, survivor.parents.length)) {
     const names = joinWithAnd(parents.map(({ person }) => person.name));
     throw new FamilyRuleError(
       'parentCount',

@@ -31,7 +31,7 @@ interface MergeResult {
   taggedMomentIds: string[];
   movedWordingIds: string[];
   /** The photos that changed owner, by their previous one. */
-  movedPhotoIds: { kept: string[]; duplicate: string[] };
+  movedPhotoIds: { survivor: string[]; duplicate: string[] };
 }
 
 /**
@@ -49,35 +49,35 @@ export function mergePeople(
       await readFamilyWithSubject(transaction, storyId),
       personIds,
     );
-    const { kept, duplicate, links } = plan;
-    const person = mergeDetails(kept, duplicate, choices);
+    const { survivor, duplicate, links } = plan;
+    const person = mergeDetails(survivor, duplicate, choices);
     await updateRecords(
       transaction,
       'person',
-      [kept.id],
-      pickChangedFields(kept, person),
+      [survivor.id],
+      pickChangedFields(survivor, person),
     );
 
     const taggedMomentIds = difference(
       await listTaggedMomentIds(transaction, duplicate.id),
-      await listTaggedMomentIds(transaction, kept.id),
+      await listTaggedMomentIds(transaction, survivor.id),
     );
-    await writeTags(transaction, kept.id, taggedMomentIds, true);
+    await writeTags(transaction, survivor.id, taggedMomentIds, true);
     const addedRelationIds = await insertLinks(transaction, storyId, [
       ...links,
-      createStandInLink(kept.id, duplicate.id),
+      createStandInLink(survivor.id, duplicate.id),
     ]);
     const movedPhotoIds = await movePortrait(transaction, plan, choices);
     const wordings = await listReplacedWordings(transaction, [duplicate.id]);
     const movedWordingIds = wordings.map(({ id }) => id);
     await updateRecords(transaction, 'replacedWording', movedWordingIds, {
-      ownerId: kept.id,
+      ownerId: survivor.id,
     });
     await deleteRecords(transaction, 'person', [duplicate.id]);
     return {
       person,
       duplicateId: duplicate.id,
-      replacedFields: pickChangedFields(person, kept),
+      replacedFields: pickChangedFields(person, survivor),
       addedRelationIds,
       taggedMomentIds,
       movedWordingIds,
@@ -107,7 +107,7 @@ export function undoMerge(
       result.movedWordingIds,
       { ownerId: duplicateId },
     );
-    await setPhotoOwner(transaction, movedPhotoIds.kept, person.id);
+    await setPhotoOwner(transaction, movedPhotoIds.survivor, person.id);
     await setPhotoOwner(transaction, movedPhotoIds.duplicate, duplicateId);
   });
 }
@@ -115,20 +115,20 @@ export function undoMerge(
 /** Swaps the two portraits when the duplicate's is chosen, or is the only one. */
 async function movePortrait(
   transaction: Transaction,
-  { kept, duplicate }: MergePlan,
+  { survivor, duplicate }: MergePlan,
   choices: MergeChoices,
 ): Promise<MergeResult['movedPhotoIds']> {
   const listPhotoIds = async ({ id }: Person): Promise<string[]> =>
     (await listPhotos(transaction, [id])).map(photo => photo.id);
   const photoIds = {
-    kept: await listPhotoIds(kept),
+    survivor: await listPhotoIds(survivor),
     duplicate: await listPhotoIds(duplicate),
   };
   const isChosen =
-    choices.portrait === duplicate.id || photoIds.kept.length === 0;
+    choices.portrait === duplicate.id || photoIds.survivor.length === 0;
   if (!isChosen || photoIds.duplicate.length === 0)
-    return { kept: [], duplicate: [] };
-  await setPhotoOwner(transaction, photoIds.kept, duplicate.id);
-  await setPhotoOwner(transaction, photoIds.duplicate, kept.id);
+    return { survivor: [], duplicate: [] };
+  await setPhotoOwner(transaction, photoIds.survivor, duplicate.id);
+  await setPhotoOwner(transaction, photoIds.duplicate, survivor.id);
   return photoIds;
 }

@@ -4,6 +4,7 @@ import {
   computeTreeLayout,
   type TreeLayout,
 } from '@/domain/family/tree-layout';
+import { buildFamily } from '../../support/family-factories';
 
 const OPTIONS = {
   nodeWidth: 80,
@@ -18,6 +19,10 @@ const TOLERANCE = 0.001;
 
 export function computeLayout(graph: FamilyGraph, focusId: string) {
   return computeTreeLayout(graph, focusId, OPTIONS);
+}
+
+export function computeLayoutOf(lines: string[], focusId = 'Me') {
+  return computeLayout(buildFamily(lines).graph, focusId);
 }
 
 export function getNode(layout: TreeLayout, personId: string) {

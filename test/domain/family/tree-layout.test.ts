@@ -1,19 +1,15 @@
 import { range } from 'es-toolkit';
-import { getConnectorPaths } from '@/domain/family/connector-path';
 import { buildFamilyGraph } from '@/domain/family/graph';
 import { buildDate, buildFamily } from '../../support/family-factories';
 import {
   computeLayout,
+  computeLayoutOf,
   countCrossings,
   countMerges,
   getNode,
   listDrawnParents,
   listRows,
 } from './layout-checks';
-
-function computeLayoutOf(lines: string[], focusId = 'Me') {
-  return computeLayout(buildFamily(lines).graph, focusId);
-}
 
 const TWO_PARTNERS = ['Me + Ann > Cy', 'Me + Bea > Di'];
 const REMARRIED_MOTHER = ['Dad + Mum > Me', 'Mum + Step > Half'];
@@ -176,43 +172,4 @@ describe('computeTreeLayout with data that breaks the rules', () => {
     const lines = range(299).map(index => `P${index} > P${index + 1}`);
     expect(listRows(computeLayoutOf(lines, 'P150'))).toHaveLength(300);
   });
-});
-
-describe('getConnectorPaths', () => {
-  it('rounds a corner by cornerRadius', () => {
-    const lines = [
-      [
-        { x: 0, y: 0 },
-        { x: 0, y: 50 },
-        { x: 50, y: 50 },
-      ],
-    ];
-    const { solidPath } = getConnectorPaths(
-      [{ lines, qualifiers: [null] }],
-      10,
-    );
-    expect(solidPath).toBe('M0 0L0 40Q0 50 10 50L50 50');
-  });
-
-  it('yields finite numbers for a segment of zero length', () => {
-    const { connectors } = computeLayoutOf(['Mum > Me']);
-    expect(getConnectorPaths(connectors, 10).solidPath).toMatch(/^[MLQ\d. ]+$/);
-  });
-
-  it.each([
-    ['Me + Tom', 1, 0],
-    ['Me = Tom', 2, 0],
-    ['Me / Tom', 0, 1],
-    ['Me + Tom > Cy, ~Di', 2, 1],
-  ])(
-    'draws "%s" with %d solid and %d dashed lines',
-    (line, solidCount, dashedCount) => {
-      const paths = getConnectorPaths(computeLayoutOf([line]).connectors, 10);
-      const countLines = (path: string) => path.split('M').length - 1;
-      expect([paths.solidPath, paths.dashedPath].map(countLines)).toEqual([
-        solidCount,
-        dashedCount,
-      ]);
-    },
-  );
 });

@@ -122,12 +122,12 @@ function haveConflictingDetails(first: MatchNode, second: MatchNode): boolean {
   const names = getParsedNames(first.person);
   const otherNames = getParsedNames(second.person);
   // A woman's surname often changes, so only two birth names can contradict.
-  const keepsSurname =
+  const isSurnameStable =
     (getGender(first) ?? getGender(second)) === 'male' ||
     areUnequal(names.birthSurname, otherNames.birthSurname);
   return (
     areUnequal(names.suffix, otherNames.suffix) ||
-    (keepsSurname && compareSurnames(names, otherNames) === 'conflict')
+    (isSurnameStable && compareSurnames(names, otherNames) === 'conflict')
   );
 }
 
