@@ -187,7 +187,9 @@ it('says that meaning search is unavailable, and still finds keywords', async ()
   await searchFor(story, 'picnic');
 
   await expectResults(['Picnic']);
-  expect(screen.getByText('Meaning search unavailable')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Meaning search unavailable'),
+  ).toBeOnTheScreen();
 });
 
 it('says that meaning search is unavailable before anything is typed', async () => {

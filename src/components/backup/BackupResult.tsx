@@ -26,11 +26,15 @@ const LEAVE_QUESTION = {
 export function BackupResult({ file }: { file: BackupFile }): ReactNode {
   const navigation = useNavigation();
   const [isExported, setIsExported] = useState(false);
-  const { mutate, isPending, variables } = useExportBackup(file, () =>
-    setIsExported(true),
-  );
   useConfirmLeave(!isExported, undefined, LEAVE_QUESTION);
   const noun = file.isFamilyCopy ? 'family copy' : 'backup';
+  const exportButtons = (
+    <ExportButtons
+      file={file}
+      isExported={isExported}
+      onExported={() => setIsExported(true)}
+    />
+  );
 
   return (
     <>
@@ -59,31 +63,48 @@ export function BackupResult({ file }: { file: BackupFile }): ReactNode {
           counts={file.counts}
         />
         <BackupNotes file={file} />
+        {isExported && exportButtons}
       </ScreenBody>
       <ScreenFooter>
-        <View className="flex-row flex-wrap gap-3">
-          <Button
-            label="Share"
-            icon={Share}
-            variant="secondary"
-            className="grow"
-            isBusy={isPending && variables === 'shareFile'}
-            onPress={() => mutate('shareFile')}
-          />
-          <Button
-            label="Save"
-            icon={Download}
-            variant={isExported ? 'secondary' : 'primary'}
-            className="grow"
-            isBusy={isPending && variables === 'saveFile'}
-            onPress={() => mutate('saveFile')}
-          />
-        </View>
-        {isExported && (
+        {isExported ? (
           <Button label="Done" onPress={() => navigation.goBack()} />
+        ) : (
+          exportButtons
         )}
       </ScreenFooter>
     </>
+  );
+}
+
+function ExportButtons({
+  file,
+  isExported,
+  onExported,
+}: {
+  file: BackupFile;
+  isExported: boolean;
+  onExported: () => void;
+}): ReactNode {
+  const { mutate, isPending, variables } = useExportBackup(file, onExported);
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      <Button
+        label="Share"
+        icon={Share}
+        variant="secondary"
+        className="grow"
+        isBusy={isPending && variables === 'shareFile'}
+        onPress={() => mutate('shareFile')}
+      />
+      <Button
+        label="Save"
+        icon={Download}
+        variant={isExported ? 'secondary' : 'primary'}
+        className="grow"
+        isBusy={isPending && variables === 'saveFile'}
+        onPress={() => mutate('saveFile')}
+      />
+    </View>
   );
 }
 

@@ -78,7 +78,7 @@ function Introduction({ onStart }: { onStart: () => void }): ReactNode {
         <StepIntro
           icon={Images}
           title={`${formatCount(photoIds.length, 'photo is', 'photos are')} safe`}
-          message="Give a photo its date and it becomes a moment, Private until you say otherwise. The rest wait in Settings."
+          message="Each photo that you give a year becomes a Private moment. The others wait in Settings."
         />
         <FoundPhotoGrid photoIds={photoIds} />
       </ScreenBody>
