@@ -55,6 +55,7 @@ captureScreen(
   async page => {
     await adjustFadedPrint(page);
     await pressTool(page, 'Revive');
+    await page.getByLabel('Before and after').waitFor();
   },
 );
 

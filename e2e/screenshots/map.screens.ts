@@ -29,7 +29,7 @@ async function typePlace(page: Page, text: string, expectedMessage: RegExp) {
     .evaluate(element => element.scrollIntoView({ block: 'center' }));
 }
 
-captureScreen('place-preview', WORLD, page =>
+captureScreen('place-preview', { ...WORLD, isMain: true }, page =>
   openMoment(page, 'Our wedding day'),
 );
 

@@ -13,15 +13,21 @@ async function openFirstPrint(page: Page, prints = SCENE_PRINTS) {
   await waitForPrint(page, 1);
 }
 
-async function openSecondPrint(page: Page, prints = SCENE_PRINTS) {
-  await openFirstPrint(page, prints);
+async function saveFirstPrint(page: Page) {
   await page.getByLabel('Title', { exact: true }).fill('Filey');
   await page.getByLabel('Year', { exact: true }).fill('1931');
   await pressButton(page, 'Next print');
   await waitForPrint(page, 2);
 }
 
-captureScreen('prints-start', OPTIONS, page => pressButton(page, 'Old prints'));
+async function openSecondPrint(page: Page, prints = SCENE_PRINTS) {
+  await openFirstPrint(page, prints);
+  await saveFirstPrint(page);
+}
+
+captureScreen('prints-start', { ...OPTIONS, isMain: true }, page =>
+  pressButton(page, 'Old prints'),
+);
 
 captureScreen(
   'prints-camera-denied',
@@ -83,4 +89,20 @@ captureScreen('prints-back', OPTIONS, async page => {
 captureScreen('prints-waiting', OPTIONS, async page => {
   await openSecondPrint(page);
   await pressButton(page, 'Finish later');
+});
+
+captureScreen('prints-deleted', OPTIONS, async page => {
+  await takePicture(page, [BEACH]);
+  await chooseFiles(page, 'Keep it and scan more', [await buildSceneFile()]);
+  await pressButton(page, 'Use these 4');
+  await saveFirstPrint(page);
+  await pressButton(page, 'Finish later');
+  await pressButton(page, /^Filey/);
+  await pressButton(page, 'More for this moment');
+  await pressButton(page, 'Delete this moment');
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Carry on');
+  await waitForPrint(page, 2);
+  await pressButton(page, 'Back');
+  await page.getByText('This print was deleted').waitFor();
 });

@@ -66,7 +66,7 @@ export function AdjustmentEditor({
             </View>
           )}
         </View>
-        {isComparing && (
+        {isComparing && revivedUri !== undefined && (
           <BeforeAfterSlider width={size.width} before={before} />
         )}
         {tool === 'straighten' && <GuideLines cellCount={6} />}

@@ -41,7 +41,7 @@ export function MapPanel({ title, hint, children }: MapPanelProps): ReactNode {
             maxFontSizeMultiplier={1.2}
             className="text-[12px] leading-[16px]"
           >
-            Map: Natural Earth · Towns: GeoNames (CC BY 4.0)
+            Natural Earth · GeoNames (CC BY 4.0)
           </Text>
         </View>
       </ScrollView>

@@ -33,7 +33,7 @@ export function BackSheet({
       {back ? (
         <>
           <PrintPreview label="The back of the print" image={back} />
-          <View className="flex-row flex-wrap justify-center gap-2">
+          <View className="flex-row flex-wrap justify-between gap-2">
             <Button
               label="Turn"
               accessibilityLabel="Turn the back"

@@ -21,6 +21,7 @@ import {
 } from '@/domain/map/labels';
 import {
   getWorldSize,
+  MIN_ZOOM,
   isOverlapping,
   TILE_SIZE,
   toCoordinates,
@@ -60,7 +61,8 @@ export async function loadTile(
       ),
       row: Math.floor(address.row / magnification),
     }),
-    loadLabels(services, address, textScale),
+    // No zoom below MIN_ZOOM has labels to enlarge.
+    loadLabels(services, address, address.zoom > MIN_ZOOM ? textScale : 1),
   ]);
   return {
     address,

@@ -109,10 +109,12 @@ describe('loadTile', () => {
     );
   });
 
-  it.each([
-    ...range(MIN_ZOOM, MAX_ZOOM + 1).map(zoom => [zoom, 1]),
-    ...range(MIN_ZOOM + 1, MAX_ZOOM + 1).map(zoom => [zoom, MAX_TEXT_SCALE]),
-  ])(
+  it.each(
+    range(MIN_ZOOM, MAX_ZOOM + 1).flatMap(zoom => [
+      [zoom, 1],
+      [zoom, MAX_TEXT_SCALE],
+    ]),
+  )(
     'overlaps no labels in the Ruhr at zoom %d and textScale %d',
     async (zoom, textScale) => {
       const { tile } = await loadTileAt(51.45, 7.01, zoom, textScale);
