@@ -2,6 +2,7 @@ import type { DevicePhoto } from '@/domain/photo';
 import type { StoredImage } from '@/domain/photo-image';
 import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import { savePhotoEdit } from '@/lib/photos/save-photo-edit';
+import { restoreItem } from '@/lib/recently-deleted/restore-item';
 import { showError, showNotice } from '@/stores/notices';
 import { useBackCapture, type BackCapture } from '../prints/use-back-capture';
 import { useMutation } from '../use-mutation';
@@ -21,9 +22,11 @@ export function usePrintBack(
     savePhotoEdit(services, photo, { back });
 
   function offerUndo(message: string): void {
+    if (!photo.back) return;
+    const item = { kind: 'photoImage', id: photo.back.id } as const;
     showNotice(message, {
       label: 'Undo',
-      onPress: () => void saveBack(photo.back).catch(showError),
+      onPress: () => void restoreItem(services, item).catch(showError),
     });
   }
 
@@ -31,7 +34,7 @@ export function usePrintBack(
     onImported: async back => {
       await saveBack(back);
       onSideChange(true);
-      if (photo.back) offerUndo('The back was replaced');
+      offerUndo('The back was replaced');
     },
     onRotated: async (back, replaced) => {
       await saveBack(back);
