@@ -27,15 +27,19 @@ captureScreen('sign-in-google', GOOGLE_SIGN_IN, async page => {
   await pressButton(page, 'Get started');
   await pressButton(page, 'Skip');
 });
-captureScreen('settings-sign-in-google', GOOGLE_SIGN_IN, async page => {
-  await pressButton(page, 'Get started');
-  await pressButton(page, 'Skip');
-  await pressButton(page, 'Later');
-  await openTab(page, 'Settings');
-  await page
-    .getByText('It only fills in your name.')
-    .evaluate(element => element.scrollIntoView({ block: 'center' }));
-});
+captureScreen(
+  'settings-sign-in-google',
+  {
+    ...GOOGLE_SIGN_IN,
+    getScrollTarget: page => page.getByText('It only fills in your name.'),
+  },
+  async page => {
+    await pressButton(page, 'Get started');
+    await pressButton(page, 'Skip');
+    await pressButton(page, 'Later');
+    await openTab(page, 'Settings');
+  },
+);
 
 captureScreen(
   'settings',

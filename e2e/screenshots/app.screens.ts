@@ -1,12 +1,13 @@
 import { noop } from 'es-toolkit';
 import { captureScreen } from '../support/capture-screen';
-import { openLifeMap } from '../support/map';
 
 captureScreen('database-error', { scenario: 'database-error' });
 
 captureScreen('screen-loading', { isMain: true }, async page => {
-  // The request for the lazy screen's code gets no response, so its fallback stays.
-  await page.route(/LifeMapScreen/, noop);
-  await openLifeMap(page);
-  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor();
+  const card = page.getByTestId('moment-card').first();
+  await card.waitFor();
+  // The moment's query gets no response, so its skeleton stays.
+  await page.route('**/device/call', noop);
+  await card.click();
+  await page.getByRole('button', { name: 'Back' }).waitFor();
 });

@@ -4,7 +4,7 @@ import { Screen } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
 import { StackHeader } from '../ui/StackHeader';
 
-/** The placeholder, with a back button, for a pushed screen whose code or data is loading. */
+/** The placeholder, with a back button, for a pushed screen whose data is loading. */
 export function LoadingScreen(): ReactNode {
   return (
     <Screen>

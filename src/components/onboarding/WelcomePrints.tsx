@@ -15,15 +15,18 @@ const PRINTS = [
   { year: 1979, source: image1979, x: 0, y: -0.1, rotation: '0deg' },
 ];
 
-/** The height of the rest of the Welcome screen. */
+/** The height of the rest of the Welcome screen at a fontScale of 1. */
 const RESERVED_HEIGHT = 520;
+/** About how much that height grows for each step of 1 in fontScale. */
+const TEXT_HEIGHT = 150;
 const FAN_HEIGHT_RATIO = 1.75;
 
 /** Three photographic prints in a fan, as large as the window allows. */
 export function WelcomePrints(): ReactNode {
   const window = useWindowDimensions();
+  const reservedHeight = RESERVED_HEIGHT + TEXT_HEIGHT * (window.fontScale - 1);
   const width = clamp(
-    (window.height - RESERVED_HEIGHT) / FAN_HEIGHT_RATIO,
+    (window.height - reservedHeight) / FAN_HEIGHT_RATIO,
     64,
     Math.min(window.width * 0.36, 176),
   );
