@@ -33,6 +33,23 @@ captureScreen('timeline-jumped', { isMain: true }, async page => {
   await page.getByRole('button', { name: /^Nights at the Gazette/ }).waitFor();
 });
 
+captureScreen(
+  'timeline-short-events',
+  { scenario: 'empty-story', isMain: true },
+  async page => {
+    for (const [title, year] of [
+      ['Learning to swim', '1962'],
+      ['Passed my driving test', '1974'],
+    ]) {
+      await pressButton(page, 'Add a moment');
+      await page.getByLabel('Title').fill(title);
+      await page.getByLabel('When year').fill(year);
+      await pressButton(page, 'Save');
+      await pressButton(page, 'Back');
+    }
+  },
+);
+
 captureScreen('overview', { isMain: true }, async page => {
   await pressButton(page, 'Year by year');
   await page.getByTestId('moment-tile').first().waitFor();

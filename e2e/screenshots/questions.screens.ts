@@ -15,11 +15,15 @@ async function recordAnswer(page: Page) {
   await page.getByText('When was this?').waitFor();
 }
 
-captureScreen('interview', { isMain: true }, async page => {
-  await openInterview(page);
-  await pressButton(page, 'All questions');
-  await pressButton(page, 'What did your grandmother’s kitchen smell of?');
-});
+captureScreen(
+  'interview',
+  { isMain: true, includesSmallLargeText: true },
+  async page => {
+    await openInterview(page);
+    await pressButton(page, 'All questions');
+    await pressButton(page, 'What did your grandmother’s kitchen smell of?');
+  },
+);
 
 captureScreen('interview-date', { isMain: true }, recordAnswer);
 

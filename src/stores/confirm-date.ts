@@ -8,5 +8,6 @@ export function confirmDate(reason: string | null): Promise<boolean> {
     message: reason,
     confirmLabel: 'Yes, save it',
     cancelLabel: 'Change the date',
+    recommendsCancel: true,
   });
 }

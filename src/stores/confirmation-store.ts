@@ -6,6 +6,8 @@ export interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Makes cancelling the main button, where confirming is probably a mistake. */
+  recommendsCancel?: boolean;
   /** A recommended third answer, which cancels and then runs `onPress`. */
   alternative?: { label: string; onPress: () => void };
 }

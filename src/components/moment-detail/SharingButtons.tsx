@@ -29,7 +29,11 @@ export function SharingButtons({
     confirmLabel: string;
   }): Promise<boolean> {
     if (!isPrivate(moment)) return true;
-    return confirmAction({ title: 'This moment is Private', ...question });
+    return confirmAction({
+      title: 'This moment is Private',
+      recommendsCancel: true,
+      ...question,
+    });
   }
 
   async function openShareCard(): Promise<void> {

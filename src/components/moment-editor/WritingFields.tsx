@@ -2,7 +2,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { isLongText, MAX_TEXT_LENGTH } from '@/domain/moment';
+import { isLongText } from '@/domain/moment';
 import type { MomentForm } from '@/domain/moment-form';
 import { MAX_NARRATION_LENGTH } from '@/domain/narration';
 import { narrationFormSchema } from '@/domain/narration-form';
@@ -91,13 +91,12 @@ function StoryTextField({ placeholder }: { placeholder: string }): ReactNode {
         textAlignVertical="top"
         value={value}
         onChangeText={onChange}
-        className="min-h-[64px]"
+        className="min-h-[84px]"
       />
       <FieldError message={error?.issues[0]?.message} />
-      <CharacterCount
-        count={value.length}
-        maxCount={isLongText(value) ? MAX_NARRATION_LENGTH : MAX_TEXT_LENGTH}
-      />
+      {isLongText(value) && (
+        <CharacterCount count={value.length} maxCount={MAX_NARRATION_LENGTH} />
+      )}
       {isLongText(value) && !error && (
         <Callout
           icon={BookOpen}

@@ -36,7 +36,7 @@ export function NarratorField({
         control={control}
         name="narratorName"
         label="Told by"
-        placeholder={`${storytellerName}, or type another name`}
+        placeholder={`${storytellerName}, or someone else`}
         autoCapitalize="words"
         returnKeyType="done"
       />

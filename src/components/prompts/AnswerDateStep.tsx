@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { Answer } from '@/domain/prompts/answer-date';
 import { useNarrations } from '@/hooks/narrations/use-narrations';
 import { useAnswerActions } from '@/hooks/prompts/use-interview';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { RecordingPlayer } from '../recording/RecordingPlayer';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -17,6 +18,15 @@ export function AnswerDateStep({ answer }: { answer: Answer }): ReactNode {
   const [year, setYear] = useState(answer.year);
   const [narration] = useNarrations(answer.momentId) ?? [];
   const { saveAnswer, isSaving, openEditor } = useAnswerActions(answer);
+  const hasLargeText = useHasLargeText();
+  const detailsButton = (
+    <Button
+      label="Add more details"
+      variant="text"
+      size="compact"
+      onPress={() => openEditor(year)}
+    />
+  );
   return (
     <>
       <StackHeader dismissKind="close" />
@@ -31,22 +41,20 @@ export function AnswerDateStep({ answer }: { answer: Answer }): ReactNode {
           <Text variant="cardTitle">{answer.prompt.momentTitle}</Text>
           {narration && <RecordingPlayer narration={narration} />}
         </Card>
+        {hasLargeText && detailsButton}
       </ScreenBody>
-      <ScreenFooter>
-        {year !== null && (
-          <Button
-            label="Save"
-            isBusy={isSaving}
-            onPress={() => saveAnswer(year)}
-          />
-        )}
-        <Button
-          label="Add more details"
-          variant="text"
-          size="compact"
-          onPress={() => openEditor(year)}
-        />
-      </ScreenFooter>
+      {(year !== null || !hasLargeText) && (
+        <ScreenFooter>
+          {year !== null && (
+            <Button
+              label="Save"
+              isBusy={isSaving}
+              onPress={() => saveAnswer(year)}
+            />
+          )}
+          {!hasLargeText && detailsButton}
+        </ScreenFooter>
+      )}
     </>
   );
 }

@@ -5,6 +5,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Recorder } from '@/hooks/recording/use-recorder';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { PauseReason } from '@/lib/recording/recorder-state';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
@@ -41,6 +42,7 @@ export function RecorderPanel({
   children,
 }: RecorderPanelProps): ReactNode {
   const { phase, pauseReason } = recorder;
+  const hasLargeText = useHasLargeText();
   const isIdle =
     phase === 'ready' || (phase === 'denied' && !recorder.hasAudio);
   const isActive = ['recording', 'paused', 'saving', 'saved'].includes(phase);
@@ -64,9 +66,10 @@ export function RecorderPanel({
             {!isActive && <SpokenLanguageButton />}
           </>
         )}
+        {isIdle && hasLargeText && idleFooter}
       </ScreenBody>
       {isActive && <RecorderActions recorder={recorder} />}
-      {isIdle && idleFooter !== undefined && (
+      {isIdle && !hasLargeText && idleFooter !== undefined && (
         <ScreenFooter>{idleFooter}</ScreenFooter>
       )}
     </>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { MomentDetails } from '@/domain/moment';
 import { useExportShareCard } from '@/hooks/share-card/use-export-share-card';
 import { useShareCard } from '@/hooks/share-card/use-share-card';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { SvgExporter } from '@/services/exportable-svg';
 import { CoverPicker } from '../covers/CoverPicker';
 import { Button } from '../ui/Button';
@@ -26,6 +27,7 @@ export function ShareCardForm({
   const exporterRef = useRef<SvgExporter>(null);
   const [loadedPhotoId, setLoadedPhotoId] = useState<string>();
   const sharing = useExportShareCard(moment.title);
+  const hasLargeText = useHasLargeText();
   if (!card) return <ShareCardSkeleton />;
 
   const { photo, coverStyle, showsWholePhoto, showsWords } = card.design;
@@ -66,6 +68,7 @@ export function ShareCardForm({
             </ListGroup>
           )}
         </View>
+        {hasLargeText && <SendAsVideoButton moment={moment} />}
       </ScreenBody>
       <ScreenFooter>
         <Button
@@ -78,7 +81,7 @@ export function ShareCardForm({
             if (exporterRef.current) sharing.mutate(exporterRef.current);
           }}
         />
-        <SendAsVideoButton moment={moment} />
+        {!hasLargeText && <SendAsVideoButton moment={moment} />}
       </ScreenFooter>
     </>
   );

@@ -24,7 +24,7 @@ export function TimelineHeader({
           label="Year by year"
           variant="text"
           size="compact"
-          className="px-0"
+          className="max-w-full px-0"
           onPress={() => navigation.navigate('Overview')}
         />
       }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import {
   answerConfirmation,
   useConfirmationStore,
+  type Question,
 } from '@/stores/confirmation-store';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -12,8 +13,6 @@ import { Text } from './Text';
 export function ConfirmationSheet(): ReactNode {
   const { request, isOpen } = useConfirmationStore();
   if (!request) return null;
-  const { alternative } = request;
-  const safeVariant = alternative ? 'secondary' : 'primary';
   return (
     <Sheet
       key={request.id}
@@ -25,27 +24,42 @@ export function ConfirmationSheet(): ReactNode {
       <Text className="-mt-1 text-center text-muted-foreground">
         {request.message}
       </Text>
-      <View className="gap-2 pt-2">
-        {alternative && (
-          <Button
-            label={alternative.label}
-            onPress={() => {
-              answerConfirmation(false);
-              alternative.onPress();
-            }}
-          />
-        )}
-        <Button
-          label={request.confirmLabel}
-          variant={request.isDestructive ? 'destructive' : safeVariant}
-          onPress={() => answerConfirmation(true)}
-        />
-        <Button
-          label={request.cancelLabel ?? 'Cancel'}
-          variant={alternative ? 'text' : 'secondary'}
-          onPress={() => answerConfirmation(false)}
-        />
-      </View>
+      <Answers question={request} />
     </Sheet>
+  );
+}
+
+function Answers({ question }: { question: Question }): ReactNode {
+  const { alternative, isDestructive, recommendsCancel } = question;
+  const isConfirmMain = !alternative && !recommendsCancel;
+  const [mainVariant, minorVariant] = isDestructive
+    ? (['destructive', 'destructiveText'] as const)
+    : (['primary', 'secondary'] as const);
+  const confirmButton = (
+    <Button
+      label={question.confirmLabel}
+      variant={isConfirmMain ? mainVariant : minorVariant}
+      onPress={() => answerConfirmation(true)}
+    />
+  );
+  return (
+    <View className="gap-2 pt-2">
+      {alternative && (
+        <Button
+          label={alternative.label}
+          onPress={() => {
+            answerConfirmation(false);
+            alternative.onPress();
+          }}
+        />
+      )}
+      {isConfirmMain && confirmButton}
+      <Button
+        label={question.cancelLabel ?? 'Cancel'}
+        variant={recommendsCancel ? 'primary' : 'secondary'}
+        onPress={() => answerConfirmation(false)}
+      />
+      {!isConfirmMain && confirmButton}
+    </View>
   );
 }

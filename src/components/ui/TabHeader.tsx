@@ -8,6 +8,7 @@ const TITLE_SIZES = { min: 20, max: 30 };
 
 /** The width of the padding and of two buttons. */
 const RESERVED_WIDTH = 184;
+const MAX_FONT_SCALE = 1.4;
 const CHARACTER_WIDTH_EMS = 0.52;
 /** A shorter title is sized as one of this length, so that the tabs' titles match. */
 const TYPICAL_TITLE_LENGTH = 16;
@@ -17,7 +18,7 @@ interface TabHeaderProps {
   subtitle?: string;
   /** A compact text button, shown beside `subtitle`. */
   subtitleAction?: ReactNode;
-  /** IconButtons, shown beside the title. */
+  /** Buttons, shown beside the title, or below one that needs the whole width. */
   children?: ReactNode;
 }
 
@@ -28,42 +29,77 @@ export function TabHeader({
   subtitleAction,
   children,
 }: TabHeaderProps): ReactNode {
-  const titleEms =
-    Math.max(title.length, TYPICAL_TITLE_LENGTH) * CHARACTER_WIDTH_EMS;
-  const fittingSize = (useWindowDimensions().width - RESERVED_WIDTH) / titleEms;
-  const fontSize = clamp(fittingSize, TITLE_SIZES.min, TITLE_SIZES.max);
+  const { fontSize, fitsBesideButtons } = useTitleLayout(title);
+  const buttons = <View className="-mr-1 flex-row gap-2">{children}</View>;
+  const action = subtitle !== undefined && subtitleAction;
   return (
-    <View className="px-5 pb-2 pt-3">
-      <View className="min-h-11 flex-row items-center gap-2">
+    <View className={mergeClassNames('px-5 pt-3', fitsBesideButtons && 'pb-2')}>
+      <View
+        className={mergeClassNames(
+          'flex-row items-center gap-2',
+          fitsBesideButtons && 'min-h-11',
+        )}
+      >
         <Text
           role="heading"
           variant="screenTitle"
           numberOfLines={2}
           className="min-w-0 flex-1 pb-0.5"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={{ fontSize, lineHeight: fontSize * 1.27 }}
         >
           {title}
         </Text>
-        <View className="-mr-1 flex-row gap-2">{children}</View>
+        {fitsBesideButtons && buttons}
       </View>
       {subtitle !== undefined && (
-        <View
-          className={mergeClassNames(
-            'flex-row flex-wrap items-center justify-between gap-x-1',
-            subtitleAction ? '-mb-2' : '-mt-1',
-          )}
-        >
-          <Text
-            variant="secondary"
-            maxFontSizeMultiplier={1.6}
-            className="shrink"
-          >
-            {subtitle}
-          </Text>
-          {subtitleAction}
+        <Subtitle text={subtitle} action={fitsBesideButtons && action} />
+      )}
+      {!fitsBesideButtons && (
+        <View className="flex-row items-center gap-1 py-1">
+          <View className="flex-1 items-start">{action}</View>
+          {buttons}
         </View>
       )}
     </View>
   );
+}
+
+function Subtitle({
+  text,
+  action,
+}: {
+  text: string;
+  action: ReactNode;
+}): ReactNode {
+  return (
+    <View
+      className={mergeClassNames(
+        'flex-row flex-wrap items-center justify-between gap-x-1',
+        action ? '-mb-2' : '-mt-1',
+      )}
+    >
+      <Text variant="secondary" maxFontSizeMultiplier={1.6} className="shrink">
+        {text}
+      </Text>
+      {action}
+    </View>
+  );
+}
+
+function useTitleLayout(title: string): {
+  fontSize: number;
+  fitsBesideButtons: boolean;
+} {
+  const { width, fontScale } = useWindowDimensions();
+  const getFittingSize = (characterCount: number): number =>
+    (width - RESERVED_WIDTH) / (characterCount * CHARACTER_WIDTH_EMS);
+  const fittingSize = getFittingSize(
+    Math.max(title.length, TYPICAL_TITLE_LENGTH),
+  );
+  const minSize = TITLE_SIZES.min * Math.min(fontScale, MAX_FONT_SCALE);
+  return {
+    fontSize: clamp(fittingSize, TITLE_SIZES.min, TITLE_SIZES.max),
+    fitsBesideButtons: getFittingSize(title.length) >= minSize,
+  };
 }

@@ -40,7 +40,7 @@ export function CloudCheckScreen({
       title={title}
       message={message}
     >
-      <View className="gap-3">
+      <View className="gap-2">
         {outcome === 'empty' && (
           <Button label="Get started" onPress={openWelcome} />
         )}
@@ -50,7 +50,8 @@ export function CloudCheckScreen({
         {outcome !== 'pending' && (
           <Button
             label="Join a family server"
-            variant="secondary"
+            variant="text"
+            size="compact"
             onPress={() => navigation.navigate('JoinServer')}
           />
         )}
@@ -59,6 +60,7 @@ export function CloudCheckScreen({
         <Button
           label="Go on without it"
           variant="mutedText"
+          size="compact"
           onPress={openWelcome}
         />
       )}
