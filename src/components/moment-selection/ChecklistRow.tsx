@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatMomentDate } from '@/domain/dates';
 import { isPrivate, type Moment } from '@/domain/moment';
 import { joinDetails } from '@/domain/text';
@@ -7,6 +7,9 @@ import { useTimelineMoment } from '@/hooks/timeline/use-timeline';
 import { MomentThumbnail } from '../photos/MomentThumbnail';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Skeleton } from '../ui/Skeleton';
+
+/** The window width, at fontScale 1, that leaves a title enough space beside a thumbnail. */
+const MIN_THUMBNAIL_ROW_WIDTH = 260;
 
 interface ChecklistRowProps {
   storyId: string;
@@ -22,6 +25,7 @@ export function ChecklistRow({
   onToggle,
 }: ChecklistRowProps): ReactNode {
   const moment = useTimelineMoment({ storyId }, momentIndex);
+  const { width, fontScale } = useWindowDimensions();
   if (!moment) return <Skeleton className="mx-4 my-2 h-[52px]" />;
   const dateText = formatMomentDate(moment);
   return (
@@ -32,7 +36,7 @@ export function ChecklistRow({
         isPrivate(moment) ? joinDetails([dateText, 'Private']) : dateText
       }
       leading={
-        <View className="py-2">
+ width / fontScale >= MIN_THUMBNAIL_ROW_WIDTH &&        <View className="py-2">
           <MomentThumbnail
             moment={moment}
             className="h-[52px] w-[52px] rounded-[10px]"

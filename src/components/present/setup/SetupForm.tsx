@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { MomentSelection } from '@/domain/moment-selection/selection';
 import {
   getOpeningCardText,
@@ -22,6 +22,8 @@ import { SelectionSummaryText } from './SelectionSummaryText';
 
 /** The window height that everything but the cover's preview takes. */
 const RESERVED_HEIGHT = 500;
+/** The window width, at fontScale 1, that holds both buttons in the footer's one row. */
+const MIN_BUTTON_ROW_WIDTH = 320;
 
 interface SetupFormProps {
   selection: MomentSelection;
@@ -39,6 +41,7 @@ export function SetupForm({
   const navigation = useNavigation();
   const story = useActiveStory();
   const summary = useSelectionSummary(selection);
+  const { width, fontScale } = useWindowDimensions();
   if (!summary) return <SetupSkeleton />;
 
   /** includesPrivate holds for one run, and this screen is shown again after it. */
@@ -55,6 +58,16 @@ export function SetupForm({
     navigation.navigate('Video', { selection, isSingleMoment: false });
     resetIncludesPrivate();
   }
+
+  const fitsBothButtons = width / fontScale >= MIN_BUTTON_ROW_WIDTH;
+  const videoButton = (          <Button
+            label="Save as video"
+            variant="secondary"
+            className={fitsBothButtons ? 'grow' : undefined}
+            isDisabled={summary.momentCount === 0}
+            onPress={openVideo}
+          />
+);
 
   return (
     <>
@@ -89,6 +102,7 @@ export function SetupForm({
             onChange={onPreferencesChange}
           />
         </ListGroup>
+{!fitsBothButtons && videoButton}
       </ScreenBody>
       <ScreenFooter>
         <SelectionSummaryText
@@ -97,13 +111,7 @@ export function SetupForm({
           settings={preferences}
         />
         <View className="flex-row flex-wrap gap-3">
-          <Button
-            label="Save as video"
-            variant="secondary"
-            className="max-w-full grow"
-            isDisabled={summary.momentCount === 0}
-            onPress={openVideo}
-          />
+{fitsBothButtons && videoButton}
           <Button
             label="Start"
             icon={Play}
