@@ -36,12 +36,14 @@ export function ChecklistRow({
         isPrivate(moment) ? joinDetails([dateText, 'Private']) : dateText
       }
       leading={
- width / fontScale >= MIN_THUMBNAIL_ROW_WIDTH &&        <View className="py-2">
-          <MomentThumbnail
-            moment={moment}
-            className="h-[52px] w-[52px] rounded-[10px]"
-          />
-        </View>
+        width / fontScale >= MIN_THUMBNAIL_ROW_WIDTH && (
+          <View className="py-2">
+            <MomentThumbnail
+              moment={moment}
+              className="h-[52px] w-[52px] rounded-[10px]"
+            />
+          </View>
+        )
       }
       isSelected={isSelected(moment)}
       onPress={() => onToggle(moment)}

@@ -94,7 +94,7 @@ function BindingCallout({ pageCounts }: { pageCounts: number[] }): ReactNode {
           icon={BookOpen}
           isWarning
           title="Too few pages to bind"
-          message={`There are ${minPageCount}, and a book with a spine needs at least ${MIN_INTERIOR_PAGE_COUNT}. Add more moments or photos, or ask your shop for a stapled booklet.`}
+          message={`Your book has ${minPageCount} pages, and one with a spine needs at least ${MIN_INTERIOR_PAGE_COUNT}. Add more moments or photos, or ask your shop for a stapled booklet.`}
         />
       )}
     </>

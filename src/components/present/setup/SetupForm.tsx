@@ -60,14 +60,15 @@ export function SetupForm({
   }
 
   const fitsBothButtons = width / fontScale >= MIN_BUTTON_ROW_WIDTH;
-  const videoButton = (          <Button
-            label="Save as video"
-            variant="secondary"
-            className={fitsBothButtons ? 'grow' : undefined}
-            isDisabled={summary.momentCount === 0}
-            onPress={openVideo}
-          />
-);
+  const videoButton = (
+    <Button
+      label="Save as video"
+      variant="secondary"
+      className={fitsBothButtons ? 'grow' : undefined}
+      isDisabled={summary.momentCount === 0}
+      onPress={openVideo}
+    />
+  );
 
   return (
     <>
@@ -102,7 +103,7 @@ export function SetupForm({
             onChange={onPreferencesChange}
           />
         </ListGroup>
-{!fitsBothButtons && videoButton}
+        {!fitsBothButtons && videoButton}
       </ScreenBody>
       <ScreenFooter>
         <SelectionSummaryText
@@ -111,7 +112,7 @@ export function SetupForm({
           settings={preferences}
         />
         <View className="flex-row flex-wrap gap-3">
-{fitsBothButtons && videoButton}
+          {fitsBothButtons && videoButton}
           <Button
             label="Start"
             icon={Play}
