@@ -37,7 +37,8 @@ captureScreen('present-person', {}, page =>
 
 captureScreen('present-checklist', { isMain: true }, async page => {
   await chooseScope(page, 'Choose moments one by one');
-  await page.getByRole('checkbox').nth(1).click();
+  // A click would scroll the row to the top while the sheet is closing.
+  await page.getByRole('checkbox').nth(1).dispatchEvent('click');
 });
 
 captureScreen('present-private', {}, async page => {

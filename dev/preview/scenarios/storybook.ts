@@ -3,7 +3,7 @@ import type { Scenarios } from '../scenario';
 
 const SLOW_WRITE_DELAY_MS = 1500;
 /** An email's volumes are planned from the sizes of the photos' files. */
-const LARGE_FILE_BYTE_COUNT = 2_500_000;
+const LARGE_FILE_BYTE_COUNT = 3_500_000;
 
 export const scenarios: Scenarios = {
   'storybook-omissions': {
