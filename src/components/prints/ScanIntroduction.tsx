@@ -6,6 +6,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 import type { PictureAdder } from '@/hooks/prints/use-add-pictures';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ListGroup } from '../ui/ListGroup';
@@ -18,6 +19,7 @@ export function ScanIntroduction({
 }: {
   adder: PictureAdder;
 }): ReactNode {
+  const size = useIsShortWindow() ? 'compact' : 'regular';
   return (
     <>
       <ScreenBody>
@@ -45,6 +47,7 @@ export function ScanIntroduction({
           label="Choose photos or scans"
           icon={Images}
           variant="secondary"
+          size={size}
           isDisabled={isPending}
           onPress={() => addPictures('library')}
         />

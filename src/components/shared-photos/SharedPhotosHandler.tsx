@@ -3,10 +3,10 @@ import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 import { useIsPremium } from '@/hooks/premium/use-is-premium';
 import { runShareImport } from '@/hooks/shared-photos/run-share-import';
+import { useShareQueueStore } from '@/hooks/shared-photos/use-share-queue-store';
 import { useServices } from '@/hooks/use-services';
 import { toShareSource } from '@/lib/shared-photos/receive-photos';
 import { showError } from '@/stores/notices';
-import { useShareQueueStore } from '@/stores/share-queue-store';
 
 /** Imports what was shared while the app was in the background. Render it while a story is open. */
 export function SharedPhotosHandler(): null {

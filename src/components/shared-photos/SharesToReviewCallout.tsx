@@ -3,8 +3,8 @@ import { sumBy } from 'es-toolkit';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { formatCount } from '@/domain/text';
+import { useShareQueueStore } from '@/hooks/shared-photos/use-share-queue-store';
 import { toShareSource } from '@/lib/shared-photos/receive-photos';
-import { useShareQueueStore } from '@/stores/share-queue-store';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 

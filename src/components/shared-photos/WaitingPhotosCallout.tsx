@@ -2,8 +2,8 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { FREE_LIMITS } from '@/domain/limits';
 import { formatCount } from '@/domain/text';
+import { useShareQueueStore } from '@/hooks/shared-photos/use-share-queue-store';
 import { requestPremium } from '@/stores/premium-store';
-import { useShareQueueStore } from '@/stores/share-queue-store';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 

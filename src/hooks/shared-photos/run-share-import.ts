@@ -6,8 +6,8 @@ import type { ShareImportResult } from '@/lib/shared-photos/import-share';
 import { importShareQueue } from '@/lib/shared-photos/import-share-queue';
 import { showNotice } from '@/stores/notices';
 import { requestPremium } from '@/stores/premium-store';
-import { useShareQueueStore } from '@/stores/share-queue-store';
 import { setMomentToReveal } from '@/stores/timeline-store';
+import { useShareQueueStore } from './use-share-queue-store';
 
 /** Imports the share queue and says what happened. An unlock runs it again. */
 export async function runShareImport(services: AppServices): Promise<void> {

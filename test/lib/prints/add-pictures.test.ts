@@ -1,6 +1,5 @@
 import { createInsetQuad } from '@/domain/prints/print-quad';
 import { confirmPicture } from '@/domain/prints/scan-session';
-import { addPictures } from '@/lib/prints/add-pictures';
 import { cutBack } from '@/lib/prints/cut-print';
 import { buildJpeg, createTestStory } from '../../support/factories';
 import { buildPrintScene, SCENE_PRINTS } from '../../support/print-scene';

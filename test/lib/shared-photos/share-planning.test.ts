@@ -1,4 +1,3 @@
-import { range } from 'es-toolkit';
 import { importShareQueue } from '@/lib/shared-photos/import-share-queue';
 import { listQueuedShares } from '@/lib/shared-photos/share-queue';
 import { createStory } from '@/lib/stories/create-story';
