@@ -194,13 +194,12 @@ export async function readFamilyAndTaggedFriends(
   return { ...family, portraits: portraits.map(redactPhoto) };
 }
 
-/** For a file of people: everyone but the friends who are only in Private or deleted moments. */
+/** For a file of people. A friend in no moment is withheld too: their Private moment may have been purged. */
 export async function readShareablePeople(
   connection: Connection,
   storyId: string,
 ): Promise<StoredFamily> {
   const moments = await listMomentTags(connection, storyId);
-  const taggedIds = collectTaggedIds(moments);
   const shareableIds = collectTaggedIds(
     moments.filter(
       moment =>
@@ -208,11 +207,7 @@ export async function readShareablePeople(
         isShareable(moment, { includesPrivate: false }),
     ),
   );
-  return readPeople(
-    connection,
-    storyId,
-    id => shareableIds.has(id) || !taggedIds.has(id),
-  );
+  return readPeople(connection, storyId, id => shareableIds.has(id));
 }
 
 async function readPeople(

@@ -3,6 +3,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { settings } from '@/db/schema/device';
 import { people } from '@/db/schema/records';
 import type { ImportRequest } from '@/domain/gedcom/plan/import-request';
+import { formatCount } from '@/domain/text';
 import { exportGedcom } from '@/lib/gedcom/export-gedcom';
 import { importGedcom } from '@/lib/gedcom/import-gedcom';
 import {
@@ -58,8 +59,13 @@ export function useExportGedcom(): () => void {
   const story = useActiveStory();
   return useMutation({
     mutationFn: () => exportGedcom(services, story),
-    onSuccess: outcome => {
-      if (outcome === 'completed') showNotice('Family tree saved');
+    onSuccess: ({ outcome, omittedCount }) => {
+      if (outcome !== 'completed') return;
+      showNotice(
+        omittedCount === 0
+          ? 'Family tree saved'
+          : `Family tree saved, without ${formatCount(omittedCount, 'person who isn’t', 'people who aren’t')} linked to anyone`,
+      );
     },
   }).mutate;
 }

@@ -1,3 +1,4 @@
+import { countPeople } from '@/db/repositories/people';
 import { buildFamilyGraph } from '@/domain/family/graph';
 import { writeGedcom } from '@/domain/gedcom/write-gedcom';
 import type { Story } from '@/domain/story';
@@ -6,6 +7,12 @@ import type { AppServices } from '../app-services';
 import { createWorkDirectory, toFileName } from '../files/export-files';
 import { readShareablePeople } from '../shareable-story';
 
+interface GedcomExport {
+  outcome: ExportOutcome;
+  /** The unlinked people who are in no shareable moment. */
+  omittedCount: number;
+}
+
 export async function exportGedcom(
   {
     database,
@@ -13,20 +20,26 @@ export async function exportGedcom(
     fileSystem,
   }: Pick<AppServices, 'database' | 'fileExporter' | 'fileSystem'>,
   story: Pick<Story, 'id' | 'name'>,
-): Promise<ExportOutcome> {
+): Promise<GedcomExport> {
   const { people, relations } = await database.read(connection =>
     readShareablePeople(connection, story.id),
   );
+  const totalCount = await database.read(connection =>
+    countPeople(connection, story.id),
+  );
+  const omittedCount =
+    totalCount - people.filter(({ isPlaceholder }) => !isPlaceholder).length;
   const text = writeGedcom(buildFamilyGraph(people, relations));
   const directory = await createWorkDirectory(fileSystem);
   try {
     const path = `${directory}/${toFileName(story.name, 'ged')}`;
     await fileSystem.writeBytes(path, new TextEncoder().encode(text));
     // Android would add ".txt" to the name of a text/plain file.
-    return await fileExporter.saveFile({
+    const outcome = await fileExporter.saveFile({
       path,
       mimeType: 'application/octet-stream',
     });
+    return { outcome, omittedCount };
   } finally {
     await fileSystem.deletePath(directory);
   }
