@@ -139,15 +139,19 @@ captureScreen('family-choose-person', blended, async page => {
   await pressButton(page, 'Choose someone already in the tree');
 });
 
-captureScreen('family-without-self', blended, async page => {
-  await openPersonSheet(page, 'Margaret');
-  await pressButton(page, 'Edit Margaret Hale');
-  await pressButton(page, 'This isn’t me');
-  await pressButton(page, 'That’s not me');
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
-  await pressButton(page, 'Cancel');
-  await pressButton(page, 'Show as a tree');
-});
+captureScreen(
+  'family-without-self',
+  { ...blended, isMain: true },
+  async page => {
+    await openPersonSheet(page, 'Margaret');
+    await pressButton(page, 'Edit Margaret Hale');
+    await pressButton(page, 'This isn’t me');
+    await pressButton(page, 'That’s not me');
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
+    await pressButton(page, 'Cancel');
+    await pressButton(page, 'Show as a tree');
+  },
+);
 
 captureScreen('family-nobody-found', blended, async page => {
   await openList(page);

@@ -75,7 +75,7 @@ captureScreen('gedcom-character-set', OPTIONS, page => {
   );
 });
 
-captureScreen('gedcom-pick-self', OPTIONS, chooseTree);
+captureScreen('gedcom-pick-self', { ...OPTIONS, isMain: true }, chooseTree);
 
 captureScreen('gedcom-parents', OPTIONS, async page => {
   await chooseTree(page, buildGedcom(...ADOPTED_SELF));

@@ -1,4 +1,3 @@
-import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
 import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import type { ReactNode } from 'react';
@@ -20,6 +19,7 @@ import { ScreenBody, ScreenFooter } from '../ui/Screen';
 import { SwitchRow } from '../ui/SwitchRow';
 import { Text } from '../ui/Text';
 import { getListTexts, type ImportListName } from './list-texts';
+import { MomentsOption } from './MomentsOption';
 import { WarningsRow } from './WarningsRow';
 
 const LIST_NAMES: ImportListName[] = [
@@ -41,6 +41,7 @@ interface ImportReviewProps {
   isDisabled: boolean;
   onChangeIncludesMissingDetails: (includesMissingDetails: boolean) => void;
   onChangeIncludesMoments: (includesMoments: boolean) => void;
+  onChangeSelf: () => void;
   onShowList: (name: ImportListName) => void;
   /** Undefined when there was no question. */
   onAskAgain: (() => void) | undefined;
@@ -56,6 +57,7 @@ export function ImportReview({
   isDisabled,
   onChangeIncludesMissingDetails,
   onChangeIncludesMoments,
+  onChangeSelf,
   onShowList,
   onAskAgain,
   onImport,
@@ -78,6 +80,13 @@ export function ImportReview({
           <Text className="text-muted-foreground">
             {describeSelf(plan, subjectName)}
           </Text>
+          <Button
+            label="Choose someone else"
+            variant="text"
+            size="compact"
+            className="-mb-3 self-start px-0"
+            onPress={onChangeSelf}
+          />
         </View>
         <ListGroup
           footer={
@@ -109,6 +118,15 @@ export function ImportReview({
             />
           )}
         </ListGroup>
+        {formatListSize(plan, 'overLimit') !== null && (
+          <Button
+            label="Add them all with Premium"
+            variant="text"
+            size="compact"
+            className="-my-2"
+            onPress={() => void requestPremium('people')}
+          />
+        )}
         {plan.incompletePersonCount > 0 && (
           <ListGroup
             footer={`The file knows more about ${formatCount(plan.incompletePersonCount, 'person', 'people')} already in the tree, such as a date or a birthplace. What you typed is kept.`}
@@ -134,14 +152,6 @@ export function ImportReview({
           isDisabled={isDisabled || !hasChanges}
           onPress={onImport}
         />
-        {formatListSize(plan, 'overLimit') !== null && (
-          <Button
-            label="Add them all with Premium"
-            variant="text"
-            size="compact"
-            onPress={() => void requestPremium('people')}
-          />
-        )}
       </ScreenFooter>
     </>
   );
@@ -170,30 +180,4 @@ function describeSelf(
   return subjectName === null
     ? `In this file, you are ${pickedName}.`
     : `The tree is drawn around ${pickedName}.`;
-}
-
-function MomentsOption({
-  preview: { momentCount, overLimitMomentCount },
-  ...switchProps
-}: {
-  preview: ImportPreview;
-  isOn: boolean;
-  onChange: (isOn: boolean) => void;
-}): ReactNode {
-  if (momentCount + overLimitMomentCount === 0) return null;
-  const limitText =
-    overLimitMomentCount > 0
-      ? ` Another ${formatNumber(overLimitMomentCount)} would need Premium.`
-      : '';
-  return (
-    <ListGroup
-      footer={`Puts ${formatCount(momentCount, 'moment')} on the timeline.${limitText}`}
-    >
-      <SwitchRow
-        icon={CalendarHeart}
-        title="Add births and marriages"
-        {...switchProps}
-      />
-    </ListGroup>
-  );
 }

@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { upperFirst } from 'es-toolkit';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { getShortName } from '@/domain/family/person-text';
 import { formatPossessive, type SubjectName } from '@/domain/family/subject';
 import {
@@ -24,6 +24,7 @@ import { Text } from '../ui/Text';
 
 /** With fewer open questions, answering them is as quick as skipping them. */
 const MIN_SKIPPED_COUNT = 5;
+const MAX_FOOTER_FONT_SCALE = 1.3;
 
 const PRONOUNS = {
   female: { object: 'her', keeps: 'she keeps her', gains: 'gains' },
@@ -59,11 +60,28 @@ export function QuestionStep({
   const { id: storyPersonId, isSelf } = storyNode.person;
   const family = useFamily();
   const isShortWindow = useIsShortWindow();
+  // Two fixed buttons in large text would hide the second person.
+  const hasLargeText = useWindowDimensions().fontScale > MAX_FOOTER_FONT_SCALE;
   const kinship = family?.kinships.get(storyPersonId);
   const selfText = isSelf && subjectName === null ? 'You' : undefined;
   const answerQuestion = (isSame: boolean): void =>
     onAnswer({ filePersonId: fileNode.person.id, storyPersonId, isSame });
   usePreventRemove(true, onBack);
+  const answerButtons = (
+    <View className="gap-2">
+      <Button
+        label="Yes, the same person"
+        isDisabled={isDisabled}
+        onPress={() => answerQuestion(true)}
+      />
+      <Button
+        label={`No, add ${PRONOUNS[fileNode.person.gender ?? 'unknown'].object} separately`}
+        variant="secondary"
+        isDisabled={isDisabled}
+        onPress={() => answerQuestion(false)}
+      />
+    </View>
+  );
 
   return (
     <>
@@ -99,6 +117,7 @@ export function QuestionStep({
             message={describeOutcome(question, addsDetails)}
           />
         </View>
+        {hasLargeText && answerButtons}
         {openCount >= MIN_SKIPPED_COUNT && (
           <Button
             label={`Say no to all ${formatNumber(openCount)} that are left`}
@@ -108,19 +127,7 @@ export function QuestionStep({
           />
         )}
       </ScreenBody>
-      <ScreenFooter>
-        <Button
-          label="Yes, the same person"
-          isDisabled={isDisabled}
-          onPress={() => answerQuestion(true)}
-        />
-        <Button
-          label={`No, add ${PRONOUNS[fileNode.person.gender ?? 'unknown'].object} separately`}
-          variant="secondary"
-          isDisabled={isDisabled}
-          onPress={() => answerQuestion(false)}
-        />
-      </ScreenFooter>
+      {!hasLargeText && <ScreenFooter>{answerButtons}</ScreenFooter>}
     </>
   );
 }

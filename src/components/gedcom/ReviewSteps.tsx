@@ -10,7 +10,6 @@ import { useImportGedcom } from '@/hooks/gedcom/use-gedcom';
 import { useImportPreview } from '@/hooks/gedcom/use-import-preview';
 import { useIsSettled } from '@/hooks/use-is-settled';
 import { useActiveStory } from '@/hooks/stories/use-active-story';
-import { Button } from '../ui/Button';
 import { Skeleton } from '../ui/Skeleton';
 import { StackHeader } from '../ui/StackHeader';
 import { listLinkRows, listPersonRows } from './import-rows';
@@ -99,15 +98,7 @@ export function ReviewSteps({
   }
   return (
     <>
-      <StackHeader title="Import a tree" dismissKind="close">
-        <Button
-          label={subjectName === null ? 'Not me' : 'Not them'}
-          variant="text"
-          size="compact"
-          className="px-1"
-          onPress={onChangeSelf}
-        />
-      </StackHeader>
+      <StackHeader title="Import a tree" dismissKind="close" />
       {preview ? (
         <ImportReview
           preview={preview}
@@ -120,6 +111,7 @@ export function ReviewSteps({
             setInclusions({ ...inclusions, includesMissingDetails })
           }
           onChangeIncludesMoments={setIncludesMoments}
+          onChangeSelf={onChangeSelf}
           onShowList={setShownList}
           onAskAgain={
             answers.length > 0 || skipsQuestions ? askAgain : undefined

@@ -57,7 +57,7 @@ function MergeSteps(props: {
   }
   return (
     <ScreenBody>
-      <Question>{`Who is the same person as ${first.person.name}?`}</Question>
+      <Heading>{`Who is the same person as ${first.person.name}?`}</Heading>
       <PersonPicker
         family={family}
         role="radio"
@@ -95,7 +95,10 @@ function MergeReview({
   return (
     <>
       <ScreenBody>
-        <Question>Is this the same person?</Question>
+        <Heading>
+          {error ? 'These two can’t be merged' : 'Is this the same person?'}
+        </Heading>
+        {error && <FieldError message={error.userMessage} />}
         {nodes.map((node, index) => (
           <PersonComparisonCard
             key={node.person.id}
@@ -105,9 +108,7 @@ function MergeReview({
             portrait={family.portraits[node.person.id]}
           />
         ))}
-        {error ? (
-          <FieldError message={error.userMessage} />
-        ) : (
+        {!error && (
           <>
             <MergeChoiceFields
               people={[first, second]}
@@ -141,7 +142,7 @@ function MergeReview({
   );
 }
 
-function Question({ children }: { children: string }): ReactNode {
+function Heading({ children }: { children: string }): ReactNode {
   return (
     <Text
       role="heading"

@@ -99,7 +99,7 @@ function PersonEditor({
             message="Your unsaved changes are just as you left them."
           />
         )}
-        {!isLinking && <NameFields isUser={isUser} />}
+        {!isLinking && <NameFields />}
         {params.mode === 'self' && initialFamily.people.length > 0 && (
           <ListGroup>
             <PersonChoiceRow

@@ -30,7 +30,7 @@ interface PersonFieldsProps {
   isUser: boolean;
 }
 
-export function NameFields({ isUser }: PersonFieldsProps): ReactNode {
+export function NameFields(): ReactNode {
   return (
     <View className="flex-row gap-4">
       <PortraitField />
@@ -38,7 +38,7 @@ export function NameFields({ isUser }: PersonFieldsProps): ReactNode {
         <FormTextField<PersonForm>
           name="name"
           label="Name"
-          placeholder={isUser ? 'Your full name' : 'Their full name'}
+          placeholder="Full name"
           {...NAME_INPUT_PROPS}
         />
       </View>
