@@ -32,14 +32,10 @@ export function createGeometry(
   options: TreeLayoutOptions,
 ): Geometry {
   const { nodeWidth, nodeHeight, columnGap, rowGap, laneGap } = options;
-  let minColumn = Infinity;
-  let maxColumn = -Infinity;
-  let lastRow = 0;
-  for (const { x, row } of vertices) {
-    minColumn = Math.min(minColumn, x);
-    maxColumn = Math.max(maxColumn, x);
-    lastRow = Math.max(lastRow, row);
-  }
+  const columns = vertices.map(({ x }) => x);
+  const minColumn = Math.min(...columns);
+  const maxColumn = Math.max(...columns);
+  const lastRow = Math.max(...vertices.map(({ row }) => row));
 
   const unionsByRow = Array.from({ length: lastRow }, (): Union[] => []);
   for (const union of unions) unionsByRow[union.first.row]?.push(union);

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { isAncestorOf } from '../graph';
 import {
   createCluster,
@@ -35,12 +36,10 @@ export function placeVertices({ focus, vertices }: VertexSet): void {
   packChildren(cluster, siblings.slice(focusIndex + 1), 0, 'right');
 
   for (let row = focus.row - 1; row >= 0; row--) {
-    const unions = new Set<Union>();
-    for (const ancestor of ancestors) {
-      if (ancestor.row !== row) continue;
-      for (const union of ancestor.unions) unions.add(union);
-    }
-    packSideBranches(cluster, [...unions]);
+    const unions = ancestors
+      .filter(ancestor => ancestor.row === row)
+      .flatMap(ancestor => ancestor.unions);
+    packSideBranches(cluster, uniq(unions));
   }
   packRemainder(cluster, vertices);
 }
@@ -99,7 +98,9 @@ function packChildren(
 /** Covers vertices that no pedigree or descent reaches, such as a third parent. */
 function packRemainder(cluster: Cluster, vertices: Vertex[]): void {
   const remainder = vertices.filter(vertex => !vertex.isPlaced);
-  for (const vertex of remainder.sort((a, b) => a.row - b.row)) {
+  for (const vertex of remainder.sort(
+    (first, second) => first.row - second.row,
+  )) {
     const childX = vertex.children.find(child => child.isPlaced)?.x ?? 0;
     packChildren(cluster, [vertex], childX, chooseSide(childX));
   }
