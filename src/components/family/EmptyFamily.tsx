@@ -9,9 +9,15 @@ import { EmptyState } from '../ui/EmptyState';
 import { ScreenBody } from '../ui/Screen';
 
 const SELF_CHOICES = [
-  { label: 'Add yourself', variant: 'primary', isOwnLife: true },
+  {
+    label: 'Add yourself',
+    compactLabel: 'Add yourself',
+    variant: 'primary',
+    isOwnLife: true,
+  },
   {
     label: 'This is someone else’s story',
+    compactLabel: 'It’s someone else’s',
     variant: 'secondary',
     isOwnLife: false,
   },
@@ -57,10 +63,10 @@ function AddSelfButtons({
   isCompact?: boolean;
 }): ReactNode {
   const navigation = useNavigation();
-  return SELF_CHOICES.map(({ label, variant, isOwnLife }) => (
+  return SELF_CHOICES.map(({ label, compactLabel, variant, isOwnLife }) => (
     <Button
       key={label}
-      label={label}
+      label={isCompact ? compactLabel : label}
       variant={isCompact ? 'text' : variant}
       size={isCompact ? 'compact' : 'regular'}
       onPress={() =>

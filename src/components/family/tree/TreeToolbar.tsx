@@ -40,31 +40,32 @@ export function TreeToolbar(props: TreeToolbarProps): ReactNode {
       className="flex-row items-end gap-1.5 px-4"
       style={{ height: TOOLBAR_HEIGHT }}
     >
-      <PillButton
-        label="Details"
-        accessibilityLabel={`Details of ${focus.name}`}
-        onPress={props.onOpenFocus}
-      >
-        {width / fontScale >= MIN_AVATAR_WIDTH && (
-          <View className="-ml-2">
-            <PersonAvatar
-              person={focus}
-              portrait={family.portraits[focus.id]}
-              size={32}
-            />
-          </View>
-        )}
-      </PillButton>
-      {scope && (
+      <View className="flex-1 flex-row gap-1.5">
         <PillButton
-          label={scope === 'close' ? 'Whole tree' : 'Immediate family'}
-          className="shrink"
-          onPress={() =>
-            props.onChangeScope(scope === 'close' ? 'whole' : 'close')
-          }
-        />
-      )}
-      <View className="flex-1" />
+          label="Details"
+          accessibilityLabel={`Details of ${focus.name}`}
+          onPress={props.onOpenFocus}
+        >
+          {width / fontScale >= MIN_AVATAR_WIDTH && (
+            <View className="-ml-2">
+              <PersonAvatar
+                person={focus}
+                portrait={family.portraits[focus.id]}
+                size={32}
+              />
+            </View>
+          )}
+        </PillButton>
+        {scope && (
+          <PillButton
+            label={scope === 'close' ? 'Whole tree' : 'Immediate family'}
+            className="shrink"
+            onPress={() =>
+              props.onChangeScope(scope === 'close' ? 'whole' : 'close')
+            }
+          />
+        )}
+      </View>
       {!isReadable && (
         <IconButton icon={ZoomIn} label="Zoom in" onPress={camera.zoomIn} />
       )}
