@@ -11,7 +11,7 @@ import {
 } from '@/db/repositories/moment-selection';
 import { findMoment, listMomentsByIds } from '@/db/repositories/moments';
 import { listNarrations } from '@/db/repositories/narrations';
-import { findSelf, listPeopleByIds } from '@/db/repositories/people';
+import { countPeople, findSelf, listPeopleByIds } from '@/db/repositories/people';
 import { listPhotos } from '@/db/repositories/photos';
 import { findStory } from '@/db/repositories/stories';
 import type { StoryRecords } from '@/domain/backup/build-manifest';
@@ -198,7 +198,7 @@ export async function readFamilyAndTaggedFriends(
 export async function readShareablePeople(
   connection: Connection,
   storyId: string,
-): Promise<StoredFamily> {
+): Promise<StoredFamily & { omittedCount: number }> {
   const moments = await listMomentTags(connection, storyId);
   const shareableIds = collectTaggedIds(
     moments.filter(
@@ -207,7 +207,10 @@ export async function readShareablePeople(
         isShareable(moment, { includesPrivate: false }),
     ),
   );
-  return readPeople(connection, storyId, id => shareableIds.has(id));
+  const family = await readPeople(connection, storyId, id => shareableIds.has(id));
+  const namedPeople = family.people.filter(person => !person.isPlaceholder);
+  const totalCount = await countPeople(connection, storyId);
+  return { ...family, omittedCount: totalCount - namedPeople.length };
 }
 
 async function readPeople(

@@ -1,4 +1,3 @@
-import { countPeople } from '@/db/repositories/people';
 import { buildFamilyGraph } from '@/domain/family/graph';
 import { writeGedcom } from '@/domain/gedcom/write-gedcom';
 import type { Story } from '@/domain/story';
@@ -21,14 +20,9 @@ export async function exportGedcom(
   }: Pick<AppServices, 'database' | 'fileExporter' | 'fileSystem'>,
   story: Pick<Story, 'id' | 'name'>,
 ): Promise<GedcomExport> {
-  const { people, relations } = await database.read(connection =>
+  const { people, relations, omittedCount } = await database.read(connection =>
     readShareablePeople(connection, story.id),
   );
-  const totalCount = await database.read(connection =>
-    countPeople(connection, story.id),
-  );
-  const omittedCount =
-    totalCount - people.filter(({ isPlaceholder }) => !isPlaceholder).length;
   const text = writeGedcom(buildFamilyGraph(people, relations));
   const directory = await createWorkDirectory(fileSystem);
   try {
