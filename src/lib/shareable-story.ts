@@ -11,7 +11,11 @@ import {
 } from '@/db/repositories/moment-selection';
 import { findMoment, listMomentsByIds } from '@/db/repositories/moments';
 import { listNarrations } from '@/db/repositories/narrations';
-import { countPeople, findSelf, listPeopleByIds } from '@/db/repositories/people';
+import {
+  countPeople,
+  findSelf,
+  listPeopleByIds,
+} from '@/db/repositories/people';
 import { listPhotos } from '@/db/repositories/photos';
 import { findStory } from '@/db/repositories/stories';
 import type { StoryRecords } from '@/domain/backup/build-manifest';
@@ -207,7 +211,9 @@ export async function readShareablePeople(
         isShareable(moment, { includesPrivate: false }),
     ),
   );
-  const family = await readPeople(connection, storyId, id => shareableIds.has(id));
+  const family = await readPeople(connection, storyId, id =>
+    shareableIds.has(id),
+  );
   const namedPeople = family.people.filter(person => !person.isPlaceholder);
   const totalCount = await countPeople(connection, storyId);
   return { ...family, omittedCount: totalCount - namedPeople.length };

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { UNSET_FLAG } from '@/domain/enable-wins-flag';
 import { BLEED_STYLES, TRIM_SIZES } from '@/domain/print-shop';
 import type { ShareableMoment, ShareablePhoto } from '@/domain/shareable-story';
-import type { Steps } from '@/domain/steps';
+import { runSteps } from '@/domain/steps';
 import {
   DEFAULT_STORYBOOK_PREFERENCES,
   type StorybookPreferences,
@@ -244,9 +244,3 @@ export function getPageText({ elements }: Page) {
     .join(' ');
 }
 
-function runSteps<Result>(steps: Steps<Result>) {
-  for (;;) {
-    const step = steps.next();
-    if (step.done) return step.value;
-  }
-}
