@@ -243,4 +243,3 @@ export function getPageText({ elements }: Page) {
     .flatMap(element => (element.kind === 'text' ? element.text : []))
     .join(' ');
 }
-
