@@ -48,6 +48,12 @@ export function TitleField({
     field: { ref, value, onChange },
     fieldState,
   } = useController<MomentForm, 'title'>({ name: 'title' });
+
+  function changeTitle(title: string): void {
+    // In a multiline input, Return can arrive as a typed line break.
+    if (title === `${value}\n`) setFocus(nextField);
+    else onChange(title.replaceAll('\n', ' '));
+  }
   return (
     <>
       <TextInput
@@ -61,7 +67,7 @@ export function TitleField({
         submitBehavior="submit"
         enterKeyHint="next"
         value={value}
-        onChangeText={title => onChange(title.replaceAll('\n', ' '))}
+        onChangeText={changeTitle}
         onSubmitEditing={() => setFocus(nextField)}
         className={mergeClassNames(
           'min-h-11 py-1.5',
