@@ -38,14 +38,15 @@ async function openBackupBytes(story: TestStory, bytes: Uint8Array) {
 
 it('shows the date of the last backup in Settings', async () => {
   const story = await createSmallStory();
-  story.clock.setTime(new Date(2031, 4, 12, 12).getTime());
+  // With a future time, maintenance would take the backup's new directory as stale.
+  story.clock.setTime(new Date(2021, 4, 12, 12).getTime());
   await openBackup(story);
 
   await pressButton('Make backup');
   await pressButton('Share');
   await pressButton('Done');
 
-  expect(await screen.findByText('Last backup 12 May 2031')).toBeOnTheScreen();
+  expect(await screen.findByText('Last backup 12 May 2021')).toBeOnTheScreen();
 });
 
 it('deletes the file when the user confirms leaving without it', async () => {
