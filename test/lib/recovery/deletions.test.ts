@@ -29,25 +29,36 @@ import {
 } from '../../support/recovery';
 
 const MARKER = 'zqxjkvsecret';
-const KINDS = ['story', 'moment', 'person', 'photo', 'photoImage', 'narration'];
 
-/** The snapshot holds a record of each of KINDS. The story among them is a second one. */
 async function createStoryWithSnapshot() {
   const story = await createTestStory({ isPremium: true });
-  const back = await storeTestImage(story, '#888888');
-  const photo = { ...(await importTestPhoto(story)), back };
+  const photo = await importTestPhoto(story);
   const moment = await addMoment(story, { text: MARKER, photos: [photo] });
-  const ids = {
-    moment: moment.id,
+  const { id: storyId } = await createStory(story, 'Second');
+  await switchStory(story, story.storyId);
+  await takeDailySnapshot(story);
+  return { story, ids: { moment: moment.id, photo: photo.id, story: storyId } };
+}
+
+/** The snapshot holds a record of each kind in Recently deleted, and none of them owns another. */
+async function createRecordOfEachKind() {
+  const story = await createTestStory({ isPremium: true });
+  const back = await storeTestImage(story, '#888888');
+  const photo = await importTestPhoto(story, { color: '#111111' });
+  const owner = await addMoment(story, {
+    photos: [photo, { ...(await importTestPhoto(story)), back }],
+  });
+  const records = Object.entries({
+    moment: (await addMoment(story)).id,
     person: (await addTestPerson(story, 'Edith')).id,
     photo: photo.id,
     photoImage: back.id,
-    narration: (await addNarration(story, moment.id)).id,
+    narration: (await addNarration(story, owner.id)).id,
     story: (await createStory(story, 'Second')).id,
-  };
+  });
   await switchStory(story, story.storyId);
   await takeDailySnapshot(story);
-  return { story, ids };
+  return { story, records };
 }
 
 function deleteRecord({ database }, kind, id: string) {
@@ -59,33 +70,35 @@ async function purgeRecord(story, kind, id: string) {
   await purgeDeletedRecords(story, kind, [id]);
 }
 
-async function readDeletedAt({ database }, kind, id: string) {
-  const rows = await database.read(connection =>
-    listRecordRows(connection, kind, [id]),
-  );
-  return rows.map(({ record }) => record.version.deletedAt);
+async function readStates({ database }, records) {
+  const states = {};
+  for (const [kind, id] of records) {
+    const [row] = await database.read(connection =>
+      listRecordRows(connection, kind, [id]),
+    );
+    if (!row) states[kind] = 'absent';
+    else states[kind] = row.record.version.deletedAt ? 'deleted' : 'live';
+  }
+  return states;
 }
 
 describe('a restored snapshot', () => {
-  it.each(KINDS)('marks a %s that was deleted since as deleted', async kind => {
-    const { story, ids } = await createStoryWithSnapshot();
-    await deleteRecord(story, kind, ids[kind]);
+  it.each([
+    ['deleted', 'deleted', deleteRecord],
+    ['purged', 'absent', purgeRecord],
+  ])(
+    'has each record that was %s since as %s',
+    async (_, expectedState, removeRecord) => {
+      const { story, records } = await createRecordOfEachKind();
+      for (const [kind, id] of records) await removeRecord(story, kind, id);
 
-    const phone = await recoverFromSnapshot(story);
+      const phone = await recoverFromSnapshot(story);
 
-    expect(await readDeletedAt(phone, kind, ids[kind])).toEqual([
-      expect.any(Number),
-    ]);
-  });
-
-  it.each(KINDS)('has no row of a %s that was purged since', async kind => {
-    const { story, ids } = await createStoryWithSnapshot();
-    await purgeRecord(story, kind, ids[kind]);
-
-    const phone = await recoverFromSnapshot(story);
-
-    expect(await readDeletedAt(phone, kind, ids[kind])).toEqual([]);
-  });
+      expect(await readStates(phone, records)).toEqual(
+        Object.fromEntries(records.map(([kind]) => [kind, expectedState])),
+      );
+    },
+  );
 
   it('completes the erasure that the loss interrupted', async () => {
     const { story, ids } = await createStoryWithSnapshot();
@@ -114,20 +127,22 @@ describe('a restored snapshot', () => {
   });
 
   it('has both people of a merge that it predates', async () => {
-    const { story, ids } = await createStoryWithSnapshot();
-    const other = await addTestPerson(story, 'Edie');
-    story.clock.advanceDays(1);
+    const story = await createTestStory();
+    const first = await addTestPerson(story, 'Edith');
+    const second = await addTestPerson(story, 'Edie');
     await takeDailySnapshot(story);
     const { duplicateId } = await mergePeople(
       story,
       story.storyId,
-      [ids.person, other.id],
+      [first.id, second.id],
       {},
     );
 
     const phone = await recoverFromSnapshot(story);
 
-    expect(await readDeletedAt(phone, 'person', duplicateId)).toEqual([null]);
+    expect(await readStates(phone, [['person', duplicateId]])).toEqual({
+      person: 'live',
+    });
   });
 
   it('opens another story than one that was deleted since', async () => {
