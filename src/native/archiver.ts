@@ -16,6 +16,7 @@ import {
   type PackRequest,
 } from '@/services/archiver';
 import { fileSystem } from './file-system';
+import { createCodedError } from './storage-errors';
 
 // iOS reports an archive that it cannot open as FILE_NOT_FOUND.
 const CORRUPT_ARCHIVE_CODES: unknown[] = [
@@ -110,8 +111,8 @@ async function rethrowWriteError(
 
 function rethrowReadError(error: unknown): never {
   if (WRITE_FAILURE_PATTERN.test(String(error))) {
-    throw Object.assign(new Error(String(error)), { code: 'ENOSPC' });
+    throw createCodedError('ENOSPC', error);
   }
   if (!CORRUPT_ARCHIVE_CODES.includes(getErrorCode(error))) throw error;
-  throw Object.assign(new Error(String(error)), { code: CORRUPT_ARCHIVE_CODE });
+  throw createCodedError(CORRUPT_ARCHIVE_CODE, error);
 }

@@ -46,7 +46,7 @@ export const connectivity: Connectivity = {
   subscribeToReconnect: listener => {
     let previousType: NetInfoStateType | undefined;
     return NetInfo.addEventListener(({ type, isConnected }) => {
-      // A change from mobile data to Wi-Fi counts: it can bring a home server in reach.
+      // A change from mobile data to Wi-Fi counts: a server on the local network may now be reachable.
       const hasChanged = previousType !== undefined && previousType !== type;
       previousType = type;
       if (hasChanged && isConnected) listener();

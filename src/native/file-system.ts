@@ -8,7 +8,7 @@ import { z } from 'zod';
 import type { AssetReader, FileInfo, FileSystem } from '@/services/file-system';
 import { fileInfoSchema } from './file-info-schema';
 import { toFileUri } from './file-uris';
-import { rethrowStorageError } from './storage-errors';
+import { createCodedError, rethrowStorageError } from './storage-errors';
 
 const { fs } = BlobUtil;
 
@@ -109,9 +109,7 @@ async function writeSlices(
 
 async function assertPathExists(path: string): Promise<void> {
   if (await fs.exists(path)) return;
-  throw Object.assign(new Error(`path ${path} does not exist`), {
-    code: 'ENOENT',
-  });
+  throw createCodedError('ENOENT', `path ${path} does not exist`);
 }
 
 /** On iOS, cp and mv reject an existing target. */

@@ -9,6 +9,7 @@ import type { ShareDestination } from '@/domain/share-queue';
 import { writeJson } from '@/lib/files/write-json';
 import { PHOTO_NOT_LOCAL_CODE, type ShareInbox } from '@/services/share-inbox';
 import { fileSystem } from './file-system';
+import { createCodedError } from './storage-errors';
 
 const APP_GROUP = 'group.app.heartwood';
 const COPY_TIMEOUT_MS = 15_000;
@@ -31,9 +32,10 @@ export const shareInbox: ShareInbox = {
     } catch (error) {
       if (getErrorCode(error) === 'ENOSPC') throw error;
       // A provider blocks while it downloads a photo, and throws while it is offline.
-      throw Object.assign(new Error(`uri ${uri}: ${String(error)}`), {
-        code: PHOTO_NOT_LOCAL_CODE,
-      });
+      throw createCodedError(
+        PHOTO_NOT_LOCAL_CODE,
+        `uri ${uri}: ${String(error)}`,
+      );
     }
   },
 };

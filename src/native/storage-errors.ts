@@ -30,6 +30,7 @@ export function rethrowSqlError(error: unknown): never {
   throw error;
 }
 
-function createCodedError(code: string, cause: unknown): Error {
+/** Returns an error with the `code` that a service's interface specifies. `cause` gives its message. */
+export function createCodedError(code: string, cause: unknown): Error {
   return Object.assign(new Error(String(cause)), { code, cause });
 }
