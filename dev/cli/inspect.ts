@@ -22,22 +22,26 @@ const INSPECTORS: Record<string, Inspector> = {
   prints: inspectPrints,
 };
 
-runCommand(async (kind = '', ...hostPaths) => {
+async function inspectFiles(
+  device: NodeDevice,
+  kind: string,
+  hostPaths: string[],
+): Promise<unknown> {
   const inspector = INSPECTORS[kind];
   const [hostPath] = hostPaths;
-  if (!hostPath || !(inspector ?? kind === 'family')) {
-    throw new Error(
-      `usage: inspect <${Object.keys(INSPECTORS).join('|')}> FILE, or inspect family FILE...`,
-    );
+  if (hostPath && kind === 'family') return inspectFamily(device, hostPaths);
+  if (hostPath && inspector) {
+    const path = await copyToDevice(device, hostPath);
+    return inspector(device, path, basename(hostPath));
   }
-  const result = await withTemporaryDevice(async device =>
-    inspector
-      ? inspector(
-          device,
-          await copyToDevice(device, hostPath),
-          basename(hostPath),
-        )
-      : inspectFamily(device, hostPaths),
+  throw new Error(
+    `usage: inspect <${Object.keys(INSPECTORS).join('|')}> FILE, or inspect family FILE...`,
+  );
+}
+
+runCommand(async (kind = '', ...hostPaths) => {
+  const result = await withTemporaryDevice(device =>
+    inspectFiles(device, kind, hostPaths),
   );
   console.log(JSON.stringify(result));
 });

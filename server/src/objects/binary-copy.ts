@@ -11,6 +11,12 @@ const FILE_HEADER = Buffer.concat([
 const FILE_TRAILER = Buffer.of(0xff, 0xff);
 const FIELD_COUNT_BYTES = 2;
 const FIELD_LENGTH_BYTES = 4;
+const FIELD_COUNT = 3;
+const BIGINT_BYTES = 8;
+const INTEGER_BYTES = 4;
+/** Everything in a row before its content's bytes. */
+const ROW_START_BYTES =
+  FIELD_COUNT_BYTES + FIELD_COUNT * FIELD_LENGTH_BYTES + BIGINT_BYTES + INTEGER_BYTES;
 
 /** The row is the field count, then each field's length and value. */
 export function encodeChunkRow(
@@ -18,11 +24,11 @@ export function encodeChunkRow(
   byteOffset: number,
   content: Buffer[],
 ): Buffer[] {
-  const rowStart = Buffer.alloc(26);
-  let offset = rowStart.writeInt16BE(3);
-  offset = rowStart.writeInt32BE(8, offset);
+  const rowStart = Buffer.alloc(ROW_START_BYTES);
+  let offset = rowStart.writeInt16BE(FIELD_COUNT);
+  offset = rowStart.writeInt32BE(BIGINT_BYTES, offset);
   offset = rowStart.writeBigInt64BE(BigInt(objectId), offset);
-  offset = rowStart.writeInt32BE(4, offset);
+  offset = rowStart.writeInt32BE(INTEGER_BYTES, offset);
   offset = rowStart.writeInt32BE(byteOffset, offset);
   rowStart.writeInt32BE(getByteLength(content), offset);
   return [FILE_HEADER, rowStart, ...content, FILE_TRAILER];
