@@ -3,12 +3,12 @@ import {
   createSelection,
   type MomentSelection,
 } from '@/domain/moment-selection/selection';
-import type { MomentChoice } from '@/domain/relatives/plan-moments';
 import {
   createReceiveChoices,
-  planReceive,
   type ReceiveChoices,
-} from '@/domain/relatives/plan-receive';
+} from '@/domain/relatives/choices';
+import type { MomentChoice } from '@/domain/relatives/plan-moments';
+import { planReceive } from '@/domain/relatives/plan-receive';
 import { createBackup } from '@/lib/backup/create-backup';
 import { readReceiveTarget } from '@/lib/relatives/read-receive-target';
 import { readReceivedFile } from '@/lib/relatives/read-received-file';

@@ -34,7 +34,7 @@ interface ArrivalCardProps {
   photoLimit: number;
   onChoose: (choice: MomentChoice) => void;
   onPickTarget: () => void;
-  onKeepExtraPhotos: (isKept: boolean) => void;
+  onIncludeExtraPhotos: (isIncluded: boolean) => void;
 }
 
 export function ArrivalCard(props: ArrivalCardProps): ReactNode {
@@ -102,8 +102,8 @@ export function ArrivalCard(props: ArrivalCardProps): ReactNode {
           <SwitchRow
             icon={Images}
             {...describeExtraPhotos(item, props.photoLimit)}
-            isOn={item.keepsExtraPhotos}
-            onChange={props.onKeepExtraPhotos}
+            isOn={item.includesExtraPhotos}
+            onChange={props.onIncludeExtraPhotos}
           />
         )}
       </Card>

@@ -12,19 +12,14 @@ import {
   useAskedTopics,
   useSendQuestion,
 } from '@/hooks/relatives/use-ask-relative';
-import {
-  useReplyForm,
-  type ReplyEditor,
-} from '@/hooks/relatives/use-reply-form';
-import { DecadeButtons } from '../prompts/DecadeButtons';
-import { YearPicker } from '../prompts/YearPicker';
+import { useReplyForm } from '@/hooks/relatives/use-reply-form';
 import { Button } from '../ui/Button';
-import { FormTextField } from '../ui/FormTextField';
 import { Screen, ScreenBody, ScreenFooter } from '../ui/Screen';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { StackHeader } from '../ui/StackHeader';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
+import { ReplyFields } from './ReplyFields';
 
 const STEPS = [
   { value: 'question', label: 'Your question' },
@@ -103,53 +98,5 @@ export function AskSteps({ topic }: { topic: Topic }): ReactNode {
         </ScreenFooter>
       )}
     </Screen>
-  );
-}
-
-function ReplyFields({
-  topic,
-  reply: { control, year, setYear, submitReply, isSaving },
-}: {
-  topic: Topic;
-  reply: ReplyEditor;
-}): ReactNode {
-  return (
-    <>
-      <FormTextField
-        control={control}
-        name="narratorName"
-        label="Told by"
-        placeholder="Their name"
-        autoCapitalize="words"
-      />
-      <View className="gap-2">
-        <FormTextField
-          control={control}
-          name="text"
-          label="Their words"
-          placeholder="Copy their message, then hold your finger here and choose Paste."
-          multiline
-          scrollEnabled={false}
-          textAlignVertical="top"
-          className="min-h-[160px]"
-        />
-        <Text variant="secondary" className="px-4">
-          No reply yet? The question waits under “From a relative”, in the
-          timeline’s More menu.
-        </Text>
-      </View>
-      {'prompt' in topic && (
-        <View className="gap-2">
-          <Text role="heading" variant="label" className="px-4">
-            When was this?
-          </Text>
-          {year === null ? (
-            <DecadeButtons isDisabled={isSaving} onSelect={submitReply} />
-          ) : (
-            <YearPicker year={year} onChange={setYear} />
-          )}
-        </View>
-      )}
-    </>
   );
 }

@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  countNewMoments,
-  hasContent,
-  skipPastCapacity,
-} from '@/domain/relatives/plan-moments';
+import { skipPastCapacity } from '@/domain/relatives/choices';
+import { countNewMoments, hasContent } from '@/domain/relatives/plan-moments';
 import {
   describeMomentLimit,
   summarizeChoices,
@@ -14,11 +11,11 @@ import type { ReceiveReview } from '@/hooks/relatives/use-receive-review';
 import { useIsSettled } from '@/hooks/use-is-settled';
 import { requestPremium } from '@/stores/premium-store';
 import { Button } from '../ui/Button';
+import { FooterSummary } from '../ui/FooterSummary';
 import { ScreenFooter } from '../ui/Screen';
-import { Text } from '../ui/Text';
 
 export function MomentsFooter({
-  review: { plan, target, choices, updateChoices },
+  review: { plan, target, choices, setChoices },
   onContinue,
 }: {
   review: ReceiveReview;
@@ -40,16 +37,11 @@ export function MomentsFooter({
   }
   return (
     <ScreenFooter>
-      <Text
-        variant="secondary"
-        aria-live="polite"
-        maxFontSizeMultiplier={1.4}
-        className="text-center"
-      >
+      <FooterSummary isLive>
         {isOverLimit
           ? describeMomentLimit(newCount, capacity)
           : summarizeChoices(plan.moments)}
-      </Text>
+      </FooterSummary>
       {isOverLimit ? (
         <View className="flex-row flex-wrap gap-2">
           <Button
@@ -57,7 +49,7 @@ export function MomentsFooter({
             variant="secondary"
             className="grow px-3"
             onPress={() =>
-              updateChoices(skipPastCapacity(plan.moments, choices, capacity))
+              setChoices(skipPastCapacity(choices, plan.moments, capacity))
             }
           />
           <Button

@@ -3,7 +3,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import Merge from 'lucide-react-native/icons/merge';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { MomentChoice } from '@/domain/relatives/plan-moments';
+import {
+  resetMomentChoices,
+  setAllMomentChoices,
+} from '@/domain/relatives/choices';
 import {
   describeArrivals,
   formatAttachmentCounts,
@@ -21,7 +24,7 @@ const MIN_BULK_COUNT = 8;
 
 export function MomentsHeader({
   file,
-  review,
+  review: { plan, choices, setChoices },
   query,
   onChangeQuery,
 }: {
@@ -30,14 +33,14 @@ export function MomentsHeader({
   query: string;
   onChangeQuery: (query: string) => void;
 }): ReactNode {
-  const items = review.plan.moments;
+  const items = plan.moments;
   const arrivals = items.map(({ arrival }) => arrival);
   const openArrivals = arrivals.filter(({ status }) => status !== 'present');
   const suggestedCount = items.filter(
     ({ kind, arrival }) =>
       kind === 'merge' &&
       arrival.status === 'new' &&
-      !review.choices.moments.has(arrival.moment.id),
+      !choices.moments.has(arrival.moment.id),
   ).length;
   const privateCount = openArrivals.filter(
     ({ moment }) => moment.isPrivate,
@@ -46,16 +49,6 @@ export function MomentsHeader({
     file.absentPhotoCount,
     file.absentRecordingCount,
   );
-
-  function chooseForAll(choice: MomentChoice): void {
-    // Adding as new what the story has in part would split it in two.
-    const chosen = openArrivals.filter(
-      ({ status }) => status === 'new' || choice.kind === 'skip',
-    );
-    review.updateChoices({
-      moments: new Map(chosen.map(({ moment }) => [moment.id, choice])),
-    });
-  }
 
   return (
     <View className="gap-3 px-5 pb-3">
@@ -94,20 +87,19 @@ export function MomentsHeader({
         <View className="flex-row flex-wrap gap-x-2">
           <Chip
             label="All as new"
-            onPress={() => chooseForAll({ kind: 'add' })}
+            onPress={() =>
+              setChoices(setAllMomentChoices(choices, openArrivals, 'add'))
+            }
           />
           <Chip
             label="Skip all"
-            onPress={() => chooseForAll({ kind: 'skip' })}
+            onPress={() =>
+              setChoices(setAllMomentChoices(choices, openArrivals, 'skip'))
+            }
           />
           <Chip
             label="As suggested"
-            onPress={() =>
-              review.updateChoices({
-                moments: new Map(),
-                withoutExtraPhotoIds: new Set(),
-              })
-            }
+            onPress={() => setChoices(resetMomentChoices(choices))}
           />
         </View>
       )}

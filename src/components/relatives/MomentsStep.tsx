@@ -1,15 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
-import { partition } from 'es-toolkit';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import type { Arrival } from '@/domain/relatives/arrivals';
-import type {
-  MomentChoice,
-  PlannedMoment,
-} from '@/domain/relatives/plan-moments';
-import { toSearchEntry } from '@/domain/relatives/search-entry';
+import {
+  setIncludesExtraPhotos,
+  setMomentChoice,
+} from '@/domain/relatives/choices';
+import type { MomentChoice } from '@/domain/relatives/plan-moments';
 import { formatSentTitle } from '@/domain/relatives/sent-story';
-import { filterEntries } from '@/domain/search/text-filter';
 import type { ReceiveReview } from '@/hooks/relatives/use-receive-review';
+import { useShownArrivals } from '@/hooks/relatives/use-shown-arrivals';
 import { useConfirmLeave } from '@/hooks/use-confirm-leave';
 import { useSheetSelection } from '@/hooks/use-sheet-selection';
 import type { ReceivedFile } from '@/lib/relatives/read-received-file';
@@ -39,21 +38,14 @@ export function MomentsStep({
   review,
   onContinue,
 }: MomentsStepProps): ReactNode {
-  const { plan, target, choices, updateChoices } = review;
+  const { plan, target, choices, setChoices } = review;
   const mergeSheet = useSheetSelection<Arrival>();
   const [query, setQuery] = useState('');
-  const items = useShownItems(file, plan.moments, useDeferredValue(query));
+  const items = useShownArrivals(file, plan.moments, useDeferredValue(query));
   useConfirmLeave(choices.moments.size > 0, undefined, LEAVE_QUESTION);
 
-  function setChoice({ moment }: Arrival, choice: MomentChoice): void {
-    updateChoices({ moments: new Map(choices.moments).set(moment.id, choice) });
-  }
-
-  function setKeepsExtraPhotos({ moment }: Arrival, isKept: boolean): void {
-    const withoutExtraPhotoIds = new Set(choices.withoutExtraPhotoIds);
-    if (isKept) withoutExtraPhotoIds.delete(moment.id);
-    else withoutExtraPhotoIds.add(moment.id);
-    updateChoices({ withoutExtraPhotoIds });
+  function setChoice(arrival: Arrival, choice: MomentChoice): void {
+    setChoices(setMomentChoice(choices, arrival, choice));
   }
 
   const mergedArrival = mergeSheet.item;
@@ -90,8 +82,10 @@ export function MomentsStep({
             photoLimit={target.capacities.photos}
             onChoose={choice => setChoice(item.arrival, choice)}
             onPickTarget={() => mergeSheet.open(item.arrival)}
-            onKeepExtraPhotos={isKept =>
-              setKeepsExtraPhotos(item.arrival, isKept)
+            onIncludeExtraPhotos={isIncluded =>
+              setChoices(
+                setIncludesExtraPhotos(choices, item.arrival, isIncluded),
+              )
             }
           />
         )}
@@ -111,26 +105,4 @@ export function MomentsStep({
       )}
     </>
   );
-}
-
-/** Lists those that match `query`, and last those that the story has. Titles are tokenized only for a search. */
-function useShownItems(
-  { manifest }: ReceivedFile,
-  items: PlannedMoment[],
-  query: string,
-): PlannedMoment[] {
-  const isSearching = query !== '';
-  const entries = useMemo(
-    () => (isSearching ? manifest.moments.map(toSearchEntry) : null),
-    [manifest, isSearching],
-  );
-  return useMemo(() => {
-    const matches =
-      entries &&
-      new Set(filterEntries(entries, query).map(({ moment }) => moment));
-    return partition(
-      items.filter(({ arrival }) => matches?.has(arrival.moment) ?? true),
-      ({ arrival }) => arrival.status !== 'present',
-    ).flat();
-  }, [items, entries, query]);
 }

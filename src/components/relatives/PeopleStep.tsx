@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import type { PlannedPerson } from '@/domain/relatives/plan-people';
 import {
+  describePeople,
   describePersonLimit,
   describePersonOutcome,
 } from '@/domain/relatives/receive-text';
@@ -11,10 +12,10 @@ import { requestPremium } from '@/stores/premium-store';
 import { PersonAvatar } from '../family/PersonAvatar';
 import { ImportRowList } from '../gedcom/ImportRowList';
 import { Button } from '../ui/Button';
+import { FooterSummary } from '../ui/FooterSummary';
 import { ListRow } from '../ui/ListRow';
 import { ScreenFooter } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
-import { Text } from '../ui/Text';
 import { PersonChoiceSheet } from './PersonChoiceSheet';
 
 interface PeopleStepProps {
@@ -59,7 +60,7 @@ export function PeopleStep({
     <>
       <StackHeader title="Who was there" />
       <ImportRowList
-        message="Tap anyone who isn’t right. New people can be linked to the tree later, in Family."
+        message={describePeople(people)}
         rows={rows}
         renderRow={({ key, person, subtitle }) => (
           <ListRow
@@ -73,13 +74,7 @@ export function PeopleStep({
       <ScreenFooter>
         {overLimitCount > 0 && (
           <>
-            <Text
-              variant="secondary"
-              maxFontSizeMultiplier={1.4}
-              className="text-center"
-            >
-              {describePersonLimit(overLimitCount)}
-            </Text>
+            <FooterSummary>{describePersonLimit(overLimitCount)}</FooterSummary>
             <Button
               label="See Premium"
               variant="text"

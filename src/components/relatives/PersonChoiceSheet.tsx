@@ -1,6 +1,7 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
+import { setPersonChoice, type PersonChoice } from '@/domain/relatives/choices';
 import type { PlannedPerson } from '@/domain/relatives/plan-people';
 import { useFamily } from '@/hooks/family/use-family';
 import type { ReceiveReview } from '@/hooks/relatives/use-receive-review';
@@ -18,33 +19,17 @@ interface PersonChoiceSheetProps {
 }
 
 export function PersonChoiceSheet({
-  review: { choices, forbiddenPair, updateChoices },
+  review: { choices, forbiddenPair, setChoices },
   planned: { fileNode, storyNode, outcome },
   isOpen,
   onClose,
 }: PersonChoiceSheetProps): ReactNode {
   const family = useFamily();
   const filePersonId = fileNode.person.id;
-  const otherAnswers = choices.answers.filter(
-    answer => answer.filePersonId !== filePersonId,
-  );
 
-  function chooseOutcome(chosenOutcome: 'added' | 'leftOut'): void {
+  function choosePerson(choice: PersonChoice): void {
     onClose();
-    updateChoices({
-      people: new Map(choices.people).set(filePersonId, chosenOutcome),
-      answers: otherAnswers,
-    });
-  }
-
-  function choosePerson(storyPersonId: string): void {
-    const people = new Map(choices.people);
-    people.delete(filePersonId);
-    onClose();
-    updateChoices({
-      people,
-      answers: [...otherAnswers, { filePersonId, storyPersonId, isSame: true }],
-    });
+    setChoices(setPersonChoice(choices, filePersonId, choice));
   }
 
   return (
@@ -58,13 +43,13 @@ export function PersonChoiceSheet({
           icon={UserPlus}
           title="Someone new"
           isSelected={outcome === 'added' || outcome === 'overLimit'}
-          onPress={() => chooseOutcome('added')}
+          onPress={() => choosePerson('added')}
         />
         <ChoiceRow
           icon={UserX}
           title="Leave them out"
           isSelected={outcome === 'leftOut' || outcome === 'removed'}
-          onPress={() => chooseOutcome('leftOut')}
+          onPress={() => choosePerson('leftOut')}
         />
       </ListGroup>
       <Text role="heading" variant="label" className="px-4">
@@ -80,7 +65,7 @@ export function PersonChoiceSheet({
               ? forbiddenPair.storyNode.person.id
               : undefined
           }
-          onSelect={({ id }) => choosePerson(id)}
+          onSelect={({ id }) => choosePerson({ storyPersonId: id })}
         />
       )}
     </Sheet>

@@ -80,8 +80,8 @@ function FileState({
           onPress={pickFile}
         />
       </EmptyState>
-      <AskedTopics />
       <ReceiptCallout />
+      <AskedTopics />
     </>
   );
 }

@@ -1,6 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import type { Comparison } from '@/domain/relatives/arrivals';
-import type { ReceiveChoices } from '@/domain/relatives/plan-receive';
+import {
+  addPeopleAsNew,
+  type ReceiveChoices,
+} from '@/domain/relatives/choices';
 import { useSubjectName } from '@/hooks/family/use-people';
 import { useIsSettled } from '@/hooks/use-is-settled';
 import { useReceiveMoments } from '@/hooks/relatives/use-receive-moments';
@@ -100,7 +103,7 @@ function PeopleSteps({
   onBack: () => void;
   onSave: () => void;
 }): ReactNode {
-  const { plan, choices, updateChoices } = review;
+  const { plan, choices, setChoices } = review;
   const { answers } = choices;
   const subjectName = useSubjectName();
   const questions = plan.people.flatMap(({ question }) => question ?? []);
@@ -123,20 +126,20 @@ function PeopleSteps({
       isDisabled={!isSettled}
       subjectName={subjectName}
       addsDetails={false}
-      onAnswer={answer => updateChoices({ answers: [...answers, answer] })}
+      onAnswer={answer =>
+        setChoices({ ...choices, answers: [...answers, answer] })
+      }
       onSkipRest={() =>
-        updateChoices({
-          people: new Map([
-            ...choices.people,
-            ...questions.map(
-              ({ fileNode }) => [fileNode.person.id, 'added'] as const,
-            ),
-          ]),
-        })
+        setChoices(
+          addPeopleAsNew(
+            choices,
+            questions.map(({ fileNode }) => fileNode.person.id),
+          ),
+        )
       }
       onBack={() =>
         answers.length > 0
-          ? updateChoices({ answers: answers.slice(0, -1) })
+          ? setChoices({ ...choices, answers: answers.slice(0, -1) })
           : onBack()
       }
     />

@@ -28,7 +28,7 @@ export interface PlannedMoment {
   firstPhotoOrder: number;
   /** The photos that do not fit, grouped into further moments. */
   extraPhotoGroups: BackupPhoto[][];
-  keepsExtraPhotos: boolean;
+  includesExtraPhotos: boolean;
 }
 
 function getDefaultChoice({ status, suggestion }: Arrival): MomentChoice {
@@ -70,7 +70,7 @@ export function planMoments(
       personIds,
       firstPhotoOrder: Math.max(-1, ...orders) + 1 + addedCount,
       extraPhotoGroups: chunk(photos.slice(freeCount), photoLimit),
-      keepsExtraPhotos: !choices.withoutExtraPhotoIds.has(arrival.moment.id),
+      includesExtraPhotos: !choices.withoutExtraPhotoIds.has(arrival.moment.id),
     };
   });
 }
@@ -79,12 +79,12 @@ export function planMoments(
 export function countNewMoments(items: PlannedMoment[]): number {
   return sumBy(
     items,
-    item => Number(item.kind === 'add') + listKeptPhotoGroups(item).length,
+    item => Number(item.kind === 'add') + listIncludedPhotoGroups(item).length,
   );
 }
 
-export function listKeptPhotoGroups(item: PlannedMoment): BackupPhoto[][] {
-  return item.keepsExtraPhotos ? item.extraPhotoGroups : [];
+export function listIncludedPhotoGroups(item: PlannedMoment): BackupPhoto[][] {
+  return item.includesExtraPhotos ? item.extraPhotoGroups : [];
 }
 
 /** Whether `item` has anything for the story. Its people may turn out to be tagged already. */
@@ -97,28 +97,6 @@ export function hasContent(item: PlannedMoment): boolean {
       countNewMoments([item]) >
     0
   );
-}
-
-/** Skips, in the file's order, each moment that would take the story past `capacity` more. */
-export function skipPastCapacity(
-  items: PlannedMoment[],
-  choices: MomentChoices,
-  capacity: number,
-): MomentChoices {
-  const moments = new Map(choices.moments);
-  const withoutExtraPhotoIds = new Set(choices.withoutExtraPhotoIds);
-  let freeCount = capacity;
-  // A moment's words come before any moment's further photos.
-  for (const { arrival } of items.filter(({ kind }) => kind === 'add')) {
-    if (freeCount > 0) freeCount -= 1;
-    else moments.set(arrival.moment.id, { kind: 'skip' });
-  }
-  for (const item of items) {
-    const groupCount = listKeptPhotoGroups(item).length;
-    if (groupCount <= freeCount) freeCount -= groupCount;
-    else withoutExtraPhotoIds.add(item.arrival.moment.id);
-  }
-  return { moments, withoutExtraPhotoIds };
 }
 
 /** Sync can deliver or delete a moment during the review, after the user chose. */

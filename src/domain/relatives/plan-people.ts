@@ -4,8 +4,11 @@ import type { NodePair } from '../gedcom/plan/person-matcher';
 import type { PersonMatching } from './match-people';
 import type { PlannedMoment } from './plan-moments';
 
-/** By a person's id in the file. It overrides any match. */
-export type PersonChoices = ReadonlyMap<string, 'added' | 'leftOut'>;
+/** It takes precedence over any match. */
+export type PersonOverride = 'added' | 'leftOut';
+
+/** By a person's id in the file. */
+export type PersonChoices = ReadonlyMap<string, PersonOverride>;
 
 export interface PlannedPerson {
   fileNode: FamilyNode;

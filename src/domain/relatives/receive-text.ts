@@ -2,7 +2,7 @@ import { compact, countBy, sumBy, uniq } from 'es-toolkit';
 import { FREE_LIMITS, MAX_PHOTOS_PER_MOMENT } from '../limits';
 import { formatCount, formatNumber, joinDetails, joinWithAnd } from '../text';
 import type { Arrival } from './arrivals';
-import { listKeptPhotoGroups, type PlannedMoment } from './plan-moments';
+import { listIncludedPhotoGroups, type PlannedMoment } from './plan-moments';
 import type { PlannedPerson } from './plan-people';
 import { getReceivedName } from './received-person';
 
@@ -82,7 +82,10 @@ export function summarizeChoices(items: PlannedMoment[]): string {
     new: add,
     combined: merge,
     skipped: skip,
-    'for extra photos': sumBy(items, item => listKeptPhotoGroups(item).length),
+    'for extra photos': sumBy(
+      items,
+      item => listIncludedPhotoGroups(item).length,
+    ),
   };
   return joinDetails(
     Object.entries(counts).map(([label, count]) =>
@@ -98,6 +101,13 @@ export function describeMomentLimit(
   const space =
     capacity === 0 ? 'is full' : `has room for ${formatNumber(capacity)} more`;
   return `A free story holds ${FREE_LIMITS.moments} moments. This one ${space}, and your choices need ${formatNumber(newCount)}.`;
+}
+
+export function describePeople(people: PlannedPerson[]): string {
+  const instruction = 'Tap anyone who isn’t right.';
+  return people.some(({ outcome }) => outcome === 'added')
+    ? `${instruction} New people go into the list in Family. Tap them there to say how they’re related.`
+    : instruction;
 }
 
 export function describePersonLimit(overLimitCount: number): string {

@@ -6,7 +6,7 @@ import { isPrivate, type Moment } from '../moment';
 import type { Person } from '../person';
 import type { Steps } from '../steps';
 import { getOriginId, getPersonOrigin } from './origins';
-import { listKeptPhotoGroups, type PlannedMoment } from './plan-moments';
+import { listIncludedPhotoGroups, type PlannedMoment } from './plan-moments';
 import type { PlannedPerson } from './plan-people';
 import type { ReceivePlan } from './plan-receive';
 import {
@@ -132,7 +132,7 @@ function buildMomentRecords(
     item.personIds.flatMap(id => personIdMap.get(id) ?? []),
   );
   const owner = mergeTarget ?? { ...buildMoment(item, [], context), personIds };
-  const extras = listKeptPhotoGroups(item).map(photos => ({
+  const extras = listIncludedPhotoGroups(item).map(photos => ({
     moment: buildMoment(item, photos, context),
     photos,
   }));

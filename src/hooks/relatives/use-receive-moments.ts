@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { formatCount } from '@/domain/text';
-import type { ReceiveChoices } from '@/domain/relatives/plan-receive';
+import type { ReceiveChoices } from '@/domain/relatives/choices';
 import type { ReceivedFile } from '@/lib/relatives/read-received-file';
 import {
   getReceiveHistorySetting,

@@ -11,14 +11,14 @@ import {
 } from '@/db/schema/records';
 import type { Manifest } from '@/domain/backup/manifest';
 import { compareFile, type Comparison } from '@/domain/relatives/arrivals';
-import { matchPeople } from '@/domain/relatives/match-people';
-import { planMoments } from '@/domain/relatives/plan-moments';
-import { planPeople } from '@/domain/relatives/plan-people';
 import {
   createReceiveChoices,
   type ReceiveChoices,
-  type ReceivePlan,
-} from '@/domain/relatives/plan-receive';
+} from '@/domain/relatives/choices';
+import { matchPeople } from '@/domain/relatives/match-people';
+import { planMoments } from '@/domain/relatives/plan-moments';
+import { planPeople } from '@/domain/relatives/plan-people';
+import type { ReceivePlan } from '@/domain/relatives/plan-receive';
 import type { ReceiveTarget } from '@/domain/relatives/receive-target';
 import type { NodePair } from '@/domain/gedcom/plan/person-matcher';
 import { readReceiveTarget } from '@/lib/relatives/read-receive-target';
@@ -32,7 +32,7 @@ export interface ReceiveReview {
   plan: ReceivePlan;
   forbiddenPair: NodePair | null;
   choices: ReceiveChoices;
-  updateChoices: (changes: Partial<ReceiveChoices>) => void;
+  setChoices: (choices: ReceiveChoices) => void;
 }
 
 /** `isFrozen` stops it from following the story, which saving is about to change. */
@@ -102,7 +102,6 @@ export function useReceiveReview(
     plan,
     forbiddenPair: matching.forbiddenPair,
     choices,
-    updateChoices: changes =>
-      setChoices(current => ({ ...current, ...changes })),
+    setChoices,
   };
 }

@@ -24,7 +24,8 @@ import type { AppServices } from '../app-services';
 import { writeMoment } from '../moments/save-moment';
 import { insertNarration } from '../narrations/save-narration';
 
-const MAX_ASKED_COUNT = 10;
+/** Bounds the list, which is not virtualized. */
+const MAX_ASKED_COUNT = 50;
 
 interface Reply extends ReplyForm {
   storyId: string;

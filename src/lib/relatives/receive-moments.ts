@@ -3,11 +3,8 @@ import type { Connection } from '@/db/database';
 import { readUsedIds } from '@/db/repositories/used-ids';
 import type { BackupPhoto, Manifest } from '@/domain/backup/manifest';
 import { UserFacingError } from '@/domain/errors';
-import {
-  planReceive,
-  type ReceiveChoices,
-  type ReceivePlan,
-} from '@/domain/relatives/plan-receive';
+import type { ReceiveChoices } from '@/domain/relatives/choices';
+import { planReceive, type ReceivePlan } from '@/domain/relatives/plan-receive';
 import type { AttachmentIdMap } from '@/domain/relatives/received-attachments';
 import { createIdDeriver } from '@/domain/relatives/received-ids';
 import {

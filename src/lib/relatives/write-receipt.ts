@@ -2,11 +2,9 @@ import { compact, omit } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import type { Transaction } from '@/db/database';
 import { readSetting, writeSetting } from '@/db/repositories/settings';
+import type { ReceiveChoices } from '@/domain/relatives/choices';
 import { getConfirmationKey } from '@/domain/relatives/origins';
-import type {
-  ReceiveChoices,
-  ReceivePlan,
-} from '@/domain/relatives/plan-receive';
+import type { ReceivePlan } from '@/domain/relatives/plan-receive';
 import type { ReceivedRecords } from '@/domain/relatives/received-records';
 import {
   getReceiveHistorySetting,

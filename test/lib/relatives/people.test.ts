@@ -139,7 +139,7 @@ describe('after a "yes"', () => {
     expect((await readTestFamily(receiver)).people).toEqual(people);
   });
 
-  it('forgets it once the user has added the person as new', async () => {
+  it('discards the answer once the user has added the person as new', async () => {
     const { sender, receiver, personId } = await confirmMatch();
     await receiveBytes(receiver, await sendMomentWith(sender, personId), {
       people: new Map([[personId, 'added']]),

@@ -2,8 +2,10 @@ import { mapValues, omitBy } from 'es-toolkit';
 import { unzipSync, zipSync } from 'fflate';
 import { LimitReachedError } from '@/domain/limits';
 import { isPrivate } from '@/domain/moment';
-import { skipPastCapacity } from '@/domain/relatives/plan-moments';
-import { createReceiveChoices } from '@/domain/relatives/plan-receive';
+import {
+  createReceiveChoices,
+  skipPastCapacity,
+} from '@/domain/relatives/choices';
 import { getRecordingPath } from '@/lib/narrations/recording-files';
 import { receiveMoments } from '@/lib/relatives/receive-moments';
 import {
@@ -190,7 +192,7 @@ describe('the free limit on moments', () => {
     await receiveBytes(
       receiver,
       bytes,
-      skipPastCapacity(moments, createReceiveChoices('Peter'), 1),
+      skipPastCapacity(createReceiveChoices('Peter'), moments, 1),
     );
 
     expect(await readMomentSummaries(receiver)).toMatchObject([
