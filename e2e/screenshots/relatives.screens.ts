@@ -74,6 +74,11 @@ captureScreen('relatives-send-ready', BROTHER, async page => {
   await page.getByText('Ready to send').waitFor();
 });
 
+captureScreen('relatives-sent', BROTHER, async page => {
+  await downloadSentFile(page);
+  await page.getByText('On its way').waitFor();
+});
+
 captureScreen('relatives-review', { ...BROTHER, isMain: true }, openReview);
 
 captureScreen(
@@ -102,7 +107,7 @@ captureScreen('relatives-question', BROTHER, async page => {
   await page.getByText('Is this the same person?').waitFor();
 });
 
-captureScreen('relatives-people', BROTHER, openPeople);
+captureScreen('relatives-people', { ...BROTHER, isMain: true }, openPeople);
 
 captureScreen('relatives-person-choice', BROTHER, async page => {
   await openPeople(page);
@@ -144,6 +149,13 @@ captureScreen('relatives-start', BROTHER, async page => {
   await openFromRelative(page);
 });
 
+captureScreen('relatives-undo', BROTHER, async page => {
+  await receiveAll(page);
+  await openFromRelative(page);
+  await pressButton(page, 'Undo it');
+  await page.getByText('Take out what was added?').waitFor();
+});
+
 captureScreen('relatives-backup', BROTHER, async page => {
   const bytes = await downloadBackup(page);
   await openApp(page);
@@ -178,7 +190,7 @@ captureScreen(
   },
 );
 
-captureScreen('relatives-ask', {}, openAsk);
+captureScreen('relatives-ask', { isMain: true }, openAsk);
 
 captureScreen('relatives-reply', {}, async page => {
   await pressButton(page, 'More');

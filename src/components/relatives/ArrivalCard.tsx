@@ -54,7 +54,7 @@ export function ArrivalCard(props: ArrivalCardProps): ReactNode {
     <View className="px-5 pb-3">
       <Card testID="arrival-card">
         <View className="gap-3 p-4">
-          <View className="flex-row gap-3">
+          <View className="flex-row items-center gap-3">
             <View className="flex-1 gap-0.5">
               <Text variant="label">
                 {joinDetails([
@@ -65,12 +65,12 @@ export function ArrivalCard(props: ArrivalCardProps): ReactNode {
               <Text role="heading" variant="cardTitle" numberOfLines={3}>
                 {moment.title}
               </Text>
-              <Text variant="secondary">
-                {describeArrival(arrival, props.senderName)}
-              </Text>
             </View>
             {photo && <ArrivalThumbnail file={file} photo={photo} />}
           </View>
+          <Text variant="secondary" className="-my-1">
+            {describeArrival(arrival, props.senderName)}
+          </Text>
           <ArrivalWords arrival={arrival} />
           {status !== 'present' && (
             <SegmentedControl
@@ -85,7 +85,7 @@ export function ArrivalCard(props: ArrivalCardProps): ReactNode {
           <ListRow
             icon={Merge}
             title={`Add to “${mergeTarget.title}”`}
-            subtitle={`${formatMomentDate(mergeTarget)} · Keeps your words and date`}
+            subtitle={`${formatMomentDate(mergeTarget)} · Your words stay`}
             onPress={onPickTarget}
           />
         )}

@@ -18,7 +18,7 @@ export function ArrivalThumbnail({
   const { id, blurhash } = getShownImage<StoredImage>(photo);
   const uri = useReceivedThumbnail(file, id);
   return (
-    <View className="h-[76px] w-[76px] overflow-hidden rounded-field">
+    <View className="h-[60px] w-[60px] overflow-hidden rounded-field">
       <BlurhashView blurhash={blurhash} />
       {uri !== undefined && (
         <Image

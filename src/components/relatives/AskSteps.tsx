@@ -51,7 +51,7 @@ export function AskSteps({ topic }: { topic: Topic }): ReactNode {
           onChange={setStep}
         />
         {step === 'reply' ? (
-          <ReplyFields topic={topic} reply={reply} />
+          <ReplyFields topic={topic} reply={reply} isAsked={isAsked === true} />
         ) : (
           <View className="gap-2">
             <TextField
@@ -66,6 +66,15 @@ export function AskSteps({ topic }: { topic: Topic }): ReactNode {
             <Text variant="secondary" className="px-4">
               It goes as an ordinary message, so they don’t need Heartwood.
             </Text>
+            {'moment' in topic && (
+              <Button
+                label="Send the moment’s card"
+                icon={ImageIcon}
+                variant="text"
+                size="compact"
+                onPress={() => sendQuestion({ momentId: topic.moment.id })}
+              />
+            )}
           </View>
         )}
       </ScreenBody>
@@ -77,15 +86,6 @@ export function AskSteps({ topic }: { topic: Topic }): ReactNode {
             isDisabled={message.trim() === ''}
             onPress={() => sendQuestion({ message })}
           />
-          {'moment' in topic && (
-            <Button
-              label="Send the moment’s card"
-              icon={ImageIcon}
-              variant="text"
-              size="compact"
-              onPress={() => sendQuestion({ momentId: topic.moment.id })}
-            />
-          )}
         </ScreenFooter>
       )}
       {step === 'reply' && ('moment' in topic || reply.year !== null) && (

@@ -51,7 +51,7 @@ export function MomentsHeader({
   );
 
   return (
-    <View className="gap-3 px-5 pb-3">
+    <View className="gap-3 px-5 pb-3 pt-2">
       <Text className="text-muted-foreground">
         {describeArrivals(arrivals)}
       </Text>

@@ -10,9 +10,11 @@ import { Text } from '../ui/Text';
 export function ReplyFields({
   topic,
   reply: { control, year, setYear, submitReply, isSaving },
+  isAsked,
 }: {
   topic: Topic;
   reply: ReplyEditor;
+  isAsked: boolean;
 }): ReactNode {
   return (
     <>
@@ -34,10 +36,12 @@ export function ReplyFields({
           textAlignVertical="top"
           className="min-h-[160px]"
         />
-        <Text variant="secondary" className="px-4">
-          No reply yet? The question waits under “From a relative”, in the
-          timeline’s More menu.
-        </Text>
+        {isAsked && (
+          <Text variant="secondary" className="px-4">
+            No reply yet? The question waits under “From a relative”, in the
+            timeline’s More menu.
+          </Text>
+        )}
       </View>
       {'prompt' in topic && (
         <View className="gap-2">

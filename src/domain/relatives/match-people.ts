@@ -14,8 +14,8 @@ import {
   PersonMatcher,
   type NodePair,
 } from '../gedcom/plan/person-matcher';
-import { runSteps } from '../steps';
 import type { Person } from '../person';
+import { flatMapInSteps, type Steps } from '../steps';
 import { getConfirmationKey, getPersonOrigin, listPersonKeys } from './origins';
 import type { ReceiveTarget } from './receive-target';
 
@@ -31,12 +31,12 @@ export interface PersonMatching {
   forbiddenPair: NodePair | null;
 }
 
-export function matchPeople(
+export function* matchPeople(
   manifest: Manifest,
   senderName: string,
   answers: MatchAnswer[],
   target: ReceiveTarget,
-): PersonMatching {
+): Steps<PersonMatching> {
   const fileGraph = buildFileGraph(manifest, senderName);
   const { people, relations } = target.family;
   const storyGraph = buildFamilyGraph(people, relations);
@@ -62,7 +62,9 @@ export function matchPeople(
       : matcher
           .listPairs(node, listNamesakes(node))
           .filter(pair => matcher.comparePair(pair) !== 'different');
-  runSteps(matcher.matchCertain(fileGraph.nodes.flatMap(listCandidates)));
+  yield* matcher.matchCertain(
+    yield* flatMapInSteps(fileGraph.nodes, listCandidates),
+  );
   // A sent file has few relations, so the matcher has no evidence for a name such as "Mum" or "Peter".
   const findByNameAlone = (fileNode: FamilyNode): NodePair | undefined =>
     (hasGivenName(fileNode.person)

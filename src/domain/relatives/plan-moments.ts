@@ -1,5 +1,6 @@
 import { chunk, sumBy } from 'es-toolkit';
 import type { BackupPhoto } from '../backup/manifest';
+import { flatMapInSteps, type Steps } from '../steps';
 import { canMerge, type Arrival } from './arrivals';
 import { selectNewMemories, type Memory } from './memories';
 import type { ReceiveTarget, TargetMoment } from './receive-target';
@@ -43,12 +44,12 @@ export function planMoments(
   choices: MomentChoices,
   target: ReceiveTarget,
   index: StoryIndex,
-): PlannedMoment[] {
+): Steps<PlannedMoment[]> {
   const photoLimit = target.capacities.photos;
   /** Several moments can be merged into one. */
   const addedPhotoCounts = new Map<string, number>();
 
-  return arrivals.map(arrival => {
+  return flatMapInSteps(arrivals, arrival => {
     const { kind, mergeTarget } = resolveChoice(arrival, choices, index);
     const { memories, photos, personIds } = selectContent(arrival, kind);
     const ownerId = mergeTarget?.id ?? '';
@@ -59,7 +60,7 @@ export function planMoments(
     if (mergeTarget) {
       addedPhotoCounts.set(ownerId, addedCount + fittingPhotos.length);
     }
-    return {
+    const item: PlannedMoment = {
       arrival,
       kind,
       mergeTarget,
@@ -72,6 +73,7 @@ export function planMoments(
       extraPhotoGroups: chunk(photos.slice(freeCount), photoLimit),
       includesExtraPhotos: !choices.withoutExtraPhotoIds.has(arrival.moment.id),
     };
+    return [item];
   });
 }
 

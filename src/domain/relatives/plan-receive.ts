@@ -19,8 +19,8 @@ export function* planReceive(
   target: ReceiveTarget,
 ): Steps<ReceivePlan> {
   const { index, arrivals } = yield* compareFile(manifest, target);
-  const moments = planMoments(arrivals, choices, target, index);
-  const matching = matchPeople(
+  const moments = yield* planMoments(arrivals, choices, target, index);
+  const matching = yield* matchPeople(
     manifest,
     choices.senderName,
     choices.answers,

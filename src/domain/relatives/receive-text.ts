@@ -1,8 +1,8 @@
-import { compact, countBy, sumBy, uniq } from 'es-toolkit';
+import { compact, countBy, uniq } from 'es-toolkit';
 import { FREE_LIMITS, MAX_PHOTOS_PER_MOMENT } from '../limits';
 import { formatCount, formatNumber, joinDetails, joinWithAnd } from '../text';
 import type { Arrival } from './arrivals';
-import { listIncludedPhotoGroups, type PlannedMoment } from './plan-moments';
+import type { PlannedMoment } from './plan-moments';
 import type { PlannedPerson } from './plan-people';
 import { getReceivedName } from './received-person';
 
@@ -52,12 +52,12 @@ export function describeArrival(
     (status === 'new' ? moment.photos : newPhotos).length,
     memories.filter(({ recording }) => recording).length,
   );
-  const lines = compact([
+  const details = compact([
     status === 'updated' && 'More for a moment you have',
     names.length > 0 && `Told by ${joinWithAnd(names)}`,
     attachments,
   ]);
-  return lines.join('\n') || 'Just a title and a date';
+  return joinDetails(details) || 'Just a title and a date';
 }
 
 export function describeExtraPhotos(
@@ -82,10 +82,6 @@ export function summarizeChoices(items: PlannedMoment[]): string {
     new: add,
     combined: merge,
     skipped: skip,
-    'for extra photos': sumBy(
-      items,
-      item => listIncludedPhotoGroups(item).length,
-    ),
   };
   return joinDetails(
     Object.entries(counts).map(([label, count]) =>
@@ -100,7 +96,7 @@ export function describeMomentLimit(
 ): string {
   const space =
     capacity === 0 ? 'is full' : `has room for ${formatNumber(capacity)} more`;
-  return `A free story holds ${FREE_LIMITS.moments} moments. This one ${space}, and your choices need ${formatNumber(newCount)}.`;
+  return `A free story holds ${FREE_LIMITS.moments} moments. This one ${space}, so ${formatNumber(newCount - capacity)} won’t fit.`;
 }
 
 export function describePeople(people: PlannedPerson[]): string {

@@ -21,6 +21,7 @@ import { planPeople } from '@/domain/relatives/plan-people';
 import type { ReceivePlan } from '@/domain/relatives/plan-receive';
 import type { ReceiveTarget } from '@/domain/relatives/receive-target';
 import type { NodePair } from '@/domain/gedcom/plan/person-matcher';
+import { runSteps } from '@/domain/steps';
 import { readReceiveTarget } from '@/lib/relatives/read-receive-target';
 import { runInSlices } from '@/lib/time-slicing';
 import { useIsPremium } from '../premium/use-is-premium';
@@ -70,7 +71,10 @@ export function useComparison(
   }).data;
 }
 
-/** Runs the steps of `planReceive` separately, so that a tap on one moment repeats no matching. */
+/**
+ * Runs the steps of `planReceive` separately, so that a tap on one moment repeats no matching.
+ * They run without pausing, so the plan on screen never lags behind `choices`.
+ */
 export function useReceiveReview(
   manifest: Manifest,
   senderName: string,
@@ -81,11 +85,11 @@ export function useReceiveReview(
   );
   const { answers } = choices;
   const matching = useMemo(
-    () => matchPeople(manifest, senderName, answers, target),
+    () => runSteps(matchPeople(manifest, senderName, answers, target)),
     [manifest, senderName, answers, target],
   );
   const plan = useMemo(() => {
-    const items = planMoments(arrivals, choices, target, index);
+    const items = runSteps(planMoments(arrivals, choices, target, index));
     return {
       moments: items,
       people: planPeople(

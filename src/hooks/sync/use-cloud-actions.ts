@@ -14,7 +14,7 @@ import { useCloudChange } from './use-sync';
 
 type Question = Parameters<typeof confirmAction>[0];
 
-const KEEP_WORDS_MESSAGE =
+const PHRASE_WARNING =
   'This phone will forget your 12 words, so make sure you have them written down.';
 
 /** Each action asks before it changes anything. */
@@ -32,7 +32,7 @@ export function useCloudActions(config: CloudConfig): CloudActions {
   const iCloudChoice = useCloudChange(switchToICloud);
   const disconnection = useCloudChange(disconnectCloud);
   const deletion = useCloudChange(deleteServerData);
-  const wordsMessage = config.kind === 'server' ? ` ${KEEP_WORDS_MESSAGE}` : '';
+  const phraseWarning = config.kind === 'server' ? ` ${PHRASE_WARNING}` : '';
 
   const openServerSetup = (): void => navigation.navigate('ConnectServer');
 
@@ -54,14 +54,14 @@ export function useCloudActions(config: CloudConfig): CloudActions {
     chooseICloud: () =>
       runAfterConfirmation(iCloudChoice.mutate, {
         title: 'Use this phone’s iCloud?',
-        message: `Every story on this phone, Private moments too, will be copied to the iCloud account it is signed in to.${wordsMessage}`,
+        message: `Every story on this phone, Private moments too, will be copied to the iCloud account it is signed in to.${phraseWarning}`,
         confirmLabel: 'Use iCloud',
       }),
     setUpServer: () =>
       config.kind === 'server'
         ? runAfterConfirmation(openServerSetup, {
             title: 'Leave your other phones?',
-            message: `This phone is already set up. Setting up again gives it 12 new words, and it stops keeping in step with every phone that uses the old ones.${wordsMessage}`,
+            message: `You get 12 new words, and stop keeping in step with phones that use the old ones.${phraseWarning}`,
             confirmLabel: 'Set up again',
             isDestructive: true,
           })
@@ -69,7 +69,7 @@ export function useCloudActions(config: CloudConfig): CloudActions {
     disconnect: () =>
       runAfterConfirmation(disconnection.mutate, {
         title: 'Keep your story on this phone only?',
-        message: `Everything stays on this phone, and the copy in your cloud is left as it is. New changes won’t be copied.${wordsMessage}`,
+        message: `Everything stays on this phone, and the copy in your cloud is left as it is. New changes won’t be copied.${phraseWarning}`,
         confirmLabel: 'Disconnect',
       }),
     deleteData: serverUrl => void confirmDeletion(serverUrl),
