@@ -23,8 +23,7 @@ export function MomentsFooter({
 }): ReactNode {
   const navigation = useNavigation();
   const capacity = target.capacities.moments;
-  const newCount = countNewMoments(plan.moments);
-  const isOverLimit = newCount > capacity;
+  const isOverLimit = countNewMoments(plan.moments) > capacity;
   // The button that saves takes the position of "Keep what fits".
   const isSettled = useIsSettled(Number(isOverLimit));
 
@@ -39,7 +38,7 @@ export function MomentsFooter({
     <ScreenFooter>
       <FooterSummary isLive>
         {isOverLimit
-          ? describeMomentLimit(newCount, capacity)
+          ? describeMomentLimit(capacity)
           : summarizeChoices(plan.moments)}
       </FooterSummary>
       {isOverLimit ? (

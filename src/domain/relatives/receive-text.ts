@@ -90,13 +90,10 @@ export function summarizeChoices(items: PlannedMoment[]): string {
   );
 }
 
-export function describeMomentLimit(
-  newCount: number,
-  capacity: number,
-): string {
+export function describeMomentLimit(capacity: number): string {
   const space =
     capacity === 0 ? 'is full' : `has room for ${formatNumber(capacity)} more`;
-  return `A free story holds ${FREE_LIMITS.moments} moments. This one ${space}, so ${formatNumber(newCount - capacity)} won’t fit.`;
+  return `A free story holds ${FREE_LIMITS.moments} moments. This one ${space}, so not everything fits.`;
 }
 
 export function describePeople(people: PlannedPerson[]): string {
