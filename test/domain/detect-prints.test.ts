@@ -106,6 +106,47 @@ describe('detectPrints', () => {
     expect(await detectCorners(pixels)).toEqual([getCorners(paper)]);
   });
 
+  describe('on a pale page', () => {
+    const page = buildSheet({ x: 0, y: 0, ...SIZE }, [245, 245, 240]);
+    const paper = { x: 90, y: 60, width: 220, height: 170 };
+    const picture = { x: 100, y: 70, width: 200, height: 150 };
+
+    it('includes a border that is five levels lighter', async () => {
+      const pixels = buildScene([
+        page,
+        buildSheet(paper, PAPER),
+        buildPicture(picture),
+      ]);
+
+      expect(await detectCorners(pixels)).toEqual([getCorners(paper)]);
+    });
+
+    it('includes an overexposed sky above an uneven horizon', async () => {
+      const land = buildPicture(picture);
+      const pixels = buildScene([
+        page,
+        buildSheet(paper, PAPER),
+        {
+          ...picture,
+          getColor: (x, y) =>
+            y > 140 + 25 * Math.sin(x / 20) ? land.getColor(x, y) : PAPER,
+        },
+      ]);
+
+      expect(await detectCorners(pixels)).toEqual([getCorners(paper)]);
+    });
+  });
+
+  it('leaves out the margins of a page that is little larger than its print', async () => {
+    const print = { x: 60, y: 30, width: 300, height: 210 };
+    const pixels = buildScene([
+      buildSheet({ x: 20, y: 20, width: 360, height: 260 }, PAGE),
+      buildPicture(print),
+    ]);
+
+    expect(await detectCorners(pixels)).toEqual([getCorners(print)]);
+  });
+
   it('returns the prints on an album page and not the page', async () => {
     const page = buildSheet({ x: 20, y: 20, width: 360, height: 260 }, PAGE);
     const pixels = buildScene([page, buildPicture(left), buildPicture(right)]);

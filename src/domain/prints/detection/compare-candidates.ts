@@ -3,12 +3,12 @@ import { containsPoint, getCenter, interpolatePoints } from './outline';
 
 /** How far a corner may lie inside a neighbouring print, as a fraction of the way to its own centre. */
 const MAX_OVERLAP = 0.4;
-/** Likewise, how far a nested candidate's corner may stick out. */
+/** Likewise, how far a nested candidate's corner may protrude. */
 const MAX_PROTRUSION = 0.08;
 
 /** Whether the two cover so much of the same area that only one can be a print. */
 export function areInConflict(first: Candidate, second: Candidate): boolean {
-  return reachesInto(first, second) || reachesInto(second, first);
+  return overlapsInterior(first, second) || overlapsInterior(second, first);
 }
 
 export function isNestedIn(inner: Candidate, outer: Candidate): boolean {
@@ -22,7 +22,7 @@ export function isNestedIn(inner: Candidate, outer: Candidate): boolean {
   );
 }
 
-function reachesInto({ outline }: Candidate, other: Candidate): boolean {
+function overlapsInterior({ outline }: Candidate, other: Candidate): boolean {
   const center = getCenter(outline);
   return (
     containsPoint(other.outline, center) ||

@@ -9,13 +9,16 @@ import { findSides } from './find-sides';
 import { includeBorder } from './include-border';
 import { joinSegments } from './join-segments';
 import { mapSurface } from './map-surface';
+import { createSalienceMeter } from './measure-salience';
 import { measureSupport } from './measure-support';
 import type { Outline } from './outline';
 import { rejectOutliers } from './reject-outliers';
+import { removeDuplicates } from './remove-duplicates';
 import { rescoreCandidates } from './rescore-candidates';
 import { selectPrints } from './select-prints';
 import { sortInReadingOrder } from './sort-in-reading-order';
 import { traceSegments } from './trace-segments';
+import { trimMargins } from './trim-margins';
 
 /** The longer side, in pixels, of the buffer to pass to `detectPrints`. The steps' lengths assume it. */
 export const DETECTION_SIZE = 512;
@@ -40,10 +43,12 @@ export function* detectPrints(pixels: PixelBuffer): Steps<Quad[]> {
 function* findRectangles(pixels: PixelBuffer): Steps<Candidate[]> {
   const edges = yield* findEdges(pixels);
   const segments = yield* traceSegments(edges);
-  const lines = yield* joinSegments(edges, segments);
-  const supportedLines = yield* measureSupport(pixels, edges, lines);
+  const measureSalience = createSalienceMeter(pixels, edges);
+  const lines = yield* joinSegments(edges, segments, measureSalience);
+  const supportedLines = yield* measureSupport(edges, lines, measureSalience);
   const sides = yield* findSides(supportedLines);
-  return yield* findCandidates(sides, pixels);
+  const candidates = yield* findCandidates(sides, pixels);
+  return yield* removeDuplicates(candidates);
 }
 
 /** The first selection, by edges alone, shows where the surface is. The second shows the prints' sizes. The third uses both. */
@@ -60,5 +65,6 @@ function* choosePrints(
   const likelyPrints = yield* selectPrints(pixels, rescored);
   const ranked = yield* favorRepeatedSizes(rescored, likelyPrints);
   const prints = yield* selectPrints(pixels, ranked);
-  return rejectOutliers(prints, pixels, surface);
+  const inliers = rejectOutliers(prints, pixels, surface);
+  return yield* trimMargins(pixels, inliers, candidates);
 }

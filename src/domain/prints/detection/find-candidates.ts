@@ -10,6 +10,8 @@ export interface Candidate {
   area: number;
   /** About 1 for a certain print. */
   score: number;
+  /** The score by edges and shape alone, which later steps do not change. */
+  edgeScore: number;
   /** The support of the side that has least. */
   minSupport: number;
   /** How many of the sides are sides of the image. */
@@ -31,7 +33,12 @@ interface SideIndex {
   byCrossing: Map<number, ScoredSide[]>;
 }
 
-const MIN_OPPOSITE_COSINE = Math.cos((12 * Math.PI) / 180);
+/** Perspective makes opposite sides converge, but a line within the picture usually converges more. */
+const CONVERGENCE = {
+  freeDegrees: 1.5,
+  maxDegrees: 12,
+  penaltyPerDegree: 0.008,
+};
 const MIN_AREA_FRACTION = 0.012;
 const USUAL_ASPECT_RATIO = 1.6;
 const ELONGATION_PENALTY = 0.2;
@@ -39,7 +46,7 @@ const MAX_ASPECT_RATIO = 2.3;
 const MAX_FRAME_SIDE_COUNT = 2;
 const WORST_SIDE_WEIGHT = 0.25;
 const MIN_SCORE = 0.57;
-const MAX_CANDIDATE_COUNT = 900;
+const MAX_CANDIDATE_COUNT = 3000;
 
 /** Enumerates the near-rectangles that four sides form, best first. */
 export function* findCandidates(
@@ -58,11 +65,14 @@ export function* findCandidates(
     yield;
   }
   rectangles.sort((first, second) => second.score - first.score);
-  yield;
-  return rectangles
-    .slice(0, MAX_CANDIDATE_COUNT)
-    .map(createCandidate)
-    .filter(candidate => candidate.frameSideCount <= MAX_FRAME_SIDE_COUNT);
+  const candidates: Candidate[] = [];
+  for (const rectangle of rectangles.slice(0, MAX_CANDIDATE_COUNT)) {
+    yield;
+    candidates.push(createCandidate(rectangle));
+  }
+  return candidates.filter(
+    candidate => candidate.frameSideCount <= MAX_FRAME_SIDE_COUNT,
+  );
 }
 
 function addToIndex(
@@ -95,12 +105,14 @@ function completeRectangles(
     const end = start && endSides.get(key);
     if (!start || !end || start.length * side.length < minArea) return;
     const score = scoreRectangle(side, start, opposite, end);
-    if (
-      score >= MIN_SCORE &&
-      areParallel(side, opposite) &&
-      areParallel(start, end)
-    ) {
-      rectangles.push({ sides: [side, start, opposite, end], score });
+    if (score < MIN_SCORE) return;
+    const penalty =
+      getConvergencePenalty(side, opposite) + getConvergencePenalty(start, end);
+    if (score - penalty >= MIN_SCORE) {
+      rectangles.push({
+        sides: [side, start, opposite, end],
+        score: score - penalty,
+      });
     }
   });
   return rectangles;
@@ -123,8 +135,14 @@ function scoreRectangle(
   );
 }
 
-function areParallel(first: ScoredSide, second: ScoredSide): boolean {
-  return getAbsoluteCosine(first.line, second.line) > MIN_OPPOSITE_COSINE;
+function getConvergencePenalty(first: ScoredSide, second: ScoredSide): number {
+  const cosine = Math.min(getAbsoluteCosine(first.line, second.line), 1);
+  const degrees = (Math.acos(cosine) * 180) / Math.PI;
+  if (degrees > CONVERGENCE.maxDegrees) return Infinity;
+  return (
+    Math.max(degrees - CONVERGENCE.freeDegrees, 0) *
+    CONVERGENCE.penaltyPerDegree
+  );
 }
 
 function createCandidate({ sides, score }: Rectangle): Candidate {
@@ -139,6 +157,7 @@ function createCandidate({ sides, score }: Rectangle): Candidate {
     outline,
     area: getArea(outline),
     score,
+    edgeScore: score,
     minSupport: Math.min(a.support, b.support, c.support, d.support),
     frameSideCount: sides.filter(side => side.line.isFrame).length,
     surfaceShare: 0,

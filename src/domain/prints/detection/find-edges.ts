@@ -32,7 +32,7 @@ export function* findEdges(pixels: PixelBuffer): Steps<EdgeMap> {
   };
   for (let row = 1; row < height - 1; row++) {
     for (let channel = 0; channel < 3; channel++) {
-      keepStrongerGradients(pixels, row, channel, gradients);
+      updateGradients(pixels, row, channel, gradients);
     }
     yield;
   }
@@ -43,14 +43,14 @@ export function* findEdges(pixels: PixelBuffer): Steps<EdgeMap> {
     orientations: new Uint8Array(pixelCount),
   };
   for (let row = 1; row < height - 1; row++) {
-    keepLocalMaxima(gradients, row, edges);
+    suppressNonMaxima(gradients, row, edges);
     yield;
   }
   return edges;
 }
 
 /** The kernel is separable, so each column's sum and difference serve three pixels. */
-function keepStrongerGradients(
+function updateGradients(
   { data, width }: PixelBuffer,
   row: number,
   channel: number,
@@ -87,7 +87,7 @@ function keepStrongerGradients(
 }
 
 /** Non-maximum suppression along the axis that is nearer to the gradient. */
-function keepLocalMaxima(
+function suppressNonMaxima(
   gradients: Gradients,
   row: number,
   { width, contrasts, orientations }: EdgeMap,

@@ -31,8 +31,10 @@ const MIN_PAPER_LIGHTNESS = 105;
 const MAX_PAPER_SATURATION = 0.35;
 const MAX_WHITE_SATURATION = 0.17;
 const MAX_PAPER_VARIATION = 20;
-const MIN_SHADOW_CHANGE = 6;
-const MIN_COLOR_CHANGE = 10;
+/** White paper on a pale page is only this much lighter, but the page beyond it stays darker. */
+const MIN_STEP = 3;
+const MIN_SHADOW_CHANGE = 4;
+const MIN_COLOR_CHANGE = 7;
 const STRONG_CHANGE = 30;
 /** On a patterned cloth, only part of the paper's edge shows. */
 const MIN_STRONG_SHARE = 0.4;
@@ -70,20 +72,25 @@ export function findPaperStrip(
       2 * noise,
       isDarker ? MIN_SHADOW_CHANGE : MIN_COLOR_CHANGE,
     );
+    const readBeyond = (): Color => getMedianColor(readRow(offset + 4));
+    const isFaintStep =
+      -change.lightness > Math.max(noise, MIN_STEP) &&
+      paper.lightness - readBeyond().lightness > MIN_STEP;
 
     if (offset === FIRST_OFFSET + 1 && change.lightness > 0) {
       // The first row was still in the side's blur or shadow.
       rows = [row];
-    } else if (isStrong || getColorNorm(change) > minChange) {
-      const beyond = getMedianColor(readRow(offset + 4));
-      const isThinLine = !isStrong && getColorDistance(beyond, paper) < 12;
+    } else if (isStrong || isFaintStep || getColorNorm(change) > minChange) {
+      const isThinLine =
+        !isStrong && getColorDistance(readBeyond(), paper) < 12;
       // White paper can lie on a white lid, but a line on a tinted page is its pattern.
       if (isThinLine && getSaturation(paper) > MAX_WHITE_SATURATION)
         return null;
       return {
         width: offset - 0.3,
         lightness: paper.lightness,
-        endsAtShadow: isDarker && isThinLine,
+        endsAtShadow:
+          isThinLine && isDarker && -change.lightness > MIN_SHADOW_CHANGE,
       };
     } else {
       rows.push(row);

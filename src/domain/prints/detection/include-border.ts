@@ -49,7 +49,7 @@ export function* includeBorder(
     if (strip) strips.push(strip);
     yield;
   }
-  const border = keepCommonWidth(strips);
+  const border = selectCommonWidth(strips);
   if (!isBorder(pixels, sides, border, neighbors)) return outline;
 
   const borderWidth = medianBy(border, strip => strip.width);
@@ -102,7 +102,7 @@ function findLighterStrip(
 }
 
 /** The largest set of strips that have about the same width. */
-function keepCommonWidth(strips: SideStrip[]): SideStrip[] {
+function selectCommonWidth(strips: SideStrip[]): SideStrip[] {
   const sets = strips.map(({ width }) =>
     strips.filter(other => Math.abs(other.width - width) <= 1.5 + 0.15 * width),
   );

@@ -1,7 +1,7 @@
-import { sumBy } from 'es-toolkit';
 import type { Steps } from '@/domain/steps';
 import type { EdgeMap } from './find-edges';
 import type { Line } from './line';
+import type { MeasureSalience } from './measure-salience';
 import { createLineScanner, NO_EDGE } from './scan-line';
 import type { Segment } from './trace-segments';
 
@@ -9,25 +9,28 @@ const MAX_SEGMENT_COUNT = 600;
 const MAX_LINE_COUNT = 140;
 const MIN_PIXEL_COUNT = 20;
 const MAX_GAP = 20;
-const MAX_CONTRAST = 60;
+/** A longer line ranks no higher, or the ribs of a page would displace the sides of its prints. */
+const FULL_WEIGHT_LENGTH = 100;
+const SALIENCE_SAMPLE_SPACING = 4;
 /** Fewer consecutive edge pixels than this occur by chance in a texture. */
 const MIN_RUN_LENGTH = 3;
 /** A segment that shares more of its pixels with earlier lines is a duplicate. */
 const MAX_SHARED_FRACTION = 0.7;
 const MAX_PASS_COUNT = 4;
-const REACH_GROWTH = 2.5;
+const EXTENSION_FACTOR = 2.5;
 
-/** Extends each segment across gaps into a line. Returns the lines with the most contrast along them. */
+/** Extends each segment across gaps into a line. Returns the most salient lines. */
 export function* joinSegments(
   edges: EdgeMap,
   segments: Segment[],
+  measureSalience: MeasureSalience,
 ): Steps<Line[]> {
   const isJoined = new Uint8Array(edges.contrasts.length);
   const isNew = (indexes: Segment): boolean =>
     indexes.filter(index => isJoined[index]).length <
     indexes.length * MAX_SHARED_FRACTION;
   const joined: Segment[] = [];
-  const seeds = keepClearest(edges, segments, MAX_SEGMENT_COUNT);
+  const seeds = selectMostSalient(segments, MAX_SEGMENT_COUNT, measureSalience);
   yield;
   for (const segment of seeds) {
     if (!isNew(segment)) continue;
@@ -38,38 +41,39 @@ export function* joinSegments(
     }
     yield;
   }
-  return keepClearest(edges, joined, MAX_LINE_COUNT).map(segment =>
-    fitLine(segment, edges.width),
+  return selectMostSalient(joined, MAX_LINE_COUNT, measureSalience).map(
+    segment => fitLine(segment, edges.width),
   );
 }
 
-/** Clear edges rank above faint ones, such as wood grain, but the strongest gain no more. */
-function keepClearest(
-  { contrasts }: EdgeMap,
+function selectMostSalient(
   segments: Segment[],
   count: number,
+  measureSalience: MeasureSalience,
 ): Segment[] {
+  const getWeight = (segment: Segment): number => {
+    let sum = 0;
+    for (let at = 0; at < segment.length; at += SALIENCE_SAMPLE_SPACING) {
+      sum += measureSalience(segment[at] ?? 0);
+    }
+    return sum / Math.max(segment.length, FULL_WEIGHT_LENGTH);
+  };
   return segments
-    .map(segment => ({
-      segment,
-      weight: sumBy(segment, index =>
-        Math.min(contrasts[index] ?? 0, MAX_CONTRAST),
-      ),
-    }))
+    .map(segment => ({ segment, weight: getWeight(segment) }))
     .sort((first, second) => second.weight - first.weight)
     .slice(0, count)
     .map(({ segment }) => segment);
 }
 
-/** A short segment's direction is inexact, so each pass refits the line before it reaches further. */
+/** A short segment's direction is inexact, so each pass refits the line before extending it. */
 function extendSegment(edges: EdgeMap, segment: Segment): Segment {
   let current = segment;
   for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex++) {
     const findEdge = createLineScanner(edges, fitLine(current, edges.width));
-    const reach = current.length * REACH_GROWTH;
+    const maxLength = current.length * EXTENSION_FACTOR;
     const next = [
-      ...collectRuns(findEdge, 1, reach),
-      ...collectRuns(findEdge, -1, reach),
+      ...collectRuns(findEdge, 1, maxLength),
+      ...collectRuns(findEdge, -1, maxLength),
     ];
     if (next.length < current.length * 1.1)
       return next.length > current.length ? next : current;
@@ -101,16 +105,16 @@ function fitLine(segment: Segment, width: number): Line {
   };
 }
 
-/** Walks from the line's origin until `reach` or a long gap, and returns the edge pixels on the way. */
+/** Walks from the line's origin for `maxLength` or until a long gap, and returns the edge pixels on the way. */
 function collectRuns(
   findEdge: (position: number) => number,
   sign: number,
-  reach: number,
+  maxLength: number,
 ): number[] {
   const indexes: number[] = [];
   let runLength = 0;
   let gapStart = 0;
-  for (let step = 0; step < reach && step - gapStart < MAX_GAP; step++) {
+  for (let step = 0; step < maxLength && step - gapStart < MAX_GAP; step++) {
     const index = findEdge(sign * step);
     runLength = index === NO_EDGE ? 0 : runLength + 1;
     if (runLength >= MIN_RUN_LENGTH) {

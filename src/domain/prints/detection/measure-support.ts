@@ -1,8 +1,8 @@
 import type { Size } from '@/domain/geometry';
-import type { PixelBuffer } from '@/domain/pixels';
 import type { Steps } from '@/domain/steps';
 import type { EdgeMap } from './find-edges';
 import { createLine, getPointAt, type Line } from './line';
+import type { MeasureSalience } from './measure-salience';
 import { createLineScanner, NO_EDGE } from './scan-line';
 
 /** A line whose origin is where it enters the image. Its support at a position is the evidence, from 0 to 1, of an edge there. */
@@ -13,24 +13,19 @@ export interface SupportedLine extends Line {
   isFrame: boolean;
 }
 
-/** Support rises from this for the faintest edge to 1 at `FULL_SUPPORT_CONTRAST`. */
-const FAINT_SUPPORT = 0.4;
-const FULL_SUPPORT_CONTRAST = 24;
-/** A print's edge has different colours at this distance on its two sides. */
-const STEP_OFFSET = 3;
-/** A thin line, such as wood grain or a shadow, does not, and its contrast is discounted. */
-const THIN_LINE_WEIGHT = 0.5;
+/** The support of an edge pixel with a salience of 0. */
+const MIN_EDGE_SUPPORT = 0.4;
 const FRAME_SUPPORT = 0.75;
 
 /** Measures the support along each line, and adds the four sides of the image. */
 export function* measureSupport(
-  pixels: PixelBuffer,
   edges: EdgeMap,
   lines: Line[],
+  measureSalience: MeasureSalience,
 ): Steps<SupportedLine[]> {
   const supportedLines: SupportedLine[] = [];
   for (const line of lines) {
-    supportedLines.push(measureLine(pixels, edges, line));
+    supportedLines.push(measureLine(edges, line, measureSalience));
     yield;
   }
   return [...supportedLines, ...createFrameLines(edges)];
@@ -49,45 +44,24 @@ export function getMeanSupport(
 }
 
 function measureLine(
-  { data }: PixelBuffer,
   edges: EdgeMap,
   line: Line,
+  measureSalience: MeasureSalience,
 ): SupportedLine {
   const { start, end } = clipLine(line, edges);
   const clipped = { ...line, origin: getPointAt(line, start) };
   const findEdge = createLineScanner(edges, clipped);
-  const { contrasts } = edges;
-  const { x, y } = line.direction;
-  const across =
-    4 *
-    (Math.round(STEP_OFFSET * x) * edges.width - Math.round(STEP_OFFSET * y));
   const length = Math.ceil(end - start);
   const supportSums = new Float32Array(length + 1);
   let sum = 0;
   for (let position = 0; position < length; position++) {
     const index = findEdge(position);
     if (index !== NO_EDGE) {
-      const contrast = Math.max(
-        measureStep(data, index * 4, across),
-        THIN_LINE_WEIGHT * (contrasts[index] ?? 0),
-      );
-      const strength = contrast / FULL_SUPPORT_CONTRAST;
-      sum += strength < 1 ? FAINT_SUPPORT + (1 - FAINT_SUPPORT) * strength : 1;
+      sum += MIN_EDGE_SUPPORT + (1 - MIN_EDGE_SUPPORT) * measureSalience(index);
     }
     supportSums[position + 1] = sum;
   }
   return { ...clipped, supportSums, isFrame: false };
-}
-
-/** The largest difference in a channel between the pixels `across` bytes before and after `offset`. */
-function measureStep(data: Uint8Array, offset: number, across: number): number {
-  const getDifference = (index: number): number =>
-    Math.abs((data[index + across] ?? 0) - (data[index - across] ?? 0));
-  return Math.max(
-    getDifference(offset),
-    getDifference(offset + 1),
-    getDifference(offset + 2),
-  );
 }
 
 /** The positions at which `line` enters and leaves the image. */

@@ -6,7 +6,13 @@ import {
   type Color,
 } from './color';
 import type { Candidate } from './find-candidates';
-import { containsPoint, getGridPoints, type Outline } from './outline';
+import { getPointAt } from './line';
+import {
+  containsPoint,
+  getGridPoints,
+  getSides,
+  type Outline,
+} from './outline';
 
 const GRID_SIZE = 8;
 /** Uneven light changes lightness more than hue. */
@@ -22,6 +28,13 @@ interface Uniformity {
 export const BLANK: Uniformity = { distance: 12, maxShare: 0.07 };
 /** Such as wood, or a sky. */
 export const PLAIN: Uniformity = { distance: 14, maxShare: 0.2 };
+
+/** The samples around a candidate: at these fractions of each side, `offset` pixels outside it. */
+const SURROUND = {
+  fractions: [0.15, 0.29, 0.43, 0.57, 0.71, 0.85],
+  offset: 3,
+  minVisibleShare: 0.6,
+};
 
 export function isUniform(
   pixels: PixelBuffer,
@@ -52,5 +65,31 @@ export function removeMainColor(colors: Color[], distance: number): Color[] {
   const mainColor = getMedianColor(colors);
   return colors.filter(
     color => getColorDistance(color, mainColor, LIGHTNESS_WEIGHT) > distance,
+  );
+}
+
+/** Whether one colour surrounds `candidate`, as a page or a border does. What lies in `neighbors` or beyond `container` does not count. */
+export function hasPlainSurround(
+  pixels: PixelBuffer,
+  candidate: Candidate,
+  neighbors: Candidate[],
+  container?: Candidate,
+): boolean {
+  const points = getSides(candidate.outline).flatMap(side =>
+    SURROUND.fractions.map(fraction =>
+      getPointAt(side, fraction * side.length, SURROUND.offset),
+    ),
+  );
+  const colors = points
+    .filter(
+      point =>
+        (!container || containsPoint(container.outline, point)) &&
+        !neighbors.some(other => containsPoint(other.outline, point)),
+    )
+    .map(point => readColor(pixels, point));
+  return (
+    colors.length >= points.length * SURROUND.minVisibleShare &&
+    removeMainColor(colors, PLAIN.distance).length <=
+      colors.length * PLAIN.maxShare
   );
 }

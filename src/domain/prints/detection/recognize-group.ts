@@ -4,6 +4,7 @@ import { areInConflict, isNestedIn } from './compare-candidates';
 import type { Candidate } from './find-candidates';
 import { getDistance } from './line';
 import {
+  hasPlainSurround,
   isUniform,
   PLAIN,
   readColorsInside,
@@ -31,15 +32,16 @@ const PAGE = {
   minCertainMemberShare: 0.15,
   crowdedMemberShare: 0.25,
   repeatedSizeShare: 0.35,
-  maxMemberShare: 0.85,
-  colorDistance: 13,
-  /** The share of the area around the members that may have other colours, by the kind of members. */
-  maxOtherShare: { doubtful: 0.08, single: 0.25, several: 0.4 },
+  gridSize: 14,
+  /** The share of the area around a single print that may differ from the page's colour. */
+  maxOtherColorShare: 0.4,
 };
 const PAIR = {
   maxScoreDeficit: 0.2,
   /** Few single prints are longer than this. */
   longAspectRatio: 1.75,
+  /** Two prints that are out of line break the outline around them. */
+  unbrokenSupport: 0.93,
   minAlignedAreaRatio: 0.92,
   minAlignedSupport: 0.88,
 };
@@ -114,7 +116,9 @@ function isTouchingPair(
   const areaRatio = Math.min(...areas) / Math.max(...areas);
   if (areaRatio < MIN_AREA_RATIO) return false;
   if (getAspectRatio(outer.outline) > PAIR.longAspectRatio) return true;
-  if (!haveCommonCorner(first, second)) {
+  const isAligned =
+    outer.minSupport > PAIR.unbrokenSupport || haveCommonCorner(first, second);
+  if (!isAligned) {
     return second.score > outer.score - PAIR.maxScoreDeficit;
   }
   // A horizon also divides a rectangle exactly, but seldom in half, and leaves a plain sky.
@@ -128,7 +132,7 @@ function isTouchingPair(
   );
 }
 
-/** A page holds two certain prints, or has one colour around its prints. With several, a second colour is allowed for borders. */
+/** A page holds two prints that are certain or each have a plain surround, or one on a mostly plain area. */
 function isPage(
   pixels: PixelBuffer,
   outer: Candidate,
@@ -141,18 +145,21 @@ function isPage(
   ) {
     return true;
   }
-  const memberShare = getAreaShare(members, outer);
-  if (memberShare < PAGE.minMemberShare || memberShare > PAGE.maxMemberShare)
-    return false;
-  const colors = readColorsInside(pixels, outer.outline, 14, members);
-  const others = removeMainColor(colors, PAGE.colorDistance);
-  if (certainMembers.length === 0) {
-    return others.length <= colors.length * PAGE.maxOtherShare.doubtful;
-  }
-  return members.length === 1
-    ? others.length <= colors.length * PAGE.maxOtherShare.single
-    : removeMainColor(others, PAGE.colorDistance).length <=
-        colors.length * PAGE.maxOtherShare.several;
+  const surrounded = members.filter(member =>
+    hasPlainSurround(pixels, member, members, outer),
+  );
+  if (getAreaShare(surrounded, outer) < PAGE.minMemberShare) return false;
+  if (surrounded.length > 1) return true;
+  const colors = readColorsInside(
+    pixels,
+    outer.outline,
+    PAGE.gridSize,
+    members,
+  );
+  return (
+    removeMainColor(colors, PLAIN.distance).length <=
+    colors.length * PAGE.maxOtherColorShare
+  );
 }
 
 function getAreaShare(members: Candidate[], outer: Candidate): number {

@@ -6,6 +6,7 @@ import { BLANK, isUniform } from './measure-variety';
 
 const MAX_SURFACE_CLUTTER = 0.25;
 const MIN_COVERAGE_IN_CLUTTER = 0.12;
+const MIN_SUPPORT_IN_CLUTTER = 0.8;
 /** A doubtful rectangle beside a better one, and much smaller than it, is part of the surface's pattern. */
 const MAX_DOUBTFUL_SCORE = 0.85;
 const MIN_SCORE_LEAD = 0.1;
@@ -19,8 +20,12 @@ export function rejectOutliers(
 ): Candidate[] {
   const coverage =
     sumBy(prints, print => print.area) / (pixels.width * pixels.height);
-  // Small rectangles in a varied scene are the doors and windows of an ordinary photo.
-  if (clutter > MAX_SURFACE_CLUTTER && coverage < MIN_COVERAGE_IN_CLUTTER) {
+  // Small or incomplete rectangles in a varied scene are the doors and windows of an ordinary photo.
+  if (
+    clutter > MAX_SURFACE_CLUTTER &&
+    (coverage < MIN_COVERAGE_IN_CLUTTER ||
+      prints.every(print => print.minSupport < MIN_SUPPORT_IN_CLUTTER))
+  ) {
     return [];
   }
   const isOutlier = (print: Candidate): boolean =>

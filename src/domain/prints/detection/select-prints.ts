@@ -37,31 +37,35 @@ export function* selectPrints(
   for (const candidate of candidates) {
     if (candidate.score < MIN_SCORE) break;
     yield;
-    if (groups.some(members => spansSeveral(candidate, members))) continue;
-    const [rivals, others] = partition(prints, print =>
+    if (groups.some(members => spansSeveralMembers(candidate, members)))
+      continue;
+    const [conflicts, others] = partition(prints, print =>
       areInConflict(print, candidate),
     );
-    if (!rivals.every(rival => isNestedIn(rival, candidate))) continue;
+    if (!conflicts.every(conflict => isNestedIn(conflict, candidate))) continue;
     if (!isPrint(candidate)) groups.push(getMembers(candidate));
-    else if (canReplace(candidate, rivals)) prints = [...others, candidate];
+    else if (canReplace(candidate, conflicts)) prints = [...others, candidate];
   }
   return prints;
 }
 
 /** A rectangle across several prints of a page is a part of that page. */
-function spansSeveral(candidate: Candidate, members: Candidate[]): boolean {
+function spansSeveralMembers(
+  candidate: Candidate,
+  members: Candidate[],
+): boolean {
   return (
     members.length >= MIN_PAGE_MEMBER_COUNT &&
     members.filter(member => areInConflict(member, candidate)).length > 1
   );
 }
 
-/** `rivals` are nested in `candidate`. Several that fill most of `candidate` are separate prints. */
-function canReplace(candidate: Candidate, rivals: Candidate[]): boolean {
+/** `conflicts` are nested in `candidate`. Several that fill most of `candidate` are separate prints. */
+function canReplace(candidate: Candidate, conflicts: Candidate[]): boolean {
   return (
-    rivals.every(rival => isPartOf(rival, candidate)) &&
-    (rivals.length < 2 ||
-      sumBy(rivals, rival => rival.area) < candidate.area / 2)
+    conflicts.every(conflict => isPartOf(conflict, candidate)) &&
+    (conflicts.length < 2 ||
+      sumBy(conflicts, conflict => conflict.area) < candidate.area / 2)
   );
 }
 
