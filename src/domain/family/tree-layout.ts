@@ -1,5 +1,5 @@
 import type { Person } from '../person';
-import type { FamilyGraph, FamilyNode } from './graph';
+import { listCloseRelatives, type FamilyGraph, type FamilyNode } from './graph';
 import { assignRows } from './layout/assign-rows';
 import { createGeometry, type TreeLayoutOptions } from './layout/geometry';
 import { placeVertices } from './layout/place-vertices';
@@ -38,7 +38,7 @@ export function computeTreeLayout(
 ): TreeLayout {
   const focusNode = graph.nodesById.get(focusId);
   if (!focusNode) throw new Error(`focusId ${focusId} is not in the graph`);
-  const vertexSet = selectVertices(graph, focusNode);
+  const vertexSet = selectVertices(focusNode);
   const { vertices } = vertexSet;
   assignRows(vertexSet);
   const unions = buildUnions(vertices);
@@ -69,16 +69,7 @@ function countHiddenRelatives(
   node: FamilyNode,
   { verticesByNode }: VertexSet,
 ): number {
-  const relativeLists = [node.partners, node.children, node.parents];
-  for (const parent of node.parents) relativeLists.push(parent.children);
-
-  const hidden: FamilyNode[] = [];
-  for (const relatives of relativeLists) {
-    for (const relative of relatives) {
-      const isHidden =
-        !verticesByNode[relative.index] && !relative.person.isPlaceholder;
-      if (isHidden && !hidden.includes(relative)) hidden.push(relative);
-    }
-  }
-  return hidden.length;
+  return listCloseRelatives(node).filter(
+    relative => !verticesByNode.has(relative) && !relative.person.isPlaceholder,
+  ).length;
 }

@@ -7,8 +7,8 @@ import type { Vertex, VertexSet } from './vertices';
  */
 export function assignRows({ vertices, verticesByNode }: VertexSet): void {
   for (const parent of vertices) {
-    for (const { index } of parent.node.children) {
-      const child = verticesByNode[index];
+    for (const node of parent.node.children) {
+      const child = verticesByNode.get(node);
       if (child && moveDown(child, parent.row + 1, parent)) {
         parent.children.push(child);
         child.parents.push(parent);
@@ -17,8 +17,8 @@ export function assignRows({ vertices, verticesByNode }: VertexSet): void {
   }
   for (const vertex of vertices) {
     linkPartners(vertex.parents[0], vertex.parents[1]);
-    for (const { index } of vertex.node.partners) {
-      linkPartners(vertex, verticesByNode[index]);
+    for (const node of vertex.node.partners) {
+      linkPartners(vertex, verticesByNode.get(node));
     }
   }
   const topRow = vertices.reduce(

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { compareByBirth } from '../graph';
 import {
   createCluster,
@@ -15,7 +16,6 @@ import type { Side, Union, Vertex } from './vertices';
 export function placeDescendants(root: Vertex, partnerSide: Side): Vertex[] {
   root.isPlaced = true;
   root.x = 0;
-  if (root.unions.length === 0) return [root];
   const block = placePartners(root, partnerSide);
 
   const cluster = createCluster();
@@ -36,14 +36,12 @@ export function placeDescendants(root: Vertex, partnerSide: Side): Vertex[] {
     placedUnionCount++;
   }
   shiftVertices(cluster.vertices, offsetSum / Math.max(placedUnionCount, 1));
-  return block.concat(cluster.vertices);
+  return [...block, ...cluster.vertices];
 }
 
 /** Marks the unplaced partners of `vertex`, and theirs, as placed. Lists them outward. */
 export function claimPartners(vertex: Vertex): Vertex[] {
-  const partners: Vertex[] = [];
-  for (const chain of claimPartnerChains(vertex)) partners.push(...chain);
-  return partners;
+  return claimPartnerChains(vertex).flat();
 }
 
 /** Lists one chain for each partner: that partner, then their other partners. */
@@ -55,11 +53,7 @@ function claimPartnerChains(vertex: Vertex): Vertex[][] {
     partner.isPlaced = true;
     partners.push(partner);
   }
-  return partners.map(partner =>
-    partner.partners.length > 1
-      ? [partner, ...claimPartners(partner)]
-      : [partner],
-  );
+  return partners.map(partner => [partner, ...claimPartners(partner)]);
 }
 
 /** With several partners, the first goes on the left and the rest on the right. */
@@ -73,7 +67,7 @@ function placePartners(root: Vertex, partnerSide: Side): Vertex[] {
   const others = chains.slice(1).flat();
   placeBeside(root, firstChain, 'left');
   placeBeside(root, others, 'right');
-  return [root].concat(firstChain, others);
+  return [root, ...firstChain, ...others];
 }
 
 /** The eldest's partner goes on the outside, which keeps the siblings' line short. */
@@ -86,7 +80,6 @@ function choosePartnerSide(child: Vertex, { children }: Union): Side {
 }
 
 function sortByFirstChild(unions: Union[]): Union[] {
-  if (unions.length < 2) return unions;
   return [...unions].sort(({ children: [first] }, { children: [second] }) =>
     first && second
       ? compareByBirth(first.node, second.node)
@@ -95,12 +88,6 @@ function sortByFirstChild(unions: Union[]): Union[] {
 }
 
 function listUnionsFromLeft(block: Vertex[]): Union[] {
-  const unions: Union[] = [];
-  for (const vertex of block) {
-    for (const union of vertex.unions) {
-      if (!unions.includes(union)) unions.push(union);
-    }
-  }
-  if (unions.length < 2) return unions;
+  const unions = uniq(block.flatMap(vertex => vertex.unions));
   return unions.sort((first, second) => getStemX(first) - getStemX(second));
 }

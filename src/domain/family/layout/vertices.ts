@@ -1,4 +1,4 @@
-import type { FamilyGraph, FamilyNode } from '../graph';
+import type { FamilyNode } from '../graph';
 
 export type Side = 'left' | 'right';
 
@@ -36,8 +36,7 @@ export interface Union {
 export interface VertexSet {
   focus: Vertex;
   vertices: Vertex[];
-  /** Indexed by `FamilyNode.index`. */
-  verticesByNode: (Vertex | undefined)[];
+  verticesByNode: Map<FamilyNode, Vertex>;
 }
 
 export function createVertex(node: FamilyNode, row: number): Vertex {
@@ -58,19 +57,15 @@ export function createVertex(node: FamilyNode, row: number): Vertex {
 }
 
 /** Selects the blood relatives of `focusNode`, with their partners and co-parents. */
-export function selectVertices(
-  graph: FamilyGraph,
-  focusNode: FamilyNode,
-): VertexSet {
+export function selectVertices(focusNode: FamilyNode): VertexSet {
   const focus = createVertex(focusNode, 0);
   const vertices = [focus];
-  const verticesByNode = new Array<Vertex | undefined>(graph.nodes.length);
-  verticesByNode[focusNode.index] = focus;
+  const verticesByNode = new Map([[focusNode, focus]]);
   const addVertices = (nodes: FamilyNode[], row: number): void => {
     for (const node of nodes) {
-      if (verticesByNode[node.index]) continue;
+      if (verticesByNode.has(node)) continue;
       const vertex = createVertex(node, row);
-      verticesByNode[node.index] = vertex;
+      verticesByNode.set(node, vertex);
       vertices.push(vertex);
     }
   };
