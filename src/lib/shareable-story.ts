@@ -198,12 +198,13 @@ export async function readFamilyAndTaggedFriends(
   return { ...family, portraits: portraits.map(redactPhoto) };
 }
 
-/** For a file of people. A friend in no moment is withheld too: their Private moment may have been purged. */
+/** For a file of people: everyone but the friends who are only in Private or deleted moments. */
 export async function readShareablePeople(
   connection: Connection,
   storyId: string,
 ): Promise<StoredFamily & { omittedCount: number }> {
   const moments = await listMomentTags(connection, storyId);
+  const taggedIds = collectTaggedIds(moments);
   const shareableIds = collectTaggedIds(
     moments.filter(
       moment =>
@@ -211,8 +212,10 @@ export async function readShareablePeople(
         isShareable(moment, { includesPrivate: false }),
     ),
   );
-  const family = await readPeople(connection, storyId, id =>
-    shareableIds.has(id),
+  const family = await readPeople(
+    connection,
+    storyId,
+    id => shareableIds.has(id) || !taggedIds.has(id),
   );
   const namedPeople = family.people.filter(person => !person.isPlaceholder);
   const totalCount = await countPeople(connection, storyId);

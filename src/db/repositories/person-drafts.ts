@@ -1,4 +1,4 @@
-import { like, sql } from 'drizzle-orm';
+import { and, like, ne, sql } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
 import {
   personDraftSchema,
@@ -20,6 +20,17 @@ export function getPersonDraftSetting(
     schema: personDraftSchema,
     defaultValue: {},
   };
+}
+
+/** Lists the drafts that hold a change. `keyParts` includes the id of the story and of each person involved. */
+export async function listPersonDrafts(
+  connection: Connection,
+): Promise<{ keyParts: string[]; json: string }[]> {
+  const rows = await connection
+    .select()
+    .from(settings)
+    .where(and(like(settings.key, `${KEY_PREFIX}%`), ne(settings.json, '{}')));
+  return rows.map(({ key, json }) => ({ keyParts: key.split(':'), json }));
 }
 
 /** Lists the ids of the drafts' portraits, and of their adjusted versions. */

@@ -1,8 +1,10 @@
+import { str as computeCrc32 } from 'crc-32';
 import { eq } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
 import type { Connection } from '../database';
 import { drafts, narrationDrafts } from '../schema/device';
 import { moments, narrations } from '../schema/records';
+import { listPersonDrafts } from './person-drafts';
 import { RECORDING_SESSIONS } from './recording-sessions';
 import { readSetting } from './settings';
 
@@ -13,7 +15,7 @@ interface UnsavedEdit {
   ownerIds: string[];
 }
 
-/** Lists the drafts of moments and narrations, and the unfinished recordings. */
+/** Lists the drafts of moments, narrations and people, and the unfinished recordings. */
 export async function listUnsavedEdits(
   connection: Connection,
 ): Promise<UnsavedEdit[]> {
@@ -30,6 +32,7 @@ export async function listUnsavedEdits(
     .from(narrationDrafts)
     .leftJoin(moments, eq(moments.id, narrationDrafts.momentId))
     .leftJoin(narrations, eq(narrations.id, narrationDrafts.narrationId));
+  const personDrafts = await listPersonDrafts(connection);
   const sessions = await readSetting(connection, RECORDING_SESSIONS);
   return [
     ...momentDraftRows.map(({ updatedAt, momentId, storyId }) => ({
@@ -39,6 +42,10 @@ export async function listUnsavedEdits(
     ...narrationDraftRows.map(({ updatedAt, ...ids }) => ({
       editId: `draft-${updatedAt}`,
       ownerIds: compact(Object.values(ids)),
+    })),
+    ...personDrafts.map(({ keyParts, json }) => ({
+      editId: `draft-${computeCrc32(json)}`,
+      ownerIds: keyParts,
     })),
     ...sessions
       .filter(({ isClosed }) => !isClosed)

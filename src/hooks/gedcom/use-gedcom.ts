@@ -64,7 +64,7 @@ export function useExportGedcom(): () => void {
       showNotice(
         omittedCount === 0
           ? 'Family tree saved'
-          : `Family tree saved, without ${formatCount(omittedCount, 'person who isn’t', 'people who aren’t')} linked to anyone`,
+          : `Family tree saved, without ${formatCount(omittedCount, 'friend who is', 'friends who are')} only in Private or deleted moments`,
       );
     },
   }).mutate;

@@ -8,7 +8,7 @@ import { readShareablePeople } from '../shareable-story';
 
 interface GedcomExport {
   outcome: ExportOutcome;
-  /** The unlinked people who are in no shareable moment. */
+  /** The friends who are only in Private or deleted moments. */
   omittedCount: number;
 }
 

@@ -1,7 +1,5 @@
 import { strFromU8 } from 'fflate';
-import { deleteRecords } from '@/db/records';
 import { exportGedcom } from '@/lib/gedcom/export-gedcom';
-import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import { addMoment } from '../../support/factories';
 import { addTestPerson } from '../../support/family-factories';
 import { createStoryWithSelf } from '../../support/family-stories';
@@ -9,8 +7,8 @@ import { createStoryWithSelf } from '../../support/family-stories';
 async function createStoryWithFriend({ isPrivate }) {
   const { story } = await createStoryWithSelf();
   const friend = await addTestPerson(story, 'Joyce');
-  const moment = await addMoment(story, { personIds: [friend.id], isPrivate });
-  return { story, moment };
+  await addMoment(story, { personIds: [friend.id], isPrivate });
+  return { story };
 }
 
 async function exportTree(story) {
@@ -26,12 +24,15 @@ describe('exportGedcom', () => {
     expect((await exportTree(story)).text).toContain('Joyce');
   });
 
-  it('omits a friend whose only moment was Private, and is purged', async () => {
-    const { story, moment } = await createStoryWithFriend({ isPrivate: true });
-    await story.database.write(transaction =>
-      deleteRecords(transaction, 'moment', [moment.id]),
-    );
-    await purgeDeletedRecords(story, 'moment', [moment.id]);
+  it('includes an unlinked person who is in no moment', async () => {
+    const { story } = await createStoryWithSelf();
+    await addTestPerson(story, 'Joyce');
+
+    expect((await exportTree(story)).text).toContain('Joyce');
+  });
+
+  it('omits a friend who is only in a Private moment', async () => {
+    const { story } = await createStoryWithFriend({ isPrivate: true });
 
     expect((await exportTree(story)).text).not.toContain('Joyce');
   });

@@ -1,5 +1,7 @@
 import { deleteRecords, updateRecords } from '@/db/records';
 import { findPerson } from '@/db/repositories/people';
+import { getPersonDraftSetting } from '@/db/repositories/person-drafts';
+import { readSetting, writeSetting } from '@/db/repositories/settings';
 import { isPrivate } from '@/domain/moment';
 import { purgeDeletedRecords } from '@/lib/recently-deleted/purge';
 import { restoreItem } from '@/lib/recently-deleted/restore-item';
@@ -134,6 +136,23 @@ it.each(['moment', 'story'])(
     expect((await startEdit(second, moment.id)).form.text).toBe('Unsaved');
   },
 );
+
+it('keeps a draft whose person the other phone purged', async () => {
+  const { first, second, syncPhones } = await createSyncedPhones();
+  const { id } = await addTestSelf(first);
+  await syncPhones(first, second);
+  const setting = getPersonDraftSetting(first.storyId, id);
+  await second.database.write(transaction =>
+    writeSetting(transaction, setting, { note: 'Unsaved' }),
+  );
+  await deleteAndPurge(first, 'person', id);
+
+  await syncPhones(first, second);
+
+  expect(
+    await second.database.read(connection => readSetting(connection, setting)),
+  ).toEqual({ note: 'Unsaved' });
+});
 
 it('purges a moment that both phones deleted', async () => {
   const { first, second, moment, syncPhones } = await createSyncedPhones();
