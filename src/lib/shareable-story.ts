@@ -4,7 +4,7 @@ import type { Connection } from '@/db/database';
 import { listCategories } from '@/db/repositories/categories';
 import {
   findSelectedMoment,
-  listMomentTags,
+  listStoryTags,
   listSelectedIds,
   sampleSelectedIds,
   summarizeSelection,
@@ -203,7 +203,7 @@ export async function readShareablePeople(
   connection: Connection,
   storyId: string,
 ): Promise<StoredFamily & { omittedCount: number }> {
-  const moments = await listMomentTags(connection, storyId);
+  const moments = await listStoryTags(connection, storyId);
   const taggedIds = collectTaggedIds(moments);
   const shareableIds = collectTaggedIds(
     moments.filter(

@@ -93,7 +93,7 @@ export async function sampleSelectedIds(
 }
 
 /** Lists who is tagged in each moment of a story, deleted moments included. */
-export function listMomentTags(
+export function listStoryTags(
   connection: Connection,
   storyId: string,
 ): Promise<

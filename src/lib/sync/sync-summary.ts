@@ -53,7 +53,7 @@ function getWording(status: SyncStatus, context: SummaryContext): Wording {
       return {
         title: 'On this phone only',
         message:
-          'If this phone is lost, your story goes with it. Choose a cloud to keep a copy.',
+          'If this phone is lost, your story goes with it. Choose a cloud, or back up to a file in Settings.',
       };
     case 'syncing':
       return describeProgress(status.progress);
