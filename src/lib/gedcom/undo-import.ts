@@ -3,7 +3,7 @@ import { isOneOf } from '@/db/conditions';
 import type { Connection, Transaction } from '@/db/database';
 import { purgeRecords } from '@/db/purge';
 import { deleteRecords, updateRecords } from '@/db/records';
-import { listMomentTags } from '@/db/repositories/moment-selection';
+import { listStoryTags } from '@/db/repositories/moment-selection';
 import { listMomentsByIds } from '@/db/repositories/moments';
 import { listPeopleByIds, listRelations } from '@/db/repositories/people';
 import { listDependentRows } from '@/db/repositories/record-rows';
@@ -125,9 +125,7 @@ async function removePeople(
     personIds,
     receipt,
   );
-  const taggedIds = collectTaggedIds(
-    await listMomentTags(transaction, storyId),
-  );
+  const taggedIds = collectTaggedIds(await listStoryTags(transaction, storyId));
   const untouchedPeople = people.filter(
     person =>
       hashPerson(person) === receipt.people[person.id] &&
