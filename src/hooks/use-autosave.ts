@@ -37,6 +37,8 @@ export function useAutosave<Values extends FieldValues>(
       unsubscribe();
       appStateSubscription.remove();
       storeDraft.flush();
+      // `flush` starts the timer of a new interval.
+      storeDraft.cancel();
     }
     stopRef.current = stopAutosave;
     return stopAutosave;
