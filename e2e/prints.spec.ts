@@ -51,7 +51,9 @@ test('one picture of four prints becomes four upright, dated moments in 16 taps'
     for (let turn = 0; turn < turnCount; turn++)
       await pressButton(page, 'Turn');
     await page.getByLabel('Title', { exact: true }).click();
-    await page.keyboard.type(`${title}\n`);
+    await page.keyboard.type(title);
+    // Tab stands in for the Next key: react-native-web ignores `submitBehavior`.
+    await page.keyboard.press('Tab');
     await expect(page.getByLabel('Year', { exact: true })).toBeFocused();
     await page.keyboard.press('ControlOrMeta+A');
     await page.keyboard.type(year);

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { addMoments, createTestStory, readMoments } from '../support/factories';
 import { buildPrintScene, SCENE_PRINTS } from '../support/print-scene';
 import {
@@ -39,6 +40,18 @@ it('adds a print once after a double tap', async () => {
     { title: 'A photograph from 1962' },
     { title: 'Moment 1' },
   ]);
+});
+
+it('moves the focus from the title to the year with the Next key', async () => {
+  await takePicture(await createStoryWithMoments(1));
+  await pressButton('Use these 2');
+  const { mock } = jest.mocked(TextInput.prototype.focus);
+
+  fireEvent(await screen.findByLabelText('Title'), 'submitEditing');
+
+  await waitFor(() =>
+    expect(mock.contexts.at(-1).props['aria-label']).toBe('Year'),
+  );
 });
 
 it('saves a title that changes while a turned print is being saved', async () => {
