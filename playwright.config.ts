@@ -14,7 +14,9 @@ export default defineConfig({
   testDir: 'e2e',
   timeout: 180_000,
   expect: { timeout: 30_000 },
-  workers: 1,
+  // Each test has its own simulated phones and its own server.
+  fullyParallel: true,
+  workers: '100%',
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   use: {
@@ -26,11 +28,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testMatch: '*.spec.ts' },
-    {
-      name: 'screenshots',
-      testMatch: '*.screens.ts',
-      fullyParallel: true,
-    },
+    { name: 'screenshots', testMatch: '*.screens.ts' },
   ],
   webServer: {
     command: 'npm run preview -- --build',

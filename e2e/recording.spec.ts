@@ -1,8 +1,4 @@
 import { expect, type Browser, type Page } from '@playwright/test';
-import {
-  startTemporaryServer,
-  type TemporaryServer,
-} from '../dev/server/temporary-server';
 import { openApp, openTab, pressButton, test } from './support/app';
 import { chooseBackup, downloadBackup } from './support/backup';
 import { saveMomentWithPhoto } from './support/photos';
@@ -11,20 +7,11 @@ import {
   readElapsedSeconds,
   recordUntil,
 } from './support/recording';
-import { connectServer, joinFromNewPhone } from './support/sync';
+import { connectServer, joinFromNewPhone, setUpServer } from './support/sync';
 
 const TITLE = 'All of us in the yard';
 
-let server: TemporaryServer;
-
-test.beforeEach(async () => {
-  server = await startTemporaryServer();
-});
-test.afterEach(async ({ page }) => {
-  // An open page goes on syncing, and the browser logs a refused connection as an error.
-  await page.close();
-  await server.dispose();
-});
+const getServer = setUpServer();
 
 function openMoment(page: Page) {
   return page.getByTestId('moment-card').filter({ hasText: TITLE }).click();
@@ -60,8 +47,8 @@ test('a recording survives a restart, syncs, and is restored with its duration',
   await expect(page.getByText(/^This text is scripted/).last()).toBeVisible();
 
   await pressButton(page, 'Back');
-  const words = await connectServer(page, server);
-  const joinedPage = await joinFromNewPhone(browser, server, words);
+  const words = await connectServer(page, getServer());
+  const joinedPage = await joinFromNewPhone(browser, getServer(), words);
   await openMoment(joinedPage);
   expect(await playRecording(joinedPage)).toBe(durationSeconds);
 

@@ -1,27 +1,19 @@
+// Playwright's own `test` is used: the browser logs each refused connection as an error.
 import { gzipSync } from 'node:zlib';
 import { expect, test, type Page } from '@playwright/test';
 import { queryDatabase } from '../dev/server/postgres';
-import {
-  startTemporaryServer,
-  type TemporaryServer,
-} from '../dev/server/temporary-server';
 import { openApp, openTab, pressButton } from './support/app';
 import { saveMomentWithPhoto } from './support/photos';
 import {
   connectServer,
   joinFromNewPhone,
   openCloudSettings,
+  setUpServer,
 } from './support/sync';
 
 const TITLE = 'Paddling at Robin Hood’s Bay';
 
-let server: TemporaryServer;
-
-// Playwright's own `test` is used: the browser logs each refused connection as an error.
-test.beforeEach(async () => {
-  server = await startTemporaryServer();
-});
-test.afterEach(() => server.dispose());
+const getServer = setUpServer();
 
 async function addMomentWithPhoto(page: Page) {
   await pressButton(page, 'Back');
@@ -33,14 +25,15 @@ async function addMomentWithPhoto(page: Page) {
 
 /** Every value of every table, as bytes. */
 async function readWholeDatabase() {
+  const { databaseUrl } = getServer();
   const tables = await queryDatabase(
-    server.databaseUrl,
+    databaseUrl,
     "SELECT tablename FROM pg_tables WHERE schemaname = 'public'",
   );
   const values: Buffer[] = [];
   for (const { tablename } of tables) {
     const rows = await queryDatabase(
-      server.databaseUrl,
+      databaseUrl,
       `SELECT * FROM "${tablename}"`,
     );
     for (const value of rows.flatMap(row => Object.values(row))) {
@@ -55,6 +48,7 @@ test('a moment and its photo reach a second phone across a server restart', asyn
   browser,
 }) => {
   test.slow();
+  const server = getServer();
   await openApp(page, 'empty-story');
   const words = await connectServer(page, server);
   const secondPhone = await joinFromNewPhone(browser, server, words);
@@ -70,14 +64,13 @@ test('a moment and its photo reach a second phone across a server restart', asyn
   await expect(
     secondPhone.getByRole('button', { name: TITLE }).locator('img'),
   ).toHaveJSProperty('naturalWidth', 640, { timeout: 120_000 });
-  await secondPhone.context().close();
 });
 
 test('the server’s database holds no title, name or JPEG header', async ({
   page,
 }) => {
   await openApp(page, 'empty-story');
-  await connectServer(page, server);
+  await connectServer(page, getServer());
 
   await addMomentWithPhoto(page);
   await expect

@@ -1,11 +1,27 @@
 import { expect, type Page } from '@playwright/test';
 import { pressButton } from './app';
 
-/** Long enough for a camera animation to end and its tiles to load. */
-const MAP_SETTLE_DELAY_MS = 1200;
+/** A camera animation changes the map in every frame. */
+const IDLE_FRAME_COUNT = 30;
 
+/** Waits until the map stops changing. It counts frames, which a busy machine delays too. */
 export function waitForMap(page: Page) {
-  return page.waitForTimeout(MAP_SETTLE_DELAY_MS);
+  return page
+    .getByTestId('map')
+    .last()
+    .evaluate(async (map, idleFrameCount) => {
+      let frameCount = 0;
+      const observer = new MutationObserver(() => (frameCount = 0));
+      observer.observe(map, {
+        attributes: true,
+        childList: true,
+        subtree: true,
+      });
+      while (frameCount++ < idleFrameCount) {
+        await new Promise(requestAnimationFrame);
+      }
+      observer.disconnect();
+    }, IDLE_FRAME_COUNT);
 }
 
 /** Scrolls down to the card first, as the timeline mounts only those near the viewport. */

@@ -15,6 +15,9 @@ export async function pauseSlideshow(page: Page) {
 export async function pauseOnSlide(page: Page, slideIndex: number) {
   await pressButton(page, 'Start');
   await pauseSlideshow(page);
+  // On a slow machine the cover card ends before the pause.
+  const previousButton = page.getByRole('button', { name: 'Previous' });
+  while (await previousButton.isEnabled()) await previousButton.click();
   for (let index = 0; index < slideIndex; index++) {
     await pressButton(page, 'Next');
   }

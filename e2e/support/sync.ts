@@ -1,6 +1,23 @@
-import type { Browser, Page } from '@playwright/test';
-import type { TemporaryServer } from '../../dev/server/temporary-server';
+import { test, type Browser, type Page } from '@playwright/test';
+import {
+  startTemporaryServer,
+  type TemporaryServer,
+} from '../../dev/server/temporary-server';
 import { openApp, openTab, pressButton } from './app';
+
+/** Runs a new server for each test of the enclosing block. */
+export function setUpServer() {
+  let server: TemporaryServer;
+  test.beforeEach(async () => {
+    server = await startTemporaryServer();
+  });
+  test.afterEach(async ({ browser }) => {
+    // An open page goes on syncing, and the browser logs a refused connection as an error.
+    for (const context of browser.contexts()) await context.close();
+    await server.dispose();
+  });
+  return () => server;
+}
 
 export async function openCloudSettings(page: Page) {
   await openTab(page, 'Settings');

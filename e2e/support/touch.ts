@@ -1,9 +1,5 @@
 import type { Page } from '@playwright/test';
-
-interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '@/domain/geometry';
 
 const STEP_COUNT = 12;
 

@@ -51,14 +51,16 @@ export async function launchDevice(
 }
 
 /** Seeds once for each run of the server, in a process of its own so that pages stay responsive. */
-const createTemplate = memoize(async (seedName: string): Promise<string> => {
-  const directory = path.join(PREVIEW_DIRECTORY, 'templates', seedName);
-  await rm(directory, { recursive: true, force: true });
-  await mkdir(directory, { recursive: true });
-  await promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', 'dev/cli/seed.ts', seedName, directory],
-    { cwd: PROJECT_DIRECTORY },
-  );
-  return directory;
-});
+export const createTemplate = memoize(
+  async (seedName: string): Promise<string> => {
+    const directory = path.join(PREVIEW_DIRECTORY, 'templates', seedName);
+    await rm(directory, { recursive: true, force: true });
+    await mkdir(directory, { recursive: true });
+    await promisify(execFile)(
+      process.execPath,
+      ['--import', 'tsx', 'dev/cli/seed.ts', seedName, directory],
+      { cwd: PROJECT_DIRECTORY },
+    );
+    return directory;
+  },
+);
