@@ -1,6 +1,16 @@
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(\\.cache|server|tools)/'],
+  // Each lookup of a global in Jest's sandbox calls into C++, which slows drizzle, zod and React.
+  sandboxInjectedGlobals: [
+    'Array',
+    'JSON',
+    'Math',
+    'Number',
+    'Object',
+    'String',
+    'Symbol',
+  ],
   setupFilesAfterEnv: [
     '<rootDir>/test/setup/dispose-devices.ts',
     '<rootDir>/test/setup/fail-on-console.ts',
@@ -73,6 +83,7 @@ function createScreensProject(platform, testMatch) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   // Each test file leaves a copy of the app in its worker's memory.
   workerIdleMemoryLimit: '1500MB',
   testTimeout: 120_000,
@@ -90,7 +101,13 @@ module.exports = {
           'babel-jest',
           {
             configFile: false,
-            presets: ['module:@react-native/babel-preset'],
+            presets: [
+              // As with Metro's inline requires, a module is evaluated at its first use.
+              [
+                'module:@react-native/babel-preset',
+                { lazyImportExportTransform: true },
+              ],
+            ],
             plugins: ['@babel/plugin-transform-export-namespace-from'],
           },
         ],

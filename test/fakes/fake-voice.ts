@@ -1,7 +1,6 @@
 import type { FileSystem } from '@/services/file-system';
 import type {
   AudioPlayer,
-  AudioProcessor,
   PlaybackOptions,
   SpeechLanguages,
   SpeechRange,
@@ -9,7 +8,6 @@ import type {
   VoiceRecorder,
 } from '@/services/voice';
 import { buildAdtsFrames } from '../../dev/adts-frames';
-import { resolveDevicePath } from '../../dev/node/file-system';
 
 export class FakeVoiceRecorder implements VoiceRecorder {
   access: 'granted' | 'denied' = 'granted';
@@ -52,25 +50,6 @@ export class FakeVoiceRecorder implements VoiceRecorder {
   async stopSegment() {
     this.isRecording = false;
   }
-}
-
-/** Loads the muxer on first use, because most tests never record. */
-export function createFakeAudioProcessor(
-  rootDirectory: string,
-  recorder: FakeVoiceRecorder,
-): AudioProcessor {
-  const loadProcessor = (): AudioProcessor =>
-    jest
-      .requireActual('../../dev/node/audio-processor')
-      .createNodeAudioProcessor(
-        (path: string) => resolveDevicePath(rootDirectory, path),
-        () => recorder.level,
-      );
-  return {
-    joinSegments: (...args) => loadProcessor().joinSegments(...args),
-    getDurationMs: path => loadProcessor().getDurationMs(path),
-    measureLevels: (...args) => loadProcessor().measureLevels(...args),
-  };
 }
 
 export class FakeAudioPlayer implements AudioPlayer {

@@ -3,6 +3,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { openDatabase } from '@/db/database';
 import { DATABASE_FILE_NAME } from '@/services/sql-driver';
+import { createNodeAudioProcessor } from '../../dev/node/audio-processor';
+import { resolveDevicePath } from '../../dev/node/file-system';
 import { createNodeServices } from '../../dev/node/node-services';
 import { StandInShareInbox } from '../../dev/stand-in-share-inbox';
 import { FakeAuthenticator } from '../fakes/fake-authenticator';
@@ -26,7 +28,6 @@ import { FakeMusicPlayer, FakeScreenWake } from '../fakes/fake-slideshow';
 import { FakeSystemIndex } from '../fakes/fake-system-index';
 import { FakeVideoEncoder } from '../fakes/fake-video-encoder';
 import {
-  createFakeAudioProcessor,
   FakeAudioPlayer,
   FakeSpeechTranscriber,
   FakeVoiceRecorder,
@@ -51,7 +52,10 @@ export async function createTestServices(
   const services = {
     ...nodeServices,
     audioPlayer: new FakeAudioPlayer(),
-    audioProcessor: createFakeAudioProcessor(rootDirectory, voiceRecorder),
+    audioProcessor: createNodeAudioProcessor(
+      devicePath => resolveDevicePath(rootDirectory, devicePath),
+      () => voiceRecorder.level,
+    ),
     authenticator: new FakeAuthenticator(),
     backgroundTask: new FakeBackgroundTask(),
     billing: new FakeBilling(),
