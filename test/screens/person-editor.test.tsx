@@ -116,8 +116,6 @@ describe('the person editor', () => {
     await saveNewPerson('Pete Hale');
 
     await pressButton('Yes, the same person');
-    await screen.findByText('Link a relative');
-    await pressButton('Save');
 
     expect(await findButton(/^Peter Hale, sibling/i)).toBeOnTheScreen();
   });

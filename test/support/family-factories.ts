@@ -41,7 +41,7 @@ export function buildFamily(
   return { people, relations, graph: buildFamilyGraph(people, relations) };
 }
 
-function buildPersonInput(
+export function buildPersonInput(
   { storyId }: TestStory,
   name: string,
   overrides: Partial<PersonInput> = {},

@@ -17,12 +17,14 @@ import type { FamilyDetails } from './use-family';
 export function useConfirmSave(
   family: FamilyDetails,
   placement: Placement | null | undefined,
-  onLinkInstead: (duplicate: Person) => void,
-): (person: Person) => Promise<boolean> {
+): (
+  person: Person,
+  onLinkInstead?: (duplicate: Person) => void,
+) => Promise<boolean> {
   const services = useServices();
   const today = useToday();
 
-  return async person => {
+  return async (person, onLinkInstead) => {
     const next = previewSave(family, person, placement);
     if (
       !(await confirmDate(describeDoubtfulDate(family, next, person.id, today)))
@@ -34,7 +36,8 @@ export function useConfirmSave(
     const [duplicate] = isNew ? listPossibleDuplicates(next, person.id) : [];
     if (!duplicate) return true;
     const details = describeRelative(family, duplicate).join(', ');
-    const canLink = placement && placement.anchorId !== duplicate.id;
+    const canLink =
+      onLinkInstead && placement && placement.anchorId !== duplicate.id;
     const isDistinct = await confirmAction({
       title: `${duplicate.name} is already here`,
       message: `${details && `${details}. `}Is this the same person?`,

@@ -18,10 +18,18 @@ import {
   type Relationship,
 } from '@/domain/family/person-form';
 import { createPerson, type PersonInput } from '@/domain/family/person-input';
-import { findUnansweredQuestion } from '@/domain/family/placement-choices';
+import {
+  findPlacementError,
+  findUnansweredQuestion,
+} from '@/domain/family/placement-choices';
 import type { Person } from '@/domain/person';
 import { addRelative, linkRelative } from '@/lib/family/relatives';
-import { addSelf, markAsSelf, savePerson } from '@/lib/family/save-person';
+import {
+  addMissingDetails,
+  addSelf,
+  markAsSelf,
+  savePerson,
+} from '@/lib/family/save-person';
 import type { StackParams } from '@/navigation/routes';
 import { showError, showNotice } from '@/stores/notices';
 import { runWithPremiumOffer } from '@/stores/premium-store';
@@ -39,6 +47,12 @@ import { usePersonAutosave } from './use-person-draft';
 import { PICK_MUTATION_KEY } from './use-pick-portrait';
 
 type EditorParams = StackParams['PersonEditor'];
+
+/** A saved person who is confirmed to be the one that `input` describes. */
+interface DuplicateMatch {
+  duplicate: Person;
+  input: PersonInput;
+}
 
 interface PersonEditor {
   form: UseFormReturn<PersonForm, unknown, PersonInput>;
@@ -88,9 +102,7 @@ export function usePersonEditor(
   const allowLeave = useConfirmLeave(hasChanges, discardDraft);
   const isPickingPortrait =
     useIsMutating({ mutationKey: PICK_MUTATION_KEY }) > 0;
-  const confirmSave = useConfirmSave(family, placement, duplicate =>
-    setRelationship({ ...relationship, linkedPersonId: duplicate.id }),
-  );
+  const confirmSave = useConfirmSave(family, placement);
 
   function closeEditor(): void {
     // After a double tap, the first save has already left this screen.
@@ -113,8 +125,33 @@ export function usePersonEditor(
     );
   }
 
+  async function linkAndClose(person: Person): Promise<void> {
+    if (!placement || !(await confirmSave(person))) return;
+    await linkRelative(services, person, placement);
+    closeEditor();
+  }
+
+  const { mutate: linkDuplicate, isPending: isLinking } = useMutation({
+    mutationFn: async ({ duplicate, input }: DuplicateMatch) => {
+      if (!relationship || !placement) return;
+      const person = await addMissingDetails(services, duplicate.id, input);
+      const next = { ...relationship, linkedPersonId: duplicate.id };
+      setRelationship(next);
+      // Otherwise the form now shows the refusal or the question.
+      if (
+        !findPlacementError(family, placement, duplicate.id) &&
+        !findMissingAnswer(family, next)
+      )
+        await linkAndClose(person);
+    },
+  });
+
   async function saveAndClose(input: PersonInput): Promise<void> {
-    if (!(await confirmSave(createPerson({ ...input, createdAt: 0 })))) return;
+    const isConfirmed = await confirmSave(
+      createPerson({ ...input, createdAt: 0 }),
+      duplicate => linkDuplicate({ duplicate, input }),
+    );
+    if (!isConfirmed) return;
     const isSaved = await runWithPremiumOffer(() => {
       if (placement) return addRelative(services, input, placement);
       if (params.mode === 'self')
@@ -137,11 +174,10 @@ export function usePersonEditor(
       const request = relationship && findMissingAnswer(family, relationship);
       if (request) {
         showNotice(request);
-      } else if (!placement || !linkedPerson) {
+      } else if (linkedPerson) {
+        await linkAndClose(linkedPerson);
+      } else {
         await form.handleSubmit(saveAndClose)();
-      } else if (await confirmSave(linkedPerson)) {
-        await linkRelative(services, linkedPerson, placement);
-        closeEditor();
       }
     },
   });
@@ -158,7 +194,7 @@ export function usePersonEditor(
     setRelationship,
     submitForm: mutate,
     selectSelf,
-    isBusy: isPending || isPickingPortrait,
+    isBusy: isPending || isLinking || isPickingPortrait,
     hasChanges,
     closeEditor,
   };

@@ -2,8 +2,10 @@ import { v4 as createUuid } from 'uuid';
 import type { Transaction } from '@/db/database';
 import { insertRecords, restoreRecords, updateRecords } from '@/db/records';
 import { findPerson, findSelf } from '@/db/repositories/people';
+import { listPhotos } from '@/db/repositories/photos';
 import { UserFacingError } from '@/domain/errors';
 import { buildFamilyGraph } from '@/domain/family/graph';
+import { mergeDetails } from '@/domain/family/merge';
 import {
   createPerson,
   personInputSchema,
@@ -11,7 +13,11 @@ import {
   type PersonInput,
 } from '@/domain/family/person-input';
 import { getSubjectName } from '@/domain/family/subject';
-import { validateSelf } from '@/domain/family/validate-relation';
+import {
+  createUnknownPersonError,
+  validateSelf,
+} from '@/domain/family/validate-relation';
+import type { Person } from '@/domain/person';
 import type { AppServices } from '../app-services';
 import { setOwnerPhotos } from '../photos/set-owner-photos';
 import { assertCanAdd } from '../premium/entitlement';
@@ -33,6 +39,29 @@ export function savePerson(
   return database.write(transaction =>
     writePerson(transaction, input, initialInput),
   );
+}
+
+/** Fills the empty fields and portrait of `personId` from `input`, and returns the result. */
+export function addMissingDetails(
+  { database }: Services,
+  personId: string,
+  { portrait, ...fields }: PersonInput,
+): Promise<Person> {
+  return database.write(async transaction => {
+    const existing = await findPerson(transaction, personId);
+    if (!existing) throw createUnknownPersonError();
+    const typed = createPerson({ ...fields, createdAt: 0 });
+    const person = mergeDetails(existing, typed, {});
+    await updateRecords(
+      transaction,
+      'person',
+      [personId],
+      pickChangedFields(existing, person),
+    );
+    if (portrait && (await listPhotos(transaction, [personId])).length === 0)
+      await setOwnerPhotos(transaction, person, [portrait]);
+    return person;
+  });
 }
 
 /** Creates the person whose life the story tells. */

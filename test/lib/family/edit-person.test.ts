@@ -1,12 +1,14 @@
 import { restoreItem } from '@/lib/recently-deleted/restore-item';
 import { deletePerson } from '@/lib/family/delete-person';
-import { markAsSelf } from '@/lib/family/save-person';
-import { createTestStory } from '../../support/factories';
+import { addMissingDetails, markAsSelf } from '@/lib/family/save-person';
+import { createTestStory, importTestPhoto } from '../../support/factories';
 import {
   addAncestors,
   addTestPerson,
   buildDate,
+  buildPersonInput,
   readPlaceholderId,
+  readPortraitIds,
   readRelativeNames,
   readTestFamily,
 } from '../../support/family-factories';
@@ -52,6 +54,38 @@ describe('deletePerson', () => {
       'Dad',
       'Mum',
     ]);
+  });
+});
+
+describe('addMissingDetails', () => {
+  it('fills only the empty fields', async () => {
+    const story = await createTestStory();
+    const { id } = await addTestPerson(story, 'Iris Marsh');
+    const birth = buildDate('1948');
+
+    await addMissingDetails(
+      story,
+      id,
+      buildPersonInput(story, 'Iris', { birth }),
+    );
+
+    expect((await readTestFamily(story)).people).toMatchObject([
+      { id, name: 'Iris Marsh', birth },
+    ]);
+  });
+
+  it('gives the portrait to a person who has none', async () => {
+    const story = await createTestStory();
+    const { id } = await addTestPerson(story, 'Iris');
+    const portrait = await importTestPhoto(story);
+
+    await addMissingDetails(
+      story,
+      id,
+      buildPersonInput(story, 'Iris', { portrait }),
+    );
+
+    expect(await readPortraitIds(story, id)).toEqual([portrait.id]);
   });
 });
 
