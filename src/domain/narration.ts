@@ -35,11 +35,16 @@ export type Narration = {
 /** `status` says whether this device has the recording's file. */
 export type DeviceNarration = Narration & { status: AttachmentStatus };
 
-/** Returns the moment's text, or else the start of its first narration that has words. */
+/** Returns the moment's text, or else the start of its first narration that has words, with any narrator's name. */
 export function getExcerpt(
   moment: Pick<Moment, 'text'>,
-  narrations: Pick<Narration, 'text'>[],
+  narrations: Pick<Narration, 'text' | 'narratorName'>[],
 ): string {
-  const narrationText = narrations.find(({ text }) => text !== '')?.text ?? '';
-  return moment.text || truncateToLength(narrationText, EXCERPT_LENGTH);
+  const narration = narrations.find(({ text }) => text !== '');
+  if (moment.text || !narration) return moment.text;
+  const { narratorName, text } = narration;
+  return truncateToLength(
+    narratorName === null ? text : `${narratorName} remembers: ${text}`,
+    EXCERPT_LENGTH,
+  );
 }

@@ -63,6 +63,7 @@ export async function listTimelineMoments(
   const rows = await connection
     .select({
       ownerId: narrations.ownerId,
+      narratorName: narrations.narratorName,
       durationMs: sql<number | null>`${narrations.recording} ->> 'durationMs'`,
       text: sql<string>`substr(${narrations.text}, 1, ${EXCERPT_LENGTH})`,
     })
