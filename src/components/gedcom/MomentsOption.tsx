@@ -20,7 +20,7 @@ export function MomentsOption({
       : '';
   return (
     <ListGroup
-      footer={`Puts ${formatCount(momentCount, 'moment')} on the timeline.${limitText}`}
+      footer={`Puts ${formatCount(momentCount, 'moment')} about the new people on the timeline.${limitText}`}
     >
       <SwitchRow
         icon={CalendarHeart}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { getSubjectName } from '@/domain/family/subject';
 import type { GedcomFile } from '@/domain/gedcom/gedcom-file';
+import { listSelfCandidates } from '@/domain/gedcom/plan/match-self';
 import type { Person } from '@/domain/person';
 import { formatCount } from '@/domain/text';
 import { useSetIsOwnLife } from '@/hooks/family/use-person-actions';
@@ -27,9 +28,9 @@ export function SelfStep({ file, self, onSelect }: SelfStepProps): ReactNode {
     self || story.isOwnLife
       ? `Which one is ${getSubjectName(story, self) ?? 'you'}?`
       : 'Whose story is this?';
-  const rows = file.people
-    .filter(({ isPlaceholder }) => !isPlaceholder)
-    .map(person => toPersonRow(person));
+  const rows = listSelfCandidates(file, self).map(person =>
+    toPersonRow(person),
+  );
   return (
     <>
       <StackHeader title={title} dismissKind="close" />

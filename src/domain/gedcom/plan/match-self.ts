@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import type { FamilyGraph } from '../../family/graph';
 import { compareDates } from '../../family/matching/compare-details';
 import {
@@ -6,7 +7,29 @@ import {
   haveOtherParents,
 } from '../../family/matching/compare-people';
 import { findMatches } from '../../family/matching/find-matches';
+import { getShortName } from '../../family/person-text';
+import type { Person } from '../../person';
+import type { GedcomFile, GedcomPerson } from '../gedcom-file';
 import type { NodePair } from './person-matcher';
+
+/**
+ * Lists the people of `file` in its order, but those with the first name of `self` first.
+ * `comparePeople` would parse every name, which is too slow for one render.
+ */
+export function listSelfCandidates(
+  file: GedcomFile,
+  self: Pick<Person, 'name' | 'birth'> | null,
+): GedcomPerson[] {
+  const people = file.people.filter(({ isPlaceholder }) => !isPlaceholder);
+  if (!self) return people;
+  const firstName = getShortName({ name: self.name, isPlaceholder: false });
+  return partition(
+    people,
+    ({ name, birth }) =>
+      name.startsWith(firstName) &&
+      compareDates(birth, self.birth) !== 'conflict',
+  ).flat();
+}
 
 /**
  * Picking oneself in the file counts as a "yes" to being the story's self. It does
