@@ -28,13 +28,13 @@ const FILLED_SHARE = 0.7;
 const MIN_AREA_RATIO = 0.72;
 const PAGE = {
   minImageShare: 0.25,
-  minMemberShare: 0.1,
+  minMemberShare: 0.06,
   minCertainMemberShare: 0.15,
   crowdedMemberShare: 0.25,
   repeatedSizeShare: 0.35,
   gridSize: 14,
   /** The share of the area around a single print that may differ from the page's colour. */
-  maxOtherColorShare: 0.4,
+  maxOtherColorShare: 0.6,
 };
 const PAIR = {
   maxScoreDeficit: 0.2,
@@ -132,7 +132,7 @@ function isTouchingPair(
   );
 }
 
-/** A page holds two prints that are certain or each have a plain surround, or one on a mostly plain area. */
+/** A page holds two prints that are certain or each have a plain surround, or one on an area that is largely one colour. */
 function isPage(
   pixels: PixelBuffer,
   outer: Candidate,

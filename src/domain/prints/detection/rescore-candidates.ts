@@ -5,12 +5,12 @@ import { interpolatePoints, type Outline } from './outline';
 
 const STRIP_OFFSET = 6;
 const BOUNDARY_WEIGHT = 0.2;
+/** Low, because a white border or a pale sky has the colours of a pale page. */
 const WORST_SIDE_WEIGHT = 0.03;
 /** A picture shares some colours with the surface by chance. */
 const TOLERATED_SHARE = 0.45;
 const TOLERATED_SHARE_AT_FRAME = 0.3;
-/** The penalty for an interior of surface colours only. It is quadratic, because a pale picture has many of a pale page's colours. */
-const INTERIOR_PENALTY = 0.44;
+const INTERIOR_WEIGHT = 0.8;
 /** The boundary cannot raise a lower score enough to matter. */
 const MIN_SCORE = 0.5;
 const ROW_FRACTIONS = [0.15, 0.38, 0.62, 0.85];
@@ -26,10 +26,8 @@ export function* rescoreCandidates(
     const surfaceShare = measureInterior(outline, surface);
     const tolerance =
       frameSideCount > 0 ? TOLERATED_SHARE_AT_FRAME : TOLERATED_SHARE;
-    const excess = Math.max(surfaceShare - tolerance, 0) / (1 - tolerance);
     const score =
-      candidate.score -
-      INTERIOR_PENALTY * (frameSideCount > 0 ? excess : excess ** 2);
+      candidate.score - INTERIOR_WEIGHT * Math.max(surfaceShare - tolerance, 0);
     if (score > MIN_SCORE)
       rescored.push({
         ...candidate,
