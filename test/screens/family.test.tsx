@@ -33,6 +33,20 @@ describe('the Family tab', () => {
     expect(await findButton('Margaret Hale, You')).toBeOnTheScreen();
   });
 
+  it('makes self of a friend who is already in the story', async () => {
+    const story = await createTestStory();
+    await addTestPerson(story, 'Margaret Hale');
+    await renderApp(story);
+    await openTab('Family');
+    await pressButton('Add yourself');
+    await saveNewPerson('Margaret Hale');
+
+    await pressButton('Yes, the same person');
+
+    await pressButton('Show as a list');
+    expect(await findButton('Margaret Hale, You')).toBeOnTheScreen();
+  });
+
   it('says the subject’s name in someone else’s story', async () => {
     await renderApp(await createTestStory());
     await openTab('Family');

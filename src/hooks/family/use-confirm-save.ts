@@ -19,12 +19,12 @@ export function useConfirmSave(
   placement: Placement | null | undefined,
 ): (
   person: Person,
-  onLinkInstead?: (duplicate: Person) => void,
+  onSamePerson?: (duplicate: Person) => void,
 ) => Promise<boolean> {
   const services = useServices();
   const today = useToday();
 
-  return async (person, onLinkInstead) => {
+  return async (person, onSamePerson) => {
     const next = previewSave(family, person, placement);
     if (
       !(await confirmDate(describeDoubtfulDate(family, next, person.id, today)))
@@ -36,17 +36,16 @@ export function useConfirmSave(
     const [duplicate] = isNew ? listPossibleDuplicates(next, person.id) : [];
     if (!duplicate) return true;
     const details = describeRelative(family, duplicate).join(', ');
-    const canLink =
-      onLinkInstead && placement && placement.anchorId !== duplicate.id;
+    const canReuse = onSamePerson && placement?.anchorId !== duplicate.id;
     const isDistinct = await confirmAction({
       title: `${duplicate.name} is already here`,
       message: `${details && `${details}. `}Is this the same person?`,
       confirmLabel: 'No, add another person',
       cancelLabel: 'Go back',
-      alternative: canLink
+      alternative: canReuse
         ? {
             label: 'Yes, the same person',
-            onPress: () => onLinkInstead(duplicate),
+            onPress: () => onSamePerson(duplicate),
           }
         : undefined,
     });

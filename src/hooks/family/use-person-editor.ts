@@ -104,7 +104,7 @@ export function usePersonEditor(
     useIsMutating({ mutationKey: PICK_MUTATION_KEY }) > 0;
   const confirmSave = useConfirmSave(family, placement);
 
-  function closeEditor(): void {
+  function closeEditor(savedId = initialInput.id): void {
     // After a double tap, the first save has already left this screen.
     if (!navigation.isFocused()) return;
     discardDraft().catch(showError);
@@ -115,7 +115,7 @@ export function usePersonEditor(
       return;
     }
     // The tree around the anchor always includes the new relative.
-    const personId = relationship?.anchorId ?? initialInput.id;
+    const personId = relationship?.anchorId ?? savedId;
     const isSheetOpen = params.mode === 'unconnected';
     navigation.dispatch(
       StackActions.popTo('Tabs', {
@@ -131,10 +131,17 @@ export function usePersonEditor(
     closeEditor();
   }
 
-  const { mutate: linkDuplicate, isPending: isLinking } = useMutation({
+  async function markAsSelfAndClose(person: Person): Promise<void> {
+    if (params.mode !== 'self') return;
+    await markAsSelf(services, person, params.isOwnLife);
+    closeEditor(person.id);
+  }
+
+  const { mutate: reuseDuplicate, isPending: isReusing } = useMutation({
     mutationFn: async ({ duplicate, input }: DuplicateMatch) => {
-      if (!relationship || !placement) return;
-      const person = await addMissingDetails(services, duplicate.id, input);
+      await addMissingDetails(services, duplicate.id, input);
+      if (params.mode === 'self') return markAsSelfAndClose(duplicate);
+      if (!relationship || !placement) return closeEditor(duplicate.id);
       const next = { ...relationship, linkedPersonId: duplicate.id };
       setRelationship(next);
       // Otherwise the form now shows the refusal or the question.
@@ -142,14 +149,16 @@ export function usePersonEditor(
         !findPlacementError(family, placement, duplicate.id) &&
         !findMissingAnswer(family, next)
       )
-        await linkAndClose(person);
+        await linkAndClose(duplicate);
     },
   });
 
   async function saveAndClose(input: PersonInput): Promise<void> {
     const isConfirmed = await confirmSave(
       createPerson({ ...input, createdAt: 0 }),
-      duplicate => linkDuplicate({ duplicate, input }),
+      params.mode === 'edit'
+        ? undefined
+        : duplicate => reuseDuplicate({ duplicate, input }),
     );
     if (!isConfirmed) return;
     const isSaved = await runWithPremiumOffer(() => {
@@ -182,11 +191,7 @@ export function usePersonEditor(
     },
   });
   const { mutate: selectSelf } = useMutation({
-    mutationFn: async (person: Person) => {
-      if (params.mode !== 'self') return;
-      await markAsSelf(services, person, params.isOwnLife);
-      closeEditor();
-    },
+    mutationFn: markAsSelfAndClose,
   });
   return {
     form,
@@ -194,9 +199,9 @@ export function usePersonEditor(
     setRelationship,
     submitForm: mutate,
     selectSelf,
-    isBusy: isPending || isLinking || isPickingPortrait,
+    isBusy: isPending || isReusing || isPickingPortrait,
     hasChanges,
-    closeEditor,
+    closeEditor: () => closeEditor(),
   };
 }
 

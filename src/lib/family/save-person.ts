@@ -17,7 +17,6 @@ import {
   createUnknownPersonError,
   validateSelf,
 } from '@/domain/family/validate-relation';
-import type { Person } from '@/domain/person';
 import type { AppServices } from '../app-services';
 import { setOwnerPhotos } from '../photos/set-owner-photos';
 import { assertCanAdd } from '../premium/entitlement';
@@ -41,12 +40,12 @@ export function savePerson(
   );
 }
 
-/** Fills the empty fields and portrait of `personId` from `input`, and returns the result. */
+/** Fills the empty fields and portrait of `personId` from `input`. */
 export function addMissingDetails(
   { database }: Services,
   personId: string,
   { portrait, ...fields }: PersonInput,
-): Promise<Person> {
+): Promise<void> {
   return database.write(async transaction => {
     const existing = await findPerson(transaction, personId);
     if (!existing) throw createUnknownPersonError();
@@ -60,7 +59,6 @@ export function addMissingDetails(
     );
     if (portrait && (await listPhotos(transaction, [personId])).length === 0)
       await setOwnerPhotos(transaction, person, [portrait]);
-    return person;
   });
 }
 
