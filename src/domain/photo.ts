@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { getAttachmentFileName, type AttachmentStatus } from './attachment';
 import type { CalendarDate } from './dates';
-import type { AdjustedImage, StoredImage } from './photo-image';
+import type { AdjustedImage, PhotoAdjustment, StoredImage } from './photo-image';
 import type { importedPhotoSchema, photoSchema } from './schemas/photo';
 
 /** The longest edge, in pixels, of each file that is stored for a photo. */
@@ -35,6 +35,14 @@ export type DevicePhoto = Photo & {
   adjusted: (AdjustedImage & DeviceImage) | null;
   back: DeviceImage | null;
 };
+
+/** Makes `image` the adjusted version, or the back when `adjustment` is null. */
+export function createImageEdit(
+  image: StoredImage,
+  adjustment: PhotoAdjustment | null,
+): PhotoEdit {
+  return adjustment ? { adjusted: { ...image, adjustment } } : { back: image };
+}
 
 export function getPhotoFileName(photoId: string, size: PhotoSize): string {
   return getAttachmentFileName(photoId, size);

@@ -89,6 +89,21 @@ it('joins a print to the moment of the last', async () => {
   expect((await act(() => readMoments(story)))[0].photos).toHaveLength(2);
 });
 
+it('asks before it joins a print that has a title', async () => {
+  await takePicture(await createStoryWithMoments(1, { isPremium: true }));
+  await pressButton('Use these 2');
+  await typeText('Year', '1962');
+  await pressButton('Next print');
+  await screen.findByRole('button', { name: 'Finish' });
+  await typeText('Title', 'Filey');
+  await press('switch', 'Same moment as the last');
+  await screen.findByText('Joins “A photograph from 1962”');
+
+  await pressButton('Finish');
+
+  expect(await screen.findByText('Join the last moment?')).toBeOnTheScreen();
+});
+
 it('undoes a join after going back to the print', async () => {
   const story = await createStoryWithMoments(1, { isPremium: true });
   await takePicture(story);

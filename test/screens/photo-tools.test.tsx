@@ -160,3 +160,20 @@ it('rotates the back of a print', async () => {
   );
   await screen.findByRole('button', { name: 'Rotate', busy: false });
 });
+
+it('restores a removed back on Undo', async () => {
+  const { story, momentId } = await createPhotoMoment();
+  const back = await storeTestImage(story);
+  await editFirstPhoto(story, momentId, { back });
+  await openViewer(story);
+  await pressButton('Turn over');
+  await pressButton('Change');
+  await pressButton('Remove the back');
+  await screen.findByRole('button', { name: 'The back' });
+
+  await pressButton('Undo');
+
+  await screen.findByRole('button', { name: 'Turn over' });
+  const photo = await act(() => readFirstPhoto(story, momentId));
+  expect(photo.back).toMatchObject(back);
+});

@@ -29,7 +29,7 @@ export function BackupResult({ file }: { file: BackupFile }): ReactNode {
   useConfirmLeave(!isExported, undefined, LEAVE_QUESTION);
   const noun = file.isFamilyCopy ? 'family copy' : 'backup';
   const exportButtons = (
-    <ExportButtons
+    <BackupButtons
       file={file}
       isExported={isExported}
       onExported={() => setIsExported(true)}
@@ -76,7 +76,8 @@ export function BackupResult({ file }: { file: BackupFile }): ReactNode {
   );
 }
 
-function ExportButtons({
+/** Unlike ExportButtons, it recommends Save, and records the time of the backup. */
+function BackupButtons({
   file,
   isExported,
   onExported,

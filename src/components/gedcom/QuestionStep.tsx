@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { upperFirst } from 'es-toolkit';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { getShortName } from '@/domain/family/person-text';
 import { formatPossessive, type SubjectName } from '@/domain/family/subject';
 import {
@@ -13,6 +13,7 @@ import type { MatchAnswer } from '@/domain/gedcom/plan/import-request';
 import type { NodePair } from '@/domain/gedcom/plan/person-matcher';
 import { formatNumber, joinWithAnd } from '@/domain/text';
 import { useFamily } from '@/hooks/family/use-family';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { PersonComparisonCard } from '../family/PersonComparison';
 import { Button } from '../ui/Button';
@@ -24,7 +25,6 @@ import { Text } from '../ui/Text';
 
 /** With fewer open questions, answering them is as quick as skipping them. */
 const MIN_SKIPPED_COUNT = 5;
-const MAX_FOOTER_FONT_SCALE = 1.3;
 
 const PRONOUNS = {
   female: { object: 'her', keeps: 'she keeps her', gains: 'gains' },
@@ -61,7 +61,7 @@ export function QuestionStep({
   const family = useFamily();
   const isShortWindow = useIsShortWindow();
   // Two fixed buttons in large text would hide the second person.
-  const hasLargeText = useWindowDimensions().fontScale > MAX_FOOTER_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const kinship = family?.kinships.get(storyPersonId);
   const selfText = isSelf && subjectName === null ? 'You' : undefined;
   const answerQuestion = (isSame: boolean): void =>

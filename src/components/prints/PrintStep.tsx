@@ -50,7 +50,7 @@ export function PrintStep({ session }: { session: ScanSession }): ReactNode {
           <EmptyState
             icon={ImageOff}
             title="This print was deleted"
-            message="To bring it back, look in Settings, under Recently deleted."
+            message="If you had saved it, look in Settings, under Recently deleted. If not, take its picture again."
           />
         )}
         {opened === undefined && !isLoading && (

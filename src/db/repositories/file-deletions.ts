@@ -3,18 +3,18 @@ import { isOneOf } from '../conditions';
 import type { Connection, Transaction } from '../database';
 import { fileDeletions } from '../schema/device';
 
-/** Allows the photos' files to be deleted from `dueAt` on, unless a row or a draft refers to them. */
+/** Allows the attachments' files to be deleted from `dueAt` on, unless a row or a draft refers to them. */
 export async function insertFileDeletions(
   transaction: Transaction,
-  photoIds: string[],
+  attachmentIds: string[],
   dueAt: number,
 ): Promise<void> {
   await transaction.run(sql`
     insert or replace into ${fileDeletions} (photo_id, due_at)
-    select value, ${dueAt} from json_each(${JSON.stringify(photoIds)})`);
+    select value, ${dueAt} from json_each(${JSON.stringify(attachmentIds)})`);
 }
 
-/** Lists the photos whose deletion is due at or before `time`. */
+/** Lists the attachments whose deletion is due at or before `time`. */
 export async function listFileDeletions(
   connection: Connection,
   time: number,
@@ -28,9 +28,9 @@ export async function listFileDeletions(
 
 export async function removeFileDeletions(
   transaction: Transaction,
-  photoIds: string[],
+  attachmentIds: string[],
 ): Promise<void> {
   await transaction
     .delete(fileDeletions)
-    .where(isOneOf(fileDeletions.photoId, photoIds));
+    .where(isOneOf(fileDeletions.photoId, attachmentIds));
 }

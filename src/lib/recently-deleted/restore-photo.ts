@@ -4,7 +4,7 @@ import { listDeletedPhotos } from '@/db/repositories/deleted-photos';
 import { findPhoto, listPhotos } from '@/db/repositories/photos';
 import { UserFacingError } from '@/domain/errors';
 import { MAX_PHOTOS_PER_MOMENT } from '@/domain/limits';
-import type { Photo } from '@/domain/photo';
+import { createImageEdit, type Photo } from '@/domain/photo';
 import { getImageRole } from '@/domain/photo-image';
 import { setOwnerPhotos } from '../photos/set-owner-photos';
 import { editPhoto } from '../photos/write-photos';
@@ -51,7 +51,7 @@ export async function restoreImage(
   await editPhoto(
     transaction,
     photo,
-    adjustment ? { adjusted: { ...image, adjustment } } : { back: image },
+    createImageEdit(image, adjustment),
   );
   return photo[getImageRole(deleted)] ? ['photoReplaced'] : [];
 }

@@ -58,7 +58,7 @@ export async function applyDeletions(
   for (const kind of ITEM_KINDS) {
     await deleteRecords(transaction, kind, deletedItemIds);
   }
-  // Recently deleted opens only from a story, so the last story stays.
+  // The snapshot may predate the story that replaced its last one, so that one stays.
   const stories = await listStories(transaction);
   if (stories.some(({ id }) => !deletedStoryIds.includes(id))) {
     await deleteRecords(transaction, 'story', deletedStoryIds);

@@ -8,6 +8,7 @@ import {
 } from '@/db/repositories/image-links';
 import { findPhoto } from '@/db/repositories/photos';
 import type { FileVariant } from '@/domain/attachment';
+import { createImageEdit } from '@/domain/photo';
 import type { AppServices } from '../app-services';
 import {
   deleteDiscardedFiles,
@@ -55,10 +56,7 @@ async function attachImage(
   const photo = await findPhoto(transaction, photoId);
   if (!photo) return;
   if (deletedAt === null) {
-    const edit = adjustment
-      ? { adjusted: { ...image, adjustment } }
-      : { back: image };
-    return editPhoto(transaction, photo, edit);
+    return editPhoto(transaction, photo, createImageEdit(image, adjustment));
   }
   const { storyId, ownerId } = photo;
   const createdAt = deletedAt;

@@ -29,16 +29,10 @@ async function updateTags(
     personIds: combineIds(personIds, tags[id] ?? []),
   }));
   // Moments with equal tags are read in one query.
-  for (const group of Object.values(
-    groupBy(edits, edit => edit.personIds.join()),
-  )) {
-    await updateRecords(
-      transaction,
-      'moment',
-      group.map(({ id }) => id),
-      {
-        personIds: group[0]?.personIds,
-      },
-    );
+  const groups = groupBy(edits, edit => edit.personIds.join());
+  for (const group of Object.values(groups)) {
+    const ids = group.map(({ id }) => id);
+    const personIds = group[0]?.personIds;
+    await updateRecords(transaction, 'moment', ids, { personIds });
   }
 }

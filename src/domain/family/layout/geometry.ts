@@ -1,3 +1,4 @@
+import { maxBy, minBy } from 'es-toolkit';
 import { assignLanes } from './assign-lanes';
 import type { Union, Vertex } from './vertices';
 
@@ -32,10 +33,10 @@ export function createGeometry(
   options: TreeLayoutOptions,
 ): Geometry {
   const { nodeWidth, nodeHeight, columnGap, rowGap, laneGap } = options;
-  const columns = vertices.map(({ x }) => x);
-  const minColumn = Math.min(...columns);
-  const maxColumn = Math.max(...columns);
-  const lastRow = Math.max(...vertices.map(({ row }) => row));
+  // Spreading an imported tree's vertices into Math.min could overflow the stack.
+  const minColumn = minBy(vertices, ({ x }) => x)?.x ?? 0;
+  const maxColumn = maxBy(vertices, ({ x }) => x)?.x ?? 0;
+  const lastRow = maxBy(vertices, ({ row }) => row)?.row ?? 0;
 
   const unionsByRow = Array.from({ length: lastRow }, (): Union[] => []);
   for (const union of unions) unionsByRow[union.first.row]?.push(union);
