@@ -1,7 +1,11 @@
 import type { z } from 'zod';
 import { getAttachmentFileName, type AttachmentStatus } from './attachment';
 import type { CalendarDate } from './dates';
-import type { AdjustedImage, PhotoAdjustment, StoredImage } from './photo-image';
+import type {
+  AdjustedImage,
+  PhotoAdjustment,
+  StoredImage,
+} from './photo-image';
 import type { importedPhotoSchema, photoSchema } from './schemas/photo';
 
 /** The longest edge, in pixels, of each file that is stored for a photo. */

@@ -48,10 +48,6 @@ export async function restoreImage(
   const photo = deleted && (await findPhoto(transaction, deleted.photoId));
   if (!photo) return [];
   const { image, adjustment } = deleted;
-  await editPhoto(
-    transaction,
-    photo,
-    createImageEdit(image, adjustment),
-  );
+  await editPhoto(transaction, photo, createImageEdit(image, adjustment));
   return photo[getImageRole(deleted)] ? ['photoReplaced'] : [];
 }
