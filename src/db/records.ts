@@ -85,6 +85,18 @@ export function updateRecordsImplicitly<Kind extends RecordKind>(
   );
 }
 
+/** For an edit that another device may derive too. It beats an implicit insert, and loses to a later edit by the user. */
+export function updateDerivedRecords<Kind extends RecordKind>(
+  transaction: Transaction,
+  kind: Kind,
+  ids: string[],
+  changes: Changes<Kind>,
+): Promise<void> {
+  return writeEdits(transaction, kind, ids, record =>
+    editRecord(record, changes, 0),
+  );
+}
+
 /** Marks records as deleted. Their content stays until it is purged. */
 export function deleteRecords(
   transaction: Transaction,

@@ -125,6 +125,20 @@ it('keeps a tag that the other phone left out', async () => {
   expect(await findTaggedMoment(second)).toMatchObject({ title: 'Whitby' });
 });
 
+it('does not restore a tag removed before the second phone received the file', async () => {
+  const { first, second, bytes, syncBoth } = await createPhonesAndFile();
+  await receiveBytes(first, bytes);
+  const { id } = await findTaggedMoment(first);
+  await first.database.write(transaction =>
+    updateRecords(transaction, 'moment', [id], { personIds: [] }),
+  );
+  await receiveBytes(second, bytes);
+
+  await syncBoth();
+
+  expect(await findTaggedMoment(first)).toBeUndefined();
+});
+
 it('keeps both results when one phone adds a moment and the other merges it', async () => {
   const { first, second, moment, bytes, syncBoth } =
     await createPhonesAndFile();
