@@ -141,7 +141,10 @@ export function usePersonEditor(
     mutationFn: async ({ duplicate, input }: DuplicateMatch) => {
       await addMissingDetails(services, duplicate.id, input);
       if (params.mode === 'self') return markAsSelfAndClose(duplicate);
-      if (!relationship || !placement) return closeEditor(duplicate.id);
+      if (!relationship || !placement) {
+        closeEditor(duplicate.id);
+        return;
+      }
       const next = { ...relationship, linkedPersonId: duplicate.id };
       setRelationship(next);
       // Otherwise the form now shows the refusal or the question.
