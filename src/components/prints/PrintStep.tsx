@@ -31,6 +31,7 @@ export function PrintStep({ session }: { session: ScanSession }): ReactNode {
   }
 
   const isLoading = opened === undefined && !error;
+  const nextLabel = printIndex === prints.length - 1 ? 'Finish' : 'Next print';
   return (
     <>
       <StackHeader
@@ -64,7 +65,7 @@ export function PrintStep({ session }: { session: ScanSession }): ReactNode {
       {!isLoading && (
         <ScreenFooter>
           <Button
-            label={printIndex === prints.length - 1 ? 'Finish' : 'Next print'}
+            label={error ? 'Skip this print' : nextLabel}
             variant="secondary"
             onPress={() => stepPrint(1)}
           />
