@@ -20,7 +20,7 @@ interface TabBarSpacing {
 const REGULAR: TabBarSpacing = { margin: 16, actionWidth: 62, actionGap: 10 };
 const COMPACT: TabBarSpacing = { margin: 6, actionWidth: 46, actionGap: 4 };
 
-/** Large text takes its width from the margins and the action button, where it needs more. */
+/** Large text takes its width from the margins first, and then from the action button. */
 export function getTabBarMetrics({
   width,
   fontScale,
@@ -28,10 +28,23 @@ export function getTabBarMetrics({
   width: number;
   fontScale: number;
 }): TabBarSpacing & { maxLabelScale: number } {
-  const needsWidth =
-    getMaxLabelScale(width, REGULAR) < Math.min(fontScale, MAX_FONT_SCALE);
-  const spacing = needsWidth ? COMPACT : REGULAR;
+  const labelScale = Math.min(fontScale, MAX_FONT_SCALE);
+  const needsWidth = getMaxLabelScale(width, REGULAR) < labelScale;
+  const spacing = needsWidth ? getCompactSpacing(width, labelScale) : REGULAR;
   return { ...spacing, maxLabelScale: getMaxLabelScale(width, spacing) };
+}
+
+function getCompactSpacing(
+  windowWidth: number,
+  labelScale: number,
+): TabBarSpacing {
+  const { margin, actionWidth, actionGap } = COMPACT;
+  const barWidth = LABELS_WIDTH * labelScale + LABEL_SPACING;
+  const remainingWidth = windowWidth - 2 * margin - actionGap - barWidth;
+  return {
+    ...COMPACT,
+    actionWidth: clamp(remainingWidth, actionWidth, REGULAR.actionWidth),
+  };
 }
 
 function getMaxLabelScale(

@@ -58,7 +58,7 @@ export function EmptyPhotoSlot({
             maxFontSizeMultiplier={1.2}
             className="px-1 pt-0.5 font-sans-medium text-center text-[12px] leading-[14px] text-primary"
           >
-            Add photo
+            {slotNumber === 1 ? 'Add photo' : 'Add'}
           </Text>
         )}
         {needsPremium && (

@@ -12,6 +12,7 @@ import { PhotoAccessCallout } from '../photos/PhotoAccessCallout';
 import { PhotoImage } from '../photos/PhotoImage';
 import { Button } from '../ui/Button';
 import { mergeClassNames } from '../ui/class-names';
+import { Text } from '../ui/Text';
 import { EmptyPhotoSlot } from './EmptyPhotoSlot';
 import { LargePhotos } from './LargePhotos';
 import { PhotoMenu } from './PhotoMenu';
@@ -59,6 +60,11 @@ export function PhotoSlots(): ReactNode {
           />
         ))}
       </View>
+      {photos.length > 0 && (
+        <Text variant="secondary" className="-mt-1">
+          Tap a small photo to adjust or caption it.
+        </Text>
+      )}
       {photos.length < MAX_PHOTOS_PER_MOMENT && (
         <Button
           icon={Camera}

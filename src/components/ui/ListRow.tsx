@@ -7,6 +7,9 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
+/** A value up to this length, such as a count, never wraps below the title. */
+const MAX_SHORT_VALUE_LENGTH = 3;
+
 export interface ListRowContentProps {
   title: string;
   subtitle?: string;
@@ -52,6 +55,7 @@ export function ListRowContent({
   trailing,
   tone,
 }: ListRowContentProps): ReactNode {
+  const canWrap = value !== undefined && value.length > MAX_SHORT_VALUE_LENGTH;
   return (
     <ListRowLayout
       leading={
@@ -62,7 +66,12 @@ export function ListRowContent({
         )
       }
     >
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 py-2.5">
+      <View
+        className={mergeClassNames(
+          'flex-1 flex-row items-center justify-between gap-x-3 py-2.5',
+          canWrap && 'flex-wrap',
+        )}
+      >
         <View className="shrink">
           <Text
             className={mergeClassNames(
@@ -77,7 +86,12 @@ export function ListRowContent({
           )}
         </View>
         {value !== undefined && (
-          <View className="shrink flex-row items-center gap-2">
+          <View
+            className={mergeClassNames(
+              'flex-row items-center gap-2',
+              canWrap && 'shrink',
+            )}
+          >
             {valueMarker}
             <Text className="shrink text-muted-foreground">{value}</Text>
           </View>

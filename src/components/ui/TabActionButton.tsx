@@ -7,6 +7,9 @@ import { getTabBarMetrics, TAB_BAR_HEIGHT } from '@/theme/tab-bar-metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+/** The width of "Add" and its side padding at a fontScale of 1. */
+const LABEL_WIDTH = 42;
+
 interface TabActionButtonProps {
   icon: LucideIcon;
   /** For screen readers. It starts with "Add", which the button shows. */
@@ -37,7 +40,10 @@ export function TabActionButton({
     >
       <Icon icon={icon} size={24} color="primaryForeground" />
       <Text
-        maxFontSizeMultiplier={maxLabelScale}
+        maxFontSizeMultiplier={Math.min(
+          maxLabelScale,
+          actionWidth / LABEL_WIDTH,
+        )}
         className="font-sans-semibold text-[12px] leading-[15px] text-primary-foreground"
       >
         Add

@@ -20,14 +20,14 @@ export function formatFamilySize(graph: FamilyGraph): string {
   ]);
 }
 
-/** Formats "1929–2016", "1929–?", "b. 1953" or "d. abt 1901". Null without either date. */
+/** Formats "1929–2016", "1929–?", "b. 1953" or "d. about 1901". Null without either date. */
 export function formatLifespan(
   {
     birth,
     death,
     isDeceased,
   }: Pick<Person, 'birth' | 'death'> & Partial<Person>,
-  approximatePrefix = 'abt ',
+  approximatePrefix = 'about ',
 ): string | null {
   const formatYear = ({ date, isApproximate }: PartialDate): string =>
     `${isApproximate ? approximatePrefix : ''}${getYear(date)}`;

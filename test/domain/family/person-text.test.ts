@@ -9,7 +9,7 @@ import { buildDate, buildFamily } from '../../support/family-factories';
 describe('person text', () => {
   it.each([
     [buildDate('1929-04-02'), buildDate('2016'), '1929–2016'],
-    [buildDate('1953', true), null, 'b. abt 1953'],
+    [buildDate('1953', true), null, 'b. about 1953'],
     [null, buildDate('1901'), 'd. 1901'],
     [null, null, null],
   ])('formatLifespan formats case %#', (birth, death, expected) => {

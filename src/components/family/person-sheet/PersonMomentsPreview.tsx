@@ -9,8 +9,10 @@ import type { Person } from '@/domain/person';
 import { formatCount } from '@/domain/text';
 import type { FamilyDetails } from '@/hooks/family/use-family';
 import { usePersonMoments } from '@/hooks/family/use-person-moments';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { MomentThumbnail } from '../../photos/MomentThumbnail';
 import { Button } from '../../ui/Button';
+import { mergeClassNames } from '../../ui/class-names';
 import { Skeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { HorizontalScrollView } from './HorizontalScrollView';
@@ -44,7 +46,7 @@ export function PersonMomentsPreview({
   return (
     <View className="-mt-1">
       <View className="flex-row items-center justify-between">
-        <Text role="heading" variant="label" className="shrink">
+        <Text role="heading" variant="label" className="shrink py-2">
           {`${formatCount(result.momentCount, 'moment')} with ${name}`}
         </Text>
         <Button
@@ -78,6 +80,7 @@ function MomentTile({
   ageText: string | null;
   onPress: () => void;
 }): ReactNode {
+  const hasLargeText = useHasLargeText();
   const date = formatMomentDate({
     ...moment,
     endDate: null,
@@ -88,7 +91,10 @@ function MomentTile({
       role="button"
       aria-label={compact([moment.title, date, ageText]).join(', ')}
       onPress={() => onPress()}
-      className="w-32 active:opacity-70"
+      className={mergeClassNames(
+        'active:opacity-70',
+        hasLargeText ? 'w-40' : 'w-32',
+      )}
     >
       <MomentThumbnail moment={moment} className="h-24 rounded-field" />
       <Text

@@ -9,11 +9,11 @@ const OPAQUE_FRACTION = 0.55;
 
 const FADES = {
   left: {
-    className: 'absolute inset-y-0 left-0 w-6',
+    className: 'absolute inset-y-0 left-0 w-8',
     direction: { x1: 0, y1: 0, x2: 1, y2: 0 },
   },
   right: {
-    className: 'absolute inset-y-0 right-0 w-6',
+    className: 'absolute inset-y-0 right-0 w-8',
     direction: { x1: 1, y1: 0, x2: 0, y2: 0 },
   },
   top: {
