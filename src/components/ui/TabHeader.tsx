@@ -30,36 +30,45 @@ export function TabHeader({
   children,
 }: TabHeaderProps): ReactNode {
   const { fontSize, fitsBesideButtons } = useTitleLayout(title);
-  const buttons = <View className="-mr-1 flex-row gap-2">{children}</View>;
   const action = subtitle !== undefined && subtitleAction;
+  // Both layouts render `children` under one parent, so a resize does not close their menu.
   return (
     <View className={mergeClassNames('px-5 pt-3', fitsBesideButtons && 'pb-2')}>
       <View
         className={mergeClassNames(
-          'flex-row items-center gap-2',
-          fitsBesideButtons && 'min-h-11',
+          'flex-row items-center gap-x-2',
+          !fitsBesideButtons && 'flex-wrap',
         )}
       >
-        <Text
-          role="heading"
-          variant="screenTitle"
-          numberOfLines={2}
-          className="min-w-0 flex-1 pb-0.5"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={{ fontSize, lineHeight: fontSize * 1.27 }}
-        >
-          {title}
-        </Text>
-        {fitsBesideButtons && buttons}
-      </View>
-      {subtitle !== undefined && (
-        <Subtitle text={subtitle} action={fitsBesideButtons && action} />
-      )}
-      {!fitsBesideButtons && (
-        <View className="flex-row items-center gap-1 py-1">
-          <View className="flex-1 items-start">{action}</View>
-          {buttons}
+        <View className={fitsBesideButtons ? 'min-w-0 flex-1' : 'w-full'}>
+          <Text
+            role="heading"
+            variant="screenTitle"
+            numberOfLines={2}
+            className="pb-0.5"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={{ fontSize, lineHeight: fontSize * 1.27 }}
+          >
+            {title}
+          </Text>
+          {!fitsBesideButtons && subtitle !== undefined && (
+            <Subtitle text={subtitle} />
+          )}
         </View>
+        {!fitsBesideButtons && (
+          <View className="flex-1 items-start">{action}</View>
+        )}
+        <View
+          className={mergeClassNames(
+            '-mr-1 flex-row items-center gap-2',
+            fitsBesideButtons ? 'min-h-11' : 'py-1',
+          )}
+        >
+          {children}
+        </View>
+      </View>
+      {fitsBesideButtons && subtitle !== undefined && (
+        <Subtitle text={subtitle} action={action} />
       )}
     </View>
   );
@@ -70,7 +79,7 @@ function Subtitle({
   action,
 }: {
   text: string;
-  action: ReactNode;
+  action?: ReactNode;
 }): ReactNode {
   return (
     <View
