@@ -7,6 +7,7 @@ import { Text } from '../ui/Text';
 const HEIGHT = 290;
 const SHORT_WINDOW_HEIGHT = 230;
 const MAX_FONT_SCALE = 1.3;
+const MAX_HINT_FONT_SCALE = 1.6;
 
 interface OutlinePanelProps {
   title: string;
@@ -44,7 +45,7 @@ export function OutlinePanel({
         <Text
           aria-live="polite"
           variant={isShort ? 'secondary' : 'body'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}
           className="text-center text-muted-foreground"
         >
           {hint}

@@ -36,6 +36,7 @@ export function ScanSessionCallout(): ReactNode {
           label="Discard"
           variant="mutedText"
           size="compact"
+          className="ml-auto"
           onPress={discardSession}
         />
       </Callout>

@@ -32,6 +32,8 @@ export function ConfirmationSheet(): ReactNode {
 function Answers({ question }: { question: Question }): ReactNode {
   const { alternative, isDestructive, recommendsCancel } = question;
   const isConfirmMain = !alternative && !recommendsCancel;
+  // Yes and No stay together, but Cancel separates a destructive answer from the main one.
+  const isCancelLast = !recommendsCancel && !(alternative && isDestructive);
   const [mainVariant, minorVariant] = isDestructive
     ? (['destructive', 'destructiveText'] as const)
     : (['primary', 'secondary'] as const);
@@ -53,13 +55,13 @@ function Answers({ question }: { question: Question }): ReactNode {
           }}
         />
       )}
-      {isConfirmMain && confirmButton}
+      {isCancelLast && confirmButton}
       <Button
         label={question.cancelLabel ?? 'Cancel'}
         variant={recommendsCancel ? 'primary' : 'secondary'}
         onPress={() => answerConfirmation(false)}
       />
-      {!isConfirmMain && confirmButton}
+      {!isCancelLast && confirmButton}
     </View>
   );
 }

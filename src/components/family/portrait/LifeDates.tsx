@@ -54,7 +54,7 @@ function LifeEventRow({
     <ListRowLayout leading={<IconTile icon={icon} />}>
       <Text className="flex-1 py-2.5">
         {date ? `${verb} ${date}` : verb}
-        {detail ? <Text variant="secondary">{` · ${detail}`}</Text> : null}
+        {detail ? <Text variant="secondary">{`\u00a0· ${detail}`}</Text> : null}
       </Text>
     </ListRowLayout>
   );
