@@ -117,6 +117,10 @@ captureScreen(
   { scenario: 'purchase-pending' },
   async page => {
     await pressButton(page, 'Add a moment');
-    await pressButton(page, /^Unlock Premium ·/);
+    // A click would scroll the clipping ancestors of the sheet while it is opening.
+    await page
+      .getByRole('button', { name: /^Unlock Premium ·/ })
+      .dispatchEvent('click');
+    await page.getByText('Waiting for the payment').waitFor();
   },
 );

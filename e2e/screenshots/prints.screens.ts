@@ -67,6 +67,29 @@ captureScreen('prints-date', OPTIONS, async page => {
   await pressButton(page, /^More/);
 });
 
+captureScreen('prints-skip-question', OPTIONS, async page => {
+  await openFirstPrint(page);
+  await page.getByLabel('Title', { exact: true }).fill('Filey');
+  await pressButton(page, 'Skip');
+  await page.getByText('Leave this print out?').waitFor();
+});
+
+captureScreen(
+  'prints-join-question',
+  { scenario: 'demo-premium' },
+  async page => {
+    await pressButton(page, 'More');
+    await openSecondPrint(page);
+    await page.getByLabel('Title', { exact: true }).fill('The cottage');
+    await page
+      .getByRole('switch', { name: /^Same moment as the last/ })
+      .click();
+    await page.getByText('Joins “Filey”').waitFor();
+    await pressButton(page, 'Next print');
+    await page.getByText('Join the last moment?').waitFor();
+  },
+);
+
 captureScreen('prints-duplicate', OPTIONS, async page => {
   await openSecondPrint(page, [BEACH, { ...BEACH, x: 1700, degrees: 5 }]);
   await page.getByText('This looks like').waitFor();

@@ -114,6 +114,16 @@ captureScreen('relatives-person-choice', BROTHER, async page => {
   await pressButton(page, /^Colin Webster/);
 });
 
+captureScreen('relatives-on-timeline', BROTHER, async page => {
+  await openReview(page, 'empty-story');
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Add to the story');
+  await page
+    .getByText(/^Peter remembers:/)
+    .first()
+    .waitFor();
+});
+
 captureScreen('relatives-nothing-new', BROTHER, async page => {
   await openReceivedFile(page, await receiveAll(page));
   await page.getByText(/^Nothing new/).waitFor();
