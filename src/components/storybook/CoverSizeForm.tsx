@@ -60,7 +60,8 @@ export function CoverSizeForm({
             What size does your shop ask for?
           </Text>
           <Text className="text-muted-foreground">
-            Its cover step gives these figures for your {pagesText}.
+            The shop shows these figures when it asks for the cover of your{' '}
+            {pagesText}.
           </Text>
         </View>
         <SegmentedControl

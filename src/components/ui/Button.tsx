@@ -2,6 +2,7 @@ import { cva } from 'class-variance-authority';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useThemeColors } from '@/hooks/use-theme';
 import type { ColorToken } from '@/theme/colors';
 import { mergeClassNames } from './class-names';
@@ -65,6 +66,9 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colorToken = CONTENT_COLORS[variant];
   const color = useThemeColors()[colorToken];
+  const hasLargeText = useHasLargeText();
+  // A regular button's large label needs the icon's width to stay on one line.
+  const showsIcon = !isBusy && (size === 'compact' || !hasLargeText);
   return (
     <Pressable
       role="button"
@@ -79,7 +83,7 @@ export function Button({
       )}
     >
       {isBusy && <ActivityIndicator aria-hidden color={color} />}
-      {!isBusy && icon && <Icon icon={icon} color={colorToken} />}
+      {showsIcon && icon && <Icon icon={icon} color={colorToken} />}
       <Text
         variant="button"
         // A compact button shares its row, as in a header.
