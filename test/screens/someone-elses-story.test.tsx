@@ -47,7 +47,7 @@ describe('someone else’s story', () => {
     await renderApp(story);
     await openTab('Family');
 
-    await pressButton('This is someone else’s story');
+    await pressButton('It’s someone else’s');
     await pressButton('Choose someone already in the tree');
     await press('radio', /^Mum/);
 
