@@ -147,6 +147,57 @@ describe('detectPrints', () => {
     expect(await detectCorners(pixels)).toEqual([getCorners(print)]);
   });
 
+  it('does not take narrow page margins for a border', async () => {
+    const prints = [
+      { x: 40, y: 60, width: 130, height: 170 },
+      { x: 180, y: 90, width: 170, height: 110 },
+    ];
+    const pixels = buildScene([
+      buildSheet({ x: 0, y: 0, ...SIZE }, PAPER),
+      buildSheet({ x: 32, y: 52, ...SIZE }, PAGE),
+      ...prints.map(print => buildPicture(print)),
+    ]);
+
+    expect(await detectCorners(pixels)).toEqual(prints.map(getCorners));
+  });
+
+  it('does not trim a yellowed border as a page margin', async () => {
+    const paper = { x: 100, y: 70, width: 200, height: 160 };
+    const pixels = buildScene([
+      buildSheet(paper, [230, 200, 130]),
+      buildPicture({ x: 110, y: 80, width: 180, height: 140 }),
+    ]);
+
+    expect(await detectCorners(pixels)).toEqual([getCorners(paper)]);
+  });
+
+  it('returns two touching prints in the corner of a page and not the page', async () => {
+    const first = { x: 20, y: 20, width: 140, height: 110 };
+    const second = { ...first, x: first.x + first.width };
+    const pixels = buildScene([
+      buildSheet({ x: 20, y: 20, width: 360, height: 260 }, PAGE),
+      buildPicture(first),
+      buildPicture(second, 240),
+    ]);
+
+    expect(await detectCorners(pixels)).toEqual(
+      [first, second].map(getCorners),
+    );
+  });
+
+  it('gives a print at the side of a scan the size of its neighbour, despite a line in its picture', async () => {
+    const prints = [
+      { x: 40, y: 20, width: 180, height: 120 },
+      { x: 220, y: 160, width: 180, height: 120 },
+    ];
+    const pixels = buildScene([
+      ...prints.map(print => buildPicture(print)),
+      buildPicture({ x: 370, y: 160, width: 30, height: 120 }, 240),
+    ]);
+
+    expect(await detectCorners(pixels)).toEqual(prints.map(getCorners));
+  });
+
   it('returns the prints on an album page and not the page', async () => {
     const page = buildSheet({ x: 20, y: 20, width: 360, height: 260 }, PAGE);
     const pixels = buildScene([page, buildPicture(left), buildPicture(right)]);

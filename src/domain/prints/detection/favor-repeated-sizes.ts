@@ -7,7 +7,7 @@ const MATCH_BONUS = 0.08;
 const MAX_MATCH_COUNT = 2;
 /** Allows for perspective and a narrow border. */
 const SIZE_TOLERANCE = 0.1;
-/** A chequered cloth has rectangles of every size, especially with the image's sides. */
+/** A chequered cloth has rectangles of every size. */
 const MAX_SURFACE_SHARE = 0.8;
 
 /** Raises the scores of the candidates that have the size of other `prints`, as those of one film do. Returns the best first. */
@@ -15,10 +15,13 @@ export function* favorRepeatedSizes(
   candidates: Candidate[],
   prints: Candidate[],
 ): Steps<Candidate[]> {
-  const references = prints.map(print => ({
-    print,
-    dimensions: getDimensions(print.outline),
-  }));
+  // A print at a side of the image may be cut off, so its size is unknown.
+  const references = prints
+    .filter(print => print.frameSideCount === 0)
+    .map(print => ({
+      print,
+      dimensions: getDimensions(print.outline),
+    }));
   const rescored: Candidate[] = [];
   for (const candidate of candidates) {
     const dimensions = getDimensions(candidate.outline);
@@ -28,7 +31,7 @@ export function* favorRepeatedSizes(
         !areInConflict(reference.print, candidate),
     ).length;
     const bonus =
-      candidate.surfaceShare > MAX_SURFACE_SHARE || candidate.frameSideCount > 0
+      candidate.surfaceShare > MAX_SURFACE_SHARE
         ? 0
         : Math.min(matchCount, MAX_MATCH_COUNT) * MATCH_BONUS;
     rescored.push({ ...candidate, score: candidate.score + bonus });

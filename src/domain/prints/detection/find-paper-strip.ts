@@ -15,6 +15,8 @@ import type { Side } from './outline';
 export interface PaperStrip {
   width: number;
   lightness: number;
+  /** How much lighter than the strip the area beyond it is. Negative if that is darker. */
+  lightnessStep: number;
   /** Whether it ends at a faint dark line, as white paper does on a scanner's white lid. */
   endsAtShadow: boolean;
 }
@@ -81,14 +83,15 @@ export function findPaperStrip(
       // The first row was still in the side's blur or shadow.
       rows = [row];
     } else if (isStrong || isFaintStep || getColorNorm(change) > minChange) {
-      const isThinLine =
-        !isStrong && getColorDistance(readBeyond(), paper) < 12;
+      const beyond = readBeyond();
+      const isThinLine = !isStrong && getColorDistance(beyond, paper) < 12;
       // White paper can lie on a white lid, but a line on a tinted page is its pattern.
       if (isThinLine && getSaturation(paper) > MAX_WHITE_SATURATION)
         return null;
       return {
         width: offset - 0.3,
         lightness: paper.lightness,
+        lightnessStep: beyond.lightness - paper.lightness,
         endsAtShadow:
           isThinLine && isDarker && -change.lightness > MIN_SHADOW_CHANGE,
       };

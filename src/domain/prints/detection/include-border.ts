@@ -30,6 +30,8 @@ const MAX_INSTANT_ASPECT_RATIO = 1.1;
 const MIN_INSTANT_MARGIN_RATIO = 2.5;
 const MAX_BORDER_DARKNESS = 8;
 const NEIGHBOR_DEPTH = 3;
+/** What the strips of a page's margins exceed: in pixels, and in 8-bit levels. */
+const PAGE_MARGINS = { minWidthRange: 1.5, minLightnessStep: 6 };
 
 /** Moves each side that lies on the inner edge of a light paper border to the outer edge. */
 export function* includeBorder(
@@ -116,6 +118,7 @@ function isBorder(
   strips: SideStrip[],
   neighbors: Outline[],
 ): boolean {
+  if (arePageMargins(strips)) return false;
   if (strips.length === sides.length) return true;
   const ownStrips = strips.filter(
     ({ isInside, side, width }) =>
@@ -131,6 +134,19 @@ function isBorder(
       facesNeighbor(side, doubleWidth, neighbors),
   );
   return areOthersShared || isWhiteOnWhite(pixels, sides, strips);
+}
+
+/** A border has one width and lies on one surface. Margins vary in width, and end at both lighter and darker areas. */
+function arePageMargins(strips: SideStrip[]): boolean {
+  const widths = strips.map(strip => strip.width);
+  const steps = strips
+    .filter(strip => !strip.isInside)
+    .map(strip => strip.lightnessStep);
+  return (
+    Math.max(...widths) - Math.min(...widths) > PAGE_MARGINS.minWidthRange &&
+    steps.some(step => step > PAGE_MARGINS.minLightnessStep) &&
+    steps.some(step => step < -PAGE_MARGINS.minLightnessStep)
+  );
 }
 
 /** On a scanner's white lid, a border shows only by the shadow that it casts on two sides. */

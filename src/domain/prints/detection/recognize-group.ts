@@ -21,7 +21,8 @@ const MEMBER = {
   maxAspectRatio: 1.7,
 };
 const CLEAR_SUPPORT = 0.75;
-const CERTAIN_SCORE = 0.9;
+/** Either suffices, because prints in line lose score where their sides continue. */
+const CERTAIN = { minScore: 0.9, minSupport: 0.8 };
 /** Members that cover this share of an outline fill it, apart from borders and narrow gaps. */
 const FILLED_SHARE = 0.7;
 /** Members with at least this ratio of areas are of one size. */
@@ -138,7 +139,10 @@ function isPage(
   outer: Candidate,
   members: Candidate[],
 ): boolean {
-  const certainMembers = members.filter(member => member.score > CERTAIN_SCORE);
+  const certainMembers = members.filter(
+    ({ score, minSupport }) =>
+      score > CERTAIN.minScore || minSupport > CERTAIN.minSupport,
+  );
   if (
     certainMembers.length > 1 &&
     getAreaShare(certainMembers, outer) > PAGE.minCertainMemberShare

@@ -3,12 +3,14 @@ import type { PixelBuffer } from '@/domain/pixels';
 import type { Steps } from '@/domain/steps';
 import { isNestedIn } from './compare-candidates';
 import type { Candidate } from './find-candidates';
+import { getDistance } from './line';
 import {
   hasPlainSurround,
   PLAIN,
   readColorsInside,
   removeMainColor,
 } from './measure-variety';
+import { getCenter } from './outline';
 
 /** What the picture in a rectangle with margins has, relative to that rectangle. */
 const PICTURE = {
@@ -20,6 +22,8 @@ const PICTURE = {
 };
 /** A rectangle over this share of the image may be the page, whose edges are as clear as a print's. */
 const MIN_PAGE_SHARE = 0.5;
+/** A picture within this many pixels of a smaller rectangle's centre has a border, not margins. */
+const MAX_BORDER_OFFSET = 6;
 const MARGIN_GRID_SIZE = 20;
 /** The share of a margin that captions and borders may cover. */
 const MAX_OTHER_COLOR_SHARE = 0.3;
@@ -42,9 +46,7 @@ export function* trimMargins(
         candidate.area > print.area * PICTURE.minAreaShare &&
         candidate.area < print.area * PICTURE.maxAreaShare &&
         candidate.minSupport > PICTURE.minSupport &&
-        (mayBePage ||
-          candidate.edgeScore >
-            print.edgeScore - PICTURE.maxEdgeScoreDeficit) &&
+        (mayBePage || isClearAndOffCenter(candidate, print)) &&
         isNestedIn(candidate, print) &&
         hasPlainSurround(pixels, candidate, without(prints, print)) &&
         isMarginBlank(pixels, print, candidate),
@@ -53,6 +55,14 @@ export function* trimMargins(
     yield;
   }
   return trimmed;
+}
+
+function isClearAndOffCenter(inner: Candidate, outer: Candidate): boolean {
+  return (
+    inner.edgeScore > outer.edgeScore - PICTURE.maxEdgeScoreDeficit &&
+    getDistance(getCenter(inner.outline), getCenter(outer.outline)) >
+      MAX_BORDER_OFFSET
+  );
 }
 
 function isMarginBlank(
