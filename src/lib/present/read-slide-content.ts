@@ -1,4 +1,4 @@
-import { filterAsync, groupBy } from 'es-toolkit';
+import { filterAsync, groupBy, noop } from 'es-toolkit';
 import type { Connection } from '@/db/database';
 import type { MomentDetails } from '@/domain/moment';
 import { getExcerpt, type Narration } from '@/domain/narration';
@@ -10,18 +10,21 @@ import { filterAvailablePhotos } from '../photos/filter-available-photos';
 import { getRecordingPath } from '../narrations/recording-files';
 import {
   findShareableMomentAt,
+  listShareableMoments,
   listShareableNarrations,
   sampleShareableMoments,
 } from '../shareable-story';
 
 const SAMPLE_SIZE = 100;
 
+interface SlideServices {
+  connection: Connection;
+  fileSystem: FileSystem;
+}
+
 /** Returns null when the selection has no moment at `momentIndex`. */
 export async function readSlideContent(
-  {
-    connection,
-    fileSystem,
-  }: { connection: Connection; fileSystem: FileSystem },
+  { connection, fileSystem }: SlideServices,
   selection: MomentSelection,
   momentIndex: number,
 ): Promise<SlideContent | null> {
@@ -32,6 +35,37 @@ export async function readSlideContent(
   );
   if (!moment) return null;
   const narrations = await listShareableNarrations(connection, [moment]);
+  return toAvailableContent(fileSystem, moment, narrations);
+}
+
+/** Reads every slide of `selection`, in order. */
+export async function listSlideContents(
+  { connection, fileSystem }: SlideServices,
+  selection: MomentSelection,
+): Promise<SlideContent[]> {
+  const moments = await listShareableMoments(connection, selection, {
+    signal: new AbortController().signal,
+    onProgress: noop,
+  });
+  const narrations = await listShareableNarrations(connection, moments);
+  const narrationsByOwner = groupBy(narrations, ({ ownerId }) => ownerId);
+  return Promise.all(
+    moments.map(moment =>
+      toAvailableContent(
+        fileSystem,
+        moment,
+        narrationsByOwner[moment.id] ?? [],
+      ),
+    ),
+  );
+}
+
+/** Leaves out, and counts, the photos and recordings whose files are not on this device. */
+async function toAvailableContent(
+  fileSystem: FileSystem,
+  moment: MomentDetails,
+  narrations: Narration[],
+): Promise<SlideContent> {
   const content = toSlideContent(moment, narrations);
   const recordings = await filterAsync(content.recordings, async ({ id }) => {
     const path = getRecordingPath(fileSystem, id);

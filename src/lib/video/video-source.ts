@@ -22,7 +22,7 @@ import {
 } from '@/domain/video/video-format';
 import type { FileSystem } from '@/services/file-system';
 import { getMusicPath, SLIDESHOW_MUSIC } from '../present/music-file';
-import { readSlideContent } from '../present/read-slide-content';
+import { listSlideContents } from '../present/read-slide-content';
 import { SLIDESHOW_PREFERENCES } from '../present/slideshow-settings';
 import { summarizeShareableMoments } from '../shareable-story';
 
@@ -82,7 +82,7 @@ export async function readVideoSource(
   const minDurationMs = momentCount * preferences.secondsPerSlide * 1000;
   if (minDurationMs > MAX_VIDEO_DURATION_MS) return TOO_LONG;
 
-  const contents = await listContents(services, selection, momentCount);
+  const contents = await listSlideContents(services, selection);
   const [firstContent] = contents;
   if (!firstContent) return EMPTY;
   const slideshow: Slideshow = {
@@ -129,19 +129,6 @@ function getSingleMomentSettings(
     showsCaptions: true,
     playsVoice: true,
   };
-}
-
-async function listContents(
-  services: SourceServices,
-  selection: MomentSelection,
-  momentCount: number,
-): Promise<SlideContent[]> {
-  const contents = [];
-  for (let momentIndex = 0; momentIndex < momentCount; momentIndex++) {
-    const content = await readSlideContent(services, selection, momentIndex);
-    if (content) contents.push(content);
-  }
-  return contents;
 }
 
 function countMissingMedia({ contents, settings }: Slideshow): MediaCounts {
