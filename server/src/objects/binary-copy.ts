@@ -16,7 +16,10 @@ const BIGINT_BYTES = 8;
 const INTEGER_BYTES = 4;
 /** Everything in a row before its content's bytes. */
 const ROW_START_BYTES =
-  FIELD_COUNT_BYTES + FIELD_COUNT * FIELD_LENGTH_BYTES + BIGINT_BYTES + INTEGER_BYTES;
+  FIELD_COUNT_BYTES +
+  FIELD_COUNT * FIELD_LENGTH_BYTES +
+  BIGINT_BYTES +
+  INTEGER_BYTES;
 
 /** The row is the field count, then each field's length and value. */
 export function encodeChunkRow(
